@@ -1,0 +1,56 @@
+const NATIVE_MODULES = [
+    '@react-native-async-storage/*',
+    '@react-native-community/*',
+    '@sayem314/react-native-keep-awake',
+    'react-native-background-fetch',
+    'react-native-biometrics',
+    'react-native-blob-util',
+    'react-native-device-info',
+    'react-native-haptic-feedback',
+    'react-native-image-picker',
+    'react-native-keychain',
+    'react-native-localize',
+    'react-native-notify-kit',
+    'react-native-permissions',
+    'react-native-share',
+    'react-native-video',
+    'react-native-webview',
+];
+const TEST_FILES = ['**/__tests__/**'];
+
+/** Matches a directory by its import prefix, its workspace name or a relative path. */
+function restrictDirectory(name) {
+    return {group: [`/${name}/*`, `@vitrina/${name}`, `./${name}/*`, `**/../${name}/*`], message: `This layer must not import ${name}/.`};
+}
+
+const NO_TOOLING = ['dev', 'e2e', 'bench'].map(restrictDirectory);
+const NO_REACT = {group: ['/react', '/react-*', '@react-*/*'], message: 'This layer must not depend on React or React Native.'};
+const NO_ADAPTER_LIBRARIES = {group: [...NATIVE_MODULES, '/axios'], message: 'Only src/infra imports this library. Use a port.'};
+const NO_NAVIGATION = {group: ['@react-navigation/*'], message: 'Only src/app/navigation imports react-navigation.'};
+const NO_RECOIL = {group: ['/recoil'], message: 'Only src/app/store imports recoil.'};
+
+function defineLayer(files, restrictedDirectories, restrictedLibraries = []) {
+    const patterns = [...NO_TOOLING, ...restrictedDirectories.map(restrictDirectory), ...restrictedLibraries];
+
+    return {files, excludedFiles: TEST_FILES, rules: {'no-restricted-imports': ['error', {patterns}]}};
+}
+
+module.exports = {
+    root: true,
+    extends: '@react-native',
+    env: {es2022: true},
+    ignorePatterns: ['/android/', '/ios/', '/data/', '/player/dist/', '/screenshots/', '!.eslintrc.js', '!.prettierrc.js'],
+    overrides: [
+        defineLayer(['./index.js'], ['server', 'player']),
+        defineLayer(['contract/**'], ['src', 'app', 'core', 'infra', 'server', 'player'], [NO_REACT]),
+        defineLayer(['server/**'], ['src', 'app', 'core', 'infra', 'player']),
+        defineLayer(['player/**'], ['src', 'app', 'core', 'infra', 'server'], [NO_REACT]),
+        defineLayer(['src/core/**'], ['app', 'infra', 'server', 'player'], [NO_REACT, NO_ADAPTER_LIBRARIES, NO_RECOIL]),
+        defineLayer(['src/infra/**'], ['app', 'server', 'player'], [NO_NAVIGATION, NO_RECOIL]),
+        defineLayer(['src/app/**'], ['infra', 'server', 'player'], [NO_ADAPTER_LIBRARIES, NO_NAVIGATION, NO_RECOIL]),
+        defineLayer(['src/app/navigation/**'], ['infra', 'server', 'player'], [NO_ADAPTER_LIBRARIES, NO_RECOIL]),
+        defineLayer(['src/app/store/**'], ['infra', 'server', 'player'], [NO_ADAPTER_LIBRARIES, NO_NAVIGATION]),
+        {files: ['server/**', 'dev/**', 'e2e/**', 'bench/**', './*.config.js', 'player/build.js', ...TEST_FILES], env: {node: true}},
+        {files: ['player/**', 'dev/**', 'e2e/**', 'bench/**'], env: {browser: true}},
+    ],
+};

@@ -1,0 +1,9 @@
+module.exports = {
+    presets: ['module:@react-native/babel-preset'],
+    plugins: [
+        ['module-resolver', {cwd: __dirname, alias: {app: './src/app', core: './src/core', infra: './src/infra'}}],
+        ['transform-inline-environment-variables', {include: ['VITRINA_API_URL']}],
+        '@babel/plugin-transform-export-namespace-from',
+        'react-native-worklets/plugin',
+    ],
+};
