@@ -1,0 +1,45 @@
+/** The HTTP status of each `error.code`. The app has a translation for every key. */
+export const ERROR_STATUSES = Object.freeze({
+    validation_failed: 400,
+    pairing_code_invalid: 400,
+    pairing_code_expired: 400,
+    password_incorrect: 400,
+    invalid_credentials: 401,
+    unauthorized: 401,
+    forbidden: 403,
+    not_found: 404,
+    email_taken: 409,
+    folder_cycle: 409,
+    folder_not_empty: 409,
+    // details: {limitName, limit}, where limitName is a key of LIMITS
+    limit_exceeded: 409,
+    // details: {playlists: [{id, name}]}
+    media_in_use: 409,
+    media_not_ready: 409,
+    playlist_conflict: 409,
+    // details: {freeBytes}
+    quota_exceeded: 409,
+    screen_offline: 409,
+    file_too_large: 413,
+    body_too_large: 413,
+    unsupported_media_type: 415,
+    // details: {retryAfterSec}
+    rate_limited: 429,
+    internal_error: 500,
+    service_unavailable: 503,
+    storage_unavailable: 503,
+});
+
+/** The values of `MediaItem.failureCode`. The app has a translation for each. */
+export const MEDIA_FAILURE_CODES = Object.freeze([
+    'file_corrupt',
+    'unsupported_codec',
+    'image_too_large',
+    'video_unavailable',
+    'processing_failed',
+    'page_unreachable',
+    'page_http_error',
+    'page_timeout',
+    'page_address_blocked',
+    'renderer_unavailable',
+]);

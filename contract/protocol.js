@@ -1,0 +1,9 @@
+export const HEARTBEAT_INTERVAL_MS = 30_000;
+export const OFFLINE_THRESHOLD_MS = 120_000;
+export const PAIRING_CODE_LENGTH = 4;
+export const PAIRING_CODE_TTL_MS = 600_000;
+export const IDENTIFY_DURATION_MS = 30_000;
+export const EVENT_PING_INTERVAL_MS = 20_000;
+
+/** The WebSocket close code for a missing, expired or revoked token. */
+export const UNAUTHORIZED_CLOSE_CODE = 4401;

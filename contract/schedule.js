@@ -1,0 +1,40 @@
+import {addCalendarDays, getIsoWeekday} from './calendarDate.js';
+import {getZonedTime} from './zonedTime.js';
+
+/** Converts "HH:mm" to minutes after midnight. */
+export function parseTimeOfDay(time) {
+    return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+/** Converts minutes after midnight, 0 to 1440, to "HH:mm". */
+export function formatTimeOfDay(minuteOfDay) {
+    return [Math.floor(minuteOfDay / 60), minuteOfDay % 60].map((value) => String(value).padStart(2, '0')).join(':');
+}
+
+export function isOvernightSchedule(schedule) {
+    return schedule.endTime < schedule.startTime;
+}
+
+function hasWindowStartingOn(schedule, date) {
+    return (
+        (!schedule.startDate || date >= schedule.startDate) &&
+        (!schedule.endDate || date <= schedule.endDate) &&
+        schedule.days.includes(getIsoWeekday(date))
+    );
+}
+
+/** A null `schedule` is always active. A window that runs past midnight belongs to the date on which it starts. */
+export function isScheduleActive(schedule, instant, timeZone) {
+    if (!schedule) {
+        return true;
+    }
+
+    const {date, minuteOfDay} = getZonedTime(instant, timeZone);
+    const isBeforeEndTime = minuteOfDay < parseTimeOfDay(schedule.endTime);
+
+    if (minuteOfDay >= parseTimeOfDay(schedule.startTime)) {
+        return (isBeforeEndTime || isOvernightSchedule(schedule)) && hasWindowStartingOn(schedule, date);
+    }
+
+    return isBeforeEndTime && isOvernightSchedule(schedule) && hasWindowStartingOn(schedule, addCalendarDays(date, -1));
+}

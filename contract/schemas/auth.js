@@ -1,0 +1,40 @@
+import {z} from 'zod';
+import {LIMITS} from '../limits.js';
+import {describeIssue, localeSchema, nameSchema, recordSchema, textSchema} from './fields.js';
+
+export const roleSchema = z.enum(['operator', 'viewer']);
+
+export const emailSchema = textSchema
+    .toLowerCase()
+    .normalize('NFC')
+    .refine((email) => z.regexes.unicodeEmail.test(email), describeIssue('email_invalid', 'must be an email address'));
+
+const passwordSchema = z
+    .string()
+    .normalize('NFC')
+    .refine((password) => password !== '', describeIssue('password_required', 'must not be empty'))
+    .refine(
+        (password) => password.length <= LIMITS.maxPasswordLength,
+        describeIssue('password_too_long', `must have at most ${LIMITS.maxPasswordLength} characters`),
+    );
+
+export const newPasswordSchema = passwordSchema.refine(
+    (password) => password.length >= LIMITS.minPasswordLength,
+    describeIssue('password_too_short', `must have at least ${LIMITS.minPasswordLength} characters`),
+);
+
+export const loginRequestSchema = z.object({email: emailSchema, password: passwordSchema});
+export const refreshRequestSchema = z.object({refreshToken: z.string().min(1).max(512)});
+export const passwordChangeSchema = z.object({currentPassword: passwordSchema, newPassword: newPasswordSchema});
+export const userChangesSchema = z.object({displayName: nameSchema, locale: localeSchema}).partial();
+
+export const sessionSchema = z.object({accessToken: z.string(), refreshToken: z.string(), expiresAt: z.string(), userId: z.string()});
+
+export const userSchema = recordSchema.extend({
+    email: z.string(),
+    displayName: z.string(),
+    locale: localeSchema,
+    role: roleSchema,
+    storageQuotaBytes: z.number(),
+    storageUsedBytes: z.number(),
+});

@@ -1,0 +1,24 @@
+import {z} from 'zod';
+import {alertSchema} from './alerts.js';
+import {screenSchema} from './screens.js';
+
+export const DASHBOARD_SCREEN_COUNT = 8;
+export const DASHBOARD_ALERT_COUNT = 5;
+
+/** Holds everything on the Dashboard, so that its launch time does not depend on the size of the account. */
+export const dashboardSchema = z.object({
+    screensTotal: z.number(),
+    screensOnline: z.number(),
+    screensOffline: z.number(),
+    // The first DASHBOARD_SCREEN_COUNT screens, online ones first and then by name.
+    screens: z.array(screenSchema),
+    assignedScreenCount: z.number(),
+    mediaCount: z.number(),
+    playsLast24h: z.number(),
+    // 24 values, oldest first, whose sum is playsLast24h.
+    playsPerHour: z.array(z.number()),
+    storageUsedBytes: z.number(),
+    storageQuotaBytes: z.number(),
+    unreadAlertCount: z.number(),
+    latestAlerts: z.array(alertSchema),
+});

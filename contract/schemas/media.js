@@ -1,0 +1,69 @@
+import {z} from 'zod';
+import {LIMITS} from '../limits.js';
+import {normalizeWebUrl} from '../webUrl.js';
+import {describeIssue, idSchema, nameSchema, recordSchema, textSchema} from './fields.js';
+
+const URL_MESSAGES = {
+    url_not_https: 'must use the https scheme',
+    url_invalid: 'must be a valid URL without credentials',
+    url_too_long: `must have at most ${LIMITS.urlLength} characters`,
+};
+
+export const webUrlSchema = textSchema.transform((text, context) => {
+    const {url, reason} = normalizeWebUrl(text);
+
+    if (reason) {
+        context.addIssue({code: 'custom', ...describeIssue(reason, URL_MESSAGES[reason])});
+    }
+
+    return url;
+});
+
+export const folderSchema = recordSchema.extend({parentId: z.string().nullable(), name: z.string()});
+export const folderRequestSchema = z.object({name: nameSchema, parentId: idSchema.nullish()});
+export const folderChangesSchema = folderRequestSchema.partial();
+
+export const mediaTypeSchema = z.enum(['image', 'video', 'webpage']);
+
+/** The fields that a MediaItem and an item of the player's config message share. */
+export const mediaSourceSchema = z.object({
+    type: mediaTypeSchema,
+    // For a web page, its own address. For a file, its rendition; null until the first one is ready.
+    url: z.string().nullable(),
+    width: z.number().nullable(),
+    height: z.number().nullable(),
+    // Web pages only, null until the first render: a sandboxed frame, or the server's picture.
+    displayMode: z.enum(['live', 'snapshot']).nullish(),
+    snapshotUrls: z.object({landscape: z.string(), portrait: z.string()}).nullish(),
+});
+
+export const mediaItemSchema = recordSchema.extend({
+    ...mediaSourceSchema.shape,
+    folderId: z.string().nullable(),
+    name: z.string(),
+    thumbnailUrl: z.string().nullable(),
+    sizeBytes: z.number(),
+    durationSec: z.number().nullable(),
+    hideOverlays: z.boolean(),
+    uploadedAt: z.string(),
+    status: z.enum(['uploading', 'processing', 'ready', 'failed']),
+    // True while a ready item's replacement, rotation or new render is processed; the current file plays meanwhile.
+    updatePending: z.boolean(),
+    // Why the item failed or, on a ready item, why its latest update did.
+    failureCode: z.string().nullable(),
+});
+
+export const webPageRequestSchema = z.object({
+    type: z.literal('webpage'),
+    url: webUrlSchema,
+    name: nameSchema,
+    folderId: idSchema.nullish(),
+    hideOverlays: z.boolean().default(false),
+});
+
+/** `url` and `hideOverlays` apply to web pages only. */
+export const mediaChangesSchema = z
+    .object({name: nameSchema, folderId: idSchema.nullable(), url: webUrlSchema, hideOverlays: z.boolean()})
+    .partial();
+
+export const mediaRotationSchema = z.object({degrees: z.literal([90, 180, 270])});

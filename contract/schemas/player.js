@@ -1,0 +1,52 @@
+import {z} from 'zod';
+import {LIMITS} from '../limits.js';
+import {idSchema, instantSchema, localeSchema, textSchema} from './fields.js';
+import {mediaSourceSchema} from './media.js';
+import {scheduleSchema} from './schedule.js';
+import {screenConfigSchema} from './screens.js';
+
+const MAX_PLAY_DURATION_MS = 86_400_000;
+
+const resolutionSchema = z
+    .string()
+    .overwrite((resolution) => resolution.replace(/\s/g, '').replace(/[X×]/, 'x'))
+    .regex(/^[1-9]\d{0,4}x[1-9]\d{0,4}$/, 'must be WIDTHxHEIGHT, such as 1920x1080');
+
+export const playerRegistrationRequestSchema = z.object({playerVersion: textSchema.min(1).max(64), resolution: resolutionSchema});
+export const playerRegistrationSchema = z.object({playerToken: z.string(), pairingCode: z.string(), expiresAt: z.string()});
+
+/** The messages that a player sends on `/player/socket`. */
+export const playerMessageSchema = z.discriminatedUnion('type', [
+    playerRegistrationRequestSchema.extend({type: z.literal('hello'), playerToken: z.string().max(512)}),
+    z.object({type: z.literal('heartbeat')}),
+    z.object({type: z.literal('configApplied'), configVersion: z.int32().min(0)}),
+    // Sent after the first config of each connection, and whenever a value changes.
+    z.object({type: z.literal('status'), resolution: resolutionSchema, soundBlocked: z.boolean(), offlineCapable: z.boolean()}),
+]);
+
+const playerItemSchema = mediaSourceSchema.extend({mediaId: z.string(), durationSec: z.number()});
+
+/** The messages that the server sends on `/player/socket`. */
+export const playerServerMessageSchema = z.discriminatedUnion('type', [
+    // Sent after the hello of a paired player, at pairing, and on each change. It lists only ready media.
+    screenConfigSchema.extend({
+        type: z.literal('config'),
+        serverTime: z.string(),
+        // The locale of the user who paired the screen.
+        locale: localeSchema,
+        playlists: z.array(z.object({id: z.string(), schedule: scheduleSchema.nullable(), items: z.array(playerItemSchema)})),
+        overrideItem: playerItemSchema.nullable(),
+    }),
+    // The reply to each heartbeat, also before pairing.
+    z.object({type: z.literal('heartbeatAck'), serverTime: z.string()}),
+    z.object({type: z.literal('command'), name: z.enum(['restart', 'identify', 'screenshot'])}),
+    // The token is unknown: the screen was unpaired, its player was replaced, or the registration was purged.
+    z.object({type: z.literal('unpaired')}),
+]);
+
+export const playBatchSchema = z.object({
+    batchId: textSchema.min(1).max(128),
+    plays: z
+        .array(z.object({mediaId: idSchema, startedAt: instantSchema, durationMs: z.number().min(0).max(MAX_PLAY_DURATION_MS)}))
+        .max(LIMITS.playsPerBatch),
+});

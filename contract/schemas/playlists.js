@@ -1,0 +1,30 @@
+import {z} from 'zod';
+import {LIMITS} from '../limits.js';
+import {createIdListSchema, describeIssue, idSchema, instantSchema, nameSchema, recordSchema} from './fields.js';
+import {scheduleSchema} from './schedule.js';
+
+export const playlistSchema = recordSchema.extend({
+    name: z.string(),
+    updatedAt: z.string(),
+    items: z.array(z.object({id: z.string(), mediaId: z.string(), position: z.number(), durationSec: z.number()})),
+    schedule: scheduleSchema.nullable(),
+    // Derived from the screens. A change made on a screen sends no playlist event, so live clients derive it too.
+    screenIds: z.array(z.string()),
+});
+
+export const playlistRequestSchema = z.object({
+    name: nameSchema,
+    items: z
+        // The maximum and the default of durationSec depend on the media: see getItemDurationRange.
+        .array(z.object({mediaId: idSchema, durationSec: z.int().min(1).optional()}))
+        .refine((items) => items.length > 0, describeIssue('playlist_empty', 'must contain at least one item'))
+        .refine(
+            (items) => items.length <= LIMITS.playlistItems,
+            describeIssue('playlist_too_long', `must contain at most ${LIMITS.playlistItems} items`),
+        ),
+    schedule: scheduleSchema.nullish(),
+    screenIds: createIdListSchema(LIMITS.screensPerAccount).optional(),
+    keepExisting: z.boolean().optional(),
+});
+
+export const playlistChangesSchema = playlistRequestSchema.extend({updatedAt: instantSchema}).partial();

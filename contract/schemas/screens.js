@@ -1,0 +1,85 @@
+import {z} from 'zod';
+import {RESIZE_MODES, ROTATIONS} from '../geometry.js';
+import {LIMITS} from '../limits.js';
+import {PAIRING_CODE_LENGTH} from '../protocol.js';
+import {createIdListSchema, describeIssue, idSchema, instantSchema, nameSchema, recordSchema, timeZoneSchema} from './fields.js';
+import {scheduleSchema} from './schedule.js';
+
+export const screenStatusSchema = z.enum(['online', 'offline', 'pending']);
+
+export const pairingCodeSchema = z
+    .string()
+    .trim()
+    .toUpperCase()
+    .refine(
+        (code) => code.length === PAIRING_CODE_LENGTH && /^[A-Z0-9]+$/.test(code),
+        describeIssue('pairing_code_format', `must be ${PAIRING_CODE_LENGTH} characters from A-Z and 0-9`),
+    );
+
+/** The fields that a Screen and the player's config message share. */
+export const screenConfigSchema = z.object({
+    name: z.string(),
+    rotation: z.literal(ROTATIONS),
+    resizeMode: z.enum(RESIZE_MODES),
+    soundEnabled: z.boolean(),
+    timeZone: z.string(),
+    playlistId: z.string().nullable(),
+    additionalPlaylistIds: z.array(z.string()),
+    contentOverride: z.object({mediaId: z.string(), expiresAt: z.string().nullable()}).nullable(),
+    configVersion: z.number(),
+});
+
+export const screenSchema = recordSchema.extend({
+    ...screenConfigSchema.shape,
+    status: screenStatusSchema,
+    // A heartbeat changes lastSeenAt without raising the revision or sending an event.
+    lastSeenAt: z.string(),
+    operatingHours: scheduleSchema.nullable(),
+    playerVersion: z.string(),
+    updateAvailable: z.boolean(),
+    // The panel's own size, such as "1920x1080", whatever the rotation.
+    resolution: z.string(),
+    soundBlocked: z.boolean(),
+    // Null until the player reports it.
+    offlineCapable: z.boolean().nullable(),
+    screenshotUrl: z.string().nullable(),
+    screenshotThumbnailUrl: z.string().nullable(),
+    screenshotAt: z.string().nullable(),
+    configChangedAt: z.string(),
+    appliedConfigVersion: z.number(),
+});
+
+export const screenChangesSchema = screenConfigSchema
+    .pick({rotation: true, resizeMode: true, soundEnabled: true})
+    .extend({
+        name: nameSchema,
+        timeZone: timeZoneSchema,
+        playlistId: idSchema.nullable(),
+        additionalPlaylistIds: createIdListSchema(LIMITS.additionalPlaylists),
+        contentOverride: z.object({mediaId: idSchema, expiresAt: instantSchema.nullable().default(null)}).nullable(),
+        operatingHours: scheduleSchema.nullable(),
+    })
+    .partial();
+
+/** The body of `POST /screens/restart`. */
+export const screenSelectionSchema = z.object({screenIds: createIdListSchema(LIMITS.screensPerAccount).min(1)});
+export const bulkRestartResponseSchema = z.object({restartedScreenIds: z.array(z.string()), offlineScreenIds: z.array(z.string())});
+
+/** The body of `PATCH /screens`, whose response is one page with every updated screen. */
+export const bulkScreenChangesSchema = screenSelectionSchema.extend({
+    changes: screenChangesSchema.refine(({name}) => name === undefined, {message: 'cannot be set on several screens', path: ['name']}),
+});
+
+/** With `screenId`, the code's player replaces that screen's player and the other fields are ignored. */
+export const pairingRequestSchema = z
+    .object({
+        code: pairingCodeSchema,
+        name: nameSchema.optional(),
+        playlistId: idSchema.nullish(),
+        timeZone: timeZoneSchema.optional(),
+        screenId: idSchema.optional(),
+    })
+    .refine(
+        ({name, screenId}) => name !== undefined || screenId !== undefined,
+        describeIssue('name_required', 'is required without screenId', ['name']),
+    );

@@ -1,0 +1,85 @@
+// Uses only numeric Intl.DateTimeFormat output. Time zone libraries need `longOffset`, which Hermes and the Chromium of older TVs lack.
+
+export const MS_PER_MINUTE = 60_000;
+
+// Every UTC offset in use, and every transition between two, is a multiple of 15 minutes.
+const OFFSET_INTERVAL_MS = 15 * MS_PER_MINUTE;
+const zoneCache = new Map();
+
+function createFormatter(timeZone) {
+    return new Intl.DateTimeFormat('en-US', {
+        timeZone,
+        hour12: false,
+        year: 'numeric',
+        month: 'numeric',
+        day: 'numeric',
+        hour: 'numeric',
+        minute: 'numeric',
+    });
+}
+
+function floorToOffsetInterval(instantMs) {
+    return Math.floor(instantMs / OFFSET_INTERVAL_MS) * OFFSET_INTERVAL_MS;
+}
+
+function getUtcOffsetMs(instantMs, timeZone) {
+    if (!zoneCache.has(timeZone)) {
+        zoneCache.set(timeZone, {formatter: createFormatter(timeZone), intervalStartMs: null, offsetMs: 0});
+    }
+
+    const zone = zoneCache.get(timeZone);
+    const intervalStartMs = floorToOffsetInterval(instantMs);
+
+    if (zone.intervalStartMs !== intervalStartMs) {
+        const [month, day, year, hour, minute] = zone.formatter.format(intervalStartMs).match(/\d+/g).map(Number);
+
+        // With hour12 false, some engines print midnight as hour 24.
+        zone.offsetMs = Date.UTC(year, month - 1, day, hour % 24, minute) - intervalStartMs;
+        zone.intervalStartMs = intervalStartMs;
+    }
+
+    return zone.offsetMs;
+}
+
+/**
+ * @param {Date | number} instant
+ * @returns {{date: string, minuteOfDay: number}} The wall-clock date and time in `timeZone`.
+ */
+export function getZonedTime(instant, timeZone) {
+    const wallClock = new Date(Number(instant) + getUtcOffsetMs(Number(instant), timeZone));
+
+    return {date: wallClock.toISOString().slice(0, 10), minuteOfDay: wallClock.getUTCHours() * 60 + wallClock.getUTCMinutes()};
+}
+
+/** Returns the first instant of the local day that contains `instant`, and the first instant of the next one. */
+export function getZonedDayBounds(instant, timeZone) {
+    const {date} = getZonedTime(instant, timeZone);
+    let startMs = floorToOffsetInterval(Number(instant));
+    let endMs = startMs;
+
+    while (getZonedTime(startMs - OFFSET_INTERVAL_MS, timeZone).date === date) {
+        startMs -= OFFSET_INTERVAL_MS;
+    }
+
+    while (getZonedTime(endMs, timeZone).date === date) {
+        endMs += OFFSET_INTERVAL_MS;
+    }
+
+    return {startMs, endMs};
+}
+
+/** Returns the IANA name with its case corrected, or null when `timeZone` is unknown. */
+export function normalizeTimeZone(timeZone) {
+    if (!/^[a-z]/i.test(timeZone)) {
+        return null;
+    }
+
+    try {
+        const resolvedName = createFormatter(timeZone).resolvedOptions().timeZone;
+
+        // ICU resolves some current names to older aliases (Europe/Kyiv to Europe/Kiev); those stay as given.
+        return resolvedName.toLowerCase() === timeZone.toLowerCase() ? resolvedName : timeZone;
+    } catch {
+        return null;
+    }
+}
