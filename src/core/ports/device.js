@@ -1,0 +1,40 @@
+/**
+ * @typedef {object} Biometrics
+ * @property {() => Promise<'faceId' | 'touchId' | 'generic' | null>} getSensorType Null when no sensor is available or enrolled.
+ * @property {(labels: {promptMessage: string, cancelLabel: string}) => Promise<boolean>} authenticateUser False on cancel and on failure.
+ */
+
+/**
+ * @typedef {object} Connectivity
+ * @property {(listener: (isConnected: boolean) => void) => (() => void)} subscribe Reports the current state soon after the call, then each change.
+ */
+
+/**
+ * @typedef {object} AppLifecycle
+ * @property {() => boolean} isForeground
+ * @property {(listener: (isForeground: boolean) => void) => (() => void)} subscribe Reports each change. A system prompt over the app is not one.
+ */
+
+/**
+ * @typedef {object} Haptics
+ * @property {(type: 'selection' | 'impact' | 'success' | 'warning') => void} triggerFeedback
+ */
+
+/**
+ * @typedef {object} WakeLock
+ * @property {(isActive: boolean) => void} setActive Keeps the display on while true.
+ */
+
+/**
+ * @typedef {object} DeviceInfo
+ * @property {() => string} getLanguageTag The device's first language, such as "ro-RO".
+ * @property {() => string} getTimeZone An IANA name.
+ * @property {() => string} getAppVersion Such as "1.0.0 (1)".
+ * @property {() => string} getModel
+ */
+
+/**
+ * @typedef {object} SystemLinks
+ * @property {(url: string) => Promise<void>} openUrl
+ * @property {() => Promise<void>} openAppSettings
+ */
