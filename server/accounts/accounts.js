@@ -1,0 +1,23 @@
+import {hashPassword} from '../auth/passwords.js';
+import {insertUser} from './users.js';
+
+const DEFAULT_QUOTA_BYTES = 5_000_000_000;
+
+/** Creates an account with its first operator. Resolves to `{accountId, userId}`. */
+export async function createAccount(database, {email, displayName, password, locale, quotaBytes = DEFAULT_QUOTA_BYTES}) {
+    const passwordHash = await hashPassword(password);
+
+    return database.runTransaction(async (transaction) => {
+        const {id: accountId} = await transaction.queryRow('INSERT INTO accounts (storage_quota_bytes) VALUES ($1) RETURNING id', [
+            quotaBytes,
+        ]);
+        const userId = await insertUser(transaction, {accountId, email, displayName, role: 'operator', passwordHash, locale});
+
+        return {accountId, userId};
+    });
+}
+
+/** Resolves to the new user's id. */
+export async function addAccountUser(database, {password, ...user}) {
+    return insertUser(database, {...user, passwordHash: await hashPassword(password)});
+}

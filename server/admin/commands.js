@@ -1,0 +1,89 @@
+import {emailSchema, nameSchema, roleSchema} from '@vitrina/contract';
+import {z} from 'zod';
+import {addAccountUser, createAccount} from '../accounts/accounts.js';
+import {setStorageQuota} from '../accounts/storage.js';
+import {deleteUser, findUserByEmail, replacePassword} from '../accounts/users.js';
+import {hashPassword} from '../auth/passwords.js';
+
+const byteCountSchema = z.string().trim().regex(/^\d+$/, 'must be a whole number of bytes').transform(Number).pipe(z.int().min(1));
+
+async function requireUser(database, email) {
+    const user = await findUserByEmail(database, email);
+
+    if (!user) {
+        throw new Error(`No user has email ${email}`);
+    }
+
+    return user;
+}
+
+/** Each `execute` resolves to the line that the command prints. */
+export const COMMANDS = {
+    'create-account': {
+        options: {email: emailSchema, name: nameSchema, 'quota-bytes': byteCountSchema.optional()},
+        async execute({database, options, readPassword}) {
+            await createAccount(database, {
+                email: options.email,
+                displayName: options.name,
+                quotaBytes: options['quota-bytes'],
+                password: await readPassword(),
+            });
+
+            return `Created an account with operator ${options.email}`;
+        },
+    },
+    'add-user': {
+        options: {
+            'account-email': emailSchema,
+            email: emailSchema,
+            name: nameSchema,
+            role: z.string().trim().toLowerCase().pipe(roleSchema),
+        },
+        async execute({database, options, readPassword}) {
+            const {accountId} = await requireUser(database, options['account-email']);
+
+            await addAccountUser(database, {
+                accountId,
+                email: options.email,
+                displayName: options.name,
+                role: options.role,
+                password: await readPassword(),
+            });
+
+            return `Added ${options.role} ${options.email}`;
+        },
+    },
+    'reset-password': {
+        options: {email: emailSchema},
+        async execute({database, options, readPassword}) {
+            const user = await requireUser(database, options.email);
+            const passwordHash = await hashPassword(await readPassword());
+
+            await database.runTransaction((transaction) => replacePassword(transaction, {userId: user.id, passwordHash}));
+
+            return `Reset the password of ${options.email} and revoked its sessions`;
+        },
+    },
+    'remove-user': {
+        options: {email: emailSchema},
+        async execute({database, options}) {
+            const user = await requireUser(database, options.email);
+
+            await database.runAccountTransaction(user.accountId, (transaction) => deleteUser(transaction, user));
+
+            return `Removed ${options.email}`;
+        },
+    },
+    'set-quota': {
+        options: {email: emailSchema, 'quota-bytes': byteCountSchema},
+        async execute({database, options: {email, 'quota-bytes': quotaBytes}}) {
+            const {accountId} = await requireUser(database, email);
+
+            await database.runAccountTransaction(accountId, (transaction) =>
+                setStorageQuota(transaction, {accountId, quotaBytes, now: new Date()}),
+            );
+
+            return `Set the quota of the account of ${email} to ${quotaBytes} bytes`;
+        },
+    },
+};

@@ -1,0 +1,65 @@
+import path from 'node:path';
+import {fileURLToPath} from 'node:url';
+import dotenv from 'dotenv';
+import {z} from 'zod';
+
+export const ROOT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
+
+const listSchema = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
+
+const environmentSchema = z.object({
+    DATABASE_URL: z.string({error: 'is required, for example postgres://user:password@127.0.0.1:5432/vitrina'}),
+    HOST: z.string().default('127.0.0.1'),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    PUBLIC_URL: z.url({protocol: /^https?$/, error: 'must be an http or https URL'}).optional(),
+    MEDIA_DIRECTORY: z.string().default('data/media'),
+    TRUSTED_PROXIES: listSchema.default([]),
+    SIGNUP_ENABLED: z.stringbool().default(false),
+    LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+    CHROMIUM_PATH: z.string().optional(),
+    WEB_PAGE_ALLOWED_HOSTS: listSchema.default([]),
+    APNS_KEY_PATH: z.string().optional(),
+    APNS_KEY_ID: z.string().optional(),
+    APNS_TEAM_ID: z.string().optional(),
+    APNS_TOPIC: z.string().default('com.vitrina.app'),
+    APNS_URL: z.url({protocol: /^https$/}).default('https://api.push.apple.com'),
+});
+
+/** Adds the variables of `.env` that the environment does not define. */
+export function loadEnvironmentFile() {
+    dotenv.config({path: path.join(ROOT_DIRECTORY, '.env'), quiet: true});
+}
+
+/** Validates the environment variables. An empty variable counts as unset. */
+export function parseConfig(environment) {
+    const entries = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
+    const {data: variables, error} = environmentSchema.safeParse(Object.fromEntries(entries));
+
+    if (error) {
+        throw new Error(error.issues.map((issue) => `${issue.path[0]}: ${issue.message}`).join('\n'));
+    }
+
+    if (variables.APNS_KEY_PATH && !(variables.APNS_KEY_ID && variables.APNS_TEAM_ID)) {
+        throw new Error('APNS_KEY_PATH requires APNS_KEY_ID and APNS_TEAM_ID');
+    }
+
+    return {
+        databaseUrl: variables.DATABASE_URL,
+        host: variables.HOST,
+        port: variables.PORT,
+        publicUrl: variables.PUBLIC_URL?.replace(/\/+$/, ''),
+        mediaDirectory: path.resolve(ROOT_DIRECTORY, variables.MEDIA_DIRECTORY),
+        trustedProxies: variables.TRUSTED_PROXIES,
+        isSignupEnabled: variables.SIGNUP_ENABLED,
+        logLevel: variables.LOG_LEVEL,
+        chromiumPath: variables.CHROMIUM_PATH,
+        webPageAllowedHosts: variables.WEB_PAGE_ALLOWED_HOSTS,
+        apns: variables.APNS_KEY_PATH && {
+            keyPath: variables.APNS_KEY_PATH,
+            keyId: variables.APNS_KEY_ID,
+            teamId: variables.APNS_TEAM_ID,
+            topic: variables.APNS_TOPIC,
+            url: variables.APNS_URL,
+        },
+    };
+}

@@ -1,0 +1,90 @@
+import os from 'node:os';
+import pg from 'pg';
+import {ApiError} from '../http/apiError.js';
+
+// pg takes its default role from USER, which services and containers often leave unset.
+pg.defaults.user ??= os.userInfo().username;
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+pg.types.setTypeParser(pg.types.builtins.DATE, String);
+
+const POOL_SIZE = 10;
+// SQLSTATE classes: connection exception, transaction rollback, insufficient resources and operator intervention.
+const TRANSIENT_ERROR_CODE = /^(08|40|53|57)/;
+
+export function createConnectionOptions(databaseUrl) {
+    return {connectionString: databaseUrl, application_name: 'vitrina', connectionTimeoutMillis: 10_000, keepAlive: true};
+}
+
+export function createPool(databaseUrl, maxConnectionCount) {
+    const pool = new pg.Pool({...createConnectionOptions(databaseUrl), max: maxConnectionCount});
+    // A lost connection also rejects its pending query, and the pool replaces it. Without a listener the event would end the process.
+    const ignoreError = () => {};
+
+    pool.on('error', ignoreError);
+    pool.on('connect', (client) => client.on('error', ignoreError));
+
+    return pool;
+}
+
+function throwUnavailableError(cause) {
+    throw new ApiError('service_unavailable', 'The database is unavailable', undefined, {cause});
+}
+
+function createExecutor(sendQuery) {
+    const query = (statement, values) =>
+        sendQuery(statement, values).catch((error) =>
+            error instanceof pg.DatabaseError && error.severity !== 'FATAL' && !TRANSIENT_ERROR_CODE.test(error.code)
+                ? Promise.reject(error)
+                : throwUnavailableError(error),
+        );
+
+    return {
+        query,
+        queryRows: async (statement, values) => (await query(statement, values)).rows,
+        /** Resolves to the first row, or undefined. */
+        queryRow: async (statement, values) => (await query(statement, values)).rows[0],
+    };
+}
+
+/** The database and each transaction are both an "executor": an object with query, queryRows and queryRow. */
+export function createDatabase(databaseUrl) {
+    const pool = createPool(databaseUrl, POOL_SIZE);
+
+    async function executeTransaction(beginStatement, operation) {
+        const client = await pool.connect().catch(throwUnavailableError);
+        const commitCallbacks = [];
+        const transaction = {...createExecutor(client.query.bind(client)), afterCommit: (callback) => commitCallbacks.push(callback)};
+        let result;
+
+        try {
+            await transaction.query(beginStatement);
+            result = await operation(transaction);
+            await transaction.query('COMMIT');
+            client.release();
+        } catch (error) {
+            await client.query('ROLLBACK').then(() => client.release(), client.release);
+            throw error;
+        }
+
+        await Promise.all(commitCallbacks.map((callback) => callback()));
+
+        return result;
+    }
+
+    return {
+        ...createExecutor(pool.query.bind(pool)),
+
+        /** `operation` must query only through its transaction: waiting for a second connection can exhaust the pool. */
+        runTransaction: (operation) => executeTransaction('BEGIN', operation),
+
+        /**
+         * A transaction that first locks the account. Every write to an account's screens, playlists, folders and media runs in one, so
+         * limits and references are checked atomically and multi-row updates cannot deadlock.
+         */
+        runAccountTransaction: (accountId, operation) =>
+            executeTransaction(`BEGIN; SELECT FROM accounts WHERE id = ${pg.escapeLiteral(accountId)} FOR NO KEY UPDATE`, operation),
+
+        close: () => pool.end(),
+    };
+}

@@ -1,0 +1,20 @@
+import {eventAuthenticationSchema} from '@vitrina/contract';
+import {parseMessage} from '../http/sockets.js';
+import {createEventHub} from './eventHub.js';
+
+const AUTHENTICATION_TIMEOUT_MS = 15_000;
+
+export async function registerEventRoutes(app, context) {
+    const hub = createEventHub(context);
+
+    // The first message carries the token: a browser cannot set a header on a WebSocket, and proxies log URLs.
+    app.get('/events', {websocket: true, config: {access: 'public'}}, (socket) => {
+        const timer = setTimeout(() => socket.terminate(), AUTHENTICATION_TIMEOUT_MS);
+
+        socket.once('close', () => clearTimeout(timer));
+        socket.once('message', (data) => {
+            clearTimeout(timer);
+            hub.authenticateSocket(socket, parseMessage(data, eventAuthenticationSchema)?.accessToken ?? '');
+        });
+    });
+}

@@ -1,0 +1,112 @@
+import {randomBytes, randomUUID} from 'node:crypto';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import {ApiError} from '../http/apiError.js';
+
+const CLEANUP_INTERVAL_MS = 2_000;
+const CLEANUP_BATCH_SIZE = 1_000;
+
+/**
+ * The media directory. A file's key is "<area>/<random name>"; only the area `public` is served.
+ *
+ * The table `unreferenced_files` lists every file that no record refers to, from before it is written until a transaction retains it, and
+ * again after a transaction releases it. So a crash orphans no file, and cleanup never deletes a file that this database did not create.
+ */
+export function createFileStorage({config, database, livenessLocks, scheduler, getPublicUrl}) {
+    const ownerId = randomUUID();
+    const keysToRetry = new Set();
+    const listDeadOwnerIds = livenessLocks.createDeadOwnerDetector('SELECT owner_id FROM unreferenced_files');
+    const getFilePath = (key) => path.join(config.mediaDirectory, key);
+
+    function deleteUnreferencedFiles(condition, values) {
+        return database.runTransaction(async (transaction) => {
+            const rows = await transaction.queryRows(
+                `DELETE FROM unreferenced_files
+                 WHERE key IN (SELECT key FROM unreferenced_files WHERE ${condition} LIMIT ${CLEANUP_BATCH_SIZE} FOR UPDATE SKIP LOCKED)
+                 RETURNING key`,
+                values,
+            );
+
+            await Promise.all(rows.map(({key}) => fs.rm(getFilePath(key), {force: true})));
+        });
+    }
+
+    /** Deletes those of `keys` that are unreferenced. Never rejects: the periodic task retries. */
+    async function discardFiles(keys) {
+        if (keys.length > 0) {
+            keys.forEach((key) => keysToRetry.delete(key));
+            await deleteUnreferencedFiles('key = ANY($1)', [keys]).catch(() => keys.forEach((key) => keysToRetry.add(key)));
+        }
+    }
+
+    async function syncPath(filePath) {
+        const handle = await fs.open(filePath, 'r');
+
+        await handle.sync().finally(() => handle.close());
+    }
+
+    livenessLocks.acquireLock(ownerId);
+    scheduler.addTask('deleteUnreferencedFiles', CLEANUP_INTERVAL_MS, async () => {
+        await deleteUnreferencedFiles('delete_after <= now() OR owner_id = ANY($1)', [await listDeadOwnerIds()]);
+        await discardFiles([...keysToRetry]);
+    });
+
+    return {
+        getFilePath,
+
+        /** Returns null for a null `key`. */
+        getFileUrl: (key) => key && `${getPublicUrl()}/files/${key.slice('public/'.length)}`,
+
+        /**
+         * Calls `operation(reserveFile)`, then deletes each reserved file that no committed transaction retained.
+         * `reserveFile(area, extension)` resolves to the key of a file that the caller may then write.
+         */
+        async runWithFiles(operation) {
+            const keys = [];
+
+            async function reserveFile(area, extension) {
+                const key = `${area}/${randomBytes(16).toString('hex')}.${extension}`;
+
+                await fs.mkdir(getFilePath(area), {recursive: true});
+                keys.push(key);
+                await database.query("INSERT INTO unreferenced_files VALUES ($1, $2, now() + interval '1 day')", [key, ownerId]);
+
+                return key;
+            }
+
+            try {
+                return await operation(reserveFile);
+            } finally {
+                await discardFiles(keys);
+            }
+        },
+
+        /** Flushes the files and their directory entries to disk. Call it before the transaction that retains them. */
+        async syncFiles(keys) {
+            await Promise.all([...new Set([...keys, ...keys.map((key) => path.dirname(key))])].map((key) => syncPath(getFilePath(key))));
+        },
+
+        /** Marks reserved files as referenced, in the transaction that stores their keys. */
+        async retainFiles(transaction, keys) {
+            const {rowCount} = await transaction.query('DELETE FROM unreferenced_files WHERE key = ANY($1)', [keys]);
+
+            if (rowCount !== keys.length) {
+                throw new ApiError('service_unavailable', 'A file reservation expired while the database was unavailable');
+            }
+        },
+
+        /** Deletes files `delayMs` after the commit of the transaction that removes their keys. Ignores null keys. */
+        async releaseFiles(transaction, nullableKeys, {delayMs = 0} = {}) {
+            const keys = nullableKeys.filter(Boolean);
+
+            await transaction.query(
+                `INSERT INTO unreferenced_files SELECT unnest($1::text[]), NULL, now() + $2 * interval '1 millisecond' ON CONFLICT DO NOTHING`,
+                [keys, delayMs],
+            );
+
+            if (delayMs === 0) {
+                transaction.afterCommit(() => discardFiles(keys));
+            }
+        },
+    };
+}

@@ -1,0 +1,81 @@
+import cors from '@fastify/cors';
+import etag from '@fastify/etag';
+import helmet from '@fastify/helmet';
+import websocket from '@fastify/websocket';
+import Fastify, {LogController} from 'fastify';
+import {validatorCompiler} from 'fastify-type-provider-zod';
+import {registerAccessControl} from '../auth/accessControl.js';
+import {FEATURES} from '../features.js';
+import {ApiError} from './apiError.js';
+import {handleError} from './errorHandler.js';
+import {registerOpenApi} from './openApi.js';
+
+const SOCKET_IDLE_TIMEOUT_MS = 120_000;
+const SHUTDOWN_TIMEOUT_MS = 60_000;
+
+export function createApp(config) {
+    return Fastify({
+        // Only these fields of an error are logged: others, such as a PostgreSQL error's detail, can hold stored values.
+        logger: {level: config.logLevel, serializers: {err: ({code, message, stack}) => ({code, message, stack})}},
+        logController: new LogController({disableRequestLogging: true}),
+        trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+        bodyLimit: 1_000_000,
+        connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
+        return503OnClosing: false,
+        frameworkErrors: handleError,
+    });
+}
+
+/** Lets requests in flight finish at shutdown, and closes each keep-alive connection as soon as it is idle. */
+function drainConnections(server) {
+    const idleTimer = setInterval(() => server.closeIdleConnections(), 50).unref();
+    const shutdownTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
+
+    server.once('close', () => {
+        clearInterval(idleTimer);
+        clearTimeout(shutdownTimer);
+    });
+}
+
+/** Registers the shared plugins and hooks, then each feature. */
+export function registerFeatures(app, context) {
+    app.setValidatorCompiler(validatorCompiler);
+    // Response schemas document the API. Tests check each response against them; checking here would double the cost of a list.
+    app.setSerializerCompiler(() => (payload) => JSON.stringify(payload));
+    app.setErrorHandler(handleError);
+    app.setNotFoundHandler((request) => {
+        throw new ApiError('not_found', `No ${request.method} route matches the path`);
+    });
+
+    // No cookies are used, so any origin may call the API with a bearer token.
+    app.register(cors, {
+        methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+        exposedHeaders: ['ETag', 'Retry-After'],
+        maxAge: 86_400,
+    });
+    app.register(helmet, {
+        crossOriginResourcePolicy: {policy: 'cross-origin'},
+        strictTransportSecurity: {includeSubDomains: false},
+        // A server on a local network is reached over plain HTTP.
+        contentSecurityPolicy: {directives: {upgradeInsecureRequests: null}},
+    });
+    app.register(etag);
+    app.register(websocket, {
+        options: {maxPayload: 4_096, closeTimeout: 2_000},
+        errorHandler: (_error, socket) => socket.terminate(),
+    });
+    registerOpenApi(app);
+
+    app.addHook('preClose', async () => drainConnections(app.server));
+    app.addHook('onRequest', async (request, reply) => {
+        reply.header('cache-control', 'no-store');
+
+        // HTTP clients commonly declare a Content-Type on a request without a body, which Fastify would refuse.
+        if (!request.headers['transfer-encoding'] && !Number(request.headers['content-length'])) {
+            delete request.headers['content-type'];
+        }
+    });
+    registerAccessControl(app, context);
+
+    FEATURES.forEach((registerRoutes) => app.register(registerRoutes, context));
+}

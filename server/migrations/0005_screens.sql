@@ -1,0 +1,41 @@
+-- What operators set.
+CREATE TABLE screens (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+    revision bigint NOT NULL DEFAULT 1,
+    name text COLLATE natural_order NOT NULL,
+    rotation smallint NOT NULL DEFAULT 0,
+    resize_mode text NOT NULL DEFAULT 'fit',
+    sound_enabled boolean NOT NULL DEFAULT false,
+    time_zone text NOT NULL DEFAULT 'UTC',
+    locale text NOT NULL DEFAULT 'en',
+    playlist_id uuid,
+    additional_playlist_ids uuid[] NOT NULL DEFAULT '{}',
+    override_media_id uuid,
+    override_expires_at timestamptz,
+    operating_hours jsonb,
+    config_version integer NOT NULL DEFAULT 1,
+    config_changed_at timestamptz NOT NULL
+) WITH (fillfactor = 45);
+CREATE INDEX ON screens (account_id, name, id);
+
+-- What each screen's player reports. A separate table, so that heartbeats never wait for an operator's write.
+-- A Screen's revision is the sum of both rows' revisions.
+CREATE TABLE players (
+    screen_id uuid PRIMARY KEY REFERENCES screens ON DELETE CASCADE,
+    account_id uuid NOT NULL,
+    revision bigint NOT NULL DEFAULT 0,
+    token_hash bytea NOT NULL UNIQUE,
+    player_version text NOT NULL,
+    resolution text NOT NULL,
+    sound_blocked boolean NOT NULL DEFAULT false,
+    offline_capable boolean,
+    applied_config_version integer NOT NULL DEFAULT 0,
+    -- True from pairing until the player is next heard from.
+    is_pending boolean NOT NULL DEFAULT true,
+    last_seen_at timestamptz NOT NULL,
+    screenshot_key text,
+    screenshot_thumbnail_key text,
+    screenshot_at timestamptz
+) WITH (fillfactor = 45);
+CREATE INDEX ON players (account_id);

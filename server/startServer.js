@@ -1,0 +1,69 @@
+import {createChangeBus} from './database/changeBus.js';
+import {createDatabase} from './database/database.js';
+import {createLivenessLocks} from './database/livenessLocks.js';
+import {migrateDatabase} from './database/migrate.js';
+import {createPersistentConnection} from './database/persistentConnection.js';
+import {createFileStorage} from './files/fileStorage.js';
+import {createApp, registerFeatures} from './http/app.js';
+import {createJobRunner} from './jobs/jobRunner.js';
+import {createScheduler} from './jobs/scheduler.js';
+
+const SYSTEM_CLOCK = {now: () => new Date()};
+
+/**
+ * Migrates the database, then starts the HTTP server, the job workers and the periodic tasks.
+ *
+ * @param {object} options
+ * @param {object} options.config The result of parseConfig.
+ * @param {{now: () => Date}} [options.clock] The source of every stored or compared instant.
+ * @param {(app: import('fastify').FastifyInstance) => void} [options.configureApp] Runs before any route is registered.
+ */
+export async function startServer({config, clock = SYSTEM_CLOCK, configureApp}) {
+    await migrateDatabase(config.databaseUrl);
+
+    const app = createApp(config);
+    const logger = app.log;
+    const database = createDatabase(config.databaseUrl);
+    const connection = createPersistentConnection({databaseUrl: config.databaseUrl, logger});
+    const livenessLocks = createLivenessLocks({connection, database});
+    const scheduler = createScheduler(logger);
+    const jobs = createJobRunner({config, database, livenessLocks, logger, scheduler});
+    let publicUrl = config.publicUrl;
+    let stopPromise;
+
+    const getPublicUrl = () => (publicUrl ??= app.listeningOrigin.replace(/\/\/(0\.0\.0\.0|\[::\])/, '//localhost'));
+
+    /** What each feature's `routes.js` receives. */
+    const context = {
+        config,
+        clock,
+        logger,
+        database,
+        scheduler,
+        jobs,
+        getPublicUrl,
+        bus: createChangeBus({connection, logger}),
+        files: createFileStorage({config, database, livenessLocks, scheduler, getPublicUrl}),
+        // Collection name to RecordSource: how `/events` reads changed records.
+        recordSources: new Map(),
+    };
+
+    async function stopServer() {
+        await Promise.all([scheduler.stop(), jobs.stop(), app.close()]);
+        await Promise.all([connection.close(), database.close()]);
+    }
+
+    try {
+        configureApp?.(app);
+        registerFeatures(app, context);
+        await connection.open();
+        await app.listen({host: config.host, port: config.port, backlog: 4096});
+        await jobs.start();
+        scheduler.start();
+    } catch (error) {
+        await stopServer();
+        throw error;
+    }
+
+    return {url: app.listeningOrigin, publicUrl: getPublicUrl(), context, stop: () => (stopPromise ??= stopServer())};
+}

@@ -1,0 +1,29 @@
+import {randomUUID} from 'node:crypto';
+import {addAccountUser, createAccount} from '../accounts/accounts.js';
+import {createSignedInClient} from './apiClient.js';
+
+function createCredentials() {
+    return {email: `${randomUUID().slice(0, 13)}@example.com`, password: randomUUID()};
+}
+
+/** Both functions resolve to a signed-in client that also has `accountId`. */
+export function createAccountFactory(database, baseUrl) {
+    return {
+        /** Creates a new account. */
+        async createOperator({quotaBytes, locale} = {}) {
+            const credentials = createCredentials();
+            const {accountId} = await createAccount(database, {...credentials, displayName: 'Ana Pop', quotaBytes, locale});
+
+            return Object.assign(await createSignedInClient(baseUrl, credentials), {accountId});
+        },
+
+        /** Adds a user to the account of another client. */
+        async addUser({accountId}, role) {
+            const credentials = createCredentials();
+
+            await addAccountUser(database, {...credentials, accountId, displayName: 'Kovács Béla', role});
+
+            return Object.assign(await createSignedInClient(baseUrl, credentials), {accountId});
+        },
+    };
+}
