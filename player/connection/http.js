@@ -1,0 +1,35 @@
+const REQUEST_TIMEOUT_MS = 30_000;
+
+/** The timeout also covers reading the response body. */
+export function fetchWithTimeout(url, options) {
+    const controller = new AbortController();
+
+    setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+
+    return fetch(url, {...options, signal: controller.signal});
+}
+
+/** Resolves to the response text. Rejects with an error that has `status` when the server refuses the request. */
+async function post(path, {playerToken, contentType = 'application/json', body}) {
+    const headers = {'Content-Type': contentType, ...(playerToken && {Authorization: `Bearer ${playerToken}`})};
+    const response = await fetchWithTimeout(path, {method: 'POST', headers, body});
+    const text = await response.text();
+
+    if (!response.ok) {
+        throw Object.assign(new Error(`POST ${path} responded with status ${response.status}: ${text}`), {status: response.status});
+    }
+
+    return text;
+}
+
+export async function postRegistration(playerInfo) {
+    return JSON.parse(await post('/player/register', {body: JSON.stringify(playerInfo)}));
+}
+
+export function postPlayBatch(playerToken, batch) {
+    return post('/player/plays', {playerToken, body: JSON.stringify(batch)});
+}
+
+export function postScreenshot(playerToken, jpegBlob) {
+    return post('/player/screenshot', {playerToken, contentType: jpegBlob.type, body: jpegBlob});
+}

@@ -1,0 +1,151 @@
+import {computeBackoffMs} from '@vitrina/contract';
+import {postRegistration} from './http.js';
+import {openPlayerSocket} from './socket.js';
+
+const STORE_KEY = 'session';
+// Time for the config of a last-moment pairing to reach the player, also from another server process.
+const EXPIRY_GRACE_MS = 3_000;
+
+/**
+ * Owns the player's identity: it registers, renews an expired pairing code, stores each config and starts again when unpaired.
+ *
+ * @param {object} options
+ * @param {() => {playerVersion: string, resolution: string}} options.getPlayerInfo
+ * @param {(state: {pairingCode: ?string, isUnreachable: boolean}) => void} options.onPairingChange Called only while unpaired.
+ * @param {(config: ?object) => void} options.onConfig Gets the stored config, each new one, and null when the player is not paired.
+ * @param {(isOnline: boolean) => void} options.onOnlineChange The player is online from the first config of a connection to its end.
+ * @param {(name: string) => void} options.onCommand
+ */
+export function createSession({store, clock, getPlayerInfo, onPairingChange, onConfig, onOnlineChange, onCommand}) {
+    // {playerToken, pairingCode, expiresAt}, and `config` once paired.
+    let registration = null;
+    let socket = null;
+    let isOnline = false;
+    let isExpiryConfirmed = false;
+    let isRegistering = false;
+    let pairingTimer;
+
+    function setOnline(nextIsOnline) {
+        if (isOnline !== nextIsOnline) {
+            isOnline = nextIsOnline;
+            onOnlineChange(isOnline);
+        }
+    }
+
+    function getCodeLifetimeMs() {
+        return registration ? Date.parse(registration.expiresAt) - clock.getTime() : 0;
+    }
+
+    function reportPairingState({isUnreachable}) {
+        if (!registration?.config) {
+            onPairingChange({pairingCode: !isUnreachable && getCodeLifetimeMs() > 0 ? registration.pairingCode : null, isUnreachable});
+        }
+    }
+
+    /** Stores and activates `replacement`, unless another tab of this browser has already stored a registration of its own. */
+    async function replaceRegistration(replacement) {
+        const previous = registration;
+        let selected = replacement;
+
+        await store.update(STORE_KEY, (stored) => {
+            selected = stored && stored.playerToken !== previous?.playerToken ? stored : replacement;
+
+            return selected;
+        });
+
+        // A config that arrived during the update has been stored after it, and stays.
+        if (registration === previous) {
+            activateRegistration(selected);
+        }
+    }
+
+    async function register(retryCount = 0) {
+        isRegistering = true;
+
+        const response = await postRegistration(getPlayerInfo()).catch(() => null);
+
+        if (response && !registration?.config) {
+            await replaceRegistration(response);
+        } else if (!registration) {
+            pairingTimer = setTimeout(() => register(retryCount + 1), computeBackoffMs(retryCount));
+        }
+
+        isRegistering = false;
+        reportPairingState({isUnreachable: !response});
+    }
+
+    /**
+     * Runs at each heartbeatAck of an unpaired player. The token is given up only after one connection has reported twice, a grace
+     * period apart, that the code has expired: until then it may belong to a screen whose config has not arrived.
+     */
+    function checkCodeExpiry() {
+        const lifetimeMs = getCodeLifetimeMs();
+
+        clearTimeout(pairingTimer);
+        reportPairingState({isUnreachable: false});
+
+        if (lifetimeMs > 0) {
+            pairingTimer = setTimeout(socket.sendHeartbeat, lifetimeMs);
+        } else if (!isExpiryConfirmed) {
+            pairingTimer = setTimeout(confirmExpiry, EXPIRY_GRACE_MS);
+        } else if (!isRegistering) {
+            register();
+        }
+    }
+
+    function confirmExpiry() {
+        isExpiryConfirmed = true;
+        socket.sendHeartbeat();
+    }
+
+    function handleMessage(message) {
+        if (message.serverTime) {
+            clock.setServerTime(message.serverTime);
+        }
+
+        if (message.type === 'config') {
+            registration = {...registration, config: message};
+            store.setEntries([[STORE_KEY, registration]]);
+            setOnline(true);
+            onConfig(message);
+        } else if (message.type === 'heartbeatAck' && !registration.config) {
+            checkCodeExpiry();
+        } else if (message.type === 'command' && isOnline) {
+            onCommand(message.name);
+        } else if (message.type === 'unpaired') {
+            socket.close();
+            replaceRegistration(null);
+        }
+    }
+
+    function resetConnectionState({isUnreachable}) {
+        clearTimeout(pairingTimer);
+        isExpiryConfirmed = false;
+        setOnline(false);
+        reportPairingState({isUnreachable});
+    }
+
+    function activateRegistration(nextRegistration) {
+        socket?.close();
+        registration = nextRegistration;
+        resetConnectionState({isUnreachable: false});
+        onConfig(registration?.config ?? null);
+
+        if (registration) {
+            socket = openPlayerSocket({
+                createHello: () => ({type: 'hello', playerToken: registration.playerToken, ...getPlayerInfo()}),
+                onMessage: handleMessage,
+                onDisconnect: () => resetConnectionState({isUnreachable: true}),
+            });
+        } else {
+            register();
+        }
+    }
+
+    return {
+        start: async () => activateRegistration(await store.get(STORE_KEY)),
+        isOnline: () => isOnline,
+        getPlayerToken: () => registration.playerToken,
+        send: (message) => isOnline && socket.send(message),
+    };
+}

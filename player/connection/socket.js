@@ -1,0 +1,96 @@
+import {computeBackoffMs, HEARTBEAT_INTERVAL_MS} from '@vitrina/contract';
+
+// Applies to opening the connection and to the reply to each heartbeat.
+const RESPONSE_TIMEOUT_MS = 10_000;
+const RECONNECT_BACKOFF = {maxMs: 20_000};
+
+/**
+ * Keeps a connection to `/player/socket` open until `close` is called.
+ *
+ * @param {object} options
+ * @param {() => object} options.createHello Returns the first message of each connection.
+ * @param {(message: object) => void} options.onMessage
+ * @param {() => void} options.onDisconnect Called when a connection is lost or an attempt fails.
+ */
+export function openPlayerSocket({createHello, onMessage, onDisconnect}) {
+    let webSocket = null;
+    let retryCount = 0;
+    let heartbeatTimer;
+    let responseTimer = null;
+    let reconnectTimer;
+
+    function send(message) {
+        if (webSocket?.readyState === WebSocket.OPEN) {
+            webSocket.send(JSON.stringify(message));
+        }
+    }
+
+    function startResponseTimer() {
+        responseTimer ??= setTimeout(handleConnectionLoss, RESPONSE_TIMEOUT_MS);
+    }
+
+    function stopResponseTimer() {
+        clearTimeout(responseTimer);
+        responseTimer = null;
+    }
+
+    function sendHeartbeat() {
+        if (webSocket) {
+            send({type: 'heartbeat'});
+            startResponseTimer();
+        }
+    }
+
+    function handleOpen() {
+        stopResponseTimer();
+        send(createHello());
+        sendHeartbeat();
+        heartbeatTimer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
+    }
+
+    function handleMessage({data}) {
+        retryCount = 0;
+        stopResponseTimer();
+        onMessage(JSON.parse(data));
+    }
+
+    function disconnect() {
+        stopResponseTimer();
+        clearInterval(heartbeatTimer);
+        clearTimeout(reconnectTimer);
+
+        if (webSocket) {
+            // A dead connection fires `close` only after the closing handshake times out, so nothing waits for that event.
+            Object.assign(webSocket, {onopen: null, onmessage: null, onclose: null}).close();
+            webSocket = null;
+        }
+    }
+
+    function handleConnectionLoss() {
+        disconnect();
+        reconnectTimer = setTimeout(connect, computeBackoffMs(retryCount++, RECONNECT_BACKOFF));
+        onDisconnect();
+    }
+
+    function connect() {
+        disconnect();
+        webSocket = new WebSocket(`${location.origin.replace(/^http/, 'ws')}/player/socket`);
+        Object.assign(webSocket, {onopen: handleOpen, onmessage: handleMessage, onclose: handleConnectionLoss});
+        startResponseTimer();
+    }
+
+    window.addEventListener('online', connect);
+    window.addEventListener('offline', handleConnectionLoss);
+    connect();
+
+    return {
+        send,
+        sendHeartbeat,
+
+        close() {
+            window.removeEventListener('online', connect);
+            window.removeEventListener('offline', handleConnectionLoss);
+            disconnect();
+        },
+    };
+}

@@ -1,0 +1,113 @@
+import {computeViewportSize} from '@vitrina/contract';
+import {fetchWithTimeout} from '../connection/http.js';
+import {createElement, setElementRect} from '../views/elements.js';
+import {createImageRenderer} from './imageRenderer.js';
+
+// TV browsers report viewports from 540 to 2160 CSS pixels high. A fixed layout size makes a page look the same on all of them.
+const LAYOUT_SHORT_SIDE = 1_080;
+const RELOAD_INTERVAL_MS = 300_000;
+const RETRY_INTERVAL_MS = 30_000;
+
+/** A frame fires `load` for the browser's error page too, so reachability is tested with a request of its own. */
+function isPageReachable(url) {
+    return fetchWithTimeout(url, {method: 'HEAD', mode: 'no-cors', cache: 'no-store'}).then(
+        () => true,
+        () => false,
+    );
+}
+
+function createFrame(url, {isMuted}) {
+    // With allow-same-origin, a page from the player's own origin could read the player's token.
+    const sandbox = new URL(url).origin === location.origin ? 'allow-scripts' : 'allow-scripts allow-same-origin';
+    const frame = createElement('iframe', {
+        sandbox,
+        allow: isMuted ? "autoplay 'none'" : 'autoplay',
+        scrolling: 'no',
+        tabIndex: -1,
+        src: url,
+    });
+
+    frame.style.opacity = 0;
+
+    return frame;
+}
+
+function layOutFrame(frame, {panelSize, rotation}) {
+    const {width, height} = computeViewportSize(panelSize, rotation);
+    const scale = Math.min(width, height) / LAYOUT_SHORT_SIDE;
+
+    setElementRect(frame, {x: 0, y: 0, width: width / scale, height: height / scale});
+    frame.style.transform = `scale(${scale})`;
+}
+
+/**
+ * Shows a web page in a sandboxed frame above the server's picture, which is visible until the frame has loaded and while offline.
+ *
+ * @type {import('./stage.js').RendererFactory}
+ */
+export function createLivePageRenderer(container, events) {
+    const imageRenderer = createImageRenderer(container, events);
+    let url;
+    let settings;
+    let visibleFrame = null;
+    let loadingFrame = null;
+    let nextLoadAtMs = 0;
+
+    function removeFrames() {
+        visibleFrame?.remove();
+        loadingFrame?.remove();
+        visibleFrame = null;
+        loadingFrame = null;
+        nextLoadAtMs = 0;
+    }
+
+    function showLoadedFrame() {
+        visibleFrame?.remove();
+        visibleFrame = loadingFrame;
+        loadingFrame = null;
+        visibleFrame.style.opacity = 1;
+        nextLoadAtMs = performance.now() + RELOAD_INTERVAL_MS;
+    }
+
+    async function loadFrameIfDue() {
+        if (!settings.isOnline || performance.now() < nextLoadAtMs) {
+            return;
+        }
+
+        const frame = createFrame(url, settings);
+
+        loadingFrame?.remove();
+        loadingFrame = frame;
+        nextLoadAtMs = performance.now() + RETRY_INTERVAL_MS;
+        layOutFrame(frame, settings);
+
+        if ((await isPageReachable(url)) && loadingFrame === frame) {
+            frame.addEventListener('load', showLoadedFrame, {once: true});
+            container.append(frame);
+        }
+    }
+
+    return {
+        ...imageRenderer,
+
+        update(item, nextSettings) {
+            // A frame's autoplay permission is fixed when it loads.
+            if (!nextSettings.isOnline || nextSettings.isMuted !== settings?.isMuted) {
+                removeFrames();
+            }
+
+            url = item.url;
+            settings = nextSettings;
+            imageRenderer.update(item, settings);
+            [visibleFrame, loadingFrame].filter(Boolean).forEach((frame) => layOutFrame(frame, settings));
+            loadFrameIfDue();
+        },
+
+        play: loadFrameIfDue,
+
+        dispose() {
+            imageRenderer.dispose();
+            removeFrames();
+        },
+    };
+}

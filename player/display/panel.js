@@ -1,0 +1,35 @@
+import {computeViewportSize} from '@vitrina/contract';
+
+// A page that becomes hidden, or a frame that is scrolled out of view, gets no animation frames.
+const PAINT_TIMEOUT_MS = 500;
+
+/** Returns the panel's size in CSS pixels. */
+export function getPanelSize() {
+    return {width: Math.max(1, window.innerWidth), height: Math.max(1, window.innerHeight)};
+}
+
+/** Returns the panel's size in device pixels, such as "1920x1080". */
+export function getResolution() {
+    const {width, height} = getPanelSize();
+
+    return [width, height].map((length) => Math.max(1, Math.round(length * window.devicePixelRatio))).join('x');
+}
+
+/** Returns the key of `snapshotUrls` that suits the rotated viewport. */
+export function getOrientation({panelSize, rotation}) {
+    const {width, height} = computeViewportSize(panelSize, rotation);
+
+    return height > width ? 'portrait' : 'landscape';
+}
+
+/** Resolves when the current DOM has been painted, or at once in a background tab. */
+export function waitForPaint() {
+    return new Promise((resolve) => {
+        if (document.hidden) {
+            resolve();
+        } else {
+            requestAnimationFrame(() => requestAnimationFrame(resolve));
+            setTimeout(resolve, PAINT_TIMEOUT_MS);
+        }
+    });
+}

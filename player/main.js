@@ -1,0 +1,88 @@
+import {BRAND_MARK_PATH} from '@vitrina/contract';
+import {loadClock} from './connection/clock.js';
+import {postPlayBatch, postScreenshot} from './connection/http.js';
+import {createSession} from './connection/session.js';
+import {enterFullScreenOnGesture, holdWakeLock} from './display/kiosk.js';
+import {getResolution} from './display/panel.js';
+import {startOfflineSupport} from './offline/offlineSupport.js';
+import {openStore} from './offline/store.js';
+import {createPlayback} from './playback/playback.js';
+import {loadPlayLog} from './reporting/playLog.js';
+import {createScreenshotReporter} from './reporting/screenshotReporter.js';
+import {createStatusReporter} from './reporting/statusReporter.js';
+import {createIcon} from './views/elements.js';
+import {createIdentifyView} from './views/identifyView.js';
+import {hidePairingView, showPairingView} from './views/pairingView.js';
+
+async function startPlayer() {
+    const stateStore = openStore('state');
+    const clock = await loadClock(stateStore);
+    const session = createSession({
+        store: stateStore,
+        clock,
+        getPlayerInfo: () => ({playerVersion: process.env.PLAYER_VERSION, resolution: getResolution()}),
+        onPairingChange: showPairingView,
+        onConfig: handleConfig,
+        onOnlineChange: handleOnlineChange,
+        onCommand: (name) => commandHandlers[name]?.(),
+    });
+    const playLog = await loadPlayLog({
+        store: openStore('plays'),
+        clock,
+        isOnline: session.isOnline,
+        sendBatch: (batch) => postPlayBatch(session.getPlayerToken(), batch),
+    });
+    const statusReporter = createStatusReporter({
+        getStatus: () => ({
+            resolution: getResolution(),
+            soundBlocked: playback.isSoundBlocked(),
+            offlineCapable: offlineSupport.isCapable(),
+        }),
+        sendMessage: session.send,
+    });
+    const playback = createPlayback({clock, playLog, onApplied: handleApplied, onSettingsChange: statusReporter.reportChange});
+    const offlineSupport = startOfflineSupport({onCapabilityChange: statusReporter.reportChange});
+    const {requestScreenshot} = createScreenshotReporter({
+        isOnline: session.isOnline,
+        captureScreenshot: playback.captureScreenshot,
+        sendScreenshot: (jpegBlob) => postScreenshot(session.getPlayerToken(), jpegBlob),
+    });
+    const identifyView = createIdentifyView();
+    const commandHandlers = {
+        restart: () => playLog.saveProgress().then(() => location.reload()),
+        identify: identifyView.show,
+        screenshot: requestScreenshot,
+    };
+
+    function handleConfig(config) {
+        playback.setConfig(config);
+        identifyView.setConfig(config);
+        offlineSupport.setConfig(config);
+
+        if (config) {
+            document.documentElement.lang = config.locale;
+            hidePairingView();
+        } else {
+            playLog.clear();
+        }
+    }
+
+    function handleOnlineChange(isOnline) {
+        statusReporter.reset();
+        playback.setOnline(isOnline);
+    }
+
+    function handleApplied(configVersion) {
+        session.send({type: 'configApplied', configVersion});
+        requestScreenshot();
+    }
+
+    window.addEventListener('resize', requestScreenshot);
+    window.addEventListener('pagehide', playLog.saveProgress);
+    await session.start();
+}
+
+document.querySelectorAll('.brand-mark').forEach((element) => element.append(createIcon(BRAND_MARK_PATH)));
+holdWakeLock();
+enterFullScreenOnGesture();
+startPlayer();

@@ -1,0 +1,54 @@
+import {createRetryTracker} from '../retryTracker.js';
+import {createSerialTask} from '../serialTask.js';
+import {MEDIA_CACHE_NAME} from './mediaPaths.js';
+
+const SYNC_INTERVAL_MS = 30_000;
+// A file that exceeds the browser's quota fails only after it has been downloaded, so retries become rare.
+const RETRY_BACKOFF = {baseMs: 10_000, maxMs: 6 * 3_600_000};
+
+/** Keeps exactly the files of `setPaths` in the cache from which the service worker serves media. */
+export function createMediaCache() {
+    const retryTracker = createRetryTracker(RETRY_BACKOFF);
+    let requiredPaths = null;
+    let download = null;
+
+    async function downloadFile(cache, path) {
+        download = {path, controller: new AbortController()};
+
+        try {
+            await cache.add(new Request(path, {signal: download.controller.signal}));
+        } catch {
+            if (requiredPaths.has(path)) {
+                retryTracker.recordFailure(path);
+            }
+        }
+    }
+
+    const syncCache = createSerialTask(async () => {
+        const paths = requiredPaths;
+        const cache = await caches.open(MEDIA_CACHE_NAME);
+        const cachedPaths = new Set((await cache.keys()).map(({url}) => new URL(url).pathname));
+
+        await Promise.all([...cachedPaths].filter((path) => !paths.has(path)).map((path) => cache.delete(path, {ignoreVary: true})));
+
+        for (const path of paths) {
+            if (paths === requiredPaths && !cachedPaths.has(path) && retryTracker.isAllowed(path)) {
+                await downloadFile(cache, path);
+            }
+        }
+    });
+
+    setInterval(() => requiredPaths && syncCache(), SYNC_INTERVAL_MS);
+
+    return {
+        setPaths(paths) {
+            requiredPaths = new Set(paths);
+
+            if (download && !requiredPaths.has(download.path)) {
+                download.controller.abort();
+            }
+
+            syncCache();
+        },
+    };
+}

@@ -1,0 +1,136 @@
+import {createRetryTracker} from '../retryTracker.js';
+import {createSerialTask} from '../serialTask.js';
+
+const FLUSH_INTERVAL_MS = 8_000;
+// The open batch is rewritten at each play, so it stays well below the server's limit.
+const MAX_BATCH_SIZE = 200;
+// Timers fire once a minute even in a background tab. A longer gap is standby, during which nothing was shown.
+const MAX_TIMER_GAP_MS = 90_000;
+// Statuses that refuse the batch itself, so that sending it again cannot succeed.
+const PERMANENT_FAILURE_STATUSES = [400, 413, 422];
+
+function createBatch() {
+    // crypto.randomUUID needs Chromium 92 and a secure context.
+    return {batchId: crypto.getRandomValues(new Uint32Array(4)).join('-'), plays: []};
+}
+
+/**
+ * Records plays and delivers each exactly once. A batch is stored under its batchId and never changes after its first request, so the
+ * server can ignore a repeat. The play in progress is stored with the open batch, which makes it a finished play after a power cut.
+ *
+ * @param {object} options
+ * @param {() => boolean} options.isOnline
+ * @param {(batch: {batchId: string, plays: object[]}) => Promise} options.sendBatch
+ */
+export async function loadPlayLog({store, clock, isOnline, sendBatch}) {
+    const closedBatches = new Map(await store.getEntries());
+    const retryTracker = createRetryTracker({maxMs: 120_000});
+    let openBatch = createBatch();
+    let currentPlay = null;
+    let measuredAtMs;
+
+    function measureCurrentPlay() {
+        const nowMs = Math.round(performance.now());
+
+        if (currentPlay && nowMs - measuredAtMs <= MAX_TIMER_GAP_MS) {
+            currentPlay = {...currentPlay, durationMs: currentPlay.durationMs + nowMs - measuredAtMs};
+        }
+
+        measuredAtMs = nowMs;
+    }
+
+    function listOpenEntries() {
+        const plays = currentPlay?.durationMs > 0 ? [...openBatch.plays, currentPlay] : openBatch.plays;
+
+        return plays.length > 0 ? [[openBatch.batchId, plays]] : [];
+    }
+
+    function saveProgress() {
+        measureCurrentPlay();
+
+        return store.setEntries(listOpenEntries());
+    }
+
+    function closeBatch() {
+        const {batchId, plays} = openBatch;
+
+        closedBatches.set(batchId, plays);
+        openBatch = createBatch();
+        // One transaction moves the play in progress to the new batch.
+        store.setEntries([[batchId, plays], ...listOpenEntries()]);
+    }
+
+    function endPlay() {
+        measureCurrentPlay();
+
+        const play = currentPlay;
+
+        currentPlay = null;
+
+        if (play?.durationMs > 0) {
+            openBatch.plays = [...openBatch.plays, play];
+            (openBatch.plays.length < MAX_BATCH_SIZE ? saveProgress : closeBatch)();
+        }
+    }
+
+    /** Resolves to false when the batch has to be sent again later. */
+    async function deliverBatch(batchId, plays) {
+        try {
+            await sendBatch({batchId, plays});
+        } catch (error) {
+            if (!PERMANENT_FAILURE_STATUSES.includes(error.status)) {
+                retryTracker.recordFailure(batchId);
+
+                return false;
+            }
+
+            console.warn(`Discarding batch ${batchId} with ${plays.length} plays`, error);
+        }
+
+        closedBatches.delete(batchId);
+        store.delete(batchId);
+        retryTracker.clear();
+
+        return true;
+    }
+
+    async function deliverClosedBatches() {
+        for (const [batchId, plays] of closedBatches) {
+            if (!isOnline() || !retryTracker.isAllowed(batchId) || !(await deliverBatch(batchId, plays))) {
+                return;
+            }
+        }
+    }
+
+    const flush = createSerialTask(async () => {
+        await deliverClosedBatches();
+
+        if (isOnline() && closedBatches.size === 0 && openBatch.plays.length > 0) {
+            closeBatch();
+            await deliverClosedBatches();
+        }
+    });
+
+    setInterval(() => {
+        saveProgress();
+        flush();
+    }, FLUSH_INTERVAL_MS);
+
+    return {
+        endPlay,
+        saveProgress,
+
+        /** Also ends the previous play. */
+        startPlay(mediaId) {
+            endPlay();
+            currentPlay = {mediaId, startedAt: new Date(clock.getTime()).toISOString(), durationMs: 0};
+        },
+
+        clear() {
+            currentPlay = null;
+            openBatch = createBatch();
+            closedBatches.clear();
+            store.clear();
+        },
+    };
+}

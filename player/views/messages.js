@@ -1,0 +1,17 @@
+export const MESSAGES = {
+    en: {
+        pairingTitle: 'Pair this screen',
+        pairingInstruction: 'In the Vitrina app, tap “Pair screen” and enter this code.',
+        serverUnreachable: 'Waiting for a connection.\nThe code will appear by itself.',
+    },
+    ro: {
+        pairingTitle: 'Asociază acest ecran',
+        pairingInstruction: 'În aplicația Vitrina, atinge „Asociază ecran” și introdu acest cod.',
+        serverUnreachable: 'Se așteaptă conexiunea.\nCodul va apărea automat.',
+    },
+    hu: {
+        pairingTitle: 'Párosítsd ezt a képernyőt',
+        pairingInstruction: 'A Vitrina alkalmazásban koppints a „Képernyő párosítása” gombra, és írd be ezt a kódot.',
+        serverUnreachable: 'Várakozás a kapcsolatra.\nA kód magától megjelenik.',
+    },
+};

@@ -1,0 +1,30 @@
+import {PAIRING_CODE_LENGTH, resolveLocale} from '@vitrina/contract';
+import {createElement, setChildren} from './elements.js';
+import {MESSAGES} from './messages.js';
+
+const view = document.getElementById('pairing');
+const codeElement = document.getElementById('pairing-code');
+
+function renderCode(pairingCode) {
+    const cells = Array.from({length: PAIRING_CODE_LENGTH}, (_, index) => createElement('span', {textContent: pairingCode?.[index] ?? ''}));
+
+    setChildren(codeElement, cells);
+    codeElement.dataset.testid = pairingCode ? 'pairing-code' : 'pairing-code-pending';
+}
+
+/** `pairingCode` is null while there is no code that would pair. */
+export function showPairingView({pairingCode, isUnreachable}) {
+    const locale = resolveLocale(navigator.language);
+    const messages = MESSAGES[locale];
+
+    document.documentElement.lang = locale;
+    document.getElementById('pairing-title').textContent = messages.pairingTitle;
+    document.getElementById('pairing-message').textContent = isUnreachable ? messages.serverUnreachable : messages.pairingInstruction;
+    renderCode(pairingCode);
+    view.hidden = false;
+}
+
+export function hidePairingView() {
+    renderCode(null);
+    view.hidden = true;
+}
