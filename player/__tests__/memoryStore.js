@@ -1,0 +1,14 @@
+/** Has the interface of openStore, and like IndexedDB keeps copies of the values. */
+export function createMemoryStore() {
+    const values = new Map();
+    const setValue = (key, value) => values.set(key, JSON.parse(JSON.stringify(value)));
+
+    return {
+        get: async (key) => values.get(key),
+        getEntries: async () => [...values],
+        setEntries: async (keyValuePairs) => keyValuePairs.forEach(([key, value]) => setValue(key, value)),
+        update: async (key, updater) => setValue(key, updater(values.get(key))),
+        delete: async (key) => values.delete(key),
+        clear: async () => values.clear(),
+    };
+}

@@ -1,0 +1,36 @@
+import {createMemoryStore} from '../../__tests__/memoryStore.js';
+import {loadClock} from '../clock.js';
+
+const SERVER_TIME = '2027-01-04T08:00:00.000Z';
+
+async function createSyncedStore() {
+    const store = createMemoryStore();
+
+    (await loadClock(store)).setServerTime(SERVER_TIME);
+
+    return store;
+}
+
+test.each(['2015-06-01', '2035-06-01'])('corrects a TV clock set to %s, also after a reload', async (deviceDate) => {
+    jest.useFakeTimers({now: Date.parse(deviceDate)});
+
+    const store = await createSyncedStore();
+
+    jest.advanceTimersByTime(3_600_000);
+
+    expect((await loadClock(store)).getTime()).toBe(Date.parse(SERVER_TIME) + 3_600_000);
+});
+
+test('continues from the last server time when the TV clock was reset', async () => {
+    jest.useFakeTimers({now: Date.parse(SERVER_TIME)});
+
+    const store = await createSyncedStore();
+
+    jest.setSystemTime(0);
+
+    const clock = await loadClock(store);
+
+    jest.advanceTimersByTime(5_000);
+
+    expect(clock.getTime()).toBe(Date.parse(SERVER_TIME) + 5_000);
+});

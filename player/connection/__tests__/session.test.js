@@ -1,0 +1,172 @@
+import {HEARTBEAT_INTERVAL_MS, PAIRING_CODE_TTL_MS, playerMessageSchema} from '@vitrina/contract';
+import {createMemoryStore} from '../../__tests__/memoryStore.js';
+import {loadClock} from '../clock.js';
+import {createSession} from '../session.js';
+
+const ONE_YEAR_MS = 365 * 86_400_000;
+
+let server;
+
+const getServerTime = (delayMs = 0) => new Date(Date.now() + server.clockOffsetMs + delayMs).toISOString();
+const createConfig = () => ({type: 'config', configVersion: 1, serverTime: getServerTime()});
+
+/** While `server.isReachable` is false, packets are lost and no event fires. */
+class FakeWebSocket {
+    static OPEN = 1;
+
+    constructor() {
+        server.sockets.push(this);
+        setTimeout(() => server.isReachable && Object.assign(this, {readyState: FakeWebSocket.OPEN}).onopen?.(), 10);
+    }
+
+    emitMessage(message, delayMs = 10) {
+        setTimeout(() => server.isReachable && this.onmessage?.({data: JSON.stringify(message)}), delayMs);
+    }
+
+    send(data) {
+        const message = playerMessageSchema.parse(JSON.parse(data));
+
+        if (message.type === 'heartbeat') {
+            this.emitMessage({type: 'heartbeatAck', serverTime: getServerTime()});
+        } else if (message.playerToken === server.pairedToken) {
+            this.emitMessage(createConfig(), server.configDelayMs);
+        }
+    }
+
+    close() {}
+}
+
+async function handleRegistration() {
+    if (!server.isReachable) {
+        throw new TypeError('Failed to fetch');
+    }
+
+    const number = ++server.registrationCount;
+    const registration = {playerToken: `token-${number}`, pairingCode: `ABC${number}`, expiresAt: getServerTime(PAIRING_CODE_TTL_MS)};
+
+    return {ok: true, text: async () => JSON.stringify(registration)};
+}
+
+async function startPlayer(store = createMemoryStore()) {
+    const player = {store};
+    const session = createSession({
+        store,
+        clock: await loadClock(store),
+        getPlayerInfo: () => ({playerVersion: '1.0.0', resolution: '1920x1080'}),
+        onPairingChange: (state) => Object.assign(player, state),
+        onConfig: (config) => Object.assign(player, {config}),
+        onOnlineChange: (isOnline) => Object.assign(player, {isOnline}),
+    });
+
+    await session.start();
+    await jest.advanceTimersByTimeAsync(100);
+
+    return player;
+}
+
+function reloadPlayer({store}, downtimeMs = 0) {
+    const nowMs = Date.now();
+
+    jest.clearAllTimers();
+    jest.setSystemTime(nowMs + downtimeMs);
+
+    return startPlayer(store);
+}
+
+function startPairedPlayer() {
+    server.pairedToken = 'token-1';
+
+    return startPlayer();
+}
+
+beforeEach(() => {
+    jest.useFakeTimers({now: Date.parse('2027-01-04T08:00:00Z')});
+    server = {isReachable: true, clockOffsetMs: 0, registrationCount: 0, pairedToken: null, sockets: []};
+    Object.assign(global, {
+        WebSocket: FakeWebSocket,
+        fetch: handleRegistration,
+        window: new EventTarget(),
+        location: {origin: 'https://a.test'},
+    });
+});
+
+test.each([0, ONE_YEAR_MS, -ONE_YEAR_MS])('renews the code at its expiry when the TV clock is off by %d ms', async (clockOffsetMs) => {
+    server.clockOffsetMs = clockOffsetMs;
+
+    const player = await startPlayer();
+
+    await jest.advanceTimersByTimeAsync(PAIRING_CODE_TTL_MS - 1_000);
+    expect(player.pairingCode).toBe('ABC1');
+    await jest.advanceTimersByTimeAsync(2_000);
+    expect(player.pairingCode).toBeNull();
+    await jest.advanceTimersByTimeAsync(4_000);
+    expect(player.pairingCode).toBe('ABC2');
+});
+
+test('keeps a token that was paired while the TV was off, although its code has expired', async () => {
+    const player = await startPlayer();
+
+    Object.assign(server, {pairedToken: 'token-1', configDelayMs: 2_000});
+
+    const reloadedPlayer = await reloadPlayer(player, 2 * PAIRING_CODE_TTL_MS);
+
+    await jest.advanceTimersByTimeAsync(60_000);
+    expect(reloadedPlayer.config.configVersion).toBe(1);
+    expect(server.registrationCount).toBe(1);
+});
+
+test('two tabs of one browser settle on one code', async () => {
+    const store = createMemoryStore();
+    const players = await Promise.all([startPlayer(store), startPlayer(store)]);
+
+    expect(players.map(({pairingCode}) => pairingCode)).toEqual(['ABC1', 'ABC1']);
+});
+
+test('reports an unreachable server, and shows a code once it responds', async () => {
+    server.isReachable = false;
+
+    const player = await startPlayer();
+
+    expect(player).toMatchObject({pairingCode: null, isUnreachable: true});
+    server.isReachable = true;
+    await jest.advanceTimersByTimeAsync(2_000);
+    expect(player).toMatchObject({pairingCode: 'ABC1', isUnreachable: false});
+});
+
+test('starts from the stored config without a network', async () => {
+    const player = await startPairedPlayer();
+
+    server.isReachable = false;
+
+    expect((await reloadPlayer(player)).config).toEqual(player.config);
+});
+
+test('erases the config and gets a new code when unpaired', async () => {
+    const player = await startPairedPlayer();
+
+    server.sockets[0].emitMessage({type: 'unpaired'});
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(player).toMatchObject({config: null, pairingCode: 'ABC2', isOnline: false});
+    expect(await reloadPlayer(player)).toMatchObject({config: null, pairingCode: 'ABC2'});
+});
+
+test('keeps one connection while heartbeats are acknowledged', async () => {
+    await startPairedPlayer();
+    await jest.advanceTimersByTimeAsync(10 * HEARTBEAT_INTERVAL_MS);
+
+    expect(server.sockets).toHaveLength(1);
+});
+
+test('detects a connection that died without a close frame, and reconnects with backoff', async () => {
+    const player = await startPairedPlayer();
+
+    server.isReachable = false;
+    await jest.advanceTimersByTimeAsync(HEARTBEAT_INTERVAL_MS + 10_000);
+    expect(player.isOnline).toBe(false);
+    await jest.advanceTimersByTimeAsync(600_000);
+    expect(server.sockets.length).toBeLessThan(36);
+    server.isReachable = true;
+    await jest.advanceTimersByTimeAsync(31_000);
+    expect(player.isOnline).toBe(true);
+});

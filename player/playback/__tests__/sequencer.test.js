@@ -1,0 +1,188 @@
+import fc from 'fast-check';
+import {createSequencer} from '../sequencer.js';
+
+const LOAD_DELAY_MS = 100;
+
+function createContent(mediaIds, {id = 'playlist', ...itemFields} = {}) {
+    return {id, items: [...mediaIds].map((mediaId) => ({mediaId, url: `/files/${mediaId}`, durationSec: 10, ...itemFields}))};
+}
+
+/** `outcomes` maps a mediaId to "error" or "stall". Other media load after LOAD_DELAY_MS. */
+function createHarness(outcomes = {}) {
+    const harness = {layers: new Set(), visibleLayer: null, loadedIds: [], playedIds: [], visibleIds: []};
+
+    function createLayer(item, events) {
+        const layer = {
+            item,
+            events,
+            update: (nextItem) => Object.assign(layer, {item: nextItem}),
+            play: () => Object.assign(harness, {visibleLayer: layer}),
+            dispose() {
+                harness.layers.delete(layer);
+                harness.visibleLayer = harness.visibleLayer === layer ? null : harness.visibleLayer;
+            },
+        };
+
+        if (outcomes[item.mediaId] !== 'stall') {
+            setTimeout(outcomes[item.mediaId] === 'error' ? events.onError : events.onLoad, LOAD_DELAY_MS);
+        }
+
+        harness.layers.add(layer);
+        harness.loadedIds.push(item.mediaId);
+
+        return layer;
+    }
+
+    // "-" stands for an empty stage.
+    function recordVisibleId() {
+        const visibleId = harness.visibleLayer?.item.mediaId ?? '-';
+
+        if (harness.visibleIds.at(-1) !== visibleId) {
+            harness.visibleIds.push(visibleId);
+        }
+    }
+
+    const playLog = {startPlay: (mediaId) => harness.playedIds.push(mediaId), endPlay() {}};
+
+    return Object.assign(harness, createSequencer({createLayer, playLog, onChange: recordVisibleId}));
+}
+
+function playFor(harness, content, durationMs) {
+    harness.setContent(content);
+    jest.advanceTimersByTime(durationMs);
+
+    return harness;
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+test('loops through the items without an empty stage between them', () => {
+    const harness = playFor(createHarness(), createContent('ABC'), LOAD_DELAY_MS + 40_000);
+
+    expect(harness.visibleIds.join('')).toBe('-ABCAB');
+    expect(harness.playedIds.join('')).toBe('ABCAB');
+});
+
+test('loads a single item once and records a play for each repetition', () => {
+    const harness = playFor(createHarness(), createContent('A'), 35_000);
+
+    expect(harness.loadedIds).toEqual(['A']);
+    expect(harness.playedIds.join('')).toBe('AAAA');
+});
+
+test('advances when a video ends before its duration', () => {
+    const harness = playFor(createHarness(), createContent('AB'), 9_300);
+
+    harness.visibleLayer.events.onEnded();
+    jest.advanceTimersByTime(9_999);
+
+    expect(harness.playedIds.join('')).toBe('AB');
+});
+
+test('keeps the position and the elapsed time through an edit', () => {
+    const harness = playFor(createHarness(), createContent('ABC'), LOAD_DELAY_MS + 15_000);
+
+    expect(playFor(harness, createContent('XABYC'), 4_999).playedIds.join('')).toBe('AB');
+    jest.advanceTimersByTime(1);
+    expect(harness.playedIds.join('')).toBe('ABY');
+});
+
+test('ends the current item when its duration is cut below the elapsed time', () => {
+    const harness = playFor(createHarness(), createContent('AB', {durationSec: 3_600}), 60_000);
+
+    expect(playFor(harness, createContent('AB'), 1).playedIds.join('')).toBe('AB');
+});
+
+test('replaces a removed item at once', () => {
+    const harness = playFor(createHarness(), createContent('AB', {durationSec: 3_600}), 1_000);
+
+    expect(playFor(harness, createContent('B'), 0).visibleIds.join('')).toBe('-AB');
+});
+
+test('takes a removed item off within 2 s although its successor stalls', () => {
+    const harness = playFor(createHarness({B: 'stall'}), createContent('A'), 1_000);
+
+    expect(playFor(harness, createContent('B'), 1_999).visibleIds.join('')).toBe('-A-');
+});
+
+test('starts another playlist from its first item, and reports it visible only once it has loaded', () => {
+    const harness = playFor(createHarness(), createContent('AB'), 15_000);
+
+    expect(playFor(harness, createContent('CB', {id: 'other'}), 0).isContentVisible()).toBe(false);
+    jest.advanceTimersByTime(LOAD_DELAY_MS);
+    expect(harness.isContentVisible()).toBe(true);
+    expect(harness.visibleIds.join('')).toBe('-ABC');
+});
+
+test('swaps in a replaced file without an empty stage', () => {
+    const harness = playFor(createHarness(), createContent('A'), 1_000);
+
+    playFor(harness, createContent('A', {url: '/files/new'}), LOAD_DELAY_MS);
+
+    expect(harness.visibleLayer.item.url).toBe('/files/new');
+    expect(harness.visibleIds.join('')).toBe('-A');
+});
+
+test('hands a new snapshot to the current layer without a new play', () => {
+    const snapshotUrls = {landscape: '/files/new'};
+    const harness = playFor(createHarness(), createContent('AB'), 1_000);
+
+    expect(playFor(harness, createContent('AB', {snapshotUrls}), 0).visibleLayer.item.snapshotUrls).toBe(snapshotUrls);
+    expect(harness.playedIds).toEqual(['A']);
+});
+
+test.each(['error', 'stall'])('skips an item whose load ends in %s, and plays it once it recovers', (outcome) => {
+    const outcomes = {B: outcome};
+    const harness = playFor(createHarness(outcomes), createContent('ABC'), 29_000);
+
+    expect(harness.visibleIds.join('')).toBe('-ACA');
+    delete outcomes.B;
+    jest.advanceTimersByTime(60_000);
+    expect(harness.visibleIds.join('')).toMatch(/^-[AC]+BC[ABC]*$/);
+});
+
+test('skips an item that fails while it plays', () => {
+    const harness = playFor(createHarness(), createContent('AB'), 1_000);
+
+    harness.visibleLayer.events.onError();
+
+    expect(harness.visibleIds.join('')).toBe('-AB');
+});
+
+test('backs off when every item fails, and recovers', () => {
+    const outcomes = {A: 'error', B: 'error'};
+    const harness = playFor(createHarness(outcomes), createContent('AB'), 600_000);
+
+    expect(harness.loadedIds.length).toBeLessThan(30);
+    expect(harness.isContentVisible()).toBe(false);
+    delete outcomes.B;
+    jest.advanceTimersByTime(122_000);
+    expect(harness.visibleIds.join('')).toBe('-B');
+});
+
+test('holds at most two layers and shows only listed media, after any sequence of edits', () => {
+    const stepArbitrary = fc.record({
+        mediaIds: fc.array(fc.constantFrom(...'ABCES'), {maxLength: 5}),
+        id: fc.constantFrom('first', 'second'),
+        durationMs: fc.constantFrom(0, 50, 2_000, 10_100, 45_000),
+    });
+
+    fc.assert(
+        fc.property(fc.array(stepArbitrary), (steps) => {
+            const harness = createHarness({E: 'error', S: 'stall'});
+
+            for (const {mediaIds, id, durationMs} of steps) {
+                const visibleId = playFor(harness, createContent(mediaIds, {id}), durationMs).visibleIds.at(-1);
+                const playableIds = mediaIds.filter((mediaId) => 'ABC'.includes(mediaId));
+                const mayBeEmpty = playableIds.length === 0 || durationMs < 10_000;
+
+                expect(harness.layers.size).toBeLessThanOrEqual(2);
+                expect(durationMs < 2_000 || playableIds.includes(visibleId) || (mayBeEmpty && visibleId === '-')).toBe(true);
+            }
+
+            jest.clearAllTimers();
+        }),
+        {seed: 1, numRuns: 300},
+    );
+});
