@@ -2,7 +2,7 @@ import {setTimeout as delay} from 'node:timers/promises';
 import {sendText} from '../http/sockets.js';
 
 // Above this count the client fetches the list instead, in pages.
-const MAX_RECORDS_PER_EVENT = 500;
+export const MAX_RECORDS_PER_EVENT = 500;
 // The first change is sent at once; those that follow within this interval are combined.
 const FLUSH_INTERVAL_MS = 10;
 export const TRY_AGAIN_CLOSE_CODE = 1013;

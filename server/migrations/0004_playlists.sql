@@ -14,6 +14,8 @@ CREATE TABLE playlist_items (
     id uuid NOT NULL DEFAULT gen_random_uuid(),
     media_id uuid NOT NULL REFERENCES media,
     duration_sec integer NOT NULL CHECK (duration_sec >= 1),
+    -- True for a video saved without a duration before its length was known.
+    is_duration_pending boolean NOT NULL DEFAULT false,
     PRIMARY KEY (playlist_id, position) DEFERRABLE
 );
 CREATE INDEX ON playlist_items (media_id);

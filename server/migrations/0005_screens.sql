@@ -20,12 +20,14 @@ CREATE TABLE screens (
 CREATE INDEX ON screens (account_id, name, id);
 
 -- What each screen's player reports. A separate table, so that heartbeats never wait for an operator's write.
--- A Screen's revision is the sum of both rows' revisions.
+-- A statement that changes several rows must lock them in screen_id order, or skip locked rows.
 CREATE TABLE players (
     screen_id uuid PRIMARY KEY REFERENCES screens ON DELETE CASCADE,
     account_id uuid NOT NULL,
     revision bigint NOT NULL DEFAULT 0,
     token_hash bytea NOT NULL UNIQUE,
+    -- Identifies the request that paired this player, so that a retry of it succeeds.
+    pairing_id uuid,
     player_version text NOT NULL,
     resolution text NOT NULL,
     sound_blocked boolean NOT NULL DEFAULT false,
@@ -34,8 +36,21 @@ CREATE TABLE players (
     -- True from pairing until the player is next heard from.
     is_pending boolean NOT NULL DEFAULT true,
     last_seen_at timestamptz NOT NULL,
+    -- True once the event for the current outage has been published. The status itself is derived from last_seen_at.
+    is_offline_published boolean NOT NULL DEFAULT false,
     screenshot_key text,
     screenshot_thumbnail_key text,
     screenshot_at timestamptz
 ) WITH (fillfactor = 45);
 CREATE INDEX ON players (account_id);
+
+-- Unpaired players. Pairing deletes the row and moves its token to players.
+CREATE TABLE player_registrations (
+    pairing_code text PRIMARY KEY,
+    token_hash bytea NOT NULL UNIQUE,
+    address_hash bytea NOT NULL,
+    player_version text NOT NULL,
+    resolution text NOT NULL,
+    expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON player_registrations (address_hash, expires_at);

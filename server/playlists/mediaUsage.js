@@ -1,0 +1,83 @@
+import {getItemDurationRange} from '@vitrina/contract';
+import {publishRecordChanges} from '../database/changeBus.js';
+import {publishScreenConfigs, updateScreenConfigs} from '../screens/screenConfigs.js';
+import {markPlaylistsUpdated} from './playlistRecords.js';
+
+/** Resolves to `[{id, name}]`, ordered by name. */
+export function listPlaylistsUsingMedia(executor, {accountId, mediaId}) {
+    return executor.queryRows(
+        `SELECT id, name FROM playlists
+         WHERE account_id = $1 AND id IN (SELECT playlist_id FROM playlist_items WHERE media_id = $2)
+         ORDER BY name, id`,
+        [accountId, mediaId],
+    );
+}
+
+async function updateScreensUsingMedia(transaction, {accountId, mediaId, now}, assignments) {
+    const playlistIds = (await listPlaylistsUsingMedia(transaction, {accountId, mediaId})).map(({id}) => id);
+    const screenConfigs = await updateScreenConfigs(
+        transaction,
+        {accountId, now},
+        {
+            assignments,
+            condition: 'override_media_id = $3 OR playlist_id = ANY($4) OR additional_playlist_ids && $4',
+            values: [mediaId, playlistIds],
+        },
+    );
+
+    await publishScreenConfigs(transaction, {accountId, screenConfigs});
+
+    return playlistIds;
+}
+
+/** Removes a media item from every playlist and override. Call it in the account transaction that deletes the item, before the DELETE. */
+export async function removeMediaUsage(transaction, {accountId, mediaId, now}) {
+    const playlistIds = await updateScreensUsingMedia(transaction, {accountId, mediaId, now}, [
+        'override_media_id = nullif(override_media_id, $3)',
+        'override_expires_at = CASE WHEN override_media_id <> $3 THEN override_expires_at END',
+    ]);
+
+    if (playlistIds.length > 0) {
+        await transaction.query('DELETE FROM playlist_items WHERE media_id = $1', [mediaId]);
+        await transaction.query(
+            `UPDATE playlist_items AS items SET position = ranked.item_index
+             FROM (SELECT playlist_id, position, row_number() OVER (PARTITION BY playlist_id ORDER BY position) - 1 AS item_index
+                   FROM playlist_items WHERE playlist_id = ANY($1)) AS ranked
+             WHERE (items.playlist_id, items.position) = (ranked.playlist_id, ranked.position) AND items.position <> ranked.item_index`,
+            [playlistIds],
+        );
+        await markPlaylistsUpdated(transaction, {accountId, playlistIds, now});
+    }
+}
+
+/** Leaves `updatedAt` as it is, so that a video that finishes processing causes no conflict for an operator who is editing. */
+async function adjustItemDurations(transaction, {accountId, media, previousDurationSec}) {
+    const previousMaxSec = previousDurationSec ? getItemDurationRange({type: 'video', durationSec: previousDurationSec}).maxSec : null;
+    const {defaultSec, maxSec} = getItemDurationRange(media);
+    const adjustedDuration = 'CASE WHEN is_duration_pending OR duration_sec = $2 THEN $3 ELSE least(duration_sec, $4) END';
+    const playlists = await transaction.queryRows(
+        `WITH adjusted_items AS (
+             UPDATE playlist_items SET duration_sec = ${adjustedDuration}, is_duration_pending = false
+             WHERE media_id = $1 AND (is_duration_pending OR duration_sec <> ${adjustedDuration})
+             RETURNING playlist_id
+         )
+         UPDATE playlists SET revision = revision + 1 WHERE id IN (SELECT playlist_id FROM adjusted_items) RETURNING id`,
+        [media.id, media.type === 'video' ? previousMaxSec : null, defaultSec, maxSec],
+    );
+
+    await publishRecordChanges(transaction, {accountId, collection: 'playlists', ids: playlists.map(({id}) => id)});
+}
+
+/**
+ * Updates the playlists and screens that use a media item. Call it in the account transaction that made the item ready or changed its
+ * files, after the UPDATE. With `previousDurationSec`, an item that played the previous video in full plays the new one in full.
+ */
+export async function propagateMediaChange(transaction, {accountId, mediaId, now, previousDurationSec}) {
+    const media = await transaction.queryRow(
+        'SELECT id, type, duration_sec AS "durationSec" FROM media WHERE account_id = $1 AND id = $2',
+        [accountId, mediaId],
+    );
+
+    await adjustItemDurations(transaction, {accountId, media, previousDurationSec});
+    await updateScreensUsingMedia(transaction, {accountId, mediaId, now});
+}
