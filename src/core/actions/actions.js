@@ -1,0 +1,127 @@
+import {createRecordWriter, refetchUnlessLive} from 'core/actions/recordWriter';
+import {deduplicateCalls} from 'core/primitives/tasks';
+
+/** Wraps each action with `deduplicateCalls`, so that a double tap sends one request. */
+function deduplicateActions(actions) {
+    return Object.fromEntries(Object.entries(actions).map(([name, action]) => [name, deduplicateCalls(action)]));
+}
+
+function createScreenActions(store) {
+    const {api} = store;
+    const writer = createRecordWriter(store, 'screens');
+    // Choosing a playlist ends an override.
+    const predictChanges = (changes) => (changes.playlistId ? {contentOverride: null, ...changes} : changes);
+
+    return {
+        updateScreen: (id, changes) => writer.updateRecord(id, changes, predictChanges(changes)),
+        updateScreens: (ids, changes) =>
+            writer.writeRecords(ids, async () => (await api.updateScreens(ids, changes)).items, predictChanges(changes)),
+        ...deduplicateActions({
+            pairScreen: (request, idempotencyKey) => writer.writeRecord(request.screenId, () => api.pairScreen(request, idempotencyKey)),
+            deleteScreen: (id) => writer.deleteRecord(id),
+            restartScreen: (id) => api.sendScreenCommand(id, 'restart'),
+            restartScreens: (ids) => api.restartScreens(ids),
+            identifyScreen: (id) => api.sendScreenCommand(id, 'identify'),
+            requestScreenshot: (id) => api.sendScreenCommand(id, 'screenshot'),
+        }),
+    };
+}
+
+function createPlaylistActions(store) {
+    const writer = createRecordWriter(store, 'playlists');
+
+    async function awaitSave(pendingSave, {screenIds}) {
+        const playlist = await pendingSave;
+
+        if (screenIds) {
+            refetchUnlessLive(store, 'screens');
+        }
+
+        return playlist;
+    }
+
+    return deduplicateActions({
+        createPlaylist: (request, idempotencyKey) => awaitSave(writer.createRecord(request, idempotencyKey), request),
+        /** Not optimistic. On `playlist_conflict`, the store holds the other version by the time that it rejects. */
+        async updatePlaylist(id, changes) {
+            try {
+                return await awaitSave(writer.updateRecord(id, changes, null), changes);
+            } catch (error) {
+                if (error.code === 'playlist_conflict') {
+                    await store.collections.playlists.refreshRecord(id);
+                }
+
+                throw error;
+            }
+        },
+        async deletePlaylist(id) {
+            await writer.deleteRecord(id);
+            refetchUnlessLive(store, 'screens');
+        },
+    });
+}
+
+function createMediaActions(store) {
+    const {api} = store;
+    const folderWriter = createRecordWriter(store, 'folders');
+    const mediaWriter = createRecordWriter(store, 'media');
+
+    return {
+        updateFolder: (id, changes) => {
+            // An optimistic move could show a cycle of folders that the server is about to refuse.
+            return folderWriter.updateRecord(id, changes, {name: changes.name});
+        },
+        updateMedia: (id, changes) => mediaWriter.updateRecord(id, changes),
+        ...deduplicateActions({
+            createFolder: folderWriter.createRecord,
+            deleteFolder: (id) => folderWriter.deleteRecord(id),
+            createWebPage: (request, idempotencyKey) => mediaWriter.createRecord({...request, type: 'webpage'}, idempotencyKey),
+            rotateMedia: (id, degrees) => mediaWriter.writeRecord(id, () => api.rotateMedia(id, degrees)),
+            retryMedia: (id) => mediaWriter.writeRecord(id, () => api.retryMedia(id)),
+            async deleteMedia(id, {force = false} = {}) {
+                await mediaWriter.deleteRecord(id, force ? {force} : undefined);
+                refetchUnlessLive(store, 'playlists', 'screens');
+            },
+        }),
+    };
+}
+
+function createAlertActions(store) {
+    const {alerts} = store.collections;
+    const writer = createRecordWriter(store, 'alerts');
+
+    const markAllRead = deduplicateCalls(async () => {
+        const unreadIds = alerts.getIds().filter((id) => !alerts.getRecord(id).read);
+
+        async function sendRequest() {
+            await store.api.markAllAlertsRead();
+
+            return unreadIds.filter(alerts.getConfirmedRecord).map((id) => ({...alerts.getConfirmedRecord(id), read: true}));
+        }
+
+        await writer.writeRecords(unreadIds, sendRequest, {read: true});
+        // The unread count includes alerts that are not loaded.
+        store.resources.dashboard.invalidate();
+    });
+
+    return {markAlertRead: (id) => writer.updateRecord(id, {read: true}), markAllAlertsRead: () => markAllRead()};
+}
+
+function createUserActions({api, resources}, pushService) {
+    return {
+        updateUser: (changes) => resources.me.saveChanges(changes, () => api.updateUser(changes)),
+        changePassword: deduplicateCalls(api.changePassword),
+        updateNotificationPrefs: (changes) => resources.notificationPrefs.saveChanges(changes, (prefs) => pushService.setPrefs(prefs)),
+    };
+}
+
+/** Every write of the app, bound to one user's store. `useActions` documents them. */
+export function createActions({store, pushService}) {
+    return {
+        ...createScreenActions(store),
+        ...createPlaylistActions(store),
+        ...createMediaActions(store),
+        ...createAlertActions(store),
+        ...createUserActions(store, pushService),
+    };
+}

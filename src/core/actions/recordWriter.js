@@ -1,0 +1,64 @@
+import {isTransientError} from 'core/api/ApiError';
+
+/** The writes that every collection shares. Writes to one record are sent one at a time, in the order of their calls. */
+export function createRecordWriter(store, name) {
+    const {api, enqueueWrite} = store;
+    const collection = store.collections[name];
+
+    /** Merges the records that `sendRequest` resolves to. Meanwhile the records of `ids` show `optimisticChanges`, if given. */
+    async function writeRecords(ids, sendRequest, optimisticChanges) {
+        const revertChanges = optimisticChanges && collection.applyOptimisticChanges(ids, optimisticChanges);
+
+        try {
+            const records = await enqueueWrite(sendRequest, ids);
+
+            collection.mergeWritten(records);
+
+            return records;
+        } catch (error) {
+            // The write may have been applied without a response, or the record may have been deleted.
+            if (isTransientError(error) || error.code === 'not_found') {
+                refetchUnlessLive(store, name);
+            }
+
+            throw error;
+        } finally {
+            revertChanges?.();
+        }
+    }
+
+    /** `id` is undefined for a request that creates its record. */
+    async function writeRecord(id, sendRequest, optimisticChanges) {
+        const [record] = await writeRecords(id ? [id] : [], async () => [await sendRequest()], optimisticChanges);
+
+        return record;
+    }
+
+    async function deleteRecord(id, query) {
+        try {
+            await enqueueWrite(() => api.deleteRecord(name, id, query), [id]);
+        } catch (error) {
+            if (error.code !== 'not_found') {
+                throw error;
+            }
+        }
+
+        collection.removeRecords([id]);
+    }
+
+    return {
+        writeRecords,
+        writeRecord,
+        createRecord: (body, idempotencyKey) => writeRecord(undefined, () => api.createRecord(name, body, idempotencyKey)),
+        updateRecord: (id, changes, optimisticChanges = changes) =>
+            writeRecord(id, () => api.updateRecord(name, id, changes), optimisticChanges),
+        deleteRecord,
+    };
+}
+
+/** Refetches the collections of `names`, unless events deliver their changes. */
+export function refetchUnlessLive(store, ...names) {
+    if (!store.isLive.getValue()) {
+        names.forEach((name) => store.collections[name].invalidate());
+    }
+}

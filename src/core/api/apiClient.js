@@ -1,0 +1,87 @@
+import {
+    bulkRestartResponseSchema,
+    COLLECTION_SCHEMAS,
+    createPageSchema,
+    dashboardSchema,
+    mediaItemSchema,
+    notificationPrefsSchema,
+    pendingNotificationsSchema,
+    playRecordSchema,
+    pushDeviceSchema,
+    reportSummarySchema,
+    screenSchema,
+    sessionSchema,
+    userSchema,
+} from '@vitrina/contract';
+import {ApiError} from 'core/api/ApiError';
+
+const PAGE_SCHEMAS = Object.fromEntries(Object.entries(COLLECTION_SCHEMAS).map(([name, schema]) => [name, createPageSchema(schema)]));
+const playRecordPageSchema = createPageSchema(playRecordSchema);
+
+function parseResponse({status, body}, schema, path) {
+    const {success, data, error} = schema.safeParse(body);
+
+    if (!success) {
+        const [issue] = error.issues;
+        const message = `Response of ${path} is invalid at "${issue.path.join('.')}": ${issue.message}`;
+
+        throw new ApiError({code: 'invalid_response', status, message});
+    }
+
+    return data;
+}
+
+/**
+ * The operator API. Each function resolves to the validated response and rejects with an ApiError. `name` is a key of COLLECTION_SCHEMAS.
+ *
+ * @param {HttpClient} httpClient
+ */
+export function createApiClient({sendRequest}) {
+    async function callApi(method, path, {schema, idempotencyKey, ...options} = {}) {
+        const response = await sendRequest({method, path, headers: {'Idempotency-Key': idempotencyKey}, ...options});
+
+        return schema && parseResponse(response, schema, path);
+    }
+
+    return {
+        signIn: (body) => callApi('POST', '/auth/login', {body, isAnonymous: true, schema: sessionSchema}),
+        refreshSession: (refreshToken, idempotencyKey) =>
+            callApi('POST', '/auth/refresh', {body: {refreshToken}, idempotencyKey, isAnonymous: true, schema: sessionSchema}),
+        revokeSession: ({accessToken, refreshToken}) =>
+            callApi('POST', '/auth/logout', {body: {refreshToken}, headers: {Authorization: `Bearer ${accessToken}`}, isAnonymous: true}),
+
+        getUser: () => callApi('GET', '/me', {schema: userSchema}),
+        updateUser: (body) => callApi('PATCH', '/me', {body, schema: userSchema}),
+        changePassword: (body) => callApi('POST', '/me/password', {body}),
+        getNotificationPrefs: () => callApi('GET', '/me/notification-prefs', {schema: notificationPrefsSchema}),
+        saveNotificationPrefs: (body) => callApi('PUT', '/me/notification-prefs', {body, schema: notificationPrefsSchema}),
+        registerPushDevice: (installationId, body) => callApi('PUT', `/push/devices/${installationId}`, {body, schema: pushDeviceSchema}),
+        listPendingNotifications: (installationId, after) =>
+            callApi('GET', `/push/devices/${installationId}/notifications`, {query: {after}, schema: pendingNotificationsSchema}),
+
+        /** Resolves to `{items, nextCursor, etag}`, or to null when the page still has `etag`. */
+        async listRecords(name, {limit, cursor, etag}) {
+            const path = `/${name}`;
+            const response = await sendRequest({method: 'GET', path, query: {limit, cursor}, headers: {'If-None-Match': etag}});
+
+            return response.status === 304 ? null : {...parseResponse(response, PAGE_SCHEMAS[name], path), etag: response.etag};
+        },
+        getRecord: (name, id) => callApi('GET', `/${name}/${id}`, {schema: COLLECTION_SCHEMAS[name]}),
+        createRecord: (name, body, idempotencyKey) => callApi('POST', `/${name}`, {body, idempotencyKey, schema: COLLECTION_SCHEMAS[name]}),
+        updateRecord: (name, id, body) => callApi('PATCH', `/${name}/${id}`, {body, schema: COLLECTION_SCHEMAS[name]}),
+        deleteRecord: (name, id, query) => callApi('DELETE', `/${name}/${id}`, {query}),
+
+        pairScreen: (body, idempotencyKey) => callApi('POST', '/screens/pair', {body, idempotencyKey, schema: screenSchema}),
+        updateScreens: (screenIds, changes) => callApi('PATCH', '/screens', {body: {screenIds, changes}, schema: PAGE_SCHEMAS.screens}),
+        sendScreenCommand: (id, commandName) => callApi('POST', `/screens/${id}/${commandName}`, {body: {}}),
+        restartScreens: (screenIds) => callApi('POST', '/screens/restart', {body: {screenIds}, schema: bulkRestartResponseSchema}),
+        rotateMedia: (id, degrees) => callApi('POST', `/media/${id}/rotate`, {body: {degrees}, schema: mediaItemSchema}),
+        retryMedia: (id) => callApi('POST', `/media/${id}/retry`, {body: {}, schema: mediaItemSchema}),
+        markAllAlertsRead: () => callApi('POST', '/alerts/read-all', {body: {}}),
+
+        getDashboard: () => callApi('GET', '/dashboard', {schema: dashboardSchema}),
+        getReportSummary: (query) => callApi('GET', '/reports/summary', {query, schema: reportSummarySchema}),
+        listPlayRecords: (query) => callApi('GET', '/reports/plays', {query, schema: playRecordPageSchema}),
+        getPlaysCsv: async (query) => (await sendRequest({method: 'GET', path: '/reports/plays.csv', query, responseType: 'text'})).body,
+    };
+}

@@ -1,0 +1,100 @@
+import {parseJson} from 'core/primitives/parseJson';
+import {createTaskQueue, ignoreError} from 'core/primitives/tasks';
+
+const KEY_PREFIX = 'cache:';
+// Raise it when the layout of the entries changes. The entries of other versions are erased.
+const FORMAT_VERSION = 1;
+const WRITE_DELAY_MS = 1_000;
+const MAX_ENTRY_BYTES = 1_000_000;
+const NON_ASCII_CHARACTERS = /[\u0080-\uffff]/g;
+
+const getUserPrefix = (userId) => `${KEY_PREFIX}v${FORMAT_VERSION}:${userId}:`;
+
+// A UTF-16 code unit takes at most 3 bytes in UTF-8.
+const isStorable = (text) => text !== null && text.length + 2 * (text.match(NON_ASCII_CHARACTERS)?.length ?? 0) < MAX_ENTRY_BYTES;
+
+/** The persisted copy of server data. A storage failure never rejects: the app then works from the network alone. */
+export function createCacheStorage(keyValueStore) {
+    const enqueueTask = createTaskQueue();
+    let lastWrite = Promise.resolve();
+
+    function enqueueWrite(task) {
+        lastWrite = enqueueTask(task).catch(ignoreError);
+
+        return lastWrite;
+    }
+
+    function removeMatchingKeys(isMatch) {
+        return enqueueWrite(async () => removeKeys((await keyValueStore.listKeys()).filter(isMatch)));
+    }
+
+    async function removeKeys(keys) {
+        if (keys.length > 0) {
+            await keyValueStore.removeKeys(keys);
+        }
+    }
+
+    async function writeEntries(entries) {
+        // The last entry of a key wins.
+        const storableEntries = new Map([...new Map(entries)].filter(([, text]) => isStorable(text)));
+
+        if (storableEntries.size > 0) {
+            // An entry that cannot be written is removed, so that its outdated value is not read as current.
+            await keyValueStore.writeEntries([...storableEntries]).catch(() => storableEntries.clear());
+        }
+
+        await removeKeys(entries.map(([key]) => key).filter((key) => !storableEntries.has(key)));
+    }
+
+    function openUserCache(userId) {
+        const prefix = getUserPrefix(userId);
+        const pendingSerializers = new Set();
+        let timer = null;
+        let isClosed = false;
+
+        function flushWrites() {
+            const entries = [...pendingSerializers].flatMap((serialize) => serialize()).map(([name, text]) => [prefix + name, text]);
+
+            clearTimeout(timer);
+            timer = null;
+            pendingSerializers.clear();
+
+            return enqueueWrite(() => writeEntries(entries));
+        }
+
+        return {
+            /** Resolves to undefined for an absent or damaged entry, and removes the latter. */
+            async readEntry(name, schema) {
+                await lastWrite;
+
+                const [text] = await keyValueStore.readValues([prefix + name]).catch(() => [null]);
+                const value = parseJson(text, schema);
+
+                if (text !== null && value === undefined) {
+                    enqueueWrite(() => removeKeys([prefix + name]));
+                }
+
+                return value;
+            },
+            /** `serialize` runs once per batch and returns `[name, text]` pairs. A null text removes the entry. */
+            scheduleWrite(serialize) {
+                if (!isClosed) {
+                    pendingSerializers.add(serialize);
+                    timer ??= setTimeout(flushWrites, WRITE_DELAY_MS);
+                }
+            },
+            removeEntries: (namePrefix) => removeMatchingKeys((key) => key.startsWith(prefix + namePrefix)),
+            flushWrites,
+            closeCache() {
+                isClosed = true;
+                flushWrites();
+            },
+        };
+    }
+
+    return {
+        openUserCache,
+        eraseUser: (userId) => removeMatchingKeys((key) => key.startsWith(getUserPrefix(userId))),
+        eraseOtherUsers: (userId) => removeMatchingKeys((key) => key.startsWith(KEY_PREFIX) && !key.startsWith(getUserPrefix(userId))),
+    };
+}

@@ -1,0 +1,120 @@
+import {combineCleanups, createEmitter, createObservable} from 'core/primitives/observable';
+import {createTaskQueue, deduplicateCalls, ignoreError} from 'core/primitives/tasks';
+
+/**
+ * Connects the PushService to the session. In `state`, `permission` is null until it is read, and `openedNotification` is a tapped
+ * notification that the app has yet to navigate to. It is withheld until the session is signed in and unlocked.
+ */
+export function createNotificationService({pushService, session, connection, currentStore, appLifecycle}) {
+    const state = createObservable({permission: null, openedNotification: null});
+    const foregroundNotifications = createEmitter();
+    const enqueueTask = createTaskQueue();
+    const isSignedIn = () => session.state.getValue().status === 'signedIn';
+    let pendingNotification = null;
+    let channelName = null;
+    let registration = null;
+    let hasRequestedPermission = false;
+
+    function setPendingNotification(notification) {
+        pendingNotification = notification;
+        state.patchValue({openedNotification: isSignedIn() ? notification : null});
+    }
+
+    session.subscribeToSessionEnd(({reason}) => {
+        enqueueTask(() => pushService.unregisterDevice()).catch(ignoreError);
+
+        // After an expiry, the same user may sign in again to see it.
+        if (reason !== 'expired') {
+            setPendingNotification(null);
+        }
+    });
+
+    /** Registers once per sign-in and channel name. A failure is retried on the next call. */
+    function syncRegistration() {
+        enqueueTask(async () => {
+            const target = {store: currentStore.getValue(), channelName};
+            const isRegistered = registration?.store === target.store && registration.channelName === channelName;
+
+            if (!isRegistered && channelName && isSignedIn() && connection.isOnline() && state.getValue().permission === 'granted') {
+                await pushService.registerDevice({channelName});
+                registration = target;
+            }
+        }).catch(ignoreError);
+    }
+
+    function setPermission(permission) {
+        state.patchValue({permission});
+        syncNotifications();
+    }
+
+    function readPermission() {
+        pushService.getPermission().then(setPermission, ignoreError);
+    }
+
+    const requestPermission = deduplicateCalls(() => {
+        hasRequestedPermission = true;
+
+        return pushService.requestPermission().then(setPermission, ignoreError);
+    });
+
+    /** The system's prompt waits until the account has a screen to be notified about, and the biometric offer is answered. */
+    function shouldRequestPermission() {
+        return (
+            !hasRequestedPermission &&
+            state.getValue().permission === 'undetermined' &&
+            isSignedIn() &&
+            !session.state.getValue().isBiometricOfferPending &&
+            appLifecycle.isForeground() &&
+            currentStore.getValue().resources.dashboard.state.getValue().data?.screensTotal > 0
+        );
+    }
+
+    function syncNotifications() {
+        setPendingNotification(pendingNotification);
+        syncRegistration();
+
+        if (shouldRequestPermission()) {
+            requestPermission();
+        }
+    }
+
+    function handlePushEvent({notification, isOpened}) {
+        if (isOpened) {
+            setPendingNotification(notification);
+        } else if (isSignedIn()) {
+            foregroundNotifications.emit(notification);
+        }
+    }
+
+    /** Returns a function that stops it. */
+    function startNotifications() {
+        const subscribeToDashboard = () => currentStore.getValue().resources.dashboard.state.subscribe(syncNotifications);
+        let unsubscribeFromDashboard = subscribeToDashboard();
+
+        readPermission();
+
+        return combineCleanups(
+            pushService.onNotification(handlePushEvent),
+            appLifecycle.subscribe((isForeground) => isForeground && readPermission()),
+            session.state.subscribe(syncNotifications),
+            currentStore.subscribe(() => {
+                unsubscribeFromDashboard();
+                unsubscribeFromDashboard = subscribeToDashboard();
+            }),
+            () => unsubscribeFromDashboard(),
+        );
+    }
+
+    return {
+        state,
+        subscribeToForegroundNotifications: foregroundNotifications.subscribe,
+        startNotifications,
+        requestPermission: () => requestPermission(),
+        clearOpenedNotification: () => setPendingNotification(null),
+        /** Registration waits for the translated name of Android's notification channel. */
+        setChannelName(name) {
+            channelName = name;
+            syncRegistration();
+        },
+    };
+}

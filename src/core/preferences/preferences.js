@@ -1,0 +1,44 @@
+import {localeSchema} from '@vitrina/contract';
+import {z} from 'zod';
+import {createObservable} from 'core/primitives/observable';
+import {parseJson} from 'core/primitives/parseJson';
+import {createTaskQueue, ignoreError} from 'core/primitives/tasks';
+
+const STORAGE_KEY = 'preferences';
+
+/** The settings of this device. They outlast a sign-out. A missing or invalid value takes its default. */
+const preferencesSchema = z.object({
+    // Null follows the device's language.
+    language: localeSchema.nullable().catch(null),
+    appearance: z.enum(['system', 'light', 'dark']).catch('system'),
+    mediaViewMode: z.enum(['grid', 'list']).catch('grid'),
+    // Has an entry for each user who answered the offer of biometric unlock.
+    biometricChoiceByUserId: z.record(z.string(), z.boolean()).catch({}),
+    lastUserId: z.string().nullable().catch(null),
+});
+
+export function createPreferences(keyValueStore) {
+    const state = createObservable(preferencesSchema.parse({}));
+    const enqueueTask = createTaskQueue();
+
+    function loadPreferences() {
+        return enqueueTask(async () => {
+            const [text] = await keyValueStore.readValues([STORAGE_KEY]);
+
+            state.patchValue(parseJson(text, preferencesSchema) ?? {});
+        });
+    }
+
+    /** Takes effect at once. If storage fails, the value holds until the app exits. */
+    function setPreference(key, value) {
+        if (!(key in preferencesSchema.shape)) {
+            throw new Error(`key must be a field of preferencesSchema, got ${key}`);
+        }
+
+        state.patchValue({[key]: value});
+
+        return enqueueTask(() => keyValueStore.writeEntries([[STORAGE_KEY, JSON.stringify(state.getValue())]])).catch(ignoreError);
+    }
+
+    return {state, loadPreferences, getPreference: (key) => state.getValue()[key], setPreference};
+}

@@ -1,0 +1,181 @@
+import {MS_PER_MINUTE} from '@vitrina/contract';
+import {combineCleanups, createEmitter, createObservable} from 'core/primitives/observable';
+import {deduplicateCalls} from 'core/primitives/tasks';
+import {createSessionStorage} from 'core/session/sessionStorage';
+import {createTokenManager} from 'core/session/tokenManager';
+
+const BACKGROUND_LOCK_TIMEOUT_MS = 5 * MS_PER_MINUTE;
+
+/**
+ * @typedef {object} SessionState
+ * @property {'restoring' | 'signedOut' | 'locked' | 'signedIn'} status
+ * @property {?string} userId Null unless `status` is locked or signedIn.
+ * @property {'faceId' | 'touchId' | 'generic' | null} sensorType Null when biometrics are unavailable.
+ * @property {boolean} biometricEnabled
+ * @property {boolean} isBiometricOfferPending True from a user's first sign-in until `setBiometricEnabled` is called.
+ * @property {boolean} isExpired True when `status` is signedOut because the server refused the refresh.
+ */
+
+/**
+ * @typedef {object} SessionEnd
+ * @property {string} userId
+ * @property {'signedOut' | 'expired' | 'replaced'} reason `replaced` means that another user signed in. It can follow either of the others.
+ */
+
+const SIGNED_OUT_STATE = {status: 'signedOut', userId: null, biometricEnabled: false, isBiometricOfferPending: false, isExpired: false};
+
+export function createSessionService({api, connection, preferences, secureStore, keyValueStore, biometrics, appLifecycle}) {
+    const state = createObservable({...SIGNED_OUT_STATE, status: 'restoring', sensorType: null});
+    const sessionEnds = createEmitter();
+    const storage = createSessionStorage({secureStore, keyValueStore});
+    const tokenManager = createTokenManager({api, storage, onRefreshRefused: () => endSession('expired')});
+    let isRestored = false;
+    let backgroundedAt = null;
+
+    async function readSensorType() {
+        state.patchValue({sensorType: await biometrics.getSensorType().catch(() => null)});
+    }
+
+    /** Reads the stored session once. When storage is unreadable, nothing is erased and the next call reads again. */
+    const restoreSession = deduplicateCalls(async () => {
+        if (isRestored) {
+            return;
+        }
+
+        const [storageResult] = await Promise.allSettled([storage.loadValue(), preferences.loadPreferences(), readSensorType()]);
+        const {session} = storage.getValue();
+
+        if (!isRestored) {
+            isRestored = storageResult.status === 'fulfilled';
+            state.patchValue(
+                session
+                    ? {
+                          status: session.biometricEnabled ? 'locked' : 'signedIn',
+                          userId: session.userId,
+                          biometricEnabled: session.biometricEnabled,
+                      }
+                    : SIGNED_OUT_STATE,
+            );
+        }
+    });
+
+    const signIn = deduplicateCalls(async ({email, password}) => {
+        const [tokens] = await Promise.all([api.signIn({email, password}), readSensorType()]);
+        const {userId} = tokens;
+        const previousUserId = storage.getValue().session?.userId ?? preferences.getPreference('lastUserId');
+        const biometricChoice = preferences.getPreference('biometricChoiceByUserId')[userId];
+        const hasSensor = state.getValue().sensorType !== null;
+        const biometricEnabled = hasSensor && biometricChoice === true;
+
+        isRestored = true;
+        await Promise.all([tokenManager.replaceSession({...tokens, biometricEnabled}), preferences.setPreference('lastUserId', userId)]);
+
+        if (previousUserId && previousUserId !== userId) {
+            sessionEnds.emit({userId: previousUserId, reason: 'replaced'});
+        }
+
+        const isBiometricOfferPending = hasSensor && biometricChoice === undefined;
+
+        state.patchValue({status: 'signedIn', userId, biometricEnabled, isBiometricOfferPending, isExpired: false});
+    });
+
+    async function endSession(reason) {
+        const {session} = storage.getValue();
+
+        if (session) {
+            const pendingWrite = tokenManager.replaceSession(null);
+
+            state.patchValue({...SIGNED_OUT_STATE, isExpired: reason === 'expired'});
+            sessionEnds.emit({userId: session.userId, reason});
+            await pendingWrite;
+        }
+    }
+
+    function lockSession() {
+        const {status, biometricEnabled} = state.getValue();
+
+        if (status === 'signedIn' && biometricEnabled) {
+            state.patchValue({status: 'locked'});
+        }
+    }
+
+    /** Leaves the lock for Sign-in. The stored session stays until someone signs in, so the next launch shows the lock again. */
+    function cancelUnlock() {
+        if (state.getValue().status === 'locked') {
+            state.patchValue(SIGNED_OUT_STATE);
+        }
+    }
+
+    const unlockSession = deduplicateCalls(async (labels) => {
+        if (!(await biometrics.authenticateUser(labels))) {
+            cancelUnlock();
+        } else if (state.getValue().status === 'locked') {
+            state.patchValue({status: 'signedIn'});
+        }
+    });
+
+    async function setBiometricEnabled(biometricEnabled) {
+        const {status, userId} = state.getValue();
+
+        if (status === 'signedIn') {
+            const choices = {...preferences.getPreference('biometricChoiceByUserId'), [userId]: biometricEnabled};
+
+            state.patchValue({biometricEnabled, isBiometricOfferPending: false});
+            await Promise.all([
+                storage.saveChanges({session: {...storage.getValue().session, biometricEnabled}}),
+                preferences.setPreference('biometricChoiceByUserId', choices),
+            ]);
+        }
+    }
+
+    function resumeSession() {
+        restoreSession().then(tokenManager.flushRevocations);
+    }
+
+    function handleLifecycleChange(isForeground) {
+        if (!isForeground) {
+            backgroundedAt ??= Date.now();
+
+            return;
+        }
+
+        const backgroundDurationMs = backgroundedAt === null ? 0 : Date.now() - backgroundedAt;
+
+        // A negative duration means that the clock was set back.
+        if (backgroundDurationMs >= BACKGROUND_LOCK_TIMEOUT_MS || backgroundDurationMs < 0) {
+            lockSession();
+        }
+
+        backgroundedAt = null;
+        readSensorType();
+        resumeSession();
+    }
+
+    /** Returns a function for when the UI unmounts. It locks the session, because Android can keep the process for the next launch. */
+    function startSession() {
+        backgroundedAt = null;
+        resumeSession();
+
+        return combineCleanups(
+            appLifecycle.subscribe(handleLifecycleChange),
+            connection.status.subscribe((status) => status === 'online' && tokenManager.flushRevocations()),
+            lockSession,
+        );
+    }
+
+    return {
+        state,
+        /** @type {(listener: (sessionEnd: SessionEnd) => void) => (() => void)} */
+        subscribeToSessionEnd: sessionEnds.subscribe,
+        getCredentials: tokenManager.getCredentials,
+        refreshCredentials: tokenManager.refreshCredentials,
+        getInstallationId: storage.getInstallationId,
+        startSession,
+        restoreSession,
+        signIn,
+        signOut: () => endSession('signedOut'),
+        unlockSession,
+        cancelUnlock,
+        setBiometricEnabled,
+    };
+}

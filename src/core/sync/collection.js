@@ -1,0 +1,113 @@
+import {LIMITS} from '@vitrina/contract';
+import {createCollectionCache} from 'core/cache/collectionCache';
+import {deduplicateCalls} from 'core/primitives/tasks';
+import {createLoader} from 'core/sync/loader';
+import {getNameSortKey} from 'core/sync/recordKeys';
+import {createRecordSet} from 'core/sync/recordSet';
+
+const DEFAULT_OPTIONS = {getSortKey: getNameSortKey, pageSize: LIMITS.maxPageSize, initialPageLimit: Infinity};
+const ALERT_OPTIONS = {getSortKey: (alert) => -Date.parse(alert.createdAt), pageSize: LIMITS.defaultPageSize, initialPageLimit: 1};
+
+/** Connects the records of the collection `name` to the API and to the persisted cache. */
+export function createCollection({name, api, cache}) {
+    const {getSortKey, pageSize, initialPageLimit} = name === 'alerts' ? ALERT_OPTIONS : DEFAULT_OPTIONS;
+    const recordSet = createRecordSet(getSortKey);
+    const collectionCache = createCollectionCache({name, cache, getRecord: recordSet.getConfirmedRecord});
+    const loader = createLoader(fetchPages, {hasMore: false});
+    let pageLimit = initialPageLimit;
+    let loadedPageByCursor = new Map();
+    let hydration = null;
+
+    recordSet.subscribeToConfirmedChanges(({changes, source}) => {
+        if (source !== 'cache') {
+            collectionCache.markDirty(changes.map(({id}) => id));
+        }
+    });
+
+    function hydrate() {
+        hydration ??= collectionCache.readCollection().then((cached) => {
+            // Records that the dashboard's entry supplied may be absent from the pages.
+            collectionCache.markDirty(recordSet.getIds());
+
+            if (cached) {
+                recordSet.mergeCached(cached.records);
+                // These were deleted while the pages were read.
+                collectionCache.markDirty(cached.records.map(({id}) => id).filter((id) => !recordSet.getConfirmedRecord(id)));
+                loader.setCached({updatedAt: cached.updatedAt});
+            }
+        });
+
+        return hydration;
+    }
+
+    async function fetchPage(cursor) {
+        const loadedPage = loadedPageByCursor.get(cursor);
+        const requestTime = recordSet.beginRead();
+        const page = await api.listRecords(name, {limit: pageSize, cursor, etag: loadedPage?.etag});
+
+        if (!page) {
+            return loadedPage;
+        }
+
+        recordSet.mergeRead(page.items, requestTime);
+
+        return {ids: page.items.map(({id}) => id), etag: page.etag, nextCursor: page.nextCursor};
+    }
+
+    async function fetchPages(isCurrent) {
+        // The cached records must be present before the list can remove those that were deleted.
+        await hydrate();
+
+        const requestTime = recordSet.beginRead();
+        const pageByCursor = new Map();
+        let cursor = null;
+
+        while (isCurrent()) {
+            const page = await fetchPage(cursor);
+
+            pageByCursor.set(cursor, page);
+            cursor = page.nextCursor;
+
+            if (cursor === null || pageByCursor.size >= pageLimit) {
+                break;
+            }
+        }
+
+        if (!isCurrent()) {
+            return null;
+        }
+
+        const updatedAt = Date.now();
+
+        loadedPageByCursor = pageByCursor;
+        recordSet.removeUnlisted(new Set([...pageByCursor.values()].flatMap(({ids}) => ids)), requestTime);
+        collectionCache.markLoaded(updatedAt);
+
+        return {updatedAt, hasMore: cursor !== null};
+    }
+
+    /** Fetches one record, and removes it when the server no longer has it. Never rejects. */
+    const refreshRecord = deduplicateCalls(async (id) => {
+        const requestTime = recordSet.beginRead();
+
+        try {
+            recordSet.mergeRead([await api.getRecord(name, id)], requestTime);
+        } catch (error) {
+            if (error.code === 'not_found') {
+                recordSet.removeRecords([id]);
+            }
+        }
+    });
+
+    const loadMore = deduplicateCalls(async () => {
+        if (!loader.state.getValue().hasMore) {
+            return null;
+        }
+
+        pageLimit = loadedPageByCursor.size + 1;
+
+        return loader.refresh();
+    });
+
+    return {...recordSet, ...loader, hydrate, refreshRecord, loadMore: () => loadMore()};
+}

@@ -1,0 +1,76 @@
+import isEqual from 'fast-deep-equal/es6';
+
+/**
+ * The records of one collection as the server confirmed them. Responses and events may arrive in any order:
+ * - The higher revision wins. At equal revisions, the later request wins.
+ * - A removed record leaves a tombstone, which only a read that started after the removal can lift.
+ * - A complete list removes only the records that were last received before its request started.
+ *
+ * Order is measured by a logical clock. Each method that changes records returns the changes, as `{id, previous, record}`.
+ */
+export function createRecordReplica() {
+    const entryById = new Map();
+    const removalTimeById = new Map();
+    let clock = 0;
+
+    function mergeRecords(records, {requestTime, canLiftTombstone}) {
+        const receiptTime = ++clock;
+        const changes = [];
+
+        for (const record of records) {
+            const {id, revision} = record;
+            const entry = entryById.get(id);
+
+            if (!entry) {
+                if (!removalTimeById.has(id) || (canLiftTombstone && requestTime > removalTimeById.get(id))) {
+                    removalTimeById.delete(id);
+                    entryById.set(id, {record, requestTime, receiptTime});
+                    changes.push({id, record});
+                }
+
+                continue;
+            }
+
+            const previous = entry.record;
+
+            entry.receiptTime = receiptTime;
+
+            if (revision > previous.revision || (revision === previous.revision && requestTime > entry.requestTime)) {
+                entry.requestTime = requestTime;
+
+                // An equal record keeps its identity, so that its row does not render again.
+                if (revision > previous.revision || !isEqual(previous, record)) {
+                    entry.record = record;
+                    changes.push({id, previous, record});
+                }
+            }
+        }
+
+        return changes;
+    }
+
+    function removeRecords(ids) {
+        const removalTime = ++clock;
+        const changes = ids.filter((id) => entryById.has(id)).map((id) => ({id, previous: entryById.get(id).record}));
+
+        for (const id of ids) {
+            entryById.delete(id);
+            removalTimeById.set(id, removalTime);
+        }
+
+        return changes;
+    }
+
+    return {
+        getRecord: (id) => entryById.get(id)?.record,
+        /** Returns the `requestTime` of a read that is about to be sent. */
+        beginRead: () => ++clock,
+        mergeRead: (records, requestTime) => mergeRecords(records, {requestTime, canLiftTombstone: true}),
+        /** For an event or a write's response. It counts from its arrival, since a read sent meanwhile may have been served before it. */
+        mergeUpdate: (records) => mergeRecords(records, {requestTime: ++clock, canLiftTombstone: false}),
+        mergeCached: (records) => mergeRecords(records, {requestTime: 0, canLiftTombstone: false}),
+        removeRecords,
+        removeUnlisted: (listedIds, requestTime) =>
+            removeRecords([...entryById.keys()].filter((id) => !listedIds.has(id) && entryById.get(id).receiptTime < requestTime)),
+    };
+}

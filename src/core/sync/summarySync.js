@@ -1,0 +1,39 @@
+import isEqual from 'fast-deep-equal/es6';
+import {combineCleanups} from 'core/primitives/observable';
+import {createThrottle} from 'core/primitives/tasks';
+
+const REFETCH_INTERVAL_MS = 1_000;
+
+/** For each resource that summarizes collections, the record fields that it depends on. */
+const DEPENDENCIES = {
+    dashboard: {
+        screens: ['status', 'name', 'playlistId', 'additionalPlaylistIds', 'contentOverride'],
+        media: ['status', 'sizeBytes'],
+        alerts: ['read'],
+    },
+    me: {media: ['status', 'sizeBytes']},
+};
+
+/** Refetches the dashboard and the user's storage figures when a record that they count changes. Returns a function that stops it. */
+export function startSummarySync({collections, resources}) {
+    const cleanups = Object.entries(DEPENDENCIES).flatMap(([resourceName, fieldsByCollection]) => {
+        const throttle = createThrottle(resources[resourceName].invalidate, REFETCH_INTERVAL_MS);
+
+        const subscriptions = Object.entries(fieldsByCollection).map(([collectionName, fields]) => {
+            const collection = collections[collectionName];
+            const isRelevant = ({previous, record}) => fields.some((field) => !isEqual(previous?.[field], record?.[field]));
+
+            return collection.subscribeToConfirmedChanges(({changes, source}) => {
+                const isInitialLoad = source === 'cache' || (source === 'response' && !collection.state.getValue().hasData);
+
+                if (!isInitialLoad && changes.some(isRelevant)) {
+                    throttle.trigger();
+                }
+            });
+        });
+
+        return [...subscriptions, throttle.cancel];
+    });
+
+    return combineCleanups(...cleanups);
+}
