@@ -1,0 +1,84 @@
+import {createHash} from 'node:crypto';
+import {HttpError} from './httpError.js';
+import {createAuthRoutes} from './routes/auth.js';
+import {createCollectionRoutes} from './routes/collections.js';
+import {createMediaRoutes} from './routes/media.js';
+import {createPlaylistRoutes} from './routes/playlists.js';
+import {createReportRoutes} from './routes/reports.js';
+import {createScreenRoutes} from './routes/screens.js';
+
+const ID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
+const PUBLIC_PATH_PATTERN = /^\/(auth|health)/;
+const ACCOUNT_DATA_PATH_PATTERN = /^\/(screens|playlists|folders|media)/;
+const CREATE_ROUTES = ['POST /screens/pair', 'POST /playlists', 'POST /folders', 'POST /media'];
+
+/** Returns a request's route, such as "PATCH /screens/:id". */
+export const getRoute = ({method, path}) => `${method} ${path.replace(ID_PATTERN, ':id')}`;
+
+/**
+ * Returns `handleRequest({method, path, query, headers, body, file})`, which returns `{status, headers, body}`. Header names are in lower
+ * case. `file` is an upload's `{name, type, sizeBytes}`, and `body` then holds its multipart fields.
+ */
+export function createRouter(context) {
+    const routeFactories = [
+        createAuthRoutes,
+        createCollectionRoutes,
+        createScreenRoutes,
+        createPlaylistRoutes,
+        createMediaRoutes,
+        createReportRoutes,
+    ];
+    const handlers = Object.assign({'GET /health': () => ({status: 'ok'})}, ...routeFactories.map((createRoutes) => createRoutes(context)));
+    const createdRecordByKey = new Map();
+
+    function dispatchRequest({query = {}, headers = {}, ...request}) {
+        const {method, path} = request;
+        const route = getRoute(request);
+        const session = context.findSession(headers.authorization?.replace('Bearer ', ''));
+
+        if (!handlers[route]) {
+            throw new HttpError('not_found');
+        }
+
+        if (!session && !PUBLIC_PATH_PATTERN.test(path)) {
+            throw new HttpError('unauthorized');
+        }
+
+        if (session?.user.role === 'viewer' && method !== 'GET' && ACCOUNT_DATA_PATH_PATTERN.test(path)) {
+            throw new HttpError('forbidden');
+        }
+
+        const runHandler = () =>
+            handlers[route]({...request, query, headers, session, user: session?.user, id: path.match(ID_PATTERN)?.[0]});
+
+        if (CREATE_ROUTES.includes(route)) {
+            const key = headers['idempotency-key'] ?? Symbol();
+
+            createdRecordByKey.set(key, createdRecordByKey.get(key) ?? runHandler());
+
+            return {status: 201, headers: {}, body: createdRecordByKey.get(key)};
+        }
+
+        const body = runHandler();
+
+        if (body === undefined) {
+            return {status: 204, headers: {}};
+        }
+
+        const etag = `"${createHash('sha1').update(JSON.stringify(body)).digest('hex')}"`;
+
+        return headers['if-none-match'] === etag ? {status: 304, headers: {etag}} : {status: 200, headers: {etag}, body};
+    }
+
+    return function handleRequest(request) {
+        try {
+            return dispatchRequest(request);
+        } catch (error) {
+            if (error instanceof HttpError) {
+                return error.response;
+            }
+
+            throw error;
+        }
+    };
+}

@@ -1,0 +1,29 @@
+import {alertChangesSchema, COLLECTION_SCHEMAS, pageQuerySchema} from '@vitrina/contract';
+import {parseInput} from '../httpError.js';
+
+export function selectPage(items, query) {
+    const {limit, cursor = 0} = parseInput(pageQuerySchema, query);
+    const endIndex = Number(cursor) + limit;
+
+    return {items: items.slice(Number(cursor), endIndex), nextCursor: endIndex < items.length ? String(endIndex) : null};
+}
+
+export function listNewestAlerts(database) {
+    return database.listRecords('alerts').sort((left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt));
+}
+
+/** The reads of every collection, and the writes of alerts. */
+export function createCollectionRoutes({database}) {
+    const readRoutes = Object.keys(COLLECTION_SCHEMAS).flatMap((name) => [
+        [`GET /${name}`, ({query}) => selectPage(name === 'alerts' ? listNewestAlerts(database) : database.listRecords(name), query)],
+        [`GET /${name}/:id`, ({id}) => database.getRecord(name, id)],
+    ]);
+
+    return {
+        ...Object.fromEntries(readRoutes),
+        'PATCH /alerts/:id': ({id, body}) => database.updateRecord('alerts', id, parseInput(alertChangesSchema, body)),
+        'POST /alerts/read-all': () => {
+            database.listRecords('alerts').forEach(({id, read}) => read || database.updateRecord('alerts', id, {read: true}));
+        },
+    };
+}

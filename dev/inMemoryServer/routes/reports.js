@@ -1,0 +1,81 @@
+import {
+    createNameSortKey,
+    DASHBOARD_ALERT_COUNT,
+    DASHBOARD_SCREEN_COUNT,
+    listRangeDates,
+    listScreenPlaylistIds,
+    playRecordSchema,
+    reportQuerySchema,
+} from '@vitrina/contract';
+import {parseInput} from '../httpError.js';
+import {listNewestAlerts, selectPage} from './collections.js';
+
+const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
+const sumPlays = (rows) => ({
+    plays: sumValues(rows.map((row) => row.plays)),
+    secondsPlayed: sumValues(rows.map((row) => row.secondsPlayed)),
+});
+const getDashboardSortKey = (screen) => `${screen.status === 'online' ? 0 : 1}${createNameSortKey(screen.name)}`;
+
+export function createReportRoutes({database, playsPerHour}) {
+    function selectPlays(query) {
+        const {from, to, screenId, mediaId} = parseInput(reportQuerySchema, query);
+
+        return database.plays.filter(
+            (row) =>
+                row.date >= from && row.date <= to && (!screenId || row.screenId === screenId) && (!mediaId || row.mediaId === mediaId),
+        );
+    }
+
+    function rankPlays(rows, {collection, idField, nameField}) {
+        return [...new Map(rows.map((row) => [row[idField], row[nameField]]))]
+            .map(([id, name]) => ({
+                [idField]: id,
+                name,
+                deleted: !database.listRecords(collection).some((record) => record.id === id),
+                ...sumPlays(rows.filter((row) => row[idField] === id)),
+            }))
+            .sort((left, right) => right.plays - left.plays);
+    }
+
+    return {
+        'GET /reports/plays': ({query}) => selectPage(selectPlays(query), query),
+        'GET /reports/plays.csv': ({query}) => {
+            const columns = Object.keys(playRecordSchema.shape);
+
+            return [columns, ...selectPlays(query).map((row) => columns.map((column) => JSON.stringify(row[column])))].join('\r\n');
+        },
+        'GET /reports/summary': ({query}) => {
+            const rows = selectPlays(query);
+
+            return {
+                days: listRangeDates(query.from, query.to).map((date) => ({date, ...sumPlays(rows.filter((row) => row.date === date))})),
+                topMedia: rankPlays(rows, {collection: 'media', idField: 'mediaId', nameField: 'mediaName'}),
+                screens: rankPlays(rows, {collection: 'screens', idField: 'screenId', nameField: 'screenName'}),
+                totals: sumPlays(rows),
+            };
+        },
+        'GET /dashboard': ({user}) => {
+            const {storageUsedBytes, storageQuotaBytes} = database.serializeUser(user);
+            const screens = database
+                .listRecords('screens')
+                .sort((left, right) => (getDashboardSortKey(left) < getDashboardSortKey(right) ? -1 : 1));
+            const alerts = listNewestAlerts(database);
+
+            return {
+                screensTotal: screens.length,
+                screensOnline: screens.filter(({status}) => status === 'online').length,
+                screensOffline: screens.filter(({status}) => status === 'offline').length,
+                screens: screens.slice(0, DASHBOARD_SCREEN_COUNT),
+                assignedScreenCount: screens.filter((screen) => screen.contentOverride || listScreenPlaylistIds(screen).length > 0).length,
+                mediaCount: database.listRecords('media').length,
+                playsLast24h: sumValues(playsPerHour),
+                playsPerHour,
+                storageUsedBytes,
+                storageQuotaBytes,
+                unreadAlertCount: alerts.filter(({read}) => !read).length,
+                latestAlerts: alerts.slice(0, DASHBOARD_ALERT_COUNT),
+            };
+        },
+    };
+}

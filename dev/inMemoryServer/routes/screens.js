@@ -1,0 +1,62 @@
+import {bulkScreenChangesSchema, pairingRequestSchema, screenChangesSchema, screenSelectionSchema} from '@vitrina/contract';
+import {buildScreen, getCurrentInstant} from '../factories.js';
+import {HttpError, parseInput} from '../httpError.js';
+
+/** Raises `configVersion`. No player runs here, so a test sets `appliedConfigVersion` itself. */
+export function configureScreen(database, id, changes) {
+    return database.updateRecord('screens', id, {
+        ...(changes.playlistId && {contentOverride: null}),
+        ...changes,
+        configVersion: database.getRecord('screens', id).configVersion + 1,
+        configChangedAt: getCurrentInstant(),
+    });
+}
+
+export function createScreenRoutes({database, pairingCodes}) {
+    const isOnline = (id) => database.getRecord('screens', id).status === 'online';
+
+    function runCommand({id}) {
+        if (!isOnline(id)) {
+            throw new HttpError('screen_offline');
+        }
+    }
+
+    return {
+        'POST /screens/pair': ({body}) => {
+            const {code, screenId, ...fields} = parseInput(pairingRequestSchema, body);
+
+            if (pairingCodes.get(code)?.isExpired !== false) {
+                throw new HttpError(pairingCodes.has(code) ? 'pairing_code_expired' : 'pairing_code_invalid');
+            }
+
+            const playerFields = {status: 'pending', appliedConfigVersion: 0};
+
+            pairingCodes.delete(code);
+
+            return screenId
+                ? database.updateRecord('screens', screenId, playerFields)
+                : database.insertRecord('screens', buildScreen({...fields, ...playerFields}));
+        },
+        'PATCH /screens': ({body}) => {
+            const {screenIds, changes} = parseInput(bulkScreenChangesSchema, body);
+            const screens = screenIds.map((id) => database.getRecord('screens', id));
+
+            return {items: screens.map(({id}) => configureScreen(database, id, changes)), nextCursor: null};
+        },
+        'POST /screens/restart': ({body}) => {
+            const {screenIds} = parseInput(screenSelectionSchema, body);
+
+            return {restartedScreenIds: screenIds.filter(isOnline), offlineScreenIds: screenIds.filter((id) => !isOnline(id))};
+        },
+        'PATCH /screens/:id': ({id, body}) => configureScreen(database, id, parseInput(screenChangesSchema, body)),
+        'DELETE /screens/:id': ({id}) => {
+            const alerts = database.listRecords('alerts').filter((alert) => alert.screenId === id);
+
+            database.deleteRecord('screens', id);
+            alerts.forEach((alert) => database.updateRecord('alerts', alert.id, {screenId: null}));
+        },
+        'POST /screens/:id/restart': runCommand,
+        'POST /screens/:id/identify': runCommand,
+        'POST /screens/:id/screenshot': runCommand,
+    };
+}

@@ -1,0 +1,49 @@
+import {act, render} from '@testing-library/react-native';
+import {RefreshControl, View} from 'react-native';
+import {App} from 'app/App';
+import {getServices} from 'app/composition/services';
+import {createInMemoryServer} from '../inMemoryServer/index.js';
+import {createFakeDevice} from './fakeDevice.js';
+import {flushPromises} from './flushPromises.js';
+
+// A test reads their props, and calls their handlers with `fireEvent(element, 'change', value)`.
+const FakeView = (props) => <View {...props} />;
+const VIEWS = {WebView: FakeView, Video: FakeView, DateTimePicker: FakeView, RefreshControl};
+
+/** Runs `action` inside `act`, and waits for the requests, events and renders that follow from it without a timer. */
+export function runAndFlush(action) {
+    return act(async () => {
+        await action?.();
+        await flushPromises();
+    });
+}
+
+async function launchApp(server, device) {
+    const adapters = device.createAdapters(VIEWS);
+    const {unmount} = render(<App adapters={adapters} />);
+
+    await runAndFlush();
+
+    async function relaunchApp(whileClosed) {
+        unmount();
+        await flushPromises();
+        await whileClosed?.();
+
+        return launchApp(server, device);
+    }
+
+    return {server, device, services: getServices(adapters), relaunchApp};
+}
+
+/**
+ * Renders the app on a fake device against the in-memory server, and resolves once its data has loaded. Query it with `screen`.
+ *
+ * @param {object} [options] The options of `createFakeDevice`, and:
+ * @param {object} [options.data] The argument of `createInMemoryServer`.
+ * @param {object} [options.server] A server that the test has prepared, in place of `data`.
+ * @returns {Promise<{server: object, device: object, services: object, relaunchApp: Function}>} `relaunchApp(whileClosed)` closes the app,
+ *     runs the optional callback, and launches a new process on the same storage.
+ */
+export function renderApp({data, server = createInMemoryServer(data), ...deviceOptions} = {}) {
+    return launchApp(server, createFakeDevice(server, deviceOptions));
+}
