@@ -1,0 +1,60 @@
+import {createApiClient} from 'core/api/apiClient';
+import {createConnectionMonitor} from 'core/connection/connectionMonitor';
+import {createNotificationService} from 'core/notifications/notificationService';
+import {observeLanguage} from 'core/preferences/language';
+import {createPreferences} from 'core/preferences/preferences';
+import {combineCleanups} from 'core/primitives/observable';
+import {createSessionService} from 'core/session/sessionService';
+import {createServerData} from 'core/sync/serverData';
+
+const servicesByAdapters = new WeakMap();
+
+/** @param {Adapters} adapters */
+function createServices(adapters) {
+    const {apiUrl: baseUrl, appLifecycle, biometrics, connectivity, deviceInfo, keyValueStore, secureStore} = adapters;
+
+    // The session sends its own requests through this client, so the client reaches the session lazily.
+    const credentialSource = {
+        getCredentials: () => session.getCredentials(),
+        refreshCredentials: (rejectedCredentials) => session.refreshCredentials(rejectedCredentials),
+    };
+    const httpClient = adapters.createHttpClient({baseUrl, credentialSource});
+    const openSocket = (options) => adapters.createEventSocket({baseUrl, ...options});
+
+    const connection = createConnectionMonitor({httpClient, connectivity, appLifecycle});
+    const api = createApiClient(connection);
+    const preferences = createPreferences(keyValueStore);
+    const language = observeLanguage({preferences, deviceInfo, appLifecycle});
+    const session = createSessionService({api, connection, preferences, secureStore, keyValueStore, biometrics, appLifecycle});
+    const serverData = createServerData({api, session, connection, language, openSocket, keyValueStore, appLifecycle});
+    const {currentStore} = serverData;
+    const pushService = adapters.createPushService({api, getInstallationId: session.getInstallationId});
+    const notifications = createNotificationService({pushService, session, connection, currentStore, appLifecycle});
+
+    const startFunctions = [connection.startMonitoring, session.startSession, serverData.startSync, notifications.startNotifications];
+
+    /** Starts the work that needs the UI. Returns a function that stops it, in reverse order. */
+    const startServices = () => combineCleanups(...startFunctions.map((startService) => startService()).reverse());
+
+    return {adapters, api, connection, preferences, language, session, serverData, pushService, notifications, startServices};
+}
+
+/** Returns one instance per `adapters` object, so that Android's headless task and the UI never spend a refresh token twice. */
+export function getServices(adapters) {
+    if (!servicesByAdapters.has(adapters)) {
+        servicesByAdapters.set(adapters, createServices(adapters));
+    }
+
+    return servicesByAdapters.get(adapters);
+}
+
+/** Delivers the stored session's pending notifications, also while it is locked. Rejects with an ApiError when the request fails. */
+export async function runBackgroundPoll(adapters) {
+    const {session, pushService} = getServices(adapters);
+
+    await session.restoreSession();
+
+    if (session.getCredentials()) {
+        await pushService.deliverPendingNotifications();
+    }
+}

@@ -1,0 +1,5 @@
+export * from 'app/store/deviceHooks';
+export * from 'app/store/loadingHooks';
+export * from 'app/store/recordHooks';
+export {useActions} from 'app/store/useActions';
+export {useObservable} from 'app/store/useObservable';

@@ -1,0 +1,98 @@
+import {useCallback, useEffect, useMemo, useState, useSyncExternalStore} from 'react';
+import {useRecordsById} from 'app/store/recordHooks';
+import {useStoreContext} from 'app/store/StoreProvider';
+import {useObservable} from 'app/store/useObservable';
+
+/**
+ * @typedef {object} Refresh
+ * @property {() => Promise<?ApiError>} refresh Always ends and never rejects: resolves to the error, or to null.
+ * @property {boolean} isRefreshing True during this hook's own `refresh`, and not during a background fetch.
+ */
+
+function useRefreshState(fetchSources) {
+    const [pendingCount, setPendingCount] = useState(0);
+
+    const refresh = useCallback(() => {
+        setPendingCount((count) => count + 1);
+
+        return fetchSources().finally(() => setPendingCount((count) => count - 1));
+    }, [fetchSources]);
+
+    return {refresh, isRefreshing: pendingCount > 0};
+}
+
+/**
+ * Pull-to-refresh for a screen that shows several collections or resources.
+ *
+ * @param {string[]} names
+ * @returns {Refresh}
+ */
+export function useRefresh(names) {
+    const {store} = useStoreContext();
+    const joinedNames = names.join();
+
+    return useRefreshState(
+        useCallback(async () => {
+            const errors = await Promise.all(joinedNames.split(',').map((name) => store.getSource(name).refresh()));
+
+            return errors.find(Boolean) ?? null;
+        }, [store, joinedNames]),
+    );
+}
+
+/** @returns {LoadState & Refresh & {hasMore: boolean, loadMore: () => Promise<?ApiError>}} Only alerts can have more. */
+export function useCollectionStatus(name) {
+    const {state, refresh, loadMore} = useStoreContext().store.collections[name];
+
+    return {...useObservable(state), ...useRefreshState(refresh), loadMore};
+}
+
+/**
+ * @param {'me' | 'notificationPrefs' | 'dashboard'} name
+ * @returns {LoadState & Refresh & {data: ?object}}
+ */
+export function useResource(name) {
+    const {state, refresh} = useStoreContext().store.resources[name];
+
+    return {...useObservable(state), ...useRefreshState(refresh)};
+}
+
+const listIds = (records = []) => records.map(({id}) => id);
+
+/** Like `useResource('dashboard')`, with the newest known copy of each record in `data.screens` and `data.latestAlerts`. */
+export function useDashboard() {
+    const {data: summary, ...loadState} = useResource('dashboard');
+    const screens = useRecordsById('screens', listIds(summary?.screens));
+    const latestAlerts = useRecordsById('alerts', listIds(summary?.latestAlerts));
+    const data = useMemo(() => summary && {...summary, screens, latestAlerts}, [summary, screens, latestAlerts]);
+
+    return {...loadState, data};
+}
+
+/**
+ * Fetches the summary of `query`, and shows a cached one meanwhile.
+ *
+ * @param {{from: string, to: string, screenId?: ?string, mediaId?: ?string}} query
+ * @returns {LoadState & Refresh & {data: ?object}}
+ */
+export function useReportSummary(query) {
+    const {state, refresh, watchReport} = useStoreContext().store.getReport(query);
+
+    useEffect(() => watchReport(), [watchReport]);
+
+    // An atom per query would never be released.
+    return {...useSyncExternalStore(state.subscribe, state.getValue), ...useRefreshState(refresh)};
+}
+
+/**
+ * Returns the time for the "Last updated" note, in epoch milliseconds, while the data comes from the cache or the server cannot be
+ * reached. Returns null while the data is current.
+ */
+export function useLastUpdatedAt() {
+    const {services, store} = useStoreContext();
+    const connectionStatus = useObservable(services.connection.status);
+    // The dashboard is fetched each minute while events keep the rest current, so its time stands for all data.
+    const {updatedAt, isFromCache} = useObservable(store.resources.dashboard.state);
+
+    return isFromCache || connectionStatus !== 'online' ? updatedAt : null;
+}

@@ -1,0 +1,102 @@
+// Records are read by subscription and not through one atom each, because recoil never releases an atom.
+// `name` is 'screens', 'playlists', 'folders', 'media' or 'alerts'. Lists are in name order; alerts are newest first.
+
+import isEqual from 'fast-deep-equal/es6';
+import {useCallback, useRef, useSyncExternalStore} from 'react';
+import {useStoreContext} from 'app/store/StoreProvider';
+import {combineCleanups} from 'core/primitives/observable';
+import {groupScreenIdsByPlaylist} from 'core/sync/selectors';
+
+function useCollection(name) {
+    return useStoreContext().store.collections[name];
+}
+
+/** Returns a function that returns its previous result in place of an equal value. */
+function useStabilizer() {
+    const valueRef = useRef();
+
+    return (value) => {
+        if (!isEqual(valueRef.current, value)) {
+            valueRef.current = value;
+        }
+
+        return valueRef.current;
+    };
+}
+
+/** Returns one record with its optimistic changes, or undefined. `id` may be null. Renders only when that record changes. */
+export function useRecord(name, id) {
+    const collection = useCollection(name);
+    const subscribe = useCallback((listener) => collection.subscribeToRecords(id ? [id] : [], listener), [collection, id]);
+
+    return useSyncExternalStore(subscribe, () => collection.getRecord(id));
+}
+
+/** Returns the records of `ids` that exist, in that order. Renders only when one of them changes. */
+export function useRecordsById(name, ids) {
+    const collection = useCollection(name);
+    const stableIds = useStabilizer()(ids);
+    const stabilizeRecords = useStabilizer();
+    const subscribe = useCallback((listener) => collection.subscribeToRecords(stableIds, listener), [collection, stableIds]);
+
+    return useSyncExternalStore(subscribe, () => stabilizeRecords(stableIds.map(collection.getRecord).filter(Boolean)));
+}
+
+/** Returns every record, sorted. Renders on any change, so a long list uses `useRecordIds` or `useDerivedValue`. */
+export function useRecords(name) {
+    const {subscribeToList, getRecords} = useCollection(name);
+
+    return useSyncExternalStore(subscribeToList, getRecords);
+}
+
+/** Returns every id, sorted. Renders only when a record is added, removed or renamed. */
+export function useRecordIds(name) {
+    const {subscribeToList, getIds} = useCollection(name);
+
+    return useSyncExternalStore(subscribeToList, getIds);
+}
+
+/**
+ * Returns `computeValue(...lists)`, with the sorted records of each of `names`. Renders only when the result differs by deep equality.
+ * With `computeValue` memoized, it runs once per batch of changes and not on each render.
+ *
+ * @param {string | string[]} names
+ * @example useDerivedValue('screens', useCallback((screens) => screens.filter(isMatch).map(({id}) => id), [isMatch]))
+ */
+export function useDerivedValue(names, computeValue) {
+    const {collections} = useStoreContext().store;
+    const stableNames = useStabilizer()([names].flat());
+    const stabilizeValue = useStabilizer();
+    const memoRef = useRef({inputs: []});
+
+    const subscribe = useCallback(
+        (listener) => combineCleanups(...stableNames.map((name) => collections[name].subscribeToList(listener))),
+        [collections, stableNames],
+    );
+
+    return useSyncExternalStore(subscribe, () => {
+        const lists = stableNames.map((name) => collections[name].getRecords());
+        const inputs = [computeValue, ...lists];
+
+        if (inputs.some((input, index) => input !== memoRef.current.inputs[index])) {
+            memoRef.current = {inputs, value: stabilizeValue(computeValue(...lists))};
+        }
+
+        return memoRef.current.value;
+    });
+}
+
+/** Returns the ids of the screens that have a playlist, in name order. Use it in place of `Playlist.screenIds`, which can be outdated. */
+export function usePlaylistScreenIds(playlistId) {
+    return useDerivedValue(
+        'screens',
+        useCallback((screens) => groupScreenIdsByPlaylist(screens).get(playlistId) ?? [], [playlistId]),
+    );
+}
+
+/** Returns `getRecord(name, id)`, for event handlers. It subscribes to nothing. */
+export function useRecordGetter() {
+    const {collections} = useStoreContext().store;
+
+    return useCallback((name, id) => collections[name].getRecord(id), [collections]);
+}
