@@ -1,0 +1,58 @@
+import {createHash} from 'node:crypto';
+import {existsSync, readFileSync} from 'node:fs';
+import {mkdir, readFile, rename, rm, writeFile} from 'node:fs/promises';
+import path from 'node:path';
+import {glob} from 'tinyglobby';
+import {CACHE_DIRECTORY, PROJECT_DIRECTORY} from '../paths.js';
+
+const OUTPUT_DIRECTORY = path.join(CACHE_DIRECTORY, 'preview');
+const INPUT_PATTERNS = ['{src,contract,patches,dev/preview,dev/standIns}/**', '*.json', 'babel.config.js'];
+
+async function computeInputHash() {
+    const filePaths = await glob(INPUT_PATTERNS, {cwd: PROJECT_DIRECTORY, ignore: ['**/__tests__/**', '**/node_modules/**']});
+    const hash = createHash('sha256');
+
+    for (const filePath of filePaths.sort()) {
+        hash.update(`${filePath}\0`).update(readFileSync(path.join(PROJECT_DIRECTORY, filePath)));
+    }
+
+    return hash.digest('hex').slice(0, 16);
+}
+
+async function compileBundle(mode) {
+    // Imported on demand, so that a cache hit does not pay for loading Metro.
+    const {default: Metro} = await import('metro');
+    const {BUNDLE_OPTIONS, createMetroConfig} = await import('./metroConfig.js');
+    const {code} = await Metro.runBuild(createMetroConfig(), {
+        ...BUNDLE_OPTIONS,
+        entry: 'dev/preview/index.js',
+        dev: mode === 'development',
+    });
+
+    return code;
+}
+
+/**
+ * Builds the app's web bundle, or reads it from .cache/preview when no input has changed.
+ *
+ * @param {'development' | 'production'} [mode] Development reports React's warnings; production is the one to time.
+ * @returns {Promise<Buffer>}
+ */
+export async function buildPreview(mode = 'development') {
+    const bundleName = `${mode}-${await computeInputHash()}.js`;
+    const bundlePath = path.join(OUTPUT_DIRECTORY, bundleName);
+
+    if (!existsSync(bundlePath)) {
+        const temporaryPath = `${bundlePath}.${process.pid}`;
+
+        await mkdir(OUTPUT_DIRECTORY, {recursive: true});
+        await writeFile(temporaryPath, await compileBundle(mode));
+        await rename(temporaryPath, bundlePath);
+
+        const outdatedPaths = await glob(`${mode}-*.js`, {cwd: OUTPUT_DIRECTORY, ignore: bundleName, absolute: true});
+
+        await Promise.all(outdatedPaths.map((outdatedPath) => rm(outdatedPath, {force: true})));
+    }
+
+    return readFile(bundlePath);
+}

@@ -1,0 +1,107 @@
+import assert from 'node:assert/strict';
+import {buildPreview} from '../../dev/preview/buildPreview.js';
+import {startPreviewServer} from '../../dev/preview/startPreviewServer.js';
+import {startTestServer} from '../../server/testing/testServer.js';
+import {launchApp} from './appDriver.js';
+import {launchBrowser} from './browser.js';
+import {collectPageErrors} from './pageErrors.js';
+
+/**
+ * Starts a real server, the preview against it and one Chromium. A test file uses setUpHarness instead; a script calls `stop` itself.
+ *
+ * @param {object} [options]
+ * @param {'development' | 'production'} [options.mode] The app's bundle, which is built at the first `openApp`.
+ * @param {object} [options.environment] Variables for the server.
+ * @param {string[]} [options.chromiumArguments]
+ * @param {number} [options.timeoutMs] The default timeout of page actions.
+ */
+export async function startHarness({mode, environment, chromiumArguments, timeoutMs = 60_000} = {}) {
+    const browser = await launchBrowser(chromiumArguments);
+    const server = await startTestServer(environment).catch(async (error) => {
+        await browser.close();
+        throw error;
+    });
+    const devices = new Set();
+    let bundlePromise;
+
+    const getBundle = () => (bundlePromise ??= buildPreview(mode));
+    const preview = await startPreviewServer({
+        apiUrl: server.url,
+        serveBundle: async (request, reply) => reply.type('text/javascript; charset=utf-8').send(await getBundle()),
+    });
+
+    /** Opens a page with storage of its own. Other options are those of Playwright's newContext. */
+    async function openDevice({width, height, ...contextOptions}) {
+        const context = await browser.newContext({
+            viewport: {width, height},
+            locale: 'en-GB',
+            timezoneId: 'Europe/Bucharest',
+            ...contextOptions,
+        });
+        const device = {...collectPageErrors(context), context, page: await context.newPage(), close: () => context.close()};
+
+        context.setDefaultTimeout(timeoutMs);
+        devices.add(device);
+
+        return device;
+    }
+
+    return {
+        browser,
+        server,
+        devices,
+        previewUrl: preview.url,
+
+        /**
+         * Opens the app on a new phone. Other options, such as `colorScheme`, `locale` and `hasTouch`, go to Playwright's newContext.
+         *
+         * @param {object} [options]
+         * @param {{credentials: object}} [options.user] An API client. The app starts signed in as its user, in a session of its own.
+         * @param {boolean} [options.biometricEnabled] Whether that session starts at the biometric lock.
+         * @param {object} [options.controls] The stand-ins' initial controls.
+         */
+        async openApp({user, biometricEnabled = false, path = '/', controls = {}, ...options} = {}) {
+            await getBundle();
+
+            const session = user && {...(await server.anonymous.post('/auth/login', user.credentials)), biometricEnabled};
+            const device = await openDevice({width: 390, height: 844, baseURL: preview.url, serviceWorkers: 'block', ...options});
+            const driver = await launchApp(device.page, {path, controls, session}).catch((cause) => {
+                throw new Error(['The app did not start.', ...device.takeErrors()].join('\n'), {cause});
+            });
+
+            return Object.assign(device, driver);
+        },
+
+        /** Opens the real player on a new TV. */
+        async openPlayer(options) {
+            const device = await openDevice({width: 960, height: 540, ...options});
+
+            async function readPairingCode() {
+                const text = await device.page.getByTestId('pairing-code').filter({hasText: /\w/, visible: true}).textContent();
+
+                return text.replace(/\s/g, '');
+            }
+
+            await device.page.goto(`${server.url}/player`);
+
+            return Object.assign(device, {
+                readPairingCode,
+                /** Pairs through the API and resolves to the Screen. */
+                pairScreen: async (client, fields) =>
+                    client.post('/screens/pair', {code: await readPairingCode(), name: 'Lobby', ...fields}),
+            });
+        },
+
+        /** Fails when any page has had an unexpected console error or an uncaught exception since the previous call. */
+        assertNoPageErrors() {
+            const errors = [...devices].flatMap((device) => device.takeErrors());
+
+            assert.ok(errors.length === 0, `Unexpected errors in the browser:\n\n${errors.join('\n\n')}`);
+        },
+
+        async stop() {
+            await browser.close();
+            await Promise.all([preview.close(), server.stop()]);
+        },
+    };
+}
