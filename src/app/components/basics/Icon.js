@@ -1,0 +1,37 @@
+import {FontAwesomeIcon} from '@fortawesome/react-native-fontawesome';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {TONES, useTheme} from 'app/theme';
+
+/**
+ * Decorative: the control or text beside it carries the label.
+ *
+ * @param {{icon: object, size?: number, color?: string}} props `color` is a colour name of the theme.
+ */
+export const Icon = memo(function ThemedIcon({icon, size = 18, color = 'textSecondary'}) {
+    const {colors} = useTheme();
+
+    return (
+        <View aria-hidden>
+            <FontAwesomeIcon icon={icon} size={size} color={colors[color]} />
+        </View>
+    );
+});
+
+/**
+ * An icon on a tinted square.
+ *
+ * @param {{icon: object, size?: number, tone?: 'neutral' | 'info' | 'success' | 'warning' | 'error'}} props
+ */
+export function IconTile({icon, size = 40, tone = 'info'}) {
+    const {colors} = useTheme();
+    const {color, backgroundColor} = TONES[tone];
+
+    return (
+        <View style={[styles.tile, {width: size, height: size, borderRadius: size / 4, backgroundColor: colors[backgroundColor]}]}>
+            <Icon icon={icon} size={Math.round(size * 0.45)} color={color} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({tile: {alignItems: 'center', justifyContent: 'center'}});

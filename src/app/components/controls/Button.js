@@ -1,0 +1,68 @@
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import {useIsDisabled} from 'app/hooks/useIsDisabled';
+import {useSingleFlight} from 'app/hooks/useSingleFlight';
+import {RADII, SIZES, SPACING, useTheme} from 'app/theme';
+import {Icon} from '../basics/Icon';
+import {Text} from '../basics/Text';
+import {Touchable} from './Touchable';
+
+const VARIANTS = {
+    primary: {content: 'onAccent', fill: 'accent'},
+    subtle: {content: 'accent', fill: 'accentSubtle'},
+    outline: {content: 'textPrimary', fill: 'surface', border: 'border'},
+    destructive: {content: 'onAccent', fill: 'error'},
+    link: {content: 'accent'},
+};
+const DISABLED_VARIANT = {content: 'textDisabled', fill: 'surfaceInset'};
+
+/**
+ * Also takes Touchable's props.
+ *
+ * @param {object} props
+ * @param {string} props.label
+ * @param {() => (void | Promise)} props.onPress Further presses are ignored until a returned promise settles.
+ * @param {'primary' | 'subtle' | 'outline' | 'destructive' | 'link'} [props.variant]
+ * @param {string} [props.color] A colour name that replaces the variant's text colour, such as `error` on an outline button.
+ * @param {object} [props.icon]
+ * @param {boolean} [props.busy] Shows a spinner and ignores presses.
+ * @param {boolean} [props.small] Caption-sized text, for use inside a row.
+ * @param {boolean} [props.fill] Shares a `<Row wrap>` equally with its siblings, and takes a whole line when the row is narrow.
+ */
+export function Button({label, onPress, variant = 'primary', color, icon, busy, small, fill, disabled, isWrite, style, ...touchableProps}) {
+    const {colors} = useTheme();
+    const isDisabled = useIsDisabled({disabled, isWrite});
+    const handlePress = useSingleFlight(onPress);
+    const palette = isDisabled ? DISABLED_VARIANT : {...VARIANTS[variant], ...(color && {content: color})};
+    const shapeStyle =
+        variant === 'link'
+            ? styles.link
+            : [styles.box, {backgroundColor: colors[palette.fill], borderColor: colors[palette.border ?? palette.fill]}];
+
+    return (
+        <Touchable
+            {...touchableProps}
+            onPress={handlePress}
+            disabled={isDisabled || busy}
+            aria-busy={busy}
+            style={[styles.button, shapeStyle, fill && styles.fill, style]}>
+            {busy && <ActivityIndicator aria-hidden color={colors[palette.content]} />}
+            {icon && !busy && <Icon icon={icon} size={small ? 13 : 16} color={palette.content} />}
+            <Text variant={small ? 'captionStrong' : 'bodyStrong'} color={palette.content} align="center">
+                {label}
+            </Text>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    button: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm, maxWidth: '100%'},
+    box: {
+        minHeight: SIZES.control,
+        paddingHorizontal: SPACING.md,
+        paddingVertical: SPACING.xs,
+        borderRadius: RADII.control,
+        borderWidth: 1,
+    },
+    link: {minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, paddingHorizontal: SPACING.sm, flexShrink: 1},
+    fill: {flexGrow: 1, minWidth: '47%'},
+});

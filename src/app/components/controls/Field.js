@@ -1,0 +1,67 @@
+import {useTranslation} from 'react-i18next';
+import {useAnnouncement} from 'app/hooks/useAnnouncement';
+import {createUseStyles, RADII, SIZES, SPACING, TYPOGRAPHY} from 'app/theme';
+import {Stack} from '../basics/Stack';
+import {Text} from '../basics/Text';
+
+/**
+ * A label above any control, with its error or hint below.
+ *
+ * @param {{label?: string, optional?: boolean, error?: ?string, hint?: string, testID?: string}} props The error's testID is `<testID>-error`.
+ */
+export function Field({label, optional, error, hint, style, testID, children}) {
+    const {t} = useTranslation();
+
+    useAnnouncement(error);
+
+    return (
+        <Stack gap="sm" style={style}>
+            {label ? (
+                <Text variant="bodyStrong">
+                    {label}
+                    {optional && <Text color="textSecondary">{` ${t('common.optional')}`}</Text>}
+                </Text>
+            ) : null}
+            {children}
+            {error ? (
+                <Text variant="caption" color="error" role="alert" testID={testID && `${testID}-error`}>
+                    {error}
+                </Text>
+            ) : null}
+            {hint && !error ? (
+                <Text variant="caption" color="textSecondary">
+                    {hint}
+                </Text>
+            ) : null}
+        </Stack>
+    );
+}
+
+export const useFieldStyles = createUseStyles((colors) => ({
+    box: {
+        minHeight: SIZES.control,
+        flexDirection: 'row',
+        alignItems: 'center',
+        borderRadius: RADII.control,
+        borderWidth: 1,
+        borderColor: colors.border,
+        backgroundColor: colors.surface,
+    },
+    padded: {paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs, gap: SPACING.md},
+    inset: {paddingLeft: SPACING.md, borderColor: colors.surfaceInset, backgroundColor: colors.surfaceInset},
+    focused: {borderColor: colors.accent, boxShadow: `inset 0 0 0 1px ${colors.accent}`},
+    invalid: {borderColor: colors.error, boxShadow: `inset 0 0 0 1px ${colors.error}`},
+    // No lineHeight: iOS misplaces single-line input text that has one. The box shows the focus in place of an outline.
+    input: {
+        flex: 1,
+        minWidth: 0,
+        alignSelf: 'stretch',
+        paddingHorizontal: SPACING.md,
+        paddingVertical: SPACING.sm,
+        fontFamily: TYPOGRAPHY.body.fontFamily,
+        fontSize: TYPOGRAPHY.body.fontSize,
+        color: colors.textPrimary,
+        outlineStyle: 'solid',
+        outlineWidth: 0,
+    },
+}));

@@ -1,0 +1,41 @@
+import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
+import {useIsDisabled} from 'app/hooks/useIsDisabled';
+import {Icon} from '../basics/Icon';
+import {Row} from '../basics/Stack';
+import {Text} from '../basics/Text';
+import {Field, useFieldStyles} from './Field';
+import {Touchable} from './Touchable';
+
+/**
+ * A field that shows the current choice and opens a picker. Also takes Field's props.
+ *
+ * @param {object} props
+ * @param {string} props.value
+ * @param {string} [props.detail] Secondary text at the end.
+ * @param {object} [props.leading] A small Thumbnail or an Icon.
+ * @param {() => void} props.onPress
+ */
+export function SelectField({value, detail, leading, onPress, disabled, isWrite, ...fieldProps}) {
+    const styles = useFieldStyles();
+    const isDisabled = useIsDisabled({disabled, isWrite});
+
+    return (
+        <Field {...fieldProps}>
+            <Touchable
+                aria-label={[fieldProps.label, value, detail].filter(Boolean).join(', ')}
+                onPress={onPress}
+                disabled={isDisabled}
+                testID={fieldProps.testID}
+                style={[styles.box, styles.padded, fieldProps.error && styles.invalid]}>
+                {leading}
+                <Row fill wrap gap="xs" justify="space-between">
+                    <Text color={isDisabled ? 'textDisabled' : 'textPrimary'} numberOfLines={2}>
+                        {value}
+                    </Text>
+                    {detail ? <Text color="textSecondary">{detail}</Text> : null}
+                </Row>
+                <Icon icon={faChevronDown} size={13} />
+            </Touchable>
+        </Field>
+    );
+}

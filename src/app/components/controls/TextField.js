@@ -1,0 +1,50 @@
+import {useState} from 'react';
+import {TextInput, View} from 'react-native';
+import {useTheme} from 'app/theme';
+import {Icon} from '../basics/Icon';
+import {Field, useFieldStyles} from './Field';
+import {IconButton} from './IconButton';
+
+/**
+ * Also takes Field's and TextInput's props, `ref` included.
+ *
+ * @param {object} props
+ * @param {object} [props.action] The props of a trailing IconButton.
+ * @param {object} [props.insetIcon] Gives the grey look of a search field, with this icon in front.
+ */
+export function TextField({label, optional, error, hint, action, insetIcon, onFocus, onBlur, style, testID, ...inputProps}) {
+    const styles = useFieldStyles();
+    const {colors, colorScheme} = useTheme();
+    const [isFocused, setIsFocused] = useState(false);
+
+    function handleFocus(event) {
+        setIsFocused(true);
+        onFocus?.(event);
+    }
+
+    function handleBlur(event) {
+        setIsFocused(false);
+        onBlur?.(event);
+    }
+
+    return (
+        <Field label={label} optional={optional} error={error} hint={hint} style={style} testID={testID}>
+            <View style={[styles.box, insetIcon && styles.inset, isFocused && styles.focused, error && styles.invalid]}>
+                {insetIcon && <Icon icon={insetIcon} size={16} />}
+                <TextInput
+                    aria-label={label}
+                    aria-invalid={Boolean(error)}
+                    placeholderTextColor={colors.textSecondary}
+                    cursorColor={colors.accent}
+                    keyboardAppearance={colorScheme}
+                    {...inputProps}
+                    testID={testID}
+                    onFocus={handleFocus}
+                    onBlur={handleBlur}
+                    style={styles.input}
+                />
+                {action && <IconButton color="textSecondary" size={18} {...action} />}
+            </View>
+        </Field>
+    );
+}

@@ -1,0 +1,40 @@
+import {useIsDisabled} from 'app/hooks/useIsDisabled';
+import {createUseStyles, SPACING} from 'app/theme';
+import {Card} from '../basics/Card';
+import {Icon} from '../basics/Icon';
+import {Text} from '../basics/Text';
+import {getChoiceProps} from './Touchable';
+
+/**
+ * A picture above a label, for a shortcut or a choice. Lay tiles out with Grid. Also takes Touchable's props.
+ *
+ * @param {object} props
+ * @param {string} props.label
+ * @param {object} [props.icon]
+ * @param {object} [props.children] A drawing in place of `icon`.
+ * @param {boolean} [props.selected] Makes it a radio button.
+ */
+export function Tile({label, icon, selected, disabled, isWrite, style, children, ...touchableProps}) {
+    const styles = useStyles();
+    const isDisabled = useIsDisabled({disabled, isWrite});
+
+    return (
+        <Card
+            {...getChoiceProps(selected)}
+            {...touchableProps}
+            padded={false}
+            disabled={isDisabled}
+            style={[styles.tile, selected && styles.selected, isDisabled && styles.disabled, style]}>
+            {icon ? <Icon icon={icon} size={20} color="accent" /> : children}
+            <Text variant="captionStrong" color={selected ? 'accent' : 'textPrimary'} align="center">
+                {label}
+            </Text>
+        </Card>
+    );
+}
+
+const useStyles = createUseStyles((colors) => ({
+    tile: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 6, paddingVertical: SPACING.md, paddingHorizontal: SPACING.xs},
+    selected: {borderColor: colors.accent, backgroundColor: colors.accentSubtle, boxShadow: `inset 0 0 0 1px ${colors.accent}`},
+    disabled: {opacity: 0.5},
+}));

@@ -1,0 +1,100 @@
+import {FlashList} from '@shopify/flash-list';
+import {useCallback, useEffect, useRef} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {useRefreshControl} from 'app/hooks/useRefreshControl';
+import {SPACING} from 'app/theme';
+import {RecyclingKeyContext} from '../basics/Picture';
+import {Stack} from '../basics/Stack';
+import {LoadFallback} from '../feedback/LoadFallback';
+import {CardSegment} from '../rows/RowGroup';
+import {useScrollContentStyle} from './pageLayout';
+
+// FlashList's default follows the first visible row, which scrolls the list away when a live update moves that row.
+const FIXED_SCROLL_OFFSET = {disabled: true};
+const GRID_CELL_PADDING = SPACING.md / 2;
+
+function getItemKey(item) {
+    return item.id ?? item;
+}
+
+/**
+ * A virtualized list, as the body of `<Page scrollable={false}>` or `<Sheet tall>`. Also takes FlashList's props. Rows are recycled, so
+ * they keep no state of their own.
+ *
+ * @param {object} props
+ * @param {Array} props.data Records or ids, unless `keyExtractor` is given.
+ * @param {(info: {item: *, index: number}) => object} props.renderItem
+ * @param {'card' | 'grid' | 'plain' | 'edgeToEdge'} [props.variant] `card` joins the rows into one card, `grid` spaces `numColumns` cells,
+ *     `plain` gives only the page's edge padding, and `edgeToEdge` gives none.
+ * @param {LoadState & Refresh} [props.loadState] Gives pull-to-refresh, and a skeleton or an error until there is data.
+ * @param {object} [props.emptyState]
+ * @param {object} [props.header] Scrolls with the rows.
+ * @param {*} [props.scrollResetKey] A change, such as a new search or filter, scrolls to the top.
+ */
+export function List({
+    data,
+    renderItem,
+    keyExtractor = getItemKey,
+    variant = 'card',
+    loadState,
+    emptyState,
+    header,
+    scrollResetKey,
+    ...listProps
+}) {
+    const listRef = useRef(null);
+    const isGrid = variant === 'grid';
+    const lastIndex = data.length - 1;
+
+    useEffect(() => {
+        listRef.current.scrollToOffset({offset: 0, animated: false});
+    }, [scrollResetKey]);
+
+    const renderCell = useCallback(
+        (info) => (
+            <RecyclingKeyContext value={keyExtractor(info.item, info.index)}>
+                {variant === 'card' ? (
+                    <CardSegment isFirst={info.index === 0} isLast={info.index === lastIndex}>
+                        {renderItem(info)}
+                    </CardSegment>
+                ) : (
+                    <View style={variant === 'grid' && styles.gridCell}>{renderItem(info)}</View>
+                )}
+            </RecyclingKeyContext>
+        ),
+        [keyExtractor, lastIndex, renderItem, variant],
+    );
+
+    return (
+        <FlashList
+            keyboardShouldPersistTaps="handled"
+            onScrollBeginDrag={Keyboard.dismiss}
+            maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+            {...listProps}
+            ref={listRef}
+            data={data}
+            keyExtractor={keyExtractor}
+            renderItem={renderCell}
+            refreshControl={useRefreshControl(loadState)}
+            contentContainerStyle={StyleSheet.flatten([useScrollContentStyle(), contentStyles[variant]])}
+            ListHeaderComponent={header && <Stack style={[styles.header, isGrid && styles.gridCell]}>{header}</Stack>}
+            ListEmptyComponent={
+                <View style={[styles.empty, isGrid && styles.gridCell]}>
+                    {loadState?.hasData === false ? (
+                        <LoadFallback loadState={loadState} variant={isGrid ? 'grid' : 'rows'} columnCount={listProps.numColumns} />
+                    ) : (
+                        emptyState
+                    )}
+                </View>
+            }
+        />
+    );
+}
+
+const contentStyles = StyleSheet.create({grid: {paddingHorizontal: SPACING.lg - GRID_CELL_PADDING}, edgeToEdge: {paddingHorizontal: 0}});
+
+const styles = StyleSheet.create({
+    header: {paddingBottom: SPACING.md},
+    empty: {flexGrow: 1},
+    gridCell: {paddingHorizontal: GRID_CELL_PADDING, paddingBottom: SPACING.md},
+});

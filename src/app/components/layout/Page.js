@@ -1,0 +1,100 @@
+import {useContext, useEffect, useState} from 'react';
+import {ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useRefreshControl} from 'app/hooks/useRefreshControl';
+import {createUseStyles, SPACING} from 'app/theme';
+import {Stack} from '../basics/Stack';
+import {LoadFallback} from '../feedback/LoadFallback';
+import {ToastInsetContext} from '../overlays/Toast';
+import {PageHeader} from './PageHeader';
+import {BottomInsetContext, IsPageFocusedContext, IsWidePageContext, useContentStyle, useScrollContentStyle} from './pageLayout';
+
+function PageToolbar({children}) {
+    return <Stack style={[useContentStyle(), useStyles().toolbar]}>{children}</Stack>;
+}
+
+function ScrollBody({loadState, skeleton = 'cards', testID, children}) {
+    const styles = useStyles();
+
+    return (
+        <ScrollView
+            refreshControl={useRefreshControl(loadState)}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[useScrollContentStyle(), styles.scrollContent]}
+            testID={testID}>
+            {loadState?.hasData === false ? <LoadFallback loadState={loadState} variant={skeleton} /> : children}
+        </ScrollView>
+    );
+}
+
+function PageFooter({children}) {
+    const styles = useStyles();
+    const contentStyle = useContentStyle();
+    const insets = useSafeAreaInsets();
+    const isFocused = useContext(IsPageFocusedContext);
+    const reserveFooterHeight = useContext(ToastInsetContext);
+    const [height, setHeight] = useState(0);
+
+    useEffect(() => (isFocused ? reserveFooterHeight(height) : undefined), [isFocused, height, reserveFooterHeight]);
+
+    return (
+        <View
+            onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}
+            style={[styles.footer, {paddingBottom: Math.max(insets.bottom + SPACING.xs, SPACING.md)}]}>
+            <Stack gap="sm" style={contentStyle}>
+                {children}
+            </Stack>
+        </View>
+    );
+}
+
+/**
+ * The root of every screen: header, connection banner, body and footer.
+ *
+ * @param {object} props
+ * @param {string} props.title
+ * @param {boolean} [props.largeTitle]
+ * @param {() => void} [props.onBack] Shows the back button, `page-back`.
+ * @param {() => void} [props.onCancel] Replaces it, and Android's back action, with `page-cancel`. For a mode such as selection.
+ * @param {object} [props.actions] IconButtons and link Buttons at the end of the header.
+ * @param {object} [props.toolbar] Stays above the body, such as a SearchField and a ChipGroup.
+ * @param {object} [props.footer] Stays above the keyboard and the home indicator.
+ * @param {boolean} [props.wide] Raises the maximum content width, for grids.
+ * @param {boolean} [props.scrollable] True scrolls the children, 12 apart. Pass false when the child is a List.
+ * @param {LoadState & Refresh} [props.loadState] Gives a scrollable page pull-to-refresh, and a skeleton or an error until it has data.
+ * @param {string} [props.skeleton] A Skeleton variant.
+ * @param {string} props.testID The scroll view's is `<testID>-scroll`.
+ */
+export function Page({toolbar, footer, wide = false, scrollable = true, loadState, skeleton, testID, children, ...headerProps}) {
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+
+    return (
+        <IsWidePageContext value={wide}>
+            <View testID={testID} style={[styles.page, {paddingTop: insets.top}]}>
+                <PageHeader {...headerProps} />
+                {toolbar && <PageToolbar>{toolbar}</PageToolbar>}
+                <BottomInsetContext value={footer ? 0 : insets.bottom}>
+                    <View style={styles.body}>
+                        {scrollable ? (
+                            <ScrollBody loadState={loadState} skeleton={skeleton} testID={`${testID}-scroll`}>
+                                {children}
+                            </ScrollBody>
+                        ) : (
+                            children
+                        )}
+                    </View>
+                </BottomInsetContext>
+                {footer && <PageFooter>{footer}</PageFooter>}
+            </View>
+        </IsWidePageContext>
+    );
+}
+
+const useStyles = createUseStyles((colors) => ({
+    page: {flex: 1, backgroundColor: colors.background},
+    toolbar: {paddingBottom: SPACING.md},
+    body: {flex: 1},
+    scrollContent: {gap: SPACING.md},
+    footer: {paddingTop: SPACING.md, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface},
+}));

@@ -1,0 +1,114 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SectionHeader} from '../basics/SectionHeader';
+import {Button} from '../controls/Button';
+import {CheckboxRow, RadioRow} from '../rows/ChoiceRows';
+import {OptionSheet} from './OptionSheet';
+
+/**
+ * Both pickers also take Sheet's props. A row's testID is `option-<value>`.
+ *
+ * @typedef {object} PickerProps
+ * @property {Array<{value: *, label: string, description?: string, searchText?: string, disabled?: boolean}>} options The search covers
+ *     `label` and `searchText`.
+ * @property {(option: object) => object} [getRowProps] Further ListRow props, such as `leading` and `children`. Runs for visible rows only.
+ * @property {string} [searchPlaceholder]
+ * @property {object} [emptyState] Shown when there are no options.
+ */
+
+function buildRowProps(option, getRowProps) {
+    const {value, label, description, disabled} = option;
+
+    return {label, description, disabled, numberOfLines: 2, testID: `option-${value}`, ...getRowProps?.(option)};
+}
+
+/**
+ * Closes with the `value` of the option that is pressed.
+ *
+ * @param {PickerProps & {selectedValue?: *}} props
+ */
+export function OptionPicker({selectedValue, getRowProps, onClose, ...sheetProps}) {
+    function renderRow(option) {
+        return (
+            <RadioRow
+                {...buildRowProps(option, getRowProps)}
+                checked={option.value === selectedValue}
+                onPress={() => onClose(option.value)}
+            />
+        );
+    }
+
+    return <OptionSheet {...sheetProps} renderRow={renderRow} />;
+}
+
+/**
+ * Closes with the checked values when its button (`picker-confirm`) is pressed. "Select all" applies to the options that match the search.
+ *
+ * @param {PickerProps & {selectedValues?: Array, confirmLabel?: string, allowsEmpty?: boolean, isWrite?: boolean, footer?: object}} props
+ *     `footer` shows above the button.
+ */
+export function MultiOptionPicker({
+    selectedValues,
+    confirmLabel,
+    allowsEmpty = true,
+    isWrite,
+    footer,
+    getRowProps,
+    onClose,
+    ...sheetProps
+}) {
+    const {t} = useTranslation();
+    const [checkedValues, setCheckedValues] = useState(() => new Set(selectedValues));
+
+    function setOptionsChecked(changedOptions, isChecked) {
+        setCheckedValues((currentValues) => {
+            const nextValues = new Set(currentValues);
+
+            changedOptions.forEach(({value}) => (isChecked ? nextValues.add(value) : nextValues.delete(value)));
+
+            return nextValues;
+        });
+    }
+
+    function renderRow(option) {
+        return (
+            <CheckboxRow
+                {...buildRowProps(option, getRowProps)}
+                checked={checkedValues.has(option.value)}
+                onChange={(isChecked) => setOptionsChecked([option], isChecked)}
+            />
+        );
+    }
+
+    function renderSummary(matchingOptions) {
+        const enabledOptions = matchingOptions.filter(({disabled}) => !disabled);
+        const areAllChecked = enabledOptions.every(({value}) => checkedValues.has(value));
+        const action = enabledOptions.length > 0 && {
+            label: areAllChecked ? t('common.deselectAll') : t('common.selectAll'),
+            onPress: () => setOptionsChecked(enabledOptions, !areAllChecked),
+            testID: 'picker-select-all',
+        };
+
+        return <SectionHeader title={t('common.selectedCount', {count: checkedValues.size})} action={action} />;
+    }
+
+    return (
+        <OptionSheet
+            {...sheetProps}
+            renderRow={renderRow}
+            renderSummary={renderSummary}
+            footer={
+                <>
+                    {footer}
+                    <Button
+                        label={confirmLabel ?? t('common.done')}
+                        onPress={() => onClose([...checkedValues])}
+                        disabled={!allowsEmpty && checkedValues.size === 0}
+                        isWrite={isWrite}
+                        testID="picker-confirm"
+                    />
+                </>
+            }
+        />
+    );
+}

@@ -1,0 +1,64 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useFormatters} from 'app/i18n';
+import {useAdapters} from 'app/providers/ServicesProvider';
+import {createUseStyles, RADII, SIZES, SPACING, useTheme} from 'app/theme';
+import {Text} from '../basics/Text';
+import {ListRow} from './ListRow';
+
+/**
+ * A row that opens the system's date or time picker. Also takes `onChange`, `maximumDate`, `disabled` and `testID` of DateTimePickerProps.
+ *
+ * @param {object} props
+ * @param {string} props.label
+ * @param {'date' | 'time'} props.mode
+ * @param {string} props.value "YYYY-MM-DD" or "HH:mm".
+ * @param {string} [props.description]
+ * @param {object} [props.actions] Controls after the value, such as a button that clears it.
+ */
+export function DateTimeRow({label, mode, value, description, actions, ...pickerProps}) {
+    const styles = useStyles();
+    const {DateTimePicker} = useAdapters().views;
+    const {i18n} = useTranslation();
+    const {colorScheme} = useTheme();
+    const {formatCalendarDate} = useFormatters();
+
+    return (
+        <ListRow
+            label={label}
+            description={description}
+            actions={
+                <View style={styles.controls}>
+                    <DateTimePicker
+                        {...pickerProps}
+                        mode={mode}
+                        value={value}
+                        locale={i18n.language}
+                        colorScheme={colorScheme}
+                        accessibilityLabel={label}>
+                        <View style={styles.value}>
+                            <Text
+                                variant="bodyStrong"
+                                color={pickerProps.disabled ? 'textDisabled' : 'textPrimary'}
+                                maxFontSizeMultiplier={1.3}>
+                                {mode === 'date' ? formatCalendarDate(value) : value}
+                            </Text>
+                        </View>
+                    </DateTimePicker>
+                    {actions}
+                </View>
+            }
+        />
+    );
+}
+
+const useStyles = createUseStyles((colors) => ({
+    controls: {flexDirection: 'row', flexShrink: 1, alignItems: 'center', justifyContent: 'flex-end', paddingVertical: SPACING.xs},
+    value: {
+        minHeight: SIZES.touchTarget,
+        justifyContent: 'center',
+        paddingHorizontal: SPACING.md,
+        borderRadius: RADII.control,
+        backgroundColor: colors.surfaceInset,
+    },
+}));

@@ -1,0 +1,110 @@
+import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
+import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import {View} from 'react-native';
+import {useIsDisabled} from 'app/hooks/useIsDisabled';
+import {createUseStyles, SIZES, SPACING} from 'app/theme';
+import {Icon} from '../basics/Icon';
+import {Text} from '../basics/Text';
+import {Touchable} from '../controls/Touchable';
+
+const CHEVRONS = {right: faChevronRight, down: faChevronDown};
+
+function Caption({text, numberOfLines}) {
+    return text ? (
+        <Text variant="caption" color="textSecondary" numberOfLines={numberOfLines}>
+            {text}
+        </Text>
+    ) : null;
+}
+
+/**
+ * A row of a RowGroup, List or Sheet. With `onPress` it also takes Touchable's props.
+ *
+ * @param {object} props
+ * @param {string} props.label
+ * @param {boolean} [props.strong] A bold label.
+ * @param {string} [props.color] The label's colour name.
+ * @param {string} [props.overline] A caption above the label.
+ * @param {string} [props.description] A caption below the label.
+ * @param {number} [props.numberOfLines] Truncates the label and the description, which otherwise wrap.
+ * @param {object} [props.children] Further lines below the description, such as a Status or a ProgressBar.
+ * @param {string} [props.value] At the end of the row, or below the label when both do not fit.
+ * @param {object} [props.leading] A Thumbnail, Icon or IconTile.
+ * @param {object} [props.trailing] Content before the chevron that is not a control.
+ * @param {object} [props.actions] Controls at the end, outside the row's own touch target.
+ * @param {'right' | 'down' | 'none'} [props.chevron] Shown only with `onPress`.
+ * @param {boolean} [props.highlighted] Marks the row whose detail is open beside the list.
+ */
+export function ListRow({
+    label,
+    strong,
+    color = 'textPrimary',
+    overline,
+    description,
+    numberOfLines,
+    value,
+    leading,
+    trailing,
+    actions,
+    chevron = 'right',
+    highlighted,
+    disabled,
+    isWrite,
+    children,
+    ...containerProps
+}) {
+    const styles = useStyles();
+    const isDisabled = useIsDisabled({disabled, isWrite});
+    const isPressable = Boolean(containerProps.onPress);
+    const Container = isPressable ? Touchable : View;
+
+    return (
+        <View style={[styles.row, actions && styles.rowWithActions, highlighted && styles.highlighted]}>
+            <Container
+                {...containerProps}
+                {...(isPressable && {disabled: isDisabled, pressedStyle: styles.pressed, 'aria-current': highlighted})}
+                style={[styles.content, actions && styles.contentBeforeActions]}>
+                {leading}
+                <View style={[styles.texts, value && styles.textsWithValue]}>
+                    <View style={styles.labels}>
+                        <Caption text={overline} />
+                        <Text
+                            variant={strong ? 'bodyStrong' : 'body'}
+                            color={isDisabled ? 'textDisabled' : color}
+                            numberOfLines={numberOfLines}>
+                            {label}
+                        </Text>
+                        <Caption text={description} numberOfLines={numberOfLines} />
+                    </View>
+                    {value ? <Text color="textSecondary">{value}</Text> : null}
+                    {children && <View style={styles.extraLines}>{children}</View>}
+                </View>
+                {trailing}
+                {isPressable && CHEVRONS[chevron] && <Icon icon={CHEVRONS[chevron]} size={13} />}
+            </Container>
+            {actions}
+        </View>
+    );
+}
+
+const useStyles = createUseStyles((colors) => ({
+    row: {flexDirection: 'row', alignItems: 'center'},
+    rowWithActions: {paddingRight: SPACING.sm},
+    highlighted: {backgroundColor: colors.accentSubtle},
+    content: {
+        flex: 1,
+        minWidth: '50%',
+        minHeight: SIZES.control,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACING.md,
+        paddingHorizontal: SPACING.lg,
+        paddingVertical: 10,
+    },
+    contentBeforeActions: {paddingRight: SPACING.xs},
+    pressed: {backgroundColor: colors.surfaceInset},
+    texts: {flex: 1},
+    textsWithValue: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: SPACING.md},
+    labels: {maxWidth: '100%'},
+    extraLines: {width: '100%'},
+}));

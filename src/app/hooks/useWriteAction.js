@@ -1,0 +1,45 @@
+import {useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {getErrorMessage} from 'app/i18n';
+import {useOverlays} from './useOverlays';
+import {useSingleFlight} from './useSingleFlight';
+
+/** Returns a function that shows an error's translated text as a toast. */
+export function useErrorToast() {
+    const {t} = useTranslation();
+    const {showToast} = useOverlays();
+
+    return useCallback((error) => showToast({message: getErrorMessage(t, error), isError: true}), [showToast, t]);
+}
+
+/**
+ * Runs a write and shows a toast when it fails. To handle an error in another way, catch it in `action`.
+ *
+ * @param {(...args: *) => Promise} action
+ * @param {{allowsOverlap?: boolean}} [options] By default a call is ignored while another is pending. Optimistic changes allow overlap.
+ * @returns {[(...args: *) => Promise<boolean>, boolean]} The function, which resolves to true on success and never rejects, and `isPending`.
+ */
+export function useWriteAction(action, {allowsOverlap = false} = {}) {
+    const showErrorToast = useErrorToast();
+    const [pendingCount, setPendingCount] = useState(0);
+
+    async function runAction(...args) {
+        setPendingCount((count) => count + 1);
+
+        try {
+            await action(...args);
+
+            return true;
+        } catch (error) {
+            showErrorToast(error);
+
+            return false;
+        } finally {
+            setPendingCount((count) => count - 1);
+        }
+    }
+
+    const runExclusiveAction = useSingleFlight(runAction);
+
+    return [allowsOverlap ? runAction : runExclusiveAction, pendingCount > 0];
+}

@@ -1,0 +1,3 @@
+export {getErrorMessage, getFieldErrors, getMediaFailureMessage} from './errorMessages';
+export {LocaleProvider} from './LocaleProvider';
+export {useFormatters} from './useFormatters';

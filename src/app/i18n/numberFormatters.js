@@ -1,0 +1,76 @@
+const BYTE_UNITS = ['B', 'kB', 'MB', 'GB', 'TB'];
+const COMPACT_UNIT_KEYS = [null, 'common.units.thousands', 'common.units.millions'];
+const MAX_HOURS_WITH_MINUTES = 99;
+
+/** Divides `value` by 1,000 until it rounds to less than that. Keeps one decimal for a result under `decimalLimit`. */
+function scaleToUnit(value, unitCount, decimalLimit, unitIndex = 0) {
+    const scaledValue = value < decimalLimit ? Math.round(value * 10) / 10 : Math.round(value);
+
+    return scaledValue < 1000 || unitIndex === unitCount - 1
+        ? {scaledValue, unitIndex}
+        : scaleToUnit(value / 1000, unitCount, decimalLimit, unitIndex + 1);
+}
+
+function splitDuration(durationSec) {
+    const totalSeconds = Math.round(durationSec);
+
+    return {hours: Math.floor(totalSeconds / 3600), minutes: Math.floor(totalSeconds / 60) % 60, seconds: totalSeconds % 60};
+}
+
+function padTwoDigits(value) {
+    return String(value).padStart(2, '0');
+}
+
+/** "0:24", "1:02:03" */
+function formatClockDuration(durationSec) {
+    const {hours, minutes, seconds} = splitDuration(durationSec);
+
+    return `${hours > 0 ? `${hours}:${padTwoDigits(minutes)}` : minutes}:${padTwoDigits(seconds)}`;
+}
+
+// Intl's compact notation and units are missing from Hermes on iOS, so those come from the translations.
+export function createNumberFormatters(locale, t) {
+    const numberFormat = new Intl.NumberFormat(locale, {maximumFractionDigits: 1});
+
+    /** "48,210" */
+    function formatNumber(value) {
+        return numberFormat.format(value);
+    }
+
+    /** "950", "1.2k", "31k", "4.5M" */
+    function formatCompactNumber(value) {
+        const {scaledValue, unitIndex} = scaleToUnit(value, COMPACT_UNIT_KEYS.length, 10);
+
+        return unitIndex === 0 ? formatNumber(scaledValue) : t(COMPACT_UNIT_KEYS[unitIndex], {value: formatNumber(scaledValue)});
+    }
+
+    /** "68%" for a `ratio` of 0.68 */
+    function formatPercent(ratio) {
+        return `${formatNumber(Math.round(ratio * 100))}%`;
+    }
+
+    /** "4.6 GB", where 1 kB is 1,000 bytes */
+    function formatBytes(byteCount) {
+        const {scaledValue, unitIndex} = scaleToUnit(byteCount, BYTE_UNITS.length, 100);
+
+        return `${formatNumber(scaledValue)} ${BYTE_UNITS[unitIndex]}`;
+    }
+
+    /** "1 min 4 s", "2 h 5 s": exact to the second */
+    function formatDuration(durationSec) {
+        const parts = Object.entries(splitDuration(durationSec))
+            .filter(([, value]) => value > 0)
+            .map(([unit, value]) => t(`common.units.${unit}`, {value: formatNumber(value)}));
+
+        return parts.join(' ') || t('common.units.seconds', {value: 0});
+    }
+
+    /** "20 s", "4 min", "2 h 5 min", "1,037 h" */
+    function formatRoundedDuration(durationSec) {
+        const stepSec = durationSec > MAX_HOURS_WITH_MINUTES * 3600 ? 3600 : 60;
+
+        return formatDuration(durationSec < 60 ? durationSec : Math.round(durationSec / stepSec) * stepSec);
+    }
+
+    return {formatNumber, formatCompactNumber, formatPercent, formatBytes, formatDuration, formatRoundedDuration, formatClockDuration};
+}

@@ -1,0 +1,53 @@
+import {DarkTheme, DefaultTheme, NavigationContainer, useIsFocused} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useMemo} from 'react';
+import {StyleSheet} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import {ErrorBoundary, IsPageFocusedContext} from 'app/components';
+import {useSession} from 'app/store';
+import {useTheme} from 'app/theme';
+import {LINKING} from './linking';
+import {SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES} from './routes';
+import {SignedInEffects} from './SignedInEffects';
+
+const Stack = createNativeStackNavigator();
+
+function RouteLayout({navigation, children}) {
+    return (
+        <IsPageFocusedContext value={useIsFocused()}>
+            <SafeAreaView edges={['left', 'right']} style={styles.route}>
+                <ErrorBoundary onRecover={() => navigation.canGoBack() && navigation.popToTop()}>{children}</ErrorBoundary>
+            </SafeAreaView>
+        </IsPageFocusedContext>
+    );
+}
+
+function renderRouteLayout(props) {
+    return <RouteLayout {...props} />;
+}
+
+export function AppNavigator() {
+    const {colorScheme, colors, isReducedMotion} = useTheme();
+    const hasUser = useSession().userId !== null;
+
+    const navigationTheme = useMemo(() => {
+        const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+
+        return {...baseTheme, colors: {...baseTheme.colors, background: colors.background}};
+    }, [colorScheme, colors]);
+
+    return (
+        <NavigationContainer linking={LINKING} theme={navigationTheme} documentTitle={{enabled: false}}>
+            <Stack.Navigator
+                screenLayout={renderRouteLayout}
+                screenOptions={{headerShown: false, animation: isReducedMotion ? 'fade' : 'default'}}>
+                {(hasUser ? SIGNED_IN_ROUTES : SIGNED_OUT_ROUTES).map(({name, component}) => (
+                    <Stack.Screen key={name} name={name} component={component} />
+                ))}
+            </Stack.Navigator>
+            {hasUser && <SignedInEffects />}
+        </NavigationContainer>
+    );
+}
+
+const styles = StyleSheet.create({route: {flex: 1}});

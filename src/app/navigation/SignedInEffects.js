@@ -1,0 +1,11 @@
+import {useErrorToast} from 'app/hooks';
+import {useBiometricOffer} from 'app/screens/auth/useBiometricOffer';
+import {useRequestTimeoutListener} from 'app/store';
+
+/** Runs the hooks that belong to the whole session and not to one route. They can use overlays and `useOpenRouteFromRoot`. */
+export function SignedInEffects() {
+    useRequestTimeoutListener(useErrorToast());
+    useBiometricOffer();
+
+    return null;
+}

@@ -1,0 +1,20 @@
+import {useErrorToast} from 'app/hooks';
+import {useAdapters} from 'app/providers/ServicesProvider';
+import {SignInScreen} from 'app/screens/auth/SignInScreen';
+import {useSession} from 'app/store';
+
+function SignInRoute() {
+    const {signIn, isExpired} = useSession();
+    const {apiUrl, systemLinks} = useAdapters();
+    const showErrorToast = useErrorToast();
+
+    return (
+        <SignInScreen
+            isSessionExpired={isExpired}
+            onSignIn={signIn}
+            onSignUp={() => systemLinks.openUrl(`${apiUrl}/signup`).catch(showErrorToast)}
+        />
+    );
+}
+
+export const authRoutes = [{name: 'SignIn', path: 'sign-in', component: SignInRoute}];

@@ -1,0 +1,39 @@
+import {KeyboardAvoidingView} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
+import {IsOfflineContext} from 'app/hooks/useIsDisabled';
+import {LocaleProvider} from 'app/i18n';
+import {useConnection, useLanguage, usePreference} from 'app/store';
+import {createUseStyles, ThemeProvider} from 'app/theme';
+
+/** Ends above the keyboard, which keeps every footer, overlay and toast above it. The bottom inset is then 0. */
+function Viewport({children}) {
+    const styles = useStyles();
+
+    return (
+        <GestureHandlerRootView>
+            <KeyboardAvoidingView behavior="padding" role="main" style={styles.viewport}>
+                <SafeAreaProvider initialMetrics={initialWindowMetrics}>{children}</SafeAreaProvider>
+            </KeyboardAvoidingView>
+        </GestureHandlerRootView>
+    );
+}
+
+/** Provides what every component needs: theme, language, connection state and safe areas. */
+export function AppProviders({children}) {
+    const [appearance] = usePreference('appearance');
+    const locale = useLanguage();
+    const {status} = useConnection();
+
+    return (
+        <ThemeProvider appearance={appearance}>
+            <LocaleProvider locale={locale}>
+                <IsOfflineContext value={status === 'offline'}>
+                    <Viewport>{children}</Viewport>
+                </IsOfflineContext>
+            </LocaleProvider>
+        </ThemeProvider>
+    );
+}
+
+const useStyles = createUseStyles((colors) => ({viewport: {flex: 1, backgroundColor: colors.background}}));
