@@ -27,8 +27,14 @@ async function sendBody({url, method, headers, onProgress, signal}, {bodyPath, b
 
     try {
         const response = await task;
+        const {status} = response.info();
 
-        return {status: response.info().status, bodyText: await response.text()};
+        // On Android the task resolves after an IOException that has no message.
+        if (!status) {
+            throw new Error(`${method} ${url} ended without a response`);
+        }
+
+        return {status, bodyText: await response.text()};
     } finally {
         signal.removeEventListener('abort', cancelTask);
     }
