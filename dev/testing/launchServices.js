@@ -3,11 +3,20 @@ import {getServices} from 'app/composition/services';
 import {createActions} from 'core/actions/actions';
 import {createInMemoryServer} from '../inMemoryServer/index.js';
 import {createFakeDevice} from './fakeDevice.js';
-import {flushPromises} from './flushPromises.js';
 
 const stopFunctions = new Set();
 
-afterEach(() => stopFunctions.forEach((stopServices) => stopServices()));
+beforeEach(() => jest.useFakeTimers());
+
+afterEach(() => {
+    stopFunctions.forEach((stopServices) => stopServices());
+    jest.useRealTimers();
+});
+
+/** Advances Jest's fake timers, which this module installs, and waits for the work that follows. */
+export function advanceTime(durationMs = 0) {
+    return jest.advanceTimersByTimeAsync(durationMs);
+}
 
 async function startProcess(server, device) {
     const services = getServices(device.createAdapters());
@@ -21,7 +30,7 @@ async function startProcess(server, device) {
 
     stopFunctions.add(stopServices);
     services.notifications.setChannelName('Alerts');
-    await flushPromises();
+    await advanceTime();
 
     return {
         ...services,
@@ -31,7 +40,7 @@ async function startProcess(server, device) {
         getActions: () => createActions({store: getStore(), pushService: services.pushService}),
         async relaunchServices(whileClosed) {
             stopServices();
-            await flushPromises();
+            await advanceTime();
             await whileClosed?.();
 
             return startProcess(server, device);

@@ -1,10 +1,11 @@
+// Jest's fake timers do not replace this setImmediate.
+import {setImmediate as flushPromises} from 'node:timers/promises';
 import {act, render} from '@testing-library/react-native';
 import {RefreshControl, View} from 'react-native';
 import {App} from 'app/App';
 import {getServices} from 'app/composition/services';
 import {createInMemoryServer} from '../inMemoryServer/index.js';
 import {createFakeDevice} from './fakeDevice.js';
-import {flushPromises} from './flushPromises.js';
 
 // A test reads their props, and calls their handlers with `fireEvent(element, 'change', value)`.
 const FakeView = (props) => <View {...props} />;

@@ -29,7 +29,7 @@ function createServices(adapters) {
     const serverData = createServerData({api, session, connection, language, openSocket, keyValueStore, appLifecycle});
     const {currentStore} = serverData;
     const pushService = adapters.createPushService({api, getInstallationId: session.getInstallationId});
-    const notifications = createNotificationService({pushService, session, connection, currentStore, appLifecycle});
+    const notifications = createNotificationService({pushService, session, currentStore, appLifecycle});
 
     const startFunctions = [connection.startMonitoring, session.startSession, serverData.startSync, notifications.startNotifications];
 

@@ -5,7 +5,7 @@ import {createTaskQueue, deduplicateCalls, ignoreError} from 'core/primitives/ta
  * Connects the PushService to the session. In `state`, `permission` is null until it is read, and `openedNotification` is a tapped
  * notification that the app has yet to navigate to. It is withheld until the session is signed in and unlocked.
  */
-export function createNotificationService({pushService, session, connection, currentStore, appLifecycle}) {
+export function createNotificationService({pushService, session, currentStore, appLifecycle}) {
     const state = createObservable({permission: null, openedNotification: null});
     const foregroundNotifications = createEmitter();
     const enqueueTask = createTaskQueue();
@@ -13,6 +13,7 @@ export function createNotificationService({pushService, session, connection, cur
     let pendingNotification = null;
     let channelName = null;
     let registration = null;
+    let isRegistrationQueued = false;
     let hasRequestedPermission = false;
 
     function setPendingNotification(notification) {
@@ -31,11 +32,18 @@ export function createNotificationService({pushService, session, connection, cur
 
     /** Registers once per sign-in and channel name. A failure is retried on the next call. */
     function syncRegistration() {
+        if (isRegistrationQueued) {
+            return;
+        }
+
+        isRegistrationQueued = true;
         enqueueTask(async () => {
+            isRegistrationQueued = false;
+
             const target = {store: currentStore.getValue(), channelName};
             const isRegistered = registration?.store === target.store && registration.channelName === channelName;
 
-            if (!isRegistered && channelName && isSignedIn() && connection.isOnline() && state.getValue().permission === 'granted') {
+            if (!isRegistered && channelName && isSignedIn() && state.getValue().permission === 'granted') {
                 await pushService.registerDevice({channelName});
                 registration = target;
             }

@@ -1,0 +1,246 @@
+import {UNAUTHORIZED_CLOSE_CODE} from '@vitrina/contract';
+import {buildAlert, buildFolder, buildMedia, buildPlaylist, buildScreen, createInMemoryServer} from '../../../../dev/inMemoryServer';
+import {advanceTime, launchServices} from '../../../../dev/testing/launchServices';
+
+const screen = buildScreen();
+const data = {screens: [screen], playlists: [buildPlaylist()], folders: [buildFolder()], media: [buildMedia()], alerts: [buildAlert()]};
+
+const getRotation = ({getStore}) => getStore().collections.screens.getRecord(screen.id).rotation;
+const getLoadState = ({getStore}, name) => getStore().getSource(name).state.getValue();
+const rotateScreen = ({server}) => server.updateRecord('screens', screen.id, {rotation: 90});
+
+describe('live updates', () => {
+    test('a launch fetches each collection once, in pages, and a refresh sends their ETags', async () => {
+        const {server, getStore} = await launchServices({data: {folders: Array.from({length: 1_001}, () => buildFolder())}});
+        const {folders} = getStore().collections;
+        const records = folders.getRecords();
+
+        await folders.refresh();
+        expect(records).toHaveLength(1_001);
+        expect(folders.getRecords()).toBe(records);
+        expect(server.listRequests('GET /folders').map(({headers}) => 'if-none-match' in headers)).toEqual([false, false, true, true]);
+    });
+
+    test.each([
+        ['closes', (server) => server.closeSockets(), 1_000],
+        ['dies with no close event', (server) => server.dropSockets(), 31_000],
+        ['is refused', (server) => server.setSocketsEnabled(false), 15_000],
+    ])('a change arrives after the socket %s', async (description, breakSocket, durationMs) => {
+        const app = await launchServices({data});
+
+        breakSocket(app.server);
+        await advanceTime();
+        rotateScreen(app);
+        await advanceTime(durationMs);
+        expect(getRotation(app)).toBe(90);
+    });
+
+    test('close code 4401 leads to a refresh and a new socket', async () => {
+        const {server} = await launchServices({data});
+
+        server.expireAccessTokens();
+        server.closeSockets(UNAUTHORIZED_CLOSE_CODE);
+        await advanceTime(1_000);
+        expect([server.listRequests('POST /auth/refresh').length, server.countSockets()]).toEqual([1, 1]);
+    });
+
+    test('nothing is requested in the background, and a return refetches', async () => {
+        const app = await launchServices({data});
+        const requestCount = app.server.listRequests().length;
+
+        app.device.setForeground(false);
+        rotateScreen(app);
+        app.server.deleteRecord('folders', data.folders[0].id);
+        await advanceTime(120_000);
+        expect([app.server.listRequests().length, app.server.countSockets()]).toEqual([requestCount, 0]);
+        app.device.setForeground(true);
+        await advanceTime();
+        expect([getRotation(app), app.getStore().collections.folders.getIds()]).toEqual([90, []]);
+    });
+
+    test.each([{status: 'processing'}, {updatePending: true}])('media with %o is polled until it is done', async (fields) => {
+        const item = buildMedia(fields);
+        const {server, getStore} = await launchServices({data: {media: [item]}});
+
+        server.dropSockets();
+        server.updateRecord('media', item.id, {status: 'ready', updatePending: false});
+        await advanceTime(10_000);
+        expect(getStore().collections.media.getRecord(item.id).revision).toBe(2);
+        expect(server.listRequests('GET /media/:id')).toHaveLength(1);
+    });
+
+    test('a burst of events refetches the dashboard and the storage figures twice', async () => {
+        const app = await launchServices({data: {}});
+        const requestCount = app.server.listRequests('GET /dashboard').length;
+
+        for (let itemIndex = 0; itemIndex < 20; itemIndex++) {
+            app.server.insertRecord('media', buildMedia({sizeBytes: 5}));
+            await advanceTime(10);
+        }
+
+        await advanceTime(5_000);
+        expect(app.server.listRequests('GET /dashboard')).toHaveLength(requestCount + 2);
+        expect([getLoadState(app, 'dashboard').data.mediaCount, getLoadState(app, 'me').data.storageUsedBytes]).toEqual([20, 100]);
+    });
+
+    test("a resource's delayed response does not replace a newer one", async () => {
+        const app = await launchServices({data});
+        const releaseResponse = app.server.holdResponse('GET /me');
+
+        app.server.publishEvent({type: 'invalidated', resource: 'me'});
+        await advanceTime();
+        await app.getActions().updateUser({displayName: 'Ioana'});
+        await advanceTime();
+        releaseResponse();
+        await advanceTime();
+        expect(getLoadState(app, 'me').data.displayName).toBe('Ioana');
+    });
+
+    test('an event of a later server version is ignored', async () => {
+        const app = await launchServices({data});
+
+        app.server.publishEvent({type: 'renamed'});
+        app.server.publishEvent({type: 'invalidated', resource: 'invoices'});
+        rotateScreen(app);
+        await advanceTime();
+        expect(getRotation(app)).toBe(90);
+    });
+
+    test('alerts load the newest 200, and more on request', async () => {
+        const newestFirst = Array.from({length: 250}, (_, index) => buildAlert({createdAt: new Date(1e12 - index * 1_000).toISOString()}));
+        const {alerts} = (await launchServices({data: {alerts: newestFirst}})).getStore().collections;
+
+        expect([alerts.getRecords(), alerts.state.getValue().hasMore]).toEqual([newestFirst.slice(0, 200), true]);
+        await alerts.loadMore();
+        await alerts.refresh();
+        expect([alerts.getRecords(), alerts.state.getValue().hasMore]).toEqual([newestFirst, false]);
+    });
+});
+
+describe('connection', () => {
+    test('an unreachable server is told apart from being offline, and the app recovers by itself', async () => {
+        const app = await launchServices({data});
+
+        app.server.setReachable(false);
+        await advanceTime(60_000);
+        expect(app.connection.status.getValue()).toBe('unreachable');
+        rotateScreen(app);
+        app.server.setReachable(true);
+        await advanceTime(10_000);
+        expect([app.connection.status.getValue(), getRotation(app), getLoadState(app, 'screens').error]).toEqual(['online', 90, null]);
+    });
+
+    test('one failed request leaves the app online, and is retried', async () => {
+        const server = createInMemoryServer(data);
+
+        server.failRequest('GET /folders');
+
+        const app = await launchServices({server});
+
+        expect(app.connection.status.getValue()).toBe('online');
+        expect(getLoadState(app, 'folders')).toMatchObject({isLoading: false, error: {code: 'network_unavailable'}});
+        await advanceTime(15_000);
+        expect(getLoadState(app, 'folders')).toMatchObject({hasData: true, error: null});
+    });
+
+    test('offline with no cache, loading ends in an error', async () => {
+        const {getStore} = await launchServices({data, isConnected: false});
+
+        for (const source of getStore().listSources()) {
+            expect(source.state.getValue()).toMatchObject({isLoading: false, error: {code: 'network_unavailable'}});
+        }
+    });
+
+    test('a response that does not match its schema is an error and changes nothing', async () => {
+        const app = await launchServices({data});
+
+        app.server.updateRecord('screens', screen.id, {rotation: 45});
+        expect(await app.getStore().collections.screens.refresh()).toMatchObject({code: 'invalid_response'});
+        expect(getRotation(app)).toBe(0);
+    });
+});
+
+describe('cache', () => {
+    const relaunchOffline = ({device, relaunchServices}, editEntries) =>
+        relaunchServices(() => {
+            device.setConnected(false);
+            editEntries?.(device.state.storedEntries);
+        });
+
+    test('after one online session, everything is available offline', async () => {
+        const app = await relaunchOffline(await launchServices({data}));
+
+        for (const [name, records] of Object.entries(data)) {
+            expect(app.getStore().collections[name].getRecords()).toEqual(records);
+        }
+
+        for (const source of app.getStore().listSources()) {
+            expect(source.state.getValue()).toMatchObject({hasData: true, isFromCache: true, error: null, updatedAt: Date.now()});
+        }
+    });
+
+    test('the dashboard waits for no request and no collection', async () => {
+        const {server, device, relaunchServices} = await launchServices({data});
+        const readValues = device.keyValueStore.readValues.getMockImplementation();
+
+        server.holdRequest('GET /dashboard');
+        device.keyValueStore.readValues.mockImplementation((keys) =>
+            keys[0].endsWith('manifest') ? new Promise(() => {}) : readValues(keys),
+        );
+
+        const app = await relaunchServices();
+
+        expect(getLoadState(app, 'dashboard')).toMatchObject({isFromCache: true, data: {screensTotal: 1}});
+        expect(getRotation(app)).toBe(0);
+    });
+
+    test('a record deleted while the app was closed leaves the store and the cache', async () => {
+        const {server, relaunchServices} = await launchServices({data});
+        const app = await relaunchOffline(await relaunchServices(() => server.deleteRecord('screens', screen.id)));
+
+        expect(app.getStore().collections.screens.getRecords()).toEqual([]);
+    });
+
+    test.each(['{"cut', 'null', '[{"id":1}]', ''])('an entry that holds %p is dropped', async (text) => {
+        const isDamaged = (key) => /:(media:0|me)$/.test(key);
+        const app = await relaunchOffline(await launchServices({data}), (entries) =>
+            [...entries.keys()].filter(isDamaged).forEach((key) => entries.set(key, text)),
+        );
+
+        expect(['media', 'me', 'screens'].map((name) => getLoadState(app, name).hasData)).toEqual([false, false, true]);
+        expect([...app.device.state.storedEntries.keys()].filter(isDamaged)).toEqual([]);
+    });
+
+    test('full storage does not affect the live data', async () => {
+        const app = await launchServices({data});
+
+        app.device.keyValueStore.writeEntries.mockRejectedValue(new Error('Disk is full'));
+        rotateScreen(app);
+        await advanceTime(2_000);
+        expect(getRotation(app)).toBe(90);
+    });
+
+    test('the last six reports open offline', async () => {
+        const queries = Array.from({length: 7}, (_, index) => ({from: '2026-03-01', to: `2026-03-0${index + 1}`}));
+
+        async function openReports({getStore}, queryList) {
+            const dayCounts = [];
+
+            for (const query of queryList) {
+                const report = getStore().getReport(query);
+                const stopWatching = report.watchReport();
+
+                await advanceTime();
+                dayCounts.push(report.state.getValue().data?.days.length);
+                stopWatching();
+            }
+
+            return dayCounts;
+        }
+
+        const app = await launchServices({data});
+
+        await openReports(app, queries);
+        expect(await openReports(await relaunchOffline(app), queries.reverse())).toEqual([7, 6, 5, 4, 3, 2, undefined]);
+    });
+});
