@@ -7,6 +7,7 @@ import {createFileStorage} from './files/fileStorage.js';
 import {createApp, registerFeatures} from './http/app.js';
 import {createJobRunner} from './jobs/jobRunner.js';
 import {createScheduler} from './jobs/scheduler.js';
+import {createPlayerHub} from './players/playerHub.js';
 
 const SYSTEM_CLOCK = {now: () => new Date()};
 
@@ -47,6 +48,8 @@ export async function startServer({config, clock = SYSTEM_CLOCK, configureApp}) 
         // Collection name to RecordSource: how `/events` reads changed records.
         recordSources: new Map(),
     };
+
+    context.playerHub = createPlayerHub(context);
 
     async function stopServer() {
         await Promise.all([scheduler.stop(), jobs.stop(), app.close()]);

@@ -1,11 +1,11 @@
 const MAX_BUFFERED_BYTES = 1_000_000;
 
 /** Sends a JSON text frame. A peer that has stopped reading is disconnected instead, and catches up when it reconnects. */
-export function sendText(socket, text) {
-    if (socket.bufferedAmount > MAX_BUFFERED_BYTES) {
+export function sendText(socket, text, {isFinal = true, extraBufferedBytes = 0} = {}) {
+    if (socket.bufferedAmount > MAX_BUFFERED_BYTES + extraBufferedBytes) {
         socket.terminate();
     } else {
-        socket.send(text, {binary: false});
+        socket.send(text, {binary: false, fin: isFinal});
     }
 }
 

@@ -1,0 +1,114 @@
+import {PLAYER_CONFIG_COLUMNS} from '../screens/screenConfigs.js';
+import {loadConfigSerializer} from './playerConfigs.js';
+import {createSerialTask} from './serialTask.js';
+
+const RETRY_INTERVAL_MS = 500;
+const TOKENS = `(SELECT "tokenHash", decode("tokenHash", 'hex') AS token_hash FROM unnest($1::text[]) AS "tokenHash") AS tokens`;
+
+/** Brings connections up to date with the database, in batches: sends each its current config, or `unpaired` when its token is unknown. */
+export function createConfigDelivery({clock, database, files, logger, scheduler}, {registry, presence}) {
+    const staleConnections = new Set();
+
+    async function queryRowsByTokenHash(statement, connections) {
+        const rows = connections.length > 0 ? await database.queryRows(statement, [connections.map(({tokenHash}) => tokenHash)]) : [];
+
+        return new Map(rows.map(({tokenHash, ...row}) => [tokenHash, row]));
+    }
+
+    function sendConfigs(screenConfigs, serializeConfig) {
+        const now = clock.now();
+        const serverTime = now.toISOString();
+
+        for (const screenConfig of screenConfigs) {
+            for (const connection of registry.findConnections(screenConfig.id)) {
+                const previousVersion = connection.sentConfigVersion;
+
+                if (screenConfig.configVersion > previousVersion) {
+                    connection.sendConfig(screenConfig.configVersion, serializeConfig(screenConfig, serverTime));
+                }
+
+                if (previousVersion === 0) {
+                    connection.acknowledgeHeartbeats(now);
+                    presence.reportConnection(connection);
+                }
+            }
+        }
+    }
+
+    /** Precedes the read of the configs: once a connection is indexed by its screen, every later change of that screen reaches it. */
+    async function resolveTokens(connections) {
+        const ownersByTokenHash = await queryRowsByTokenHash(
+            `SELECT "tokenHash", screen_id AS "screenId", account_id AS "accountId", CASE WHEN is_pending THEN last_seen_at END AS "pairedAt"
+             FROM ${TOKENS} LEFT JOIN players USING (token_hash) LEFT JOIN player_registrations USING (token_hash)
+             WHERE screen_id IS NOT NULL OR pairing_code IS NOT NULL`,
+            connections,
+        );
+
+        for (const connection of connections) {
+            const owner = ownersByTokenHash.get(connection.tokenHash);
+
+            if (!owner) {
+                connection.unpair();
+            } else if (!owner.screenId) {
+                connection.isRegistered = true;
+                connection.acknowledgeHeartbeats(clock.now());
+            } else {
+                connection.screenId = owner.screenId;
+                connection.accountId = owner.accountId;
+                registry.indexConnection(connection, owner.screenId);
+
+                // A message from before the pairing does not end the status `pending`.
+                if (connection.isRegistered && connection.seenAtMs <= owner.pairedAt?.getTime()) {
+                    connection.seenAtMs = null;
+                }
+            }
+        }
+    }
+
+    async function refreshConfigs(connections) {
+        const configsByTokenHash = await queryRowsByTokenHash(
+            `SELECT "tokenHash", ${PLAYER_CONFIG_COLUMNS} FROM ${TOKENS} JOIN players USING (token_hash) JOIN screens ON id = screen_id`,
+            connections,
+        );
+        const unsentConfigs = [];
+
+        for (const connection of connections) {
+            const screenConfig = configsByTokenHash.get(connection.tokenHash);
+
+            if (!screenConfig) {
+                connection.unpair();
+            } else if (screenConfig.configVersion > connection.sentConfigVersion) {
+                unsentConfigs.push(screenConfig);
+            }
+        }
+
+        sendConfigs(unsentConfigs, await loadConfigSerializer(database, files, unsentConfigs));
+    }
+
+    const refreshStaleConnections = createSerialTask(async () => {
+        const connections = [...staleConnections].filter((connection) => connection.tokenHash && registry.connections.has(connection));
+
+        staleConnections.clear();
+
+        try {
+            await resolveTokens(connections.filter(({screenId}) => !screenId));
+            await refreshConfigs(connections.filter(({screenId}) => screenId));
+        } catch (error) {
+            logger.warn({err: error}, 'Could not read player configs');
+            connections.forEach((connection) => staleConnections.add(connection));
+        }
+    });
+
+    scheduler.addTask('retryPlayerConfigs', RETRY_INTERVAL_MS, refreshStaleConnections);
+
+    return {
+        sendConfigs,
+
+        /** Resolves after the first attempt. A failed attempt is repeated until it succeeds. */
+        refreshConnections(connections) {
+            connections.forEach((connection) => staleConnections.add(connection));
+
+            return refreshStaleConnections();
+        },
+    };
+}

@@ -1,0 +1,66 @@
+import {getItemDurationRange, listScreenPlaylistIds} from '@vitrina/contract';
+import {formatMediaSource, MEDIA_SOURCE_COLUMNS} from '../media/mediaSource.js';
+
+async function readPlaylistJsonById(executor, files, playlistIds) {
+    const rows = await executor.queryRows({
+        name: 'readPlayerPlaylists',
+        text: `SELECT playlists.id, schedule, media.id AS media_id, playlist_items.duration_sec, ${MEDIA_SOURCE_COLUMNS}
+               FROM playlists
+               LEFT JOIN (playlist_items JOIN media ON media.id = media_id AND status = 'ready') ON playlist_id = playlists.id
+               WHERE playlists.id = ANY($1)
+               ORDER BY position`,
+        values: [playlistIds],
+    });
+    const playlistsById = new Map(rows.map(({id, schedule}) => [id, {id, schedule, items: []}]));
+
+    for (const row of rows.filter(({media_id: mediaId}) => mediaId)) {
+        playlistsById.get(row.id).items.push({mediaId: row.media_id, durationSec: row.duration_sec, ...formatMediaSource(row, files)});
+    }
+
+    return new Map([...playlistsById].map(([id, playlist]) => [id, JSON.stringify(playlist)]));
+}
+
+async function readOverrideJsonById(executor, files, mediaIds) {
+    const rows = await executor.queryRows(
+        `SELECT id, duration_sec AS "durationSec", ${MEDIA_SOURCE_COLUMNS} FROM media WHERE id = ANY($1) AND status = 'ready'`,
+        [mediaIds],
+    );
+    const formatItem = (row) => ({mediaId: row.id, durationSec: getItemDurationRange(row).defaultSec, ...formatMediaSource(row, files)});
+
+    return new Map(rows.map((row) => [row.id, JSON.stringify(formatItem(row))]));
+}
+
+/**
+ * Reads the playlists and override items of `screenConfigs`, and serializes each once.
+ *
+ * @returns {Promise<(screenConfig: object, serverTime: string) => [string, Buffer]>} Returns the two parts of a config message. Screens with
+ *     the same content share the second.
+ */
+export async function loadConfigSerializer(executor, files, screenConfigs) {
+    const readJsonById = (readJson, ids) => (ids.length > 0 ? readJson(executor, files, [...new Set(ids)]) : new Map());
+    const playlistJsonById = await readJsonById(readPlaylistJsonById, screenConfigs.flatMap(listScreenPlaylistIds));
+    const overrideJsonById = await readJsonById(
+        readOverrideJsonById,
+        screenConfigs.map(({contentOverride}) => contentOverride?.mediaId).filter(Boolean),
+    );
+    const contentsByKey = new Map();
+
+    function serializeContent(playlistIds, overrideMediaId) {
+        const key = `${playlistIds} ${overrideMediaId}`;
+
+        if (!contentsByKey.has(key)) {
+            // A playlist is missing when it was deleted after the screen was read. A newer config then follows.
+            const playlistsJson = playlistIds.flatMap((id) => playlistJsonById.get(id) ?? []).join();
+            const overrideJson = overrideJsonById.get(overrideMediaId) ?? 'null';
+
+            contentsByKey.set(key, Buffer.from(`,"playlists":[${playlistsJson}],"overrideItem":${overrideJson}}`));
+        }
+
+        return contentsByKey.get(key);
+    }
+
+    return (screenConfig, serverTime) => [
+        JSON.stringify({type: 'config', serverTime, ...screenConfig, id: undefined}).slice(0, -1),
+        serializeContent(listScreenPlaylistIds(screenConfig), screenConfig.contentOverride?.mediaId),
+    ];
+}

@@ -1,0 +1,66 @@
+import {UNAUTHORIZED_CLOSE_CODE} from '@vitrina/contract';
+import {sendText} from '../http/sockets.js';
+
+/** One player's socket. A class, so that thousands of instances share their methods. */
+export class PlayerConnection {
+    /** Hexadecimal; null until the hello. */
+    tokenHash = null;
+    /** Both are null until the token is known to belong to a screen. */
+    screenId = null;
+    accountId = null;
+    /** True once the token has been found among the unpaired registrations. */
+    isRegistered = false;
+    /** 0 until the first config. */
+    sentConfigVersion = 0;
+    /** When the latest message arrived; null when there is none to report. */
+    seenAtMs = null;
+    /** The `seenAtMs` of the latest report. */
+    reportedAtMs = -Infinity;
+    /** Values from the player's messages that have not been reported yet. */
+    unreportedFields = null;
+    unacknowledgedCount = 0;
+    idleCheckCount = 0;
+
+    #socket;
+    #tcpSocket;
+    #configByteCount = 0;
+
+    constructor(socket, tcpSocket) {
+        this.#socket = socket;
+        this.#tcpSocket = tcpSocket;
+    }
+
+    /** A large config that is still in transit does not count as a backlog. */
+    sendMessage(message) {
+        sendText(this.#socket, JSON.stringify(message), {extraBufferedBytes: this.#configByteCount});
+    }
+
+    /** Sends both parts as fragments of one message, so that `contentBuffer` is not copied for each player. */
+    sendConfig(configVersion, [settingsText, contentBuffer]) {
+        const extraBufferedBytes = this.#configByteCount;
+
+        this.sentConfigVersion = configVersion;
+        this.#configByteCount = contentBuffer.length;
+        this.#tcpSocket.cork();
+        sendText(this.#socket, settingsText, {extraBufferedBytes, isFinal: false});
+        sendText(this.#socket, contentBuffer, {extraBufferedBytes});
+        this.#tcpSocket.uncork();
+    }
+
+    /** Waits for the token's lookup: a player takes an acknowledgement that no config precedes to mean that it is not paired yet. */
+    acknowledgeHeartbeats(now) {
+        while (this.unacknowledgedCount > 0 && (this.isRegistered || this.sentConfigVersion > 0)) {
+            this.unacknowledgedCount -= 1;
+            this.sendMessage({type: 'heartbeatAck', serverTime: now.toISOString()});
+        }
+    }
+
+    unpair() {
+        this.sendMessage({type: 'unpaired'});
+        this.#socket.close(UNAUTHORIZED_CLOSE_CODE);
+    }
+
+    terminate() {
+        this.#socket.terminate();
+    }
+}

@@ -1,0 +1,61 @@
+import {isDeepStrictEqual} from 'node:util';
+import {getItemDurationRange} from '@vitrina/contract';
+import {createNotFoundError, createValidationError} from '../http/apiError.js';
+
+/** Checks each requested item against its media, and fills in its default duration. */
+async function resolveItems(transaction, {accountId, items, storedItems}) {
+    const mediaRows = await transaction.queryRows(
+        'SELECT id, type, duration_sec AS "durationSec" FROM media WHERE account_id = $1 AND id = ANY($2)',
+        [accountId, items.map(({mediaId}) => mediaId)],
+    );
+    const mediaById = new Map(mediaRows.map((media) => [media.id, media]));
+    const pendingMediaIds = new Set(storedItems.filter((item) => item.isDurationPending).map((item) => item.mediaId));
+
+    return items.map(({mediaId, durationSec}, itemIndex) => {
+        const media = mediaById.get(mediaId);
+
+        if (!media) {
+            throw createNotFoundError(`items.${itemIndex}.mediaId`, mediaId);
+        }
+
+        const {minSec, maxSec, defaultSec} = getItemDurationRange(media);
+
+        if (durationSec > maxSec) {
+            throw createValidationError([
+                {field: `items.${itemIndex}.durationSec`, message: `must be between ${minSec} and ${maxSec}, got ${durationSec}`},
+            ]);
+        }
+
+        // A client that saves the playlist again sends back the provisional duration that it was given.
+        const isDefault = durationSec === undefined || (durationSec === defaultSec && pendingMediaIds.has(mediaId));
+
+        return {
+            mediaId,
+            durationSec: durationSec ?? defaultSec,
+            isDurationPending: isDefault && media.type === 'video' && !media.durationSec,
+        };
+    });
+}
+
+/** Resolves to false, and keeps the stored items, when they equal `items`. */
+export async function replacePlaylistItems(transaction, {accountId, playlistId, items}) {
+    const storedItems = await transaction.queryRows(
+        `SELECT media_id AS "mediaId", duration_sec AS "durationSec", is_duration_pending AS "isDurationPending"
+         FROM playlist_items WHERE playlist_id = $1 ORDER BY position`,
+        [playlistId],
+    );
+    const resolvedItems = await resolveItems(transaction, {accountId, items, storedItems});
+
+    if (isDeepStrictEqual(resolvedItems, storedItems)) {
+        return false;
+    }
+
+    await transaction.query('DELETE FROM playlist_items WHERE playlist_id = $1', [playlistId]);
+    await transaction.query(
+        `INSERT INTO playlist_items (playlist_id, position, media_id, duration_sec, is_duration_pending)
+         SELECT $1, * FROM json_to_recordset($2) AS item(position integer, "mediaId" uuid, "durationSec" integer, "isDurationPending" boolean)`,
+        [playlistId, JSON.stringify(resolvedItems.map((item, position) => ({...item, position})))],
+    );
+
+    return true;
+}

@@ -1,0 +1,124 @@
+import {
+    bulkRestartResponseSchema,
+    bulkScreenChangesSchema,
+    createPageSchema,
+    idParamsSchema,
+    pageQuerySchema,
+    pairingRequestSchema,
+    screenChangesSchema,
+    screenSchema,
+    screenSelectionSchema,
+} from '@vitrina/contract';
+import {ApiError} from '../http/apiError.js';
+import {createRecordId} from '../http/idempotency.js';
+import {idempotencyHeadersSchema, NO_CONTENT_RESPONSE} from '../http/schemas.js';
+import {sendCommand} from './commands.js';
+import {pairScreen, unpairScreen} from './pairing.js';
+import {createPairingLimiter} from './pairingLimiter.js';
+import {updateScreens} from './screenChanges.js';
+import {readScreen, readScreenPage, readScreens} from './screenRecords.js';
+
+const PAGE_RESPONSE = {200: createPageSchema(screenSchema)};
+const COMMAND_SUMMARIES = {
+    restart: 'Restart the player',
+    identify: "Show the screen's name and edge marks on its panel",
+    screenshot: 'Request a new screenshot',
+};
+
+export async function registerScreenRoutes(app, context) {
+    const limitPairingAttempt = createPairingLimiter(context.database);
+
+    context.recordSources.set('screens', {readRecords: (scope) => readScreens(context, scope)});
+
+    app.get(
+        '/screens',
+        {schema: {summary: 'List screens by name', querystring: pageQuerySchema, response: PAGE_RESPONSE}},
+        ({session, query}) => readScreenPage(context, {accountId: session.accountId, pageQuery: query}),
+    );
+
+    app.patch(
+        '/screens',
+        {schema: {summary: 'Change several screens, all or none', body: bulkScreenChangesSchema, response: PAGE_RESPONSE}},
+        async ({session: {accountId}, body}) => {
+            await updateScreens(context, {accountId, ...body});
+
+            return {items: await readScreens(context, {accountId, ids: body.screenIds}), nextCursor: null};
+        },
+    );
+
+    app.post(
+        '/screens/pair',
+        {
+            schema: {
+                summary: "Pair a player with a new screen, or replace a screen's player",
+                headers: idempotencyHeadersSchema,
+                body: pairingRequestSchema,
+                response: {201: screenSchema},
+            },
+        },
+        async (request, reply) => {
+            const {accountId, userId, locale} = request.session;
+            const screen = await limitPairingAttempt(userId, () =>
+                pairScreen(context, {accountId, locale, pairingId: createRecordId(request), pairing: request.body}),
+            );
+
+            return reply.code(201).send(screen);
+        },
+    );
+
+    app.post(
+        '/screens/restart',
+        {
+            schema: {
+                summary: 'Restart the online players of several screens',
+                body: screenSelectionSchema,
+                response: {200: bulkRestartResponseSchema},
+            },
+        },
+        async ({session: {accountId}, body}) => {
+            const {onlineIds, offlineIds} = await sendCommand(context, {accountId, screenIds: body.screenIds, name: 'restart'});
+
+            return {restartedScreenIds: onlineIds, offlineScreenIds: offlineIds};
+        },
+    );
+
+    app.get('/screens/:id', {schema: {summary: 'A screen', params: idParamsSchema, response: {200: screenSchema}}}, ({session, params}) =>
+        readScreen(context, {accountId: session.accountId, screenId: params.id}),
+    );
+
+    app.patch(
+        '/screens/:id',
+        {schema: {summary: 'Change a screen', params: idParamsSchema, body: screenChangesSchema, response: {200: screenSchema}}},
+        async ({session: {accountId}, params, body}) => {
+            await updateScreens(context, {accountId, screenIds: [params.id], changes: body});
+
+            return readScreen(context, {accountId, screenId: params.id});
+        },
+    );
+
+    app.delete(
+        '/screens/:id',
+        {schema: {summary: 'Unpair and delete a screen', params: idParamsSchema, response: NO_CONTENT_RESPONSE}},
+        async ({session, params}, reply) => {
+            await unpairScreen(context, {accountId: session.accountId, screenId: params.id});
+
+            return reply.code(204).send();
+        },
+    );
+
+    for (const [name, summary] of Object.entries(COMMAND_SUMMARIES)) {
+        app.post(
+            `/screens/:id/${name}`,
+            {schema: {summary, params: idParamsSchema, response: NO_CONTENT_RESPONSE}},
+            async ({session: {accountId}, params}, reply) => {
+                const {offlineIds} = await sendCommand(context, {accountId, screenIds: [params.id], name});
+
+                if (offlineIds.length > 0) {
+                    throw new ApiError('screen_offline', `screenId ${params.id} is not online`);
+                }
+
+                return reply.code(204).send();
+            },
+        );
+    }
+}
