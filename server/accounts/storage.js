@@ -1,4 +1,5 @@
 import {computeFreeBytes} from '@vitrina/contract';
+import {updateStorageAlert} from '../alerts/storageAlerts.js';
 import {publishInvalidation} from '../database/changeBus.js';
 import {ApiError} from '../http/apiError.js';
 
@@ -23,12 +24,13 @@ export function assertWithinQuota(storage, additionalBytes) {
     }
 }
 
-async function writeStorage(transaction, {accountId, storage}) {
+async function writeStorage(transaction, {accountId, storage, now}) {
     await transaction.query(
         'UPDATE accounts SET storage_used_bytes = $2, storage_quota_bytes = $3, revision = revision + 1 WHERE id = $1',
         [accountId, storage.storageUsedBytes, storage.storageQuotaBytes],
     );
     await publishInvalidation(transaction, {accountId, resource: 'me'});
+    await updateStorageAlert(transaction, {accountId, storage, now});
 }
 
 /** Adds `deltaBytes`, which may be negative, to the storage used. `transaction` must be an account transaction. */

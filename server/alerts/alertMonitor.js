@@ -1,0 +1,46 @@
+import {HEARTBEAT_INTERVAL_MS, OFFLINE_THRESHOLD_MS} from '@vitrina/contract';
+import {createNotifications} from '../push/createNotifications.js';
+import {raiseOfflineAlerts, raiseUpdateAlerts, resolveOfflineAlerts, resolveUpdateAlerts} from './screenAlerts.js';
+
+const MAX_CHECK_GAP_MS = 2 * HEARTBEAT_INTERVAL_MS;
+
+/**
+ * Returns the periodic task that raises and resolves screen alerts and creates the notifications of all alerts.
+ *
+ * No heartbeat is stored while the server or its database is down. So after each downtime, players get one OFFLINE_THRESHOLD_MS to be
+ * heard from again before this process treats their silence as an outage.
+ */
+export function createAlertMonitor({bus, clock, config, database}) {
+    let recoveredAt = clock.now();
+    let lastSuccessMs = Date.now();
+
+    bus.subscribe('reconnected', () => (recoveredAt = clock.now()));
+
+    function isRecovering(now) {
+        // A suspended machine or a stalled database loses no connection; it shows only as a gap in system time between two checks.
+        if (Date.now() - lastSuccessMs > MAX_CHECK_GAP_MS) {
+            recoveredAt = clock.now();
+        }
+
+        lastSuccessMs = Date.now();
+
+        // Also false when the clock has since been set back, which must not suspend alerts.
+        return recoveredAt <= clock.now() && now - recoveredAt <= OFFLINE_THRESHOLD_MS;
+    }
+
+    return async function checkAlerts() {
+        const now = clock.now();
+
+        await resolveOfflineAlerts(database);
+        await resolveUpdateAlerts(database, now);
+        await raiseUpdateAlerts(database, now);
+
+        const includesOutages = !isRecovering(now);
+
+        if (includesOutages) {
+            await raiseOfflineAlerts(database, now);
+        }
+
+        await createNotifications(database, {now, includesOutages, isApnsEnabled: Boolean(config.apns)});
+    };
+}

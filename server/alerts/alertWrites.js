@@ -1,0 +1,26 @@
+import {publishRecordChanges} from '../database/changeBus.js';
+import {LATEST_PLAYER_VERSION} from '../players/latestVersion.js';
+
+const ALERT_RETENTION_MS = 90 * 86_400_000;
+
+/** Runs an INSERT, UPDATE or DELETE on `alerts` and announces the affected records. `transaction` must be an account transaction. */
+export async function writeAlerts(transaction, accountId, statement, values) {
+    const rows = await transaction.queryRows(`${statement} RETURNING alerts.id`, values);
+
+    await publishRecordChanges(transaction, {accountId, collection: 'alerts', ids: rows.map(({id}) => id)});
+}
+
+/** An open alert stays, since it would be raised again, unless a newer player version has superseded it. */
+export async function deleteExpiredAlerts(database, now) {
+    const condition = 'coalesce(resolved_at, created_at) < $1 AND (NOT is_open OR available_version <> $2)';
+    const values = [new Date(now - ALERT_RETENTION_MS), LATEST_PLAYER_VERSION];
+
+    for (const {accountId} of await database.queryRows(
+        `SELECT DISTINCT account_id AS "accountId" FROM alerts WHERE ${condition}`,
+        values,
+    )) {
+        await database.runAccountTransaction(accountId, (transaction) =>
+            writeAlerts(transaction, accountId, `DELETE FROM alerts WHERE ${condition} AND account_id = $3`, [...values, accountId]),
+        );
+    }
+}

@@ -1,0 +1,82 @@
+const romanianPluralRules = new Intl.PluralRules('ro');
+
+/** "2 ecrane" and "101 ecrane", but "20 de ecrane". */
+function formatRomanianScreenCount(count) {
+    return `${count} ${romanianPluralRules.select(count) === 'few' ? 'ecrane' : 'de ecrane'}`;
+}
+
+// The Romanian and Hungarian texts are model-labelled. No word in them has to agree with a screen's name.
+const MESSAGES = {
+    en: {
+        formatRemainder: (count) => `${count} more`,
+        screen_offline: {
+            formatTitle: ({screenName}) => `${screenName} is offline`,
+            formatGroupTitle: (count) => `${count} screens are offline`,
+            body: 'Check its power and internet connection.',
+        },
+        player_update: {
+            formatTitle: ({screenName}) => `Player update for ${screenName}`,
+            formatGroupTitle: (count) => `Player update for ${count} screens`,
+            body: 'Restart the player to get the new version.',
+        },
+        storage_low: {
+            formatTitle: ({storagePercent}) => `Storage is ${storagePercent}% full`,
+            body: 'Delete files you no longer need to make room for new ones.',
+        },
+    },
+    ro: {
+        formatRemainder: (count) => `încă ${count}`,
+        screen_offline: {
+            formatTitle: ({screenName}) => `Ecranul „${screenName}” este offline`,
+            formatGroupTitle: (count) => `${formatRomanianScreenCount(count)} sunt offline`,
+            body: 'Verifică alimentarea și conexiunea la internet.',
+        },
+        player_update: {
+            formatTitle: ({screenName}) => `Actualizare de player pentru „${screenName}”`,
+            formatGroupTitle: (count) => `Actualizare de player pentru ${formatRomanianScreenCount(count)}`,
+            body: 'Repornește playerul ca să treacă la noua versiune.',
+        },
+        storage_low: {
+            formatTitle: ({storagePercent}) => `Spațiul de stocare este ${storagePercent}% ocupat`,
+            body: 'Șterge fișierele de care nu mai ai nevoie ca să faci loc altora.',
+        },
+    },
+    hu: {
+        formatRemainder: (count) => `további ${count}`,
+        screen_offline: {
+            formatTitle: ({screenName}) => `${screenName}: a kijelző offline`,
+            formatGroupTitle: (count) => `${count} kijelző offline`,
+            body: 'Ellenőrizd a tápellátást és az internetkapcsolatot.',
+        },
+        player_update: {
+            formatTitle: ({screenName}) => `${screenName}: frissíthető a lejátszó`,
+            formatGroupTitle: (count) => `${count} kijelzőn frissíthető a lejátszó`,
+            body: 'Az új verzióhoz indítsd újra a lejátszót.',
+        },
+        storage_low: {
+            formatTitle: ({storagePercent}) => `A tárhely ${storagePercent}%-a megtelt`,
+            body: 'Töröld a felesleges fájlokat, hogy legyen hely az újaknak.',
+        },
+    },
+};
+
+const MAX_LISTED_NAME_COUNT = 3;
+
+/** @param {{type: string, screenName: ?string, storagePercent: ?number}} alert */
+export function formatAlertMessage(alert, locale) {
+    return MESSAGES[locale][alert.type].formatTitle(alert);
+}
+
+/** Returns the `{title, body}` of a notification for one or more `alerts` of the same type. */
+export function formatNotificationText(alerts, locale) {
+    const {formatRemainder, [alerts[0].type]: messages} = MESSAGES[locale];
+
+    if (alerts.length === 1) {
+        return {title: messages.formatTitle(alerts[0]), body: messages.body};
+    }
+
+    const names = alerts.slice(0, MAX_LISTED_NAME_COUNT).map(({screenName}) => screenName);
+    const listItems = alerts.length > names.length ? [...names, formatRemainder(alerts.length - names.length)] : names;
+
+    return {title: messages.formatGroupTitle(alerts.length), body: new Intl.ListFormat(locale).format(listItems)};
+}

@@ -1,0 +1,52 @@
+import {DASHBOARD_ALERT_COUNT, DASHBOARD_SCREEN_COUNT, dashboardSchema} from '@vitrina/contract';
+import {readStorage} from '../accounts/storage.js';
+import {readAlertPage} from '../alerts/alertRecords.js';
+import {countUnreadAlerts} from '../alerts/readState.js';
+import {readPlaysPerHour} from '../reports/recentPlays.js';
+import {getOfflineCutoff, readScreens, SCREEN_STATUS} from '../screens/screenRecords.js';
+
+/** Reads the counts and chooses the listed screens in one pass over the account's screens. */
+async function readScreenOverview(context, accountId, now) {
+    const {screenIds, ...counts} = await context.database.queryRow(
+        `WITH states AS (
+             SELECT id, name, ${SCREEN_STATUS} AS status, playlist_id IS NOT NULL OR additional_playlist_ids <> '{}'
+                 OR (override_media_id IS NOT NULL AND coalesce(override_expires_at, 'infinity') > $3) AS is_assigned
+             FROM screens JOIN players ON screen_id = id WHERE screens.account_id = $1
+         )
+         SELECT count(*) AS "screensTotal", count(*) FILTER (WHERE status = 'online') AS "screensOnline",
+                count(*) FILTER (WHERE status = 'offline') AS "screensOffline", count(*) FILTER (WHERE is_assigned) AS "assignedScreenCount",
+                ARRAY(SELECT id FROM states ORDER BY status <> 'online', name, id LIMIT ${DASHBOARD_SCREEN_COUNT}) AS "screenIds"
+         FROM states`,
+        [accountId, getOfflineCutoff(now), now],
+    );
+    const screens = await readScreens(context, {accountId, ids: screenIds});
+
+    return {...counts, screens: screens.sort((left, right) => screenIds.indexOf(left.id) - screenIds.indexOf(right.id))};
+}
+
+export async function registerDashboardRoutes(app, context) {
+    const {clock, database} = context;
+
+    app.get('/dashboard', {schema: {summary: 'Everything on the Dashboard', response: {200: dashboardSchema}}}, async ({session}) => {
+        const {accountId} = session;
+        const now = clock.now();
+        const [screenOverview, storage, media, playsPerHour, unreadAlertCount, alertPage] = await Promise.all([
+            readScreenOverview(context, accountId, now),
+            readStorage(database, accountId),
+            database.queryRow('SELECT count(*) FROM media WHERE account_id = $1', [accountId]),
+            readPlaysPerHour(database, accountId, now),
+            countUnreadAlerts(database, session),
+            readAlertPage(database, session, {limit: DASHBOARD_ALERT_COUNT}),
+        ]);
+
+        return {
+            ...screenOverview,
+            ...storage,
+            mediaCount: media.count,
+            playsLast24h: playsPerHour.reduce((total, playCount) => total + playCount),
+            playsPerHour,
+            unreadAlertCount,
+            latestAlerts: alertPage.items,
+        };
+    });
+}

@@ -1,0 +1,55 @@
+import {formatNotificationText} from '../alerts/messages.js';
+
+/** How long a notification waits for a phone that is unreachable. */
+export const NOTIFICATION_TTL_MS = 3 * 86_400_000;
+// Android shows a limited number of notifications per app and drops the rest.
+const MAX_PENDING_COUNT = 20;
+
+/** Selects the newest notifications that still have an open alert, so that a late delivery never reports a screen that is back. */
+function selectNotifications(executor, condition, values) {
+    return executor.queryRows(
+        `SELECT notifications.id, type, locale, token, open_alerts.alerts
+         FROM notifications JOIN push_devices ON push_devices.id = device_id JOIN sessions ON sessions.id = session_id
+         JOIN users ON users.id = user_id
+         JOIN LATERAL (
+             SELECT json_agg(alert ORDER BY "screenName") AS alerts FROM (
+                 SELECT id, type, screen_id AS "screenId", screen_name AS "screenName", storage_percent AS "storagePercent"
+                 FROM unnest(alert_ids) AS id JOIN alerts USING (id) WHERE is_open AND account_id = users.account_id
+             ) AS alert
+         ) AS open_alerts ON open_alerts.alerts IS NOT NULL
+         WHERE ${condition} ORDER BY sequence_number DESC LIMIT ${MAX_PENDING_COUNT}`,
+        values,
+    );
+}
+
+function convertRow({id, type, locale, alerts}) {
+    const onlyAlert = alerts.length === 1 ? alerts[0] : {id: null, screenId: null};
+
+    return {id, type, ...formatNotificationText(alerts, locale), alertId: onlyAlert.id, screenId: onlyAlert.screenId};
+}
+
+/** Resolves to the device's notifications after `afterId`, oldest first. An unknown `afterId` selects all of them. */
+export async function listPendingNotifications(executor, {deviceId, afterId}) {
+    const rows = await selectNotifications(
+        executor,
+        'device_id = $1 AND sequence_number > coalesce((SELECT sequence_number FROM notifications WHERE id = $2 AND device_id = $1), 0)',
+        [deviceId, afterId],
+    );
+
+    return rows.map(convertRow).reverse();
+}
+
+/** Resolves to `{notification, token}`, or undefined when there is no longer anything to deliver. */
+export async function findDelivery(executor, notificationId) {
+    const [row] = await selectNotifications(executor, 'notifications.id = $1', [notificationId]);
+
+    return row && {notification: convertRow(row), token: row.token};
+}
+
+export async function deleteNotification(executor, notificationId) {
+    await executor.query('DELETE FROM notifications WHERE id = $1', [notificationId]);
+}
+
+export async function deleteExpiredNotifications(executor, now) {
+    await executor.query('DELETE FROM notifications WHERE created_at < $1', [new Date(now - NOTIFICATION_TTL_MS)]);
+}

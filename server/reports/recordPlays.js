@@ -1,0 +1,64 @@
+import {addDailyPlays} from './dailyPlays.js';
+import {addMinutePlays} from './recentPlays.js';
+import {PLAY_RETENTION_MS} from './retention.js';
+
+// Covers a TV whose clock was set by hand in the wrong time zone.
+const MAX_CLOCK_SKEW_MS = 86_400_000;
+
+/** Stores the batch ids. Resolves to the batches that are new, each with its screen's `accountId` and `timeZone`. */
+async function claimBatches(transaction, batches, now) {
+    const rows = await transaction.queryRows(
+        `WITH received AS (
+             SELECT screen_id, batch_id, min(ordinality) - 1 AS batch_index
+             FROM unnest($1::uuid[], $2::text[]) WITH ORDINALITY AS batches (screen_id, batch_id) GROUP BY 1, 2
+         ), claimed AS (
+             INSERT INTO play_batches (screen_id, batch_id, received_at) SELECT screen_id, batch_id, $3 FROM received ORDER BY 1, 2
+             ON CONFLICT DO NOTHING RETURNING screen_id, batch_id
+         )
+         SELECT batch_index AS "batchIndex", account_id AS "accountId", time_zone AS "timeZone"
+         FROM claimed JOIN received USING (screen_id, batch_id) JOIN screens ON screens.id = screen_id`,
+        [batches.map(({screenId}) => screenId), batches.map(({batchId}) => batchId), now],
+    );
+
+    return rows.map(({batchIndex, ...screen}) => ({...batches[batchIndex], ...screen}));
+}
+
+/** Includes deleted media, whose plays can arrive after the deletion. */
+async function readAccountIdsByMediaId(transaction, batches) {
+    const mediaIds = new Set();
+
+    batches.forEach(({plays}) => plays.forEach(({mediaId}) => mediaIds.add(mediaId)));
+
+    const rows = await transaction.queryRows("SELECT id, account_id FROM report_subjects WHERE collection = 'media' AND id = ANY($1)", [
+        [...mediaIds],
+    ]);
+
+    return new Map(rows.map((row) => [row.id, row.account_id]));
+}
+
+/**
+ * Adds batches of plays to the reports, in one transaction. It ignores a batch whose `batchId` its screen has already sent, a play of
+ * media that the screen's account never had, and a play whose `startedAt` is before the retention period or over a day after `now`.
+ *
+ * @param {{screenId: string, batchId: string, plays: {mediaId: string, startedAt: string, durationMs: number}[]}[]} batches
+ * @param {Date} now
+ */
+export function recordPlayBatches(database, batches, now) {
+    const minStartedAtMs = now.getTime() - PLAY_RETENTION_MS;
+    const maxStartedAtMs = now.getTime() + MAX_CLOCK_SKEW_MS;
+
+    return database.runTransaction(async (transaction) => {
+        const newBatches = await claimBatches(transaction, batches, now);
+        const accountIdsByMediaId = await readAccountIdsByMediaId(transaction, newBatches);
+        const validBatches = newBatches.map((batch) => ({
+            ...batch,
+            plays: batch.plays
+                .filter(({mediaId}) => accountIdsByMediaId.get(mediaId) === batch.accountId)
+                .map(({mediaId, startedAt, durationMs}) => ({mediaId, durationMs, startedAtMs: Date.parse(startedAt)}))
+                .filter(({startedAtMs}) => startedAtMs >= minStartedAtMs && startedAtMs <= maxStartedAtMs),
+        }));
+
+        await addDailyPlays(transaction, validBatches);
+        await addMinutePlays(transaction, validBatches, now);
+    });
+}

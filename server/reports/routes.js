@@ -1,0 +1,81 @@
+import {
+    createPageSchema,
+    dateSchema,
+    idSchema,
+    pageQuerySchema,
+    playBatchSchema,
+    playRecordSchema,
+    reportQuerySchema,
+    reportSummarySchema,
+} from '@vitrina/contract';
+import {z} from 'zod';
+import {createPage, decodeCursor} from '../http/pagination.js';
+import {NO_CONTENT_RESPONSE} from '../http/schemas.js';
+import {createCsvStream} from './csvExport.js';
+import {createPlayRecorder} from './playRecorder.js';
+import {getPlayRecordSortKey, readPlayRecords, readReportSummary, resolveReportFilter} from './reportQueries.js';
+import {deleteExpiredPlays} from './retention.js';
+
+const sortKeySchema = z.tuple([dateSchema, idSchema, idSchema]);
+
+export async function registerReportRoutes(app, {database, clock, scheduler}) {
+    const recordBatch = createPlayRecorder({database, clock});
+
+    scheduler.addTask('deleteExpiredPlays', 900_000, () => deleteExpiredPlays(database, clock.now()));
+
+    app.post(
+        '/player/plays',
+        {
+            config: {access: 'player'},
+            schema: {summary: 'Report plays; a repeated batchId counts once', body: playBatchSchema, response: NO_CONTENT_RESPONSE},
+        },
+        async ({player, body}, reply) => {
+            await recordBatch({...body, screenId: player.screenId});
+
+            return reply.code(204).send();
+        },
+    );
+
+    app.get(
+        '/reports/summary',
+        {
+            schema: {
+                summary: 'Plays per day, per media item and per screen',
+                querystring: reportQuerySchema,
+                response: {200: reportSummarySchema},
+            },
+        },
+        async (request) => readReportSummary(database, await resolveReportFilter(database, request)),
+    );
+
+    app.get(
+        '/reports/plays',
+        {
+            schema: {
+                summary: 'One row per date, screen and media item, oldest first',
+                querystring: reportQuerySchema.safeExtend(pageQuerySchema.shape),
+                response: {200: createPageSchema(playRecordSchema)},
+            },
+        },
+        async (request) => {
+            const {cursor, limit} = request.query;
+            const filter = await resolveReportFilter(database, request);
+            const records = await readPlayRecords(database, filter, {afterKey: decodeCursor(cursor, sortKeySchema), rowCount: limit + 1});
+
+            return createPage(records, limit, getPlayRecordSortKey);
+        },
+    );
+
+    app.get(
+        '/reports/plays.csv',
+        {schema: {summary: 'All rows of /reports/plays as a CSV file', querystring: reportQuerySchema}},
+        async (request, reply) => {
+            const filter = await resolveReportFilter(database, request);
+
+            return reply
+                .type('text/csv; charset=utf-8')
+                .header('content-disposition', `attachment; filename="vitrina-plays-${filter.from}-${filter.to}.csv"`)
+                .send(createCsvStream(database, filter));
+        },
+    );
+}
