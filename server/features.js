@@ -1,22 +1,30 @@
 import {registerAccountRoutes} from './accounts/routes.js';
+import {registerAlertRoutes} from './alerts/routes.js';
 import {registerAuthRoutes} from './auth/routes.js';
+import {registerDashboardRoutes} from './dashboard/routes.js';
 import {registerEventRoutes} from './events/routes.js';
 import {registerFileRoutes} from './files/routes.js';
 import {registerPlayerPageRoutes} from './players/pageRoutes.js';
 import {registerPlayerRoutes} from './players/routes.js';
 import {registerPlaylistRoutes} from './playlists/routes.js';
+import {registerPushRoutes} from './push/routes.js';
+import {registerReportRoutes} from './reports/routes.js';
 import {registerScreenRoutes} from './screens/routes.js';
 import {registerSystemRoutes} from './system/routes.js';
 
 /** Fastify plugins. Each receives the server's context as its options. */
 export const FEATURES = [
     registerAccountRoutes,
+    registerAlertRoutes,
     registerAuthRoutes,
+    registerDashboardRoutes,
     registerEventRoutes,
     registerFileRoutes,
     registerPlayerPageRoutes,
     registerPlayerRoutes,
     registerPlaylistRoutes,
+    registerPushRoutes,
+    registerReportRoutes,
     registerScreenRoutes,
     registerSystemRoutes,
 ];
