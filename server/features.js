@@ -4,6 +4,8 @@ import {registerAuthRoutes} from './auth/routes.js';
 import {registerDashboardRoutes} from './dashboard/routes.js';
 import {registerEventRoutes} from './events/routes.js';
 import {registerFileRoutes} from './files/routes.js';
+import {registerFolderRoutes} from './folders/routes.js';
+import {registerMediaRoutes} from './media/routes.js';
 import {registerPlayerPageRoutes} from './players/pageRoutes.js';
 import {registerPlayerRoutes} from './players/routes.js';
 import {registerPlaylistRoutes} from './playlists/routes.js';
@@ -20,6 +22,8 @@ export const FEATURES = [
     registerDashboardRoutes,
     registerEventRoutes,
     registerFileRoutes,
+    registerFolderRoutes,
+    registerMediaRoutes,
     registerPlayerPageRoutes,
     registerPlayerRoutes,
     registerPlaylistRoutes,

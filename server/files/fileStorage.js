@@ -88,6 +88,10 @@ export function createFileStorage({config, database, livenessLocks, scheduler, g
 
         /** Marks reserved files as referenced, in the transaction that stores their keys. */
         async retainFiles(transaction, keys) {
+            if (keys.length === 0) {
+                return;
+            }
+
             const {rowCount} = await transaction.query('DELETE FROM unreferenced_files WHERE key = ANY($1)', [keys]);
 
             if (rowCount !== keys.length) {
@@ -98,6 +102,10 @@ export function createFileStorage({config, database, livenessLocks, scheduler, g
         /** Deletes files `delayMs` after the commit of the transaction that removes their keys. Ignores null keys. */
         async releaseFiles(transaction, nullableKeys, {delayMs = 0} = {}) {
             const keys = nullableKeys.filter(Boolean);
+
+            if (keys.length === 0) {
+                return;
+            }
 
             await transaction.query(
                 `INSERT INTO unreferenced_files SELECT unnest($1::text[]), NULL, now() + $2 * interval '1 millisecond' ON CONFLICT DO NOTHING`,

@@ -26,6 +26,13 @@ CREATE TABLE media (
     original_key text,
     rendition_key text,
     thumbnail_key text,
+    -- Clockwise degrees from the original to the rendition.
+    original_rotation smallint NOT NULL DEFAULT 0,
+    -- The conversion that is queued or running, and its input. pending_original_key is null when it only rotates the original.
+    conversion_id uuid,
+    pending_original_key text,
+    pending_size_bytes bigint NOT NULL DEFAULT 0,
+    pending_rotation smallint,
     -- Web pages only.
     page_url text,
     hide_overlays boolean NOT NULL DEFAULT false,
@@ -35,3 +42,11 @@ CREATE TABLE media (
 );
 CREATE INDEX ON media (account_id, name, id);
 CREATE INDEX ON media (folder_id);
+CREATE INDEX ON media (conversion_id) WHERE conversion_id IS NOT NULL;
+
+-- The replacements and rotations that were accepted, so that a retry with the same Idempotency-Key changes nothing.
+CREATE TABLE media_operations (
+    media_id uuid NOT NULL REFERENCES media ON DELETE CASCADE,
+    id uuid NOT NULL,
+    PRIMARY KEY (media_id, id)
+);

@@ -1,0 +1,103 @@
+import {addAbortListener} from 'node:events';
+import {ConversionError} from './conversionError.js';
+import {completeConversion, enqueueConversionJob, failConversion, failExhaustedConversions, findConversionRow} from './conversionState.js';
+import {convertImage, convertLargeImage} from './imageConverters.js';
+import {remuxVideo, transcodeVideo} from './videoConverters.js';
+
+const MINUTE_MS = 60_000;
+const SWEEP_INTERVAL_MS = 2_000;
+
+/**
+ * @callback Converter
+ * @param {{sourcePath: string, rotation: number, signal: AbortSignal, reserveOutput: (extension: string) => Promise<{key, path}>}} input
+ * @returns {Promise<?{renditionKey, thumbnailKey, width, height, durationSec?}>} null leaves the file to the lane `nextTaskName`.
+ */
+
+/** Each task has its own lane, so slow files delay only each other. */
+const CONVERSION_TASKS = {
+    convertImage: {convertFile: convertImage, concurrency: 2, timeoutMs: 10 * MINUTE_MS, nextTaskName: 'convertLargeImage'},
+    convertLargeImage: {convertFile: convertLargeImage, concurrency: 1, timeoutMs: 15 * MINUTE_MS},
+    remuxVideo: {convertFile: remuxVideo, concurrency: 2, timeoutMs: 30 * MINUTE_MS, nextTaskName: 'transcodeVideo'},
+    transcodeVideo: {convertFile: transcodeVideo, concurrency: 1, timeoutMs: 240 * MINUTE_MS},
+};
+
+function runConversion(context, {taskName, row, signal}) {
+    const {database, files} = context;
+    const {convertFile, nextTaskName} = CONVERSION_TASKS[taskName];
+
+    return files.runWithFiles(async (reserveFile) => {
+        const result = await convertFile({
+            sourcePath: files.getFilePath(row.pending_original_key ?? row.original_key),
+            rotation: row.pending_rotation,
+            signal,
+            async reserveOutput(extension) {
+                const key = await reserveFile('public', extension);
+
+                return {key, path: files.getFilePath(key)};
+            },
+        });
+
+        if (result) {
+            await files.syncFiles([result.renditionKey, result.thumbnailKey]);
+            await completeConversion(context, row, result);
+        } else {
+            await enqueueConversionJob(database, nextTaskName, row.conversion_id);
+        }
+    });
+}
+
+/** An error other than a ConversionError is rethrown, so that the queue retries the job. */
+async function attemptConversion(context, {taskName, conversionId, signal}) {
+    const row = await findConversionRow(context.database, conversionId);
+
+    if (!row) {
+        return;
+    }
+
+    try {
+        await runConversion(context, {taskName, row, signal});
+    } catch (error) {
+        if (error instanceof ConversionError) {
+            context.logger.warn({err: error, mediaId: row.id}, 'Media conversion failed');
+            await failConversion(context, row, error.code);
+        } else if (signal.aborted) {
+            // A new job, so that a shutdown uses up no attempt. After a cancellation it finds no row.
+            await enqueueConversionJob(context.database, taskName, conversionId);
+        } else {
+            throw error;
+        }
+    }
+}
+
+export function registerConversionJobs(context) {
+    const runningJobs = new Set();
+
+    for (const [taskName, {concurrency, timeoutMs}] of Object.entries(CONVERSION_TASKS)) {
+        const executeTask = async ({conversionId}, {abortSignal: shutdownSignal}) => {
+            const controller = new AbortController();
+            const job = {conversionId, controller};
+            const shutdownListener = addAbortListener(shutdownSignal, () => controller.abort());
+            const timer = setTimeout(
+                () => controller.abort(new ConversionError('processing_failed', `${taskName} exceeded its timeout of ${timeoutMs} ms`)),
+                timeoutMs,
+            );
+
+            runningJobs.add(job);
+
+            try {
+                await attemptConversion(context, {taskName, conversionId, signal: controller.signal});
+            } finally {
+                runningJobs.delete(job);
+                clearTimeout(timer);
+                shutdownListener[Symbol.dispose]();
+            }
+        };
+
+        context.jobs.addLane({concurrency, tasks: {[taskName]: executeTask}});
+    }
+
+    context.bus.subscribe('conversionEnded', ({conversionId}) =>
+        runningJobs.forEach((job) => job.conversionId === conversionId && job.controller.abort()),
+    );
+    context.scheduler.addTask('failExhaustedConversions', SWEEP_INTERVAL_MS, () => failExhaustedConversions(context));
+}

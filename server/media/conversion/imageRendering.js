@@ -1,0 +1,54 @@
+import fs from 'node:fs/promises';
+import sharp from 'sharp';
+import {ConversionError} from './conversionError.js';
+
+export const RENDITION_SIZE = 4_096;
+export const THUMBNAIL_SIZE = 480;
+
+const ENCODER_OPTIONS = {
+    // Chroma subsampling would smear coloured text.
+    jpg: {quality: 90, chromaSubsampling: '4:4:4', optimiseCoding: false},
+    png: {adaptiveFiltering: true},
+    gif: {effort: 3, keepDuplicateFrames: true},
+    webp: {quality: 90, smartSubsample: true, effort: 2},
+};
+
+// Each file is read once, so the operation cache would only keep memory and deleted files.
+sharp.cache(false);
+
+export function throwCorruptImageError(error) {
+    throw new ConversionError('file_corrupt', error.message);
+}
+
+/** Tolerates decoder warnings, which the JPEG files of many phones cause. The caller checks the pixel count. */
+export function openImage(source, options) {
+    return sharp(source, {failOn: 'error', limitInputPixels: false, autoOrient: true, ...options});
+}
+
+export function limitSize(pipeline, maxSize) {
+    return pipeline.resize(maxSize, maxSize, {fit: 'inside', withoutEnlargement: true});
+}
+
+export function decodePixels(pipeline) {
+    return pipeline.raw().toBuffer({resolveWithObject: true}).catch(throwCorruptImageError);
+}
+
+/** Encodes two pipelines to the outputs of `plan`. Decoding ends before writing begins, so a full disk is not taken for a corrupt file. */
+export async function encodeOutputs(plan, {renditionPipeline, thumbnailPipeline, animationOptions}) {
+    const {rendition, thumbnail} = plan;
+    const [renditionBytes, thumbnailBytes] = await Promise.all([
+        renditionPipeline.toFormat(rendition.format, {...ENCODER_OPTIONS[rendition.format], ...animationOptions}).toBuffer(),
+        thumbnailPipeline.toFormat(thumbnail.format).toBuffer(),
+    ]).catch(throwCorruptImageError);
+
+    await fs.writeFile(rendition.path, renditionBytes);
+    await fs.writeFile(thumbnail.path, thumbnailBytes);
+}
+
+/** Writes the rendition and the thumbnail of a still image: upright, 8-bit sRGB and without metadata. `source` is a path or a buffer. */
+export async function renderImage(source, plan) {
+    const {data, info} = await decodePixels(limitSize(openImage(source), RENDITION_SIZE).rotate(plan.rotation));
+    const openPixels = () => openImage(data, {raw: {width: info.width, height: info.height, channels: info.channels}});
+
+    await encodeOutputs(plan, {renditionPipeline: openPixels(), thumbnailPipeline: limitSize(openPixels(), THUMBNAIL_SIZE)});
+}

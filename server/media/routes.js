@@ -1,0 +1,117 @@
+import multipart from '@fastify/multipart';
+import {
+    createPageSchema,
+    idParamsSchema,
+    idSchema,
+    mediaChangesSchema,
+    mediaItemSchema,
+    mediaRotationSchema,
+    mediaTypeSchema,
+    pageQuerySchema,
+} from '@vitrina/contract';
+import {z} from 'zod';
+import {readFolder} from '../folders/folders.js';
+import {createRecordId} from '../http/idempotency.js';
+import {idempotencyHeadersSchema, NO_CONTENT_RESPONSE} from '../http/schemas.js';
+import {registerConversionJobs} from './conversion/conversionJobs.js';
+import {deleteMedia, rotateMedia, updateMedia} from './mediaEdits.js';
+import {formatMediaItem, listMediaItems, readMediaItems} from './mediaItems.js';
+import {readMediaRow} from './mediaRows.js';
+import {drainRequest} from './upload/drainRequest.js';
+import {MULTIPART_OPTIONS} from './upload/receiveUpload.js';
+import {replaceMediaFile, uploadMedia} from './upload/uploads.js';
+
+const ITEM_ROUTE_SCHEMA = {params: idParamsSchema, response: {200: mediaItemSchema}};
+
+const getScope = ({session, params}) => ({accountId: session.accountId, id: params.id});
+
+export async function registerMediaRoutes(app, context) {
+    const {database, files, recordSources} = context;
+
+    await app.register(multipart, MULTIPART_OPTIONS);
+    registerConversionJobs(context);
+    recordSources.set('media', {readRecords: (scope) => readMediaItems(context, scope)});
+
+    app.get(
+        '/media',
+        {
+            schema: {
+                summary: 'Media items by name, in every folder unless folderId is given',
+                querystring: pageQuerySchema.extend({folderId: idSchema.optional(), type: mediaTypeSchema.optional()}),
+                response: {200: createPageSchema(mediaItemSchema)},
+            },
+        },
+        async ({session: {accountId}, query}) => {
+            if (query.folderId) {
+                await readFolder(database, {accountId, id: query.folderId}, 'folderId');
+            }
+
+            return listMediaItems(context, accountId, query);
+        },
+    );
+
+    app.post(
+        '/media',
+        {
+            onSend: drainRequest,
+            schema: {
+                summary: 'Upload an image or a video',
+                description: 'The body is multipart/form-data: the optional fields `name` and `folderId`, then the part `file`.',
+                headers: idempotencyHeadersSchema,
+                response: {201: mediaItemSchema},
+            },
+        },
+        async (request, reply) => reply.code(201).send(formatMediaItem(await uploadMedia(context, request), files)),
+    );
+
+    app.get('/media/:id', {schema: {...ITEM_ROUTE_SCHEMA, summary: 'One media item'}}, async (request) =>
+        formatMediaItem(await readMediaRow(database, getScope(request)), files),
+    );
+
+    app.patch(
+        '/media/:id',
+        {schema: {...ITEM_ROUTE_SCHEMA, summary: 'Rename, move or change an item', body: mediaChangesSchema}},
+        async (request) => formatMediaItem(await updateMedia(context, getScope(request), request.body), files),
+    );
+
+    app.put(
+        '/media/:id/file',
+        {
+            onSend: drainRequest,
+            schema: {
+                ...ITEM_ROUTE_SCHEMA,
+                summary: 'Replace the file, keeping the id, the name and the playlists',
+                description: 'The body is multipart/form-data with the part `file`. The old file plays until `updatePending` is false.',
+                headers: idempotencyHeadersSchema,
+            },
+        },
+        async (request) => formatMediaItem(await replaceMediaFile(context, request), files),
+    );
+
+    app.post(
+        '/media/:id/rotate',
+        {schema: {...ITEM_ROUTE_SCHEMA, summary: 'Turn an image clockwise', headers: idempotencyHeadersSchema, body: mediaRotationSchema}},
+        async (request) => {
+            const operation = {...getScope(request), operationId: createRecordId(request)};
+
+            return formatMediaItem(await rotateMedia(context, operation, request.body.degrees), files);
+        },
+    );
+
+    app.delete(
+        '/media/:id',
+        {
+            schema: {
+                summary: 'Delete an item; with force, also from its playlists',
+                params: idParamsSchema,
+                querystring: z.object({force: z.stringbool().default(false)}),
+                response: NO_CONTENT_RESPONSE,
+            },
+        },
+        async (request, reply) => {
+            await deleteMedia(context, getScope(request), request.query);
+
+            return reply.code(204).send();
+        },
+    );
+}
