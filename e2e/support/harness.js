@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import {buildPreview} from '../../dev/preview/buildPreview.js';
 import {startPreviewServer} from '../../dev/preview/startPreviewServer.js';
+import {seedDatabase} from '../../dev/seed/seedDatabase.js';
+import {startSimulatedPlayers} from '../../dev/simulatedPlayers/simulatedPlayers.js';
+import {TEST_LOGINS} from '../../dev/testLogins.js';
+import {createSignedInClient} from '../../server/testing/apiClient.js';
 import {startTestServer} from '../../server/testing/testServer.js';
 import {launchApp} from './appDriver.js';
 import {launchBrowser} from './browser.js';
@@ -23,6 +27,7 @@ export async function startHarness({mode, environment, chromiumArguments, timeou
     });
     const devices = new Set();
     let bundlePromise;
+    let simulatedPlayers;
 
     const getBundle = () => (bundlePromise ??= buildPreview(mode));
     const preview = await startPreviewServer({
@@ -92,6 +97,16 @@ export async function startHarness({mode, environment, chromiumArguments, timeou
             });
         },
 
+        /** Seeds the server, which must have no account yet, and starts the simulated players. Resolves to an API client per test login. */
+        async seedServer() {
+            assert.ok(await seedDatabase(server), 'seedServer must run before any account is created');
+            simulatedPlayers = await startSimulatedPlayers(server);
+
+            const signInUser = async ([name, {email, password}]) => [name, await createSignedInClient(server.url, {email, password})];
+
+            return Object.fromEntries(await Promise.all(Object.entries(TEST_LOGINS).map(signInUser)));
+        },
+
         /** Fails when any page has had an unexpected console error or an uncaught exception since the previous call. */
         assertNoPageErrors() {
             const errors = [...devices].flatMap((device) => device.takeErrors());
@@ -100,7 +115,7 @@ export async function startHarness({mode, environment, chromiumArguments, timeou
         },
 
         async stop() {
-            await browser.close();
+            await Promise.all([browser.close(), simulatedPlayers?.stop()]);
             await Promise.all([preview.close(), server.stop()]);
         },
     };

@@ -1,0 +1,82 @@
+import {BYTES_PER_MEGABYTE} from '@vitrina/contract';
+import which from 'which';
+import {addAccountUser, createAccount} from '../../server/accounts/accounts.js';
+import {createSignedInClient} from '../../server/testing/apiClient.js';
+import {saveSimulatedPlayers} from '../simulatedPlayers/simulatedPlayers.js';
+import {TEST_LOGINS} from '../testLogins.js';
+import {CAFE_POSTERS} from './artwork/cafePosters.js';
+import {LIBRARY} from './hotel.js';
+import {seedLibrary} from './seedLibrary.js';
+import {seedPlaylists, seedScreens} from './seedScreens.js';
+
+export const HAS_FFMPEG = which.sync('ffmpeg', {nothrow: true}) !== null;
+
+async function createOperator({database, url}, {email, password, displayName}, quotaMegabytes) {
+    const {accountId} = await createAccount(database, {email, password, displayName, quotaBytes: quotaMegabytes * BYTES_PER_MEGABYTE});
+
+    return Object.assign(await createSignedInClient(url, {email, password}), {accountId});
+}
+
+async function seedHotel(server, onProgress) {
+    const {database} = server;
+    const client = await createOperator(server, TEST_LOGINS.operator, 1_000);
+    const {accountId} = client;
+
+    await addAccountUser(database, {...TEST_LOGINS.viewer, accountId, role: 'viewer'});
+    onProgress('drawing and uploading the media');
+
+    const media = await seedLibrary({database, client, library: LIBRARY, usedBytes: 486 * BYTES_PER_MEGABYTE, includesVideo: HAS_FFMPEG});
+
+    onProgress('pairing the screens');
+
+    const screens = await seedScreens(server, client, await seedPlaylists(client, media));
+
+    return screens;
+}
+
+async function seedLowStorageAccount(server) {
+    const client = await createOperator(server, TEST_LOGINS.lowStorage, 125);
+
+    await seedLibrary({
+        database: server.database,
+        client,
+        library: {artwork: CAFE_POSTERS.slice(0, 4)},
+        usedBytes: 115 * BYTES_PER_MEGABYTE,
+    });
+}
+
+/** A seed first creates the schema `dev` and last the table in it, so a schema without the table marks an interrupted one. */
+async function deleteInterruptedSeed(database) {
+    await database.query(
+        `DELETE FROM accounts WHERE id IN (SELECT account_id FROM users WHERE email = ANY($1))
+         AND to_regnamespace('dev') IS NOT NULL AND to_regclass('dev.simulated_players') IS NULL`,
+        [Object.values(TEST_LOGINS).map((login) => login.email)],
+    );
+}
+
+/**
+ * Seeds a database that has no accounts, and leaves any other unchanged.
+ *
+ * @param {{url: string, database: object}} server
+ * @returns {Promise<boolean>} Whether the database holds the seed, from this call or an earlier one.
+ */
+export async function seedDatabase(server, onProgress = () => {}) {
+    const {database} = server;
+
+    await deleteInterruptedSeed(database);
+
+    if (!(await database.queryRow('SELECT FROM accounts LIMIT 1'))) {
+        await database.query('CREATE SCHEMA IF NOT EXISTS dev; DROP TABLE IF EXISTS dev.simulated_players');
+        await createOperator(server, TEST_LOGINS.empty, 5_000);
+        await seedLowStorageAccount(server);
+
+        const onlineScreens = (await seedHotel(server, onProgress)).filter((screen) => !screen.offlineMinutes);
+
+        await saveSimulatedPlayers(
+            database,
+            onlineScreens.map((screen) => screen.player),
+        );
+    }
+
+    return Boolean(await database.queryRow("SELECT WHERE to_regclass('dev.simulated_players') IS NOT NULL"));
+}

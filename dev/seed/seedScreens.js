@@ -1,0 +1,43 @@
+import pMap from 'p-map';
+import {LATEST_PLAYER_VERSION, startSimulatedPlayer} from '../simulatedPlayers/simulatedPlayer.js';
+import {createDailySchedule, DURATIONS_SEC_BY_MEDIA_NAME, PLAYLISTS, SCREENS, TIME_ZONE} from './hotel.js';
+
+function selectByNames(records, names) {
+    return names.flatMap((name) => records.filter((record) => record.name === name));
+}
+
+export function seedPlaylists(client, media) {
+    return pMap(PLAYLISTS, ({name, hours, mediaNames}) =>
+        client.post('/playlists', {
+            name,
+            schedule: hours && createDailySchedule(hours),
+            items: selectByNames(media, mediaNames).map((item) => ({
+                mediaId: item.id,
+                durationSec: DURATIONS_SEC_BY_MEDIA_NAME[item.name],
+            })),
+        }),
+    );
+}
+
+/** Pairs and configures each of SCREENS. Resolves to them with their `id`, `playlists` and simulated `player`. */
+export function seedScreens(server, client, allPlaylists) {
+    async function seedScreen(screen) {
+        const {name, resolution = '1920x1080', playerVersion = LATEST_PLAYER_VERSION, firstItemIndex = 0} = screen;
+        const playlists = selectByNames(allPlaylists, screen.playlistNames);
+        const [playlistId, ...additionalPlaylistIds] = playlists.map((playlist) => playlist.id);
+        const {playerToken, pairingCode} = await client.post('/player/register', {playerVersion, resolution});
+        const {id} = await client.post('/screens/pair', {code: pairingCode, name, playlistId, timeZone: TIME_ZONE});
+        const player = {playerToken, playerVersion, resolution, firstItemIndex};
+
+        await client.patch(`/screens/${id}`, {additionalPlaylistIds, ...screen.settings});
+
+        // An offline screen runs once, to apply its config and leave a screenshot.
+        if (screen.offlineMinutes) {
+            await (await startSimulatedPlayer(server, player)).stop();
+        }
+
+        return {...screen, id, playlists, player};
+    }
+
+    return pMap(SCREENS, seedScreen, {concurrency: 3});
+}

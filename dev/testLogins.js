@@ -1,0 +1,8 @@
+const password = 'vitrina-dev';
+
+export const TEST_LOGINS = {
+    operator: {email: 'ana@salvia.example', password, displayName: 'Ana Marin', description: 'Operator of Hotel Salvia'},
+    viewer: {email: 'viewer@salvia.example', password, displayName: 'Kovács Bence', description: 'Viewer of Hotel Salvia'},
+    empty: {email: 'empty@bakery.example', password, displayName: 'Mihai Dobre', description: 'Empty account'},
+    lowStorage: {email: 'full@cafe.example', password, displayName: 'Szabó Réka', description: '10 MB of storage left'},
+};
