@@ -5,13 +5,17 @@ const KEY_PREFIX = 'cache:';
 // Raise it when the layout of the entries changes. The entries of other versions are erased.
 const FORMAT_VERSION = 1;
 const WRITE_DELAY_MS = 1_000;
+// Entries are serialized one batch at a time, so that a large collection does not block the UI.
+const WRITE_BATCH_SIZE = 8;
 const MAX_ENTRY_BYTES = 1_000_000;
 const NON_ASCII_CHARACTERS = /[\u0080-\uffff]/g;
 
 const getUserPrefix = (userId) => `${KEY_PREFIX}v${FORMAT_VERSION}:${userId}:`;
 
 // A UTF-16 code unit takes at most 3 bytes in UTF-8.
-const isStorable = (text) => text !== null && text.length + 2 * (text.match(NON_ASCII_CHARACTERS)?.length ?? 0) < MAX_ENTRY_BYTES;
+function isStorable(text) {
+    return 3 * text.length < MAX_ENTRY_BYTES || text.length + 2 * (text.match(NON_ASCII_CHARACTERS)?.length ?? 0) < MAX_ENTRY_BYTES;
+}
 
 /** The persisted copy of server data. A storage failure never rejects: the app then works from the network alone. */
 export function createCacheStorage(keyValueStore) {
@@ -36,7 +40,7 @@ export function createCacheStorage(keyValueStore) {
 
     async function writeEntries(entries) {
         // The last entry of a key wins.
-        const storableEntries = new Map([...new Map(entries)].filter(([, text]) => isStorable(text)));
+        const storableEntries = new Map([...new Map(entries)].filter(([, text]) => text !== null && isStorable(text)));
 
         if (storableEntries.size > 0) {
             // An entry that cannot be written is removed, so that its outdated value is not read as current.
@@ -52,14 +56,30 @@ export function createCacheStorage(keyValueStore) {
         let timer = null;
         let isClosed = false;
 
-        function flushWrites() {
-            const entries = [...pendingSerializers].flatMap((serialize) => serialize()).map(([name, text]) => [prefix + name, text]);
+        async function writePendingEntries() {
+            const serializers = [...pendingSerializers];
+            const batch = [];
 
-            clearTimeout(timer);
-            timer = null;
             pendingSerializers.clear();
 
-            return enqueueWrite(() => writeEntries(entries));
+            for (const serialize of serializers) {
+                for (const [name, text] of serialize()) {
+                    batch.push([prefix + name, text]);
+
+                    if (batch.length === WRITE_BATCH_SIZE) {
+                        await writeEntries(batch.splice(0));
+                    }
+                }
+            }
+
+            await writeEntries(batch);
+        }
+
+        function flushWrites() {
+            clearTimeout(timer);
+            timer = null;
+
+            return enqueueWrite(writePendingEntries);
         }
 
         return {
@@ -76,7 +96,7 @@ export function createCacheStorage(keyValueStore) {
 
                 return value;
             },
-            /** `serialize` runs once per batch and returns `[name, text]` pairs. A null text removes the entry. */
+            /** `serialize` runs once per flush and returns an iterable of `[name, text]` pairs. A null text removes the entry. */
             scheduleWrite(serialize) {
                 if (!isClosed) {
                     pendingSerializers.add(serialize);

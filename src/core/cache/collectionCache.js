@@ -1,31 +1,10 @@
 import {COLLECTION_SCHEMAS} from '@vitrina/contract';
 import {z} from 'zod';
 
-// In characters of JSON. A page is split above twice this length, so its records have room to grow.
-const TARGET_PAGE_LENGTH = 64_000;
+// In characters of JSON. A longer page is split in half, which leaves its records room to grow.
+const MAX_PAGE_LENGTH = 128_000;
 
 const manifestSchema = z.object({pageCount: z.int().min(0), updatedAt: z.number()});
-
-function splitIntoPages(serializedRecords) {
-    if (serializedRecords.reduce((length, {text}) => length + text.length, 0) <= 2 * TARGET_PAGE_LENGTH) {
-        return [serializedRecords];
-    }
-
-    const pages = [];
-    let pageLength = Infinity;
-
-    for (const serializedRecord of serializedRecords) {
-        if (pageLength + serializedRecord.text.length > TARGET_PAGE_LENGTH) {
-            pages.push([]);
-            pageLength = 0;
-        }
-
-        pages[pages.length - 1].push(serializedRecord);
-        pageLength += serializedRecord.text.length;
-    }
-
-    return pages;
-}
 
 /** Stores a collection as a manifest and small pages. A record stays in its page, so one change rewrites one page. */
 export function createCollectionCache({name, cache, getRecord}) {
@@ -53,7 +32,6 @@ export function createCollectionCache({name, cache, getRecord}) {
             }
 
             pageIndexes.add(pageIndexById.get(id) ?? smallestIndex);
-            pageIndexById.delete(id);
         }
 
         dirtyIds.clear();
@@ -61,28 +39,51 @@ export function createCollectionCache({name, cache, getRecord}) {
         return [...pageIndexes];
     }
 
-    function serializePage(pageIndex) {
-        const serializedRecords = idsByPage[pageIndex].filter(getRecord).map((id) => ({id, text: JSON.stringify(getRecord(id))}));
+    function createPageEntry(pageIndex, serializedRecords) {
+        assignPage(pageIndex, serializedRecords);
 
-        return splitIntoPages(serializedRecords).map((page, splitIndex) => {
-            const targetIndex = splitIndex === 0 ? pageIndex : idsByPage.length;
-
-            assignPage(targetIndex, page);
-
-            return [getPageName(targetIndex), `[${page.map(({text}) => text).join(',')}]`];
-        });
+        return [getPageName(pageIndex), `[${serializedRecords.map(({text}) => text).join(',')}]`];
     }
 
-    function serializeChanges() {
-        const entries = takeDirtyPageIndexes().flatMap(serializePage);
+    function* serializePage(pageIndex) {
+        const serializedRecords = [];
+        let targetIndex = pageIndex;
+        let pageLength = 0;
+
+        for (const id of idsByPage[pageIndex]) {
+            if (!getRecord(id)) {
+                pageIndexById.delete(id);
+                continue;
+            }
+
+            const text = JSON.stringify(getRecord(id));
+
+            serializedRecords.push({id, text});
+            pageLength += text.length;
+
+            while (pageLength > MAX_PAGE_LENGTH && serializedRecords.length > 1) {
+                const firstHalf = serializedRecords.splice(0, Math.floor(serializedRecords.length / 2));
+
+                pageLength -= firstHalf.reduce((length, record) => length + record.text.length, 0);
+                yield createPageEntry(targetIndex, firstHalf);
+                targetIndex = idsByPage.length;
+            }
+        }
+
+        yield createPageEntry(targetIndex, serializedRecords);
+    }
+
+    function* serializeChanges() {
+        for (const pageIndex of takeDirtyPageIndexes()) {
+            yield* serializePage(pageIndex);
+        }
+
         const manifestText = JSON.stringify({pageCount: idsByPage.length, updatedAt});
 
         if (manifestText !== savedManifestText) {
             savedManifestText = manifestText;
-            entries.push([manifestName, manifestText]);
+            yield [manifestName, manifestText];
         }
-
-        return entries;
     }
 
     return {
@@ -107,18 +108,18 @@ export function createCollectionCache({name, cache, getRecord}) {
             }
 
             pages.forEach((page, pageIndex) => assignPage(pageIndex, page));
-            updatedAt = manifest.updatedAt;
+            savedManifestText = JSON.stringify(manifest);
 
-            return {records: pages.flat(), updatedAt};
+            return {records: pages.flat(), updatedAt: manifest.updatedAt};
         },
         markDirty(ids) {
             ids.forEach((id) => dirtyIds.add(id));
 
-            // A collection that was never loaded in full is not stored.
             if (updatedAt !== null) {
                 cache.scheduleWrite(serializeChanges);
             }
         },
+        /** Call it once `getRecord` knows every record. Nothing is written before, since a page would lose the others. */
         markLoaded(loadedAt) {
             updatedAt = loadedAt;
             cache.scheduleWrite(serializeChanges);

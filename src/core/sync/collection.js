@@ -5,12 +5,14 @@ import {createLoader} from 'core/sync/loader';
 import {getNameSortKey} from 'core/sync/recordKeys';
 import {createRecordSet} from 'core/sync/recordSet';
 
-const DEFAULT_OPTIONS = {getSortKey: getNameSortKey, pageSize: LIMITS.maxPageSize, initialPageLimit: Infinity};
+const DEFAULT_OPTIONS = {getSortKey: getNameSortKey, pageSize: LIMITS.maxPageSize, initialPageLimit: Infinity, canBeRenamed: true};
 const ALERT_OPTIONS = {getSortKey: (alert) => -Date.parse(alert.createdAt), pageSize: LIMITS.defaultPageSize, initialPageLimit: 1};
+const HYDRATION_CHUNK_SIZE = 2_000;
+const MAX_VERIFIED_RECORD_COUNT = 20;
 
 /** Connects the records of the collection `name` to the API and to the persisted cache. */
 export function createCollection({name, api, cache}) {
-    const {getSortKey, pageSize, initialPageLimit} = name === 'alerts' ? ALERT_OPTIONS : DEFAULT_OPTIONS;
+    const {getSortKey, pageSize, initialPageLimit, canBeRenamed} = name === 'alerts' ? ALERT_OPTIONS : DEFAULT_OPTIONS;
     const recordSet = createRecordSet(getSortKey);
     const collectionCache = createCollectionCache({name, cache, getRecord: recordSet.getConfirmedRecord});
     const loader = createLoader(fetchPages, {hasMore: false});
@@ -24,21 +26,33 @@ export function createCollection({name, api, cache}) {
         }
     });
 
-    function hydrate() {
-        hydration ??= collectionCache.readCollection().then((cached) => {
-            // Records that the dashboard's entry supplied may be absent from the pages.
-            collectionCache.markDirty(recordSet.getIds());
+    async function loadCachedRecords() {
+        const cached = await collectionCache.readCollection();
 
-            if (cached) {
-                recordSet.mergeCached(cached.records);
-                // These were deleted while the pages were read.
-                collectionCache.markDirty(cached.records.map(({id}) => id).filter((id) => !recordSet.getConfirmedRecord(id)));
-                loader.setCached({updatedAt: cached.updatedAt});
+        // Records that the dashboard's entry supplied may be absent from the pages.
+        collectionCache.markDirty(recordSet.getIds());
+
+        if (!cached) {
+            return;
+        }
+
+        for (let startIndex = 0; startIndex < cached.records.length; startIndex += HYDRATION_CHUNK_SIZE) {
+            if (startIndex > 0) {
+                await new Promise((resolve) => setTimeout(resolve));
             }
-        });
 
-        return hydration;
+            recordSet.mergeCached(cached.records.slice(startIndex, startIndex + HYDRATION_CHUNK_SIZE));
+            // Sorting as the records arrive spares the first screen that lists them one long sort.
+            recordSet.updateIndex();
+        }
+
+        // These were deleted while the pages were read.
+        collectionCache.markDirty(cached.records.map(({id}) => id).filter((id) => !recordSet.getConfirmedRecord(id)));
+        collectionCache.markLoaded(cached.updatedAt);
+        loader.setCached({updatedAt: cached.updatedAt});
     }
+
+    const hydrate = () => (hydration ??= loadCachedRecords());
 
     async function fetchPage(cursor) {
         const loadedPage = loadedPageByCursor.get(cursor);
@@ -50,8 +64,20 @@ export function createCollection({name, api, cache}) {
         }
 
         recordSet.mergeRead(page.items, requestTime);
+        recordSet.updateIndex();
 
         return {ids: page.items.map(({id}) => id), etag: page.etag, nextCursor: page.nextCursor};
+    }
+
+    async function removeUnlistedRecords(pages, requestTime) {
+        const unlistedIds = recordSet.findUnlistedIds(new Set(pages.flatMap(({ids}) => ids)), requestTime);
+
+        // A record that is renamed between two pages can be absent from both.
+        if (canBeRenamed && pages.length > 1 && unlistedIds.length <= MAX_VERIFIED_RECORD_COUNT) {
+            await Promise.all(unlistedIds.map((id) => refreshRecord(id)));
+        } else {
+            recordSet.removeRecords(unlistedIds);
+        }
     }
 
     async function fetchPages(isCurrent) {
@@ -80,7 +106,7 @@ export function createCollection({name, api, cache}) {
         const updatedAt = Date.now();
 
         loadedPageByCursor = pageByCursor;
-        recordSet.removeUnlisted(new Set([...pageByCursor.values()].flatMap(({ids}) => ids)), requestTime);
+        await removeUnlistedRecords([...pageByCursor.values()], requestTime);
         collectionCache.markLoaded(updatedAt);
 
         return {updatedAt, hasMore: cursor !== null};

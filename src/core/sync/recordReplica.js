@@ -70,7 +70,8 @@ export function createRecordReplica() {
         mergeUpdate: (records) => mergeRecords(records, {requestTime: ++clock, canLiftTombstone: false}),
         mergeCached: (records) => mergeRecords(records, {requestTime: 0, canLiftTombstone: false}),
         removeRecords,
-        removeUnlisted: (listedIds, requestTime) =>
-            removeRecords([...entryById.keys()].filter((id) => !listedIds.has(id) && entryById.get(id).receiptTime < requestTime)),
+        /** Returns the ids that a complete list, requested at `requestTime`, should have held and did not. */
+        findUnlistedIds: (listedIds, requestTime) =>
+            [...entryById.keys()].filter((id) => !listedIds.has(id) && entryById.get(id).receiptTime < requestTime),
     };
 }

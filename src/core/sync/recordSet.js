@@ -78,6 +78,7 @@ export function createRecordSet(getSortKey) {
         getConfirmedRecord: replica.getRecord,
         getRecords: sortedIndex.getRecords,
         getIds: sortedIndex.getIds,
+        updateIndex: sortedIndex.applyChanges,
         subscribeToList: listChanges.subscribe,
         subscribeToRecords: (ids, listener) => addToLists(listenersById, ids, listener),
         /** Reports `{changes, source}`, where `source` is 'cache', 'event' or 'response'. */
@@ -90,7 +91,7 @@ export function createRecordSet(getSortKey) {
         mergeEvent: (records) => publishChanges(replica.mergeUpdate(records), 'event'),
         mergeCached: (records) => publishChanges(replica.mergeCached(records), 'cache'),
         removeRecords: (ids) => publishChanges(replica.removeRecords(ids), 'response'),
-        removeUnlisted: (listedIds, requestTime) => publishChanges(replica.removeUnlisted(listedIds, requestTime), 'response'),
+        findUnlistedIds: replica.findUnlistedIds,
 
         /** Shows `changes` on the records of `ids` until the returned function is called. */
         applyOptimisticChanges(ids, changes) {

@@ -69,6 +69,7 @@ export function createSortedIndex({getRecord, getSortKey}) {
     }
 
     return {
+        applyChanges,
         markDirty(id) {
             dirtyIds.add(id);
             records = null;

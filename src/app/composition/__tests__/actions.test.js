@@ -1,4 +1,12 @@
-import {buildAlert, buildMedia, buildPlaylist, buildScreen, buildUser, createInMemoryServer} from '../../../../dev/inMemoryServer';
+import {
+    buildAlert,
+    buildMedia,
+    buildPlaylist,
+    buildPlayRecord,
+    buildScreen,
+    buildUser,
+    createInMemoryServer,
+} from '../../../../dev/inMemoryServer';
 import {advanceTime, launchServices} from '../../../../dev/testing/launchServices';
 
 const screens = [buildScreen({name: 'Bar'}), buildScreen({name: 'Lobby', status: 'offline'})];
@@ -184,4 +192,13 @@ describe('alerts and user', () => {
         await actions.changePassword({currentPassword: server.users[0].password, newPassword: 'another-password'});
         expect([server.users[0].password, await resources.me.refresh()]).toEqual(['another-password', null]);
     });
+});
+
+test('play records are read as rows and as CSV, with null filters omitted', async () => {
+    const plays = [buildPlayRecord({date: '2026-03-02', screen: screens[0], media: image})];
+    const query = {from: '2026-03-01', to: '2026-03-03', screenId: null};
+    const {api} = await launchServices({data: {plays}});
+
+    expect(await api.listPlayRecords(query)).toEqual({items: plays, nextCursor: null});
+    expect(await api.getPlaysCsv(query)).toContain(`"2026-03-02","${screenId}","Bar"`);
 });

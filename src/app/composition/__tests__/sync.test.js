@@ -21,6 +21,19 @@ describe('live updates', () => {
         expect(server.listRequests('GET /folders').map(({headers}) => 'if-none-match' in headers)).toEqual([false, false, true, true]);
     });
 
+    test('a record that moves to an earlier page during a refresh is kept', async () => {
+        const folders = Array.from({length: 1_002}, () => buildFolder());
+        const {server, getStore} = await launchServices({data: {folders}});
+        const releaseResponse = server.holdResponse('GET /folders');
+        const pendingRefresh = getStore().collections.folders.refresh();
+
+        await advanceTime();
+        server.deleteRecord('folders', folders[0].id);
+        releaseResponse();
+        await pendingRefresh;
+        expect(getStore().collections.folders.getIds()).toEqual(folders.slice(1).map(({id}) => id));
+    });
+
     test.each([
         ['closes', (server) => server.closeSockets(), 1_000],
         ['dies with no close event', (server) => server.dropSockets(), 31_000],
@@ -177,6 +190,14 @@ describe('cache', () => {
         for (const source of app.getStore().listSources()) {
             expect(source.state.getValue()).toMatchObject({hasData: true, isFromCache: true, error: null, updatedAt: Date.now()});
         }
+    });
+
+    test('a collection of several chunks is hydrated in full and in order', async () => {
+        const folders = Array.from({length: 2_500}, (_, index) => buildFolder({name: `Folder ${2_500 - index}`}));
+        const app = await relaunchOffline(await launchServices({data: {folders}}));
+
+        await advanceTime(100);
+        expect(app.getStore().collections.folders.getIds()).toEqual(folders.map(({id}) => id).reverse());
     });
 
     test('the dashboard waits for no request and no collection', async () => {

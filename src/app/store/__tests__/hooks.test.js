@@ -6,11 +6,15 @@ import {
     useConnection,
     useDashboard,
     useDerivedValue,
+    useForegroundNotificationListener,
     useLanguage,
     useLastUpdatedAt,
+    useNotifications,
     usePlaylistScreenIds,
     usePreference,
+    usePushRegistration,
     useRecord,
+    useRecordGetter,
     useRecordIds,
     useRecords,
     useRefresh,
@@ -157,4 +161,26 @@ test('a report summary follows its query', async () => {
     expect(result.current).toMatchObject({isLoading: true, data: null});
     await runAndAdvance();
     expect(result.current.data.totals.plays).toBe(0);
+});
+
+test('the record getter reads the current record without a render', async () => {
+    const {result, server, countRenders} = await renderStoreHook(useRecordGetter);
+
+    await runAndAdvance(() => server.updateRecord('screens', till2.id, {rotation: 90}), 1_000);
+    expect([result.current('screens', till2.id).rotation, countRenders()]).toEqual([90, 0]);
+});
+
+test('push events reach their hooks, and the device is registered with the channel name', async () => {
+    const onNotification = jest.fn();
+    const {result, device} = await renderStoreHook(() => {
+        usePushRegistration('Alerte');
+        useForegroundNotificationListener(onNotification);
+
+        return useNotifications();
+    });
+
+    await runAndAdvance(() => [true, false].forEach((isOpened) => device.emitPushEvent({notification: {id: String(isOpened)}, isOpened})));
+    expect(result.current).toMatchObject({permission: 'granted', openedNotification: {id: 'true'}});
+    expect(onNotification.mock.calls).toEqual([[{id: 'false'}]]);
+    expect(device.pushService.registerDevice.mock.calls).toEqual([[{channelName: 'Alerte'}]]);
 });

@@ -36,7 +36,7 @@ function createSimulation(recordSet) {
                 recordSet.mergeRead(records, requestTime);
 
                 if (isComplete) {
-                    recordSet.removeUnlisted(new Set(records.map(({id}) => id)), requestTime);
+                    recordSet.removeRecords(recordSet.findUnlistedIds(new Set(records.map(({id}) => id)), requestTime));
                 }
             });
         });
