@@ -1,6 +1,9 @@
 import {AppState} from 'react-native';
 
-/** iOS reports "inactive" under a system prompt such as Face ID, which counts as the foreground. */
+/**
+ * iOS reports "inactive" under a system prompt such as Face ID, which counts as the foreground. Android has no such state: its permission
+ * dialog and photo picker are other activities, so it reports "background" for them.
+ */
 function isForegroundState(appState) {
     return appState !== 'background';
 }

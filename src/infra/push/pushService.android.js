@@ -5,6 +5,7 @@ import {registerHeadlessPoll, startPolling, stopPolling} from './backgroundPoll.
 import {discardPendingOpenEvent, emitOpenedEvent, emitReceivedEvent, subscribeToPushEvents} from './pushEvents';
 
 const CHANNEL_ID = 'alerts';
+const IS_POLLING_KEY = 'push:isPolling';
 const LAST_DELIVERED_ID_KEY = 'push:lastDeliveredId';
 const HTML_ENTITIES = {'&': '&amp;', '<': '&lt;', '>': '&gt;'};
 
@@ -89,6 +90,16 @@ export function createPushService({api, getInstallationId}) {
         return pendingDelivery;
     }
 
+    /** While an activity exists, a due poll needs a handler in this process, also when the session stays locked or offline. */
+    async function resumePolling() {
+        const initialVersion = registrationVersion;
+        const [isPolling] = await keyValueStore.readValues([IS_POLLING_KEY]);
+
+        if (isPolling && registrationVersion === initialVersion) {
+            await startPolling(deliverPendingNotifications);
+        }
+    }
+
     return {
         async getPermission() {
             const settings = await notifee.getNotificationSettings();
@@ -102,6 +113,7 @@ export function createPushService({api, getInstallationId}) {
         deliverPendingNotifications,
 
         onNotification(callback) {
+            resumePolling();
             notifee.getInitialNotification().then((initialPress) => initialPress && handlePress(initialPress));
 
             return subscribeToPushEvents(callback);
@@ -110,10 +122,10 @@ export function createPushService({api, getInstallationId}) {
         async registerDevice({channelName}) {
             const installationId = await getInstallationId();
 
-            // The request comes last, so that a launch with no network still polls for an earlier registration.
             await Promise.all([
                 notifee.createChannel({id: CHANNEL_ID, name: channelName, importance: AndroidImportance.HIGH, sound: 'default'}),
                 startPolling(deliverPendingNotifications),
+                keyValueStore.writeEntries([[IS_POLLING_KEY, 'true']]),
             ]);
             await api.registerPushDevice(installationId, {platform: 'android', token: installationId});
         },
@@ -121,7 +133,11 @@ export function createPushService({api, getInstallationId}) {
         async unregisterDevice() {
             registrationVersion += 1;
             discardPendingOpenEvent();
-            await Promise.all([stopPolling(), notifee.cancelDisplayedNotifications(), keyValueStore.removeKeys([LAST_DELIVERED_ID_KEY])]);
+            await Promise.all([
+                stopPolling(),
+                notifee.cancelDisplayedNotifications(),
+                keyValueStore.removeKeys([IS_POLLING_KEY, LAST_DELIVERED_ID_KEY]),
+            ]);
         },
     };
 }

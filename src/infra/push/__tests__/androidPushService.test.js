@@ -81,6 +81,17 @@ test('registering creates the channel and schedules the poll, even when the requ
     });
 });
 
+test('subscribing resumes the poll of a registered device only', async () => {
+    await service.registerDevice({channelName: 'Alerts'});
+    BackgroundFetch.configure.mockClear();
+    await collectEvents(service);
+    expect(BackgroundFetch.configure).toHaveBeenCalledTimes(1);
+
+    await service.unregisterDevice();
+    await collectEvents(service);
+    expect(BackgroundFetch.configure).toHaveBeenCalledTimes(1);
+});
+
 describe('a poll', () => {
     test('displays each notification as text and continues after the last one', async () => {
         const displayedNotifications = await pollNotifications(
