@@ -3,10 +3,11 @@ import {mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {BRAND_MARK_PATH} from '@vitrina/contract';
 import sharp from 'sharp';
+import {PALETTES} from '../../src/app/theme/tokens.js';
 import {ANDROID_MAIN_DIRECTORY, IOS_ASSET_CATALOG, resolveProjectPath} from './projectPaths.js';
 
-const ACCENT = {light: '#1D4AD1', dark: '#8AABFF'};
-const BACKGROUND = {light: '#F5F4F0', dark: '#101216'};
+const ACCENT = {light: PALETTES.light.accent, dark: PALETTES.dark.accent};
+const BACKGROUND = {light: PALETTES.light.background, dark: PALETTES.dark.background};
 const WHITE = '#FFFFFF';
 const COLOR_SCHEMES = ['light', 'dark'];
 
