@@ -21,7 +21,6 @@ export function createSession({store, clock, getPlayerInfo, onPairingChange, onC
     let registration = null;
     let socket = null;
     let isOnline = false;
-    let isExpiryConfirmed = false;
     let isRegistering = false;
     let pairingTimer;
 
@@ -75,8 +74,8 @@ export function createSession({store, clock, getPlayerInfo, onPairingChange, onC
     }
 
     /**
-     * Runs at each heartbeatAck of an unpaired player. The token is given up only after one connection has reported twice, a grace
-     * period apart, that the code has expired: until then it may belong to a screen whose config has not arrived.
+     * Runs at each heartbeatAck of an unpaired player. The server sends a paired player's config before its first heartbeatAck, so only
+     * one that arrives after the expiry proves that the token can be given up.
      */
     function checkCodeExpiry() {
         const lifetimeMs = getCodeLifetimeMs();
@@ -84,18 +83,11 @@ export function createSession({store, clock, getPlayerInfo, onPairingChange, onC
         clearTimeout(pairingTimer);
         reportPairingState({isUnreachable: false});
 
-        if (lifetimeMs > 0) {
-            pairingTimer = setTimeout(socket.sendHeartbeat, lifetimeMs);
-        } else if (!isExpiryConfirmed) {
-            pairingTimer = setTimeout(confirmExpiry, EXPIRY_GRACE_MS);
+        if (lifetimeMs > -EXPIRY_GRACE_MS) {
+            pairingTimer = setTimeout(socket.sendHeartbeat, lifetimeMs > 0 ? lifetimeMs : EXPIRY_GRACE_MS);
         } else if (!isRegistering) {
             register();
         }
-    }
-
-    function confirmExpiry() {
-        isExpiryConfirmed = true;
-        socket.sendHeartbeat();
     }
 
     function handleMessage(message) {
@@ -120,7 +112,6 @@ export function createSession({store, clock, getPlayerInfo, onPairingChange, onC
 
     function resetConnectionState({isUnreachable}) {
         clearTimeout(pairingTimer);
-        isExpiryConfirmed = false;
         setOnline(false);
         reportPairingState({isUnreachable});
     }

@@ -2,6 +2,8 @@ import {computeBackoffMs, HEARTBEAT_INTERVAL_MS} from '@vitrina/contract';
 
 // Applies to opening the connection and to the reply to each heartbeat.
 const RESPONSE_TIMEOUT_MS = 10_000;
+// The first reply is a config, which can exceed a megabyte.
+const HELLO_TIMEOUT_MS = 60_000;
 const RECONNECT_BACKOFF = {maxMs: 20_000};
 
 /**
@@ -25,8 +27,8 @@ export function openPlayerSocket({createHello, onMessage, onDisconnect}) {
         }
     }
 
-    function startResponseTimer() {
-        responseTimer ??= setTimeout(handleConnectionLoss, RESPONSE_TIMEOUT_MS);
+    function startResponseTimer(timeoutMs = RESPONSE_TIMEOUT_MS) {
+        responseTimer ??= setTimeout(handleConnectionLoss, timeoutMs);
     }
 
     function stopResponseTimer() {
@@ -43,6 +45,7 @@ export function openPlayerSocket({createHello, onMessage, onDisconnect}) {
 
     function handleOpen() {
         stopResponseTimer();
+        startResponseTimer(HELLO_TIMEOUT_MS);
         send(createHello());
         sendHeartbeat();
         heartbeatTimer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);

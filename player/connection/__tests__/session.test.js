@@ -19,8 +19,8 @@ class FakeWebSocket {
         setTimeout(() => server.isReachable && Object.assign(this, {readyState: FakeWebSocket.OPEN}).onopen?.(), 10);
     }
 
-    emitMessage(message, delayMs = 10) {
-        setTimeout(() => server.isReachable && this.onmessage?.({data: JSON.stringify(message)}), delayMs);
+    emitMessage(message) {
+        setTimeout(() => server.isReachable && this.onmessage?.({data: JSON.stringify(message)}), 10);
     }
 
     send(data) {
@@ -29,7 +29,7 @@ class FakeWebSocket {
         if (message.type === 'heartbeat') {
             this.emitMessage({type: 'heartbeatAck', serverTime: getServerTime()});
         } else if (message.playerToken === server.pairedToken) {
-            this.emitMessage(createConfig(), server.configDelayMs);
+            this.emitMessage(createConfig());
         }
     }
 
@@ -106,7 +106,7 @@ test.each([0, ONE_YEAR_MS, -ONE_YEAR_MS])('renews the code at its expiry when th
 test('keeps a token that was paired while the TV was off, although its code has expired', async () => {
     const player = await startPlayer();
 
-    Object.assign(server, {pairedToken: 'token-1', configDelayMs: 2_000});
+    server.pairedToken = 'token-1';
 
     const reloadedPlayer = await reloadPlayer(player, 2 * PAIRING_CODE_TTL_MS);
 
