@@ -4,6 +4,7 @@ import {LATEST_PLAYER_VERSION} from '../../players/latestVersion.js';
 import {createAlertScenario} from '../../testing/alertScenario.js';
 import {assertApiError} from '../../testing/apiClient.js';
 import {openEventSocket} from '../../testing/socketClient.js';
+import {pairTestPlayer, waitForScreen} from '../../testing/testPlayer.js';
 import {startTestServer} from '../../testing/testServer.js';
 import {raiseOfflineAlerts, raiseUpdateAlerts, resolveOfflineAlerts} from '../screenAlerts.js';
 
@@ -50,6 +51,24 @@ test('an outage raises one alert after 2 minutes, a return resolves it once, and
     await screen.setLastSeenAt(clock.now());
     assert.deepEqual(await checkAlerts(), [resolvedAlert]);
     assert.deepEqual(listValues(await checkAlerts(121_000), 'resolvedAt'), [null, resolvedAlert.resolvedAt]);
+});
+
+test('reading the list as a real player passes 2 minutes still alerts, and its return with a new version resolves both alerts', async () => {
+    const {operator, checkAlerts} = await createAlertScenario(server);
+    const player = await pairTestPlayer(operator, {playerVersion: '0.1.0'});
+
+    await checkAlerts();
+    await player.disconnect();
+    clock.advanceTime(121_000);
+    assert.deepEqual(listValues(await operator.listAll('/screens'), 'status'), ['offline']);
+    assert.deepEqual(listValues(await checkAlerts(), 'type'), ['screen_offline', 'player_update']);
+
+    await player.connect({playerVersion: LATEST_PLAYER_VERSION});
+    await waitForScreen(operator, player.screen.id, ({status, updateAvailable}) => status === 'online' && !updateAvailable);
+    assert.deepEqual(listValues(await checkAlerts(), 'resolvedAt'), Array(2).fill(clock.now().toISOString()));
+
+    await operator.delete(`/screens/${player.screen.id}`);
+    assert.deepEqual(listValues(await checkAlerts(), 'screenId'), [null, null]);
 });
 
 test('concurrent checks raise and resolve each alert once', async () => {

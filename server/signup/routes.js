@@ -1,0 +1,80 @@
+import path from 'node:path';
+import accepts from '@fastify/accepts';
+import formBody from '@fastify/formbody';
+import fastifyStatic from '@fastify/static';
+import {emailSchema, LOCALES, nameSchema, newPasswordSchema} from '@vitrina/contract';
+import {z} from 'zod';
+import {createAccount} from '../accounts/accounts.js';
+import {ROOT_DIRECTORY} from '../config.js';
+import {ApiError} from '../http/apiError.js';
+import {createRateLimiter} from '../http/rateLimiter.js';
+import {renderSignupPage} from './page.js';
+
+// A missing or repeated field counts as empty.
+const fieldSchema = z.string().catch('');
+const submissionSchema = z.object({displayName: fieldSchema, email: fieldSchema, password: fieldSchema});
+const accountSchema = z.object({displayName: nameSchema, email: emailSchema, password: newPasswordSchema});
+
+function getLocale(request) {
+    return request.language([...LOCALES]) || LOCALES[0];
+}
+
+function sendPage(reply, statusCode, page) {
+    return reply
+        .code(statusCode)
+        .type('text/html; charset=utf-8')
+        .send(renderSignupPage({...page, locale: getLocale(reply.request)}));
+}
+
+export async function registerSignupRoutes(app, {config: {isSignupEnabled}, database}) {
+    const limiter = createRateLimiter(database, {name: 'signups', limit: 10, windowSec: 3_600});
+    const config = {access: 'public'};
+    const pageOptions = {config, schema: {hide: true}};
+
+    app.removeAllContentTypeParsers();
+    await app.register(formBody);
+    await app.register(accepts);
+    await app.register(fastifyStatic, {root: path.join(ROOT_DIRECTORY, 'assets/fonts'), serve: false, maxAge: '30d'});
+
+    app.get('/signup', pageOptions, (_request, reply) => sendPage(reply, 200, {state: isSignupEnabled ? 'form' : 'closed'}));
+    app.get('/signup/complete', pageOptions, (_request, reply) => sendPage(reply, 200, {state: isSignupEnabled ? 'complete' : 'closed'}));
+
+    app.get(
+        '/signup/fonts/:name',
+        {config, schema: {hide: true, params: z.object({name: z.string().regex(/^Manrope-[A-Za-z]+\.ttf$/)})}},
+        (request, reply) => reply.sendFile(request.params.name),
+    );
+
+    app.post('/signup', pageOptions, async (request, reply) => {
+        if (!isSignupEnabled) {
+            return sendPage(reply, 403, {state: 'closed'});
+        }
+
+        const values = submissionSchema.parse({...request.body});
+        const validation = accountSchema.safeParse(values);
+
+        if (!validation.success) {
+            // Reversed, so that each field keeps its first issue.
+            const errors = Object.fromEntries(validation.error.issues.map((issue) => [issue.path[0], issue.params.reason]).reverse());
+
+            return sendPage(reply, 400, {state: 'form', values, errors});
+        }
+
+        try {
+            await limiter.countEvent(request.ip);
+            await createAccount(database, {...validation.data, locale: getLocale(request)});
+        } catch (error) {
+            if (!(error instanceof ApiError)) {
+                throw error;
+            }
+
+            return sendPage(reply, error.statusCode, {
+                state: 'form',
+                values,
+                errors: {[error.code === 'email_taken' ? 'email' : 'form']: error.code},
+            });
+        }
+
+        return reply.redirect('/signup/complete', 303);
+    });
+}
