@@ -12,6 +12,7 @@ import {registerPlaylistRoutes} from './playlists/routes.js';
 import {registerPushRoutes} from './push/routes.js';
 import {registerReportRoutes} from './reports/routes.js';
 import {registerScreenRoutes} from './screens/routes.js';
+import {registerSignupRoutes} from './signup/routes.js';
 import {registerSystemRoutes} from './system/routes.js';
 
 /** Fastify plugins. Each receives the server's context as its options. */
@@ -30,5 +31,6 @@ export const FEATURES = [
     registerPushRoutes,
     registerReportRoutes,
     registerScreenRoutes,
+    registerSignupRoutes,
     registerSystemRoutes,
 ];
