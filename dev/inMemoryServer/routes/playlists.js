@@ -25,9 +25,10 @@ export function createPlaylistRoutes({database}) {
             if (screenIds.includes(screen.id) && !playlistIds.includes(id)) {
                 configureScreen(database, screen.id, {playlistId: id, ...(keepExisting && {additionalPlaylistIds: playlistIds})});
             } else if (!screenIds.includes(screen.id) && playlistIds.includes(id)) {
-                const [playlistId = null, ...additionalPlaylistIds] = playlistIds.filter((otherId) => otherId !== id);
-
-                configureScreen(database, screen.id, {playlistId, additionalPlaylistIds, contentOverride: screen.contentOverride});
+                configureScreen(database, screen.id, {
+                    ...(screen.playlistId === id && {playlistId: null}),
+                    additionalPlaylistIds: screen.additionalPlaylistIds.filter((otherId) => otherId !== id),
+                });
             }
         }
     }
