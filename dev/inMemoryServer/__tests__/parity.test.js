@@ -152,7 +152,7 @@ for (const [targetName, startTarget] of Object.entries({'in-memory server': star
             assert.deepEqual([first.items[0].durationSec, first.items[0].position, first.screenIds], [10, 0, [screen.id]]);
             assert.deepEqual(await getAssignment(), [second.id, [first.id]]);
             await expectResponse(204, `DELETE /playlists/${second.id}`);
-            assert.deepEqual(await getAssignment(), [first.id, []]);
+            assert.deepEqual(await getAssignment(), [null, [first.id]]);
             await expectResponse('playlist_conflict', `PATCH /playlists/${first.id}`, {
                 body: {name: 'Dinner', updatedAt: '2000-01-01T00:00:00Z'},
             });
