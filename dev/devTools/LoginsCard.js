@@ -6,9 +6,11 @@ import {Card, Row} from './parts.js';
 function fillField(appWindow, testId, text) {
     const input = appWindow.document.querySelector(`[data-testid="${testId}"]`);
 
-    // React ignores an input event after a plain assignment to `value`.
-    input?.setRangeText(text, 0, input.value.length);
-    input?.dispatchEvent(new appWindow.Event('input', {bubbles: true}));
+    if (input) {
+        // React ignores an input event after a plain assignment to `value`, so this calls the prototype's setter.
+        Reflect.set(appWindow.HTMLInputElement.prototype, 'value', text, input);
+        input.dispatchEvent(new appWindow.Event('input', {bubbles: true}));
+    }
 
     return input !== null;
 }

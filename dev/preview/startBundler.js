@@ -23,6 +23,7 @@ export async function startBundler({mode, onProgress, onError}) {
     function serveBundle(request, reply) {
         request.raw.url = `${request.routeOptions.url}?${query}`;
         reply.hijack();
+        reply.raw.setHeader('cache-control', 'no-cache');
         middleware(request.raw, reply.raw, (error) => reply.raw.destroy(error));
     }
 

@@ -6,7 +6,9 @@ import {saveSimulatedPlayers} from '../simulatedPlayers/simulatedPlayers.js';
 import {TEST_LOGINS} from '../testLogins.js';
 import {CAFE_POSTERS} from './artwork/cafePosters.js';
 import {LIBRARY} from './hotel.js';
+import {seedAlerts} from './seedAlerts.js';
 import {seedLibrary} from './seedLibrary.js';
+import {seedPlays} from './seedPlays.js';
 import {seedPlaylists, seedScreens} from './seedScreens.js';
 
 export const HAS_FFMPEG = which.sync('ffmpeg', {nothrow: true}) !== null;
@@ -30,6 +32,11 @@ async function seedHotel(server, onProgress) {
     onProgress('pairing the screens');
 
     const screens = await seedScreens(server, client, await seedPlaylists(client, media));
+    const now = new Date();
+
+    onProgress('recording a month of plays');
+    await seedAlerts({database, client, screens, now});
+    await seedPlays(database, screens, now);
 
     return screens;
 }

@@ -1,5 +1,7 @@
 import pMap from 'p-map';
-import {LATEST_PLAYER_VERSION, startSimulatedPlayer} from '../simulatedPlayers/simulatedPlayer.js';
+import {LATEST_PLAYER_VERSION} from '../../server/players/latestVersion.js';
+import {waitUntil} from '../../server/testing/waitUntil.js';
+import {startSimulatedPlayer} from '../simulatedPlayers/simulatedPlayer.js';
 import {createDailySchedule, DURATIONS_SEC_BY_MEDIA_NAME, PLAYLISTS, SCREENS, TIME_ZONE} from './hotel.js';
 
 function selectByNames(records, names) {
@@ -33,7 +35,10 @@ export function seedScreens(server, client, allPlaylists) {
 
         // An offline screen runs once, to apply its config and leave a screenshot.
         if (screen.offlineMinutes) {
-            await (await startSimulatedPlayer(server, player)).stop();
+            const simulatedPlayer = await startSimulatedPlayer(server, player);
+
+            // offlineCapable is in the player's last message, so no later write changes lastSeenAt.
+            await waitUntil(async () => (await client.get(`/screens/${id}`)).offlineCapable).finally(simulatedPlayer.stop);
         }
 
         return {...screen, id, playlists, player};

@@ -1,13 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
-import {createRequire} from 'node:module';
 import {HEARTBEAT_INTERVAL_MS} from '@vitrina/contract';
 import WebSocket from 'ws';
+import {LATEST_PLAYER_VERSION} from '../../server/players/latestVersion.js';
 import {createApiClient} from '../../server/testing/apiClient.js';
 import {renderScreenshot} from './renderScreenshot.js';
 import {createSimulatedPlayback} from './simulatedPlayback.js';
-
-export const LATEST_PLAYER_VERSION = createRequire(import.meta.url)('../../player/package.json').version;
 
 const RECONNECT_DELAY_MS = 2_000;
 const SCREENSHOT_INTERVAL_MS = 240_000;

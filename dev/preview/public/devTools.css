@@ -203,16 +203,25 @@ header,
     color: var(--background);
 }
 
-.wall iframe {
-    display: block;
-    width: calc(100% - 12px);
+.tv {
+    container-type: size;
     aspect-ratio: 16 / 9;
+    overflow: clip;
     border: 6px solid var(--bezel);
     border-radius: 8px;
     background: #000;
     transition: 300ms;
 }
 
-.wall [data-portrait='true'] {
+.tv[data-portrait='true'] {
     scale: 0.57;
+}
+
+/* A Full HD panel, scaled to the container. tan(atan2(a, b)) is the unitless ratio of two lengths. */
+.tv iframe {
+    width: 1920px;
+    height: 1080px;
+    border: 0;
+    scale: tan(atan2(100cqw, 1920px));
+    transform-origin: 0 0;
 }

@@ -13,10 +13,18 @@ const APP_PATHS = [
     '/fonts/Manrope-ExtraBold.ttf',
 ];
 
-async function cacheApp() {
+async function cacheFile(appPath) {
     const cache = await caches.open(CACHE_NAME);
+    const lastModified = (await cache.match(appPath))?.headers.get('last-modified');
+    const response = await fetch(appPath, {headers: lastModified ? {'if-modified-since': lastModified} : {}});
 
-    await Promise.allSettled(APP_PATHS.map((appPath) => cache.add(appPath)));
+    if (response.ok) {
+        await cache.put(appPath, response);
+    }
+}
+
+function cacheApp() {
+    return Promise.allSettled(APP_PATHS.map(cacheFile));
 }
 
 self.addEventListener('install', (event) => event.waitUntil(Promise.all([cacheApp(), self.skipWaiting()])));
