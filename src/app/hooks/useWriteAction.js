@@ -16,7 +16,8 @@ export function useErrorToast() {
  * Runs a write and shows a toast when it fails. To handle an error in another way, catch it in `action`.
  *
  * @param {(...args: *) => Promise} action
- * @param {{allowsOverlap?: boolean}} [options] By default a call is ignored while another is pending. Optimistic changes allow overlap.
+ * @param {{allowsOverlap?: boolean}} [options] By default a call returns undefined while another is pending. Optimistic changes
+ *     allow overlap.
  * @returns {[(...args: *) => Promise<boolean>, boolean]} The function, which resolves to true on success and never rejects, and `isPending`.
  */
 export function useWriteAction(action, {allowsOverlap = false} = {}) {

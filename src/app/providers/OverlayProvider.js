@@ -49,6 +49,13 @@ export function OverlayProvider({resetKey, children}) {
         [showOverlay, closeAllOverlays],
     );
 
+    // Above an overlay a toast moves to the top, where its action would cover a sheet's close button.
+    useEffect(() => {
+        if (topEntry) {
+            setToast((current) => (current?.props.action ? null : current));
+        }
+    }, [topEntry]);
+
     useEffect(
         () => () => {
             closeAllOverlays();

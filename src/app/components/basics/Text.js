@@ -1,7 +1,7 @@
 import {Text as NativeText, StyleSheet} from 'react-native';
 import {createUseStyles, TYPOGRAPHY} from 'app/theme';
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 /**
  * Also takes the props of React Native's Text.

@@ -1,11 +1,14 @@
 import {faImage} from '@fortawesome/free-solid-svg-icons/faImage';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {createUseStyles, RADII, SPACING} from 'app/theme';
 import {Icon} from './Icon';
 import {Picture} from './Picture';
 import {Text} from './Text';
 
 const WIDTHS = {small: 56, medium: 96, fill: '100%'};
+const COMPACT_WIDTHS = {...WIDTHS, small: 48, medium: 64};
+// The window width, divided by the font scale, below which a row's text needs the room.
+const COMPACT_LAYOUT_MAX_WIDTH = 340;
 const ICON_SIZES = {small: 14, medium: 20, fill: 24};
 
 /**
@@ -14,7 +17,7 @@ const ICON_SIZES = {small: 14, medium: 20, fill: 24};
  * @param {object} props
  * @param {?string} props.uri
  * @param {?string} [props.placeholderUri] A smaller version that shows first.
- * @param {'small' | 'medium' | 'fill'} [props.size] 56 wide, 96 wide, or the parent's width.
+ * @param {'small' | 'medium' | 'fill'} [props.size] 56 wide, 96 wide (less on a narrow phone or with large text), or the parent's width.
  * @param {object} [props.fallbackIcon]
  * @param {boolean} [props.dimmed] For a picture that is out of date, such as an offline screen's.
  * @param {{icon?: object, label?: string}} [props.badge] Shown in the lower right corner.
@@ -23,12 +26,14 @@ const ICON_SIZES = {small: 14, medium: 20, fill: 24};
  */
 export function Thumbnail({uri, placeholderUri, size = 'medium', fallbackIcon = faImage, dimmed, badge, label, style, testID, children}) {
     const styles = useStyles();
+    const {width, fontScale} = useWindowDimensions();
+    const widths = width / fontScale < COMPACT_LAYOUT_MAX_WIDTH ? COMPACT_WIDTHS : WIDTHS;
 
     return (
         <View
             {...(label && {accessible: true, role: 'img', 'aria-label': label})}
             testID={testID}
-            style={[styles.tile, {width: WIDTHS[size]}, dimmed && styles.dimmed, style]}>
+            style={[styles.tile, {width: widths[size]}, dimmed && styles.dimmed, style]}>
             <Picture uri={uri} placeholderUri={placeholderUri} fallback={<Icon icon={fallbackIcon} size={ICON_SIZES[size]} />} />
             {badge && (
                 <View style={styles.badge}>

@@ -13,7 +13,7 @@ const MAX_BADGE_COUNT = 99;
  *
  * @param {object} props
  * @param {object} props.icon
- * @param {string} props.label Read by screen readers. Include the meaning of `badgeCount`.
+ * @param {string} props.label Read by screen readers, followed by the badge.
  * @param {() => (void | Promise)} props.onPress Further presses are ignored until a returned promise settles.
  * @param {string} [props.color] A colour name of the theme.
  * @param {number} [props.size] The icon's size. The touch target is always 44.
@@ -37,11 +37,12 @@ export function IconButton({
     const {colors} = useTheme();
     const isDisabled = useIsDisabled({disabled, isWrite});
     const handlePress = useSingleFlight(onPress);
+    const badgeText = badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount;
 
     return (
         <Touchable
             {...touchableProps}
-            aria-label={label}
+            aria-label={badgeCount > 0 ? `${label}, ${badgeText}` : label}
             aria-busy={busy}
             disabled={isDisabled || busy}
             onPress={handlePress}
@@ -54,7 +55,7 @@ export function IconButton({
             {badgeCount > 0 && (
                 <View aria-hidden style={styles.badge}>
                     <Text variant="captionStrong" color="onAccent" allowFontScaling={false} style={styles.badgeText}>
-                        {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+                        {badgeText}
                     </Text>
                 </View>
             )}

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {TextInput, View} from 'react-native';
 import {useTheme} from 'app/theme';
 import {Icon} from '../basics/Icon';
+import {MAX_FONT_SCALE} from '../basics/Text';
 import {Field, useFieldStyles} from './Field';
 import {IconButton} from './IconButton';
 
@@ -37,6 +38,7 @@ export function TextField({label, optional, error, hint, action, insetIcon, onFo
                     placeholderTextColor={colors.textSecondary}
                     cursorColor={colors.accent}
                     keyboardAppearance={colorScheme}
+                    maxFontSizeMultiplier={MAX_FONT_SCALE}
                     {...inputProps}
                     testID={testID}
                     onFocus={handleFocus}

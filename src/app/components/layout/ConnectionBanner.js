@@ -1,6 +1,7 @@
 import {faPlaneUp} from '@fortawesome/free-solid-svg-icons/faPlaneUp';
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {useNow} from 'app/hooks/useNow';
 import {useFormatters} from 'app/i18n';
 import {useConnection, useLastUpdatedAt} from 'app/store';
@@ -46,12 +47,12 @@ export function ConnectionBanner() {
                         size={14}
                         color={isOffline ? 'textPrimary' : 'warningText'}
                     />
-                    <Row fill wrap gap="none" style={styles.texts}>
+                    <View style={styles.texts}>
                         <Text variant="captionStrong">
                             {isOffline ? t('common.connection.offline') : t('common.connection.unreachable')}
                         </Text>
                         <LastUpdatedText />
-                    </Row>
+                    </View>
                 </Row>
             </Stack>
         )
@@ -60,6 +61,6 @@ export function ConnectionBanner() {
 
 const useStyles = createUseStyles((colors) => ({
     banner: {marginBottom: SPACING.md, paddingVertical: 10, backgroundColor: colors.surfaceInset},
-    texts: {columnGap: SPACING.sm},
+    texts: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
     note: {position: 'absolute', top: '100%', left: 0, right: 0, marginTop: -3},
 }));

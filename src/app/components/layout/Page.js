@@ -85,7 +85,11 @@ export function Page({toolbar, footer, wide = false, scrollable = true, loadStat
                         )}
                     </View>
                 </BottomInsetContext>
-                {footer && <PageFooter>{footer}</PageFooter>}
+                {footer && (
+                    <IsWidePageContext value={false}>
+                        <PageFooter>{footer}</PageFooter>
+                    </IsWidePageContext>
+                )}
             </View>
         </IsWidePageContext>
     );

@@ -84,7 +84,7 @@ export function Sheet({title, subtitle, tall, padded = true, toolbar, footer, is
 const useStyles = createUseStyles((colors) => ({
     bottomContainer: {justifyContent: 'flex-end'},
     bottomPanel: {maxWidth: SIZES.sheetWidth, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet},
-    centeredPanel: {maxWidth: SIZES.sheetWidth, maxHeight: MAX_CENTERED_HEIGHT, borderRadius: RADII.sheet},
+    centeredPanel: {maxWidth: SIZES.sheetWidth, maxHeight: MAX_CENTERED_HEIGHT, paddingTop: SPACING.sm, borderRadius: RADII.sheet},
     fill: {flex: 1},
     header: {padding: SPACING.sm, paddingLeft: SPACING.lg, paddingRight: SPACING.xs, gap: SPACING.xs},
     handle: {alignSelf: 'center', width: 36, height: 4, marginRight: SPACING.md, borderRadius: RADII.pill, backgroundColor: colors.border},

@@ -4,6 +4,7 @@ import {ERROR_STATUSES, LOCALES, MEDIA_FAILURE_CODES} from '@vitrina/contract';
 import {TRANSLATIONS} from '../translations';
 
 const ROOT_DIRECTORY = path.join(__dirname, '../../../..');
+const CLIENT_ERROR_CODES = ['timeout', 'network_unavailable', 'invalid_response'];
 const PLURAL_SUFFIX = /_(one|few|other)$/;
 
 function flattenEntries(value, key) {
@@ -76,7 +77,7 @@ test('every literal key in src/ is defined', () => {
 });
 
 test('every error code and media failure code is translated', () => {
-    expect(findUndefinedKeys(Object.keys(ERROR_STATUSES).map((code) => `errors.codes.${code}`))).toEqual([]);
+    expect(findUndefinedKeys([...Object.keys(ERROR_STATUSES), ...CLIENT_ERROR_CODES].map((code) => `errors.codes.${code}`))).toEqual([]);
     expect(findUndefinedKeys(MEDIA_FAILURE_CODES.map((code) => `errors.mediaFailures.${code}`))).toEqual([]);
 });
 

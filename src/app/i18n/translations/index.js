@@ -1,4 +1,4 @@
-/** The translations of each area by locale. A key is used as `t('<area>.<key>')`. */
+/** The translations of each area, by locale. The name of the area is the first segment of its keys. */
 export const TRANSLATIONS = {
     alerts: {en: require('./alerts/en.json'), ro: require('./alerts/ro.json'), hu: require('./alerts/hu.json')},
     auth: {en: require('./auth/en.json'), ro: require('./auth/ro.json'), hu: require('./auth/hu.json')},

@@ -1,0 +1,28 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {runAndFlush} from '../../../dev/testing/renderApp';
+
+/** Does not wait for the handler's own promise, which can depend on a later press. */
+export function pressControl(testID, queryOptions) {
+    return runAndFlush(() => {
+        fireEvent.press(screen.getByTestId(testID, queryOptions));
+    });
+}
+
+export function enterText(testID, text) {
+    return runAndFlush(() => fireEvent.changeText(screen.getByTestId(testID), text));
+}
+
+export async function signIn({email, password}) {
+    await enterText('sign-in-email', email);
+    await enterText('sign-in-password', password);
+    await pressControl('sign-in-submit');
+}
+
+export async function returnFromBackground(device, backgroundDurationMs) {
+    await runAndFlush(() => device.setForeground(false));
+
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + backgroundDurationMs);
+
+    await runAndFlush(() => device.setForeground(true));
+    clock.mockRestore();
+}

@@ -1,0 +1,138 @@
+import {screen} from '@testing-library/react-native';
+import {MS_PER_MINUTE} from '@vitrina/contract';
+import {Dimensions, Linking} from 'react-native';
+import {enterText, pressControl, returnFromBackground, signIn} from 'app/__tests__/interactions';
+import {renderApp, runAndFlush} from '../../../../dev/testing/renderApp';
+
+jest.mock('../routes', () => require('./testRoutes'));
+jest.mock('../SignedInEffects', () => require('./testRoutes'));
+
+function setWindowWidth(width) {
+    Dimensions.set({window: {width, height: 800, scale: 1, fontScale: 1}});
+}
+
+async function renderDirtyEditor(options) {
+    const app = await renderApp(options);
+
+    await pressControl('open-a');
+    await enterText('draft', 'Unsaved');
+
+    return app;
+}
+
+describe.each([390, 1024])('at width %i', (width) => {
+    beforeEach(() => setWindowWidth(width));
+
+    test('going back with unsaved changes asks first', async () => {
+        await renderDirtyEditor();
+        await pressControl('page-back');
+        await pressControl('dialog-cancel');
+        expect(screen.getByDisplayValue('Unsaved')).toBeOnTheScreen();
+
+        await pressControl('page-back');
+        await pressControl('dialog-confirm');
+        expect(screen.getByTestId('open-a')).toBeOnTheScreen();
+        expect(screen.queryByTestId('editor-a')).toBeNull();
+    });
+
+    test('leaving after a save does not ask', async () => {
+        await renderDirtyEditor();
+        await pressControl('save');
+
+        expect(screen.queryByTestId('dialog')).toBeNull();
+        expect(screen.queryByTestId('editor-a')).toBeNull();
+    });
+});
+
+test('a detail pane keeps its draft when the layout changes, and asks before another row replaces it', async () => {
+    setWindowWidth(1024);
+    await renderDirtyEditor();
+    await runAndFlush(() => setWindowWidth(600));
+    expect(screen.queryByTestId('open-b')).toBeNull();
+
+    await runAndFlush(() => setWindowWidth(1024));
+    expect(screen.getByDisplayValue('Unsaved')).toBeOnTheScreen();
+
+    await pressControl('open-b');
+    await pressControl('dialog-confirm');
+    expect(screen.getByTestId('editor-b')).toBeOnTheScreen();
+    expect(screen.getByTestId('draft')).toHaveDisplayValue('');
+});
+
+describe('on a phone', () => {
+    beforeEach(() => setWindowWidth(390));
+
+    test('a tapped notification asks about unsaved changes, and has the Dashboard beneath its route', async () => {
+        const {device} = await renderDirtyEditor();
+
+        await runAndFlush(() => device.emitPushEvent({notification: {id: 'notified'}, isOpened: true}));
+        await pressControl('dialog-confirm');
+        expect(screen.getByTestId('editor-notified')).toBeOnTheScreen();
+
+        await pressControl('page-back');
+        expect(screen.getByTestId('open-a')).toBeOnTheScreen();
+    });
+
+    test.each([{}, {biometricEnabled: true}, {isSignedIn: false}])(
+        'a notification that launches the app with %j opens its route',
+        async (options) => {
+            const {server, services} = await renderApp({...options, launchNotification: {id: 'notified'}});
+
+            if (options.isSignedIn === false) {
+                await signIn(server.users[0]);
+                await pressControl('dialog-confirm');
+                expect(services.session.state.getValue().biometricEnabled).toBe(true);
+            }
+
+            expect(screen.getByTestId('editor-notified')).toBeOnTheScreen();
+
+            await pressControl('page-back');
+            expect(screen.getByTestId('open-a')).toBeOnTheScreen();
+        },
+    );
+
+    test('a deep link has the Dashboard beneath it, also through the lock', async () => {
+        Linking.getInitialURL.mockResolvedValueOnce('vitrina://editor/linked');
+        await renderApp({biometricEnabled: true});
+        expect(screen.getByTestId('editor-linked')).toBeOnTheScreen();
+
+        await pressControl('page-back');
+        expect(screen.getByTestId('open-a')).toBeOnTheScreen();
+    });
+
+    test('the lock hides the draft and an open dialog, and keeps both', async () => {
+        const {device} = await renderDirtyEditor({biometricEnabled: true});
+        let resolvePrompt;
+
+        await pressControl('page-back');
+        device.biometrics.authenticateUser.mockReturnValueOnce(new Promise((resolve) => (resolvePrompt = resolve)));
+        await returnFromBackground(device, 6 * MS_PER_MINUTE);
+        expect(screen.getByTestId('lock')).toBeOnTheScreen();
+        expect(screen.queryByTestId('dialog')).toBeNull();
+
+        await runAndFlush(() => resolvePrompt(true));
+        await pressControl('dialog-cancel');
+        expect(screen.getByDisplayValue('Unsaved')).toBeOnTheScreen();
+    });
+
+    test('signing out closes overlays and is not held up by unsaved changes', async () => {
+        const {services} = await renderDirtyEditor();
+
+        await pressControl('page-back');
+        await runAndFlush(services.session.signOut);
+
+        expect(screen.getByTestId('sign-in')).toBeOnTheScreen();
+        expect(screen.queryByTestId('draft', {includeHiddenElements: true})).toBeNull();
+    });
+
+    test('a render error offers a way back', async () => {
+        const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+
+        await renderApp();
+        await pressControl('open-broken');
+        await pressControl('error-boundary-recover');
+        consoleError.mockRestore();
+
+        expect(screen.getByTestId('open-a')).toBeOnTheScreen();
+    });
+});
