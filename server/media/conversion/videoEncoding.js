@@ -120,7 +120,7 @@ export function createTranscodeOptions(video) {
     const outputSize = computeOutputSize(video);
     const filters = [
         INTERLACED_FIELD_ORDERS.includes(video.videoStream.field_order) && 'yadif',
-        `fps=${computeOutputFrameRate(video, outputSize)}:eof_action=pass`,
+        `fps=${computeOutputFrameRate(video, outputSize)}`,
         ...listColorFilters(video.videoStream, outputSize),
         'setsar=1',
     ];
