@@ -26,3 +26,10 @@ export async function insertMediaRow(database, {accountId, type = 'image', statu
 
     return id;
 }
+
+/** Resolves to the ids of `count` new playlists that each show one image. */
+export async function createTestPlaylists(database, operator, count) {
+    const items = [{mediaId: await insertMediaRow(database, operator)}];
+
+    return Promise.all(Array.from({length: count}, async () => (await operator.post('/playlists', {name: 'Menu', items})).id));
+}

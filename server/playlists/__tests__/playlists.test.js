@@ -1,0 +1,188 @@
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import {LIMITS} from '@vitrina/contract';
+import {assertApiError} from '../../testing/apiClient.js';
+import {assertFields} from '../../testing/assertFields.js';
+import {openEventSocket} from '../../testing/socketClient.js';
+import {pairTestPlayer} from '../../testing/testPlayer.js';
+import {createTestPlaylists, insertMediaRow, insertScreens} from '../../testing/testScreens.js';
+import {startTestServer} from '../../testing/testServer.js';
+
+const server = await startTestServer();
+const {database} = server;
+const operator = await server.createOperator();
+const {accountId} = operator;
+const imageId = await insertMediaRow(database, {accountId});
+const videoId = await insertMediaRow(database, {accountId, type: 'video', durationSec: 12.2});
+const SCHEDULE = {startDate: '2027-03-01', endDate: null, days: [5], startTime: '16:00', endTime: '01:00'};
+const MENU = {name: 'Menu', items: [{mediaId: imageId}]};
+
+after(() => server.stop());
+
+function listDurations({items}) {
+    return items.map(({mediaId, durationSec}) => ({mediaId, durationSec}));
+}
+
+test('items get default durations, and their order holds after an edit', async () => {
+    const {status, body: playlist} = await operator.request('POST', '/playlists', {
+        name: ' Lunch ',
+        items: [{mediaId: imageId}, {mediaId: videoId}],
+        schedule: SCHEDULE,
+    });
+    const items = [
+        {mediaId: videoId, durationSec: 1},
+        {mediaId: imageId, durationSec: 3_600},
+        {mediaId: videoId, durationSec: 13},
+    ];
+
+    assert.equal(status, 201);
+    assertFields(playlist, {name: 'Lunch', schedule: SCHEDULE, screenIds: []});
+    assert.deepEqual(
+        playlist.items.map(({durationSec}) => durationSec),
+        [10, 13],
+    );
+
+    await operator.patch(`/playlists/${playlist.id}`, {items});
+
+    const reopened = await operator.get(`/playlists/${playlist.id}`);
+
+    assertFields(reopened, {name: 'Lunch', schedule: SCHEDULE});
+    assert.deepEqual(listDurations(reopened), items);
+    assert.deepEqual(
+        reopened.items.map(({position}) => position),
+        [0, 1, 2],
+    );
+});
+
+test('an invalid playlist is refused with the name of the field', async () => {
+    const invalidFields = [
+        ['items', {items: []}],
+        ['items', {items: Array(LIMITS.playlistItems + 1).fill({mediaId: imageId})}],
+        ['items.0.durationSec', {items: [{mediaId: imageId, durationSec: 0}]}],
+        ['items.0.durationSec', {items: [{mediaId: imageId, durationSec: 3_601}]}],
+        ['items.1.durationSec', {items: [{mediaId: imageId}, {mediaId: videoId, durationSec: 14}]}],
+        ['schedule.endTime', {schedule: {...SCHEDULE, endTime: SCHEDULE.startTime}}],
+    ];
+
+    for (const [expectedField, fields] of invalidFields) {
+        const response = await operator.request('POST', '/playlists', {...MENU, ...fields});
+
+        assertApiError(response, 400, 'validation_failed');
+        assert.equal(response.body.error.details.issues[0].field, expectedField);
+    }
+});
+
+test("another account's ids are 404, and the save is atomic", async () => {
+    const otherOperator = await server.createOperator();
+    const playlist = await operator.post('/playlists', MENU);
+    const path = `/playlists/${playlist.id}`;
+    const items = [{mediaId: await insertMediaRow(database, otherOperator)}];
+    const screenIds = await insertScreens(database, {accountId: otherOperator.accountId, count: 1});
+
+    assertApiError(await operator.request('PATCH', path, {name: 'Other', items}), 404, 'not_found');
+    assertApiError(await operator.request('PATCH', path, {name: 'Other', items: [{mediaId: videoId}], screenIds}), 404, 'not_found');
+    assertApiError(await otherOperator.request('PATCH', path, {items}), 404, 'not_found');
+    assertApiError(await otherOperator.request('DELETE', path), 404, 'not_found');
+    assert.deepEqual(await operator.get(path), playlist);
+});
+
+test('updatedAt rises although the clock does not, so only one of two saves of a version succeeds', async (context) => {
+    server.clock.advanceTime(0);
+    context.after(() => server.clock.resetTime());
+
+    const {id, updatedAt} = await operator.post('/playlists', MENU);
+    const responses = await Promise.all(
+        ['First', 'Second'].map((name) => operator.request('PATCH', `/playlists/${id}`, {name, updatedAt})),
+    );
+    const [accepted, refused] = responses.sort((left, right) => left.status - right.status);
+
+    assertApiError(refused, 409, 'playlist_conflict');
+    assert.ok(accepted.body.updatedAt > updatedAt);
+    assert.deepEqual(await operator.get(`/playlists/${id}`), accepted.body);
+});
+
+test('an account holds 2,000 playlists in natural order, and a retry of the last creation is not refused', async () => {
+    const owner = await server.createOperator();
+    const body = {name: 'Menu 2000', items: [{mediaId: await insertMediaRow(database, owner)}]};
+    const createLastPlaylist = () => owner.post('/playlists', body, {headers: {'idempotency-key': 'last'}});
+
+    await database.query("INSERT INTO playlists (account_id, name, updated_at) SELECT $1, 'Menu ' || generate_series(1, $2), now()", [
+        owner.accountId,
+        LIMITS.playlistsPerAccount - 1,
+    ]);
+
+    assert.deepEqual(...(await Promise.all([createLastPlaylist(), createLastPlaylist()])));
+    assertApiError(await owner.request('POST', '/playlists', body), 409, 'limit_exceeded');
+    assert.deepEqual(
+        (await owner.listAll('/playlists')).map(({name}) => name),
+        Array.from({length: LIMITS.playlistsPerAccount}, (_, index) => `Menu ${index + 1}`),
+    );
+});
+
+test('screenIds is the whole set: removed, kept and added screens each get one new config', async () => {
+    const [removed, kept, added] = await Promise.all([1, 2, 3].map(() => pairTestPlayer(operator)));
+    const {id} = await operator.post('/playlists', {...MENU, screenIds: [removed.screen.id]});
+    const screenIds = [kept.screen.id, added.screen.id].sort();
+    const items = [{mediaId: videoId, durationSec: 5}];
+
+    await operator.patch(`/screens/${kept.screen.id}`, {additionalPlaylistIds: [id]});
+    await operator.patch(`/screens/${added.screen.id}`, {contentOverride: {mediaId: imageId}});
+    assertFields(await operator.patch(`/playlists/${id}`, {items, screenIds}), {screenIds});
+
+    const [removedConfig, keptConfig, addedConfig] = await Promise.all(
+        [removed, kept, added].map((player) => player.takeConfig(({configVersion}) => configVersion === 3)),
+    );
+
+    assertFields(removedConfig, {playlistId: null, playlists: []});
+    assertFields(keptConfig, {playlistId: null, additionalPlaylistIds: [id], playlists: addedConfig.playlists});
+    assertFields(addedConfig, {playlistId: id, contentOverride: null, overrideItem: null});
+    assert.deepEqual(addedConfig.playlists.map(listDurations), [items]);
+});
+
+test('only a change of the items or the schedule raises configVersion', async () => {
+    const screenIds = await insertScreens(database, {accountId, count: 1});
+    const {id} = await operator.post('/playlists', {...MENU, schedule: SCHEDULE, screenIds});
+
+    for (const [changes, configVersion] of [
+        [{...MENU, name: 'Renamed', schedule: SCHEDULE, screenIds}, 2],
+        [{schedule: null}, 3],
+        [{items: [{mediaId: imageId, durationSec: 11}]}, 4],
+    ]) {
+        await operator.patch(`/playlists/${id}`, changes);
+        assertFields(await operator.get(`/screens/${screenIds}`), {configVersion});
+    }
+});
+
+test('keepExisting makes the previous playlist the first additional one, up to 10', async () => {
+    const screenIds = await insertScreens(database, {accountId, count: 1});
+    const [extraId, ...playlistIds] = await createTestPlaylists(database, operator, LIMITS.additionalPlaylists + 2);
+    const [playlistId, ...additionalPlaylistIds] = playlistIds.toReversed();
+
+    for (const id of playlistIds) {
+        await operator.patch(`/playlists/${id}`, {screenIds, keepExisting: true});
+    }
+
+    assertApiError(await operator.request('PATCH', `/playlists/${extraId}`, {screenIds, keepExisting: true}), 409, 'limit_exceeded');
+    assertFields(await operator.get(`/screens/${screenIds}`), {playlistId, additionalPlaylistIds});
+
+    await operator.patch(`/playlists/${extraId}`, {screenIds});
+    assertFields(await operator.get(`/screens/${screenIds}`), {playlistId: extraId, additionalPlaylistIds});
+});
+
+test('deleting a playlist takes it from its screens and tells the apps', async () => {
+    const [playlistId, otherId] = await createTestPlaylists(database, operator, 2);
+    const player = await pairTestPlayer(operator, {playlistId});
+    const [screenId] = await insertScreens(database, {accountId, count: 1});
+    const events = await openEventSocket(operator);
+
+    assert.deepEqual(
+        player.config.playlists.map(({id}) => id),
+        [playlistId],
+    );
+    await operator.patch(`/screens/${screenId}`, {additionalPlaylistIds: [playlistId, otherId]});
+    await operator.delete(`/playlists/${playlistId}`);
+
+    assertFields(await player.takeConfig(), {playlistId: null, playlists: []});
+    assertFields(await operator.get(`/screens/${screenId}`), {additionalPlaylistIds: [otherId]});
+    assertFields(await events.takeMessage(({type}) => type === 'deleted'), {collection: 'playlists', ids: [playlistId]});
+});
