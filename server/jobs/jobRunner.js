@@ -5,6 +5,19 @@ import {createPool} from '../database/database.js';
 const SUPERVISION_INTERVAL_MS = 2_000;
 // Each lane also holds one connection for LISTEN.
 const SHARED_CONNECTION_COUNT = 2;
+// Without batching, a job result that cannot be recorded is an unhandled rejection, which ends the process. With it, only the lane exits.
+const WORKER_PRESET = {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}};
+
+/** A fetch whose response was lost can have locked a job that no worker runs. `takeSuspectWorkerIds` reports the lane once it is idle. */
+function trackFailedFetches(lane, events) {
+    let suspectWorkerIds = [];
+    let runningJobCount = 0;
+
+    events.on('worker:getJob:error', ({worker}) => (suspectWorkerIds = [worker.workerPool.id]));
+    events.on('job:start', () => (runningJobCount += 1));
+    events.on('job:complete', () => (runningJobCount -= 1));
+    lane.takeSuspectWorkerIds = () => (runningJobCount === 0 ? suspectWorkerIds.splice(0) : []);
+}
 
 /** Runs queued jobs in lanes. Each lane has its own workers, so a long job delays only jobs of the same lane. */
 export function createJobRunner({config, database, livenessLocks, logger, scheduler}) {
@@ -22,10 +35,12 @@ export function createJobRunner({config, database, livenessLocks, logger, schedu
             workerPoolId = workerPool.id;
             livenessLocks.acquireLock(workerPoolId);
         });
+        trackFailedFetches(lane, events);
 
         const runner = await startWorkers({
             pgPool,
             events,
+            preset: WORKER_PRESET,
             logger: workerLogger,
             taskList: lane.tasks,
             concurrency: lane.concurrency,
@@ -54,11 +69,11 @@ export function createJobRunner({config, database, livenessLocks, logger, schedu
     }
 
     scheduler.addTask('superviseJobs', SUPERVISION_INTERVAL_MS, async () => {
-        const deadWorkerIds = await listDeadWorkerIds();
+        const workerIds = [...(await listDeadWorkerIds()), ...lanes.flatMap((lane) => lane.takeSuspectWorkerIds())];
 
         // graphile-worker itself keeps a dead process's jobs locked for 4 hours.
-        if (deadWorkerIds.length > 0) {
-            await database.query('SELECT graphile_worker.force_unlock_workers($1)', [deadWorkerIds]);
+        if (workerIds.length > 0) {
+            await database.query('SELECT graphile_worker.force_unlock_workers($1)', [workerIds]);
         }
 
         await startExitedLanes();

@@ -9,7 +9,7 @@ case "$*" in *libx264*)
     if [ -p "$0.fifo" ]; then
         exec >"$0.fifo"
         rm "$0.fifo"
-        echo started
+        echo $$
         exec sleep 600
     fi
 esac
@@ -27,11 +27,11 @@ export async function createBlockingFfmpeg(directory) {
         environment: {PATH: `${directory}:${process.env.PATH}`},
 
         async blockNextTranscode() {
-            const transcode = {hasStarted: false, hasExited: false};
+            const transcode = {pid: undefined, hasExited: false};
 
             await runCommand('mkfifo', [`${wrapperPath}.fifo`]);
             createReadStream(`${wrapperPath}.fifo`)
-                .on('data', () => (transcode.hasStarted = true))
+                .on('data', (line) => (transcode.pid = Number(line)))
                 .on('end', () => (transcode.hasExited = true));
 
             return transcode;
