@@ -40,6 +40,7 @@ export const MEDIA_FAILURE_CODES = Object.freeze([
     'page_unreachable',
     'page_http_error',
     'page_timeout',
+    'page_certificate_invalid',
     'page_address_blocked',
     'renderer_unavailable',
 ]);

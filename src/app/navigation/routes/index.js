@@ -6,6 +6,7 @@ import {playlistRoutes} from './playlistRoutes';
 import {reportRoutes} from './reportRoutes';
 import {screenRoutes} from './screenRoutes';
 import {settingsRoutes} from './settingsRoutes';
+import {webPageRoutes} from './webPageRoutes';
 
 /**
  * @typedef {object} RouteDefinition
@@ -23,6 +24,7 @@ export const SIGNED_IN_ROUTES = [
     ...alertRoutes,
     ...screenRoutes,
     ...mediaRoutes,
+    ...webPageRoutes,
     ...playlistRoutes,
     ...reportRoutes,
     ...settingsRoutes,

@@ -1,0 +1,222 @@
+/**
+ * JavaScript that hides a page's consent dialogs and ad slots, now and whenever the page changes. It clicks nothing. The server's renderer
+ * and the app's preview both inject it, any number of times. It is source text because Hermes keeps no function's source.
+ */
+export const OVERLAY_HIDING_SCRIPT = String.raw`(() => {
+    // The patterns match lower-case text without accents.
+    const TOPIC_PATTERN = /cookie|\bsuti|gdpr|consent|privacy|personal data|consimtamant|confidentialitat|date(le)? personale|adatvedel|adatkezel/;
+    const STATEMENT_PATTERN = new RegExp([
+        /\b(we use|uses|use of|using|folos(im|este|irea)|utiliz(am|eaza|area)|verwende[nt])\b[^.!?]{0,40}cookie/,
+        /(\bsuti|cookie)[^.!?]{0,30}(hasznal|alkalmaz)/,
+    ].map((pattern) => pattern.source).join('|'));
+    const ANSWER_PATTERN = new RegExp([
+        /\b(accept|agree|allow|reject|decline|deny|got it|understand|necessary|essential|ok(ay)?\b)/,
+        /de acord|inteles|permite|refuz|resping|necesare/,
+        /elfogad|elutasit|rendben|ertem|hozzajarul|engedelyez|szukseges/,
+        /akzeptier|zustimm|ablehn|acepta|accett/,
+    ].map((pattern) => pattern.source).join('|'));
+    const NAME_PATTERN = /cookie|consent|gdpr|suti/i;
+    const CONTROL_SELECTOR = 'button, a, [role=button], [onclick], [class*=btn], [class*=button], input[type=button], input[type=submit]';
+    const DIALOG_SELECTOR = 'dialog, [role=dialog], [role=alertdialog], [aria-modal=true]';
+    const AD_NAMES = ['advert', 'advertisement', 'adsbygoogle', 'ad-banner', 'banner-ad', 'ad-container', 'ad-wrapper', 'ad-slot', 'ad-unit'];
+    const AD_SELECTOR = [
+        ...AD_NAMES.flatMap((name) => ['.' + name, '#' + name]),
+        '[data-ad-slot], [data-ad-unit], [id^=div-gpt-ad], [id^=google_ads_], [id^=taboola-], .OUTBRAIN, [aria-label=advertisement i]',
+    ].join();
+    const MAX_BANNER_LENGTH = 1500;
+    const MAX_LABEL_LENGTH = 50;
+    const THROTTLE_INTERVAL_MS = 250;
+    const STATE_KEY = Symbol.for('vitrina.overlayHiding');
+
+    const normalizeText = (text) => (text || '').normalize('NFD').replace(/[\u0300-\u036f]/g, '').toLowerCase().trim();
+    const setStyle = (element, name, value) => element.style.setProperty(name, value, 'important');
+    const hideElement = (element) => setStyle(element, 'display', 'none');
+    const isRendered = (element) => element.getClientRects().length > 0;
+    const hasText = (element) => Boolean(element.innerText && element.innerText.trim());
+
+    function listElements(root) {
+        return [...root.querySelectorAll('*')].flatMap((element) => (element.shadowRoot ? [element, ...listElements(element.shadowRoot)] : element));
+    }
+
+    function hasContent(element) {
+        return hasText(element) || [element, ...listElements(element)].some((node) => node.matches('img, video, canvas, iframe') && isRendered(node));
+    }
+
+    function coversViewport(element) {
+        const {width, height} = element.getBoundingClientRect();
+
+        return width >= innerWidth * 0.9 && height >= innerHeight * 0.9;
+    }
+
+    function isOverlay(element) {
+        const {position, zIndex} = getComputedStyle(element);
+
+        return position === 'fixed' || position === 'sticky' || (position === 'absolute' && zIndex > 0) || element.matches(DIALOG_SELECTOR);
+    }
+
+    function hasAnswerControl(element) {
+        return [...element.querySelectorAll(CONTROL_SELECTOR)]
+            .filter(isRendered)
+            .map((control) => normalizeText(control.innerText || control.getAttribute('value')))
+            .some((label) => label.length <= MAX_LABEL_LENGTH && ANSWER_PATTERN.test(label));
+    }
+
+    function hasContentOutside(element) {
+        const parent = element.parentElement;
+        const isOtherContent = (sibling) => sibling !== element && isRendered(sibling) && hasContent(sibling);
+
+        return element !== document.body && (!parent || [...parent.children].some(isOtherContent) || hasContentOutside(parent));
+    }
+
+    // Some sites put the whole page in one fixed element.
+    function isPageContainer(element) {
+        const isOpaqueLayer = coversViewport(element) && !isTranslucent(getComputedStyle(element));
+
+        return isOpaqueLayer && (element.querySelector('main, nav') !== null || !hasContentOutside(element));
+    }
+
+    function isConsentFrame(element) {
+        return element.matches('iframe') && /consent|\bcookie|gdpr/i.test(element.title + ' ' + element.src.split('?')[0]);
+    }
+
+    function isConsentBanner(element) {
+        const isNamed = NAME_PATTERN.test(element.id + ' ' + element.className);
+        const isFloating = isOverlay(element);
+
+        if (!(isFloating || isNamed) || !isRendered(element)) {
+            return false;
+        }
+
+        const text = normalizeText(element.innerText);
+        const isDeclared = isFloating && (isNamed || element.matches(DIALOG_SELECTOR));
+
+        if (!isDeclared && (text.length > MAX_BANNER_LENGTH || isPageContainer(element))) {
+            return false;
+        }
+
+        // A name alone proves nothing: a bakery has a section "cookies" too.
+        if (!isFloating) {
+            return STATEMENT_PATTERN.test(text) && hasAnswerControl(element);
+        }
+
+        if (text === '') {
+            return [element, ...element.querySelectorAll('iframe')].some(isConsentFrame);
+        }
+
+        return STATEMENT_PATTERN.test(text) || (TOPIC_PATTERN.test(text) && hasAnswerControl(element));
+    }
+
+    function isTranslucent({backgroundColor, opacity, backdropFilter}) {
+        return /[,/] 0\.\d+\)$/.test(backgroundColor) || (opacity > 0 && opacity < 1) || /\(/.test(backdropFilter);
+    }
+
+    function isBackdrop(element) {
+        const style = getComputedStyle(element);
+        const isPageLayer = style.position === 'fixed' || (style.position === 'absolute' && element.parentElement === document.body);
+
+        return (
+            isPageLayer && isTranslucent(style) && coversViewport(element) && !hasContent(element) &&
+            (style.zIndex > 0 || document.elementFromPoint(innerWidth / 2, innerHeight / 2) === element)
+        );
+    }
+
+    function hideBanner(banner) {
+        hideElement(banner);
+
+        for (let parent = banner.parentElement; parent && parent !== document.body && !hasContent(parent); parent = parent.parentElement) {
+            if (isOverlay(parent)) {
+                hideElement(parent);
+            }
+        }
+    }
+
+    // Reverts the dimming, the blur and the scroll lock that accompany a dialog.
+    function restorePage(elements) {
+        const {documentElement, body} = document;
+
+        elements.filter(isBackdrop).forEach(hideElement);
+
+        for (const element of [body, ...elements]) {
+            const {filter, opacity} = getComputedStyle(element);
+
+            if (/blur|brightness|grayscale/.test(filter) && hasText(element)) {
+                setStyle(element, 'filter', 'none');
+            }
+
+            if (opacity > 0 && opacity < 1 && element.matches('body > *, main') && hasText(element)) {
+                setStyle(element, 'opacity', '1');
+            }
+        }
+
+        for (const root of [documentElement, body]) {
+            const {overflowY, position} = getComputedStyle(root);
+
+            if (overflowY === 'hidden') {
+                setStyle(root, 'overflow-y', 'auto');
+            }
+
+            if (position === 'fixed') {
+                setStyle(root, 'position', 'static');
+            }
+
+            for (const pseudoElement of ['::before', '::after']) {
+                const style = getComputedStyle(root, pseudoElement);
+
+                if (style.position === 'fixed' && style.visibility === 'visible' && !(style.zIndex < 0) && isTranslucent(style)) {
+                    // Unlike a style element, an animation is not subject to the page's Content-Security-Policy.
+                    root.animate({visibility: ['hidden', 'hidden']}, {pseudoElement, fill: 'forwards'});
+                }
+            }
+        }
+    }
+
+    function hideOverlays() {
+        // Descendants come first, so that a container is judged without the banner in it.
+        const elements = document.body ? listElements(document.body).reverse() : [];
+
+        for (const element of elements) {
+            if (isConsentBanner(element)) {
+                hideBanner(element);
+                window[STATE_KEY].hasFoundBanner = true;
+            } else if (element.matches(AD_SELECTOR) && isRendered(element) && !element.querySelector('main, h1')) {
+                hideElement(element);
+            }
+        }
+
+        // A backdrop can appear later than its dialog.
+        if (window[STATE_KEY].hasFoundBanner) {
+            restorePage(elements);
+        }
+    }
+
+    function observePage() {
+        let isThrottled = false;
+        let hasPendingMutation = false;
+
+        // The first mutation is handled before the next paint, so that a late dialog never shows.
+        function handleMutation() {
+            hasPendingMutation = isThrottled;
+
+            if (!isThrottled) {
+                isThrottled = true;
+                requestAnimationFrame(hideOverlays);
+                setTimeout(() => {
+                    isThrottled = false;
+
+                    if (hasPendingMutation) {
+                        handleMutation();
+                    }
+                }, THROTTLE_INTERVAL_MS);
+            }
+        }
+
+        new MutationObserver(handleMutation).observe(document, {subtree: true, childList: true, attributeFilter: ['class', 'style', 'open', 'hidden']});
+    }
+
+    if (!window[STATE_KEY]) {
+        window[STATE_KEY] = {hasFoundBanner: false};
+        observePage();
+    }
+
+    hideOverlays();
+})();`;

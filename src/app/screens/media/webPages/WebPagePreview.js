@@ -1,0 +1,97 @@
+import {faGlobe} from '@fortawesome/free-solid-svg-icons/faGlobe';
+import {OVERLAY_HIDING_SCRIPT} from '@vitrina/contract';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {SegmentedControl, Stack, Thumbnail} from 'app/components';
+import {useAdapters} from 'app/providers/ServicesProvider';
+import {useConnection} from 'app/store';
+import {createUseStyles, RADII, useTheme} from 'app/theme';
+
+const VIEW_NAMES = ['page', 'landscape', 'portrait'];
+
+function Snapshot(thumbnailProps) {
+    return <Thumbnail {...thumbnailProps} size="fill" fallbackIcon={faGlobe} style={useStyles().frame} testID="web-page-snapshot" />;
+}
+
+/** Shows `fallback` once the page has failed to load. */
+function LivePage({media, label, fallback}) {
+    const {t} = useTranslation();
+    const styles = useStyles();
+    const {colors} = useTheme();
+    const {WebView} = useAdapters().views;
+    const [hasLoaded, setHasLoaded] = useState(false);
+    const [hasFailed, setHasFailed] = useState(false);
+
+    if (hasFailed) {
+        return fallback;
+    }
+
+    return (
+        <View style={styles.frame}>
+            <WebView
+                url={media.url}
+                injectedScript={media.hideOverlays ? OVERLAY_HIDING_SCRIPT : undefined}
+                onLoad={() => setHasLoaded(true)}
+                onError={() => setHasFailed(true)}
+                accessibilityLabel={label}
+                style={StyleSheet.absoluteFill}
+                testID="web-page-view"
+            />
+            {!hasLoaded && <ActivityIndicator aria-label={t('common.loading')} color={colors.controlBorder} />}
+        </View>
+    );
+}
+
+/** The page itself, or the server's picture of it for a landscape or a portrait screen. */
+export function WebPagePreview({media}) {
+    const {t} = useTranslation();
+    const {isOnline} = useConnection();
+    const [selectedView, setSelectedView] = useState('page');
+    const {snapshotUrls} = media;
+    const label = t('webPages.preview.description', {name: media.name});
+
+    function renderView() {
+        if (snapshotUrls?.[selectedView]) {
+            return <Snapshot uri={snapshotUrls[selectedView]} label={label} />;
+        }
+
+        const badge = snapshotUrls && {label: t('webPages.preview.savedPicture')};
+        // Without a connection, the thumbnail is the picture that the image cache is likely to hold.
+        const fallback = <Snapshot uri={snapshotUrls?.landscape} placeholderUri={media.thumbnailUrl} label={label} badge={badge} />;
+
+        return isOnline && media.status !== 'failed' ? (
+            <LivePage key={`${media.url} ${media.hideOverlays}`} media={media} label={label} fallback={fallback} />
+        ) : (
+            fallback
+        );
+    }
+
+    return (
+        <Stack gap="sm" testID="web-page-preview">
+            {renderView()}
+            {snapshotUrls && (
+                <SegmentedControl
+                    label={t('webPages.preview.label')}
+                    options={VIEW_NAMES.map((value) => ({value, label: t(`webPages.preview.${value}`)}))}
+                    value={selectedView}
+                    onChange={setSelectedView}
+                    testID="web-page-views"
+                />
+            )}
+        </Stack>
+    );
+}
+
+const useStyles = createUseStyles((colors) => ({
+    frame: {
+        aspectRatio: 16 / 9,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderWidth: 1,
+        borderColor: colors.border,
+        borderRadius: RADII.card,
+        backgroundColor: colors.surfaceInset,
+        overflow: 'hidden',
+    },
+}));

@@ -1,0 +1,2 @@
+export {WebPagePreview} from './WebPagePreview';
+export {WebPageSettings} from './WebPageSettings';

@@ -1,0 +1,24 @@
+/**
+ * Returns how screens show a web page item and why, or null for one that never loaded.
+ *
+ * @returns {?{mode: 'preparing' | 'live' | 'snapshot', reason: 'preparing' | 'live' | 'outdated' | 'overlaysHidden' | 'framingRefused'}}
+ */
+export function describeDisplay({status, updatePending, displayMode, hideOverlays, failureCode}) {
+    if (status === 'failed') {
+        return null;
+    }
+
+    if (status !== 'ready' || updatePending) {
+        return {mode: 'preparing', reason: 'preparing'};
+    }
+
+    if (displayMode === 'live') {
+        return {mode: 'live', reason: 'live'};
+    }
+
+    if (failureCode) {
+        return {mode: 'snapshot', reason: 'outdated'};
+    }
+
+    return {mode: 'snapshot', reason: hideOverlays ? 'overlaysHidden' : 'framingRefused'};
+}
