@@ -179,7 +179,7 @@ svg {
 }
 
 #pairing-message {
-    max-width: 130vmin;
+    max-width: 116vmin;
     min-height: 2.8em;
     white-space: pre-line;
 }
@@ -193,6 +193,11 @@ svg {
 #identify {
     padding: 22vmin;
     font-size: 9vmin;
+}
+
+/* In the accent colour it could be taken for the blue edge mark. */
+#identify > .brand-mark {
+    color: var(--text-secondary);
 }
 
 #identify-name {

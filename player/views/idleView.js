@@ -3,6 +3,8 @@ import {createElement, ICON_BOX_SIZE, setChildren} from './elements.js';
 import {setNameScale} from './nameScale.js';
 
 const DATE_FORMAT = {weekday: 'long', day: 'numeric', month: 'long', timeZone: 'UTC'};
+// From the middle of a line to Manrope's baseline: half of its ascent minus its descent. TextMetrics has these only from Chromium 87.
+const BASELINE_OFFSET_EM = 0.383;
 
 const view = document.getElementById('idle');
 
@@ -47,7 +49,6 @@ function getViewOffset(element) {
 export function drawIdleView(context) {
     context.fillStyle = getComputedStyle(view).backgroundColor;
     context.fillRect(0, 0, view.offsetWidth, view.offsetHeight);
-    context.textBaseline = 'middle';
 
     for (const word of view.querySelectorAll('span')) {
         const {color, fontWeight, fontSize, fontFamily} = getComputedStyle(word);
@@ -55,7 +56,7 @@ export function drawIdleView(context) {
 
         context.fillStyle = color;
         context.font = `${fontWeight} ${fontSize} ${fontFamily}`;
-        context.fillText(word.textContent, x, y + word.offsetHeight / 2, word.offsetWidth);
+        context.fillText(word.textContent, x, y + word.offsetHeight / 2 + BASELINE_OFFSET_EM * parseFloat(fontSize), word.offsetWidth);
     }
 
     const mark = view.querySelector('.brand-mark');

@@ -10,8 +10,8 @@ export const MESSAGES = {
         serverUnreachable: 'Se așteaptă conexiunea.\nCodul va apărea automat.',
     },
     hu: {
-        pairingTitle: 'Párosítsd ezt a képernyőt',
-        pairingInstruction: 'A Vitrina alkalmazásban koppints a „Képernyő párosítása” gombra, és írd be ezt a kódot.',
+        pairingTitle: 'Párosítsd ezt a kijelzőt',
+        pairingInstruction: 'A Vitrina alkalmazásban koppints a „Kijelző párosítása” gombra, és írd be ezt a kódot.',
         serverUnreachable: 'Várakozás a kapcsolatra.\nA kód magától megjelenik.',
     },
 };

@@ -1,0 +1,152 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import sharp from 'sharp';
+import {createTestImage, uploadTestFile, uploadTestImage, uploadTestVideo, VIDEO_TEST_OPTIONS} from '../../server/testing/testMedia.js';
+import {waitUntil} from '../../server/testing/waitUntil.js';
+import {setUpHarness} from '../support/setUpHarness.js';
+import {createItems, openPairedPlayer} from './pairedPlayer.js';
+import {recordCenterColors} from './pixels.js';
+
+const harness = await setUpHarness({chromiumArguments: ['--autoplay-policy=document-user-activation-required']});
+const {server} = harness;
+const operator = await server.createOperator();
+const [red, lime, blue] = await Promise.all(['red', 'lime', 'blue'].map((color) => uploadTestImage(operator, {color})));
+
+const openPlayer = (items, options) => openPairedPlayer(harness, operator, {items, width: 320, height: 180, ...options});
+
+/** Watches at least two loops through `expectedColors`, and asserts that no presented frame had another colour. */
+async function assertLoopColors({page}, expectedColors) {
+    const colors = await recordCenterColors(page);
+
+    await waitUntil(() => colors.length > 2 * expectedColors.length && expectedColors.every((color) => colors.includes(color)));
+    assert.deepEqual(new Set(colors), new Set(expectedColors));
+}
+
+/** Fixes the server's clock until the end of the test. */
+async function setServerTime(testContext, instant) {
+    server.clock.setTime(instant);
+    await operator.signIn();
+    testContext.after(() => {
+        server.clock.resetTime();
+
+        return operator.signIn();
+    });
+}
+
+test('presents no black frame between two videos, or between a video and an image', VIDEO_TEST_OPTIONS, async () => {
+    const videos = await Promise.all(['red', 'lime'].map((color) => uploadTestVideo(operator, {color, durationSec: 0.6})));
+
+    await assertLoopColors(await openPlayer(createItems([...videos, blue], 1)), ['red', 'lime', 'blue']);
+});
+
+test('repeats a single video without a flicker', VIDEO_TEST_OPTIONS, async () => {
+    const {page} = await openPlayer(createItems([await uploadTestVideo(operator, {durationSec: 0.5})]));
+    const colors = await recordCenterColors(page);
+    const video = await page.locator('video').elementHandle();
+
+    for (let repetitionIndex = 0; repetitionIndex < 3; repetitionIndex++) {
+        await video.evaluate((node) => new Promise((resolve) => node.addEventListener('seeked', () => resolve())));
+    }
+
+    assert.deepEqual(colors, ['red']);
+});
+
+test('an animated GIF animates, and the next item follows', async () => {
+    const frames = await Promise.all(['red', 'lime'].map((color) => createTestImage({color})));
+    const gif = await sharp(frames, {join: {animated: true}})
+        .gif({delay: [200, 200]})
+        .toBuffer();
+    const player = await openPlayer(createItems([await uploadTestFile(operator, gif), blue], 2));
+
+    for (const color of ['lime', 'red', 'blue']) {
+        await player.waitForCenterColor(color);
+    }
+});
+
+test('an edit keeps the position, and an item of 3600 s leaves when it is removed', async () => {
+    const player = await openPlayer(createItems([red, blue]));
+
+    await player.updatePlaylist({items: createItems([lime, red, blue])});
+    assert.equal(await player.readCenterColor(), 'red');
+    await player.updatePlaylist({items: createItems([lime, blue])});
+    assert.equal(await player.readCenterColor(), 'blue');
+});
+
+test('skips an item that fails to load', async () => {
+    const player = await openPlayer(createItems([red]), {serviceWorkers: 'block'});
+
+    await player.page.route(lime.url, (route) => route.abort());
+    await player.updatePlaylist({items: createItems([red, lime, blue], 1)});
+
+    await assertLoopColors(player, ['red', 'blue']);
+});
+
+test('confirms a change in a background tab, which gets no animation frames', async () => {
+    const player = await openPlayer(createItems([red]));
+
+    await player.page.evaluate(() => {
+        Object.defineProperty(document, 'hidden', {value: true});
+        window.requestAnimationFrame = () => 0;
+    });
+    await player.updateScreen({contentOverride: {mediaId: blue.id}});
+
+    assert.equal(await player.page.getByTestId('current-item').getAttribute('data-media-id'), blue.id);
+});
+
+test('an override ends and a schedule starts by the server’s clock in the screen’s time zone', async (testContext) => {
+    await setServerTime(testContext, '2001-06-04T10:20:00+02:00');
+
+    const player = await openPlayer(createItems([red]), {timezoneId: 'America/Detroit'});
+    const brunch = await operator.post('/playlists', {
+        name: 'Brunch',
+        items: createItems([lime]),
+        schedule: {days: [1], startTime: '10:30', endTime: '12:00'},
+    });
+
+    await player.page.clock.install();
+    await player.updateScreen({
+        timeZone: 'Europe/Rome',
+        playlistId: brunch.id,
+        additionalPlaylistIds: [player.playlist.id],
+        contentOverride: {mediaId: blue.id, expiresAt: '2001-06-04T10:25:00+02:00'},
+    });
+    assert.equal(await player.readCenterColor(), 'blue');
+    await player.waitForCachedMedia([red, lime, blue]);
+
+    await server.restart(async () => {
+        for (const color of ['red', 'lime']) {
+            await player.page.clock.fastForward('05:00');
+            await player.waitForCenterColor(color);
+        }
+    });
+});
+
+test('its plays appear in the report', async (testContext) => {
+    await setServerTime(testContext, '2040-06-04T12:00:00Z');
+
+    const {screen} = await openPlayer(createItems([red, blue], 1));
+    const topMedia = await waitUntil(async () => {
+        const summary = await operator.get(`/reports/summary?from=2040-06-04&to=2040-06-04&screenId=${screen.id}`);
+
+        return summary.topMedia.length === 2 && summary.topMedia;
+    });
+
+    assert.deepEqual(topMedia.map(({mediaId}) => mediaId).sort(), [red.id, blue.id].sort());
+});
+
+test('plays muted and reports it while the browser blocks sound, until a key is pressed', VIDEO_TEST_OPTIONS, async () => {
+    const video = await uploadTestVideo(operator, {hasAudio: true});
+    const {page, updateScreen, waitForScreen} = await openPlayer(createItems([video]));
+
+    // Playwright's scripts count as a user gesture, which a page keeps until it leaves the site.
+    await updateScreen({soundEnabled: true});
+    await page.goto('about:blank');
+    await page.goto(`${server.url}/player`);
+    await waitForScreen(({soundBlocked}) => soundBlocked);
+    await page.waitForFunction(() => document.querySelector('video').muted && !document.querySelector('video').paused);
+
+    await page.keyboard.press('Enter');
+    await waitForScreen(({soundBlocked}) => !soundBlocked);
+    await page.waitForFunction(() => !document.querySelector('video').muted && !document.querySelector('video').paused);
+    await page.waitForFunction(() => document.fullscreenElement);
+});
