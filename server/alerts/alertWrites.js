@@ -10,17 +10,32 @@ export async function writeAlerts(transaction, accountId, statement, values) {
     await publishRecordChanges(transaction, {accountId, collection: 'alerts', ids: rows.map(({id}) => id)});
 }
 
+/**
+ * Runs `statement` in an account transaction for each `account_id` in `rows`.
+ *
+ * @param {(accountId: string, accountRows: object[]) => Array} getValues
+ */
+export async function writeAlertsPerAccount(database, rows, statement, getValues) {
+    const rowsByAccountId = new Map(rows.map((row) => [row.account_id, []]));
+
+    rows.forEach((row) => rowsByAccountId.get(row.account_id).push(row));
+
+    for (const [accountId, accountRows] of rowsByAccountId) {
+        await database.runAccountTransaction(accountId, (transaction) =>
+            writeAlerts(transaction, accountId, statement, getValues(accountId, accountRows)),
+        );
+    }
+}
+
 /** An open alert stays, since it would be raised again, unless a newer player version has superseded it. */
 export async function deleteExpiredAlerts(database, now) {
     const condition = 'coalesce(resolved_at, created_at) < $1 AND (NOT is_open OR available_version <> $2)';
     const values = [new Date(now - ALERT_RETENTION_MS), LATEST_PLAYER_VERSION];
 
-    for (const {accountId} of await database.queryRows(
-        `SELECT DISTINCT account_id AS "accountId" FROM alerts WHERE ${condition}`,
-        values,
-    )) {
-        await database.runAccountTransaction(accountId, (transaction) =>
-            writeAlerts(transaction, accountId, `DELETE FROM alerts WHERE ${condition} AND account_id = $3`, [...values, accountId]),
-        );
-    }
+    await writeAlertsPerAccount(
+        database,
+        await database.queryRows(`SELECT DISTINCT account_id FROM alerts WHERE ${condition}`, values),
+        `DELETE FROM alerts WHERE ${condition} AND account_id = $3`,
+        (accountId) => [...values, accountId],
+    );
 }

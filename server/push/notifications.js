@@ -14,7 +14,8 @@ function selectNotifications(executor, condition, values) {
          JOIN LATERAL (
              SELECT json_agg(alert ORDER BY "screenName") AS alerts FROM (
                  SELECT id, type, screen_id AS "screenId", screen_name AS "screenName", storage_percent AS "storagePercent"
-                 FROM unnest(alert_ids) AS id JOIN alerts USING (id) WHERE is_open AND account_id = users.account_id
+                 FROM unnest(alert_ids) AS alert_id, LATERAL (SELECT * FROM alerts WHERE id = alert_id LIMIT 1) AS alerts
+                 WHERE is_open AND account_id = users.account_id
              ) AS alert
          ) AS open_alerts ON open_alerts.alerts IS NOT NULL
          WHERE ${condition} ORDER BY sequence_number DESC LIMIT ${MAX_PENDING_COUNT}`,
