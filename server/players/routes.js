@@ -1,14 +1,13 @@
 import {BYTES_PER_MEGABYTE, playerRegistrationRequestSchema, playerRegistrationSchema} from '@vitrina/contract';
-import {createRateLimiter} from '../http/rateLimiter.js';
 import {NO_CONTENT_RESPONSE} from '../http/schemas.js';
 import {createRegistration, purgeRegistrations} from './registrations.js';
-import {storeScreenshot} from './screenshots.js';
+import {createScreenshotReceiver} from './screenshots.js';
 
 const MAX_SCREENSHOT_BYTES = 5 * BYTES_PER_MEGABYTE;
 
 export async function registerPlayerRoutes(app, context) {
     const {clock, database, playerHub, scheduler} = context;
-    const screenshotLimiter = createRateLimiter(database, {name: 'screenshots', limit: 120, windowSec: 60});
+    const receiveScreenshot = createScreenshotReceiver(context);
 
     scheduler.addTask('purgePlayerRegistrations', 600_000, () => purgeRegistrations(database, clock.now()));
     app.addHook('onClose', async () => playerHub.flushReports());
@@ -35,8 +34,7 @@ export async function registerPlayerRoutes(app, context) {
             schema: {summary: "Replace the screen's screenshot with the JPEG body", response: NO_CONTENT_RESPONSE},
         },
         async ({player, body}, reply) => {
-            await screenshotLimiter.countEvent(player.screenId);
-            await storeScreenshot(context, player, body);
+            await receiveScreenshot(player, body);
 
             return reply.code(204).send();
         },

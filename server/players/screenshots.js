@@ -1,15 +1,20 @@
 import fs from 'node:fs/promises';
 import {fileTypeFromBuffer} from 'file-type';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import {publishRecordChanges} from '../database/changeBus.js';
 import {ApiError, createValidationError} from '../http/apiError.js';
+import {createRateLimiter} from '../http/rateLimiter.js';
 
 // An 8K panel has 33.2 million pixels.
 const MAX_PIXEL_COUNT = 36_000_000;
-// The long side of the screenshot and of its thumbnail.
-const OUTPUT_SIZES = [1_920, 480];
+const SCREENSHOT_LONG_SIDE = 1_920;
+const THUMBNAIL_LONG_SIDE = 480;
 // An app that has just read a screen can still load the screenshot that it was given.
 const RELEASE_DELAY_MS = 600_000;
+// After a bulk change every player sends a screenshot at once. Half of libuv's four threads stay free to serve media files.
+const CONCURRENCY = 2;
+const MAX_QUEUE_LENGTH = 200;
 
 /** Encoding again proves that the image is complete, and drops all metadata. */
 async function encodeScreenshot(body) {
@@ -23,12 +28,14 @@ async function encodeScreenshot(body) {
             .jpeg({quality: 85})
             .toBuffer();
 
-    return Promise.all(OUTPUT_SIZES.map(encodeImage)).catch(() => {
+    try {
+        return [await encodeImage(SCREENSHOT_LONG_SIDE), await encodeImage(THUMBNAIL_LONG_SIDE)];
+    } catch {
         throw createValidationError([{field: 'body', message: `must be a complete JPEG image of at most ${MAX_PIXEL_COUNT} pixels`}]);
-    });
+    }
 }
 
-export async function storeScreenshot({clock, database, files}, {accountId, screenId}, body) {
+async function storeScreenshot({clock, database, files}, {accountId, screenId}, body) {
     const images = await encodeScreenshot(body);
 
     await files.runWithFiles(async (reserveFile) => {
@@ -60,4 +67,21 @@ export async function storeScreenshot({clock, database, files}, {accountId, scre
             await publishRecordChanges(transaction, {accountId, collection: 'screens', ids: [screenId]});
         });
     });
+}
+
+/** Returns `receiveScreenshot(player, body)`. It throws `rate_limited` while the queue is full, and the player then retries with backoff. */
+export function createScreenshotReceiver(context) {
+    const rateLimiter = createRateLimiter(context.database, {name: 'screenshots', limit: 120, windowSec: 60});
+    const runLimited = pLimit(CONCURRENCY);
+
+    return async (player, body) => {
+        if (runLimited.pendingCount >= MAX_QUEUE_LENGTH) {
+            throw new ApiError('rate_limited', `${MAX_QUEUE_LENGTH} screenshots are already queued; retry in 5 s`, {retryAfterSec: 5});
+        }
+
+        await runLimited(async () => {
+            await rateLimiter.countEvent(player.screenId);
+            await storeScreenshot(context, player, body);
+        });
+    };
 }

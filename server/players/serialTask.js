@@ -1,4 +1,4 @@
-import {setImmediate as waitForNextTick} from 'node:timers/promises';
+import {setImmediate as waitForImmediate} from 'node:timers/promises';
 
 /**
  * Returns a function that requests a run of `execute` and resolves when that run has ended. Runs never overlap, and all requests made before
@@ -12,7 +12,7 @@ export function createSerialTask(execute) {
         if (!isQueued) {
             isQueued = true;
             lastRun = lastRun.then(async () => {
-                await waitForNextTick();
+                await waitForImmediate();
                 isQueued = false;
                 await execute();
             });

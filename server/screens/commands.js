@@ -3,9 +3,10 @@ import {createNotFoundError} from '../http/apiError.js';
 import {getOfflineCutoff, SCREEN_STATUS} from './screenRecords.js';
 
 /**
- * Sends the command `name` to those of `screenIds` that are online. It is not stored, so a player that reconnects cannot run it again.
+ * Sends the command `name` to those of `screenIds` that are online or, except for a restart, pending. It is not stored, so a player that
+ * reconnects cannot run it again.
  *
- * @returns {Promise<{onlineIds: string[], offlineIds: string[]}>}
+ * @returns {Promise<{sentIds: string[], offlineIds: string[]}>}
  */
 export async function sendCommand({clock, database}, {accountId, screenIds, name}) {
     const rows = await database.queryRows(
@@ -14,14 +15,14 @@ export async function sendCommand({clock, database}, {accountId, screenIds, name
     );
     const statusesById = new Map(rows.map(({id, status}) => [id, status]));
     const missingId = screenIds.find((id) => !statusesById.has(id));
-    const isOnline = (id) => statusesById.get(id) === 'online';
-    const onlineIds = screenIds.filter(isOnline);
+    const isReachable = (id) => (name === 'restart' ? statusesById.get(id) === 'online' : statusesById.get(id) !== 'offline');
+    const sentIds = screenIds.filter(isReachable);
 
     if (missingId) {
         throw createNotFoundError('screenId', missingId);
     }
 
-    await publishIds(database, 'playersCommanded', {name, ids: onlineIds});
+    await publishIds(database, 'playersCommanded', {name, ids: sentIds});
 
-    return {onlineIds, offlineIds: screenIds.filter((id) => !isOnline(id))};
+    return {sentIds, offlineIds: screenIds.filter((id) => !isReachable(id))};
 }

@@ -76,9 +76,9 @@ export async function registerScreenRoutes(app, context) {
             },
         },
         async ({session: {accountId}, body}) => {
-            const {onlineIds, offlineIds} = await sendCommand(context, {accountId, screenIds: body.screenIds, name: 'restart'});
+            const {sentIds, offlineIds} = await sendCommand(context, {accountId, screenIds: body.screenIds, name: 'restart'});
 
-            return {restartedScreenIds: onlineIds, offlineScreenIds: offlineIds};
+            return {restartedScreenIds: sentIds, offlineScreenIds: offlineIds};
         },
     );
 

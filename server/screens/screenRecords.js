@@ -32,7 +32,7 @@ const SCREEN_COLUMNS = `
  * @param {Array} [query.values] Numbered from $3.
  * @param {string} [query.statementName] Makes it a prepared statement.
  */
-export async function queryScreens({database, clock, files}, {accountId, clauses, values = [], statementName}) {
+async function queryScreens({database, clock, files}, {accountId, clauses, values = [], statementName}) {
     const screens = await database.queryRows({
         name: statementName,
         text: `SELECT ${SCREEN_COLUMNS} FROM screens JOIN players ON players.screen_id = screens.id WHERE screens.account_id = $1 ${clauses}`,

@@ -5,6 +5,7 @@ import {assertApiError} from '../../testing/apiClient.js';
 import {assertFields} from '../../testing/assertFields.js';
 import {pairTestPlayer} from '../../testing/testPlayer.js';
 import {startTestServer} from '../../testing/testServer.js';
+import {createScreenshotReceiver} from '../screenshots.js';
 
 const server = await startTestServer();
 const operator = await server.createOperator();
@@ -71,6 +72,16 @@ test('each screenshot gets new URLs and a thumbnail without metadata, and its fi
     await operator.delete(path);
     await server.context.scheduler.runTask('deleteUnreferencedFiles');
     assert.deepEqual(await server.storage.listFileKeys(), []);
+});
+
+test('screenshots beyond a queue of 200 are refused', async () => {
+    const receiveScreenshot = createScreenshotReceiver(server.context);
+    const errorCodes = await Promise.all(
+        Array.from({length: 203}, (_, index) => receiveScreenshot({screenId: String(index)}, null).catch(({code}) => code)),
+    );
+
+    assert.deepEqual(errorCodes.slice(0, 200), Array(200).fill('unsupported_media_type'));
+    assert.equal(errorCodes.at(-1), 'rate_limited');
 });
 
 test('the page and its service worker are revalidated, and its assets are immutable', async () => {

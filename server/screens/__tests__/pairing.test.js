@@ -46,6 +46,9 @@ test('a waiting player gets its config at pairing, and is pending until its next
 
     await server.context.scheduler.runTask('flushPlayerReports');
     assert.equal((await operator.get(`/screens/${screen.id}`)).status, 'pending');
+    assertApiError(await operator.request('POST', `/screens/${screen.id}/restart`), 409, 'screen_offline');
+    await operator.post(`/screens/${screen.id}/identify`);
+    await player.takeMessage(({name}) => name === 'identify');
 
     await player.sendHeartbeat();
     assertFields(await waitForScreen(operator, screen.id, (current) => current.status === 'online'), {resolution: '3840x2160'});
