@@ -1,0 +1,25 @@
+import {faClock} from '@fortawesome/free-solid-svg-icons/faClock';
+import {computeTotalDurationSec} from '@vitrina/contract';
+import {useTranslation} from 'react-i18next';
+import {Status, Text} from 'app/components';
+import {useFormatters} from 'app/i18n';
+import {useInactiveReason, useScheduleText} from '../schedule/useScheduleText';
+
+/** "4 items · 1 min 4 s" */
+export function ItemsCaption({items}) {
+    const {t} = useTranslation();
+    const {formatDuration} = useFormatters();
+    const isEmpty = items.length === 0;
+
+    return (
+        <Text variant="caption" color={isEmpty ? 'warningText' : 'textSecondary'}>
+            {isEmpty
+                ? t('playlists.noItems')
+                : `${t('playlists.itemCount', {count: items.length})} · ${formatDuration(computeTotalDurationSec(items))}`}
+        </Text>
+    );
+}
+
+export function ScheduleCaption({schedule}) {
+    return <Status icon={faClock} label={useScheduleText(schedule)} tone={useInactiveReason(schedule) ? 'warning' : 'neutral'} />;
+}

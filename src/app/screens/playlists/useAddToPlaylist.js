@@ -1,0 +1,97 @@
+import {playlistChangesSchema} from '@vitrina/contract';
+import {useTranslation} from 'react-i18next';
+import {v4 as createUuid} from 'uuid';
+import {useErrorToast, useOverlays} from 'app/hooks';
+import {getFieldErrors} from 'app/i18n';
+import {useActions, useRecordGetter} from 'app/store';
+import {usePlaylistNames} from './usePlaylistNames';
+import {NEW_PLAYLIST_ID, usePlaylistPicker} from './usePlaylistPicker';
+
+/** Returns `addToPlaylist(mediaIds)`, which asks for a playlist, resolves to true when the items were added, and never rejects. */
+export function useAddToPlaylist() {
+    const {t} = useTranslation();
+    const {prompt, showToast} = useOverlays();
+    const {createPlaylist, updatePlaylist, deletePlaylist} = useActions();
+    const {suggestNewName} = usePlaylistNames();
+    const showErrorToast = useErrorToast();
+    const pickPlaylist = usePlaylistPicker();
+    const getRecord = useRecordGetter();
+
+    function showAddedToast({name}, count, undo) {
+        showToast({
+            message: t('playlists.addTo.added', {count, name}),
+            action: undo && {label: t('common.undo'), isWrite: true, onPress: () => undo().catch(showErrorToast)},
+        });
+    }
+
+    /** Returns the request form of `items`, or undefined after a toast with the reason why they are invalid. */
+    function parseItems(items) {
+        const parseResult = playlistChangesSchema.safeParse({items});
+
+        if (!parseResult.success) {
+            showToast({message: getFieldErrors(t, parseResult).items, isError: true});
+        }
+
+        return parseResult.data?.items;
+    }
+
+    async function createWithItems(addedItems) {
+        const items = parseItems(addedItems);
+        const idempotencyKey = createUuid();
+        let playlist;
+
+        if (items) {
+            await prompt({
+                title: t('playlists.new'),
+                initialValue: suggestNewName(),
+                confirmLabel: t('common.create'),
+                onSubmit: async (name) => (playlist = await createPlaylist({name, items}, idempotencyKey)),
+            });
+        }
+
+        if (playlist) {
+            showAddedToast(playlist, items.length, () => deletePlaylist(playlist.id));
+        }
+
+        return Boolean(playlist);
+    }
+
+    async function appendItems(playlistId, addedItems) {
+        const {items: previousItems = [], updatedAt} = getRecord('playlists', playlistId) ?? {};
+        const items = parseItems([...previousItems, ...addedItems]);
+
+        if (items) {
+            const playlist = await updatePlaylist(playlistId, {items, updatedAt});
+            const restoreItems = () => updatePlaylist(playlistId, {items: parseItems(previousItems), updatedAt: playlist.updatedAt});
+
+            // An empty playlist cannot be saved, so it cannot be restored.
+            showAddedToast(playlist, addedItems.length, previousItems.length > 0 ? restoreItems : undefined);
+        }
+
+        return Boolean(items);
+    }
+
+    return async function addToPlaylist(mediaIds) {
+        const addedItems = mediaIds.map((mediaId) => ({mediaId}));
+        const playlistId = await pickPlaylist({title: t('playlists.addTo.title'), allowsNew: true});
+
+        if (!playlistId) {
+            return false;
+        }
+
+        if (playlistId === NEW_PLAYLIST_ID) {
+            return createWithItems(addedItems);
+        }
+
+        return (
+            appendItems(playlistId, addedItems)
+                // After a conflict the store holds the newer version, and appending to that one overwrites nothing.
+                .catch((error) => (error.code === 'playlist_conflict' ? appendItems(playlistId, addedItems) : Promise.reject(error)))
+                .catch((error) => {
+                    showErrorToast(error);
+
+                    return false;
+                })
+        );
+    };
+}

@@ -1,0 +1,14 @@
+import {useTranslation} from 'react-i18next';
+import {useStoreContext} from 'app/store/StoreProvider';
+import {findCopyName, findUnusedName} from 'core/playlists/playlistNames';
+
+/** Returns functions that suggest a name that no playlist has. It subscribes to nothing. */
+export function usePlaylistNames() {
+    const {t} = useTranslation();
+    const {getRecords} = useStoreContext().store.collections.playlists;
+
+    return {
+        suggestNewName: () => findUnusedName(getRecords(), (number) => t('playlists.suggestedName', {number})),
+        suggestCopyName: (name) => findCopyName(getRecords(), name, t('playlists.copyLabel')),
+    };
+}

@@ -1,0 +1,77 @@
+import {scheduleSchema} from '@vitrina/contract';
+import isEqual from 'fast-deep-equal/es6';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, Row, Sheet, Stack, Text} from 'app/components';
+import {getFieldErrors} from 'app/i18n';
+import {DEFAULT_SCHEDULE, isUnrestrictedSchedule} from 'core/schedule/weeklySchedule';
+import {DatesField, HoursField} from './ScheduleFields';
+import {useInactiveReason, useScheduleSentence} from './useScheduleText';
+import {WeekdayField} from './WeekdayField';
+import {WeekDiagram} from './WeekDiagram';
+
+function ScheduleSentence({schedule, purpose}) {
+    const {t} = useTranslation();
+    const sentence = useScheduleSentence(schedule, purpose);
+    const inactiveReason = useInactiveReason(schedule);
+
+    return (
+        <Text variant="bodyStrong" color={inactiveReason ? 'warningText' : 'textPrimary'} aria-live="polite" testID="schedule-sentence">
+            {inactiveReason ? `${t(`schedule.editor.${inactiveReason}`)} ${t(`schedule.${purpose}.inactive`)}` : sentence}
+        </Text>
+    );
+}
+
+export function ScheduleEditor({schedule: savedSchedule, purpose, onClose}) {
+    const {t} = useTranslation();
+    const initialSchedule = savedSchedule ?? DEFAULT_SCHEDULE;
+    const [schedule, setSchedule] = useState(initialSchedule);
+    const parseResult = scheduleSchema.safeParse(schedule);
+    const errors = getFieldErrors(t, parseResult);
+    const applyChanges = (changes) => setSchedule((current) => ({...current, ...changes}));
+
+    const footer = (
+        <>
+            {parseResult.success ? (
+                <ScheduleSentence schedule={schedule} purpose={purpose} />
+            ) : (
+                <Text variant="bodyStrong" color="error">
+                    {t(`schedule.editor.invalid.${Object.keys(errors)[0]}`)}
+                </Text>
+            )}
+            <Row wrap gap="sm" align="stretch">
+                {savedSchedule && (
+                    <Button
+                        fill
+                        variant="outline"
+                        label={t(`schedule.${purpose}.remove`)}
+                        onPress={() => onClose(null)}
+                        testID="schedule-remove"
+                    />
+                )}
+                <Button
+                    fill
+                    label={t('common.done')}
+                    disabled={!parseResult.success}
+                    onPress={() => onClose(isUnrestrictedSchedule(schedule) ? null : parseResult.data)}
+                    testID="schedule-done"
+                />
+            </Row>
+        </>
+    );
+
+    return (
+        <Sheet
+            title={t(`schedule.${purpose}.title`)}
+            isDirty={!isEqual(schedule, initialSchedule)}
+            footer={footer}
+            testID="schedule-editor">
+            <Stack gap="lg">
+                <WeekDiagram schedule={schedule} />
+                <WeekdayField days={schedule.days} error={errors.days} onChange={(days) => applyChanges({days})} />
+                <HoursField schedule={schedule} error={errors.endTime} hint={t(`schedule.${purpose}.hint`)} onChange={applyChanges} />
+                <DatesField schedule={schedule} error={errors.startDate ?? errors.endDate} onChange={applyChanges} />
+            </Stack>
+        </Sheet>
+    );
+}

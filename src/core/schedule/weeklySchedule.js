@@ -1,0 +1,74 @@
+import {addCalendarDays, getIsoWeekday, getZonedTime, isOvernightSchedule, parseTimeOfDay} from '@vitrina/contract';
+
+export const MINUTES_PER_DAY = 1_440;
+export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+export const DAY_PRESETS = {everyDay: ISO_WEEKDAYS, weekdays: [1, 2, 3, 4, 5], weekend: [6, 7]};
+export const ALL_DAY_TIMES = {startTime: '00:00', endTime: '24:00'};
+export const DEFAULT_TIMES = {startTime: '09:00', endTime: '17:00'};
+export const DEFAULT_SCHEDULE = {startDate: null, endDate: null, days: ISO_WEEKDAYS, ...DEFAULT_TIMES};
+
+export function getNextWeekday(isoWeekday) {
+    return (isoWeekday % 7) + 1;
+}
+
+export function toggleWeekday(days, isoWeekday) {
+    return ISO_WEEKDAYS.filter((day) => days.includes(day) !== (day === isoWeekday));
+}
+
+export function isAllDaySchedule({startTime, endTime}) {
+    return startTime === ALL_DAY_TIMES.startTime && endTime === ALL_DAY_TIMES.endTime;
+}
+
+export function isDailySchedule({days}) {
+    return days.length === ISO_WEEKDAYS.length;
+}
+
+/** True when `schedule` is active at every instant, as a null one is. */
+export function isUnrestrictedSchedule(schedule) {
+    return isAllDaySchedule(schedule) && isDailySchedule(schedule) && !schedule.startDate && !schedule.endDate;
+}
+
+/** Splits sorted `days` into runs of consecutive ones: [1, 2, 3, 6] gives [[1, 2, 3], [6]]. */
+export function groupConsecutiveDays(days) {
+    const runs = [];
+
+    days.forEach((day) => (days.includes(day - 1) ? runs.at(-1).push(day) : runs.push([day])));
+
+    return runs;
+}
+
+/** Returns the `{startMinute, endMinute}` ranges in which `schedule` is active on `isoWeekday`, ignoring its dates. */
+export function listWeekdayRanges(schedule, isoWeekday) {
+    const startMinute = parseTimeOfDay(schedule.startTime);
+    const endMinute = parseTimeOfDay(schedule.endTime);
+    const isOvernight = isOvernightSchedule(schedule);
+
+    return [
+        isOvernight && schedule.days.map(getNextWeekday).includes(isoWeekday) && {startMinute: 0, endMinute},
+        schedule.days.includes(isoWeekday) && {startMinute, endMinute: isOvernight ? MINUTES_PER_DAY : endMinute},
+    ].filter((range) => range && range.startMinute < range.endMinute);
+}
+
+/**
+ * Returns why `schedule` is never active from `instant` on, or null when it is or will be.
+ *
+ * @returns {'noMatchingDay' | 'ended' | null}
+ */
+export function getInactiveReason(schedule, instant, timeZone) {
+    if (!schedule?.endDate) {
+        return null;
+    }
+
+    const lastStartDate = ISO_WEEKDAYS.map((_, dayOffset) => addCalendarDays(schedule.endDate, -dayOffset)).find(
+        (date) => date >= (schedule.startDate ?? date) && schedule.days.includes(getIsoWeekday(date)),
+    );
+
+    if (!lastStartDate) {
+        return 'noMatchingDay';
+    }
+
+    const lastEndDate = addCalendarDays(lastStartDate, isOvernightSchedule(schedule) ? 1 : 0);
+    const {date, minuteOfDay} = getZonedTime(instant, timeZone);
+
+    return date > lastEndDate || (date === lastEndDate && minuteOfDay >= parseTimeOfDay(schedule.endTime)) ? 'ended' : null;
+}
