@@ -1,6 +1,8 @@
 // `npm run dev [-- --debug]`: the database, the server, the seed data, the simulated players and the preview.
 
 import {execSync} from 'node:child_process';
+import {existsSync} from 'node:fs';
+import path from 'node:path';
 import {parseArgs} from 'node:util';
 import {loadEnvironmentFile} from '../server/config.js';
 import {startServer} from '../server/startServer.js';
@@ -39,12 +41,24 @@ async function shutDown(exitCode) {
     process.exit(exitCode);
 }
 
+async function assertFilesArePresent({config, database}) {
+    const rows = await database.queryRows('SELECT rendition_key FROM media WHERE rendition_key IS NOT NULL LIMIT 10');
+
+    if (rows.length > 0 && !rows.some((row) => existsSync(path.join(config.mediaDirectory, row.rendition_key)))) {
+        throw new Error(
+            `The database was seeded with another media directory than ${config.mediaDirectory}.\n` +
+                'Set MEDIA_DIRECTORY to that one, or drop the database to have it seeded again.',
+        );
+    }
+}
+
 /** Resolves to whether the database holds the seed. */
 async function startSeededData({url, publicUrl, context}) {
     const server = {url, publicUrl, database: context.database};
     const isSeeded = await seedDatabase(server, (step) => console.log(`Seed: ${step}`));
 
     if (isSeeded) {
+        await assertFilesArePresent(context);
         registerService(await startSimulatedPlayers(server));
     }
 

@@ -10,7 +10,7 @@ export function PlayerCard({playerUrl}) {
     return (
         <Card title="Player" action={<a href={playerUrl}>Open the player alone</a>}>
             <div className="tv" data-portrait={mountingDegrees % 180 !== 0} style={{rotate: `${-mountingDegrees}deg`}}>
-                <iframe src={playerUrl} title="The player" allow="autoplay" />
+                <iframe src={playerUrl} title="The player" allow="autoplay; screen-wake-lock" />
             </div>
             <Row label="Mounting" description="Turns the TV anticlockwise">
                 <Choice options={MOUNTING_OPTIONS} value={mountingDegrees} onChange={setMountingDegrees} />

@@ -54,11 +54,16 @@ async function seedLowStorageAccount(server) {
 
 /** A seed first creates the schema `dev` and last the table in it, so a schema without the table marks an interrupted one. */
 async function deleteInterruptedSeed(database) {
-    await database.query(
-        `DELETE FROM accounts WHERE id IN (SELECT account_id FROM users WHERE email = ANY($1))
+    const {accountIds} = await database.queryRow(
+        `SELECT array_agg(account_id) AS "accountIds" FROM users WHERE email = ANY($1)
          AND to_regnamespace('dev') IS NOT NULL AND to_regclass('dev.simulated_players') IS NULL`,
         [Object.values(TEST_LOGINS).map((login) => login.email)],
     );
+
+    // Playlist items refer to media, and alerts to screens, without a cascade.
+    await database.query('DELETE FROM screens WHERE account_id = ANY($1)', [accountIds]);
+    await database.query('DELETE FROM playlists WHERE account_id = ANY($1)', [accountIds]);
+    await database.query('DELETE FROM accounts WHERE id = ANY($1)', [accountIds]);
 }
 
 /**

@@ -40,9 +40,9 @@ export async function seedPlays(database, screens, now) {
     for (let dayIndex = 0; dayIndex < DAY_COUNT; dayIndex += 1) {
         const {date} = getZonedTime(dayInstant, TIME_ZONE);
         const {startMs, endMs} = getZonedDayBounds(dayInstant, TIME_ZONE);
-        const earlyShutdownMs =
-            (EARLY_SHUTDOWN_MINUTES[getIsoWeekday(date) - 1] + getRandom() * MAX_SHUTDOWN_JITTER_MINUTES) * MS_PER_MINUTE;
         const batches = screens.map((screen) => {
+            const earlyShutdownMs =
+                (EARLY_SHUTDOWN_MINUTES[getIsoWeekday(date) - 1] + getRandom() * MAX_SHUTDOWN_JITTER_MINUTES) * MS_PER_MINUTE;
             const lastSeenMs = now - (screen.offlineMinutes ?? 0) * MS_PER_MINUTE;
 
             return {

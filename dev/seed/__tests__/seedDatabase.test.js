@@ -32,7 +32,7 @@ describe('a seed that follows an interrupted one', () => {
 
     before(async () => {
         await assert.rejects(
-            seedDatabase(server, () => assert.fail('interrupted')),
+            seedDatabase(server, (step) => assert.doesNotMatch(step, /plays/, 'interrupted')),
             /interrupted/,
         );
         await seedDatabase(server);

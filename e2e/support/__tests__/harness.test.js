@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import sharp from 'sharp';
 import {waitUntil} from '../../../server/testing/waitUntil.js';
 import {setUpHarness} from '../setUpHarness.js';
 
@@ -51,6 +52,67 @@ test('the camera returns a photo, a video or a cancellation', async () => {
     assert.deepEqual(await operateCamera('takePhoto', ['Take photo']), ['picked', 'image']);
     assert.deepEqual(await operateCamera('recordVideo', ['Start recording', 'Stop recording']), ['picked', 'video']);
     assert.deepEqual(await operateCamera('takePhoto', ['Cancel']), ['cancelled', undefined]);
+});
+
+test('a list refreshes when it is pulled down by mouse and by touch', async () => {
+    const phone = await harness.openApp({user: operator, hasTouch: true});
+    const cdpSession = await phone.context.newCDPSession(phone.page);
+    const indicator = phone.getByTestId('refresh-indicator');
+
+    async function pullByTouch() {
+        await cdpSession.send('Input.dispatchTouchEvent', {type: 'touchStart', touchPoints: [{x: 8, y: 200}]});
+        await cdpSession.send('Input.dispatchTouchEvent', {type: 'touchMove', touchPoints: [{x: 8, y: 360}]});
+        await indicator.waitFor();
+        await cdpSession.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
+    }
+
+    await phone.getByTestId('refresh-control').waitFor();
+    await phone.page.waitForLoadState('networkidle');
+
+    for (const pullList of [phone.pullToRefresh, pullByTouch]) {
+        await Promise.all([phone.page.waitForRequest('**/dashboard'), pullList()]);
+        await indicator.waitFor({state: 'detached'});
+    }
+});
+
+test('a chosen file survives a relaunch and uploads with progress', async () => {
+    const buffer = await sharp({create: {width: 8, height: 8, channels: 3, background: 'red'}})
+        .png()
+        .toBuffer();
+    const importChosenFile = async () => {
+        const {fileStore, mediaPicker} = window.standIns.adapters;
+
+        return fileStore.importFile((await mediaPicker.pickFromLibrary({allowsMultiple: false})).files[0]);
+    };
+
+    page.once('filechooser', (fileChooser) => fileChooser.setFiles({name: 'a.png', mimeType: 'image/png', buffer}));
+    await app.relaunch();
+
+    const fileId = await page.evaluate(importChosenFile);
+
+    await app.relaunch();
+
+    const {bodyText, progress} = await page.evaluate(
+        async (request) => {
+            const result = {};
+            const onProgress = (latestProgress) => (result.progress = latestProgress);
+
+            return Object.assign(
+                result,
+                await window.standIns.adapters.fileUploader.uploadFile({...request, onProgress, signal: new AbortController().signal}),
+            );
+        },
+        {
+            fileId,
+            url: `${harness.server.url}/media`,
+            method: 'POST',
+            headers: {authorization: `Bearer ${operator.token}`},
+            fields: {name: 'ședință'},
+        },
+    );
+    const {name, sizeBytes} = JSON.parse(bodyText);
+
+    assert.deepEqual([name, sizeBytes, progress.sentBytes], ['ședință', buffer.length, progress.totalBytes]);
 });
 
 test('collects console errors and uncaught exceptions, but not refused requests', async () => {
