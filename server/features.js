@@ -14,6 +14,7 @@ import {registerReportRoutes} from './reports/routes.js';
 import {registerScreenRoutes} from './screens/routes.js';
 import {registerSignupRoutes} from './signup/routes.js';
 import {registerSystemRoutes} from './system/routes.js';
+import {registerWebPageRoutes} from './webPages/routes.js';
 
 /** Fastify plugins. Each receives the server's context as its options. */
 export const FEATURES = [
@@ -33,4 +34,5 @@ export const FEATURES = [
     registerScreenRoutes,
     registerSignupRoutes,
     registerSystemRoutes,
+    registerWebPageRoutes,
 ];

@@ -1,6 +1,7 @@
 import {readFolder} from '../folders/folders.js';
 import {ApiError, createValidationError} from '../http/apiError.js';
 import {listPlaylistsUsingMedia} from '../playlists/mediaUsage.js';
+import {prepareWebPageChanges} from '../webPages/webPageEdits.js';
 import {enqueueConversion} from './conversion/conversionState.js';
 import {applyOperationOnce} from './mediaOperations.js';
 import {deleteMediaRow, readMediaRow, updateMediaRow} from './mediaRows.js';
@@ -24,8 +25,7 @@ export function updateMedia(context, scope, changes) {
         return updateMediaRow(transaction, context, row, {
             name: changes.name,
             folder_id: changes.folderId,
-            page_url: changes.url,
-            hide_overlays: changes.hideOverlays,
+            ...(await prepareWebPageChanges(transaction, context, row, changes)),
         });
     });
 }

@@ -8,11 +8,13 @@ import {
     mediaRotationSchema,
     mediaTypeSchema,
     pageQuerySchema,
+    webPageRequestSchema,
 } from '@vitrina/contract';
 import {z} from 'zod';
 import {readFolder} from '../folders/folders.js';
 import {createRecordId} from '../http/idempotency.js';
 import {idempotencyHeadersSchema, NO_CONTENT_RESPONSE} from '../http/schemas.js';
+import {createWebPage} from '../webPages/webPageEdits.js';
 import {registerConversionJobs} from './conversion/conversionJobs.js';
 import {deleteMedia, rotateMedia, updateMedia} from './mediaEdits.js';
 import {formatMediaItem, listMediaItems, readMediaItems} from './mediaItems.js';
@@ -55,13 +57,20 @@ export async function registerMediaRoutes(app, context) {
         {
             onSend: drainRequest,
             schema: {
-                summary: 'Upload an image or a video',
-                description: 'The body is multipart/form-data: the optional fields `name` and `folderId`, then the part `file`.',
+                summary: 'Upload an image or a video, or add a web page',
+                description:
+                    'A web page is JSON. A file is multipart/form-data: the optional fields `name` and `folderId`, then the part `file`.',
+                // A multipart request has no parsed body.
+                body: webPageRequestSchema.nullable(),
                 headers: idempotencyHeadersSchema,
                 response: {201: mediaItemSchema},
             },
         },
-        async (request, reply) => reply.code(201).send(formatMediaItem(await uploadMedia(context, request), files)),
+        async (request, reply) => {
+            const createMedia = request.body ? createWebPage : uploadMedia;
+
+            return reply.code(201).send(formatMediaItem(await createMedia(context, request), files));
+        },
     );
 
     app.get('/media/:id', {schema: {...ITEM_ROUTE_SCHEMA, summary: 'One media item'}}, async (request) =>

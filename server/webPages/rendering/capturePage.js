@@ -1,0 +1,109 @@
+import {OVERLAY_HIDING_SCRIPT} from '@vitrina/contract';
+import {ConversionError} from '../../media/conversion/conversionError.js';
+import {blockAds} from './adBlocking.js';
+import {CONSENT_REJECTION_SCRIPT} from './consentRejection.js';
+import {isFramingAllowed} from './framing.js';
+
+// A page with a stalled or endless request is captured as it is after these.
+const LOAD_STATE_TIMEOUTS_MS = {load: 10_000, networkidle: 3_000};
+// For content and dialogs that a page adds on a timer.
+const SETTLE_DELAY_MS = 2_000;
+const MAX_CAPTURE_ATTEMPTS = 3;
+
+/** Returns an array that collects the main frame's requests, including those of HTTP redirects and of scripts that navigate. */
+function trackNavigations(page) {
+    const requests = [];
+
+    page.on('request', (request) => request.isNavigationRequest() && request.frame() === page.mainFrame() && requests.push(request));
+
+    return requests;
+}
+
+function getNetworkFailureCode(errorText, isBlocked) {
+    if (isBlocked) {
+        return 'page_address_blocked';
+    }
+
+    return errorText.includes('ERR_CERT_') ? 'page_certificate_invalid' : 'page_unreachable';
+}
+
+/** Messages name only the host, because the rest of a URL can hold a secret. */
+async function assertPageLoaded(request, blockedHosts) {
+    const response = await request.response();
+    const {hostname} = new URL(request.url());
+
+    if (!response) {
+        const errorText = request.failure()?.errorText ?? 'no response';
+
+        throw new ConversionError(getNetworkFailureCode(errorText, blockedHosts.has(hostname)), `Loading ${hostname} failed: ${errorText}`);
+    }
+
+    if (response.status() >= 400) {
+        throw new ConversionError('page_http_error', `${hostname} responded with status ${response.status()}`);
+    }
+}
+
+/** A browser applies the framing headers to each document, but not to a redirect. It refuses any http URL as mixed content. */
+async function isNavigationFrameable(request) {
+    const response = await request.response();
+    const isDocument = response !== null && request.redirectedTo() === null;
+
+    return request.url().startsWith('https:') && (!isDocument || isFramingAllowed(await response.allHeaders()));
+}
+
+async function waitUntilSettled(page) {
+    await page.waitForLoadState('domcontentloaded');
+
+    const waitForResources = async () => {
+        for (const [state, timeout] of Object.entries(LOAD_STATE_TIMEOUTS_MS)) {
+            await Promise.allSettled([page.waitForLoadState(state, {timeout})]);
+        }
+    };
+
+    await Promise.all([waitForResources(), page.waitForTimeout(SETTLE_DELAY_MS)]);
+}
+
+/** Loads `url` in the blank `page`, and resolves to `{image, isFrameable}`. `image` is a PNG. */
+export async function capturePage(page, {url, hideOverlays, blockedHosts}) {
+    const navigations = trackNavigations(page);
+    const hideBlockedAds = hideOverlays && (await blockAds(page));
+
+    async function captureDocument() {
+        await waitUntilSettled(page);
+        await assertPageLoaded(navigations.at(-1), blockedHosts);
+
+        // This follows the delay, because autoconsent rejects only a dialog that is visible.
+        if (hideOverlays) {
+            await hideBlockedAds();
+            await page.evaluate(OVERLAY_HIDING_SCRIPT);
+        }
+
+        return page.screenshot({animations: 'disabled'});
+    }
+
+    if (hideOverlays) {
+        await page.addInitScript(CONSENT_REJECTION_SCRIPT);
+    }
+
+    const [navigation] = await Promise.allSettled([page.goto(url, {waitUntil: 'commit'})]);
+
+    if (navigations.length > 0) {
+        await assertPageLoaded(navigations.at(-1), blockedHosts);
+    }
+
+    if (navigation.status === 'rejected') {
+        throw new ConversionError('page_unreachable', 'url does not lead to a document that Chromium can display');
+    }
+
+    // A page can navigate while it is captured, as many do after a rejection.
+    for (let attemptCount = 1; ; attemptCount++) {
+        const navigationCount = navigations.length;
+        const imagePromise = captureDocument();
+
+        await Promise.allSettled([imagePromise]);
+
+        if (navigations.length === navigationCount || attemptCount === MAX_CAPTURE_ATTEMPTS) {
+            return {image: await imagePromise, isFrameable: (await Promise.all(navigations.map(isNavigationFrameable))).every(Boolean)};
+        }
+    }
+}

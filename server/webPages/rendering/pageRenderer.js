@@ -1,0 +1,70 @@
+import {addAbortListener} from 'node:events';
+import {ConversionError} from '../../media/conversion/conversionError.js';
+import {createBrowserPool} from './browserPool.js';
+import {capturePage} from './capturePage.js';
+import {startFilteringProxy} from './filteringProxy.js';
+
+const VIEWPORTS = [
+    {width: 1_920, height: 1_080},
+    {width: 1_080, height: 1_920},
+];
+
+/** Each capture has a browser context of its own, so no cookie or cache entry outlives it. Aborting `signal` closes the context. */
+async function captureInNewContext(browser, {proxy, viewport, signal, locale, timeZone, ...page}) {
+    const browserContext = await browser.newContext({
+        // Without this rule, Chromium bypasses a proxy for loopback and link-local addresses.
+        proxy: {server: proxy.url, bypass: '<-loopback>'},
+        viewport,
+        locale,
+        timezoneId: timeZone,
+        acceptDownloads: false,
+        serviceWorkers: 'block',
+        reducedMotion: 'reduce',
+    });
+
+    addAbortListener(signal, () => Promise.allSettled([browserContext.close()]));
+    browserContext.setDefaultTimeout(0);
+
+    return capturePage(await browserContext.newPage(), {...page, blockedHosts: proxy.blockedHosts});
+}
+
+export function createPageRenderer({chromiumPath, webPageAllowedHosts}) {
+    const browserPool = createBrowserPool(chromiumPath);
+
+    async function renderInBrowser(browser, {timeoutMs, ...page}) {
+        const proxy = await startFilteringProxy(webPageAllowedHosts);
+        const controller = new AbortController();
+        const {signal} = controller;
+        const timer = setTimeout(
+            () => controller.abort(new ConversionError('page_timeout', `The render exceeded ${timeoutMs} ms`)),
+            timeoutMs,
+        );
+
+        try {
+            const [landscape, portrait] = await Promise.all(
+                VIEWPORTS.map((viewport) => captureInNewContext(browser, {...page, proxy, viewport, signal})),
+            );
+
+            return {landscape: landscape.image, portrait: portrait.image, isFrameable: landscape.isFrameable && portrait.isFrameable};
+        } catch (error) {
+            throw signal.aborted ? signal.reason : error;
+        } finally {
+            clearTimeout(timer);
+            controller.abort();
+            proxy.stop();
+        }
+    }
+
+    return {
+        /** Closes Chromium, which rejects the renders in progress. */
+        stop: browserPool.stop,
+
+        /**
+         * Rejects with a ConversionError when the cause is the page or the installation.
+         *
+         * @param {{url: string, hideOverlays: boolean, timeoutMs: number, locale?: string, timeZone?: string}} page
+         * @returns {Promise<{landscape: Buffer, portrait: Buffer, isFrameable: boolean}>} The images are PNG.
+         */
+        renderPage: (page) => browserPool.runWithBrowser((browser) => renderInBrowser(browser, page)),
+    };
+}
