@@ -1,0 +1,88 @@
+import {faEllipsisVertical} from '@fortawesome/free-solid-svg-icons/faEllipsisVertical';
+import {faFolder} from '@fortawesome/free-solid-svg-icons/faFolder';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Card, Icon, IconButton, IconTile, ListRow, Row, Text} from 'app/components';
+import {useRecord} from 'app/store';
+import {SPACING} from 'app/theme';
+import {FolderLocation} from './FolderLocation';
+
+export function FolderOptionsButton({folder, onShowOptions, style}) {
+    const {t} = useTranslation();
+
+    return (
+        <IconButton
+            icon={faEllipsisVertical}
+            size={16}
+            color="textSecondary"
+            label={t('media.folders.options', {name: folder.name})}
+            onPress={() => onShowOptions(folder)}
+            style={style}
+            testID={`folder-options-${folder.id}`}
+        />
+    );
+}
+
+/** A folder as a card of the grid or a row of the list. Without `onShowOptions` it has no options button. */
+export function FolderCell({folderId, itemCount, isGrid, showsLocation, onOpen, onShowOptions}) {
+    const {t} = useTranslation();
+    const folder = useRecord('folders', folderId);
+
+    if (!folder) {
+        return null;
+    }
+
+    const countText = itemCount ? t('media.itemCount', {count: itemCount}) : t('media.folders.empty');
+    const location = showsLocation && <FolderLocation folderId={folder.parentId} />;
+    const optionsButton = onShowOptions && (
+        <FolderOptionsButton folder={folder} onShowOptions={onShowOptions} style={isGrid && styles.cardOptions} />
+    );
+    const pressProps = {
+        onPress: () => onOpen(folderId),
+        onLongPress: onShowOptions && (() => onShowOptions(folder)),
+        testID: `folder-${folderId}`,
+    };
+
+    if (!isGrid) {
+        return (
+            <ListRow
+                strong
+                {...pressProps}
+                label={folder.name}
+                description={countText}
+                numberOfLines={2}
+                leading={<IconTile icon={faFolder} />}
+                actions={optionsButton}
+                chevron={optionsButton ? 'none' : 'right'}>
+                {location}
+            </ListRow>
+        );
+    }
+
+    return (
+        <View>
+            <Card {...pressProps} padded={false} style={[styles.card, optionsButton && styles.cardWithOptions]}>
+                <Row gap="sm">
+                    <Icon icon={faFolder} size={20} color="accent" />
+                    <View style={styles.texts}>
+                        <Text variant="bodyStrong" numberOfLines={1}>
+                            {folder.name}
+                        </Text>
+                        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+                            {countText}
+                        </Text>
+                    </View>
+                </Row>
+                {location}
+            </Card>
+            {optionsButton}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: {paddingHorizontal: SPACING.md, paddingVertical: 10},
+    cardWithOptions: {paddingRight: SPACING.xl},
+    cardOptions: {position: 'absolute', right: 0, height: '100%', alignItems: 'flex-end', paddingRight: SPACING.sm},
+    texts: {flex: 1},
+});

@@ -1,0 +1,99 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {CheckMark, ListRow, Row, Status, Text, Touchable} from 'app/components';
+import {useFormatters} from 'app/i18n';
+import {useRecord} from 'app/store';
+import {createUseStyles, RADII, SPACING} from 'app/theme';
+import {getMediaState} from 'core/media/mediaState';
+import {MediaThumbnail} from '../MediaThumbnail';
+import {FolderLocation} from './FolderLocation';
+
+function MediaTile({media, markProps, highlighted, showsSize, children, ...touchableProps}) {
+    const styles = useStyles();
+    const {formatBytes} = useFormatters();
+
+    return (
+        <Touchable {...touchableProps} aria-current={highlighted}>
+            <MediaThumbnail media={media} size="fill">
+                {(highlighted || markProps?.checked) && <View style={[StyleSheet.absoluteFill, styles.outline]} />}
+                {markProps && <CheckMark {...markProps} style={styles.mark} />}
+            </MediaThumbnail>
+            <Row gap="sm" justify="space-between" style={styles.caption}>
+                <Text variant="caption" numberOfLines={1}>
+                    {media.name}
+                </Text>
+                {showsSize && (
+                    <Text variant="captionStrong" style={styles.size}>
+                        {formatBytes(media.sizeBytes)}
+                    </Text>
+                )}
+            </Row>
+            {children}
+        </Touchable>
+    );
+}
+
+function MediaRow({media, markProps, children, ...rowProps}) {
+    const {t} = useTranslation();
+    const {formatBytes, formatDate} = useFormatters();
+    const state = getMediaState(media);
+    const facts = [t(`media.types.${media.type}`), media.sizeBytes > 0 && formatBytes(media.sizeBytes), formatDate(media.uploadedAt)];
+
+    return (
+        <ListRow
+            strong
+            {...rowProps}
+            label={media.name}
+            description={facts.filter(Boolean).join(' · ')}
+            numberOfLines={2}
+            leading={<MediaThumbnail media={media} />}
+            trailing={markProps && <CheckMark {...markProps} />}
+            chevron={markProps ? 'none' : 'right'}>
+            {state !== 'ready' && <Status label={t(`media.states.${state}`)} tone={state === 'failed' ? 'error' : 'info'} />}
+            {children}
+        </ListRow>
+    );
+}
+
+/**
+ * A media item as a tile of the grid or a row of the list. It subscribes to its own record.
+ *
+ * @param {{choiceRole?: 'checkbox' | 'radio', checked?: boolean, onPress: (id: string) => void, onLongPress?: (id: string) => void}} props
+ */
+export const MediaCell = memo(function SubscribedMediaCell({
+    mediaId,
+    isGrid,
+    choiceRole,
+    checked,
+    highlighted,
+    showsLocation,
+    showsSize,
+    onPress,
+    onLongPress,
+}) {
+    const media = useRecord('media', mediaId);
+
+    if (!media) {
+        return null;
+    }
+
+    const cellProps = {
+        ...(choiceRole && {role: choiceRole, 'aria-checked': checked, markProps: {checked, radio: choiceRole === 'radio'}}),
+        media,
+        highlighted,
+        onPress: () => onPress(mediaId),
+        onLongPress: onLongPress && (() => onLongPress(mediaId)),
+        testID: `media-item-${mediaId}`,
+        children: showsLocation && <FolderLocation folderId={media.folderId} />,
+    };
+
+    return isGrid ? <MediaTile {...cellProps} showsSize={showsSize} /> : <MediaRow {...cellProps} />;
+});
+
+const useStyles = createUseStyles((colors) => ({
+    outline: {borderWidth: 3, borderColor: colors.accent, borderRadius: RADII.thumbnail, boxShadow: `inset 0 0 0 2px ${colors.surface}`},
+    mark: {position: 'absolute', top: SPACING.sm, right: SPACING.sm, boxShadow: `0 0 0 1.5px ${colors.surface}`},
+    caption: {paddingTop: SPACING.xs},
+    size: {flexShrink: 0},
+}));

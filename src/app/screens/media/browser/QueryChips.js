@@ -1,0 +1,56 @@
+import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
+import {mediaTypeSchema} from '@vitrina/contract';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Button, Chip, Row} from 'app/components';
+import {useOverlays} from 'app/hooks';
+import {SPACING} from 'app/theme';
+import {SORT_NAMES} from 'core/media/libraryQuery';
+
+const TYPE_FILTERS = ['all', ...mediaTypeSchema.options];
+
+/** `name` is the group of translations that holds the sheet's title and a label for each of `values`. */
+function OptionChip({name, values, value, onChange, ...chipProps}) {
+    const {t} = useTranslation();
+    const {pickOption} = useOverlays();
+    const getText = (key) => t(`media.${name}.${key}`);
+
+    async function chooseValue() {
+        const options = values.map((optionValue) => ({value: optionValue, label: getText(optionValue)}));
+
+        onChange((await pickOption({title: getText('title'), options, selectedValue: value})) ?? value);
+    }
+
+    return (
+        <Chip
+            {...chipProps}
+            label={getText(value)}
+            aria-label={`${getText('title')}: ${getText(value)}`}
+            trailingIcon={faChevronDown}
+            onPress={chooseValue}
+        />
+    );
+}
+
+/** The type filter and the sort order. `action` holds the props of a link Button at the end of the row. */
+export function QueryChips({query, onChangeQuery, action}) {
+    return (
+        <Row wrap gap="none" style={styles.row}>
+            <OptionChip
+                name="typeFilter"
+                values={TYPE_FILTERS}
+                value={query.type}
+                tone={query.type === 'all' ? undefined : 'info'}
+                onChange={(type) => onChangeQuery({type})}
+                testID="media-type-filter"
+            />
+            <OptionChip name="sort" values={SORT_NAMES} value={query.sort} onChange={(sort) => onChangeQuery({sort})} testID="media-sort" />
+            {action && <Button variant="link" {...action} style={styles.action} />}
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {columnGap: SPACING.sm, marginBottom: -SPACING.xs, marginRight: -SPACING.sm},
+    action: {marginLeft: 'auto'},
+});

@@ -1,0 +1,33 @@
+import {useTranslation} from 'react-i18next';
+import {v4 as createUuid, v5 as deriveUuid} from 'uuid';
+import {useErrorToast, useOverlays} from 'app/hooks';
+import {useActions} from 'app/store';
+import {findParentError} from 'core/media/folderTree';
+import {useFolderTree} from './browser/useFolderTree';
+
+/** Returns `promptNewFolder(parentId)`, which asks for a name and resolves to the new folder, or to undefined. */
+export function useCreateFolder() {
+    const {t} = useTranslation();
+    const {prompt} = useOverlays();
+    const {createFolder} = useActions();
+    const showErrorToast = useErrorToast();
+    const tree = useFolderTree();
+
+    return async function promptNewFolder(parentId) {
+        const parentError = findParentError(tree, parentId);
+        const promptId = createUuid();
+        let folder;
+
+        if (parentError) {
+            showErrorToast(parentError);
+        } else {
+            await prompt({
+                title: t('media.folders.new'),
+                confirmLabel: t('common.create'),
+                onSubmit: async (name) => (folder = await createFolder({name, parentId}, deriveUuid(name, promptId))),
+            });
+        }
+
+        return folder;
+    };
+}

@@ -1,0 +1,84 @@
+import {createSearchMatcher} from '@vitrina/contract';
+import {getFolderTree} from 'core/media/folderTree';
+import {getSearchText} from 'core/sync/recordKeys';
+
+/**
+ * @typedef {object} LibraryQuery
+ * @property {?string} folderId
+ * @property {string} searchText
+ * @property {'all' | 'image' | 'video' | 'webpage'} type
+ * @property {'newest' | 'oldest' | 'name' | 'size'} sort
+ * @property {string} [excludedStatus] Omits the items with this `status`.
+ */
+
+// The store's lists are already in name order.
+const SORT_ORDERS = {
+    newest: {field: 'uploadedAt', direction: -1},
+    oldest: {field: 'uploadedAt', direction: 1},
+    name: null,
+    size: {field: 'sizeBytes', direction: -1},
+};
+
+export const SORT_NAMES = Object.keys(SORT_ORDERS);
+export const DEFAULT_QUERY = {folderId: null, searchText: '', type: 'all', sort: 'newest'};
+
+/** A search covers every folder. A type filter or the order by size covers the open folder with its descendants. */
+export function getQueryScope({searchText, type, sort}) {
+    if (searchText.trim() !== '') {
+        return 'library';
+    }
+
+    return type !== 'all' || sort === 'size' ? 'subtree' : 'folder';
+}
+
+function selectScope(folders, query) {
+    const tree = getFolderTree(folders);
+
+    switch (getQueryScope(query)) {
+        case 'library': {
+            const matchesText = createSearchMatcher(query.searchText);
+            const isInScope = (record) => matchesText(getSearchText(record));
+
+            return {scopeFolders: query.type === 'all' ? folders.filter(isInScope) : [], isInScope};
+        }
+        case 'subtree': {
+            const folderIds = new Set(tree.listSubtreeLevels(query.folderId).flat());
+
+            return {scopeFolders: [], isInScope: ({folderId}) => folderIds.has(folderId)};
+        }
+        default:
+            return {scopeFolders: tree.listChildren(query.folderId), isInScope: ({folderId}) => folderId === query.folderId};
+    }
+}
+
+/**
+ * Returns the matches of `query` in linear time. The result stays equal while no change affects membership or order, so a caller can skip
+ * `sortMatches` for such changes.
+ */
+export function findMatches(folders, mediaItems, query) {
+    const {scopeFolders, isInScope} = selectScope(folders, query);
+    const matches = mediaItems.filter(
+        (media) => (query.type === 'all' || media.type === query.type) && media.status !== query.excludedStatus && isInScope(media),
+    );
+    const order = SORT_ORDERS[query.sort];
+
+    return {
+        folderIds: scopeFolders.map(({id}) => id),
+        mediaIds: matches.map(({id}) => id),
+        order: order && {keys: matches.map((media) => media[order.field]), direction: order.direction},
+    };
+}
+
+/** Returns the media ids of a result of `findMatches` in the query's order. Equal keys stay in name order. */
+export function sortMatches({mediaIds, order}) {
+    if (!order) {
+        return mediaIds;
+    }
+
+    const {keys, direction} = order;
+    const compareIndexes = (left, right) => direction * ((keys[left] > keys[right]) - (keys[left] < keys[right])) || left - right;
+
+    return Array.from(mediaIds.keys())
+        .sort(compareIndexes)
+        .map((index) => mediaIds[index]);
+}
