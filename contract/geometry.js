@@ -25,6 +25,13 @@ export function computeViewportSize(panelSize, rotation) {
     return rotation % 180 === 0 ? {width: panelSize.width, height: panelSize.height} : {width: panelSize.height, height: panelSize.width};
 }
 
+/** Returns the orientation of the rotated viewport, which is also the key of a web page's `snapshotUrls`. */
+export function getOrientation({panelSize, rotation}) {
+    const {width, height} = computeViewportSize(panelSize, rotation);
+
+    return height > width ? 'portrait' : 'landscape';
+}
+
 /** Returns the content's rectangle in viewport coordinates, before the viewport is rotated onto the panel. */
 export function computeContentRect({contentSize, panelSize, rotation, resizeMode}) {
     const viewport = computeViewportSize(panelSize, rotation);

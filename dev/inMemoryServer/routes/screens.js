@@ -5,7 +5,7 @@ import {HttpError, parseInput} from '../httpError.js';
 /** Raises `configVersion`. No player runs here, so a test sets `appliedConfigVersion` itself. */
 export function configureScreen(database, id, changes) {
     return database.updateRecord('screens', id, {
-        ...(changes.playlistId && {contentOverride: null}),
+        ...(changes.playlistId !== undefined && {contentOverride: null}),
         ...changes,
         configVersion: database.getRecord('screens', id).configVersion + 1,
         configChangedAt: getCurrentInstant(),

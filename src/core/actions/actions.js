@@ -10,7 +10,7 @@ function createScreenActions(store) {
     const {api} = store;
     const writer = createRecordWriter(store, 'screens');
     // Choosing a playlist ends an override.
-    const predictChanges = (changes) => (changes.playlistId ? {contentOverride: null, ...changes} : changes);
+    const predictChanges = (changes) => (changes.playlistId === undefined ? changes : {contentOverride: null, ...changes});
 
     return {
         updateScreen: (id, changes) => writer.updateRecord(id, changes, predictChanges(changes)),

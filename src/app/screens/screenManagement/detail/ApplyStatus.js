@@ -1,0 +1,28 @@
+import {faArrowsRotate} from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
+import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
+import {faClock} from '@fortawesome/free-solid-svg-icons/faClock';
+import {useTranslation} from 'react-i18next';
+import {Notice, Status} from 'app/components';
+
+const BADGE_PROPS = {applying: {icon: faArrowsRotate, tone: 'info'}, applied: {icon: faCheck, tone: 'success'}};
+
+/** "Applying…" or "Applied". The states that need an explanation belong to ApplyNotice. */
+export function ApplyBadge({applyState}) {
+    const {t} = useTranslation();
+
+    return (
+        applyState in BADGE_PROPS && (
+            <Status {...BADGE_PROPS[applyState]} variant="captionStrong" label={t(`screens.apply.${applyState}`)} testID="apply-status" />
+        )
+    );
+}
+
+export function ApplyNotice({applyState}) {
+    const {t} = useTranslation();
+    const noticeProps = {
+        queued: {icon: faClock, message: t('screens.apply.queuedNote')},
+        unconfirmed: {title: t('screens.apply.unconfirmedTitle'), message: t('screens.apply.unconfirmedMessage')},
+    }[applyState];
+
+    return noticeProps && <Notice tone="warning" {...noticeProps} testID="apply-status" />;
+}

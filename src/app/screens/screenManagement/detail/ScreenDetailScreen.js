@@ -1,0 +1,110 @@
+import {faPlugCircleXmark} from '@fortawesome/free-solid-svg-icons/faPlugCircleXmark';
+import {faSliders} from '@fortawesome/free-solid-svg-icons/faSliders';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Button, Notice, Page, Row, Status} from 'app/components';
+import {useNow} from 'app/hooks';
+import {useFormatters} from 'app/i18n';
+import {TodayTimeline} from 'app/screens/schedule/TodayTimeline';
+import {SPACING} from 'app/theme';
+import {findChangedGroup} from 'core/screens/applyState';
+import {STATUS_TONES} from '../screenText';
+import {useApplyState} from '../useApplyState';
+import {useIsNarrowLayout} from '../useIsNarrowLayout';
+import {useOrientationSheet} from '../useOrientationSheet';
+import {useScreenUpdates} from '../useScreenUpdates';
+import {ApplyBadge, ApplyNotice} from './ApplyStatus';
+import {PlaybackControls} from './PlaybackControls';
+import {PlayerCommands} from './PlayerCommands';
+import {ScreenFacts, ScreenLinks} from './ScreenFacts';
+import {Screenshot} from './Screenshot';
+import {ScreenshotCaption} from './ScreenshotCaption';
+
+/** Returns the group of settings that changed last, beside which the apply state shows. */
+function useLastChangedGroup(screen) {
+    const [previous, setPrevious] = useState({screen, group: 'content'});
+    const group = findChangedGroup(previous.screen, screen);
+
+    if (group) {
+        setPrevious({screen, group});
+    }
+
+    return group ?? previous.group;
+}
+
+function OfflineNotice({lastSeenAt}) {
+    const {t} = useTranslation();
+    const {formatTimestamp} = useFormatters();
+    const time = formatTimestamp(lastSeenAt, useNow());
+
+    return (
+        <Notice
+            tone="warning"
+            icon={faPlugCircleXmark}
+            title={t('screens.offline.since', {time})}
+            message={t('screens.offline.checklist')}
+            testID="screen-offline"
+        />
+    );
+}
+
+function OrientationOffer({screen, saveChanges}) {
+    const {t} = useTranslation();
+    const askOrientation = useOrientationSheet(screen.id, saveChanges);
+    const [isAnswered, setIsAnswered] = useState(false);
+
+    const action = {
+        label: t('screens.orientation.title'),
+        onPress: async () => setIsAnswered(await askOrientation()),
+        disabled: screen.status !== 'online',
+        isWrite: true,
+        testID: 'orientation-offer',
+    };
+
+    return !isAnswered && screen.rotation === 0 && <Notice tone="success" message={t('screens.orientation.offer')} action={action} />;
+}
+
+/** @param {{screen: object, isNewlyPaired?: boolean}} props A newly paired screen offers "Which side is up?". */
+export function ScreenDetailScreen({screen, loadState, isNewlyPaired, onOpenSettings, onEditPlaylist, onOpenReports, onBack}) {
+    const {t} = useTranslation();
+    const [saveChanges, isSaving] = useScreenUpdates();
+    const applyState = useApplyState(screen, isSaving);
+    const lastChangedGroup = useLastChangedGroup(screen);
+    // A narrow row has no room for the badge, so it goes to the status line, as it does for a change made in Screen settings.
+    const badges = {[useIsNarrowLayout() ? 'settings' : lastChangedGroup]: <ApplyBadge applyState={applyState} />};
+
+    return (
+        <Page title={screen.name} onBack={onBack} loadState={{...loadState, hasData: true}} testID="screen-detail">
+            {isNewlyPaired && <OrientationOffer screen={screen} saveChanges={saveChanges} />}
+            <Screenshot screen={screen} />
+            <Row wrap gap="none" style={styles.statusLine}>
+                <Status
+                    variant="bodyStrong"
+                    label={t(`screens.status.${screen.status}`)}
+                    tone={STATUS_TONES[screen.status]}
+                    testID="screen-status"
+                />
+                {badges.settings}
+                <ScreenshotCaption screen={screen} />
+            </Row>
+            {screen.status === 'offline' && <OfflineNotice lastSeenAt={screen.lastSeenAt} />}
+            <PlaybackControls screen={screen} badges={badges} onChange={(changes, message) => saveChanges([screen.id], changes, message)} />
+            <ApplyNotice applyState={applyState} />
+            <Button icon={faSliders} label={t('screens.detail.settings')} onPress={onOpenSettings} testID="screen-open-settings" />
+            <PlayerCommands screen={screen} />
+            <ScreenFacts screen={screen} />
+            {screen.offlineCapable === false && (
+                <Notice
+                    title={t('screens.player.noOfflineTitle')}
+                    message={t('screens.player.noOfflineMessage')}
+                    testID="no-offline-playback"
+                />
+            )}
+            <TodayTimeline screen={screen} />
+            <ScreenLinks screen={screen} onEditPlaylist={onEditPlaylist} onOpenReports={onOpenReports} />
+        </Page>
+    );
+}
+
+const styles = StyleSheet.create({statusLine: {columnGap: SPACING.md, marginVertical: -SPACING.sm}});

@@ -1,0 +1,52 @@
+import {faChartColumn} from '@fortawesome/free-solid-svg-icons/faChartColumn';
+import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
+import {parseResolution} from '@vitrina/contract';
+import {useTranslation} from 'react-i18next';
+import {Icon, ListRow, RowGroup} from 'app/components';
+import {useRecord} from 'app/store';
+import {formatRotation, formatSize} from '../screenText';
+import {useActiveContent} from '../useActiveContent';
+
+export function ScreenFacts({screen: {rotation, resizeMode, resolution, playerVersion, updateAvailable}}) {
+    const {t} = useTranslation();
+
+    return (
+        <RowGroup>
+            <ListRow label={t('screens.fields.rotation')} value={formatRotation(rotation)} testID="screen-rotation" />
+            <ListRow label={t('screens.fields.resizeMode')} value={t(`screens.resizeModes.${resizeMode}`)} testID="screen-resize-mode" />
+            <ListRow label={t('screens.fields.resolution')} value={formatSize(parseResolution(resolution))} testID="screen-resolution" />
+            <ListRow
+                label={t('screens.fields.playerVersion')}
+                value={updateAvailable ? t('screens.player.outdated', {version: playerVersion}) : playerVersion}
+                testID="screen-player-version"
+            />
+        </RowGroup>
+    );
+}
+
+/** The ways to the editor of the playlist that plays now, or else of the main one, and to the screen's report. */
+export function ScreenLinks({screen, onEditPlaylist, onOpenReports}) {
+    const {t} = useTranslation();
+    const mainPlaylist = useRecord('playlists', screen.playlistId);
+    const playlist = useActiveContent(screen).playlist ?? mainPlaylist;
+
+    return (
+        <RowGroup>
+            {playlist && (
+                <ListRow
+                    label={t('screens.detail.editPlaylist')}
+                    value={playlist.name}
+                    leading={<Icon icon={faPen} size={16} color="accent" />}
+                    onPress={() => onEditPlaylist(playlist.id)}
+                    testID="screen-edit-playlist"
+                />
+            )}
+            <ListRow
+                label={t('screens.detail.reports')}
+                leading={<Icon icon={faChartColumn} size={16} color="accent" />}
+                onPress={onOpenReports}
+                testID="screen-reports"
+            />
+        </RowGroup>
+    );
+}

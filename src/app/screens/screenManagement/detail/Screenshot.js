@@ -1,0 +1,89 @@
+import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
+import {computeViewportSize, parseResolution} from '@vitrina/contract';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Image, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {FullScreenOverlay, Icon, Picture, Touchable} from 'app/components';
+import {useOverlays} from 'app/hooks';
+import {useRecord} from 'app/store';
+import {BEZEL_WIDTH, TvFrame} from '../TvFrame';
+
+// On a phone, this share of the window's height leaves the Settings button on view without scrolling.
+const MAX_HEIGHT_RATIO = 0.32;
+
+function ScreenshotPicture({screen}) {
+    return (
+        <Picture
+            uri={screen?.screenshotUrl}
+            placeholderUri={screen?.screenshotThumbnailUrl}
+            fallback={<Icon icon={faTv} size={32} color="controlBorder" />}
+        />
+    );
+}
+
+function FullScreenScreenshot({screenId}) {
+    const screen = useRecord('screens', screenId);
+
+    return (
+        <FullScreenOverlay title={screen?.name}>
+            <View style={styles.picture}>
+                <ScreenshotPicture screen={screen} />
+            </View>
+        </FullScreenOverlay>
+    );
+}
+
+/** Returns the screenshot's own aspect ratio, which differs from the screen's until a new rotation has been applied and captured. */
+function useScreenshotAspectRatio({screenshotThumbnailUrl, resolution, rotation}) {
+    const [imageSize, setImageSize] = useState(null);
+
+    useEffect(() => {
+        let isCurrent = true;
+
+        if (screenshotThumbnailUrl) {
+            Image.getSize(
+                screenshotThumbnailUrl,
+                (width, height) => isCurrent && setImageSize({width, height}),
+                () => isCurrent && setImageSize(null),
+            );
+        }
+
+        return () => {
+            isCurrent = false;
+        };
+    }, [screenshotThumbnailUrl]);
+
+    const {width, height} = imageSize ?? computeViewportSize(parseResolution(resolution), rotation);
+
+    return width / height;
+}
+
+/** The latest screenshot in a TV's frame. A press opens it full screen. */
+export function Screenshot({screen}) {
+    const {t} = useTranslation();
+    const {showOverlay} = useOverlays();
+    const aspectRatio = useScreenshotAspectRatio(screen);
+    const maxWidth = useWindowDimensions().height * MAX_HEIGHT_RATIO * aspectRatio + 2 * BEZEL_WIDTH;
+
+    return (
+        <Touchable
+            aria-label={t('screens.screenshot.open')}
+            disabled={!screen.screenshotUrl}
+            onPress={() => showOverlay(FullScreenScreenshot, {screenId: screen.id})}
+            testID="screenshot"
+            style={[styles.button, {maxWidth}]}>
+            <TvFrame panelStyle={[styles.panel, {aspectRatio}]}>
+                <View style={[styles.picture, screen.status === 'offline' && styles.dimmed]}>
+                    <ScreenshotPicture screen={screen} />
+                </View>
+            </TvFrame>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    button: {width: '100%', alignSelf: 'center'},
+    panel: {width: '100%'},
+    picture: {flex: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center'},
+    dimmed: {opacity: 0.55, filter: 'grayscale(1)'},
+});

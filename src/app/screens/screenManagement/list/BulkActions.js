@@ -1,0 +1,95 @@
+import {faListUl} from '@fortawesome/free-solid-svg-icons/faListUl';
+import {faPowerOff} from '@fortawesome/free-solid-svg-icons/faPowerOff';
+import {faSliders} from '@fortawesome/free-solid-svg-icons/faSliders';
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Grid, Text, Tile} from 'app/components';
+import {useOverlays, useWriteAction} from 'app/hooks';
+import {usePlaylistPicker} from 'app/screens/playlists/usePlaylistPicker';
+import {useActions, useDerivedValue, useRecordGetter} from 'app/store';
+import {getCommonSettings} from 'core/screens/screenChanges';
+import {filterScreens} from 'core/screens/screenList';
+import {useScreenUpdates} from '../useScreenUpdates';
+import {BulkSettingsSheet} from './BulkSettingsSheet';
+
+/** The footer of selection mode. Calls `onDone` after an action on `screenIds` succeeds. */
+export function BulkActions({screenIds, onDone}) {
+    const {t} = useTranslation();
+    const {confirm, showOverlay, showToast} = useOverlays();
+    const {restartScreens} = useActions();
+    const getRecord = useRecordGetter();
+    const pickPlaylist = usePlaylistPicker();
+    const [saveChanges] = useScreenUpdates();
+    const getScreens = useCallback(() => screenIds.map((id) => getRecord('screens', id)).filter(Boolean), [screenIds, getRecord]);
+    const counts = useDerivedValue(
+        'screens',
+        useCallback(() => filterScreens(getScreens(), {filter: 'all', query: ''}).counts, [getScreens]),
+    );
+    const count = screenIds.length;
+
+    async function saveSelection(changes) {
+        const sentences = [t('screens.bulk.updated', {count}), counts.offline > 0 && t('screens.bulk.queued', {count: counts.offline})];
+        const isSaved = await saveChanges(screenIds, changes, sentences.filter(Boolean).join(' '));
+
+        if (isSaved) {
+            onDone();
+        }
+
+        return isSaved;
+    }
+
+    async function changePlaylist() {
+        const playlistId = await pickPlaylist({
+            title: t('screens.bulk.playlistTitle', {count}),
+            selectedValue: getCommonSettings(getScreens()).playlistId,
+            allowsNone: true,
+        });
+
+        if (playlistId !== undefined) {
+            await saveSelection({playlistId});
+        }
+    }
+
+    function changeSettings() {
+        showOverlay(BulkSettingsSheet, {count, commonSettings: getCommonSettings(getScreens()), onSave: saveSelection});
+    }
+
+    const [restartSelection] = useWriteAction(async () => {
+        const skippedCount = count - counts.online;
+        const sentences = [t('screens.restart.message'), skippedCount > 0 && t('screens.bulk.restartSkipped', {count: skippedCount})];
+        const isConfirmed = await confirm({
+            title: t('screens.bulk.restartTitle', {count: counts.online}),
+            message: sentences.filter(Boolean).join(' '),
+            confirmLabel: t('screens.restart.confirm'),
+            isWrite: true,
+        });
+
+        if (isConfirmed) {
+            const {restartedScreenIds} = await restartScreens(screenIds);
+
+            showToast({message: t('screens.bulk.restarting', {count: restartedScreenIds.length})});
+            onDone();
+        }
+    });
+
+    const actions = [
+        {name: 'playlist', icon: faListUl, label: t('screens.fields.playlist'), onPress: changePlaylist},
+        {name: 'settings', icon: faSliders, label: t('screens.detail.settings'), onPress: changeSettings},
+        {name: 'restart', icon: faPowerOff, label: t('screens.restart.confirm'), onPress: restartSelection, disabled: counts.online === 0},
+    ];
+
+    return (
+        <>
+            {counts.online === 0 && (
+                <Text variant="caption" color="textSecondary" align="center">
+                    {count === 0 ? t('screens.bulk.hint') : t('screens.bulk.restartUnavailable')}
+                </Text>
+            )}
+            <Grid columnCount={actions.length} gap="sm">
+                {actions.map(({name, ...tileProps}) => (
+                    <Tile key={name} isWrite disabled={count === 0} {...tileProps} testID={`screens-bulk-${name}`} />
+                ))}
+            </Grid>
+        </>
+    );
+}

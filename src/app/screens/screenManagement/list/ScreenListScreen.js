@@ -1,0 +1,141 @@
+import {faCircleCheck} from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import {faPlugCircleXmark} from '@fortawesome/free-solid-svg-icons/faPlugCircleXmark';
+import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
+import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
+import {useCallback, useDeferredValue, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, Chip, ChipGroup, EmptyState, IconButton, List, NoSearchResults, Page, SearchField} from 'app/components';
+import {useFormatters} from 'app/i18n';
+import {useDerivedValue, useLastUpdatedAt} from 'app/store';
+import {filterScreens, SCREEN_FILTERS} from 'core/screens/screenList';
+import {useIsNarrowLayout} from '../useIsNarrowLayout';
+import {BulkActions} from './BulkActions';
+import {ScreenRow} from './ScreenRow';
+import {useScreenSelection} from './useScreenSelection';
+
+function ListEmptyState({totalCount, hasQuery, filter, onShowAll, onPair}) {
+    const {t} = useTranslation();
+
+    if (totalCount === 0) {
+        return (
+            <EmptyState
+                icon={faTv}
+                title={t('screens.list.empty.title')}
+                message={t('screens.list.empty.message')}
+                action={{label: t('screens.pair.title'), icon: faPlus, onPress: onPair, isWrite: true, testID: 'screens-empty-pair'}}
+            />
+        );
+    }
+
+    return hasQuery ? (
+        <NoSearchResults />
+    ) : (
+        <EmptyState
+            {...(filter === 'offline'
+                ? {icon: faCircleCheck, tone: 'success', title: t('screens.list.noneOffline')}
+                : {icon: faPlugCircleXmark, tone: 'error', title: t('screens.list.noneOnline')})}
+            action={{label: t('screens.list.showAll'), variant: 'subtle', onPress: onShowAll, testID: 'screens-show-all'}}
+        />
+    );
+}
+
+function SelectAllButton({screenIds, selection}) {
+    const {t} = useTranslation();
+    const areAllChecked = screenIds.length > 0 && screenIds.every((id) => selection.checkedIdSet.has(id));
+
+    return (
+        <Button
+            variant="link"
+            label={areAllChecked ? t('common.deselectAll') : t('common.selectAll')}
+            onPress={() => selection.setChecked(screenIds, !areAllChecked)}
+            testID="screens-select-all"
+        />
+    );
+}
+
+/** @param {{filter: 'all' | 'online' | 'offline', selectedId?: string}} props `selectedId` is the screen that is open beside the list. */
+export function ScreenListScreen({loadState, filter, selectedId, onFilterChange, onOpenScreen, onPair, onBack}) {
+    const {t} = useTranslation();
+    const {formatNumber} = useFormatters();
+    const lastUpdatedAt = useLastUpdatedAt();
+    const selection = useScreenSelection();
+    const [query, setQuery] = useState('');
+    const deferredQuery = useDeferredValue(query);
+    const {screenIds, counts, totalCount} = useDerivedValue(
+        'screens',
+        useCallback((screens) => filterScreens(screens, {filter, query: deferredQuery}), [filter, deferredQuery]),
+    );
+    const {checkedIdSet, toggleChecked} = selection;
+    const thumbnailSize = useIsNarrowLayout() ? 'small' : 'medium';
+
+    const renderRow = useCallback(
+        ({item: screenId}) => (
+            <ScreenRow
+                screenId={screenId}
+                lastUpdatedAt={lastUpdatedAt}
+                thumbnailSize={thumbnailSize}
+                isChecked={checkedIdSet?.has(screenId)}
+                isHighlighted={screenId === selectedId}
+                onPress={checkedIdSet ? toggleChecked : onOpenScreen}
+            />
+        ),
+        [lastUpdatedAt, thumbnailSize, checkedIdSet, selectedId, toggleChecked, onOpenScreen],
+    );
+
+    const modeProps = checkedIdSet
+        ? {
+              title: t('common.selectedCount', {count: selection.checkedIds.length}),
+              onCancel: selection.endSelection,
+              actions: <SelectAllButton screenIds={screenIds} selection={selection} />,
+              footer: <BulkActions screenIds={selection.checkedIds} onDone={selection.endSelection} />,
+          }
+        : {
+              title: t('screens.list.title'),
+              actions: (
+                  <>
+                      {totalCount > 1 && (
+                          <Button variant="link" label={t('common.select')} onPress={selection.startSelection} testID="screens-select" />
+                      )}
+                      <IconButton isWrite icon={faPlus} label={t('screens.pair.title')} onPress={onPair} testID="screens-pair" />
+                  </>
+              ),
+          };
+
+    const toolbar = totalCount > 0 && (
+        <>
+            <SearchField value={query} onChangeText={setQuery} placeholder={t('screens.list.search')} testID="screens-search" />
+            <ChipGroup label={t('screens.list.filterLabel')}>
+                {SCREEN_FILTERS.map((name) => (
+                    <Chip
+                        key={name}
+                        label={`${t(`screens.list.filters.${name}`)} ${formatNumber(counts[name])}`}
+                        selected={name === filter}
+                        onPress={() => onFilterChange(name)}
+                        testID={`screens-filter-${name}`}
+                    />
+                ))}
+            </ChipGroup>
+        </>
+    );
+
+    return (
+        <Page {...modeProps} onBack={onBack} toolbar={toolbar} scrollable={false} testID="screens">
+            <List
+                data={screenIds}
+                renderItem={renderRow}
+                loadState={loadState}
+                scrollResetKey={`${filter}:${deferredQuery}`}
+                emptyState={
+                    <ListEmptyState
+                        totalCount={totalCount}
+                        hasQuery={deferredQuery.trim() !== ''}
+                        filter={filter}
+                        onShowAll={() => onFilterChange('all')}
+                        onPair={onPair}
+                    />
+                }
+                testID="screens-list"
+            />
+        </Page>
+    );
+}

@@ -1,0 +1,61 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {CheckboxRow, ListRow, Status, Text} from 'app/components';
+import {useNow} from 'app/hooks';
+import {useFormatters} from 'app/i18n';
+import {useRecord} from 'app/store';
+import {STATUS_TONES} from '../screenText';
+import {ScreenThumbnail} from '../ScreenThumbnail';
+import {useActiveContentText} from '../useActiveContent';
+import {useApplyState} from '../useApplyState';
+
+function StatusLines({screen, lastUpdatedAt}) {
+    const {t} = useTranslation();
+    const {formatRelativeTime} = useFormatters();
+    const nowMs = useNow();
+    const applyState = useApplyState(screen);
+    const {status} = screen;
+    // Heartbeats send no event, so an online screen's lastSeenAt is older than the latest knowledge of it.
+    const seenAt = status === 'online' ? (lastUpdatedAt ?? nowMs) : screen.lastSeenAt;
+    const details = {applying: t('screens.list.applying'), unconfirmed: t('screens.list.unconfirmed')};
+    const detail = details[applyState] ?? t('screens.list.seen', {time: formatRelativeTime(seenAt, nowMs)});
+    const statusText = t(`screens.status.${status}`);
+    const tone = applyState === 'unconfirmed' ? 'warning' : STATUS_TONES[status];
+
+    return (
+        <>
+            <Status label={status === 'pending' ? statusText : `${statusText} · ${detail}`} tone={tone} muted={tone === 'success'} />
+            {(applyState === 'queued' || screen.updateAvailable) && (
+                <Text variant="caption" color="warningText">
+                    {applyState === 'queued' ? t('screens.apply.queuedNote') : t('screens.player.updateAvailable')}
+                </Text>
+            )}
+        </>
+    );
+}
+
+function LoadedScreenRow({screen, lastUpdatedAt, thumbnailSize, isChecked, isHighlighted, onPress}) {
+    const rowProps = {
+        strong: true,
+        label: screen.name,
+        description: useActiveContentText(screen),
+        numberOfLines: 1,
+        leading: <ScreenThumbnail screen={screen} size={thumbnailSize} />,
+        // The key resets the apply state when the row is recycled.
+        children: <StatusLines key={screen.id} screen={screen} lastUpdatedAt={lastUpdatedAt} />,
+        testID: `screen-row-${screen.id}`,
+    };
+
+    return isChecked === undefined ? (
+        <ListRow {...rowProps} highlighted={isHighlighted} onPress={() => onPress(screen.id)} />
+    ) : (
+        <CheckboxRow {...rowProps} checked={isChecked} onChange={() => onPress(screen.id)} />
+    );
+}
+
+/** Subscribes to its own screen. It is a checkbox when `isChecked` is defined. */
+export const ScreenRow = memo(function SubscribedScreenRow({screenId, ...rowProps}) {
+    const screen = useRecord('screens', screenId);
+
+    return screen && <LoadedScreenRow screen={screen} {...rowProps} />;
+});

@@ -1,0 +1,46 @@
+import {normalizeTimeZone, pairingRequestSchema} from '@vitrina/contract';
+import {useCallback, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {v4 as createUuid} from 'uuid';
+import {z} from 'zod';
+import {useForm} from 'app/hooks';
+import {useAdapters} from 'app/providers/ServicesProvider';
+import {useActions, useDerivedValue} from 'app/store';
+import {suggestScreenName} from 'core/screens/pairing';
+
+// A null name has not been edited, and follows the suggestion.
+const INITIAL_VALUES = {code: '', name: null, playlistId: null};
+const FIELD_BY_ERROR_CODE = {pairing_code_invalid: 'code', pairing_code_expired: 'code', rate_limited: 'code'};
+
+/** Returns `useForm`'s result with `suggestedName`. With `screenId`, the code's player replaces that screen's. */
+export function usePairingForm({screenId, onPaired}) {
+    const {t} = useTranslation();
+    const {deviceInfo, haptics} = useAdapters();
+    const {pairScreen} = useActions();
+    const [formId] = useState(() => createUuid());
+    const suggestedName = useDerivedValue(
+        'screens',
+        useCallback((screens) => suggestScreenName(screens, (number) => t('screens.pair.suggestedName', {number})), [t]),
+    );
+
+    const schema = useMemo(() => {
+        const timeZone = normalizeTimeZone(deviceInfo.getTimeZone()) ?? undefined;
+        const createRequest = ({code, name, playlistId}) =>
+            screenId ? {code, screenId} : {code, name: name?.trim() || suggestedName, playlistId, timeZone};
+
+        return z.preprocess(createRequest, pairingRequestSchema);
+    }, [deviceInfo, screenId, suggestedName]);
+
+    async function submitRequest(request) {
+        // A retry with the same code repeats the key, so a pairing whose response was lost still succeeds.
+        const screen = await pairScreen(request, `${formId}-${request.code}`);
+
+        haptics.triggerFeedback('success');
+        onPaired(screen);
+    }
+
+    return {
+        ...useForm({schema, initialValues: INITIAL_VALUES, onSubmit: submitRequest, fieldByErrorCode: FIELD_BY_ERROR_CODE}),
+        suggestedName,
+    };
+}

@@ -1,0 +1,64 @@
+import {faChevronLeft} from '@fortawesome/free-solid-svg-icons/faChevronLeft';
+import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import {computeViewportSize, getOrientation} from '@vitrina/contract';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Card, IconButton, Row, Text} from 'app/components';
+import {SPACING, useIsWideLayout} from 'app/theme';
+import {formatSize} from '../screenText';
+import {AnimatedTv} from './AnimatedTv';
+
+// On a phone, this share of the window's height leaves the rotation tiles on view without scrolling.
+const HEIGHT_RATIOS = {narrow: 0.21, wide: 0.28};
+
+/** @param {{preview: object, media?: object, itemIndex: number, itemCount: number, onIndexChange: (index: number) => void}} props */
+export function DisplayPreview({preview, media, itemIndex, itemCount, onIndexChange}) {
+    const {t} = useTranslation();
+    const [width, setWidth] = useState(0);
+    const height = Math.round(useWindowDimensions().height * HEIGHT_RATIOS[useIsWideLayout() ? 'wide' : 'narrow']);
+    const {layout} = preview;
+    const name = media?.name ?? t('screens.preview.testPattern');
+    const caption = t(`screens.preview.${getOrientation(layout)}`, {
+        size: formatSize(computeViewportSize(layout.panelSize, layout.rotation)),
+    });
+
+    function renderStepButton(step, buttonProps) {
+        return (
+            itemCount > 1 && (
+                <IconButton size={16} onPress={() => onIndexChange((itemIndex + step + itemCount) % itemCount)} {...buttonProps} />
+            )
+        );
+    }
+
+    return (
+        <Card inset style={itemCount > 1 && styles.cardWithButtons} testID="display-preview">
+            <Row gap="none">
+                {renderStepButton(-1, {icon: faChevronLeft, label: t('screens.preview.previous'), testID: 'preview-previous'})}
+                <View
+                    accessible
+                    role="img"
+                    aria-label={`${caption}, ${name}`}
+                    onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
+                    style={[styles.tvArea, {height}]}>
+                    {width > 0 && <AnimatedTv preview={preview} bounds={{width, height}} contentKey={media?.id} />}
+                </View>
+                {renderStepButton(1, {icon: faChevronRight, label: t('screens.preview.next'), testID: 'preview-next'})}
+            </Row>
+            <View style={styles.captions}>
+                <Text variant="captionStrong" align="center" numberOfLines={1} testID="preview-item">
+                    {itemCount > 1 ? t('screens.preview.position', {position: itemIndex + 1, total: itemCount, name}) : name}
+                </Text>
+                <Text variant="caption" color="textSecondary" align="center" testID="preview-caption">
+                    {caption}
+                </Text>
+            </View>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    cardWithButtons: {paddingHorizontal: 0},
+    tvArea: {flex: 1, minWidth: 0, alignItems: 'center', justifyContent: 'center'},
+    captions: {paddingHorizontal: SPACING.sm, marginBottom: -SPACING.xs},
+});

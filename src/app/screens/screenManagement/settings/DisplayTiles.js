@@ -1,0 +1,111 @@
+import {computeContentRect, computeViewportSize, RESIZE_MODES, ROTATIONS} from '@vitrina/contract';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import Svg, {G, Path, Rect} from 'react-native-svg';
+import {Grid, Tile} from 'app/components';
+import {useAdapters} from 'app/providers/ServicesProvider';
+import {createUseStyles, useTheme} from 'app/theme';
+import {fitSize} from 'core/screens/previewGeometry';
+import {formatRotation} from '../screenText';
+import {PreviewPicture} from './PreviewPicture';
+
+const MINIATURE_BOUNDS = {width: 76, height: 60};
+
+function ChoiceTiles({label, choices, formatChoice, renderPicture, value, onChange, testID}) {
+    const {haptics} = useAdapters();
+
+    function selectChoice(choice) {
+        haptics.triggerFeedback('selection');
+        onChange(choice);
+    }
+
+    return (
+        <Grid columnCount={choices.length} gap="sm" role="radiogroup" aria-label={label}>
+            {choices.map((choice) => (
+                <Tile
+                    key={choice}
+                    isWrite
+                    label={formatChoice(choice)}
+                    selected={choice === value}
+                    onPress={() => selectChoice(choice)}
+                    testID={`${testID}-${choice}`}>
+                    {renderPicture(choice)}
+                </Tile>
+            ))}
+        </Grid>
+    );
+}
+
+/** A panel with an arrow that points to where the top of the content goes. */
+function RotationDiagram({rotation, isSelected}) {
+    const {colors} = useTheme();
+
+    return (
+        <View aria-hidden>
+            <Svg width={36} height={24} viewBox="-18 -12 36 24">
+                <G
+                    fill="none"
+                    stroke={isSelected ? colors.accent : colors.textPrimary}
+                    strokeWidth={2}
+                    strokeLinecap="round"
+                    strokeLinejoin="round">
+                    <Rect x={-17} y={-11} width={34} height={22} rx={3} />
+                    <Path d="M0 5V-5M-4 -1L0 -5L4 -1" transform={`rotate(${rotation})`} />
+                </G>
+            </Svg>
+        </View>
+    );
+}
+
+function PanelMiniature({preview: {picture, layout}, resizeMode}) {
+    const styles = useStyles();
+    const viewportSize = fitSize(computeViewportSize(layout.panelSize, layout.rotation), MINIATURE_BOUNDS);
+    const {x, y, ...size} = computeContentRect({contentSize: layout.contentSize, panelSize: viewportSize, rotation: 0, resizeMode});
+
+    return (
+        <View aria-hidden style={styles.miniature}>
+            <View style={[styles.panel, viewportSize]}>
+                <View style={[styles.content, size, {left: x, top: y}]}>
+                    <PreviewPicture key={picture?.uri} isSmall picture={picture} />
+                </View>
+            </View>
+        </View>
+    );
+}
+
+export function RotationTiles(fieldProps) {
+    const {t} = useTranslation();
+
+    return (
+        <ChoiceTiles
+            {...fieldProps}
+            label={t('screens.fields.rotation')}
+            choices={ROTATIONS}
+            formatChoice={formatRotation}
+            renderPicture={(rotation) => <RotationDiagram rotation={rotation} isSelected={rotation === fieldProps.value} />}
+            testID="rotation"
+        />
+    );
+}
+
+/** Each tile shows `preview`, the result of `createPreview`, in its own mode. */
+export function ResizeModeTiles({preview, ...fieldProps}) {
+    const {t} = useTranslation();
+
+    return (
+        <ChoiceTiles
+            {...fieldProps}
+            label={t('screens.fields.resizeMode')}
+            choices={RESIZE_MODES}
+            formatChoice={(resizeMode) => t(`screens.resizeModes.${resizeMode}`)}
+            renderPicture={(resizeMode) => <PanelMiniature preview={preview} resizeMode={resizeMode} />}
+            testID="resize-mode"
+        />
+    );
+}
+
+const useStyles = createUseStyles((colors) => ({
+    miniature: {height: MINIATURE_BOUNDS.height, justifyContent: 'center'},
+    panel: {borderRadius: 3, backgroundColor: colors.panel, overflow: 'hidden'},
+    content: {position: 'absolute'},
+}));

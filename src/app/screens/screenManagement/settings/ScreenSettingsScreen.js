@@ -1,0 +1,97 @@
+import {useTranslation} from 'react-i18next';
+import {Button, Grid, ListRow, Page, RowGroup, SectionHeader, Stack, Text} from 'app/components';
+import {useOverlays, useWriteAction} from 'app/hooks';
+import {useActions} from 'app/store';
+import {useIsWideLayout} from 'app/theme';
+import {useScreenUpdates} from '../useScreenUpdates';
+import {AdditionalPlaylists} from './AdditionalPlaylists';
+import {DisplaySettings} from './DisplaySettings';
+import {NameRow, OperatingHoursRow, TimeZoneRow} from './SettingRows';
+
+function PlayerRows({screen: {id, name}, onReplacePlayer, onUnpaired}) {
+    const {t} = useTranslation();
+    const {confirm, showToast} = useOverlays();
+    const {deleteScreen} = useActions();
+
+    const [unpairScreen] = useWriteAction(async () => {
+        const isConfirmed = await confirm({
+            title: t('screens.unpair.question', {name}),
+            message: t('screens.unpair.message'),
+            confirmLabel: t('screens.unpair.confirm'),
+            destructive: true,
+            isWrite: true,
+        });
+
+        if (isConfirmed) {
+            await deleteScreen(id);
+            onUnpaired();
+            showToast({message: t('screens.unpair.done', {name})});
+        }
+    });
+
+    return (
+        <RowGroup>
+            <ListRow
+                isWrite
+                label={t('screens.replace.title')}
+                description={t('screens.replace.hint')}
+                onPress={onReplacePlayer}
+                testID="replace-player"
+            />
+            <ListRow
+                strong
+                isWrite
+                color="error"
+                label={t('screens.unpair.title')}
+                chevron="none"
+                onPress={unpairScreen}
+                testID="unpair-screen"
+            />
+        </RowGroup>
+    );
+}
+
+/** @param {{screen: object, draft: object}} props `draft` is the result of `useSettingsDraft(screen)`. */
+export function ScreenSettingsScreen({screen, draft, onSaved, onReplacePlayer, onUnpaired, onBack}) {
+    const {t} = useTranslation();
+    const isWideLayout = useIsWideLayout();
+    const [saveChanges, isSaving] = useScreenUpdates();
+
+    async function saveSettings() {
+        if (!draft.isDirty || (await saveChanges([screen.id], draft.changes, t('screens.settings.saved')))) {
+            onSaved();
+        }
+    }
+
+    const footer = (
+        <>
+            {screen.status === 'offline' && (
+                <Text variant="caption" color="warningText" align="center">
+                    {t('screens.apply.queuedNote')}
+                </Text>
+            )}
+            <Button isWrite label={t('common.save')} onPress={saveSettings} busy={isSaving} testID="screen-settings-save" />
+        </>
+    );
+
+    return (
+        <Page wide={isWideLayout} title={t('screens.settings.title')} onBack={onBack} footer={footer} testID="screen-settings">
+            <Grid columnCount={isWideLayout ? 2 : 1} gap="lg">
+                <DisplaySettings screen={screen} draft={draft} />
+                <Stack>
+                    <RowGroup>
+                        <NameRow {...draft.getFieldProps('name')} />
+                        <TimeZoneRow {...draft.getFieldProps('timeZone')} />
+                        <OperatingHoursRow {...draft.getFieldProps('operatingHours')} />
+                    </RowGroup>
+                    <Text variant="caption" color="textSecondary">
+                        {t('screens.settings.operatingHoursHint')}
+                    </Text>
+                    <AdditionalPlaylists {...draft.getFieldProps('additionalPlaylistIds')} mainPlaylistId={screen.playlistId} />
+                    <SectionHeader title={t('screens.player.title')} />
+                    <PlayerRows screen={screen} onReplacePlayer={onReplacePlayer} onUnpaired={onUnpaired} />
+                </Stack>
+            </Grid>
+        </Page>
+    );
+}

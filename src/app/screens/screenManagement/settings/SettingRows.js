@@ -1,0 +1,89 @@
+// Each row takes `value` and `onChange`. An undefined `value` stands for several screens that differ.
+
+import {formatTimeOfDay, getZonedTime, normalizeTimeZone} from '@vitrina/contract';
+import {useTranslation} from 'react-i18next';
+import {ListRow} from 'app/components';
+import {useOverlays} from 'app/hooks';
+import {useAdapters} from 'app/providers/ServicesProvider';
+import {useScheduleEditor} from 'app/screens/schedule/useScheduleEditor';
+import {useScheduleText} from 'app/screens/schedule/useScheduleText';
+import {getTimeZoneCity, listTimeZoneOptions} from 'core/screens/timeZones';
+
+/** `requestValue` opens an overlay and resolves to the new value, or to undefined when it is dismissed. */
+function SettingRow({value, valueText, requestValue, onChange, ...rowProps}) {
+    const {t} = useTranslation();
+
+    async function editValue() {
+        const newValue = await requestValue();
+
+        if (newValue !== undefined) {
+            onChange(newValue);
+        }
+    }
+
+    return <ListRow isWrite {...rowProps} value={value === undefined ? t('screens.bulk.mixed') : valueText} onPress={editValue} />;
+}
+
+export function NameRow(fieldProps) {
+    const {t} = useTranslation();
+    const {prompt} = useOverlays();
+
+    return (
+        <SettingRow
+            {...fieldProps}
+            label={t('common.name')}
+            valueText={fieldProps.value}
+            requestValue={() =>
+                prompt({title: t('screens.settings.nameTitle'), initialValue: fieldProps.value, confirmLabel: t('common.done')})
+            }
+            testID="setting-name"
+        />
+    );
+}
+
+/** Shows a zone's current time, unless the zone is newer than the device's time zone data. */
+function getTimeZoneRowProps({value: timeZone}) {
+    return {value: normalizeTimeZone(timeZone) && formatTimeOfDay(getZonedTime(Date.now(), timeZone).minuteOfDay)};
+}
+
+export function TimeZoneRow(fieldProps) {
+    const {t} = useTranslation();
+    const {pickOption} = useOverlays();
+    const {deviceInfo} = useAdapters();
+
+    function pickTimeZone() {
+        return pickOption({
+            title: t('screens.fields.timeZone'),
+            subtitle: t('screens.settings.timeZoneHint'),
+            searchPlaceholder: t('screens.settings.timeZoneSearch'),
+            options: listTimeZoneOptions([fieldProps.value, normalizeTimeZone(deviceInfo.getTimeZone())].filter(Boolean)),
+            selectedValue: fieldProps.value,
+            getRowProps: getTimeZoneRowProps,
+        });
+    }
+
+    return (
+        <SettingRow
+            {...fieldProps}
+            label={t('screens.fields.timeZone')}
+            valueText={fieldProps.value && getTimeZoneCity(fieldProps.value)}
+            requestValue={pickTimeZone}
+            testID="setting-time-zone"
+        />
+    );
+}
+
+export function OperatingHoursRow(fieldProps) {
+    const {t} = useTranslation();
+    const editSchedule = useScheduleEditor();
+
+    return (
+        <SettingRow
+            {...fieldProps}
+            label={t('screens.fields.operatingHours')}
+            valueText={useScheduleText(fieldProps.value)}
+            requestValue={() => editSchedule({schedule: fieldProps.value ?? null, purpose: 'operatingHours'})}
+            testID="setting-operating-hours"
+        />
+    );
+}

@@ -1,0 +1,78 @@
+import {EDGE_MARKS, IDENTIFY_DURATION_MS} from '@vitrina/contract';
+import {useCallback, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
+import {Grid, Notice, Sheet, Text, Tile} from 'app/components';
+import {useOverlays} from 'app/hooks';
+import {getErrorMessage} from 'app/i18n';
+import {useActions} from 'app/store';
+import {createUseStyles, RADII, SPACING} from 'app/theme';
+import {formatRotation} from './screenText';
+
+const MARK_SIZE = 44;
+// The command is repeated before the player hides the marks.
+const IDENTIFY_INTERVAL_MS = IDENTIFY_DURATION_MS / 2;
+
+function OrientationSheet({screenId, onClose}) {
+    const styles = useStyles();
+    const {t} = useTranslation();
+    const {identifyScreen} = useActions();
+    const [error, setError] = useState(null);
+    const showMarks = useCallback(() => identifyScreen(screenId).then(() => setError(null), setError), [identifyScreen, screenId]);
+
+    useEffect(() => {
+        const identifyTimer = setInterval(showMarks, IDENTIFY_INTERVAL_MS);
+
+        showMarks();
+
+        return () => clearInterval(identifyTimer);
+    }, [showMarks]);
+
+    return (
+        <Sheet title={t('screens.orientation.title')} testID="orientation-sheet">
+            {error ? (
+                <Notice tone="error" message={getErrorMessage(t, error)} action={{label: t('common.retry'), onPress: showMarks}} />
+            ) : (
+                <Text color="textSecondary">{t('screens.orientation.instructions')}</Text>
+            )}
+            <Grid columnCount={2}>
+                {EDGE_MARKS.map(({rotation, shape, color, path}) => (
+                    <Tile
+                        key={shape}
+                        isWrite
+                        label={t(`screens.orientation.shapes.${shape}`)}
+                        onPress={() => onClose(rotation)}
+                        testID={`edge-mark-${shape}`}>
+                        <View aria-hidden style={styles.mark}>
+                            <Svg width={MARK_SIZE} height={MARK_SIZE} viewBox="0 0 100 100">
+                                <Path d={path} fill={color} />
+                            </Svg>
+                        </View>
+                    </Tile>
+                ))}
+            </Grid>
+        </Sheet>
+    );
+}
+
+/**
+ * Returns a function that asks which edge mark is at the top of the TV, saves the rotation that follows, and resolves to true once saved.
+ *
+ * @param {Function} saveChanges From `useScreenUpdates`.
+ */
+export function useOrientationSheet(screenId, saveChanges) {
+    const {t} = useTranslation();
+    const {showOverlay} = useOverlays();
+
+    return async () => {
+        const rotation = await showOverlay(OrientationSheet, {screenId});
+
+        return (
+            rotation !== undefined &&
+            saveChanges([screenId], {rotation}, t('screens.orientation.saved', {rotation: formatRotation(rotation)}))
+        );
+    };
+}
+
+const useStyles = createUseStyles((colors) => ({mark: {padding: SPACING.md, borderRadius: RADII.card, backgroundColor: colors.panel}}));

@@ -1,0 +1,39 @@
+import {useTranslation} from 'react-i18next';
+import {useOverlays, useWriteAction} from 'app/hooks';
+import {useActions, useRecordGetter} from 'app/store';
+import {createUndoUpdates} from 'core/screens/screenChanges';
+
+/**
+ * Returns `[saveChanges, isSaving]`. `saveChanges(screenIds, changes, message)` shows the changes at once and resolves to true when the
+ * server accepts them. With `message` it then offers Undo in a toast.
+ */
+export function useScreenUpdates() {
+    const {t} = useTranslation();
+    const {showToast} = useOverlays();
+    const {updateScreen, updateScreens} = useActions();
+    const getRecord = useRecordGetter();
+
+    const [sendUpdates, isSaving] = useWriteAction(
+        async (updates) => {
+            for (const {screenIds, changes} of updates) {
+                await (screenIds.length === 1 ? updateScreen(screenIds[0], changes) : updateScreens(screenIds, changes));
+            }
+        },
+        {allowsOverlap: true},
+    );
+
+    async function saveChanges(screenIds, changes, message) {
+        const previousScreens = screenIds.map((id) => getRecord('screens', id)).filter(Boolean);
+        const isSaved = await sendUpdates([{screenIds, changes}]);
+
+        if (isSaved && message) {
+            const undoChanges = () => sendUpdates(createUndoUpdates(previousScreens, changes));
+
+            showToast({message, action: {label: t('common.undo'), onPress: undoChanges, isWrite: true}});
+        }
+
+        return isSaved;
+    }
+
+    return [saveChanges, isSaving];
+}

@@ -1,0 +1,29 @@
+import {PAIRING_CODE_LENGTH} from '@vitrina/contract';
+
+/** Returns the code in a field's `text`, in upper case and without separators. A whole code pasted after `previousCode` replaces it. */
+export function normalizePairingCode(text, previousCode = '') {
+    const characters = text
+        .normalize('NFKC')
+        .replace(/[^a-z0-9]/gi, '')
+        .toUpperCase();
+    const isAppendedCode = characters.startsWith(previousCode) && characters.length === previousCode.length + PAIRING_CODE_LENGTH;
+
+    return isAppendedCode ? characters.slice(previousCode.length) : characters.slice(0, PAIRING_CODE_LENGTH);
+}
+
+/** Returns `formatName(number)` for the first number above the screen count that gives an unused name. */
+export function suggestScreenName(screens, formatName) {
+    const usedNames = new Set(screens.map(({name}) => name));
+    let number = screens.length + 1;
+
+    while (usedNames.has(formatName(number))) {
+        number += 1;
+    }
+
+    return formatName(number);
+}
+
+/** Returns the address to type on a TV. Browsers assume https, so only another scheme is kept. */
+export function formatPlayerAddress(apiUrl) {
+    return `${apiUrl.replace(/^https:\/\//, '')}/player`;
+}

@@ -1,0 +1,54 @@
+import {computeContentRect, computeResizeEffect, computeViewportSize, getOrientation} from '@vitrina/contract';
+
+/** 4:3, so that the three resize modes differ on a 16:9 panel. */
+export const TEST_PATTERN_SIZE = {width: 400, height: 300};
+
+// A smaller effect would be shown as 0 %.
+const MIN_EFFECT_RATIO = 0.005;
+
+/** Returns the largest size with the aspect ratio of `size` that fits in `bounds`. */
+export function fitSize(size, bounds) {
+    const {width, height} = computeContentRect({contentSize: size, panelSize: bounds, rotation: 0, resizeMode: 'fit'});
+
+    return {width, height};
+}
+
+/** Returns the angle that equals `rotation` modulo 360 and is nearest to `currentAngle`, so that an animation takes the shorter direction. */
+export function getNearestAngle(currentAngle, rotation) {
+    return rotation + 360 * Math.round((currentAngle - rotation) / 360);
+}
+
+/**
+ * Returns the picture that stands for `media` and the argument of `computeContentRect` for it. Without `media` it is the test pattern's.
+ *
+ * @param {{panelSize: object, rotation: number, resizeMode: string}} settings
+ * @returns {{picture: ?{uri: ?string, thumbnailUri: ?string}, layout: object}}
+ */
+export function createPreview(media, settings) {
+    if (!media) {
+        return {picture: null, layout: {...settings, contentSize: TEST_PATTERN_SIZE}};
+    }
+
+    if (media.type === 'webpage') {
+        const uri = media.snapshotUrls?.[getOrientation(settings)] ?? media.thumbnailUrl;
+
+        return {
+            picture: {uri, thumbnailUri: uri},
+            layout: {...settings, contentSize: computeViewportSize(settings.panelSize, settings.rotation)},
+        };
+    }
+
+    return {
+        picture: {uri: media.type === 'image' ? media.url : media.thumbnailUrl, thumbnailUri: media.thumbnailUrl},
+        layout: {...settings, contentSize: {width: media.width, height: media.height}},
+    };
+}
+
+/** @returns {{type: 'exact' | 'bars' | 'crop' | 'wider' | 'taller', ratio: number}} What `layout` does to its content, and by how much. */
+export function classifyResizeEffect(layout) {
+    const {croppedRatio, uncoveredRatio, stretchFactor} = computeResizeEffect(layout);
+    const ratios = {crop: croppedRatio, bars: uncoveredRatio, wider: stretchFactor - 1, taller: 1 / stretchFactor - 1};
+    const [type, ratio] = Object.entries(ratios).find(([, value]) => value >= MIN_EFFECT_RATIO) ?? ['exact', 0];
+
+    return {type, ratio};
+}
