@@ -6,7 +6,7 @@ export const OVERLAY_HIDING_SCRIPT = String.raw`(() => {
     // The patterns match lower-case text without accents.
     const TOPIC_PATTERN = /cookie|\bsuti|gdpr|consent|privacy|personal data|consimtamant|confidentialitat|date(le)? personale|adatvedel|adatkezel/;
     const STATEMENT_PATTERN = new RegExp([
-        /\b(we use|uses|use of|using|folos(im|este|irea)|utiliz(am|eaza|area)|verwende[nt])\b[^.!?]{0,40}cookie/,
+        /\b(we use|uses|use of|using|folos(im|este|irea)|utiliz(am|eaza|area)|verwende[nt])( (?!in |for |on |to |la |pentru )[\w,-]+){0,5} cookie/,
         /(\bsuti|cookie)[^.!?]{0,30}(hasznal|alkalmaz)/,
     ].map((pattern) => pattern.source).join('|'));
     const ANSWER_PATTERN = new RegExp([
@@ -54,16 +54,15 @@ export const OVERLAY_HIDING_SCRIPT = String.raw`(() => {
         return position === 'fixed' || position === 'sticky' || (position === 'absolute' && zIndex > 0) || element.matches(DIALOG_SELECTOR);
     }
 
-    function hasAnswerControl(element) {
+    function listControlLabels(element) {
         return [...element.querySelectorAll(CONTROL_SELECTOR)]
             .filter(isRendered)
-            .map((control) => normalizeText(control.innerText || control.getAttribute('value')))
-            .some((label) => label.length <= MAX_LABEL_LENGTH && ANSWER_PATTERN.test(label));
+            .map((control) => normalizeText(control.innerText || control.getAttribute('value')));
     }
 
     function hasContentOutside(element) {
         const parent = element.parentElement;
-        const isOtherContent = (sibling) => sibling !== element && isRendered(sibling) && hasContent(sibling);
+        const isOtherContent = (sibling) => sibling !== element && isRendered(sibling) && (sibling.offsetHeight > 0 || hasContent(sibling));
 
         return element !== document.body && (!parent || [...parent.children].some(isOtherContent) || hasContentOutside(parent));
     }
@@ -94,16 +93,22 @@ export const OVERLAY_HIDING_SCRIPT = String.raw`(() => {
             return false;
         }
 
+        const labels = listControlLabels(element);
+        const hasAnswer = labels.some((label) => label.length <= MAX_LABEL_LENGTH && ANSWER_PATTERN.test(label));
+
         // A name alone proves nothing: a bakery has a section "cookies" too.
         if (!isFloating) {
-            return STATEMENT_PATTERN.test(text) && hasAnswerControl(element);
+            return STATEMENT_PATTERN.test(text) && hasAnswer;
         }
 
         if (text === '') {
             return [element, ...element.querySelectorAll('iframe')].some(isConsentFrame);
         }
 
-        return STATEMENT_PATTERN.test(text) || (TOPIC_PATTERN.test(text) && hasAnswerControl(element));
+        // A dialog's floating row of buttons is not a banner by itself. Hiding it would disguise the dialog.
+        const message = labels.reduce((remainder, label) => remainder.replace(label, ''), text).trim();
+
+        return STATEMENT_PATTERN.test(text) || (message !== '' && TOPIC_PATTERN.test(text) && hasAnswer);
     }
 
     function isTranslucent({backgroundColor, opacity, backdropFilter}) {

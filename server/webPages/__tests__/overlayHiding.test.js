@@ -1,0 +1,91 @@
+/* eslint-env browser */
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import {OVERLAY_HIDING_SCRIPT} from '@vitrina/contract';
+import {createTestPage} from '../../testing/testSite.js';
+import {createBrowserPool} from '../rendering/browserPool.js';
+
+const CONTENT = '<main><h1>Lunch</h1><p>Soup of the day</p></main>';
+const BAR = 'position: fixed; inset: auto 0 0; background: red';
+const DIALOG = 'position: fixed; inset: 30%; z-index: 10; background: red';
+const BACKDROP = 'position: fixed; inset: 0; background: rgb(0 0 0 / 60%)';
+
+const OVERLAYS = {
+    'an accept-only bar': `<div style="${BAR}">Cookies make this site work. <a href="#">Got it</a></div>`,
+    'a notice with only a close icon': `<div style="${BAR}">This website uses cookies. <span>×</span></div>`,
+    'a bar in the page flow': '<div class="cookie-bar">We use cookies. <input type="button" value="OK"></div>',
+    'a Romanian dialog beside its backdrop': `<div style="${BACKDROP}"></div>
+        <div style="${DIALOG}">Confidențialitatea ta contează. <button>Sunt de acord</button></div>`,
+    'a Hungarian dialog inside its backdrop': `<div style="${BACKDROP}">
+        <div style="${DIALOG}">Weboldalunk sütiket használ. <button>Elfogadom</button></div></div>`,
+    'an opaque wall': '<div style="position: fixed; inset: 0; background: red">Folosim cookie-uri. <button>Am înțeles</button></div>',
+    'a modal dialog element':
+        '<dialog>We use cookies. <button>Agree</button></dialog><script>document.querySelector("dialog").showModal()</script>',
+    'a dialog that blurs and dims with styles': `<style>main {filter: blur(4px); opacity: 0.4} body::after {content: ""; ${BACKDROP}}</style>
+        <div style="${DIALOG}">Cookie settings <button>Allow all</button></div>`,
+    'a long dialog with a sticky footer': `<div role="dialog" style="${DIALOG}; overflow: auto">${'Our partners process personal data. '.repeat(80)}
+        <footer style="position: sticky; bottom: 0"><button>Accept all cookies</button></footer></div>`,
+    'a dialog in a shadow root': `<div id="host"></div>
+        <script>host.attachShadow({mode: 'open'}).innerHTML = '<div style="${BACKDROP}">We use cookies. <button>Accept</button></div>'</script>`,
+    'a dialog in a frame': `<div style="${BACKDROP}"><iframe title="Consent message"></iframe></div>`,
+    'ad slots': '<ins class="adsbygoogle">Buy</ins><div class="ad-banner">Buy</div><div id="div-gpt-ad-1">Buy</div>',
+};
+
+const ORDINARY_PAGES = {
+    "a bakery's section": `<section id="cookies" class="cookies-container">We use butter in all our cookies. <button>Book a tray</button></section>`,
+    'a sticky header that links to biscuits': `<header style="position: sticky; top: 0"><a href="#">Cookies</a> We accept cards</header>${CONTENT}`,
+    'a floating offer for biscuits': `${CONTENT}<div class="cookie-offer" style="${BAR}">We use real butter in our cookies! <button>Order</button></div>`,
+    'a floating offer for Hungarian cakes': `${CONTENT}<div style="${BAR}">Friss sütik minden nap! <a href="#">Italok</a></div>`,
+    'a tint over a background picture': `<div style="${BACKDROP}"></div>${CONTENT}`,
+};
+
+const browserPool = createBrowserPool(process.env.CHROMIUM_PATH);
+
+after(browserPool.stop);
+
+function runWithPage(body, operation) {
+    return browserPool.runWithBrowser(async (browser) => {
+        const page = await browser.newPage({viewport: {width: 480, height: 270}});
+
+        await page.setContent(createTestPage(body));
+
+        return operation(page).finally(() => page.close());
+    });
+}
+
+/** Asserts that `body` with the script has the same pixels as `expectedBody` without it. */
+function assertAppearance(body, expectedBody) {
+    return runWithPage(expectedBody, async (page) => {
+        const expectedImage = await page.screenshot();
+
+        await page.setContent(createTestPage(body));
+        await page.evaluate(OVERLAY_HIDING_SCRIPT);
+        assert.ok(expectedImage.equals(await page.screenshot()), `The visible text is: ${await page.innerText('body')}`);
+    });
+}
+
+for (const [name, overlay] of Object.entries(OVERLAYS)) {
+    test(`hides ${name}`, () => assertAppearance(CONTENT + overlay, CONTENT));
+}
+
+for (const [name, body] of Object.entries(ORDINARY_PAGES)) {
+    test(`keeps ${name}`, () => assertAppearance(body, body));
+}
+
+test('keeps a fixed container that holds the whole page', () => {
+    const wrapInContainer = (body) => `<div style="position: fixed; inset: 0">${body}<footer>This site uses cookies.</footer></div>`;
+
+    return assertAppearance(wrapInContainer(CONTENT + OVERLAYS['an accept-only bar']), wrapInContainer(CONTENT));
+});
+
+test('hides a dialog that appears later, and unlocks scrolling', () =>
+    runWithPage(CONTENT, async (page) => {
+        await page.evaluate(OVERLAY_HIDING_SCRIPT);
+        await page.evaluate((overlay) => {
+            document.body.insertAdjacentHTML('beforeend', overlay);
+            document.body.style.overflow = 'hidden';
+        }, OVERLAYS['a Hungarian dialog inside its backdrop']);
+        await page.getByText('Elfogadom').waitFor({state: 'hidden'});
+
+        assert.equal(await page.evaluate(() => getComputedStyle(document.body).overflowY), 'auto');
+    }));
