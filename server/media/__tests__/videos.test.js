@@ -83,6 +83,8 @@ for (const [name, options, expectedFields] of [
         {format: 'webm', frameRate: 25, outputOptions: {...VP9_OPTIONS, vf: "select='not(between(n,10,35))'"}},
         {frameRate: '25/1', durationSec: 2},
     ],
+    ['H.264 shorter than a second', {durationSec: 0.3}, {durationSec: 0.3}],
+    ['sound that outlasts the picture', {durationSec: 5, hasAudio: true, outputOptions: {vf: 'trim=end=1'}}, {durationSec: 5}],
     ['a single frame', {durationSec: 0.1, outputOptions: {pix_fmt: 'yuv444p'}}, {durationSec: 0.1}],
 ]) {
     test(`${name} becomes playable`, VIDEO_TEST_OPTIONS, async () => {
@@ -165,6 +167,12 @@ for (const [name, format, outputOptions] of [
         await waitUntilFilesMatchRows(server.storage);
     });
 }
+
+test('an MP4 whose second half is zeros fails as file_corrupt', VIDEO_TEST_OPTIONS, async () => {
+    const original = await createTestVideo({outputOptions: {vf: 'noise=alls=60:allf=t', movflags: '+faststart'}});
+
+    await assertConversionFails(client, Buffer.concat([truncateToHalf(original)], original.length), 'file_corrupt');
+});
 
 test('an MP4 with only audio, or with an unknown codec, fails as unsupported_codec', VIDEO_TEST_OPTIONS, async () => {
     const unknownCodecVideo = await createTestVideo();

@@ -9,7 +9,7 @@ const SWEEP_INTERVAL_MS = 2_000;
 
 /**
  * @callback Converter
- * @param {{sourcePath: string, rotation: number, signal: AbortSignal, reserveOutput: (extension: string) => Promise<{key, path}>}} input
+ * @param {{sourcePath: string, rotation: number, signal: AbortSignal, reserveOutputs: (formats) => Promise<{key, format, path}[]>}} input
  * @returns {Promise<?{renditionKey, thumbnailKey, width, height, durationSec?}>} null leaves the file to the lane `nextTaskName`.
  */
 
@@ -26,15 +26,17 @@ function runConversion(context, {taskName, row, signal}) {
     const {convertFile, nextTaskName} = CONVERSION_TASKS[taskName];
 
     return files.runWithFiles(async (reserveFile) => {
+        async function reserveOutput(format) {
+            const key = await reserveFile('public', format);
+
+            return {key, format, path: files.getFilePath(key)};
+        }
+
         const result = await convertFile({
             sourcePath: files.getFilePath(row.pending_original_key ?? row.original_key),
             rotation: row.pending_rotation,
             signal,
-            async reserveOutput(extension) {
-                const key = await reserveFile('public', extension);
-
-                return {key, path: files.getFilePath(key)};
-            },
+            reserveOutputs: (formats) => Promise.all(formats.map(reserveOutput)),
         });
 
         if (result) {

@@ -33,11 +33,8 @@ function selectRenditionFormat({format, isAnimated, hasAlpha}) {
     return hasAlpha || format === 'png' || format === 'gif' ? 'png' : 'jpg';
 }
 
-async function writeOutputs({sourcePath, rotation, signal, reserveOutput}, image, renderPlan) {
-    const renditionFormat = selectRenditionFormat(image);
-    const thumbnailFormat = image.hasAlpha ? 'png' : 'jpg';
-    const rendition = {format: renditionFormat, ...(await reserveOutput(renditionFormat))};
-    const thumbnail = {format: thumbnailFormat, ...(await reserveOutput(thumbnailFormat))};
+async function writeOutputs({sourcePath, rotation, signal, reserveOutputs}, image, renderPlan) {
+    const [rendition, thumbnail] = await reserveOutputs([selectRenditionFormat(image), image.hasAlpha ? 'png' : 'jpg']);
 
     await renderPlan({sourcePath, image, rotation, rendition, thumbnail}, signal);
 

@@ -5,7 +5,7 @@ import {ConversionError} from './conversionError.js';
 export const RENDITION_SIZE = 4_096;
 export const THUMBNAIL_SIZE = 480;
 
-const ENCODER_OPTIONS = {
+export const ENCODER_OPTIONS = {
     // Chroma subsampling would smear coloured text.
     jpg: {quality: 90, chromaSubsampling: '4:4:4', optimiseCoding: false},
     png: {adaptiveFiltering: true},
@@ -47,8 +47,15 @@ export async function encodeOutputs(plan, {renditionPipeline, thumbnailPipeline,
 
 /** Writes the rendition and the thumbnail of a still image: upright, 8-bit sRGB and without metadata. `source` is a path or a buffer. */
 export async function renderImage(source, plan) {
-    const {data, info} = await decodePixels(limitSize(openImage(source), RENDITION_SIZE).rotate(plan.rotation));
+    const openSource = (maxSize) => limitSize(openImage(source), maxSize).rotate(plan.rotation);
+
+    // The JPEG decoder can shrink by 8, which is faster than resizing. Any other format is decoded once for both outputs.
+    if (plan.image.format === 'jpeg') {
+        return encodeOutputs(plan, {renditionPipeline: openSource(RENDITION_SIZE), thumbnailPipeline: openSource(THUMBNAIL_SIZE)});
+    }
+
+    const {data, info} = await decodePixels(openSource(RENDITION_SIZE));
     const openPixels = () => openImage(data, {raw: {width: info.width, height: info.height, channels: info.channels}});
 
-    await encodeOutputs(plan, {renditionPipeline: openPixels(), thumbnailPipeline: limitSize(openPixels(), THUMBNAIL_SIZE)});
+    return encodeOutputs(plan, {renditionPipeline: openPixels(), thumbnailPipeline: limitSize(openPixels(), THUMBNAIL_SIZE)});
 }

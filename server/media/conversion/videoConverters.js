@@ -1,3 +1,4 @@
+import {syncWhileWriting} from '../../files/syncWhileWriting.js';
 import {ConversionError} from './conversionError.js';
 import {formatInput, formatOptions, runFfmpegCommand} from './ffmpeg.js';
 import {canRemux, createRemuxOptions, createTranscodeOptions} from './videoEncoding.js';
@@ -8,7 +9,8 @@ import {writeVideoThumbnail} from './videoThumbnail.js';
 const TRUNCATION_ERROR = /partial file|File ended prematurely/;
 
 async function writeRendition({sourcePath, signal}, {command, video, options, outputPath}) {
-    const {stderr} = await runFfmpegCommand([...command, '-y', ...formatInput(sourcePath), ...formatOptions(options), outputPath], signal);
+    const commandLine = [...command, '-y', ...formatInput(sourcePath), ...formatOptions(options), outputPath];
+    const {stderr} = await syncWhileWriting(outputPath, () => runFfmpegCommand(commandLine, signal));
 
     // A live recording declares no length, and ends wherever it was stopped.
     if (video.durationSec && TRUNCATION_ERROR.test(stderr)) {
@@ -16,9 +18,19 @@ async function writeRendition({sourcePath, signal}, {command, video, options, ou
     }
 }
 
+/** An interrupted download can have its full size and end in zeros, which a remux would copy unnoticed. Parses the last packets only. */
+async function assertIntactEnd({sourcePath, signal}) {
+    const input = formatInput(sourcePath, {sseof: -1, 'skip_frame:v': 'nokey'});
+    const {stderr} = await runFfmpegCommand(['ffmpeg', ...input, ...formatOptions({map: '0:V:0', f: 'null'}), '-'], signal);
+
+    if (stderr.includes('Invalid NAL unit size')) {
+        throw new ConversionError('file_corrupt', 'The last packets of the video are not H.264');
+    }
+}
+
 /** The Converter for a video whose picture needs no encoding. */
 export async function remuxVideo(input) {
-    const {sourcePath, signal, reserveOutput} = input;
+    const {sourcePath, signal, reserveOutputs} = input;
     const video = await probeVideo(sourcePath, signal);
     const {width, height, durationSec} = video;
 
@@ -26,12 +38,12 @@ export async function remuxVideo(input) {
         return null;
     }
 
-    const rendition = await reserveOutput('mp4');
-    const thumbnail = await reserveOutput('jpg');
-    // Both commands must have ended before a failure deletes their outputs.
+    const [rendition, thumbnail] = await reserveOutputs(['mp4', 'jpg']);
+    // Every command must have ended before a failure deletes the outputs.
     const results = await Promise.allSettled([
         writeRendition(input, {command: ['ffmpeg'], video, options: createRemuxOptions(video), outputPath: rendition.path}),
         writeVideoThumbnail({sourcePath, outputPath: thumbnail.path, durationSec, signal}),
+        assertIntactEnd(input),
     ]);
     const error = results.find(({status}) => status === 'rejected')?.reason;
 
@@ -49,10 +61,9 @@ export async function remuxVideo(input) {
 
 /** The Converter for any video. It runs at a low CPU priority, so requests and other conversions go first. */
 export async function transcodeVideo(input) {
-    const {sourcePath, signal, reserveOutput} = input;
+    const {sourcePath, signal, reserveOutputs} = input;
     const video = await probeVideo(sourcePath, signal);
-    const rendition = await reserveOutput('mp4');
-    const thumbnail = await reserveOutput('jpg');
+    const [rendition, thumbnail] = await reserveOutputs(['mp4', 'jpg']);
 
     await writeRendition(input, {command: ['nice', 'ffmpeg'], video, options: createTranscodeOptions(video), outputPath: rendition.path});
 

@@ -111,6 +111,7 @@ export function createRemuxOptions(video) {
     return {
         ...createCommonOptions(video),
         'c:v': 'copy',
+        flush_packets: 0,
         // Space reserved for the index saves the second pass over the file that `faststart` makes.
         ...(indexBytes <= MAX_RESERVED_INDEX_BYTES ? {moov_size: indexBytes} : {movflags: '+faststart'}),
     };

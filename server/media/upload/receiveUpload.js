@@ -1,12 +1,14 @@
 import {createWriteStream} from 'node:fs';
-import {finished, pipeline} from 'node:stream/promises';
+import {pipeline} from 'node:stream/promises';
 import {idSchema, LIMITS, nameSchema, truncateText} from '@vitrina/contract';
 import {fileTypeFromBuffer} from 'file-type';
 import {z} from 'zod';
+import {syncWhileWriting} from '../../files/syncWhileWriting.js';
 import {ApiError, createValidationError} from '../../http/apiError.js';
 import {FILE_FORMATS} from '../fileFormats.js';
 
 const SIGNATURE_BYTES = 512;
+const WRITE_BUFFER_BYTES = 1_048_576;
 // The allowance for boundaries, part headers and fields in a Content-Length.
 const MAX_ENVELOPE_BYTES = 65_536;
 
@@ -71,7 +73,7 @@ async function writeOriginal(stream, {files, reserveFile, assertSizeAllowed}) {
     const signature = await readSignature(chunkIterator);
     const extension = await detectExtension(signature);
     const key = await reserveFile('originals', extension);
-    const output = createWriteStream(files.getFilePath(key), {highWaterMark: 1_048_576});
+    const filePath = files.getFilePath(key);
     let sizeBytes = signature.length;
 
     async function* readChunks() {
@@ -84,8 +86,10 @@ async function writeOriginal(stream, {files, reserveFile, assertSizeAllowed}) {
         }
     }
 
-    // A pipeline can fail before its output has opened, which would create the file after its cleanup.
-    await pipeline(readChunks, output).finally(() => Promise.allSettled([finished(output.destroy())]));
+    // A pipeline can fail before its output opens. With `r+`, that late open cannot recreate the deleted file.
+    await syncWhileWriting(filePath, () =>
+        pipeline(readChunks, createWriteStream(filePath, {flags: 'r+', highWaterMark: WRITE_BUFFER_BYTES})),
+    );
     await files.syncFiles([key]);
 
     return {key, sizeBytes, name: `upload.${extension}`};
