@@ -1,41 +1,94 @@
-import {isStorageLow} from '@vitrina/contract';
+import {faBell} from '@fortawesome/free-solid-svg-icons/faBell';
+import {faGear} from '@fortawesome/free-solid-svg-icons/faGear';
 import {useTranslation} from 'react-i18next';
-import {Card, Page, ProgressBar, Stat} from 'app/components';
-import {useFormatters} from 'app/i18n';
+import {StyleSheet} from 'react-native';
+import {Grid, IconButton, Page, Stack} from 'app/components';
+import {useIsWideLayout} from 'app/theme';
+import {listSetupSteps} from 'core/dashboard/setupSteps';
+import {LatestAlerts} from './LatestAlerts';
+import {ScreensCard} from './ScreensCard';
+import {SetupCard} from './SetupCard';
+import {AreaTiles, QuickActions} from './Shortcuts';
+import {PlaysCard, StorageCard} from './UsageCards';
 
-export function DashboardScreen({dashboard, loadState}) {
-    const {t} = useTranslation();
-    const {formatBytes, formatNumber} = useFormatters();
+/** A new account sees the setup steps in place of the figures that are still zero. */
+function DashboardContent({dashboard, actions}) {
+    const isWideLayout = useIsWideLayout();
+    const setupSteps = listSetupSteps(dashboard);
 
     return (
-        <Page largeTitle title={t('common.appName')} loadState={loadState} testID="dashboard">
-            {dashboard && (
-                <>
-                    <Card>
-                        <Stat
-                            large
-                            label={t('dashboard.screensOnline')}
-                            value={formatNumber(dashboard.screensOnline)}
-                            suffix={`/ ${formatNumber(dashboard.screensTotal)}`}
-                        />
-                    </Card>
-                    <Card>
-                        <Stat label={t('dashboard.playsLast24h')} value={formatNumber(dashboard.playsLast24h)} />
-                    </Card>
-                    <Card>
-                        <Stat
-                            label={t('dashboard.storage')}
-                            value={formatBytes(dashboard.storageUsedBytes)}
-                            suffix={t('dashboard.storageQuota', {quota: formatBytes(dashboard.storageQuotaBytes)})}
-                        />
-                        <ProgressBar
-                            label={t('dashboard.storage')}
-                            ratio={dashboard.storageUsedBytes / dashboard.storageQuotaBytes}
-                            color={isStorageLow(dashboard) ? 'warningFill' : 'accent'}
-                        />
-                    </Card>
-                </>
-            )}
+        <Stack style={isWideLayout && styles.columns}>
+            <Stack style={isWideLayout && styles.mainColumn}>
+                {setupSteps && (
+                    <SetupCard
+                        steps={setupSteps}
+                        actionByStep={{pair: actions.pairScreen, upload: actions.uploadMedia, show: actions.showMedia}}
+                    />
+                )}
+                {dashboard.screensTotal > 0 && (
+                    <ScreensCard dashboard={dashboard} onOpenScreens={actions.openScreens} onOpenScreen={actions.openScreen} />
+                )}
+                {(!setupSteps || dashboard.storageUsedBytes > 0) && (
+                    <Grid columnCount={setupSteps ? 1 : 2}>
+                        {!setupSteps && <PlaysCard dashboard={dashboard} onPress={() => actions.openArea('reports')} />}
+                        <StorageCard dashboard={dashboard} onPress={actions.openLargestMedia} />
+                    </Grid>
+                )}
+            </Stack>
+            <Stack style={isWideLayout && styles.sideColumn}>
+                <AreaTiles onOpenArea={actions.openArea} />
+                <QuickActions onPairScreen={actions.pairScreen} onUpload={actions.uploadMedia} />
+                {(!setupSteps || dashboard.latestAlerts.length > 0) && (
+                    <LatestAlerts
+                        alerts={dashboard.latestAlerts}
+                        onOpenAlert={actions.openAlert}
+                        onOpenAlerts={() => actions.openArea('alerts')}
+                    />
+                )}
+            </Stack>
+        </Stack>
+    );
+}
+
+/**
+ * @param {object} props
+ * @param {?object} props.dashboard
+ * @param {LoadState & Refresh} props.loadState
+ * @param {object} props.actions `openArea(area)`, `openScreens(filter)`, `openScreen(screenId)`, `openLargestMedia()`, `openAlert(alert)`,
+ *     `pairScreen()`, `uploadMedia()` and `showMedia()`.
+ */
+export function DashboardScreen({dashboard, loadState, actions}) {
+    const {t} = useTranslation();
+
+    const headerActions = (
+        <>
+            <IconButton
+                icon={faBell}
+                color="textSecondary"
+                label={t('alerts.title')}
+                badgeCount={dashboard?.unreadAlertCount}
+                onPress={() => actions.openArea('alerts')}
+                testID="open-alerts"
+            />
+            <IconButton
+                icon={faGear}
+                color="textSecondary"
+                label={t('settings.title')}
+                onPress={() => actions.openArea('settings')}
+                testID="open-settings"
+            />
+        </>
+    );
+
+    return (
+        <Page wide largeTitle title={t('common.appName')} actions={headerActions} loadState={loadState} testID="dashboard">
+            {dashboard && <DashboardContent dashboard={dashboard} actions={actions} />}
         </Page>
     );
 }
+
+const styles = StyleSheet.create({
+    columns: {flexDirection: 'row', alignItems: 'flex-start'},
+    mainColumn: {flex: 5},
+    sideColumn: {flex: 3, minWidth: 340},
+});

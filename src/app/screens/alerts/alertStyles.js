@@ -1,0 +1,9 @@
+import {faCircleArrowUp} from '@fortawesome/free-solid-svg-icons/faCircleArrowUp';
+import {faHardDrive} from '@fortawesome/free-solid-svg-icons/faHardDrive';
+import {faPlugCircleXmark} from '@fortawesome/free-solid-svg-icons/faPlugCircleXmark';
+
+export const ALERT_STYLES = {
+    screen_offline: {icon: faPlugCircleXmark, color: 'error'},
+    player_update: {icon: faCircleArrowUp, color: 'accent'},
+    storage_low: {icon: faHardDrive, color: 'warningText'},
+};

@@ -1,0 +1,52 @@
+import {faCamera} from '@fortawesome/free-solid-svg-icons/faCamera';
+import {faChartColumn} from '@fortawesome/free-solid-svg-icons/faChartColumn';
+import {faImages} from '@fortawesome/free-solid-svg-icons/faImages';
+import {faListUl} from '@fortawesome/free-solid-svg-icons/faListUl';
+import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
+import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
+import {Button, Grid, Row, Tile} from 'app/components';
+
+const AREA_ICONS = {screens: faTv, media: faImages, playlists: faListUl, reports: faChartColumn};
+// Below this window width, a quarter of the row is narrower than the longest Hungarian and Romanian labels.
+const SINGLE_ROW_MIN_WIDTH = 360;
+
+/** @param {{onOpenArea: (area: 'screens' | 'media' | 'playlists' | 'reports') => void}} props */
+export function AreaTiles({onOpenArea}) {
+    const {t} = useTranslation();
+    const {width} = useWindowDimensions();
+
+    return (
+        <Grid columnCount={width < SINGLE_ROW_MIN_WIDTH ? 2 : 4} gap="sm">
+            {Object.entries(AREA_ICONS).map(([area, icon]) => (
+                <Tile
+                    key={area}
+                    icon={icon}
+                    label={t(`dashboard.areas.${area}`)}
+                    onPress={() => onOpenArea(area)}
+                    testID={`open-${area}`}
+                />
+            ))}
+        </Grid>
+    );
+}
+
+export function QuickActions({onPairScreen, onUpload}) {
+    const {t} = useTranslation();
+
+    return (
+        <Row wrap align="stretch">
+            <Button fill isWrite icon={faPlus} label={t('dashboard.pairScreen')} onPress={onPairScreen} testID="dashboard-pair" />
+            <Button
+                fill
+                isWrite
+                variant="subtle"
+                icon={faCamera}
+                label={t('dashboard.upload')}
+                onPress={onUpload}
+                testID="dashboard-upload"
+            />
+        </Row>
+    );
+}
