@@ -9,7 +9,7 @@ import {createFakeDevice} from './fakeDevice.js';
 
 // A test reads their props, and calls their handlers with `fireEvent(element, 'change', value)`.
 const FakeView = (props) => <View {...props} />;
-const VIEWS = {WebView: FakeView, Video: FakeView, DateTimePicker: FakeView, RefreshControl};
+export const VIEWS = {WebView: FakeView, Video: FakeView, DateTimePicker: FakeView, RefreshControl};
 
 /** Runs `action` inside `act`, and waits for the requests, events and renders that follow from it without a timer. */
 export function runAndFlush(action) {

@@ -1,17 +1,16 @@
 import {render} from '@testing-library/react-native';
-import {RefreshControl} from 'react-native';
 import {useOverlays} from 'app/hooks';
 import {AppProviders} from 'app/providers/AppProviders';
 import {OverlayProvider} from 'app/providers/OverlayProvider';
 import {ServicesProvider} from 'app/providers/ServicesProvider';
 import {createInMemoryServer} from '../../../dev/inMemoryServer';
 import {createFakeDevice} from '../../../dev/testing/fakeDevice';
-import {runAndFlush} from '../../../dev/testing/renderApp';
+import {runAndFlush, VIEWS} from '../../../dev/testing/renderApp';
 
 /** Renders `element` inside the app's providers, without navigation. */
 export async function renderWithProviders(element = <></>) {
     const device = createFakeDevice(createInMemoryServer());
-    const adapters = device.createAdapters({RefreshControl});
+    const adapters = device.createAdapters(VIEWS);
     let overlays;
 
     function OverlaysConsumer() {

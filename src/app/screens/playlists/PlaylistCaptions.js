@@ -23,3 +23,7 @@ export function ItemsCaption({items}) {
 export function ScheduleCaption({schedule}) {
     return <Status icon={faClock} label={useScheduleText(schedule)} tone={useInactiveReason(schedule) ? 'warning' : 'neutral'} />;
 }
+
+export function formatScreenCount(t, count) {
+    return count === 0 ? t('playlists.noScreens') : t('playlists.screenCount', {count});
+}

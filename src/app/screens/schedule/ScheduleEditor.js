@@ -6,7 +6,7 @@ import {Button, Row, Sheet, Stack, Text} from 'app/components';
 import {getFieldErrors} from 'app/i18n';
 import {DEFAULT_SCHEDULE, isUnrestrictedSchedule} from 'core/schedule/weeklySchedule';
 import {DatesField, HoursField} from './ScheduleFields';
-import {useInactiveReason, useScheduleSentence} from './useScheduleText';
+import {formatInactiveReason, useInactiveReason, useScheduleSentence} from './useScheduleText';
 import {WeekdayField} from './WeekdayField';
 import {WeekDiagram} from './WeekDiagram';
 
@@ -17,7 +17,7 @@ function ScheduleSentence({schedule, purpose}) {
 
     return (
         <Text variant="bodyStrong" color={inactiveReason ? 'warningText' : 'textPrimary'} aria-live="polite" testID="schedule-sentence">
-            {inactiveReason ? `${t(`schedule.editor.${inactiveReason}`)} ${t(`schedule.${purpose}.inactive`)}` : sentence}
+            {inactiveReason ? formatInactiveReason(t, inactiveReason, purpose) : sentence}
         </Text>
     );
 }

@@ -73,3 +73,8 @@ export function useScheduleSentence(schedule, purpose) {
 
     return t(`schedule.${purpose}.sentence`, {window: dates ? `${hours} (${dates})` : hours});
 }
+
+/** Returns the cause of `inactiveReason` and its effect for `purpose`, as two sentences. */
+export function formatInactiveReason(t, inactiveReason, purpose) {
+    return `${t(`schedule.editor.${inactiveReason}`)} ${t(`schedule.${purpose}.inactive`)}`;
+}

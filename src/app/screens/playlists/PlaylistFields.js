@@ -1,0 +1,79 @@
+import {useTranslation} from 'react-i18next';
+import {ListRow, Notice, RowGroup, SectionHeader, TextField} from 'app/components';
+import {useFormatters} from 'app/i18n';
+import {formatInactiveReason, useInactiveReason, useScheduleText} from '../schedule/useScheduleText';
+import {formatScreenCount} from './PlaylistCaptions';
+
+/** What changed on the server while the draft was open. */
+export function DraftNotices({hasConflict, isDeleted, deletedItemCount, onResolveConflict}) {
+    const {t} = useTranslation();
+
+    return (
+        <>
+            {isDeleted && (
+                <Notice
+                    tone="warning"
+                    title={t('playlists.editor.deleted.title')}
+                    message={t('playlists.editor.deleted.draftKept')}
+                    testID="playlist-deleted-notice"
+                />
+            )}
+            {hasConflict && (
+                <Notice
+                    tone="warning"
+                    title={t('playlists.conflict.title')}
+                    message={t('playlists.conflict.message')}
+                    action={{label: t('playlists.conflict.resolve'), onPress: onResolveConflict, testID: 'playlist-conflict-resolve'}}
+                    testID="playlist-conflict"
+                />
+            )}
+            {deletedItemCount > 0 && (
+                <Notice
+                    tone="warning"
+                    message={t('playlists.editor.mediaDeleted', {count: deletedItemCount})}
+                    testID="playlist-media-deleted"
+                />
+            )}
+        </>
+    );
+}
+
+export function PlaylistFields({draft, nameError, onChangeName, onChangeSchedule, onAssign}) {
+    const {t} = useTranslation();
+    const {formatDuration} = useFormatters();
+    const scheduleText = useScheduleText(draft.schedule);
+    const inactiveReason = useInactiveReason(draft.schedule);
+
+    return (
+        <>
+            <TextField
+                label={t('common.name')}
+                value={draft.name}
+                onChangeText={onChangeName}
+                error={nameError}
+                selectTextOnFocus
+                enterKeyHint="done"
+                testID="playlist-name"
+            />
+            <RowGroup>
+                <ListRow label={t('schedule.playlist.title')} value={scheduleText} onPress={onChangeSchedule} testID="playlist-schedule" />
+                <ListRow
+                    label={t('playlists.assign.label')}
+                    value={formatScreenCount(t, draft.screenIds.length)}
+                    onPress={onAssign}
+                    testID="playlist-assign"
+                />
+            </RowGroup>
+            {inactiveReason && (
+                <Notice tone="warning" message={formatInactiveReason(t, inactiveReason, 'playlist')} testID="playlist-schedule-inactive" />
+            )}
+            {draft.items.length > 0 && (
+                <SectionHeader
+                    title={t('playlists.itemCount', {count: draft.items.length})}
+                    detail={t('playlists.editor.total', {duration: formatDuration(draft.totalDurationSec)})}
+                    testID="playlist-total"
+                />
+            )}
+        </>
+    );
+}

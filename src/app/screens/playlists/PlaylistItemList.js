@@ -1,0 +1,111 @@
+import {useCallback, useImperativeHandle, useMemo, useRef, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import {Stack, useScrollContentStyle} from 'app/components';
+import {useAdapters} from 'app/providers/ServicesProvider';
+import {SPACING} from 'app/theme';
+import {moveItem, setItemDurations} from 'core/playlists/draftItems';
+import {PlaylistItemRow, useItemRowLayout} from './PlaylistItemRow';
+import {useItemMenu} from './useItemMenu';
+
+// Above the touch slop of both platforms, so that a swipe outside a handle scrolls the list.
+const ACTIVATION_DISTANCE = 12;
+const AUTOSCROLL_THRESHOLD = 48;
+// In viewport heights. A dragged row stays mounted only within this window.
+const RENDER_WINDOW_SIZE = 9;
+// The order changes when the drop animation ends, so the spring is stiff and stops early.
+const DROP_ANIMATION = {mass: 0.2, stiffness: 300, damping: 15, energyThreshold: 1e-4};
+
+function getCellKey({cellKey}) {
+    return cellKey;
+}
+
+/** The reorderable items of a draft, between `header` and `footer`. `ref` has `scrollToStart` and `scrollToEndAfterLayout`. */
+export function PlaylistItemList({ref, editor, items, header, footer}) {
+    const {haptics} = useAdapters();
+    const layout = useItemRowLayout();
+    const openItemMenu = useItemMenu(editor);
+    const listRef = useRef(null);
+    const isEndScrollPendingRef = useRef(false);
+    const [headerHeight, setHeaderHeight] = useState(0);
+    // DraggableFlatList clears its drag state only when the keys change, so a row that is dropped at its own index gets a new key.
+    const [keyVersions, setKeyVersions] = useState({});
+    const cells = useMemo(
+        () => items.map((item) => ({...item, cellKey: `${item.key}/${keyVersions[item.key] ?? 0}`})),
+        [items, keyVersions],
+    );
+
+    const changeDuration = useCallback(
+        (itemKey, durationSec) => editor.updateItems((current) => setItemDurations(current, ({key}) => key === itemKey, durationSec)),
+        [editor],
+    );
+
+    const renderItem = useCallback(
+        ({item, drag, isActive}) => (
+            <PlaylistItemRow
+                itemKey={item.key}
+                mediaId={item.mediaId}
+                durationSec={item.durationSec}
+                layout={layout}
+                isDragged={isActive}
+                onDrag={drag}
+                onOpenMenu={openItemMenu}
+                onChangeDuration={changeDuration}
+            />
+        ),
+        [layout, openItemMenu, changeDuration],
+    );
+
+    useImperativeHandle(ref, () => ({
+        scrollToStart: () => listRef.current.scrollToOffset({offset: 0}),
+        scrollToEndAfterLayout: () => (isEndScrollPendingRef.current = true),
+    }));
+
+    function handleContentSizeChange() {
+        if (isEndScrollPendingRef.current) {
+            isEndScrollPendingRef.current = false;
+            listRef.current.scrollToEnd({animated: false});
+        }
+    }
+
+    function handleDragEnd({from, to}) {
+        const itemKey = items[from]?.key;
+
+        if (from === to) {
+            setKeyVersions((versions) => ({...versions, [itemKey]: (versions[itemKey] ?? 0) + 1}));
+        } else {
+            editor.updateItems((current) => moveItem(current, itemKey, to));
+        }
+    }
+
+    return (
+        <DraggableFlatList
+            ref={listRef}
+            data={cells}
+            keyExtractor={getCellKey}
+            renderItem={renderItem}
+            getItemLayout={(_, index) => ({index, length: layout.height, offset: headerHeight + index * layout.height})}
+            windowSize={RENDER_WINDOW_SIZE}
+            activationDistance={ACTIVATION_DISTANCE}
+            autoscrollThreshold={AUTOSCROLL_THRESHOLD}
+            animationConfig={DROP_ANIMATION}
+            onDragBegin={() => haptics.triggerFeedback('impact')}
+            onPlaceholderIndexChange={() => haptics.triggerFeedback('selection')}
+            onDragEnd={handleDragEnd}
+            onContentSizeChange={handleContentSizeChange}
+            keyboardShouldPersistTaps="handled"
+            containerStyle={styles.fill}
+            style={styles.fill}
+            contentContainerStyle={useScrollContentStyle()}
+            ListHeaderComponent={
+                <Stack onLayout={({nativeEvent}) => setHeaderHeight(nativeEvent.layout.height)} style={styles.header}>
+                    {header}
+                </Stack>
+            }
+            ListFooterComponent={footer}
+            testID="playlist-items"
+        />
+    );
+}
+
+const styles = StyleSheet.create({fill: {flex: 1}, header: {paddingBottom: SPACING.md}});

@@ -1,0 +1,118 @@
+import {faGripLines} from '@fortawesome/free-solid-svg-icons/faGripLines';
+import {getItemDurationRange} from '@vitrina/contract';
+import {memo, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, useWindowDimensions, View} from 'react-native';
+import {Icon, Stack, Text, Touchable} from 'app/components';
+import {MAX_FONT_SCALE} from 'app/components/basics/Text';
+import {useRecord} from 'app/store';
+import {createUseStyles, RADII, SIZES, SPACING, TYPOGRAPHY} from 'app/theme';
+import {isDurationPending} from 'core/playlists/draftItems';
+import {MediaThumbnail} from '../media/MediaThumbnail';
+import {DurationStepper, useDurationInput} from './DurationStepper';
+
+// The window width, divided by the font scale, below which the stepper moves under the name.
+const SINGLE_LINE_MIN_WIDTH = 350;
+const TEXT_HEIGHT = TYPOGRAPHY.bodyStrong.lineHeight + TYPOGRAPHY.caption.lineHeight;
+
+/** Every row has the same `height`, its gap included, so that the list can scroll to any row without measuring those before it. */
+export function useItemRowLayout() {
+    const {width, fontScale: systemFontScale} = useWindowDimensions();
+    const fontScale = Math.min(Math.max(systemFontScale, 1), MAX_FONT_SCALE);
+    const isStacked = width / fontScale < SINGLE_LINE_MIN_WIDTH;
+
+    return useMemo(
+        () => ({
+            fontScale,
+            isStacked,
+            height: Math.ceil(TEXT_HEIGHT * fontScale) + SPACING.xxl + (isStacked ? SIZES.touchTarget - SPACING.sm : 0),
+        }),
+        [fontScale, isStacked],
+    );
+}
+
+function getCaption(t, media, isDurationInvalid) {
+    if (isDurationInvalid) {
+        return {color: 'error', role: 'alert', children: t('playlists.duration.range', getItemDurationRange(media))};
+    }
+
+    if (media.status === 'failed') {
+        return {color: 'error', children: t('playlists.item.failed')};
+    }
+
+    return {color: 'textSecondary', children: t(`playlists.item.${media.status === 'ready' ? media.type : 'processing'}`)};
+}
+
+export const PlaylistItemRow = memo(function ItemRow({
+    itemKey,
+    mediaId,
+    durationSec,
+    layout,
+    isDragged,
+    onDrag,
+    onOpenMenu,
+    onChangeDuration,
+}) {
+    const styles = useStyles();
+    const {t} = useTranslation();
+    const media = useRecord('media', mediaId);
+    const durationInput = useDurationInput({media, durationSec, onChange: (value) => onChangeDuration(itemKey, value)});
+
+    return (
+        <View style={[styles.cell, {height: layout.height}]} testID="playlist-item">
+            <View style={[styles.card, isDragged && styles.dragged]}>
+                <Pressable aria-hidden tabIndex={-1} onPressIn={onDrag} testID="item-drag-handle" style={styles.handle}>
+                    <Icon icon={faGripLines} size={15} />
+                </Pressable>
+                <View style={[styles.content, layout.isStacked && styles.stackedContent]}>
+                    <Touchable
+                        accessibilityHint={t('playlists.item.optionsHint')}
+                        onPress={() => onOpenMenu(itemKey)}
+                        testID="item-menu"
+                        style={styles.summary}>
+                        <MediaThumbnail media={media} size="small" badge={null} />
+                        <Stack fill gap="none">
+                            <Text variant="bodyStrong" numberOfLines={1} testID="item-name">
+                                {media?.name ?? t('common.loading')}
+                            </Text>
+                            {media && <Text variant="caption" numberOfLines={1} {...getCaption(t, media, durationInput.isInvalid)} />}
+                        </Stack>
+                    </Touchable>
+                    {isDurationPending(media) ? (
+                        <Text variant="captionStrong" color="textSecondary" style={styles.pendingDuration}>
+                            {t('playlists.item.fullLength')}
+                        </Text>
+                    ) : (
+                        media && <DurationStepper media={media} input={durationInput} fontScale={layout.fontScale} />
+                    )}
+                </View>
+            </View>
+        </View>
+    );
+});
+
+const useStyles = createUseStyles((colors) => ({
+    cell: {paddingBottom: SPACING.sm},
+    card: {
+        flex: 1,
+        flexDirection: 'row',
+        borderRadius: RADII.card,
+        borderWidth: 1,
+        borderColor: colors.border,
+        backgroundColor: colors.surface,
+    },
+    dragged: {borderColor: colors.accent, boxShadow: `0 8px 20px -8px ${colors.backdrop}`, transform: [{scale: 1.02}]},
+    handle: {
+        width: SIZES.touchTarget,
+        marginRight: -6,
+        zIndex: 1,
+        paddingRight: SPACING.xs,
+        alignItems: 'center',
+        justifyContent: 'center',
+        touchAction: 'none',
+    },
+    content: {flex: 1, flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs},
+    stackedContent: {flexDirection: 'column', alignItems: 'flex-end', paddingVertical: SPACING.xs},
+    summary: {flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: 10},
+    pendingDuration: {padding: SPACING.sm},
+}));

@@ -1,0 +1,167 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {Dimensions, Linking} from 'react-native';
+import {enterText, pressControl} from 'app/__tests__/interactions';
+import {buildMedia, buildPlaylist, buildScreen, buildUser} from '../../../../../dev/inMemoryServer';
+import {renderApp, runAndFlush} from '../../../../../dev/testing/renderApp';
+
+const media = [buildMedia({name: 'Soup'}), buildMedia({name: 'Cake'}), buildMedia({name: 'Promo', type: 'video', durationSec: 23.5})];
+const lunch = buildPlaylist({
+    name: 'Prânz',
+    items: media.map(({id, type}) => ({mediaId: id, durationSec: type === 'video' ? 24 : 10})),
+    schedule: {startDate: null, endDate: null, days: [1, 2, 3, 4, 5], startTime: '11:30', endTime: '15:00'},
+});
+const welcome = buildPlaylist({name: 'Welcome', items: [{mediaId: media[0].id}]});
+const counter = buildScreen({name: 'Counter', playlistId: lunch.id});
+const lobby = buildScreen({name: 'Lobby', playlistId: welcome.id});
+const phoneWindow = Dimensions.get('window');
+
+function openPath(path, data) {
+    Linking.getInitialURL.mockResolvedValueOnce(`vitrina://${path}`);
+
+    return renderApp({data: {media, playlists: [lunch, welcome], screens: [counter, lobby], ...data}});
+}
+
+const openEditor = (data) => openPath(`playlists/${lunch.id}`, data);
+const listItemNames = () => screen.getAllByTestId('item-name').map(({props}) => props.children);
+const listDurations = () => screen.getAllByTestId('item-duration').map(({props}) => props.value);
+
+async function pressControls(...testIDs) {
+    for (const testID of testIDs) {
+        await pressControl(testID);
+    }
+}
+
+async function chooseItemAction(itemIndex, actionName) {
+    await runAndFlush(() => {
+        fireEvent.press(screen.getAllByTestId('item-menu')[itemIndex]);
+    });
+    await pressControl(`action-${actionName}`);
+}
+
+beforeEach(() => Dimensions.set({window: phoneWindow}));
+
+describe('list', () => {
+    test('summarizes each playlist and searches without accents', async () => {
+        await openPath('playlists');
+        await enterText('playlists-search', 'pranz');
+
+        expect(screen.getByTestId(/^playlist-row-/)).toHaveTextContent('Prânz3 items · 44 s1 screenMon–Fri, 11:30–15:00');
+    });
+
+    test('a duplicate has the items and the schedule, and no screens', async () => {
+        const {server} = await openPath('playlists');
+
+        await pressControls(`playlist-menu-${lunch.id}`, 'action-duplicate');
+
+        expect(server.listRecords('playlists').at(-1)).toMatchObject({name: 'Prânz (copy)', schedule: lunch.schedule, screenIds: []});
+        expect(listItemNames()).toEqual(['Soup', 'Cake', 'Promo']);
+    });
+
+    test('delete names the affected screens', async () => {
+        await openPath('playlists');
+        await pressControls(`playlist-menu-${lunch.id}`, 'action-delete');
+        expect(screen.getByTestId('dialog')).toHaveTextContent(/1 screen: Counter\./);
+
+        await pressControl('dialog-confirm');
+        expect(screen.getByTestId(/^playlist-row-/)).toHaveTextContent(/^Welcome/);
+    });
+
+    test('on a tablet, choosing another playlist with unsaved changes asks first', async () => {
+        Dimensions.set({window: {...phoneWindow, width: 1024}});
+        await openPath(`playlists?selectedId=${lunch.id}`);
+        await enterText('playlist-name', 'Brunch');
+        await pressControls(`playlist-row-${welcome.id}`, 'dialog-cancel');
+        expect(screen.getByTestId('playlist-name')).toHaveDisplayValue('Brunch');
+
+        await pressControls(`playlist-row-${welcome.id}`, 'dialog-confirm');
+        expect(screen.getByTestId('playlist-name')).toHaveDisplayValue('Welcome');
+    });
+});
+
+describe('editor', () => {
+    test('reorders without a drag, repeats an item and undoes a removal', async () => {
+        await openEditor();
+        await chooseItemAction(2, 'moveToStart');
+        await chooseItemAction(1, 'duplicate');
+        await chooseItemAction(0, 'remove');
+        expect(listItemNames()).toEqual(['Soup', 'Soup', 'Cake']);
+
+        await pressControl('toast-action');
+        expect(listItemNames()).toEqual(['Promo', 'Soup', 'Soup', 'Cake']);
+    });
+
+    test('saves typed durations without a blur, within the range of the media', async () => {
+        const {server} = await openEditor();
+
+        await runAndFlush(() => fireEvent.changeText(screen.getByLabelText('Duration of Soup'), '45'));
+        await runAndFlush(() => fireEvent.changeText(screen.getByLabelText('Duration of Promo'), '45'));
+        expect(screen.getByText('Only 1–24 s')).toBeOnTheScreen();
+
+        await pressControl('playlist-save');
+        expect(server.getRecord('playlists', lunch.id).items.map(({durationSec}) => durationSec)).toEqual([45, 10, 24]);
+    });
+
+    test('one action sets the duration of all images', async () => {
+        await openEditor();
+        await pressControls('playlist-menu', 'action-setImageDurations');
+        await enterText('dialog-input', '7');
+        await pressControl('dialog-confirm');
+
+        expect(listDurations()).toEqual(['7 s', '7 s', '24 s']);
+    });
+
+    test.each([
+        [[], [welcome.id]],
+        [['assign-mode-replace'], []],
+    ])('assigning a scheduled playlist after pressing %j', async (modeTestIDs, expectedAdditionalIds) => {
+        const {server} = await openEditor();
+
+        await pressControls('playlist-assign', 'picker-select-all', ...modeTestIDs, 'picker-confirm', 'playlist-save');
+
+        expect(server.getRecord('screens', lobby.id)).toMatchObject({playlistId: lunch.id, additionalPlaylistIds: expectedAdditionalIds});
+    });
+
+    test('a conflict offers the other version or an overwrite', async () => {
+        const {server} = await openEditor();
+
+        await enterText('playlist-name', 'Mine');
+        await runAndFlush(() => server.updateRecord('playlists', lunch.id, {name: 'Theirs', updatedAt: '2999-01-01T00:00:00.000Z'}));
+        await pressControls('playlist-conflict-resolve', 'action-reload');
+        expect(screen.getByTestId('playlist-name')).toHaveDisplayValue('Theirs');
+
+        await pressControls('toast-action', 'playlist-save', 'action-overwrite');
+        expect(server.getRecord('playlists', lunch.id).name).toBe('Mine');
+    });
+
+    test('a draft of a playlist that was deleted elsewhere is saved as a new one', async () => {
+        const {server} = await openEditor({screens: []});
+
+        await enterText('playlist-name', 'Mine');
+        await runAndFlush(() => server.deleteRecord('playlists', lunch.id));
+        expect(screen.getByText('This playlist was deleted')).toBeOnTheScreen();
+
+        await pressControl('playlist-save');
+        expect(server.listRecords('playlists').at(-1)).toMatchObject({name: 'Mine', items: media.map(({id}) => ({mediaId: id}))});
+    });
+
+    test('a new playlist has a name and cannot be saved empty', async () => {
+        await openPath('playlists/new');
+
+        expect(screen.getByTestId('playlist-name')).toHaveDisplayValue('Playlist 1');
+        expect(screen.getByTestId('playlist-save')).toBeDisabled();
+        expect(screen.getByText('Add at least one item.')).toBeOnTheScreen();
+    });
+
+    test('a refused save keeps the draft, and Save is disabled offline', async () => {
+        const {server, device} = await openEditor({users: [buildUser({role: 'viewer'})]});
+
+        await enterText('playlist-name', 'Mine');
+        await pressControl('playlist-save');
+        expect(screen.getByText("You don't have permission for this.")).toBeOnTheScreen();
+        expect(server.getRecord('playlists', lunch.id).name).toBe(lunch.name);
+
+        await runAndFlush(() => device.setConnected(false));
+        expect(screen.getByTestId('playlist-save')).toBeDisabled();
+        expect(screen.getByTestId('playlist-name')).toHaveDisplayValue('Mine');
+    });
+});

@@ -1,0 +1,106 @@
+import {faClone} from '@fortawesome/free-solid-svg-icons/faClone';
+import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {v4 as createUuid, v5 as deriveUuid} from 'uuid';
+import {useOverlays, useWriteAction} from 'app/hooks';
+import {useActions, useRecordGetter} from 'app/store';
+import {resolveDraft} from 'core/playlists/playlistDraft';
+import {usePlaylistNames} from './usePlaylistNames';
+
+const MAX_NAMED_SCREEN_COUNT = 10;
+
+/**
+ * Returns `openMenu({playlist, screenIds, isDirty, extraActions})`, which offers Duplicate and Delete when `playlist` is defined. Each of
+ * `extraActions` is an ActionSheet action with `onChoose`.
+ */
+export function usePlaylistMenu({onOpen, onDeleted}) {
+    const {t} = useTranslation();
+    const {confirm, showActionSheet, showToast} = useOverlays();
+    const {createPlaylist, deletePlaylist} = useActions();
+    const {suggestCopyName} = usePlaylistNames();
+    const getRecord = useRecordGetter();
+    const [keyNamespace, setKeyNamespace] = useState(() => createUuid());
+
+    const [duplicatePlaylist] = useWriteAction(async (playlist) => {
+        const {content} = resolveDraft(
+            {base: playlist, edits: {name: suggestCopyName(playlist.name)}},
+            {playlist, storedScreenIds: [], getRecord},
+        );
+        // The key stays the same until a copy succeeds, so a retry after a lost response creates no second one.
+        const copy = await createPlaylist(content, deriveUuid(playlist.id, keyNamespace));
+
+        setKeyNamespace(createUuid());
+        showToast({message: t('playlists.actions.duplicated', {name: copy.name})});
+        onOpen(copy.id);
+    });
+
+    function describeScreens(screenIds) {
+        const names = screenIds
+            .slice(0, MAX_NAMED_SCREEN_COUNT)
+            .map((id) => getRecord('screens', id)?.name)
+            .filter(Boolean)
+            .join(', ');
+        const otherCount = screenIds.length - MAX_NAMED_SCREEN_COUNT;
+
+        return t('playlists.delete.assigned', {
+            count: screenIds.length,
+            names: otherCount > 0 ? t('playlists.delete.moreNames', {names, value: otherCount}) : names,
+        });
+    }
+
+    const [confirmAndDelete] = useWriteAction(
+        async ({id, name}, screenIds) => {
+            const isConfirmed = await confirm({
+                title: t('playlists.delete.title', {name}),
+                message: `${screenIds.length > 0 ? describeScreens(screenIds) : t('playlists.delete.unassigned')} ${t('playlists.delete.mediaKept')}`,
+                confirmLabel: t('common.delete'),
+                destructive: true,
+                isWrite: true,
+            });
+
+            if (isConfirmed) {
+                await deletePlaylist(id);
+                showToast({message: t('playlists.delete.done', {name})});
+                onDeleted(id);
+            }
+        },
+        {allowsOverlap: true},
+    );
+
+    function listPlaylistActions({playlist, screenIds, isDirty}) {
+        const duplicateBlockReason = isDirty
+            ? t('playlists.actions.saveFirst')
+            : playlist.items.length === 0 && t('errors.validation.playlist_empty');
+
+        return [
+            {
+                value: 'duplicate',
+                icon: faClone,
+                label: t('playlists.actions.duplicate'),
+                description: duplicateBlockReason,
+                disabled: Boolean(duplicateBlockReason),
+                isWrite: true,
+                onChoose: () => duplicatePlaylist(playlist),
+            },
+            {
+                value: 'delete',
+                icon: faTrashCan,
+                label: t('common.delete'),
+                destructive: true,
+                isWrite: true,
+                onChoose: () => confirmAndDelete(playlist, screenIds),
+            },
+        ];
+    }
+
+    return async function openMenu({extraActions = [], ...target}) {
+        const actions = [...extraActions, ...(target.playlist ? listPlaylistActions(target) : [])];
+        const choice = await showActionSheet({
+            title: target.playlist?.name ?? t('playlists.new'),
+            actions: actions.map(({onChoose, ...action}) => action),
+        });
+
+        await actions.find(({value}) => value === choice)?.onChoose();
+    };
+}

@@ -1,0 +1,64 @@
+import {getItemDurationRange} from '@vitrina/contract';
+
+/**
+ * @typedef {object} DraftItem
+ * @property {string} key Unique in its draft, also when the same media appears twice.
+ * @property {string} mediaId
+ * @property {?number} durationSec Null for the media's default, so that a video keeps its own length when that becomes known or changes.
+ */
+
+let createdItemCount = 0;
+
+/** @returns {DraftItem} */
+export function createDraftItem({mediaId, durationSec = null}) {
+    return {key: `draft-${++createdItemCount}`, mediaId, durationSec};
+}
+
+/** Returns the `durationSec` of a DraftItem that shows `media`, which is undefined while it is not loaded. */
+export function normalizeDuration(durationSec, media) {
+    return media?.type === 'video' && durationSec === getItemDurationRange(media).defaultSec ? null : durationSec;
+}
+
+/** Converts the `durationSec` of a DraftItem to a number in the range of `media`. */
+export function resolveDuration(durationSec, media) {
+    if (!media) {
+        return durationSec;
+    }
+
+    const {minSec, maxSec, defaultSec} = getItemDurationRange(media);
+
+    return Math.min(Math.max(durationSec ?? defaultSec, minSec), maxSec);
+}
+
+export function isDurationPending(media) {
+    return media?.type === 'video' && !media.durationSec;
+}
+
+/** Omits a duration that is not known yet, so that the server fills it in. */
+export function buildRequestItems(items, getMedia) {
+    return items.map(({mediaId, durationSec}) => {
+        const media = getMedia(mediaId);
+        const requestDurationSec = isDurationPending(media) ? durationSec : resolveDuration(durationSec, media);
+
+        return requestDurationSec === null ? {mediaId} : {mediaId, durationSec: requestDurationSec};
+    });
+}
+
+export function insertItem(items, item, index) {
+    return [...items.slice(0, index), item, ...items.slice(index)];
+}
+
+export function removeItem(items, itemKey) {
+    return items.filter(({key}) => key !== itemKey);
+}
+
+/** Returns `items` unchanged when none has `itemKey`. */
+export function moveItem(items, itemKey, targetIndex) {
+    const item = items.find(({key}) => key === itemKey);
+
+    return item ? insertItem(removeItem(items, itemKey), item, targetIndex) : items;
+}
+
+export function setItemDurations(items, isMatch, durationSec) {
+    return items.map((item) => (isMatch(item) ? {...item, durationSec} : item));
+}

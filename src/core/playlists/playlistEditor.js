@@ -1,0 +1,112 @@
+import isEqual from 'fast-deep-equal/es6';
+import {applyAssignment, getDraftFields, resolveDraft} from 'core/playlists/playlistDraft';
+import {createObservable} from 'core/primitives/observable';
+import {groupScreenIdsByPlaylist} from 'core/sync/selectors';
+
+const OUTDATED_ERROR_CODES = ['playlist_conflict', 'not_found'];
+
+/**
+ * Holds the draft of one playlist and saves it.
+ *
+ * @param {object} options
+ * @param {string} [options.playlistId] Undefined for a new playlist, which starts with `suggestedName`.
+ * @param {string} options.idempotencyKey Sent with every attempt to create the playlist.
+ */
+export function createPlaylistEditor({store, actions, playlistId, suggestedName, idempotencyKey}) {
+    const {api, collections} = store;
+    const state = createObservable({base: {name: suggestedName, schedule: null, items: []}, edits: {}});
+    const createRequests = [];
+    const getRecord = (name, id) => collections[name].getRecord(id);
+    const getPlaylist = () => getRecord('playlists', playlistId);
+
+    function getDraft(draftState = state.getValue()) {
+        const storedScreenIds = groupScreenIdsByPlaylist(collections.screens.getRecords()).get(playlistId) ?? [];
+
+        return resolveDraft(draftState, {playlist: getPlaylist(), storedScreenIds, getRecord});
+    }
+
+    function applyEdits(newEdits) {
+        const currentState = state.getValue();
+        const {base, edits} = getDraft().isDirty ? currentState : {base: getPlaylist() ?? currentState.base, edits: {}};
+        const storedFields = getDraftFields(getPlaylist() ?? base, getRecord);
+        const editedEntries = Object.entries({...edits, ...newEdits}).filter(
+            ([fieldName, value]) => !isEqual(value, storedFields[fieldName]),
+        );
+
+        state.setValue({base, edits: Object.fromEntries(editedEntries)});
+    }
+
+    function discardEdits() {
+        const discardedState = state.getValue();
+
+        state.setValue({base: getPlaylist() ?? discardedState.base, edits: {}});
+
+        return () => state.setValue(discardedState);
+    }
+
+    function buildAssignmentFields({assignment, schedule}, storedScreenIds) {
+        return {
+            screenIds: applyAssignment(storedScreenIds, assignment, getRecord),
+            keepExisting: Boolean(schedule) && assignment.keepExisting,
+        };
+    }
+
+    async function createFromDraft(draft) {
+        const request = {...draft.content, ...buildAssignmentFields(draft, [])};
+
+        createRequests.push(request);
+
+        const playlist = await actions.createPlaylist(request, idempotencyKey);
+
+        // The server ignores the body of a retry when an earlier attempt succeeded without a response.
+        return createRequests.every((other) => isEqual(other, request)) ? playlist : actions.updatePlaylist(playlist.id, request);
+    }
+
+    async function updateFromDraft(draft) {
+        const {updatedAt} = getPlaylist();
+        // screenIds replaces the whole set, and an assignment made on a screen does not raise updatedAt, so the current set is read first.
+        const assignmentFields =
+            draft.isAssignmentChanged && buildAssignmentFields(draft, (await api.getRecord('playlists', playlistId)).screenIds);
+        const playlist = draft.isDirty
+            ? await actions.updatePlaylist(playlistId, {...draft.changes, ...assignmentFields, updatedAt})
+            : getPlaylist();
+
+        discardEdits();
+
+        return playlist;
+    }
+
+    async function saveDraft({overwrites = false, isRetry = false} = {}) {
+        const draft = getDraft();
+        const isStored = Boolean(getPlaylist());
+
+        if (draft.hasConflict && !overwrites) {
+            return null;
+        }
+
+        try {
+            return await (isStored ? updateFromDraft(draft) : createFromDraft(draft));
+        } catch (error) {
+            if (isRetry || !OUTDATED_ERROR_CODES.includes(error.code)) {
+                throw error;
+            }
+
+            await Promise.all(['playlists', 'media', 'screens'].map((name) => collections[name].refresh()));
+
+            const hasNewDeletion = getDraft().deletedItemCount > draft.deletedItemCount || isStored !== Boolean(getPlaylist());
+
+            return hasNewDeletion ? null : saveDraft({isRetry: true});
+        }
+    }
+
+    return {
+        state,
+        getDraft,
+        applyEdits,
+        updateItems: (computeItems) => applyEdits({items: computeItems(getDraft().items)}),
+        /** Returns a function that restores the edits. */
+        discardEdits,
+        /** Resolves to the saved playlist, or to null when the draft has a conflict or a deletion that the operator must see first. */
+        saveDraft,
+    };
+}
