@@ -6,6 +6,7 @@ import {createPreferences} from 'core/preferences/preferences';
 import {combineCleanups} from 'core/primitives/observable';
 import {createSessionService} from 'core/session/sessionService';
 import {createServerData} from 'core/sync/serverData';
+import {createUploadQueue} from 'core/uploads/uploadQueue';
 
 const servicesByAdapters = new WeakMap();
 
@@ -30,13 +31,20 @@ function createServices(adapters) {
     const {currentStore} = serverData;
     const pushService = adapters.createPushService({api, getInstallationId: session.getInstallationId});
     const notifications = createNotificationService({pushService, session, currentStore, appLifecycle});
+    const uploadQueue = createUploadQueue({session, connection, serverData, adapters});
 
-    const startFunctions = [connection.startMonitoring, session.startSession, serverData.startSync, notifications.startNotifications];
+    const startFunctions = [
+        connection.startMonitoring,
+        session.startSession,
+        serverData.startSync,
+        notifications.startNotifications,
+        uploadQueue.startUploads,
+    ];
 
     /** Starts the work that needs the UI. Returns a function that stops it, in reverse order. */
     const startServices = () => combineCleanups(...startFunctions.map((startService) => startService()).reverse());
 
-    return {adapters, api, connection, preferences, language, session, serverData, pushService, notifications, startServices};
+    return {adapters, api, connection, preferences, language, session, serverData, pushService, notifications, uploadQueue, startServices};
 }
 
 /** Returns one instance per `adapters` object, so that Android's headless task and the UI never spend a refresh token twice. */

@@ -1,11 +1,13 @@
 import {useErrorToast} from 'app/hooks';
 import {useBiometricOffer} from 'app/screens/auth/useBiometricOffer';
+import {useUploadNotices} from 'app/screens/uploads/useUploadNotices';
 import {useRequestTimeoutListener} from 'app/store';
 
 /** Runs the hooks that belong to the whole session and not to one route. They can use overlays and `useOpenRouteFromRoot`. */
 export function SignedInEffects() {
     useRequestTimeoutListener(useErrorToast());
     useBiometricOffer();
+    useUploadNotices();
 
     return null;
 }

@@ -1,12 +1,7 @@
-import {useCallback, useEffect, useEffectEvent, useMemo} from 'react';
+import {useCallback, useEffect, useMemo} from 'react';
 import {useStoreContext} from 'app/store/StoreProvider';
 import {useObservable} from 'app/store/useObservable';
-
-function useSubscription(subscribe, listener) {
-    const handleEvent = useEffectEvent(listener);
-
-    useEffect(() => subscribe((event) => handleEvent(event)), [subscribe]);
-}
+import {useSubscription} from 'app/store/useSubscription';
 
 /**
  * Returns the SessionState with these functions:

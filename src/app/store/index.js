@@ -1,5 +1,6 @@
 export * from 'app/store/deviceHooks';
 export * from 'app/store/loadingHooks';
 export * from 'app/store/recordHooks';
+export * from 'app/store/uploadHooks';
 export {useActions} from 'app/store/useActions';
 export {useObservable} from 'app/store/useObservable';

@@ -100,3 +100,13 @@ export function useRecordGetter() {
 
     return useCallback((name, id) => collections[name].getRecord(id), [collections]);
 }
+
+/** Returns `getRecords(name)`, for event handlers, which returns `{records, isLoaded}`. Until `isLoaded`, records can be missing. */
+export function useRecordsGetter() {
+    const {collections} = useStoreContext().store;
+
+    return useCallback(
+        (name) => ({records: collections[name].getRecords(), isLoaded: collections[name].state.getValue().hasData}),
+        [collections],
+    );
+}

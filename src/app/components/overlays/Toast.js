@@ -16,7 +16,7 @@ const LONG_DURATION_MS = 8_000;
 export const ToastInsetContext = createContext(null);
 
 /** Shows above `footerHeight` or, with `isAtTop`, below the status bar. Touches outside its action reach the content beneath it. */
-export function Toast({message, isError, action, isAtTop, footerHeight, onDismiss}) {
+export function Toast({message, isError, action, secondaryAction, isAtTop, footerHeight, onDismiss}) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const opacity = useSharedValue(0);
@@ -34,28 +34,24 @@ export function Toast({message, isError, action, isAtTop, footerHeight, onDismis
 
     useAnnouncement(message);
 
-    function handleActionPress() {
-        onDismiss();
-        action.onPress();
+    function renderAction({onPress, ...buttonProps}, testID) {
+        function handlePress() {
+            onDismiss();
+            onPress();
+        }
+
+        return <Button variant="link" color="accentInverse" {...buttonProps} onPress={handlePress} testID={testID} style={styles.action} />;
     }
 
     return (
         <View style={[styles.container, position]}>
-            <Animated.View role="status" testID="toast" style={[styles.toast, transition]}>
-                <View style={styles.message}>
+            <Animated.View role="status" testID="toast" style={[styles.toast, secondaryAction && styles.wrappedToast, transition]}>
+                <View style={[styles.message, secondaryAction && styles.fullWidthMessage]}>
                     {isError && <Icon icon={faCircleExclamation} color="errorInverse" />}
                     <Text color="textInverse">{message}</Text>
                 </View>
-                {action && (
-                    <Button
-                        variant="link"
-                        color="accentInverse"
-                        {...action}
-                        onPress={handleActionPress}
-                        testID="toast-action"
-                        style={styles.action}
-                    />
-                )}
+                {secondaryAction && renderAction(secondaryAction, 'toast-secondary-action')}
+                {action && renderAction(action, 'toast-action')}
             </Animated.View>
         </View>
     );
@@ -83,5 +79,7 @@ const useStyles = createUseStyles((colors) => ({
         paddingVertical: SPACING.md,
         pointerEvents: 'none',
     },
+    wrappedToast: {flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: SPACING.sm},
+    fullWidthMessage: {minWidth: '100%', paddingBottom: 0},
     action: {maxWidth: '50%'},
 }));

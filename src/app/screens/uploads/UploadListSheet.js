@@ -1,0 +1,50 @@
+import {useEffect, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, List, Row, Sheet} from 'app/components';
+import {useUploadQueue, useUploads} from 'app/store';
+import {isAccepted, isFailed, isRetryable} from 'core/uploads/upload';
+import {UploadRow} from './UploadRow';
+import {useDiscardUploads} from './useDiscardUploads';
+
+function renderRow({item}) {
+    return <UploadRow upload={item} />;
+}
+
+/** Every upload of a batch, the failed ones first. */
+export function UploadListSheet({onClose}) {
+    const {t} = useTranslation();
+    const {retryUploads} = useUploadQueue();
+    const discardUploads = useDiscardUploads();
+    const uploads = useUploads();
+    const sortedUploads = useMemo(() => [...uploads.filter(isFailed), ...uploads.filter((upload) => !isFailed(upload))], [uploads]);
+    const unsentUploads = uploads.filter((upload) => !isAccepted(upload));
+    const isEmpty = uploads.length === 0;
+
+    useEffect(() => {
+        if (isEmpty) {
+            onClose();
+        }
+    }, [isEmpty, onClose]);
+
+    const footer = unsentUploads.length > 0 && (
+        <Row wrap>
+            <Button
+                fill
+                variant="outline"
+                color="error"
+                label={t('uploads.batch.discard', {value: unsentUploads.length})}
+                onPress={() => discardUploads(unsentUploads)}
+                testID="uploads-discard-all"
+            />
+            {uploads.some(isRetryable) && (
+                <Button fill isWrite label={t('uploads.batch.retryAll')} onPress={() => retryUploads(uploads)} testID="uploads-retry-all" />
+            )}
+        </Row>
+    );
+
+    return (
+        <Sheet tall title={t('uploads.title')} footer={footer} testID="upload-list">
+            <List variant="edgeToEdge" data={sortedUploads} renderItem={renderRow} />
+        </Sheet>
+    );
+}

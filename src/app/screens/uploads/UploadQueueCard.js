@@ -1,0 +1,104 @@
+import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
+import {faCloudArrowUp} from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
+import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Button, IconTile, ListRow, ProgressBar, Row, RowGroup, Status} from 'app/components';
+import {useOverlays} from 'app/hooks';
+import {useConnection, useUploadQueue, useUploads} from 'app/store';
+import {SPACING} from 'app/theme';
+import {isAccepted, isFailed, isOutgoing, isReady, isReplacement, isSettled} from 'core/uploads/upload';
+import {useAddToPlaylist} from '../playlists/useAddToPlaylist';
+import {UploadListSheet} from './UploadListSheet';
+import {UploadRow} from './UploadRow';
+import {useVisibleUploads} from './useUploadNotices';
+
+const MAX_ROW_COUNT = 3;
+
+function BatchRow({uploads}) {
+    const {t} = useTranslation();
+    const {showOverlay} = useOverlays();
+    const {isOnline} = useConnection();
+    const count = uploads.length;
+    const readyCount = uploads.filter(isReady).length;
+    const failedCount = uploads.filter(isFailed).length;
+    const isFinished = uploads.every(isSettled);
+    const finishedTile = failedCount > 0 ? {icon: faTriangleExclamation, tone: 'error'} : {icon: faCheck, tone: 'success'};
+    const label = readyCount === count ? t('uploads.batch.ready', {count}) : t('uploads.batch.partial', {readyCount, total: count});
+    // A file counts half when the server has it, and in full when it is ready.
+    const ratio = (uploads.filter(isAccepted).length + readyCount) / 2 / (count - failedCount);
+
+    return (
+        <ListRow
+            strong
+            label={label}
+            leading={<IconTile {...(isFinished ? finishedTile : {icon: faCloudArrowUp})} />}
+            onPress={() => showOverlay(UploadListSheet)}
+            testID="upload-batch">
+            {!isFinished && <ProgressBar ratio={ratio} label={t('uploads.title')} />}
+            {!isOnline && uploads.some(isOutgoing) && <Status tone="neutral" label={t('uploads.status.offline')} />}
+            {failedCount > 0 && <Status tone="error" label={t('uploads.batch.failed', {count: failedCount})} />}
+        </ListRow>
+    );
+}
+
+function ReadyActions({readyUploads}) {
+    const {t} = useTranslation();
+    const {removeUploads} = useUploadQueue();
+    const addToPlaylist = useAddToPlaylist();
+    const isBatch = readyUploads.length > 1;
+
+    async function handleAddToPlaylist() {
+        if (await addToPlaylist(readyUploads.map(({mediaId}) => mediaId))) {
+            removeUploads(readyUploads);
+        }
+    }
+
+    return (
+        <Row justify="space-between" style={styles.actions}>
+            <Button
+                variant="link"
+                small
+                isWrite
+                label={isBatch ? t('uploads.batch.addToPlaylist', {value: readyUploads.length}) : t('media.addToPlaylist')}
+                onPress={handleAddToPlaylist}
+                testID="uploads-add-to-playlist"
+            />
+            <Button
+                variant="link"
+                small
+                color="textSecondary"
+                label={t('uploads.dismiss')}
+                onPress={() => removeUploads(readyUploads)}
+                testID="uploads-dismiss"
+            />
+        </Row>
+    );
+}
+
+/** The current user's uploads, or nothing. With `mediaId`, only the replacements of that item. */
+export function UploadQueueCard({mediaId}) {
+    const uploads = useUploads().filter((upload) => !mediaId || (upload.mediaId === mediaId && isReplacement(upload)));
+    const readyUploads = uploads.filter((upload) => isReady(upload) && !isReplacement(upload));
+    const isBatch = uploads.length > MAX_ROW_COUNT;
+    // A photo that is taken during a batch keeps its own row, so that showing it takes no further tap.
+    const listedUploads = isBatch ? uploads.filter(({isCapture}) => isCapture).slice(1 - MAX_ROW_COUNT) : uploads;
+
+    useVisibleUploads(mediaId);
+
+    if (uploads.length === 0) {
+        return null;
+    }
+
+    return (
+        <RowGroup testID="upload-queue">
+            {isBatch && <BatchRow uploads={uploads} />}
+            {listedUploads.map((upload) => (
+                <UploadRow key={upload.id} upload={upload} showsVideoFrame />
+            ))}
+            {readyUploads.length > 0 && <ReadyActions readyUploads={readyUploads} />}
+        </RowGroup>
+    );
+}
+
+const styles = StyleSheet.create({actions: {paddingHorizontal: SPACING.sm}});

@@ -1,0 +1,115 @@
+import {faFilm} from '@fortawesome/free-solid-svg-icons/faFilm';
+import {faListUl} from '@fortawesome/free-solid-svg-icons/faListUl';
+import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
+import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
+import {memo, useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Button, IconButton, ListRow, Row, Thumbnail} from 'app/components';
+import {useOverlays} from 'app/hooks';
+import {useAdapters} from 'app/providers/ServicesProvider';
+import {useDerivedValue, useRecord, useUploadQueue} from 'app/store';
+import {SPACING} from 'app/theme';
+import {selectScreensShowing} from 'core/uploads/contentOverrides';
+import {isAccepted, isFailed, isOutgoing, isReady, isReplacement, isRetryable} from 'core/uploads/upload';
+import {useAddToPlaylist} from '../playlists/useAddToPlaylist';
+import {UploadStatus} from './UploadStatus';
+import {useDiscardUploads} from './useDiscardUploads';
+import {useShowOnScreen} from './useShowOnScreen';
+
+function UploadThumbnail({upload: {type, localUri}, thumbnailUrl, showsVideoFrame}) {
+    const {Video} = useAdapters().views;
+
+    if (type === 'image') {
+        return <Thumbnail size="small" uri={localUri ?? thumbnailUrl} />;
+    }
+
+    return (
+        <Thumbnail size="small" uri={localUri ? null : thumbnailUrl} fallbackIcon={faFilm}>
+            {localUri && showsVideoFrame ? <Video uri={localUri} paused muted style={StyleSheet.absoluteFill} /> : null}
+        </Thumbnail>
+    );
+}
+
+function useShowingScreenNames(mediaId) {
+    return useDerivedValue(
+        'screens',
+        useCallback((screens) => (mediaId ? selectScreensShowing(screens, mediaId, Date.now()).map(({name}) => name) : []), [mediaId]),
+    );
+}
+
+/** `showsVideoFrame` costs a hardware decoder per video, so a long list leaves it off. */
+export const UploadRow = memo(function MemoizedUploadRow({upload, showsVideoFrame}) {
+    const {t} = useTranslation();
+    const {showActionSheet} = useOverlays();
+    const {retryUploads} = useUploadQueue();
+    const {mediaId} = upload;
+    const media = useRecord('media', mediaId);
+    const screenNames = useShowingScreenNames(mediaId);
+    const showOnScreen = useShowOnScreen();
+    const addToPlaylist = useAddToPlaylist();
+    const discardUploads = useDiscardUploads();
+    const name = media?.name ?? upload.name;
+    const isNewItem = isAccepted(upload) && !isReplacement(upload);
+    const handlers = {
+        show: () => showOnScreen(mediaId),
+        addToPlaylist: () => addToPlaylist([mediaId]),
+        dismiss: () => discardUploads([upload]),
+    };
+
+    async function openMenu() {
+        const actions = [
+            {value: 'show', icon: faTv, label: t('media.showOnScreen'), isWrite: true},
+            // A video's default duration in a playlist is unknown until it is processed.
+            isReady(upload) && {value: 'addToPlaylist', icon: faListUl, label: t('media.addToPlaylist'), isWrite: true},
+            {value: 'dismiss', icon: faXmark, label: t('uploads.dismiss')},
+        ];
+
+        handlers[await showActionSheet({title: name, actions: actions.filter(Boolean)})]?.();
+    }
+
+    function renderTrailingAction() {
+        if (isNewItem) {
+            const label = screenNames.length > 0 ? t('uploads.show.change') : t('media.showOnScreen');
+
+            return <Button variant="link" small isWrite label={label} onPress={handlers.show} style={styles.link} testID="upload-show" />;
+        }
+
+        const label = isOutgoing(upload) ? t('uploads.cancelUpload', {name}) : t('uploads.dismiss');
+
+        return (
+            <IconButton icon={faXmark} color="textSecondary" size={18} label={label} onPress={handlers.dismiss} testID="upload-remove" />
+        );
+    }
+
+    return (
+        <ListRow
+            strong
+            label={name}
+            numberOfLines={1}
+            leading={<UploadThumbnail upload={upload} thumbnailUrl={media?.thumbnailUrl} showsVideoFrame={showsVideoFrame} />}
+            actions={!isFailed(upload) && renderTrailingAction()}
+            chevron="none"
+            {...(isNewItem && {onPress: openMenu})}
+            testID="upload-row">
+            <UploadStatus upload={upload} screenNames={screenNames} />
+            {isFailed(upload) && (
+                <Row wrap gap="sm" style={styles.failureActions}>
+                    {isRetryable(upload) && (
+                        <Button
+                            variant="link"
+                            small
+                            isWrite
+                            label={t('common.retry')}
+                            onPress={() => retryUploads([upload])}
+                            testID="upload-retry"
+                        />
+                    )}
+                    <Button variant="link" small label={t('uploads.discard.action')} onPress={handlers.dismiss} testID="upload-remove" />
+                </Row>
+            )}
+        </ListRow>
+    );
+});
+
+const styles = StyleSheet.create({link: {maxWidth: '36%'}, failureActions: {marginLeft: -SPACING.sm, marginBottom: -SPACING.sm}});

@@ -1,0 +1,71 @@
+import {faArrowsRotate} from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
+import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
+import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
+import {useTranslation} from 'react-i18next';
+import {ProgressBar, Status, Text} from 'app/components';
+import {useConnection, useUploadProgress} from 'app/store';
+import {isFailed, isOutgoing, isReady, isReplacement} from 'core/uploads/upload';
+import {describeScreens} from './useShowOnScreen';
+import {useUploadText} from './useUploadText';
+
+function TransferStatus({upload}) {
+    const {t} = useTranslation();
+    const {describeProgress} = useUploadText();
+    const {isOnline} = useConnection();
+    const progress = useUploadProgress(upload.id);
+
+    function getCaption() {
+        if (progress) {
+            return describeProgress(upload, progress);
+        }
+
+        if (!isOnline) {
+            return t('uploads.status.offline');
+        }
+
+        return upload.attemptCount > 0 ? t('uploads.status.retrying') : t('uploads.status.waiting');
+    }
+
+    return (
+        <>
+            <ProgressBar ratio={progress?.ratio} label={t('uploads.status.uploading', {name: upload.name})} testID="upload-progress" />
+            <Text variant="caption" color="textSecondary" testID="upload-status">
+                {getCaption()}
+            </Text>
+        </>
+    );
+}
+
+/** `screenNames` are those of the screens that show the upload's item. */
+export function UploadStatus({upload, screenNames}) {
+    const {t} = useTranslation();
+    const {describeFailure} = useUploadText();
+
+    if (isOutgoing(upload)) {
+        return <TransferStatus upload={upload} />;
+    }
+
+    if (isFailed(upload)) {
+        return (
+            <Text variant="caption" color="error" testID="upload-status">
+                {describeFailure(upload)}
+            </Text>
+        );
+    }
+
+    function getStatusProps() {
+        if (!isReady(upload)) {
+            return {tone: 'neutral', icon: faArrowsRotate, label: t('uploads.status.processing')};
+        }
+
+        if (isReplacement(upload)) {
+            return {label: t('uploads.status.replaced')};
+        }
+
+        return screenNames.length > 0
+            ? {icon: faTv, label: t('uploads.status.showing', {target: describeScreens(t, screenNames)})}
+            : {label: t('uploads.status.ready')};
+    }
+
+    return <Status tone="success" icon={faCheck} {...getStatusProps()} testID="upload-status" />;
+}

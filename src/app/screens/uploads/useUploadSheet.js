@@ -1,0 +1,123 @@
+import {faCamera} from '@fortawesome/free-solid-svg-icons/faCamera';
+import {faGlobe} from '@fortawesome/free-solid-svg-icons/faGlobe';
+import {faImages} from '@fortawesome/free-solid-svg-icons/faImages';
+import {faVideo} from '@fortawesome/free-solid-svg-icons/faVideo';
+import {useTranslation} from 'react-i18next';
+import {useErrorToast, useOverlays} from 'app/hooks';
+import {useFormatters} from 'app/i18n';
+import {useAdapters} from 'app/providers/ServicesProvider';
+import {useRecordGetter, useUploadAccessGetter, useUploadQueue} from 'app/store';
+
+const SOURCE_ICONS = {photo: faCamera, video: faVideo, library: faImages, webPage: faGlobe};
+
+/** Gives each file without a name one such as "Photo 7 Jan, 14:32", numbered when there are several. */
+function useFileNamer() {
+    const {t} = useTranslation();
+    const {formatDateTime} = useFormatters();
+
+    return (files) =>
+        files.map((file, index) => {
+            const generatedName = t(`uploads.names.${file.type}`, {time: formatDateTime(Date.now())});
+
+            return {...file, name: file.name?.trim() || (files.length > 1 ? `${generatedName} (${index + 1})` : generatedName)};
+        });
+}
+
+/** Returns a function that tells the operator why a PickResult has no files. */
+function usePickFailureNotice() {
+    const {t} = useTranslation();
+    const {confirm, showToast} = useOverlays();
+    const {systemLinks} = useAdapters();
+    const showErrorToast = useErrorToast();
+
+    return async ({status, permission}) => {
+        if (status !== 'denied') {
+            showToast({message: t(`uploads.picker.${status}`), isError: true});
+
+            return;
+        }
+
+        const opensSettings = await confirm({
+            title: t(`uploads.permissions.${permission}.title`),
+            message: t(`uploads.permissions.${permission}.message`),
+            confirmLabel: t('uploads.permissions.openSettings'),
+        });
+
+        if (opensSettings) {
+            await systemLinks.openAppSettings().catch(showErrorToast);
+        }
+    };
+}
+
+function useSourceSheet() {
+    const {t} = useTranslation();
+    const {formatBytes} = useFormatters();
+    const {showActionSheet} = useOverlays();
+    const {mediaPicker} = useAdapters();
+    const {enqueueFiles} = useUploadQueue();
+    const getUploadAccess = useUploadAccessGetter();
+    const showErrorToast = useErrorToast();
+    const showPickFailure = usePickFailureNotice();
+    const nameFiles = useFileNamer();
+
+    return async function openSourceSheet({title, subtitle, folderId, replacedMedia, onAddWebPage}) {
+        // Read before the camera opens, because the session can end while it is open.
+        const {userId, isViewer, availableBytes} = getUploadAccess();
+        const pickers = {
+            photo: () => mediaPicker.takePhoto(),
+            video: () => mediaPicker.recordVideo(),
+            library: () => mediaPicker.pickFromLibrary({allowsMultiple: !replacedMedia}),
+        };
+
+        if (isViewer) {
+            showErrorToast({code: 'forbidden'});
+
+            return;
+        }
+
+        const source = await showActionSheet({
+            title,
+            subtitle: subtitle ?? (availableBytes !== null && t('uploads.sheet.free', {size: formatBytes(availableBytes)})),
+            actions: Object.entries(SOURCE_ICONS)
+                .filter(([value]) => pickers[value] || onAddWebPage)
+                .map(([value, icon]) => ({value, icon, label: t(`uploads.sheet.${value}`), isWrite: true})),
+            testID: 'upload-sheet',
+        });
+        const result = await pickers[source]?.();
+
+        if (source === 'webPage') {
+            onAddWebPage();
+        } else if (result?.status === 'picked') {
+            enqueueFiles(nameFiles(result.files), {userId, isCapture: source !== 'library', folderId, replacedMedia});
+        } else if (result && result.status !== 'cancelled') {
+            await showPickFailure(result);
+        }
+    };
+}
+
+/** Returns `openUploadSheet({folderId, onAddWebPage})`. Without `onAddWebPage`, the sheet offers files only. */
+export function useUploadSheet() {
+    const {t} = useTranslation();
+    const openSourceSheet = useSourceSheet();
+    const getRecord = useRecordGetter();
+
+    return ({folderId = null, onAddWebPage} = {}) => {
+        const folder = getRecord('folders', folderId);
+        const title = folder ? t('uploads.sheet.folderTitle', {name: folder.name}) : t('uploads.sheet.title');
+
+        return openSourceSheet({title, folderId, onAddWebPage});
+    };
+}
+
+/** Returns `replaceFile(media)`, which asks for one file and queues it in place of that item's. */
+export function useReplaceFile() {
+    const {t} = useTranslation();
+    const openSourceSheet = useSourceSheet();
+
+    return (media) =>
+        openSourceSheet({
+            title: t('uploads.sheet.replaceTitle', {name: media.name}),
+            subtitle: t('uploads.sheet.replaceHint'),
+            replacedMedia: media,
+        });
+}

@@ -1,0 +1,46 @@
+import {useCallback, useSyncExternalStore} from 'react';
+import {useStoreContext} from 'app/store/StoreProvider';
+import {useObservable} from 'app/store/useObservable';
+import {useSubscription} from 'app/store/useSubscription';
+import {computeAvailableBytes} from 'core/uploads/quotaCheck';
+import {isOutgoing} from 'core/uploads/upload';
+
+/** Returns the queue, for `enqueueFiles`, `retryUploads` and `removeUploads`. It subscribes to nothing. */
+export function useUploadQueue() {
+    return useStoreContext().services.uploadQueue;
+}
+
+/** Returns the current user's uploads, oldest first. Does not render on progress. */
+export function useUploads() {
+    return useObservable(useUploadQueue().userUploads);
+}
+
+/** Returns `{ratio, remainingSec}`, or undefined unless the upload is being sent. Renders only on that upload's progress. */
+export function useUploadProgress(id) {
+    const {subscribeToProgress, getProgress} = useUploadQueue();
+
+    return useSyncExternalStore(subscribeToProgress, () => getProgress(id));
+}
+
+/** Calls `listener(upload, uploads)` when one of the current user's uploads becomes ready or failed. */
+export function useUploadSettlementListener(listener) {
+    const {subscribeToSettlements, userUploads} = useUploadQueue();
+
+    useSubscription(subscribeToSettlements, (upload) => listener(upload, userUploads.getValue()));
+}
+
+/**
+ * Returns a function for event handlers that returns `{userId, isViewer, availableBytes}`. `availableBytes` allows for the queued files,
+ * and is null until the user has loaded.
+ */
+export function useUploadAccessGetter() {
+    const {store} = useStoreContext();
+    const {userUploads} = useUploadQueue();
+
+    return useCallback(() => {
+        const user = store.resources.me.state.getValue().data;
+        const availableBytes = user && computeAvailableBytes(user, userUploads.getValue().filter(isOutgoing));
+
+        return {userId: store.userId, isViewer: user?.role === 'viewer', availableBytes};
+    }, [store, userUploads]);
+}

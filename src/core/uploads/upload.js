@@ -1,0 +1,50 @@
+import {z} from 'zod';
+
+/**
+ * One file in the queue. Its status moves through importing, checking (the quota), queued (which includes sending), processing and ready,
+ * and from any of them to failed. In memory it also has `localUri` and, until it is imported, `pickedFile`.
+ */
+export const uploadSchema = z.object({
+    id: z.string(),
+    userId: z.string(),
+    position: z.number(),
+    status: z.enum(['importing', 'checking', 'queued', 'processing', 'ready', 'failed']),
+    name: z.string(),
+    type: z.enum(['image', 'video']),
+    sizeBytes: z.number(),
+    // A capture exists nowhere else on the phone.
+    isCapture: z.boolean(),
+    fileId: z.string().nullable(),
+    folderId: z.string().nullable(),
+    // The item that the file replaces, or else the one that it created.
+    mediaId: z.string().nullable(),
+    // The item's revision when the server accepted the file.
+    mediaRevision: z.number().nullable(),
+    // Null unless the file is a replacement.
+    replacedSizeBytes: z.number().nullable(),
+    idempotencyKey: z.string(),
+    attemptCount: z.number(),
+    // The fields of an ApiError. The queue's own codes are `import_failed`, `file_missing`, `transfer_failed` and `conversion_failed`.
+    error: z.looseObject({code: z.string()}).nullable(),
+});
+
+const PERMANENT_ERROR_CODES = ['file_missing', 'file_too_large', 'unsupported_media_type'];
+const PERMANENT_FAILURE_CODES = ['file_corrupt', 'unsupported_codec', 'image_too_large'];
+
+export const isReplacement = ({replacedSizeBytes}) => replacedSizeBytes !== null;
+export const isReady = ({status}) => status === 'ready';
+export const isFailed = ({status}) => status === 'failed';
+/** True when the server has the file. */
+export const isAccepted = (upload) => upload.status === 'processing' || isReady(upload);
+export const isOutgoing = (upload) => !isAccepted(upload) && !isFailed(upload);
+export const isSettled = (upload) => isReady(upload) || isFailed(upload);
+
+/** False unless the upload failed for a reason that can go away while the file stays the same. */
+export function isRetryable({error}) {
+    return error !== null && !PERMANENT_ERROR_CODES.includes(error.code) && !PERMANENT_FAILURE_CODES.includes(error.details?.failureCode);
+}
+
+/** Returns the changes that fail an upload. With `isTransient`, it is queued again when the connection or the app comes back. */
+export function createFailure({code, status, message, details}, {isTransient = false} = {}) {
+    return {status: 'failed', error: {code, status, message, details, isTransient}};
+}

@@ -1,0 +1,124 @@
+import {MS_PER_MINUTE} from '@vitrina/contract';
+import {v4 as createUuid} from 'uuid';
+import {combineCleanups} from 'core/primitives/observable';
+import {ignoreError} from 'core/primitives/tasks';
+import {startProcessingWatcher} from 'core/uploads/processingWatcher';
+import {createProgressTracker} from 'core/uploads/progressTracker';
+import {isOversized} from 'core/uploads/quotaCheck';
+import {createFailure, isReady, isRetryable, isSettled} from 'core/uploads/upload';
+import {createUploadScheduler} from 'core/uploads/uploadScheduler';
+import {createUploadStore} from 'core/uploads/uploadStore';
+
+const READY_RETENTION_MS = 10 * MS_PER_MINUTE;
+
+function createUpload(pickedFile, position, {userId, isCapture = false, folderId = null, replacedMedia}) {
+    const {name, type, sizeBytes, uri} = pickedFile;
+
+    return {
+        id: createUuid(),
+        userId,
+        position,
+        status: 'importing',
+        name,
+        type,
+        sizeBytes,
+        isCapture,
+        fileId: null,
+        folderId,
+        mediaId: replacedMedia?.id ?? null,
+        mediaRevision: null,
+        replacedSizeBytes: replacedMedia?.sizeBytes ?? null,
+        idempotencyKey: createUuid(),
+        attemptCount: 0,
+        error: null,
+        pickedFile,
+        localUri: uri,
+    };
+}
+
+function getRetryChanges({pickedFile, error}) {
+    if (pickedFile) {
+        return {status: 'importing'};
+    }
+
+    // The item to replace was deleted, so the file becomes a new one.
+    if (error.code === 'not_found') {
+        return {status: 'checking', mediaId: null, replacedSizeBytes: null, folderId: null};
+    }
+
+    // After a lost response the server's figures already include the file, so a second quota check could count it twice.
+    return {status: error.isTransient ? 'queued' : 'checking'};
+}
+
+/** The upload queue. Uploads belong to the user who picked them, and outlast a sign-out and a restart. */
+export function createUploadQueue({session, connection, serverData, adapters}) {
+    const {currentStore} = serverData;
+    const {keyValueStore, fileStore} = adapters;
+    const uploadStore = createUploadStore({keyValueStore, fileStore, currentStore});
+    const progressTracker = createProgressTracker();
+    const startScheduler = createUploadScheduler({uploadStore, progressTracker, session, connection, serverData, adapters});
+    const {userUploads, removeUploads} = uploadStore;
+    let lastPosition = 0;
+    let retentionTimer;
+
+    const removeReadyUploads = () => removeUploads(userUploads.getValue().filter(isReady));
+    const importPickedFiles = (uploads) => uploadStore.importFiles(uploads.filter(({pickedFile}) => pickedFile));
+
+    function restartRetentionTimer(uploads) {
+        clearTimeout(retentionTimer);
+
+        if (uploads.some(isReady) && uploads.every(isSettled)) {
+            retentionTimer = setTimeout(removeReadyUploads, READY_RETENTION_MS);
+        }
+    }
+
+    /** The library still has the original, so the copy is deleted at once. */
+    function refuseOversizedCopy(upload) {
+        fileStore.discardPickedFile(upload.pickedFile).catch(ignoreError);
+
+        return {...upload, ...createFailure({code: 'file_too_large'}), pickedFile: null, localUri: null};
+    }
+
+    /**
+     * Queues `files` in place of the uploads that are ready. Resolves when they are stored, and never rejects.
+     *
+     * @param {PickedFile[]} files Each must have a name.
+     * @param {{userId: string, isCapture?: boolean, folderId?: ?string, replacedMedia?: object}} options `userId` is the user who opened the
+     *     picker, whose session may have ended since.
+     */
+    async function enqueueFiles(files, options) {
+        const firstPosition = Math.max(Date.now(), lastPosition + 1);
+        const uploads = files
+            .map((file, index) => createUpload(file, firstPosition + index, options))
+            .map((upload) => (isOversized(upload) && !upload.isCapture ? refuseOversizedCopy(upload) : upload));
+
+        lastPosition = firstPosition + files.length;
+        await Promise.all([removeReadyUploads(), uploadStore.addUploads(uploads), importPickedFiles(uploads)]);
+    }
+
+    function retryUploads(uploads) {
+        const retryableUploads = uploads.map(({id}) => uploadStore.getUpload(id)).filter((upload) => upload && isRetryable(upload));
+
+        uploadStore.updateUploads(retryableUploads.map((upload) => [upload.id, {...getRetryChanges(upload), error: null}]));
+        importPickedFiles(retryableUploads);
+    }
+
+    return {
+        userUploads,
+        subscribeToSettlements: uploadStore.subscribeToSettlements,
+        getProgress: progressTracker.getProgress,
+        subscribeToProgress: progressTracker.subscribeToProgress,
+        enqueueFiles,
+        retryUploads,
+        /** Aborts the transfers of `uploads` and deletes their files. What the server already has stays there. */
+        removeUploads,
+        /** Returns a function that stops it. */
+        startUploads: () =>
+            combineCleanups(
+                startScheduler(),
+                startProcessingWatcher({uploadStore, currentStore}),
+                userUploads.subscribe(restartRetentionTimer),
+                () => clearTimeout(retentionTimer),
+            ),
+    };
+}

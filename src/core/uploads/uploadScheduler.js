@@ -1,0 +1,188 @@
+import {BYTES_PER_MEGABYTE} from '@vitrina/contract';
+import {isTransientError} from 'core/api/ApiError';
+import {combineCleanups, createObservable} from 'core/primitives/observable';
+import {checkQuota, isOversized} from 'core/uploads/quotaCheck';
+import {createRetryDelays} from 'core/uploads/retryDelays';
+import {isFinalProgress, sendUpload} from 'core/uploads/sendUpload';
+import {createFailure, isOutgoing} from 'core/uploads/upload';
+
+const LARGE_FILE_BYTES = 25 * BYTES_PER_MEGABYTE;
+// Each size class has its own limit, so a long video never delays a photo.
+const CONCURRENCY_LIMITS = {small: 2, large: 1};
+// Counts consecutive failures while the server is reachable. Without a limit, one fault could resend 500 MB indefinitely.
+const MAX_RETRY_COUNT = 7;
+
+const getSizeClass = ({type, sizeBytes}) => (type === 'video' || sizeBytes > LARGE_FILE_BYTES ? 'large' : 'small');
+
+/** Checks and sends the current user's uploads while the session is unlocked, the app is in the foreground and the server is reachable. */
+export function createUploadScheduler({uploadStore, progressTracker, session, connection, serverData, adapters}) {
+    const {appLifecycle, wakeLock} = adapters;
+    const {userUploads, updateUpload, updateUploads} = uploadStore;
+    const transferById = new Map();
+    const retryDelays = createRetryDelays(scheduleWork);
+    const isSending = createObservable(false);
+    let isStarted = false;
+    let isCheckingQuota = false;
+
+    const listUploads = (status) => userUploads.getValue().filter((upload) => upload.status === status);
+    const listDueUploads = (status) => listUploads(status).filter(({id}) => !retryDelays.isDelayed(id) && !transferById.has(id));
+
+    /** False when the server may already hold the file, as after a lost response. */
+    function isCertainlyUnsent({id}) {
+        const attemptCount = uploadStore.getUpload(id)?.attemptCount;
+
+        return attemptCount === 0 || (attemptCount === 1 && transferById.get(id)?.isBodySent === false);
+    }
+
+    async function runQuotaCheck(candidates) {
+        const store = serverData.currentStore.getValue();
+        const queuedUploads = listUploads('queued');
+
+        isCheckingQuota = true;
+
+        // The figures in the store can be outdated in either direction.
+        const user = await store.api.getUser().catch(() => store.resources.me.state.getValue().data);
+        const entries = user
+            ? checkQuota(
+                  candidates.filter(({id}) => uploadStore.getUpload(id)),
+                  {
+                      user,
+                      uncountedUploads: queuedUploads.filter(isCertainlyUnsent),
+                      ambiguousUploads: queuedUploads.filter((upload) => !isCertainlyUnsent(upload)),
+                  },
+              )
+            : [];
+        const decidedIds = new Set(entries.map(([id]) => id));
+
+        candidates.forEach(({id}) => (decidedIds.has(id) || !isStarted ? retryDelays.resetDelay(id) : retryDelays.startDelay(id)));
+        isCheckingQuota = false;
+        updateUploads(entries);
+        scheduleWork();
+    }
+
+    function handleTransferError({id}, error) {
+        const isTransient = error.code === 'unauthorized' || (error.code !== 'file_missing' && isTransientError(error));
+
+        if (isTransient && retryDelays.getRetryCount(id) < MAX_RETRY_COUNT) {
+            retryDelays.startDelay(id);
+        } else {
+            retryDelays.resetDelay(id);
+            updateUpload(id, createFailure(error, {isTransient}));
+        }
+    }
+
+    async function runTransfer(upload) {
+        const {id} = upload;
+        const transfer = {upload, controller: new AbortController(), isBodySent: false};
+        const {signal} = transfer.controller;
+
+        transferById.set(id, transfer);
+
+        const {reportProgress, stopTracking} = progressTracker.trackTransfer(id);
+
+        function onProgress(progress) {
+            transfer.isBodySent ||= isFinalProgress(progress);
+            reportProgress(progress);
+        }
+
+        try {
+            await updateUpload(id, {attemptCount: upload.attemptCount + 1});
+
+            const media = await sendUpload(upload, {adapters, credentialSource: session, signal, onProgress});
+
+            // After an abort the store can be another user's. The idempotency key returns this item to the next attempt.
+            if (!signal.aborted) {
+                [upload, ...listUploads('checking')].forEach((other) => retryDelays.resetDelay(other.id));
+                serverData.mergeRecord('media', media);
+                updateUpload(id, {status: 'processing', mediaId: media.id, mediaRevision: media.revision});
+            }
+        } catch (error) {
+            if (!signal.aborted) {
+                handleTransferError(upload, error);
+            }
+        }
+
+        stopTracking();
+        transferById.delete(id);
+        scheduleWork();
+    }
+
+    /** The background aborts nothing: Android reports it while the camera is open, and keeps sending. */
+    function abortObsoleteTransfers() {
+        const {userId} = serverData.currentStore.getValue();
+        const canContinue = isStarted && connection.status.getValue() !== 'offline';
+
+        for (const [id, {controller}] of transferById) {
+            if (!canContinue || uploadStore.getUpload(id)?.userId !== userId) {
+                controller.abort();
+            }
+        }
+    }
+
+    function hasCapacity(upload) {
+        const sizeClass = getSizeClass(upload);
+        const transfers = [...transferById.values()].filter((transfer) => getSizeClass(transfer.upload) === sizeClass);
+
+        return transfers.length < CONCURRENCY_LIMITS[sizeClass];
+    }
+
+    /** Runs on every change of the uploads. Starting a transfer is such a change, so one call starts at most one. */
+    function scheduleWork() {
+        const canSend = isStarted && session.state.getValue().status === 'signedIn' && appLifecycle.isForeground() && connection.isOnline();
+        const oversizedUploads = listUploads('checking').filter(isOversized);
+
+        updateUploads(oversizedUploads.map(({id}) => [id, createFailure({code: 'file_too_large'})]));
+        abortObsoleteTransfers();
+        isSending.setValue(canSend && userUploads.getValue().some(isOutgoing));
+
+        if (!canSend) {
+            return;
+        }
+
+        const candidates = listDueUploads('checking');
+        const sendableUploads = listDueUploads('queued').filter(hasCapacity);
+        const nextUpload = sendableUploads.find(({isCapture}) => isCapture) ?? sendableUploads[0];
+
+        if (candidates.length > 0 && !isCheckingQuota) {
+            runQuotaCheck(candidates);
+        }
+
+        if (nextUpload) {
+            runTransfer(nextUpload);
+        }
+    }
+
+    /** After a change of the connection, the session or the lifecycle, earlier failures say nothing about the next attempt. */
+    function resumeWork() {
+        const interruptedUploads = listUploads('failed').filter(({error}) => error.isTransient);
+
+        retryDelays.resetAllDelays();
+        updateUploads(interruptedUploads.map(({id}) => [id, {status: 'queued', error: null}]));
+        scheduleWork();
+    }
+
+    function resumeFromStorage() {
+        scheduleWork();
+        uploadStore.syncStorage().then(resumeWork);
+    }
+
+    isSending.subscribe((isActive) => wakeLock.setActive(isActive));
+
+    /** Returns a function that stops it and aborts the running transfers. */
+    return function startScheduler() {
+        isStarted = true;
+        resumeFromStorage();
+
+        return combineCleanups(
+            userUploads.subscribe(scheduleWork),
+            session.state.subscribe(resumeWork),
+            connection.status.subscribe(resumeWork),
+            appLifecycle.subscribe(resumeFromStorage),
+            () => {
+                isStarted = false;
+                retryDelays.resetAllDelays();
+                scheduleWork();
+            },
+        );
+    };
+}

@@ -1,0 +1,127 @@
+import {createEmitter, createObservable} from 'core/primitives/observable';
+import {createTaskQueue, ignoreError} from 'core/primitives/tasks';
+import {createFailure, isReady, isSettled} from 'core/uploads/upload';
+import {createUploadStorage} from 'core/uploads/uploadStorage';
+
+/** Holds every user's uploads, and keeps their stored entries and files in step with them. */
+export function createUploadStore({keyValueStore, fileStore, currentStore}) {
+    const storage = createUploadStorage(keyValueStore);
+    const uploadById = new Map();
+    const userUploads = createObservable([]);
+    const settlements = createEmitter();
+    // A load must not take a file that is being imported for an orphan.
+    const enqueueFileTask = createTaskQueue();
+    let isLoaded = false;
+
+    const removeFiles = (fileIds) => Promise.allSettled(fileIds.map((fileId) => fileStore.removeFile(fileId)));
+    const findLocalUri = (fileId) => fileId && fileStore.getFileUri(fileId).catch(() => null);
+
+    function publishUploads() {
+        userUploads.setValue([...uploadById.values()].filter(({userId}) => userId === currentStore.getValue().userId));
+    }
+
+    /** Applies `[id, upload]` pairs, where null removes the upload. Resolves when they are stored. A ready upload is not stored. */
+    async function commitUploads(entries) {
+        const releasedFileIds = [];
+        const settledUploads = [];
+
+        for (const [id, upload] of entries) {
+            const previous = uploadById.get(id);
+
+            if (upload) {
+                uploadById.set(id, upload);
+            } else {
+                uploadById.delete(id);
+            }
+
+            if (upload && !isReady(upload)) {
+                storage.scheduleWrite(upload);
+            } else {
+                storage.scheduleRemoval(id);
+            }
+
+            if (previous?.fileId && !upload?.fileId) {
+                releasedFileIds.push(previous.fileId);
+            }
+
+            if (upload?.userId === currentStore.getValue().userId && upload.status !== previous?.status && isSettled(upload)) {
+                settledUploads.push(upload);
+            }
+        }
+
+        // Started before the listeners run, so that commits resolve in order when a listener makes another.
+        const pendingWrite = storage.flushWrites();
+
+        publishUploads();
+        settledUploads.forEach(settlements.emit);
+        await pendingWrite;
+        await removeFiles(releasedFileIds);
+    }
+
+    /** Applies `[id, changes]` pairs, where null removes the upload. Skips an upload that no longer exists. */
+    async function updateUploads(entries) {
+        const existingEntries = entries.filter(([id]) => uploadById.has(id));
+
+        if (existingEntries.length > 0) {
+            await commitUploads(existingEntries.map(([id, changes]) => [id, changes && {...uploadById.get(id), ...changes}]));
+        }
+    }
+
+    async function restoreUpload(upload) {
+        // A picked file's temporary location does not outlast the process.
+        const failure =
+            upload.status === 'importing' || upload.error?.code === 'import_failed' ? createFailure({code: 'file_missing'}) : {};
+
+        return {...upload, ...failure, localUri: await findLocalUri(upload.fileId)};
+    }
+
+    async function loadStoredUploads() {
+        const {uploads, isComplete} = await storage.readUploads();
+        const restoredUploads = await Promise.all(uploads.filter(({id}) => !uploadById.has(id)).map(restoreUpload));
+
+        isLoaded = true;
+        restoredUploads.forEach((upload) => uploadById.set(upload.id, upload));
+        publishUploads();
+
+        if (isComplete) {
+            const usedFileIds = new Set([...uploadById.values()].map(({fileId}) => fileId));
+
+            await removeFiles((await fileStore.listFileIds()).filter((fileId) => !usedFileIds.has(fileId)));
+        }
+    }
+
+    async function importFile({id, pickedFile}) {
+        try {
+            const fileId = await fileStore.importFile(pickedFile);
+
+            return [id, {status: 'checking', fileId, pickedFile: null, localUri: await findLocalUri(fileId)}];
+        } catch {
+            return [id, createFailure({code: 'import_failed'})];
+        }
+    }
+
+    async function importFiles(uploads) {
+        const entries = await Promise.all(uploads.map(importFile));
+        const cancelledFileIds = entries.filter(([id, {fileId}]) => fileId && !uploadById.has(id)).map(([, {fileId}]) => fileId);
+
+        await Promise.all([updateUploads(entries), removeFiles(cancelledFileIds)]);
+    }
+
+    currentStore.subscribe(publishUploads);
+
+    return {
+        /** The current user's uploads, oldest first. */
+        userUploads,
+        /** Reports each upload of the current user that becomes ready or failed. */
+        subscribeToSettlements: settlements.subscribe,
+        getUpload: (id) => uploadById.get(id),
+        addUploads: (uploads) => commitUploads(uploads.map((upload) => [upload.id, upload])),
+        updateUploads,
+        updateUpload: (id, changes) => updateUploads([[id, changes]]),
+        removeUploads: (uploads) => updateUploads(uploads.map(({id}) => [id, null])),
+        /** Moves the picked file of each of `uploads` to durable storage. */
+        importFiles: (uploads) => enqueueFileTask(() => importFiles(uploads)),
+        /** Reads the stored uploads, unless an earlier call has, and repeats the writes that failed. Never rejects. */
+        syncStorage: () => enqueueFileTask(() => (isLoaded ? storage.flushWrites() : loadStoredUploads())).catch(ignoreError),
+    };
+}
