@@ -27,11 +27,12 @@ export function createUploadScheduler({uploadStore, progressTracker, session, co
     const listUploads = (status) => userUploads.getValue().filter((upload) => upload.status === status);
     const listDueUploads = (status) => listUploads(status).filter(({id}) => !retryDelays.isDelayed(id) && !transferById.has(id));
 
-    /** False when the server may already hold the file, as after a lost response. */
-    function isCertainlyUnsent({id}) {
-        const attemptCount = uploadStore.getUpload(id)?.attemptCount;
+    /** False when the server may already hold the file, as after a lost response. A small file can arrive between two progress reports. */
+    function isCertainlyUnsent(upload) {
+        const attemptCount = uploadStore.getUpload(upload.id)?.attemptCount;
+        const isMidTransfer = getSizeClass(upload) === 'large' && transferById.get(upload.id)?.isBodySent === false;
 
-        return attemptCount === 0 || (attemptCount === 1 && transferById.get(id)?.isBodySent === false);
+        return attemptCount === 0 || (attemptCount === 1 && isMidTransfer);
     }
 
     async function runQuotaCheck(candidates) {

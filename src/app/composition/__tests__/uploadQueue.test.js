@@ -196,7 +196,7 @@ describe('limits', () => {
         const app = await launchWithQuota(10);
 
         prepareServer(app.server);
-        await enqueueFiles(app, [buildFile('a.jpg', 6)]);
+        await enqueueFiles(app, [buildFile('a.mp4', 6)]);
         await enqueueFiles(app, [buildFile('b.jpg', 5), buildFile('c.jpg', 4)]);
         expect([listStatuses(app).slice(1), countAttempts(app)]).toEqual([['quota_exceeded', 'processing'], 2]);
     });

@@ -1,0 +1,43 @@
+import {inferOverrideDuration, OVERRIDE_DURATIONS, planOverride} from '../contentOverrides';
+
+// The clocks go forward in Europe on this day.
+const NOW_MS = Date.parse('2027-03-28T00:10:00Z');
+
+const buildScreen = (id, timeZone = 'Europe/Bucharest', contentOverride = null) => ({id, timeZone, contentOverride});
+
+test("today ends at each screen's own midnight, with one update per expiry", () => {
+    const screens = [buildScreen('a'), buildScreen('b', 'America/Detroit'), buildScreen('c', 'Europe/Athens'), buildScreen('d')];
+
+    expect(planOverride(screens, {mediaId: 'photo', screenIds: ['a', 'b', 'c'], duration: 'today'}, NOW_MS).updates).toEqual([
+        {screenIds: ['a', 'c'], contentOverride: {mediaId: 'photo', expiresAt: '2027-03-28T21:00:00.000Z'}},
+        {screenIds: ['b'], contentOverride: {mediaId: 'photo', expiresAt: '2027-03-28T04:00:00.000Z'}},
+    ]);
+});
+
+test('ends the override on a deselected screen, and the undo restores only overrides that have not expired', () => {
+    const [ownOverride, otherOverride] = ['photo', 'menu'].map((mediaId) => ({mediaId, expiresAt: null}));
+    const expiredOverride = {mediaId: 'menu', expiresAt: '2027-03-27T12:00:00Z'};
+    const screens = [
+        buildScreen('a', 'UTC', otherOverride),
+        buildScreen('b', 'UTC', expiredOverride),
+        buildScreen('c', 'UTC', ownOverride),
+    ];
+
+    expect(planOverride(screens, {mediaId: 'photo', screenIds: ['a', 'b', 'deleted'], duration: 'hour'}, NOW_MS)).toMatchObject({
+        updates: [
+            {screenIds: ['a', 'b'], contentOverride: {mediaId: 'photo', expiresAt: '2027-03-28T01:10:00.000Z'}},
+            {screenIds: ['c'], contentOverride: null},
+        ],
+        undoUpdates: [
+            {screenIds: ['a'], contentOverride: otherOverride},
+            {screenIds: ['b'], contentOverride: null},
+            {screenIds: ['c'], contentOverride: ownOverride},
+        ],
+    });
+});
+
+test.each(OVERRIDE_DURATIONS)('infers the duration "%s" from its override', (duration) => {
+    const [{contentOverride}] = planOverride([buildScreen('a')], {mediaId: 'photo', screenIds: ['a'], duration}, NOW_MS).updates;
+
+    expect(inferOverrideDuration({...buildScreen('a'), contentOverride}, NOW_MS)).toBe(duration);
+});
