@@ -1,14 +1,12 @@
 import {faImage} from '@fortawesome/free-solid-svg-icons/faImage';
-import {useWindowDimensions, View} from 'react-native';
-import {createUseStyles, RADII, SPACING} from 'app/theme';
+import {View} from 'react-native';
+import {createUseStyles, RADII, SPACING, useIsCompactLayout} from 'app/theme';
 import {Icon} from './Icon';
 import {Picture} from './Picture';
 import {Text} from './Text';
 
 const WIDTHS = {small: 56, medium: 96, fill: '100%'};
 const COMPACT_WIDTHS = {...WIDTHS, small: 48, medium: 64};
-// The window width, divided by the font scale, below which a row's text needs the room.
-const COMPACT_LAYOUT_MAX_WIDTH = 340;
 const ICON_SIZES = {small: 14, medium: 20, fill: 24};
 
 /**
@@ -26,8 +24,7 @@ const ICON_SIZES = {small: 14, medium: 20, fill: 24};
  */
 export function Thumbnail({uri, placeholderUri, size = 'medium', fallbackIcon = faImage, dimmed, badge, label, style, testID, children}) {
     const styles = useStyles();
-    const {width, fontScale} = useWindowDimensions();
-    const widths = width / fontScale < COMPACT_LAYOUT_MAX_WIDTH ? COMPACT_WIDTHS : WIDTHS;
+    const widths = useIsCompactLayout() ? COMPACT_WIDTHS : WIDTHS;
 
     return (
         <View

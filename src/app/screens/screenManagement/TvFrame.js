@@ -1,11 +1,11 @@
-import Animated from 'react-native-reanimated';
 import {View} from 'react-native';
+import Animated from 'react-native-reanimated';
 import {createUseStyles, RADII} from 'app/theme';
 
 export const BEZEL_WIDTH = 5;
 
-/** A TV's bezel around a black panel, which `panelStyle` sizes. Both styles may be animated. The light marks the TV's own bottom edge. */
-export function TvFrame({style, panelStyle, testID, children}) {
+/** A TV's bezel around a black panel, which `panelStyle` sizes. Both styles may be animated. A power light marks the bottom edge. */
+export function TvFrame({style, panelStyle, hasPowerLight, testID, children}) {
     const styles = useStyles();
 
     return (
@@ -13,7 +13,7 @@ export function TvFrame({style, panelStyle, testID, children}) {
             <Animated.View testID={testID} style={[styles.panel, panelStyle]}>
                 {children}
             </Animated.View>
-            <View style={styles.powerLight} />
+            {hasPowerLight && <View style={styles.powerLight} />}
         </Animated.View>
     );
 }

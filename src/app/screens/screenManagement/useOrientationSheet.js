@@ -1,9 +1,10 @@
 import {EDGE_MARKS, IDENTIFY_DURATION_MS} from '@vitrina/contract';
-import {useCallback, useEffect, useState} from 'react';
+import {useCallback, useContext, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {Grid, Notice, Sheet, Text, Tile} from 'app/components';
+import {OverlayEntryContext} from 'app/components/overlays/OverlayFrame';
 import {useOverlays} from 'app/hooks';
 import {getErrorMessage} from 'app/i18n';
 import {useActions} from 'app/store';
@@ -18,16 +19,21 @@ function OrientationSheet({screenId, onClose}) {
     const styles = useStyles();
     const {t} = useTranslation();
     const {identifyScreen} = useActions();
+    const {isOpen} = useContext(OverlayEntryContext);
     const [error, setError] = useState(null);
     const showMarks = useCallback(() => identifyScreen(screenId).then(() => setError(null), setError), [identifyScreen, screenId]);
 
     useEffect(() => {
+        if (!isOpen) {
+            return undefined;
+        }
+
         const identifyTimer = setInterval(showMarks, IDENTIFY_INTERVAL_MS);
 
         showMarks();
 
         return () => clearInterval(identifyTimer);
-    }, [showMarks]);
+    }, [isOpen, showMarks]);
 
     return (
         <Sheet title={t('screens.orientation.title')} testID="orientation-sheet">

@@ -7,11 +7,10 @@ import {Button, Notice, Page, Row, Status} from 'app/components';
 import {useNow} from 'app/hooks';
 import {useFormatters} from 'app/i18n';
 import {TodayTimeline} from 'app/screens/schedule/TodayTimeline';
-import {SPACING} from 'app/theme';
+import {SPACING, useIsCompactLayout} from 'app/theme';
 import {findChangedGroup} from 'core/screens/applyState';
 import {STATUS_TONES} from '../screenText';
 import {useApplyState} from '../useApplyState';
-import {useIsNarrowLayout} from '../useIsNarrowLayout';
 import {useOrientationSheet} from '../useOrientationSheet';
 import {useScreenUpdates} from '../useScreenUpdates';
 import {ApplyBadge, ApplyNotice} from './ApplyStatus';
@@ -71,14 +70,14 @@ export function ScreenDetailScreen({screen, loadState, isNewlyPaired, onOpenSett
     const [saveChanges, isSaving] = useScreenUpdates();
     const applyState = useApplyState(screen, isSaving);
     const lastChangedGroup = useLastChangedGroup(screen);
-    // A narrow row has no room for the badge, so it goes to the status line, as it does for a change made in Screen settings.
-    const badges = {[useIsNarrowLayout() ? 'settings' : lastChangedGroup]: <ApplyBadge applyState={applyState} />};
+    // A compact row has no room for the badge, so it goes to the status line, as it does for a change made in Screen settings.
+    const badges = {[useIsCompactLayout() ? 'settings' : lastChangedGroup]: <ApplyBadge applyState={applyState} />};
 
     return (
         <Page title={screen.name} onBack={onBack} loadState={{...loadState, hasData: true}} testID="screen-detail">
             {isNewlyPaired && <OrientationOffer screen={screen} saveChanges={saveChanges} />}
             <Screenshot screen={screen} />
-            <Row wrap gap="none" style={styles.statusLine}>
+            <Row wrap style={styles.statusLine}>
                 <Status
                     variant="bodyStrong"
                     label={t(`screens.status.${screen.status}`)}
@@ -107,4 +106,4 @@ export function ScreenDetailScreen({screen, loadState, isNewlyPaired, onOpenSett
     );
 }
 
-const styles = StyleSheet.create({statusLine: {columnGap: SPACING.md, marginVertical: -SPACING.sm}});
+const styles = StyleSheet.create({statusLine: {marginVertical: -SPACING.sm}});

@@ -26,10 +26,12 @@ export function BulkActions({screenIds, onDone}) {
         useCallback(() => filterScreens(getScreens(), {filter: 'all', query: ''}).counts, [getScreens]),
     );
     const count = screenIds.length;
+    // A screen can be unpaired while a sheet is open, and the server refuses the whole request for one unknown id.
+    const listPairedIds = () => getScreens().map(({id}) => id);
 
     async function saveSelection(changes) {
         const sentences = [t('screens.bulk.updated', {count}), counts.offline > 0 && t('screens.bulk.queued', {count: counts.offline})];
-        const isSaved = await saveChanges(screenIds, changes, sentences.filter(Boolean).join(' '));
+        const isSaved = await saveChanges(listPairedIds(), changes, sentences.filter(Boolean).join(' '));
 
         if (isSaved) {
             onDone();
@@ -65,7 +67,7 @@ export function BulkActions({screenIds, onDone}) {
         });
 
         if (isConfirmed) {
-            const {restartedScreenIds} = await restartScreens(screenIds);
+            const {restartedScreenIds} = await restartScreens(listPairedIds());
 
             showToast({message: t('screens.bulk.restarting', {count: restartedScreenIds.length})});
             onDone();

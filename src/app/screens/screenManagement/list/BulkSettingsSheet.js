@@ -16,8 +16,8 @@ const SAMPLE_PREVIEW = createPreview(null, {panelSize: {width: 16, height: 9}, r
  */
 export function BulkSettingsSheet({count, commonSettings, onSave, onClose}) {
     const {t} = useTranslation();
-    const {values, changes, isDirty, getFieldProps} = useSettingsDraft(commonSettings);
-    const [saveSettings, isSaving] = useWriteAction(async () => (await onSave(changes)) && onClose());
+    const {values, isDirty, getFieldProps, saveDraft} = useSettingsDraft(commonSettings);
+    const [saveSettings, isSaving] = useWriteAction(async () => (await saveDraft(onSave)) && onClose());
     const soundOptions = [
         {value: false, label: t('screens.bulk.soundOff')},
         {value: true, label: t('screens.bulk.soundOn')},

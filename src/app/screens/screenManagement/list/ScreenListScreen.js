@@ -8,7 +8,6 @@ import {Button, Chip, ChipGroup, EmptyState, IconButton, List, NoSearchResults, 
 import {useFormatters} from 'app/i18n';
 import {useDerivedValue, useLastUpdatedAt} from 'app/store';
 import {filterScreens, SCREEN_FILTERS} from 'core/screens/screenList';
-import {useIsNarrowLayout} from '../useIsNarrowLayout';
 import {BulkActions} from './BulkActions';
 import {ScreenRow} from './ScreenRow';
 import {useScreenSelection} from './useScreenSelection';
@@ -66,20 +65,18 @@ export function ScreenListScreen({loadState, filter, selectedId, onFilterChange,
         useCallback((screens) => filterScreens(screens, {filter, query: deferredQuery}), [filter, deferredQuery]),
     );
     const {checkedIdSet, toggleChecked} = selection;
-    const thumbnailSize = useIsNarrowLayout() ? 'small' : 'medium';
 
     const renderRow = useCallback(
         ({item: screenId}) => (
             <ScreenRow
                 screenId={screenId}
                 lastUpdatedAt={lastUpdatedAt}
-                thumbnailSize={thumbnailSize}
                 isChecked={checkedIdSet?.has(screenId)}
                 isHighlighted={screenId === selectedId}
                 onPress={checkedIdSet ? toggleChecked : onOpenScreen}
             />
         ),
-        [lastUpdatedAt, thumbnailSize, checkedIdSet, selectedId, toggleChecked, onOpenScreen],
+        [lastUpdatedAt, checkedIdSet, selectedId, toggleChecked, onOpenScreen],
     );
 
     const modeProps = checkedIdSet

@@ -34,13 +34,13 @@ function StatusLines({screen, lastUpdatedAt}) {
     );
 }
 
-function LoadedScreenRow({screen, lastUpdatedAt, thumbnailSize, isChecked, isHighlighted, onPress}) {
+function LoadedScreenRow({screen, lastUpdatedAt, isChecked, isHighlighted, onPress}) {
     const rowProps = {
         strong: true,
         label: screen.name,
         description: useActiveContentText(screen),
         numberOfLines: 1,
-        leading: <ScreenThumbnail screen={screen} size={thumbnailSize} />,
+        leading: <ScreenThumbnail screen={screen} />,
         // The key resets the apply state when the row is recycled.
         children: <StatusLines key={screen.id} screen={screen} lastUpdatedAt={lastUpdatedAt} />,
         testID: `screen-row-${screen.id}`,

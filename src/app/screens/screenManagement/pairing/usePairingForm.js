@@ -5,7 +5,7 @@ import {v4 as createUuid} from 'uuid';
 import {z} from 'zod';
 import {useForm} from 'app/hooks';
 import {useAdapters} from 'app/providers/ServicesProvider';
-import {useActions, useDerivedValue} from 'app/store';
+import {useActions, useDerivedValue, useRecordGetter} from 'app/store';
 import {suggestScreenName} from 'core/screens/pairing';
 
 // A null name has not been edited, and follows the suggestion.
@@ -17,6 +17,7 @@ export function usePairingForm({screenId, onPaired}) {
     const {t} = useTranslation();
     const {deviceInfo, haptics} = useAdapters();
     const {pairScreen} = useActions();
+    const getRecord = useRecordGetter();
     const [formId] = useState(() => createUuid());
     const suggestedName = useDerivedValue(
         'screens',
@@ -26,10 +27,12 @@ export function usePairingForm({screenId, onPaired}) {
     const schema = useMemo(() => {
         const timeZone = normalizeTimeZone(deviceInfo.getTimeZone()) ?? undefined;
         const createRequest = ({code, name, playlistId}) =>
-            screenId ? {code, screenId} : {code, name: name?.trim() || suggestedName, playlistId, timeZone};
+            screenId
+                ? {code, screenId}
+                : {code, name: name?.trim() || suggestedName, playlistId: getRecord('playlists', playlistId)?.id, timeZone};
 
         return z.preprocess(createRequest, pairingRequestSchema);
-    }, [deviceInfo, screenId, suggestedName]);
+    }, [deviceInfo, getRecord, screenId, suggestedName]);
 
     async function submitRequest(request) {
         // A retry with the same code repeats the key, so a pairing whose response was lost still succeeds.

@@ -46,7 +46,7 @@ export function AnimatedTv({preview: {picture, layout}, bounds, contentKey}) {
     }
 
     return (
-        <TvFrame style={useAnimatedRotation(-angle)} panelStyle={useAnimatedSize(panelSize)} testID="preview-panel">
+        <TvFrame hasPowerLight style={useAnimatedRotation(-angle)} panelStyle={useAnimatedSize(panelSize)} testID="preview-panel">
             <Animated.View style={viewportStyle}>
                 <AnimatedContent key={contentKey} rect={computeContentRect({...layout, panelSize})} picture={picture} />
             </Animated.View>

@@ -58,7 +58,7 @@ export function ScreenSettingsScreen({screen, draft, onSaved, onReplacePlayer, o
     const [saveChanges, isSaving] = useScreenUpdates();
 
     async function saveSettings() {
-        if (!draft.isDirty || (await saveChanges([screen.id], draft.changes, t('screens.settings.saved')))) {
+        if (await draft.saveDraft((changes) => saveChanges([screen.id], changes, t('screens.settings.saved')))) {
             onSaved();
         }
     }

@@ -1,26 +1,41 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useRecordsById} from 'app/store';
 import {pickChangedFields} from 'core/screens/screenChanges';
 
 /** Holds only the operator's edits, so every other field follows `savedValues`, which is undefined once the screen is unpaired. */
 export function useSettingsDraft(savedValues) {
     const [edits, setEdits] = useState({});
+    const editCountRef = useRef(0);
     // A playlist that is deleted after it was added to the draft would make the server refuse the save.
     const additionalPlaylistIds = useRecordsById('playlists', edits.additionalPlaylistIds ?? []).map(({id}) => id);
     const changes = savedValues
         ? pickChangedFields(savedValues, edits.additionalPlaylistIds ? {...edits, additionalPlaylistIds} : edits)
         : {};
     const values = {...savedValues, ...changes};
+    const isDirty = Object.keys(changes).length > 0;
+
+    function discardEdit(field) {
+        setEdits((currentEdits) => Object.fromEntries(Object.entries(currentEdits).filter(([name]) => name !== field)));
+    }
+
+    function editField(field, value) {
+        editCountRef.current += 1;
+        discardEdit(field);
+        setEdits((currentEdits) => ({...currentEdits, ...pickChangedFields(savedValues, {[field]: value})}));
+    }
+
+    /** Resolves to true when nothing is left to save: `saveChanges` resolved to true, and no edit was made meanwhile. */
+    async function saveDraft(saveChanges) {
+        const editCount = editCountRef.current;
+
+        return !isDirty || ((await saveChanges(changes)) && editCount === editCountRef.current);
+    }
 
     return {
         values,
-        changes,
-        isDirty: Object.keys(changes).length > 0,
-        getFieldProps: (field) => ({
-            value: values[field],
-            onChange: (value) => setEdits((currentEdits) => pickChangedFields(savedValues, {...currentEdits, [field]: value})),
-        }),
-        discardEdit: (field) =>
-            setEdits((currentEdits) => Object.fromEntries(Object.entries(currentEdits).filter(([name]) => name !== field))),
+        isDirty,
+        getFieldProps: (field) => ({value: values[field], onChange: (value) => editField(field, value)}),
+        discardEdit,
+        saveDraft,
     };
 }

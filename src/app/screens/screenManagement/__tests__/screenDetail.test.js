@@ -1,0 +1,129 @@
+import {screen} from '@testing-library/react-native';
+import {pressControl} from 'app/__tests__/interactions';
+import {buildUser} from '../../../../../dev/inMemoryServer';
+import {runAndFlush} from '../../../../../dev/testing/renderApp';
+import {advanceTime, BREAKFAST, DINNER, LOBBY, LUNCH, MENU, renderAtPath} from './screenFixtures';
+
+const CONTENT_OVERRIDE = {mediaId: MENU.id, expiresAt: null};
+
+const renderDetail = (lobbyFields, options) => renderAtPath(`screens/${LOBBY.id}`, {lobbyFields, ...options});
+const getApplyStatus = () => screen.getByTestId('apply-status');
+
+test('a change is "Applying…", unconfirmed after 15 s, and "Applied" at the report', async () => {
+    const {server, getLobby, updateLobby} = await renderDetail();
+    const releaseRequest = server.holdRequest('PATCH /screens/:id');
+
+    await pressControl('screen-sound');
+    expect(screen.getByTestId('screen-sound')).toBeChecked();
+    expect(getApplyStatus()).toHaveTextContent('Applying…');
+
+    await runAndFlush(releaseRequest);
+    await advanceTime(14_900);
+    expect(getApplyStatus()).toHaveTextContent('Applying…');
+
+    await advanceTime(100);
+    expect(getApplyStatus()).toHaveTextContent(/hasn't confirmed/);
+
+    await updateLobby({appliedConfigVersion: getLobby().configVersion});
+    expect(getApplyStatus()).toHaveTextContent('Applied');
+});
+
+test('an offline screen says since when, queues a change, and gets a new 15 s when it reconnects', async () => {
+    const {updateLobby} = await renderDetail({status: 'offline', lastSeenAt: new Date(2027, 0, 3, 22, 4).toISOString()});
+
+    expect(screen.getByText('Offline since 3 Jan, 22:04')).toBeOnTheScreen();
+    ['screen-restart', 'screen-identify', 'screenshot-refresh'].forEach((testID) => expect(screen.getByTestId(testID)).toBeDisabled());
+
+    await pressControl('screen-sound');
+    await advanceTime(16_000);
+    expect(getApplyStatus()).toHaveTextContent('Will apply when online.');
+
+    await updateLobby({status: 'online'});
+    await advanceTime(1_000);
+    expect(getApplyStatus()).toHaveTextContent('Applying…');
+});
+
+test('Undo of a playlist change also restores the override and the additional playlists', async () => {
+    const initialFields = {playlistId: BREAKFAST.id, additionalPlaylistIds: [LUNCH.id, DINNER.id], contentOverride: CONTENT_OVERRIDE};
+    const {listBodies} = await renderDetail(initialFields);
+
+    await pressControl('screen-playlist');
+    await pressControl(`option-${LUNCH.id}`);
+    expect(screen.getByText('Now playing Lunch')).toBeOnTheScreen();
+    expect(screen.queryByTestId('content-override')).toBeNull();
+
+    await pressControl('toast-action');
+    expect(listBodies('PATCH /screens/:id')).toEqual([{playlistId: LUNCH.id}, initialFields]);
+});
+
+test('"Back to playlist" ends the override, and "No playlist" clears the playlist', async () => {
+    const {listBodies} = await renderDetail({contentOverride: CONTENT_OVERRIDE});
+
+    expect(screen.getByTestId('content-override')).toHaveTextContent(/until you stop it.*Menu.*Back to playlist/);
+    await pressControl('back-to-playlist');
+    await pressControl('screen-playlist');
+    await pressControl('option-null');
+
+    expect(listBodies('PATCH /screens/:id')).toEqual([{contentOverride: null}, {playlistId: null}]);
+    expect(screen.getByTestId('screen-playlist')).toHaveTextContent(/No playlist/);
+});
+
+test("a viewer's change is rolled back with the permission message", async () => {
+    await renderDetail({}, {data: {users: [buildUser({role: 'viewer'})]}});
+    await pressControl('screen-sound');
+
+    expect(screen.getByText("You don't have permission for this.")).toBeOnTheScreen();
+    expect(screen.getByTestId('screen-sound')).not.toBeChecked();
+});
+
+test('every write is disabled while the phone is offline', async () => {
+    const {device} = await renderDetail({contentOverride: CONTENT_OVERRIDE});
+
+    await runAndFlush(() => device.setConnected(false));
+
+    for (const testID of [
+        'back-to-playlist',
+        'screen-playlist',
+        'screen-sound',
+        'screen-restart',
+        'screen-identify',
+        'screenshot-refresh',
+    ]) {
+        expect(screen.getByTestId(testID)).toBeDisabled();
+    }
+});
+
+test("the player's limitations are explained, and Restart asks first", async () => {
+    const {server} = await renderDetail({
+        playerVersion: '0.9.2',
+        updateAvailable: true,
+        soundEnabled: true,
+        soundBlocked: true,
+        offlineCapable: false,
+    });
+
+    expect(screen.getByText('0.9.2 · outdated')).toBeOnTheScreen();
+    expect(screen.getByText(/browser is blocking sound/)).toBeOnTheScreen();
+    expect(screen.getByText("This screen can't play offline")).toBeOnTheScreen();
+
+    for (const testID of ['screen-restart', 'dialog-cancel', 'screen-restart', 'dialog-confirm']) {
+        await pressControl(testID);
+    }
+
+    expect(server.listRequests('POST /screens/:id/restart')).toHaveLength(1);
+});
+
+test('a screenshot refresh ends with the new screenshot, or with a message after 15 s', async () => {
+    const {updateLobby} = await renderDetail();
+
+    await pressControl('screenshot-refresh');
+    expect(screen.getByTestId('screenshot-refresh')).toBeBusy();
+
+    await updateLobby({screenshotAt: new Date().toISOString()});
+    expect(screen.getByText('Screenshot from 12:00')).toBeOnTheScreen();
+
+    await pressControl('screenshot-refresh');
+    await advanceTime(15_000);
+    expect(screen.getByText(/didn't send a new screenshot/)).toBeOnTheScreen();
+    expect(screen.getByTestId('screenshot-refresh')).toBeEnabled();
+});

@@ -1,0 +1,146 @@
+import {screen} from '@testing-library/react-native';
+import {IDENTIFY_DURATION_MS} from '@vitrina/contract';
+import {Dimensions} from 'react-native';
+import {enterText, pressControl} from 'app/__tests__/interactions';
+import {runAndFlush} from '../../../../../dev/testing/renderApp';
+import {advanceTime, BREAKFAST, DINNER, LOBBY, LUNCH, renderAtPath} from './screenFixtures';
+
+const renderSettings = (lobbyFields) => renderAtPath(`screens/${LOBBY.id}/settings`, {lobbyFields});
+
+async function pressControls(...testIDs) {
+    for (const testID of testIDs) {
+        await pressControl(testID);
+    }
+}
+
+test('the effect line follows the rotation, the resize mode and the previewed item', async () => {
+    await renderSettings();
+    await pressControls('rotation-90', 'resize-mode-fill');
+    expect(screen.getByText('Preview · portrait, 1080 × 1920')).toBeOnTheScreen();
+    expect(screen.getByText('Crops 68% of this picture.')).toBeOnTheScreen();
+
+    await pressControl('preview-previous');
+    expect(screen.getByText('2 of 2 · Menu')).toBeOnTheScreen();
+    expect(screen.getByText(/has the screen's shape/)).toBeOnTheScreen();
+});
+
+test('a screen without content previews the test pattern', async () => {
+    await renderSettings({playlistId: null});
+
+    expect(screen.getByText('Test pattern')).toBeOnTheScreen();
+    expect(screen.queryByTestId('preview-next')).toBeNull();
+});
+
+test('a field changed elsewhere updates unless it was edited, and only edited fields are sent', async () => {
+    const {updateLobby, listBodies} = await renderSettings();
+
+    await pressControls('rotation-90', 'resize-mode-fill', 'resize-mode-fit');
+    await updateLobby({rotation: 180, resizeMode: 'stretch', name: 'Hall'});
+    expect(screen.getByTestId('rotation-90')).toBeChecked();
+    expect(screen.getByTestId('resize-mode-stretch')).toBeChecked();
+    expect(screen.getByText('Hall')).toBeOnTheScreen();
+
+    await pressControl('screen-settings-save');
+    expect(listBodies('PATCH /screens/:id')).toEqual([{rotation: 90}]);
+    expect(screen.queryByTestId('screen-settings')).toBeNull();
+});
+
+test('a refused save keeps the edits, and leaving then asks first', async () => {
+    const {server} = await renderSettings();
+
+    server.failRequest('PATCH /screens/:id', {code: 'forbidden'});
+    await pressControls('rotation-270', 'screen-settings-save');
+    expect(screen.getByText("You don't have permission for this.")).toBeOnTheScreen();
+    expect(screen.getByTestId('rotation-270')).toBeChecked();
+
+    await pressControl('page-back');
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('an edit made during a save that fails does not drop the earlier edits', async () => {
+    const {server} = await renderSettings();
+    const releaseRequest = server.holdRequest('PATCH /screens/:id');
+
+    await pressControls('rotation-270', 'screen-settings-save', 'resize-mode-fill');
+    server.users[0].role = 'viewer';
+    await runAndFlush(releaseRequest);
+
+    expect(screen.getByTestId('rotation-270')).toBeChecked();
+    expect(screen.getByTestId('resize-mode-fill')).toBeChecked();
+});
+
+test('an edit made during a save that succeeds keeps the page open', async () => {
+    const {server, listBodies} = await renderSettings();
+    const releaseRequest = server.holdRequest('PATCH /screens/:id');
+
+    await pressControls('rotation-270', 'screen-settings-save', 'resize-mode-fill');
+    await runAndFlush(releaseRequest);
+    await pressControl('screen-settings-save');
+
+    expect(listBodies('PATCH /screens/:id')).toEqual([{rotation: 270}, {resizeMode: 'fill'}]);
+});
+
+test('name, time zone, opening hours and ordered additional playlists are saved together', async () => {
+    const {listBodies} = await renderSettings({additionalPlaylistIds: [LUNCH.id]});
+
+    await pressControl('setting-name');
+    await enterText('dialog-input', '  Recepție ');
+    await pressControls('dialog-confirm', 'setting-time-zone');
+    await enterText('picker-search', 'hungary');
+    await pressControls('option-Europe/Budapest', 'setting-operating-hours', 'schedule-done', 'additional-playlists-add');
+    expect(screen.queryByTestId(`option-${BREAKFAST.id}`)).toBeNull();
+
+    await pressControls(`option-${DINNER.id}`, `additional-playlist-${DINNER.id}`, 'action-up');
+    expect(screen.getAllByText('Never plays: Breakfast comes first and has no schedule.')).toHaveLength(2);
+
+    await pressControl('screen-settings-save');
+    expect(listBodies('PATCH /screens/:id')).toEqual([
+        {
+            name: 'Recepție',
+            timeZone: 'Europe/Budapest',
+            operatingHours: expect.objectContaining({days: expect.any(Array)}),
+            additionalPlaylistIds: [DINNER.id, LUNCH.id],
+        },
+    ]);
+});
+
+test('"Which side is up?" keeps the marks on the TV while it is open, and its answer replaces an edited rotation', async () => {
+    const {server, listBodies} = await renderSettings();
+    const countCommands = () => server.listRequests('POST /screens/:id/identify').length;
+
+    await pressControls('rotation-90', 'which-side-is-up');
+    await advanceTime(IDENTIFY_DURATION_MS - 1);
+    expect(countCommands()).toBe(2);
+
+    await pressControl('edge-mark-star');
+    expect(listBodies('PATCH /screens/:id')).toEqual([{rotation: 270}]);
+    expect(screen.getByTestId('rotation-270')).toBeChecked();
+
+    await advanceTime(IDENTIFY_DURATION_MS);
+    expect(countCommands()).toBe(2);
+});
+
+test.each([390, 1024])('unpairing at width %i names the screen and returns to the list with no other question', async (width) => {
+    Dimensions.set({window: {width, height: 800, scale: 1, fontScale: 1}});
+
+    const {server} = await renderAtPath('screens');
+
+    await pressControls(`screen-row-${LOBBY.id}`, 'screen-open-settings', 'rotation-90', 'unpair-screen');
+    expect(screen.getByText('Unpair Lobby?')).toBeOnTheScreen();
+
+    await pressControl('dialog-confirm');
+    expect(server.listRecords('screens')).toEqual([]);
+    expect(screen.getByText('No screens yet')).toBeOnTheScreen();
+    expect(screen.queryByTestId('screen-missing')).toBeNull();
+});
+
+test('a screen that is unpaired elsewhere says so', async () => {
+    const {server} = await renderSettings();
+
+    await pressControl('rotation-90');
+    await runAndFlush(() => server.deleteRecord('screens', LOBBY.id));
+    expect(screen.getByText('This screen is no longer paired')).toBeOnTheScreen();
+
+    await pressControl('screen-missing-close');
+    expect(screen.getByTestId('dashboard')).toBeOnTheScreen();
+});
