@@ -13,6 +13,9 @@ export const EDGE_MARKS = Object.freeze([
     {edge: 'left', rotation: 270, shape: 'star', color: '#FFC233', path: 'M50 4L63 35L97 38L71 61L79 94L50 76L21 94L29 61L3 38L37 35Z'},
 ]);
 
+/** The sizes of the pictures in a web page's `snapshotUrls`. */
+export const SNAPSHOT_SIZES = Object.freeze({landscape: {width: 1_920, height: 1_080}, portrait: {width: 1_080, height: 1_920}});
+
 /** Parses a `resolution` such as "1920x1080". */
 export function parseResolution(resolution) {
     const [width, height] = resolution.split('x').map(Number);

@@ -38,16 +38,13 @@ async function clickWithoutScrolling(locator) {
     await locator.click();
 }
 
-test('an operator signs in, pairs a player in 2 taps and rotates it, and all of it survives a server restart', async () => {
+test('an operator signs in, pairs a player with a playlist and rotates it, and all of it survives a server restart', async () => {
     const {operator, playlist} = await createAccount();
     const app = await harness.openApp();
     const player = await harness.openPlayer(PANEL_SIZE);
 
     await app.signIn(operator.credentials);
-    await app.page
-        .getByRole('button', {name: /^Pair (a )?screen/})
-        .first()
-        .click();
+    await app.getByTestId('setup-pair').click();
     await app.getByTestId('pair-code').fill(await player.readPairingCode());
     await app.getByTestId('pair-playlist').click();
     await app.getByTestId(`option-${playlist.id}`).click();
@@ -127,12 +124,10 @@ test('acceptance check 5: Restart on offline screen', async () => {
 
 test('acceptance check 6: Rotation change, in 4 taps from the Dashboard with no scrolling on a small phone', async () => {
     const {operator, items} = await createAccount();
-
-    await openPairedPlayer(harness, operator, {items, ...PANEL_SIZE});
-
+    const {screen} = await openPairedPlayer(harness, operator, {items, ...PANEL_SIZE});
     const app = await harness.openApp({user: operator, ...SMALL_PHONE});
 
-    await clickWithoutScrolling(app.page.getByRole('button', {name: /^Lobby/}));
+    await clickWithoutScrolling(app.getByTestId(`dashboard-screen-${screen.id}`));
     await clickWithoutScrolling(app.getByTestId('screen-open-settings'));
     await clickWithoutScrolling(app.getByTestId('rotation-90'));
     await app.checkScreen();

@@ -8,9 +8,8 @@ import {setUpHarness} from './support/setUpHarness.js';
 import {waitForAssertion} from './support/waiting.js';
 
 // The preview's short side is about 100 pixels, and an element's screenshot is rounded outwards to whole pixels.
-const PREVIEW_TOLERANCE = 0.03;
-const SAMPLE_POSITIONS = Array.from({length: 29}, (_, index) => (index + 0.6) / 29.3);
-const MIN_MATCH_RATIO = 0.9;
+const TOLERANCE = 0.02;
+const SAMPLE_POSITIONS = Array.from({length: 46}, (_, index) => 0.05 + index * 0.02);
 
 const harness = await setUpHarness();
 const operator = await harness.server.createOperator();
@@ -20,14 +19,17 @@ function openSettings({screen}) {
     return harness.openApp({user: operator, path: `/screens/${screen.id}/settings`});
 }
 
+/** Compares the aspect ratios, and the colours away from the boundaries in the expected picture. */
 async function assertSamePicture(actualBytes, expectedBytes, label) {
     const [actual, expected] = await Promise.all([actualBytes, expectedBytes].map(readPixels));
-    const matches = SAMPLE_POSITIONS.flatMap((x) => SAMPLE_POSITIONS.map((y) => actual.getColor(x, y) === expected.getColor(x, y)));
-    const matchRatio = matches.filter(Boolean).length / matches.length;
     const relativeAspectRatio = actual.width / actual.height / (expected.width / expected.height);
+    const isInsideCell = ([x, y]) =>
+        [-TOLERANCE, TOLERANCE].every((step) => expected.getColor(x + step, y + step) === expected.getColor(x, y));
+    const points = SAMPLE_POSITIONS.flatMap((x) => SAMPLE_POSITIONS.map((y) => [x, y])).filter(isInsideCell);
+    const mismatchCount = points.filter((point) => actual.getColor(...point) !== expected.getColor(...point)).length;
 
-    assert.ok(Math.abs(relativeAspectRatio - 1) < PREVIEW_TOLERANCE, `${label}: relativeAspectRatio is ${relativeAspectRatio}`);
-    assert.ok(matchRatio >= MIN_MATCH_RATIO, `${label}: matchRatio is ${matchRatio}`);
+    assert.ok(Math.abs(relativeAspectRatio - 1) < TOLERANCE, `${label}: relativeAspectRatio is ${relativeAspectRatio}`);
+    assert.equal(mismatchCount, 0, `${label}: ${mismatchCount} of ${points.length} samples differ`);
 }
 
 test("the preview of unsaved settings matches the player's pixels in all 12 combinations", async () => {
@@ -50,7 +52,7 @@ test("the preview of unsaved settings matches the player's pixels in all 12 comb
             const previewImage = await app.getByTestId('preview-panel').screenshot();
 
             await assertSamePicture(previewImage, panelImage, `${rotation}, ${resizeMode}`);
-            await assertPatternLayout(previewImage, {resizeMode, tolerance: PREVIEW_TOLERANCE}, `preview at ${rotation}`);
+            await assertPatternLayout(previewImage, {resizeMode, tolerance: TOLERANCE}, `preview at ${rotation}`);
         });
     }
 });

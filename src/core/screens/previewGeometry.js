@@ -1,4 +1,4 @@
-import {computeContentRect, computeResizeEffect, computeViewportSize, getOrientation} from '@vitrina/contract';
+import {computeContentRect, computeResizeEffect, computeViewportSize, getOrientation, SNAPSHOT_SIZES} from '@vitrina/contract';
 
 /** 4:3, so that the three resize modes differ on a 16:9 panel. */
 export const TEST_PATTERN_SIZE = {width: 400, height: 300};
@@ -30,12 +30,13 @@ export function createPreview(media, settings) {
     }
 
     if (media.type === 'webpage') {
-        const uri = media.snapshotUrls?.[getOrientation(settings)] ?? media.thumbnailUrl;
+        const orientation = getOrientation(settings);
+        const uri = media.snapshotUrls?.[orientation] ?? media.thumbnailUrl;
+        // A live frame covers the viewport in every resize mode.
+        const contentSize =
+            media.displayMode === 'live' ? computeViewportSize(settings.panelSize, settings.rotation) : SNAPSHOT_SIZES[orientation];
 
-        return {
-            picture: {uri, thumbnailUri: uri},
-            layout: {...settings, contentSize: computeViewportSize(settings.panelSize, settings.rotation)},
-        };
+        return {picture: {uri, thumbnailUri: uri}, layout: {...settings, contentSize}};
     }
 
     return {

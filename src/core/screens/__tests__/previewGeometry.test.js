@@ -36,5 +36,17 @@ test('a video is previewed by its thumbnail, and a web page by the snapshot for 
 
     expect(createPreview(video, settings).picture.uri).toBe(video.thumbnailUrl);
     expect(pagePreview.picture.uri).toBe('tall.jpg');
-    expect(pagePreview.layout.contentSize).toEqual({width: 1080, height: 1920});
+});
+
+test.each([
+    ['live', 'exact'],
+    ['snapshot', 'bars'],
+])('a %s web page on a 4:3 panel has the effect %s', (displayMode, expectedType) => {
+    const {layout} = createPreview(buildMedia({type: 'webpage', displayMode}), {
+        panelSize: {width: 1024, height: 768},
+        rotation: 0,
+        resizeMode: 'fit',
+    });
+
+    expect(classifyResizeEffect(layout).type).toBe(expectedType);
 });
