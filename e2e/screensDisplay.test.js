@@ -5,7 +5,7 @@ import {uploadTestFile} from '../server/testing/testMedia.js';
 import {createItems, openPairedPlayer} from './player/pairedPlayer.js';
 import {assertPatternLayout, createPatternImage, readPixels, rotateUpright} from './player/pixels.js';
 import {setUpHarness} from './support/setUpHarness.js';
-import {waitForAssertion} from './support/waiting.js';
+import {waitForAssertion, waitForText} from './support/waiting.js';
 
 // The preview's short side is about 100 pixels, and an element's screenshot is rounded outwards to whole pixels.
 const TOLERANCE = 0.02;
@@ -88,7 +88,8 @@ test('"Which side is up?" makes the picture upright however the TV is mounted', 
             .getByRole('button')
             .filter({has: app.page.locator(`path[d="${topMark.path}"]`)})
             .click();
-        await player.waitForScreen(({rotation}) => rotation === mountAngle);
+        await waitForText(app, 'toast', `Rotation set to ${mountAngle}°`);
+        assert.equal((await player.waitUntilApplied()).rotation, mountAngle);
     }
 
     await waitForAssertion(async () => assertPatternLayout(await rotateUpright(await player.page.screenshot(), 270), {resizeMode: 'fit'}));
