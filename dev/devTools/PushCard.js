@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {v4 as createUuid} from 'uuid';
 import {setControls} from '../standIns/controls.js';
 import {createNotification} from '../standIns/createNotification.js';
 import {secureStore} from '../standIns/storage.js';
@@ -23,8 +24,10 @@ export function PushCard({apiUrl, getAppWindow, onRelaunch}) {
     const [delivery, setDelivery] = useState('foreground');
 
     async function sendNotification(type) {
-        const alert = await findLatestAlert(apiUrl, type);
-        const notification = createNotification({type, ...(alert && {body: alert.message, alertId: alert.id, screenId: alert.screenId})});
+        const alert = await findLatestAlert(apiUrl, type).catch(() => undefined);
+        // The app announces an alert only once, so each arrival stands for a new one.
+        const alertId = delivery === 'foreground' ? createUuid() : (alert?.id ?? null);
+        const notification = createNotification({type, alertId, ...(alert && {title: alert.message, screenId: alert.screenId})});
 
         if (delivery === 'launch') {
             setControls({launchNotification: notification});

@@ -3,7 +3,7 @@ import {createHttpClient} from 'infra/network/httpClient';
 import {createAppLifecycle} from './appLifecycle.js';
 import {biometrics} from './biometrics.js';
 import {createConnectivity} from './connectivity.js';
-import {deviceInfo, fileSharer, haptics, systemLinks, wakeLock} from './device.js';
+import {deviceInfo, fileSharer, haptics, systemAppearance, systemLinks, wakeLock} from './device.js';
 import {fileStore, fileUploader} from './files.js';
 import {mediaPicker} from './mediaPicker.js';
 import {createPushService} from './pushService.js';
@@ -31,6 +31,7 @@ export function createAdapters(apiUrl) {
         keyValueStore,
         mediaPicker,
         secureStore,
+        systemAppearance,
         systemLinks,
         views: {DateTimePicker, RefreshControl, Video, WebView},
         wakeLock,

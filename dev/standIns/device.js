@@ -28,6 +28,12 @@ export const wakeLock = {
     },
 };
 
+export const systemAppearance = {
+    setAppearance(appearance) {
+        document.documentElement.style.colorScheme = appearance === 'system' ? '' : appearance;
+    },
+};
+
 export const systemLinks = {
     async openUrl(url) {
         window.open(url, '_blank', 'noopener');

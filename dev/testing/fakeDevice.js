@@ -163,6 +163,7 @@ export function createFakeDevice(server, {isSignedIn = true, biometricEnabled = 
             getAppVersion: () => '1.0.0 (1)',
             getModel: () => 'Test phone',
         },
+        systemAppearance: {setAppearance: jest.fn()},
         systemLinks: {openUrl: jest.fn(async () => {}), openAppSettings: jest.fn(async () => {})},
     };
 

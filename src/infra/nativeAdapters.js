@@ -5,6 +5,7 @@ import {biometrics} from './device/biometrics';
 import {connectivity} from './device/connectivity';
 import {deviceInfo} from './device/deviceInfo';
 import {haptics} from './device/haptics';
+import {systemAppearance} from './device/systemAppearance';
 import {systemLinks} from './device/systemLinks';
 import {wakeLock} from './device/wakeLock';
 import {fileSharer} from './media/fileSharer';
@@ -38,6 +39,7 @@ export const nativeAdapters = {
     haptics,
     wakeLock,
     deviceInfo,
+    systemAppearance,
     systemLinks,
     views: {WebView, Video, DateTimePicker, RefreshControl},
 };

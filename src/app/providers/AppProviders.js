@@ -1,3 +1,4 @@
+import {useLayoutEffect} from 'react';
 import {KeyboardAvoidingView} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
@@ -5,6 +6,7 @@ import {IsOfflineContext} from 'app/hooks/useIsDisabled';
 import {LocaleProvider} from 'app/i18n';
 import {useConnection, useLanguage, usePreference} from 'app/store';
 import {createUseStyles, ThemeProvider} from 'app/theme';
+import {useAdapters} from './ServicesProvider';
 
 /** Ends above the keyboard, which keeps every footer, overlay and toast above it. The bottom inset is then 0. */
 function Viewport({children}) {
@@ -24,6 +26,11 @@ export function AppProviders({children}) {
     const [appearance] = usePreference('appearance');
     const locale = useLanguage();
     const {status} = useConnection();
+    const {systemAppearance} = useAdapters();
+
+    useLayoutEffect(() => {
+        systemAppearance.setAppearance(appearance);
+    }, [systemAppearance, appearance]);
 
     return (
         <ThemeProvider appearance={appearance}>

@@ -56,9 +56,9 @@ export function useNotifications() {
     return {...useObservable(state), requestPermission, clearOpenedNotification};
 }
 
-/** Calls `listener(notification)` for a notification that arrives while the app is open and unlocked. */
-export function useForegroundNotificationListener(listener) {
-    useSubscription(useStoreContext().services.notifications.subscribeToForegroundNotifications, listener);
+/** Calls `listener(batch)` with the Announcements of alerts that are raised while the app is open and unlocked. */
+export function useAlertAnnouncementListener(listener) {
+    useSubscription(useStoreContext().services.notifications.subscribeToAnnouncements, listener);
 }
 
 /** Registers the device for push after each sign-in. `channelName` is the translated name of Android's notification channel. */

@@ -1,3 +1,4 @@
+import {startAlertAnnouncer} from 'core/alerts/alertAnnouncer';
 import {combineCleanups, createEmitter, createObservable} from 'core/primitives/observable';
 import {createTaskQueue, deduplicateCalls, ignoreError} from 'core/primitives/tasks';
 
@@ -7,7 +8,7 @@ import {createTaskQueue, deduplicateCalls, ignoreError} from 'core/primitives/ta
  */
 export function createNotificationService({pushService, session, currentStore, appLifecycle}) {
     const state = createObservable({permission: null, openedNotification: null});
-    const foregroundNotifications = createEmitter();
+    const announcements = createEmitter();
     const enqueueTask = createTaskQueue();
     const isSignedIn = () => session.state.getValue().status === 'signedIn';
     let pendingNotification = null;
@@ -86,18 +87,32 @@ export function createNotificationService({pushService, session, currentStore, a
         }
     }
 
-    function handlePushEvent({notification, isOpened}) {
-        if (isOpened) {
-            setPendingNotification(notification);
-        } else if (isSignedIn()) {
-            foregroundNotifications.emit(notification);
+    function drainQueue() {
+        if (appLifecycle.isForeground() && isSignedIn() && registration?.store === currentStore.getValue()) {
+            pushService.deliverPendingNotifications().catch(ignoreError);
         }
+    }
+
+    function watchStore(store) {
+        const {announceNotification, stopAnnouncer} = startAlertAnnouncer({store, onAnnounce: announcements.emit, drainQueue});
+
+        return {
+            announceNotification,
+            stopWatching: combineCleanups(stopAnnouncer, store.resources.dashboard.state.subscribe(syncNotifications)),
+        };
     }
 
     /** Returns a function that stops it. */
     function startNotifications() {
-        const subscribeToDashboard = () => currentStore.getValue().resources.dashboard.state.subscribe(syncNotifications);
-        let unsubscribeFromDashboard = subscribeToDashboard();
+        let storeWatcher = watchStore(currentStore.getValue());
+
+        function handlePushEvent({notification, isOpened}) {
+            if (isOpened) {
+                setPendingNotification(notification);
+            } else if (isSignedIn()) {
+                storeWatcher.announceNotification(notification);
+            }
+        }
 
         readPermission();
 
@@ -105,17 +120,17 @@ export function createNotificationService({pushService, session, currentStore, a
             pushService.onNotification(handlePushEvent),
             appLifecycle.subscribe((isForeground) => isForeground && readPermission()),
             session.state.subscribe(syncNotifications),
-            currentStore.subscribe(() => {
-                unsubscribeFromDashboard();
-                unsubscribeFromDashboard = subscribeToDashboard();
+            currentStore.subscribe((store) => {
+                storeWatcher.stopWatching();
+                storeWatcher = watchStore(store);
             }),
-            () => unsubscribeFromDashboard(),
+            () => storeWatcher.stopWatching(),
         );
     }
 
     return {
         state,
-        subscribeToForegroundNotifications: foregroundNotifications.subscribe,
+        subscribeToAnnouncements: announcements.subscribe,
         startNotifications,
         requestPermission: () => requestPermission(),
         clearOpenedNotification: () => setPendingNotification(null),

@@ -18,6 +18,7 @@
  * @property {Haptics} haptics
  * @property {WakeLock} wakeLock
  * @property {DeviceInfo} deviceInfo
+ * @property {SystemAppearance} systemAppearance
  * @property {SystemLinks} systemLinks
  * @property {NativeViews} views
  */

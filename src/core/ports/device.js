@@ -34,6 +34,11 @@
  */
 
 /**
+ * @typedef {object} SystemAppearance
+ * @property {(appearance: 'system' | 'light' | 'dark') => void} setAppearance Sets the colour scheme of native dialogs and pickers.
+ */
+
+/**
  * @typedef {object} SystemLinks
  * @property {(url: string) => Promise<void>} openUrl
  * @property {() => Promise<void>} openAppSettings

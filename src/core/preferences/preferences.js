@@ -6,11 +6,13 @@ import {createTaskQueue, ignoreError} from 'core/primitives/tasks';
 
 const STORAGE_KEY = 'preferences';
 
+export const APPEARANCES = ['system', 'light', 'dark'];
+
 /** The settings of this device. They outlast a sign-out. A missing or invalid value takes its default. */
 const preferencesSchema = z.object({
     // Null follows the device's language.
     language: localeSchema.nullable().catch(null),
-    appearance: z.enum(['system', 'light', 'dark']).catch('system'),
+    appearance: z.enum(APPEARANCES).catch('system'),
     mediaViewMode: z.enum(['grid', 'list']).catch('grid'),
     // Has an entry for each user who answered the offer of biometric unlock.
     biometricChoiceByUserId: z.record(z.string(), z.boolean()).catch({}),

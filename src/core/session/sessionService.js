@@ -4,7 +4,7 @@ import {deduplicateCalls} from 'core/primitives/tasks';
 import {createSessionStorage} from 'core/session/sessionStorage';
 import {createTokenManager} from 'core/session/tokenManager';
 
-const BACKGROUND_LOCK_TIMEOUT_MS = 5 * MS_PER_MINUTE;
+export const BACKGROUND_LOCK_TIMEOUT_MS = 5 * MS_PER_MINUTE;
 
 /**
  * @typedef {object} SessionState

@@ -89,11 +89,11 @@ describe('notifications under the lock', () => {
         const {device, session, notifications} = await launchLocked();
         const listener = jest.fn();
 
-        notifications.subscribeToForegroundNotifications(listener);
+        notifications.subscribeToAnnouncements(listener);
         device.emitPushEvent({notification, isOpened: false});
         await session.unlockSession({});
         device.emitPushEvent({notification: {...notification, id: '2'}, isOpened: false});
-        expect(listener.mock.calls.map(([{id}]) => id)).toEqual(['2']);
+        expect(listener.mock.calls.map(([[{id}]]) => id)).toEqual(['2']);
     });
 });
 

@@ -1,11 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Card, Chip, Grid, Row, Stat, Text, Touchable} from 'app/components';
 import {useFormatters} from 'app/i18n';
-import {SIZES, SPACING, useIsWideLayout} from 'app/theme';
+import {RADII, SIZES, SPACING, useIsWideLayout} from 'app/theme';
 import {ScreenThumbnail} from '../screenManagement/ScreenThumbnail';
 
-const COLUMN_COUNT = 4;
+const PHONE_COLUMN_COUNT = 4;
+const THREE_COLUMN_MIN_WIDTH = 960;
 
 function HealthChip({dashboard: {screensTotal, screensOnline, screensOffline}, onOpenScreens}) {
     const {t} = useTranslation();
@@ -24,12 +25,47 @@ function HealthChip({dashboard: {screensTotal, screensOnline, screensOffline}, o
     return screensOnline === screensTotal && <Chip tone="success" label={t('dashboard.allOnline')} onPress={onOpenScreens} />;
 }
 
+/** One row of screenshots on a phone, and all of the summary's screenshots with their names on a tablet. */
+function ScreenshotGrid({dashboard, onOpenScreens, onOpenScreen}) {
+    const {t} = useTranslation();
+    const isWideLayout = useIsWideLayout();
+    const tabletColumnCount = useWindowDimensions().width < THREE_COLUMN_MIN_WIDTH ? 2 : 3;
+    const columnCount = isWideLayout ? tabletColumnCount : PHONE_COLUMN_COUNT;
+    const screens = isWideLayout ? dashboard.screens : dashboard.screens.slice(0, columnCount);
+    const remainingCount = dashboard.screensTotal - screens.length;
+
+    return (
+        <Grid columnCount={columnCount} gap={isWideLayout ? 'md' : 'sm'}>
+            {screens.map((screen) => (
+                <Touchable
+                    key={screen.id}
+                    aria-label={screen.name}
+                    onPress={() => onOpenScreen(screen.id)}
+                    testID={`dashboard-screen-${screen.id}`}
+                    style={styles.screen}>
+                    <ScreenThumbnail screen={screen} size="fill" />
+                    {isWideLayout && (
+                        <Text variant="caption" numberOfLines={1}>
+                            {screen.name}
+                        </Text>
+                    )}
+                </Touchable>
+            ))}
+            {remainingCount > 0 && screens.length % columnCount > 0 && (
+                <Card inset padded={false} onPress={onOpenScreens} style={styles.remainder}>
+                    <Text variant="bodyStrong" color="accent">
+                        {t('dashboard.moreScreens', {value: remainingCount})}
+                    </Text>
+                </Card>
+            )}
+        </Grid>
+    );
+}
+
 /** @param {{dashboard: object, onOpenScreens: (filter?: 'offline') => void, onOpenScreen: (screenId: string) => void}} props */
 export function ScreensCard({dashboard, onOpenScreens, onOpenScreen}) {
     const {t} = useTranslation();
     const {formatNumber} = useFormatters();
-    const isWideLayout = useIsWideLayout();
-    const screens = isWideLayout ? dashboard.screens : dashboard.screens.slice(0, COLUMN_COUNT);
 
     return (
         <Card>
@@ -45,28 +81,13 @@ export function ScreensCard({dashboard, onOpenScreens, onOpenScreen}) {
                 </Touchable>
                 <HealthChip dashboard={dashboard} onOpenScreens={onOpenScreens} />
             </Row>
-            <Grid columnCount={COLUMN_COUNT} gap={isWideLayout ? 'md' : 'sm'}>
-                {screens.map((screen) => (
-                    <Touchable
-                        key={screen.id}
-                        aria-label={screen.name}
-                        onPress={() => onOpenScreen(screen.id)}
-                        testID={`dashboard-screen-${screen.id}`}
-                        style={styles.screen}>
-                        <ScreenThumbnail screen={screen} size="fill" />
-                        {isWideLayout && (
-                            <Text variant="caption" numberOfLines={1}>
-                                {screen.name}
-                            </Text>
-                        )}
-                    </Touchable>
-                ))}
-            </Grid>
+            <ScreenshotGrid dashboard={dashboard} onOpenScreens={onOpenScreens} onOpenScreen={onOpenScreen} />
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
     figure: {flexGrow: 1, maxWidth: '100%'},
+    remainder: {aspectRatio: 16 / 9, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.thumbnail},
     screen: {minHeight: SIZES.touchTarget, justifyContent: 'center', gap: SPACING.xs},
 });

@@ -5,7 +5,7 @@ import {faListUl} from '@fortawesome/free-solid-svg-icons/faListUl';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Button, Grid, Row, Tile} from 'app/components';
 
 const AREA_ICONS = {screens: faTv, media: faImages, playlists: faListUl, reports: faChartColumn};
@@ -26,6 +26,7 @@ export function AreaTiles({onOpenArea}) {
                     label={t(`dashboard.areas.${area}`)}
                     onPress={() => onOpenArea(area)}
                     testID={`open-${area}`}
+                    style={styles.tile}
                 />
             ))}
         </Grid>
@@ -50,3 +51,5 @@ export function QuickActions({onPairScreen, onUpload}) {
         </Row>
     );
 }
+
+const styles = StyleSheet.create({tile: {justifyContent: 'flex-start', paddingHorizontal: 0}});

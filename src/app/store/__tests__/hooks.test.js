@@ -6,7 +6,7 @@ import {
     useConnection,
     useDashboard,
     useDerivedValue,
-    useForegroundNotificationListener,
+    useAlertAnnouncementListener,
     useLanguage,
     useLastUpdatedAt,
     useNotifications,
@@ -174,13 +174,13 @@ test('push events reach their hooks, and the device is registered with the chann
     const onNotification = jest.fn();
     const {result, device} = await renderStoreHook(() => {
         usePushRegistration('Alerte');
-        useForegroundNotificationListener(onNotification);
+        useAlertAnnouncementListener(onNotification);
 
         return useNotifications();
     });
 
     await runAndAdvance(() => [true, false].forEach((isOpened) => device.emitPushEvent({notification: {id: String(isOpened)}, isOpened})));
     expect(result.current).toMatchObject({permission: 'granted', openedNotification: {id: 'true'}});
-    expect(onNotification.mock.calls).toEqual([[{id: 'false'}]]);
+    expect(onNotification.mock.calls).toEqual([[[{id: 'false'}]]]);
     expect(device.pushService.registerDevice.mock.calls).toEqual([[{channelName: 'Alerte'}]]);
 });

@@ -1,12 +1,13 @@
 import NetInfo from '@react-native-community/netinfo';
 import {activateKeepAwake, deactivateKeepAwake} from '@sayem314/react-native-keep-awake';
-import {AppState, NativeModules} from 'react-native';
+import {Appearance, AppState, NativeModules} from 'react-native';
 import {trigger} from 'react-native-haptic-feedback';
 import {appLifecycle} from '../appLifecycle';
 import {biometrics} from '../biometrics';
 import {connectivity} from '../connectivity';
 import {deviceInfo} from '../deviceInfo';
 import {haptics} from '../haptics';
+import {systemAppearance} from '../systemAppearance';
 import {wakeLock} from '../wakeLock';
 
 jest.mock('@react-native-community/netinfo', () => ({configure: jest.fn(), addEventListener: jest.fn()}));
@@ -98,4 +99,12 @@ test('wakeLock acquires and releases the lock', () => {
     wakeLock.setActive(false);
     expect(activateKeepAwake).toHaveBeenCalledTimes(1);
     expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+});
+
+test('systemAppearance overrides the colour scheme, and "system" removes the override', () => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+    ['dark', 'light', 'system'].forEach((appearance) => systemAppearance.setAppearance(appearance));
+
+    expect(setColorScheme.mock.calls).toEqual([['dark'], ['light'], ['unspecified']]);
 });

@@ -1,0 +1,90 @@
+import {buildAlert, buildScreen, buildUser} from '../../../../dev/inMemoryServer';
+import {advanceTime, launchServices} from '../../../../dev/testing/launchServices';
+
+const terrace = buildScreen({name: 'Terrace'});
+const buildOfflineAlert = (fields) => buildAlert({screenId: terrace.id, ...fields});
+
+async function launchWithListener(data) {
+    const app = await launchServices({data: {screens: [terrace], ...data}});
+    const batches = [];
+
+    app.notifications.subscribeToAnnouncements((batch) => batches.push(batch.map(({alertId}) => alertId)));
+
+    return {
+        ...app,
+        batches,
+        async raiseAlert(alert = buildOfflineAlert()) {
+            app.server.insertRecord('alerts', alert);
+            await advanceTime();
+
+            return alert.id;
+        },
+        receivePush: ({id}) => app.device.emitPushEvent({notification: {type: 'screen_offline', alertId: id}, isOpened: false}),
+    };
+}
+
+test.each([
+    ['raiseAlert', 'receivePush'],
+    ['receivePush', 'raiseAlert'],
+])('an alert is announced once after %s and %s', async (firstDelivery, secondDelivery) => {
+    const app = await launchWithListener();
+    const alert = buildOfflineAlert();
+
+    await app[firstDelivery](alert);
+    await advanceTime(60_000);
+    await app[secondDelivery](alert);
+
+    expect(app.batches).toEqual([[alert.id]]);
+});
+
+test('alerts of one outage join a batch, whose combined notification is dropped', async () => {
+    const {batches, raiseAlert, receivePush} = await launchWithListener();
+    const firstId = await raiseAlert();
+
+    await advanceTime(9_000);
+
+    const secondId = await raiseAlert();
+
+    await advanceTime(10_000);
+    receivePush({id: null});
+
+    const thirdId = await raiseAlert();
+
+    expect(batches).toEqual([[firstId], [firstId, secondId], [thirdId]]);
+});
+
+test('a combined notification is announced when its alerts were not', async () => {
+    const {batches, receivePush} = await launchWithListener({alerts: [buildOfflineAlert(), buildOfflineAlert()]});
+
+    receivePush({id: null});
+
+    expect(batches).toEqual([[null]]);
+});
+
+test('changed, read, resolved and muted alerts are not announced', async () => {
+    const knownAlert = buildOfflineAlert();
+    const users = [buildUser({notificationPrefs: {offline: true, playerUpdate: false, storageLow: true}})];
+    const {server, batches, raiseAlert} = await launchWithListener({users, alerts: [knownAlert]});
+
+    server.updateRecord('alerts', knownAlert.id, {screenName: 'Patio'});
+
+    for (const fields of [{read: true}, {resolvedAt: knownAlert.createdAt}, {type: 'player_update'}]) {
+        await raiseAlert(buildOfflineAlert(fields));
+    }
+
+    expect(batches).toEqual([]);
+});
+
+test.each([
+    [true, 1],
+    [false, 0],
+])("with isForeground %s after an announcement, the device's queue is fetched %i times", async (isForeground, expectedCount) => {
+    const {device, raiseAlert} = await launchWithListener();
+
+    await raiseAlert();
+    await raiseAlert();
+    device.setForeground(isForeground);
+    await advanceTime(5_000);
+
+    expect(device.pushService.deliverPendingNotifications).toHaveBeenCalledTimes(expectedCount);
+});

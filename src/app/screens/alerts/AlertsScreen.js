@@ -1,0 +1,73 @@
+import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {CardSegment, EmptyState, List, Page, SectionHeader, Text} from 'app/components';
+import {useNow} from 'app/hooks';
+import {useFormatters} from 'app/i18n';
+import {useRecord} from 'app/store';
+import {SPACING} from 'app/theme';
+import {AlertRow} from './AlertRow';
+
+function DayHeading({dayMs}) {
+    const {formatDay} = useFormatters();
+
+    return (
+        <Text variant="captionStrong" color="textSecondary" headingLevel={3} style={styles.dayHeading}>
+            {formatDay(dayMs, useNow())}
+        </Text>
+    );
+}
+
+function AlertSegment({row: {id, isFirst, isLast}, onOpen}) {
+    const {formatTime} = useFormatters();
+    const alert = useRecord('alerts', id);
+
+    return (
+        <CardSegment isFirst={isFirst} isLast={isLast}>
+            {alert && <AlertRow alert={alert} timeText={formatTime(alert.createdAt)} onOpen={onOpen} />}
+        </CardSegment>
+    );
+}
+
+function getRowType(row) {
+    return row.type;
+}
+
+/** @param {{rows: object[], unreadCount: number, loadState: object}} props `rows` comes from `groupAlertsByDay`. */
+export function AlertsScreen({rows, unreadCount, loadState, onOpenAlert, onMarkAllRead, onBack}) {
+    const {t} = useTranslation();
+
+    const renderRow = useCallback(
+        ({item}) => (item.type === 'day' ? <DayHeading dayMs={item.dayMs} /> : <AlertSegment row={item} onOpen={onOpenAlert} />),
+        [onOpenAlert],
+    );
+
+    const toolbar = rows.length > 0 && (
+        <SectionHeader
+            title={unreadCount > 0 ? t('alerts.unreadCount', {count: unreadCount}) : t('alerts.allRead')}
+            action={unreadCount > 0 && {label: t('alerts.markAllRead'), isWrite: true, onPress: onMarkAllRead, testID: 'mark-all-read'}}
+            testID="alerts-summary"
+        />
+    );
+
+    return (
+        <Page title={t('alerts.title')} onBack={onBack} toolbar={toolbar} scrollable={false} testID="alerts">
+            <List
+                variant="plain"
+                data={rows}
+                renderItem={renderRow}
+                getItemType={getRowType}
+                loadState={loadState}
+                onEndReached={loadState.loadMore}
+                onEndReachedThreshold={2}
+                emptyState={
+                    <EmptyState icon={faCheck} tone="success" title={t('alerts.empty.title')} message={t('alerts.empty.message')} />
+                }
+                testID="alerts-list"
+            />
+        </Page>
+    );
+}
+
+const styles = StyleSheet.create({dayHeading: {paddingTop: SPACING.lg, paddingBottom: SPACING.sm}});

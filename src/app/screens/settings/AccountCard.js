@@ -1,0 +1,34 @@
+import {faUser} from '@fortawesome/free-solid-svg-icons/faUser';
+import {useTranslation} from 'react-i18next';
+import {IconTile, ListRow, RowGroup, Text} from 'app/components';
+import {useOverlays} from 'app/hooks';
+
+export function AccountCard({user, onUpdateUser}) {
+    const {t} = useTranslation();
+    const {prompt} = useOverlays();
+
+    function editName() {
+        return prompt({
+            title: t('settings.yourName'),
+            initialValue: user.displayName,
+            onSubmit: (displayName) => onUpdateUser({displayName}),
+        });
+    }
+
+    return (
+        <RowGroup>
+            <ListRow
+                strong
+                isWrite
+                label={user.displayName}
+                description={user.email}
+                leading={<IconTile icon={faUser} size={48} />}
+                onPress={editName}
+                testID="settings-account">
+                <Text variant="caption" color="textSecondary">
+                    {t(`settings.roles.${user.role}`)}
+                </Text>
+            </ListRow>
+        </RowGroup>
+    );
+}

@@ -1,0 +1,41 @@
+import {faBellSlash} from '@fortawesome/free-solid-svg-icons/faBellSlash';
+import {PREFERENCE_BY_ALERT_TYPE} from '@vitrina/contract';
+import {useTranslation} from 'react-i18next';
+import {Icon, ListRow, RowGroup, SectionHeader, SwitchRow} from 'app/components';
+import {ALERT_STYLES} from '../alerts/alertStyles';
+
+/** @param {{permission: ?string, prefs: ?object, onAllow: () => void, onChangePrefs: (changes: object) => void}} props */
+export function NotificationsSection({permission, prefs, onAllow, onChangePrefs}) {
+    const {t} = useTranslation();
+
+    return (
+        <>
+            <SectionHeader title={t('settings.notifications.title')} />
+            <RowGroup>
+                {permission !== null && permission !== 'granted' && (
+                    <ListRow
+                        strong
+                        color="warningText"
+                        label={t('settings.notifications.off')}
+                        description={t(`settings.notifications.${permission}`)}
+                        leading={<Icon icon={faBellSlash} color="warningText" />}
+                        onPress={onAllow}
+                        testID="settings-notifications-off"
+                    />
+                )}
+                {Object.entries(PREFERENCE_BY_ALERT_TYPE).map(([type, preferenceName]) => (
+                    <SwitchRow
+                        key={type}
+                        isWrite
+                        disabled={!prefs}
+                        label={t(`settings.notifications.${type}`)}
+                        leading={<Icon icon={ALERT_STYLES[type].icon} />}
+                        checked={Boolean(prefs?.[preferenceName])}
+                        onChange={(isEnabled) => onChangePrefs({[preferenceName]: isEnabled})}
+                        testID={`settings-notify-${preferenceName}`}
+                    />
+                ))}
+            </RowGroup>
+        </>
+    );
+}

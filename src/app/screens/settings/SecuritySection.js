@@ -1,0 +1,38 @@
+import {faFingerprint} from '@fortawesome/free-solid-svg-icons/faFingerprint';
+import {faKey} from '@fortawesome/free-solid-svg-icons/faKey';
+import {MS_PER_MINUTE} from '@vitrina/contract';
+import {useTranslation} from 'react-i18next';
+import {Icon, ListRow, RowGroup, SectionHeader, SwitchRow} from 'app/components';
+import {useOverlays} from 'app/hooks';
+import {BACKGROUND_LOCK_TIMEOUT_MS} from 'core/session/sessionService';
+import {ChangePasswordSheet} from './ChangePasswordSheet';
+
+export function SecuritySection({hasSensor, biometricEnabled, onChangeBiometricEnabled, onChangePassword}) {
+    const {t} = useTranslation();
+    const {showOverlay} = useOverlays();
+
+    return (
+        <>
+            <SectionHeader title={t('settings.security')} />
+            <RowGroup>
+                {hasSensor && (
+                    <SwitchRow
+                        label={t('settings.biometrics.label')}
+                        description={t('settings.biometrics.hint', {minutes: BACKGROUND_LOCK_TIMEOUT_MS / MS_PER_MINUTE})}
+                        leading={<Icon icon={faFingerprint} />}
+                        checked={biometricEnabled}
+                        onChange={onChangeBiometricEnabled}
+                        testID="settings-biometrics"
+                    />
+                )}
+                <ListRow
+                    isWrite
+                    label={t('settings.password.change')}
+                    leading={<Icon icon={faKey} />}
+                    onPress={() => showOverlay(ChangePasswordSheet, {onSubmit: onChangePassword})}
+                    testID="settings-password"
+                />
+            </RowGroup>
+        </>
+    );
+}

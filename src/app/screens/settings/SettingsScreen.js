@@ -1,0 +1,76 @@
+import {faRightFromBracket} from '@fortawesome/free-solid-svg-icons/faRightFromBracket';
+import {useTranslation} from 'react-i18next';
+import {Button, Notice, Page, Text} from 'app/components';
+import {useOverlays} from 'app/hooks';
+import {getErrorMessage} from 'app/i18n';
+import {AccountCard} from './AccountCard';
+import {DisplaySection} from './DisplaySection';
+import {NotificationsSection} from './NotificationsSection';
+import {SecuritySection} from './SecuritySection';
+
+/**
+ * The device's own settings and sign-out work without the server's data.
+ *
+ * @param {object} props `account`, `notifications`, `security` and `display` hold the props of their sections.
+ * @param {Refresh} props.refreshState
+ * @param {?Error} props.loadError Why the user or the notification preferences are missing.
+ * @param {number} props.pendingUploadCount
+ */
+export function SettingsScreen({
+    account,
+    notifications,
+    security,
+    display,
+    refreshState,
+    loadError,
+    appVersion,
+    pendingUploadCount,
+    onSignOut,
+    onBack,
+}) {
+    const {t} = useTranslation();
+    const {confirm} = useOverlays();
+
+    async function confirmSignOut() {
+        const isConfirmed = await confirm({
+            title: t('settings.signOut.title'),
+            message: t('settings.signOut.message'),
+            confirmLabel: t('settings.signOut.action'),
+            destructive: true,
+            children: pendingUploadCount > 0 && (
+                <Notice tone="warning" message={t('settings.signOut.queued', {count: pendingUploadCount})} testID="sign-out-uploads" />
+            ),
+        });
+
+        if (isConfirmed) {
+            await onSignOut();
+        }
+    }
+
+    return (
+        <Page title={t('settings.title')} onBack={onBack} loadState={refreshState} testID="settings">
+            {loadError && (
+                <Notice
+                    tone="warning"
+                    message={getErrorMessage(t, loadError)}
+                    action={{label: t('common.retry'), onPress: refreshState.refresh, testID: 'retry'}}
+                />
+            )}
+            {account.user && <AccountCard {...account} />}
+            <NotificationsSection {...notifications} />
+            <SecuritySection {...security} />
+            <DisplaySection {...display} />
+            <Button
+                variant="outline"
+                color="error"
+                icon={faRightFromBracket}
+                label={t('settings.signOut.action')}
+                onPress={confirmSignOut}
+                testID="sign-out"
+            />
+            <Text variant="caption" color="textSecondary" align="center">
+                {t('settings.version', {version: appVersion})}
+            </Text>
+        </Page>
+    );
+}

@@ -1,0 +1,79 @@
+import {PREFERENCE_BY_ALERT_TYPE} from '@vitrina/contract';
+import {isScreenUnpaired} from 'core/alerts/alertRules';
+
+// Screens that lose power together pass the offline threshold in several of the server's checks.
+const BATCH_GAP_MS = 10_000;
+// The server queues a notification just after it raises the alert.
+const QUEUE_DRAIN_DELAY_MS = 2_000;
+
+/**
+ * @typedef {object} Announcement
+ * @property {string} type
+ * @property {?string} alertId Null for a notification that stands for several alerts.
+ * @property {?string} screenId
+ * @property {object} [alert] Present when it came from `/events`.
+ * @property {string} [title] Present when it came as a push notification.
+ */
+
+function isNewOpenAlert({previous, record}) {
+    return !previous && !record.read && !record.resolvedAt && !isScreenUnpaired(record);
+}
+
+/**
+ * Reports each alert that is raised while the app is open once, whether `/events` or a push notification delivers it first.
+ *
+ * @param {object} options
+ * @param {object} options.store
+ * @param {(batch: Announcement[]) => void} options.onAnnounce Receives the batch so far. A pause of BATCH_GAP_MS starts a new one.
+ * @param {() => void} options.drainQueue Fetches the queued notifications, so that Android's background poll does not repeat them.
+ */
+export function startAlertAnnouncer({store, onAnnounce, drainQueue}) {
+    const {alerts} = store.collections;
+    const announcedAlertIds = new Set();
+    let batch = [];
+    let lastAnnouncedAt = 0;
+    let drainTimer = null;
+
+    function isAnnounced({type, alertId}) {
+        // A combined notification lists no ids. While the socket is live, the newest alert of its type is among its alerts.
+        const findNewestAlertId = () => store.isLive.getValue() && alerts.getRecords().find((alert) => alert.type === type)?.id;
+
+        return announcedAlertIds.has(alertId ?? findNewestAlertId());
+    }
+
+    const isEnabled = ({type}) => store.resources.notificationPrefs.state.getValue().data?.[PREFERENCE_BY_ALERT_TYPE[type]] !== false;
+    const isUnread = ({alertId}) => !alerts.getRecord(alertId)?.read;
+
+    /** Returns true when any of `candidates` was announced. */
+    function announceAlerts(candidates) {
+        const announcements = candidates.filter((candidate) => isEnabled(candidate) && isUnread(candidate) && !isAnnounced(candidate));
+
+        if (announcements.length === 0) {
+            return false;
+        }
+
+        announcements.filter(({alertId}) => alertId).forEach(({alertId}) => announcedAlertIds.add(alertId));
+        batch = Date.now() - lastAnnouncedAt < BATCH_GAP_MS ? [...batch.filter(isUnread), ...announcements] : announcements;
+        lastAnnouncedAt = Date.now();
+        onAnnounce(batch);
+
+        return true;
+    }
+
+    const unsubscribe = alerts.subscribeToConfirmedChanges(({changes, source}) => {
+        const newAlerts = source === 'event' ? changes.filter(isNewOpenAlert).map(({record}) => record) : [];
+
+        if (announceAlerts(newAlerts.map((alert) => ({type: alert.type, alertId: alert.id, screenId: alert.screenId, alert})))) {
+            clearTimeout(drainTimer);
+            drainTimer = setTimeout(drainQueue, QUEUE_DRAIN_DELAY_MS);
+        }
+    });
+
+    return {
+        announceNotification: (notification) => announceAlerts([notification]),
+        stopAnnouncer() {
+            clearTimeout(drainTimer);
+            unsubscribe();
+        },
+    };
+}
