@@ -1,4 +1,7 @@
 import {DashboardScreen} from 'app/screens/dashboard/DashboardScreen';
+import {useMediaPicker} from 'app/screens/media/useMediaPicker';
+import {useShowOnScreen} from 'app/screens/uploads/useShowOnScreen';
+import {useUploadSheet} from 'app/screens/uploads/useUploadSheet';
 import {useDashboard} from 'app/store';
 import {useOpenAlert} from '../alertNavigation';
 
@@ -13,6 +16,9 @@ const ROUTE_NAME_BY_AREA = {
 
 function DashboardRoute({navigation}) {
     const {data, ...loadState} = useDashboard();
+    const openUploadSheet = useUploadSheet();
+    const {pickMediaItem} = useMediaPicker();
+    const showOnScreen = useShowOnScreen();
 
     const actions = {
         openArea: (area) => navigation.navigate(ROUTE_NAME_BY_AREA[area]),
@@ -21,8 +27,14 @@ function DashboardRoute({navigation}) {
         openLargestMedia: () => navigation.navigate('Media', {sort: 'size'}),
         openAlert: useOpenAlert(),
         pairScreen: () => navigation.navigate('PairScreen'),
-        uploadMedia: () => navigation.navigate('Media'),
-        showMedia: () => navigation.navigate('Media'),
+        uploadMedia: () => openUploadSheet({onAddWebPage: () => navigation.navigate('AddWebPage')}),
+        async showMedia() {
+            const mediaId = await pickMediaItem();
+
+            if (mediaId) {
+                await showOnScreen(mediaId);
+            }
+        },
     };
 
     return <DashboardScreen dashboard={data} loadState={loadState} actions={actions} />;

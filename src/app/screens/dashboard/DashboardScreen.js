@@ -5,6 +5,7 @@ import {StyleSheet} from 'react-native';
 import {Grid, IconButton, Page, Stack} from 'app/components';
 import {useIsWideLayout} from 'app/theme';
 import {listSetupSteps} from 'core/dashboard/setupSteps';
+import {UploadQueueCard} from '../uploads/UploadQueueCard';
 import {LatestAlerts} from './LatestAlerts';
 import {ScreensCard} from './ScreensCard';
 import {SetupCard} from './SetupCard';
@@ -19,6 +20,7 @@ function DashboardContent({dashboard, actions}) {
     return (
         <Stack style={isWideLayout && styles.columns}>
             <Stack style={isWideLayout && styles.mainColumn}>
+                <UploadQueueCard />
                 {setupSteps && (
                     <SetupCard
                         steps={setupSteps}
