@@ -76,7 +76,11 @@ export function ListRow({
                         </Text>
                         <Caption text={description} numberOfLines={numberOfLines} />
                     </View>
-                    {value ? <Text color="textSecondary">{value}</Text> : null}
+                    {value ? (
+                        <Text color="textSecondary" style={styles.labels}>
+                            {value}
+                        </Text>
+                    ) : null}
                     {children && <View style={styles.extraLines}>{children}</View>}
                 </View>
                 {trailing}

@@ -2,12 +2,19 @@ import {faLinkSlash} from '@fortawesome/free-solid-svg-icons/faLinkSlash';
 import {useTranslation} from 'react-i18next';
 import {EmptyState, Page} from 'app/components';
 
-/** Stands in for a page whose screen has not loaded yet, or was unpaired. Also takes Page's props. */
-export function MissingScreenPage({onClose, ...pageProps}) {
+/** Stands in for a page whose screen has not loaded yet, or was unpaired. */
+export function MissingScreenPage({loadState, onClose, onBack}) {
     const {t} = useTranslation();
+    // A screen that is absent from the cache may have been paired since it was written.
+    const hasData = loadState.hasData && !loadState.isFromCache;
 
     return (
-        <Page title={t('screens.missing.pageTitle')} skeleton="detail" testID="screen-missing" {...pageProps}>
+        <Page
+            title={t('screens.missing.pageTitle')}
+            skeleton="detail"
+            testID="screen-missing"
+            loadState={{...loadState, hasData}}
+            onBack={onBack}>
             <EmptyState
                 icon={faLinkSlash}
                 tone="neutral"

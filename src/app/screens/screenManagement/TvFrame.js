@@ -24,7 +24,13 @@ export function getPanelBounds({width, height}) {
 }
 
 const useStyles = createUseStyles((colors) => ({
-    bezel: {alignItems: 'center', padding: BEZEL_WIDTH, borderRadius: RADII.thumbnail, backgroundColor: colors.bezel},
+    bezel: {
+        alignItems: 'center',
+        padding: BEZEL_WIDTH,
+        borderRadius: RADII.thumbnail,
+        backgroundColor: colors.bezel,
+        boxShadow: `0 0 0 0.5px ${colors.controlBorder}`,
+    },
     panel: {alignItems: 'center', justifyContent: 'center', backgroundColor: colors.panel, overflow: 'hidden'},
     powerLight: {position: 'absolute', bottom: 1.5, width: 14, height: 2, borderRadius: RADII.pill, backgroundColor: colors.controlBorder},
 }));

@@ -1,7 +1,7 @@
 import {computeContentRect, computeViewportSize} from '@vitrina/contract';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+import Animated, {useAnimatedStyle, useDerivedValue, withTiming} from 'react-native-reanimated';
 import {fitSize, getNearestAngle} from 'core/screens/previewGeometry';
 import {getPanelBounds, TvFrame} from '../TvFrame';
 import {PreviewPicture} from './PreviewPicture';
@@ -14,6 +14,20 @@ function useAnimatedSize({width, height}) {
 
 function useAnimatedRotation(angle) {
     return useAnimatedStyle(() => ({transform: [{rotate: withTiming(`${angle}deg`, TIMING)}]}));
+}
+
+/** Rotates a panel, and shrinks it at the angles in between, where its corners would leave `maxHeight`. */
+function useContainedRotation(angle, {width, height}, maxHeight) {
+    const animatedAngle = useDerivedValue(() => withTiming(angle, TIMING));
+    const animatedWidth = useDerivedValue(() => withTiming(width, TIMING));
+    const animatedHeight = useDerivedValue(() => withTiming(height, TIMING));
+
+    return useAnimatedStyle(() => {
+        const radians = (animatedAngle.get() * Math.PI) / 180;
+        const rotatedHeight = Math.abs(animatedWidth.get() * Math.sin(radians)) + Math.abs(animatedHeight.get() * Math.cos(radians));
+
+        return {transform: [{rotate: `${animatedAngle.get()}deg`}, {scale: Math.min(maxHeight / rotatedHeight, 1)}]};
+    });
 }
 
 function AnimatedContent({rect, picture}) {
@@ -37,8 +51,10 @@ export function AnimatedTv({preview: {picture, layout}, bounds, contentKey}) {
     const {rotation} = layout;
     const [previousAngle, setPreviousAngle] = useState(rotation);
     const angle = getNearestAngle(previousAngle, rotation);
-    const viewportSize = fitSize(computeViewportSize(layout.panelSize, rotation), getPanelBounds(bounds));
+    const panelBounds = getPanelBounds(bounds);
+    const viewportSize = fitSize(computeViewportSize(layout.panelSize, rotation), panelBounds);
     const panelSize = computeViewportSize(viewportSize, rotation);
+    const frameStyle = useContainedRotation(-angle, panelSize, panelBounds.height);
     const viewportStyle = [useAnimatedSize(viewportSize), useAnimatedRotation(angle)];
 
     if (angle !== previousAngle) {
@@ -46,7 +62,7 @@ export function AnimatedTv({preview: {picture, layout}, bounds, contentKey}) {
     }
 
     return (
-        <TvFrame hasPowerLight style={useAnimatedRotation(-angle)} panelStyle={useAnimatedSize(panelSize)} testID="preview-panel">
+        <TvFrame hasPowerLight style={frameStyle} panelStyle={useAnimatedSize(panelSize)} testID="preview-panel">
             <Animated.View style={viewportStyle}>
                 <AnimatedContent key={contentKey} rect={computeContentRect({...layout, panelSize})} picture={picture} />
             </Animated.View>
