@@ -1,4 +1,5 @@
-import {createSearchMatcher} from '@vitrina/contract';
+import {createSearchMatcher, mediaTypeSchema} from '@vitrina/contract';
+import {z} from 'zod';
 import {getFolderTree} from 'core/media/folderTree';
 import {getSearchText} from 'core/sync/recordKeys';
 
@@ -20,7 +21,16 @@ const SORT_ORDERS = {
 };
 
 export const SORT_NAMES = Object.keys(SORT_ORDERS);
-export const DEFAULT_QUERY = {folderId: null, searchText: '', type: 'all', sort: 'newest'};
+export const TYPE_FILTERS = ['all', ...mediaTypeSchema.options];
+
+/** The part of a LibraryQuery that a route holds. A missing or invalid value takes its default. */
+export const queryParamsSchema = z.object({
+    folderId: z.string().min(1).nullable().catch(null),
+    type: z.enum(TYPE_FILTERS).catch('all'),
+    sort: z.enum(SORT_NAMES).catch('newest'),
+});
+
+export const DEFAULT_QUERY = {...queryParamsSchema.parse({}), searchText: ''};
 
 /** A search covers every folder. A type filter or the order by size covers the open folder with its descendants. */
 export function getQueryScope({searchText, type, sort}) {

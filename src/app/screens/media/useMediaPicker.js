@@ -21,7 +21,7 @@ function useLibraryBrowser(initialQuery) {
 function LibrarySheet({browser: {query, library, changeQuery}, getMediaProps, chipAction, header, ...sheetProps}) {
     const {t} = useTranslation();
     const {width} = useWindowDimensions();
-    const folderProps = {folderId: query.folderId, onOpenFolder: (folderId) => changeQuery({folderId})};
+    const folderProps = {folderId: query.folderId, onOpenFolder: (folderId) => changeQuery({folderId, searchText: ''})};
 
     const toolbar = (
         <>
@@ -41,6 +41,7 @@ function LibrarySheet({browser: {query, library, changeQuery}, getMediaProps, ch
                 library={library}
                 width={Math.min(width, SIZES.sheetWidth)}
                 onChangeQuery={changeQuery}
+                onOpenFolder={folderProps.onOpenFolder}
                 getMediaProps={getMediaProps}
                 header={
                     <>

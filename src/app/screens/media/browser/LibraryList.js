@@ -25,7 +25,7 @@ function useGridColumnCount(width) {
  * @param {(mediaId: string) => object} props.getMediaProps Further props of a MediaCell. Its callbacks should be stable.
  * @param {(folder: object) => void} [props.onShowFolderOptions]
  */
-export function LibraryList({library, width, onChangeQuery, getMediaProps, onShowFolderOptions, ...listProps}) {
+export function LibraryList({library, width, onChangeQuery, onOpenFolder, getMediaProps, onShowFolderOptions, ...listProps}) {
     const {query, scope, folderIds, mediaIds, itemCounts, loadState} = library;
     const isGrid = usePreference('mediaViewMode')[0] === 'grid';
     const gridColumnCount = useGridColumnCount(width);
@@ -46,7 +46,7 @@ export function LibraryList({library, width, onChangeQuery, getMediaProps, onSho
                 {...cellProps}
                 folderId={id}
                 itemCount={itemCounts.get(id)}
-                onOpen={(folderId) => onChangeQuery({folderId, searchText: ''})}
+                onOpen={onOpenFolder}
                 onShowOptions={onShowFolderOptions}
             />
         ) : (

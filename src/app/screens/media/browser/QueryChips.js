@@ -1,13 +1,10 @@
 import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
-import {mediaTypeSchema} from '@vitrina/contract';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button, Chip, Row} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {SPACING} from 'app/theme';
-import {SORT_NAMES} from 'core/media/libraryQuery';
-
-const TYPE_FILTERS = ['all', ...mediaTypeSchema.options];
+import {SORT_NAMES, TYPE_FILTERS} from 'core/media/libraryQuery';
 
 /** `name` is the group of translations that holds the sheet's title and a label for each of `values`. */
 function OptionChip({name, values, value, onChange, ...chipProps}) {

@@ -1,0 +1,66 @@
+import {faArrowsRotate} from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
+import {faFileArrowUp} from '@fortawesome/free-solid-svg-icons/faFileArrowUp';
+import {faFolderOpen} from '@fortawesome/free-solid-svg-icons/faFolderOpen';
+import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
+import {faRotateLeft} from '@fortawesome/free-solid-svg-icons/faRotateLeft';
+import {faRotateRight} from '@fortawesome/free-solid-svg-icons/faRotateRight';
+import {useTranslation} from 'react-i18next';
+import {Button, Row} from 'app/components';
+import {useErrorToast, useOverlays} from 'app/hooks';
+import {useActions} from 'app/store';
+import {useMoveMedia} from '../useMoveMedia';
+
+const FULL_TURN_DEGREES = 360;
+
+function EditButton(buttonProps) {
+    return <Button fill isWrite variant="outline" {...buttonProps} />;
+}
+
+export function EditButtons({media, onReplace}) {
+    const {t} = useTranslation();
+    const {prompt, showActionSheet, showToast} = useOverlays();
+    const {rotateMedia, updateMedia} = useActions();
+    const showErrorToast = useErrorToast();
+    const [moveItems] = useMoveMedia();
+
+    function promptRename() {
+        return prompt({title: t('common.rename'), initialValue: media.name, onSubmit: (name) => updateMedia(media.id, {name})});
+    }
+
+    async function promptRotation() {
+        const degrees = await showActionSheet({
+            title: t('media.rotate.action'),
+            subtitle: t('media.rotate.hint'),
+            actions: [
+                {value: 90, icon: faRotateRight, label: t('media.rotate.right'), isWrite: true},
+                {value: 270, icon: faRotateLeft, label: t('media.rotate.left'), isWrite: true},
+                {value: 180, icon: faArrowsRotate, label: t('media.rotate.halfTurn'), isWrite: true},
+            ],
+        });
+
+        if (degrees) {
+            const undoRotation = () => rotateMedia(media.id, FULL_TURN_DEGREES - degrees).catch(showErrorToast);
+
+            await rotateMedia(media.id, degrees);
+            showToast({message: t('media.rotate.done'), action: {label: t('common.undo'), isWrite: true, onPress: undoRotation}});
+        }
+    }
+
+    return (
+        <Row wrap gap="sm">
+            <EditButton icon={faPen} label={t('common.rename')} onPress={promptRename} testID="media-rename" />
+            <EditButton icon={faFolderOpen} label={t('media.move.action')} onPress={() => moveItems([media.id])} testID="media-move" />
+            {media.type === 'image' && media.status === 'ready' && (
+                <EditButton
+                    icon={faRotateRight}
+                    label={t('media.rotate.action')}
+                    onPress={() => promptRotation().catch(showErrorToast)}
+                    testID="media-rotate"
+                />
+            )}
+            {media.type !== 'webpage' && (
+                <EditButton icon={faFileArrowUp} label={t('media.detail.replace')} onPress={onReplace} testID="media-replace" />
+            )}
+        </Row>
+    );
+}

@@ -1,0 +1,112 @@
+import {faExpand} from '@fortawesome/free-solid-svg-icons/faExpand';
+import {faPlay} from '@fortawesome/free-solid-svg-icons/faPlay';
+import {useContext, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {FullScreenOverlay, Icon, IconButton, IsPageFocusedContext, Picture, Thumbnail, Touchable} from 'app/components';
+import {useOverlays} from 'app/hooks';
+import {useAdapters} from 'app/providers/ServicesProvider';
+import {createUseStyles, RADII, SPACING} from 'app/theme';
+import {MediaThumbnail} from '../MediaThumbnail';
+
+const MIN_ASPECT_RATIO = 1;
+const MAX_ASPECT_RATIO = 16 / 9;
+
+function VideoPlayer({media, onFailure, ...videoProps}) {
+    const {t} = useTranslation();
+    const {Video} = useAdapters().views;
+    const {showToast} = useOverlays();
+
+    function handleError() {
+        showToast({message: t('media.detail.playbackFailed'), isError: true});
+        onFailure();
+    }
+
+    return <Video controls {...videoProps} uri={media.url} onError={handleError} style={StyleSheet.absoluteFill} testID="media-video" />;
+}
+
+function FullScreenPreview({media, onClose}) {
+    return (
+        <FullScreenOverlay title={media.name}>
+            {media.type === 'video' ? (
+                <VideoPlayer media={media} onFailure={onClose} />
+            ) : (
+                <Picture uri={media.url} placeholderUri={media.thumbnailUrl} />
+            )}
+        </FullScreenOverlay>
+    );
+}
+
+/** An image, or a video that loads when it is played. The thumbnail shows first. */
+export function FilePreview({media}) {
+    const {t} = useTranslation();
+    const styles = useStyles();
+    const {showOverlay} = useOverlays();
+    const isFocused = useContext(IsPageFocusedContext);
+    const [playingUrl, setPlayingUrl] = useState(null);
+    const stopPlayback = () => setPlayingUrl(null);
+
+    if (playingUrl && !isFocused) {
+        stopPlayback();
+    }
+
+    if (media.status !== 'ready') {
+        return <MediaThumbnail media={media} size="fill" style={styles.frame} testID="media-preview" />;
+    }
+
+    function openFullScreen() {
+        stopPlayback();
+
+        return showOverlay(FullScreenPreview, {media});
+    }
+
+    const isVideo = media.type === 'video';
+    const aspectRatio = Math.min(Math.max(media.width / media.height, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
+
+    return (
+        <Thumbnail
+            size="fill"
+            uri={isVideo ? media.thumbnailUrl : media.url}
+            placeholderUri={media.thumbnailUrl}
+            style={[styles.frame, {aspectRatio}]}
+            testID="media-preview">
+            {playingUrl === media.url ? (
+                <VideoPlayer media={media} onEnd={stopPlayback} onFailure={stopPlayback} />
+            ) : (
+                <Touchable
+                    aria-label={isVideo ? t('media.detail.play') : t('media.detail.preview', {name: media.name})}
+                    onPress={isVideo ? () => setPlayingUrl(media.url) : openFullScreen}
+                    style={[StyleSheet.absoluteFill, styles.centered]}
+                    testID="media-preview-button">
+                    {isVideo && (
+                        <View style={[styles.centered, styles.playButton]}>
+                            <Icon icon={faPlay} size={22} color="onMedia" />
+                        </View>
+                    )}
+                </Touchable>
+            )}
+            <IconButton
+                icon={faExpand}
+                size={16}
+                color="onMedia"
+                label={t('media.detail.fullScreen')}
+                onPress={openFullScreen}
+                style={styles.fullScreenButton}
+                testID="media-full-screen"
+            />
+        </Thumbnail>
+    );
+}
+
+const useStyles = createUseStyles((colors) => ({
+    frame: {borderRadius: RADII.card},
+    centered: {alignItems: 'center', justifyContent: 'center'},
+    playButton: {width: 64, height: 64, paddingLeft: SPACING.xs, borderRadius: RADII.pill, backgroundColor: colors.mediaScrim},
+    fullScreenButton: {
+        position: 'absolute',
+        top: SPACING.sm,
+        right: SPACING.sm,
+        borderRadius: RADII.pill,
+        backgroundColor: colors.mediaScrim,
+    },
+}));

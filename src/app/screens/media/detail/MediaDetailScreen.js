@@ -1,0 +1,109 @@
+import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, EmptyState, IconButton, Page, Row} from 'app/components';
+import {useAddToPlaylist} from '../../playlists/useAddToPlaylist';
+import {useShowOnScreen} from '../../uploads/useShowOnScreen';
+import {useReplaceFile} from '../../uploads/useUploadSheet';
+import {useDeleteMedia} from '../useDeleteMedia';
+import {WebPagePreview, WebPageSettings} from '../webPages';
+import {EditButtons} from './EditButtons';
+import {FilePreview} from './FilePreview';
+import {FileStateNotice} from './FileStateNotice';
+import {MediaFacts} from './MediaFacts';
+import {ShowingStatus, UsageSection, useUsingPlaylistIds} from './MediaUsage';
+
+function DetailContent({media, ...usageProps}) {
+    const playlistIds = useUsingPlaylistIds(media.id);
+    const replaceFile = useReplaceFile();
+    const handleReplace = () => replaceFile(media);
+    const isWebPage = media.type === 'webpage';
+
+    return (
+        <>
+            {isWebPage ? <WebPagePreview media={media} /> : <FilePreview media={media} />}
+            {media.status === 'ready' && <ShowingStatus mediaId={media.id} playlistIds={playlistIds} />}
+            {isWebPage ? <WebPageSettings media={media} /> : <FileStateNotice media={media} onReplace={handleReplace} />}
+            <EditButtons media={media} onReplace={handleReplace} />
+            <MediaFacts media={media} />
+            <UsageSection {...usageProps} playlistIds={playlistIds} />
+        </>
+    );
+}
+
+function DetailFooter({mediaId}) {
+    const {t} = useTranslation();
+    const addToPlaylist = useAddToPlaylist();
+    const showOnScreen = useShowOnScreen();
+
+    return (
+        <Row wrap gap="sm">
+            <Button
+                fill
+                isWrite
+                variant="subtle"
+                label={t('media.addToPlaylist')}
+                onPress={() => addToPlaylist([mediaId])}
+                testID="media-add-to-playlist"
+            />
+            <Button fill isWrite label={t('media.showOnScreen')} onPress={() => showOnScreen(mediaId)} testID="media-show-on-screen" />
+        </Row>
+    );
+}
+
+/** `media` is undefined while it loads and once it has been deleted. `onDeleted` follows only a deletion made on this page. */
+export function MediaDetailScreen({media: storedMedia, loadState, onBack, onDeleted, ...usageProps}) {
+    const {t} = useTranslation();
+    const [deleteItems, deleteProgress] = useDeleteMedia();
+    // Keeps the page's content during the transition that follows its own deletion.
+    const [closingMedia, setClosingMedia] = useState(null);
+    const media = storedMedia ?? closingMedia;
+    const pageProps = {
+        onBack,
+        skeleton: 'detail',
+        loadState: {...loadState, hasData: Boolean(media) || loadState.hasData},
+        testID: 'media-detail',
+    };
+
+    async function handleDelete() {
+        if ((await deleteItems([media.id])).length > 0) {
+            setClosingMedia(media);
+            onDeleted();
+        }
+    }
+
+    if (!media) {
+        return (
+            <Page {...pageProps} title={t('media.title')}>
+                <EmptyState
+                    icon={faTrash}
+                    tone="neutral"
+                    title={t('media.detail.deleted.title')}
+                    message={t('media.detail.deleted.message')}
+                    testID="media-deleted"
+                />
+            </Page>
+        );
+    }
+
+    return (
+        <Page
+            {...pageProps}
+            title={media.name}
+            actions={
+                <IconButton
+                    isWrite
+                    icon={faTrash}
+                    size={18}
+                    color="error"
+                    label={t('common.delete')}
+                    busy={Boolean(deleteProgress)}
+                    onPress={handleDelete}
+                    testID="media-delete"
+                />
+            }
+            footer={media.status !== 'failed' && <DetailFooter mediaId={media.id} />}>
+            <DetailContent {...usageProps} media={media} />
+        </Page>
+    );
+}

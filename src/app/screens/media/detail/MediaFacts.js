@@ -1,0 +1,29 @@
+import {useTranslation} from 'react-i18next';
+import {ListRow, RowGroup} from 'app/components';
+import {useFormatters} from 'app/i18n';
+import {useFolderPathFormatter} from '../browser/useFolderTree';
+
+export function MediaFacts({media}) {
+    const {t} = useTranslation();
+    const {formatBytes, formatDateTime, formatDuration} = useFormatters();
+    const formatFolderPath = useFolderPathFormatter();
+
+    const facts = {
+        type: t(`media.types.${media.type}`),
+        size: media.sizeBytes && formatBytes(media.sizeBytes),
+        dimensions: media.width && `${media.width} × ${media.height}`,
+        duration: media.durationSec && formatDuration(Math.ceil(media.durationSec)),
+        [media.type === 'webpage' ? 'addedAt' : 'uploadedAt']: formatDateTime(media.uploadedAt),
+        folder: formatFolderPath(media.folderId),
+    };
+
+    return (
+        <RowGroup>
+            {Object.entries(facts)
+                .filter(([, value]) => value)
+                .map(([name, value]) => (
+                    <ListRow key={name} label={t(`media.detail.${name}`)} value={value} testID={`media-fact-${name}`} />
+                ))}
+        </RowGroup>
+    );
+}

@@ -1,0 +1,91 @@
+import {faChartColumn} from '@fortawesome/free-solid-svg-icons/faChartColumn';
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Icon, ListRow, RowGroup, SectionHeader, Status} from 'app/components';
+import {useNow, useOverlays} from 'app/hooks';
+import {useDerivedValue, useRecordGetter, useRecordsById} from 'app/store';
+import {listShowingScreens, listUsingPlaylists} from 'core/media/mediaUsage';
+import {ItemsCaption} from '../../playlists/PlaylistCaptions';
+import {PlaylistThumbnail} from '../../playlists/PlaylistThumbnail';
+
+const MAX_INLINE_PLAYLISTS = 5;
+
+export function useUsingPlaylistIds(mediaId) {
+    return useDerivedValue(
+        'playlists',
+        useCallback((playlists) => listUsingPlaylists(playlists, [mediaId]).map(({id}) => id), [mediaId]),
+    );
+}
+
+export function ShowingStatus({mediaId, playlistIds}) {
+    const {t} = useTranslation();
+    const getRecord = useRecordGetter();
+    const instant = useNow();
+    const count = useDerivedValue(
+        ['screens', 'playlists'],
+        useCallback(
+            (screens) => listShowingScreens({screens, playlistIds, mediaIds: [mediaId], getRecord, instant}).length,
+            [playlistIds, mediaId, getRecord, instant],
+        ),
+    );
+
+    return (
+        <Status
+            variant="bodyStrong"
+            tone={count > 0 ? 'success' : 'neutral'}
+            label={count > 0 ? t('media.detail.onScreens', {count}) : t('media.detail.onNoScreen')}
+            testID="media-showing"
+        />
+    );
+}
+
+export function UsageSection({playlistIds, onOpenPlaylist, onOpenReport}) {
+    const {t} = useTranslation();
+    const {pickOption} = useOverlays();
+    const getRecord = useRecordGetter();
+    const playlists = useRecordsById('playlists', playlistIds.slice(0, MAX_INLINE_PLAYLISTS));
+
+    async function showAllPlaylists() {
+        const options = playlistIds.map((id) => ({value: id, label: getRecord('playlists', id)?.name}));
+        const playlistId = await pickOption({title: t('media.detail.playlists'), options});
+
+        if (playlistId) {
+            onOpenPlaylist(playlistId);
+        }
+    }
+
+    const showAllAction = playlistIds.length > MAX_INLINE_PLAYLISTS && {
+        label: t('media.detail.allPlaylists', {totalCount: playlistIds.length}),
+        onPress: showAllPlaylists,
+        testID: 'media-all-playlists',
+    };
+
+    return (
+        <>
+            <SectionHeader title={t('media.detail.playlists')} action={showAllAction} />
+            <RowGroup testID="media-playlists">
+                {playlists.length === 0 && <ListRow color="textSecondary" label={t('media.detail.noPlaylists')} />}
+                {playlists.map((playlist) => (
+                    <ListRow
+                        strong
+                        key={playlist.id}
+                        label={playlist.name}
+                        numberOfLines={2}
+                        leading={<PlaylistThumbnail playlist={playlist} size="small" />}
+                        onPress={() => onOpenPlaylist(playlist.id)}
+                        testID={`media-playlist-${playlist.id}`}>
+                        <ItemsCaption items={playlist.items} />
+                    </ListRow>
+                ))}
+            </RowGroup>
+            <RowGroup>
+                <ListRow
+                    label={t('media.detail.report')}
+                    leading={<Icon icon={faChartColumn} color="accent" />}
+                    onPress={onOpenReport}
+                    testID="media-report"
+                />
+            </RowGroup>
+        </>
+    );
+}

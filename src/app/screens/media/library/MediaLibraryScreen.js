@@ -1,0 +1,147 @@
+import {faCamera} from '@fortawesome/free-solid-svg-icons/faCamera';
+import {faFolderPlus} from '@fortawesome/free-solid-svg-icons/faFolderPlus';
+import {faListUl} from '@fortawesome/free-solid-svg-icons/faListUl';
+import {faMagnifyingGlass} from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
+import {faTableCellsLarge} from '@fortawesome/free-solid-svg-icons/faTableCellsLarge';
+import {useContext, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, IconButton, IsPageFocusedContext, Page, SearchField} from 'app/components';
+import {useAndroidBack} from 'app/hooks';
+import {usePreference, useRecord} from 'app/store';
+import {UploadQueueCard} from '../../uploads/UploadQueueCard';
+import {Breadcrumb} from '../browser/Breadcrumb';
+import {FolderOptionsButton} from '../browser/FolderCell';
+import {LibraryList} from '../browser/LibraryList';
+import {QueryChips} from '../browser/QueryChips';
+import {useLibrary} from '../browser/useLibrary';
+import {useParentFolderAction} from '../browser/useParentFolderAction';
+import {useCreateFolder} from '../useCreateFolder';
+import {SelectionActions} from './SelectionActions';
+import {StorageSummary} from './StorageSummary';
+import {useFolderOptions} from './useFolderOptions';
+import {useSelectionMode} from './useSelectionMode';
+
+const VIEW_MODE_ICONS = {grid: faTableCellsLarge, list: faListUl};
+
+function ViewModeButton() {
+    const {t} = useTranslation();
+    const [viewMode, setViewMode] = usePreference('mediaViewMode');
+    const otherMode = viewMode === 'grid' ? 'list' : 'grid';
+
+    return (
+        <IconButton
+            icon={VIEW_MODE_ICONS[otherMode]}
+            label={t(`media.viewModes.${otherMode}`)}
+            onPress={() => setViewMode(otherMode)}
+            testID="media-view-mode"
+        />
+    );
+}
+
+/**
+ * @param {object} props
+ * @param {{folderId: ?string, type: string, sort: string}} props.query
+ * @param {(changes: object) => void} props.onChangeQuery
+ * @param {number} props.width The width of the page.
+ * @param {string} [props.selectedId] The item whose detail is open beside the page.
+ */
+export function MediaLibraryScreen({query, onChangeQuery, width, selectedId, onOpenMedia, onUpload, onBack}) {
+    const {t} = useTranslation();
+    const {folderId} = query;
+    // Null while the search field is closed.
+    const [searchText, setSearchText] = useState(null);
+    const library = useLibrary({...query, searchText: searchText ?? ''});
+    const {isSelecting, selectedIds, selectIds, startSelecting, selectAllAction, getCellProps} = useSelectionMode(library.mediaIds);
+    const folder = useRecord('folders', folderId);
+    const promptNewFolder = useCreateFolder();
+    const openParentFolder = useParentFolderAction(folderId, openFolder);
+    const showFolderOptions = useFolderOptions({
+        itemCounts: library.itemCounts,
+        onDeleted: ({id, parentId}) => id === folderId && openFolder(parentId),
+    });
+    const isSearching = searchText !== null;
+
+    useAndroidBack(openParentFolder, useContext(IsPageFocusedContext) && Boolean(openParentFolder) && !isSelecting && !isSearching);
+
+    function openFolder(id) {
+        setSearchText(null);
+        selectIds([]);
+        onChangeQuery({folderId: id});
+    }
+
+    function getModeProps() {
+        if (isSelecting) {
+            return {
+                title: selectedIds.length > 0 ? t('common.selectedCount', {count: selectedIds.length}) : t('media.selection.title'),
+                onCancel: () => selectIds([]),
+                actions: selectAllAction && <Button variant="link" {...selectAllAction} />,
+                footer: <SelectionActions selectedIds={selectedIds} onSelect={selectIds} />,
+            };
+        }
+
+        if (isSearching) {
+            return {onCancel: () => setSearchText(null), actions: <ViewModeButton />};
+        }
+
+        return {
+            onBack: openParentFolder ?? onBack,
+            actions: (
+                <>
+                    <IconButton
+                        icon={faMagnifyingGlass}
+                        label={t('common.search')}
+                        onPress={() => setSearchText('')}
+                        testID="media-open-search"
+                    />
+                    <ViewModeButton />
+                    <IconButton
+                        isWrite
+                        icon={faFolderPlus}
+                        label={t('media.folders.new')}
+                        onPress={() => promptNewFolder(folderId)}
+                        testID="media-new-folder"
+                    />
+                </>
+            ),
+            footer: <Button isWrite icon={faCamera} label={t('media.upload')} onPress={onUpload} testID="media-upload" />,
+        };
+    }
+
+    const toolbar = isSearching ? (
+        <SearchField autoFocus value={searchText} onChangeText={setSearchText} placeholder={t('media.search')} testID="media-search" />
+    ) : (
+        <Breadcrumb folderId={folderId} onOpenFolder={openFolder}>
+            {folder && <FolderOptionsButton folder={folder} onShowOptions={showFolderOptions} />}
+        </Breadcrumb>
+    );
+
+    const hasMedia = library.mediaIds.length > 0;
+    const header = (
+        <>
+            <UploadQueueCard />
+            {query.sort === 'size' && <StorageSummary />}
+            {library.itemCounts.has(folderId) || isSearching ? (
+                <QueryChips
+                    query={query}
+                    onChangeQuery={onChangeQuery}
+                    action={hasMedia && !isSelecting && {label: t('common.select'), onPress: startSelecting, testID: 'media-select'}}
+                />
+            ) : null}
+        </>
+    );
+
+    return (
+        <Page wide scrollable={false} title={t('media.title')} toolbar={toolbar} testID="media-library" {...getModeProps()}>
+            <LibraryList
+                library={library}
+                width={width}
+                header={header}
+                onChangeQuery={onChangeQuery}
+                onOpenFolder={openFolder}
+                onShowFolderOptions={showFolderOptions}
+                getMediaProps={(id) => ({highlighted: !isSelecting && id === selectedId, onPress: onOpenMedia, ...getCellProps(id)})}
+                testID="media-list"
+            />
+        </Page>
+    );
+}

@@ -1,0 +1,64 @@
+import {faFolderOpen} from '@fortawesome/free-solid-svg-icons/faFolderOpen';
+import {faListUl} from '@fortawesome/free-solid-svg-icons/faListUl';
+import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
+import {useTranslation} from 'react-i18next';
+import {Button, ProgressBar, Row, Text} from 'app/components';
+import {useAddToPlaylist} from '../../playlists/useAddToPlaylist';
+import {useDeleteMedia} from '../useDeleteMedia';
+import {useMoveMedia} from '../useMoveMedia';
+
+/** The footer of the selection mode. After an action, `onSelect` gets the ids that it did not apply to. */
+export function SelectionActions({selectedIds, onSelect}) {
+    const {t} = useTranslation();
+    const [moveItems, moveProgress] = useMoveMedia();
+    const [deleteItems, deleteProgress] = useDeleteMedia();
+    const addToPlaylist = useAddToPlaylist();
+    const addItems = async (ids) => ((await addToPlaylist(ids)) ? ids : []);
+    const progress = moveProgress ?? deleteProgress;
+
+    function getButtonProps(applyAction) {
+        async function onPress() {
+            const doneIds = new Set(await applyAction(selectedIds));
+
+            onSelect(selectedIds.filter((id) => !doneIds.has(id)));
+        }
+
+        return {isWrite: true, disabled: selectedIds.length === 0, onPress};
+    }
+
+    if (progress) {
+        const label = t('media.selection.progress', progress);
+
+        return (
+            <>
+                <Text variant="bodyStrong">{label}</Text>
+                <ProgressBar label={label} ratio={progress.doneCount / progress.totalCount} testID="selection-progress" />
+            </>
+        );
+    }
+
+    return (
+        <>
+            <Row wrap gap="sm">
+                <Button
+                    fill
+                    {...getButtonProps(moveItems)}
+                    variant="outline"
+                    icon={faFolderOpen}
+                    label={t('media.move.action')}
+                    testID="selection-move"
+                />
+                <Button
+                    fill
+                    {...getButtonProps(deleteItems)}
+                    variant="outline"
+                    color="error"
+                    icon={faTrash}
+                    label={t('common.delete')}
+                    testID="selection-delete"
+                />
+            </Row>
+            <Button {...getButtonProps(addItems)} icon={faListUl} label={t('media.addToPlaylist')} testID="selection-add-to-playlist" />
+        </>
+    );
+}

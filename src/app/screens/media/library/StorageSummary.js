@@ -1,0 +1,28 @@
+import {isStorageLow} from '@vitrina/contract';
+import {useTranslation} from 'react-i18next';
+import {Card, ProgressBar, Text} from 'app/components';
+import {useFormatters} from 'app/i18n';
+import {useResource} from 'app/store';
+
+export function StorageSummary() {
+    const {t} = useTranslation();
+    const {formatBytes} = useFormatters();
+    const {data: user} = useResource('me');
+
+    if (!user) {
+        return null;
+    }
+
+    const label = t('media.storageUsed', {used: formatBytes(user.storageUsedBytes), quota: formatBytes(user.storageQuotaBytes)});
+
+    return (
+        <Card testID="media-storage">
+            <Text variant="bodyStrong">{label}</Text>
+            <ProgressBar
+                label={label}
+                ratio={user.storageUsedBytes / user.storageQuotaBytes}
+                color={isStorageLow(user) ? 'warningFill' : 'accent'}
+            />
+        </Card>
+    );
+}

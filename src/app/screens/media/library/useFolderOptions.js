@@ -1,0 +1,74 @@
+import {faFolderOpen} from '@fortawesome/free-solid-svg-icons/faFolderOpen';
+import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
+import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
+import {useTranslation} from 'react-i18next';
+import {useErrorToast, useOverlays} from 'app/hooks';
+import {useActions, useRecordGetter} from 'app/store';
+import {useFolderPicker} from '../useFolderPicker';
+
+/** Returns `showFolderOptions(folder)`, which offers to rename, move or delete it. `onDeleted(folder)` follows a deletion. */
+export function useFolderOptions({itemCounts, onDeleted}) {
+    const {t} = useTranslation();
+    const {confirm, prompt, showActionSheet, showToast} = useOverlays();
+    const {updateFolder, deleteFolder} = useActions();
+    const showErrorToast = useErrorToast();
+    const pickFolder = useFolderPicker();
+    const getRecord = useRecordGetter();
+
+    function promptRename({id, name}) {
+        return prompt({title: t('media.folders.rename'), initialValue: name, onSubmit: (newName) => updateFolder(id, {name: newName})});
+    }
+
+    async function promptMove({id, name, parentId: sourceFolderId}) {
+        const parentId = await pickFolder({title: t('media.move.titleNamed', {name}), sourceFolderId, movedFolderId: id});
+
+        if (parentId !== undefined) {
+            await updateFolder(id, {parentId});
+            showToast({
+                message: t('media.move.doneNamed', {name, folder: getRecord('folders', parentId)?.name ?? t('media.rootFolder')}),
+                action: {
+                    label: t('common.undo'),
+                    isWrite: true,
+                    onPress: () => updateFolder(id, {parentId: sourceFolderId}).catch(showErrorToast),
+                },
+            });
+        }
+    }
+
+    async function promptDeletion(folder) {
+        const {id, name} = folder;
+        const texts = {
+            title: t('media.delete.titleNamed', {name}),
+            message: t('media.folders.deleteMessage'),
+            confirmLabel: t('common.delete'),
+        };
+
+        if (await confirm({...texts, destructive: true, isWrite: true})) {
+            await deleteFolder(id);
+            onDeleted(folder);
+            showToast({message: t('media.delete.doneNamed', {name})});
+        }
+    }
+
+    return async function showFolderOptions(folder) {
+        const hasItems = itemCounts.has(folder.id);
+        const actionName = await showActionSheet({
+            title: folder.name,
+            actions: [
+                {value: 'rename', icon: faPen, label: t('media.folders.rename'), isWrite: true},
+                {value: 'move', icon: faFolderOpen, label: t('media.folders.move'), isWrite: true},
+                {
+                    value: 'delete',
+                    icon: faTrash,
+                    label: t('media.folders.delete'),
+                    description: hasItems && t('errors.codes.folder_not_empty'),
+                    disabled: hasItems,
+                    destructive: true,
+                    isWrite: true,
+                },
+            ],
+        });
+
+        await {rename: promptRename, move: promptMove, delete: promptDeletion}[actionName]?.(folder).catch(showErrorToast);
+    };
+}

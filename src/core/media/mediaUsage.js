@@ -1,0 +1,32 @@
+import {getActiveContent} from 'core/screens/screenContent';
+import {groupScreenIdsByPlaylist} from 'core/sync/selectors';
+
+/** Returns `{id, name, becomesEmpty}` for each playlist that has one of `mediaIds`. `becomesEmpty` means that it has no other item. */
+export function listUsingPlaylists(playlists, mediaIds) {
+    const mediaIdSet = new Set(mediaIds);
+    const isListed = ({mediaId}) => mediaIdSet.has(mediaId);
+
+    return playlists
+        .filter(({items}) => items.some(isListed))
+        .map(({id, name, items}) => ({id, name, becomesEmpty: items.every(isListed)}));
+}
+
+/** Returns the connected screens whose active playlist or override has one of `mediaIds` at `instant`. */
+export function listShowingScreens({screens, playlistIds, mediaIds, getRecord, instant}) {
+    const mediaIdSet = new Set(mediaIds.filter((id) => getRecord('media', id)?.status === 'ready'));
+    const playlistIdSet = new Set(
+        playlistIds.filter((id) => getRecord('playlists', id)?.items.some(({mediaId}) => mediaIdSet.has(mediaId))),
+    );
+    // Evaluating a schedule is costly, so only the screens that refer to the items are resolved.
+    const candidateIds = new Set([...playlistIdSet].flatMap((id) => groupScreenIdsByPlaylist(screens).get(id) ?? []));
+
+    return screens.filter((screen) => {
+        if (screen.status === 'offline' || !(candidateIds.has(screen.id) || mediaIdSet.has(screen.contentOverride?.mediaId))) {
+            return false;
+        }
+
+        const {mediaId, playlist} = getActiveContent(screen, getRecord, instant);
+
+        return mediaIdSet.has(mediaId) || playlistIdSet.has(playlist?.id);
+    });
+}
