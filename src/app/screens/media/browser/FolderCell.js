@@ -2,9 +2,9 @@ import {faEllipsisVertical} from '@fortawesome/free-solid-svg-icons/faEllipsisVe
 import {faFolder} from '@fortawesome/free-solid-svg-icons/faFolder';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Card, Icon, IconButton, IconTile, ListRow, Row, Text} from 'app/components';
+import {Card, Icon, IconButton, ListRow, Row, Text, Thumbnail} from 'app/components';
 import {useRecord} from 'app/store';
-import {SPACING} from 'app/theme';
+import {createUseStyles, SPACING} from 'app/theme';
 import {FolderLocation} from './FolderLocation';
 
 export function FolderOptionsButton({folder, onShowOptions, style}) {
@@ -26,6 +26,7 @@ export function FolderOptionsButton({folder, onShowOptions, style}) {
 /** A folder as a card of the grid or a row of the list. Without `onShowOptions` it has no options button. */
 export function FolderCell({folderId, itemCount, isGrid, showsLocation, onOpen, onShowOptions}) {
     const {t} = useTranslation();
+    const styles = useStyles();
     const folder = useRecord('folders', folderId);
 
     if (!folder) {
@@ -51,7 +52,13 @@ export function FolderCell({folderId, itemCount, isGrid, showsLocation, onOpen, 
                 label={folder.name}
                 description={countText}
                 numberOfLines={2}
-                leading={<IconTile icon={faFolder} />}
+                leading={
+                    <Thumbnail>
+                        <View style={[StyleSheet.absoluteFill, styles.rowIcon]}>
+                            <Icon icon={faFolder} size={20} color="accent" />
+                        </View>
+                    </Thumbnail>
+                }
                 actions={optionsButton}
                 chevron={optionsButton ? 'none' : 'right'}>
                 {location}
@@ -80,9 +87,10 @@ export function FolderCell({folderId, itemCount, isGrid, showsLocation, onOpen, 
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createUseStyles((colors) => ({
     card: {paddingHorizontal: SPACING.md, paddingVertical: 10},
     cardWithOptions: {paddingRight: SPACING.xl},
     cardOptions: {position: 'absolute', right: 0, height: '100%', alignItems: 'flex-end', paddingRight: SPACING.sm},
     texts: {flex: 1},
-});
+    rowIcon: {alignItems: 'center', justifyContent: 'center', backgroundColor: colors.accentSubtle},
+}));

@@ -49,7 +49,7 @@ function MediaRow({media, markProps, children, ...rowProps}) {
             numberOfLines={2}
             leading={<MediaThumbnail media={media} />}
             trailing={markProps && <CheckMark {...markProps} />}
-            chevron={markProps ? 'none' : 'right'}>
+            chevron="none">
             {state !== 'ready' && <Status label={t(`media.states.${state}`)} tone={state === 'failed' ? 'error' : 'info'} />}
             {children}
         </ListRow>

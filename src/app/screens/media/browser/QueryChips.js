@@ -32,7 +32,7 @@ function OptionChip({name, values, value, onChange, ...chipProps}) {
 /** The type filter and the sort order. `action` holds the props of a link Button at the end of the row. */
 export function QueryChips({query, onChangeQuery, action}) {
     return (
-        <Row wrap gap="none" style={styles.row}>
+        <Row wrap gap="sm" style={styles.row}>
             <OptionChip
                 name="typeFilter"
                 values={TYPE_FILTERS}
@@ -48,6 +48,6 @@ export function QueryChips({query, onChangeQuery, action}) {
 }
 
 const styles = StyleSheet.create({
-    row: {columnGap: SPACING.sm, marginBottom: -SPACING.xs, marginRight: -SPACING.sm},
+    row: {marginBottom: -SPACING.xs, marginRight: -SPACING.sm},
     action: {marginLeft: 'auto'},
 });

@@ -5,15 +5,20 @@ import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {faRotateLeft} from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import {faRotateRight} from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {Button, Row} from 'app/components';
 import {useErrorToast, useOverlays} from 'app/hooks';
 import {useActions} from 'app/store';
 import {useMoveMedia} from '../useMoveMedia';
 
 const FULL_TURN_DEGREES = 360;
+// A common basis aligns the columns, whatever the length of each label.
+const BUTTON_BASE_WIDTH = 128;
 
 function EditButton(buttonProps) {
-    return <Button fill isWrite variant="outline" {...buttonProps} />;
+    const {fontScale} = useWindowDimensions();
+
+    return <Button fill isWrite variant="outline" {...buttonProps} style={{flexBasis: BUTTON_BASE_WIDTH * fontScale}} />;
 }
 
 export function EditButtons({media, onReplace}) {

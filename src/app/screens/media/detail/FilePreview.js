@@ -3,7 +3,7 @@ import {faPlay} from '@fortawesome/free-solid-svg-icons/faPlay';
 import {useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {FullScreenOverlay, Icon, IconButton, IsPageFocusedContext, Picture, Thumbnail, Touchable} from 'app/components';
+import {FullScreenOverlay, Icon, IconButton, IsPageFocusedContext, Picture, Row, Thumbnail, Touchable} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {createUseStyles, RADII, SPACING} from 'app/theme';
@@ -37,8 +37,8 @@ function FullScreenPreview({media, onClose}) {
     );
 }
 
-/** An image, or a video that loads when it is played. The thumbnail shows first. */
-export function FilePreview({media}) {
+/** An image, or a video that loads when it is played. The thumbnail shows first. `children` go below a ready file. */
+export function FilePreview({media, children}) {
     const {t} = useTranslation();
     const styles = useStyles();
     const {showOverlay} = useOverlays();
@@ -64,49 +64,48 @@ export function FilePreview({media}) {
     const aspectRatio = Math.min(Math.max(media.width / media.height, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
 
     return (
-        <Thumbnail
-            size="fill"
-            uri={isVideo ? media.thumbnailUrl : media.url}
-            placeholderUri={media.thumbnailUrl}
-            style={[styles.frame, {aspectRatio}]}
-            testID="media-preview">
-            {playingUrl === media.url ? (
-                <VideoPlayer media={media} onEnd={stopPlayback} onFailure={stopPlayback} />
-            ) : (
-                <Touchable
-                    aria-label={isVideo ? t('media.detail.play') : t('media.detail.preview', {name: media.name})}
-                    onPress={isVideo ? () => setPlayingUrl(media.url) : openFullScreen}
-                    style={[StyleSheet.absoluteFill, styles.centered]}
-                    testID="media-preview-button">
-                    {isVideo && (
-                        <View style={[styles.centered, styles.playButton]}>
-                            <Icon icon={faPlay} size={22} color="onMedia" />
-                        </View>
-                    )}
-                </Touchable>
-            )}
-            <IconButton
-                icon={faExpand}
-                size={16}
-                color="onMedia"
-                label={t('media.detail.fullScreen')}
-                onPress={openFullScreen}
-                style={styles.fullScreenButton}
-                testID="media-full-screen"
-            />
-        </Thumbnail>
+        <View style={styles.container}>
+            <Thumbnail
+                size="fill"
+                uri={isVideo ? media.thumbnailUrl : media.url}
+                placeholderUri={media.thumbnailUrl}
+                style={[styles.frame, {aspectRatio}]}
+                testID="media-preview">
+                {playingUrl === media.url ? (
+                    <VideoPlayer media={media} onEnd={stopPlayback} onFailure={stopPlayback} />
+                ) : (
+                    <Touchable
+                        aria-label={isVideo ? t('media.detail.play') : t('media.detail.preview', {name: media.name})}
+                        onPress={isVideo ? () => setPlayingUrl(media.url) : openFullScreen}
+                        style={[StyleSheet.absoluteFill, styles.centered]}
+                        testID="media-preview-button">
+                        {isVideo && (
+                            <View style={[styles.centered, styles.playButton]}>
+                                <Icon icon={faPlay} size={22} color="onMedia" />
+                            </View>
+                        )}
+                    </Touchable>
+                )}
+            </Thumbnail>
+            <Row justify="space-between">
+                {children}
+                <IconButton
+                    icon={faExpand}
+                    size={18}
+                    label={t('media.detail.fullScreen')}
+                    onPress={openFullScreen}
+                    style={styles.fullScreenButton}
+                    testID="media-full-screen"
+                />
+            </Row>
+        </View>
     );
 }
 
 const useStyles = createUseStyles((colors) => ({
+    container: {marginBottom: -SPACING.md},
     frame: {borderRadius: RADII.card},
     centered: {alignItems: 'center', justifyContent: 'center'},
     playButton: {width: 64, height: 64, paddingLeft: SPACING.xs, borderRadius: RADII.pill, backgroundColor: colors.mediaScrim},
-    fullScreenButton: {
-        position: 'absolute',
-        top: SPACING.sm,
-        right: SPACING.sm,
-        borderRadius: RADII.pill,
-        backgroundColor: colors.mediaScrim,
-    },
+    fullScreenButton: {alignItems: 'flex-end'},
 }));

@@ -17,13 +17,22 @@ function DetailContent({media, ...usageProps}) {
     const playlistIds = useUsingPlaylistIds(media.id);
     const replaceFile = useReplaceFile();
     const handleReplace = () => replaceFile(media);
-    const isWebPage = media.type === 'webpage';
+    const status = media.status === 'ready' && <ShowingStatus mediaId={media.id} playlistIds={playlistIds} />;
 
     return (
         <>
-            {isWebPage ? <WebPagePreview media={media} /> : <FilePreview media={media} />}
-            {media.status === 'ready' && <ShowingStatus mediaId={media.id} playlistIds={playlistIds} />}
-            {isWebPage ? <WebPageSettings media={media} /> : <FileStateNotice media={media} onReplace={handleReplace} />}
+            {media.type === 'webpage' ? (
+                <>
+                    <WebPagePreview media={media} />
+                    {status}
+                    <WebPageSettings media={media} />
+                </>
+            ) : (
+                <>
+                    <FilePreview media={media}>{status}</FilePreview>
+                    <FileStateNotice media={media} onReplace={handleReplace} />
+                </>
+            )}
             <EditButtons media={media} onReplace={handleReplace} />
             <MediaFacts media={media} />
             <UsageSection {...usageProps} playlistIds={playlistIds} />

@@ -118,7 +118,7 @@ export function MediaLibraryScreen({query, onChangeQuery, width, selectedId, onO
     const hasMedia = library.mediaIds.length > 0;
     const header = (
         <>
-            <UploadQueueCard />
+            {!isSearching && <UploadQueueCard />}
             {query.sort === 'size' && <StorageSummary />}
             {library.itemCounts.has(folderId) || isSearching ? (
                 <QueryChips

@@ -1,0 +1,83 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {buildMedia, buildPlaylist} from '../../../../../dev/inMemoryServer';
+import {runAndFlush} from '../../../../../dev/testing/renderApp';
+import {expectToast, lunchMenu, playlist, poster, pressControls, renderMediaPath, video} from './mediaFixtures';
+
+test('shows the facts of a video, and loads it only when it is played', async () => {
+    await renderMediaPath(`media/${video.id}`);
+    ['Video', '5 MB', '1920 × 1080', '30 s', 'All media', 'Not in any playlist yet'].forEach((text) =>
+        expect(screen.getByText(text)).toBeOnTheScreen(),
+    );
+    expect(screen.queryByTestId('media-video')).toBeNull();
+
+    await pressControls('media-preview-button');
+    expect(screen.getByTestId('media-video')).toHaveProp('uri', video.url);
+
+    await runAndFlush(() => fireEvent(screen.getByTestId('media-video'), 'error'));
+    expectToast("The video couldn't be loaded.");
+    expect(screen.getByLabelText('Play video')).toBeOnTheScreen();
+});
+
+test('follows an item through processing, an update and their failures', async () => {
+    const media = buildMedia({status: 'processing'});
+    const {server} = await renderMediaPath(`media/${media.id}`, {data: {media: [media]}});
+    const applyChanges = (changes) => runAndFlush(() => server.updateRecord('media', media.id, changes));
+
+    expect(screen.getByTestId('media-processing')).toHaveTextContent(/Screens show it as soon as/);
+    expect(screen.queryByTestId('media-rotate')).toBeNull();
+
+    await applyChanges({status: 'failed', failureCode: 'file_corrupt'});
+    expect(screen.getByTestId('media-failure')).toHaveTextContent(/damaged or incomplete.*Choose another file/);
+    expect(screen.queryByTestId('media-show-on-screen')).toBeNull();
+
+    await applyChanges({status: 'ready', updatePending: true});
+    expect(screen.getByTestId('media-processing')).toHaveTextContent(/This version plays until/);
+
+    await applyChanges({updatePending: false});
+    expect(screen.getByTestId('media-failure')).toHaveTextContent(/the previous version stays/);
+});
+
+test('Undo of a rotation turns the image through the rest of the circle', async () => {
+    const {server} = await renderMediaPath(`media/${poster.id}`);
+
+    await pressControls('media-rotate', 'action-90', 'toast-action');
+    expect(server.listRequests('POST /media/:id/rotate').map(({body}) => body.degrees)).toEqual([90, 270]);
+});
+
+test('an item that is deleted elsewhere says so', async () => {
+    const {server} = await renderMediaPath(`media/${video.id}`);
+
+    await runAndFlush(() => server.deleteRecord('media', video.id));
+    expect(screen.getByText('This file was deleted')).toBeOnTheScreen();
+});
+
+test('deleting an item in use names its playlists and screens first', async () => {
+    const {server} = await renderMediaPath(`media/${poster.id}`);
+
+    await pressControls('media-delete');
+    expect(screen.getByTestId('deletion-playlists')).toHaveTextContent('BreakfastWill be left empty');
+    expect(screen.getByTestId('deletion-screens')).toHaveTextContent('On 1 screen nowWindow');
+    expect(server.listRequests('DELETE /media/:id')).toEqual([]);
+
+    await pressControls('dialog-confirm');
+    expect(server.getRecord('playlists', playlist.id).items).toEqual([]);
+    expectToast('Deleted "Poster"');
+    expect(screen.queryByTestId('media-detail')).toBeNull();
+});
+
+test.each([
+    ['no known playlist', 'dialog-confirm', video, [poster, lunchMenu]],
+    ['another known playlist', 'dialog-confirm', poster, [video, lunchMenu]],
+    ['another known playlist', 'dialog-cancel', poster, [poster, video, lunchMenu]],
+])('a playlist that only the server knows asks again, with %s and then %s', async (_, answerTestID, media, expectedMedia) => {
+    const {server} = await renderMediaPath(`media/${media.id}`);
+
+    server.dropSockets();
+    server.insertRecord('playlists', buildPlaylist({name: 'Dinner', items: [{mediaId: media.id}]}));
+    await pressControls('media-delete', 'dialog-confirm');
+    expect(screen.getByTestId('deletion-playlists')).toHaveTextContent(/DinnerWill be left empty/);
+    expect(server.listRecords('media')).toHaveLength(3);
+
+    await pressControls(answerTestID);
+    expect(server.listRecords('media')).toEqual(expectedMedia);
+});

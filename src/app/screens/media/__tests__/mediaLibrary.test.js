@@ -1,0 +1,183 @@
+import {screen} from '@testing-library/react-native';
+import {BackHandler, Platform} from 'react-native';
+import {enterText} from 'app/__tests__/interactions';
+import {buildFolder, buildUser} from '../../../../../dev/inMemoryServer';
+import {runAndFlush} from '../../../../../dev/testing/renderApp';
+import {
+    cafeFolder,
+    emptyFolder,
+    expectToast,
+    lunchMenu,
+    menusFolder,
+    playlist,
+    poster,
+    pressControls,
+    renderMediaPath,
+    video,
+} from './mediaFixtures';
+
+const listFolderIds = (server) => [poster, video].map(({id}) => server.getRecord('media', id).folderId);
+
+function expectOpenFolder(name) {
+    expect(screen.getByTestId('breadcrumb-current')).toHaveTextContent(name);
+}
+
+test('the list view outlasts a relaunch', async () => {
+    const {relaunchApp} = await renderMediaPath('media');
+
+    await pressControls('media-view-mode');
+    await relaunchApp();
+    expect(screen.getByTestId(`media-item-${video.id}`)).toHaveTextContent(/Video · 5\sMB/);
+});
+
+test("the header's and Android's back actions go up one folder before they leave", async () => {
+    await renderMediaPath('media');
+
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+
+    await pressControls(`folder-${cafeFolder.id}`, `folder-${menusFolder.id}`);
+    await runAndFlush(addBackListener.mock.lastCall[1]);
+    platform.restore();
+    expectOpenFolder('Café');
+
+    await pressControls('page-back');
+    expectOpenFolder('All media');
+
+    await pressControls('page-back');
+    expect(screen.queryByTestId('media-library')).toBeNull();
+});
+
+test('a search spans folders, ignores accents and names the folder of each result', async () => {
+    await renderMediaPath(`media?folderId=${emptyFolder.id}`);
+    await pressControls('media-open-search');
+    await enterText('media-search', 'PRANZ');
+    expect(screen.getByTestId(/^media-item-/)).toHaveTextContent('PrânzCafé › Menus');
+
+    await enterText('media-search', 'menus');
+    await pressControls(`folder-${menusFolder.id}`);
+    expectOpenFolder('Menus');
+});
+
+test('the order by size includes every folder, with sizes and the storage used', async () => {
+    await renderMediaPath('media?sort=size');
+    expect(screen.getAllByTestId(/^media-item-/).map(({props}) => props.testID)).toEqual(
+        [lunchMenu, video, poster].map(({id}) => `media-item-${id}`),
+    );
+    expect(screen.getByTestId(`media-item-${lunchMenu.id}`)).toHaveTextContent(/9\sMB/);
+    expect(screen.getByTestId('media-storage')).toHaveTextContent('15 MB of 1 GB used');
+});
+
+describe('folders', () => {
+    test('a folder with items cannot be deleted, and says why', async () => {
+        await renderMediaPath('media');
+        expect(screen.getByTestId(`folder-${cafeFolder.id}`)).toHaveTextContent('Café1 item');
+
+        await pressControls(`folder-options-${cafeFolder.id}`);
+        expect(screen.getByTestId('action-delete')).toBeDisabled();
+        expect(screen.getByTestId('action-delete')).toHaveTextContent(/isn't empty/);
+    });
+
+    test('deleting the open folder opens its parent', async () => {
+        const {server} = await renderMediaPath(`media?folderId=${menusFolder.id}`, {data: {media: []}});
+
+        await pressControls(`folder-options-${menusFolder.id}`, 'action-delete', 'dialog-confirm');
+        expectOpenFolder('Café');
+        expect(server.listRecords('folders')).toEqual([cafeFolder, emptyFolder]);
+    });
+
+    test('a folder that is deleted elsewhere says so', async () => {
+        const {server} = await renderMediaPath(`media?folderId=${emptyFolder.id}`);
+
+        await runAndFlush(() => server.deleteRecord('folders', emptyFolder.id));
+        await screen.findByText('This folder was deleted', {}, {timeout: 30_000});
+        await pressControls('media-reset');
+        expectOpenFolder('All media');
+    });
+
+    test('a moved folder is not offered as its own destination, and Undo moves it back', async () => {
+        const {server} = await renderMediaPath('media');
+
+        await pressControls(`folder-options-${cafeFolder.id}`, 'action-move');
+        expect(screen.queryByTestId(`folder-${cafeFolder.id}`)).toBeNull();
+        expect(screen.getByTestId('folder-picker-confirm')).toBeDisabled();
+
+        await pressControls(`folder-${emptyFolder.id}`, 'folder-picker-confirm');
+        expect(server.getRecord('folders', cafeFolder.id).parentId).toBe(emptyFolder.id);
+
+        await pressControls('toast-action');
+        expect(server.getRecord('folders', cafeFolder.id).parentId).toBeNull();
+    });
+
+    test('the depth limit is reported before a name is asked for', async () => {
+        const folders = [];
+
+        while (folders.length < 10) {
+            folders.push(buildFolder({parentId: folders.at(-1)?.id ?? null}));
+        }
+
+        await renderMediaPath(`media?folderId=${folders.at(-1).id}`, {data: {folders}});
+        await pressControls('media-new-folder');
+        expectToast('Folders can be nested up to 10 levels deep.');
+        expect(screen.queryByTestId('dialog')).toBeNull();
+    });
+});
+
+describe('a selection', () => {
+    const moveAllItems = () =>
+        pressControls('media-select', 'media-select-all', 'selection-move', `folder-${emptyFolder.id}`, 'folder-picker-confirm');
+
+    test('a partial move reports the count and the reason, keeps the rest selected and can be undone', async () => {
+        const {server} = await renderMediaPath('media');
+
+        server.failRequest('PATCH /media/:id', {code: 'internal_error'});
+        await moveAllItems();
+        expectToast('Moved 1 of 2. The server ran into a problem.');
+        expect(listFolderIds(server)).toEqual([null, emptyFolder.id]);
+        expect(screen.getByTestId(`media-item-${poster.id}`)).toBeChecked();
+
+        await pressControls('toast-action');
+        expect(listFolderIds(server)).toEqual([null, null]);
+    });
+
+    test('a viewer is refused, and the items stay', async () => {
+        await renderMediaPath('media', {data: {users: [buildUser({role: 'viewer'})]}});
+        await moveAllItems();
+        expectToast("You don't have permission for this.");
+        expect(screen.getByTestId('page-title')).toHaveTextContent('2 selected');
+    });
+
+    test('an item that a filter hides is not deleted', async () => {
+        const {server} = await renderMediaPath('media');
+
+        await pressControls('media-select', 'media-select-all', 'media-type-filter', 'option-video', 'selection-delete', 'dialog-confirm');
+        expect(server.listRecords('media')).toEqual([poster, lunchMenu]);
+        expect(screen.getByTestId('page-title')).toHaveTextContent('Media');
+    });
+
+    test('is added to a playlist', async () => {
+        const {server} = await renderMediaPath('media');
+
+        await pressControls('media-select', `media-item-${video.id}`, 'selection-add-to-playlist', `option-${playlist.id}`);
+        expect(server.getRecord('playlists', playlist.id).items.map(({mediaId}) => mediaId)).toEqual([poster.id, video.id]);
+    });
+});
+
+test('offline, every write is disabled', async () => {
+    const {device} = await renderMediaPath('media');
+
+    await runAndFlush(() => device.setConnected(false));
+    ['media-upload', 'media-new-folder'].forEach((testID) => expect(screen.getByTestId(testID)).toBeDisabled());
+
+    await pressControls('media-select', 'media-select-all');
+    screen.getAllByTestId(/^selection-/).forEach((button) => expect(button).toBeDisabled());
+});
+
+test('a tablet shows the detail beside the library, and closes it after a deletion', async () => {
+    await renderMediaPath('media', {width: 1024});
+    await pressControls(`media-item-${video.id}`);
+    expect(screen.getByTestId('media-library')).toBeOnTheScreen();
+
+    await pressControls('media-delete', 'dialog-confirm');
+    expect(screen.getByTestId('media-placeholder')).toBeOnTheScreen();
+});
