@@ -9,7 +9,7 @@ import {getSearchText} from 'core/sync/recordKeys';
  * @property {string} searchText
  * @property {'all' | 'image' | 'video' | 'webpage'} type
  * @property {'newest' | 'oldest' | 'name' | 'size'} sort
- * @property {string} [excludedStatus] Omits the items with this `status`.
+ * @property {boolean} [isReadyOnly]
  */
 
 // The store's lists are already in name order.
@@ -68,7 +68,8 @@ function selectScope(folders, query) {
 export function findMatches(folders, mediaItems, query) {
     const {scopeFolders, isInScope} = selectScope(folders, query);
     const matches = mediaItems.filter(
-        (media) => (query.type === 'all' || media.type === query.type) && media.status !== query.excludedStatus && isInScope(media),
+        (media) =>
+            (query.type === 'all' || media.type === query.type) && (!query.isReadyOnly || media.status === 'ready') && isInScope(media),
     );
     const order = SORT_ORDERS[query.sort];
 

@@ -1,10 +1,15 @@
+import {faCamera} from '@fortawesome/free-solid-svg-icons/faCamera';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
-import {Button, SearchField} from 'app/components';
+import {Button, Row, SearchField} from 'app/components';
 import {useOverlays} from 'app/hooks';
+import {useRecordGetter, useUploadQueue, useUploadSettlementListener} from 'app/store';
 import {SIZES} from 'app/theme';
 import {DEFAULT_QUERY} from 'core/media/libraryQuery';
+import {isReady, isSettled} from 'core/uploads/upload';
+import {UploadQueueCard} from '../uploads/UploadQueueCard';
+import {useUploadSheet} from '../uploads/useUploadSheet';
 import {Breadcrumb} from './browser/Breadcrumb';
 import {FolderSheet} from './browser/FolderSheet';
 import {LibraryList} from './browser/LibraryList';
@@ -12,8 +17,8 @@ import {QueryChips} from './browser/QueryChips';
 import {useCheckedIds} from './browser/useCheckedIds';
 import {useLibrary} from './browser/useLibrary';
 
-function useLibraryBrowser(initialQuery) {
-    const [query, setQuery] = useState(initialQuery);
+function useLibraryBrowser() {
+    const [query, setQuery] = useState({...DEFAULT_QUERY, isReadyOnly: true});
 
     return {query, library: useLibrary(query), changeQuery: (changes) => setQuery((currentQuery) => ({...currentQuery, ...changes}))};
 }
@@ -58,25 +63,57 @@ function SingleMediaPicker({selectedValue, noneLabel, onClose, ...sheetProps}) {
     return (
         <LibrarySheet
             {...sheetProps}
-            browser={useLibraryBrowser(DEFAULT_QUERY)}
+            browser={useLibraryBrowser()}
             getMediaProps={(mediaId) => ({choiceRole: 'radio', checked: mediaId === selectedValue, onPress: onClose})}
             footer={noneLabel && <Button variant="subtle" label={noneLabel} onPress={() => onClose(null)} testID="picker-none" />}
         />
     );
 }
 
+/** Calls `onReady(mediaId)` for each upload that starts after mounting. Finished uploads leave the queue, since the list shows them. */
+function useNewUploadListener(onReady) {
+    const {userUploads, removeUploads} = useUploadQueue();
+    const [earlierUploads] = useState(userUploads.getValue);
+
+    useUploadSettlementListener((upload, uploads) => {
+        if (isReady(upload) && !earlierUploads.some(({id}) => id === upload.id)) {
+            onReady(upload.mediaId);
+        }
+
+        if (uploads.every(isSettled)) {
+            removeUploads(uploads.filter(isReady));
+        }
+    });
+}
+
 function MultiMediaPicker({onClose, ...sheetProps}) {
     const {t} = useTranslation();
-    const browser = useLibraryBrowser({...DEFAULT_QUERY, excludedStatus: 'failed'});
-    const {checkedIds, toggleId, selectAllAction} = useCheckedIds(browser.library.mediaIds);
+    const browser = useLibraryBrowser();
+    const {checkedIds, setCheckedIds, toggleId, selectAllAction} = useCheckedIds(browser.library.mediaIds);
+    const openUploadSheet = useUploadSheet();
+    const getRecord = useRecordGetter();
+
+    useNewUploadListener((mediaId) => setCheckedIds((currentIds) => new Set(currentIds).add(mediaId)));
 
     const footer = (
-        <Button
-            label={checkedIds.size > 0 ? t('media.picker.addCount', {count: checkedIds.size}) : t('media.picker.add')}
-            disabled={checkedIds.size === 0}
-            onPress={() => onClose([...checkedIds])}
-            testID="picker-confirm"
-        />
+        <Row wrap gap="sm">
+            <Button
+                fill
+                isWrite
+                variant="subtle"
+                icon={faCamera}
+                label={t('media.upload')}
+                onPress={() => openUploadSheet({folderId: browser.query.folderId})}
+                testID="picker-upload"
+            />
+            <Button
+                fill
+                label={checkedIds.size > 0 ? t('media.picker.addCount', {count: checkedIds.size}) : t('media.picker.add')}
+                disabled={checkedIds.size === 0}
+                onPress={() => onClose([...checkedIds].filter((id) => getRecord('media', id)))}
+                testID="picker-confirm"
+            />
+        </Row>
     );
 
     return (
@@ -85,13 +122,14 @@ function MultiMediaPicker({onClose, ...sheetProps}) {
             browser={browser}
             getMediaProps={(mediaId) => ({choiceRole: 'checkbox', checked: checkedIds.has(mediaId), onPress: toggleId})}
             chipAction={selectAllAction}
+            header={<UploadQueueCard />}
             footer={footer}
         />
     );
 }
 
 /**
- * Both pickers take Sheet's `title` and `subtitle`, and resolve to undefined when they are dismissed. An item's testID is `media-item-<id>`.
+ * Both pickers list the ready items, as `media-item-<id>`, take Sheet's `title`, and resolve to undefined when they are dismissed.
  * - `pickMediaItem({selectedValue, noneLabel})` resolves to an id. `noneLabel` adds a button, `picker-none`, whose value is null.
  * - `pickMediaItems()` resolves to the ids in the order in which they were checked. Its button is `picker-confirm`.
  */

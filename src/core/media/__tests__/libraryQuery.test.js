@@ -22,7 +22,7 @@ test.each([
     [{searchText: ' CAFE ', folderId: 'menus'}, ['cafe'], ['clip']],
     [{searchText: 'menu', type: 'image'}, [], ['lunch']],
     [{searchText: '  '}, ['cafe'], ['welcome', 'tour']],
-    [{excludedStatus: 'failed'}, ['cafe'], ['welcome']],
+    [{isReadyOnly: true}, ['cafe'], ['welcome']],
     [{folderId: 'deleted'}, [], []],
 ])('the query %j gives the folders %j and the media %j', (query, expectedFolderIds, expectedMediaIds) => {
     const matches = findMatches(folders, mediaItems, {...DEFAULT_QUERY, ...query});

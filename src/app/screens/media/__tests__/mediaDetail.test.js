@@ -23,7 +23,8 @@ test('follows an item through processing, an update and their failures', async (
     const {server} = await renderMediaPath(`media/${media.id}`, {data: {media: [media]}});
     const applyChanges = (changes) => runAndFlush(() => server.updateRecord('media', media.id, changes));
 
-    expect(screen.getByTestId('media-processing')).toHaveTextContent(/Screens show it as soon as/);
+    expect(screen.getByTestId('media-processing')).toHaveTextContent(/once it's ready/);
+    expect(screen.getByTestId('media-add-to-playlist')).toBeDisabled();
     expect(screen.queryByTestId('media-rotate')).toBeNull();
 
     await applyChanges({status: 'failed', failureCode: 'file_corrupt'});

@@ -10,11 +10,11 @@ const COLLECTION_NAMES = ['folders', 'media'];
  *
  * @param {LibraryQuery} query
  */
-export function useLibrary({folderId, searchText: typedText, type, sort, excludedStatus}) {
+export function useLibrary({folderId, searchText: typedText, type, sort, isReadyOnly}) {
     const deferredText = useDeferredValue(typedText);
     // Only typing is deferred: a cleared search must not show its results inside the folder that was opened from them.
     const searchText = typedText && deferredText;
-    const query = useMemo(() => ({folderId, searchText, type, sort, excludedStatus}), [folderId, searchText, type, sort, excludedStatus]);
+    const query = useMemo(() => ({folderId, searchText, type, sort, isReadyOnly}), [folderId, searchText, type, sort, isReadyOnly]);
     const matches = useDerivedValue(
         COLLECTION_NAMES,
         useCallback((folders, mediaItems) => findMatches(folders, mediaItems, query), [query]),

@@ -2,12 +2,19 @@ import {faArrowsRotate} from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
 import {useTranslation} from 'react-i18next';
 import {Notice} from 'app/components';
 import {getMediaFailureMessage} from 'app/i18n';
+import {useUploads} from 'app/store';
 import {getMediaState} from 'core/media/mediaState';
+import {isReady, isReplacement} from 'core/uploads/upload';
 
-/** Says why a file is not ready or why its latest update failed. Renders nothing otherwise. */
+/** Says why a file is not ready or why its latest update failed, unless the upload queue's row for a replacement does. */
 export function FileStateNotice({media, onReplace}) {
     const {t} = useTranslation();
     const state = getMediaState(media);
+    const isBeingReplaced = useUploads().some((upload) => upload.mediaId === media.id && isReplacement(upload) && !isReady(upload));
+
+    if (isBeingReplaced) {
+        return null;
+    }
 
     if (state === 'failed' || (state === 'ready' && media.failureCode)) {
         return (

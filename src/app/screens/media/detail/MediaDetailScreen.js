@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, IconButton, Page, Row} from 'app/components';
 import {useAddToPlaylist} from '../../playlists/useAddToPlaylist';
+import {UploadQueueCard} from '../../uploads/UploadQueueCard';
 import {useShowOnScreen} from '../../uploads/useShowOnScreen';
 import {useReplaceFile} from '../../uploads/useUploadSheet';
 import {useDeleteMedia} from '../useDeleteMedia';
@@ -30,6 +31,7 @@ function DetailContent({media, ...usageProps}) {
             ) : (
                 <>
                     <FilePreview media={media}>{status}</FilePreview>
+                    <UploadQueueCard mediaId={media.id} />
                     <FileStateNotice media={media} onReplace={handleReplace} />
                 </>
             )}
@@ -40,7 +42,7 @@ function DetailContent({media, ...usageProps}) {
     );
 }
 
-function DetailFooter({mediaId}) {
+function DetailFooter({media: {id: mediaId, status}}) {
     const {t} = useTranslation();
     const addToPlaylist = useAddToPlaylist();
     const showOnScreen = useShowOnScreen();
@@ -52,6 +54,7 @@ function DetailFooter({mediaId}) {
                 isWrite
                 variant="subtle"
                 label={t('media.addToPlaylist')}
+                disabled={status !== 'ready'}
                 onPress={() => addToPlaylist([mediaId])}
                 testID="media-add-to-playlist"
             />
@@ -111,7 +114,7 @@ export function MediaDetailScreen({media: storedMedia, loadState, onBack, onDele
                     testID="media-delete"
                 />
             }
-            footer={media.status !== 'failed' && <DetailFooter mediaId={media.id} />}>
+            footer={media.status !== 'failed' && <DetailFooter media={media} />}>
             <DetailContent {...usageProps} media={media} />
         </Page>
     );

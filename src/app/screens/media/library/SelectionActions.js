@@ -3,6 +3,8 @@ import {faListUl} from '@fortawesome/free-solid-svg-icons/faListUl';
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
 import {useTranslation} from 'react-i18next';
 import {Button, ProgressBar, Row, Text} from 'app/components';
+import {useOverlays} from 'app/hooks';
+import {useRecordGetter} from 'app/store';
 import {useAddToPlaylist} from '../../playlists/useAddToPlaylist';
 import {useDeleteMedia} from '../useDeleteMedia';
 import {useMoveMedia} from '../useMoveMedia';
@@ -13,8 +15,20 @@ export function SelectionActions({selectedIds, onSelect}) {
     const [moveItems, moveProgress] = useMoveMedia();
     const [deleteItems, deleteProgress] = useDeleteMedia();
     const addToPlaylist = useAddToPlaylist();
-    const addItems = async (ids) => ((await addToPlaylist(ids)) ? ids : []);
+    const {showToast} = useOverlays();
+    const getRecord = useRecordGetter();
     const progress = moveProgress ?? deleteProgress;
+
+    async function addItems(ids) {
+        // A video's length, and so its duration in a playlist, is unknown until it is ready.
+        const unreadyMedia = ids.map((id) => getRecord('media', id)).find((media) => media && media.status !== 'ready');
+
+        if (unreadyMedia) {
+            showToast({message: t('media.selection.notReady', {name: unreadyMedia.name}), isError: true});
+        }
+
+        return !unreadyMedia && (await addToPlaylist(ids)) ? ids : [];
+    }
 
     function getButtonProps(applyAction) {
         async function onPress() {
