@@ -74,16 +74,17 @@ svg {
     pointer-events: none;
 }
 
-.layer {
+.layer:not(.layer-current) {
     opacity: 0;
 }
 
-.layer-visible {
-    opacity: 1;
-}
-
-.layer-current {
+/*
+ * The compositor gets no frame from a video that is transparent or covered, and would draw it black at first. So a preloaded video is
+ * drawn on top, at an opacity too low to change a pixel.
+ */
+.layer-video:not(.layer-current) {
     z-index: 1;
+    opacity: 0.001;
 }
 
 .layer > video {

@@ -14,11 +14,11 @@ const [red, lime, blue] = await Promise.all(['red', 'lime', 'blue'].map((color) 
 
 const openPlayer = (items, options) => openPairedPlayer(harness, operator, {items, width: 320, height: 180, ...options});
 
-/** Watches at least two loops through `expectedColors`, and asserts that no presented frame had another colour. */
-async function assertLoopColors({page}, expectedColors) {
+/** Watches `transitionCount` transitions and each of `expectedColors`, and asserts that no presented frame had another colour. */
+async function assertLoopColors({page}, expectedColors, transitionCount) {
     const colors = await recordCenterColors(page);
 
-    await waitUntil(() => colors.length > 2 * expectedColors.length && expectedColors.every((color) => colors.includes(color)));
+    await waitUntil(() => colors.length > transitionCount && expectedColors.every((color) => colors.includes(color)));
     assert.deepEqual(new Set(colors), new Set(expectedColors));
 }
 
@@ -34,9 +34,9 @@ async function setServerTime(testContext, instant) {
 }
 
 test('presents no black frame between two videos, or between a video and an image', VIDEO_TEST_OPTIONS, async () => {
-    const videos = await Promise.all(['red', 'lime'].map((color) => uploadTestVideo(operator, {color, durationSec: 0.6})));
+    const videos = await Promise.all(['red', 'lime'].map((color) => uploadTestVideo(operator, {color, durationSec: 0.3})));
 
-    await assertLoopColors(await openPlayer(createItems([...videos, blue], 1)), ['red', 'lime', 'blue']);
+    await assertLoopColors(await openPlayer(createItems([...videos, ...videos, ...videos, blue], 1)), ['red', 'lime', 'blue'], 14);
 });
 
 test('repeats a single video without a flicker', VIDEO_TEST_OPTIONS, async () => {
@@ -78,7 +78,17 @@ test('skips an item that fails to load', async () => {
     await player.page.route(lime.url, (route) => route.abort());
     await player.updatePlaylist({items: createItems([red, lime, blue], 1)});
 
-    await assertLoopColors(player, ['red', 'blue']);
+    await assertLoopColors(player, ['red', 'blue'], 3);
+});
+
+test('skips a video that stops advancing', VIDEO_TEST_OPTIONS, async () => {
+    const player = await openPlayer(createItems([await uploadTestVideo(operator, {durationSec: 600, frameRate: 1}), blue]));
+
+    await player.page
+        .getByTestId('current-item')
+        .locator('video')
+        .evaluate((video) => (video.playbackRate = 0));
+    await player.waitForCenterColor('blue');
 });
 
 test('confirms a change in a background tab, which gets no animation frames', async () => {
@@ -121,10 +131,14 @@ test('an override ends and a schedule starts by the server’s clock in the scre
     });
 });
 
-test('its plays appear in the report', async (testContext) => {
+test('its plays appear in the report, also the one that a restart interrupts', async (testContext) => {
     await setServerTime(testContext, '2040-06-04T12:00:00Z');
 
-    const {screen} = await openPlayer(createItems([red, blue], 1));
+    const {screen, waitForCenterColor, sendCommand} = await openPlayer([...createItems([red], 1), ...createItems([blue])]);
+
+    await waitForCenterColor('blue');
+    await sendCommand('restart');
+
     const topMedia = await waitUntil(async () => {
         const summary = await operator.get(`/reports/summary?from=2040-06-04&to=2040-06-04&screenId=${screen.id}`);
 

@@ -7,7 +7,7 @@ import {createElement} from '../views/elements.js';
  *
  * @type {import('./stage.js').RendererFactory}
  */
-export function createImageRenderer(container, {onLoad, onError}) {
+export function createImageRenderer(container, {onResize, onLoad, onError}) {
     let requestedPath = null;
     let visibleImage = null;
     let loadingImage = null;
@@ -24,6 +24,7 @@ export function createImageRenderer(container, {onLoad, onError}) {
         visibleImage = loadingImage;
         loadingImage = null;
         container.prepend(visibleImage);
+        onResize();
         onLoad();
     }
 

@@ -2,7 +2,6 @@ import {computeContentRect, computeViewportSize} from '@vitrina/contract';
 import {createElement, setElementRect} from '../views/elements.js';
 import {createImageRenderer} from './imageRenderer.js';
 import {createLivePageRenderer} from './livePageRenderer.js';
-import {waitForPaint} from './panel.js';
 import {createVideoRenderer} from './videoRenderer.js';
 
 /**
@@ -22,7 +21,7 @@ import {createVideoRenderer} from './videoRenderer.js';
  *
  * @callback RendererFactory
  * @param {Element} container
- * @param {{onLoad: Function, onEnded: Function, onError: Function, onSoundBlocked: Function}} events
+ * @param {{onResize: Function, onLoad: Function, onEnded: Function, onError: Function, onSoundBlocked: Function}} events
  * @returns {Renderer}
  */
 
@@ -48,9 +47,9 @@ export function createStage({onSoundBlocked}) {
     let currentLayer = null;
     let settings;
 
-    function createLayer(initialItem, {onLoad, onEnded, onError}) {
-        const element = createElement('div', {className: 'fill layer'});
-        const renderer = selectRendererFactory(initialItem)(element, {onLoad: handleLoad, onEnded, onError, onSoundBlocked});
+    function createLayer(initialItem, events) {
+        const element = createElement('div', {className: `fill layer layer-${initialItem.type}`});
+        const renderer = selectRendererFactory(initialItem)(element, {...events, onResize: layOutPicture, onSoundBlocked});
 
         function layOutPicture() {
             const picture = renderer.getPicture();
@@ -58,11 +57,6 @@ export function createStage({onSoundBlocked}) {
             if (picture) {
                 setElementRect(picture.element, computeContentRect({...settings, contentSize: picture}));
             }
-        }
-
-        function handleLoad() {
-            layOutPicture();
-            onLoad();
         }
 
         const layer = {
@@ -78,23 +72,14 @@ export function createStage({onSoundBlocked}) {
 
             play() {
                 currentLayer = layer;
-                element.classList.add('layer-visible', 'layer-current');
+                element.classList.add('layer-current');
                 Object.assign(element.dataset, {testid: 'current-item', mediaId: layer.item.mediaId});
                 renderer.play();
             },
 
-            async dispose() {
+            dispose() {
+                currentLayer = currentLayer === layer ? null : currentLayer;
                 layers.delete(layer);
-                element.classList.remove('layer-current');
-                delete element.dataset.testid;
-
-                if (currentLayer === layer) {
-                    currentLayer = null;
-                } else if (currentLayer?.item.type === 'video') {
-                    // The compositor gets a video's first frame only once it is visible. This layer fills that gap from below.
-                    await waitForPaint();
-                }
-
                 element.remove();
                 renderer.dispose();
             },

@@ -1,16 +1,19 @@
 import {getMediaPath} from '../offline/mediaPaths.js';
 import {createElement} from '../views/elements.js';
+import {waitForPaint} from './panel.js';
 
 const PROGRESS_CHECK_INTERVAL_MS = 1_000;
 const MAX_STALLED_CHECK_COUNT = 5;
 
 /** @type {import('./stage.js').RendererFactory} */
-export function createVideoRenderer(container, {onLoad, onEnded, onError, onSoundBlocked}) {
+export function createVideoRenderer(container, {onResize, onLoad, onEnded, onError, onSoundBlocked}) {
     const video = createElement('video', {
         preload: 'auto',
         playsInline: true,
         disableRemotePlayback: true,
-        onloadeddata: onLoad,
+        onloadedmetadata: onResize,
+        // The compositor asks for the first frame when it has drawn the element, and has it one paint later.
+        onloadeddata: () => waitForPaint().then(waitForPaint).then(onLoad),
         onended: onEnded,
         onerror: onError,
     });

@@ -17,8 +17,9 @@ export function createMediaCache() {
 
         try {
             await cache.add(new Request(path, {signal: download.controller.signal}));
-        } catch {
-            if (requiredPaths.has(path)) {
+        } catch (error) {
+            // After any other error, the next sync downloads the file again.
+            if (error.name === 'QuotaExceededError') {
                 retryTracker.recordFailure(path);
             }
         }
