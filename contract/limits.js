@@ -12,6 +12,7 @@ export const LIMITS = Object.freeze({
     nameLength: 120,
     urlLength: 2_048,
     reportRangeDays: 366,
+    reportExportRows: 100_000,
     playsPerBatch: 1_000,
     defaultPageSize: 200,
     maxPageSize: 1_000,

@@ -21,6 +21,9 @@ export const playRecordSchema = playTotalsSchema.extend({
     mediaName: z.string(),
 });
 
+/** The dates that have PlayRecords, oldest first. Counting stops once the sum exceeds LIMITS.reportExportRows. */
+export const playRecordCountsSchema = z.object({days: z.array(z.object({date: z.string(), rowCount: z.number()}))});
+
 /** `topMedia` and `screens` are ordered by plays, highest first. Each of the three lists sums to `totals`. */
 export const reportSummarySchema = z.object({
     days: z.array(playTotalsSchema.extend({date: z.string()})),

@@ -1,4 +1,4 @@
-import {listRangeDates} from '@vitrina/contract';
+import {LIMITS, listRangeDates} from '@vitrina/contract';
 import {NIL as NIL_ID} from 'uuid';
 import {createNotFoundError} from '../http/apiError.js';
 
@@ -59,6 +59,17 @@ export async function readReportSummary(executor, {accountId, from, to, screenId
     }
 
     return {days: [...daysByDate.values()], ...summary};
+}
+
+/** @param {ReportFilter} filter */
+export async function countPlayRecords(executor, {accountId, from, to, screenId, mediaId}) {
+    const days = await executor.queryRows(
+        `SELECT date, count(*) AS "rowCount" FROM (SELECT date FROM daily_plays WHERE ${FILTER_CONDITION} LIMIT $6) AS records
+         GROUP BY date ORDER BY date`,
+        [accountId, from, to, screenId, mediaId, LIMITS.reportExportRows + 1],
+    );
+
+    return {days};
 }
 
 export function getPlayRecordSortKey({date, screenId, mediaId}) {

@@ -4,6 +4,7 @@ import {
     idSchema,
     pageQuerySchema,
     playBatchSchema,
+    playRecordCountsSchema,
     playRecordSchema,
     reportQuerySchema,
     reportSummarySchema,
@@ -13,7 +14,7 @@ import {createPage, decodeCursor} from '../http/pagination.js';
 import {NO_CONTENT_RESPONSE} from '../http/schemas.js';
 import {createCsvStream} from './csvExport.js';
 import {createPlayRecorder} from './playRecorder.js';
-import {getPlayRecordSortKey, readPlayRecords, readReportSummary, resolveReportFilter} from './reportQueries.js';
+import {countPlayRecords, getPlayRecordSortKey, readPlayRecords, readReportSummary, resolveReportFilter} from './reportQueries.js';
 import {deleteExpiredPlays} from './retention.js';
 
 const sortKeySchema = z.tuple([dateSchema, idSchema, idSchema]);
@@ -64,6 +65,18 @@ export async function registerReportRoutes(app, {database, clock, scheduler}) {
 
             return createPage(records, limit, getPlayRecordSortKey);
         },
+    );
+
+    app.get(
+        '/reports/row-counts',
+        {
+            schema: {
+                summary: 'The number of rows of /reports/plays on each date, for sizing an export',
+                querystring: reportQuerySchema,
+                response: {200: playRecordCountsSchema},
+            },
+        },
+        async (request) => countPlayRecords(database, await resolveReportFilter(database, request)),
     );
 
     app.get(

@@ -40,6 +40,11 @@ export function createReportRoutes({database, playsPerHour}) {
 
     return {
         'GET /reports/plays': ({query}) => selectPage(selectPlays(query), query),
+        'GET /reports/row-counts': ({query}) => {
+            const dates = selectPlays(query).map(({date}) => date);
+
+            return {days: [...new Set(dates)].sort().map((date) => ({date, rowCount: dates.filter((other) => other === date).length}))};
+        },
         'GET /reports/plays.csv': ({query}) => {
             const columns = Object.keys(playRecordSchema.shape);
 

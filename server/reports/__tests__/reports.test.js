@@ -187,6 +187,24 @@ test('the CSV keeps accents, separators and formula characters as text', async (
     assert.equal(String(await operator.get('/reports/plays.csv?from=2027-01-01&to=2027-01-01')), `${header}\r\n`);
 });
 
+test('the row counts follow the filter and omit dates without plays', async () => {
+    const {operator, screen, mediaId} = await createFixture();
+    const otherMediaId = await insertNamedMedia(database, operator);
+    const readRowCounts = async (query) => (await operator.get(`/reports/row-counts?${query}`)).days;
+
+    await sendPlays(
+        screen,
+        [mediaId, mediaId, otherMediaId].map((id) => createPlay(id)),
+    );
+    await sendPlays(screen, [createPlay(mediaId, '2027-03-27T12:00:00Z')]);
+
+    assert.deepEqual(await readRowCounts(RANGE), [
+        {date: '2027-03-27', rowCount: 1},
+        {date: '2027-03-28', rowCount: 2},
+    ]);
+    assert.deepEqual(await readRowCounts(`${RANGE}&mediaId=${otherMediaId}`), [{date: '2027-03-28', rowCount: 1}]);
+});
+
 test('a CSV of several pages has each row once', async () => {
     const {operator, screen} = await createFixture();
     const mediaIds = await Promise.all([...'ABCDEF'].map((name) => insertNamedMedia(database, operator, name)));
@@ -204,7 +222,7 @@ test('a CSV of several pages has each row once', async () => {
 test("an invalid range names its field, and another account's id is not found", async () => {
     const [{operator}, other] = await Promise.all([createFixture(), createFixture()]);
 
-    for (const path of ['/reports/summary', '/reports/plays', '/reports/plays.csv']) {
+    for (const path of ['/reports/summary', '/reports/plays', '/reports/plays.csv', '/reports/row-counts']) {
         const requestReport = (query) => operator.request('GET', `${path}?${query}`);
 
         assert.equal(

@@ -35,6 +35,7 @@ export {SplitView} from './layout/SplitView';
 export {Dialog} from './overlays/Dialog';
 export {FullScreenOverlay} from './overlays/FullScreenOverlay';
 export {MultiOptionPicker, OptionPicker} from './overlays/OptionPicker';
+export {OptionSheet} from './overlays/OptionSheet';
 export {Sheet} from './overlays/Sheet';
 export {CheckboxRow, CheckMark, RadioRow} from './rows/ChoiceRows';
 export {DateTimeRow} from './rows/DateTimeRow';

@@ -78,7 +78,8 @@ export function useDashboard() {
 export function useReportSummary(query) {
     const {state, refresh, watchReport} = useStoreContext().store.getReport(query);
 
-    useEffect(() => watchReport(), [watchReport]);
+    // The default report is one resource on every date, so `query.to` triggers its fetch at midnight.
+    useEffect(() => watchReport(), [watchReport, query.to]);
 
     // An atom per query would never be released.
     return {...useSyncExternalStore(state.subscribe, state.getValue), ...useRefreshState(refresh)};

@@ -1,5 +1,6 @@
 import {createRecordWriter, refetchUnlessLive} from 'core/actions/recordWriter';
 import {deduplicateCalls} from 'core/primitives/tasks';
+import {downloadPlaysCsv} from 'core/reports/csvExport';
 
 /** Wraps each action with `deduplicateCalls`, so that a double tap sends one request. */
 function deduplicateActions(actions) {
@@ -123,5 +124,6 @@ export function createActions({store, pushService}) {
         ...createMediaActions(store),
         ...createAlertActions(store),
         ...createUserActions(store, pushService),
+        downloadPlaysCsv: (query) => downloadPlaysCsv(store.api, query),
     };
 }

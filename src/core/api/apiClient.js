@@ -6,7 +6,7 @@ import {
     mediaItemSchema,
     notificationPrefsSchema,
     pendingNotificationsSchema,
-    playRecordSchema,
+    playRecordCountsSchema,
     pushDeviceSchema,
     reportSummarySchema,
     screenSchema,
@@ -16,7 +16,6 @@ import {
 import {ApiError} from 'core/api/ApiError';
 
 const PAGE_SCHEMAS = Object.fromEntries(Object.entries(COLLECTION_SCHEMAS).map(([name, schema]) => [name, createPageSchema(schema)]));
-const playRecordPageSchema = createPageSchema(playRecordSchema);
 
 function parseResponse({status, body}, schema, path) {
     const {success, data, error} = schema.safeParse(body);
@@ -81,7 +80,7 @@ export function createApiClient({sendRequest}) {
 
         getDashboard: () => callApi('GET', '/dashboard', {schema: dashboardSchema}),
         getReportSummary: (query) => callApi('GET', '/reports/summary', {query, schema: reportSummarySchema}),
-        listPlayRecords: (query) => callApi('GET', '/reports/plays', {query, schema: playRecordPageSchema}),
+        countPlayRecords: (query) => callApi('GET', '/reports/row-counts', {query, schema: playRecordCountsSchema}),
         getPlaysCsv: async (query) => (await sendRequest({method: 'GET', path: '/reports/plays.csv', query, responseType: 'text'})).body,
     };
 }

@@ -1,15 +1,23 @@
-import {reportSummarySchema} from '@vitrina/contract';
+import {MS_PER_MINUTE, reportSummarySchema} from '@vitrina/contract';
 import {z} from 'zod';
+import {DEFAULT_RANGE_SELECTION, resolveRange} from 'core/reports/reportRange';
 import {createResource} from 'core/sync/resource';
 
 const RETAINED_REPORT_COUNT = 6;
 const INDEX_ENTRY_NAME = 'reportIndex';
+const DEFAULT_ENTRY_NAME = 'defaultReport';
+const MIN_PREFETCH_INTERVAL_MS = 15 * MS_PER_MINUTE;
 
 const getEntryName = ({from, to, screenId, mediaId}) => ['report', from, to, screenId, mediaId].join(':');
+const getDefaultQuery = () => resolveRange(DEFAULT_RANGE_SELECTION, Date.now());
 
-/** One resource per report query. The most recently opened ones are retained, in memory and in the cache. */
+/**
+ * One resource per report query. The most recently opened ones are retained, in memory and in the cache. The default report is always
+ * retained, under a name without dates so that it also opens offline on a later date. Its data can therefore be of an earlier range.
+ */
 export function createReportResources({api, cache}) {
     const reportByName = new Map();
+    const defaultReport = createReport(DEFAULT_ENTRY_NAME, getDefaultQuery);
     let recentNames = null;
 
     async function markRecent(name) {
@@ -27,8 +35,8 @@ export function createReportResources({api, cache}) {
         cache.scheduleWrite(() => [[INDEX_ENTRY_NAME, JSON.stringify(recentNames)], ...evictedNames.map((other) => [other, null])]);
     }
 
-    function createReport(name, query) {
-        const resource = createResource({name, schema: reportSummarySchema, fetchValue: () => api.getReportSummary(query), cache});
+    function createReport(name, getQuery) {
+        const resource = createResource({name, schema: reportSummarySchema, fetchValue: () => api.getReportSummary(getQuery()), cache});
         let watcherCount = 0;
 
         return {
@@ -38,7 +46,10 @@ export function createReportResources({api, cache}) {
             watchReport() {
                 watcherCount += 1;
                 resource.hydrate().then(resource.invalidate);
-                markRecent(name);
+
+                if (name !== DEFAULT_ENTRY_NAME) {
+                    markRecent(name);
+                }
 
                 return () => {
                     watcherCount -= 1;
@@ -51,12 +62,27 @@ export function createReportResources({api, cache}) {
         getReport(query) {
             const name = getEntryName(query);
 
+            if (name === getEntryName(getDefaultQuery())) {
+                return defaultReport;
+            }
+
             if (!reportByName.has(name)) {
-                reportByName.set(name, createReport(name, query));
+                reportByName.set(
+                    name,
+                    createReport(name, () => query),
+                );
             }
 
             return reportByName.get(name);
         },
-        listWatchedReports: () => [...reportByName.values()].filter((report) => report.isWatched()),
+        prefetchDefaultReport() {
+            if (
+                !defaultReport.isFetching() &&
+                Math.abs(Date.now() - defaultReport.state.getValue().updatedAt) >= MIN_PREFETCH_INTERVAL_MS
+            ) {
+                defaultReport.invalidate();
+            }
+        },
+        listWatchedReports: () => [defaultReport, ...reportByName.values()].filter((report) => report.isWatched()),
     };
 }

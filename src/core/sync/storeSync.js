@@ -47,6 +47,7 @@ export function startStoreSync({store, openSocket, credentialSource}) {
         clearTimeout(socketWaitTimer);
         socketWaitTimer = null;
         store.listSources().forEach((source) => source.invalidate());
+        store.prefetchDefaultReport();
     }
 
     function pollSources() {

@@ -26,7 +26,7 @@ export function createUserStore({userId, api: sharedApi, cache}) {
         me: defineResource('me', userSchema, api.getUser),
         notificationPrefs: defineResource('notificationPrefs', notificationPrefsSchema, api.getNotificationPrefs),
     };
-    const {getReport, listWatchedReports} = createReportResources({api, cache});
+    const {getReport, prefetchDefaultReport, listWatchedReports} = createReportResources({api, cache});
     const listSources = () => [...Object.values(resources), ...Object.values(collections), ...listWatchedReports()];
 
     // The dashboard's records join their collections, where newer copies replace them and from where their detail screens open.
@@ -54,6 +54,7 @@ export function createUserStore({userId, api: sharedApi, cache}) {
         collections,
         resources,
         getReport,
+        prefetchDefaultReport,
         listSources,
         /** Returns the collection or resource called `name`. */
         getSource: (name) => collections[name] ?? resources[name],

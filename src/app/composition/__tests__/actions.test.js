@@ -199,6 +199,6 @@ test('play records are read as rows and as CSV, with null filters omitted', asyn
     const query = {from: '2026-03-01', to: '2026-03-03', screenId: null};
     const {api} = await launchServices({data: {plays}});
 
-    expect(await api.listPlayRecords(query)).toEqual({items: plays, nextCursor: null});
+    expect(await api.countPlayRecords(query)).toEqual({days: [{date: '2026-03-02', rowCount: 1}]});
     expect(await api.getPlaysCsv(query)).toContain(`"2026-03-02","${screenId}","Bar"`);
 });

@@ -1,0 +1,54 @@
+import {secondsInHour} from 'date-fns/constants';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Card, Row, Stack, Stat, Text} from 'app/components';
+import {useFormatters} from 'app/i18n';
+import {SPACING, useIsWideLayout} from 'app/theme';
+
+function TotalCard({detail, testID, ...statProps}) {
+    return (
+        <Card accessible style={[styles.card, useIsWideLayout() && styles.centeredCard]} testID={testID}>
+            <Stat {...statProps} testID={`${testID}-value`} />
+            {detail ? (
+                <Text variant="captionStrong" color="textSecondary">
+                    {detail}
+                </Text>
+            ) : null}
+        </Card>
+    );
+}
+
+/** The exact totals. A card whose figure is too long for half of a phone's width takes a whole row. */
+export function ReportTotals({summary: {totals, screens}}) {
+    const {t} = useTranslation();
+    const {formatNumber, formatDuration} = useFormatters();
+    const isWideLayout = useIsWideLayout();
+    const Container = isWideLayout ? Stack : Row;
+    const remainderSec = totals.secondsPlayed > secondsInHour ? totals.secondsPlayed % secondsInHour : 0;
+
+    return (
+        <Container align="stretch" style={isWideLayout ? styles.column : styles.row}>
+            <TotalCard
+                large={isWideLayout}
+                label={t('reports.totals.plays')}
+                value={formatNumber(totals.plays)}
+                detail={screens.length > 0 && t('reports.totals.screenCount', {count: screens.length})}
+                testID="report-plays"
+            />
+            <TotalCard
+                large={isWideLayout}
+                label={t('reports.totals.time')}
+                value={formatDuration(totals.secondsPlayed - remainderSec)}
+                detail={remainderSec > 0 && t('reports.totals.remainder', {duration: formatDuration(remainderSec)})}
+                testID="report-time"
+            />
+        </Container>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {flexWrap: 'wrap'},
+    column: {minWidth: 220},
+    card: {flexGrow: 1, minWidth: '47%', gap: 0, paddingVertical: SPACING.md},
+    centeredCard: {justifyContent: 'center'},
+});

@@ -1,0 +1,84 @@
+import {faArrowUpFromBracket} from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
+import {useTranslation} from 'react-i18next';
+import {IconButton, Notice, Page} from 'app/components';
+import {useOverlays} from 'app/hooks';
+import {useFormatters} from 'app/i18n';
+import {RangeSheet} from './RangeSheet';
+import {ReportBody} from './ReportBody';
+import {ReportControls} from './ReportControls';
+import {MEDIA_DIMENSION, SCREEN_DIMENSION} from './reportDimensions';
+import {useCsvExport} from './useCsvExport';
+import {useReportFilter} from './useReportFilter';
+
+/**
+ * @param {object} props
+ * @param {{from: string, to: string, screenId?: string, mediaId?: string}} props.query
+ * @param {string} [props.preset] The preset of the query's range; undefined for a custom range.
+ * @param {DisplayedReport} props.report
+ * @param {(selection: RangeSelection) => void} props.onChangeRange
+ * @param {(changes: {screenId?: string, mediaId?: string}) => void} props.onChangeFilters
+ */
+export function ReportsScreen({query, preset, report, onChangeRange, onChangeFilters, onBack}) {
+    const {summary, isPending, cachedRange, loadState} = report;
+    const {t} = useTranslation();
+    const {formatTimestamp} = useFormatters();
+    const {showOverlay} = useOverlays();
+    const screenFilter = useReportFilter(SCREEN_DIMENSION, {query, summary, onChangeFilters});
+    const mediaFilter = useReportFilter(MEDIA_DIMENSION, {query, summary, onChangeFilters});
+    const filters = [screenFilter, mediaFilter];
+    const filterNames = filters.map(({selectedName}) => selectedName).filter(Boolean);
+    const [exportCsv, isExporting] = useCsvExport({query, filterNames, onPickRange: pickRange});
+    const rangeName = preset ? t(`reports.range.presets.${preset}`) : t('reports.range.custom');
+
+    async function pickRange() {
+        const selection = await showOverlay(RangeSheet, {selectedPreset: preset, initialRange: {from: query.from, to: query.to}});
+
+        if (selection) {
+            onChangeRange(selection);
+        }
+    }
+
+    const exportButton = (
+        <IconButton
+            isWrite
+            icon={faArrowUpFromBracket}
+            label={t('reports.export.action')}
+            busy={isExporting}
+            onPress={exportCsv}
+            testID="report-export"
+        />
+    );
+
+    const controls = (
+        <ReportControls
+            rangeName={cachedRange ? t('reports.range.saved') : rangeName}
+            range={cachedRange ?? query}
+            filters={filters}
+            onPickRange={pickRange}
+        />
+    );
+
+    return (
+        <Page
+            wide
+            title={t('reports.title')}
+            onBack={onBack}
+            actions={exportButton}
+            toolbar={controls}
+            loadState={{...loadState, hasData: Boolean(summary)}}
+            testID="reports">
+            {summary && loadState.error && (
+                <Notice message={t('reports.outdated', {time: formatTimestamp(loadState.updatedAt)})} testID="report-outdated" />
+            )}
+            {summary && (
+                <ReportBody
+                    summary={summary}
+                    isPending={isPending}
+                    screenFilter={screenFilter}
+                    mediaFilter={mediaFilter}
+                    onPickRange={pickRange}
+                />
+            )}
+        </Page>
+    );
+}

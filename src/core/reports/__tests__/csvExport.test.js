@@ -1,0 +1,44 @@
+import {addCalendarDays, LIMITS} from '@vitrina/contract';
+import {createCsvFileName, downloadPlaysCsv} from 'core/reports/csvExport';
+
+const QUERY = {from: '2027-01-01', to: '2027-01-31', screenId: 'lobby'};
+
+/** Each date's CSV is one line, whatever its row count. */
+function createApiMock(rowCounts, prefix = '') {
+    const days = rowCounts.map((rowCount, dayIndex) => ({date: addCalendarDays(QUERY.from, dayIndex), rowCount}));
+    const listLines = ({from, to}) => days.filter(({date}) => date >= from && date <= to).map(({date}) => `${date.slice(8)}\r\n`);
+
+    return {countPlayRecords: async () => ({days}), getPlaysCsv: jest.fn(async (query) => `${prefix}date\r\n${listLines(query).join('')}`)};
+}
+
+test.each(['', '\ufeff'])('a large export has one byte order mark, one header and each date once (response prefix %j)', async (prefix) => {
+    const api = createApiMock([2_500, 2_500, 1, 9_000, 1], prefix);
+
+    expect(await downloadPlaysCsv(api, QUERY)).toBe('\ufeffdate\r\n01\r\n02\r\n03\r\n04\r\n05\r\n');
+    expect(api.getPlaysCsv.mock.calls.map(([{from, to, screenId}]) => `${from.slice(8)}-${to.slice(8)} ${screenId}`)).toEqual([
+        '01-02 lobby',
+        '03-03 lobby',
+        '04-04 lobby',
+        '05-05 lobby',
+    ]);
+});
+
+test('a range without plays gives the header alone', async () => {
+    expect(await downloadPlaysCsv(createApiMock([]), QUERY)).toBe('\ufeffdate\r\n');
+});
+
+test('an export over the row limit is refused before any download', async () => {
+    const api = createApiMock([LIMITS.reportExportRows, 1]);
+
+    expect(await downloadPlaysCsv(api, QUERY)).toBeNull();
+    expect(api.getPlaysCsv).not.toHaveBeenCalled();
+    expect(await downloadPlaysCsv(createApiMock([LIMITS.reportExportRows]), QUERY)).not.toBeNull();
+});
+
+test.each([
+    [['Vitrina plays'], '2027-01-07', 'vitrina-plays_2027-01-01_2027-01-07.csv'],
+    [['Vitrina redări', '../Recepție: előtér', '菜单'], '2027-01-01', 'vitrina-redari_receptie-eloter_2027-01-01.csv'],
+    [['a'.repeat(120)], '2027-01-01', `${'a'.repeat(40)}_2027-01-01.csv`],
+])('the file name of %j to %s is %s', (names, to, expectedName) => {
+    expect(createCsvFileName(names, {from: '2027-01-01', to})).toBe(expectedName);
+});
