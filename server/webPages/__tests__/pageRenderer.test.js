@@ -68,6 +68,7 @@ test('names the cause of a failure', async () => {
         [site.servePage('/protected', {status: 401, headers: {'www-authenticate': 'Basic'}}), 'page_http_error'],
         [site.servePage('/download', {headers: {'content-disposition': 'attachment'}}), 'page_unreachable'],
         [site.servePage('/loop', {status: 302, headers: {location: '/loop'}}), 'page_unreachable'],
+        [site.servePage('/immediate-timeout'), 'page_timeout', {timeoutMs: 1}],
         [site.servePage('/stalled', new Promise(() => {})), 'page_timeout', {timeoutMs: 500}],
         [serveBody('/busy', '<script>while (true);</script>'), 'page_timeout', {timeoutMs: 2_000}],
     ]) {

@@ -1,4 +1,5 @@
-import {addAbortListener} from 'node:events';
+import {addAbortListener, once} from 'node:events';
+import {setTimeout as delay} from 'node:timers/promises';
 import {ConversionError} from '../../media/conversion/conversionError.js';
 import {createBrowserPool} from './browserPool.js';
 import {capturePage} from './capturePage.js';
@@ -35,21 +36,19 @@ export function createPageRenderer({chromiumPath, webPageAllowedHosts}) {
         const proxy = await startFilteringProxy(webPageAllowedHosts);
         const controller = new AbortController();
         const {signal} = controller;
-        const timer = setTimeout(
-            () => controller.abort(new ConversionError('page_timeout', `The render exceeded ${timeoutMs} ms`)),
-            timeoutMs,
-        );
 
         try {
-            const [landscape, portrait] = await Promise.all(
-                VIEWPORTS.map((viewport) => captureInNewContext(browser, {...page, proxy, viewport, signal})),
-            );
+            // Some Playwright calls never settle once their context or browser has closed, so closing it is not enough to end a render.
+            const [landscape, portrait] = await Promise.race([
+                Promise.all(VIEWPORTS.map((viewport) => captureInNewContext(browser, {...page, proxy, viewport, signal}))),
+                delay(timeoutMs, null, {signal}).then(() =>
+                    Promise.reject(new ConversionError('page_timeout', `The render exceeded ${timeoutMs} ms`)),
+                ),
+                once(browser, 'disconnected', {signal}).then(() => Promise.reject(new Error('Chromium exited during the render'))),
+            ]);
 
             return {landscape: landscape.image, portrait: portrait.image, isFrameable: landscape.isFrameable && portrait.isFrameable};
-        } catch (error) {
-            throw signal.aborted ? signal.reason : error;
         } finally {
-            clearTimeout(timer);
             controller.abort();
             proxy.stop();
         }
