@@ -30,7 +30,7 @@ export {ConnectionBanner} from './layout/ConnectionBanner';
 export {Layer} from './layout/Layer';
 export {List} from './layout/List';
 export {Page} from './layout/Page';
-export {IsPageFocusedContext, useScrollContentStyle} from './layout/pageLayout';
+export {IsPageFocusedContext, ScrollToTopContext, useScrollContentStyle} from './layout/pageLayout';
 export {SplitView} from './layout/SplitView';
 export {Dialog} from './overlays/Dialog';
 export {FullScreenOverlay} from './overlays/FullScreenOverlay';

@@ -39,6 +39,8 @@ export const isAccepted = (upload) => upload.status === 'processing' || isReady(
 export const isOutgoing = (upload) => !isAccepted(upload) && !isFailed(upload);
 export const isSettled = (upload) => isReady(upload) || isFailed(upload);
 
+export const sortFailedFirst = (uploads) => [...uploads.filter(isFailed), ...uploads.filter((upload) => !isFailed(upload))];
+
 /** False unless the upload failed for a reason that can go away while the file stays the same. */
 export function isRetryable({error}) {
     return error !== null && !PERMANENT_ERROR_CODES.includes(error.code) && !PERMANENT_FAILURE_CODES.includes(error.details?.failureCode);

@@ -36,13 +36,13 @@ export function createUploadScheduler({uploadStore, progressTracker, session, co
     }
 
     async function runQuotaCheck(candidates) {
-        const store = serverData.currentStore.getValue();
+        const {api} = serverData.currentStore.getValue();
         const queuedUploads = listUploads('queued');
 
         isCheckingQuota = true;
 
-        // The figures in the store can be outdated in either direction.
-        const user = await store.api.getUser().catch(() => store.resources.me.state.getValue().data);
+        // The figures in the store can be outdated in either direction, so without a response the check is repeated later.
+        const user = await api.getUser().catch(() => null);
         const entries = user
             ? checkQuota(
                   candidates.filter(({id}) => uploadStore.getUpload(id)),

@@ -7,7 +7,7 @@ import {RecyclingKeyContext} from '../basics/Picture';
 import {Stack} from '../basics/Stack';
 import {LoadFallback} from '../feedback/LoadFallback';
 import {CardSegment} from '../rows/RowGroup';
-import {useScrollContentStyle} from './pageLayout';
+import {ScrollToTopContext, useScrollContentStyle} from './pageLayout';
 
 // FlashList's default follows the first visible row, which scrolls the list away when a live update moves that row.
 const FIXED_SCROLL_OFFSET = {disabled: true};
@@ -45,10 +45,11 @@ export function List({
     const listRef = useRef(null);
     const isGrid = variant === 'grid';
     const lastIndex = data.length - 1;
+    const scrollToTop = useCallback(() => listRef.current.scrollToOffset({offset: 0, animated: false}), []);
 
     useEffect(() => {
-        listRef.current.scrollToOffset({offset: 0, animated: false});
-    }, [scrollResetKey]);
+        scrollToTop();
+    }, [scrollResetKey, scrollToTop]);
 
     const renderCell = useCallback(
         (info) => (
@@ -77,7 +78,13 @@ export function List({
             renderItem={renderCell}
             refreshControl={useRefreshControl(loadState)}
             contentContainerStyle={StyleSheet.flatten([useScrollContentStyle(), contentStyles[variant]])}
-            ListHeaderComponent={header && <Stack style={[styles.header, isGrid && styles.gridCell]}>{header}</Stack>}
+            ListHeaderComponent={
+                header && (
+                    <Stack style={[styles.header, isGrid && styles.gridCell]}>
+                        <ScrollToTopContext value={scrollToTop}>{header}</ScrollToTopContext>
+                    </Stack>
+                )
+            }
             ListEmptyComponent={
                 <View style={[styles.empty, isGrid && styles.gridCell]}>
                     {loadState?.hasData === false ? (

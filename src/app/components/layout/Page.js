@@ -1,4 +1,4 @@
-import {useContext, useEffect, useState} from 'react';
+import {useCallback, useContext, useEffect, useRef, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useRefreshControl} from 'app/hooks/useRefreshControl';
@@ -7,7 +7,14 @@ import {Stack} from '../basics/Stack';
 import {LoadFallback} from '../feedback/LoadFallback';
 import {ToastInsetContext} from '../overlays/Toast';
 import {PageHeader} from './PageHeader';
-import {BottomInsetContext, IsPageFocusedContext, IsWidePageContext, useContentStyle, useScrollContentStyle} from './pageLayout';
+import {
+    BottomInsetContext,
+    IsPageFocusedContext,
+    IsWidePageContext,
+    ScrollToTopContext,
+    useContentStyle,
+    useScrollContentStyle,
+} from './pageLayout';
 
 function PageToolbar({children}) {
     return <Stack style={[useContentStyle(), useStyles().toolbar]}>{children}</Stack>;
@@ -15,14 +22,19 @@ function PageToolbar({children}) {
 
 function ScrollBody({loadState, skeleton = 'cards', testID, children}) {
     const styles = useStyles();
+    const scrollViewRef = useRef(null);
+    const scrollToTop = useCallback(() => scrollViewRef.current.scrollTo({y: 0, animated: false}), []);
 
     return (
         <ScrollView
+            ref={scrollViewRef}
             refreshControl={useRefreshControl(loadState)}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[useScrollContentStyle(), styles.scrollContent]}
             testID={testID}>
-            {loadState?.hasData === false ? <LoadFallback loadState={loadState} variant={skeleton} /> : children}
+            <ScrollToTopContext value={scrollToTop}>
+                {loadState?.hasData === false ? <LoadFallback loadState={loadState} variant={skeleton} /> : children}
+            </ScrollToTopContext>
         </ScrollView>
     );
 }

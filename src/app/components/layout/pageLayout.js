@@ -10,6 +10,9 @@ export const IsSidePaneContext = createContext(false);
 
 export const IsWidePageContext = createContext(false);
 
+/** Holds a function that scrolls the enclosing Page or List to its top. */
+export const ScrollToTopContext = createContext(null);
+
 /** The part of the bottom safe area that no footer or sheet covers. */
 export const BottomInsetContext = createContext(0);
 

@@ -223,7 +223,9 @@ describe('limits', () => {
 
         expect(listUploads(app)).toMatchObject([{error: {code: 'quota_exceeded'}, localUri: 'file:///a.jpg'}]);
         app.server.users[0].storageQuotaBytes = 4_000_000;
+        app.server.failRequest('GET /me');
         await retryUploads(app);
+        await advanceTime(1_000);
         expect(listMediaNames(app)).toEqual(['a.jpg']);
     });
 

@@ -2,7 +2,7 @@ import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, List, Row, Sheet} from 'app/components';
 import {useUploadQueue, useUploads} from 'app/store';
-import {isAccepted, isFailed, isRetryable} from 'core/uploads/upload';
+import {isAccepted, isRetryable, sortFailedFirst} from 'core/uploads/upload';
 import {UploadRow} from './UploadRow';
 import {useDiscardUploads} from './useDiscardUploads';
 
@@ -16,7 +16,7 @@ export function UploadListSheet({onClose}) {
     const {retryUploads} = useUploadQueue();
     const discardUploads = useDiscardUploads();
     const uploads = useUploads();
-    const sortedUploads = useMemo(() => [...uploads.filter(isFailed), ...uploads.filter((upload) => !isFailed(upload))], [uploads]);
+    const sortedUploads = useMemo(() => sortFailedFirst(uploads), [uploads]);
     const unsentUploads = uploads.filter((upload) => !isAccepted(upload));
     const isEmpty = uploads.length === 0;
 

@@ -1,13 +1,14 @@
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import {faCloudArrowUp} from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import {useContext, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button, IconTile, ListRow, ProgressBar, Row, RowGroup, Status} from 'app/components';
+import {Button, IconTile, ListRow, ProgressBar, Row, RowGroup, ScrollToTopContext, Status} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {useConnection, useUploadQueue, useUploads} from 'app/store';
 import {SPACING} from 'app/theme';
-import {isAccepted, isFailed, isOutgoing, isReady, isReplacement, isSettled} from 'core/uploads/upload';
+import {isAccepted, isFailed, isOutgoing, isReady, isReplacement, isSettled, sortFailedFirst} from 'core/uploads/upload';
 import {useAddToPlaylist} from '../playlists/useAddToPlaylist';
 import {UploadListSheet} from './UploadListSheet';
 import {UploadRow} from './UploadRow';
@@ -76,15 +77,30 @@ function ReadyActions({readyUploads}) {
     );
 }
 
-/** The current user's uploads, or nothing. With `mediaId`, only the replacements of that item. */
+/** Scrolls the card into view when an upload is added. */
+function useScrollToNewUploads(uploads) {
+    const scrollToTop = useContext(ScrollToTopContext);
+    const lastPosition = uploads.at(-1)?.position ?? 0;
+    const maxPositionRef = useRef(lastPosition);
+
+    useEffect(() => {
+        if (lastPosition > maxPositionRef.current) {
+            maxPositionRef.current = lastPosition;
+            scrollToTop?.();
+        }
+    }, [lastPosition, scrollToTop]);
+}
+
+/** The current user's uploads, or nothing, for the top of a page. With `mediaId`, only the replacements of that item. */
 export function UploadQueueCard({mediaId}) {
     const uploads = useUploads().filter((upload) => !mediaId || (upload.mediaId === mediaId && isReplacement(upload)));
     const readyUploads = uploads.filter((upload) => isReady(upload) && !isReplacement(upload));
     const isBatch = uploads.length > MAX_ROW_COUNT;
     // A photo that is taken during a batch keeps its own row, so that showing it takes no further tap.
-    const listedUploads = isBatch ? uploads.filter(({isCapture}) => isCapture).slice(1 - MAX_ROW_COUNT) : uploads;
+    const listedUploads = isBatch ? uploads.filter(({isCapture}) => isCapture).slice(1 - MAX_ROW_COUNT) : sortFailedFirst(uploads);
 
     useVisibleUploads(mediaId);
+    useScrollToNewUploads(uploads);
 
     if (uploads.length === 0) {
         return null;

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Chip, ChipGroup} from 'app/components';
 import {useErrorToast, useOverlays} from 'app/hooks';
 import {useAdapters} from 'app/providers/ServicesProvider';
@@ -19,7 +20,7 @@ function DurationChips({initialDuration, onChange}) {
     }
 
     return (
-        <ChipGroup label={t('uploads.show.duration')}>
+        <ChipGroup label={t('uploads.show.duration')} style={styles.chips}>
             {OVERRIDE_DURATIONS.map((duration) => (
                 <Chip
                     key={duration}
@@ -118,3 +119,5 @@ export function useShowOnScreen() {
 
     return showOnScreen;
 }
+
+const styles = StyleSheet.create({chips: {marginBottom: 0}});

@@ -1,0 +1,165 @@
+import {screen} from '@testing-library/react-native';
+import {buildMedia, buildPlaylist, buildScreen, buildUser} from '../../../../../dev/inMemoryServer';
+import {renderApp, runAndFlush} from '../../../../../dev/testing/renderApp';
+import {pressControl, signIn} from '../../../__tests__/interactions';
+
+const PICKER_NAMES = {photo: 'takePhoto', video: 'recordVideo', library: 'pickFromLibrary'};
+const PHOTO = {uri: 'file:///photo.jpg', name: null, type: 'image', sizeBytes: 4_000_000};
+
+beforeEach(() => jest.useFakeTimers({now: new Date(2027, 0, 7, 14, 32)}));
+afterEach(() => jest.useRealTimers());
+
+async function openPicker({device}, source, result, triggerTestId = 'dashboard-upload') {
+    device.mediaPicker[PICKER_NAMES[source]].mockResolvedValueOnce(result);
+    await pressControl(triggerTestId);
+    await pressControl(`action-${source}`);
+}
+
+const pickFiles = (app, source, files, triggerTestId) => openPicker(app, source, {status: 'picked', files}, triggerTestId);
+const listOverrides = ({server}) => server.listRecords('screens').map(({contentOverride}) => contentOverride);
+const expectStatus = (text) => expect(screen.getByTestId('upload-status')).toHaveTextContent(text);
+const expectToast = (text) => expect(screen.getByTestId('toast')).toHaveTextContent(text, {exact: false});
+
+function finishProcessing({server}, changes = {status: 'ready', updatePending: false}) {
+    return runAndFlush(() => server.listRecords('media').forEach(({id}) => server.updateRecord('media', id, changes)));
+}
+
+test('a capture gets a readable name and moves from uploading through processing to ready', async () => {
+    const app = await renderApp();
+    const releaseRequest = app.server.holdRequest('POST /media');
+
+    await pickFiles(app, 'photo', [PHOTO]);
+    expect(screen.getByText('Photo 7 Jan, 14:32')).toBeOnTheScreen();
+    expectStatus('2 of 4 MB');
+    await runAndFlush(releaseRequest);
+    expectStatus('Processing…');
+    await finishProcessing(app);
+    expectStatus('Ready');
+    expect(screen.queryByTestId('toast')).toBeNull();
+    await pressControl('uploads-dismiss');
+    expect(screen.queryByTestId('upload-queue')).toBeNull();
+});
+
+test.each([
+    ['photo', 'camera', 'Camera access is off'],
+    ['video', 'microphone', 'Microphone access is off'],
+    ['library', 'photos', 'Photo access is off'],
+])('a refused permission for %s explains itself and opens the system settings', async (source, permission, expectedTitle) => {
+    const app = await renderApp();
+
+    await openPicker(app, source, {status: 'denied', permission});
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+    await pressControl('dialog-confirm');
+    expect(app.device.systemLinks.openAppSettings).toHaveBeenCalledTimes(1);
+});
+
+test('a viewer is refused before the camera opens', async () => {
+    await renderApp({data: {users: [buildUser({role: 'viewer'})]}});
+    await pressControl('dashboard-upload');
+    expectToast("You don't have permission for this.");
+    expect(screen.queryByTestId('upload-sheet')).toBeNull();
+});
+
+test('a capture over quota stays with the numbers, and discarding it asks first', async () => {
+    const app = await renderApp({data: {users: [buildUser({storageQuotaBytes: 1_000_000})]}});
+
+    await pickFiles(app, 'photo', [PHOTO]);
+    expectStatus(/this needs 4 MB and 1 MB is free/);
+    await pressControl('upload-remove');
+    await pressControl('dialog-cancel');
+    expect(app.device.state.files.size).toBe(1);
+    await pressControl('upload-remove');
+    await pressControl('dialog-confirm');
+    expect([app.device.state.files.size, screen.queryByTestId('upload-queue')]).toEqual([0, null]);
+});
+
+test('a photo is kept when the session ends while the camera is open', async () => {
+    const app = await renderApp();
+    let closeCamera;
+
+    await openPicker(app, 'photo', new Promise((resolve) => (closeCamera = resolve)));
+    await runAndFlush(app.services.session.signOut);
+    await runAndFlush(() => closeCamera({status: 'picked', files: [PHOTO]}));
+    await signIn(app.server.users[0]);
+    expect(app.server.listRecords('media')).toMatchObject([{name: 'Photo 7 Jan, 14:32'}]);
+});
+
+test('a damaged file offers no retry, and discarding it deletes its item', async () => {
+    const app = await renderApp();
+
+    await pickFiles(app, 'library', [PHOTO]);
+    await finishProcessing(app, {status: 'failed', failureCode: 'file_corrupt'});
+    expectStatus(/damaged or incomplete/);
+    expect(screen.queryByTestId('upload-retry')).toBeNull();
+    await pressControl('upload-remove');
+    expect(app.server.listRecords('media')).toEqual([]);
+});
+
+test('a batch of 100 files takes one row, and one action adds them to a playlist in their order', async () => {
+    const playlist = buildPlaylist();
+    const app = await renderApp({data: {playlists: [playlist]}});
+    const files = Array.from({length: 100}, (_, index) => ({...PHOTO, name: `${100 - index}.jpg`}));
+
+    await pickFiles(app, 'library', files);
+    await finishProcessing(app);
+    expect(screen.getByTestId('upload-batch')).toHaveTextContent('100 files are ready');
+    expect(screen.queryByTestId('upload-row')).toBeNull();
+    await pressControl('uploads-add-to-playlist');
+    await pressControl(`option-${playlist.id}`);
+
+    const {items} = app.server.getRecord('playlists', playlist.id);
+
+    expect(items.map(({mediaId}) => app.server.getRecord('media', mediaId).name)).toEqual(files.map(({name}) => name));
+    expect(screen.queryByTestId('upload-queue')).toBeNull();
+});
+
+test.each([
+    [1, {status: 'ready'}, 'menu.jpg is ready.'],
+    [1, {status: 'failed', failureCode: 'file_corrupt'}, "menu.jpg wasn't uploaded. This file is damaged"],
+    [2, {status: 'ready'}, '2 files are ready'],
+])('on another page, %i uploads that end as %j are reported in a toast', async (fileCount, changes, expectedText) => {
+    const app = await renderApp();
+
+    await pickFiles(app, 'library', Array(fileCount).fill({...PHOTO, name: 'menu.jpg'}));
+    await pressControl('open-settings');
+    await finishProcessing(app, changes);
+    expectToast(expectedText);
+});
+
+describe('Show on screen', () => {
+    test('goes to the only screen at once, before processing ends, and its duration can be changed', async () => {
+        const app = await renderApp({data: {screens: [buildScreen()]}});
+
+        await pickFiles(app, 'photo', [PHOTO]);
+        await pressControl('upload-show');
+
+        const [{id: mediaId}] = app.server.listRecords('media');
+
+        expectToast("On Window for the rest of today. It starts as soon as it's ready.");
+        expect(listOverrides(app)).toEqual([{mediaId, expiresAt: expect.stringMatching(/T22:00:00.000Z$/)}]);
+        await pressControl('toast-secondary-action');
+        await pressControl('duration-indefinite');
+        await pressControl('picker-confirm');
+        expect(listOverrides(app)).toEqual([{mediaId, expiresAt: null}]);
+        await finishProcessing(app);
+        expectStatus('On Window');
+    });
+
+    test('asks which of several screens, mentions an offline one, and Undo restores what each showed', async () => {
+        const media = buildMedia();
+        const contentOverride = {mediaId: media.id, expiresAt: null};
+        const app = await renderApp({data: {media: [media], screens: [buildScreen({contentOverride}), buildScreen({status: 'offline'})]}});
+
+        await pickFiles(app, 'photo', [PHOTO]);
+        await finishProcessing(app);
+
+        for (const testID of ['upload-show', 'picker-select-all', 'duration-hour', 'picker-confirm']) {
+            await pressControl(testID);
+        }
+
+        expectToast('On 2 screens for 1 hour. 1 is offline and will show it when online.');
+        expect(listOverrides(app)).toMatchObject(Array(2).fill({expiresAt: new Date(2027, 0, 7, 15, 32).toISOString()}));
+        await pressControl('toast-action');
+        expect(listOverrides(app)).toEqual([contentOverride, null]);
+    });
+});
