@@ -82,3 +82,9 @@ test.each([
     await pressControls(answerTestID);
     expect(server.listRecords('media')).toEqual(expectedMedia);
 });
+
+test('leads to each playlist that uses the item', async () => {
+    await renderMediaPath(`media/${poster.id}`);
+    await pressControls(`media-playlist-${playlist.id}`);
+    expect(screen.getByDisplayValue('Breakfast')).toBeOnTheScreen();
+});

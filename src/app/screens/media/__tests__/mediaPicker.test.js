@@ -1,0 +1,31 @@
+import {screen} from '@testing-library/react-native';
+import {buildMedia} from '../../../../../dev/inMemoryServer';
+import {runAndFlush} from '../../../../../dev/testing/renderApp';
+import {cafeFolder, lunchMenu, menusFolder, playlist, poster, pressControls, renderMediaPath, video} from './mediaFixtures';
+
+test('items are picked across folders in the order of their selection, and an upload is checked once it is ready', async () => {
+    const failedMedia = buildMedia({status: 'failed'});
+    const {server, device} = await renderMediaPath(`playlists/${playlist.id}`, {data: {media: [poster, video, lunchMenu, failedMedia]}});
+
+    await pressControls('playlist-add-items', `folder-${cafeFolder.id}`, `folder-${menusFolder.id}`, `media-item-${lunchMenu.id}`);
+    await pressControls('breadcrumb-root', `media-item-${video.id}`);
+    expect(screen.queryByTestId(`media-item-${failedMedia.id}`)).toBeNull();
+
+    device.mediaPicker.pickFromLibrary.mockResolvedValueOnce({
+        status: 'picked',
+        files: [{uri: 'file:///special.jpg', name: 'Special', type: 'image', sizeBytes: 1_000}],
+    });
+    await pressControls('picker-upload', 'action-library');
+
+    const uploadedId = server.listRecords('media').at(-1).id;
+
+    await runAndFlush(() => server.updateRecord('media', uploadedId, {status: 'ready'}));
+    await screen.findByText('Add 3 items', {}, {timeout: 30_000});
+    await pressControls('picker-confirm', 'playlist-save');
+    expect(server.getRecord('playlists', playlist.id).items.map(({mediaId}) => mediaId)).toEqual([
+        poster.id,
+        lunchMenu.id,
+        video.id,
+        uploadedId,
+    ]);
+});
