@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import {activateKeepAwake, deactivateKeepAwake} from '@sayem314/react-native-keep-awake';
 import {Appearance, AppState, NativeModules} from 'react-native';
 import {trigger} from 'react-native-haptic-feedback';
+import {getTimeZone} from 'react-native-localize';
 import {appLifecycle} from '../appLifecycle';
 import {biometrics} from '../biometrics';
 import {connectivity} from '../connectivity';
@@ -16,7 +17,7 @@ jest.mock('react-native-device-info', () => ({getVersion: () => '1.0.0', getBuil
 jest.mock('react-native-haptic-feedback', () => ({trigger: jest.fn()}));
 jest.mock('react-native-localize', () => ({
     getLocales: () => [{languageTag: 'ro-RO'}, {languageTag: 'en-US'}],
-    getTimeZone: () => 'Europe/Bucharest',
+    getTimeZone: jest.fn(),
 }));
 jest.mock('react-native-biometrics', () => {
     require('react-native').NativeModules.ReactNativeBiometrics = {isSensorAvailable: jest.fn(), simplePrompt: jest.fn()};
@@ -84,6 +85,16 @@ test('connectivity runs no reachability check and treats an unknown state as con
 
 test('deviceInfo reports the first language and the version with its build number', () => {
     expect([deviceInfo.getLanguageTag(), deviceInfo.getAppVersion()]).toEqual(['ro-RO', '1.0.0 (7)']);
+});
+
+test.each([
+    ['Europe/Bucharest', 'Europe/Bucharest'],
+    ['GMT+02:00', 'Etc/GMT-2'],
+    ['GMT-1000', 'Etc/GMT+10'],
+])('deviceInfo reports the time zone %s as %s', (nativeName, expectedName) => {
+    getTimeZone.mockReturnValue(nativeName);
+
+    expect(deviceInfo.getTimeZone()).toBe(expectedName);
 });
 
 test("haptics uses the library's names", () => {

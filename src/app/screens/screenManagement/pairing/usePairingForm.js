@@ -1,4 +1,4 @@
-import {normalizeTimeZone, pairingRequestSchema} from '@vitrina/contract';
+import {pairingRequestSchema} from '@vitrina/contract';
 import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
@@ -25,7 +25,7 @@ export function usePairingForm({screenId, onPaired}) {
     );
 
     const schema = useMemo(() => {
-        const timeZone = normalizeTimeZone(deviceInfo.getTimeZone()) ?? undefined;
+        const timeZone = deviceInfo.getTimeZone();
         const createRequest = ({code, name, playlistId}) =>
             screenId
                 ? {code, screenId}

@@ -1,6 +1,6 @@
 // Each row takes `value` and `onChange`. An undefined `value` stands for several screens that differ.
 
-import {formatTimeOfDay, getZonedTime, normalizeTimeZone} from '@vitrina/contract';
+import {formatTimeOfDay, getZonedTime} from '@vitrina/contract';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from 'app/components';
 import {useOverlays} from 'app/hooks';
@@ -56,7 +56,7 @@ export function TimeZoneRow(fieldProps) {
             title: t('screens.fields.timeZone'),
             subtitle: t('screens.settings.timeZoneHint'),
             searchPlaceholder: t('screens.settings.timeZoneSearch'),
-            options: listTimeZoneOptions([fieldProps.value, normalizeTimeZone(deviceInfo.getTimeZone())].filter(Boolean)),
+            options: listTimeZoneOptions([fieldProps.value, deviceInfo.getTimeZone()].filter(Boolean)),
             selectedValue: fieldProps.value,
             getRowProps: getTimeZoneRowProps,
         });
