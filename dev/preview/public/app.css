@@ -58,3 +58,12 @@ input.native-view {
 input.native-view:enabled {
     cursor: pointer;
 }
+
+/*
+ * react-native-web's measureLayout subtracts the scroll offset of each offsetParent, which React Native's does not. DraggableFlatList needs
+ * unscrolled positions, so its scroll view must not be an offsetParent.
+ */
+#root [data-testid='playlist-items'] {
+    position: static;
+    transform: none;
+}

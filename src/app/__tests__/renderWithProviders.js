@@ -8,8 +8,8 @@ import {createFakeDevice} from '../../../dev/testing/fakeDevice';
 import {runAndFlush, VIEWS} from '../../../dev/testing/renderApp';
 
 /** Renders `element` inside the app's providers, without navigation. */
-export async function renderWithProviders(element = <></>) {
-    const device = createFakeDevice(createInMemoryServer());
+export async function renderWithProviders(element = <></>, server = createInMemoryServer()) {
+    const device = createFakeDevice(server);
     const adapters = device.createAdapters(VIEWS);
     let overlays;
 

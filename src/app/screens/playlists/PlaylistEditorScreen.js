@@ -90,7 +90,7 @@ export function PlaylistEditorScreen({editor, draft, playlist, isNew, onBack, on
                 </Text>
             )}
             <Row wrap gap="sm" align="stretch">
-                {!isAddInline && <Button fill {...addAction} disabled={isSaving} />}
+                {!isAddInline && <Button fill {...addAction} label={t('playlists.editor.addItemsShort')} disabled={isSaving} />}
                 <Button
                     fill
                     isWrite

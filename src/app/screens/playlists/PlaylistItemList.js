@@ -1,4 +1,4 @@
-import {useCallback, useImperativeHandle, useMemo, useRef, useState} from 'react';
+import {useCallback, useImperativeHandle, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import {Stack, useScrollContentStyle} from 'app/components';
@@ -16,8 +16,8 @@ const RENDER_WINDOW_SIZE = 9;
 // The order changes when the drop animation ends, so the spring is stiff and stops early.
 const DROP_ANIMATION = {mass: 0.2, stiffness: 300, damping: 15, energyThreshold: 1e-4};
 
-function getCellKey({cellKey}) {
-    return cellKey;
+function getItemKey({key}) {
+    return key;
 }
 
 /** The reorderable items of a draft, between `header` and `footer`. `ref` has `scrollToStart` and `scrollToEndAfterLayout`. */
@@ -27,13 +27,8 @@ export function PlaylistItemList({ref, editor, items, header, footer}) {
     const openItemMenu = useItemMenu(editor);
     const listRef = useRef(null);
     const isEndScrollPendingRef = useRef(false);
+    const [isDragging, setIsDragging] = useState(false);
     const [headerHeight, setHeaderHeight] = useState(0);
-    // DraggableFlatList clears its drag state only when the keys change, so a row that is dropped at its own index gets a new key.
-    const [keyVersions, setKeyVersions] = useState({});
-    const cells = useMemo(
-        () => items.map((item) => ({...item, cellKey: `${item.key}/${keyVersions[item.key] ?? 0}`})),
-        [items, keyVersions],
-    );
 
     const changeDuration = useCallback(
         (itemKey, durationSec) => editor.updateItems((current) => setItemDurations(current, ({key}) => key === itemKey, durationSec)),
@@ -68,30 +63,28 @@ export function PlaylistItemList({ref, editor, items, header, footer}) {
         }
     }
 
-    function handleDragEnd({from, to}) {
-        const itemKey = items[from]?.key;
-
-        if (from === to) {
-            setKeyVersions((versions) => ({...versions, [itemKey]: (versions[itemKey] ?? 0) + 1}));
-        } else {
-            editor.updateItems((current) => moveItem(current, itemKey, to));
-        }
+    function handleDragBegin() {
+        haptics.triggerFeedback('impact');
+        setIsDragging(true);
     }
 
     return (
         <DraggableFlatList
             ref={listRef}
-            data={cells}
-            keyExtractor={getCellKey}
+            data={items}
+            keyExtractor={getItemKey}
             renderItem={renderItem}
             getItemLayout={(_, index) => ({index, length: layout.height, offset: headerHeight + index * layout.height})}
             windowSize={RENDER_WINDOW_SIZE}
             activationDistance={ACTIVATION_DISTANCE}
             autoscrollThreshold={AUTOSCROLL_THRESHOLD}
             animationConfig={DROP_ANIMATION}
-            onDragBegin={() => haptics.triggerFeedback('impact')}
+            // The scroll view's own gesture handler would cancel a drag whose first movement is fast.
+            enabled={!isDragging}
+            onDragBegin={handleDragBegin}
+            onRelease={() => setIsDragging(false)}
             onPlaceholderIndexChange={() => haptics.triggerFeedback('selection')}
-            onDragEnd={handleDragEnd}
+            onDragEnd={({from, to}) => editor.updateItems((current) => moveItem(current, items[from]?.key, to))}
             onContentSizeChange={handleContentSizeChange}
             keyboardShouldPersistTaps="handled"
             containerStyle={styles.fill}

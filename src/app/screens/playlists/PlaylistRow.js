@@ -1,8 +1,8 @@
 import {faEllipsisVertical} from '@fortawesome/free-solid-svg-icons/faEllipsisVertical';
 import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {IconButton, ListRow, Row, Status} from 'app/components';
+import {StyleSheet, View} from 'react-native';
+import {IconButton, ListRow, Status} from 'app/components';
 import {usePlaylistScreenIds, useRecord} from 'app/store';
 import {SPACING} from 'app/theme';
 import {formatScreenCount, ItemsCaption, ScheduleCaption} from './PlaylistCaptions';
@@ -36,13 +36,16 @@ export function PlaylistRow({playlistId, isSelected, onOpen, onOpenMenu}) {
                     />
                 }>
                 <ItemsCaption items={playlist.items} />
-                <Row wrap gap="none" style={styles.details}>
+                <View style={styles.details}>
                     <Status icon={faTv} tone="neutral" label={formatScreenCount(t, screenIds.length)} />
                     <ScheduleCaption schedule={playlist.schedule} />
-                </Row>
+                </View>
             </ListRow>
         )
     );
 }
 
-const styles = StyleSheet.create({details: {columnGap: SPACING.md}, menuButton: {marginRight: -SPACING.sm}});
+const styles = StyleSheet.create({
+    details: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md},
+    menuButton: {marginRight: -SPACING.sm},
+});

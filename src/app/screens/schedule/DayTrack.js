@@ -5,6 +5,7 @@ import {createUseStyles} from 'app/theme';
 import {MINUTES_PER_DAY} from 'core/schedule/weeklySchedule';
 
 const AXIS_HOURS = [0, 6, 12, 18, 24];
+const AXIS_OVERHANG = 7;
 
 function formatDayPercent(minuteCount) {
     return `${(Math.max(minuteCount, 0) / MINUTES_PER_DAY) * 100}%`;
@@ -32,9 +33,9 @@ export function DayTrack({ranges, height, markerMinute}) {
     );
 }
 
-export function HourAxis({style}) {
+export function HourAxis() {
     return (
-        <Row justify="space-between" gap="none" style={style}>
+        <Row justify="space-between" gap="none" style={useStyles().axis}>
             {AXIS_HOURS.map((hour) => (
                 <Text key={hour} variant="caption" color="textSecondary" allowFontScaling={false}>
                     {formatTimeOfDay(hour * 60).slice(0, 2)}
@@ -45,6 +46,8 @@ export function HourAxis({style}) {
 }
 
 const useStyles = createUseStyles((colors) => ({
+    // Half a label's width, so that each label is centred on its hour.
+    axis: {marginHorizontal: -AXIS_OVERHANG},
     track: {flexGrow: 1, borderRadius: 4, backgroundColor: colors.surfaceInset},
     range: {position: 'absolute', top: 0, bottom: 0, minWidth: 3, paddingHorizontal: 0.5},
     fill: {flex: 1, borderRadius: 4, backgroundColor: colors.accent},

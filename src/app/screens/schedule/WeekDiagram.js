@@ -20,7 +20,9 @@ export function WeekDiagram({schedule}) {
                     <DayTrack ranges={listWeekdayRanges(schedule, day)} height={10} />
                 </Row>
             ))}
-            <HourAxis style={styles.axis} />
+            <Stack style={styles.axis}>
+                <HourAxis />
+            </Stack>
         </Stack>
     );
 }

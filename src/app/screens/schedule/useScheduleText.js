@@ -7,6 +7,10 @@ import {getInactiveReason, getNextWeekday, groupConsecutiveDays, isAllDaySchedul
 
 const MIN_DAY_RANGE_LENGTH = 3;
 
+function capitalizeText(text) {
+    return text[0].toUpperCase() + text.slice(1);
+}
+
 function formatDays(schedule, t, {formatWeekday}) {
     if (isDailySchedule(schedule)) {
         return t('schedule.text.everyDay');
@@ -46,9 +50,8 @@ export function useScheduleText(schedule) {
     }
 
     const hours = isAllDaySchedule(schedule) ? t('schedule.text.allDay') : `${schedule.startTime}–${schedule.endTime}`;
-    const text = [formatDays(schedule, t, formatters), hours, formatDates(schedule, t, formatters)].filter(Boolean).join(', ');
 
-    return text[0].toUpperCase() + text.slice(1);
+    return capitalizeText([formatDays(schedule, t, formatters), hours, formatDates(schedule, t, formatters)].filter(Boolean).join(', '));
 }
 
 function getWindowType(schedule) {
@@ -59,19 +62,21 @@ function getWindowType(schedule) {
     return isAllDaySchedule(schedule) ? 'allDay' : 'sameDay';
 }
 
-/** Returns a sentence such as "Plays Fri 22:00 until Sat 02:00." for a valid `schedule`. */
+/** Returns a sentence such as "Plays Fri 22:00 until Sat 02:00." for a valid `schedule`, with its dates on a second line. */
 export function useScheduleSentence(schedule, purpose) {
     const {t} = useTranslation();
     const formatters = useFormatters();
     const dates = formatDates(schedule, t, formatters);
-    const hours = t(`schedule.window.${getWindowType(schedule)}`, {
+    const timeWindow = t(`schedule.window.${getWindowType(schedule)}`, {
         days: formatDays(schedule, t, formatters),
         nextDay: formatters.formatWeekday(getNextWeekday(schedule.days[0])),
         startTime: schedule.startTime,
         endTime: schedule.endTime,
     });
 
-    return t(`schedule.${purpose}.sentence`, {window: dates ? `${hours} (${dates})` : hours});
+    const sentence = t(`schedule.${purpose}.sentence`, {window: timeWindow});
+
+    return dates ? `${sentence}\n${capitalizeText(dates)}` : sentence;
 }
 
 /** Returns the cause of `inactiveReason` and its effect for `purpose`, as two sentences. */

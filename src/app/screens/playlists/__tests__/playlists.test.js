@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {Dimensions, Linking} from 'react-native';
+import {configureReanimatedLogger, ReanimatedLogLevel} from 'react-native-reanimated';
 import {enterText, pressControl} from 'app/__tests__/interactions';
 import {buildMedia, buildPlaylist, buildScreen, buildUser} from '../../../../../dev/inMemoryServer';
 import {renderApp, runAndFlush} from '../../../../../dev/testing/renderApp';
@@ -37,6 +38,11 @@ async function chooseItemAction(itemIndex, actionName) {
     });
     await pressControl(`action-${actionName}`);
 }
+
+// DraggableFlatList passes dependency arrays, about which Reanimated warns on a phone.
+configureReanimatedLogger({level: ReanimatedLogLevel.error});
+// VirtualizedList renders further rows on a timer.
+jest.useFakeTimers();
 
 beforeEach(() => Dimensions.set({window: phoneWindow}));
 

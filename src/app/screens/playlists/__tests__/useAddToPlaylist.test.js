@@ -1,0 +1,59 @@
+import {screen} from '@testing-library/react-native';
+import {LIMITS} from '@vitrina/contract';
+import {pressControl} from 'app/__tests__/interactions';
+import {renderWithProviders} from 'app/__tests__/renderWithProviders';
+import {Button} from 'app/components';
+import {buildMedia, buildPlaylist, createInMemoryServer} from '../../../../../dev/inMemoryServer';
+import {useAddToPlaylist} from '../useAddToPlaylist';
+
+const poster = buildMedia();
+const video = buildMedia({type: 'video', durationSec: 30});
+
+function AddButton() {
+    const addToPlaylist = useAddToPlaylist();
+
+    return <Button label="Add" onPress={() => addToPlaylist([video.id])} testID="add" />;
+}
+
+async function openPicker(itemCount = 1) {
+    const playlist = buildPlaylist({items: Array(itemCount).fill({mediaId: poster.id})});
+    const server = createInMemoryServer({media: [poster, video], playlists: [playlist]});
+    const listDurations = () => server.listRecords('playlists').map(({items}) => items.map(({durationSec}) => durationSec));
+
+    await renderWithProviders(<AddButton />, server);
+    await pressControl('add');
+
+    return {server, playlist, listDurations};
+}
+
+test('appends to the newest version of a playlist, and Undo restores it', async () => {
+    const {server, playlist, listDurations} = await openPicker();
+
+    server.dropSockets();
+    server.updateRecord('playlists', playlist.id, {items: [{...playlist.items[0], durationSec: 5}], updatedAt: '2999-01-01T00:00:00.000Z'});
+    await pressControl(`option-${playlist.id}`);
+    expect(listDurations()).toEqual([[5, 30]]);
+
+    await pressControl('toast-action');
+    expect(listDurations()).toEqual([[5]]);
+});
+
+test('creates a playlist with a suggested name, and Undo deletes it', async () => {
+    const {listDurations} = await openPicker();
+
+    await pressControl('picker-new-playlist');
+    await pressControl('dialog-confirm');
+    expect(screen.getByText('Added 1 item to Playlist 1')).toBeOnTheScreen();
+    expect(listDurations()).toEqual([[10], [30]]);
+
+    await pressControl('toast-action');
+    expect(listDurations()).toEqual([[10]]);
+});
+
+test('names the limit of a full playlist', async () => {
+    const {playlist} = await openPicker(LIMITS.playlistItems);
+
+    await pressControl(`option-${playlist.id}`);
+
+    expect(screen.getByText('A playlist can have up to 500 items.')).toBeOnTheScreen();
+});
