@@ -50,7 +50,7 @@ export function DevTools({apiUrl}) {
                     <LoginsCard getAppWindow={getAppWindow} />
                 </div>
                 <div className="column">
-                    <PhoneCard controls={controls} onRelaunch={relaunchApp} />
+                    <PhoneCard controls={controls} getAppWindow={getAppWindow} onRelaunch={relaunchApp} />
                     <PushCard apiUrl={apiUrl} getAppWindow={getAppWindow} onRelaunch={relaunchApp} />
                 </div>
             </div>

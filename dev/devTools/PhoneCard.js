@@ -42,11 +42,14 @@ const CHOICES = [
 ];
 const PERMISSION_LABELS = {camera: 'Camera', microphone: 'Microphone', photos: 'Photos', notifications: 'Notifications'};
 
-export function PhoneCard({controls, onRelaunch}) {
+export function PhoneCard({controls, getAppWindow, onRelaunch}) {
     function setPermissionDenied(permission, isDenied) {
+        const {standIns} = getAppWindow();
         const otherPermissions = controls.deniedPermissions.filter((deniedPermission) => deniedPermission !== permission);
 
-        setControls({deniedPermissions: isDenied ? [...otherPermissions, permission] : otherPermissions});
+        // On a phone, a permission changes while the app is in the background, and the app reads it again on its return.
+        standIns.setControls({isForeground: false, deniedPermissions: isDenied ? [...otherPermissions, permission] : otherPermissions});
+        standIns.setControls({isForeground: controls.isForeground});
     }
 
     return (

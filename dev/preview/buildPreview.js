@@ -6,7 +6,7 @@ import {glob} from 'tinyglobby';
 import {CACHE_DIRECTORY, PROJECT_DIRECTORY} from '../paths.js';
 
 const OUTPUT_DIRECTORY = path.join(CACHE_DIRECTORY, 'preview');
-const INPUT_PATTERNS = ['{src,contract,patches,dev/preview,dev/standIns}/**', '*.json', 'babel.config.js'];
+const INPUT_PATTERNS = ['{src,contract,patches,dev/devTools,dev/preview,dev/standIns}/**', '*.json', 'babel.config.js'];
 
 async function computeInputHash() {
     const filePaths = await glob(INPUT_PATTERNS, {cwd: PROJECT_DIRECTORY, ignore: ['**/__tests__/**', '**/node_modules/**']});
@@ -19,13 +19,13 @@ async function computeInputHash() {
     return hash.digest('hex').slice(0, 16);
 }
 
-async function compileBundle(mode) {
+async function compileBundle(mode, entryName) {
     // Imported on demand, so that a cache hit does not pay for loading Metro.
     const {default: Metro} = await import('metro');
     const {BUNDLE_OPTIONS, createMetroConfig} = await import('./metroConfig.js');
     const {code} = await Metro.runBuild(createMetroConfig(), {
         ...BUNDLE_OPTIONS,
-        entry: 'dev/preview/index.js',
+        entry: `dev/${entryName}/index.js`,
         dev: mode === 'development',
     });
 
@@ -33,23 +33,24 @@ async function compileBundle(mode) {
 }
 
 /**
- * Builds the app's web bundle, or reads it from .cache/preview when no input has changed.
+ * Builds a web bundle, or reads it from .cache/preview when no input has changed.
  *
  * @param {'development' | 'production'} [mode] Development reports React's warnings; production is the one to time.
+ * @param {'preview' | 'devTools'} [entryName] The app or the dev tools page.
  * @returns {Promise<Buffer>}
  */
-export async function buildPreview(mode = 'development') {
-    const bundleName = `${mode}-${await computeInputHash()}.js`;
+export async function buildPreview(mode = 'development', entryName = 'preview') {
+    const bundleName = `${entryName}-${mode}-${await computeInputHash()}.js`;
     const bundlePath = path.join(OUTPUT_DIRECTORY, bundleName);
 
     if (!existsSync(bundlePath)) {
         const temporaryPath = `${bundlePath}.${process.pid}`;
 
         await mkdir(OUTPUT_DIRECTORY, {recursive: true});
-        await writeFile(temporaryPath, await compileBundle(mode));
+        await writeFile(temporaryPath, await compileBundle(mode, entryName));
         await rename(temporaryPath, bundlePath);
 
-        const outdatedPaths = await glob(`${mode}-*.js`, {cwd: OUTPUT_DIRECTORY, ignore: bundleName, absolute: true});
+        const outdatedPaths = await glob(`${entryName}-${mode}-*.js`, {cwd: OUTPUT_DIRECTORY, ignore: bundleName, absolute: true});
 
         await Promise.all(outdatedPaths.map((outdatedPath) => rm(outdatedPath, {force: true})));
     }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {buildPreview} from '../../dev/preview/buildPreview.js';
-import {startPreviewServer} from '../../dev/preview/startPreviewServer.js';
+import {DEV_TOOLS_PAGE, startPreviewServer} from '../../dev/preview/startPreviewServer.js';
 import {seedDatabase} from '../../dev/seed/seedDatabase.js';
 import {startSimulatedPlayers} from '../../dev/simulatedPlayers/simulatedPlayers.js';
 import {TEST_LOGINS} from '../../dev/testLogins.js';
@@ -32,7 +32,12 @@ export async function startHarness({mode, environment, chromiumArguments, timeou
     const getBundle = () => (bundlePromise ??= buildPreview(mode));
     const preview = await startPreviewServer({
         apiUrl: server.url,
-        serveBundle: async (request, reply) => reply.type('text/javascript; charset=utf-8').send(await getBundle()),
+        hasDevTools: true,
+        async serveBundle(request, reply) {
+            const bundle = request.url.includes(DEV_TOOLS_PAGE.entry) ? buildPreview(mode, 'devTools') : getBundle();
+
+            return reply.type('text/javascript; charset=utf-8').send(await bundle);
+        },
     });
 
     /** Opens a page with storage of its own. Other options are those of Playwright's newContext. */

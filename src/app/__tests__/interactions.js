@@ -8,6 +8,12 @@ export function pressControl(testID, queryOptions) {
     });
 }
 
+export async function pressControls(...testIDs) {
+    for (const testID of testIDs) {
+        await pressControl(testID);
+    }
+}
+
 export function enterText(testID, text) {
     return runAndFlush(() => fireEvent.changeText(screen.getByTestId(testID), text));
 }

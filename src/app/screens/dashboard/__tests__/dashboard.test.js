@@ -1,5 +1,5 @@
 import {screen, waitFor, within} from '@testing-library/react-native';
-import {pressControl} from 'app/__tests__/interactions';
+import {pressControl, pressControls} from 'app/__tests__/interactions';
 import {PALETTES} from 'app/theme/tokens';
 import {buildAlert, buildMedia, buildScreen, buildUser, createInMemoryServer} from '../../../../../dev/inMemoryServer';
 import {renderApp, runAndFlush} from '../../../../../dev/testing/renderApp';
@@ -14,8 +14,9 @@ const data = {
 
 test('shows the figures, the latest 5 alerts and the unread count from the cache before any request answers', async () => {
     const {server, relaunchApp} = await renderApp({data});
+    const releaseFunctions = ['dashboard', 'screens', 'alerts', 'me'].map((name) => server.holdRequest(`GET /${name}`));
 
-    await relaunchApp(() => ['dashboard', 'screens', 'alerts', 'me'].forEach((name) => server.holdRequest(`GET /${name}`)));
+    await relaunchApp();
 
     expect(screen.getByTestId('dashboard-screens-value')).toHaveTextContent('2 / 3');
     expect(screen.getByTestId('dashboard-offline')).toHaveTextContent('1 offline');
@@ -23,6 +24,9 @@ test('shows the figures, the latest 5 alerts and the unread count from the cache
     expect(within(screen.getByTestId('dashboard-alerts')).getAllByRole('button')).toHaveLength(5);
     expect(screen.getByLabelText('Alerts, 6')).toBeOnTheScreen();
     expect(screen.getByTestId('last-updated')).toHaveTextContent(/^Last updated /);
+
+    await runAndFlush(() => releaseFunctions.forEach((releaseRequest) => releaseRequest()));
+    expect(screen.queryByTestId('last-updated')).not.toBeOnTheScreen();
 });
 
 test('follows a screen that comes back', async () => {
@@ -46,6 +50,37 @@ test.each([
     expect(screen.getByTestId('dashboard-storage-bar').children[0].children[0]).toHaveStyle({
         backgroundColor: PALETTES.light[expectedColor],
     });
+});
+
+test.each([
+    ['dashboard-screens', 'Screens'],
+    [`dashboard-screen-${lobby.id}`, 'Lobby'],
+    ['dashboard-plays', 'Reports'],
+    ['dashboard-storage', 'Media'],
+    ['dashboard-all-alerts', 'Alerts'],
+    ['dashboard-pair', 'Pair screen'],
+])('%s opens %s', async (testID, expectedTitle) => {
+    await renderApp({data});
+    await pressControl(testID);
+
+    expect(screen.getByTestId('page-title')).toHaveTextContent(expectedTitle);
+});
+
+test('"1 offline" opens the list already filtered', async () => {
+    await renderApp({data});
+    await pressControl('dashboard-offline');
+
+    expect(screen.getByTestId(/^screen-row-/)).toHaveTextContent(/^Terrace/);
+});
+
+test('the third step shows the chosen item and ends the setup', async () => {
+    const poster = buildMedia();
+    const {server} = await renderApp({data: {screens: [lobby], media: [poster]}});
+
+    await pressControls('setup-show', `media-item-${poster.id}`);
+
+    expect(server.getRecord('screens', lobby.id).contentOverride.mediaId).toBe(poster.id);
+    await waitFor(() => expect(screen.queryByTestId('setup')).not.toBeOnTheScreen(), {timeout: 20_000});
 });
 
 test('a failed first load offers Retry', async () => {

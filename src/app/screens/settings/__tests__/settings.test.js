@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
-import {enterText, pressControl} from 'app/__tests__/interactions';
+import {enterText, pressControl, pressControls} from 'app/__tests__/interactions';
 import {PALETTES} from 'app/theme/tokens';
-import {renderApp} from '../../../../../dev/testing/renderApp';
+import {renderApp, runAndFlush} from '../../../../../dev/testing/renderApp';
 
 async function openSettings(options) {
     const app = await renderApp(options);
@@ -107,6 +107,20 @@ test('"Notifications are off" asks for the permission when the system has not ye
     await pressControl('settings-notifications-off');
 
     expect(screen.queryByTestId('settings-notifications-off')).toBeNull();
+});
+
+test('sign-out says that a file is still queued', async () => {
+    const {server, device} = await renderApp();
+    const file = {uri: 'file:///photo.jpg', name: 'Photo', type: 'image', sizeBytes: 1_000};
+    const releaseRequest = server.holdRequest('POST /media');
+
+    device.mediaPicker.takePhoto.mockResolvedValueOnce({status: 'picked', files: [file]});
+    await pressControls('dashboard-upload', 'action-photo');
+    expect(screen.getByTestId('upload-queue')).toHaveTextContent(/^Photo/);
+
+    await pressControls('open-settings', 'sign-out');
+    expect(screen.getByTestId('sign-out-uploads')).toHaveTextContent(/^1 file hasn't finished uploading\./);
+    await runAndFlush(releaseRequest);
 });
 
 test('sign-out works offline with no cached data', async () => {
