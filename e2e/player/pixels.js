@@ -11,7 +11,7 @@ const SAMPLE_COUNT = 41;
 // Samples closer than this share of the picture to a colour boundary are not compared.
 const BOUNDARY_TOLERANCE = 0.012;
 
-export const PATTERN_SIZE = {width: 600, height: 400};
+const PATTERN_SIZE = {width: 600, height: 400};
 
 /** The pattern has no black cell, and no symmetry under rotation or mirroring. */
 function getCellColor(column, row) {
