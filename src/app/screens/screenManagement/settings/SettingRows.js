@@ -1,6 +1,6 @@
 // Each row takes `value` and `onChange`. An undefined `value` stands for several screens that differ.
 
-import {formatTimeOfDay, getZonedTime} from '@vitrina/contract';
+import {formatTimeOfDay, getZonedTime, normalizeTimeZone} from '@vitrina/contract';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from 'app/components';
 import {useOverlays} from 'app/hooks';
