@@ -1,7 +1,6 @@
 import {chromium} from 'playwright-core';
-import which from 'which';
+import {findChromium} from '../../server/webPages/rendering/findChromium.js';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const CHROMIUM_ARGUMENTS = [
     '--disable-background-networking',
     // No page under test can reach another machine.
@@ -12,11 +11,5 @@ const CHROMIUM_ARGUMENTS = [
 ];
 
 export function launchBrowser(extraArguments = []) {
-    const executablePath = process.env.CHROMIUM_PATH || EXECUTABLE_NAMES.map((name) => which.sync(name, {nothrow: true})).find(Boolean);
-
-    if (!executablePath) {
-        throw new Error(`None of ${EXECUTABLE_NAMES.join(', ')} is on PATH. Install Chromium, or set CHROMIUM_PATH.`);
-    }
-
-    return chromium.launch({executablePath, args: [...CHROMIUM_ARGUMENTS, ...extraArguments]});
+    return chromium.launch({executablePath: findChromium(process.env.CHROMIUM_PATH), args: [...CHROMIUM_ARGUMENTS, ...extraArguments]});
 }

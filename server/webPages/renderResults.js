@@ -1,5 +1,5 @@
 import {createHash} from 'node:crypto';
-import {renderImage} from '../media/conversion/imageRendering.js';
+import {ENCODER_OPTIONS, limitSize, openImage, THUMBNAIL_SIZE} from '../media/conversion/imageRendering.js';
 import {findMediaRow, updateMediaRow} from '../media/mediaRows.js';
 
 /** Writes `columns`, unless they change nothing, the item is deleted, or another render was queued after the one of `renderedRow`. */
@@ -18,25 +18,18 @@ function storeColumns(context, renderedRow, columns) {
 
 /** Encodes the images, and resolves to the columns that hold their keys. */
 async function writeSnapshots(files, reserveFile, {landscape, portrait}) {
-    async function reserveOutput() {
+    async function writeImage(pipeline) {
         const key = await reserveFile('public', 'jpg');
 
-        return {key, path: files.getFilePath(key), format: 'jpg'};
+        await pipeline.jpeg(ENCODER_OPTIONS.jpg).toFile(files.getFilePath(key));
+
+        return key;
     }
 
-    async function writeSnapshot(image) {
-        const plan = {rotation: 0, rendition: await reserveOutput(), thumbnail: await reserveOutput()};
-
-        await renderImage(image, plan);
-
-        return plan;
-    }
-
-    const {rendition, thumbnail} = await writeSnapshot(landscape);
     const columns = {
-        landscape_snapshot_key: rendition.key,
-        thumbnail_key: thumbnail.key,
-        portrait_snapshot_key: (await writeSnapshot(portrait)).rendition.key,
+        landscape_snapshot_key: await writeImage(openImage(landscape)),
+        portrait_snapshot_key: await writeImage(openImage(portrait)),
+        thumbnail_key: await writeImage(limitSize(openImage(landscape), THUMBNAIL_SIZE)),
     };
 
     await files.syncFiles(Object.values(columns));
