@@ -59,15 +59,8 @@ function LibrarySheet({browser: {query, library, changeQuery}, getMediaProps, ch
     );
 }
 
-function SingleMediaPicker({selectedValue, noneLabel, onClose, ...sheetProps}) {
-    return (
-        <LibrarySheet
-            {...sheetProps}
-            browser={useLibraryBrowser()}
-            getMediaProps={(mediaId) => ({choiceRole: 'radio', checked: mediaId === selectedValue, onPress: onClose})}
-            footer={noneLabel && <Button variant="subtle" label={noneLabel} onPress={() => onClose(null)} testID="picker-none" />}
-        />
-    );
+function SingleMediaPicker({onClose, ...sheetProps}) {
+    return <LibrarySheet {...sheetProps} browser={useLibraryBrowser()} getMediaProps={() => ({onPress: onClose})} />;
 }
 
 /** Calls `onReady(mediaId)` for each upload that starts after mounting. Finished uploads leave the queue, since the list shows them. */
@@ -120,7 +113,7 @@ function MultiMediaPicker({onClose, ...sheetProps}) {
         <LibrarySheet
             {...sheetProps}
             browser={browser}
-            getMediaProps={(mediaId) => ({choiceRole: 'checkbox', checked: checkedIds.has(mediaId), onPress: toggleId})}
+            getMediaProps={(mediaId) => ({checked: checkedIds.has(mediaId), onPress: toggleId})}
             chipAction={selectAllAction}
             header={<UploadQueueCard />}
             footer={footer}
@@ -130,7 +123,7 @@ function MultiMediaPicker({onClose, ...sheetProps}) {
 
 /**
  * Both pickers list the ready items, as `media-item-<id>`, take Sheet's `title`, and resolve to undefined when they are dismissed.
- * - `pickMediaItem({selectedValue, noneLabel})` resolves to an id. `noneLabel` adds a button, `picker-none`, whose value is null.
+ * - `pickMediaItem()` resolves to an id.
  * - `pickMediaItems()` resolves to the ids in the order in which they were checked. Its button is `picker-confirm`.
  */
 export function useMediaPicker() {

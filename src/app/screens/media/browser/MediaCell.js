@@ -9,15 +9,15 @@ import {getMediaState} from 'core/media/mediaState';
 import {MediaThumbnail} from '../MediaThumbnail';
 import {FolderLocation} from './FolderLocation';
 
-function MediaTile({media, markProps, highlighted, showsSize, children, ...touchableProps}) {
+function MediaTile({media, checked, highlighted, showsSize, children, ...touchableProps}) {
     const styles = useStyles();
     const {formatBytes} = useFormatters();
 
     return (
         <Touchable {...touchableProps} aria-current={highlighted}>
             <MediaThumbnail media={media} size="fill">
-                {(highlighted || markProps?.checked) && <View style={[StyleSheet.absoluteFill, styles.outline]} />}
-                {markProps && <CheckMark {...markProps} style={styles.mark} />}
+                {(highlighted || checked) && <View style={[StyleSheet.absoluteFill, styles.outline]} />}
+                {checked !== undefined && <CheckMark checked={checked} style={styles.mark} />}
             </MediaThumbnail>
             <Row gap="sm" justify="space-between" style={styles.caption}>
                 <Text variant="caption" numberOfLines={1}>
@@ -34,7 +34,7 @@ function MediaTile({media, markProps, highlighted, showsSize, children, ...touch
     );
 }
 
-function MediaRow({media, markProps, children, ...rowProps}) {
+function MediaRow({media, checked, children, ...rowProps}) {
     const {t} = useTranslation();
     const {formatBytes, formatDate} = useFormatters();
     const state = getMediaState(media);
@@ -48,7 +48,7 @@ function MediaRow({media, markProps, children, ...rowProps}) {
             description={facts.filter(Boolean).join(' · ')}
             numberOfLines={2}
             leading={<MediaThumbnail media={media} />}
-            trailing={markProps && <CheckMark {...markProps} />}
+            trailing={checked !== undefined && <CheckMark checked={checked} />}
             chevron="none">
             {state !== 'ready' && <Status label={t(`media.states.${state}`)} tone={state === 'failed' ? 'error' : 'info'} />}
             {children}
@@ -57,14 +57,13 @@ function MediaRow({media, markProps, children, ...rowProps}) {
 }
 
 /**
- * A media item as a tile of the grid or a row of the list. It subscribes to its own record.
+ * A media item as a tile of the grid or a row of the list. It subscribes to its own record. With `checked` it is a checkbox.
  *
- * @param {{choiceRole?: 'checkbox' | 'radio', checked?: boolean, onPress: (id: string) => void, onLongPress?: (id: string) => void}} props
+ * @param {{checked?: boolean, onPress: (id: string) => void, onLongPress?: (id: string) => void}} props
  */
 export const MediaCell = memo(function SubscribedMediaCell({
     mediaId,
     isGrid,
-    choiceRole,
     checked,
     highlighted,
     showsLocation,
@@ -79,7 +78,8 @@ export const MediaCell = memo(function SubscribedMediaCell({
     }
 
     const cellProps = {
-        ...(choiceRole && {role: choiceRole, 'aria-checked': checked, markProps: {checked, radio: choiceRole === 'radio'}}),
+        ...(checked !== undefined && {role: 'checkbox', 'aria-checked': checked}),
+        checked,
         media,
         highlighted,
         onPress: () => onPress(mediaId),

@@ -32,7 +32,6 @@ export function useSelectionMode(visibleIds) {
         /** An empty array ends the mode. */
         selectIds,
         startSelecting: () => setIsSelecting(true),
-        getCellProps: (id) =>
-            isSelecting ? {choiceRole: 'checkbox', checked: checkedIds.has(id), onPress: toggleId} : {onLongPress: handleLongPress},
+        getCellProps: (id) => (isSelecting ? {checked: checkedIds.has(id), onPress: toggleId} : {onLongPress: handleLongPress}),
     };
 }
