@@ -1,7 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {pressControls} from 'app/__tests__/interactions';
 import {buildMedia, buildPlaylist} from '../../../../../dev/inMemoryServer';
 import {runAndFlush} from '../../../../../dev/testing/renderApp';
-import {expectToast, lunchMenu, playlist, poster, pressControls, renderMediaPath, video} from './mediaFixtures';
+import {expectToast, lunchMenu, playlist, poster, renderMediaPath, video} from './mediaFixtures';
 
 test('shows the facts of a video, and loads it only when it is played', async () => {
     await renderMediaPath(`media/${video.id}`);

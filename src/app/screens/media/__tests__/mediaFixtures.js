@@ -1,6 +1,5 @@
 import {screen} from '@testing-library/react-native';
 import {Dimensions, Linking} from 'react-native';
-import {pressControl} from 'app/__tests__/interactions';
 import {buildFolder, buildMedia, buildPlaylist, buildScreen} from '../../../../../dev/inMemoryServer';
 import {renderApp} from '../../../../../dev/testing/renderApp';
 
@@ -26,12 +25,6 @@ export function renderMediaPath(path, {data, width = 390, ...options} = {}) {
             ...data,
         },
     });
-}
-
-export async function pressControls(...testIDs) {
-    for (const testID of testIDs) {
-        await pressControl(testID);
-    }
 }
 
 export function expectToast(text) {

@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
+import {pressControls} from 'app/__tests__/interactions';
 import {buildMedia} from '../../../../../dev/inMemoryServer';
 import {runAndFlush} from '../../../../../dev/testing/renderApp';
-import {cafeFolder, lunchMenu, menusFolder, playlist, poster, pressControls, renderMediaPath, video} from './mediaFixtures';
+import {cafeFolder, lunchMenu, menusFolder, playlist, poster, renderMediaPath, video} from './mediaFixtures';
 
 test('items are picked across folders in the order of their selection, and an upload is checked once it is ready', async () => {
     const failedMedia = buildMedia({status: 'failed'});
