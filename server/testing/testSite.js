@@ -54,7 +54,10 @@ export async function startTestSite() {
     });
 
     server.on('connection', () => connectionCount++);
-    await fs.writeFile(chromiumPath, `#!/bin/sh\nexec "${findChromium(process.env.CHROMIUM_PATH)}" ${trustArgument} "$@"\n`, {mode: 0o755});
+    // Many containers cannot start Chromium's sandbox, and this Chromium loads only the test's own pages.
+    await fs.writeFile(chromiumPath, `#!/bin/sh\nexec "${findChromium(process.env.CHROMIUM_PATH)}" ${trustArgument} --no-sandbox "$@"\n`, {
+        mode: 0o755,
+    });
     await once(server.listen(0, '127.0.0.1'), 'listening');
 
     const {port} = server.address();

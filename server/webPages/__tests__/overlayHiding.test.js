@@ -2,8 +2,10 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {OVERLAY_HIDING_SCRIPT} from '@vitrina/contract';
+import {chromium} from 'playwright-core';
 import {createTestPage} from '../../testing/testSite.js';
-import {createBrowserPool} from '../rendering/browserPool.js';
+import {blockAds} from '../rendering/adBlocking.js';
+import {findChromium} from '../rendering/findChromium.js';
 
 const CONTENT = '<main><h1>Lunch</h1><p>Soup of the day</p></main>';
 const BAR = 'position: fixed; inset: auto 0 0; background: red';
@@ -39,18 +41,20 @@ const ORDINARY_PAGES = {
     'a tint over a background picture': `<div style="${BACKDROP}"></div>${CONTENT}`,
 };
 
-const browserPool = createBrowserPool(process.env.CHROMIUM_PATH);
+// No request can leave this browser.
+const browser = await chromium.launch({
+    executablePath: findChromium(process.env.CHROMIUM_PATH),
+    args: ['--host-resolver-rules=MAP * ~NOTFOUND', '--no-proxy-server'],
+});
 
-after(browserPool.stop);
+after(() => browser.close());
 
-function runWithPage(body, operation) {
-    return browserPool.runWithBrowser(async (browser) => {
-        const page = await browser.newPage({viewport: {width: 480, height: 270}});
+async function runWithPage(body, operation) {
+    const page = await browser.newPage({viewport: {width: 480, height: 270}});
 
-        await page.setContent(createTestPage(body));
+    await page.setContent(createTestPage(body));
 
-        return operation(page).finally(() => page.close());
-    });
+    return operation(page).finally(() => page.close());
 }
 
 /** Asserts that `body` with the script has the same pixels as `expectedBody` without it. */
@@ -88,4 +92,16 @@ test('hides a dialog that appears later, and unlocks scrolling', () =>
         await page.getByText('Elfogadom').waitFor({state: 'hidden'});
 
         assert.equal(await page.evaluate(() => getComputedStyle(document.body).overflowY), 'auto');
+    }));
+
+test('hides the images and frames of ad hosts', () =>
+    runWithPage(CONTENT, async (page) => {
+        const hideBlockedAds = await blockAds(page);
+        const body = `<img alt="Ad" src="https://ad.doubleclick.net/1"><iframe src="https://ad.doubleclick.net/2"></iframe><img alt="Soup" src="/soup">`;
+
+        await page.route('https://menu.test/', (route) => route.fulfill({contentType: 'text/html', body}));
+        await page.goto('https://menu.test/');
+        await hideBlockedAds();
+
+        assert.deepEqual(await page.locator('body > :visible').evaluateAll((elements) => elements.map(({alt}) => alt)), ['Soup']);
     }));

@@ -43,7 +43,7 @@ function LivePage({media, label, fallback}) {
     );
 }
 
-/** The page itself, or the server's picture of it for a landscape or a portrait screen. */
+/** The page itself, or the server's picture of it for a landscape or a portrait screen. Nothing for a page that never loaded. */
 export function WebPagePreview({media}) {
     const {t} = useTranslation();
     const {isOnline} = useConnection();
@@ -60,11 +60,15 @@ export function WebPagePreview({media}) {
         // Without a connection, the thumbnail is the picture that the image cache is likely to hold.
         const fallback = <Snapshot uri={snapshotUrls?.landscape} placeholderUri={media.thumbnailUrl} label={label} badge={badge} />;
 
-        return isOnline && media.status !== 'failed' ? (
+        return isOnline ? (
             <LivePage key={`${media.url} ${media.hideOverlays}`} media={media} label={label} fallback={fallback} />
         ) : (
             fallback
         );
+    }
+
+    if (media.status === 'failed') {
+        return null;
     }
 
     return (
@@ -85,7 +89,7 @@ export function WebPagePreview({media}) {
 
 const useStyles = createUseStyles((colors) => ({
     frame: {
-        aspectRatio: 16 / 9,
+        aspectRatio: 4 / 3,
         alignItems: 'center',
         justifyContent: 'center',
         borderWidth: 1,
