@@ -98,6 +98,7 @@ export function useDraftActions(editor) {
 
         const selectedIds = await pickScreens({
             title: t('playlists.assign.title'),
+            subtitle: t('playlists.assign.subtitle'),
             selectedValues: screenIds,
             footer: schedule && <AssignModeControl initialMode={mode} onChange={(value) => (mode = value)} />,
         });
