@@ -124,6 +124,6 @@ export function createActions({store, pushService}) {
         ...createMediaActions(store),
         ...createAlertActions(store),
         ...createUserActions(store, pushService),
-        downloadPlaysCsv: (query) => downloadPlaysCsv(store.api, query),
+        downloadPlaysCsv: (query, signal) => downloadPlaysCsv(store.api, query, signal),
     };
 }

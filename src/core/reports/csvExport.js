@@ -1,6 +1,8 @@
 import {LIMITS, normalizeSearchText} from '@vitrina/contract';
 
 const BYTE_ORDER_MARK = '\ufeff';
+const BYTE_ORDER_MARK_PATTERN = /^\ufeff/;
+const HEADER_LINE_PATTERN = /^.*\r\n/;
 // About 650 kB, which a 0.5 Mbit/s connection delivers within the request timeout.
 const MAX_ROWS_PER_REQUEST = 5_000;
 const MAX_SLUG_LENGTH = 40;
@@ -23,27 +25,43 @@ function splitIntoRanges(days) {
     return ranges;
 }
 
-/** Resolves to the CSV text of `query`, or to null when it has more than LIMITS.reportExportRows rows. */
-export async function downloadPlaysCsv(api, query) {
+async function downloadParts(api, query, signal) {
     const {days} = await api.countPlayRecords(query);
 
     if (days.reduce((total, {rowCount}) => total + rowCount, 0) > LIMITS.reportExportRows) {
-        return null;
+        return {status: 'tooLarge'};
     }
 
-    const [firstRange, ...otherRanges] = splitIntoRanges(days);
-    const firstPart = await api.getPlaysCsv({...query, ...firstRange});
-    // XMLHttpRequest drops the byte order mark when it decodes the response. Without one, Excel does not read the file as UTF-8.
-    const parts = firstPart.startsWith(BYTE_ORDER_MARK) ? [firstPart] : [BYTE_ORDER_MARK, firstPart];
+    const ranges = days.length > 0 ? splitIntoRanges(days) : [query];
+    // XMLHttpRequest can drop the byte order mark when it decodes a response. Without one, Excel does not read the file as UTF-8.
+    const parts = [BYTE_ORDER_MARK];
 
-    for (const range of otherRanges) {
-        const text = await api.getPlaysCsv({...query, ...range});
-        const headerLength = text.indexOf('\n') + 1;
+    for (let rangeIndex = 0; rangeIndex < ranges.length && !signal.aborted; rangeIndex += 1) {
+        const text = await api.getPlaysCsv({...query, ...ranges[rangeIndex]});
 
-        parts.push(text.slice(headerLength));
+        parts.push(text.replace(rangeIndex === 0 ? BYTE_ORDER_MARK_PATTERN : HEADER_LINE_PATTERN, ''));
     }
 
-    return parts.join('');
+    return {status: 'downloaded', text: parts.join('')};
+}
+
+/**
+ * Downloads the CSV of `query`. `tooLarge` means more than LIMITS.reportExportRows rows. Rejects with any ApiError other than a timeout.
+ *
+ * @returns {Promise<{status: 'downloaded', text: string} | {status: 'tooLarge' | 'timeout' | 'aborted'}>}
+ */
+export async function downloadPlaysCsv(api, query, signal) {
+    const [{value, reason: error}] = await Promise.allSettled([downloadParts(api, query, signal)]);
+
+    if (signal.aborted) {
+        return {status: 'aborted'};
+    }
+
+    if (error && error.code !== 'timeout') {
+        throw error;
+    }
+
+    return value ?? {status: 'timeout'};
 }
 
 function createSlug(name) {

@@ -11,11 +11,12 @@ import {Touchable} from './Touchable';
  *
  * @param {object} props
  * @param {string} props.value
+ * @param {boolean} [props.strong] A bold value.
  * @param {string} [props.detail] Secondary text at the end.
  * @param {object} [props.leading] A small Thumbnail or an Icon.
  * @param {() => void} props.onPress
  */
-export function SelectField({value, detail, leading, onPress, disabled, isWrite, ...fieldProps}) {
+export function SelectField({value, strong, detail, leading, onPress, disabled, isWrite, ...fieldProps}) {
     const styles = useFieldStyles();
     const isDisabled = useIsDisabled({disabled, isWrite});
 
@@ -29,7 +30,7 @@ export function SelectField({value, detail, leading, onPress, disabled, isWrite,
                 style={[styles.box, styles.padded, fieldProps.error && styles.invalid]}>
                 {leading}
                 <Row fill wrap gap="xs" justify="space-between">
-                    <Text color={isDisabled ? 'textDisabled' : 'textPrimary'} numberOfLines={2}>
+                    <Text variant={strong ? 'bodyStrong' : 'body'} color={isDisabled ? 'textDisabled' : 'textPrimary'} numberOfLines={2}>
                         {value}
                     </Text>
                     {detail ? <Text color="textSecondary">{detail}</Text> : null}

@@ -22,7 +22,6 @@ function RankingRow({dimension, row, maxPlays, onSelect}) {
             value={formatNumber(row.plays)}
             leading={<DimensionThumbnail dimension={dimension} id={id} isDeleted={row.deleted} />}
             chevron="none"
-            aria-label={[row.name, t('reports.playCount', {count: row.plays}), ...details].join(', ')}
             accessibilityHint={t(`reports.${dimension.name}.filter`)}
             onPress={() => onSelect(id)}
             testID={`report-row-${id}`}>

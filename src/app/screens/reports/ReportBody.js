@@ -44,7 +44,7 @@ export function ReportBody({summary, isPending, screenFilter, mediaFilter, onPic
                     <PlaysChart days={summary.days} />
                 </Stack>
                 {summary.totals.plays > 0 ? (
-                    <Stack style={isWideLayout && styles.columns}>
+                    <Stack gap={isWideLayout ? 'xl' : 'md'} style={isWideLayout && styles.columns}>
                         <Ranking {...rankingProps} filter={mediaFilter} />
                         <Ranking {...rankingProps} filter={screenFilter} />
                     </Stack>

@@ -36,6 +36,7 @@ export function ReportControls({rangeName, range, filters, onPickRange}) {
     return (
         <Stack style={isWideLayout && styles.row}>
             <SelectField
+                strong
                 value={rangeName}
                 detail={formatCalendarRange(range.from, range.to)}
                 leading={<Icon icon={faCalendarDays} size={16} color="accent" />}

@@ -1,6 +1,7 @@
 import {faArrowUpFromBracket} from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
 import {useTranslation} from 'react-i18next';
-import {IconButton, Notice, Page} from 'app/components';
+import {useWindowDimensions} from 'react-native';
+import {IconButton, LoadFallback, Notice, Page} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {useFormatters} from 'app/i18n';
 import {RangeSheet} from './RangeSheet';
@@ -9,6 +10,9 @@ import {ReportControls} from './ReportControls';
 import {MEDIA_DIMENSION, SCREEN_DIMENSION} from './reportDimensions';
 import {useCsvExport} from './useCsvExport';
 import {useReportFilter} from './useReportFilter';
+
+// The window height, divided by the font scale, from which the controls can stay above the scrolling report.
+const FIXED_CONTROLS_MIN_HEIGHT = 560;
 
 /**
  * @param {object} props
@@ -23,6 +27,8 @@ export function ReportsScreen({query, preset, report, onChangeRange, onChangeFil
     const {t} = useTranslation();
     const {formatTimestamp} = useFormatters();
     const {showOverlay} = useOverlays();
+    const {height, fontScale} = useWindowDimensions();
+    const hasFixedControls = height / fontScale >= FIXED_CONTROLS_MIN_HEIGHT;
     const screenFilter = useReportFilter(SCREEN_DIMENSION, {query, summary, onChangeFilters});
     const mediaFilter = useReportFilter(MEDIA_DIMENSION, {query, summary, onChangeFilters});
     const filters = [screenFilter, mediaFilter];
@@ -64,9 +70,11 @@ export function ReportsScreen({query, preset, report, onChangeRange, onChangeFil
             title={t('reports.title')}
             onBack={onBack}
             actions={exportButton}
-            toolbar={controls}
-            loadState={{...loadState, hasData: Boolean(summary)}}
+            toolbar={hasFixedControls && controls}
+            loadState={{...loadState, hasData: true}}
             testID="reports">
+            {!hasFixedControls && controls}
+            {!summary && <LoadFallback loadState={loadState} variant="cards" />}
             {summary && loadState.error && (
                 <Notice message={t('reports.outdated', {time: formatTimestamp(loadState.updatedAt)})} testID="report-outdated" />
             )}

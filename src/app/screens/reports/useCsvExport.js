@@ -1,4 +1,5 @@
 import {LIMITS} from '@vitrina/contract';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useOverlays, useWriteAction} from 'app/hooks';
 import {useAdapters} from 'app/providers/ServicesProvider';
@@ -15,11 +16,16 @@ export function useCsvExport({query, filterNames, onPickRange}) {
     const {fileSharer} = useAdapters();
     const {downloadPlaysCsv} = useActions();
     const {confirm} = useOverlays();
+    const abortControllerRef = useRef(null);
 
-    async function showSizeRefusal() {
+    // Leaving the page ends the export, so that no share sheet opens over another page or another user's session.
+    useEffect(() => () => abortControllerRef.current?.abort(), []);
+
+    /** @param {'tooLarge' | 'timeout'} reason */
+    async function suggestNarrowing(reason) {
         const isConfirmed = await confirm({
-            title: t('reports.export.tooLarge.title'),
-            message: t('reports.export.tooLarge.message', {limit: LIMITS.reportExportRows}),
+            title: t(`reports.export.${reason}.title`),
+            message: t(`reports.export.${reason}.message`, {limit: LIMITS.reportExportRows}),
             confirmLabel: t('reports.range.change'),
         });
 
@@ -29,14 +35,16 @@ export function useCsvExport({query, filterNames, onPickRange}) {
     }
 
     return useWriteAction(async () => {
-        const text = await downloadPlaysCsv(query);
+        abortControllerRef.current = new AbortController();
 
-        if (text === null) {
-            showSizeRefusal();
-        } else {
+        const {status, text} = await downloadPlaysCsv(query, abortControllerRef.current.signal);
+
+        if (status === 'downloaded') {
             const fileName = createCsvFileName([t('reports.export.fileName'), ...filterNames], query);
 
             await fileSharer.shareTextFile({fileName, mimeType: 'text/csv', text});
+        } else if (status !== 'aborted') {
+            suggestNarrowing(status);
         }
     });
 }

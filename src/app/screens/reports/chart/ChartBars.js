@@ -27,8 +27,9 @@ export const ChartBars = memo(function MemoizedChartBars({days, layout}) {
     const getDayTexts = useDayTexts();
     const barRadius = gapWidth > 0 ? Math.min(MAX_BAR_RADIUS, barWidth / 3) : 0;
 
+    // Values are heights in whole points, because BarChart draws fractional heights on an uneven baseline.
     const bars = days.map(({plays}, dayIndex) => ({
-        value: plays,
+        value: Math.round((plays / maxValue) * maxBarHeight),
         frontColor: plays > 0 ? colors.accent : colors.border,
         topLabelComponent: valueLabels && (() => renderValueLabel(valueLabels[dayIndex])),
     }));
@@ -40,8 +41,8 @@ export const ChartBars = memo(function MemoizedChartBars({days, layout}) {
                     data={bars}
                     width={slotWidth * days.length}
                     height={maxBarHeight}
-                    maxValue={maxValue}
-                    stepValue={maxValue / AXIS_SECTION_COUNT}
+                    maxValue={maxBarHeight}
+                    stepValue={maxBarHeight / AXIS_SECTION_COUNT}
                     noOfSections={AXIS_SECTION_COUNT}
                     minHeight={MIN_BAR_HEIGHT}
                     barWidth={slotWidth}
