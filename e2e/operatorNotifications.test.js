@@ -55,9 +55,12 @@ test('a notification tapped at cold start opens its screen through the lock', as
     await app.getByTestId('dashboard').waitFor();
 });
 
-test('a new alert gets a badge and a row that opens its screen', async () => {
+test('a new alert gets a toast, a badge and a row that opens its screen', async () => {
     const {app, raiseUpdateAlert, waitForOpenedAlert} = await openRegisteredApp();
-    const alert = await raiseUpdateAlert();
+    const [alert] = await Promise.all([
+        raiseUpdateAlert(),
+        app.getByTestId('toast').filter({hasText: 'Player update for Terrace'}).waitFor(),
+    ]);
 
     await app.page.getByRole('button', {name: 'Alerts, 1'}).click();
     await app.getByText('1 unread').waitFor();

@@ -121,7 +121,7 @@ describe('airplane mode', () => {
         ['media-detail', webPageDetail, 'example.com'],
         ['playlists', ['open-playlists'], 'Lunch'],
         ['playlist-editor', playlistEditor, poster.name],
-        ['reports', ['open-reports'], 'Last 7 days'],
+        ['reports', ['open-reports'], 'No plays'],
         ['settings', ['open-settings'], 'Ana Pop'],
     ])('opens %s from the cache of one online session', async (pageTestId, steps, expectedText) => {
         const {device, relaunchApp} = await renderApp({data});

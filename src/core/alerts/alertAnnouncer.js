@@ -1,5 +1,6 @@
 import {PREFERENCE_BY_ALERT_TYPE} from '@vitrina/contract';
 import {isScreenUnpaired} from 'core/alerts/alertRules';
+import {combineCleanups} from 'core/primitives/observable';
 
 // Screens that lose power together pass the offline threshold in several of the server's checks.
 const BATCH_GAP_MS = 10_000;
@@ -11,7 +12,7 @@ const QUEUE_DRAIN_DELAY_MS = 2_000;
  * @property {string} type
  * @property {?string} alertId Null for a notification that stands for several alerts.
  * @property {?string} screenId
- * @property {object} [alert] Present when it came from `/events`.
+ * @property {object} [alert] Present when it came as a record.
  * @property {string} [title] Present when it came as a push notification.
  */
 
@@ -20,18 +21,20 @@ function isNewOpenAlert({previous, record}) {
 }
 
 /**
- * Reports each alert that is raised while the app is open once, whether `/events` or a push notification delivers it first.
+ * Reports each alert that is raised while the app is open once, whether `/events`, a response or a push notification delivers it first.
  *
  * @param {object} options
  * @param {object} options.store
+ * @param {AppLifecycle} options.appLifecycle
  * @param {(batch: Announcement[]) => void} options.onAnnounce Receives the batch so far. A pause of BATCH_GAP_MS starts a new one.
  * @param {() => void} options.drainQueue Fetches the queued notifications, so that Android's background poll does not repeat them.
  */
-export function startAlertAnnouncer({store, onAnnounce, drainQueue}) {
+export function startAlertAnnouncer({store, appLifecycle, onAnnounce, drainQueue}) {
     const {alerts} = store.collections;
     const announcedAlertIds = new Set();
     let batch = [];
     let lastAnnouncedAt = 0;
+    let foregroundedAt = Date.now();
     let drainTimer = null;
 
     function isAnnounced({type, alertId}) {
@@ -60,20 +63,23 @@ export function startAlertAnnouncer({store, onAnnounce, drainQueue}) {
         return true;
     }
 
-    const unsubscribe = alerts.subscribeToConfirmedChanges(({changes, source}) => {
-        const newAlerts = source === 'event' ? changes.filter(isNewOpenAlert).map(({record}) => record) : [];
+    function handleAlertChanges({changes, source}) {
+        // A response also brings the alerts from before the app was opened, which the system's notifications cover.
+        const isRaisedInForeground = ({record}) => source === 'event' || Date.parse(record.createdAt) > foregroundedAt;
+        const newAlerts = changes.filter((change) => isNewOpenAlert(change) && isRaisedInForeground(change)).map(({record}) => record);
 
         if (announceAlerts(newAlerts.map((alert) => ({type: alert.type, alertId: alert.id, screenId: alert.screenId, alert})))) {
             clearTimeout(drainTimer);
             drainTimer = setTimeout(drainQueue, QUEUE_DRAIN_DELAY_MS);
         }
-    });
+    }
 
     return {
         announceNotification: (notification) => announceAlerts([notification]),
-        stopAnnouncer() {
-            clearTimeout(drainTimer);
-            unsubscribe();
-        },
+        stopAnnouncer: combineCleanups(
+            alerts.subscribeToConfirmedChanges(handleAlertChanges),
+            appLifecycle.subscribe((isForeground) => (foregroundedAt = isForeground ? Date.now() : Infinity)),
+            () => clearTimeout(drainTimer),
+        ),
     };
 }

@@ -94,7 +94,12 @@ export function createNotificationService({pushService, session, currentStore, a
     }
 
     function watchStore(store) {
-        const {announceNotification, stopAnnouncer} = startAlertAnnouncer({store, onAnnounce: announcements.emit, drainQueue});
+        const {announceNotification, stopAnnouncer} = startAlertAnnouncer({
+            store,
+            appLifecycle,
+            onAnnounce: announcements.emit,
+            drainQueue,
+        });
 
         return {
             announceNotification,

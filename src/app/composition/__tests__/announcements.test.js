@@ -61,6 +61,22 @@ test('a combined notification is announced when its alerts were not', async () =
     expect(batches).toEqual([[null]]);
 });
 
+test('a response announces an alert from the foreground, but none from the background', async () => {
+    const {server, device, batches, raiseAlert} = await launchWithListener();
+
+    device.setForeground(false);
+    await advanceTime(1_000);
+    await raiseAlert();
+    device.setForeground(true);
+    await advanceTime(1_000);
+    server.closeSockets();
+
+    const alertId = await raiseAlert();
+
+    await advanceTime(20_000);
+    expect(batches).toEqual([[alertId]]);
+});
+
 test('changed, read, resolved and muted alerts are not announced', async () => {
     const knownAlert = buildOfflineAlert();
     const users = [buildUser({notificationPrefs: {offline: true, playerUpdate: false, storageLow: true}})];

@@ -40,7 +40,7 @@ function DashboardContent({dashboard, actions}) {
             <Stack style={isWideLayout && styles.sideColumn}>
                 <AreaTiles onOpenArea={actions.openArea} />
                 <QuickActions onPairScreen={actions.pairScreen} onUpload={actions.uploadMedia} />
-                {(!setupSteps || dashboard.latestAlerts.length > 0) && (
+                {(!setupSteps || isWideLayout || dashboard.latestAlerts.length > 0) && (
                     <LatestAlerts
                         alerts={dashboard.latestAlerts}
                         onOpenAlert={actions.openAlert}
