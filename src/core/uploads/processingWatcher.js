@@ -1,9 +1,9 @@
 import {v4 as createUuid} from 'uuid';
 import {combineCleanups} from 'core/primitives/observable';
-import {createFailure} from 'core/uploads/upload';
+import {createFailure, isAccepted} from 'core/uploads/upload';
 
-/** Returns the changes of a processing upload, null when its item was deleted, or undefined while the result is unknown. */
-function resolveProcessing({mediaId, mediaRevision}, mediaCollection) {
+/** Returns the changes of an accepted upload, null when its item was deleted, or undefined when there are none. */
+function resolveProcessing({status, mediaId, mediaRevision}, mediaCollection) {
     const media = mediaCollection.getConfirmedRecord(mediaId);
     const {hasData, isFromCache} = mediaCollection.state.getValue();
 
@@ -12,7 +12,7 @@ function resolveProcessing({mediaId, mediaRevision}, mediaCollection) {
     }
 
     // A cached copy can be older than the replacement.
-    if (media.revision < mediaRevision || media.updatePending) {
+    if (status === 'ready' || media.revision < mediaRevision || media.updatePending) {
         return undefined;
     }
 
@@ -26,14 +26,14 @@ function resolveProcessing({mediaId, mediaRevision}, mediaCollection) {
     return media.status === 'ready' ? {status: 'ready', fileId: null, localUri: null} : undefined;
 }
 
-/** Moves each processing upload to ready or failed when its item does. Returns a function that stops it. */
+/** Makes each accepted upload follow its item to ready, failed or deleted. Returns a function that stops it. */
 export function startProcessingWatcher({uploadStore, currentStore}) {
     const getMediaCollection = () => currentStore.getValue().collections.media;
     let unsubscribeFromMedia;
 
     function settleUploads() {
-        const processingUploads = uploadStore.userUploads.getValue().filter(({status}) => status === 'processing');
-        const entries = processingUploads.map((upload) => [upload.id, resolveProcessing(upload, getMediaCollection())]);
+        const acceptedUploads = uploadStore.userUploads.getValue().filter(isAccepted);
+        const entries = acceptedUploads.map((upload) => [upload.id, resolveProcessing(upload, getMediaCollection())]);
 
         uploadStore.updateUploads(entries.filter(([, changes]) => changes !== undefined));
     }

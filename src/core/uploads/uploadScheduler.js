@@ -127,6 +127,11 @@ export function createUploadScheduler({uploadStore, progressTracker, session, co
         return transfers.length < CONCURRENCY_LIMITS[sizeClass];
     }
 
+    /** Replacements of one item are sent in order, so that the latest one stays. */
+    function isNextForItem({id, mediaId}) {
+        return !mediaId || userUploads.getValue().find((upload) => upload.mediaId === mediaId && isOutgoing(upload)).id === id;
+    }
+
     /** Runs on every change of the uploads. Starting a transfer is such a change, so one call starts at most one. */
     function scheduleWork() {
         const canSend = isStarted && session.state.getValue().status === 'signedIn' && appLifecycle.isForeground() && connection.isOnline();
@@ -141,7 +146,7 @@ export function createUploadScheduler({uploadStore, progressTracker, session, co
         }
 
         const candidates = listDueUploads('checking');
-        const sendableUploads = listDueUploads('queued').filter(hasCapacity);
+        const sendableUploads = listDueUploads('queued').filter(hasCapacity).filter(isNextForItem);
         const nextUpload = sendableUploads.find(({isCapture}) => isCapture) ?? sendableUploads[0];
 
         if (candidates.length > 0 && !isCheckingQuota) {

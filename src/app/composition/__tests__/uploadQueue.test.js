@@ -49,6 +49,10 @@ async function startManualTransfer(app) {
     return {...request, reportPercent: (sentBytes) => request.onProgress({sentBytes, totalBytes: 100})};
 }
 
+// Fixes the jitter of every retry delay.
+beforeAll(() => jest.spyOn(Math, 'random').mockReturnValue(0.5));
+afterAll(() => jest.restoreAllMocks());
+
 describe('lifecycle', () => {
     test('sends a file, keeps the phone awake meanwhile, and deletes its copy once it is ready', async () => {
         const folder = buildFolder();
@@ -95,10 +99,11 @@ describe('lifecycle', () => {
         expect(app.server.listRequests('PUT /media/:id/file')).toHaveLength(1);
     });
 
-    test('removes an upload whose item is deleted while it is processed', async () => {
+    test.each(['processing', 'ready'])('removes an upload whose item is deleted while it is %s', async (status) => {
         const app = await launchServices();
 
         await enqueueFiles(app, [buildFile('a.jpg')]);
+        await updateAllMedia(app, {status});
         app.server.deleteRecord('media', listUploads(app)[0].mediaId);
         await advanceTime();
         expect([listUploads(app), app.device.state.files.size]).toEqual([[], 0]);
@@ -247,6 +252,16 @@ describe('replacement', () => {
         expect(listStatuses(app)).toEqual(['processing']);
         await updateAllMedia(app, {updatePending: false, failureCode: 'file_corrupt'});
         expect(listUploads(app)[0].error.details).toEqual({failureCode: 'file_corrupt'});
+    });
+
+    test('of two replacements of one item, the later one stays', async () => {
+        const app = await launchServices({data: {media: [media]}});
+
+        app.server.failRequest('PUT /media/:id/file');
+        await enqueueFiles(app, [buildFile('first.jpg', 1)], {replacedMedia: media});
+        await enqueueFiles(app, [buildFile('second.jpg', 2)], {replacedMedia: media});
+        await advanceTime(1_000);
+        expect([listStatuses(app), app.server.getRecord('media', media.id).sizeBytes]).toEqual([['processing', 'processing'], 2_000_000]);
     });
 
     test('becomes a new item on retry when its target was deleted', async () => {

@@ -101,7 +101,7 @@ export function useShowOnScreen() {
         }
 
         const screenIds = await pickScreens({
-            title: t('media.showOnScreen'),
+            title: t('uploads.show.title'),
             subtitle: getRecord('media', mediaId)?.name,
             selectedValues: showingScreens.map(({id}) => id),
             confirmLabel: isShowing ? t('common.save') : t('uploads.show.confirm'),
