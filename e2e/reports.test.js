@@ -132,7 +132,8 @@ test('366 days fit a narrow phone, a drag reaches the last one, and an export of
     const {y, height} = await app.getByTestId('chart').boundingBox();
 
     await app.page.mouse.down();
-    await app.page.mouse.move(300, y + height / 2, {steps: 8});
+    // In a browser, gesture-handler drops the move event that leaves the view, so several steps end outside the chart.
+    await app.page.mouse.move(316, y + height / 2, {steps: 16});
     await app.page.mouse.up();
     await waitForDayDetails(app, '28 plays');
 

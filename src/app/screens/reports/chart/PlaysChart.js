@@ -23,12 +23,7 @@ function ChartPlot({days, width, selectedIndex, onSelectIndex}) {
 
     const selectTouchedDay = ({x}) => onSelectIndex(findDayIndex(layout, x - axisWidth));
     const gesture = Gesture.Race(
-        Gesture.Pan()
-            .activeOffsetX(PAN_THRESHOLDS)
-            .failOffsetY(PAN_THRESHOLDS)
-            .runOnJS(true)
-            .onUpdate(selectTouchedDay)
-            .onEnd(selectTouchedDay),
+        Gesture.Pan().activeOffsetX(PAN_THRESHOLDS).failOffsetY(PAN_THRESHOLDS).runOnJS(true).onUpdate(selectTouchedDay),
         Gesture.Tap().maxDistance(PAN_THRESHOLDS[1]).runOnJS(true).onStart(selectTouchedDay),
     );
 
