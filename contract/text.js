@@ -1,5 +1,11 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const SORT_KEY_DIGIT_COUNT = 12;
+const MAX_COMPOSED_LENGTH = 4_096;
+
+/** Returns `text` in NFC. Text far beyond every length limit stays as it is, since NFC takes quadratic time on a run of combining marks. */
+export function composeText(text) {
+    return text.length > MAX_COMPOSED_LENGTH ? text : text.normalize('NFC');
+}
 
 /** Returns `text` in lower case, without accents and with single spaces. */
 export function normalizeSearchText(text) {

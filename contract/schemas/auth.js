@@ -1,17 +1,18 @@
 import {z} from 'zod';
 import {LIMITS} from '../limits.js';
+import {composeText} from '../text.js';
 import {describeIssue, localeSchema, nameSchema, recordSchema, textSchema} from './fields.js';
 
 export const roleSchema = z.enum(['operator', 'viewer']);
 
 export const emailSchema = textSchema
     .toLowerCase()
-    .normalize('NFC')
+    .overwrite(composeText)
     .refine((email) => z.regexes.unicodeEmail.test(email), describeIssue('email_invalid', 'must be an email address'));
 
 const passwordSchema = z
     .string()
-    .normalize('NFC')
+    .overwrite(composeText)
     .refine((password) => password !== '', describeIssue('password_required', 'must not be empty'))
     .refine(
         (password) => password.length <= LIMITS.maxPasswordLength,

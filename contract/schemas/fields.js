@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {LIMITS} from '../limits.js';
 import {LOCALES} from '../locales.js';
-import {countCodePoints} from '../text.js';
+import {composeText, countCodePoints} from '../text.js';
 import {normalizeTimeZone} from '../zonedTime.js';
 
 // Control characters other than tab and line breaks, and unpaired surrogates. PostgreSQL cannot store NUL or the latter.
@@ -19,7 +19,7 @@ export const textSchema = z
     .refine((text) => !INVALID_CHARACTERS.test(text), describeIssue('invalid_characters', 'must not contain control characters'));
 
 export const nameSchema = textSchema
-    .overwrite((name) => name.normalize('NFC').replace(/[\t\r\n]+/g, ' '))
+    .overwrite((name) => composeText(name).replace(/[\t\r\n]+/g, ' '))
     .refine((name) => name !== '', describeIssue('name_required', 'must not be empty'))
     .refine(
         (name) => countCodePoints(name) <= LIMITS.nameLength,
