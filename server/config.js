@@ -6,14 +6,18 @@ import {z} from 'zod';
 export const ROOT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 
 const listSchema = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
+const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])], {
+    error: 'must list IP addresses or CIDR ranges, such as 127.0.0.1,10.0.0.0/8',
+});
 
 const environmentSchema = z.object({
     DATABASE_URL: z.string({error: 'is required, for example postgres://user:password@127.0.0.1:5432/vitrina'}),
+    DATABASE_TIMEOUT_MS: z.coerce.number().int().min(1_000).max(3_600_000).default(10_000),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     PUBLIC_URL: z.url({protocol: /^https?$/, error: 'must be an http or https URL'}).optional(),
     MEDIA_DIRECTORY: z.string().default('data/media'),
-    TRUSTED_PROXIES: listSchema.default([]),
+    TRUSTED_PROXIES: listSchema.pipe(z.array(proxyAddressSchema)).default([]),
     SIGNUP_ENABLED: z.stringbool().default(false),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
     CHROMIUM_PATH: z.string().optional(),
@@ -45,6 +49,7 @@ export function parseConfig(environment) {
 
     return {
         databaseUrl: variables.DATABASE_URL,
+        databaseTimeoutMs: variables.DATABASE_TIMEOUT_MS,
         host: variables.HOST,
         port: variables.PORT,
         publicUrl: variables.PUBLIC_URL?.replace(/\/+$/, ''),

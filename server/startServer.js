@@ -24,8 +24,9 @@ export async function startServer({config, clock = SYSTEM_CLOCK, configureApp}) 
 
     const app = createApp(config);
     const logger = app.log;
-    const database = createDatabase(config.databaseUrl);
-    const connection = createPersistentConnection({databaseUrl: config.databaseUrl, logger});
+    const database = createDatabase(config.databaseUrl, {timeoutMs: config.databaseTimeoutMs});
+    const maintenanceDatabase = createDatabase(config.databaseUrl, {maxConnectionCount: 1});
+    const connection = createPersistentConnection({config, logger});
     const livenessLocks = createLivenessLocks({connection, database});
     const scheduler = createScheduler(logger);
     const jobs = createJobRunner({config, database, livenessLocks, logger, scheduler});
@@ -40,6 +41,8 @@ export async function startServer({config, clock = SYSTEM_CLOCK, configureApp}) 
         clock,
         logger,
         database,
+        // For statements that may outlast `config.databaseTimeoutMs`.
+        maintenanceDatabase,
         scheduler,
         jobs,
         getPublicUrl,
@@ -53,7 +56,7 @@ export async function startServer({config, clock = SYSTEM_CLOCK, configureApp}) 
 
     async function stopServer() {
         await Promise.all([scheduler.stop(), jobs.stop(), app.close()]);
-        await Promise.all([connection.close(), database.close()]);
+        await Promise.all([connection.close(), database.close(), maintenanceDatabase.close()]);
     }
 
     try {

@@ -28,7 +28,7 @@ export function createAlertMonitor({bus, clock, config, database}) {
         return recoveredAt <= clock.now() && now - recoveredAt <= OFFLINE_THRESHOLD_MS;
     }
 
-    return async function checkAlerts() {
+    async function checkAlerts() {
         const now = clock.now();
 
         await resolveOfflineAlerts(database);
@@ -42,5 +42,15 @@ export function createAlertMonitor({bus, clock, config, database}) {
         }
 
         await createNotifications(database, {now, includesOutages, isApnsEnabled: Boolean(config.apns)});
-    };
+    }
+
+    return () =>
+        checkAlerts().catch((error) => {
+            // The next check can succeed before the listening connection is back.
+            if (error.code === 'service_unavailable') {
+                lastSuccessMs = -Infinity;
+            }
+
+            throw error;
+        });
 }

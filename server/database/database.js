@@ -9,20 +9,33 @@ pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
 
 const POOL_SIZE = 10;
+// For connections that serve no request: migrations, admin commands and the deletion of expired rows.
+const MAINTENANCE_TIMEOUT_MS = 3_600_000;
 // SQLSTATE classes: connection exception, transaction rollback, insufficient resources and operator intervention.
 const TRANSIENT_ERROR_CODE = /^(08|40|53|57)/;
 
-export function createConnectionOptions(databaseUrl) {
-    return {connectionString: databaseUrl, application_name: 'vitrina', connectionTimeoutMillis: 10_000, keepAlive: true};
+/** Both ends enforce `timeoutMs`: this one against a silent database, and PostgreSQL against a silent process that holds row locks. */
+export function createConnectionOptions(databaseUrl, timeoutMs = MAINTENANCE_TIMEOUT_MS) {
+    return {
+        connectionString: databaseUrl,
+        application_name: 'vitrina',
+        keepAlive: true,
+        connectionTimeoutMillis: Math.min(timeoutMs, 30_000),
+        query_timeout: timeoutMs,
+        statement_timeout: timeoutMs,
+        idle_in_transaction_session_timeout: timeoutMs,
+    };
 }
 
-export function createPool(databaseUrl, maxConnectionCount) {
-    const pool = new pg.Pool({...createConnectionOptions(databaseUrl), max: maxConnectionCount});
+export function createPool(databaseUrl, {maxConnectionCount = POOL_SIZE, timeoutMs} = {}) {
+    const pool = new pg.Pool({...createConnectionOptions(databaseUrl, timeoutMs), max: maxConnectionCount});
     // A lost connection also rejects its pending query, and the pool replaces it. Without a listener the event would end the process.
     const ignoreError = () => {};
 
     pool.on('error', ignoreError);
     pool.on('connect', (client) => client.on('error', ignoreError));
+    // After a query timeout the connection still waits for that reply, so every later query on it would time out too.
+    pool.on('release', (error, client) => error || client.readyForQuery || client.end());
 
     return pool;
 }
@@ -48,8 +61,8 @@ function createExecutor(sendQuery) {
 }
 
 /** The database and each transaction are both an "executor": an object with query, queryRows and queryRow. */
-export function createDatabase(databaseUrl) {
-    const pool = createPool(databaseUrl, POOL_SIZE);
+export function createDatabase(databaseUrl, poolOptions) {
+    const pool = createPool(databaseUrl, poolOptions);
 
     async function executeTransaction(beginStatement, operation) {
         const client = await pool.connect().catch(throwUnavailableError);
@@ -63,7 +76,13 @@ export function createDatabase(databaseUrl) {
             await transaction.query('COMMIT');
             client.release();
         } catch (error) {
-            await client.query('ROLLBACK').then(() => client.release(), client.release);
+            if (error.code === 'service_unavailable') {
+                // Closing the connection also rolls back, and waits for no reply.
+                client.release(error);
+            } else {
+                await client.query('ROLLBACK').then(() => client.release(), client.release);
+            }
+
             throw error;
         }
 

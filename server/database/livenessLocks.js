@@ -1,11 +1,14 @@
 // Longer than the persistent connection's reconnect delay, so that a dropped connection is not taken for a dead process.
 const GRACE_PERIOD_MS = 3_000;
 
-/** Tells live owners from dead ones by session advisory locks, which PostgreSQL releases when their process dies. */
+/**
+ * Tells live owners from dead ones by session advisory locks, which PostgreSQL releases when their process dies. An owner's lock is shared,
+ * so that after a reconnection it never waits for its own previous session, whose end PostgreSQL may not have noticed yet.
+ */
 export function createLivenessLocks({connection, database}) {
     const heldOwnerIds = new Set();
     const lockOwnerIds = (ownerIds) =>
-        connection.executeStatement('SELECT pg_advisory_lock(hashtextextended(id, 0)) FROM unnest($1::text[]) AS id', [ownerIds]);
+        connection.executeStatement('SELECT pg_advisory_lock_shared(hashtextextended(id, 0)) FROM unnest($1::text[]) AS id', [ownerIds]);
 
     connection.addInitializer(() => lockOwnerIds([...heldOwnerIds]));
 
@@ -17,7 +20,7 @@ export function createLivenessLocks({connection, database}) {
 
         releaseLock(ownerId) {
             heldOwnerIds.delete(ownerId);
-            connection.executeStatement('SELECT pg_advisory_unlock(hashtextextended($1, 0))', [ownerId]);
+            connection.executeStatement('SELECT pg_advisory_unlock_shared(hashtextextended($1, 0))', [ownerId]);
         },
 
         /**
@@ -35,7 +38,7 @@ export function createLivenessLocks({connection, database}) {
 
                 const rows = await database.queryRows(
                     `WITH owners AS MATERIALIZED (SELECT DISTINCT owner_id FROM (${ownerQuery}) AS candidates WHERE owner_id <> ALL($1))
-                     SELECT owner_id FROM owners WHERE pg_try_advisory_xact_lock_shared(hashtextextended(owner_id, 0))`,
+                     SELECT owner_id FROM owners WHERE pg_try_advisory_xact_lock(hashtextextended(owner_id, 0))`,
                     [[...heldOwnerIds]],
                 );
                 const nowMs = performance.now();

@@ -6,7 +6,7 @@ import {createPool} from './database.js';
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 
 export async function migrateDatabase(databaseUrl) {
-    const pool = createPool(databaseUrl, 2);
+    const pool = createPool(databaseUrl, {maxConnectionCount: 2});
     const discardLog = () => {};
     const client = await pool.connect();
 

@@ -2,11 +2,13 @@ import {computeBackoffMs} from '@vitrina/contract';
 import pg from 'pg';
 import {createConnectionOptions} from './database.js';
 
-const HEALTH_CHECK_INTERVAL_MS = 10_000;
+const HEALTH_CHECK_INTERVAL_MS = 2_000;
+// PostgreSQL then releases the locks of a process whose machine or network failed without closing the connection.
+const IDLE_SESSION_TIMEOUT_MS = 60_000;
 
 /** The process's one long-lived connection, for session state (LISTEN and advisory locks). It reconnects until it is closed. */
-export function createPersistentConnection({databaseUrl, logger}) {
-    const initializers = [];
+export function createPersistentConnection({config, logger}) {
+    const initializers = [() => executeStatement(`SET idle_session_timeout = ${IDLE_SESSION_TIMEOUT_MS}`)];
     const notificationListeners = [];
     let activeClient = null;
     let isClosed = false;
@@ -32,7 +34,7 @@ export function createPersistentConnection({databaseUrl, logger}) {
     }
 
     async function connectClient() {
-        const client = new pg.Client({...createConnectionOptions(databaseUrl), query_timeout: HEALTH_CHECK_INTERVAL_MS});
+        const client = new pg.Client(createConnectionOptions(config.databaseUrl, config.databaseTimeoutMs));
 
         client.on('error', (error) => handleFailure(client, error));
         notificationListeners.forEach((listener) => client.on('notification', listener));

@@ -18,11 +18,11 @@ export function createFileStorage({config, database, livenessLocks, scheduler, g
     const listDeadOwnerIds = livenessLocks.createDeadOwnerDetector('SELECT owner_id FROM unreferenced_files');
     const getFilePath = (key) => path.join(config.mediaDirectory, key);
 
-    function deleteUnreferencedFiles(condition, values) {
+    function deleteUnreferencedFiles(clauses, values) {
         return database.runTransaction(async (transaction) => {
             const rows = await transaction.queryRows(
                 `DELETE FROM unreferenced_files
-                 WHERE key IN (SELECT key FROM unreferenced_files WHERE ${condition} LIMIT ${CLEANUP_BATCH_SIZE} FOR UPDATE SKIP LOCKED)
+                 WHERE key IN (SELECT key FROM unreferenced_files WHERE ${clauses})
                  RETURNING key`,
                 values,
             );
@@ -35,7 +35,8 @@ export function createFileStorage({config, database, livenessLocks, scheduler, g
     async function discardFiles(keys) {
         if (keys.length > 0) {
             keys.forEach((key) => keysToRetry.delete(key));
-            await deleteUnreferencedFiles('key = ANY($1)', [keys]).catch(() => keys.forEach((key) => keysToRetry.add(key)));
+            // Waits for the outcome of a transaction that retained the files and then lost its connection.
+            await deleteUnreferencedFiles('key = ANY($1) FOR UPDATE', [keys]).catch(() => keys.forEach((key) => keysToRetry.add(key)));
         }
     }
 
@@ -47,7 +48,9 @@ export function createFileStorage({config, database, livenessLocks, scheduler, g
 
     livenessLocks.acquireLock(ownerId);
     scheduler.addTask('deleteUnreferencedFiles', CLEANUP_INTERVAL_MS, async () => {
-        await deleteUnreferencedFiles('delete_after <= now() OR owner_id = ANY($1)', [await listDeadOwnerIds()]);
+        await deleteUnreferencedFiles(`delete_after <= now() OR owner_id = ANY($1) LIMIT ${CLEANUP_BATCH_SIZE} FOR UPDATE SKIP LOCKED`, [
+            await listDeadOwnerIds(),
+        ]);
         await discardFiles([...keysToRetry]);
     });
 

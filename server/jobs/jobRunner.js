@@ -84,7 +84,10 @@ export function createJobRunner({config, database, livenessLocks, logger, schedu
         addLane: ({concurrency, tasks}) => lanes.push({concurrency, tasks}),
 
         async start() {
-            pgPool = createPool(config.databaseUrl, lanes.length + SHARED_CONNECTION_COUNT);
+            pgPool = createPool(config.databaseUrl, {
+                maxConnectionCount: lanes.length + SHARED_CONNECTION_COUNT,
+                timeoutMs: config.databaseTimeoutMs,
+            });
             await startExitedLanes();
         },
 

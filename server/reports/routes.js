@@ -19,10 +19,10 @@ import {deleteExpiredPlays} from './retention.js';
 
 const sortKeySchema = z.tuple([dateSchema, idSchema, idSchema]);
 
-export async function registerReportRoutes(app, {database, clock, scheduler}) {
+export async function registerReportRoutes(app, {database, maintenanceDatabase, clock, scheduler}) {
     const recordBatch = createPlayRecorder({database, clock});
 
-    scheduler.addTask('deleteExpiredPlays', 900_000, () => deleteExpiredPlays(database, clock.now()));
+    scheduler.addTask('deleteExpiredPlays', 900_000, () => deleteExpiredPlays(maintenanceDatabase, clock.now()));
 
     app.post(
         '/player/plays',

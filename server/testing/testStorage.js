@@ -17,10 +17,12 @@ export async function createTestStorage() {
         // An empty value overrides the developer's `.env` in a child process.
         environment: {
             DATABASE_URL: testDatabase.url,
+            DATABASE_TIMEOUT_MS: '60000',
             MEDIA_DIRECTORY: mediaDirectory,
             HOST: '127.0.0.1',
             PORT: '0',
             PUBLIC_URL: '',
+            TRUSTED_PROXIES: '',
             APNS_KEY_PATH: '',
         },
 

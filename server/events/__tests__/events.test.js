@@ -34,7 +34,7 @@ test('a lost listening connection closes the sockets, so that clients fetch agai
 
     await server.database.query(
         `SELECT pg_terminate_backend(pid) FROM pg_locks
-         WHERE locktype = 'advisory' AND mode = 'ExclusiveLock' AND database = (SELECT oid FROM pg_database WHERE datname = current_database())`,
+         WHERE locktype = 'advisory' AND mode = 'ShareLock' AND database = (SELECT oid FROM pg_database WHERE datname = current_database())`,
     );
 
     assert.equal(await events.waitForClose(), 1013);

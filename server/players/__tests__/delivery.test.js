@@ -90,7 +90,7 @@ test('a change whose notification was lost arrives when the listening connection
     await rotateWithoutNotification(player.screen.id);
     await database.query(
         `SELECT pg_terminate_backend(pid) FROM pg_locks JOIN pg_stat_activity USING (pid)
-         WHERE datname = current_database() AND locktype = 'advisory' AND mode = 'ExclusiveLock'`,
+         WHERE datname = current_database() AND locktype = 'advisory' AND mode = 'ShareLock'`,
     );
 
     assertFields(await player.takeConfig(), {rotation: 90});
