@@ -27,6 +27,22 @@ export async function writeAlertsPerAccount(database, rows, statement, getValues
     }
 }
 
+export function renameScreenAlerts(transaction, {accountId, screenIds, name}) {
+    return writeAlerts(
+        transaction,
+        accountId,
+        'UPDATE alerts SET screen_name = $3, revision = revision + 1 WHERE account_id = $1 AND screen_id = ANY($2) AND screen_name <> $3',
+        [accountId, screenIds, name],
+    );
+}
+
+/** Call it before the screen is deleted. Its alerts end, and keep its name. */
+export function detachScreenAlerts(transaction, {accountId, screenId}) {
+    return writeAlerts(transaction, accountId, 'UPDATE alerts SET screen_id = NULL, revision = revision + 1 WHERE screen_id = $1', [
+        screenId,
+    ]);
+}
+
 /** An open alert stays, since it would be raised again, unless a newer player version has superseded it. */
 export async function deleteExpiredAlerts(database, now) {
     const condition = 'coalesce(resolved_at, created_at) < $1 AND (NOT is_open OR available_version <> $2)';

@@ -12,7 +12,8 @@ CREATE TABLE playlist_items (
     playlist_id uuid NOT NULL REFERENCES playlists ON DELETE CASCADE,
     position integer NOT NULL,
     id uuid NOT NULL DEFAULT gen_random_uuid(),
-    media_id uuid NOT NULL REFERENCES media,
+    -- Deferred, because the deletion of an account reaches its media before its playlists' items.
+    media_id uuid NOT NULL REFERENCES media DEFERRABLE INITIALLY DEFERRED,
     duration_sec integer NOT NULL CHECK (duration_sec >= 1),
     -- True for a video saved without a duration before its length was known.
     is_duration_pending boolean NOT NULL DEFAULT false,

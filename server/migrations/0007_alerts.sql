@@ -5,7 +5,7 @@ CREATE TABLE alerts (
     sequence_number bigint GENERATED ALWAYS AS IDENTITY,
     revision bigint NOT NULL DEFAULT 1,
     type text NOT NULL CHECK (type IN ('screen_offline', 'player_update', 'storage_low')),
-    screen_id uuid REFERENCES screens,
+    screen_id uuid REFERENCES screens ON DELETE SET NULL,
     screen_name text COLLATE natural_order,
     offline_since timestamptz,
     available_version text,
@@ -23,25 +23,6 @@ CREATE INDEX ON alerts (account_id, type) WHERE is_open AND NOT is_notified;
 CREATE INDEX ON alerts (screen_id) WHERE is_open AND type = 'player_update';
 CREATE UNIQUE INDEX ON alerts (screen_id) WHERE is_open AND type = 'screen_offline';
 CREATE UNIQUE INDEX ON alerts (account_id) WHERE is_open AND type = 'storage_low';
-
--- Applies a screen's renaming or deletion to its alerts, and sends the message of publishRecordChanges for each. NEW is null on deletion.
-CREATE FUNCTION update_screen_alerts() RETURNS trigger LANGUAGE plpgsql AS $$
-DECLARE
-    message json;
-BEGIN
-    FOR message IN
-        UPDATE alerts SET screen_id = NEW.id, screen_name = coalesce(NEW.name, OLD.name), revision = revision + 1
-        WHERE screen_id = OLD.id
-        RETURNING json_build_object('accountId', account_id, 'collection', 'alerts', 'ids', ARRAY[id])
-    LOOP
-        PERFORM pg_notify('vitrina', json_build_array('recordsChanged', message)::text);
-    END LOOP;
-
-    RETURN OLD;
-END $$;
-
-CREATE TRIGGER detach_alerts BEFORE DELETE ON screens FOR EACH ROW EXECUTE FUNCTION update_screen_alerts();
-CREATE TRIGGER rename_alerts AFTER UPDATE OF name ON screens FOR EACH ROW WHEN (OLD.name <> NEW.name) EXECUTE FUNCTION update_screen_alerts();
 
 CREATE SEQUENCE alert_read_revisions;
 

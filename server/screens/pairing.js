@@ -1,4 +1,5 @@
 import {LIMITS} from '@vitrina/contract';
+import {detachScreenAlerts} from '../alerts/alertWrites.js';
 import {publishRecordChanges} from '../database/changeBus.js';
 import {createLimitError, createNotFoundError} from '../http/apiError.js';
 import {claimRegistration} from '../players/registrations.js';
@@ -82,6 +83,7 @@ export function unpairScreen({database, files, playerHub}, {accountId, screenId}
             throw createNotFoundError('screenId', screenId);
         }
 
+        await detachScreenAlerts(transaction, {accountId, screenId});
         await transaction.query('DELETE FROM screens WHERE id = $1', [screenId]);
         await files.releaseFiles(transaction, Object.values(player));
         await publishRecordChanges(transaction, {accountId, collection: 'screens', ids: [screenId]});

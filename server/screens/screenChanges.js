@@ -1,3 +1,4 @@
+import {renameScreenAlerts} from '../alerts/alertWrites.js';
 import {publishRecordChanges} from '../database/changeBus.js';
 import {assertRecordsExist, assertScreensExist} from './references.js';
 import {updateScreenConfigs} from './screenConfigs.js';
@@ -83,6 +84,10 @@ export function updateScreens({clock, playerHub}, {accountId, screenIds, changes
         const screenConfigs = await updateChangedConfigs(transaction, {accountId, now: clock.now()}, {screenIds, changes});
 
         await assertScreensExist(transaction, {accountId, screenIds, screenConfigs});
+
+        if (changes.name) {
+            await renameScreenAlerts(transaction, {accountId, screenIds, name: changes.name});
+        }
 
         if (changes.operatingHours !== undefined) {
             await updateOperatingHours(transaction, {accountId, screenIds, operatingHours: changes.operatingHours});

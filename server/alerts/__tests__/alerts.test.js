@@ -149,10 +149,10 @@ test("an alert follows its screen's renaming, and keeps the name after unpairing
     const renamedAlert = {...alert, revision: 2, screenName: 'Bar', message: 'Bar is offline'};
 
     await takeAlertEvent(events);
-    await database.query("UPDATE screens SET name = 'Bar' WHERE id = $1", [screen.id]);
+    await operator.patch(`/screens/${screen.id}`, {name: 'Bar'});
     assert.deepEqual(await takeAlertEvent(events), renamedAlert);
 
-    await database.query('DELETE FROM screens WHERE id = $1', [screen.id]);
+    await operator.delete(`/screens/${screen.id}`);
     assert.deepEqual(await takeAlertEvent(events), {...renamedAlert, revision: 3, screenId: null});
 });
 
