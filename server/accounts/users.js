@@ -52,12 +52,10 @@ export async function replacePassword(transaction, {userId, passwordHash, curren
     await revokeUserSessions(transaction, userId, currentSessionId);
 }
 
-/** Refuses an account's last user, without whom its screens and media would be unreachable. */
+/** Resolves to the number of users that the account has left. */
 export async function deleteUser(transaction, {id, accountId}) {
-    if (!(await transaction.queryRow('SELECT FROM users WHERE account_id = $1 AND id <> $2 LIMIT 1', [accountId, id]))) {
-        throw new Error('Cannot remove the only user of an account. Run add-user first, or reset-password to revoke access.');
-    }
-
     await revokeUserSessions(transaction, id);
     await transaction.query('DELETE FROM users WHERE id = $1', [id]);
+
+    return (await transaction.queryRow('SELECT count(*) FROM users WHERE account_id = $1', [accountId])).count;
 }

@@ -1,4 +1,4 @@
-import {emailSchema, nameSchema, roleSchema} from '@vitrina/contract';
+import {emailSchema, idSchema, nameSchema, roleSchema} from '@vitrina/contract';
 import {z} from 'zod';
 import {addAccountUser, createAccount} from '../accounts/accounts.js';
 import {setStorageQuota} from '../accounts/storage.js';
@@ -15,6 +15,19 @@ async function requireUser(database, email) {
     }
 
     return user;
+}
+
+/** An account whose last user was removed has no email, so it is named by its id. */
+async function requireAccountId(database, {'account-email': email, 'account-id': accountId}) {
+    if (Boolean(email) === Boolean(accountId)) {
+        throw new Error('Exactly one of --account-email and --account-id is required');
+    }
+
+    if (accountId && !(await database.queryRow('SELECT FROM accounts WHERE id = $1', [accountId]))) {
+        throw new Error(`No account has id ${accountId}`);
+    }
+
+    return accountId ?? (await requireUser(database, email)).accountId;
 }
 
 /** Each `execute` resolves to the line that the command prints. */
@@ -34,13 +47,14 @@ export const COMMANDS = {
     },
     'add-user': {
         options: {
-            'account-email': emailSchema,
+            'account-email': emailSchema.optional(),
+            'account-id': idSchema.optional(),
             email: emailSchema,
             name: nameSchema,
             role: z.string().trim().toLowerCase().pipe(roleSchema),
         },
         async execute({database, options, readPassword}) {
-            const {accountId} = await requireUser(database, options['account-email']);
+            const accountId = await requireAccountId(database, options);
 
             await addAccountUser(database, {
                 accountId,
@@ -68,10 +82,11 @@ export const COMMANDS = {
         options: {email: emailSchema},
         async execute({database, options}) {
             const user = await requireUser(database, options.email);
+            const remainingCount = await database.runAccountTransaction(user.accountId, (transaction) => deleteUser(transaction, user));
 
-            await database.runAccountTransaction(user.accountId, (transaction) => deleteUser(transaction, user));
-
-            return `Removed ${options.email}`;
+            return remainingCount > 0
+                ? `Removed ${options.email}`
+                : `Removed ${options.email}, the account's last user. Its screens keep playing; add-user --account-id ${user.accountId} restores access.`;
         },
     },
     'set-quota': {

@@ -58,6 +58,21 @@ test("reset-password revokes the user's sessions on a running server", async () 
     assert.equal((await createSignedInClient(server.url, {email, password: 'replacement'})).session.userId, operator.session.userId);
 });
 
+test("removing an account's last user keeps its data for a later user", async () => {
+    const operator = await server.createOperator();
+    const folder = await operator.post('/folders', {name: 'Menus'});
+    const credentials = {email: 'successor@example.com', password: 'long enough'};
+    const {stdout} = await runAdminCommand(`remove-user --email ${operator.credentials.email}`);
+
+    assert.equal((await operator.request('GET', '/me')).status, 401);
+
+    await runAdminCommand(
+        `${/add-user \S+ \S+/.exec(stdout)} --email ${credentials.email} --name Ana --role operator`,
+        credentials.password,
+    );
+    assert.deepEqual(await (await createSignedInClient(server.url, credentials)).listAll('/folders'), [folder]);
+});
+
 test('each refusal names its cause', async () => {
     const {email} = (await server.createOperator()).credentials;
 
@@ -67,7 +82,7 @@ test('each refusal names its cause', async () => {
         ['create-account --email new@example.com --name Ana', 'short', /at least 8 characters/],
         [`create-account --email ${email} --name Ana`, 'long enough', /already exists/],
         [`set-quota --email ${email} --quota-bytes 5GB`, '', /whole number of bytes/],
-        [`remove-user --email ${email}`, '', /only user of an account/],
+        ['add-user --email new@example.com --name Ana --role viewer', '', /one of --account-email and --account-id/],
     ]) {
         await assert.rejects(runAdminCommand(commandLine, password), {code: 1, stderr: expectedMessage});
     }
