@@ -1,8 +1,16 @@
 import {eventAuthenticationSchema} from '@vitrina/contract';
+import {z} from 'zod';
 import {parseMessage} from '../http/sockets.js';
 import {createEventHub} from './eventHub.js';
 
 const AUTHENTICATION_TIMEOUT_MS = 15_000;
+
+// Besides the app's `{accessToken}`, other clients may send `{token}` or the bare token.
+const accessTokenSchema = z.union([
+    eventAuthenticationSchema.transform(({accessToken}) => accessToken),
+    z.object({token: z.string()}).transform(({token}) => token),
+    z.string().trim(),
+]);
 
 export async function registerEventRoutes(app, context) {
     const hub = createEventHub(context);
@@ -14,7 +22,7 @@ export async function registerEventRoutes(app, context) {
         socket.once('close', () => clearTimeout(timer));
         socket.once('message', (data) => {
             clearTimeout(timer);
-            hub.authenticateSocket(socket, parseMessage(data, eventAuthenticationSchema)?.accessToken ?? '');
+            hub.authenticateSocket(socket, parseMessage(data, accessTokenSchema).data ?? '');
         });
     });
 }

@@ -1,3 +1,4 @@
+import {IncomingMessage} from 'node:http';
 import cors from '@fastify/cors';
 import etag from '@fastify/etag';
 import helmet from '@fastify/helmet';
@@ -9,9 +10,21 @@ import {FEATURES} from '../features.js';
 import {ApiError} from './apiError.js';
 import {handleError} from './errorHandler.js';
 import {registerOpenApi} from './openApi.js';
+import {answerPings} from './sockets.js';
 
 const SOCKET_IDLE_TIMEOUT_MS = 120_000;
 const SHUTDOWN_TIMEOUT_MS = 60_000;
+
+/** Ignores an offer of any protocol but WebSocket, such as the `Upgrade: h2c` that Java's HTTP client adds to ordinary requests. */
+class WebSocketUpgradeMessage extends IncomingMessage {
+    get upgrade() {
+        return this.isUpgradeOffered && this.headers.upgrade?.toLowerCase() === 'websocket';
+    }
+
+    set upgrade(isOffered) {
+        this.isUpgradeOffered = isOffered;
+    }
+}
 
 export function createApp(config) {
     return Fastify({
@@ -19,6 +32,7 @@ export function createApp(config) {
         logger: {level: config.logLevel, serializers: {err: ({code, message, stack}) => ({code, message, stack})}},
         logController: new LogController({disableRequestLogging: true}),
         trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+        http: {IncomingMessage: WebSocketUpgradeMessage},
         bodyLimit: 1_000_000,
         connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
         return503OnClosing: false,
@@ -61,11 +75,14 @@ export function registerFeatures(app, context) {
     });
     app.register(etag);
     app.register(websocket, {
-        options: {maxPayload: 4_096, closeTimeout: 2_000},
+        options: {maxPayload: 4_096, closeTimeout: 2_000, autoPong: false},
         errorHandler: (_error, socket) => socket.terminate(),
     });
     registerOpenApi(app);
 
+    app.addHook('onReady', async () => {
+        app.websocketServer.on('connection', answerPings);
+    });
     app.addHook('preClose', async () => drainConnections(app.server));
     app.addHook('onRequest', async (request, reply) => {
         reply.header('cache-control', 'no-store');

@@ -64,5 +64,10 @@ export function handleError(error, request, reply) {
         reply.header('retry-after', details.retryAfterSec);
     }
 
+    // Fastify would close the connection, and a client that is still sending would see a reset instead of this response.
+    if (code === 'body_too_large') {
+        reply.removeHeader('connection');
+    }
+
     reply.code(statusCode).type('application/json').send({error: {code, message, details}});
 }

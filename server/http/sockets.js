@@ -9,11 +9,16 @@ export function sendText(socket, text, {isFinal = true, extraBufferedBytes = 0} 
     }
 }
 
-/** Returns the parsed message, or undefined when `data` is not JSON that matches `schema`. */
+/** Replaces the library's automatic pongs, which accumulate without limit for a peer that pings but does not read. */
+export function answerPings(socket) {
+    socket.on('ping', (data) => socket.bufferedAmount <= MAX_BUFFERED_BYTES && socket.pong(data));
+}
+
+/** Returns the result of `schema.safeParse`. A frame that is not JSON is validated as a string. */
 export function parseMessage(data, schema) {
     try {
-        return schema.parse(JSON.parse(data));
+        return schema.safeParse(JSON.parse(data));
     } catch {
-        return undefined;
+        return schema.safeParse(String(data));
     }
 }

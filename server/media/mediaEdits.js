@@ -1,3 +1,4 @@
+import {setTimeout as delay} from 'node:timers/promises';
 import {readFolder} from '../folders/folders.js';
 import {ApiError, createValidationError} from '../http/apiError.js';
 import {listPlaylistsUsingMedia} from '../playlists/mediaUsage.js';
@@ -7,6 +8,8 @@ import {applyOperationOnce} from './mediaOperations.js';
 import {deleteMediaRow, readMediaRow, updateMediaRow} from './mediaRows.js';
 
 const WEB_PAGE_FIELDS = ['url', 'hideOverlays'];
+const ROTATION_WAIT_MS = 5_000;
+const ROTATION_POLL_INTERVAL_MS = 50;
 
 /** Applies `mediaChangesSchema` fields, and resolves to the row. */
 export function updateMedia(context, scope, changes) {
@@ -30,8 +33,8 @@ export function updateMedia(context, scope, changes) {
     });
 }
 
-/** Adds `degrees` to the image's rotation, including one that is still being rendered. Resolves to the row. */
-export function rotateMedia(context, operation, degrees) {
+/** Adds `degrees` to the image's rotation, including one that is still being rendered. */
+function enqueueRotation(context, operation, degrees) {
     return applyOperationOnce(context, operation, (transaction, row) => {
         if (row.type !== 'image') {
             throw createValidationError([{field: 'id', message: `must refer to an image, got a ${row.type}`}]);
@@ -43,6 +46,19 @@ export function rotateMedia(context, operation, degrees) {
 
         return enqueueConversion(transaction, {type: 'image', rotation: ((row.pending_rotation ?? row.original_rotation) + degrees) % 360});
     });
+}
+
+/** Resolves to the row of the rotated image or, when rendering takes longer than ROTATION_WAIT_MS, to the row with `update_pending`. */
+export async function rotateMedia(context, operation, degrees) {
+    const timeoutSignal = AbortSignal.timeout(ROTATION_WAIT_MS);
+    let row = await enqueueRotation(context, operation, degrees);
+
+    while (row.update_pending && !timeoutSignal.aborted) {
+        await delay(ROTATION_POLL_INTERVAL_MS);
+        row = await readMediaRow(context.database, operation);
+    }
+
+    return row;
 }
 
 export function deleteMedia(context, scope, {force}) {

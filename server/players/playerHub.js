@@ -13,6 +13,7 @@ import {createPresenceTracker} from './presence.js';
 const IDLE_CHECK_INTERVAL_MS = 10_000;
 const HELLO_TIMEOUT_MS = 10_000;
 const IDLE_TIMEOUT_MS = 300_000;
+const POLICY_VIOLATION_CLOSE_CODE = 1008;
 
 /** Holds this process's player sockets, and delivers configs and commands to them. */
 export function createPlayerHub(context) {
@@ -70,18 +71,21 @@ export function createPlayerHub(context) {
 
     return {
         flushReports: presence.flushReports,
+        waitForStatusChanges: presence.waitForStatusChanges,
 
-        /** Ignores invalid messages, so that a newer player can send types that this server does not know. */
+        /** Ignores invalid messages after the hello, so that a newer player can send types that this server does not know. */
         acceptSocket(socket, tcpSocket) {
             const connection = new PlayerConnection(socket, tcpSocket);
 
             registry.connections.add(connection);
             socket.on('close', () => registry.removeConnection(connection));
             socket.on('message', (data) => {
-                const message = parseMessage(data, playerMessageSchema);
+                const {data: message, error} = parseMessage(data, playerMessageSchema);
 
                 if (message) {
                     handleMessage(connection, message);
+                } else if (!connection.tokenHash) {
+                    socket.close(POLICY_VIOLATION_CLOSE_CODE, `hello has an invalid ${error.issues[0].path[0] ?? 'format'}`);
                 }
             });
         },

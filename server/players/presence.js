@@ -55,6 +55,7 @@ function updatePlayers(database, statement, values) {
 /** Stores what this process's players report, one statement per batch, and publishes each change of status. */
 export function createPresenceTracker({clock, database, logger, scheduler}) {
     let reportsByTokenHash = new Map();
+    let lastStatusFlush = Promise.resolve();
 
     const flushReports = createSerialTask(async () => {
         const reports = [...reportsByTokenHash.values()];
@@ -82,6 +83,9 @@ export function createPresenceTracker({clock, database, logger, scheduler}) {
     return {
         flushReports,
 
+        /** Resolves once the reports of players that have just connected or returned are stored. */
+        waitForStatusChanges: () => lastStatusFlush,
+
         /** Queues what `connection` has received, once it has a config. Only a heartbeat that changes no status waits for the periodic flush. */
         reportConnection(connection) {
             const {tokenHash, seenAtMs, reportedAtMs, unreportedFields, sentConfigVersion} = connection;
@@ -98,7 +102,9 @@ export function createPresenceTracker({clock, database, logger, scheduler}) {
             connection.reportedAtMs = seenAtMs;
             connection.unreportedFields = null;
 
-            if (unreportedFields || seenAtMs - reportedAtMs > URGENT_SILENCE_MS) {
+            if (seenAtMs - reportedAtMs > URGENT_SILENCE_MS) {
+                lastStatusFlush = flushReports();
+            } else if (unreportedFields) {
                 flushReports();
             }
         },

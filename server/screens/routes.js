@@ -29,6 +29,8 @@ export async function registerScreenRoutes(app, context) {
     const limitPairingAttempt = createPairingLimiter(context.database);
 
     context.recordSources.set('screens', {readRecords: (scope) => readScreens(context, scope)});
+    // A screen whose player has had this process's reply must already be online, and accept commands.
+    app.addHook('preHandler', async () => context.playerHub.waitForStatusChanges());
 
     app.get(
         '/screens',
