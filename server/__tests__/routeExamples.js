@@ -1,0 +1,202 @@
+// A valid request for every route of the server. The access and bad-input tests derive their requests from these.
+
+import {randomUUID} from 'node:crypto';
+import {setStorageQuota} from '../accounts/storage.js';
+import {createTestImage, createUploadForm, uploadTestFile} from '../testing/testMedia.js';
+import {registerTestPlayer} from '../testing/testPlayer.js';
+import {insertScreen} from '../testing/testRecords.js';
+import {startTestServer} from '../testing/testServer.js';
+
+const JPEG = await createTestImage({format: 'jpeg'});
+const PAGE_URL = 'https://127.0.0.1/menu';
+const PAGE_QUERY = {limit: 5, cursor: ''};
+const SCHEDULE = {startDate: '2025-01-01', endDate: '2025-12-31', days: [1], startTime: '08:00', endTime: '20:00'};
+const PAGE_PATHS = ['/', '/signup', '/signup/complete', '/player', '/player/', '/Player', '/Player/', '/PLAYER', '/PLAYER/'];
+
+/** Starts a server without Chromium, so that no generated URL is ever opened. `routesByName` is its route table, by "METHOD /url". */
+export async function startRouteServer() {
+    const server = await startTestServer({CHROMIUM_PATH: '/missing/chromium', SIGNUP_ENABLED: 'true'});
+    const entries = server.routes.flatMap((route) => [route.method].flat().map((method) => [`${method} ${route.url}`, route]));
+
+    // Fastify derives each HEAD route from a GET route.
+    return Object.assign(server, {routesByName: new Map(entries.filter(([name]) => !name.startsWith('HEAD ')))});
+}
+
+/** Resolves to a new account with one record of each kind. */
+export async function createAccountFixture(server) {
+    const {database} = server;
+    // The upload fills the quota, which raises an alert.
+    const operator = await server.createOperator({quotaBytes: JPEG.length});
+    const {accountId} = operator;
+    const image = await uploadTestFile(operator, JPEG);
+    const screen = await insertScreen(database, operator);
+    const ids = {
+        imageId: image.id,
+        screenId: screen.id,
+        installationId: randomUUID(),
+        alertId: (await operator.listAll('/alerts'))[0].id,
+        folderId: (await operator.post('/folders', {name: 'Menus'})).id,
+        parentId: (await operator.post('/folders', {name: 'Archive'})).id,
+        webPageId: (await operator.post('/media', {type: 'webpage', name: 'Menu', url: PAGE_URL})).id,
+        playlistId: (await operator.post('/playlists', {name: 'Lunch', items: [{mediaId: image.id}]})).id,
+    };
+    const plays = [{mediaId: image.id, startedAt: server.clock.now().toISOString(), durationMs: 1_000}];
+
+    await operator.put(`/push/devices/${ids.installationId}`, {platform: 'android', token: randomUUID()});
+    await screen.player.post('/player/plays', {batchId: 'first', plays});
+    await database.runAccountTransaction(accountId, (transaction) =>
+        setStorageQuota(transaction, {accountId, quotaBytes: 1_000_000, now: server.clock.now()}),
+    );
+
+    return {operator, ids, image, plays, player: screen.player, pairingCode: (await registerTestPlayer(server.url)).pairingCode};
+}
+
+/**
+ * Returns the requests of each route, grouped by who may send them: anyone, a paired player, any user, or only an operator. A request has
+ * `params`, `query`, and one of `body` (JSON), `form` (URL-encoded), `upload` (the fields beside a file) and `jpeg`.
+ */
+function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}) {
+    const {imageId: mediaId, screenId, installationId, alertId, folderId, parentId, webPageId, playlistId} = ids;
+    const {credentials} = operator;
+    const {refreshToken} = operator.session;
+    const name = 'Menu';
+    const screenIds = [screenId];
+    const date = plays[0].startedAt.slice(0, 10);
+    const reportQuery = {from: date, to: date, screenId, mediaId};
+    const playlist = {name, items: [{mediaId, durationSec: 5}], schedule: SCHEDULE, screenIds, keepExisting: true};
+    const screenChanges = {
+        name,
+        playlistId,
+        rotation: 90,
+        resizeMode: 'fill',
+        soundEnabled: true,
+        timeZone: 'Europe/Bucharest',
+        additionalPlaylistIds: [playlistId],
+        contentOverride: {mediaId, expiresAt: '2999-01-01T00:00:00Z'},
+        operatingHours: SCHEDULE,
+    };
+
+    return {
+        public: {
+            ...Object.fromEntries(PAGE_PATHS.map((path) => [`GET ${path}`, {}])),
+            'GET /health': {},
+            'GET /openapi.json': {},
+            'GET /files/:name': {params: {name: image.url.split('/').at(-1)}},
+            'GET /player/service-worker.js': {},
+            'GET /player/assets/:name': {params: {name: 'missing.js'}, expectedStatus: 404},
+            'GET /signup/fonts/:name': {params: {name: 'Manrope-Bold.ttf'}},
+            // Both sockets authenticate by their first message.
+            'GET /events': {expectedStatus: 404},
+            'GET /player/socket': {expectedStatus: 404},
+            'OPTIONS *': {headers: {origin: 'http://localhost', 'access-control-request-method': 'GET'}},
+            'POST /signup': {form: {displayName: name, email: `new-${credentials.email}`, password: credentials.password}},
+            'POST /auth/login': {body: credentials},
+            'POST /auth/refresh': {body: {refreshToken}},
+            'POST /auth/logout': {body: {refreshToken}},
+            'POST /player/register': {body: {playerVersion: '1.0.0', resolution: '1920x1080'}},
+        },
+        player: {
+            'POST /player/plays': {body: {batchId: 'second', plays}, ignoresUnknownIds: true},
+            'POST /player/screenshot': {jpeg: JPEG, headers: {'content-type': 'image/jpeg'}},
+        },
+        user: {
+            'GET /me': {},
+            'PATCH /me': {body: {displayName: name, locale: 'hu'}},
+            'POST /me/password': {body: {currentPassword: credentials.password, newPassword: credentials.password}},
+            'GET /me/notification-prefs': {},
+            'PUT /me/notification-prefs': {body: {offline: true, playerUpdate: false, storageLow: true}},
+            'PUT /push/devices/:installationId': {params: {installationId: randomUUID()}, body: {platform: 'ios', token: randomUUID()}},
+            'DELETE /push/devices/:installationId': {params: {installationId}},
+            'GET /push/devices/:installationId/notifications': {params: {installationId}, query: {after: randomUUID()}},
+            'GET /dashboard': {},
+            'GET /alerts': {query: PAGE_QUERY},
+            'PATCH /alerts/:id': {params: {id: alertId}, body: {read: true}},
+            'POST /alerts/read-all': {},
+            'GET /screens': {query: PAGE_QUERY},
+            'GET /screens/:id': {params: {id: screenId}},
+            'GET /folders': {query: PAGE_QUERY},
+            'GET /media': [{query: PAGE_QUERY}, {query: {folderId, type: 'image'}}],
+            'GET /media/:id': {params: {id: mediaId}},
+            'GET /playlists': {query: PAGE_QUERY},
+            'GET /playlists/:id': {params: {id: playlistId}},
+            'GET /reports/plays': [{query: reportQuery}, {query: {from: date, to: date, ...PAGE_QUERY}}],
+            ...Object.fromEntries(
+                ['summary', 'row-counts', 'plays.csv'].map((path) => [
+                    `GET /reports/${path}`,
+                    [{query: reportQuery}, {query: {from: date, to: date}}],
+                ]),
+            ),
+        },
+        operator: {
+            'PATCH /screens': {body: {screenIds, changes: screenChanges}},
+            'POST /screens/pair': [
+                {body: {code, name, playlistId, timeZone: 'UTC'}},
+                // The first request has used up the code.
+                {body: {code, screenId}, expectedStatus: 400},
+            ],
+            'POST /screens/restart': {body: {screenIds}},
+            'PATCH /screens/:id': {params: {id: screenId}, body: screenChanges},
+            'DELETE /screens/:id': {params: {id: screenId}},
+            'POST /screens/:id/restart': {params: {id: screenId}},
+            'POST /screens/:id/identify': {params: {id: screenId}},
+            'POST /screens/:id/screenshot': {params: {id: screenId}},
+            'POST /folders': {body: {name, parentId}},
+            'PATCH /folders/:id': {params: {id: folderId}, body: {name, parentId}},
+            'DELETE /folders/:id': {params: {id: folderId}},
+            'POST /media': [{body: {type: 'webpage', url: PAGE_URL, name, folderId, hideOverlays: true}}, {upload: {name, folderId}}],
+            'PATCH /media/:id': {params: {id: webPageId}, body: {url: PAGE_URL, name, folderId, hideOverlays: true}},
+            'PUT /media/:id/file': {params: {id: mediaId}, upload: {}},
+            'POST /media/:id/rotate': {params: {id: mediaId}, body: {degrees: 90}},
+            'POST /media/:id/retry': {params: {id: webPageId}},
+            'DELETE /media/:id': {params: {id: mediaId}, query: {force: true}},
+            'POST /playlists': {body: playlist},
+            'PATCH /playlists/:id': [
+                {params: {id: playlistId}, body: playlist},
+                {params: {id: playlistId}, body: {updatedAt: '2020-01-01T00:00:00Z'}, expectedStatus: 409},
+            ],
+            'DELETE /playlists/:id': {params: {id: playlistId}},
+        },
+    };
+}
+
+/** Returns a Map from each route's name to `{access, client, requests}`, where `client` may send the requests. */
+export function createRouteExamples(fixture) {
+    return new Map(
+        Object.entries(createRequestsByAccess(fixture)).flatMap(([access, requestsByRouteName]) =>
+            Object.entries(requestsByRouteName).map(([routeName, requests]) => [
+                routeName,
+                {
+                    access,
+                    client: access === 'player' ? fixture.player : fixture.operator,
+                    requests: [requests].flat().map((request) => ({routeName, ...request})),
+                },
+            ]),
+        ),
+    );
+}
+
+export function sendRequest(client, {routeName, params, query, headers, body, form, upload, jpeg}) {
+    const [method, url] = routeName.split(' ');
+    const path = url.replace(/:(\w+)/, (_, name) => encodeURIComponent(params[name].toWellFormed()));
+    const payload = (form && new URLSearchParams(form)) ?? (upload && createUploadForm(JPEG, upload)) ?? jpeg ?? body;
+
+    return client.request(method, `${path}?${new URLSearchParams(query)}`, payload, {headers});
+}
+
+/** Returns `{path, value}` for every field of a request, at every depth. `path` starts with the request's part, such as "body". */
+export function listFields({params, query, body, form, upload}) {
+    const listDescendants = (value, path) =>
+        Object.entries(typeof value === 'object' ? value : {}).flatMap(([key, child]) => [
+            {path: [...path, key], value: child},
+            ...listDescendants(child, [...path, key]),
+        ]);
+
+    return listDescendants({params, query, body, form, upload}, []).filter(({path}) => path.length > 1);
+}
+
+/** Returns a copy of `target` that has `value` at the path. */
+export function replaceField(target, [key, ...remainingPath], value) {
+    return Object.assign(Array.isArray(target) ? [] : {}, target, {
+        [key]: remainingPath.length > 0 ? replaceField(target[key], remainingPath, value) : value,
+    });
+}
