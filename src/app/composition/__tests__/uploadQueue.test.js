@@ -374,6 +374,8 @@ describe('durability', () => {
             }
 
             for (let waitCount = 0; waitCount < 100 && listStatuses(app).some((status) => status !== 'processing'); waitCount += 1) {
+                // Resumes an upload that has reached the retry limit.
+                [false, true].forEach(app.device.setForeground);
                 await advanceTime(5_000);
             }
 
