@@ -8,7 +8,7 @@ import {validatorCompiler} from 'fastify-type-provider-zod';
 import {registerAccessControl} from '../auth/accessControl.js';
 import {FEATURES} from '../features.js';
 import {ApiError} from './apiError.js';
-import {handleError} from './errorHandler.js';
+import {handleError, handleParserError} from './errorHandler.js';
 import {registerOpenApi} from './openApi.js';
 import {answerPings} from './sockets.js';
 
@@ -28,8 +28,13 @@ class WebSocketUpgradeMessage extends IncomingMessage {
 
 export function createApp(config) {
     return Fastify({
-        // Only these fields of an error are logged: others, such as a PostgreSQL error's detail, can hold stored values.
-        logger: {level: config.logLevel, serializers: {err: ({code, message, stack}) => ({code, message, stack})}},
+        logger: {
+            level: config.logLevel,
+            // Libraries log a request's URL, in which a client may have put a token.
+            redact: ['path', 'req.url'],
+            // Only these fields of an error are logged: others, such as a PostgreSQL error's detail, can hold stored values.
+            serializers: {err: ({code, message, stack}) => ({code, message, stack})},
+        },
         logController: new LogController({disableRequestLogging: true}),
         trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
         http: {IncomingMessage: WebSocketUpgradeMessage},
@@ -37,6 +42,7 @@ export function createApp(config) {
         connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
         return503OnClosing: false,
         frameworkErrors: handleError,
+        clientErrorHandler: handleParserError,
     });
 }
 

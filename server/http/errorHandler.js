@@ -53,6 +53,19 @@ function convertError(error, request) {
     return new ApiError('internal_error', 'Internal server error', undefined, {cause: error});
 }
 
+/** Answers a request that Node's HTTP parser refused, such as one whose URL or headers are too long. */
+export function handleParserError(error, socket) {
+    const body = JSON.stringify({error: {code: 'validation_failed', message: `The request is not valid HTTP: ${error.message}`}});
+
+    if (socket.writable) {
+        socket.write(
+            `HTTP/1.1 400 Bad Request\r\nConnection: close\r\nContent-Type: application/json\r\nContent-Length: ${body.length}\r\n\r\n${body}`,
+        );
+    }
+
+    socket.destroy();
+}
+
 export function handleError(error, request, reply) {
     const {statusCode, code, message, details, cause} = convertError(error, request);
 

@@ -1,6 +1,6 @@
 import {createWriteStream} from 'node:fs';
 import {pipeline} from 'node:stream/promises';
-import {idSchema, LIMITS, nameSchema, truncateText} from '@vitrina/contract';
+import {composeText, idSchema, LIMITS, nameSchema, truncateText} from '@vitrina/contract';
 import {fileTypeFromBuffer} from 'file-type';
 import {z} from 'zod';
 import {syncWhileWriting} from '../../files/syncWhileWriting.js';
@@ -23,7 +23,7 @@ export const MULTIPART_OPTIONS = {
 const fieldsSchema = z.object({
     name: z
         .string()
-        .transform((name) => truncateText(name.normalize('NFC'), LIMITS.nameLength))
+        .transform((name) => truncateText(composeText(name), LIMITS.nameLength))
         .pipe(nameSchema)
         .optional(),
     folderId: idSchema.optional(),
