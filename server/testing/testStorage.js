@@ -2,7 +2,8 @@ import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import {createDatabase} from '../database/database.js';
-import {createTestDatabase} from './testDatabase.js';
+import {createTestDatabase, queryMaintenanceDatabase} from './testDatabase.js';
+import {waitUntil} from './waitUntil.js';
 
 /** Creates a database and a media directory, with the `environment` of a server that uses them on a free port. */
 export async function createTestStorage() {
@@ -10,9 +11,18 @@ export async function createTestStorage() {
     const mediaDirectory = await fs.mkdtemp(path.join(os.tmpdir(), 'vitrina-media-'));
     const database = createDatabase(testDatabase.url);
 
+    /** Resolves to the sorted keys of the files on disk. */
+    async function listFileKeys() {
+        const entries = await fs.readdir(mediaDirectory, {recursive: true, withFileTypes: true});
+
+        return entries
+            .filter((entry) => entry.isFile())
+            .map((entry) => path.relative(mediaDirectory, path.join(entry.parentPath, entry.name)))
+            .sort();
+    }
+
     return {
         database,
-        databaseName: testDatabase.name,
         mediaDirectory,
         // An empty value overrides the developer's `.env` in a child process.
         environment: {
@@ -26,14 +36,31 @@ export async function createTestStorage() {
             APNS_KEY_PATH: '',
         },
 
-        /** Resolves to the sorted keys of the files on disk. */
-        async listFileKeys() {
-            const entries = await fs.readdir(mediaDirectory, {recursive: true, withFileTypes: true});
+        listFileKeys,
 
-            return entries
-                .filter((entry) => entry.isFile())
-                .map((entry) => path.relative(mediaDirectory, path.join(entry.parentPath, entry.name)))
-                .sort();
+        /** Waits until the media directory holds exactly the files that items refer to, and those whose delayed deletion is scheduled. */
+        waitUntilFilesMatchRows: () =>
+            waitUntil(async () => {
+                const rows = await database.queryRows(
+                    `SELECT key FROM media, unnest(ARRAY[original_key, rendition_key, thumbnail_key]) AS key WHERE key IS NOT NULL
+                     UNION SELECT key FROM unreferenced_files WHERE owner_id IS NULL`,
+                );
+
+                return String(rows.map(({key}) => key).sort()) === String(await listFileKeys());
+            }),
+
+        /** Terminates every connection to this database, and refuses new ones until `operation` has ended. */
+        async runDuringOutage(operation) {
+            await queryMaintenanceDatabase(`ALTER DATABASE ${testDatabase.name} ALLOW_CONNECTIONS false`);
+            await waitUntil(async () => {
+                const terminatedRows = await queryMaintenanceDatabase(
+                    "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND backend_type = 'client backend'",
+                    [testDatabase.name],
+                );
+
+                return terminatedRows.length === 0;
+            });
+            await operation().finally(() => queryMaintenanceDatabase(`ALTER DATABASE ${testDatabase.name} ALLOW_CONNECTIONS true`));
         },
 
         async destroy() {

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {createAlertScenario} from '../../testing/alertScenario.js';
-import {queryMaintenanceDatabase} from '../../testing/testDatabase.js';
 import {startTestServer} from '../../testing/testServer.js';
 
 const DOWNTIME_MS = 600_000;
@@ -32,14 +31,10 @@ test('after 10 minutes without the database, only a screen that stays away alert
     assertOnlyAbsentScreenAlerts('2025-06-03T09:00:00Z', async () => {
         const reconnection = new Promise((resolve) => server.context.bus.subscribe('reconnected', resolve));
 
-        await queryMaintenanceDatabase(`ALTER DATABASE ${storage.databaseName} ALLOW_CONNECTIONS false`);
-        await queryMaintenanceDatabase(
-            "SELECT pg_terminate_backend(pid, 60000) FROM pg_stat_activity WHERE datname = $1 AND backend_type = 'client backend'",
-            [storage.databaseName],
-        );
-        await assert.rejects(server.context.scheduler.runTask('checkAlerts'), {code: 'service_unavailable'});
-        clock.advanceTime(DOWNTIME_MS);
-        await queryMaintenanceDatabase(`ALTER DATABASE ${storage.databaseName} ALLOW_CONNECTIONS true`);
+        await storage.runDuringOutage(async () => {
+            await assert.rejects(server.context.scheduler.runTask('checkAlerts'), {code: 'service_unavailable'});
+            clock.advanceTime(DOWNTIME_MS);
+        });
         await reconnection;
     }));
 

@@ -122,6 +122,17 @@ test('a password change keeps the calling session and revokes the others', async
     assert.equal((await requestLogin({...viewer.credentials, password: newPassword.normalize('NFD')})).status, 200);
 });
 
+test('/events also accepts the token in the field token, or bare', async () => {
+    const {token} = await server.createOperator();
+
+    for (const text of [JSON.stringify({type: 'auth', token}), JSON.stringify(token), token]) {
+        const events = await openSocket(server.url, '/events');
+
+        events.socket.send(text);
+        assert.deepEqual(await events.takeMessage(Boolean), {type: 'ready'});
+    }
+});
+
 test('/events closes on a first message without a valid token', async () => {
     for (const message of [{accessToken: 'unknown'}, {}, null]) {
         const events = await openSocket(server.url, '/events');

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import sharp from 'sharp';
+import {assertFields} from '../../testing/assertFields.js';
 import {createUploadForm, waitUntilProcessed} from '../../testing/testMedia.js';
-import {waitUntil} from '../../testing/waitUntil.js';
 
 const QUADRANT_CENTERS = [
     {x: 0.25, y: 0.25},
@@ -9,11 +9,6 @@ const QUADRANT_CENTERS = [
     {x: 0.75, y: 0.75},
     {x: 0.25, y: 0.75},
 ];
-
-/** Compares only the fields that `expected` has. */
-export function assertFields(actual, expected) {
-    assert.deepEqual(Object.fromEntries(Object.keys(expected).map((field) => [field, actual[field]])), expected);
-}
 
 /** `x` and `y` are fractions of the size. Ignores any colour profile, as a TV's browser may. */
 export async function assertColor(image, expectedColor, {x = 0.5, y = 0.5, tolerance = 10} = {}) {
@@ -43,16 +38,4 @@ export async function assertConversionFails(client, bytes, expectedCode) {
 
     assertFields(item, {status: 'failed', failureCode: expectedCode, sizeBytes: 0, url: null});
     assert.equal(await readStorageUsed(client), initialUsedBytes);
-}
-
-/** Waits until the media directory holds exactly the files that items refer to, and those whose delayed deletion is scheduled. */
-export function waitUntilFilesMatchRows(storage) {
-    return waitUntil(async () => {
-        const rows = await storage.database.queryRows(
-            `SELECT key FROM media, unnest(ARRAY[original_key, rendition_key, thumbnail_key]) AS key WHERE key IS NOT NULL
-             UNION SELECT key FROM unreferenced_files WHERE owner_id IS NULL`,
-        );
-
-        return String(rows.map(({key}) => key).sort()) === String(await storage.listFileKeys());
-    });
 }

@@ -4,8 +4,8 @@ import os from 'node:os';
 import path from 'node:path';
 import {after, afterEach, test} from 'node:test';
 import {assertApiError} from '../../testing/apiClient.js';
+import {assertFields} from '../../testing/assertFields.js';
 import {startServerProcess} from '../../testing/serverProcess.js';
-import {queryMaintenanceDatabase} from '../../testing/testDatabase.js';
 import {
     createTestImage,
     createTestVideo,
@@ -17,7 +17,7 @@ import {
 } from '../../testing/testMedia.js';
 import {createTestStorage} from '../../testing/testStorage.js';
 import {waitUntil} from '../../testing/waitUntil.js';
-import {assertConversionFails, assertFields, readStorageUsed, waitUntilFilesMatchRows} from './assertions.js';
+import {assertConversionFails, readStorageUsed} from './assertions.js';
 import {createBlockingFfmpeg} from './blockingFfmpeg.js';
 
 const storage = await createTestStorage();
@@ -33,7 +33,7 @@ afterEach(async () => {
         await readStorageUsed(client),
         items.reduce((totalBytes, item) => totalBytes + item.sizeBytes, 0),
     );
-    await waitUntilFilesMatchRows(storage);
+    await storage.waitUntilFilesMatchRows();
 });
 after(async () => {
     await server.stop();
@@ -105,11 +105,10 @@ for (const [signalName, isLastAttempt, expectedFields] of [
 test('a transcode that dies during a database outage runs again afterwards', VIDEO_TEST_OPTIONS, async () => {
     const {item, transcode} = await startBlockedTranscode();
 
-    await queryMaintenanceDatabase(`ALTER DATABASE ${storage.databaseName} ALLOW_CONNECTIONS false`);
-    await queryMaintenanceDatabase('SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1', [storage.databaseName]);
-    process.kill(transcode.pid);
-    await waitUntil(() => server.getOutput().includes('Failed task'));
-    await queryMaintenanceDatabase(`ALTER DATABASE ${storage.databaseName} ALLOW_CONNECTIONS true`);
+    await storage.runDuringOutage(async () => {
+        process.kill(transcode.pid);
+        await waitUntil(() => server.getOutput().includes('Failed task'));
+    });
 
     await waitUntil(async () => (await client.request('GET', `/media/${item.id}`)).body.status === 'ready');
 });

@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {crc32} from 'node:zlib';
 import sharp from 'sharp';
+import {assertFields} from '../../testing/assertFields.js';
 import {createTestImage, uploadTestFile, VIDEO_TEST_OPTIONS, waitUntilProcessed} from '../../testing/testMedia.js';
 import {startTestServer} from '../../testing/testServer.js';
-import {assertColor, assertConversionFails, assertFields, assertQuadrantColors} from './assertions.js';
+import {assertColor, assertConversionFails, assertQuadrantColors} from './assertions.js';
 import {
     BLUE,
     createHeic,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, afterEach, test} from 'node:test';
 import {assertApiError} from '../../testing/apiClient.js';
+import {assertFields} from '../../testing/assertFields.js';
 import {openEventSocket} from '../../testing/socketClient.js';
 import {
     createTestImage,
@@ -14,7 +15,7 @@ import {
 } from '../../testing/testMedia.js';
 import {pairTestPlayer} from '../../testing/testPlayer.js';
 import {startTestServer} from '../../testing/testServer.js';
-import {assertColor, assertFields, assertQuadrantColors, readStorageUsed, waitUntilFilesMatchRows} from './assertions.js';
+import {assertColor, assertQuadrantColors, readStorageUsed} from './assertions.js';
 import {BLUE, createPaddedJpeg, rotateQuadrantColors} from './fixtures.js';
 
 const JPEG = await createPaddedJpeg(2_000);
@@ -24,7 +25,7 @@ const RETRY_OPTIONS = {headers: {'idempotency-key': 'operation'}};
 const server = await startTestServer();
 const operator = await server.createOperator();
 
-afterEach(() => waitUntilFilesMatchRows(server.storage));
+afterEach(() => server.storage.waitUntilFilesMatchRows());
 after(() => server.stop());
 
 const putFile = (client, {id}, bytes, options) => client.request('PUT', `/media/${id}/file`, createUploadForm(bytes), options);

@@ -3,20 +3,21 @@ import {after, afterEach, test} from 'node:test';
 import {LIMITS} from '@vitrina/contract';
 import fc from 'fast-check';
 import {assertApiError} from '../../testing/apiClient.js';
+import {assertFields} from '../../testing/assertFields.js';
+import {startRawUpload} from '../../testing/rawUpload.js';
 import {openEventSocket} from '../../testing/socketClient.js';
 import {createUploadForm, uploadTestFile, waitUntilProcessed} from '../../testing/testMedia.js';
 import {startTestServer} from '../../testing/testServer.js';
 import {waitUntil} from '../../testing/waitUntil.js';
-import {assertFields, readStorageUsed, waitUntilFilesMatchRows} from './assertions.js';
+import {readStorageUsed} from './assertions.js';
 import {createPaddedJpeg} from './fixtures.js';
-import {startRawUpload} from './rawUpload.js';
 
 const JPEG = await createPaddedJpeg(2_000);
 
 const server = await startTestServer();
 const operator = await server.createOperator();
 
-afterEach(() => waitUntilFilesMatchRows(server.storage));
+afterEach(() => server.storage.waitUntilFilesMatchRows());
 after(() => server.stop());
 
 const postFile = (client, bytes, {headers, ...formOptions} = {}) =>
@@ -196,7 +197,7 @@ test('an aborted upload leaves nothing, and its retry makes one item', async () 
     const client = await server.createOperator();
 
     (await startPartialUpload(client, {idempotencyKey: 'photo'})).abort();
-    await waitUntilFilesMatchRows(server.storage);
+    await server.storage.waitUntilFilesMatchRows();
     assert.deepEqual([await client.listAll('/media'), await readStorageUsed(client)], [[], 0]);
 
     const {body: item} = await postFile(client, JPEG, {headers: {'idempotency-key': 'photo'}});

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import {after, test} from 'node:test';
+import {assertFields} from '../../testing/assertFields.js';
 import {createTestVideo, runCommand, runWithTemporaryPath, uploadTestFile, VIDEO_TEST_OPTIONS} from '../../testing/testMedia.js';
 import {startTestServer} from '../../testing/testServer.js';
-import {assertColor, assertConversionFails, assertFields, assertQuadrantColors, waitUntilFilesMatchRows} from './assertions.js';
+import {assertColor, assertConversionFails, assertQuadrantColors} from './assertions.js';
 import {
     DISPLAY_P3_HEX_COLOR,
     findBox,
@@ -164,7 +165,7 @@ for (const [name, format, outputOptions] of [
         const original = await createTestVideo({format, outputOptions: {vf: 'noise=alls=60:allf=t', ...outputOptions}});
 
         await assertConversionFails(client, truncateToHalf(original), 'file_corrupt');
-        await waitUntilFilesMatchRows(server.storage);
+        await server.storage.waitUntilFilesMatchRows();
     });
 }
 

@@ -1,7 +1,7 @@
 import {once} from 'node:events';
 import net from 'node:net';
 import {promisify} from 'node:util';
-import {waitUntil} from '../../testing/waitUntil.js';
+import {waitUntil} from './waitUntil.js';
 
 const PREAMBLE = '--boundary\r\nContent-Disposition: form-data; name="file"; filename="upload"\r\n\r\n';
 const CLOSING_DELIMITER = '\r\n--boundary--\r\n';

@@ -1,0 +1,49 @@
+// The limits on files, records per account, folder depth, playlist items and report ranges are tested with their features.
+
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import {assertApiError} from '../testing/apiClient.js';
+import {createTestPlaylists, insertScreens} from '../testing/testScreens.js';
+import {createAccountFixture, createRouteExamples, listFields, replaceField, sendRequest, startRouteServer} from './routeExamples.js';
+
+const server = await startRouteServer();
+const fixture = await createAccountFixture(server);
+const {operator} = fixture;
+const playlistIds = await createTestPlaylists(server.database, operator, 11);
+
+after(() => server.stop());
+
+for (const {fieldName, limit, createValue} of [
+    {fieldName: 'name', limit: 120, createValue: (length) => ` ${'😀'.repeat(length)} `},
+    {fieldName: 'displayName', limit: 120, createValue: (length) => 'o\u030b'.repeat(length)},
+    {fieldName: 'url', limit: 2_048, createValue: (length) => 'https://127.0.0.1/'.padEnd(length, 'a')},
+    {fieldName: 'limit', limit: 1_000, createValue: String},
+    {fieldName: 'plays', limit: 1_000, createValue: (count) => Array(count).fill(fixture.plays[0])},
+    {fieldName: 'additionalPlaylistIds', limit: 10, createValue: (count) => playlistIds.slice(0, count)},
+    {fieldName: 'newPassword', limit: 1_024, createValue: (length) => 'a'.repeat(length)},
+]) {
+    test(`every route accepts ${fieldName} at ${limit}, and refuses it above with the limit`, async () => {
+        const targets = [...createRouteExamples(fixture).values()]
+            .flatMap(({client, requests}) => requests.flatMap((request) => listFields(request).map(({path}) => ({client, request, path}))))
+            .filter(({path}) => ['body', 'query'].includes(path[0]) && path.at(-1) === fieldName);
+
+        assert.ok(targets.length > 0);
+
+        for (const {client, request, path} of targets) {
+            const refusal = await sendRequest(client, replaceField(request, path, createValue(limit + 1)));
+            const {status} = await sendRequest(client, replaceField(request, path, createValue(limit)));
+
+            assertApiError(refusal, 400, 'validation_failed');
+            assert.match(refusal.body.error.message, new RegExp(`${fieldName}: .*\\b${limit}\\b`));
+            assert.ok(status < 300, `${request.routeName} returned ${status}`);
+        }
+    });
+}
+
+test('a page has 200 items by default, and one request can name all 10,000 screens', async () => {
+    const screenIds = [fixture.ids.screenId, ...(await insertScreens(server.database, {accountId: operator.accountId, count: 9_999}))];
+
+    assert.equal((await operator.get('/screens')).items.length, 200);
+    assert.equal((await operator.patch('/screens', {screenIds, changes: {rotation: 180}})).items.length, 10_000);
+    assert.equal((await operator.patch(`/playlists/${playlistIds[10]}`, {screenIds})).screenIds.length, 10_000);
+});
