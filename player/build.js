@@ -63,7 +63,6 @@ await mkdir(assetDirectory, {recursive: true});
 await Promise.all(assets.map((asset) => writeOutputFile(asset.path, asset.contents)));
 await writeOutputFile('index.html', html);
 await writeOutputFile('service-worker.js', serviceWorker.contents);
-await writeOutputFile('version.json', JSON.stringify({version}));
 
 const staleNames = (await readdir(assetDirectory)).filter((name) => !assetNames.includes(name));
 

@@ -10,7 +10,7 @@ import {createPlayback} from './playback/playback.js';
 import {loadPlayLog} from './reporting/playLog.js';
 import {createScreenshotReporter} from './reporting/screenshotReporter.js';
 import {createStatusReporter} from './reporting/statusReporter.js';
-import {createIcon} from './views/elements.js';
+import {createIcon, setPageTitle} from './views/elements.js';
 import {createIdentifyView} from './views/identifyView.js';
 import {hidePairingView, showPairingView} from './views/pairingView.js';
 
@@ -51,6 +51,7 @@ async function startPlayer() {
     const commandHandlers = {
         restart: () => playLog.saveProgress().then(() => location.reload()),
         identify: identifyView.show,
+        'stop-identify': identifyView.hide,
         screenshot: requestScreenshot,
     };
 
@@ -61,6 +62,7 @@ async function startPlayer() {
 
         if (config) {
             document.documentElement.lang = config.locale;
+            setPageTitle(config.name);
             hidePairingView();
         } else {
             playLog.clear();

@@ -156,6 +156,10 @@ svg {
     font-size: calc(7vmin * var(--name-scale));
 }
 
+#pairing {
+    cursor: default;
+}
+
 #pairing-code {
     margin: 6vmin 0;
     font-size: 17vmin;

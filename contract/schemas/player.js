@@ -24,7 +24,12 @@ export const playerMessageSchema = z.discriminatedUnion('type', [
     z.object({type: z.literal('status'), resolution: resolutionSchema, soundBlocked: z.boolean(), offlineCapable: z.boolean()}),
 ]);
 
-const playerItemSchema = mediaSourceSchema.extend({mediaId: z.string(), durationSec: z.number()});
+const playerItemSchema = mediaSourceSchema.extend({
+    mediaId: z.string(),
+    durationSec: z.number(),
+    // Videos only.
+    thumbnailUrl: z.string().nullish(),
+});
 
 /** The messages that the server sends on `/player/socket`. */
 export const playerServerMessageSchema = z.discriminatedUnion('type', [
@@ -39,7 +44,7 @@ export const playerServerMessageSchema = z.discriminatedUnion('type', [
     }),
     // The reply to each heartbeat, also before pairing.
     z.object({type: z.literal('heartbeatAck'), serverTime: z.string()}),
-    z.object({type: z.literal('command'), name: z.enum(['restart', 'identify', 'screenshot'])}),
+    z.object({type: z.literal('command'), name: z.enum(['restart', 'identify', 'stop-identify', 'screenshot'])}),
     // The token is unknown: the screen was unpaired, its player was replaced, or the registration was purged.
     z.object({type: z.literal('unpaired')}),
 ]);

@@ -43,8 +43,10 @@ test('the code on the panel still pairs after two reloads', async () => {
     await page.reload();
 
     assert.equal(await page.getByTestId('pairing-code').innerText(), code);
+    assert.equal(await page.title(), `${code} · Vitrina`);
     await pairScreen(operator);
     await page.getByRole('heading', {name: 'Lobby'}).waitFor();
+    assert.equal(await page.title(), 'Lobby · Vitrina');
 });
 
 test('replaces a code that has expired by the server’s clock', async (testContext) => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {RESIZE_MODES, ROTATIONS} from '@vitrina/contract';
+import {IDENTIFY_DURATION_MS, RESIZE_MODES, ROTATIONS} from '@vitrina/contract';
 import sharp from 'sharp';
 import {uploadTestFile, VIDEO_TEST_OPTIONS} from '../../server/testing/testMedia.js';
 import {setUpHarness} from '../support/setUpHarness.js';
@@ -116,7 +116,7 @@ test('the idle screen rotates, and its screenshot matches the panel', async () =
     });
 });
 
-test('Identify rotates the name and keeps each mark on its own edge of the panel', async () => {
+test('Identify rotates the name and keeps each mark on its own edge of the panel, until it is stopped', async () => {
     const {page, updateScreen, sendCommand} = await openPairedPlayer(harness, operator, {width: 800, height: 400});
 
     await updateScreen({rotation: 90});
@@ -130,4 +130,24 @@ test('Identify rotates the name and keeps each mark on its own edge of the panel
         [getColor(0.5, 0.12), getColor(0.94, 0.5), getColor(0.5, 0.88), getColor(0.06, 0.5)],
         ['red', 'cyan', 'lime', 'yellow'],
     );
+
+    await sendCommand('stop-identify');
+    await page.getByTestId('identify-screen').waitFor({state: 'hidden', timeout: IDENTIFY_DURATION_MS / 2});
+});
+
+test('a key press requests full screen, and a browser shortcut does not', async () => {
+    const {page, readPairingCode} = await harness.openPlayer();
+
+    await page.addInitScript(() => {
+        window.requestCount = 0;
+        Element.prototype.requestFullscreen = async () => (window.requestCount += 1);
+    });
+    await page.reload();
+    await readPairingCode();
+
+    for (const key of ['Control+1', 'Meta+1', 'Alt+1', 'Escape', 'Enter']) {
+        await page.keyboard.press(key);
+    }
+
+    assert.equal(await page.evaluate(() => window.requestCount), 1);
 });

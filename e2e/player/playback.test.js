@@ -5,7 +5,7 @@ import {createTestImage, uploadTestFile, uploadTestImage, uploadTestVideo, VIDEO
 import {waitUntil} from '../../server/testing/waitUntil.js';
 import {setUpHarness} from '../support/setUpHarness.js';
 import {createItems, openPairedPlayer} from './pairedPlayer.js';
-import {recordCenterColors} from './pixels.js';
+import {readPixels, recordCenterColors} from './pixels.js';
 
 const harness = await setUpHarness({chromiumArguments: ['--autoplay-policy=document-user-activation-required']});
 const {server} = harness;
@@ -101,6 +101,17 @@ test('confirms a change in a background tab, which gets no animation frames', as
     await player.updateScreen({contentOverride: {mediaId: blue.id}});
 
     assert.equal(await player.page.getByTestId('current-item').getAttribute('data-media-id'), blue.id);
+});
+
+test('the screenshot shows a video that a background tab does not load', VIDEO_TEST_OPTIONS, async () => {
+    const video = await uploadTestVideo(operator, {color: 'blue'});
+    const player = await openPlayer(createItems([red]), {serviceWorkers: 'block'});
+
+    await player.page.route(video.url, () => {});
+    await player.page.evaluate(() => Object.defineProperty(document, 'hidden', {value: true}).hidden);
+    await player.updateScreen({contentOverride: {mediaId: video.id}});
+
+    await player.waitForScreenshot(async (screenshot) => assert.equal((await readPixels(screenshot)).getColor(0.5, 0.5), 'blue'));
 });
 
 test('an override ends and a schedule starts by the server’s clock in the screen’s time zone', async (testContext) => {

@@ -22,12 +22,16 @@ export function holdWakeLock() {
     requestWakeLock();
 }
 
+function isBrowserShortcut({key, altKey, ctrlKey, metaKey}) {
+    return key === 'Escape' || altKey || ctrlKey || metaKey;
+}
+
 export function enterFullScreenOnGesture() {
     // The unprefixed API needs Chromium 71.
     const root = document.documentElement;
     const requestFullscreen = root.requestFullscreen ?? root.webkitRequestFullscreen;
 
     if (document.fullscreenEnabled ?? document.webkitFullscreenEnabled) {
-        addGestureListener((event) => event.key !== 'Escape' && requestFullscreen.call(root)?.catch(ignoreRefusal));
+        addGestureListener((event) => !isBrowserShortcut(event) && requestFullscreen.call(root)?.catch(ignoreRefusal));
     }
 }

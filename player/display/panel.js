@@ -1,5 +1,3 @@
-import {computeViewportSize} from '@vitrina/contract';
-
 // A page that becomes hidden, or a frame that is scrolled out of view, gets no animation frames.
 const PAINT_TIMEOUT_MS = 500;
 
@@ -13,13 +11,6 @@ export function getResolution() {
     const {width, height} = getPanelSize();
 
     return [width, height].map((length) => Math.max(1, Math.round(length * window.devicePixelRatio))).join('x');
-}
-
-/** Returns the key of `snapshotUrls` that suits the rotated viewport. */
-export function getOrientation({panelSize, rotation}) {
-    const {width, height} = computeViewportSize(panelSize, rotation);
-
-    return height > width ? 'portrait' : 'landscape';
 }
 
 /** Resolves when the current DOM has been painted, or at once in a background tab. */

@@ -5,9 +5,20 @@ import {drawIdleView} from '../views/idleView.js';
 const MAX_LONG_SIDE = 1_920;
 const JPEG_QUALITY = 0.85;
 
-/** Returns an upright JPEG of `layer`, or of the idle view when `layer` is null. Returns null for a video that has no frame yet. */
+/** Resolves to the picture that replaces a video's frame, which a browser does not load in a background tab, or to null on an error. */
+function loadThumbnailPicture({thumbnailUrl, width, height}) {
+    return new Promise((resolve) => {
+        const element = createElement('img', {
+            onload: () => resolve({element, width, height}),
+            onerror: () => resolve(null),
+            src: new URL(thumbnailUrl).pathname,
+        });
+    });
+}
+
+/** Returns an upright JPEG of `layer`, or of the idle view when `layer` is null. Returns null for a layer that has no picture yet. */
 export async function captureScreenshot(layer, settings) {
-    const picture = layer?.getPicture();
+    const picture = layer?.getPicture() ?? (layer?.item.thumbnailUrl && (await loadThumbnailPicture(layer.item)));
 
     if (layer && !picture) {
         return null;

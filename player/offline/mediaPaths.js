@@ -1,4 +1,4 @@
-import {getOrientation} from '../display/panel.js';
+import {getOrientation} from '@vitrina/contract';
 
 export const MEDIA_CACHE_NAME = 'vitrina-media';
 

@@ -25,3 +25,8 @@ export function setChildren(element, children) {
 export function setElementRect(element, {x, y, width, height}) {
     Object.assign(element.style, {left: `${x}px`, top: `${y}px`, width: `${width}px`, height: `${height}px`});
 }
+
+/** The title stays readable while the player is in a background tab. `text` may be null. */
+export function setPageTitle(text) {
+    document.title = text ? `${text} · Vitrina` : 'Vitrina';
+}

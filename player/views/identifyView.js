@@ -2,9 +2,6 @@ import {EDGE_MARKS, IDENTIFY_DURATION_MS} from '@vitrina/contract';
 import {createIcon, setChildren} from './elements.js';
 import {setNameScale} from './nameScale.js';
 
-// Long enough for the operator to see the name upright before the content returns.
-const DURATION_AFTER_ROTATION_MS = 5_000;
-
 function createEdgeMark({edge, color, path}) {
     const icon = createIcon(path);
 
@@ -28,26 +25,20 @@ export function createIdentifyView() {
         setNameScale(view, nameElement.textContent);
     }
 
-    function showFor(durationMs) {
-        clearTimeout(hideTimer);
-        hideTimer = setTimeout(() => setVisible(false), durationMs);
-        setVisible(true);
-    }
-
     setChildren(edgeMarks, EDGE_MARKS.map(createEdgeMark));
 
     return {
-        show: () => showFor(IDENTIFY_DURATION_MS),
+        show() {
+            clearTimeout(hideTimer);
+            hideTimer = setTimeout(() => setVisible(false), IDENTIFY_DURATION_MS);
+            setVisible(true);
+        },
+
+        hide: () => setVisible(false),
 
         setConfig(nextConfig) {
-            const previousRotation = config?.rotation;
-
             config = nextConfig;
             setVisible(config !== null && !view.hidden);
-
-            if (!view.hidden && config.rotation !== previousRotation) {
-                showFor(DURATION_AFTER_ROTATION_MS);
-            }
         },
     };
 }

@@ -11,7 +11,7 @@ export const MESSAGES = {
     },
     hu: {
         pairingTitle: 'Párosítsd ezt a kijelzőt',
-        pairingInstruction: 'A Vitrina alkalmazásban koppints a „Kijelző párosítása” gombra, és írd be ezt a kódot.',
+        pairingInstruction: 'A Vitrina alkalmazásban koppints a „Párosítás” gombra, és írd be ezt a kódot.',
         serverUnreachable: 'Várakozás a kapcsolatra.\nA kód magától megjelenik.',
     },
 };

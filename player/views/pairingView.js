@@ -1,5 +1,5 @@
 import {PAIRING_CODE_LENGTH, resolveLocale} from '@vitrina/contract';
-import {createElement, setChildren} from './elements.js';
+import {createElement, setChildren, setPageTitle} from './elements.js';
 import {MESSAGES} from './messages.js';
 
 const view = document.getElementById('pairing');
@@ -21,6 +21,7 @@ export function showPairingView({pairingCode, isUnreachable}) {
     document.getElementById('pairing-title').textContent = messages.pairingTitle;
     document.getElementById('pairing-message').textContent = isUnreachable ? messages.serverUnreachable : messages.pairingInstruction;
     renderCode(pairingCode);
+    setPageTitle(pairingCode);
     view.hidden = false;
 }
 

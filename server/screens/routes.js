@@ -22,6 +22,7 @@ const PAGE_RESPONSE = {200: createPageSchema(screenSchema)};
 const COMMAND_SUMMARIES = {
     restart: 'Restart the player',
     identify: "Show the screen's name and edge marks on its panel",
+    'stop-identify': 'Remove the name and the edge marks before their timeout',
     screenshot: 'Request a new screenshot',
 };
 

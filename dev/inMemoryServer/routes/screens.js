@@ -57,6 +57,7 @@ export function createScreenRoutes({database, pairingCodes}) {
         },
         'POST /screens/:id/restart': runCommand,
         'POST /screens/:id/identify': runCommand,
+        'POST /screens/:id/stop-identify': runCommand,
         'POST /screens/:id/screenshot': runCommand,
     };
 }

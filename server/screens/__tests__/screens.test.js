@@ -149,7 +149,7 @@ test('a screen that was changed twice while disconnected comes back with the las
 test('a command reaches the player once, and is not repeated after it reconnects', async () => {
     const player = await pairTestPlayer(operator);
 
-    for (const name of ['restart', 'identify', 'screenshot']) {
+    for (const name of ['restart', 'identify', 'stop-identify', 'screenshot']) {
         assert.equal((await operator.request('POST', `/screens/${player.screen.id}/${name}`)).status, 204);
         assert.deepEqual(await player.takeMessage(({type}) => type === 'command'), {type: 'command', name});
         await player.disconnect();
@@ -163,7 +163,7 @@ test('an offline screen refuses commands, and a bulk restart skips it', async ()
     const player = await pairTestPlayer(operator);
     const offlineScreenIds = await insertScreens(database, {accountId, count: 1, now: new Date(0)});
 
-    for (const name of ['restart', 'identify', 'screenshot']) {
+    for (const name of ['restart', 'identify', 'stop-identify', 'screenshot']) {
         assertApiError(await operator.request('POST', `/screens/${offlineScreenIds}/${name}`), 409, 'screen_offline');
     }
 
