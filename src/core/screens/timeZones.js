@@ -1,29 +1,54 @@
-/** "Buenos Aires" for "America/Argentina/Buenos_Aires" */
-export function getTimeZoneCity(timeZone) {
-    return timeZone.split('/').pop().replace(/_/g, ' ');
+import {createNameSortKey, LOCALES} from '@vitrina/contract';
+import {CITY_NAMES, SEARCH_ALIASES} from 'core/screens/timeZoneNames';
+
+/** "Buenos Aires" for "America/Argentina/Buenos_Aires", and "Bécs" for "Europe/Vienna" with the locale "hu" */
+export function getTimeZoneCity(timeZone, locale) {
+    return CITY_NAMES[timeZone]?.[locale] ?? timeZone.split('/').pop().replace(/_/g, ' ');
 }
 
-function createOption(timeZone, zone) {
+/** Returns each zone of the database with `countryNames` by locale. The modules are evaluated at first use and not at launch. */
+function loadZones() {
+    const {rawTimeZones} = require('@vvo/tzdb');
+    const {getName, registerLocale} = require('i18n-iso-countries');
+
+    registerLocale(require('i18n-iso-countries/langs/ro.json'));
+    registerLocale(require('i18n-iso-countries/langs/hu.json'));
+
+    return rawTimeZones.map((zone) => ({
+        ...zone,
+        countryNames: {en: zone.countryName, ro: getName(zone.countryCode, 'ro'), hu: getName(zone.countryCode, 'hu')},
+    }));
+}
+
+/** Returns the names of a zone in every locale, since an operator may type a name in another language than the app's. */
+function listSearchTerms({name, alternativeName, countryNames, mainCities, group}) {
+    return [
+        alternativeName,
+        ...LOCALES.flatMap((locale) => [getTimeZoneCity(name, locale), countryNames[locale]]),
+        ...mainCities,
+        ...group.map((alias) => getTimeZoneCity(alias, 'en')),
+        ...(SEARCH_ALIASES[name] ?? []),
+    ];
+}
+
+function createOption(timeZone, zone, locale) {
     return {
         value: timeZone,
-        label: getTimeZoneCity(timeZone),
-        description: zone?.countryName,
-        searchText: [timeZone, zone?.countryName, zone?.alternativeName, zone?.mainCities, zone?.group.map(getTimeZoneCity)]
-            .flat()
-            .join(' '),
+        label: getTimeZoneCity(timeZone, locale),
+        description: zone?.countryNames[locale],
+        searchText: [timeZone, ...(zone ? listSearchTerms(zone) : [])].join(' '),
     };
 }
 
 /** Returns a picker option for every time zone: `pinnedTimeZones`, which may be aliases, and then the others by city. */
-export function listTimeZoneOptions(pinnedTimeZones) {
-    // Required here so that the database is evaluated at first use and not at launch.
-    const {rawTimeZones} = require('@vvo/tzdb');
-    const findZone = (timeZone) =>
-        rawTimeZones.find(({name}) => name === timeZone) ?? rawTimeZones.find(({group}) => group.includes(timeZone));
-    const otherOptions = rawTimeZones
+export function listTimeZoneOptions(pinnedTimeZones, locale) {
+    const zones = loadZones();
+    const findZone = (timeZone) => zones.find(({name}) => name === timeZone) ?? zones.find(({group}) => group.includes(timeZone));
+    const otherOptions = zones
         .filter(({name}) => !pinnedTimeZones.includes(name))
-        .map((zone) => createOption(zone.name, zone))
-        .sort((first, second) => (first.label < second.label ? -1 : 1));
+        .map((zone) => ({zone, sortKey: createNameSortKey(getTimeZoneCity(zone.name, locale))}))
+        .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+        .map(({zone}) => createOption(zone.name, zone, locale));
 
-    return [...new Set(pinnedTimeZones)].map((timeZone) => createOption(timeZone, findZone(timeZone))).concat(otherOptions);
+    return [...new Set(pinnedTimeZones)].map((timeZone) => createOption(timeZone, findZone(timeZone), locale)).concat(otherOptions);
 }

@@ -167,7 +167,7 @@ describe('content', () => {
 
 describe('time zones', () => {
     test('pinned zones come first and once, also when they are aliases', () => {
-        const options = listTimeZoneOptions(['Europe/Kiev', 'Europe/Budapest', 'Europe/Budapest']);
+        const options = listTimeZoneOptions(['Europe/Kiev', 'Europe/Budapest', 'Europe/Budapest'], 'en');
 
         expect(options.slice(0, 2)).toMatchObject([
             {value: 'Europe/Kiev', description: 'Ukraine'},
@@ -176,11 +176,25 @@ describe('time zones', () => {
         expect(new Set(options.map(({value}) => value)).size).toBe(options.length);
     });
 
-    test.each(['bucharest', 'România', 'iași', 'Europe/Bucharest'])('query %j finds Bucharest', (query) => {
-        const matchesQuery = createSearchMatcher(query);
+    test.each([
+        ['Europe/Bucharest', ['bucharest', 'România', 'iași', 'Europe/Bucharest', 'București', 'bucuresti', 'Bukarest', 'Kolozsvár']],
+        ['Europe/Budapest', ['Budapesta', 'Ungaria', 'magyarorszag', 'Kecskemét']],
+        ['Europe/Vienna', ['Bécs', 'Viena', 'Ausztria']],
+    ])('%s is the only match of its names in each language', (expectedTimeZone, queries) => {
+        const options = listTimeZoneOptions([], 'en');
+        const findTimeZones = (query) =>
+            options.filter(({searchText}) => createSearchMatcher(query)(normalizeSearchText(searchText))).map(({value}) => value);
 
-        expect(listTimeZoneOptions([]).filter(({searchText}) => matchesQuery(normalizeSearchText(searchText)))).toMatchObject([
-            {value: 'Europe/Bucharest'},
+        expect(queries.map(findTimeZones)).toEqual(queries.map(() => [expectedTimeZone]));
+    });
+
+    test('names and their order follow the locale', () => {
+        const options = listTimeZoneOptions([], 'hu').filter(({value}) => /Vienna|Berlin|Bratislava/.test(value));
+
+        expect(options.map(({label, description}) => `${label}, ${description}`)).toEqual([
+            'Bécs, Ausztria',
+            'Berlin, Németország',
+            'Pozsony, Szlovákia',
         ]);
     });
 });

@@ -47,7 +47,7 @@ function getTimeZoneRowProps({value: timeZone}) {
 }
 
 export function TimeZoneRow(fieldProps) {
-    const {t} = useTranslation();
+    const {t, i18n} = useTranslation();
     const {pickOption} = useOverlays();
     const {deviceInfo} = useAdapters();
 
@@ -56,7 +56,7 @@ export function TimeZoneRow(fieldProps) {
             title: t('screens.fields.timeZone'),
             subtitle: t('screens.settings.timeZoneHint'),
             searchPlaceholder: t('screens.settings.timeZoneSearch'),
-            options: listTimeZoneOptions([fieldProps.value, deviceInfo.getTimeZone()].filter(Boolean)),
+            options: listTimeZoneOptions([fieldProps.value, deviceInfo.getTimeZone()].filter(Boolean), i18n.language),
             selectedValue: fieldProps.value,
             getRowProps: getTimeZoneRowProps,
         });
@@ -66,7 +66,7 @@ export function TimeZoneRow(fieldProps) {
         <SettingRow
             {...fieldProps}
             label={t('screens.fields.timeZone')}
-            valueText={fieldProps.value && getTimeZoneCity(fieldProps.value)}
+            valueText={fieldProps.value && getTimeZoneCity(fieldProps.value, i18n.language)}
             requestValue={pickTimeZone}
             testID="setting-time-zone"
         />
