@@ -27,7 +27,9 @@ export function useScreenUpdates() {
         const isSaved = await sendUpdates([{screenIds, changes}]);
 
         if (isSaved && message) {
-            const undoChanges = () => sendUpdates(createUndoUpdates(previousScreens, changes));
+            // The server refuses a whole request for one screen that was unpaired meanwhile.
+            const isPaired = ({id}) => Boolean(getRecord('screens', id));
+            const undoChanges = () => sendUpdates(createUndoUpdates(previousScreens.filter(isPaired), changes));
 
             showToast({message, action: {label: t('common.undo'), onPress: undoChanges, isWrite: true}});
         }

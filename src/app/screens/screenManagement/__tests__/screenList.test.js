@@ -1,5 +1,6 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {enterText, pressControl} from 'app/__tests__/interactions';
+import {List} from 'app/components';
 import {buildScreen} from '../../../../../dev/inMemoryServer';
 import {runAndFlush} from '../../../../../dev/testing/renderApp';
 import {advanceTime, BREAKFAST, LOBBY, LUNCH, renderAtPath} from './screenFixtures';
@@ -10,6 +11,8 @@ const TERRACE = buildScreen({name: 'Terrace', status: 'offline', lastSeenAt: new
 const renderList = (path = 'screens') => renderAtPath(path, {otherScreens: [CAFE, TERRACE]});
 const getRow = ({id}) => screen.getByTestId(`screen-row-${id}`);
 const listRowIds = () => screen.queryAllByTestId(/^screen-row-/).map(({props}) => props.testID.replace('screen-row-', ''));
+// FlashList moves a row by its style, so after a change the order of the rendered rows is not their visible order.
+const getRowOrder = () => screen.UNSAFE_getByType(List).props.data;
 
 async function renderWithAllSelected() {
     const app = await renderList();
@@ -32,6 +35,30 @@ test('offline screens come first, and status and counts are live', async () => {
     await updateLobby({status: 'offline'});
     await advanceTime(1_000);
     expect(screen.getByTestId('screens-filter-offline')).toHaveTextContent('Offline 2');
+    expect(getRowOrder()).toEqual([LOBBY.id, TERRACE.id, CAFE.id]);
+});
+
+test('a screen that goes offline during a touch shows it at once, and moves only when the list is idle', async () => {
+    const {updateLobby} = await renderList();
+
+    await runAndFlush(() => fireEvent(getRow(CAFE), 'pressIn'));
+    await updateLobby({status: 'offline'});
+    await advanceTime(3_000);
+    await runAndFlush(() => fireEvent(getRow(CAFE), 'pressIn'));
+    await advanceTime(3_000);
+    expect(getRow(LOBBY)).toHaveTextContent(/Offline/);
+    expect(getRowOrder()).toEqual([TERRACE.id, CAFE.id, LOBBY.id]);
+
+    await advanceTime(1_000);
+    expect(getRowOrder()).toEqual([LOBBY.id, TERRACE.id, CAFE.id]);
+});
+
+test('a long press starts a selection with that screen', async () => {
+    await renderList();
+    await runAndFlush(() => fireEvent(getRow(CAFE), 'longPress'));
+
+    expect(getRow(CAFE)).toBeChecked();
+    expect(getRow(LOBBY)).not.toBeChecked();
 });
 
 test('the route sets the filter, and the search ignores case and accents', async () => {
@@ -63,6 +90,17 @@ test('one request sets the playlist of the selection, and Undo gives each screen
 
     await pressControl('toast-action');
     expect(server.listRecords('screens').map(({playlistId}) => playlistId)).toEqual([BREAKFAST.id, null, null]);
+});
+
+test('Undo skips a screen that was unpaired meanwhile', async () => {
+    const {server} = await renderWithAllSelected();
+
+    await pressControl('screens-bulk-playlist');
+    await pressControl(`option-${LUNCH.id}`);
+    await runAndFlush(() => server.deleteRecord('screens', TERRACE.id));
+    await pressControl('toast-action');
+
+    expect(server.listRecords('screens').map(({playlistId}) => playlistId)).toEqual([BREAKFAST.id, null]);
 });
 
 test('bulk settings send only what was chosen, survive a failure and skip a screen unpaired meanwhile', async () => {

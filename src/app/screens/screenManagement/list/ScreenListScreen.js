@@ -11,6 +11,7 @@ import {filterScreens, SCREEN_FILTERS} from 'core/screens/screenList';
 import {BulkActions} from './BulkActions';
 import {ScreenRow} from './ScreenRow';
 import {useScreenSelection} from './useScreenSelection';
+import {useStableRowOrder} from './useStableRowOrder';
 
 function ListEmptyState({totalCount, hasQuery, filter, onShowAll, onPair}) {
     const {t} = useTranslation();
@@ -64,7 +65,9 @@ export function ScreenListScreen({loadState, filter, selectedId, onFilterChange,
         'screens',
         useCallback((screens) => filterScreens(screens, {filter, query: deferredQuery}), [filter, deferredQuery]),
     );
-    const {checkedIdSet, toggleChecked} = selection;
+    const searchKey = `${filter}:${deferredQuery}`;
+    const {rowIds, recordInteraction} = useStableRowOrder(screenIds, `${totalCount}:${searchKey}`);
+    const {checkedIdSet, toggleChecked, startSelectionWith} = selection;
 
     const renderRow = useCallback(
         ({item: screenId}) => (
@@ -74,16 +77,18 @@ export function ScreenListScreen({loadState, filter, selectedId, onFilterChange,
                 isChecked={checkedIdSet?.has(screenId)}
                 isHighlighted={screenId === selectedId}
                 onPress={checkedIdSet ? toggleChecked : onOpenScreen}
+                onLongPress={startSelectionWith}
+                onPressIn={recordInteraction}
             />
         ),
-        [lastUpdatedAt, checkedIdSet, selectedId, toggleChecked, onOpenScreen],
+        [lastUpdatedAt, checkedIdSet, selectedId, toggleChecked, onOpenScreen, startSelectionWith, recordInteraction],
     );
 
     const modeProps = checkedIdSet
         ? {
               title: t('common.selectedCount', {count: selection.checkedIds.length}),
               onCancel: selection.endSelection,
-              actions: <SelectAllButton screenIds={screenIds} selection={selection} />,
+              actions: <SelectAllButton screenIds={rowIds} selection={selection} />,
               footer: <BulkActions screenIds={selection.checkedIds} onDone={selection.endSelection} />,
           }
         : {
@@ -118,10 +123,11 @@ export function ScreenListScreen({loadState, filter, selectedId, onFilterChange,
     return (
         <Page {...modeProps} onBack={onBack} toolbar={toolbar} scrollable={false} testID="screens">
             <List
-                data={screenIds}
+                data={rowIds}
                 renderItem={renderRow}
                 loadState={loadState}
-                scrollResetKey={`${filter}:${deferredQuery}`}
+                scrollResetKey={searchKey}
+                onScroll={recordInteraction}
                 emptyState={
                     <ListEmptyState
                         totalCount={totalCount}

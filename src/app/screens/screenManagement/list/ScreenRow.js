@@ -4,6 +4,7 @@ import {CheckboxRow, ListRow, Status, Text} from 'app/components';
 import {useNow} from 'app/hooks';
 import {useFormatters} from 'app/i18n';
 import {useRecord} from 'app/store';
+import {useIsCompactLayout, useIsWideLayout} from 'app/theme';
 import {STATUS_TONES} from '../screenText';
 import {ScreenThumbnail} from '../ScreenThumbnail';
 import {useActiveContentText} from '../useActiveContent';
@@ -34,7 +35,9 @@ function StatusLines({screen, lastUpdatedAt}) {
     );
 }
 
-function LoadedScreenRow({screen, lastUpdatedAt, isChecked, isHighlighted, onPress}) {
+function LoadedScreenRow({screen, lastUpdatedAt, isChecked, isHighlighted, onPress, onLongPress, onPressIn}) {
+    const isWideLayout = useIsWideLayout();
+    const isCompactLayout = useIsCompactLayout();
     const rowProps = {
         strong: true,
         label: screen.name,
@@ -43,11 +46,19 @@ function LoadedScreenRow({screen, lastUpdatedAt, isChecked, isHighlighted, onPre
         leading: <ScreenThumbnail screen={screen} />,
         // The key resets the apply state when the row is recycled.
         children: <StatusLines key={screen.id} screen={screen} lastUpdatedAt={lastUpdatedAt} />,
+        onPressIn,
         testID: `screen-row-${screen.id}`,
     };
 
     return isChecked === undefined ? (
-        <ListRow {...rowProps} highlighted={isHighlighted} onPress={() => onPress(screen.id)} />
+        <ListRow
+            {...rowProps}
+            // In a narrow list the status line needs the chevron's width.
+            chevron={isWideLayout || isCompactLayout ? 'none' : 'right'}
+            highlighted={isHighlighted}
+            onPress={() => onPress(screen.id)}
+            onLongPress={() => onLongPress(screen.id)}
+        />
     ) : (
         <CheckboxRow {...rowProps} checked={isChecked} onChange={() => onPress(screen.id)} />
     );
