@@ -120,6 +120,11 @@ test('acceptance check 5: Restart on offline screen', async () => {
     await waitForText(app, 'screen-offline', 'Offline since');
     assert.equal(await app.getByTestId('screen-restart').isDisabled(), true);
     await app.checkScreen();
+
+    await app.page.setViewportSize(SMALL_PHONE);
+    await app.getByTestId('screen-sound').click();
+    await waitForText(app, 'apply-status', 'Will apply when online.');
+    await clickWithoutScrolling(app.getByTestId('screen-open-settings'));
 });
 
 test('acceptance check 6: Rotation change, in 4 taps from the Dashboard with no scrolling on a small phone', async () => {

@@ -23,6 +23,7 @@ function createScreenActions(store) {
             restartScreen: (id) => api.sendScreenCommand(id, 'restart'),
             restartScreens: (ids) => api.restartScreens(ids),
             identifyScreen: (id) => api.sendScreenCommand(id, 'identify'),
+            stopIdentifyingScreen: (id) => api.sendScreenCommand(id, 'stop-identify'),
             requestScreenshot: (id) => api.sendScreenCommand(id, 'screenshot'),
         }),
     };

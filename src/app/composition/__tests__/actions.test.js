@@ -75,6 +75,7 @@ describe('screens', () => {
     test.each([
         ['restartScreen', 'restart'],
         ['identifyScreen', 'identify'],
+        ['stopIdentifyingScreen', 'stop-identify'],
         ['requestScreenshot', 'screenshot'],
     ])('a double tap on %s sends one command', async (actionName, commandName) => {
         const {server, actions} = await launchWithoutEvents();

@@ -1,5 +1,5 @@
 import {EDGE_MARKS, IDENTIFY_DURATION_MS} from '@vitrina/contract';
-import {useCallback, useContext, useEffect, useState} from 'react';
+import {useCallback, useContext, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
@@ -15,16 +15,25 @@ const MARK_SIZE = 44;
 // The command is repeated before the player hides the marks.
 const IDENTIFY_INTERVAL_MS = IDENTIFY_DURATION_MS / 2;
 
-function OrientationSheet({screenId, onClose}) {
-    const styles = useStyles();
-    const {t} = useTranslation();
-    const {identifyScreen} = useActions();
-    const {isOpen} = useContext(OverlayEntryContext);
+/** Keeps the edge marks on the TV while `isEnabled`. Returns the error of the latest command, and a function that repeats it. */
+function useEdgeMarks(screenId, isEnabled) {
+    const {identifyScreen, stopIdentifyingScreen} = useActions();
     const [error, setError] = useState(null);
-    const showMarks = useCallback(() => identifyScreen(screenId).then(() => setError(null), setError), [identifyScreen, screenId]);
+    const commandPromiseRef = useRef(null);
+
+    const showMarks = useCallback(() => {
+        commandPromiseRef.current = identifyScreen(screenId);
+        commandPromiseRef.current.then(() => setError(null), setError);
+    }, [identifyScreen, screenId]);
+
+    // Waits for the previous command, so that the two cannot arrive out of order. After an error the player's own timeout applies.
+    const hideMarks = useCallback(
+        () => commandPromiseRef.current.then(() => stopIdentifyingScreen(screenId)).catch(setError),
+        [stopIdentifyingScreen, screenId],
+    );
 
     useEffect(() => {
-        if (!isOpen) {
+        if (!isEnabled) {
             return undefined;
         }
 
@@ -32,8 +41,19 @@ function OrientationSheet({screenId, onClose}) {
 
         showMarks();
 
-        return () => clearInterval(identifyTimer);
-    }, [isOpen, showMarks]);
+        return () => {
+            clearInterval(identifyTimer);
+            hideMarks();
+        };
+    }, [isEnabled, showMarks, hideMarks]);
+
+    return {error, showMarks};
+}
+
+function OrientationSheet({screenId, onClose}) {
+    const styles = useStyles();
+    const {t} = useTranslation();
+    const {error, showMarks} = useEdgeMarks(screenId, useContext(OverlayEntryContext).isOpen);
 
     return (
         <Sheet title={t('screens.orientation.title')} testID="orientation-sheet">

@@ -68,6 +68,26 @@ test('"Back to playlist" ends the override, and "No playlist" clears the playlis
     expect(screen.getByTestId('screen-playlist')).toHaveTextContent(/No playlist/);
 });
 
+test.each([
+    [[DINNER.id], /^Main playlist.*Breakfast.*Ended 1 Jan.*Dinner plays at this hour\./],
+    [[], /^Playlist.*Breakfast.*Ended 1 Jan.*Not playing now, so the screen shows a clock\./],
+])('a playlist outside its schedule shows that schedule and what replaces it (%#)', async (additionalPlaylistIds, expectedText) => {
+    const schedule = {startDate: null, endDate: '2027-01-01', days: [1, 2, 3, 4, 5, 6, 7], startTime: '06:00', endTime: '11:00'};
+
+    await renderDetail({additionalPlaylistIds}, {data: {playlists: [{...BREAKFAST, schedule}, DINNER]}});
+
+    expect(screen.getByTestId('screen-playlist')).toHaveTextContent(expectedText);
+});
+
+test('Identify can be stopped from its toast', async () => {
+    const {server} = await renderDetail();
+
+    await pressControl('screen-identify');
+    await pressControl('toast-action');
+
+    expect(server.listRequests('POST /screens/:id/stop-identify')).toHaveLength(1);
+});
+
 test("a viewer's change is rolled back with the permission message", async () => {
     await renderDetail({}, {data: {users: [buildUser({role: 'viewer'})]}});
     await pressControl('screen-sound');

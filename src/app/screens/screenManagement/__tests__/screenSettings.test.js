@@ -118,6 +118,18 @@ test('"Which side is up?" keeps the marks on the TV while it is open, and its an
 
     await advanceTime(IDENTIFY_DURATION_MS);
     expect(countCommands()).toBe(2);
+    expect(server.listRequests('POST /screens/:id/stop-identify')).toHaveLength(1);
+});
+
+test('dismissing "Which side is up?" removes the marks, but not before the command that shows them has arrived', async () => {
+    const {server} = await renderSettings();
+    const releaseRequest = server.holdRequest('POST /screens/:id/identify');
+
+    await pressControls('which-side-is-up', 'sheet-close');
+    expect(server.listRequests('POST /screens/:id/stop-identify')).toHaveLength(0);
+
+    await runAndFlush(releaseRequest);
+    expect(server.listRequests('POST /screens/:id/stop-identify')).toHaveLength(1);
 });
 
 test.each([390, 1024])('unpairing at width %i names the screen and returns to the list with no other question', async (width) => {

@@ -3,11 +3,12 @@ import {faVolumeXmark} from '@fortawesome/free-solid-svg-icons/faVolumeXmark';
 import {listScreenPlaylistIds} from '@vitrina/contract';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button, ListRow, Notice, RowGroup, SwitchRow, Thumbnail} from 'app/components';
+import {Button, ListRow, Notice, RowGroup, SwitchRow, Text, Thumbnail} from 'app/components';
 import {useNow} from 'app/hooks';
 import {useFormatters} from 'app/i18n';
 import {PlaylistThumbnail} from 'app/screens/playlists/PlaylistThumbnail';
 import {usePlaylistPicker} from 'app/screens/playlists/usePlaylistPicker';
+import {useScheduleText} from 'app/screens/schedule/useScheduleText';
 import {useRecord, useRecordGetter} from 'app/store';
 import {SPACING} from 'app/theme';
 import {getActiveContent} from 'core/screens/screenContent';
@@ -48,10 +49,11 @@ function PlaylistRow({screen, activeContent, badge, onChange}) {
     const pickPlaylist = usePlaylistPicker();
     const playlist = useRecord('playlists', screen.playlistId);
     const emptyLabel = screen.playlistId ? t('common.loading') : t('screens.content.noPlaylist');
-    const descriptions = {
-        playlist: activeContent.playlist !== playlist && t('screens.playlist.otherPlaying', {name: activeContent.name}),
+    const scheduleText = useScheduleText(playlist?.schedule);
+    const inactiveNote = {
+        playlist: activeContent.playlist?.id !== screen.playlistId && t('screens.playlist.otherPlaying', {name: activeContent.name}),
         idle: playlist && t('screens.playlist.notPlaying'),
-    };
+    }[activeContent.type];
 
     function describeChoice(playlistId) {
         if (playlistId === null) {
@@ -77,16 +79,21 @@ function PlaylistRow({screen, activeContent, badge, onChange}) {
         <ListRow
             strong
             isWrite
-            overline={t('screens.fields.playlist')}
+            overline={screen.additionalPlaylistIds.length > 0 ? t('screens.playlist.main') : t('screens.fields.playlist')}
             label={playlist?.name ?? emptyLabel}
-            description={descriptions[activeContent.type]}
+            description={playlist?.schedule && scheduleText}
             numberOfLines={2}
             leading={<PlaylistThumbnail playlist={playlist} size="small" />}
             trailing={badge}
             chevron="down"
             onPress={changePlaylist}
-            testID="screen-playlist"
-        />
+            testID="screen-playlist">
+            {inactiveNote && (
+                <Text variant="caption" numberOfLines={2}>
+                    {inactiveNote}
+                </Text>
+            )}
+        </ListRow>
     );
 }
 

@@ -13,12 +13,16 @@ export function PlayerCommands({screen: {id, name, status, updateAvailable}}) {
     const {t} = useTranslation();
     const {formatDuration} = useFormatters();
     const {confirm, showToast} = useOverlays();
-    const {identifyScreen, restartScreen} = useActions();
+    const {identifyScreen, stopIdentifyingScreen, restartScreen} = useActions();
     const isOnline = status === 'online';
+    const [stopIdentifying] = useWriteAction(() => stopIdentifyingScreen(id));
 
     const [identifyPlayer, isIdentifying] = useWriteAction(async () => {
         await identifyScreen(id);
-        showToast({message: t('screens.identify.done', {duration: formatDuration(IDENTIFY_DURATION_MS / 1000)})});
+        showToast({
+            message: t('screens.identify.done', {duration: formatDuration(IDENTIFY_DURATION_MS / 1000)}),
+            action: {label: t('screens.identify.stop'), onPress: stopIdentifying, isWrite: true},
+        });
     });
 
     const [restartPlayer, isRestarting] = useWriteAction(async () => {

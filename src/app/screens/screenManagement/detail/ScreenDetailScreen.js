@@ -87,10 +87,10 @@ export function ScreenDetailScreen({screen, loadState, isNewlyPaired, onOpenSett
                 {badges.settings}
                 <ScreenshotCaption screen={screen} />
             </Row>
-            {screen.status === 'offline' && <OfflineNotice lastSeenAt={screen.lastSeenAt} />}
             <PlaybackControls screen={screen} badges={badges} onChange={(changes, message) => saveChanges([screen.id], changes, message)} />
             <ApplyNotice applyState={applyState} />
             <Button icon={faSliders} label={t('screens.detail.settings')} onPress={onOpenSettings} testID="screen-open-settings" />
+            {screen.status === 'offline' && <OfflineNotice lastSeenAt={screen.lastSeenAt} />}
             <PlayerCommands screen={screen} />
             <ScreenFacts screen={screen} />
             {screen.offlineCapable === false && (

@@ -54,7 +54,7 @@ export function CodeField({label, hint, error, value, onChangeText, testID, ...i
 }
 
 const styles = StyleSheet.create({
-    box: {flex: 1, minHeight: 64, justifyContent: 'center'},
+    box: {flex: 1, maxWidth: 96, minHeight: 64, justifyContent: 'center'},
     // iOS sends no touches to a view whose opacity is 0.01 or less. The small font puts the caret at the end wherever the field is tapped.
     input: {opacity: 0.02, color: 'transparent', fontSize: 1},
 });
