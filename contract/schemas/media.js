@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {LIMITS} from '../limits.js';
 import {normalizeWebUrl} from '../webUrl.js';
-import {describeIssue, idSchema, nameSchema, recordSchema, textSchema} from './fields.js';
+import {createIdListSchema, describeIssue, idSchema, nameSchema, recordSchema, textSchema} from './fields.js';
 
 const URL_MESSAGES = {
     url_not_https: 'must use the https scheme',
@@ -65,5 +65,15 @@ export const webPageRequestSchema = z.object({
 export const mediaChangesSchema = z
     .object({name: nameSchema, folderId: idSchema.nullable(), url: webUrlSchema, hideOverlays: z.boolean()})
     .partial();
+
+const mediaSelectionSchema = z.object({mediaIds: createIdListSchema(LIMITS.mediaPerAccount).min(1)});
+
+/** The body of `POST /media/move`, whose response is one page with every moved item. */
+export const bulkMediaMoveSchema = mediaSelectionSchema.extend({folderId: idSchema.nullable()});
+
+/** The body of `POST /media/delete`. The items may be removed from the playlists of `confirmedPlaylistIds`, and from no other. */
+export const bulkMediaDeletionSchema = mediaSelectionSchema.extend({
+    confirmedPlaylistIds: createIdListSchema(LIMITS.playlistsPerAccount).default([]),
+});
 
 export const mediaRotationSchema = z.object({degrees: z.literal([90, 180, 270])});

@@ -1,15 +1,21 @@
 import {setTimeout as delay} from 'node:timers/promises';
 import {readFolder} from '../folders/folders.js';
-import {ApiError, createValidationError} from '../http/apiError.js';
+import {ApiError, createNotFoundError, createValidationError} from '../http/apiError.js';
 import {listPlaylistsUsingMedia} from '../playlists/mediaUsage.js';
 import {prepareWebPageChanges} from '../webPages/webPageEdits.js';
 import {enqueueConversion} from './conversion/conversionState.js';
 import {applyOperationOnce} from './mediaOperations.js';
-import {deleteMediaRow, readMediaRow, updateMediaRow} from './mediaRows.js';
+import {deleteMediaRows, findMediaRows, readMediaRow, updateMediaRow, updateMediaRows} from './mediaRows.js';
 
 const WEB_PAGE_FIELDS = ['url', 'hideOverlays'];
 const ROTATION_WAIT_MS = 5_000;
 const ROTATION_POLL_INTERVAL_MS = 50;
+
+async function assertFolderExists(transaction, accountId, folderId) {
+    if (folderId) {
+        await readFolder(transaction, {accountId, id: folderId}, 'folderId');
+    }
+}
 
 /** Applies `mediaChangesSchema` fields, and resolves to the row. */
 export function updateMedia(context, scope, changes) {
@@ -21,15 +27,30 @@ export function updateMedia(context, scope, changes) {
             throw createValidationError(webPageFields.map((field) => ({field, message: `applies only to type webpage, got ${row.type}`})));
         }
 
-        if (changes.folderId) {
-            await readFolder(transaction, {accountId: scope.accountId, id: changes.folderId}, 'folderId');
-        }
+        await assertFolderExists(transaction, scope.accountId, changes.folderId);
 
         return updateMediaRow(transaction, context, row, {
             name: changes.name,
             folder_id: changes.folderId,
             ...(await prepareWebPageChanges(transaction, context, row, changes)),
         });
+    });
+}
+
+/** Moves every item or none, and resolves to their rows. */
+export function moveMediaItems(context, accountId, {mediaIds, folderId}) {
+    return context.database.runAccountTransaction(accountId, async (transaction) => {
+        const rows = await findMediaRows(transaction, {accountId, ids: mediaIds});
+        const foundIds = new Set(rows.map(({id}) => id));
+        const missingId = mediaIds.find((id) => !foundIds.has(id));
+
+        if (missingId) {
+            throw createNotFoundError('mediaIds', missingId);
+        }
+
+        await assertFolderExists(transaction, accountId, folderId);
+
+        return updateMediaRows(transaction, context, rows, {folder_id: folderId});
     });
 }
 
@@ -61,15 +82,34 @@ export async function rotateMedia(context, operation, degrees) {
     return row;
 }
 
-export function deleteMedia(context, scope, {force}) {
-    return context.database.runAccountTransaction(scope.accountId, async (transaction) => {
-        const row = await readMediaRow(transaction, scope);
-        const playlists = force ? [] : await listPlaylistsUsingMedia(transaction, {accountId: scope.accountId, mediaId: row.id});
+async function deleteUnlessInUse(transaction, context, rows, {force, confirmedPlaylistIds}) {
+    const confirmedIds = new Set(confirmedPlaylistIds);
+    const playlists = force
+        ? []
+        : await listPlaylistsUsingMedia(transaction, {accountId: rows[0].account_id, mediaIds: rows.map(({id}) => id)});
 
-        if (playlists.length > 0) {
-            throw new ApiError('media_in_use', `Media ${row.id} is in details.playlists; force=true removes it from them`, {playlists});
+    if (playlists.some(({id}) => !confirmedIds.has(id))) {
+        const parameter = confirmedPlaylistIds ? 'listing them in confirmedPlaylistIds' : 'force=true';
+
+        throw new ApiError('media_in_use', `The media is in details.playlists; ${parameter} removes it from them`, {playlists});
+    }
+
+    await deleteMediaRows(transaction, context, rows);
+}
+
+export function deleteMedia(context, scope, {force} = {}) {
+    return context.database.runAccountTransaction(scope.accountId, async (transaction) =>
+        deleteUnlessInUse(transaction, context, [await readMediaRow(transaction, scope)], {force}),
+    );
+}
+
+/** Deletes every item or none. Skips an id that the account does not have, so that a repeated request succeeds. */
+export function deleteMediaItems(context, accountId, {mediaIds, confirmedPlaylistIds}) {
+    return context.database.runAccountTransaction(accountId, async (transaction) => {
+        const rows = await findMediaRows(transaction, {accountId, ids: mediaIds});
+
+        if (rows.length > 0) {
+            await deleteUnlessInUse(transaction, context, rows, {confirmedPlaylistIds});
         }
-
-        await deleteMediaRow(transaction, context, row);
     });
 }

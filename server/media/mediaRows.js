@@ -16,6 +16,10 @@ const FILE_COLUMNS = [
 // Players and apps keep loading a superseded URL until they receive the new one.
 const SUPERSEDED_FILE_DELAY_MS = 10_000;
 
+export function findMediaRows(executor, {accountId, ids}) {
+    return executor.queryRows('SELECT * FROM media WHERE account_id = $1 AND id = ANY($2)', [accountId, ids]);
+}
+
 export function findMediaRow(executor, {accountId, id}) {
     return executor.queryRow('SELECT * FROM media WHERE account_id = $1 AND id = $2', [accountId, id]);
 }
@@ -49,32 +53,37 @@ function subtractFileKeys(row, otherRow) {
     return FILE_COLUMNS.map((column) => row?.[column]).filter((key) => key && !FILE_COLUMNS.some((column) => otherRow?.[column] === key));
 }
 
-/** Derives every consequence of a write from the row before and after it. One of the two is undefined for an insert or a delete. */
-async function applyWriteEffects(transaction, {clock, files}, {previousRow, row}) {
-    const {id: mediaId, account_id: accountId} = row ?? previousRow;
+/** Derives every consequence of `writes`, each a `{previousRow, row}` of one account. An insert or a delete has only one of the two. */
+async function applyWriteEffects(transaction, {clock, files}, writes) {
+    const rows = writes.map(({previousRow, row}) => row ?? previousRow);
+    const accountId = rows[0].account_id;
     const now = clock.now();
-    const deltaBytes = countQuotaBytes(row) - countQuotaBytes(previousRow);
+    const deltaBytes = writes.reduce((sum, {previousRow, row}) => sum + countQuotaBytes(row) - countQuotaBytes(previousRow), 0);
     const serializePlayback = (state) => state.status === 'ready' && JSON.stringify(formatMediaSource(state, files));
-    const hasPlaybackChanged = previousRow && row && serializePlayback(previousRow) !== serializePlayback(row);
+    const playbackWrites = writes.filter(
+        ({previousRow, row}) => previousRow && row && serializePlayback(previousRow) !== serializePlayback(row),
+    );
+    const endedConversions = writes
+        .filter(({previousRow, row}) => previousRow?.conversion_id && previousRow.conversion_id !== row?.conversion_id)
+        .map(({previousRow}) => ({conversionId: previousRow.conversion_id}));
+    const addedKeys = writes.flatMap(({previousRow, row}) => subtractFileKeys(row, previousRow));
+    const removedKeys = writes.flatMap(({previousRow, row}) => subtractFileKeys(previousRow, row));
 
     if (deltaBytes !== 0) {
         await adjustStorageUsed(transaction, {accountId, deltaBytes, now});
     }
 
-    if (hasPlaybackChanged) {
-        await propagateMediaChange(transaction, {accountId, mediaId, now, previousDurationSec: previousRow.duration_sec});
+    for (const {previousRow} of playbackWrites) {
+        await propagateMediaChange(transaction, {accountId, mediaId: previousRow.id, now, previousDurationSec: previousRow.duration_sec});
     }
 
-    if (previousRow?.conversion_id && previousRow.conversion_id !== row?.conversion_id) {
-        await publishMessages(transaction, 'conversionEnded', [{conversionId: previousRow.conversion_id}]);
-    }
-
-    await files.retainFiles(transaction, subtractFileKeys(row, previousRow));
-    await files.releaseFiles(transaction, subtractFileKeys(previousRow, row), {delayMs: hasPlaybackChanged ? SUPERSEDED_FILE_DELAY_MS : 0});
-    await publishRecordChanges(transaction, {accountId, collection: 'media', ids: [mediaId]});
+    await publishMessages(transaction, 'conversionEnded', endedConversions);
+    await files.retainFiles(transaction, addedKeys);
+    await files.releaseFiles(transaction, removedKeys, {delayMs: playbackWrites.length > 0 ? SUPERSEDED_FILE_DELAY_MS : 0});
+    await publishRecordChanges(transaction, {accountId, collection: 'media', ids: rows.map(({id}) => id)});
 }
 
-// The three writes below need an account transaction. They keep the quota, the files, playlists, screens and apps in step with the row.
+// The writes below need an account transaction. They keep the quota, the files, playlists, screens and apps in step with the row.
 // `columns` maps column names to values; a new file key in it must be reserved and synced.
 
 export async function insertMediaRow(transaction, context, columns) {
@@ -86,27 +95,38 @@ export async function insertMediaRow(transaction, context, columns) {
         [context.clock.now(), ...Object.values(columns)],
     );
 
-    await applyWriteEffects(transaction, context, {row});
+    await applyWriteEffects(transaction, context, [{row}]);
 
     return row;
 }
 
 /** Ignores a column whose value is undefined. */
-export async function updateMediaRow(transaction, context, previousRow, columns) {
+export async function updateMediaRows(transaction, context, previousRows, columns) {
+    const previousRowById = new Map(previousRows.map((row) => [row.id, row]));
     const entries = Object.entries(columns).filter(([, value]) => value !== undefined);
     const assignments = ['revision = revision + 1', ...entries.map(([name], index) => `${name} = $${index + 2}`)];
-    const row = await transaction.queryRow(`UPDATE media SET ${assignments} WHERE id = $1 RETURNING *`, [
-        previousRow.id,
+    const rows = await transaction.queryRows(`UPDATE media SET ${assignments} WHERE id = ANY($1) RETURNING *`, [
+        [...previousRowById.keys()],
         ...entries.map(([, value]) => value),
     ]);
+    const writes = rows.map((row) => ({previousRow: previousRowById.get(row.id), row}));
 
-    await applyWriteEffects(transaction, context, {previousRow, row});
+    await applyWriteEffects(transaction, context, writes);
+
+    return rows;
+}
+
+export async function updateMediaRow(transaction, context, previousRow, columns) {
+    const [row] = await updateMediaRows(transaction, context, [previousRow], columns);
 
     return row;
 }
 
-export async function deleteMediaRow(transaction, context, previousRow) {
-    await removeMediaUsage(transaction, {accountId: previousRow.account_id, mediaId: previousRow.id, now: context.clock.now()});
-    await transaction.query('DELETE FROM media WHERE id = $1', [previousRow.id]);
-    await applyWriteEffects(transaction, context, {previousRow});
+export async function deleteMediaRows(transaction, context, previousRows) {
+    const mediaIds = previousRows.map(({id}) => id);
+    const writes = previousRows.map((previousRow) => ({previousRow}));
+
+    await removeMediaUsage(transaction, {accountId: previousRows[0].account_id, mediaIds, now: context.clock.now()});
+    await transaction.query('DELETE FROM media WHERE id = ANY($1)', [mediaIds]);
+    await applyWriteEffects(transaction, context, writes);
 }

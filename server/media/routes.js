@@ -1,5 +1,7 @@
 import multipart from '@fastify/multipart';
 import {
+    bulkMediaDeletionSchema,
+    bulkMediaMoveSchema,
     createPageSchema,
     idParamsSchema,
     idSchema,
@@ -12,17 +14,18 @@ import {
 } from '@vitrina/contract';
 import {z} from 'zod';
 import {readFolder} from '../folders/folders.js';
-import {createRecordId} from '../http/idempotency.js';
+import {createRecordId, deriveRecordId} from '../http/idempotency.js';
 import {idempotencyHeadersSchema, NO_CONTENT_RESPONSE} from '../http/schemas.js';
 import {createWebPage} from '../webPages/webPageEdits.js';
 import {registerConversionJobs} from './conversion/conversionJobs.js';
-import {deleteMedia, rotateMedia, updateMedia} from './mediaEdits.js';
+import {deleteMedia, deleteMediaItems, moveMediaItems, rotateMedia, updateMedia} from './mediaEdits.js';
 import {formatMediaItem, listMediaItems, readMediaItems} from './mediaItems.js';
 import {readMediaRow} from './mediaRows.js';
 import {drainRequest} from './upload/drainRequest.js';
 import {MULTIPART_OPTIONS} from './upload/receiveUpload.js';
 import {replaceMediaFile, uploadMedia} from './upload/uploads.js';
 
+const PAGE_RESPONSE = {200: createPageSchema(mediaItemSchema)};
 const ITEM_ROUTE_SCHEMA = {params: idParamsSchema, response: {200: mediaItemSchema}};
 
 const getScope = ({session, params}) => ({accountId: session.accountId, id: params.id});
@@ -40,7 +43,7 @@ export async function registerMediaRoutes(app, context) {
             schema: {
                 summary: 'Media items by name, in every folder unless folderId is given',
                 querystring: pageQuerySchema.extend({folderId: idSchema.optional(), type: mediaTypeSchema.optional()}),
-                response: {200: createPageSchema(mediaItemSchema)},
+                response: PAGE_RESPONSE,
             },
         },
         async ({session: {accountId}, query}) => {
@@ -70,6 +73,42 @@ export async function registerMediaRoutes(app, context) {
             const createMedia = request.body ? createWebPage : uploadMedia;
 
             return reply.code(201).send(formatMediaItem(await createMedia(context, request), files));
+        },
+    );
+
+    app.delete(
+        '/media/uploads/:idempotencyKey',
+        {
+            schema: {
+                summary: 'Delete the item that an upload with this Idempotency-Key created, unless it is in a playlist',
+                params: z.object({idempotencyKey: idempotencyHeadersSchema.shape['idempotency-key'].unwrap()}),
+                response: NO_CONTENT_RESPONSE,
+            },
+        },
+        async ({session: {accountId}, params}, reply) => {
+            await deleteMedia(context, {accountId, id: deriveRecordId(accountId, '/media', params.idempotencyKey)});
+
+            return reply.code(204).send();
+        },
+    );
+
+    app.post(
+        '/media/move',
+        {schema: {summary: 'Move several items, all or none', body: bulkMediaMoveSchema, response: PAGE_RESPONSE}},
+        async ({session, body}) => {
+            const rows = await moveMediaItems(context, session.accountId, body);
+
+            return {items: rows.map((row) => formatMediaItem(row, files)), nextCursor: null};
+        },
+    );
+
+    app.post(
+        '/media/delete',
+        {schema: {summary: 'Delete several items, all or none', body: bulkMediaDeletionSchema, response: NO_CONTENT_RESPONSE}},
+        async ({session, body}, reply) => {
+            await deleteMediaItems(context, session.accountId, body);
+
+            return reply.code(204).send();
         },
     );
 

@@ -4,24 +4,24 @@ import {publishScreenConfigs, updateScreenConfigs} from '../screens/screenConfig
 import {markPlaylistsUpdated} from './playlistRecords.js';
 
 /** Resolves to `[{id, name}]`, ordered by name. */
-export function listPlaylistsUsingMedia(executor, {accountId, mediaId}) {
+export function listPlaylistsUsingMedia(executor, {accountId, mediaIds}) {
     return executor.queryRows(
         `SELECT id, name FROM playlists
-         WHERE account_id = $1 AND id IN (SELECT playlist_id FROM playlist_items WHERE media_id = $2)
+         WHERE account_id = $1 AND id IN (SELECT playlist_id FROM playlist_items WHERE media_id = ANY($2))
          ORDER BY name, id`,
-        [accountId, mediaId],
+        [accountId, mediaIds],
     );
 }
 
-async function updateScreensUsingMedia(transaction, {accountId, mediaId, now}, assignments) {
-    const playlistIds = (await listPlaylistsUsingMedia(transaction, {accountId, mediaId})).map(({id}) => id);
+async function updateScreensUsingMedia(transaction, {accountId, mediaIds, now}, assignments) {
+    const playlistIds = (await listPlaylistsUsingMedia(transaction, {accountId, mediaIds})).map(({id}) => id);
     const screenConfigs = await updateScreenConfigs(
         transaction,
         {accountId, now},
         {
             assignments,
-            condition: 'override_media_id = $3 OR playlist_id = ANY($4) OR additional_playlist_ids && $4',
-            values: [mediaId, playlistIds],
+            condition: 'override_media_id = ANY($3) OR playlist_id = ANY($4) OR additional_playlist_ids && $4',
+            values: [mediaIds, playlistIds],
         },
     );
 
@@ -30,15 +30,15 @@ async function updateScreensUsingMedia(transaction, {accountId, mediaId, now}, a
     return playlistIds;
 }
 
-/** Removes a media item from every playlist and override. Call it in the account transaction that deletes the item, before the DELETE. */
-export async function removeMediaUsage(transaction, {accountId, mediaId, now}) {
-    const playlistIds = await updateScreensUsingMedia(transaction, {accountId, mediaId, now}, [
-        'override_media_id = nullif(override_media_id, $3)',
-        'override_expires_at = CASE WHEN override_media_id <> $3 THEN override_expires_at END',
+/** Removes media items from every playlist and override. Call it in the account transaction that deletes them, before the DELETE. */
+export async function removeMediaUsage(transaction, {accountId, mediaIds, now}) {
+    const playlistIds = await updateScreensUsingMedia(transaction, {accountId, mediaIds, now}, [
+        'override_media_id = CASE WHEN override_media_id <> ALL($3) THEN override_media_id END',
+        'override_expires_at = CASE WHEN override_media_id <> ALL($3) THEN override_expires_at END',
     ]);
 
     if (playlistIds.length > 0) {
-        await transaction.query('DELETE FROM playlist_items WHERE media_id = $1', [mediaId]);
+        await transaction.query('DELETE FROM playlist_items WHERE media_id = ANY($1)', [mediaIds]);
         await transaction.query(
             `UPDATE playlist_items AS items SET position = ranked.item_index
              FROM (SELECT playlist_id, position, row_number() OVER (PARTITION BY playlist_id ORDER BY position) - 1 AS item_index
@@ -79,5 +79,5 @@ export async function propagateMediaChange(transaction, {accountId, mediaId, now
     );
 
     await adjustItemDurations(transaction, {accountId, media, previousDurationSec});
-    await updateScreensUsingMedia(transaction, {accountId, mediaId, now});
+    await updateScreensUsingMedia(transaction, {accountId, mediaIds: [mediaId], now});
 }

@@ -103,6 +103,54 @@ test('deleting an item in use lists its playlists, and force removes it everywhe
     assert.equal(await readStorageUsed(client), 0);
 });
 
+test('several items are moved together, and none when one is missing', async () => {
+    const client = await server.createOperator();
+    const {id: folderId} = await client.post('/folders', {name: 'Menus'});
+    const mediaIds = [(await uploadTestImage(client)).id, (await uploadTestImage(client)).id];
+    const {items} = await client.post('/media/move', {mediaIds, folderId});
+
+    assert.deepEqual(
+        items.map((item) => item.folderId),
+        [folderId, folderId],
+    );
+
+    await client.request('DELETE', `/media/${mediaIds[1]}`);
+    assertApiError(await client.request('POST', '/media/move', {mediaIds, folderId: null}), 404, 'not_found');
+    assertFields(await client.get(`/media/${mediaIds[0]}`), {folderId});
+});
+
+test('several items are deleted only once each of their playlists is confirmed, with one config for the player', async () => {
+    const client = await server.createOperator();
+    const [keptItem, ...items] = await Promise.all([1, 2, 3, 4].map(() => uploadTestFile(client, JPEG)));
+    const mediaIds = items.map(({id}) => id);
+    const playlist = await client.post('/playlists', {
+        name: 'Lunch',
+        items: [mediaIds[0], keptItem.id, mediaIds[1]].map((mediaId) => ({mediaId})),
+    });
+    const player = await pairTestPlayer(client, {playlistId: playlist.id});
+    const deleteItems = (confirmedPlaylistIds) => client.request('POST', '/media/delete', {mediaIds, confirmedPlaylistIds});
+
+    assertApiError(await deleteItems(), 409, 'media_in_use');
+    assert.equal(await readStorageUsed(client), 4 * JPEG.length);
+
+    assert.equal((await deleteItems([playlist.id])).status, 204);
+    assert.equal((await deleteItems([playlist.id])).status, 204);
+    assert.deepEqual(
+        (await player.takeConfig()).playlists[0].items.map(({mediaId}) => mediaId),
+        [keptItem.id],
+    );
+    assert.deepEqual([await client.listAll('/media'), await readStorageUsed(client)], [[keptItem], JPEG.length]);
+});
+
+test('an upload is deleted by its idempotency key, only by its own account', async () => {
+    const client = await server.createOperator();
+
+    await client.post('/media', createUploadForm(JPEG), RETRY_OPTIONS);
+    assertApiError(await operator.request('DELETE', '/media/uploads/operation'), 404, 'not_found');
+    assert.equal((await client.request('DELETE', '/media/uploads/operation')).status, 204);
+    assert.deepEqual([await client.listAll('/media'), await readStorageUsed(client)], [[], 0]);
+});
+
 test('a replacement keeps the id, the name and the playlists, and reaches the player', async () => {
     const client = await server.createOperator();
     const item = await uploadTestFile(client, JPEG, {name: 'Prices'});

@@ -75,12 +75,12 @@ test('removing media renumbers or empties its playlists, and clears only its own
     await operator.patch(`/screens/${playlistPlayer.screen.id}`, {contentOverride: keptOverride});
     await operator.patch(`/screens/${overridePlayer.screen.id}`, {contentOverride: {mediaId}});
     assert.deepEqual(
-        await listPlaylistsUsingMedia(database, {accountId, mediaId}),
+        await listPlaylistsUsingMedia(database, {accountId, mediaIds: [mediaId]}),
         [single, mixed].map(({id, name}) => ({id, name})),
     );
 
     await database.runAccountTransaction(accountId, (transaction) =>
-        removeMediaUsage(transaction, {accountId, mediaId, now: server.clock.now()}),
+        removeMediaUsage(transaction, {accountId, mediaIds: [mediaId], now: server.clock.now()}),
     );
 
     const {items, updatedAt} = await operator.get(`/playlists/${mixed.id}`);
