@@ -35,7 +35,9 @@ const STORE_REPORTS = `
 
 const MARK_OFFLINE = `
     UPDATE players SET is_offline_published = true
-    WHERE screen_id IN (SELECT screen_id FROM players WHERE NOT is_offline_published AND last_seen_at < $1 FOR NO KEY UPDATE SKIP LOCKED)
+    WHERE screen_id IN (
+        SELECT screen_id FROM players WHERE NOT (is_pending OR is_offline_published) AND last_seen_at < $1 FOR NO KEY UPDATE SKIP LOCKED
+    )
     RETURNING account_id, screen_id, true AS is_changed`;
 
 function updatePlayers(database, statement, values) {

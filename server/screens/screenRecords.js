@@ -4,19 +4,19 @@ import {readPageByName} from '../http/pagination.js';
 import {LATEST_PLAYER_VERSION} from '../players/latestVersion.js';
 import {formatInstantSql, SCREEN_CONFIG_COLUMNS} from './screenConfigs.js';
 
-/** A screen is offline when its `last_seen_at` precedes the result. */
+/** A screen that is not pending is offline when its `last_seen_at` precedes the result. */
 export function getOfflineCutoff(now) {
     return new Date(now.getTime() - OFFLINE_THRESHOLD_MS);
 }
 
 /** SQL for the status of a row of `players`. The statement's $2 must be the result of getOfflineCutoff. */
-export const SCREEN_STATUS = `CASE WHEN last_seen_at < $2 THEN 'offline' WHEN is_pending THEN 'pending' ELSE 'online' END`;
+export const SCREEN_STATUS = `CASE WHEN is_pending THEN 'pending' WHEN last_seen_at < $2 THEN 'offline' ELSE 'online' END`;
 
 /** Turning offline adds 1 to a Screen's revision without any write, so a write that can end an outage must add this much. */
 export const PLAYER_REVISION_STEP = 2;
 
 const SCREEN_COLUMNS = `
-    screens.id, screens.revision + players.revision + (last_seen_at < $2)::integer AS revision, ${SCREEN_CONFIG_COLUMNS},
+    screens.id, screens.revision + players.revision + (${SCREEN_STATUS} = 'offline')::integer AS revision, ${SCREEN_CONFIG_COLUMNS},
     ${SCREEN_STATUS} AS status, ${formatInstantSql('last_seen_at')} AS "lastSeenAt", operating_hours AS "operatingHours",
     player_version AS "playerVersion", resolution, sound_blocked AS "soundBlocked", offline_capable AS "offlineCapable",
     screenshot_key AS "screenshotUrl", screenshot_thumbnail_key AS "screenshotThumbnailUrl",

@@ -48,14 +48,20 @@ test('a screen is online 119 s after its last message and offline after 121 s, a
     assert.deepEqual(await operator.get(path), onlineScreen);
 });
 
-test('a pending screen that is never heard from turns offline', async () => {
+test('a screen is pending, and raises no alert, until its player is heard from', async () => {
     const operator = await server.createOperator();
-    const {id} = await operator.post('/screens/pair', {code: (await registerTestPlayer(server.url)).pairingCode, name: 'Window'});
+    const player = await registerTestPlayer(server.url);
+    const screen = await operator.post('/screens/pair', {code: player.pairingCode, name: 'Window'});
 
-    clock.advanceTime(119_000);
-    assertFields(await operator.get(`/screens/${id}`), {status: 'pending'});
-    clock.advanceTime(2_000);
-    assertFields(await operator.get(`/screens/${id}`), {status: 'offline'});
+    clock.advanceTime(300_000);
+    await runTask('checkAlerts');
+    assert.deepEqual(await operator.get(`/screens/${screen.id}`), screen);
+    assert.deepEqual(await operator.listAll('/alerts'), []);
+    assert.equal((await operator.request('POST', `/screens/${screen.id}/identify`)).body.error.code, 'screen_offline');
+
+    await player.connect();
+    await player.takeConfig();
+    assertFields(await operator.get(`/screens/${screen.id}`), {status: 'online'});
 });
 
 test('a heartbeat changes only lastSeenAt', async () => {
