@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {createApiClient} from '../server/testing/apiClient.js';
-import {insertScreen} from '../server/testing/testRecords.js';
-import {createTestPlaylists} from '../server/testing/testScreens.js';
+import {createTestPlaylists, insertScreen} from '../server/testing/testRecords.js';
 import {waitUntil} from '../server/testing/waitUntil.js';
 import {setUpHarness} from './support/setUpHarness.js';
 

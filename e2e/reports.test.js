@@ -5,7 +5,7 @@ import {test} from 'node:test';
 import {addCalendarDays, listRangeDates} from '@vitrina/contract';
 import {recordPlayBatches} from '../server/reports/recordPlays.js';
 import {uploadTestImage} from '../server/testing/testMedia.js';
-import {insertNamedMedia, insertScreen} from '../server/testing/testRecords.js';
+import {insertMediaRow, insertScreen} from '../server/testing/testRecords.js';
 import {waitUntil} from '../server/testing/waitUntil.js';
 import {createItems, openPairedPlayer} from './player/pairedPlayer.js';
 import {setUpHarness} from './support/setUpHarness.js';
@@ -20,7 +20,7 @@ const getDate = (dayOffset) => addCalendarDays(startDate, dayOffset);
 async function createFixture(mediaNames) {
     const operator = await server.createOperator();
     const screen = await insertScreen(database, operator, {name: 'Recepție; előtér'});
-    const mediaIds = await Promise.all(mediaNames.map((name) => insertNamedMedia(database, operator, name)));
+    const mediaIds = await Promise.all(mediaNames.map((name) => insertMediaRow(database, {accountId: operator.accountId, name})));
 
     function recordPlays(mediaId, dates) {
         const plays = dates.map((date) => ({mediaId, startedAt: `${date}T12:00:00Z`, durationMs: 10_000}));

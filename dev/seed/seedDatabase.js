@@ -60,9 +60,6 @@ async function deleteInterruptedSeed(database) {
         [Object.values(TEST_LOGINS).map((login) => login.email)],
     );
 
-    // Playlist items refer to media, and alerts to screens, without a cascade.
-    await database.query('DELETE FROM screens WHERE account_id = ANY($1)', [accountIds]);
-    await database.query('DELETE FROM playlists WHERE account_id = ANY($1)', [accountIds]);
     await database.query('DELETE FROM accounts WHERE id = ANY($1)', [accountIds]);
 }
 

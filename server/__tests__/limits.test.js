@@ -3,7 +3,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {assertApiError} from '../testing/apiClient.js';
-import {createTestPlaylists, insertScreens} from '../testing/testScreens.js';
+import {createTestPlaylists, insertScreens} from '../testing/testRecords.js';
 import {createAccountFixture, createRouteExamples, listFields, replaceField, sendRequest, startRouteServer} from './routeExamples.js';
 
 const server = await startRouteServer();

@@ -6,7 +6,7 @@ import {assertFields} from '../testing/assertFields.js';
 import {startServerProcess} from '../testing/serverProcess.js';
 import {openEventSocket, openSocket} from '../testing/socketClient.js';
 import {pairTestPlayer, waitForScreen} from '../testing/testPlayer.js';
-import {insertMediaRow, insertScreens} from '../testing/testScreens.js';
+import {insertMediaRow, insertScreens} from '../testing/testRecords.js';
 import {createTestStorage} from '../testing/testStorage.js';
 import {waitUntil} from '../testing/waitUntil.js';
 

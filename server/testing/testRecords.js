@@ -1,34 +1,52 @@
-// Inserts single rows directly, for tests that need exact names, settings and heartbeat times, and no socket.
+// Inserts rows directly, for tests that need many records, or exact settings and heartbeat times, and no socket or file.
 
+import {LATEST_PLAYER_VERSION} from '../players/latestVersion.js';
 import {createApiClient} from './apiClient.js';
-import {insertMediaRow, insertScreens} from './testScreens.js';
 
-/** Resolves to `{id, player, setLastSeenAt}`, where `player` is an API client with the player's token. */
-export function insertScreen(database, {accountId, baseUrl}, options = {}) {
-    const {name = 'Lobby', timeZone = 'UTC', operatingHours, playerVersion, lastSeenAt} = options;
+/** Inserts `count` screens, by default online and named "Till 1" and so on. Resolves to their ids, which are also their players' tokens. */
+export async function insertScreens(database, options) {
+    const {accountId, count, name, timeZone = 'UTC', operatingHours, playerVersion = LATEST_PLAYER_VERSION, now = new Date()} = options;
+    const rows = await database.queryRows(
+        `WITH inserted AS (
+             INSERT INTO screens (account_id, config_changed_at, name, time_zone, operating_hours)
+             SELECT $1, $3, coalesce($4, 'Till ' || index), $5, $6 FROM generate_series(1, $2) AS index
+             RETURNING id
+         )
+         INSERT INTO players (screen_id, account_id, token_hash, player_version, resolution, is_pending, last_seen_at)
+         SELECT id, $1, sha256(id::text::bytea), $7, '1920x1080', false, $3 FROM inserted
+         RETURNING screen_id AS id`,
+        [accountId, count, now, name, timeZone, operatingHours, playerVersion],
+    );
 
-    return database.runTransaction(async (transaction) => {
-        const [id] = await insertScreens(transaction, {accountId, count: 1, now: lastSeenAt});
-
-        await transaction.query(
-            `WITH updated AS (UPDATE players SET player_version = coalesce($5, player_version) WHERE screen_id = $1)
-             UPDATE screens SET name = $2, time_zone = $3, operating_hours = $4 WHERE id = $1`,
-            [id, name, timeZone, operatingHours, playerVersion],
-        );
-
-        return {
-            id,
-            player: createApiClient(baseUrl, id),
-            setLastSeenAt: (instant) => database.query('UPDATE players SET last_seen_at = $2 WHERE screen_id = $1', [id, instant]),
-        };
-    });
+    return rows.map(({id}) => id);
 }
 
-/** Resolves to the id of an image that has no files. */
-export async function insertNamedMedia(database, {accountId}, name = 'Menu') {
-    const id = await insertMediaRow(database, {accountId});
+/** Resolves to `{id, player, setLastSeenAt}`, where `player` is an API client with the player's token. */
+export async function insertScreen(database, {accountId, baseUrl}, {name = 'Lobby', lastSeenAt, ...options} = {}) {
+    const [id] = await insertScreens(database, {...options, accountId, name, count: 1, now: lastSeenAt});
 
-    await database.query('UPDATE media SET name = $2 WHERE id = $1', [id, name]);
+    return {
+        id,
+        player: createApiClient(baseUrl, id),
+        setLastSeenAt: (instant) => database.query('UPDATE players SET last_seen_at = $2 WHERE screen_id = $1', [id, instant]),
+    };
+}
+
+/** Inserts a media item that has no file on disk, and resolves to its id. */
+export async function insertMediaRow(database, {accountId, name = 'Menu', type = 'image', status = 'ready', durationSec = null}) {
+    const {id} = await database.queryRow(
+        `INSERT INTO media (account_id, name, type, status, duration_sec, width, height, uploaded_at, rendition_key)
+         VALUES ($1, $2, $3, $4, $5, 1920, 1080, now(), 'public/' || md5(random()::text) || '.jpg')
+         RETURNING id`,
+        [accountId, name, type, status, durationSec],
+    );
 
     return id;
+}
+
+/** Resolves to the ids of `count` new playlists that each show one image. */
+export async function createTestPlaylists(database, operator, count) {
+    const items = [{mediaId: await insertMediaRow(database, operator)}];
+
+    return Promise.all(Array.from({length: count}, async () => (await operator.post('/playlists', {name: 'Menu', items})).id));
 }

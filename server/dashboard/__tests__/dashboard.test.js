@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {createAlertScenario} from '../../testing/alertScenario.js';
-import {insertNamedMedia} from '../../testing/testRecords.js';
+import {insertMediaRow} from '../../testing/testRecords.js';
 import {startTestServer} from '../../testing/testServer.js';
 
 const server = await startTestServer();
@@ -11,7 +11,7 @@ after(() => server.stop());
 
 test('it counts screens by status, lists online ones first, and has the latest 5 alerts', async () => {
     const {operator, addScreen, adjustStorage, checkAlerts} = await createAlertScenario(server);
-    const mediaId = await insertNamedMedia(database, operator);
+    const mediaId = await insertMediaRow(database, operator);
     const [pendingScreen, ...onlineScreens] = await Promise.all(['Atrium', 'Till 10', 'Till 2'].map((name) => addScreen({name})));
     const setOverride = (screen, expiresAt) =>
         database.query('UPDATE screens SET override_media_id = $2, override_expires_at = $3 WHERE id = $1', [
@@ -48,7 +48,7 @@ test('it counts screens by status, lists online ones first, and has the latest 5
 
 test('the 24 hours of plays roll by the minute', async () => {
     const {operator, addScreen} = await createAlertScenario(server, {startTime: '2025-06-02T09:20:30Z'});
-    const [screen, mediaId] = await Promise.all([addScreen(), insertNamedMedia(database, operator)]);
+    const [screen, mediaId] = await Promise.all([addScreen(), insertMediaRow(database, operator)]);
     // The last one comes from a clock that runs ahead.
     const startTimes = ['01T09:20:00', '01T09:21:00', '02T08:21:00', '02T09:20:00', '02T09:50:00'];
     const readPlays = async () => {

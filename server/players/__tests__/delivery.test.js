@@ -6,7 +6,7 @@ import {createApiClient} from '../../testing/apiClient.js';
 import {assertFields} from '../../testing/assertFields.js';
 import {startServerProcess} from '../../testing/serverProcess.js';
 import {pairTestPlayer, registerTestPlayer, waitForScreen} from '../../testing/testPlayer.js';
-import {insertMediaRow, insertScreens} from '../../testing/testScreens.js';
+import {insertMediaRow, insertScreens} from '../../testing/testRecords.js';
 import {startTestServer} from '../../testing/testServer.js';
 import {waitUntil} from '../../testing/waitUntil.js';
 import {PlayerConnection} from '../playerConnection.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {assertFields} from '../../testing/assertFields.js';
 import {pairTestPlayer} from '../../testing/testPlayer.js';
-import {insertMediaRow} from '../../testing/testScreens.js';
+import {insertMediaRow} from '../../testing/testRecords.js';
 import {startTestServer} from '../../testing/testServer.js';
 import {listPlaylistsUsingMedia, propagateMediaChange, removeMediaUsage} from '../mediaUsage.js';
 

@@ -4,7 +4,7 @@ import {after, beforeEach, test} from 'node:test';
 import {listRangeDates} from '@vitrina/contract';
 import fc from 'fast-check';
 import {assertApiError} from '../../testing/apiClient.js';
-import {insertNamedMedia, insertScreen} from '../../testing/testRecords.js';
+import {insertMediaRow, insertScreen} from '../../testing/testRecords.js';
 import {startTestServer} from '../../testing/testServer.js';
 import {recordPlayBatches} from '../recordPlays.js';
 
@@ -21,7 +21,7 @@ async function createFixture() {
     const operator = await server.createOperator();
     const screen = await insertScreen(database, operator, {timeZone: 'Europe/Bucharest'});
 
-    return {operator, screen, mediaId: await insertNamedMedia(database, operator)};
+    return {operator, screen, mediaId: await insertMediaRow(database, operator)};
 }
 
 const createPlay = (mediaId, startedAt = '2027-03-28T12:00:00Z', durationMs = 10_000) => ({mediaId, startedAt, durationMs});
@@ -128,7 +128,7 @@ test('fractions of a second add up across batches', async () => {
 test('after parallel transactions, every list and every page agrees with the totals under every filter', async () => {
     const operator = await server.createOperator();
     const screenIds = await Promise.all(['A', 'B', 'C'].map(async (name) => (await insertScreen(database, operator, {name})).id));
-    const mediaIds = await Promise.all([...'ABCDEFGH'].map((name) => insertNamedMedia(database, operator, name)));
+    const mediaIds = await Promise.all([...'ABCDEFGH'].map((name) => insertMediaRow(database, {accountId: operator.accountId, name})));
     const startedAtArbitrary = fc.constantFrom(
         '2027-03-27T09:00:00Z',
         '2027-03-28T09:00:00Z',
@@ -172,7 +172,7 @@ test('the CSV keeps accents, separators and formula characters as text', async (
     const expectedLines = [];
 
     for (const [name, cell] of Object.entries(cellsByName)) {
-        const mediaId = await insertNamedMedia(database, operator, name);
+        const mediaId = await insertMediaRow(database, {accountId: operator.accountId, name});
 
         await sendPlays(screen, [createPlay(mediaId)]);
         expectedLines.push(`2027-03-28,"Recepție; előtér",${cell},1,10,${screen.id},${mediaId}`);
@@ -189,7 +189,7 @@ test('the CSV keeps accents, separators and formula characters as text', async (
 
 test('the row counts follow the filter and omit dates without plays', async () => {
     const {operator, screen, mediaId} = await createFixture();
-    const otherMediaId = await insertNamedMedia(database, operator);
+    const otherMediaId = await insertMediaRow(database, operator);
     const readRowCounts = async (query) => (await operator.get(`/reports/row-counts?${query}`)).days;
 
     await sendPlays(
@@ -207,7 +207,7 @@ test('the row counts follow the filter and omit dates without plays', async () =
 
 test('a CSV of several pages has each row once', async () => {
     const {operator, screen} = await createFixture();
-    const mediaIds = await Promise.all([...'ABCDEF'].map((name) => insertNamedMedia(database, operator, name)));
+    const mediaIds = await Promise.all([...'ABCDEF'].map((name) => insertMediaRow(database, {accountId: operator.accountId, name})));
     const plays = listRangeDates('2026-03-29', '2027-03-29').flatMap((date) => mediaIds.map((id) => createPlay(id, `${date}T10:00:00Z`)));
 
     await recordPlayBatches(database, [{screenId: screen.id, batchId: 'history', plays}], NOW);

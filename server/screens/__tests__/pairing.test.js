@@ -6,7 +6,7 @@ import {assertApiError} from '../../testing/apiClient.js';
 import {assertFields} from '../../testing/assertFields.js';
 import {openEventSocket} from '../../testing/socketClient.js';
 import {pairTestPlayer, registerTestPlayer, waitForScreen} from '../../testing/testPlayer.js';
-import {insertScreens} from '../../testing/testScreens.js';
+import {insertScreens} from '../../testing/testRecords.js';
 import {startTestServer} from '../../testing/testServer.js';
 
 const server = await startTestServer();

@@ -4,7 +4,7 @@ import {assertApiError} from '../../testing/apiClient.js';
 import {assertFields} from '../../testing/assertFields.js';
 import {openEventSocket} from '../../testing/socketClient.js';
 import {pairTestPlayer} from '../../testing/testPlayer.js';
-import {createTestPlaylists, insertMediaRow, insertScreens} from '../../testing/testScreens.js';
+import {createTestPlaylists, insertMediaRow, insertScreens} from '../../testing/testRecords.js';
 import {startTestServer} from '../../testing/testServer.js';
 
 const server = await startTestServer();
