@@ -139,6 +139,7 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
             'DELETE /screens/:id': {params: {id: screenId}},
             'POST /screens/:id/restart': {params: {id: screenId}},
             'POST /screens/:id/identify': {params: {id: screenId}},
+            'POST /screens/:id/stop-identify': {params: {id: screenId}},
             'POST /screens/:id/screenshot': {params: {id: screenId}},
             'POST /folders': {body: {name, parentId}},
             'PATCH /folders/:id': {params: {id: folderId}, body: {name, parentId}},
