@@ -5,11 +5,20 @@ import {isAddressAllowed} from '../rendering/addressRule.js';
 import {isFramingAllowed} from '../rendering/framing.js';
 
 test('allows only public addresses by default', () => {
-    const ranges = ['unicast', 'loopback', 'private', 'linkLocal', 'uniqueLocal', 'carrierGradeNat', 'unspecified', 'rfc6052', 'reserved'];
+    const publicAddresses = ['93.184.215.14', '172.15.255.255', '172.32.0.0', '2a00:1450::1', '::ffff:93.184.215.14'];
+    const refusedAddressesByRange = {
+        loopback: ['127.0.0.1', '127.255.0.3', '::1'],
+        private: ['10.0.0.1', '172.16.0.0', '172.31.255.255', '192.168.1.1', '100.64.0.1', 'fd00::1'],
+        linkLocal: ['169.254.1.1', 'fe80::1', 'fe80::1%eth0'],
+        mapped: ['::ffff:127.0.0.1', '::ffff:a00:1', '::ffff:169.254.1.1'],
+        embedded: ['::7f00:1', '64:ff9b::a00:1', '2002:a00:1::'],
+        reserved: ['0.0.0.0', '::', '224.0.0.1', 'ff02::1', '255.255.255.255', '4000::1'],
+    };
+    const addresses = [...publicAddresses, ...Object.values(refusedAddressesByRange).flat()];
 
     assert.deepEqual(
-        ranges.filter((range) => isAddressAllowed({host: 'example.com', range}, [])),
-        ['unicast'],
+        addresses.filter((address) => isAddressAllowed({host: 'menu.test', address}, [])),
+        publicAddresses,
     );
 });
 
@@ -24,7 +33,7 @@ test('allows a private address for exactly the hosts that the administrator name
         ['10.0.0.11', '10.0.0.1', false],
         ['menu.hotel.test', '*', false],
     ]) {
-        assert.equal(isAddressAllowed({host, range: 'private'}, [allowedHost]), expected, `${host} with ${allowedHost}`);
+        assert.equal(isAddressAllowed({host, address: '10.0.0.11'}, [allowedHost]), expected, `${host} with ${allowedHost}`);
     }
 });
 

@@ -1,4 +1,14 @@
 import {isIPv6} from 'node:net';
+import ipaddr from 'ipaddr.js';
+
+// ipaddr.js also calls an unallocated IPv6 address "unicast".
+const GLOBAL_IPV6_RANGE = ipaddr.parseCIDR('2000::/3');
+
+function isPublicAddress(address) {
+    const parsedAddress = ipaddr.process(address);
+
+    return parsedAddress.range() === 'unicast' && (parsedAddress.kind() === 'ipv4' || parsedAddress.match(GLOBAL_IPV6_RANGE));
+}
 
 /** Also takes a URL, a host with a port, and an IPv6 address with or without brackets. */
 function normalizeHost(text) {
@@ -10,10 +20,9 @@ function normalizeHost(text) {
 /**
  * Decides whether Chromium may connect to a resolved address.
  *
- * @param {{host: string, range: string}} target `host` is the name or address in the URL. `range` is request-filtering-agent's class of the
- *     resolved address, which is `unicast` only for a public one.
+ * @param {{host: string, address: string}} target `host` is the name or address in the URL, and `address` the IP address that it resolves to.
  * @param {string[]} allowedHosts
  */
-export function isAddressAllowed({host, range}, allowedHosts) {
-    return range === 'unicast' || allowedHosts.some((allowedHost) => normalizeHost(allowedHost) === normalizeHost(host));
+export function isAddressAllowed({host, address}, allowedHosts) {
+    return isPublicAddress(address) || allowedHosts.some((allowedHost) => normalizeHost(allowedHost) === normalizeHost(host));
 }

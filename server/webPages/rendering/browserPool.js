@@ -2,8 +2,6 @@ import {chromium} from 'playwright-core';
 import {ConversionError} from '../../media/conversion/conversionError.js';
 import {findChromium} from './findChromium.js';
 
-// Longer than the refresh interval, so that a page on a screen does not relaunch Chromium each minute.
-const IDLE_TIMEOUT_MS = 90_000;
 const CHROMIUM_ARGUMENTS = [
     // Chromium itself reaches only the filtering proxy, which resolves every name.
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
@@ -34,7 +32,7 @@ async function launchBrowser(chromiumPath) {
 }
 
 /** Shares one Chromium between renders. It is launched on demand, again after a crash, and closed when idle. */
-export function createBrowserPool(chromiumPath) {
+export function createBrowserPool({chromiumPath, idleTimeoutMs}) {
     let browserPromise = null;
     let userCount = 0;
     let isStopped = false;
@@ -79,7 +77,7 @@ export function createBrowserPool(chromiumPath) {
                 return await operation(await getBrowser());
             } finally {
                 if (--userCount === 0) {
-                    idleTimer = setTimeout(closeBrowser, IDLE_TIMEOUT_MS).unref();
+                    idleTimer = setTimeout(closeBrowser, idleTimeoutMs).unref();
                 }
             }
         },

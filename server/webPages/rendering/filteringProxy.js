@@ -34,8 +34,8 @@ export async function startFilteringProxy(allowedHosts) {
             return;
         }
 
-        function filterAddress(_address, {range}) {
-            const isAllowed = isAddressAllowed({host: targetUrl.hostname, range}, allowedHosts);
+        function filterAddress(address) {
+            const isAllowed = isAddressAllowed({host: targetUrl.hostname, address}, allowedHosts);
 
             if (!isAllowed) {
                 blockedHosts.add(targetUrl.hostname);

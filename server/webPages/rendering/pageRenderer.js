@@ -1,14 +1,14 @@
 import {addAbortListener, once} from 'node:events';
 import {setTimeout as delay} from 'node:timers/promises';
+import {SNAPSHOT_SIZES} from '@vitrina/contract';
 import {ConversionError} from '../../media/conversion/conversionError.js';
 import {createBrowserPool} from './browserPool.js';
 import {capturePage} from './capturePage.js';
 import {startFilteringProxy} from './filteringProxy.js';
 
-const VIEWPORTS = [
-    {width: 1_920, height: 1_080},
-    {width: 1_080, height: 1_920},
-];
+// Longer than the refresh interval, so that a page on a screen does not relaunch Chromium each minute.
+const IDLE_TIMEOUT_MS = 90_000;
+const VIEWPORTS = [SNAPSHOT_SIZES.landscape, SNAPSHOT_SIZES.portrait];
 
 /** Each capture has a browser context of its own, so no cookie or cache entry outlives it. Aborting `signal` closes the context. */
 async function captureInNewContext(browser, {proxy, viewport, signal, locale, timeZone, ...page}) {
@@ -30,7 +30,7 @@ async function captureInNewContext(browser, {proxy, viewport, signal, locale, ti
 }
 
 export function createPageRenderer({chromiumPath, webPageAllowedHosts}) {
-    const browserPool = createBrowserPool(chromiumPath);
+    const browserPool = createBrowserPool({chromiumPath, idleTimeoutMs: IDLE_TIMEOUT_MS});
 
     async function renderInBrowser(browser, {timeoutMs, ...page}) {
         const proxy = await startFilteringProxy(webPageAllowedHosts);
