@@ -1,29 +1,21 @@
+import {AD_SELECTOR, ANSWER_PATTERN, NEWSLETTER_PATTERN, STATEMENT_PATTERN, TOPIC_PATTERN} from './overlayPatterns.js';
+
 /**
- * JavaScript that hides a page's consent dialogs and ad slots, now and whenever the page changes. It clicks nothing. The server's renderer
- * and the app's preview both inject it, any number of times. It is source text because Hermes keeps no function's source.
+ * JavaScript that hides a page's consent dialogs, newsletter pop-ups and ad slots, now and whenever the page changes. It clicks nothing.
+ * The server's renderer and the app's preview both inject it, any number of times. It is source text because Hermes keeps no function's
+ * source. Its value is true in a document that is only a consent request; the renderer then sets `data-consent-frame` on that frame.
  */
 export const OVERLAY_HIDING_SCRIPT = String.raw`(() => {
-    // The patterns match lower-case text without accents.
-    const TOPIC_PATTERN = /cookie|\bsuti|gdpr|consent|privacy|personal data|consimtamant|confidentialitat|date(le)? personale|adatvedel|adatkezel/;
-    const STATEMENT_PATTERN = new RegExp([
-        /\b(we use|uses|use of|using|folos(im|este|irea)|utiliz(am|eaza|area)|verwende[nt])( (?!in |for |on |to |la |pentru )[\w,-]+){0,5} cookie/,
-        /(\bsuti|cookie)[^.!?]{0,30}(hasznal|alkalmaz)/,
-    ].map((pattern) => pattern.source).join('|'));
-    const ANSWER_PATTERN = new RegExp([
-        /\b(accept|agree|allow|reject|decline|deny|got it|understand|necessary|essential|ok(ay)?\b)/,
-        /de acord|inteles|permite|refuz|resping|necesare/,
-        /elfogad|elutasit|rendben|ertem|hozzajarul|engedelyez|szukseges/,
-        /akzeptier|zustimm|ablehn|acepta|accett/,
-    ].map((pattern) => pattern.source).join('|'));
+    const TOPIC_PATTERN = ${TOPIC_PATTERN};
+    const STATEMENT_PATTERN = ${STATEMENT_PATTERN};
+    const ANSWER_PATTERN = ${ANSWER_PATTERN};
+    const NEWSLETTER_PATTERN = ${NEWSLETTER_PATTERN};
     const NAME_PATTERN = /cookie|consent|gdpr|suti/i;
     const CONTROL_SELECTOR = 'button, a, [role=button], [onclick], [class*=btn], [class*=button], input[type=button], input[type=submit]';
     const DIALOG_SELECTOR = 'dialog, [role=dialog], [role=alertdialog], [aria-modal=true]';
-    const AD_NAMES = ['advert', 'advertisement', 'adsbygoogle', 'ad-banner', 'banner-ad', 'ad-container', 'ad-wrapper', 'ad-slot', 'ad-unit'];
-    const AD_SELECTOR = [
-        ...AD_NAMES.flatMap((name) => ['.' + name, '#' + name]),
-        '[data-ad-slot], [data-ad-unit], [id^=div-gpt-ad], [id^=google_ads_], [id^=taboola-], .OUTBRAIN, [aria-label=advertisement i]',
-    ].join();
+    const AD_SELECTOR = ${JSON.stringify(AD_SELECTOR)};
     const MAX_BANNER_LENGTH = 1500;
+    const MAX_TEXT_BLOCK_LENGTH = 600;
     const MAX_LABEL_LENGTH = 50;
     const THROTTLE_INTERVAL_MS = 250;
     const STATE_KEY = Symbol.for('vitrina.overlayHiding');
@@ -60,6 +52,16 @@ export const OVERLAY_HIDING_SCRIPT = String.raw`(() => {
             .map((control) => normalizeText(control.innerText || control.getAttribute('value')));
     }
 
+    function hasAnswerControl(element) {
+        return listControlLabels(element).some((label) => label.length <= MAX_LABEL_LENGTH && ANSWER_PATTERN.test(label));
+    }
+
+    function isConsentRequest(element) {
+        const text = normalizeText(element.innerText);
+
+        return text.length <= MAX_BANNER_LENGTH && STATEMENT_PATTERN.test(text) && hasAnswerControl(element) && !element.querySelector('main, nav');
+    }
+
     function hasContentOutside(element) {
         const parent = element.parentElement;
         const isOtherContent = (sibling) => sibling !== element && isRendered(sibling) && (sibling.offsetHeight > 0 || hasContent(sibling));
@@ -75,30 +77,31 @@ export const OVERLAY_HIDING_SCRIPT = String.raw`(() => {
     }
 
     function isConsentFrame(element) {
-        return element.matches('iframe') && /consent|\bcookie|gdpr/i.test(element.title + ' ' + element.src.split('?')[0]);
+        const isNamed = element.matches('iframe') && /consent|\bcookie|gdpr/i.test(element.title + ' ' + element.src.split('?')[0]);
+
+        return isNamed || element.hasAttribute('data-consent-frame');
+    }
+
+    // A short strip of text that is outside the page's main content.
+    function isTextBlock(element) {
+        return (
+            element.offsetHeight < innerHeight / 2 && element.textContent.length <= MAX_TEXT_BLOCK_LENGTH &&
+            !element.closest('main, article') && !element.querySelector('h1, img, video, iframe, table, li')
+        );
     }
 
     function isConsentBanner(element) {
         const isNamed = NAME_PATTERN.test(element.id + ' ' + element.className);
-        const isFloating = isOverlay(element);
 
-        if (!(isFloating || isNamed) || !isRendered(element)) {
-            return false;
+        // A name alone proves nothing: a bakery has a section "cookies" too.
+        if (!isOverlay(element)) {
+            return (isNamed || isTextBlock(element)) && isConsentRequest(element) && !isPageContainer(element);
         }
 
         const text = normalizeText(element.innerText);
-        const isDeclared = isFloating && (isNamed || element.matches(DIALOG_SELECTOR));
 
-        if (!isDeclared && (text.length > MAX_BANNER_LENGTH || isPageContainer(element))) {
+        if (!isNamed && !element.matches(DIALOG_SELECTOR) && (text.length > MAX_BANNER_LENGTH || isPageContainer(element))) {
             return false;
-        }
-
-        const labels = listControlLabels(element);
-        const hasAnswer = labels.some((label) => label.length <= MAX_LABEL_LENGTH && ANSWER_PATTERN.test(label));
-
-        // A name alone proves nothing: a bakery has a section "cookies" too.
-        if (!isFloating) {
-            return STATEMENT_PATTERN.test(text) && hasAnswer;
         }
 
         if (text === '') {
@@ -106,9 +109,21 @@ export const OVERLAY_HIDING_SCRIPT = String.raw`(() => {
         }
 
         // A dialog's floating row of buttons is not a banner by itself. Hiding it would disguise the dialog.
-        const message = labels.reduce((remainder, label) => remainder.replace(label, ''), text).trim();
+        const message = listControlLabels(element).reduce((remainder, label) => remainder.replace(label, ''), text).trim();
 
-        return STATEMENT_PATTERN.test(text) || (message !== '' && TOPIC_PATTERN.test(text) && hasAnswer);
+        return STATEMENT_PATTERN.test(text) || (message !== '' && TOPIC_PATTERN.test(text) && hasAnswerControl(element));
+    }
+
+    function isNewsletterPopup(element) {
+        if (getComputedStyle(element).position !== 'fixed' || !element.querySelector('input[type=email], input[name*=mail i]')) {
+            return false;
+        }
+
+        const {left, right, top, bottom} = element.getBoundingClientRect();
+        const coversCenter = left < innerWidth / 2 && right > innerWidth / 2 && top < innerHeight * 0.6 && bottom > innerHeight * 0.4;
+        const text = normalizeText(element.innerText);
+
+        return coversCenter && text.length <= MAX_TEXT_BLOCK_LENGTH && NEWSLETTER_PATTERN.test(text) && !isPageContainer(element);
     }
 
     function isTranslucent({backgroundColor, opacity, backdropFilter}) {
@@ -180,10 +195,14 @@ export const OVERLAY_HIDING_SCRIPT = String.raw`(() => {
         const elements = document.body ? listElements(document.body).reverse() : [];
 
         for (const element of elements) {
-            if (isConsentBanner(element)) {
+            if (!isRendered(element)) {
+                continue;
+            }
+
+            if (isConsentBanner(element) || isNewsletterPopup(element)) {
                 hideBanner(element);
                 window[STATE_KEY].hasFoundBanner = true;
-            } else if (element.matches(AD_SELECTOR) && isRendered(element) && !element.querySelector('main, h1')) {
+            } else if (element.matches(AD_SELECTOR) && !element.querySelector('main, h1')) {
                 hideElement(element);
             }
         }
@@ -224,4 +243,6 @@ export const OVERLAY_HIDING_SCRIPT = String.raw`(() => {
     }
 
     hideOverlays();
+
+    return Boolean(document.body) && (isConsentRequest(document.body) || (window[STATE_KEY].hasFoundBanner && !hasContent(document.body)));
 })();`;

@@ -6,11 +6,17 @@ import {chromium} from 'playwright-core';
 import {createTestPage} from '../../testing/testSite.js';
 import {blockAds} from '../rendering/adBlocking.js';
 import {findChromium} from '../rendering/findChromium.js';
+import {hideOverlaysInFrame} from '../rendering/overlayHiding.js';
 
 const CONTENT = '<main><h1>Lunch</h1><p>Soup of the day</p></main>';
 const BAR = 'position: fixed; inset: auto 0 0; background: red';
 const DIALOG = 'position: fixed; inset: 30%; z-index: 10; background: red';
 const BACKDROP = 'position: fixed; inset: 0; background: rgb(0 0 0 / 60%)';
+
+/** The sandbox gives the frame another origin. */
+function createFrame(body, style) {
+    return `<iframe sandbox="allow-scripts" style="${style}" srcdoc="${body.replaceAll('"', '&quot;')}"></iframe>`;
+}
 
 const OVERLAYS = {
     'an accept-only bar': `<div style="${BAR}">Cookies make this site work. <a href="#">Got it</a></div>`,
@@ -30,6 +36,14 @@ const OVERLAYS = {
     'a dialog in a shadow root': `<div id="host"></div>
         <script>host.attachShadow({mode: 'open'}).innerHTML = '<div style="${BACKDROP}">We use cookies. <button>Accept</button></div>'</script>`,
     'a dialog in a frame': `<div style="${BACKDROP}"><iframe title="Consent message"></iframe></div>`,
+    'a bar that is an untitled frame': createFrame('Folosim cookie-uri. <button>Sunt de acord</button>', BAR),
+    'a dialog that floats in an untitled frame': `<div style="${BACKDROP}">
+        ${createFrame(`<div role="dialog">We and our partners store information on your device. <button>Agree</button></div>`, DIALOG)}</div>`,
+    'a Romanian dialog without the word cookie': `<div style="${DIALOG}">Protejăm datele tale personale. <button>ACCEPT TOATE</button></div>`,
+    'a Hungarian dialog without the word cookie': `<div style="${DIALOG}">Az Ön adatainak védelme fontos. <button>ELFOGADOM</button></div>`,
+    'an unnamed bar in the page flow': '<div>We use some essential cookies. <button>Accept</button></div>',
+    'a newsletter pop-up': `<div style="${BACKDROP}"></div><div style="${DIALOG}">Abonează-te! <input type="email"></div>`,
+    "a site's own ads": `<div class="reclama">Buy</div><img alt="Buy" src="/adserver/1.gif"><div id="sticky-ad" style="${BAR}">Buy</div>`,
     'ad slots': '<ins class="adsbygoogle">Buy</ins><div class="ad-banner">Buy</div><div id="div-gpt-ad-1">Buy</div>',
 };
 
@@ -38,6 +52,13 @@ const ORDINARY_PAGES = {
     'a sticky header that links to biscuits': `<header style="position: sticky; top: 0"><a href="#">Cookies</a> We accept cards</header>${CONTENT}`,
     'a floating offer for biscuits': `${CONTENT}<div class="cookie-offer" style="${BAR}">We use real butter in our cookies! <button>Order</button></div>`,
     'a floating offer for Hungarian cakes': `${CONTENT}<div style="${BAR}">Friss sütik minden nap! <a href="#">Italok</a></div>`,
+    'a floating list of Hungarian cake ingredients': `${CONTENT}<div style="${BAR}">A sütikhez csak vajat használunk.</div>`,
+    'an article about cookies': '<article><p>We use cookies. <button>Accept</button></p></article>',
+    'a short page with a cookie statement in its footer':
+        '<div><h1>Spa</h1><a href="#">Essential oils</a><footer>This site uses cookies.</footer></div>',
+    'a fixed footer with a newsletter form': `${CONTENT}<footer style="${BAR}">Open 10–22. Newsletter: <input type="email"></footer>`,
+    "an estate agent's listing": '<div class="hirdetes">Eladó lakás</div>',
+    'a floating frame with content': CONTENT + createFrame('Fresh cookies <a href="#">Privacy</a> <button>OK</button>', DIALOG),
     'a tint over a background picture': `<div style="${BACKDROP}"></div>${CONTENT}`,
 };
 
@@ -63,7 +84,7 @@ function assertAppearance(body, expectedBody) {
         const expectedImage = await page.screenshot();
 
         await page.setContent(createTestPage(body));
-        await page.evaluate(OVERLAY_HIDING_SCRIPT);
+        await hideOverlaysInFrame(page.mainFrame());
         assert.ok(expectedImage.equals(await page.screenshot()), `The visible text is: ${await page.innerText('body')}`);
     });
 }
@@ -80,6 +101,12 @@ test('keeps a fixed container that holds the whole page', () => {
     const wrapInContainer = (body) => `<div style="position: fixed; inset: 0">${body}<footer>This site uses cookies.</footer></div>`;
 
     return assertAppearance(wrapInContainer(CONTENT + OVERLAYS['an accept-only bar']), wrapInContainer(CONTENT));
+});
+
+test('hides the banner of an embedded page, and keeps that page', () => {
+    const embedPage = (body) => createFrame(body, 'position: fixed; inset: 0; width: 100%; height: 100%');
+
+    return assertAppearance(embedPage(CONTENT + OVERLAYS['an accept-only bar']), embedPage(CONTENT));
 });
 
 test('hides a dialog that appears later, and unlocks scrolling', () =>

@@ -118,6 +118,19 @@ test('removes a late dialog that dims the page and locks scrolling, and keeps a 
     assert.equal(site.listRequests('/accepted').length, 0);
 });
 
+test('removes a dialog in a closed shadow root and one in a frame, beside a frame that never loads', async () => {
+    const message = 'We use cookies. <button>Accept</button>';
+    const url = serveBody(
+        '/nested-dialogs',
+        `<h1>Menu</h1><div id="host"></div>
+        <script>host.attachShadow({mode: 'closed'}).innerHTML = '<div style="position: fixed; inset: 30%; background: red">${message}</div>'</script>
+        <div style="position: fixed; inset: 0; background: #0009"><iframe src="${serveBody('/message', message)}"></iframe></div>
+        <iframe loading="lazy" style="margin-top: 5000vh" src="/map"></iframe>`,
+    );
+
+    assert.equal(await readColorName((await renderPage(url, {hideOverlays: true})).landscape), 'lime');
+});
+
 test('lets autoconsent reject, but not accept', async () => {
     const rejectableUrl = serveBody(
         '/rejectable',

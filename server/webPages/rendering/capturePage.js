@@ -1,8 +1,8 @@
-import {OVERLAY_HIDING_SCRIPT} from '@vitrina/contract';
 import {ConversionError} from '../../media/conversion/conversionError.js';
 import {blockAds} from './adBlocking.js';
 import {CONSENT_REJECTION_SCRIPT} from './consentRejection.js';
 import {isFramingAllowed} from './framing.js';
+import {forceOpenShadowRoots, hideOverlaysInFrame} from './overlayHiding.js';
 
 // A page with a stalled or endless request is captured as it is after these.
 const LOAD_STATE_TIMEOUTS_MS = {load: 10_000, networkidle: 3_000};
@@ -75,13 +75,14 @@ export async function capturePage(page, {url, hideOverlays, blockedHosts}) {
         // This follows the delay, because autoconsent rejects only a dialog that is visible.
         if (hideOverlays) {
             await hideBlockedAds();
-            await page.evaluate(OVERLAY_HIDING_SCRIPT);
+            await hideOverlaysInFrame(page.mainFrame());
         }
 
         return page.screenshot({animations: 'disabled'});
     }
 
     if (hideOverlays) {
+        await page.addInitScript(forceOpenShadowRoots);
         await page.addInitScript(CONSENT_REJECTION_SCRIPT);
     }
 
