@@ -7,11 +7,23 @@ import {SegmentedControl, Stack, Thumbnail} from 'app/components';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {useConnection} from 'app/store';
 import {createUseStyles, RADII, useTheme} from 'app/theme';
+import {describeDisplay} from 'core/webPages/describeDisplay';
 
 const VIEW_NAMES = ['page', 'landscape', 'portrait'];
 
-function Snapshot(thumbnailProps) {
-    return <Thumbnail {...thumbnailProps} size="fill" fallbackIcon={faGlobe} style={useStyles().frame} testID="web-page-snapshot" />;
+function Snapshot({media, orientation, ...thumbnailProps}) {
+    return (
+        <Thumbnail
+            {...thumbnailProps}
+            uri={media.snapshotUrls?.[orientation]}
+            // Without a connection, the thumbnail is the picture that the image cache is likely to hold.
+            placeholderUri={orientation === 'landscape' ? media.thumbnailUrl : null}
+            size="fill"
+            fallbackIcon={faGlobe}
+            style={useStyles().frame}
+            testID="web-page-snapshot"
+        />
+    );
 }
 
 /** Shows `fallback` once the page has failed to load. */
@@ -47,18 +59,19 @@ function LivePage({media, label, fallback}) {
 export function WebPagePreview({media}) {
     const {t} = useTranslation();
     const {isOnline} = useConnection();
-    const [selectedView, setSelectedView] = useState('page');
+    const [chosenView, setChosenView] = useState(null);
+    // Until the operator chooses a view, the preview is the one that screens show.
+    const selectedView = chosenView ?? (describeDisplay(media)?.mode === 'snapshot' ? 'landscape' : 'page');
     const {snapshotUrls} = media;
     const label = t('webPages.preview.description', {name: media.name});
 
     function renderView() {
         if (snapshotUrls?.[selectedView]) {
-            return <Snapshot uri={snapshotUrls[selectedView]} label={label} />;
+            return <Snapshot media={media} orientation={selectedView} label={label} />;
         }
 
         const badge = snapshotUrls && {label: t('webPages.preview.savedPicture')};
-        // Without a connection, the thumbnail is the picture that the image cache is likely to hold.
-        const fallback = <Snapshot uri={snapshotUrls?.landscape} placeholderUri={media.thumbnailUrl} label={label} badge={badge} />;
+        const fallback = <Snapshot media={media} orientation="landscape" label={label} badge={badge} />;
 
         return isOnline ? (
             <LivePage key={`${media.url} ${media.hideOverlays}`} media={media} label={label} fallback={fallback} />
@@ -79,7 +92,7 @@ export function WebPagePreview({media}) {
                     label={t('webPages.preview.label')}
                     options={VIEW_NAMES.map((value) => ({value, label: t(`webPages.preview.${value}`)}))}
                     value={selectedView}
-                    onChange={setSelectedView}
+                    onChange={setChosenView}
                     testID="web-page-views"
                 />
             )}

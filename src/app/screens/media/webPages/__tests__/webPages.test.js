@@ -68,6 +68,14 @@ describe('Media detail of a web page', () => {
         expect(screen.getByTestId('web-page-view').props.injectedScript).toBe(OVERLAY_HIDING_SCRIPT);
     });
 
+    test('opens on the picture when screens show one, and still offers the page', async () => {
+        await openWebPage({hideOverlays: true, displayMode: 'snapshot'});
+        expect(screen.getByTestId('web-page-snapshot')).toBeOnTheScreen();
+
+        await runAndFlush(() => fireEvent.press(screen.getByText('Page')));
+        expect(screen.getByTestId('web-page-view').props.injectedScript).toBe(OVERLAY_HIDING_SCRIPT);
+    });
+
     test("shows the server's picture after a load error, until the address changes", async () => {
         await openWebPage();
         fireEvent(screen.getByTestId('web-page-view'), 'error');
