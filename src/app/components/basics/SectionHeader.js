@@ -7,7 +7,7 @@ import {Text} from './Text';
 /** @param {{title: string, detail?: string, action?: object, testID?: string}} props `action` holds the props of a link Button. */
 export function SectionHeader({title, detail, action, style, testID}) {
     return (
-        <Row justify="space-between" style={[styles.header, style]} testID={testID}>
+        <Row wrap justify="space-between" style={[styles.header, style]} testID={testID}>
             <Text variant="bodyStrong" headingLevel={2}>
                 {title}
             </Text>

@@ -18,7 +18,7 @@ function RankingRow({dimension, row, maxPlays, onSelect}) {
         <ListRow
             strong
             label={row.name}
-            numberOfLines={1}
+            numberOfLines={2}
             value={formatNumber(row.plays)}
             leading={<DimensionThumbnail dimension={dimension} id={id} isDeleted={row.deleted} />}
             chevron="none"
