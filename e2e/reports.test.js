@@ -110,14 +110,20 @@ test('the exported file has a byte order mark, intact names and no formula', asy
     assert.deepEqual(await exportCsv(await openReport(operator, from, to)), {
         fileName: `vitrina-plays_${from}_${to}.csv`,
         text: [
-            '\ufeffdate,screenName,mediaName,plays,secondsPlayed,screenId,mediaId\r\n',
+            '\ufeffDate,Screen,Media,Plays,Seconds on screen,Screen ID,Media ID\r\n',
             `${from},"Recepție; előtér","Ședință ""ő"", ű",2,20,${screen.id},${mediaIds[0]}\r\n`,
             `${to},"Recepție; előtér",'=1+1,1,10,${screen.id},${mediaIds[1]}\r\n`,
         ].join(''),
     });
 });
 
-test('366 days fit a narrow phone, a drag reaches the last one, and an export of several requests has each row once', async () => {
+test("the exported file follows the app's language", async () => {
+    const app = await harness.openApp({user: await server.createOperator(), path: '/reports', locale: 'hu-HU'});
+
+    assert.match((await exportCsv(app)).text, /^\ufeffDátum;Kijelző;/);
+});
+
+test('366 days fit a narrow phone, a drag reaches the last one, and their export has each row once', async () => {
     const {operator, mediaIds, recordPlays} = await createFixture([...'ABCDEFGHIJKLMN']);
     const [from, to] = [-366, -1].map(getDate);
 

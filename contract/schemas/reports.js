@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {countRangeDays} from '../calendarDate.js';
 import {LIMITS} from '../limits.js';
-import {dateSchema, describeIssue, idSchema} from './fields.js';
+import {dateSchema, describeIssue, idSchema, localeSchema} from './fields.js';
 
 export const reportQuerySchema = z
     .object({from: dateSchema, to: dateSchema, screenId: idSchema.optional(), mediaId: idSchema.optional()})
@@ -10,6 +10,9 @@ export const reportQuerySchema = z
         ({from, to}) => !(countRangeDays(from, to) > LIMITS.reportRangeDays),
         describeIssue('range_too_long', `must give a range of at most ${LIMITS.reportRangeDays} days`, ['to']),
     );
+
+/** `locale` sets the file's headings and its delimiter. */
+export const reportExportQuerySchema = reportQuerySchema.safeExtend({locale: localeSchema.default('en')});
 
 const playTotalsSchema = z.object({plays: z.number(), secondsPlayed: z.number()});
 
@@ -20,9 +23,6 @@ export const playRecordSchema = playTotalsSchema.extend({
     mediaId: z.string(),
     mediaName: z.string(),
 });
-
-/** The dates that have PlayRecords, oldest first. Counting stops once the sum exceeds LIMITS.reportExportRows. */
-export const playRecordCountsSchema = z.object({days: z.array(z.object({date: z.string(), rowCount: z.number()}))});
 
 /** `topMedia` and `screens` are ordered by plays, highest first. Each of the three lists sums to `totals`. */
 export const reportSummarySchema = z.object({

@@ -120,12 +120,8 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
             'GET /playlists': {query: PAGE_QUERY},
             'GET /playlists/:id': {params: {id: playlistId}},
             'GET /reports/plays': [{query: reportQuery}, {query: {from: date, to: date, ...PAGE_QUERY}}],
-            ...Object.fromEntries(
-                ['summary', 'row-counts', 'plays.csv'].map((path) => [
-                    `GET /reports/${path}`,
-                    [{query: reportQuery}, {query: {from: date, to: date}}],
-                ]),
-            ),
+            'GET /reports/summary': [{query: reportQuery}, {query: {from: date, to: date}}],
+            'GET /reports/plays.csv': [{query: {...reportQuery, locale: 'ro'}}, {query: {from: date, to: date}}],
         },
         operator: {
             'PATCH /screens': {body: {screenIds, changes: screenChanges}},

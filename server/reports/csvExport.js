@@ -3,27 +3,42 @@ import {stringify as formatCsv} from 'csv-stringify/sync';
 import {getPlayRecordSortKey, readPlayRecords} from './reportQueries.js';
 
 const ROWS_PER_QUERY = 2_000;
-const CSV_OPTIONS = {
-    columns: ['date', 'screenName', 'mediaName', 'plays', 'secondsPlayed', 'screenId', 'mediaId'],
-    record_delimiter: 'windows',
-    escape_formulas: true,
-    // Romanian and Hungarian spreadsheets also split cells at a semicolon.
-    quoted_match: ';',
+// Excel splits a CSV file at its region's list separator.
+const DELIMITERS = {en: ',', ro: ';', hu: ';'};
+const HEADINGS_BY_FIELD = {
+    date: {en: 'Date', ro: 'Data', hu: 'Dátum'},
+    screenName: {en: 'Screen', ro: 'Ecran', hu: 'Kijelző'},
+    mediaName: {en: 'Media', ro: 'Fișier media', hu: 'Médiafájl'},
+    plays: {en: 'Plays', ro: 'Redări', hu: 'Lejátszások'},
+    secondsPlayed: {en: 'Seconds on screen', ro: 'Secunde pe ecran', hu: 'Lejátszási idő (mp)'},
+    screenId: {en: 'Screen ID', ro: 'ID ecran', hu: 'Kijelző azonosítója'},
+    mediaId: {en: 'Media ID', ro: 'ID fișier media', hu: 'Médiafájl azonosítója'},
 };
 
-async function* generateCsvChunks(database, filter) {
+function createCsvOptions(locale) {
+    return {
+        columns: Object.entries(HEADINGS_BY_FIELD).map(([key, headings]) => ({key, header: headings[locale]})),
+        delimiter: DELIMITERS[locale],
+        record_delimiter: 'windows',
+        escape_formulas: true,
+        // A spreadsheet can split at either delimiter.
+        quoted_match: /[,;]/,
+    };
+}
+
+async function* generateCsvChunks(database, filter, options) {
     let afterKey;
 
     do {
         const records = await readPlayRecords(database, filter, {afterKey, rowCount: ROWS_PER_QUERY});
 
         // Excel reads a file as UTF-8 only when it starts with a byte order mark.
-        yield formatCsv(records, {...CSV_OPTIONS, bom: !afterKey, header: !afterKey});
+        yield formatCsv(records, {...options, bom: !afterKey, header: !afterKey});
         afterKey = records.length === ROWS_PER_QUERY && getPlayRecordSortKey(records.at(-1));
     } while (afterKey);
 }
 
 /** Streams the PlayRecords of `filter`. It queries page by page, so a slow download holds no database connection. */
-export function createCsvStream(database, filter) {
-    return Readable.from(generateCsvChunks(database, filter), {objectMode: false});
+export function createCsvStream(database, filter, locale) {
+    return Readable.from(generateCsvChunks(database, filter, createCsvOptions(locale)), {objectMode: false});
 }

@@ -1,6 +1,6 @@
 import {LIMITS, listRangeDates} from '@vitrina/contract';
 import {NIL as NIL_ID} from 'uuid';
-import {createNotFoundError} from '../http/apiError.js';
+import {createLimitError, createNotFoundError} from '../http/apiError.js';
 
 /** @typedef {{accountId: string, from: string, to: string, screenId?: string, mediaId?: string}} ReportFilter */
 
@@ -61,15 +61,13 @@ export async function readReportSummary(executor, {accountId, from, to, screenId
     return {days: [...daysByDate.values()], ...summary};
 }
 
-/** @param {ReportFilter} filter */
-export async function countPlayRecords(executor, {accountId, from, to, screenId, mediaId}) {
-    const days = await executor.queryRows(
-        `SELECT date, count(*) AS "rowCount" FROM (SELECT date FROM daily_plays WHERE ${FILTER_CONDITION} LIMIT $6) AS records
-         GROUP BY date ORDER BY date`,
-        [accountId, from, to, screenId, mediaId, LIMITS.reportExportRows + 1],
-    );
+/** Throws `limit_exceeded` when the ReportFilter has more than LIMITS.reportExportRows PlayRecords. */
+export async function assertExportSize(executor, {accountId, from, to, screenId, mediaId}) {
+    const values = [accountId, from, to, screenId, mediaId, LIMITS.reportExportRows];
 
-    return {days};
+    if (await executor.queryRow(`SELECT FROM daily_plays WHERE ${FILTER_CONDITION} OFFSET $6 LIMIT 1`, values)) {
+        throw createLimitError('reportExportRows');
+    }
 }
 
 export function getPlayRecordSortKey({date, screenId, mediaId}) {

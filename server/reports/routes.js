@@ -1,11 +1,12 @@
+import compress from '@fastify/compress';
 import {
     createPageSchema,
     dateSchema,
     idSchema,
     pageQuerySchema,
     playBatchSchema,
-    playRecordCountsSchema,
     playRecordSchema,
+    reportExportQuerySchema,
     reportQuerySchema,
     reportSummarySchema,
 } from '@vitrina/contract';
@@ -14,7 +15,7 @@ import {createPage, decodeCursor} from '../http/pagination.js';
 import {NO_CONTENT_RESPONSE} from '../http/schemas.js';
 import {createCsvStream} from './csvExport.js';
 import {createPlayRecorder} from './playRecorder.js';
-import {countPlayRecords, getPlayRecordSortKey, readPlayRecords, readReportSummary, resolveReportFilter} from './reportQueries.js';
+import {assertExportSize, getPlayRecordSortKey, readPlayRecords, readReportSummary, resolveReportFilter} from './reportQueries.js';
 import {deleteExpiredPlays} from './retention.js';
 
 const sortKeySchema = z.tuple([dateSchema, idSchema, idSchema]);
@@ -22,6 +23,7 @@ const sortKeySchema = z.tuple([dateSchema, idSchema, idSchema]);
 export async function registerReportRoutes(app, {database, maintenanceDatabase, clock, scheduler}) {
     const recordBatch = createPlayRecorder({database, clock});
 
+    await app.register(compress, {global: false});
     scheduler.addTask('deleteExpiredPlays', 900_000, () => deleteExpiredPlays(maintenanceDatabase, clock.now()));
 
     app.post(
@@ -68,27 +70,18 @@ export async function registerReportRoutes(app, {database, maintenanceDatabase, 
     );
 
     app.get(
-        '/reports/row-counts',
-        {
-            schema: {
-                summary: 'The number of rows of /reports/plays on each date, for sizing an export',
-                querystring: reportQuerySchema,
-                response: {200: playRecordCountsSchema},
-            },
-        },
-        async (request) => countPlayRecords(database, await resolveReportFilter(database, request)),
-    );
-
-    app.get(
         '/reports/plays.csv',
-        {schema: {summary: 'All rows of /reports/plays as a CSV file', querystring: reportQuerySchema}},
+        {schema: {summary: 'All rows of /reports/plays as a CSV file', querystring: reportExportQuerySchema}},
         async (request, reply) => {
             const filter = await resolveReportFilter(database, request);
 
-            return reply
+            await assertExportSize(database, filter);
+            reply
                 .type('text/csv; charset=utf-8')
                 .header('content-disposition', `attachment; filename="vitrina-plays-${filter.from}-${filter.to}.csv"`)
-                .send(createCsvStream(database, filter));
+                .compress(createCsvStream(database, filter, request.query.locale));
+
+            return reply;
         },
     );
 }

@@ -2,12 +2,13 @@ import {
     createNameSortKey,
     DASHBOARD_ALERT_COUNT,
     DASHBOARD_SCREEN_COUNT,
+    LIMITS,
     listRangeDates,
     listScreenPlaylistIds,
     playRecordSchema,
     reportQuerySchema,
 } from '@vitrina/contract';
-import {parseInput} from '../httpError.js';
+import {HttpError, parseInput} from '../httpError.js';
 import {listNewestAlerts, selectPage} from './collections.js';
 
 const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
@@ -40,15 +41,15 @@ export function createReportRoutes({database, playsPerHour}) {
 
     return {
         'GET /reports/plays': ({query}) => selectPage(selectPlays(query), query),
-        'GET /reports/row-counts': ({query}) => {
-            const dates = selectPlays(query).map(({date}) => date);
-
-            return {days: [...new Set(dates)].sort().map((date) => ({date, rowCount: dates.filter((other) => other === date).length}))};
-        },
         'GET /reports/plays.csv': ({query}) => {
             const columns = Object.keys(playRecordSchema.shape);
+            const rows = selectPlays(query);
 
-            return [columns, ...selectPlays(query).map((row) => columns.map((column) => JSON.stringify(row[column])))].join('\r\n');
+            if (rows.length > LIMITS.reportExportRows) {
+                throw new HttpError('limit_exceeded', {limitName: 'reportExportRows', limit: LIMITS.reportExportRows});
+            }
+
+            return [columns, ...rows.map((row) => columns.map((column) => JSON.stringify(row[column])))].join('\r\n');
         },
         'GET /reports/summary': ({query}) => {
             const rows = selectPlays(query);

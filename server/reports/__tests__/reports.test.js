@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, beforeEach, test} from 'node:test';
-import {listRangeDates} from '@vitrina/contract';
+import {LIMITS, listRangeDates} from '@vitrina/contract';
 import fc from 'fast-check';
 import {assertApiError} from '../../testing/apiClient.js';
 import {insertMediaRow, insertScreen} from '../../testing/testRecords.js';
@@ -182,27 +182,47 @@ test('the CSV keeps accents, separators and formula characters as text', async (
     const [header, ...lines] = body.toString().trimEnd().split('\r\n');
 
     assert.equal(headers.get('content-type'), 'text/csv; charset=utf-8');
-    assert.equal(header, '\ufeffdate,screenName,mediaName,plays,secondsPlayed,screenId,mediaId');
+    assert.equal(header, '\ufeffDate,Screen,Media,Plays,Seconds on screen,Screen ID,Media ID');
     assert.deepEqual(lines.sort(), expectedLines.sort());
     assert.equal(String(await operator.get('/reports/plays.csv?from=2027-01-01&to=2027-01-01')), `${header}\r\n`);
 });
 
-test('the row counts follow the filter and omit dates without plays', async () => {
+test('a Romanian or Hungarian CSV has headings in that language, and semicolons', async () => {
+    const operator = await server.createOperator();
+    const screen = await insertScreen(database, operator, {name: 'Bar; terasă'});
+    const mediaId = await insertMediaRow(database, {accountId: operator.accountId, name: 'Kávé,=1+1'});
+
+    await sendPlays(screen, [createPlay(mediaId)]);
+
+    for (const [locale, expectedHeader] of Object.entries({
+        ro: 'Data;Ecran;Fișier media;Redări;Secunde pe ecran;ID ecran;ID fișier media',
+        hu: 'Dátum;Kijelző;Médiafájl;Lejátszások;Lejátszási idő (mp);Kijelző azonosítója;Médiafájl azonosítója',
+    })) {
+        assert.equal(
+            String(await operator.get(`/reports/plays.csv?${RANGE}&locale=${locale}`)),
+            `\ufeff${expectedHeader}\r\n2027-03-28;"Bar; terasă";"Kávé,=1+1";1;10;${screen.id};${mediaId}\r\n`,
+        );
+    }
+});
+
+test('a CSV at the row limit is compressed, and one more row is refused', async () => {
     const {operator, screen, mediaId} = await createFixture();
-    const otherMediaId = await insertMediaRow(database, operator);
-    const readRowCounts = async (query) => (await operator.get(`/reports/row-counts?${query}`)).days;
 
-    await sendPlays(
-        screen,
-        [mediaId, mediaId, otherMediaId].map((id) => createPlay(id)),
+    await database.query(
+        `INSERT INTO daily_plays (account_id, screen_id, media_id, plays, duration_ms, date)
+         SELECT $1, $2, lpad(row_index::text, 32, '0')::uuid, 1, 1000, '2027-03-27' FROM generate_series(1, $3::int) AS row_index`,
+        [operator.accountId, screen.id, LIMITS.reportExportRows],
     );
-    await sendPlays(screen, [createPlay(mediaId, '2027-03-27T12:00:00Z')]);
+    await database.query('ANALYZE daily_plays');
 
-    assert.deepEqual(await readRowCounts(RANGE), [
-        {date: '2027-03-27', rowCount: 1},
-        {date: '2027-03-28', rowCount: 2},
-    ]);
-    assert.deepEqual(await readRowCounts(`${RANGE}&mediaId=${otherMediaId}`), [{date: '2027-03-28', rowCount: 1}]);
+    const {headers, body} = await operator.request('GET', `/reports/plays.csv?${RANGE}`, undefined, {headers: {'accept-encoding': 'gzip'}});
+
+    assert.equal(headers.get('content-encoding'), 'gzip');
+    assert.equal(body.toString().split('\r\n').slice(1, -1).length, LIMITS.reportExportRows);
+
+    await sendPlays(screen, [createPlay(mediaId)]);
+    assertApiError(await operator.request('GET', `/reports/plays.csv?${RANGE}`), 409, 'limit_exceeded');
+    await database.query('DELETE FROM daily_plays WHERE account_id = $1', [operator.accountId]);
 });
 
 test('a CSV of several pages has each row once', async () => {
@@ -222,7 +242,7 @@ test('a CSV of several pages has each row once', async () => {
 test("an invalid range names its field, and another account's id is not found", async () => {
     const [{operator}, other] = await Promise.all([createFixture(), createFixture()]);
 
-    for (const path of ['/reports/summary', '/reports/plays', '/reports/plays.csv', '/reports/row-counts']) {
+    for (const path of ['/reports/summary', '/reports/plays', '/reports/plays.csv']) {
         const requestReport = (query) => operator.request('GET', `${path}?${query}`);
 
         assert.equal(

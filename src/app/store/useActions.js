@@ -12,7 +12,7 @@ import {useStoreContext} from 'app/store/StoreProvider';
  * - Media: `createWebPage(request, idempotencyKey)`, `updateMedia(id, changes)`*, `rotateMedia(id, degrees)`, `retryMedia(id)`,
  *   `deleteMedia(id, {force})`
  * - Alerts: `markAlertRead(id)`*, `markAllAlertsRead()`*
- * - Reports: `downloadPlaysCsv(query, signal)`, which writes nothing
+ * - Reports: `downloadPlaysCsv(query)`, which writes nothing
  * - User: `updateUser(changes)`*, `changePassword({currentPassword, newPassword})`, `updateNotificationPrefs(changes)`*
  */
 export function useActions() {

@@ -125,6 +125,6 @@ export function createActions({store, pushService}) {
         ...createMediaActions(store),
         ...createAlertActions(store),
         ...createUserActions(store, pushService),
-        downloadPlaysCsv: (query, signal) => downloadPlaysCsv(store.api, query, signal),
+        downloadPlaysCsv: (query) => downloadPlaysCsv(store.api, query),
     };
 }

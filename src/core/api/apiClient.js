@@ -6,7 +6,6 @@ import {
     mediaItemSchema,
     notificationPrefsSchema,
     pendingNotificationsSchema,
-    playRecordCountsSchema,
     pushDeviceSchema,
     reportSummarySchema,
     screenSchema,
@@ -80,7 +79,6 @@ export function createApiClient({sendRequest}) {
 
         getDashboard: () => callApi('GET', '/dashboard', {schema: dashboardSchema}),
         getReportSummary: (query) => callApi('GET', '/reports/summary', {query, schema: reportSummarySchema}),
-        countPlayRecords: (query) => callApi('GET', '/reports/row-counts', {query, schema: playRecordCountsSchema}),
         getPlaysCsv: async (query) => (await sendRequest({method: 'GET', path: '/reports/plays.csv', query, responseType: 'text'})).body,
     };
 }

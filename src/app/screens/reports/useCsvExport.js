@@ -6,19 +6,21 @@ import {useAdapters} from 'app/providers/ServicesProvider';
 import {useActions} from 'app/store';
 import {createCsvFileName} from 'core/reports/csvExport';
 
+const NARROWING_REASON_BY_CODE = {limit_exceeded: 'tooLarge', timeout: 'timeout'};
+
 /**
  * Returns `[exportCsv, isExporting]`.
  *
  * @param {{query: object, filterNames: string[], onPickRange: () => void}} options `onPickRange` is offered for an export that is too large.
  */
 export function useCsvExport({query, filterNames, onPickRange}) {
-    const {t} = useTranslation();
+    const {t, i18n} = useTranslation();
     const {fileSharer} = useAdapters();
     const {downloadPlaysCsv} = useActions();
     const {confirm} = useOverlays();
     const abortControllerRef = useRef(null);
 
-    // Leaving the page ends the export, so that no share sheet opens over another page or another user's session.
+    // Leaving the page discards the export, so that no share sheet opens over another page or another user's session.
     useEffect(() => () => abortControllerRef.current?.abort(), []);
 
     /** @param {'tooLarge' | 'timeout'} reason */
@@ -37,14 +39,20 @@ export function useCsvExport({query, filterNames, onPickRange}) {
     return useWriteAction(async () => {
         abortControllerRef.current = new AbortController();
 
-        const {status, text} = await downloadPlaysCsv(query, abortControllerRef.current.signal);
+        const [{value: text, reason: error}] = await Promise.allSettled([downloadPlaysCsv({...query, locale: i18n.language})]);
 
-        if (status === 'downloaded') {
+        if (abortControllerRef.current.signal.aborted) {
+            return;
+        }
+
+        if (!error) {
             const fileName = createCsvFileName([t('reports.export.fileName'), ...filterNames], query);
 
             await fileSharer.shareTextFile({fileName, mimeType: 'text/csv', text});
-        } else if (status !== 'aborted') {
-            suggestNarrowing(status);
+        } else if (NARROWING_REASON_BY_CODE[error.code]) {
+            suggestNarrowing(NARROWING_REASON_BY_CODE[error.code]);
+        } else {
+            throw error;
         }
     });
 }

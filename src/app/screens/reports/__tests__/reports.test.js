@@ -158,6 +158,21 @@ test('exports the filtered rows under a name with the filter and the range', asy
     });
 });
 
+test.each([
+    ['times out says so', () => runAndFlush(() => jest.advanceTimersByTime(15_000)), 'The export took too long'],
+    ['outlives the page is discarded', () => pressControl('page-back'), 'Vitrina'],
+])('an export that %s', async (_, interruptExport, expectedText) => {
+    const {server, services} = await openReports();
+    const releaseResponse = server.holdResponse('GET /reports/plays.csv');
+
+    await pressControl('report-export');
+    await interruptExport();
+    await runAndFlush(releaseResponse);
+
+    expect(screen.getByText(expectedText)).toBeTruthy();
+    expect(services.adapters.fileSharer.shareTextFile).not.toHaveBeenCalled();
+});
+
 test('an export over the row limit says how to narrow it', async () => {
     const {server, services} = await openReports();
 
