@@ -169,6 +169,12 @@ for (const [name, format, outputOptions] of [
     });
 }
 
+test('a MOV that ends inside its last packet fails as file_corrupt', VIDEO_TEST_OPTIONS, async () => {
+    const original = await createTestVideo({format: 'mov', outputOptions: {movflags: '+faststart', 'c:v': 'libx265'}});
+
+    await assertConversionFails(client, original.subarray(0, -4), 'file_corrupt');
+});
+
 test('an MP4 whose second half is zeros fails as file_corrupt', VIDEO_TEST_OPTIONS, async () => {
     const original = await createTestVideo({outputOptions: {vf: 'noise=alls=60:allf=t', movflags: '+faststart'}});
 

@@ -10,7 +10,8 @@ export const ENCODER_OPTIONS = {
     jpg: {quality: 90, chromaSubsampling: '4:4:4', optimiseCoding: false},
     png: {adaptiveFiltering: true},
     gif: {effort: 3, keepDuplicateFrames: true},
-    webp: {quality: 90, smartSubsample: true, effort: 2},
+    // Only animations are WebP. smartSubsample would double their encoding time.
+    webp: {quality: 90, effort: 2},
 };
 
 // Each file is read once, so the operation cache would only keep memory and deleted files.

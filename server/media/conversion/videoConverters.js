@@ -1,6 +1,8 @@
 import {syncWhileWriting} from '../../files/syncWhileWriting.js';
+import {getFileFormat} from '../fileFormats.js';
 import {ConversionError} from './conversionError.js';
 import {formatInput, formatOptions, runFfmpegCommand} from './ffmpeg.js';
+import {isMediaDataTruncated} from './quickTimeBoxes.js';
 import {canRemux, createRemuxOptions, createTranscodeOptions} from './videoEncoding.js';
 import {probeVideo} from './videoProbe.js';
 import {writeVideoThumbnail} from './videoThumbnail.js';
@@ -8,14 +10,26 @@ import {writeVideoThumbnail} from './videoThumbnail.js';
 // The messages of the MP4 and Matroska demuxers. ffmpeg converts a truncated file as far as it goes, and exits with code 0.
 const TRUNCATION_ERROR = /partial file|File ended prematurely/;
 
+function assertNotTruncated({durationSec}, isTruncated) {
+    // A live recording declares no length, and ends wherever it was stopped.
+    if (durationSec && isTruncated) {
+        throw new ConversionError('file_corrupt', `The video ends before its declared duration of ${durationSec} s`);
+    }
+}
+
+async function probeSource({sourcePath, signal}) {
+    const video = await probeVideo(sourcePath, signal);
+
+    assertNotTruncated(video, getFileFormat(sourcePath).demuxer === 'mov' && (await isMediaDataTruncated(sourcePath)));
+
+    return video;
+}
+
 async function writeRendition({sourcePath, signal}, {command, video, options, outputPath}) {
     const commandLine = [...command, '-y', ...formatInput(sourcePath), ...formatOptions(options), outputPath];
     const {stderr} = await syncWhileWriting(outputPath, () => runFfmpegCommand(commandLine, signal));
 
-    // A live recording declares no length, and ends wherever it was stopped.
-    if (video.durationSec && TRUNCATION_ERROR.test(stderr)) {
-        throw new ConversionError('file_corrupt', `The video ends before its declared duration of ${video.durationSec} s`);
-    }
+    assertNotTruncated(video, TRUNCATION_ERROR.test(stderr));
 }
 
 /** An interrupted download can have its full size and end in zeros, which a remux would copy unnoticed. Parses the last packets only. */
@@ -31,7 +45,7 @@ async function assertIntactEnd({sourcePath, signal}) {
 /** The Converter for a video whose picture needs no encoding. */
 export async function remuxVideo(input) {
     const {sourcePath, signal, reserveOutputs} = input;
-    const video = await probeVideo(sourcePath, signal);
+    const video = await probeSource(input);
     const {width, height, durationSec} = video;
 
     if (!canRemux(video)) {
@@ -61,8 +75,8 @@ export async function remuxVideo(input) {
 
 /** The Converter for any video. It runs at a low CPU priority, so requests and other conversions go first. */
 export async function transcodeVideo(input) {
-    const {sourcePath, signal, reserveOutputs} = input;
-    const video = await probeVideo(sourcePath, signal);
+    const {signal, reserveOutputs} = input;
+    const video = await probeSource(input);
     const [rendition, thumbnail] = await reserveOutputs(['mp4', 'jpg']);
 
     await writeRendition(input, {command: ['nice', 'ffmpeg'], video, options: createTranscodeOptions(video), outputPath: rendition.path});
