@@ -1,4 +1,6 @@
 import {
+    bulkMediaDeletionSchema,
+    bulkMediaMoveSchema,
     computeFreeBytes,
     folderChangesSchema,
     folderRequestSchema,
@@ -12,6 +14,8 @@ import {HttpError, parseInput} from '../httpError.js';
 import {configureScreen} from './screens.js';
 
 export function createMediaRoutes({database}) {
+    const mediaIdByUploadKey = new Map();
+
     function checkFileSize({user, file}, replacedBytes = 0) {
         const freeBytes = computeFreeBytes(database.serializeUser(user));
 
@@ -25,13 +29,35 @@ export function createMediaRoutes({database}) {
     }
 
     // The item stays `processing` until a test updates it.
-    function uploadFile({user, body, file}) {
+    function uploadFile({user, headers, body, file}) {
         const folderId = database.listRecords('folders').find(({id}) => id === body?.folderId)?.id ?? null;
         const fields = {type: file.type, sizeBytes: file.sizeBytes, name: body?.name ?? file.name, folderId};
+        const media = buildMedia({...fields, status: 'processing', url: null, thumbnailUrl: null});
 
         checkFileSize({user, file});
+        mediaIdByUploadKey.set(headers['idempotency-key'], media.id);
 
-        return buildMedia({...fields, status: 'processing', url: null, thumbnailUrl: null});
+        return media;
+    }
+
+    function deleteMediaItems({mediaIds, confirmedPlaylistIds = []}) {
+        const isDeleted = (item) => mediaIds.includes(item?.mediaId);
+        const playlists = database.listRecords('playlists').filter(({items}) => items.some(isDeleted));
+        const screens = database.listRecords('screens').filter(({contentOverride}) => isDeleted(contentOverride));
+        const mediaItems = database.listRecords('media').filter(({id}) => mediaIds.includes(id));
+
+        if (playlists.some(({id}) => !confirmedPlaylistIds.includes(id))) {
+            throw new HttpError('media_in_use', {playlists: playlists.map(({id, name}) => ({id, name}))});
+        }
+
+        for (const playlist of playlists) {
+            const items = playlist.items.filter((item) => !isDeleted(item)).map((item, position) => ({...item, position}));
+
+            database.updateRecord('playlists', playlist.id, {items});
+        }
+
+        screens.forEach((screen) => configureScreen(database, screen.id, {contentOverride: null}));
+        mediaItems.forEach(({id}) => database.deleteRecord('media', id));
     }
 
     const isInFolder = (id, ancestorId) =>
@@ -71,22 +97,13 @@ export function createMediaRoutes({database}) {
             return database.updateRecord('media', id, {updatePending: true});
         },
         'POST /media/:id/retry': ({id}) => database.updateRecord('media', id, {status: 'processing', failureCode: null}),
-        'DELETE /media/:id': ({id, query}) => {
-            const playlists = database.listRecords('playlists').filter(({items}) => items.some(({mediaId}) => mediaId === id));
-            const screens = database.listRecords('screens').filter(({contentOverride}) => contentOverride?.mediaId === id);
+        'POST /media/move': ({body}) => {
+            const {mediaIds, folderId} = parseInput(bulkMediaMoveSchema, body);
+            const mediaItems = mediaIds.map((id) => database.getRecord('media', id));
 
-            if (playlists.length > 0 && query.force !== 'true') {
-                throw new HttpError('media_in_use', {playlists: playlists.map((playlist) => ({id: playlist.id, name: playlist.name}))});
-            }
-
-            for (const playlist of playlists) {
-                const items = playlist.items.filter(({mediaId}) => mediaId !== id).map((item, position) => ({...item, position}));
-
-                database.updateRecord('playlists', playlist.id, {items});
-            }
-
-            screens.forEach((screen) => configureScreen(database, screen.id, {contentOverride: null}));
-            database.deleteRecord('media', id);
+            return {items: mediaItems.map(({id}) => database.updateRecord('media', id, {folderId})), nextCursor: null};
         },
+        'POST /media/delete': ({body}) => deleteMediaItems(parseInput(bulkMediaDeletionSchema, body)),
+        'DELETE /media/uploads/:id': ({id}) => deleteMediaItems({mediaIds: [database.getRecord('media', mediaIdByUploadKey.get(id)).id]}),
     };
 }

@@ -49,11 +49,11 @@ export function createNumberFormatters(locale, t) {
         return `${formatNumber(Math.round(ratio * 100))}%`;
     }
 
-    /** "4.6 GB", where 1 kB is 1,000 bytes */
+    /** "4.6 GB" with a no-break space, where 1 kB is 1,000 bytes */
     function formatBytes(byteCount) {
         const {scaledValue, unitIndex} = scaleToUnit(byteCount, BYTE_UNITS.length, 100);
 
-        return `${formatNumber(scaledValue)} ${BYTE_UNITS[unitIndex]}`;
+        return `${formatNumber(scaledValue)}\u00a0${BYTE_UNITS[unitIndex]}`;
     }
 
     /** "1 min 4 s", "2 h 5 s": exact to the second */

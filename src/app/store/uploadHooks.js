@@ -5,7 +5,7 @@ import {useSubscription} from 'app/store/useSubscription';
 import {computeAvailableBytes} from 'core/uploads/quotaCheck';
 import {isOutgoing} from 'core/uploads/upload';
 
-/** Returns the queue, for `enqueueFiles`, `retryUploads` and `removeUploads`. It subscribes to nothing. */
+/** Returns the queue, for `enqueueFiles`, `retryUploads`, `cancelUploads` and `removeUploads`. It subscribes to nothing. */
 export function useUploadQueue() {
     return useStoreContext().services.uploadQueue;
 }

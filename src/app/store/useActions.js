@@ -10,7 +10,7 @@ import {useStoreContext} from 'app/store/StoreProvider';
  * - Playlists: `createPlaylist(request, idempotencyKey)`, `updatePlaylist(id, changes)`, `deletePlaylist(id)`
  * - Folders: `createFolder(request, idempotencyKey)`, `updateFolder(id, changes)`*, `deleteFolder(id)`
  * - Media: `createWebPage(request, idempotencyKey)`, `updateMedia(id, changes)`*, `rotateMedia(id, degrees)`, `retryMedia(id)`,
- *   `deleteMedia(id, {force})`
+ *   `moveMedia(ids, folderId)`, `deleteMedia(ids, confirmedPlaylistIds)`
  * - Alerts: `markAlertRead(id)`*, `markAllAlertsRead()`*
  * - Reports: `downloadPlaysCsv(query)`, which writes nothing
  * - User: `updateUser(changes)`*, `changePassword({currentPassword, newPassword})`, `updateNotificationPrefs(changes)`*

@@ -78,10 +78,11 @@ function createMediaActions(store) {
             createFolder: folderWriter.createRecord,
             deleteFolder: (id) => folderWriter.deleteRecord(id),
             createWebPage: (request, idempotencyKey) => mediaWriter.createRecord({...request, type: 'webpage'}, idempotencyKey),
+            moveMedia: (ids, folderId) => mediaWriter.writeRecords(ids, async () => (await api.moveMedia(ids, folderId)).items),
             rotateMedia: (id, degrees) => mediaWriter.writeRecord(id, () => api.rotateMedia(id, degrees)),
             retryMedia: (id) => mediaWriter.writeRecord(id, () => api.retryMedia(id)),
-            async deleteMedia(id, {force = false} = {}) {
-                await mediaWriter.deleteRecord(id, force ? {force} : undefined);
+            async deleteMedia(ids, confirmedPlaylistIds) {
+                await mediaWriter.deleteRecords(ids, () => api.deleteMedia(ids, confirmedPlaylistIds));
                 refetchUnlessLive(store, 'playlists', 'screens');
             },
         }),

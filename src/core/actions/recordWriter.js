@@ -34,16 +34,16 @@ export function createRecordWriter(store, name) {
         return record;
     }
 
-    async function deleteRecord(id, query) {
+    async function deleteRecords(ids, sendRequest) {
         try {
-            await enqueueWrite(() => api.deleteRecord(name, id, query), [id]);
+            await enqueueWrite(sendRequest, ids);
         } catch (error) {
             if (error.code !== 'not_found') {
                 throw error;
             }
         }
 
-        collection.removeRecords([id]);
+        collection.removeRecords(ids);
     }
 
     return {
@@ -52,7 +52,8 @@ export function createRecordWriter(store, name) {
         createRecord: (body, idempotencyKey) => writeRecord(undefined, () => api.createRecord(name, body, idempotencyKey)),
         updateRecord: (id, changes, optimisticChanges = changes) =>
             writeRecord(id, () => api.updateRecord(name, id, changes), optimisticChanges),
-        deleteRecord,
+        deleteRecords,
+        deleteRecord: (id) => deleteRecords([id], () => api.deleteRecord(name, id)),
     };
 }
 

@@ -7,7 +7,7 @@ import {getSearchText} from 'core/sync/recordKeys';
  * @typedef {object} LibraryQuery
  * @property {?string} folderId
  * @property {string} searchText
- * @property {'all' | 'image' | 'video' | 'webpage'} type
+ * @property {'all' | 'image' | 'video' | 'webpage' | 'unused'} type
  * @property {'newest' | 'oldest' | 'name' | 'size'} sort
  * @property {boolean} [isReadyOnly]
  */
@@ -21,7 +21,7 @@ const SORT_ORDERS = {
 };
 
 export const SORT_NAMES = Object.keys(SORT_ORDERS);
-export const TYPE_FILTERS = ['all', ...mediaTypeSchema.options];
+export const TYPE_FILTERS = ['all', ...mediaTypeSchema.options, 'unused'];
 
 /** The part of a LibraryQuery that a route holds. A missing or invalid value takes its default. */
 export const queryParamsSchema = z.object({
@@ -63,13 +63,13 @@ function selectScope(folders, query) {
 
 /**
  * Returns the matches of `query` in linear time. The result stays equal while no change affects membership or order, so a caller can skip
- * `sortMatches` for such changes.
+ * `sortMatches` for such changes. `usedIds` is needed only for the type `unused`.
  */
-export function findMatches(folders, mediaItems, query) {
+export function findMatches(folders, mediaItems, query, usedIds) {
     const {scopeFolders, isInScope} = selectScope(folders, query);
+    const matchesType = ({id, type}) => (query.type === 'unused' ? !usedIds.has(id) : query.type === 'all' || type === query.type);
     const matches = mediaItems.filter(
-        (media) =>
-            (query.type === 'all' || media.type === query.type) && (!query.isReadyOnly || media.status === 'ready') && isInScope(media),
+        (media) => matchesType(media) && (!query.isReadyOnly || media.status === 'ready') && isInScope(media),
     );
     const order = SORT_ORDERS[query.sort];
 

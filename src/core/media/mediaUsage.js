@@ -1,3 +1,4 @@
+import {isOverrideActive} from '@vitrina/contract';
 import {getActiveContent} from 'core/screens/screenContent';
 import {groupScreenIdsByPlaylist} from 'core/sync/selectors';
 
@@ -9,6 +10,13 @@ export function listUsingPlaylists(playlists, mediaIds) {
     return playlists
         .filter(({items}) => items.some(isListed))
         .map(({id, name, items}) => ({id, name, becomesEmpty: items.every(isListed)}));
+}
+
+/** Returns the Set of the media ids that a playlist has, or that a screen's override shows at `instant`. */
+export function collectUsedMediaIds({playlists, screens, instant}) {
+    const overrides = screens.map(({contentOverride}) => contentOverride).filter((override) => isOverrideActive(override, instant));
+
+    return new Set([...playlists.flatMap(({items}) => items), ...overrides].map(({mediaId}) => mediaId));
 }
 
 /** Returns the connected screens whose active playlist or override has one of `mediaIds` at `instant`. */

@@ -46,7 +46,8 @@
 /**
  * @typedef {object} FileUploader
  * @property {(request: UploadRequest) => Promise<{status: number, bodyText: string}>} uploadFile Resolves for every HTTP status. Rejects on a
- *     network failure, an abort or a missing file. Has no timeout of its own.
+ *     network failure, an abort or a missing file. The error has `isStorageFull` when the request body, a second copy of the file,
+ *     could not be written. Has no timeout of its own.
  */
 
 /**

@@ -27,8 +27,8 @@ function sendRequest(upload, {accessToken}, {adapters: {fileUploader, apiUrl}, s
     let timer;
 
     return new Promise((resolve, reject) => {
-        function failRequest(message) {
-            reject(new ApiError({code: 'transfer_failed', message: `Upload ${upload.id} failed: ${message}`}));
+        function failRequest(message, code = 'transfer_failed') {
+            reject(new ApiError({code, message: `Upload ${upload.id} failed: ${message}`}));
             controller.abort();
         }
 
@@ -60,7 +60,7 @@ function sendRequest(upload, {accessToken}, {adapters: {fileUploader, apiUrl}, s
                 onProgress: handleProgress,
                 signal: controller.signal,
             })
-            .then(resolve, (error) => failRequest(error.message));
+            .then(resolve, (error) => failRequest(error.message, error.isStorageFull ? 'device_storage_full' : undefined));
     }).finally(() => {
         isSettled = true;
         clearTimeout(timer);

@@ -2,13 +2,14 @@ import {z} from 'zod';
 
 /**
  * One file in the queue. Its status moves through importing, checking (the quota), queued (which includes sending), processing and ready,
- * and from any of them to failed. In memory it also has `localUri` and, until it is imported, `pickedFile`.
+ * and from any of them to failed. A cancelled one is kept, hidden, until its item is known not to exist on the server.
+ * In memory it also has `localUri` and, until it is imported, `pickedFile`.
  */
 export const uploadSchema = z.object({
     id: z.string(),
     userId: z.string(),
     position: z.number(),
-    status: z.enum(['importing', 'checking', 'queued', 'processing', 'ready', 'failed']),
+    status: z.enum(['importing', 'checking', 'queued', 'processing', 'ready', 'failed', 'cancelled']),
     name: z.string(),
     type: z.enum(['image', 'video']),
     sizeBytes: z.number(),
@@ -24,7 +25,8 @@ export const uploadSchema = z.object({
     replacedSizeBytes: z.number().nullable(),
     idempotencyKey: z.string(),
     attemptCount: z.number(),
-    // The fields of an ApiError. The queue's own codes are `import_failed`, `file_missing`, `transfer_failed` and `conversion_failed`.
+    // The fields of an ApiError. The queue's own codes are `import_failed`, `file_missing`, `device_storage_full`, `transfer_failed`
+    // and `conversion_failed`.
     error: z.looseObject({code: z.string()}).nullable(),
 });
 
@@ -34,10 +36,12 @@ const PERMANENT_FAILURE_CODES = ['file_corrupt', 'unsupported_codec', 'image_too
 export const isReplacement = ({replacedSizeBytes}) => replacedSizeBytes !== null;
 export const isReady = ({status}) => status === 'ready';
 export const isFailed = ({status}) => status === 'failed';
+export const isCancelled = ({status}) => status === 'cancelled';
 /** True when the server has the file. */
 export const isAccepted = (upload) => upload.status === 'processing' || isReady(upload);
 export const isOutgoing = (upload) => !isAccepted(upload) && !isFailed(upload);
 export const isSettled = (upload) => isReady(upload) || isFailed(upload);
+export const isFailedCapture = (upload) => upload.isCapture && isFailed(upload) && upload.error.code !== 'file_missing';
 
 export const sortFailedFirst = (uploads) => [...uploads.filter(isFailed), ...uploads.filter((upload) => !isFailed(upload))];
 

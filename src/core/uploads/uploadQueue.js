@@ -2,10 +2,11 @@ import {MS_PER_MINUTE} from '@vitrina/contract';
 import {v4 as createUuid} from 'uuid';
 import {combineCleanups} from 'core/primitives/observable';
 import {ignoreError} from 'core/primitives/tasks';
+import {startCancellationWorker} from 'core/uploads/cancellationWorker';
 import {startProcessingWatcher} from 'core/uploads/processingWatcher';
 import {createProgressTracker} from 'core/uploads/progressTracker';
 import {isOversized} from 'core/uploads/quotaCheck';
-import {createFailure, isReady, isRetryable, isSettled} from 'core/uploads/upload';
+import {createFailure, isFailed, isReady, isReplacement, isRetryable, isSettled} from 'core/uploads/upload';
 import {createUploadScheduler} from 'core/uploads/uploadScheduler';
 import {createUploadStore} from 'core/uploads/uploadStore';
 
@@ -50,6 +51,11 @@ function getRetryChanges({pickedFile, error}) {
     return {status: error.isTransient ? 'queued' : 'checking'};
 }
 
+/** False when no request was sent, or when the server refused the last one. */
+function mayHaveCreatedItem(upload) {
+    return !isReplacement(upload) && upload.attemptCount > 0 && (!isFailed(upload) || upload.error.isTransient);
+}
+
 /** The upload queue. Uploads belong to the user who picked them, and outlast a sign-out and a restart. */
 export function createUploadQueue({session, connection, serverData, adapters}) {
     const {currentStore} = serverData;
@@ -61,6 +67,7 @@ export function createUploadQueue({session, connection, serverData, adapters}) {
     let lastPosition = 0;
     let retentionTimer;
 
+    const listCurrentVersions = (uploads) => uploads.map(({id}) => uploadStore.getUpload(id)).filter(Boolean);
     const removeReadyUploads = () => removeUploads(userUploads.getValue().filter(isReady));
     const importPickedFiles = (uploads) => uploadStore.importFiles(uploads.filter(({pickedFile}) => pickedFile));
 
@@ -97,10 +104,17 @@ export function createUploadQueue({session, connection, serverData, adapters}) {
     }
 
     function retryUploads(uploads) {
-        const retryableUploads = uploads.map(({id}) => uploadStore.getUpload(id)).filter((upload) => upload && isRetryable(upload));
+        const retryableUploads = listCurrentVersions(uploads).filter(isRetryable);
 
         uploadStore.updateUploads(retryableUploads.map((upload) => [upload.id, {...getRetryChanges(upload), error: null}]));
         importPickedFiles(retryableUploads);
+    }
+
+    /** Aborts the transfers of `uploads`, deletes their files and, unless a playlist has them, the new items that they created. */
+    function cancelUploads(uploads) {
+        return uploadStore.updateUploads(
+            listCurrentVersions(uploads).map((upload) => [upload.id, mayHaveCreatedItem(upload) ? {status: 'cancelled'} : null]),
+        );
     }
 
     return {
@@ -110,13 +124,15 @@ export function createUploadQueue({session, connection, serverData, adapters}) {
         subscribeToProgress: progressTracker.subscribeToProgress,
         enqueueFiles,
         retryUploads,
-        /** Aborts the transfers of `uploads` and deletes their files. What the server already has stays there. */
+        cancelUploads,
+        /** Removes `uploads` from the queue and deletes their files. What the server already has stays there. */
         removeUploads,
         /** Returns a function that stops it. */
         startUploads: () =>
             combineCleanups(
                 startScheduler(),
                 startProcessingWatcher({uploadStore, currentStore}),
+                startCancellationWorker({uploadStore, currentStore, connection}),
                 userUploads.subscribe(restartRetentionTimer),
                 () => clearTimeout(retentionTimer),
             ),

@@ -64,12 +64,22 @@ export function createUploadScheduler({uploadStore, progressTracker, session, co
     function handleTransferError({id}, error) {
         const isTransient = error.code === 'unauthorized' || (error.code !== 'file_missing' && isTransientError(error));
 
-        if (isTransient && retryDelays.getRetryCount(id) < MAX_RETRY_COUNT) {
+        // Space is freed in another app, and the return from it resumes the upload.
+        if (isTransient && error.code !== 'device_storage_full' && retryDelays.getRetryCount(id) < MAX_RETRY_COUNT) {
             retryDelays.startDelay(id);
         } else {
             retryDelays.resetDelay(id);
             updateUpload(id, createFailure(error, {isTransient}));
         }
+    }
+
+    /** An interrupted replacement must not resume by itself once a later one has been accepted, because it would overwrite that one. */
+    function stopSupersededUploads({mediaId, position}) {
+        const supersededUploads = listUploads('failed').filter(
+            (other) => mediaId && other.mediaId === mediaId && other.position < position,
+        );
+
+        updateUploads(supersededUploads.map(({id, isCapture, error}) => [id, isCapture ? createFailure(error) : null]));
     }
 
     async function runTransfer(upload) {
@@ -96,6 +106,7 @@ export function createUploadScheduler({uploadStore, progressTracker, session, co
                 [upload, ...listUploads('checking')].forEach((other) => retryDelays.resetDelay(other.id));
                 serverData.mergeRecord('media', media);
                 updateUpload(id, {status: 'processing', mediaId: media.id, mediaRevision: media.revision});
+                stopSupersededUploads(upload);
             }
         } catch (error) {
             if (!signal.aborted) {

@@ -1,13 +1,21 @@
 import {createEmitter, createObservable} from 'core/primitives/observable';
 import {createTaskQueue, ignoreError} from 'core/primitives/tasks';
-import {createFailure, isReady, isSettled} from 'core/uploads/upload';
+import {createFailure, isCancelled, isFailed, isReady, isRetryable, isSettled} from 'core/uploads/upload';
 import {createUploadStorage} from 'core/uploads/uploadStorage';
+
+/** Drops the copy of a file that will never be sent, unless it is the only one. */
+function releaseUnneededFile(upload) {
+    const isUnneeded = isCancelled(upload) || (isFailed(upload) && !isRetryable(upload) && !upload.isCapture);
+
+    return isUnneeded ? {...upload, fileId: null, localUri: null} : upload;
+}
 
 /** Holds every user's uploads, and keeps their stored entries and files in step with them. */
 export function createUploadStore({keyValueStore, fileStore, currentStore}) {
     const storage = createUploadStorage(keyValueStore);
     const uploadById = new Map();
     const userUploads = createObservable([]);
+    const cancelledUploads = createObservable([]);
     const settlements = createEmitter();
     // A load must not take a file that is being imported for an orphan.
     const enqueueFileTask = createTaskQueue();
@@ -15,9 +23,18 @@ export function createUploadStore({keyValueStore, fileStore, currentStore}) {
 
     const removeFiles = (fileIds) => Promise.allSettled(fileIds.map((fileId) => fileStore.removeFile(fileId)));
     const findLocalUri = (fileId) => fileId && fileStore.getFileUri(fileId).catch(() => null);
+    const listUserUploads = () => [...uploadById.values()].filter(({userId}) => userId === currentStore.getValue().userId);
+
+    /** Returns undefined for an upload that was removed or cancelled. */
+    function getUpload(id) {
+        const upload = uploadById.get(id);
+
+        return upload && !isCancelled(upload) ? upload : undefined;
+    }
 
     function publishUploads() {
-        userUploads.setValue([...uploadById.values()].filter(({userId}) => userId === currentStore.getValue().userId));
+        userUploads.setValue(listUserUploads().filter((upload) => !isCancelled(upload)));
+        cancelledUploads.setValue(listUserUploads().filter(isCancelled));
     }
 
     /** Applies `[id, upload]` pairs, where null removes the upload. Resolves when they are stored. A ready upload is not stored. */
@@ -58,12 +75,14 @@ export function createUploadStore({keyValueStore, fileStore, currentStore}) {
         await removeFiles(releasedFileIds);
     }
 
-    /** Applies `[id, changes]` pairs, where null removes the upload. Skips an upload that no longer exists. */
+    /** Applies `[id, changes]` pairs, where null removes the upload. Skips the changes of one that was removed or cancelled. */
     async function updateUploads(entries) {
-        const existingEntries = entries.filter(([id]) => uploadById.has(id));
+        const existingEntries = entries.filter(([id, changes]) => (changes ? getUpload(id) : uploadById.has(id)));
 
         if (existingEntries.length > 0) {
-            await commitUploads(existingEntries.map(([id, changes]) => [id, changes && {...uploadById.get(id), ...changes}]));
+            await commitUploads(
+                existingEntries.map(([id, changes]) => [id, changes && releaseUnneededFile({...getUpload(id), ...changes})]),
+            );
         }
     }
 
@@ -112,9 +131,10 @@ export function createUploadStore({keyValueStore, fileStore, currentStore}) {
     return {
         /** The current user's uploads, oldest first. */
         userUploads,
+        cancelledUploads,
         /** Reports each upload of the current user that becomes ready or failed. */
         subscribeToSettlements: settlements.subscribe,
-        getUpload: (id) => uploadById.get(id),
+        getUpload,
         addUploads: (uploads) => commitUploads(uploads.map((upload) => [upload.id, upload])),
         updateUploads,
         updateUpload: (id, changes) => updateUploads([[id, changes]]),

@@ -21,12 +21,7 @@ function formatPreamble({boundary, fields, filePath}) {
     return `${fieldParts.join('')}${fileHeader}Content-Type: application/octet-stream${CRLF}${CRLF}`.replace(LONE_SURROGATES, '\ufffd');
 }
 
-/** Writes a multipart/form-data body to `bodyPath` in constant memory, and resolves to its size in bytes. */
-export async function writeMultipartBody({bodyPath, boundary, fields, filePath}) {
-    const preamble = formatPreamble({boundary, fields, filePath});
-    const closingDelimiter = `${CRLF}--${boundary}--${CRLF}`;
-    const expectedBytes = new TextEncoder().encode(preamble + closingDelimiter).length + (await getFileSize(filePath));
-
+async function writeParts(bodyPath, {preamble, filePath, closingDelimiter, expectedBytes}) {
     await BlobUtil.fs.writeFile(bodyPath, preamble, 'utf8');
     await BlobUtil.fs.appendFile(bodyPath, filePath, 'uri');
     await BlobUtil.fs.appendFile(bodyPath, closingDelimiter, 'utf8');
@@ -37,6 +32,18 @@ export async function writeMultipartBody({bodyPath, boundary, fields, filePath})
     if (actualBytes !== expectedBytes) {
         throw new Error(`Multipart body ${bodyPath} must have ${expectedBytes} bytes, got ${actualBytes}`);
     }
+}
 
-    return actualBytes;
+/** Writes a multipart/form-data body to `bodyPath` in constant memory, and resolves to its size in bytes. */
+export async function writeMultipartBody({bodyPath, boundary, fields, filePath}) {
+    const preamble = formatPreamble({boundary, fields, filePath});
+    const closingDelimiter = `${CRLF}--${boundary}--${CRLF}`;
+    const expectedBytes = new TextEncoder().encode(preamble + closingDelimiter).length + (await getFileSize(filePath));
+
+    await writeParts(bodyPath, {preamble, filePath, closingDelimiter, expectedBytes}).catch((error) => {
+        // The library has no error code for a full disk, which is the usual cause of a failed write to the app's own directory.
+        throw Object.assign(error, {isStorageFull: true});
+    });
+
+    return expectedBytes;
 }

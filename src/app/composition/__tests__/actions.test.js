@@ -133,11 +133,13 @@ describe('playlists and media', () => {
         expect(listValues('playlists', 'name')).toEqual(['Brunch']);
     });
 
-    test('media in use is deleted only with force, and leaves its playlists', async () => {
+    test('media in use is deleted only once its playlists are confirmed, and leaves them', async () => {
         const {actions, listValues} = await launchWithoutEvents();
 
-        await expect(actions.deleteMedia(image.id)).rejects.toMatchObject({details: {playlists: [{id: playlist.id, name: playlist.name}]}});
-        await actions.deleteMedia(image.id, {force: true});
+        await expect(actions.deleteMedia([image.id])).rejects.toMatchObject({
+            details: {playlists: [{id: playlist.id, name: playlist.name}]},
+        });
+        await actions.deleteMedia([image.id], [playlist.id]);
         await advanceTime();
         expect([listValues('media', 'id'), listValues('playlists', 'items')]).toEqual([[], [[]]]);
     });

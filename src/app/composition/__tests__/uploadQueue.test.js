@@ -113,9 +113,64 @@ describe('lifecycle', () => {
         const app = await launchServices();
         const {signal} = await startManualTransfer(app);
 
-        await app.uploadQueue.removeUploads(listUploads(app));
-        await advanceTime(MS_PER_MINUTE);
+        await app.uploadQueue.cancelUploads(listUploads(app));
+        await advanceTime(2 * MS_PER_MINUTE);
         expect([signal.aborted, countAttempts(app), app.device.state.files.size, listStoredKeys(app)]).toEqual([true, 1, 0, []]);
+    });
+
+    test('cancelling offline after a lost response deletes the item once online, after a restart too', async () => {
+        const app = await launchServices();
+
+        app.server.dropResponse(UPLOAD_ROUTE);
+        await enqueueFiles(app, [buildFile('a.jpg')]);
+        app.device.setConnected(false);
+        await app.uploadQueue.cancelUploads(listUploads(app));
+        expect([listMediaNames(app), listUploads(app), app.device.state.files.size]).toEqual([['a.jpg'], [], 0]);
+
+        const relaunchedApp = await app.relaunchServices();
+
+        relaunchedApp.device.setConnected(true);
+        await advanceTime(MS_PER_MINUTE);
+        expect([listMediaNames(relaunchedApp), listStoredKeys(relaunchedApp)]).toEqual([[], []]);
+    });
+
+    test('cancelling deletes an item that the server stores only after the abort', async () => {
+        const app = await launchServices();
+        const releaseRequest = app.server.holdRequest(UPLOAD_ROUTE);
+
+        await enqueueFiles(app, [buildFile('a.jpg')]);
+        await app.uploadQueue.cancelUploads(listUploads(app));
+        await advanceTime();
+        releaseRequest();
+        await advanceTime();
+        expect(listMediaNames(app)).toEqual(['a.jpg']);
+
+        await advanceTime(MS_PER_MINUTE);
+        expect([listMediaNames(app), listUploads(app), listStoredKeys(app)]).toEqual([[], [], []]);
+    });
+
+    test.each([false, true])('an interrupted replacement never overwrites a later one (isCapture: %s)', async (isCapture) => {
+        const replacedMedia = buildMedia();
+        const app = await launchServices({data: {media: [replacedMedia]}});
+        const restoreNetwork = app.server.failRequest('PUT /media/:id/file', {count: Infinity});
+
+        await enqueueFiles(app, [buildFile('old.jpg', 2)], {replacedMedia, isCapture});
+        await advanceTime(5 * MS_PER_MINUTE);
+        restoreNetwork();
+        await enqueueFiles(app, [buildFile('new.jpg', 3)], {replacedMedia});
+        app.device.setForeground(false);
+        app.device.setForeground(true);
+        await advanceTime(MS_PER_MINUTE);
+        expect(app.server.getRecord('media', replacedMedia.id).sizeBytes).toBe(3 * BYTES_PER_MEGABYTE);
+        expect(listStatuses(app)).toEqual(isCapture ? ['transfer_failed', 'processing'] : ['processing']);
+    });
+
+    test.each([false, true])('keeps the copy of an unsupported file only for a capture (isCapture: %s)', async (isCapture) => {
+        const app = await launchServices();
+
+        app.server.failRequest(UPLOAD_ROUTE, {code: 'unsupported_media_type'});
+        await enqueueFiles(app, [buildFile('a.jpg')], {isCapture});
+        expect([listStatuses(app), app.device.state.files.size]).toEqual([['unsupported_media_type'], Number(isCapture)]);
     });
 
     test('sends photos past a long video, and a capture before a batch', async () => {

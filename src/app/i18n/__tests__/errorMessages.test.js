@@ -9,10 +9,10 @@ test.each([
     [{code: 'plan_expired', status: 402, message: 'Your {{plan}} has expired.'}, 'Your {{plan}} has expired.'],
     [new TypeError('undefined is not a function'), 'Something went wrong. Try again.'],
     [{code: 'rate_limited', details: {retryAfterSec: 61}}, 'Too many attempts. Try again in 2 min.'],
-    [{code: 'file_too_large'}, 'This file is over the limit of 500 MB.'],
+    [{code: 'file_too_large'}, 'This file is over the limit of 500\u00a0MB.'],
     [{code: 'limit_exceeded', details: {limitName: 'folderDepth', limit: 10}}, 'Folders can be nested up to 10 levels deep.'],
     [{code: 'limit_exceeded', details: {limitName: 'unknownLimit', limit: 5000}}, "You've reached the limit of 5,000."],
-    [{code: 'quota_exceeded', details: {freeBytes: 9_990_000}}, expect.stringContaining('9.9 MB free')],
+    [{code: 'quota_exceeded', details: {freeBytes: 9_990_000}}, expect.stringContaining('9.9\u00a0MB free')],
 ])('getErrorMessage translates %j', (error, expectedMessage) => {
     expect(getErrorMessage(t, error)).toEqual(expectedMessage);
 });

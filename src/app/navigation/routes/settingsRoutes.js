@@ -3,7 +3,6 @@ import {useWriteAction} from 'app/hooks';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {SettingsScreen} from 'app/screens/settings/SettingsScreen';
 import {useActions, useNotifications, usePreference, useRefresh, useResource, useSession, useUploads} from 'app/store';
-import {isOutgoing} from 'core/uploads/upload';
 
 function SettingsRoute({navigation}) {
     const {deviceInfo, systemLinks} = useAdapters();
@@ -38,7 +37,7 @@ function SettingsRoute({navigation}) {
             refreshState={useRefresh(['me', 'notificationPrefs'])}
             loadError={[userResource, prefsResource].find(({data, error}) => !data && error)?.error}
             appVersion={deviceInfo.getAppVersion()}
-            pendingUploadCount={useUploads().filter(isOutgoing).length}
+            uploads={useUploads()}
             onSignOut={session.signOut}
             onBack={navigation.goBack}
         />

@@ -41,8 +41,8 @@ export function StorageCard({dashboard, onPress}) {
     const {formatBytes} = useFormatters();
     const isLow = isStorageLow(dashboard);
     const freeBytes = computeFreeBytes(dashboard);
-    const [usedValue, usedUnit] = formatBytes(dashboard.storageUsedBytes).split(' ');
-    const [quotaValue, quotaUnit] = formatBytes(dashboard.storageQuotaBytes).split(' ');
+    const [usedValue, usedUnit] = formatBytes(dashboard.storageUsedBytes).split(/\s/);
+    const [quotaValue, quotaUnit] = formatBytes(dashboard.storageQuotaBytes).split(/\s/);
     const warningText = freeBytes > 0 ? t('dashboard.storageAlmostFull') : t('dashboard.storageFull');
 
     return (

@@ -1,29 +1,34 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useOverlays} from 'app/hooks';
+import {useErrorToast, useOverlays} from 'app/hooks';
+import {useFormatters} from 'app/i18n';
 import {useActions, useRecordGetter} from 'app/store';
 import {useStoreContext} from 'app/store/StoreProvider';
-import {deleteMediaItems} from 'core/media/mediaDeletion';
 import {listShowingScreens, listUsingPlaylists} from 'core/media/mediaUsage';
 import {DeletionImpact} from './DeletionImpact';
-import {useBulkWrite} from './useBulkWrite';
 
-/** Returns `[deleteItems, progress]`. `deleteItems(mediaIds)` asks first, and resolves to the ids that were deleted. */
+/**
+ * Returns `[deleteItems, isDeleting]`. `deleteItems(mediaIds)` asks first, and resolves to true when it has deleted them. It never removes
+ * an item from a playlist that the user has not been shown.
+ */
 export function useDeleteMedia() {
     const {t} = useTranslation();
-    const {confirm} = useOverlays();
+    const {formatBytes} = useFormatters();
+    const {confirm, showToast} = useOverlays();
     const {deleteMedia} = useActions();
     const {collections} = useStoreContext().store;
-    const {writeItems, progress, showResultToast} = useBulkWrite('media.delete.partial');
+    const showErrorToast = useErrorToast();
     const getRecord = useRecordGetter();
-    const getSingleName = (mediaIds) => mediaIds.length === 1 && getRecord('media', mediaIds[0])?.name;
+    const [isDeleting, setIsDeleting] = useState(false);
 
-    async function confirmDeletion(mediaIds, serverPlaylists) {
-        const isRepeated = serverPlaylists.length > 0;
+    function describeDeletion(mediaIds) {
+        const sizeBytes = mediaIds.reduce((sum, id) => sum + (getRecord('media', id)?.sizeBytes ?? 0), 0);
 
-        if (isRepeated) {
-            await Promise.all([collections.playlists.refresh(), collections.screens.refresh()]);
-        }
+        return sizeBytes > 0 ? t('media.delete.sizeMessage', {size: formatBytes(sizeBytes)}) : t('media.delete.message');
+    }
 
+    /** Resolves to the ids of the playlists that the user accepted, or to null. `serverPlaylists` come from a `media_in_use` error. */
+    async function confirmDeletion({mediaIds, name, serverPlaylists}) {
         const playlists = [...serverPlaylists, ...listUsingPlaylists(collections.playlists.getRecords(), mediaIds)];
         const playlistById = new Map(playlists.map((playlist) => [playlist.id, {becomesEmpty: false, ...playlist}]));
         const playlistIds = [...playlistById.keys()];
@@ -34,11 +39,10 @@ export function useDeleteMedia() {
             getRecord,
             instant: Date.now(),
         });
-        const name = getSingleName(mediaIds);
 
         const isConfirmed = await confirm({
             title: name ? t('media.delete.titleNamed', {name}) : t('media.delete.title', {count: mediaIds.length}),
-            message: isRepeated ? t('media.delete.newlyUsed') : t('media.delete.message'),
+            message: serverPlaylists.length > 0 ? t('media.delete.newlyUsed') : describeDeletion(mediaIds),
             children: <DeletionImpact playlists={[...playlistById.values()]} screens={screens} />,
             confirmLabel: t('common.delete'),
             destructive: true,
@@ -48,15 +52,35 @@ export function useDeleteMedia() {
         return isConfirmed ? playlistIds : null;
     }
 
-    async function deleteItems(mediaIds) {
+    async function deleteItems(mediaIds, serverPlaylists = []) {
         const count = mediaIds.length;
-        const name = getSingleName(mediaIds);
-        const result = await deleteMediaItems(mediaIds, {confirmDeletion, deleteMedia, writeItems});
+        const name = count === 1 && getRecord('media', mediaIds[0])?.name;
+        const playlistIds = await confirmDeletion({mediaIds, name, serverPlaylists});
 
-        showResultToast(result, {totalCount: count, message: name ? t('media.delete.doneNamed', {name}) : t('media.delete.done', {count})});
+        if (!playlistIds) {
+            return false;
+        }
 
-        return result.succeededIds;
+        try {
+            setIsDeleting(true);
+            await deleteMedia(mediaIds, playlistIds);
+            showToast({message: name ? t('media.delete.doneNamed', {name}) : t('media.delete.done', {count})});
+
+            return true;
+        } catch (error) {
+            if (error.code === 'media_in_use') {
+                await Promise.all([collections.playlists.refresh(), collections.screens.refresh()]);
+
+                return deleteItems(mediaIds, error.details.playlists);
+            }
+
+            showErrorToast(error);
+
+            return false;
+        } finally {
+            setIsDeleting(false);
+        }
     }
 
-    return [deleteItems, progress];
+    return [deleteItems, isDeleting];
 }

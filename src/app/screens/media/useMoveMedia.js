@@ -1,47 +1,52 @@
 import {useTranslation} from 'react-i18next';
+import {useOverlays, useWriteAction} from 'app/hooks';
 import {useActions, useRecordGetter} from 'app/store';
-import {useBulkWrite} from './useBulkWrite';
+import {groupIdsByFolder} from 'core/media/folderTree';
 import {useFolderPicker} from './useFolderPicker';
 
-/** Returns `[moveItems, progress]`. `moveItems(mediaIds)` asks for a folder, and resolves to the ids that are in it afterwards. */
+/** Returns `[moveItems, isMoving]`. `moveItems(mediaIds)` asks for a folder, and resolves to true when it has moved them. */
 export function useMoveMedia() {
     const {t} = useTranslation();
-    const {updateMedia} = useActions();
-    const {writeItems, progress, showResultToast} = useBulkWrite('media.move.partial');
+    const {showToast} = useOverlays();
+    const {moveMedia} = useActions();
     const pickFolder = useFolderPicker();
     const getRecord = useRecordGetter();
+    const listRecords = (mediaIds) => mediaIds.map((id) => getRecord('media', id)).filter(Boolean);
 
-    async function restoreFolders(mediaIds, folderIdByMediaId) {
-        const result = await writeItems(mediaIds, (id) => updateMedia(id, {folderId: folderIdByMediaId.get(id)}));
+    /** Omits the items that have been deleted since, because one of them would fail the whole request. */
+    function sendMove([folderId, mediaIds]) {
+        const existingIds = listRecords(mediaIds).map(({id}) => id);
 
-        showResultToast(result, {totalCount: mediaIds.length, message: t('media.move.undone')});
+        return existingIds.length > 0 && moveMedia(existingIds, folderId);
     }
+
+    const [applyMoves, isMoving] = useWriteAction(async (moves, toast) => {
+        await Promise.all(moves.map(sendMove));
+        showToast(toast);
+    });
 
     async function moveItems(mediaIds) {
         const count = mediaIds.length;
         const name = count === 1 && getRecord('media', mediaIds[0])?.name;
-        const folderIdByMediaId = new Map(mediaIds.map((id) => [id, getRecord('media', id)?.folderId]));
-        const sourceFolderIds = [...new Set(folderIdByMediaId.values())];
+        const idsBySourceFolder = groupIdsByFolder(listRecords(mediaIds));
+        const sourceFolderIds = [...idsBySourceFolder.keys()];
         const folderId = await pickFolder({
             title: name ? t('media.move.titleNamed', {name}) : t('media.move.title', {count}),
             sourceFolderId: sourceFolderIds.length === 1 ? sourceFolderIds[0] : undefined,
         });
 
         if (folderId === undefined) {
-            return [];
+            return false;
         }
 
         const folder = getRecord('folders', folderId)?.name ?? t('media.rootFolder');
-        const result = await writeItems(mediaIds, (id) => updateMedia(id, {folderId}));
+        const undoMove = () => applyMoves([...idsBySourceFolder], {message: t('media.move.undone')});
 
-        showResultToast(result, {
-            totalCount: count,
+        return applyMoves([[folderId, mediaIds]], {
             message: name ? t('media.move.doneNamed', {name, folder}) : t('media.move.done', {count, folder}),
-            action: {label: t('common.undo'), isWrite: true, onPress: () => restoreFolders(result.succeededIds, folderIdByMediaId)},
+            action: {label: t('common.undo'), isWrite: true, onPress: undoMove},
         });
-
-        return result.succeededIds;
     }
 
-    return [moveItems, progress];
+    return [moveItems, isMoving];
 }

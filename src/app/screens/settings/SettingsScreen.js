@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Button, Notice, Page, Text} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {getErrorMessage} from 'app/i18n';
+import {isFailedCapture, isOutgoing} from 'core/uploads/upload';
 import {AccountCard} from './AccountCard';
 import {DisplaySection} from './DisplaySection';
 import {NotificationsSection} from './NotificationsSection';
@@ -14,7 +15,7 @@ import {SecuritySection} from './SecuritySection';
  * @param {object} props `account`, `notifications`, `security` and `display` hold the props of their sections.
  * @param {Refresh} props.refreshState
  * @param {?Error} props.loadError Why the user or the notification preferences are missing.
- * @param {number} props.pendingUploadCount
+ * @param {object[]} props.uploads The user's upload queue.
  */
 export function SettingsScreen({
     account,
@@ -24,7 +25,7 @@ export function SettingsScreen({
     refreshState,
     loadError,
     appVersion,
-    pendingUploadCount,
+    uploads,
     onSignOut,
     onBack,
 }) {
@@ -32,14 +33,18 @@ export function SettingsScreen({
     const {confirm} = useOverlays();
 
     async function confirmSignOut() {
+        const queuedCount = uploads.filter(isOutgoing).length;
+        const failedCaptureCount = uploads.filter(isFailedCapture).length;
+        const uploadWarnings = [
+            queuedCount > 0 && t('settings.signOut.queued', {count: queuedCount}),
+            failedCaptureCount > 0 && t('settings.signOut.failedCaptures', {count: failedCaptureCount}),
+        ].filter(Boolean);
         const isConfirmed = await confirm({
             title: t('settings.signOut.title'),
             message: t('settings.signOut.message'),
             confirmLabel: t('settings.signOut.action'),
             destructive: true,
-            children: pendingUploadCount > 0 && (
-                <Notice tone="warning" message={t('settings.signOut.queued', {count: pendingUploadCount})} testID="sign-out-uploads" />
-            ),
+            children: uploadWarnings.length > 0 && <Notice tone="warning" message={uploadWarnings.join(' ')} testID="sign-out-uploads" />,
         });
 
         if (isConfirmed) {

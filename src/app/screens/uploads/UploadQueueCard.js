@@ -56,7 +56,7 @@ function ReadyActions({readyUploads}) {
     }
 
     return (
-        <Row justify="space-between" style={styles.actions}>
+        <Row wrap gap="none" justify="space-between" style={styles.actions}>
             <Button
                 variant="link"
                 small

@@ -9,7 +9,7 @@ import {Button, IconButton, ListRow, Row, Thumbnail} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {useDerivedValue, useRecord, useUploadQueue} from 'app/store';
-import {SPACING} from 'app/theme';
+import {SPACING, useIsCompactLayout} from 'app/theme';
 import {selectScreensShowing} from 'core/uploads/contentOverrides';
 import {isAccepted, isFailed, isOutgoing, isReady, isReplacement, isRetryable} from 'core/uploads/upload';
 import {useAddToPlaylist} from '../playlists/useAddToPlaylist';
@@ -42,19 +42,20 @@ function useShowingScreenNames(mediaId) {
 export const UploadRow = memo(function MemoizedUploadRow({upload, showsVideoFrame}) {
     const {t} = useTranslation();
     const {showActionSheet} = useOverlays();
-    const {retryUploads} = useUploadQueue();
+    const {retryUploads, removeUploads} = useUploadQueue();
     const {mediaId} = upload;
     const media = useRecord('media', mediaId);
     const screenNames = useShowingScreenNames(mediaId);
     const showOnScreen = useShowOnScreen();
     const addToPlaylist = useAddToPlaylist();
     const discardUploads = useDiscardUploads();
+    const isCompact = useIsCompactLayout();
     const name = media?.name ?? upload.name;
     const isNewItem = isAccepted(upload) && !isReplacement(upload);
     const handlers = {
         show: () => showOnScreen(mediaId),
         addToPlaylist: () => addToPlaylist([mediaId]),
-        dismiss: () => discardUploads([upload]),
+        dismiss: () => (isAccepted(upload) ? removeUploads([upload]) : discardUploads([upload])),
     };
 
     async function openMenu() {
@@ -71,8 +72,13 @@ export const UploadRow = memo(function MemoizedUploadRow({upload, showsVideoFram
     function renderTrailingAction() {
         if (isNewItem) {
             const label = screenNames.length > 0 ? t('uploads.show.change') : t('media.showOnScreen');
+            const buttonProps = {isWrite: true, label, onPress: handlers.show, testID: 'upload-show'};
 
-            return <Button variant="link" small isWrite label={label} onPress={handlers.show} style={styles.link} testID="upload-show" />;
+            return isCompact ? (
+                <IconButton {...buttonProps} icon={faTv} />
+            ) : (
+                <Button {...buttonProps} variant="link" small style={styles.link} />
+            );
         }
 
         const label = isOutgoing(upload) ? t('uploads.cancelUpload', {name}) : t('uploads.dismiss');
@@ -86,7 +92,7 @@ export const UploadRow = memo(function MemoizedUploadRow({upload, showsVideoFram
         <ListRow
             strong
             label={name}
-            numberOfLines={1}
+            numberOfLines={isCompact ? 2 : 1}
             leading={<UploadThumbnail upload={upload} thumbnailUrl={media?.thumbnailUrl} showsVideoFrame={showsVideoFrame} />}
             actions={!isFailed(upload) && renderTrailingAction()}
             chevron="none"

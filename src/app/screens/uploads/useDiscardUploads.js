@@ -2,22 +2,22 @@ import {useTranslation} from 'react-i18next';
 import {useOverlays} from 'app/hooks';
 import {useActions, useRecordGetter, useUploadQueue} from 'app/store';
 import {ignoreError} from 'core/primitives/tasks';
-import {isAccepted, isReplacement} from 'core/uploads/upload';
+import {isReplacement} from 'core/uploads/upload';
 
-/** Returns `discardUploads(uploads)`. It asks first when that deletes a capture or stops several uploads. */
+/** Returns `discardUploads(uploads)` for outgoing or failed uploads. It asks first when that deletes a capture or stops several. */
 export function useDiscardUploads() {
     const {t} = useTranslation();
     const {confirm} = useOverlays();
     const {deleteMedia} = useActions();
-    const {removeUploads} = useUploadQueue();
+    const {cancelUploads} = useUploadQueue();
     const getRecord = useRecordGetter();
 
-    function getQuestion(unsentUploads) {
-        const captures = unsentUploads.filter(({isCapture}) => isCapture);
+    function getQuestion(uploads) {
+        const captures = uploads.filter(({isCapture}) => isCapture);
 
-        if (unsentUploads.length > 1) {
+        if (uploads.length > 1) {
             return {
-                title: t('uploads.discard.batchTitle', {count: unsentUploads.length}),
+                title: t('uploads.discard.batchTitle', {count: uploads.length}),
                 message:
                     captures.length > 0 ? t('uploads.discard.batchCaptures', {count: captures.length}) : t('uploads.discard.batchMessage'),
             };
@@ -29,17 +29,22 @@ export function useDiscardUploads() {
     }
 
     return async function discardUploads(uploads) {
-        const question = getQuestion(uploads.filter((upload) => !isAccepted(upload)));
+        const question = getQuestion(uploads);
         const labels = {confirmLabel: t('uploads.discard.action'), cancelLabel: t('uploads.discard.keep')};
 
         if (question && !(await confirm({...question, ...labels, destructive: true}))) {
             return;
         }
 
-        removeUploads(uploads);
         // The item of a file that could not be processed would otherwise stay in the library.
-        uploads
+        const failedIds = uploads
             .filter((upload) => !isReplacement(upload) && getRecord('media', upload.mediaId)?.status === 'failed')
-            .forEach(({mediaId}) => deleteMedia(mediaId).catch(ignoreError));
+            .map(({mediaId}) => mediaId);
+
+        cancelUploads(uploads);
+
+        if (failedIds.length > 0) {
+            deleteMedia(failedIds).catch(ignoreError);
+        }
     };
 }

@@ -26,6 +26,10 @@ export function useUploadText() {
             return t('uploads.errors.overQuota', {size: formatBytes(sizeBytes - (replacedSizeBytes ?? 0)), free: formatBytes(freeBytes)});
         }
 
+        if (error.code === 'device_storage_full') {
+            return t('uploads.errors.deviceFull', {size: formatBytes(sizeBytes)});
+        }
+
         if (error.code === 'conversion_failed') {
             return getMediaFailureMessage(t, failureCode);
         }

@@ -1,4 +1,4 @@
-import {listShowingScreens, listUsingPlaylists} from 'core/media/mediaUsage';
+import {collectUsedMediaIds, listShowingScreens, listUsingPlaylists} from 'core/media/mediaUsage';
 import {buildMedia, buildPlaylist, buildScreen} from '../../../../dev/inMemoryServer';
 
 const MONDAY_NOON = Date.parse('2027-01-04T12:00:00+02:00');
@@ -40,4 +40,14 @@ test('a screen shows an item only through its active content', () => {
 
     expect(listShowingScreens({...options, mediaIds: [poster.id]}).map(({name}) => name)).toEqual(['playlist', 'fallback', 'override']);
     expect(listShowingScreens({...options, mediaIds: [unprocessedMedia.id]})).toEqual([]);
+});
+
+test('an item is used by a playlist or by an override that has not expired', () => {
+    const screens = [
+        buildScreen(),
+        buildScreen({contentOverride: {mediaId: poster.id, expiresAt: null}}),
+        buildScreen({contentOverride: {mediaId: unprocessedMedia.id, expiresAt: new Date(MONDAY_NOON - 1).toISOString()}}),
+    ];
+
+    expect(collectUsedMediaIds({playlists: [unrelated], screens, instant: MONDAY_NOON})).toEqual(new Set([otherMedia.id, poster.id]));
 });

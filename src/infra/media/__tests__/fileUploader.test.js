@@ -156,6 +156,9 @@ describe('sends no request', () => {
     test('for a body that a full disk truncated', async () => {
         jest.spyOn(blobUtilMock.fs, 'appendFile').mockResolvedValueOnce(FILE_BYTES.length);
 
-        await expect(startUpload().pendingResult).rejects.toThrow(/must have \d+ bytes/);
+        await expect(startUpload().pendingResult).rejects.toMatchObject({
+            message: expect.stringMatching(/must have \d+ bytes/),
+            isStorageFull: true,
+        });
     });
 });

@@ -59,7 +59,7 @@ test('deleting an item in use names its playlists and screens first', async () =
     await pressControls('media-delete');
     expect(screen.getByTestId('deletion-playlists')).toHaveTextContent('BreakfastWill be left empty');
     expect(screen.getByTestId('deletion-screens')).toHaveTextContent('On 1 screen nowWindow');
-    expect(server.listRequests('DELETE /media/:id')).toEqual([]);
+    expect(server.listRequests('POST /media/delete')).toEqual([]);
 
     await pressControls('dialog-confirm');
     expect(server.getRecord('playlists', playlist.id).items).toEqual([]);

@@ -116,17 +116,40 @@ describe('a selection', () => {
     const moveAllItems = () =>
         pressControls('media-select', 'media-select-all', 'selection-move', `folder-${emptyFolder.id}`, 'folder-picker-confirm');
 
-    test('a partial move reports the count and the reason, keeps the rest selected and can be undone', async () => {
+    test('a failed move keeps the selection, and the next one is a single request that can be undone', async () => {
         const {server} = await renderMediaPath('media');
 
-        server.failRequest('PATCH /media/:id', {code: 'internal_error'});
+        server.failRequest('POST /media/move', {code: 'internal_error'});
         await moveAllItems();
-        expectToast('Moved 1 of 2. The server ran into a problem.');
-        expect(listFolderIds(server)).toEqual([null, emptyFolder.id]);
-        expect(screen.getByTestId(`media-item-${poster.id}`)).toBeChecked();
+        expectToast('The server ran into a problem.');
+        expect(listFolderIds(server)).toEqual([null, null]);
+
+        await pressControls('selection-move', `folder-${emptyFolder.id}`, 'folder-picker-confirm');
+        expect(listFolderIds(server)).toEqual([emptyFolder.id, emptyFolder.id]);
+        expect(server.listRequests('POST /media/move')).toHaveLength(2);
 
         await pressControls('toast-action');
         expect(listFolderIds(server)).toEqual([null, null]);
+    });
+
+    test('Undo returns each item to its own folder, also when one has been deleted since', async () => {
+        const {server} = await renderMediaPath('media?sort=size');
+
+        await moveAllItems();
+        await runAndFlush(() => server.deleteRecord('media', video.id));
+        await pressControls('toast-action');
+        expect(server.listRecords('media').map(({folderId}) => folderId)).toEqual([null, menusFolder.id]);
+    });
+
+    test('the unused items of every folder are deleted in one request, which names the storage that it frees', async () => {
+        const {server} = await renderMediaPath('media');
+
+        await pressControls('media-type-filter', 'option-unused', 'media-select', 'media-select-all', 'selection-delete');
+        expect(screen.getByTestId('dialog')).toHaveTextContent(/frees up 14 MB/);
+
+        await pressControls('dialog-confirm');
+        expect([server.listRecords('media'), server.listRequests('POST /media/delete').length]).toEqual([[poster], 1]);
+        expect(screen.getByText('Everything here is in use')).toBeOnTheScreen();
     });
 
     test('a viewer is refused, and the items stay', async () => {

@@ -25,7 +25,7 @@ export function LibraryEmptyState({library: {query, scope}, onChangeQuery}) {
     }
 
     if (query.type !== 'all') {
-        return renderResetState('filtered', faFilter, {type: 'all'});
+        return renderResetState(query.type === 'unused' ? 'unused' : 'filtered', faFilter, {type: 'all'});
     }
 
     if (scope === 'library') {

@@ -26,7 +26,7 @@ export function EditButtons({media, onReplace}) {
     const {prompt, showActionSheet, showToast} = useOverlays();
     const {rotateMedia, updateMedia} = useActions();
     const showErrorToast = useErrorToast();
-    const [moveItems] = useMoveMedia();
+    const [moveItems, isMoving] = useMoveMedia();
 
     function promptRename() {
         return prompt({title: t('common.rename'), initialValue: media.name, onSubmit: (name) => updateMedia(media.id, {name})});
@@ -54,7 +54,13 @@ export function EditButtons({media, onReplace}) {
     return (
         <Row wrap gap="sm">
             <EditButton icon={faPen} label={t('common.rename')} onPress={promptRename} testID="media-rename" />
-            <EditButton icon={faFolderOpen} label={t('media.move.action')} onPress={() => moveItems([media.id])} testID="media-move" />
+            <EditButton
+                icon={faFolderOpen}
+                label={t('media.move.action')}
+                busy={isMoving}
+                onPress={() => moveItems([media.id])}
+                testID="media-move"
+            />
             {media.type === 'image' && media.status === 'ready' && (
                 <EditButton
                     icon={faRotateRight}

@@ -69,7 +69,7 @@ export function FilePreview({media, children}) {
                 size="fill"
                 uri={isVideo ? media.thumbnailUrl : media.url}
                 placeholderUri={media.thumbnailUrl}
-                style={[styles.frame, {aspectRatio}]}
+                style={[styles.frame, styles.panel, {aspectRatio}]}
                 testID="media-preview">
                 {playingUrl === media.url ? (
                     <VideoPlayer media={media} onEnd={stopPlayback} onFailure={stopPlayback} />
@@ -105,6 +105,8 @@ export function FilePreview({media, children}) {
 const useStyles = createUseStyles((colors) => ({
     container: {marginBottom: -SPACING.md},
     frame: {borderRadius: RADII.card},
+    // The player's background, so that a transparent image looks as it will on a screen.
+    panel: {backgroundColor: colors.panel},
     centered: {alignItems: 'center', justifyContent: 'center'},
     playButton: {width: 64, height: 64, paddingLeft: SPACING.xs, borderRadius: RADII.pill, backgroundColor: colors.mediaScrim},
     fullScreenButton: {alignItems: 'flex-end'},

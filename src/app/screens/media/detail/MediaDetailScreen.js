@@ -66,7 +66,7 @@ function DetailFooter({media: {id: mediaId, status}}) {
 /** `media` is undefined while it loads and once it has been deleted. `onDeleted` follows only a deletion made on this page. */
 export function MediaDetailScreen({media: storedMedia, loadState, onBack, onDeleted, ...usageProps}) {
     const {t} = useTranslation();
-    const [deleteItems, deleteProgress] = useDeleteMedia();
+    const [deleteItems, isDeleting] = useDeleteMedia();
     // Keeps the page's content during the transition that follows its own deletion.
     const [closingMedia, setClosingMedia] = useState(null);
     const media = storedMedia ?? closingMedia;
@@ -78,7 +78,7 @@ export function MediaDetailScreen({media: storedMedia, loadState, onBack, onDele
     };
 
     async function handleDelete() {
-        if ((await deleteItems([media.id])).length > 0) {
+        if (await deleteItems([media.id])) {
             setClosingMedia(media);
             onDeleted();
         }
@@ -109,7 +109,7 @@ export function MediaDetailScreen({media: storedMedia, loadState, onBack, onDele
                     size={18}
                     color="error"
                     label={t('common.delete')}
-                    busy={Boolean(deleteProgress)}
+                    busy={isDeleting}
                     onPress={handleDelete}
                     testID="media-delete"
                 />

@@ -8,6 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {Button, IconButton, IsPageFocusedContext, Page, SearchField} from 'app/components';
 import {useAndroidBack} from 'app/hooks';
 import {usePreference, useRecord} from 'app/store';
+import {useIsCompactLayout} from 'app/theme';
 import {UploadQueueCard} from '../../uploads/UploadQueueCard';
 import {Breadcrumb} from '../browser/Breadcrumb';
 import {FolderOptionsButton} from '../browser/FolderCell';
@@ -51,7 +52,7 @@ export function MediaLibraryScreen({query, onChangeQuery, width, selectedId, onO
     // Null while the search field is closed.
     const [searchText, setSearchText] = useState(null);
     const library = useLibrary({...query, searchText: searchText ?? ''});
-    const {isSelecting, selectedIds, selectIds, startSelecting, selectAllAction, getCellProps} = useSelectionMode(library.mediaIds);
+    const {isSelecting, selectedIds, startSelecting, stopSelecting, selectAllAction, getCellProps} = useSelectionMode(library.mediaIds);
     const folder = useRecord('folders', folderId);
     const promptNewFolder = useCreateFolder();
     const openParentFolder = useParentFolderAction(folderId, openFolder);
@@ -59,13 +60,15 @@ export function MediaLibraryScreen({query, onChangeQuery, width, selectedId, onO
         itemCounts: library.itemCounts,
         onDeleted: ({id, parentId}) => id === folderId && openFolder(parentId),
     });
+    // A compact header has no room for Select all beside the count.
+    const isCompact = useIsCompactLayout();
     const isSearching = searchText !== null;
 
     useAndroidBack(openParentFolder, useContext(IsPageFocusedContext) && Boolean(openParentFolder) && !isSelecting && !isSearching);
 
     function openFolder(id) {
         setSearchText(null);
-        selectIds([]);
+        stopSelecting();
         onChangeQuery({folderId: id});
     }
 
@@ -73,9 +76,9 @@ export function MediaLibraryScreen({query, onChangeQuery, width, selectedId, onO
         if (isSelecting) {
             return {
                 title: selectedIds.length > 0 ? t('common.selectedCount', {count: selectedIds.length}) : t('media.selection.title'),
-                onCancel: () => selectIds([]),
-                actions: selectAllAction && <Button variant="link" {...selectAllAction} />,
-                footer: <SelectionActions selectedIds={selectedIds} onSelect={selectIds} />,
+                onCancel: stopSelecting,
+                actions: !isCompact && selectAllAction && <Button variant="link" {...selectAllAction} />,
+                footer: <SelectionActions selectedIds={selectedIds} onDone={stopSelecting} />,
             };
         }
 
@@ -115,16 +118,16 @@ export function MediaLibraryScreen({query, onChangeQuery, width, selectedId, onO
         </Breadcrumb>
     );
 
-    const hasMedia = library.mediaIds.length > 0;
+    const selectAction = library.mediaIds.length > 0 && {label: t('common.select'), onPress: startSelecting, testID: 'media-select'};
     const header = (
         <>
             {!isSearching && <UploadQueueCard />}
-            {query.sort === 'size' && <StorageSummary />}
+            {(query.sort === 'size' || query.type === 'unused') && <StorageSummary />}
             {library.itemCounts.has(folderId) || isSearching ? (
                 <QueryChips
                     query={query}
                     onChangeQuery={onChangeQuery}
-                    action={hasMedia && !isSelecting && {label: t('common.select'), onPress: startSelecting, testID: 'media-select'}}
+                    action={isSelecting ? isCompact && selectAllAction : selectAction}
                 />
             ) : null}
         </>

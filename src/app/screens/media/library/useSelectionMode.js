@@ -29,9 +29,8 @@ export function useSelectionMode(visibleIds) {
         isSelecting,
         selectedIds,
         selectAllAction,
-        /** An empty array ends the mode. */
-        selectIds,
         startSelecting: () => setIsSelecting(true),
+        stopSelecting: () => selectIds([]),
         getCellProps: (id) => (isSelecting ? {checked: checkedIds.has(id), onPress: toggleId} : {onLongPress: handleLongPress}),
     };
 }

@@ -73,6 +73,36 @@ test('a capture over quota stays with the numbers, and discarding it asks first'
     expect([app.device.state.files.size, screen.queryByTestId('upload-queue')]).toEqual([0, null]);
 });
 
+test('sign-out warns of a capture that was refused', async () => {
+    await pickFiles(await renderApp({data: {users: [buildUser({storageQuotaBytes: 1})]}}), 'photo', [PHOTO]);
+    await pressControl('open-settings');
+    await pressControl('sign-out');
+    expect(screen.getByTestId('sign-out-uploads')).toHaveTextContent(/^1 photo or video you took couldn't be uploaded/);
+});
+
+test('a capture that arrives while its discard question is open is still discarded', async () => {
+    const app = await renderApp();
+    const releaseRequest = app.server.holdRequest('POST /media');
+
+    await pickFiles(app, 'photo', [PHOTO]);
+    await pressControl('upload-remove');
+    await runAndFlush(releaseRequest);
+    await finishProcessing(app);
+    await pressControl('dialog-confirm');
+    expect(app.server.listRecords('media')).toEqual([]);
+});
+
+test('a full phone says how much space it needs, and the upload continues on return to the app', async () => {
+    const app = await renderApp();
+
+    app.device.fileUploader.uploadFile.mockRejectedValueOnce(Object.assign(new Error('ENOSPC'), {isStorageFull: true}));
+    await pickFiles(app, 'photo', [PHOTO]);
+    expectStatus(/Your phone needs 4 MB of free space/);
+    await runAndFlush(() => app.device.setForeground(false));
+    await runAndFlush(() => app.device.setForeground(true));
+    expectStatus('Processing…');
+});
+
 test('a photo is kept when the session ends while the camera is open', async () => {
     const app = await renderApp();
     let closeCamera;
