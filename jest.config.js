@@ -29,6 +29,8 @@ module.exports = {
         defineProject('app', 'src/app', {
             ...REACT_NATIVE_PROJECT,
             resolver: 'react-native-reanimated/jest/resolver',
+            // The entry that phones get, with its patch.
+            moduleNameMapper: {'^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src'},
             setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
             setupFilesAfterEnv: ['<rootDir>/src/app/__tests__/setup.js'],
         }),

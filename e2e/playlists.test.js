@@ -14,17 +14,73 @@ async function createLibrary() {
     return {operator, media};
 }
 
-/** Presses the handle of the row at `itemIndex` and, once the row is lifted, moves the pointer to `targetY` without releasing it. */
-async function startDrag(app, itemIndex, targetY) {
-    const handle = app.getByTestId('item-drag-handle').nth(itemIndex);
+/** Returns a finger with the methods of Playwright's mouse. */
+async function createTouchPointer({context, page}) {
+    const session = await context.newCDPSession(page);
+    const dispatchTouch = (type, touchPoints) => session.send('Input.dispatchTouchEvent', {type, touchPoints});
+    let point = {x: 0, y: 0};
+    let isDown = false;
 
-    await handle.hover();
+    function setDown(value) {
+        isDown = value;
 
-    const {x, width} = await handle.boundingBox();
+        return isDown ? dispatchTouch('touchStart', [point]) : dispatchTouch('touchEnd', []);
+    }
 
-    await app.page.mouse.down();
-    await waitUntil(async () => (await handle.boundingBox()).width > width);
-    await app.page.mouse.move(x + width / 2, targetY, {steps: 20});
+    return {
+        down: () => setDown(true),
+        up: () => setDown(false),
+        async move(x, y, {steps = 1} = {}) {
+            for (let remainingSteps = steps; remainingSteps > 0; remainingSteps--) {
+                point = {x, y: point.y + (y - point.y) / remainingSteps};
+                await (isDown && dispatchTouch('touchMove', [point]));
+            }
+        },
+    };
+}
+
+/** A lifted row is scaled up. */
+function waitForLiftedRowCount(app, expectedCount) {
+    const countScaled = (handles) => handles.filter((handle) => handle.getBoundingClientRect().width > handle.offsetWidth * 1.01).length;
+
+    return waitUntil(async () => (await app.getByTestId('item-drag-handle').evaluateAll(countScaled)) === expectedCount);
+}
+
+/** Presses the part `testId` of the row at `itemIndex` until the row is lifted. Resolves to the pointer's x coordinate. */
+async function liftRow(app, itemIndex, {pointer = app.page.mouse, testId = 'item-drag-handle'} = {}) {
+    const target = app.getByTestId(testId).nth(itemIndex);
+
+    await target.hover();
+
+    const {x, y, width, height} = await target.boundingBox();
+
+    await pointer.move(x + width / 2, y + height / 2);
+    await pointer.down();
+    await waitForLiftedRowCount(app, 1);
+
+    return x + width / 2;
+}
+
+/** Lifts a row and moves the pointer to `targetY` without releasing it. Takes the options of liftRow. */
+async function startDrag(app, itemIndex, targetY, {pointer = app.page.mouse, testId} = {}) {
+    await pointer.move(await liftRow(app, itemIndex, {pointer, testId}), targetY, {steps: 20});
+}
+
+/** Opens a playlist whose first item is Soup, followed by Cakes, with the durations 1, 2, 3 and so on. */
+async function openLongPlaylist(itemCount, appOptions) {
+    const {operator, media} = await createLibrary();
+    const items = Array.from({length: itemCount}, (_, index) => ({mediaId: media[Math.sign(index)].id, durationSec: index + 1}));
+    const path = `/playlists/${(await operator.post('/playlists', {name: 'Long', items})).id}`;
+    const app = await harness.openApp({user: operator, path, ...appOptions});
+
+    await app.getByText('Soup').waitFor();
+
+    return {
+        app,
+        list: app.getByTestId('playlist-items'),
+        durations: items.map(({durationSec}) => durationSec),
+        readSavedDurations: async () => (await operator.get(path)).items.map(({durationSec}) => durationSec),
+    };
 }
 
 async function getItemTop(app, itemIndex) {
@@ -97,14 +153,7 @@ test('acceptance check 10: Multi-assign', async () => {
 });
 
 test('a drag scrolls the longest playlist at the edge, and the save keeps every other item in order', async () => {
-    const {operator, media} = await createLibrary();
-    const items = Array.from({length: LIMITS.playlistItems}, (_, index) => ({mediaId: media[Math.sign(index)].id, durationSec: index + 1}));
-    const playlist = await operator.post('/playlists', {name: 'Long', items});
-    const app = await harness.openApp({user: operator, path: `/playlists/${playlist.id}`});
-    const list = app.getByTestId('playlist-items');
-
-    await app.getByText('Soup').waitFor();
-
+    const {app, list, durations, readSavedDurations} = await openLongPlaylist(LIMITS.playlistItems);
     const {y, height} = await list.boundingBox();
 
     await startDrag(app, 0, y + height - 20);
@@ -113,13 +162,65 @@ test('a drag scrolls the longest playlist at the edge, and the save keeps every 
     await dropAndWaitForFirstItem(app, 'Cake');
     await savePlaylist(app);
 
-    const savedDurations = (await operator.get(`/playlists/${playlist.id}`)).items.map(({durationSec}) => durationSec);
+    const savedDurations = await readSavedDurations();
 
     assert.ok(savedDurations.indexOf(1) > 6, `expected an index beyond the first viewport, got ${savedDurations.indexOf(1)}`);
     assert.deepEqual(
         savedDurations.filter((durationSec) => durationSec !== 1),
-        items.slice(1).map(({durationSec}) => durationSec),
+        durations.slice(1),
     );
+});
+
+for (const testId of ['item-drag-handle', 'item-menu']) {
+    test(`a finger scrolls the list, and reorders it with a drag of ${testId}`, async () => {
+        const {app, list, durations, readSavedDurations} = await openLongPlaylist(20, {hasTouch: true, isMobile: true});
+        const pointer = await createTouchPointer(app);
+        const thirdItemTop = await getItemTop(app, 2);
+
+        await startDrag(app, 0, thirdItemTop + 44, {pointer, testId});
+        await waitUntil(async () => (await getItemTop(app, 2)) < thirdItemTop);
+        await pointer.up();
+        await app.getByTestId('item-name').nth(2).filter({hasText: 'Soup'}).waitFor();
+
+        await pointer.move(8, thirdItemTop);
+        await pointer.down();
+        await pointer.move(8, thirdItemTop - 200, {steps: 5});
+        await waitUntil(() => list.evaluate((element) => element.scrollTop > 100));
+        await pointer.up();
+        await savePlaylist(app);
+
+        assert.deepEqual(await readSavedDurations(), [2, 3, 1, ...durations.slice(3)]);
+    });
+}
+
+test('after a press and a swipe that moved nothing, a drag in the scrolled list drops under the pointer', async () => {
+    const {app, list, durations, readSavedDurations} = await openLongPlaylist(20);
+    const {mouse} = app.page;
+
+    async function pressHandle(itemIndex) {
+        await liftRow(app, itemIndex);
+        await mouse.up();
+        await waitForLiftedRowCount(app, 0);
+    }
+
+    await pressHandle(1);
+    await mouse.move(8, 400);
+    await mouse.down();
+    await mouse.move(8, 540, {steps: 10});
+    await mouse.up();
+    await app.getByTestId('playlist-item').nth(19).waitFor();
+    await list.evaluate((element) => (element.scrollTop = 600));
+    await pressHandle(8);
+
+    const targetTop = await getItemTop(app, 10);
+
+    await startDrag(app, 8, targetTop + 44);
+    await waitUntil(async () => (await getItemTop(app, 10)) < targetTop);
+    await mouse.up();
+    await waitForLiftedRowCount(app, 0);
+    await savePlaylist(app);
+
+    assert.deepEqual(await readSavedDurations(), durations.toSpliced(8, 3, 10, 11, 9));
 });
 
 test('the preview plays the unsaved draft', async () => {

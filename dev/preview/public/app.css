@@ -67,3 +67,7 @@ input.native-view:enabled {
     position: static;
     transform: none;
 }
+
+[data-testid='item-drag-handle'] {
+    cursor: grab;
+}

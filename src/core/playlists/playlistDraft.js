@@ -30,6 +30,11 @@ export function applyAssignment(storedIds, {addedIds, removedIds}, getRecord) {
     return [...subtractIds(storedIds, removedIds), ...subtractIds(addedIds, storedIds).filter((id) => getRecord('screens', id))];
 }
 
+/** True when an added screen keeps its main playlist as an additional one. */
+export function shouldKeepExisting({schedule, assignment}) {
+    return Boolean(schedule) && assignment.keepExisting;
+}
+
 /** Returns the value of each editable field of `playlist` before any edit. */
 export function getDraftFields({name, schedule, items}, getRecord) {
     return {

@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal/es6';
-import {applyAssignment, getDraftFields, resolveDraft} from 'core/playlists/playlistDraft';
+import {applyAssignment, getDraftFields, resolveDraft, shouldKeepExisting} from 'core/playlists/playlistDraft';
 import {createObservable} from 'core/primitives/observable';
 import {groupScreenIdsByPlaylist} from 'core/sync/selectors';
 
@@ -44,11 +44,8 @@ export function createPlaylistEditor({store, actions, playlistId, suggestedName,
         return () => state.setValue(discardedState);
     }
 
-    function buildAssignmentFields({assignment, schedule}, storedScreenIds) {
-        return {
-            screenIds: applyAssignment(storedScreenIds, assignment, getRecord),
-            keepExisting: Boolean(schedule) && assignment.keepExisting,
-        };
+    function buildAssignmentFields(draft, storedScreenIds) {
+        return {screenIds: applyAssignment(storedScreenIds, draft.assignment, getRecord), keepExisting: shouldKeepExisting(draft)};
     }
 
     async function createFromDraft(draft) {

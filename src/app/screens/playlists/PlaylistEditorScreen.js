@@ -10,7 +10,8 @@ import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, IconButton, Layer, Page, Row, Text} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {getFieldErrors} from 'app/i18n';
-import {DraftNotices, PlaylistFields} from './PlaylistFields';
+import {AffectedPlaylistsWarning} from './AffectedPlaylistsWarning';
+import {DraftNotices, LoadErrorNotice, PlaylistFields} from './PlaylistFields';
 import {PlaylistItemList} from './PlaylistItemList';
 import {PlaylistPreview} from './PlaylistPreview';
 import {useDraftActions} from './useDraftActions';
@@ -89,6 +90,9 @@ export function PlaylistEditorScreen({editor, draft, playlist, isNew, onBack, on
                     {invalidReason}
                 </Text>
             )}
+            {(draft.isAssignmentChanged || 'schedule' in draft.changes) && (
+                <AffectedPlaylistsWarning draft={draft} playlistId={playlist?.id} />
+            )}
             <Row wrap gap="sm" align="stretch">
                 {!isAddInline && <Button fill {...addAction} label={t('playlists.editor.addItemsShort')} disabled={isSaving} />}
                 <Button
@@ -106,6 +110,7 @@ export function PlaylistEditorScreen({editor, draft, playlist, isNew, onBack, on
 
     const listHeader = (
         <>
+            <LoadErrorNotice />
             <DraftNotices
                 hasConflict={draft.hasConflict && !isSaving}
                 isDeleted={!isNew && !playlist}

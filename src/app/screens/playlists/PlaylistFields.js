@@ -1,8 +1,26 @@
 import {useTranslation} from 'react-i18next';
 import {ListRow, Notice, RowGroup, SectionHeader, TextField} from 'app/components';
-import {useFormatters} from 'app/i18n';
+import {getErrorMessage, useFormatters} from 'app/i18n';
+import {useCollectionStatus, useRecord} from 'app/store';
 import {formatInactiveReason, useInactiveReason, useScheduleText} from '../schedule/useScheduleText';
 import {formatScreenCount} from './PlaylistCaptions';
+
+/** Offers Retry when the media or the screens that a playlist refers to have never loaded. */
+export function LoadErrorNotice() {
+    const {t} = useTranslation();
+    const failedStates = [useCollectionStatus('media'), useCollectionStatus('screens')].filter(({hasData, error}) => error && !hasData);
+
+    return (
+        failedStates.length > 0 && (
+            <Notice
+                tone="warning"
+                title={t('playlists.editor.partlyLoaded')}
+                message={getErrorMessage(t, failedStates[0].error)}
+                action={{label: t('common.retry'), onPress: () => failedStates.forEach(({refresh}) => refresh()), testID: 'playlist-retry'}}
+            />
+        )
+    );
+}
 
 /** What changed on the server while the draft was open. */
 export function DraftNotices({hasConflict, isDeleted, deletedItemCount, onResolveConflict}) {
@@ -43,6 +61,7 @@ export function PlaylistFields({draft, nameError, onChangeName, onChangeSchedule
     const {formatDuration} = useFormatters();
     const scheduleText = useScheduleText(draft.schedule);
     const inactiveReason = useInactiveReason(draft.schedule);
+    const onlyScreen = useRecord('screens', draft.screenIds.length === 1 ? draft.screenIds[0] : undefined);
 
     return (
         <>
@@ -59,7 +78,7 @@ export function PlaylistFields({draft, nameError, onChangeName, onChangeSchedule
                 <ListRow label={t('schedule.playlist.title')} value={scheduleText} onPress={onChangeSchedule} testID="playlist-schedule" />
                 <ListRow
                     label={t('playlists.assign.label')}
-                    value={formatScreenCount(t, draft.screenIds.length)}
+                    value={onlyScreen?.name ?? formatScreenCount(t, draft.screenIds.length)}
                     onPress={onAssign}
                     testID="playlist-assign"
                 />

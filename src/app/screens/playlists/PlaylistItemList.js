@@ -27,7 +27,8 @@ export function PlaylistItemList({ref, editor, items, header, footer}) {
     const openItemMenu = useItemMenu(editor);
     const listRef = useRef(null);
     const isEndScrollPendingRef = useRef(false);
-    const [isDragging, setIsDragging] = useState(false);
+    // The list abandons a drag without calling onRelease when its data changes.
+    const [itemsAtDragStart, setItemsAtDragStart] = useState(null);
     const [headerHeight, setHeaderHeight] = useState(0);
 
     const changeDuration = useCallback(
@@ -65,7 +66,7 @@ export function PlaylistItemList({ref, editor, items, header, footer}) {
 
     function handleDragBegin() {
         haptics.triggerFeedback('impact');
-        setIsDragging(true);
+        setItemsAtDragStart(items);
     }
 
     return (
@@ -80,9 +81,9 @@ export function PlaylistItemList({ref, editor, items, header, footer}) {
             autoscrollThreshold={AUTOSCROLL_THRESHOLD}
             animationConfig={DROP_ANIMATION}
             // The scroll view's own gesture handler would cancel a drag whose first movement is fast.
-            enabled={!isDragging}
+            enabled={items !== itemsAtDragStart}
             onDragBegin={handleDragBegin}
-            onRelease={() => setIsDragging(false)}
+            onRelease={() => setItemsAtDragStart(null)}
             onPlaceholderIndexChange={() => haptics.triggerFeedback('selection')}
             onDragEnd={({from, to}) => editor.updateItems((current) => moveItem(current, items[from]?.key, to))}
             onContentSizeChange={handleContentSizeChange}

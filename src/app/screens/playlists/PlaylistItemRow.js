@@ -2,7 +2,7 @@ import {faGripLines} from '@fortawesome/free-solid-svg-icons/faGripLines';
 import {getItemDurationRange} from '@vitrina/contract';
 import {memo, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Icon, Stack, Text, Touchable} from 'app/components';
 import {MAX_FONT_SCALE} from 'app/components/basics/Text';
 import {useRecord} from 'app/store';
@@ -13,6 +13,7 @@ import {DurationStepper, useDurationInput} from './DurationStepper';
 
 // The window width, divided by the font scale, below which the stepper moves under the name.
 const SINGLE_LINE_MIN_WIDTH = 350;
+const LONG_PRESS_DELAY_MS = 350;
 const TEXT_HEIGHT = TYPOGRAPHY.bodyStrong.lineHeight + TYPOGRAPHY.caption.lineHeight;
 
 /** Every row has the same `height`, its gap included, so that the list can scroll to any row without measuring those before it. */
@@ -61,13 +62,21 @@ export const PlaylistItemRow = memo(function ItemRow({
     return (
         <View style={[styles.cell, {height: layout.height}]} testID="playlist-item">
             <View style={[styles.card, isDragged && styles.dragged]}>
-                <Pressable aria-hidden tabIndex={-1} onPressIn={onDrag} testID="item-drag-handle" style={styles.handle}>
+                {/* The responder is granted with the first touch event, so even the fastest drag starts before it ends. */}
+                <View
+                    aria-hidden
+                    onStartShouldSetResponder={() => true}
+                    onResponderGrant={onDrag}
+                    testID="item-drag-handle"
+                    style={styles.handle}>
                     <Icon icon={faGripLines} size={15} />
-                </Pressable>
+                </View>
                 <View style={[styles.content, layout.isStacked && styles.stackedContent]}>
                     <Touchable
                         accessibilityHint={t('playlists.item.optionsHint')}
                         onPress={() => onOpenMenu(itemKey)}
+                        onLongPress={onDrag}
+                        delayLongPress={LONG_PRESS_DELAY_MS}
                         testID="item-menu"
                         style={styles.summary}>
                         <MediaThumbnail media={media} size="small" badge={null} />

@@ -45,28 +45,49 @@ function ItemProgress({durationSec, isPaused, onEnd}) {
     );
 }
 
+function PreviewMessage({text}) {
+    return (
+        <Stack fill justify="center" style={useStyles().controls}>
+            <Text color="onMedia" align="center">
+                {text}
+            </Text>
+        </Stack>
+    );
+}
+
+/** A web page is shown as the server's snapshot, because a web view would lay it out for a phone. */
 function PreviewMedia({media, isPaused}) {
-    const {Video, WebView} = useAdapters().views;
+    const {t} = useTranslation();
+    const {Video} = useAdapters().views;
+    const [hasVideoFailed, setHasVideoFailed] = useState(false);
+    const fallback = <PreviewMessage text={t('playlists.preview.loadFailed')} />;
 
-    if (media.type === 'video') {
-        return <Video muted uri={media.url} paused={isPaused} style={StyleSheet.absoluteFill} testID="preview-video" />;
+    if (media.type !== 'video') {
+        return <Picture uri={media.snapshotUrls?.landscape ?? media.url} placeholderUri={media.thumbnailUrl} fallback={fallback} />;
     }
 
-    if (media.displayMode === 'live') {
-        return <WebView url={media.url} accessibilityLabel={media.name} style={StyleSheet.absoluteFill} />;
-    }
-
-    return <Picture uri={media.snapshotUrls?.landscape ?? media.url} placeholderUri={media.thumbnailUrl} />;
+    return hasVideoFailed ? (
+        fallback
+    ) : (
+        <Video
+            muted
+            uri={media.url}
+            paused={isPaused}
+            onError={() => setHasVideoFailed(true)}
+            style={StyleSheet.absoluteFill}
+            testID="preview-video"
+        />
+    );
 }
 
 function PreviewPlayback({entries}) {
     const styles = useStyles();
     const {t} = useTranslation();
     const {formatDuration} = useFormatters();
-    // Counts transitions and does not wrap, so that a one-item playlist restarts too.
+    // Only increases, so that every play has a new key and starts from its beginning.
     const [playIndex, setPlayIndex] = useState(0);
     const [isPaused, setIsPaused] = useState(false);
-    const getEntry = (index) => entries.at(index % entries.length);
+    const getEntry = (index) => entries[index % entries.length];
     const entry = getEntry(playIndex);
     const position = t('playlists.item.position', {position: entries.indexOf(entry) + 1, total: entries.length});
 
@@ -101,7 +122,7 @@ function PreviewPlayback({entries}) {
                         icon={faBackwardStep}
                         color="onMedia"
                         label={t('playlists.preview.previous')}
-                        onPress={() => setPlayIndex(playIndex - 1)}
+                        onPress={() => setPlayIndex(playIndex + Math.max(entries.length - 1, 1))}
                         testID="preview-previous"
                     />
                     <IconButton
@@ -142,15 +163,7 @@ export function PlaylistPreview({title, items}) {
 
     return (
         <FullScreenOverlay title={title || t('playlists.preview.title')} testID="playlist-preview-overlay">
-            {entries.length > 0 ? (
-                <PreviewPlayback entries={entries} />
-            ) : (
-                <Stack fill justify="center">
-                    <Text color="onMedia" align="center">
-                        {t('playlists.preview.empty')}
-                    </Text>
-                </Stack>
-            )}
+            {entries.length > 0 ? <PreviewPlayback entries={entries} /> : <PreviewMessage text={t('playlists.preview.empty')} />}
         </FullScreenOverlay>
     );
 }

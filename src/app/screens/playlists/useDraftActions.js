@@ -2,7 +2,7 @@ import {getItemDurationRange, LIMITS} from '@vitrina/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {Field, SegmentedControl} from 'app/components';
+import {Field, SegmentedControl, Text} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {useRecordGetter} from 'app/store';
 import {createDraftItem, setItemDurations} from 'core/playlists/draftItems';
@@ -100,7 +100,13 @@ export function useDraftActions(editor) {
             title: t('playlists.assign.title'),
             subtitle: t('playlists.assign.subtitle'),
             selectedValues: screenIds,
-            footer: schedule && <AssignModeControl initialMode={mode} onChange={(value) => (mode = value)} />,
+            footer: schedule ? (
+                <AssignModeControl initialMode={mode} onChange={(value) => (mode = value)} />
+            ) : (
+                <Text variant="caption" color="textSecondary">
+                    {t('playlists.assign.unscheduledHint')}
+                </Text>
+            ),
         });
 
         if (selectedIds) {

@@ -6,6 +6,7 @@ import {v4 as createUuid, v5 as deriveUuid} from 'uuid';
 import {useOverlays, useWriteAction} from 'app/hooks';
 import {useActions, useRecordGetter} from 'app/store';
 import {resolveDraft} from 'core/playlists/playlistDraft';
+import {formatNames} from './PlaylistCaptions';
 import {usePlaylistNames} from './usePlaylistNames';
 
 const MAX_NAMED_SCREEN_COUNT = 10;
@@ -36,24 +37,18 @@ export function usePlaylistMenu({onOpen, onDeleted}) {
     });
 
     function describeScreens(screenIds) {
-        const names = screenIds
-            .slice(0, MAX_NAMED_SCREEN_COUNT)
-            .map((id) => getRecord('screens', id)?.name)
-            .filter(Boolean)
-            .join(', ');
-        const otherCount = screenIds.length - MAX_NAMED_SCREEN_COUNT;
+        const screens = screenIds.map((id) => getRecord('screens', id)).filter(Boolean);
 
-        return t('playlists.delete.assigned', {
-            count: screenIds.length,
-            names: otherCount > 0 ? t('playlists.delete.moreNames', {names, value: otherCount}) : names,
-        });
+        return screens.length > 0
+            ? t('playlists.delete.assigned', {count: screens.length, names: formatNames(t, screens, MAX_NAMED_SCREEN_COUNT)})
+            : t('playlists.delete.unassigned');
     }
 
     const [confirmAndDelete] = useWriteAction(
         async ({id, name}, screenIds) => {
             const isConfirmed = await confirm({
                 title: t('playlists.delete.title', {name}),
-                message: `${screenIds.length > 0 ? describeScreens(screenIds) : t('playlists.delete.unassigned')} ${t('playlists.delete.mediaKept')}`,
+                message: `${describeScreens(screenIds)} ${t('playlists.delete.mediaKept')}`,
                 confirmLabel: t('common.delete'),
                 destructive: true,
                 isWrite: true,

@@ -17,11 +17,12 @@ export function useSaveDraft({editor, invalidReason, onSaved, onInterrupted}) {
     const {showActionSheet, showToast} = useOverlays();
 
     const [sendDraft, isSaving] = useWriteAction(async (options) => {
+        const isAssigned = editor.getDraft().screenIds.length > 0;
         const playlist = await editor.saveDraft(options);
 
         if (playlist) {
             haptics.triggerFeedback('success');
-            showToast({message: t('playlists.editor.saved')});
+            showToast({message: isAssigned ? t('playlists.editor.saved') : t('playlists.editor.savedUnassigned')});
             onSaved(playlist);
         } else {
             onInterrupted();

@@ -1,7 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {Dimensions, Linking} from 'react-native';
-import {configureReanimatedLogger, ReanimatedLogLevel} from 'react-native-reanimated';
-import {enterText, pressControl} from 'app/__tests__/interactions';
+import {enterText, pressControl, pressControls} from 'app/__tests__/interactions';
 import {buildMedia, buildPlaylist, buildScreen, buildUser} from '../../../../../dev/inMemoryServer';
 import {renderApp, runAndFlush} from '../../../../../dev/testing/renderApp';
 
@@ -26,12 +25,6 @@ const openEditor = (data) => openPath(`playlists/${lunch.id}`, data);
 const listItemNames = () => screen.getAllByTestId('item-name').map(({props}) => props.children);
 const listDurations = () => screen.getAllByTestId('item-duration').map(({props}) => props.value);
 
-async function pressControls(...testIDs) {
-    for (const testID of testIDs) {
-        await pressControl(testID);
-    }
-}
-
 async function chooseItemAction(itemIndex, actionName) {
     await runAndFlush(() => {
         fireEvent.press(screen.getAllByTestId('item-menu')[itemIndex]);
@@ -39,8 +32,6 @@ async function chooseItemAction(itemIndex, actionName) {
     await pressControl(`action-${actionName}`);
 }
 
-// DraggableFlatList passes dependency arrays, about which Reanimated warns on a phone.
-configureReanimatedLogger({level: ReanimatedLogLevel.error});
 // VirtualizedList renders further rows on a timer.
 jest.useFakeTimers();
 
@@ -125,6 +116,33 @@ describe('editor', () => {
         await pressControls('playlist-assign', 'picker-select-all', ...modeTestIDs, 'picker-confirm', 'playlist-save');
 
         expect(server.getRecord('screens', lobby.id)).toMatchObject({playlistId: lunch.id, additionalPlaylistIds: expectedAdditionalIds});
+    });
+
+    test('names the playlist that an assignment replaces before it is saved', async () => {
+        await openEditor();
+        expect(screen.getByTestId('playlist-assign')).toHaveTextContent(/Counter/);
+
+        await pressControls('playlist-assign', 'picker-select-all', 'picker-confirm');
+        expect(screen.queryByTestId('playlist-affected')).toBeNull();
+
+        await pressControls('playlist-schedule', 'schedule-remove');
+        expect(screen.getByTestId('playlist-affected')).toHaveTextContent('Saving replaces Welcome on the screens you chose.');
+    });
+
+    test('says that a saved playlist has no screen', async () => {
+        await openEditor({screens: []});
+        await pressControl('playlist-save');
+
+        expect(screen.getByText("Playlist saved. It isn't on any screen yet.")).toBeOnTheScreen();
+    });
+
+    test('the preview steps back from the first item to the last, and reports a video that fails to load', async () => {
+        await openEditor();
+        await pressControls('playlist-preview', 'preview-previous');
+        expect(screen.getByTestId('preview-item-name')).toHaveTextContent('Promo');
+
+        await runAndFlush(() => fireEvent(screen.getByTestId('preview-video'), 'error'));
+        expect(screen.getByText("This item didn't load. Check your connection.")).toBeOnTheScreen();
     });
 
     test('a conflict offers the other version or an overwrite', async () => {
