@@ -175,3 +175,36 @@ test('plays muted and reports it while the browser blocks sound, until a key is 
     await page.waitForFunction(() => !document.querySelector('video').muted && !document.querySelector('video').paused);
     await page.waitForFunction(() => document.fullscreenElement);
 });
+
+test('a download that breaks continues from the last byte, and the stored file is intact', async () => {
+    const player = await openPlayer(createItems([red]));
+
+    await player.page.evaluate(() => {
+        const fetchIntact = window.fetch;
+
+        // Every response without a range breaks after 10 bytes.
+        window.fetch = async (path, options) => {
+            const response = await fetchIntact(path, options);
+
+            if (!path.startsWith('/files/') || options.headers.Range) {
+                return response;
+            }
+
+            const chunks = [new Uint8Array(await response.arrayBuffer(), 0, 10)];
+            const pull = (controller) =>
+                chunks.length > 0 ? controller.enqueue(chunks.pop()) : controller.error(new TypeError('Network error'));
+
+            return new Response(new ReadableStream({pull}, {highWaterMark: 0}), response);
+        };
+    });
+    await player.updatePlaylist({items: createItems([red, blue])});
+    await player.waitForCachedMedia([red, blue]);
+
+    const storedBytes = await player.page.evaluate(async (url) => {
+        const response = await caches.match(url, {ignoreVary: true});
+
+        return [...new Uint8Array(await response.arrayBuffer())];
+    }, blue.url);
+
+    assert.deepEqual(Buffer.from(storedBytes), await operator.get(blue.url));
+});

@@ -1,5 +1,6 @@
 import {createRetryTracker} from '../retryTracker.js';
 import {createSerialTask} from '../serialTask.js';
+import {fetchResumable} from './fetchResumable.js';
 import {MEDIA_CACHE_NAME} from './mediaPaths.js';
 
 const SYNC_INTERVAL_MS = 30_000;
@@ -16,8 +17,10 @@ export function createMediaCache() {
         download = {path, controller: new AbortController()};
 
         try {
-            await cache.add(new Request(path, {signal: download.controller.signal}));
+            await cache.put(path, await fetchResumable(path, download.controller.signal));
         } catch (error) {
+            download.controller.abort();
+
             // After any other error, the next sync downloads the file again.
             if (error.name === 'QuotaExceededError') {
                 retryTracker.recordFailure(path);

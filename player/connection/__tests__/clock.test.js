@@ -34,3 +34,29 @@ test('continues from the last server time when the TV clock was reset', async ()
 
     expect(clock.getTime()).toBe(Date.parse(SERVER_TIME) + 5_000);
 });
+
+test.each(['2015-06-01', '2027-01-04T07:00:00Z', '2035-06-01'])(
+    'drops the offset of a TV clock that is corrected from %s',
+    async (deviceDate) => {
+        jest.useFakeTimers({now: Date.parse(deviceDate)});
+
+        const clock = await loadClock(await createSyncedStore());
+
+        jest.setSystemTime(Date.parse(SERVER_TIME));
+        jest.advanceTimersByTime(3_600_000);
+
+        expect(clock.getTime()).toBe(Date.parse(SERVER_TIME) + 3_600_000);
+    },
+);
+
+test('uses a TV clock that was years behind and is correct at the next start', async () => {
+    const nextDayMs = Date.parse('2027-01-05T08:00:00Z');
+
+    jest.useFakeTimers({now: Date.parse('2015-06-01')});
+
+    const store = await createSyncedStore();
+
+    jest.setSystemTime(nextDayMs);
+
+    expect((await loadClock(store)).getTime()).toBe(nextDayMs);
+});

@@ -1,0 +1,74 @@
+import {fetchResumable} from '../fetchResumable.js';
+
+/** Each call of fetch gets the next of `replies`. After its `text`, a reply closes, fails or stays idle until it is aborted. */
+function mockReplies(replies) {
+    return jest.spyOn(global, 'fetch').mockImplementation(async (_, {signal}) => {
+        const {status, text = '', ending = 'close'} = replies.shift() ?? {ending: 'fail'};
+        const endings = {
+            close: async () => {},
+            fail: () => Promise.reject(new TypeError('Network error')),
+            idle: () => new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(new Error('Aborted')))),
+        };
+
+        async function* generateBody() {
+            yield new TextEncoder().encode(text);
+            await endings[ending]();
+        }
+
+        return status ? new Response(generateBody(), {status, headers: {'Content-Type': 'video/mp4'}}) : endings[ending]();
+    });
+}
+
+async function downloadText({signal} = new AbortController()) {
+    const resultPromise = fetchResumable('/files/a.mp4', signal)
+        .then(async (response) => `${response.headers.get('Content-Type')} ${await response.text()}`)
+        .catch(({message}) => message);
+
+    await jest.runAllTimersAsync();
+
+    return resultPromise;
+}
+
+beforeEach(() => jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask']}));
+afterEach(() => jest.restoreAllMocks());
+
+test('continues from the last byte after a failed connection, an idle one and a server error', async () => {
+    const fetchMock = mockReplies([
+        {status: 200, text: 'ab', ending: 'fail'},
+        {ending: 'idle'},
+        {status: 206, text: 'cd', ending: 'idle'},
+        {status: 502},
+        {status: 206, text: 'ef'},
+    ]);
+
+    expect(await downloadText()).toBe('video/mp4 abcdef');
+    expect(fetchMock.mock.calls.map(([, {headers}]) => headers.Range)).toEqual([undefined, 'bytes=2-', 'bytes=2-', 'bytes=4-', 'bytes=4-']);
+});
+
+test.each([
+    ['the file is missing', [{status: 404}], /status 404/],
+    ['the first request gets no response', [{ending: 'idle'}], /Aborted/],
+    [
+        'a proxy ignores the range',
+        [
+            {status: 200, text: 'ab', ending: 'fail'},
+            {status: 200, text: 'abcd'},
+        ],
+        /expected 206/,
+    ],
+    ['the network stays down', [{status: 200, text: 'ab', ending: 'fail'}], /Network error/],
+])('fails when %s', async (_, replies, expectedMessage) => {
+    mockReplies(replies);
+
+    expect(await downloadText()).toMatch(expectedMessage);
+});
+
+test.each(['idle', 'fail'])('sends no request after an abort that follows the ending "%s"', async (ending) => {
+    const controller = new AbortController();
+    const fetchMock = mockReplies([{status: 200, text: 'ab', ending}]);
+
+    setTimeout(() => controller.abort(), 100);
+
+    expect(await downloadText(controller)).toMatch(/Aborted|Network error/);
+    expect(fetchMock).toHaveBeenCalledTimes(1);
+});
