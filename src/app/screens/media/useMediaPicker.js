@@ -115,7 +115,7 @@ function MultiMediaPicker({onClose, ...sheetProps}) {
             browser={browser}
             getMediaProps={(mediaId) => ({checked: checkedIds.has(mediaId), onPress: toggleId})}
             chipAction={selectAllAction}
-            header={<UploadQueueCard />}
+            header={<UploadQueueCard hidesReady />}
             footer={footer}
         />
     );

@@ -119,6 +119,7 @@ export function PlaylistEditorScreen({editor, draft, playlist, isNew, onBack, on
             />
             <PlaylistFields
                 draft={draft}
+                isNew={isNew}
                 nameError={errors.name}
                 onChangeName={(name) => editor.applyEdits({name})}
                 onChangeSchedule={changeSchedule}

@@ -56,7 +56,7 @@ export function DraftNotices({hasConflict, isDeleted, deletedItemCount, onResolv
     );
 }
 
-export function PlaylistFields({draft, nameError, onChangeName, onChangeSchedule, onAssign}) {
+export function PlaylistFields({draft, isNew, nameError, onChangeName, onChangeSchedule, onAssign}) {
     const {t} = useTranslation();
     const {formatDuration} = useFormatters();
     const scheduleText = useScheduleText(draft.schedule);
@@ -70,7 +70,7 @@ export function PlaylistFields({draft, nameError, onChangeName, onChangeSchedule
                 value={draft.name}
                 onChangeText={onChangeName}
                 error={nameError}
-                selectTextOnFocus
+                selectTextOnFocus={isNew}
                 enterKeyHint="done"
                 testID="playlist-name"
             />

@@ -92,27 +92,29 @@ function useScrollToNewUploads(uploads) {
 }
 
 /** The current user's uploads, or nothing, for the top of a page. With `mediaId`, only the replacements of that item. */
-export function UploadQueueCard({mediaId}) {
+export function UploadQueueCard({mediaId, hidesReady}) {
     const uploads = useUploads().filter((upload) => !mediaId || (upload.mediaId === mediaId && isReplacement(upload)));
     const readyUploads = uploads.filter((upload) => isReady(upload) && !isReplacement(upload));
     const isBatch = uploads.length > MAX_ROW_COUNT;
     // A photo that is taken during a batch keeps its own row, so that showing it takes no further tap.
     const listedUploads = isBatch ? uploads.filter(({isCapture}) => isCapture).slice(1 - MAX_ROW_COUNT) : sortFailedFirst(uploads);
+    // The media picker lists ready files itself, and their actions would lead away from the playlist.
+    const isShown = (upload) => !hidesReady || !isReady(upload);
 
     useVisibleUploads(mediaId);
     useScrollToNewUploads(uploads);
 
-    if (uploads.length === 0) {
+    if (!uploads.some(isShown)) {
         return null;
     }
 
     return (
         <RowGroup testID="upload-queue">
             {isBatch && <BatchRow uploads={uploads} />}
-            {listedUploads.map((upload) => (
+            {listedUploads.filter(isShown).map((upload) => (
                 <UploadRow key={upload.id} upload={upload} showsVideoFrame />
             ))}
-            {readyUploads.length > 0 && <ReadyActions readyUploads={readyUploads} />}
+            {readyUploads.some(isShown) && <ReadyActions readyUploads={readyUploads} />}
         </RowGroup>
     );
 }

@@ -1,7 +1,7 @@
-import {fireEvent, screen} from '@testing-library/react-native';
-import {Dimensions, Linking} from 'react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
+import {Dimensions, Image, Linking} from 'react-native';
 import {enterText, pressControl, pressControls} from 'app/__tests__/interactions';
-import {buildMedia, buildPlaylist, buildScreen, buildUser} from '../../../../../dev/inMemoryServer';
+import {buildMedia, buildPlaylist, buildScreen, buildUser, createInMemoryServer} from '../../../../../dev/inMemoryServer';
 import {renderApp, runAndFlush} from '../../../../../dev/testing/renderApp';
 
 const media = [buildMedia({name: 'Soup'}), buildMedia({name: 'Cake'}), buildMedia({name: 'Promo', type: 'video', durationSec: 23.5})];
@@ -143,6 +143,29 @@ describe('editor', () => {
 
         await runAndFlush(() => fireEvent(screen.getByTestId('preview-video'), 'error'));
         expect(screen.getByText("This item didn't load. Check your connection.")).toBeOnTheScreen();
+    });
+
+    test('the preview shows a live web page as a screen lays it out', async () => {
+        const snapshotUrls = {landscape: 'https://vitrina.test/files/landscape.jpg', portrait: 'https://vitrina.test/files/portrait.jpg'};
+
+        await openEditor({media: [buildMedia({id: media[0].id, type: 'webpage', displayMode: 'live', snapshotUrls}), ...media.slice(1)]});
+        await pressControl('playlist-preview');
+
+        const images = within(screen.getByTestId('playlist-preview-overlay')).UNSAFE_getAllByType(Image);
+
+        expect(images.map(({props}) => props.source.uri)).toContain(snapshotUrls.landscape);
+    });
+
+    test('offers Retry when the media of its items failed to load', async () => {
+        const server = createInMemoryServer({media, playlists: [lunch]});
+        const endFailure = server.failRequest('GET /media', {count: Infinity});
+
+        Linking.getInitialURL.mockResolvedValueOnce(`vitrina://playlists/${lunch.id}`);
+        await renderApp({server});
+        endFailure();
+        await pressControl('playlist-retry');
+
+        expect(listItemNames()).toEqual(['Soup', 'Cake', 'Promo']);
     });
 
     test('a conflict offers the other version or an overwrite', async () => {
