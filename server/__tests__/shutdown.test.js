@@ -61,11 +61,11 @@ async function createWriteScenario() {
 
 /** Calls `operation` while an upload is half written, and a playlist save and a batch of plays are in their transactions. */
 async function runDuringWrites({operator, player, savePlaylist, sendPlays}, operation) {
-    const initialFileCount = (await storage.listFileKeys()).length;
+    const initialKeys = await storage.listFileKeys();
     const upload = await startRawUpload(operator, {idempotencyKey: 'interrupted'});
 
     await upload.sendBytes(IMAGE.subarray(0, PARTIAL_BYTE_COUNT));
-    await waitUntil(async () => (await storage.listFileKeys()).length > initialFileCount);
+    await waitUntil(async () => (await storage.listFileKeys()).some((key) => !initialKeys.includes(key)));
     await sendPlays('acknowledged');
 
     return database.runTransaction(async (transaction) => {
