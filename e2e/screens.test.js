@@ -107,6 +107,17 @@ test('acceptance check 4: Playlist change in place', async () => {
     await app.checkScreen();
 });
 
+test('a double tap does not close the sheet that it opens', async () => {
+    const {operator, items} = await createAccount();
+    const {screen} = await openPairedPlayer(harness, operator, {items, ...PANEL_SIZE});
+    const app = await harness.openApp({user: operator, path: `/screens/${screen.id}`});
+
+    await app.page.clock.setFixedTime(Date.now());
+    await app.getByTestId('screen-playlist').dblclick();
+    await app.getByTestId('option-null').click();
+    await waitForText(app, 'screen-playlist', 'No playlist');
+});
+
 test('acceptance check 5: Restart on offline screen', async () => {
     const operator = await harness.server.createOperator();
     const {pairingCode} = await registerTestPlayer(harness.server.url);

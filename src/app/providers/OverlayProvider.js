@@ -73,6 +73,8 @@ export function OverlayProvider({resetKey, children}) {
                         <OverlayEntryContext value={entry}>{entry.element}</OverlayEntryContext>
                     </Layer>
                 ))}
+                {/* While an overlay closes, this takes the second tap of a double tap, which would press a control beneath it. */}
+                {entries.some(({isOpen}) => !isOpen) && <Layer />}
                 {toast && (
                     <Toast
                         key={toast.id}

@@ -1,4 +1,4 @@
-import {createContext, useContext, useEffect} from 'react';
+import {createContext, useContext, useEffect, useState} from 'react';
 import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
 import Animated, {Easing, useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {useAndroidBack} from 'app/hooks/useAndroidBack';
@@ -8,6 +8,7 @@ import {useSingleFlight} from 'app/hooks/useSingleFlight';
 import {createUseStyles, TRANSITION_DURATION_MS} from 'app/theme';
 
 const FADE_OFFSET = 12;
+const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 /** The `isOpen` state and the `close` function of the overlay that contains the consumer. */
 export const OverlayEntryContext = createContext(null);
@@ -29,6 +30,7 @@ export function OverlayFrame({label, slides, onDismiss, containerStyle, panelSty
     const styles = useStyles();
     const {isOpen} = useContext(OverlayEntryContext);
     const {height} = useWindowDimensions();
+    const [openedAtMs] = useState(() => Date.now());
     const progress = useSharedValue(0);
     const backdropTransition = useAnimatedStyle(() => ({opacity: progress.get()}));
     const panelTransition = useAnimatedStyle(() => ({
@@ -45,10 +47,17 @@ export function OverlayFrame({label, slides, onDismiss, containerStyle, panelSty
     useAndroidBack(onDismiss, isOpen);
     useAnnouncement(label);
 
+    // The second tap of a double tap on the control that opens an overlay hits the backdrop.
+    function handleBackdropPress() {
+        if (Date.now() - openedAtMs >= DOUBLE_TAP_TIMEOUT_MS) {
+            onDismiss();
+        }
+    }
+
     return (
         <View onAccessibilityEscape={onDismiss} style={[styles.container, containerStyle]}>
             <Animated.View aria-hidden style={[StyleSheet.absoluteFill, backdropTransition]}>
-                <Pressable tabIndex={-1} onPress={onDismiss} testID="overlay-backdrop" style={styles.backdrop} />
+                <Pressable tabIndex={-1} onPress={handleBackdropPress} testID="overlay-backdrop" style={styles.backdrop} />
             </Animated.View>
             <Animated.View role="dialog" aria-label={label} testID={testID} style={[styles.panel, panelStyle, panelTransition]}>
                 {children}

@@ -23,14 +23,27 @@ async function openOverlay(functionName, ...args) {
 test.each([
     ['dialog-confirm', true],
     ['dialog-cancel', false],
-    ['overlay-backdrop', false],
 ])('confirm hides the page from screen readers until %s resolves it to %s', async (testID, expectedResult) => {
     const onResult = await openOverlay('confirm', CONFIRM_PROPS);
 
     expect(screen.queryByText('Page')).toBeNull();
-    await pressControl(testID, {includeHiddenElements: true});
+    await pressControl(testID);
 
     expect(onResult).toHaveBeenCalledWith(expectedResult);
+    expect(screen.getByText('Page')).toBeOnTheScreen();
+});
+
+test('the backdrop dismisses an overlay, except at the second tap of the double tap that opened it', async () => {
+    const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(0);
+    const onResult = await openOverlay('confirm', CONFIRM_PROPS);
+
+    nowSpy.mockReturnValue(150);
+    await pressControl('overlay-backdrop', {includeHiddenElements: true});
+    expect(onResult).not.toHaveBeenCalled();
+
+    nowSpy.mockRestore();
+    await pressControl('overlay-backdrop', {includeHiddenElements: true});
+    expect(onResult).toHaveBeenCalledWith(false);
     expect(screen.getByText('Page')).toBeOnTheScreen();
 });
 
