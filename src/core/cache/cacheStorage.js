@@ -2,7 +2,7 @@ import {parseJson} from 'core/primitives/parseJson';
 import {createTaskQueue, ignoreError} from 'core/primitives/tasks';
 
 const KEY_PREFIX = 'cache:';
-// Raise it when the layout of the entries changes. The entries of other versions are erased.
+// Raise it when the layout of the entries changes, or a record gains an optional field. The entries of other versions are erased.
 const FORMAT_VERSION = 1;
 const WRITE_DELAY_MS = 1_000;
 // Entries are serialized one batch at a time, so that a large collection does not block the UI.

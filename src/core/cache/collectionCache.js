@@ -4,17 +4,27 @@ import {z} from 'zod';
 // In characters of JSON. A longer page is split in half, which leaves its records room to grow.
 const MAX_PAGE_LENGTH = 128_000;
 
-const manifestSchema = z.object({pageCount: z.int().min(0), updatedAt: z.number()});
+const manifestSchema = z.object({pageCount: z.int().min(0), responseCount: z.int().min(0), updatedAt: z.number()});
+// What the API last returned for one cursor of the list.
+const responseSchema = z.object({
+    cursor: z.string().nullable(),
+    nextCursor: z.string().nullable(),
+    etag: z.string().optional(),
+    ids: z.array(z.string()),
+});
 
 /** Stores a collection as a manifest and small pages. A record stays in its page, so one change rewrites one page. */
 export function createCollectionCache({name, cache, getRecord}) {
     const manifestName = `${name}:manifest`;
     const getPageName = (pageIndex) => `${name}:${pageIndex}`;
+    const getResponseName = (responseIndex) => `${name}:response:${responseIndex}`;
     const idsByPage = [];
     const pageIndexById = new Map();
     const dirtyIds = new Set();
     let updatedAt = null;
     let savedManifestText = null;
+    let responses = [];
+    let savedResponses = [];
 
     function assignPage(pageIndex, records) {
         idsByPage[pageIndex] = records.map(({id}) => id);
@@ -73,12 +83,27 @@ export function createCollectionCache({name, cache, getRecord}) {
         yield createPageEntry(targetIndex, serializedRecords);
     }
 
+    function* serializeResponses(currentResponses) {
+        for (let index = 0; index < Math.max(currentResponses.length, savedResponses.length); index += 1) {
+            if (currentResponses[index] !== savedResponses[index]) {
+                yield [getResponseName(index), JSON.stringify(currentResponses[index]) ?? null];
+            }
+        }
+
+        savedResponses = currentResponses;
+    }
+
     function* serializeChanges() {
+        // An ETag is written after its records, so a response that arrives during this flush waits for the next one.
+        const currentResponses = responses;
+
         for (const pageIndex of takeDirtyPageIndexes()) {
             yield* serializePage(pageIndex);
         }
 
-        const manifestText = JSON.stringify({pageCount: idsByPage.length, updatedAt});
+        yield* serializeResponses(currentResponses);
+
+        const manifestText = JSON.stringify({pageCount: idsByPage.length, responseCount: currentResponses.length, updatedAt});
 
         if (manifestText !== savedManifestText) {
             savedManifestText = manifestText;
@@ -86,8 +111,18 @@ export function createCollectionCache({name, cache, getRecord}) {
         }
     }
 
+    /** A response that lists an absent record is dropped, since a 304 to its ETag would never deliver that record. */
+    async function readResponses(responseCount) {
+        savedResponses = await Promise.all(
+            Array.from({length: responseCount}, (_, index) => cache.readEntry(getResponseName(index), responseSchema)),
+        );
+        responses = savedResponses.filter((response) => response?.ids.every((id) => pageIndexById.has(id)));
+
+        return responses;
+    }
+
     return {
-        /** Resolves to `{records, updatedAt}`, or to null when a part is absent or damaged. Yields to the UI between pages. */
+        /** Resolves to `{records, responses, updatedAt}`, or to null when a part is absent or damaged. Yields to the UI between pages. */
         async readCollection() {
             const manifest = await cache.readEntry(manifestName, manifestSchema);
             const pageSchema = z.array(COLLECTION_SCHEMAS[name]);
@@ -110,7 +145,7 @@ export function createCollectionCache({name, cache, getRecord}) {
             pages.forEach((page, pageIndex) => assignPage(pageIndex, page));
             savedManifestText = JSON.stringify(manifest);
 
-            return {records: pages.flat(), updatedAt: manifest.updatedAt};
+            return {records: pages.flat(), responses: await readResponses(manifest.responseCount), updatedAt: manifest.updatedAt};
         },
         markDirty(ids) {
             ids.forEach((id) => dirtyIds.add(id));
@@ -120,7 +155,8 @@ export function createCollectionCache({name, cache, getRecord}) {
             }
         },
         /** Call it once `getRecord` knows every record. Nothing is written before, since a page would lose the others. */
-        markLoaded(loadedAt) {
+        markLoaded(loadedAt, loadedResponses = responses) {
+            responses = loadedResponses;
             updatedAt = loadedAt;
             cache.scheduleWrite(serializeChanges);
         },

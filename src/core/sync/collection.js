@@ -49,7 +49,8 @@ export function createCollection({name, api, cache}) {
         // These were deleted while the pages were read.
         collectionCache.markDirty(cached.records.map(({id}) => id).filter((id) => !recordSet.getConfirmedRecord(id)));
         collectionCache.markLoaded(cached.updatedAt);
-        loader.setCached({updatedAt: cached.updatedAt});
+        loadedPageByCursor = new Map(cached.responses.map((page) => [page.cursor, page]));
+        loader.setCached({updatedAt: cached.updatedAt, hasMore: Boolean(cached.responses.at(-1)?.nextCursor)});
     }
 
     const hydrate = () => (hydration ??= loadCachedRecords());
@@ -66,7 +67,7 @@ export function createCollection({name, api, cache}) {
         recordSet.mergeRead(page.items, requestTime);
         recordSet.updateIndex();
 
-        return {ids: page.items.map(({id}) => id), etag: page.etag, nextCursor: page.nextCursor};
+        return {cursor, ids: page.items.map(({id}) => id), etag: page.etag, nextCursor: page.nextCursor};
     }
 
     async function removeUnlistedRecords(pages, requestTime) {
@@ -104,10 +105,11 @@ export function createCollection({name, api, cache}) {
         }
 
         const updatedAt = Date.now();
+        const pages = [...pageByCursor.values()];
 
         loadedPageByCursor = pageByCursor;
-        await removeUnlistedRecords([...pageByCursor.values()], requestTime);
-        collectionCache.markLoaded(updatedAt);
+        await removeUnlistedRecords(pages, requestTime);
+        collectionCache.markLoaded(updatedAt, pages);
 
         return {updatedAt, hasMore: cursor !== null};
     }
