@@ -17,7 +17,7 @@ function createDirectoryPattern(directoryName) {
 function resolveRequest(context, moduleName, platform) {
     return context.resolveRequest(
         {...context, preferNativePlatform: false},
-        moduleName === 'react-native' ? 'react-native-web' : moduleName,
+        moduleName === 'react-native' ? path.join(PROJECT_DIRECTORY, 'dev/standIns/reactNative.js') : moduleName,
         platform,
     );
 }
