@@ -46,7 +46,7 @@ export const notificationSchema = z.object({
 });
 
 /**
- * The response of `GET /push/devices/{installationId}/notifications?after=`: an Android device's notifications, oldest first.
- * `after` is the id of the last one that the device displayed.
+ * The response of `GET /push/devices/{installationId}/notifications?after=&announcedUntil=`: an Android device's notifications, oldest first.
+ * `after` is the id of the last one that the device displayed. Alerts created up to the instant `announcedUntil` are left out.
  */
 export const pendingNotificationsSchema = z.object({items: z.array(notificationSchema)});

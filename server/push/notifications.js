@@ -5,8 +5,11 @@ export const NOTIFICATION_TTL_MS = 3 * 86_400_000;
 // Android shows a limited number of notifications per app and drops the rest.
 const MAX_PENDING_COUNT = 20;
 
-/** Selects the newest notifications that still have an open alert, so that a late delivery never reports a screen that is back. */
-function selectNotifications(executor, condition, values) {
+/**
+ * Selects the newest notifications that still have an open alert, so that a late delivery never reports a screen that is back. Alerts created
+ * up to `announcedUntil` are left out. `values` are numbered from $2.
+ */
+function selectNotifications(executor, condition, values, announcedUntil = '-infinity') {
     return executor.queryRows(
         `SELECT notifications.id, type, locale, token, open_alerts.alerts
          FROM notifications JOIN push_devices ON push_devices.id = device_id JOIN sessions ON sessions.id = session_id
@@ -15,11 +18,11 @@ function selectNotifications(executor, condition, values) {
              SELECT json_agg(alert ORDER BY "screenName") AS alerts FROM (
                  SELECT id, type, screen_id AS "screenId", screen_name AS "screenName", storage_percent AS "storagePercent"
                  FROM unnest(alert_ids) AS alert_id, LATERAL (SELECT * FROM alerts WHERE id = alert_id LIMIT 1) AS alerts
-                 WHERE is_open AND account_id = users.account_id
+                 WHERE is_open AND account_id = users.account_id AND alerts.created_at > $1
              ) AS alert
          ) AS open_alerts ON open_alerts.alerts IS NOT NULL
          WHERE ${condition} ORDER BY sequence_number DESC LIMIT ${MAX_PENDING_COUNT}`,
-        values,
+        [announcedUntil, ...values],
     );
 }
 
@@ -30,11 +33,12 @@ function convertRow({id, type, locale, alerts}) {
 }
 
 /** Resolves to the device's notifications after `afterId`, oldest first. An unknown `afterId` selects all of them. */
-export async function listPendingNotifications(executor, {deviceId, afterId}) {
+export async function listPendingNotifications(executor, {deviceId, afterId, announcedUntil}) {
     const rows = await selectNotifications(
         executor,
-        'device_id = $1 AND sequence_number > coalesce((SELECT sequence_number FROM notifications WHERE id = $2 AND device_id = $1), 0)',
+        'device_id = $2 AND sequence_number > coalesce((SELECT sequence_number FROM notifications WHERE id = $3 AND device_id = $2), 0)',
         [deviceId, afterId],
+        announcedUntil && new Date(announcedUntil),
     );
 
     return rows.map(convertRow).reverse();
@@ -42,7 +46,7 @@ export async function listPendingNotifications(executor, {deviceId, afterId}) {
 
 /** Resolves to `{notification, token}`, or undefined when there is no longer anything to deliver. */
 export async function findDelivery(executor, notificationId) {
-    const [row] = await selectNotifications(executor, 'notifications.id = $1', [notificationId]);
+    const [row] = await selectNotifications(executor, 'notifications.id = $2', [notificationId]);
 
     return row && {notification: convertRow(row), token: row.token};
 }

@@ -1,4 +1,11 @@
-import {idSchema, notificationPrefsSchema, pendingNotificationsSchema, pushDeviceSchema, textSchema} from '@vitrina/contract';
+import {
+    idSchema,
+    instantSchema,
+    notificationPrefsSchema,
+    pendingNotificationsSchema,
+    pushDeviceSchema,
+    textSchema,
+} from '@vitrina/contract';
 import {z} from 'zod';
 import {NO_CONTENT_RESPONSE} from '../http/schemas.js';
 import {createApnsSender} from './apnsSender.js';
@@ -76,7 +83,7 @@ export async function registerPushRoutes(app, context) {
             schema: {
                 summary: "An Android phone's notifications, oldest first",
                 params,
-                querystring: z.object({after: z.string().optional()}),
+                querystring: z.object({after: z.string().optional(), announcedUntil: instantSchema.optional()}),
                 response: {200: pendingNotificationsSchema},
             },
         },
@@ -84,6 +91,7 @@ export async function registerPushRoutes(app, context) {
             items: await listPendingNotifications(database, {
                 deviceId: await requireOwnDeviceId(request),
                 afterId: idSchema.safeParse(request.query.after).data,
+                announcedUntil: request.query.announcedUntil,
             }),
         }),
     );

@@ -72,6 +72,23 @@ test('a single outage notifies at once, and is no longer delivered after the scr
     assert.deepEqual(await phone.listNotifications(), []);
 });
 
+test('a poll leaves out the alerts that the app has announced', async () => {
+    const {operator, addScreen, checkAlerts} = await createAlertScenario(server);
+    const phone = await registerPhone(operator);
+    const listTitles = async ({createdAt}) => (await phone.listNotifications({announcedUntil: createdAt})).map(({title}) => title);
+
+    await addScreen({name: 'Bar', lastSeenAt: new Date(clock.now() - 121_000)});
+    await addScreen({name: 'Spa', lastSeenAt: new Date(clock.now() - 111_000)});
+    await checkAlerts();
+
+    const [spaAlert, barAlert] = await checkAlerts(10_000);
+
+    assert.deepEqual(
+        [await phone.listTitles(), await listTitles(barAlert), await listTitles(spaAlert)],
+        [['2 screens are offline'], ['Spa is offline'], []],
+    );
+});
+
 test("each user is notified in their language and by their preferences, and only of their account's alerts", async () => {
     const {operator, addScreen, adjustStorage, checkAlerts} = await createAlertScenario(server, {locale: 'ro'});
     const viewer = await server.addUser(operator, 'viewer');

@@ -29,8 +29,11 @@ function createServices(adapters) {
     const session = createSessionService({api, connection, preferences, secureStore, keyValueStore, biometrics, appLifecycle});
     const serverData = createServerData({api, session, connection, language, openSocket, keyValueStore, appLifecycle});
     const {currentStore} = serverData;
-    const pushService = adapters.createPushService({api, getInstallationId: session.getInstallationId});
-    const notifications = createNotificationService({pushService, session, currentStore, appLifecycle});
+    // The server groups an outage for up to 70 s, so its notification can be queued after the toast was shown and the app was left.
+    const listPendingNotifications = (installationId, afterId) =>
+        api.listPendingNotifications(installationId, afterId, preferences.getPreference('alertsAnnouncedUntil'));
+    const pushService = adapters.createPushService({api: {...api, listPendingNotifications}, getInstallationId: session.getInstallationId});
+    const notifications = createNotificationService({pushService, session, currentStore, preferences, appLifecycle});
     const uploadQueue = createUploadQueue({session, connection, serverData, adapters});
 
     const startFunctions = [

@@ -4,8 +4,6 @@ import {combineCleanups} from 'core/primitives/observable';
 
 // Screens that lose power together pass the offline threshold in several of the server's checks.
 const BATCH_GAP_MS = 10_000;
-// The server queues a notification just after it raises the alert.
-const QUEUE_DRAIN_DELAY_MS = 2_000;
 
 /**
  * @typedef {object} Announcement
@@ -27,15 +25,13 @@ function isNewOpenAlert({previous, record}) {
  * @param {object} options.store
  * @param {AppLifecycle} options.appLifecycle
  * @param {(batch: Announcement[]) => void} options.onAnnounce Receives the batch so far. A pause of BATCH_GAP_MS starts a new one.
- * @param {() => void} options.drainQueue Fetches the queued notifications, so that Android's background poll does not repeat them.
  */
-export function startAlertAnnouncer({store, appLifecycle, onAnnounce, drainQueue}) {
+export function startAlertAnnouncer({store, appLifecycle, onAnnounce}) {
     const {alerts} = store.collections;
     const announcedAlertIds = new Set();
     let batch = [];
     let lastAnnouncedAt = 0;
     let foregroundedAt = Date.now();
-    let drainTimer = null;
 
     function isAnnounced({type, alertId}) {
         // A combined notification lists no ids. While the socket is live, the newest alert of its type is among its alerts.
@@ -47,20 +43,17 @@ export function startAlertAnnouncer({store, appLifecycle, onAnnounce, drainQueue
     const isEnabled = ({type}) => store.resources.notificationPrefs.state.getValue().data?.[PREFERENCE_BY_ALERT_TYPE[type]] !== false;
     const isUnread = ({alertId}) => !alerts.getRecord(alertId)?.read;
 
-    /** Returns true when any of `candidates` was announced. */
     function announceAlerts(candidates) {
         const announcements = candidates.filter((candidate) => isEnabled(candidate) && isUnread(candidate) && !isAnnounced(candidate));
 
         if (announcements.length === 0) {
-            return false;
+            return;
         }
 
         announcements.filter(({alertId}) => alertId).forEach(({alertId}) => announcedAlertIds.add(alertId));
         batch = Date.now() - lastAnnouncedAt < BATCH_GAP_MS ? [...batch.filter(isUnread), ...announcements] : announcements;
         lastAnnouncedAt = Date.now();
         onAnnounce(batch);
-
-        return true;
     }
 
     function handleAlertChanges({changes, source}) {
@@ -68,10 +61,7 @@ export function startAlertAnnouncer({store, appLifecycle, onAnnounce, drainQueue
         const isRaisedInForeground = ({record}) => source === 'event' || Date.parse(record.createdAt) > foregroundedAt;
         const newAlerts = changes.filter((change) => isNewOpenAlert(change) && isRaisedInForeground(change)).map(({record}) => record);
 
-        if (announceAlerts(newAlerts.map((alert) => ({type: alert.type, alertId: alert.id, screenId: alert.screenId, alert})))) {
-            clearTimeout(drainTimer);
-            drainTimer = setTimeout(drainQueue, QUEUE_DRAIN_DELAY_MS);
-        }
+        announceAlerts(newAlerts.map((alert) => ({type: alert.type, alertId: alert.id, screenId: alert.screenId, alert})));
     }
 
     return {
@@ -79,7 +69,6 @@ export function startAlertAnnouncer({store, appLifecycle, onAnnounce, drainQueue
         stopAnnouncer: combineCleanups(
             alerts.subscribeToConfirmedChanges(handleAlertChanges),
             appLifecycle.subscribe((isForeground) => (foregroundedAt = isForeground ? Date.now() : Infinity)),
-            () => clearTimeout(drainTimer),
         ),
     };
 }

@@ -54,8 +54,11 @@ export function createApiClient({sendRequest}) {
         getNotificationPrefs: () => callApi('GET', '/me/notification-prefs', {schema: notificationPrefsSchema}),
         saveNotificationPrefs: (body) => callApi('PUT', '/me/notification-prefs', {body, schema: notificationPrefsSchema}),
         registerPushDevice: (installationId, body) => callApi('PUT', `/push/devices/${installationId}`, {body, schema: pushDeviceSchema}),
-        listPendingNotifications: (installationId, after) =>
-            callApi('GET', `/push/devices/${installationId}/notifications`, {query: {after}, schema: pendingNotificationsSchema}),
+        listPendingNotifications: (installationId, after, announcedUntil) =>
+            callApi('GET', `/push/devices/${installationId}/notifications`, {
+                query: {after, announcedUntil},
+                schema: pendingNotificationsSchema,
+            }),
 
         /** Resolves to `{items, nextCursor, etag}`, or to null when the page still has `etag`. */
         async listRecords(name, {limit, cursor, etag}) {
@@ -71,12 +74,15 @@ export function createApiClient({sendRequest}) {
 
         pairScreen: (body, idempotencyKey) => callApi('POST', '/screens/pair', {body, idempotencyKey, schema: screenSchema}),
         updateScreens: (screenIds, changes) => callApi('PATCH', '/screens', {body: {screenIds, changes}, schema: PAGE_SCHEMAS.screens}),
-        sendScreenCommand: (id, commandName) => callApi('POST', `/screens/${id}/${commandName}`, {body: {}}),
-        restartScreens: (screenIds) => callApi('POST', '/screens/restart', {body: {screenIds}, schema: bulkRestartResponseSchema}),
         moveMedia: (mediaIds, folderId) => callApi('POST', '/media/move', {body: {mediaIds, folderId}, schema: PAGE_SCHEMAS.media}),
         deleteMedia: (mediaIds, confirmedPlaylistIds) => callApi('POST', '/media/delete', {body: {mediaIds, confirmedPlaylistIds}}),
         deleteUpload: (idempotencyKey) => callApi('DELETE', `/media/uploads/${idempotencyKey}`),
-        rotateMedia: (id, degrees) => callApi('POST', `/media/${id}/rotate`, {body: {degrees}, schema: mediaItemSchema}),
+        sendScreenCommand: (id, commandName, idempotencyKey) =>
+            callApi('POST', `/screens/${id}/${commandName}`, {body: {}, idempotencyKey}),
+        restartScreens: (screenIds, idempotencyKey) =>
+            callApi('POST', '/screens/restart', {body: {screenIds}, idempotencyKey, schema: bulkRestartResponseSchema}),
+        rotateMedia: (id, degrees, idempotencyKey) =>
+            callApi('POST', `/media/${id}/rotate`, {body: {degrees}, idempotencyKey, schema: mediaItemSchema}),
         retryMedia: (id) => callApi('POST', `/media/${id}/retry`, {body: {}, schema: mediaItemSchema}),
         markAllAlertsRead: () => callApi('POST', '/alerts/read-all', {body: {}}),
 

@@ -6,7 +6,7 @@ import {createTaskQueue, deduplicateCalls, ignoreError} from 'core/primitives/ta
  * Connects the PushService to the session. In `state`, `permission` is null until it is read, and `openedNotification` is a tapped
  * notification that the app has yet to navigate to. It is withheld until the session is signed in and unlocked.
  */
-export function createNotificationService({pushService, session, currentStore, appLifecycle}) {
+export function createNotificationService({pushService, session, currentStore, preferences, appLifecycle}) {
     const state = createObservable({permission: null, openedNotification: null});
     const announcements = createEmitter();
     const enqueueTask = createTaskQueue();
@@ -87,19 +87,21 @@ export function createNotificationService({pushService, session, currentStore, a
         }
     }
 
-    function drainQueue() {
-        if (appLifecycle.isForeground() && isSignedIn() && registration?.store === currentStore.getValue()) {
-            pushService.deliverPendingNotifications().catch(ignoreError);
+    function handleAnnouncement(batch) {
+        const latestCreatedAt = batch
+            .flatMap(({alert}) => alert?.createdAt ?? [])
+            .sort()
+            .pop();
+
+        if (latestCreatedAt) {
+            preferences.setPreference('alertsAnnouncedUntil', latestCreatedAt);
         }
+
+        announcements.emit(batch);
     }
 
     function watchStore(store) {
-        const {announceNotification, stopAnnouncer} = startAlertAnnouncer({
-            store,
-            appLifecycle,
-            onAnnounce: announcements.emit,
-            drainQueue,
-        });
+        const {announceNotification, stopAnnouncer} = startAlertAnnouncer({store, appLifecycle, onAnnounce: handleAnnouncement});
 
         return {
             announceNotification,

@@ -17,6 +17,10 @@ const preferencesSchema = z.object({
     // Has an entry for each user who answered the offer of biometric unlock.
     biometricChoiceByUserId: z.record(z.string(), z.boolean()).catch({}),
     lastUserId: z.string().nullable().catch(null),
+    // Fills in the Sign-in form after a failed unlock or an expired session. A sign-out clears it.
+    lastEmail: z.string().catch(''),
+    // The createdAt of the newest alert that was shown as a toast.
+    alertsAnnouncedUntil: z.string().nullable().catch(null),
 });
 
 export function createPreferences(keyValueStore) {

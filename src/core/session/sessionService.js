@@ -68,7 +68,11 @@ export function createSessionService({api, connection, preferences, secureStore,
         const biometricEnabled = hasSensor && biometricChoice === true;
 
         isRestored = true;
-        await Promise.all([tokenManager.replaceSession({...tokens, biometricEnabled}), preferences.setPreference('lastUserId', userId)]);
+        await Promise.all([
+            tokenManager.replaceSession({...tokens, biometricEnabled}),
+            preferences.setPreference('lastUserId', userId),
+            preferences.setPreference('lastEmail', email),
+        ]);
 
         if (previousUserId && previousUserId !== userId) {
             sessionEnds.emit({userId: previousUserId, reason: 'replaced'});
@@ -173,7 +177,9 @@ export function createSessionService({api, connection, preferences, secureStore,
         startSession,
         restoreSession,
         signIn,
-        signOut: () => endSession('signedOut'),
+        async signOut() {
+            await Promise.all([preferences.setPreference('lastEmail', ''), endSession('signedOut')]);
+        },
         unlockSession,
         cancelUnlock,
         setBiometricEnabled,

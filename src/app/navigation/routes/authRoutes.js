@@ -1,15 +1,17 @@
 import {useErrorToast} from 'app/hooks';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {SignInScreen} from 'app/screens/auth/SignInScreen';
-import {useSession} from 'app/store';
+import {usePreference, useSession} from 'app/store';
 
 function SignInRoute() {
     const {signIn, isExpired} = useSession();
+    const [lastEmail] = usePreference('lastEmail');
     const {apiUrl, systemLinks} = useAdapters();
     const showErrorToast = useErrorToast();
 
     return (
         <SignInScreen
+            initialEmail={lastEmail}
             isSessionExpired={isExpired}
             onSignIn={signIn}
             onSignUp={() => systemLinks.openUrl(`${apiUrl}/signup`).catch(showErrorToast)}

@@ -1,15 +1,16 @@
 import {loginRequestSchema} from '@vitrina/contract';
-import {useRef} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ConnectionBanner, Notice, PasswordField, Row, Stack, Text, TextField} from 'app/components';
 import {useForm} from 'app/hooks';
 import {AuthLayout} from './AuthLayout';
 
-/** @param {{isSessionExpired: boolean, onSignIn: (credentials: object) => Promise, onSignUp: () => Promise}} props */
-export function SignInScreen({isSessionExpired, onSignIn, onSignUp}) {
+/** @param {{initialEmail: string, isSessionExpired: boolean, onSignIn: (credentials: object) => Promise, onSignUp: () => Promise}} props */
+export function SignInScreen({initialEmail, isSessionExpired, onSignIn, onSignUp}) {
     const {t} = useTranslation();
     const passwordInputRef = useRef(null);
-    const form = useForm({schema: loginRequestSchema, initialValues: {email: '', password: ''}, onSubmit: onSignIn});
+    const [isResetHintVisible, setIsResetHintVisible] = useState(false);
+    const form = useForm({schema: loginRequestSchema, initialValues: {email: initialEmail, password: ''}, onSubmit: onSignIn});
 
     return (
         <AuthLayout
@@ -24,6 +25,7 @@ export function SignInScreen({isSessionExpired, onSignIn, onSignUp}) {
                     {...form.getFieldProps('email')}
                     label={t('auth.email')}
                     inputMode="email"
+                    selectTextOnFocus={form.values.email === initialEmail}
                     autoCapitalize="none"
                     autoComplete="username"
                     autoCorrect={false}
@@ -42,6 +44,16 @@ export function SignInScreen({isSessionExpired, onSignIn, onSignUp}) {
                 />
                 {form.formError && <Notice tone="error" message={form.formError} testID="sign-in-error" />}
                 <Button isWrite label={t('auth.signIn')} onPress={form.submit} busy={form.isSubmitting} testID="sign-in-submit" />
+                {isResetHintVisible ? (
+                    <Notice message={t('auth.resetHint')} testID="sign-in-reset-hint" />
+                ) : (
+                    <Button
+                        variant="link"
+                        label={t('auth.forgotPassword')}
+                        onPress={() => setIsResetHintVisible(true)}
+                        testID="sign-in-forgot"
+                    />
+                )}
                 <Row wrap gap="none" justify="center">
                     <Text color="textSecondary">{t('auth.noAccount')}</Text>
                     <Button variant="link" role="link" label={t('auth.signUp')} onPress={onSignUp} testID="sign-up-link" />

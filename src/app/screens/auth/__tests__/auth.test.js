@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {enterText, pressControl, signIn} from 'app/__tests__/interactions';
+import {enterText, pressControl, pressControls, signIn} from 'app/__tests__/interactions';
 import {renderApp, runAndFlush} from '../../../../../dev/testing/renderApp';
 
 describe('Sign-in', () => {
@@ -72,6 +72,25 @@ describe('Sign-in', () => {
         await pressControl('sign-up-link');
 
         expect(device.systemLinks.openUrl).toHaveBeenCalledWith('https://vitrina.test/signup');
+    });
+
+    test('the email is filled in after an expired session, and not after a sign-out', async () => {
+        const {server, relaunchApp} = await renderApp({isSignedIn: false, sensorType: null});
+
+        await signIn(server.users[0]);
+        await relaunchApp(server.revokeSessions);
+        expect(screen.getByTestId('sign-in-email')).toHaveDisplayValue(server.users[0].email);
+
+        await signIn(server.users[0]);
+        await pressControls('open-settings', 'sign-out', 'dialog-confirm');
+        expect(screen.getByTestId('sign-in-email')).toHaveDisplayValue('');
+    });
+
+    test('a user who forgot the password is told whom to ask', async () => {
+        await renderApp({isSignedIn: false});
+        await pressControl('sign-in-forgot');
+
+        expect(screen.getByTestId('sign-in-reset-hint')).toHaveTextContent(/^Ask your Vitrina administrator/);
     });
 
     test('a refused refresh returns to Sign-in with a note', async () => {
