@@ -18,8 +18,9 @@ import {collectPageErrors} from './pageErrors.js';
  * @param {object} [options.environment] Variables for the server.
  * @param {string[]} [options.chromiumArguments]
  * @param {number} [options.timeoutMs] The default timeout of page actions.
+ * @param {(serverUrl: string) => Promise<{url: string, stop: Function}>} [options.startProxy] The app reaches the server through its result.
  */
-export async function startHarness({mode, environment, chromiumArguments, timeoutMs = 60_000} = {}) {
+export async function startHarness({mode, environment, chromiumArguments, timeoutMs = 60_000, startProxy} = {}) {
     const browser = await launchBrowser(chromiumArguments);
     const server = await startTestServer(environment).catch(async (error) => {
         await browser.close();
@@ -30,8 +31,9 @@ export async function startHarness({mode, environment, chromiumArguments, timeou
     let simulatedPlayers;
 
     const getBundle = () => (bundlePromise ??= buildPreview(mode));
+    const proxy = await startProxy?.(server.url);
     const preview = await startPreviewServer({
-        apiUrl: server.url,
+        apiUrl: (proxy ?? server).url,
         hasDevTools: true,
         async serveBundle(request, reply) {
             const bundle = request.url.includes(DEV_TOOLS_PAGE.entry) ? buildPreview(mode, 'devTools') : getBundle();
@@ -59,6 +61,7 @@ export async function startHarness({mode, environment, chromiumArguments, timeou
     return {
         browser,
         server,
+        proxy,
         devices,
         previewUrl: preview.url,
 
@@ -121,7 +124,7 @@ export async function startHarness({mode, environment, chromiumArguments, timeou
 
         async stop() {
             await Promise.all([browser.close(), simulatedPlayers?.stop()]);
-            await Promise.all([preview.close(), server.stop()]);
+            await Promise.all([preview.close(), proxy?.stop(), server.stop()]);
         },
     };
 }

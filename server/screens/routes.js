@@ -28,6 +28,8 @@ const COMMAND_SUMMARIES = {
 
 export async function registerScreenRoutes(app, context) {
     const limitPairingAttempt = createPairingLimiter(context.database);
+    const sendRequestedCommand = (request, name, screenIds) =>
+        sendCommand(context, {accountId: request.session.accountId, screenIds, name, commandId: createRecordId(request)});
 
     context.recordSources.set('screens', {readRecords: (scope) => readScreens(context, scope)});
     // A screen whose player has had this process's reply must already be online, and accept commands.
@@ -74,12 +76,13 @@ export async function registerScreenRoutes(app, context) {
         {
             schema: {
                 summary: 'Restart the online players of several screens',
+                headers: idempotencyHeadersSchema,
                 body: screenSelectionSchema,
                 response: {200: bulkRestartResponseSchema},
             },
         },
-        async ({session: {accountId}, body}) => {
-            const {sentIds, offlineIds} = await sendCommand(context, {accountId, screenIds: body.screenIds, name: 'restart'});
+        async (request) => {
+            const {sentIds, offlineIds} = await sendRequestedCommand(request, 'restart', request.body.screenIds);
 
             return {restartedScreenIds: sentIds, offlineScreenIds: offlineIds};
         },
@@ -112,12 +115,12 @@ export async function registerScreenRoutes(app, context) {
     for (const [name, summary] of Object.entries(COMMAND_SUMMARIES)) {
         app.post(
             `/screens/:id/${name}`,
-            {schema: {summary, params: idParamsSchema, response: NO_CONTENT_RESPONSE}},
-            async ({session: {accountId}, params}, reply) => {
-                const {offlineIds} = await sendCommand(context, {accountId, screenIds: [params.id], name});
+            {schema: {summary, headers: idempotencyHeadersSchema, params: idParamsSchema, response: NO_CONTENT_RESPONSE}},
+            async (request, reply) => {
+                const {offlineIds} = await sendRequestedCommand(request, name, [request.params.id]);
 
                 if (offlineIds.length > 0) {
-                    throw new ApiError('screen_offline', `screenId ${params.id} is not online`);
+                    throw new ApiError('screen_offline', `screenId ${request.params.id} is not online`);
                 }
 
                 return reply.code(204).send();

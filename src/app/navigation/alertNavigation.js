@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useContext} from 'react';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useErrorToast, useOverlays} from 'app/hooks';
-import {IsOfflineContext} from 'app/hooks/useIsDisabled';
+import {useOverlays} from 'app/hooks';
 import {useActions} from 'app/store';
 import {isScreenUnpaired} from 'core/alerts/alertRules';
 
@@ -15,19 +14,17 @@ export function getAlertRoute({type, screenId}) {
     return screenId ? ['ScreenDetail', {screenId}] : ['Alerts'];
 }
 
-/** Returns `openAlert(alert)`. Offline, the alert opens and stays unread. */
+/** Returns `openAlert(alert)`, which also marks it read. */
 export function useOpenAlert() {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const {markAlertRead} = useActions();
     const {showToast} = useOverlays();
-    const showErrorToast = useErrorToast();
-    const isOffline = useContext(IsOfflineContext);
 
     return useCallback(
         (alert) => {
-            if (!alert.read && !isOffline) {
-                markAlertRead(alert.id).catch(showErrorToast);
+            if (!alert.read) {
+                markAlertRead(alert.id);
             }
 
             if (isScreenUnpaired(alert)) {
@@ -36,6 +33,6 @@ export function useOpenAlert() {
                 navigation.navigate(...getAlertRoute(alert));
             }
         },
-        [isOffline, markAlertRead, navigation, showErrorToast, showToast, t],
+        [markAlertRead, navigation, showToast, t],
     );
 }

@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {useOverlays} from 'app/hooks';
 import {getAnnouncementText} from 'app/screens/alerts/alertTexts';
 import {useActions, useAlertAnnouncementListener, useNotifications, usePushRegistration} from 'app/store';
-import {ignoreError} from 'core/primitives/tasks';
 import {getAlertRoute} from './alertNavigation';
 import {useOpenRouteFromRoot} from './useOpenRouteFromRoot';
 
@@ -17,7 +16,7 @@ export function usePushNotifications() {
 
     function openNotification(notification) {
         if (notification.alertId) {
-            markAlertRead(notification.alertId).catch(ignoreError);
+            markAlertRead(notification.alertId);
         }
 
         openRoute(...getAlertRoute(notification));

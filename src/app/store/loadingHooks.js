@@ -1,5 +1,5 @@
 import {useCallback, useEffect, useMemo, useState, useSyncExternalStore} from 'react';
-import {useRecordsById} from 'app/store/recordHooks';
+import {useDerivedValue, useRecordsById} from 'app/store/recordHooks';
 import {useStoreContext} from 'app/store/StoreProvider';
 import {useObservable} from 'app/store/useObservable';
 
@@ -57,14 +57,29 @@ export function useResource(name) {
     return {...useObservable(state), ...useRefreshState(refresh)};
 }
 
+const countUnreadAlerts = (alerts) => alerts.filter(({read}) => !read).length;
+
+export function useUnreadAlertCount() {
+    const {hasData, hasMore} = useCollectionStatus('alerts');
+    const loadedUnreadCount = useDerivedValue('alerts', countUnreadAlerts);
+    // The server's count lags behind a tap, but it includes the alerts that are not loaded.
+    const summary = useResource('dashboard').data;
+
+    return summary && (hasMore || !hasData) ? summary.unreadAlertCount : loadedUnreadCount;
+}
+
 const listIds = (records = []) => records.map(({id}) => id);
 
-/** Like `useResource('dashboard')`, with the newest known copy of each record in `data.screens` and `data.latestAlerts`. */
+/** Like `useResource('dashboard')`, with the newest known `data.screens`, `data.latestAlerts` and `data.unreadAlertCount`. */
 export function useDashboard() {
     const {data: summary, ...loadState} = useResource('dashboard');
     const screens = useRecordsById('screens', listIds(summary?.screens));
     const latestAlerts = useRecordsById('alerts', listIds(summary?.latestAlerts));
-    const data = useMemo(() => summary && {...summary, screens, latestAlerts}, [summary, screens, latestAlerts]);
+    const unreadAlertCount = useUnreadAlertCount();
+    const data = useMemo(
+        () => summary && {...summary, screens, latestAlerts, unreadAlertCount},
+        [summary, screens, latestAlerts, unreadAlertCount],
+    );
 
     return {...loadState, data};
 }

@@ -3,16 +3,18 @@ import {useStoreContext} from 'app/store/StoreProvider';
 /**
  * Returns every write. Each merges its response into the store, resolves to the record where the API returns one, and rejects with an
  * ApiError. Those marked * show their changes at once and roll back on failure. The others share a request that is in flight with the
- * same arguments. `idempotencyKey` is optional; pass the same one when the user retries a create.
+ * same arguments. `idempotencyKey` is optional; pass the same one when the user retries a create. A retried restart, rotation or
+ * append is applied once.
  *
  * - Screens: `pairScreen(request, idempotencyKey)`, `updateScreen(id, changes)`*, `updateScreens(ids, changes)`*, `deleteScreen(id)`,
  *   `restartScreen(id)`, `restartScreens(ids)`, `identifyScreen(id)`, `stopIdentifyingScreen(id)`, `requestScreenshot(id)`
- * - Playlists: `createPlaylist(request, idempotencyKey)`, `updatePlaylist(id, changes)`, `deletePlaylist(id)`
+ * - Playlists: `createPlaylist(request, idempotencyKey)`, `updatePlaylist(id, changes)`, `appendPlaylistItems(id, mediaIds)`,
+ *   `deletePlaylist(id)`
  * - Folders: `createFolder(request, idempotencyKey)`, `updateFolder(id, changes)`*, `deleteFolder(id)`
  * - Media: `createWebPage(request, idempotencyKey)`, `updateMedia(id, changes)`*, `rotateMedia(id, degrees)`, `retryMedia(id)`,
  *   `moveMedia(ids, folderId)`, `deleteMedia(ids, confirmedPlaylistIds)`
- * - Alerts: `markAlertRead(id)`*, `markAllAlertsRead()`*
  * - Reports: `downloadPlaysCsv(query)`, which writes nothing
+ * - Alerts: `markAlertRead(id)`*, which waits for a connection and never rejects; `markAllAlertsRead()`*
  * - User: `updateUser(changes)`*, `changePassword({currentPassword, newPassword})`, `updateNotificationPrefs(changes)`*
  */
 export function useActions() {

@@ -1,4 +1,6 @@
 import {createRecordWriter, refetchUnlessLive} from 'core/actions/recordWriter';
+import {addIdempotencyKey, shareStateWithRetries} from 'core/actions/retryAttempts';
+import {hasAppendedItems} from 'core/playlists/appendedItems';
 import {deduplicateCalls} from 'core/primitives/tasks';
 import {downloadPlaysCsv} from 'core/reports/csvExport';
 
@@ -20,8 +22,8 @@ function createScreenActions(store) {
         ...deduplicateActions({
             pairScreen: (request, idempotencyKey) => writer.writeRecord(request.screenId, () => api.pairScreen(request, idempotencyKey)),
             deleteScreen: (id) => writer.deleteRecord(id),
-            restartScreen: (id) => api.sendScreenCommand(id, 'restart'),
-            restartScreens: (ids) => api.restartScreens(ids),
+            restartScreen: addIdempotencyKey((key, id) => api.sendScreenCommand(id, 'restart', key)),
+            restartScreens: addIdempotencyKey((key, ids) => api.restartScreens(ids, key)),
             identifyScreen: (id) => api.sendScreenCommand(id, 'identify'),
             stopIdentifyingScreen: (id) => api.sendScreenCommand(id, 'stop-identify'),
             requestScreenshot: (id) => api.sendScreenCommand(id, 'screenshot'),
@@ -30,6 +32,7 @@ function createScreenActions(store) {
 }
 
 function createPlaylistActions(store) {
+    const {playlists} = store.collections;
     const writer = createRecordWriter(store, 'playlists');
 
     async function awaitSave(pendingSave, {screenIds}) {
@@ -42,20 +45,41 @@ function createPlaylistActions(store) {
         return playlist;
     }
 
+    /** Not optimistic. On `playlist_conflict`, the store holds the other version by the time that it rejects. */
+    async function updatePlaylist(id, changes) {
+        try {
+            return await awaitSave(writer.updateRecord(id, changes, null), changes);
+        } catch (error) {
+            if (error.code === 'playlist_conflict') {
+                await playlists.refreshRecord(id);
+            }
+
+            throw error;
+        }
+    }
+
+    function appendItems(initialItems, id, mediaIds) {
+        async function appendToStoredVersion() {
+            const playlist = playlists.getRecord(id);
+            const {items = [], updatedAt} = playlist ?? {};
+            const requestItems = [
+                ...items.map(({mediaId, durationSec}) => ({mediaId, durationSec})),
+                ...mediaIds.map((mediaId) => ({mediaId})),
+            ];
+
+            return hasAppendedItems(items, initialItems, mediaIds) ? playlist : updatePlaylist(id, {items: requestItems, updatedAt});
+        }
+
+        // The conflicting version is another user's, or that of an attempt without a response.
+        return appendToStoredVersion().catch((error) =>
+            error.code === 'playlist_conflict' ? appendToStoredVersion() : Promise.reject(error),
+        );
+    }
+
     return deduplicateActions({
         createPlaylist: (request, idempotencyKey) => awaitSave(writer.createRecord(request, idempotencyKey), request),
-        /** Not optimistic. On `playlist_conflict`, the store holds the other version by the time that it rejects. */
-        async updatePlaylist(id, changes) {
-            try {
-                return await awaitSave(writer.updateRecord(id, changes, null), changes);
-            } catch (error) {
-                if (error.code === 'playlist_conflict') {
-                    await store.collections.playlists.refreshRecord(id);
-                }
-
-                throw error;
-            }
-        },
+        updatePlaylist,
+        appendPlaylistItems: shareStateWithRetries((id) => playlists.getRecord(id)?.items ?? [], appendItems),
         async deletePlaylist(id) {
             await writer.deleteRecord(id);
             refetchUnlessLive(store, 'screens');
@@ -79,7 +103,7 @@ function createMediaActions(store) {
             deleteFolder: (id) => folderWriter.deleteRecord(id),
             createWebPage: (request, idempotencyKey) => mediaWriter.createRecord({...request, type: 'webpage'}, idempotencyKey),
             moveMedia: (ids, folderId) => mediaWriter.writeRecords(ids, async () => (await api.moveMedia(ids, folderId)).items),
-            rotateMedia: (id, degrees) => mediaWriter.writeRecord(id, () => api.rotateMedia(id, degrees)),
+            rotateMedia: addIdempotencyKey((key, id, degrees) => mediaWriter.writeRecord(id, () => api.rotateMedia(id, degrees, key))),
             retryMedia: (id) => mediaWriter.writeRecord(id, () => api.retryMedia(id)),
             async deleteMedia(ids, confirmedPlaylistIds) {
                 await mediaWriter.deleteRecords(ids, () => api.deleteMedia(ids, confirmedPlaylistIds));
@@ -107,13 +131,28 @@ function createAlertActions(store) {
         store.resources.dashboard.invalidate();
     });
 
-    return {markAlertRead: (id) => writer.updateRecord(id, {read: true}), markAllAlertsRead: () => markAllRead()};
+    return {markAlertRead: store.alertReadQueue.markRead, markAllAlertsRead: () => markAllRead()};
 }
 
 function createUserActions({api, resources}, pushService) {
+    async function changePassword(state, {currentPassword, newPassword}) {
+        state.attemptCount += 1;
+
+        try {
+            await api.changePassword({currentPassword, newPassword});
+        } catch (error) {
+            if (error.code !== 'password_incorrect' || state.attemptCount === 1) {
+                throw error;
+            }
+
+            // This succeeds only if an attempt without a response has already changed the password.
+            await api.changePassword({currentPassword: newPassword, newPassword});
+        }
+    }
+
     return {
         updateUser: (changes) => resources.me.saveChanges(changes, () => api.updateUser(changes)),
-        changePassword: deduplicateCalls(api.changePassword),
+        changePassword: deduplicateCalls(shareStateWithRetries(() => ({attemptCount: 0}), changePassword)),
         updateNotificationPrefs: (changes) => resources.notificationPrefs.saveChanges(changes, (prefs) => pushService.setPrefs(prefs)),
     };
 }

@@ -7,6 +7,7 @@ import {startSummarySync} from 'core/sync/summarySync';
 // The first full fetch waits this long for the socket, because it must be repeated once the socket is ready.
 const SOCKET_WAIT_MS = 2_000;
 const POLL_INTERVAL_MS = 15_000;
+const LOST_RESPONSE_RETRY_INTERVAL_MS = 3_000;
 const MEDIA_POLL_INTERVAL_MS = 2_000;
 const MEDIA_POLL_BATCH_SIZE = 5;
 
@@ -48,6 +49,7 @@ export function startStoreSync({store, openSocket, credentialSource}) {
         socketWaitTimer = null;
         store.listSources().forEach((source) => source.invalidate());
         store.prefetchDefaultReport();
+        store.alertReadQueue.flushReads();
     }
 
     function pollSources() {
@@ -58,6 +60,15 @@ export function startStoreSync({store, openSocket, credentialSource}) {
                 source.invalidate();
             }
         }
+    }
+
+    function retryLostResponses() {
+        const hasLostResponse = (source) => source.state.getValue().error?.status === null && !source.isFetching();
+
+        store
+            .listSources()
+            .filter(hasLostResponse)
+            .forEach((source) => source.invalidate());
     }
 
     function handleMessage(message) {
@@ -88,6 +99,8 @@ export function startStoreSync({store, openSocket, credentialSource}) {
         startSummarySync(store),
         startMediaPolling(collections.media),
         startInterval(pollSources, POLL_INTERVAL_MS),
+        startInterval(retryLostResponses, LOST_RESPONSE_RETRY_INTERVAL_MS),
+        startInterval(store.alertReadQueue.flushReads, POLL_INTERVAL_MS),
         startInterval(resources.dashboard.invalidate, MS_PER_MINUTE),
         () => {
             clearTimeout(socketWaitTimer);

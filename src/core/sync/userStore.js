@@ -1,4 +1,5 @@
 import {COLLECTION_SCHEMAS, dashboardSchema, notificationPrefsSchema, userSchema} from '@vitrina/contract';
+import {createAlertReadQueue} from 'core/alerts/alertReadQueue';
 import {createSessionEndedError} from 'core/api/ApiError';
 import {createObservable} from 'core/primitives/observable';
 import {createTaskQueue} from 'core/primitives/tasks';
@@ -20,6 +21,7 @@ export function createUserStore({userId, api: sharedApi, cache}) {
     const enqueueWrite = createTaskQueue();
     const collections = Object.fromEntries(Object.keys(COLLECTION_SCHEMAS).map((name) => [name, createCollection({name, api, cache})]));
     const {screens, alerts} = collections;
+    const alertReadQueue = createAlertReadQueue({alerts, api, cache});
     const defineResource = (name, schema, fetchValue) => createResource({name, schema, fetchValue, cache, enqueueWrite});
     const resources = {
         dashboard: defineResource('dashboard', dashboardSchema, fetchDashboard),
@@ -53,6 +55,7 @@ export function createUserStore({userId, api: sharedApi, cache}) {
         api,
         collections,
         resources,
+        alertReadQueue,
         getReport,
         prefetchDefaultReport,
         listSources,
@@ -65,7 +68,7 @@ export function createUserStore({userId, api: sharedApi, cache}) {
 
         /** Reads the small resources first, so that the Dashboard does not wait for the collections. */
         async hydrateStore() {
-            await Promise.all(Object.values(resources).map((resource) => resource.hydrate()));
+            await Promise.all([...Object.values(resources), alertReadQueue].map((source) => source.hydrate()));
             await Promise.all(Object.values(collections).map((collection) => collection.hydrate()));
         },
         closeStore() {

@@ -152,7 +152,7 @@ describe('connection', () => {
 
         expect(app.connection.status.getValue()).toBe('online');
         expect(getLoadState(app, 'folders')).toMatchObject({isLoading: false, error: {code: 'network_unavailable'}});
-        await advanceTime(15_000);
+        await advanceTime(3_000);
         expect(getLoadState(app, 'folders')).toMatchObject({hasData: true, error: null});
     });
 
@@ -213,6 +213,42 @@ describe('cache', () => {
 
         expect(getLoadState(app, 'dashboard')).toMatchObject({isFromCache: true, data: {screensTotal: 1}});
         expect(getRotation(app)).toBe(0);
+    });
+
+    test.each([
+        ['intact', () => {}, [true, true]],
+        ['without the records of an entry', (entries, key) => entries.set(key, '[]'), [false, true]],
+    ])('a launch with a cache that is %s sends the ETag of each complete page', async (description, editEntry, expectedEtagFlags) => {
+        const {server, device, relaunchServices} = await launchServices({
+            data: {folders: Array.from({length: 1_999}, () => buildFolder())},
+        });
+        const {storedEntries} = device.state;
+        const app = await relaunchServices(() =>
+            editEntry(
+                storedEntries,
+                [...storedEntries.keys()].find((key) => key.endsWith(':folders:0')),
+            ),
+        );
+
+        expect(
+            server
+                .listRequests('GET /folders')
+                .slice(2)
+                .map(({headers}) => 'if-none-match' in headers),
+        ).toEqual(expectedEtagFlags);
+        expect(app.getStore().collections.folders.getIds()).toHaveLength(1_999);
+    });
+
+    test('a record that an event added is removed when the list returns to its cached ETag', async () => {
+        const {server, relaunchServices} = await launchServices({data});
+        const folder = buildFolder();
+
+        server.insertRecord('folders', folder);
+        await advanceTime();
+
+        const app = await relaunchServices(() => server.deleteRecord('folders', folder.id));
+
+        expect(app.getStore().collections.folders.getRecords()).toEqual(data.folders);
     });
 
     test('a record deleted while the app was closed leaves the store and the cache', async () => {

@@ -4,6 +4,7 @@ import {v4 as createUuid} from 'uuid';
 import {useErrorToast, useOverlays} from 'app/hooks';
 import {getFieldErrors} from 'app/i18n';
 import {useActions, useRecordGetter} from 'app/store';
+import {removeAppendedItems} from 'core/playlists/appendedItems';
 import {usePlaylistNames} from './usePlaylistNames';
 import {NEW_PLAYLIST_ID, usePlaylistPicker} from './usePlaylistPicker';
 
@@ -11,7 +12,7 @@ import {NEW_PLAYLIST_ID, usePlaylistPicker} from './usePlaylistPicker';
 export function useAddToPlaylist() {
     const {t} = useTranslation();
     const {prompt, showToast} = useOverlays();
-    const {createPlaylist, updatePlaylist, deletePlaylist} = useActions();
+    const {createPlaylist, appendPlaylistItems, updatePlaylist, deletePlaylist} = useActions();
     const {suggestNewName} = usePlaylistNames();
     const showErrorToast = useErrorToast();
     const pickPlaylist = usePlaylistPicker();
@@ -57,18 +58,19 @@ export function useAddToPlaylist() {
     }
 
     async function appendItems(playlistId, addedItems) {
-        const {items: previousItems = [], updatedAt} = getRecord('playlists', playlistId) ?? {};
-        const items = parseItems([...previousItems, ...addedItems]);
-
-        if (items) {
-            const playlist = await updatePlaylist(playlistId, {items, updatedAt});
-            const restoreItems = () => updatePlaylist(playlistId, {items: parseItems(previousItems), updatedAt: playlist.updatedAt});
-
-            // An empty playlist cannot be saved, so it cannot be restored.
-            showAddedToast(playlist, addedItems.length, previousItems.length > 0 ? restoreItems : undefined);
+        if (!parseItems([...(getRecord('playlists', playlistId)?.items ?? []), ...addedItems])) {
+            return false;
         }
 
-        return Boolean(items);
+        const mediaIds = addedItems.map(({mediaId}) => mediaId);
+        const playlist = await appendPlaylistItems(playlistId, mediaIds);
+        const previousItems = removeAppendedItems(playlist.items, mediaIds);
+        const restoreItems = () => updatePlaylist(playlistId, {items: parseItems(previousItems), updatedAt: playlist.updatedAt});
+
+        // An empty playlist cannot be saved, so it cannot be restored.
+        showAddedToast(playlist, addedItems.length, previousItems.length > 0 ? restoreItems : undefined);
+
+        return true;
     }
 
     return async function addToPlaylist(mediaIds) {
@@ -83,15 +85,10 @@ export function useAddToPlaylist() {
             return createWithItems(addedItems);
         }
 
-        return (
-            appendItems(playlistId, addedItems)
-                // After a conflict the store holds the newer version, and appending to that one overwrites nothing.
-                .catch((error) => (error.code === 'playlist_conflict' ? appendItems(playlistId, addedItems) : Promise.reject(error)))
-                .catch((error) => {
-                    showErrorToast(error);
+        return appendItems(playlistId, addedItems).catch((error) => {
+            showErrorToast(error);
 
-                    return false;
-                })
-        );
+            return false;
+        });
     };
 }

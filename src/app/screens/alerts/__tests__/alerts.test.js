@@ -76,6 +76,21 @@ describe('Alerts list', () => {
         expect(server.getRecord('alerts', unpairedAlert.id).read).toBe(true);
     });
 
+    test('an alert opened offline is read at once and after a relaunch, and the server learns of it later', async () => {
+        const {server, device, relaunchApp} = await openAlerts();
+
+        await runAndFlush(() => device.setConnected(false));
+        await pressControl(`alert-${unpairedAlert.id}`);
+        expect(screen.getByTestId('alerts-summary')).toHaveTextContent(/^2 unread/);
+
+        await relaunchApp();
+        expect(screen.getByTestId('open-alerts')).toHaveAccessibleName('Alerts, 2');
+        expect(server.getRecord('alerts', unpairedAlert.id).read).toBe(false);
+
+        await runAndFlush(() => device.setConnected(true));
+        expect(server.getRecord('alerts', unpairedAlert.id).read).toBe(true);
+    });
+
     test('has an empty state', async () => {
         await openAlerts({alerts: []});
 
