@@ -241,3 +241,21 @@ test('a PNG is recognized when a large metadata chunk precedes its pixels', asyn
         QUADRANT_COLORS,
     );
 });
+
+for (const [color, side, expectedCorner] of [
+    ['black', 10, [255, 255, 255, 255]],
+    ['red', 10, [0, 0, 0, 0]],
+    ['black', 38, [0, 0, 0, 0]],
+]) {
+    test(`a ${color} square of ${side} px on a transparent 40 px image gets the background ${expectedCorner}`, async () => {
+        const margin = (40 - side) / 2;
+        const original = await sharp({create: {width: side, height: side, channels: 4, background: color}})
+            .extend({top: margin, right: margin, bottom: margin, left: margin, background: 'transparent'})
+            .png()
+            .toBuffer();
+        const rendition = await client.get((await uploadTestFile(client, original)).url);
+        const pixels = await sharp(rendition).ensureAlpha().raw().toBuffer();
+
+        assert.deepEqual([...pixels.subarray(0, 4)], expectedCorner);
+    });
+}

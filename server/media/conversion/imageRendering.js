@@ -1,6 +1,7 @@
 import fs from 'node:fs/promises';
 import sharp from 'sharp';
 import {ConversionError} from './conversionError.js';
+import {isDarkArtwork} from './darkArtwork.js';
 
 export const RENDITION_SIZE = 4_096;
 export const THUMBNAIL_SIZE = 480;
@@ -56,7 +57,9 @@ export async function renderImage(source, plan) {
     }
 
     const {data, info} = await decodePixels(openSource(RENDITION_SIZE));
-    const openPixels = () => openImage(data, {raw: {width: info.width, height: info.height, channels: info.channels}});
+    const flattenOptions = isDarkArtwork({data, info}) && {background: 'white'};
+    const openPixels = () =>
+        openImage(data, {raw: {width: info.width, height: info.height, channels: info.channels}}).flatten(flattenOptions);
 
     return encodeOutputs(plan, {renditionPipeline: openPixels(), thumbnailPipeline: limitSize(openPixels(), THUMBNAIL_SIZE)});
 }
