@@ -26,6 +26,21 @@ function interceptUploads(app, handleRoute) {
     );
 }
 
+/** The server handles each upload, and its response never reaches the page until the returned session is detached. */
+async function dropUploadResponses(app) {
+    const devTools = await app.context.newCDPSession(app.page);
+
+    devTools.on('Fetch.requestPaused', ({requestId, request}) => {
+        const [method, options] =
+            request.method === 'POST' ? ['Fetch.failRequest', {errorReason: 'ConnectionReset'}] : ['Fetch.continueRequest'];
+
+        devTools.send(method, {requestId, ...options}).catch(() => {});
+    });
+    await devTools.send('Fetch.enable', {patterns: [{urlPattern: `${harness.server.url}/media`, requestStage: 'Response'}]});
+
+    return devTools;
+}
+
 async function openMediaLibrary(accountOptions) {
     const operator = await harness.server.createOperator(accountOptions);
 
@@ -99,16 +114,8 @@ test('acceptance check 8: Quota check', async () => {
 test('an upload that loses its response and its connection finishes by itself after a restart, and is counted once', async () => {
     const {operator, app} = await openMediaLibrary();
     const bytes = await createTestImage();
-    const devTools = await app.context.newCDPSession(app.page);
+    const devTools = await dropUploadResponses(app);
 
-    // The server handles each upload, and its response never reaches the page.
-    devTools.on('Fetch.requestPaused', ({requestId, request}) => {
-        const [method, options] =
-            request.method === 'POST' ? ['Fetch.failRequest', {errorReason: 'ConnectionReset'}] : ['Fetch.continueRequest'];
-
-        devTools.send(method, {requestId, ...options}).catch(() => {});
-    });
-    await devTools.send('Fetch.enable', {patterns: [{urlPattern: `${harness.server.url}/media`, requestStage: 'Response'}]});
     await chooseFromLibrary(app, [createFile('menu.png', bytes)]);
     await waitUntil(async () => (await listMedia(operator)).length > 0);
     await app.setControls({isAirplaneMode: true});
@@ -120,6 +127,18 @@ test('an upload that loses its response and its connection finishes by itself af
     await waitForStatus(app, 'Ready');
 
     assert.deepEqual([(await listMedia(operator)).length, await readUsedBytes(operator)], [1, bytes.length]);
+});
+
+test('cancelling an upload that the server already has removes it from the library', async () => {
+    const {operator, app} = await openMediaLibrary();
+
+    await dropUploadResponses(app);
+    await chooseFromLibrary(app, [createFile('menu.png', await createTestImage())]);
+    await app.getByTestId(/^media-item-/).waitFor();
+    await app.getByTestId('upload-remove').click();
+    await app.getByText('No media yet').waitFor();
+
+    assert.equal(await readUsedBytes(operator), 0);
 });
 
 test('a text file, an empty file and half a photo each end in a reason, and use no storage', async () => {

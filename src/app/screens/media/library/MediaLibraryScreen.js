@@ -5,6 +5,7 @@ import {faMagnifyingGlass} from '@fortawesome/free-solid-svg-icons/faMagnifyingG
 import {faTableCellsLarge} from '@fortawesome/free-solid-svg-icons/faTableCellsLarge';
 import {useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {Button, IconButton, IsPageFocusedContext, Page, SearchField} from 'app/components';
 import {useAndroidBack} from 'app/hooks';
 import {usePreference, useRecord} from 'app/store';
@@ -60,8 +61,9 @@ export function MediaLibraryScreen({query, onChangeQuery, width, selectedId, onO
         itemCounts: library.itemCounts,
         onDeleted: ({id, parentId}) => id === folderId && openFolder(parentId),
     });
-    // A compact header has no room for Select all beside the count.
-    const isCompact = useIsCompactLayout();
+    const {fontScale} = useWindowDimensions();
+    // Large text leaves a phone's header no room for Select all beside the count.
+    const isHeaderFull = useIsCompactLayout() && fontScale > 1;
     const isSearching = searchText !== null;
 
     useAndroidBack(openParentFolder, useContext(IsPageFocusedContext) && Boolean(openParentFolder) && !isSelecting && !isSearching);
@@ -77,7 +79,7 @@ export function MediaLibraryScreen({query, onChangeQuery, width, selectedId, onO
             return {
                 title: selectedIds.length > 0 ? t('common.selectedCount', {count: selectedIds.length}) : t('media.selection.title'),
                 onCancel: stopSelecting,
-                actions: !isCompact && selectAllAction && <Button variant="link" {...selectAllAction} />,
+                actions: !isHeaderFull && selectAllAction && <Button variant="link" {...selectAllAction} />,
                 footer: <SelectionActions selectedIds={selectedIds} onDone={stopSelecting} />,
             };
         }
@@ -127,7 +129,7 @@ export function MediaLibraryScreen({query, onChangeQuery, width, selectedId, onO
                 <QueryChips
                     query={query}
                     onChangeQuery={onChangeQuery}
-                    action={isSelecting ? isCompact && selectAllAction : selectAction}
+                    action={isSelecting ? isHeaderFull && selectAllAction : selectAction}
                 />
             ) : null}
         </>
