@@ -66,7 +66,9 @@ export const screenSelectionSchema = z.object({screenIds: createIdListSchema(LIM
 export const bulkRestartResponseSchema = z.object({restartedScreenIds: z.array(z.string()), offlineScreenIds: z.array(z.string())});
 
 /** The body of `PATCH /screens`, whose response is one page with every updated screen. */
-export const bulkScreenChangesSchema = screenSelectionSchema.extend({changes: screenChangesSchema});
+export const bulkScreenChangesSchema = screenSelectionSchema.extend({
+    changes: screenChangesSchema.refine(({name}) => name === undefined, {message: 'cannot be set on several screens', path: ['name']}),
+});
 
 /** With `screenId`, the code's player replaces that screen's player and the other fields are ignored. */
 export const pairingRequestSchema = z

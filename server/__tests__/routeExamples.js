@@ -124,7 +124,10 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
             'GET /reports/plays.csv': [{query: {...reportQuery, locale: 'ro'}}, {query: {from: date, to: date}}],
         },
         operator: {
-            'PATCH /screens': {body: {screenIds, changes: screenChanges}},
+            'PATCH /screens': [
+                {body: {screenIds, changes: {...screenChanges, name: undefined}}},
+                {body: {changes: {name}}, expectedStatus: 400},
+            ],
             'POST /screens/pair': [
                 {body: {code, name, playlistId, timeZone: 'UTC'}},
                 // The first request has used up the code.

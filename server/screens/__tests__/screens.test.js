@@ -127,6 +127,7 @@ test('a bulk change applies to all screens or to none', async () => {
         404,
         'not_found',
     );
+    assertApiError(await operator.request('PATCH', '/screens', {screenIds, changes: {name: 'Till'}}), 400, 'validation_failed');
 
     const {items} = await operator.patch('/screens', {screenIds, changes: {resizeMode: 'fill'}});
 
