@@ -124,7 +124,10 @@ test('acceptance check 5: Restart on offline screen', async () => {
     const screen = await operator.post('/screens/pair', {code: pairingCode, name: 'Terrace'});
     const lastSeenAt = new Date(Date.now() - 2 * OFFLINE_THRESHOLD_MS);
 
-    await harness.server.database.queryRows('UPDATE players SET last_seen_at = $2 WHERE screen_id = $1', [screen.id, lastSeenAt]);
+    await harness.server.database.queryRows('UPDATE players SET is_pending = false, last_seen_at = $2 WHERE screen_id = $1', [
+        screen.id,
+        lastSeenAt,
+    ]);
 
     const app = await harness.openApp({user: operator, path: `/screens?selectedId=${screen.id}`, width: 1024, colorScheme: 'dark'});
 

@@ -28,6 +28,14 @@ test('a change is "Applying…", unconfirmed after 15 s, and "Applied" at the re
     expect(getApplyStatus()).toHaveTextContent('Applied');
 });
 
+test('a pending screen stops saying "Connecting…" after 15 s', async () => {
+    await renderDetail({status: 'pending', appliedConfigVersion: 0, configChangedAt: new Date().toISOString()});
+    expect(screen.getByTestId('screen-status')).toHaveTextContent('Connecting…');
+
+    await advanceTime(15_000);
+    expect(screen.getByTestId('screen-status')).toHaveTextContent('Not connected yet');
+});
+
 test('an offline screen says since when, queues a change, and gets a new 15 s when it reconnects', async () => {
     const {updateLobby} = await renderDetail({status: 'offline', lastSeenAt: new Date(2027, 0, 3, 22, 4).toISOString()});
 

@@ -9,7 +9,7 @@ import {useFormatters} from 'app/i18n';
 import {TodayTimeline} from 'app/screens/schedule/TodayTimeline';
 import {SPACING, useIsCompactLayout} from 'app/theme';
 import {findChangedGroup} from 'core/screens/applyState';
-import {STATUS_TONES} from '../screenText';
+import {formatStatus, STATUS_TONES} from '../screenText';
 import {useApplyState} from '../useApplyState';
 import {useOrientationSheet} from '../useOrientationSheet';
 import {useScreenUpdates} from '../useScreenUpdates';
@@ -80,7 +80,7 @@ export function ScreenDetailScreen({screen, loadState, isNewlyPaired, onOpenSett
             <Row wrap style={styles.statusLine}>
                 <Status
                     variant="bodyStrong"
-                    label={t(`screens.status.${screen.status}`)}
+                    label={formatStatus(t, screen.status, applyState)}
                     tone={STATUS_TONES[screen.status]}
                     testID="screen-status"
                 />

@@ -5,7 +5,7 @@ import {useNow} from 'app/hooks';
 import {useFormatters} from 'app/i18n';
 import {useRecord} from 'app/store';
 import {useIsCompactLayout, useIsWideLayout} from 'app/theme';
-import {STATUS_TONES} from '../screenText';
+import {formatStatus, STATUS_TONES} from '../screenText';
 import {ScreenThumbnail} from '../ScreenThumbnail';
 import {useActiveContentText} from '../useActiveContent';
 import {useApplyState} from '../useApplyState';
@@ -20,7 +20,7 @@ function StatusLines({screen, lastUpdatedAt}) {
     const seenAt = status === 'online' ? (lastUpdatedAt ?? nowMs) : screen.lastSeenAt;
     const details = {applying: t('screens.list.applying'), unconfirmed: t('screens.list.unconfirmed')};
     const detail = details[applyState] ?? t('screens.list.seen', {time: formatRelativeTime(seenAt, nowMs)});
-    const statusText = t(`screens.status.${status}`);
+    const statusText = formatStatus(t, status, applyState);
     const tone = applyState === 'unconfirmed' ? 'warning' : STATUS_TONES[status];
 
     return (
