@@ -4,15 +4,10 @@ import {createTestImage, uploadTestFile, uploadTestImage, uploadTestVideo, VIDEO
 import {waitUntil} from '../server/testing/waitUntil.js';
 import {createItems, openPairedPlayer} from './player/pairedPlayer.js';
 import {assertPatternLayout, createPatternImage, rotateUpright} from './player/pixels.js';
+import {clickControls} from './support/clickControls.js';
 import {setUpHarness} from './support/setUpHarness.js';
 
 const harness = await setUpHarness();
-
-async function clickControls(scope, ...testIds) {
-    for (const testId of testIds) {
-        await scope.getByTestId(testId).click();
-    }
-}
 
 async function submitPrompt(app, text) {
     await app.getByTestId('dialog-input').fill(text);

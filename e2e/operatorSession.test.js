@@ -4,6 +4,7 @@ import {createApiClient} from '../server/testing/apiClient.js';
 import {createTestPlaylists, insertScreen} from '../server/testing/testRecords.js';
 import {waitUntil} from '../server/testing/waitUntil.js';
 import {setUpHarness} from './support/setUpHarness.js';
+import {waitForText} from './support/waiting.js';
 
 const harness = await setUpHarness();
 const {server} = harness;
@@ -23,7 +24,6 @@ function readStoredText({page}) {
 }
 
 const waitForCachedDashboard = (app) => waitUntil(async () => (await readStoredText(app)).includes('screensOnline'));
-const waitForText = (app, testId, hasText) => app.getByTestId(testId).filter({hasText}).waitFor();
 
 test('acceptance check 1: Sign-in', async () => {
     const app = await harness.openApp();
@@ -142,4 +142,23 @@ test("the language starts as the device's, switches at once and reaches the serv
     await app.getByText('Online kijelzők').waitFor();
     await app.checkScreen();
     await waitUntil(async () => (await user.get('/me')).locale === 'hu');
+});
+
+test('at 200% text on a small phone, no page overflows in Romanian', async () => {
+    const app = await harness.openApp({locale: 'ro-RO', width: 320, height: 568});
+
+    await app.setControls({fontScale: 2});
+    await app.relaunch();
+    assert.equal(await app.getByText('Conectează-te').evaluate((element) => getComputedStyle(element).fontSize), '30px');
+    await app.checkScreen();
+    await app.signIn((await server.addUser(operator, 'operator')).credentials);
+    await app.getByTestId('dashboard-screens').waitFor();
+    await app.checkScreen();
+
+    for (const area of ['alerts', 'settings']) {
+        await app.getByTestId(`open-${area}`).click();
+        await app.getByTestId(area).waitFor();
+        await app.checkScreen();
+        await app.getByTestId('page-back').click();
+    }
 });

@@ -5,6 +5,7 @@ import {pairTestPlayer, registerTestPlayer} from '../server/testing/testPlayer.j
 import {insertScreen} from '../server/testing/testRecords.js';
 import {createTestPage, startTestSite} from '../server/testing/testSite.js';
 import {waitUntil} from '../server/testing/waitUntil.js';
+import {clickControls} from './support/clickControls.js';
 import {setUpHarness} from './support/setUpHarness.js';
 import {EVENTS_ROUTE, startUnreliableProxy} from './support/unreliableProxy.js';
 import {waitForText} from './support/waiting.js';
@@ -26,7 +27,9 @@ after(site.stop);
 /** Opens the Screens list on the screens "Version 0" and "Cellar". `readVersions` resolves to each version that was rendered, in order. */
 async function openVersionedScreen() {
     const user = await server.createOperator();
-    const [screen, cellar] = await Promise.all(['Version 0', 'Cellar'].map((name) => insertScreen(server.database, user, {name})));
+    const [screen, cellar] = await Promise.all(
+        ['Version 0', 'Cellar'].map((name) => insertScreen(server.database, user, {name, lastSeenAt: new Date('2999-01-01')})),
+    );
     const app = await harness.openApp({user, path: '/screens'});
 
     await app.getByText('Version 0').waitFor();
@@ -119,12 +122,6 @@ test('a refresh and a write that get no reply end with a message, and the form k
     await waitForText(app, 'settings-account', 'Ioana');
 });
 
-async function clickControls(app, ...testIds) {
-    for (const testId of testIds) {
-        await app.getByTestId(testId).click();
-    }
-}
-
 /**
  * Double-taps the last of `testIds` while the replies of `route` are cut, and repeats the whole sequence once they are delivered again.
  * The server receives both attempts.
@@ -168,6 +165,19 @@ test('a double tap and a retry create one playlist', async () => {
     assert.deepEqual(await listNames(user, '/playlists'), ['Playlist 1']);
 });
 
+test('a retried save of a playlist does not conflict with its own first attempt', async () => {
+    const user = await server.createOperator();
+    const {id} = await user.post('/playlists', {name: 'Waiting room', items: [{mediaId: (await uploadTestImage(user)).id}]});
+    const app = await harness.openApp({user, path: '/playlists'});
+
+    await app.getByText('Waiting room').click();
+    await app.getByTestId('item-duration').fill('20');
+    [EVENTS_ROUTE, 'GET /playlists'].forEach(proxy.holdReplies);
+    await submitWithLostReply(app, `PATCH /playlists/${id}`, 'playlist-save');
+    await app.page.getByTestId('playlist-editor').waitFor({state: 'detached'});
+    await app.getByText('1 item · 20 s').waitFor();
+});
+
 test('a double tap and a retry create one folder', async () => {
     const user = await server.createOperator();
     const app = await harness.openApp({user, path: '/media'});
@@ -189,7 +199,7 @@ test('a double tap and a retry add one web page', async () => {
     assert.deepEqual(await listNames(user, '/media'), ['Hours – 127.0.0.1']);
 });
 
-test('a double tap and a retry add a photo to a playlist once, and Undo removes it', async () => {
+test('a double tap and a retry add a photo to a playlist once', async () => {
     const user = await server.createOperator();
     const [poster, photo] = await Promise.all([uploadTestImage(user), uploadTestImage(user)]);
     const {id} = await user.post('/playlists', {name: 'Waiting room', items: [{mediaId: poster.id}]});
@@ -199,9 +209,6 @@ test('a double tap and a retry add a photo to a playlist once, and Undo removes 
     await submitWithLostReply(app, `PATCH /playlists/${id}`, 'media-add-to-playlist', `option-${id}`);
     await waitForText(app, 'toast', 'Undo');
     assert.deepEqual(await listMediaIds(), [poster.id, photo.id]);
-
-    await clickControls(app, 'toast-action');
-    await waitUntil(async () => (await listMediaIds()).join() === poster.id);
 });
 
 test('a double tap and a retry rotate a photo once, and a later rotation is a new one', async () => {

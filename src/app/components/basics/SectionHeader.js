@@ -24,5 +24,5 @@ export function SectionHeader({title, detail, action, style, testID}) {
 // The padding holds the action's touch target, and the margins cancel it, so a header has the same height with or without one.
 const styles = StyleSheet.create({
     header: {paddingVertical: SPACING.md, marginTop: -SPACING.sm, marginBottom: -SPACING.md},
-    action: {marginVertical: -SPACING.md, marginRight: -SPACING.sm},
+    action: {marginVertical: -SPACING.md, marginHorizontal: -SPACING.sm},
 });

@@ -2,10 +2,12 @@ import {faUser} from '@fortawesome/free-solid-svg-icons/faUser';
 import {useTranslation} from 'react-i18next';
 import {IconTile, ListRow, RowGroup, Text} from 'app/components';
 import {useOverlays} from 'app/hooks';
+import {useIsCompactLayout} from 'app/theme';
 
 export function AccountCard({user, onUpdateUser}) {
     const {t} = useTranslation();
     const {prompt} = useOverlays();
+    const isCompactLayout = useIsCompactLayout();
 
     function editName() {
         return prompt({
@@ -22,7 +24,7 @@ export function AccountCard({user, onUpdateUser}) {
                 isWrite
                 label={user.displayName}
                 description={user.email}
-                leading={<IconTile icon={faUser} size={48} />}
+                leading={!isCompactLayout && <IconTile icon={faUser} size={48} />}
                 onPress={editName}
                 testID="settings-account">
                 <Text variant="caption" color="textSecondary">
