@@ -4,6 +4,14 @@ export const MS_PER_MINUTE = 60_000;
 
 // Every UTC offset in use, and every transition between two, is a multiple of 15 minutes.
 const OFFSET_INTERVAL_MS = 15 * MS_PER_MINUTE;
+// Zones that the time zone data of an older phone or TV lacks, each with an older zone that has the same rules.
+const OLDER_EQUIVALENT_ZONES = {
+    'America/Ciudad_Juarez': 'America/Denver',
+    'America/Coyhaique': 'America/Punta_Arenas',
+    'America/Nuuk': 'America/Godthab',
+    'Europe/Kyiv': 'Europe/Kiev',
+    'Pacific/Kanton': 'Pacific/Enderbury',
+};
 const zoneCache = new Map();
 
 function createFormatter(timeZone) {
@@ -18,13 +26,18 @@ function createFormatter(timeZone) {
     });
 }
 
+/** Returns undefined, which selects the runtime's own zone, when the runtime knows neither `timeZone` nor an equivalent. */
+function findSupportedZone(timeZone) {
+    return [timeZone, OLDER_EQUIVALENT_ZONES[timeZone]].find((candidate) => candidate && normalizeTimeZone(candidate));
+}
+
 function floorToOffsetInterval(instantMs) {
     return Math.floor(instantMs / OFFSET_INTERVAL_MS) * OFFSET_INTERVAL_MS;
 }
 
 function getUtcOffsetMs(instantMs, timeZone) {
     if (!zoneCache.has(timeZone)) {
-        zoneCache.set(timeZone, {formatter: createFormatter(timeZone), intervalStartMs: null, offsetMs: 0});
+        zoneCache.set(timeZone, {formatter: createFormatter(findSupportedZone(timeZone)), intervalStartMs: null, offsetMs: 0});
     }
 
     const zone = zoneCache.get(timeZone);

@@ -1,4 +1,3 @@
-import {normalizeTimeZone} from '@vitrina/contract';
 import {addGestureListener} from '../display/kiosk.js';
 import {getPanelSize, waitForPaint} from '../display/panel.js';
 import {captureScreenshot} from '../display/screenshot.js';
@@ -83,8 +82,7 @@ export function createPlayback({clock, playLog, onApplied, onSettingsChange}) {
 
         /** A null `nextConfig` stops playback. */
         setConfig(nextConfig) {
-            // A time zone that is newer than the browser's database falls back to the TV's own.
-            config = nextConfig && {...nextConfig, timeZone: normalizeTimeZone(nextConfig.timeZone) ?? undefined};
+            config = nextConfig;
             applySettings();
             applyContent();
         },
