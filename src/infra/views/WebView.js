@@ -42,6 +42,8 @@ export function WebView({url, injectedScript, onLoad, onError, accessibilityLabe
                     source={{uri: url}}
                     accessibilityLabel={accessibilityLabel}
                     incognito
+                    // Without it, a scroll view around the page takes every drag on Android.
+                    nestedScrollEnabled
                     allowsInlineMediaPlayback
                     mediaCapturePermissionGrantType="deny"
                     originWhitelist={ALL_ORIGINS}

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {RADII, SIZES, SPACING} from 'app/theme';
 import {Row} from '../basics/Stack';
@@ -33,12 +33,15 @@ export function Dialog({title, message, confirmAction, cancelLabel, isDirty, chi
                 {message ? <Text color="textSecondary">{message}</Text> : null}
                 {children}
             </ScrollView>
-            <Row wrap gap="sm" align="stretch" style={styles.buttons}>
-                {cancelLabel !== null && (
-                    <Button fill variant="outline" label={cancelLabel ?? t('common.cancel')} onPress={cancel} testID="dialog-cancel" />
-                )}
-                <Button fill {...confirmAction} testID="dialog-confirm" />
-            </Row>
+            {/* The padding is outside the Row, because Yoga resolves a Button's percentage minWidth against the Row's parent. */}
+            <View style={styles.buttons}>
+                <Row wrap gap="sm" align="stretch">
+                    {cancelLabel !== null && (
+                        <Button fill variant="outline" label={cancelLabel ?? t('common.cancel')} onPress={cancel} testID="dialog-cancel" />
+                    )}
+                    <Button fill {...confirmAction} testID="dialog-confirm" />
+                </Row>
+            </View>
         </OverlayFrame>
     );
 }

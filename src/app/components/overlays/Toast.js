@@ -80,6 +80,6 @@ const useStyles = createUseStyles((colors) => ({
         pointerEvents: 'none',
     },
     wrappedToast: {flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: SPACING.sm},
-    fullWidthMessage: {minWidth: '100%', paddingBottom: 0},
+    fullWidthMessage: {flexBasis: '100%', paddingBottom: 0},
     action: {maxWidth: '50%'},
 }));

@@ -169,8 +169,9 @@ export function PlaylistPreview({title, items}) {
 }
 
 const useStyles = createUseStyles((colors) => ({
-    viewport: {flex: 1, pointerEvents: 'none'},
-    hidden: {opacity: 0},
+    viewport: {flex: 1, overflow: 'hidden', pointerEvents: 'none'},
+    // Android draws video on a SurfaceView, which ignores opacity, so the hidden item is also moved out of the viewport.
+    hidden: {opacity: 0, left: '100%', right: '-100%'},
     controls: {width: '100%', maxWidth: SIZES.readableWidth, alignSelf: 'center', padding: SPACING.lg},
     track: {borderRadius: 2, backgroundColor: colors.bezel, overflow: 'hidden'},
     trackFill: {height: 3, backgroundColor: colors.onMedia},

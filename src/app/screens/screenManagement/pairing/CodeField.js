@@ -36,7 +36,6 @@ export function CodeField({label, hint, error, value, onChangeText, testID, ...i
                     autoCapitalize="characters"
                     autoComplete="off"
                     autoCorrect={false}
-                    caretHidden
                     keyboardAppearance={colorScheme}
                     // Android's text keyboards compose words, which repeats characters when the value is rewritten.
                     keyboardType={Platform.select({ios: 'ascii-capable', android: 'visible-password'})}
@@ -56,5 +55,6 @@ export function CodeField({label, hint, error, value, onChangeText, testID, ...i
 const styles = StyleSheet.create({
     box: {flex: 1, maxWidth: 96, minHeight: 64, justifyContent: 'center'},
     // iOS sends no touches to a view whose opacity is 0.01 or less. The small font puts the caret at the end wherever the field is tapped.
+    // The opacity also hides the caret, because `caretHidden` disables Android's Paste menu.
     input: {opacity: 0.02, color: 'transparent', fontSize: 1},
 });
