@@ -29,6 +29,28 @@ const NO_ADAPTER_LIBRARIES = {group: [...NATIVE_MODULES, '/axios'], message: 'On
 const NO_NAVIGATION = {group: ['@react-navigation/*'], message: 'Only src/app/navigation imports react-navigation.'};
 const NO_RECOIL = {group: ['/recoil'], message: 'Only src/app/store imports recoil.'};
 
+const MISSING_ON_PHONES = 'Hermes or React Native lacks this API or implements only part of it.';
+const PHONE_RUNTIME_RULES = {
+    'no-restricted-globals': [
+        'error',
+        ...['URL', 'URLSearchParams', 'document', 'navigator', 'structuredClone', 'window'].map((name) => ({
+            name,
+            message: MISSING_ON_PHONES,
+        })),
+    ],
+    'no-restricted-properties': [
+        'error',
+        ...[
+            ...['formatRange', 'formatToParts', 'throwIfAborted', 'toSorted'].map((property) => ({property})),
+            ...Object.entries({
+                AbortSignal: ['abort', 'any', 'timeout'],
+                Array: ['fromAsync'],
+                Intl: ['DisplayNames', 'DurationFormat', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter', 'supportedValuesOf'],
+            }).flatMap(([object, properties]) => properties.map((property) => ({object, property}))),
+        ].map((restriction) => ({...restriction, message: MISSING_ON_PHONES})),
+    ],
+};
+
 function defineLayer(files, restrictedDirectories, restrictedLibraries = []) {
     const patterns = [...NO_TOOLING, ...restrictedDirectories.map(restrictDirectory), ...restrictedLibraries];
 
@@ -50,6 +72,7 @@ module.exports = {
         defineLayer(['src/app/**'], ['infra', 'server', 'player'], [NO_ADAPTER_LIBRARIES, NO_NAVIGATION, NO_RECOIL]),
         defineLayer(['src/app/navigation/**'], ['infra', 'server', 'player'], [NO_ADAPTER_LIBRARIES, NO_RECOIL]),
         defineLayer(['src/app/store/**'], ['infra', 'server', 'player'], [NO_ADAPTER_LIBRARIES, NO_NAVIGATION]),
+        {files: ['./index.js', 'src/**', 'contract/**'], excludedFiles: TEST_FILES, rules: PHONE_RUNTIME_RULES},
         {files: ['server/**', 'dev/**', 'e2e/**', 'bench/**', './*.config.js', 'player/build.js', ...TEST_FILES], env: {node: true}},
         {files: ['player/**', 'dev/**', 'e2e/**', 'bench/**'], env: {browser: true}},
     ],
