@@ -21,7 +21,8 @@ function createCsvOptions(locale) {
         delimiter: DELIMITERS[locale],
         record_delimiter: 'windows',
         escape_formulas: true,
-        // A spreadsheet can split at either delimiter.
+        // A spreadsheet from another region splits at the other delimiter, even inside quotes, so a formula can also start there.
+        cast: {string: (text) => text.replace(/[,;](?="*[=+@-])/g, "$&'")},
         quoted_match: /[,;]/,
     };
 }

@@ -200,7 +200,7 @@ test('a Romanian or Hungarian CSV has headings in that language, and semicolons'
     })) {
         assert.equal(
             String(await operator.get(`/reports/plays.csv?${RANGE}&locale=${locale}`)),
-            `\ufeff${expectedHeader}\r\n2027-03-28;"Bar; terasă";"Kávé,=1+1";1;10;${screen.id};${mediaId}\r\n`,
+            `\ufeff${expectedHeader}\r\n2027-03-28;"Bar; terasă";"Kávé,'=1+1";1;10;${screen.id};${mediaId}\r\n`,
         );
     }
 });
