@@ -144,7 +144,7 @@ export const OVERLAY_HIDING_SCRIPT = String.raw`(() => {
         hideElement(banner);
 
         for (let parent = banner.parentElement; parent && parent !== document.body && !hasContent(parent); parent = parent.parentElement) {
-            if (isOverlay(parent)) {
+            if (isOverlay(parent) || (parent.childElementCount === 1 && isTextBlock(parent))) {
                 hideElement(parent);
             }
         }

@@ -5,7 +5,7 @@ const joinPatterns = (patterns) => new RegExp(patterns.map(({source}) => source)
 /** The subject of a consent request. Ordinary content has these words too. */
 export const TOPIC_PATTERN = joinPatterns([
     /cookie|gdpr|consent|privacy|personal data/,
-    /consimtamant|confidential|\bdate(le|lor)?( [\w.]+){0,3} personal/,
+    /consimtamant|confidentialitat|\bdate(le|lor)?( [\w.]+){0,3} personal/,
     /\bsuti|adat\w* ?vedel|adatkezel|szemelyes adat/,
 ]);
 
@@ -18,9 +18,10 @@ export const STATEMENT_PATTERN = joinPatterns([
 
 /** The label of a control that answers a consent request. */
 export const ANSWER_PATTERN = joinPatterns([
-    /\b(accept|agree|allow|reject|decline|deny|got it|understand|necessary|essential|ok(ay)?\b)/,
-    /de acord|inteles|permite|refuz|resping|necesare/,
-    /elfogad|elutasit|rendben|ertem|hozzajarul|engedelyez|szukseges/,
+    /\b(accept|agree|allow|reject|decline|deny|got it|understand|ok(ay)?\b)/,
+    /only.* (necessary|essential)|(necessary|essential).* only/,
+    /de acord|inteles|permite|refuz|resping|(doar|numai).* necesare/,
+    /elfogad|elutasit|rendben|ertem|hozzajarul|engedelyez|csak.* szukseges/,
     /akzeptier|zustimm|ablehn|acepta|accett/,
 ]);
 

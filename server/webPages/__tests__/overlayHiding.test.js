@@ -41,7 +41,8 @@ const OVERLAYS = {
         ${createFrame(`<div role="dialog">We and our partners store information on your device. <button>Agree</button></div>`, DIALOG)}</div>`,
     'a Romanian dialog without the word cookie': `<div style="${DIALOG}">Protejăm datele tale personale. <button>ACCEPT TOATE</button></div>`,
     'a Hungarian dialog without the word cookie': `<div style="${DIALOG}">Az Ön adatainak védelme fontos. <button>ELFOGADOM</button></div>`,
-    'an unnamed bar in the page flow': '<div>We use some essential cookies. <button>Accept</button></div>',
+    'an unnamed bar in the page flow':
+        '<div style="padding: 9px; background: red"><p>We use some cookies. <button>Essential only</button></p></div>',
     'a newsletter pop-up': `<div style="${BACKDROP}"></div><div style="${DIALOG}">Abonează-te! <input type="email"></div>`,
     "a site's own ads": `<div class="reclama">Buy</div><img alt="Buy" src="/adserver/1.gif"><div id="sticky-ad" style="${BAR}">Buy</div>`,
     'ad slots': '<ins class="adsbygoogle">Buy</ins><div class="ad-banner">Buy</div><div id="div-gpt-ad-1">Buy</div>',
@@ -53,6 +54,8 @@ const ORDINARY_PAGES = {
     'a floating offer for biscuits': `${CONTENT}<div class="cookie-offer" style="${BAR}">We use real butter in our cookies! <button>Order</button></div>`,
     'a floating offer for Hungarian cakes': `${CONTENT}<div style="${BAR}">Friss sütik minden nap! <a href="#">Italok</a></div>`,
     'a floating list of Hungarian cake ingredients': `${CONTENT}<div style="${BAR}">A sütikhez csak vajat használunk.</div>`,
+    'a floating menu with biscuits and essential oils': `${CONTENT}<div style="${BAR}">Shop <a href="#">Cookies</a> <a href="#">Essential oils</a></div>`,
+    "a clinic's floating bar": `${CONTENT}<div style="${BAR}">Confidențialitate garantată. <a href="#">Acte necesare</a></div>`,
     'an article about cookies': '<article><p>We use cookies. <button>Accept</button></p></article>',
     'a short page with a cookie statement in its footer':
         '<div><h1>Spa</h1><a href="#">Essential oils</a><footer>This site uses cookies.</footer></div>',

@@ -2,7 +2,7 @@
 import {setTimeout as delay} from 'node:timers/promises';
 import {OVERLAY_HIDING_SCRIPT} from '@vitrina/contract';
 
-// A frame whose process is busy never answers, and must not fail the page.
+// A stalled or busy frame never runs the script, and must not fail the page.
 const FRAME_TIMEOUT_MS = 10_000;
 
 /** An init script. Neither autoconsent nor OVERLAY_HIDING_SCRIPT can read a dialog in a closed shadow root. */
@@ -15,8 +15,12 @@ export function forceOpenShadowRoots() {
 }
 
 async function hideOverlaysInChildFrame(frame) {
-    if (await hideOverlaysInFrame(frame)) {
-        await (await frame.frameElement()).evaluate((element) => element.toggleAttribute('data-consent-frame', true));
+    const frameElement = await frame.frameElement();
+    // The URL alone does not show this: Playwright can also miss the URL of a loaded frame that has its own process.
+    const isDeferred = frame.url() === '' && (await frameElement.getAttribute('loading')) === 'lazy';
+
+    if (!isDeferred && (await hideOverlaysInFrame(frame))) {
+        await frameElement.evaluate((element) => element.toggleAttribute('data-consent-frame', true));
     }
 }
 
@@ -25,10 +29,9 @@ async function hideOverlaysInChildFrame(frame) {
  * document cannot read whether a frame from another origin is a consent dialog.
  */
 export async function hideOverlaysInFrame(frame) {
-    // A lazy or stalled frame has no URL, and no document to run a script in.
-    const loadedFrames = frame.childFrames().filter((childFrame) => childFrame.url() !== '');
+    const childResults = Promise.allSettled(frame.childFrames().map(hideOverlaysInChildFrame));
 
-    await Promise.race([Promise.allSettled(loadedFrames.map(hideOverlaysInChildFrame)), delay(FRAME_TIMEOUT_MS, null, {ref: false})]);
+    await Promise.race([childResults, delay(FRAME_TIMEOUT_MS, null, {ref: false})]);
 
     return frame.evaluate(OVERLAY_HIDING_SCRIPT);
 }
