@@ -91,6 +91,7 @@ export function DashboardScreen({dashboard, loadState, actions}) {
 
 const styles = StyleSheet.create({
     columns: {flexDirection: 'row', alignItems: 'flex-start'},
-    mainColumn: {flex: 5},
-    sideColumn: {flex: 3, minWidth: 340},
+    mainColumn: {flex: 1},
+    // Not `flex`: Yoga would add the column's share of the free space to its minWidth.
+    sideColumn: {width: '37%', minWidth: 340},
 });

@@ -7,7 +7,7 @@ import {SPACING, useIsWideLayout} from 'app/theme';
 
 function TotalCard({detail, testID, ...statProps}) {
     return (
-        <Card accessible style={[styles.card, useIsWideLayout() && styles.centeredCard]} testID={testID}>
+        <Card accessible style={[styles.card, useIsWideLayout() ? styles.centeredCard : styles.halfWidthCard]} testID={testID}>
             <Stat {...statProps} testID={`${testID}-value`} />
             {detail ? (
                 <Text variant="captionStrong" color="textSecondary">
@@ -49,6 +49,7 @@ export function ReportTotals({summary: {totals, screens}}) {
 const styles = StyleSheet.create({
     row: {flexWrap: 'wrap'},
     column: {minWidth: 220},
-    card: {flexGrow: 1, minWidth: '47%', gap: 0, paddingVertical: SPACING.md},
+    card: {flexGrow: 1, gap: 0, paddingVertical: SPACING.md},
+    halfWidthCard: {minWidth: '47%'},
     centeredCard: {justifyContent: 'center'},
 });
