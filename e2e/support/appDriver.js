@@ -22,6 +22,12 @@ function presetStandIns({controls, session}) {
     Object.defineProperty(window, 'standIns', {configurable: true, set: applyPreset});
 }
 
+/** Runs in the page. */
+function pushHistoryEntry(path) {
+    history.pushState(null, '', path);
+    window.dispatchEvent(new PopStateEvent('popstate'));
+}
+
 /** Loads the app in `page` and returns the actions that a test can take on it. */
 export async function launchApp(page, {path, controls, session}) {
     const callStandIn = (name, argument) => page.evaluate((call) => window.standIns[call.name](call.argument), {name, argument});
@@ -41,6 +47,8 @@ export async function launchApp(page, {path, controls, session}) {
         checkScreen: () => checkScreen(page),
         /** A cold start that keeps the phone's storage and controls. */
         relaunch: (appPath = '/') => loadPath(appPath),
+        /** Follows a link to `appPath` without a relaunch. */
+        openPath: (appPath) => page.evaluate(pushHistoryEntry, appPath),
         /** Like page.getByTestId, without the matches on covered screens. */
         getByTestId: (testId) => page.getByTestId(testId).filter({visible: true}),
         getByText: (text, options) => page.getByText(text, options).filter({visible: true}),

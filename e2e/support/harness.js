@@ -8,6 +8,7 @@ import {createSignedInClient} from '../../server/testing/apiClient.js';
 import {startTestServer} from '../../server/testing/testServer.js';
 import {launchApp} from './appDriver.js';
 import {launchBrowser} from './browser.js';
+import {checkScreen} from './pageChecks.js';
 import {collectPageErrors} from './pageErrors.js';
 
 /**
@@ -72,12 +73,16 @@ export async function startHarness({mode, environment, chromiumArguments, timeou
          * @param {{credentials: object}} [options.user] An API client. The app starts signed in as its user, in a session of its own.
          * @param {boolean} [options.biometricEnabled] Whether that session starts at the biometric lock.
          * @param {object} [options.controls] The stand-ins' initial controls.
+         * @param {(page: object) => Promise} [options.preparePage] Runs before the app loads, such as to intercept its first requests.
          */
-        async openApp({user, biometricEnabled = false, path = '/', controls = {}, ...options} = {}) {
+        async openApp({user, biometricEnabled = false, path = '/', controls = {}, preparePage, ...options} = {}) {
             await getBundle();
 
             const session = user && {...(await server.anonymous.post('/auth/login', user.credentials)), biometricEnabled};
             const device = await openDevice({width: 390, height: 844, baseURL: preview.url, serviceWorkers: 'block', ...options});
+
+            await preparePage?.(device.page);
+
             const driver = await launchApp(device.page, {path, controls, session}).catch((cause) => {
                 throw new Error(['The app did not start.', ...device.takeErrors()].join('\n'), {cause});
             });
@@ -120,6 +125,20 @@ export async function startHarness({mode, environment, chromiumArguments, timeou
             const errors = [...devices].flatMap((device) => device.takeErrors());
 
             assert.ok(errors.length === 0, `Unexpected errors in the browser:\n\n${errors.join('\n\n')}`);
+        },
+
+        /** Fails on horizontal overflow or an axe-core violation in any page that shows the app. */
+        async checkAppPages() {
+            for (const {page} of devices) {
+                if (!page.isClosed() && page.url().startsWith(preview.url)) {
+                    await checkScreen(page);
+                }
+            }
+        },
+
+        async closeDevices(closedDevices) {
+            closedDevices.forEach((device) => devices.delete(device));
+            await Promise.all(closedDevices.map((device) => device.close()));
         },
 
         async stop() {

@@ -57,11 +57,11 @@ async function findAccessibilityViolations(page) {
 }
 
 /**
- * Fails on horizontal overflow and on an axe-core violation. A transition can cause either for a moment, so the check is repeated until it
- * passes or the attempts are used up.
+ * Fails on horizontal overflow and on an axe-core violation. A transition can cause either, and a toast can cover part of a control for 8 s,
+ * so the check is repeated until it passes. The pauses between attempts add up to 14 s.
  */
 export async function checkScreen(page) {
-    const MAX_ATTEMPT_COUNT = 6;
+    const MAX_ATTEMPT_COUNT = 9;
     let problems;
 
     for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT && problems?.length !== 0; attemptIndex += 1) {

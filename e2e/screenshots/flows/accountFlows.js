@@ -1,0 +1,40 @@
+export async function captureSignIn({openApp, users, harness}) {
+    const app = await openApp();
+    const {credentials} = await harness.server.createOperator();
+
+    await app.captureState('sign-in');
+    await app.getByTestId('sign-in-email').fill(credentials.email);
+    await app.getByTestId('sign-in-password').fill('incorrect');
+    await app.pressControls('sign-in-forgot', 'sign-in-submit');
+    await app.captureState('sign-in-error');
+    await app.signIn(credentials, {biometricOffer: 'ignore'});
+    await app.captureState('biometric-offer', 'dialog');
+
+    const lockedApp = await openApp({user: users.operator, biometricEnabled: true, controls: {biometricResult: 'pending'}});
+
+    await lockedApp.captureState('lock');
+}
+
+export async function captureDashboard({openApp, users}) {
+    const app = await openApp({user: users.operator});
+
+    await app.captureState('dashboard');
+    await app.pressControls('open-alerts');
+    await app.captureState('alerts');
+
+    const lowStorageApp = await openApp({user: users.lowStorage});
+
+    await lowStorageApp.captureState('dashboard-low-storage', 'dashboard');
+    await lowStorageApp.pressControls('dashboard-storage');
+    await lowStorageApp.captureState('media-storage');
+}
+
+export async function captureSettings({openApp, users}) {
+    const app = await openApp({user: users.operator, path: '/settings', controls: {deniedPermissions: ['notifications']}});
+
+    await app.captureState('settings', 'settings-account');
+    await app.captureScrollEnd('settings-end', 'settings-scroll');
+    await app.captureOverlay('change-password', 'settings-password');
+    await app.captureOverlay('language-picker', 'settings-language');
+    await app.captureOverlay('sign-out', 'sign-out');
+}

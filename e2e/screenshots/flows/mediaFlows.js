@@ -1,0 +1,58 @@
+import {BYTES_PER_MEGABYTE} from '@vitrina/contract';
+import {CAFE_POSTERS} from '../../../dev/seed/artwork/cafePosters.js';
+import {renderPoster} from '../../../dev/seed/artwork/renderArtwork.js';
+
+export async function captureMedia({openApp, users, ids}) {
+    const app = await openApp({user: users.operator, path: '/media'});
+    const folderId = ids.folders['Café'];
+    const itemTestId = `media-item-${ids.media['Happy hour']}`;
+
+    await app.captureState('media-library');
+    await app.captureOverlay('media-filter', 'media-type-filter');
+    await app.captureOverlay('folder-options', `folder-options-${folderId}`);
+    await app.pressControls(`folder-${folderId}`, 'media-view-mode');
+    await app.captureState('media-list');
+    await app.pressControls('media-view-mode', 'media-select', 'media-select-all');
+    await app.captureState('media-selection', 'page-cancel');
+    await app.captureOverlay('folder-picker', 'selection-move');
+    await app.captureOverlay('delete-media', 'selection-delete');
+    await app.pressControls('page-cancel', 'media-open-search');
+    await app.getByTestId('media-search').fill('hour');
+    await app.captureState('media-search', itemTestId);
+    await app.pressControls(itemTestId);
+    await app.captureState('media-detail');
+    await app.captureScrollEnd('media-detail-end', 'media-detail-scroll');
+    await app.captureOverlay('rotate-media', 'media-rotate');
+    await app.captureOverlay('add-to-playlist', 'media-add-to-playlist');
+    await app.captureOverlay('show-on-screen', 'media-show-on-screen');
+}
+
+export async function captureUploads({openApp, harness}) {
+    const user = await harness.server.createOperator({quotaBytes: 5 * BYTES_PER_MEGABYTE});
+    const app = await openApp({user, path: '/media', controls: {deniedPermissions: ['camera']}});
+    const createFile = async (poster) => ({name: `${poster.name}.jpg`, mimeType: 'image/jpeg', buffer: await renderPoster(poster)});
+    const [firstFile, ...otherFiles] = await Promise.all(CAFE_POSTERS.slice(0, 5).map(createFile));
+    const oversizedFile = {name: 'Opening day.mp4', mimeType: 'video/mp4', buffer: Buffer.alloc(6 * BYTES_PER_MEGABYTE)};
+
+    await app.pressControls('media-upload');
+    await app.captureState('upload-sheet');
+    await app.captureOverlay('camera-denied', 'action-photo');
+    await app.pressControls('media-upload');
+    await app.chooseFiles(app.getByTestId('action-library'), [firstFile, oversizedFile]);
+    await app.captureState('upload-queue', 'uploads-add-to-playlist');
+    // A request that no handler continues stays in flight.
+    await app.page.route(`${harness.server.url}/media`, () => {});
+    await app.pressControls('media-upload');
+    await app.chooseFiles(app.getByTestId('action-library'), otherFiles);
+    await app.captureState('upload-batch');
+    await app.captureOverlay('upload-list', 'upload-batch');
+}
+
+export async function captureWebPages({openApp, getWebPage}) {
+    const {user, media} = await getWebPage();
+    const app = await openApp({user, path: '/add-web-page'});
+
+    await app.captureState('add-web-page');
+    await app.relaunch(`/media?selectedId=${media.id}`);
+    await app.captureState('web-page-settings');
+}

@@ -1,0 +1,32 @@
+export async function capturePlaylists({openApp, users, ids}) {
+    const app = await openApp({user: users.operator, path: '/playlists'});
+
+    await app.captureState('playlists');
+    await app.pressControls(`playlist-row-${ids.playlists.Lunch}`);
+    await app.captureState('playlist-editor');
+    await app.captureOverlay('schedule-editor', 'playlist-schedule');
+    await app.captureOverlay('assign-screens', 'playlist-assign');
+    await app.captureOverlay('media-picker', 'playlist-add-items');
+    await app.captureOverlay('item-menu', 'item-menu');
+    await app.captureOverlay('playlist-preview', 'playlist-preview');
+    await app.pressControls('playlist-menu');
+    await app.captureState('playlist-menu', 'action-delete');
+    await app.captureOverlay('delete-playlist', 'action-delete');
+    await app.relaunch('/playlists?selectedId=new');
+    await app.captureState('new-playlist', 'playlist-editor');
+}
+
+export async function captureReports({openApp, users}) {
+    const app = await openApp({user: users.operator, path: '/reports'});
+
+    await app.captureState('reports', 'chart-bar');
+    await app.captureOverlay('report-filter', 'report-filter-screens');
+    await app.pressControls('report-range');
+    await app.captureState('range-sheet');
+    await app.pressControls('range-last30Days');
+    await app.getByTestId('chart-bar').nth(29).waitFor();
+    await app.pressControls('chart');
+    await app.captureState('chart-details');
+    await app.captureScrollEnd('reports-end', 'reports-scroll');
+    await app.captureOverlay('report-ranking', 'report-all-media');
+}
