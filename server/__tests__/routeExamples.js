@@ -13,42 +13,52 @@ const PAGE_QUERY = {limit: 5, cursor: ''};
 const SCHEDULE = {startDate: '2025-01-01', endDate: '2025-12-31', days: [1], startTime: '08:00', endTime: '20:00'};
 const PAGE_PATHS = ['/', '/signup', '/signup/complete', '/player', '/player/', '/Player', '/Player/', '/PLAYER', '/PLAYER/'];
 
-/** Starts a server without Chromium, so that no generated URL is ever opened. `routesByName` is its route table, by "METHOD /url". */
+/** Without Chromium, no generated URL is ever opened. */
+export const ROUTE_SERVER_ENVIRONMENT = {CHROMIUM_PATH: '/missing/chromium', SIGNUP_ENABLED: 'true'};
+
+/** `routesByName` is the server's route table, by "METHOD /url". */
 export async function startRouteServer() {
-    const server = await startTestServer({CHROMIUM_PATH: '/missing/chromium', SIGNUP_ENABLED: 'true'});
+    const server = await startTestServer(ROUTE_SERVER_ENVIRONMENT);
     const entries = server.routes.flatMap((route) => [route.method].flat().map((method) => [`${method} ${route.url}`, route]));
 
     // Fastify derives each HEAD route from a GET route.
     return Object.assign(server, {routesByName: new Map(entries.filter(([name]) => !name.startsWith('HEAD ')))});
 }
 
-/** Resolves to a new account with one record of each kind. */
-export async function createAccountFixture(server) {
-    const {database} = server;
-    // The upload fills the quota, which raises an alert.
-    const operator = await server.createOperator({quotaBytes: JPEG.length});
-    const {accountId} = operator;
+/** Adds one record of each kind to the account of `operator`, which must have an alert after the upload. */
+export async function createRecordFixture(database, operator, now) {
     const image = await uploadTestFile(operator, JPEG);
     const screen = await insertScreen(database, operator);
     const ids = {
         imageId: image.id,
         screenId: screen.id,
         installationId: randomUUID(),
-        alertId: (await operator.listAll('/alerts'))[0].id,
+        alertId: (await operator.get('/alerts?limit=1')).items[0].id,
         folderId: (await operator.post('/folders', {name: 'Menus'})).id,
         parentId: (await operator.post('/folders', {name: 'Archive'})).id,
         webPageId: (await operator.post('/media', {type: 'webpage', name: 'Menu', url: PAGE_URL})).id,
         playlistId: (await operator.post('/playlists', {name: 'Lunch', items: [{mediaId: image.id}]})).id,
     };
-    const plays = [{mediaId: image.id, startedAt: server.clock.now().toISOString(), durationMs: 1_000}];
+    const plays = [{mediaId: image.id, startedAt: now.toISOString(), durationMs: 1_000}];
 
     await operator.put(`/push/devices/${ids.installationId}`, {platform: 'android', token: randomUUID()});
     await screen.player.post('/player/plays', {batchId: 'first', plays});
+
+    return {operator, ids, image, plays, player: screen.player, pairingCode: (await registerTestPlayer(operator.baseUrl)).pairingCode};
+}
+
+/** Resolves to a new account with one record of each kind. */
+export async function createAccountFixture({clock, database, createOperator}) {
+    // The upload fills the quota, which raises an alert.
+    const operator = await createOperator({quotaBytes: JPEG.length});
+    const {accountId} = operator;
+    const fixture = await createRecordFixture(database, operator, clock.now());
+
     await database.runAccountTransaction(accountId, (transaction) =>
-        setStorageQuota(transaction, {accountId, quotaBytes: 1_000_000, now: server.clock.now()}),
+        setStorageQuota(transaction, {accountId, quotaBytes: 1_000_000, now: clock.now()}),
     );
 
-    return {operator, ids, image, plays, player: screen.player, pairingCode: (await registerTestPlayer(server.url)).pairingCode};
+    return fixture;
 }
 
 /**
