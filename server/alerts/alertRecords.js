@@ -1,6 +1,6 @@
 import {instantSchema} from '@vitrina/contract';
 import {z} from 'zod';
-import {createPage, decodeCursor} from '../http/pagination.js';
+import {createPage, decodeCursor, formatLimitSql} from '../http/pagination.js';
 import {formatAlertMessage} from './messages.js';
 
 const sortKeySchema = z.tuple([instantSchema.transform((instant) => new Date(instant)), z.int()]);
@@ -35,7 +35,7 @@ export async function readAlertPage(executor, user, {limit, cursor}) {
     const rows = await selectAlerts(
         executor,
         user,
-        '(created_at, sequence_number) < ($3, $4) ORDER BY created_at DESC, sequence_number DESC LIMIT $5',
+        `(created_at, sequence_number) < ($3, $4) ORDER BY created_at DESC, sequence_number DESC ${formatLimitSql('$5')}`,
         [...(decodeCursor(cursor, sortKeySchema) ?? ['infinity', 0]), limit + 1],
     );
     const {items, nextCursor} = createPage(rows, limit, (row) => [row.createdAt, row.sequenceNumber]);

@@ -2,6 +2,7 @@ import {DASHBOARD_ALERT_COUNT, DASHBOARD_SCREEN_COUNT, dashboardSchema} from '@v
 import {readStorage} from '../accounts/storage.js';
 import {readAlertPage} from '../alerts/alertRecords.js';
 import {countUnreadAlerts} from '../alerts/readState.js';
+import {readMediaCount} from '../media/mediaRows.js';
 import {readPlaysPerHour} from '../reports/recentPlays.js';
 import {getOfflineCutoff, readScreens, SCREEN_STATUS} from '../screens/screenRecords.js';
 
@@ -30,10 +31,10 @@ export async function registerDashboardRoutes(app, context) {
     app.get('/dashboard', {schema: {summary: 'Everything on the Dashboard', response: {200: dashboardSchema}}}, async ({session}) => {
         const {accountId} = session;
         const now = clock.now();
-        const [screenOverview, storage, media, playsPerHour, unreadAlertCount, alertPage] = await Promise.all([
+        const [screenOverview, storage, mediaCount, playsPerHour, unreadAlertCount, alertPage] = await Promise.all([
             readScreenOverview(context, accountId, now),
             readStorage(database, accountId),
-            database.queryRow('SELECT count(*) FROM media WHERE account_id = $1', [accountId]),
+            readMediaCount(database, accountId),
             readPlaysPerHour(database, accountId, now),
             countUnreadAlerts(database, session),
             readAlertPage(database, session, {limit: DASHBOARD_ALERT_COUNT}),
@@ -42,7 +43,7 @@ export async function registerDashboardRoutes(app, context) {
         return {
             ...screenOverview,
             ...storage,
-            mediaCount: media.count,
+            mediaCount,
             playsLast24h: playsPerHour.reduce((total, playCount) => total + playCount),
             playsPerHour,
             unreadAlertCount,

@@ -1,4 +1,5 @@
 import {EventEmitter} from 'node:events';
+import pg from 'pg';
 
 const CHANNEL = 'vitrina';
 // PostgreSQL refuses a payload of 8,000 bytes or more, and an id takes 39.
@@ -7,9 +8,9 @@ const IDS_PER_NOTIFICATION = 180;
 /** Delivers each message to the subscribers of `topic` in every process, this one included, when `executor`'s transaction commits. */
 export async function publishMessages(executor, topic, messages) {
     if (messages.length > 0) {
-        const payloads = messages.map((message) => JSON.stringify([topic, message]));
+        const statements = messages.map((message) => `NOTIFY ${CHANNEL}, ${pg.escapeLiteral(JSON.stringify([topic, message]))}`);
 
-        await executor.query('SELECT pg_notify($1, payload) FROM unnest($2::text[]) AS payload', [CHANNEL, payloads]);
+        await executor.queryAtCommit(statements.join(';'));
     }
 }
 

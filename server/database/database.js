@@ -13,12 +13,15 @@ const POOL_SIZE = 10;
 const MAINTENANCE_TIMEOUT_MS = 3_600_000;
 // SQLSTATE classes: connection exception, transaction rollback, insufficient resources and operator intervention.
 const TRANSIENT_ERROR_CODE = /^(08|40|53|57)/;
+// JIT compilation takes longer than any query here. The default page cost is a spinning disk's, and turns batched lookups into table scans.
+const PLANNER_OPTIONS = '-c jit=off -c random_page_cost=1.1';
 
 /** Both ends enforce `timeoutMs`: this one against a silent database, and PostgreSQL against a silent process that holds row locks. */
 export function createConnectionOptions(databaseUrl, timeoutMs = MAINTENANCE_TIMEOUT_MS) {
     return {
         connectionString: databaseUrl,
         application_name: 'vitrina',
+        options: PLANNER_OPTIONS,
         keepAlive: true,
         connectionTimeoutMillis: Math.min(timeoutMs, 30_000),
         query_timeout: timeoutMs,
@@ -57,23 +60,30 @@ function createExecutor(sendQuery) {
         queryRows: async (statement, values) => (await query(statement, values)).rows,
         /** Resolves to the first row, or undefined. */
         queryRow: async (statement, values) => (await query(statement, values)).rows[0],
+        /** For SQL without parameters or a result. A transaction sends it in one round trip with its COMMIT. */
+        queryAtCommit: query,
     };
 }
 
-/** The database and each transaction are both an "executor": an object with query, queryRows and queryRow. */
+/** The database and each transaction are both an "executor": an object with query, queryRows, queryRow and queryAtCommit. */
 export function createDatabase(databaseUrl, poolOptions) {
     const pool = createPool(databaseUrl, poolOptions);
 
     async function executeTransaction(beginStatement, operation) {
         const client = await pool.connect().catch(throwUnavailableError);
         const commitCallbacks = [];
-        const transaction = {...createExecutor(client.query.bind(client)), afterCommit: (callback) => commitCallbacks.push(callback)};
+        const deferredStatements = [];
+        const transaction = {
+            ...createExecutor(client.query.bind(client)),
+            queryAtCommit: (statement) => deferredStatements.push(statement),
+            afterCommit: (callback) => commitCallbacks.push(callback),
+        };
         let result;
 
         try {
             await transaction.query(beginStatement);
             result = await operation(transaction);
-            await transaction.query('COMMIT');
+            await transaction.query([...deferredStatements, 'COMMIT'].join(';'));
             client.release();
         } catch (error) {
             if (error.code === 'service_unavailable') {

@@ -14,8 +14,9 @@ const CLEANUP_BATCH_SIZE = 1_000;
  */
 export function createFileStorage({config, database, livenessLocks, scheduler, getPublicUrl}) {
     const ownerId = randomUUID();
+    const unretainedKeys = new Set();
     const keysToRetry = new Set();
-    const listDeadOwnerIds = livenessLocks.createDeadOwnerDetector('SELECT owner_id FROM unreferenced_files');
+    const listDeadOwnerIds = livenessLocks.createDeadOwnerDetector('SELECT owner_id FROM unreferenced_files WHERE owner_id IS NOT NULL');
     const getFilePath = (key) => path.join(config.mediaDirectory, key);
 
     function deleteUnreferencedFiles(clauses, values) {
@@ -72,6 +73,7 @@ export function createFileStorage({config, database, livenessLocks, scheduler, g
 
                 await fs.mkdir(getFilePath(area), {recursive: true});
                 keys.push(key);
+                unretainedKeys.add(key);
                 await database.query("INSERT INTO unreferenced_files VALUES ($1, $2, now() + interval '1 day')", [key, ownerId]);
 
                 return key;
@@ -80,7 +82,7 @@ export function createFileStorage({config, database, livenessLocks, scheduler, g
             try {
                 return await operation(reserveFile);
             } finally {
-                await discardFiles(keys);
+                await discardFiles(keys.filter((key) => unretainedKeys.delete(key)));
             }
         },
 
@@ -100,6 +102,8 @@ export function createFileStorage({config, database, livenessLocks, scheduler, g
             if (rowCount !== keys.length) {
                 throw new ApiError('service_unavailable', 'A file reservation expired while the database was unavailable');
             }
+
+            transaction.afterCommit(() => keys.forEach((key) => unretainedKeys.delete(key)));
         },
 
         /** Deletes files `delayMs` after the commit of the transaction that removes their keys. Ignores null keys. */

@@ -1,7 +1,7 @@
 import {LIMITS} from '@vitrina/contract';
 import {publishRecordChanges} from '../database/changeBus.js';
 import {ApiError, createLimitError, createNotFoundError} from '../http/apiError.js';
-import {readPageByName} from '../http/pagination.js';
+import {formatLimitSql, readPageByName} from '../http/pagination.js';
 
 const FOLDER_COLUMNS = 'id, revision, parent_id AS "parentId", name';
 
@@ -12,7 +12,7 @@ export function readFolders(executor, {accountId, ids}) {
 export function listFolders(executor, accountId, query) {
     return readPageByName(query, ({afterName, afterId, rowCount}) =>
         executor.queryRows(
-            `SELECT ${FOLDER_COLUMNS} FROM folders WHERE account_id = $1 AND (name, id) > ($2, $3) ORDER BY name, id LIMIT $4`,
+            `SELECT ${FOLDER_COLUMNS} FROM folders WHERE account_id = $1 AND (name, id) > ($2, $3) ORDER BY name, id ${formatLimitSql('$4')}`,
             [accountId, afterName, afterId, rowCount],
         ),
     );

@@ -14,6 +14,14 @@ export function decodeCursor(cursor, sortKeySchema) {
     }
 }
 
+/**
+ * Returns a page's LIMIT clause. The subquery hides the count from the planner, which then always reads the index in order. Otherwise it
+ * sorts the whole list for each page whenever its statistics underestimate the account.
+ */
+export function formatLimitSql(placeholder) {
+    return `LIMIT (SELECT ${placeholder}::integer)`;
+}
+
 /** Builds a page from up to `limit + 1` records; the extra one only signals that another page exists. */
 export function createPage(records, limit, getSortKey) {
     const items = records.slice(0, limit);

@@ -9,7 +9,7 @@ import {deleteMediaRows, findMediaRows, readMediaRow, updateMediaRow, updateMedi
 
 const WEB_PAGE_FIELDS = ['url', 'hideOverlays'];
 const ROTATION_WAIT_MS = 5_000;
-const ROTATION_POLL_INTERVAL_MS = 50;
+const ROTATION_POLL_INTERVAL_MS = 20;
 
 async function assertFolderExists(transaction, accountId, folderId) {
     if (folderId) {

@@ -1,8 +1,9 @@
-import {readPageByName} from '../http/pagination.js';
+import {formatInstantSql} from '../database/instantSql.js';
+import {formatLimitSql, readPageByName} from '../http/pagination.js';
 import {formatMediaSource, MEDIA_SOURCE_COLUMNS} from './mediaSource.js';
 
 const MEDIA_ITEM_COLUMNS = `${MEDIA_SOURCE_COLUMNS}, id, revision, folder_id, name, thumbnail_key, size_bytes, duration_sec, hide_overlays,
-    uploaded_at, status, update_pending, failure_code`;
+    ${formatInstantSql('uploaded_at')} AS uploaded_at, status, update_pending, failure_code`;
 
 /** Converts a `media` row to a MediaItem. */
 export function formatMediaItem(row, files) {
@@ -37,7 +38,8 @@ export function listMediaItems(context, accountId, query) {
     return readPageByName(query, ({afterName, afterId, rowCount}) =>
         queryMediaItems(
             context,
-            '(name, id) > ($2, $3) AND ($5::uuid IS NULL OR folder_id = $5) AND ($6::text IS NULL OR type = $6) ORDER BY name, id LIMIT $4',
+            `(name, id) > ($2, $3) AND ($5::uuid IS NULL OR folder_id = $5) AND ($6::text IS NULL OR type = $6)
+             ORDER BY name, id ${formatLimitSql('$4')}`,
             [accountId, afterName, afterId, rowCount, query.folderId, query.type],
         ),
     );

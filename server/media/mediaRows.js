@@ -35,10 +35,12 @@ export async function readMediaRow(executor, scope) {
     return row;
 }
 
-export async function assertBelowMediaLimit(executor, accountId) {
-    const {count} = await executor.queryRow('SELECT count(*) FROM media WHERE account_id = $1', [accountId]);
+export async function readMediaCount(executor, accountId) {
+    return (await executor.queryRow('SELECT media_count FROM accounts WHERE id = $1', [accountId])).media_count;
+}
 
-    if (count >= LIMITS.mediaPerAccount) {
+export async function assertBelowMediaLimit(executor, accountId) {
+    if ((await readMediaCount(executor, accountId)) >= LIMITS.mediaPerAccount) {
         throw createLimitError('mediaPerAccount');
     }
 }

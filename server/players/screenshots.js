@@ -1,39 +1,15 @@
 import fs from 'node:fs/promises';
-import {fileTypeFromBuffer} from 'file-type';
 import pLimit from 'p-limit';
-import sharp from 'sharp';
 import {publishRecordChanges} from '../database/changeBus.js';
-import {ApiError, createValidationError} from '../http/apiError.js';
+import {ApiError} from '../http/apiError.js';
 import {createRateLimiter} from '../http/rateLimiter.js';
+import {encodeScreenshot} from './screenshotEncoding.js';
 
-// An 8K panel has 33.2 million pixels.
-const MAX_PIXEL_COUNT = 36_000_000;
-const SCREENSHOT_LONG_SIDE = 1_920;
-const THUMBNAIL_LONG_SIDE = 480;
 // An app that has just read a screen can still load the screenshot that it was given.
 const RELEASE_DELAY_MS = 600_000;
 // After a bulk change every player sends a screenshot at once. Half of libuv's four threads stay free to serve media files.
 const CONCURRENCY = 2;
 const MAX_QUEUE_LENGTH = 200;
-
-/** Encoding again proves that the image is complete, and drops all metadata. */
-async function encodeScreenshot(body) {
-    if (!Buffer.isBuffer(body) || (await fileTypeFromBuffer(body))?.mime !== 'image/jpeg') {
-        throw new ApiError('unsupported_media_type', 'body must be a JPEG image');
-    }
-
-    const encodeImage = (size) =>
-        sharp(body, {limitInputPixels: MAX_PIXEL_COUNT, autoOrient: true})
-            .resize(size, size, {fit: 'inside', withoutEnlargement: true})
-            .jpeg({quality: 85})
-            .toBuffer();
-
-    try {
-        return [await encodeImage(SCREENSHOT_LONG_SIDE), await encodeImage(THUMBNAIL_LONG_SIDE)];
-    } catch {
-        throw createValidationError([{field: 'body', message: `must be a complete JPEG image of at most ${MAX_PIXEL_COUNT} pixels`}]);
-    }
-}
 
 async function storeScreenshot({clock, database, files}, {accountId, screenId}, body) {
     const images = await encodeScreenshot(body);

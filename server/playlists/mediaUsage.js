@@ -20,7 +20,9 @@ async function updateScreensUsingMedia(transaction, {accountId, mediaIds, now}, 
         {accountId, now},
         {
             assignments,
-            condition: 'override_media_id = ANY($3) OR playlist_id = ANY($4) OR additional_playlist_ids && $4',
+            // Without playlists, the planner reduces this to an index lookup.
+            condition: `override_media_id = ANY($3)
+                OR (cardinality($4::uuid[]) > 0 AND (playlist_id = ANY($4) OR additional_playlist_ids && $4))`,
             values: [mediaIds, playlistIds],
         },
     );

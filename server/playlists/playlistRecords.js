@@ -1,6 +1,6 @@
 import {publishRecordChanges} from '../database/changeBus.js';
 import {createNotFoundError} from '../http/apiError.js';
-import {readPageByName} from '../http/pagination.js';
+import {formatLimitSql, readPageByName} from '../http/pagination.js';
 
 const PLAYLIST_COLUMNS = `
     id, revision, name, updated_at AS "updatedAt", schedule,
@@ -13,7 +13,8 @@ function queryPlaylists(executor, {accountId, clauses, values}) {
         `WITH selected AS (SELECT ${PLAYLIST_COLUMNS} FROM playlists WHERE account_id = $1 ${clauses}),
          assignments AS MATERIALIZED (
              SELECT assigned_id, json_agg(screens.id ORDER BY screens.id) AS screen_ids
-             FROM (SELECT id, unnest(additional_playlist_ids || playlist_id) AS assigned_id FROM screens WHERE account_id = $1) AS screens
+             FROM (SELECT id, unnest(additional_playlist_ids || playlist_id) AS assigned_id FROM screens
+                   WHERE account_id = $1 AND (playlist_id IN (SELECT id FROM selected) OR cardinality(additional_playlist_ids) > 0)) AS screens
              WHERE assigned_id IN (SELECT id FROM selected)
              GROUP BY assigned_id
          )
@@ -42,7 +43,7 @@ export function readPlaylistPage(executor, {accountId, pageQuery}) {
     return readPageByName(pageQuery, ({afterName, afterId, rowCount}) =>
         queryPlaylists(executor, {
             accountId,
-            clauses: 'AND (name, id) > ($2, $3) ORDER BY name, id LIMIT $4',
+            clauses: `AND (name, id) > ($2, $3) ORDER BY name, id ${formatLimitSql('$4')}`,
             values: [afterName, afterId, rowCount],
         }),
     );

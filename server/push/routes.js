@@ -8,7 +8,6 @@ import {
 } from '@vitrina/contract';
 import {z} from 'zod';
 import {NO_CONTENT_RESPONSE} from '../http/schemas.js';
-import {createApnsSender} from './apnsSender.js';
 import {deleteDevice, registerDevice, requireDeviceId} from './devices.js';
 import {deleteExpiredNotifications, listPendingNotifications} from './notifications.js';
 import {readPreferences, savePreferences} from './preferences.js';
@@ -20,6 +19,8 @@ export async function registerPushRoutes(app, context) {
     const requireOwnDeviceId = (request) => requireDeviceId(database, {...request.params, userId: request.session.userId});
 
     if (context.config.apns) {
+        // The library is slow to load, so a server without APNs starts without it.
+        const {createApnsSender} = await import('./apnsSender.js');
         const apnsSender = createApnsSender(context);
 
         jobs.addLane({concurrency: 4, tasks: {sendApnsNotification: apnsSender.sendNotification}});

@@ -12,7 +12,7 @@ async function insertScreen(transaction, {accountId, locale, now}, {screenId, na
 
     const {rowCount} = await transaction.query(
         `INSERT INTO screens (account_id, id, name, playlist_id, time_zone, locale, config_changed_at)
-         SELECT $1, $2, $3, $4, $5, $6, $7 WHERE (SELECT count(*) FROM screens WHERE account_id = $1) < $8`,
+         SELECT $1, $2, $3, $4, $5, $6, $7 WHERE (SELECT screen_count FROM accounts WHERE id = $1) < $8`,
         [accountId, screenId, name, playlistId, timeZone, locale, now, LIMITS.screensPerAccount],
     );
 

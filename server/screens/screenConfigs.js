@@ -1,10 +1,6 @@
 import {publishIds, publishInvalidation, publishMessages, publishRecordChanges} from '../database/changeBus.js';
+import {formatInstantSql} from '../database/instantSql.js';
 import {MAX_RECORDS_PER_EVENT} from '../events/accountChannel.js';
-
-/** Returns SQL that formats a timestamptz like Date.toISOString, which is several times faster than parsing it into a Date first. */
-export function formatInstantSql(column) {
-    return `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
 
 /** The fields of screenConfigSchema. */
 export const SCREEN_CONFIG_COLUMNS = `

@@ -1,8 +1,9 @@
 import {isPlayerOutdated, OFFLINE_THRESHOLD_MS} from '@vitrina/contract';
+import {formatInstantSql} from '../database/instantSql.js';
 import {createNotFoundError} from '../http/apiError.js';
-import {readPageByName} from '../http/pagination.js';
+import {formatLimitSql, readPageByName} from '../http/pagination.js';
 import {LATEST_PLAYER_VERSION} from '../players/latestVersion.js';
-import {formatInstantSql, SCREEN_CONFIG_COLUMNS} from './screenConfigs.js';
+import {SCREEN_CONFIG_COLUMNS} from './screenConfigs.js';
 
 /** A screen that is not pending is offline when its `last_seen_at` precedes the result. */
 export function getOfflineCutoff(now) {
@@ -68,7 +69,7 @@ export function readScreenPage(context, {accountId, pageQuery}) {
     return readPageByName(pageQuery, ({afterName, afterId, rowCount}) =>
         queryScreens(context, {
             accountId,
-            clauses: 'AND (name, id) > ($3, $4) ORDER BY name, id LIMIT $5',
+            clauses: `AND (name, id) > ($3, $4) ORDER BY name, id ${formatLimitSql('$5')}`,
             values: [afterName, afterId, rowCount],
             statementName: 'readScreenPage',
         }),

@@ -74,6 +74,28 @@ test('each screenshot gets new URLs and a thumbnail without metadata, and its fi
     assert.deepEqual(await server.storage.listFileKeys(), []);
 });
 
+test('a full HD screenshot is served unchanged, unless it has metadata or trailing data', async () => {
+    const player = await pairTestPlayer(operator);
+    const location = '46.77N 23.59E';
+    const jpeg = await createImage(1_920, 1_080).withIccProfile('srgb').jpeg().toBuffer();
+    const createSegment = (marker) => Buffer.from([0xff, marker, 0, location.length + 2, ...Buffer.from(location)]);
+    const insertSegment = (marker) => Buffer.concat([jpeg.subarray(0, 2), createSegment(marker), jpeg.subarray(2)]);
+
+    async function readServedBytes(body) {
+        assert.equal((await postScreenshot(player, body)).status, 204);
+
+        return server.anonymous.get((await operator.get(`/screens/${player.screen.id}`)).screenshotUrl);
+    }
+
+    assert.deepEqual(await readServedBytes(jpeg), jpeg);
+
+    for (const body of [...[0xe1, 0xed, 0xfe].map(insertSegment), Buffer.concat([jpeg, Buffer.from(location)])]) {
+        assert.equal((await readServedBytes(body)).includes(location), false);
+    }
+
+    assertApiError(await postScreenshot(player, jpeg.subarray(0, -20)), 400, 'validation_failed');
+});
+
 test('screenshots beyond a queue of 200 are refused', async () => {
     const receiveScreenshot = createScreenshotReceiver(server.context);
     const errorCodes = await Promise.all(
