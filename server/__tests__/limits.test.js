@@ -24,7 +24,10 @@ for (const {fieldName, limit, createValue} of [
 ]) {
     test(`every route accepts ${fieldName} at ${limit}, and refuses it above with the limit`, async () => {
         const targets = [...createRouteExamples(fixture).values()]
-            .flatMap(({client, requests}) => requests.flatMap((request) => listFields(request).map(({path}) => ({client, request, path}))))
+            .flatMap(({client, requests}) =>
+                requests.flatMap((request) => listFields(request).map((field) => ({client, request, ...field}))),
+            )
+            .filter(({request, value}) => !request.expectedStatus && value !== undefined)
             .filter(({path}) => ['body', 'query'].includes(path[0]) && path.at(-1) === fieldName);
 
         assert.ok(targets.length > 0);
