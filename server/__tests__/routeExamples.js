@@ -117,7 +117,10 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
             'PUT /me/notification-prefs': {body: {offline: true, playerUpdate: false, storageLow: true}},
             'PUT /push/devices/:installationId': {params: {installationId: randomUUID()}, body: {platform: 'ios', token: randomUUID()}},
             'DELETE /push/devices/:installationId': {params: {installationId}},
-            'GET /push/devices/:installationId/notifications': {params: {installationId}, query: {after: randomUUID()}},
+            'GET /push/devices/:installationId/notifications': {
+                params: {installationId},
+                query: {after: randomUUID(), announcedUntil: '2020-03-05T09:30:00.000Z'},
+            },
             'GET /dashboard': {},
             'GET /alerts': {query: PAGE_QUERY},
             'PATCH /alerts/:id': {params: {id: alertId}, body: {read: true}},
