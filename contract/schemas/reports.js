@@ -11,8 +11,12 @@ export const reportQuerySchema = z
         describeIssue('range_too_long', `must give a range of at most ${LIMITS.reportRangeDays} days`, ['to']),
     );
 
-/** `locale` sets the file's headings and its delimiter. */
-export const reportExportQuerySchema = reportQuerySchema.safeExtend({locale: localeSchema.default('en')});
+export const reportExportQuerySchema = reportQuerySchema.safeExtend({
+    // Sets readable headings and the region's delimiter. Without it, the headings are PlayRecord's field names.
+    locale: localeSchema.optional(),
+    // For a client that holds the file in memory: refuses more than LIMITS.reportExportRows rows.
+    bounded: z.stringbool().default(false),
+});
 
 const playTotalsSchema = z.object({plays: z.number(), secondsPlayed: z.number()});
 

@@ -134,7 +134,7 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
             'GET /playlists/:id': {params: {id: playlistId}},
             'GET /reports/plays': [{query: reportQuery}, {query: {from: date, to: date, ...PAGE_QUERY}}],
             'GET /reports/summary': [{query: reportQuery}, {query: {from: date, to: date}}],
-            'GET /reports/plays.csv': [{query: {...reportQuery, locale: 'ro'}}, {query: {from: date, to: date}}],
+            'GET /reports/plays.csv': [{query: {...reportQuery, locale: 'ro', bounded: 'true'}}, {query: {from: date, to: date}}],
         },
         operator: {
             'PATCH /screens': [

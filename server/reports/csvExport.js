@@ -17,8 +17,8 @@ const HEADINGS_BY_FIELD = {
 
 function createCsvOptions(locale) {
     return {
-        columns: Object.entries(HEADINGS_BY_FIELD).map(([key, headings]) => ({key, header: headings[locale]})),
-        delimiter: DELIMITERS[locale],
+        columns: Object.entries(HEADINGS_BY_FIELD).map(([key, headings]) => ({key, header: locale ? headings[locale] : key})),
+        delimiter: DELIMITERS[locale ?? 'en'],
         record_delimiter: 'windows',
         escape_formulas: true,
         // A spreadsheet from another region splits at the other delimiter, even inside quotes, so a formula can also start there.

@@ -75,7 +75,10 @@ export async function registerReportRoutes(app, {database, maintenanceDatabase, 
         async (request, reply) => {
             const filter = await resolveReportFilter(database, request);
 
-            await assertExportSize(database, filter);
+            if (request.query.bounded) {
+                await assertExportSize(database, filter);
+            }
+
             reply
                 .type('text/csv; charset=utf-8')
                 .header('content-disposition', `attachment; filename="vitrina-plays-${filter.from}-${filter.to}.csv"`)

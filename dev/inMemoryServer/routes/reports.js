@@ -45,7 +45,7 @@ export function createReportRoutes({database, playsPerHour}) {
             const columns = Object.keys(playRecordSchema.shape);
             const rows = selectPlays(query);
 
-            if (rows.length > LIMITS.reportExportRows) {
+            if (query.bounded && rows.length > LIMITS.reportExportRows) {
                 throw new HttpError('limit_exceeded', {limitName: 'reportExportRows', limit: LIMITS.reportExportRows});
             }
 

@@ -182,7 +182,7 @@ test('the CSV keeps accents, separators and formula characters as text', async (
     const [header, ...lines] = body.toString().trimEnd().split('\r\n');
 
     assert.equal(headers.get('content-type'), 'text/csv; charset=utf-8');
-    assert.equal(header, '\ufeffDate,Screen,Media,Plays,Seconds on screen,Screen ID,Media ID');
+    assert.equal(header, '\ufeffdate,screenName,mediaName,plays,secondsPlayed,screenId,mediaId');
     assert.deepEqual(lines.sort(), expectedLines.sort());
     assert.equal(String(await operator.get('/reports/plays.csv?from=2027-01-01&to=2027-01-01')), `${header}\r\n`);
 });
@@ -205,7 +205,7 @@ test('a Romanian or Hungarian CSV has headings in that language, and semicolons'
     }
 });
 
-test('a CSV at the row limit is compressed, and one more row is refused', async () => {
+test('a CSV at the row limit is compressed, and one more row is refused only when bounded', async () => {
     const {operator, screen, mediaId} = await createFixture();
 
     await database.query(
@@ -215,13 +215,21 @@ test('a CSV at the row limit is compressed, and one more row is refused', async 
     );
     await database.query('ANALYZE daily_plays');
 
-    const {headers, body} = await operator.request('GET', `/reports/plays.csv?${RANGE}`, undefined, {headers: {'accept-encoding': 'gzip'}});
+    const {headers, body} = await operator.request('GET', `/reports/plays.csv?${RANGE}&bounded=true`, undefined, {
+        headers: {'accept-encoding': 'gzip'},
+    });
 
     assert.equal(headers.get('content-encoding'), 'gzip');
     assert.equal(body.toString().split('\r\n').slice(1, -1).length, LIMITS.reportExportRows);
 
     await sendPlays(screen, [createPlay(mediaId)]);
-    assertApiError(await operator.request('GET', `/reports/plays.csv?${RANGE}`), 409, 'limit_exceeded');
+    assertApiError(await operator.request('GET', `/reports/plays.csv?${RANGE}&bounded=true`), 409, 'limit_exceeded');
+    assert.equal(
+        String(await operator.get(`/reports/plays.csv?${RANGE}`))
+            .split('\r\n')
+            .slice(1, -1).length,
+        LIMITS.reportExportRows + 1,
+    );
     await database.query('DELETE FROM daily_plays WHERE account_id = $1', [operator.accountId]);
 });
 

@@ -4,7 +4,7 @@ const MAX_SLUG_LENGTH = 40;
 
 /** XMLHttpRequest can drop the byte order mark when it decodes a response. Without one, Excel does not read the file as UTF-8. */
 export async function downloadPlaysCsv(api, query) {
-    return (await api.getPlaysCsv(query)).replace(/^\ufeff?/, '\ufeff');
+    return (await api.getPlaysCsv({...query, bounded: true})).replace(/^\ufeff?/, '\ufeff');
 }
 
 function createSlug(name) {
