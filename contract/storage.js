@@ -1,4 +1,4 @@
-export const STORAGE_LOW_PERCENT = 90;
+const STORAGE_LOW_PERCENT = 90;
 
 export function isStorageLow({storageUsedBytes, storageQuotaBytes}) {
     return storageUsedBytes * 100 >= storageQuotaBytes * STORAGE_LOW_PERCENT;

@@ -5,7 +5,7 @@ import {PAIRING_CODE_LENGTH} from '../protocol.js';
 import {createIdListSchema, describeIssue, idSchema, instantSchema, nameSchema, recordSchema, timeZoneSchema} from './fields.js';
 import {scheduleSchema} from './schedule.js';
 
-export const screenStatusSchema = z.enum(['online', 'offline', 'pending']);
+const screenStatusSchema = z.enum(['online', 'offline', 'pending']);
 
 export const pairingCodeSchema = z
     .string()

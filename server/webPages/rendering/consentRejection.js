@@ -24,18 +24,16 @@ function startAutoconsent({default: AutoConsent, filterCompactRules}, {classifyB
     );
 }
 
-function readPackageExport(specifier) {
-    return fs.readFile(createRequire(import.meta.url).resolve(specifier), 'utf8');
-}
+const require = createRequire(import.meta.url);
 
 /** Resolves to an expression whose value is the exports of a self-contained CommonJS bundle. */
-async function readModuleExpression(specifier) {
-    return `((module) => {${await readPackageExport(specifier)}\nreturn module.exports;})({})`;
+async function readModuleExpression(bundlePath) {
+    return `((module) => {${await fs.readFile(bundlePath, 'utf8')}\nreturn module.exports;})({})`;
 }
 
 /** An init script that answers the consent dialogs that autoconsent knows with a rejection. */
 export const CONSENT_REJECTION_SCRIPT = `(${startAutoconsent})(
-    ${await readModuleExpression('@duckduckgo/autoconsent')},
-    ${await readModuleExpression('@duckduckgo/autoconsent/heuristics')},
-    ${await readPackageExport('@duckduckgo/autoconsent/rules/compact-rules.json')}
+    ${await readModuleExpression(require.resolve('@duckduckgo/autoconsent'))},
+    ${await readModuleExpression(require.resolve('@duckduckgo/autoconsent/heuristics'))},
+    ${await fs.readFile(require.resolve('@duckduckgo/autoconsent/rules/compact-rules.json'), 'utf8')}
 );`;

@@ -3,4 +3,3 @@ export * from 'app/store/loadingHooks';
 export * from 'app/store/recordHooks';
 export * from 'app/store/uploadHooks';
 export {useActions} from 'app/store/useActions';
-export {useObservable} from 'app/store/useObservable';
