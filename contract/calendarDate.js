@@ -1,6 +1,6 @@
 // Arithmetic on "YYYY-MM-DD" strings. It runs in UTC, so the runtime's own time zone has no effect.
 
-const MS_PER_DAY = 86_400_000;
+import {MS_PER_DAY} from './timeUnits.js';
 
 export function addCalendarDays(date, dayCount) {
     return new Date(Date.parse(date) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);

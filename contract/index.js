@@ -24,5 +24,6 @@ export * from './schemas/schedule.js';
 export * from './schemas/screens.js';
 export * from './storage.js';
 export * from './text.js';
+export * from './timeUnits.js';
 export * from './webUrl.js';
 export * from './zonedTime.js';

@@ -1,6 +1,6 @@
 // Uses only numeric Intl.DateTimeFormat output. Time zone libraries need `longOffset`, which Hermes and the Chromium of older TVs lack.
 
-export const MS_PER_MINUTE = 60_000;
+import {MS_PER_MINUTE} from './timeUnits.js';
 
 // Every UTC offset in use, and every transition between two, is a multiple of 15 minutes.
 const OFFSET_INTERVAL_MS = 15 * MS_PER_MINUTE;

@@ -38,7 +38,7 @@ async function startPlayer() {
             soundBlocked: playback.isSoundBlocked(),
             offlineCapable: offlineSupport.isCapable(),
         }),
-        sendMessage: session.send,
+        sendMessage: session.sendMessage,
     });
     const playback = createPlayback({clock, playLog, onApplied: handleApplied, onSettingsChange: statusReporter.reportChange});
     const offlineSupport = startOfflineSupport({onCapabilityChange: statusReporter.reportChange});
@@ -75,7 +75,7 @@ async function startPlayer() {
     }
 
     function handleApplied(configVersion) {
-        session.send({type: 'configApplied', configVersion});
+        session.sendMessage({type: 'configApplied', configVersion});
         requestScreenshot();
     }
 

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import {fileURLToPath} from 'node:url';
+import {MS_PER_HOUR} from '@vitrina/contract';
 import dotenv from 'dotenv';
 import {z} from 'zod';
 
@@ -12,7 +13,7 @@ const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), 
 
 const environmentSchema = z.object({
     DATABASE_URL: z.string({error: 'is required, for example postgres://user:password@127.0.0.1:5432/vitrina'}),
-    DATABASE_TIMEOUT_MS: z.coerce.number().int().min(1_000).max(3_600_000).default(10_000),
+    DATABASE_TIMEOUT_MS: z.coerce.number().int().min(1_000).max(MS_PER_HOUR).default(10_000),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     PUBLIC_URL: z.url({protocol: /^https?$/, error: 'must be an http or https URL'}).optional(),

@@ -1,7 +1,7 @@
 import {loadEnvironmentFile, parseConfig} from './config.js';
 import {startServer} from './startServer.js';
 
-// Longer than the time that requests in flight get. Closing a connection to a database that does not answer can take many minutes.
+// Longer than the time that requests in flight get. Closing a connection to a database that does not respond can take many minutes.
 const EXIT_TIMEOUT_MS = 75_000;
 
 loadEnvironmentFile();

@@ -1,11 +1,12 @@
 import {z} from 'zod';
 import {LIMITS} from '../limits.js';
+import {MS_PER_DAY} from '../timeUnits.js';
 import {idSchema, instantSchema, localeSchema, textSchema} from './fields.js';
 import {mediaSourceSchema} from './media.js';
 import {scheduleSchema} from './schedule.js';
 import {screenConfigSchema} from './screens.js';
 
-const MAX_PLAY_DURATION_MS = 86_400_000;
+const MAX_PLAY_DURATION_MS = MS_PER_DAY;
 
 const resolutionSchema = z
     .string()

@@ -78,7 +78,7 @@ export function createTransport({handleRequest, isReachable}) {
         axiosAdapter,
         /** Returns the requests received so far, as `{route, method, path, query, headers, body}`; all of them without `route`. */
         listRequests: (route) => requests.filter((request) => !route || request.route === route),
-        /** Answers the next `count` requests with the error `code`, or without it fails them on the network. Returns a function that ends it. */
+        /** Responds to the next `count` requests with the error `code`, or without it fails them on the network. Returns a function that ends it. */
         failRequest: (route, {code, details, count = 1} = {}) =>
             addRule(route, count, () => (code ? new HttpError(code, details).response : Promise.reject(new Error('Connection was reset')))),
         /** Handles the next request, and then fails it on the network. */

@@ -1,7 +1,5 @@
-import {MS_PER_MINUTE, OFFLINE_THRESHOLD_MS} from '@vitrina/contract';
+import {MINUTES_PER_DAY, MS_PER_DAY, MS_PER_MINUTE, OFFLINE_THRESHOLD_MS} from '@vitrina/contract';
 import {LATEST_PLAYER_VERSION} from '../../server/players/latestVersion.js';
-
-const MINUTES_PER_DAY = 1_440;
 
 function listAlertRows(screens, now) {
     const subtractMinutes = (minuteCount) => new Date(now - minuteCount * MS_PER_MINUTE);
@@ -60,7 +58,7 @@ export async function seedAlerts({database, client, screens, now}) {
     );
 
     for (const alert of await client.listAll('/alerts')) {
-        if (now - Date.parse(alert.createdAt) > MINUTES_PER_DAY * MS_PER_MINUTE) {
+        if (now - Date.parse(alert.createdAt) > MS_PER_DAY) {
             await client.patch(`/alerts/${alert.id}`, {read: true});
         }
     }

@@ -6,16 +6,16 @@ import {drawBody, drawTitle} from '../seed/artwork/typography.js';
 
 const PANEL_WIDTH = 1_280;
 
-async function loadPicture(item, viewport, toLocalUrl) {
+async function loadPicture(item, viewport, convertToLocalUrl) {
     if (item.type === 'video') {
-        const ffmpegArguments = ['-v', 'error', '-i', toLocalUrl(item.url), '-frames:v', '1', '-q:v', '2', '-f', 'mjpeg', '-'];
+        const ffmpegArguments = ['-v', 'error', '-i', convertToLocalUrl(item.url), '-frames:v', '1', '-q:v', '2', '-f', 'mjpeg', '-'];
 
         return (await promisify(execFile)('ffmpeg', ffmpegArguments, {encoding: 'buffer', maxBuffer: Infinity})).stdout;
     }
 
     const url = item.type === 'image' ? item.url : item.snapshotUrls?.[viewport.width > viewport.height ? 'landscape' : 'portrait'];
 
-    return url && (await fetch(toLocalUrl(url))).arrayBuffer();
+    return url && (await fetch(convertToLocalUrl(url))).arrayBuffer();
 }
 
 /** Splits one axis of a content rectangle into the source pixels that are visible and the black margin on each side. */
@@ -50,11 +50,11 @@ function drawIdleView({name, timeZone}, {width, height}) {
 }
 
 /** Resolves to the upright JPEG that a player with `config` would capture while it shows `item`, or while idle when there is none. */
-export async function renderScreenshot({config, item, resolution, toLocalUrl}) {
+export async function renderScreenshot({config, item, resolution, convertToLocalUrl}) {
     const {width, height} = parseResolution(resolution);
     const panelSize = {width: PANEL_WIDTH, height: Math.round((PANEL_WIDTH * height) / width)};
     const viewport = computeViewportSize(panelSize, config.rotation);
-    const picture = item && (await loadPicture(item, viewport, toLocalUrl));
+    const picture = item && (await loadPicture(item, viewport, convertToLocalUrl));
     const image = picture ? await drawPicture(picture, {...config, panelSize}, viewport) : drawIdleView(config, viewport);
 
     return image.jpeg({quality: 88}).toBuffer();

@@ -26,7 +26,7 @@ export async function startSimulatedPlayer({url, publicUrl = url}, {playerToken,
     let reconnectTimeoutId;
 
     // PUBLIC_URL need not be reachable from the server's own machine.
-    const toLocalUrl = (fileUrl) => fileUrl.replace(publicUrl, url);
+    const convertToLocalUrl = (fileUrl) => fileUrl.replace(publicUrl, url);
     const sendMessage = (message) => socket.readyState === WebSocket.OPEN && socket.send(JSON.stringify(message));
 
     function enqueueTask(task) {
@@ -36,7 +36,7 @@ export async function startSimulatedPlayer({url, publicUrl = url}, {playerToken,
     }
 
     async function uploadScreenshot() {
-        const jpeg = await renderScreenshot({config, item: playback.getCurrentItem(), resolution, toLocalUrl});
+        const jpeg = await renderScreenshot({config, item: playback.getCurrentItem(), resolution, convertToLocalUrl});
 
         await client.post('/player/screenshot', jpeg, {headers: {'content-type': 'image/jpeg'}});
     }

@@ -8,7 +8,6 @@ export const deviceInfo = {
     getLanguageTag: () => navigator.language,
     getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     getAppVersion: () => `${version} (1)`,
-    getModel: () => 'Browser',
 };
 
 export const haptics = {

@@ -37,7 +37,7 @@ function createMediaPorts({files}, server) {
         return fileId;
     }
 
-    // Reports half of the file as sent until the server answers, so that `server.holdRequest` shows an upload in progress.
+    // Reports half of the file as sent until the server responds, so that `server.holdRequest` shows an upload in progress.
     async function uploadFile({url, method, headers, fields, fileId, onProgress, signal}) {
         const file = files.get(fileId);
         const lowerCaseHeaders = Object.fromEntries(Object.entries(headers).map(([name, value]) => [name.toLowerCase(), value]));
@@ -161,7 +161,6 @@ export function createFakeDevice(server, {isSignedIn = true, biometricEnabled = 
             getLanguageTag: () => state.languageTag,
             getTimeZone: () => state.timeZone,
             getAppVersion: () => '1.0.0 (1)',
-            getModel: () => 'Test phone',
         },
         systemAppearance: {setAppearance: jest.fn()},
         systemLinks: {openUrl: jest.fn(async () => {}), openAppSettings: jest.fn(async () => {})},

@@ -10,7 +10,7 @@ export function fetchWithTimeout(url, options) {
 }
 
 /** Resolves to the response text. Rejects with an error that has `status` when the server refuses the request. */
-async function post(path, {playerToken, contentType = 'application/json', body}) {
+async function postRequest(path, {playerToken, contentType = 'application/json', body}) {
     const headers = {'Content-Type': contentType, ...(playerToken && {Authorization: `Bearer ${playerToken}`})};
     const response = await fetchWithTimeout(path, {method: 'POST', headers, body});
     const text = await response.text();
@@ -23,13 +23,13 @@ async function post(path, {playerToken, contentType = 'application/json', body})
 }
 
 export async function postRegistration(playerInfo) {
-    return JSON.parse(await post('/player/register', {body: JSON.stringify(playerInfo)}));
+    return JSON.parse(await postRequest('/player/register', {body: JSON.stringify(playerInfo)}));
 }
 
 export function postPlayBatch(playerToken, batch) {
-    return post('/player/plays', {playerToken, body: JSON.stringify(batch)});
+    return postRequest('/player/plays', {playerToken, body: JSON.stringify(batch)});
 }
 
 export function postScreenshot(playerToken, jpegBlob) {
-    return post('/player/screenshot', {playerToken, contentType: jpegBlob.type, body: jpegBlob});
+    return postRequest('/player/screenshot', {playerToken, contentType: jpegBlob.type, body: jpegBlob});
 }

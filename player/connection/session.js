@@ -58,7 +58,7 @@ export function createSession({store, clock, getPlayerInfo, onPairingChange, onC
         }
     }
 
-    async function register(retryCount = 0) {
+    async function registerPlayer(retryCount = 0) {
         isRegistering = true;
 
         const response = await postRegistration(getPlayerInfo()).catch(() => null);
@@ -66,7 +66,7 @@ export function createSession({store, clock, getPlayerInfo, onPairingChange, onC
         if (response && !registration?.config) {
             await replaceRegistration(response);
         } else if (!registration) {
-            pairingTimer = setTimeout(() => register(retryCount + 1), computeBackoffMs(retryCount));
+            pairingTimer = setTimeout(() => registerPlayer(retryCount + 1), computeBackoffMs(retryCount));
         }
 
         isRegistering = false;
@@ -86,7 +86,7 @@ export function createSession({store, clock, getPlayerInfo, onPairingChange, onC
         if (lifetimeMs > -EXPIRY_GRACE_MS) {
             pairingTimer = setTimeout(socket.sendHeartbeat, lifetimeMs > 0 ? lifetimeMs : EXPIRY_GRACE_MS);
         } else if (!isRegistering) {
-            register();
+            registerPlayer();
         }
     }
 
@@ -129,7 +129,7 @@ export function createSession({store, clock, getPlayerInfo, onPairingChange, onC
                 onDisconnect: () => resetConnectionState({isUnreachable: true}),
             });
         } else {
-            register();
+            registerPlayer();
         }
     }
 
@@ -137,6 +137,6 @@ export function createSession({store, clock, getPlayerInfo, onPairingChange, onC
         start: async () => activateRegistration(await store.get(STORE_KEY)),
         isOnline: () => isOnline,
         getPlayerToken: () => registration.playerToken,
-        send: (message) => isOnline && socket.send(message),
+        sendMessage: (message) => isOnline && socket.sendMessage(message),
     };
 }

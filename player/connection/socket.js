@@ -21,7 +21,7 @@ export function openPlayerSocket({createHello, onMessage, onDisconnect}) {
     let responseTimer = null;
     let reconnectTimer;
 
-    function send(message) {
+    function sendMessage(message) {
         if (webSocket?.readyState === WebSocket.OPEN) {
             webSocket.send(JSON.stringify(message));
         }
@@ -38,7 +38,7 @@ export function openPlayerSocket({createHello, onMessage, onDisconnect}) {
 
     function sendHeartbeat() {
         if (webSocket) {
-            send({type: 'heartbeat'});
+            sendMessage({type: 'heartbeat'});
             startResponseTimer();
         }
     }
@@ -46,7 +46,7 @@ export function openPlayerSocket({createHello, onMessage, onDisconnect}) {
     function handleOpen() {
         stopResponseTimer();
         startResponseTimer(HELLO_TIMEOUT_MS);
-        send(createHello());
+        sendMessage(createHello());
         sendHeartbeat();
         heartbeatTimer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
     }
@@ -57,7 +57,7 @@ export function openPlayerSocket({createHello, onMessage, onDisconnect}) {
         onMessage(JSON.parse(data));
     }
 
-    function disconnect() {
+    function disconnectSocket() {
         stopResponseTimer();
         clearInterval(heartbeatTimer);
         clearTimeout(reconnectTimer);
@@ -70,30 +70,30 @@ export function openPlayerSocket({createHello, onMessage, onDisconnect}) {
     }
 
     function handleConnectionLoss() {
-        disconnect();
-        reconnectTimer = setTimeout(connect, computeBackoffMs(retryCount++, RECONNECT_BACKOFF));
+        disconnectSocket();
+        reconnectTimer = setTimeout(connectSocket, computeBackoffMs(retryCount++, RECONNECT_BACKOFF));
         onDisconnect();
     }
 
-    function connect() {
-        disconnect();
+    function connectSocket() {
+        disconnectSocket();
         webSocket = new WebSocket(`${location.origin.replace(/^http/, 'ws')}/player/socket`);
         Object.assign(webSocket, {onopen: handleOpen, onmessage: handleMessage, onclose: handleConnectionLoss});
         startResponseTimer();
     }
 
-    window.addEventListener('online', connect);
+    window.addEventListener('online', connectSocket);
     window.addEventListener('offline', handleConnectionLoss);
-    connect();
+    connectSocket();
 
     return {
-        send,
+        sendMessage,
         sendHeartbeat,
 
         close() {
-            window.removeEventListener('online', connect);
+            window.removeEventListener('online', connectSocket);
             window.removeEventListener('offline', handleConnectionLoss);
-            disconnect();
+            disconnectSocket();
         },
     };
 }

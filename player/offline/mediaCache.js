@@ -1,3 +1,4 @@
+import {MS_PER_HOUR} from '@vitrina/contract';
 import {createRetryTracker} from '../retryTracker.js';
 import {createSerialTask} from '../serialTask.js';
 import {fetchResumable} from './fetchResumable.js';
@@ -5,7 +6,7 @@ import {MEDIA_CACHE_NAME} from './mediaPaths.js';
 
 const SYNC_INTERVAL_MS = 30_000;
 // A file that exceeds the browser's quota fails only after it has been downloaded, so retries become rare.
-const RETRY_BACKOFF = {baseMs: 10_000, maxMs: 6 * 3_600_000};
+const RETRY_BACKOFF = {baseMs: 10_000, maxMs: 6 * MS_PER_HOUR};
 
 /** Keeps exactly the files of `setPaths` in the cache from which the service worker serves media. */
 export function createMediaCache() {

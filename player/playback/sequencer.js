@@ -63,7 +63,7 @@ export function createSequencer({createLayer, playLog, onChange}) {
 
     function handleRemovalTimeout() {
         clearCurrentSlot();
-        reconcile();
+        reconcileSlots();
     }
 
     function markCurrentSlotRemoved() {
@@ -90,14 +90,14 @@ export function createSequencer({createLayer, playLog, onChange}) {
             slot.status = 'loaded';
         }
 
-        reconcile();
+        reconcileSlots();
     }
 
     function handleEnd(slot) {
         if (slot === currentSlot && isPlaying()) {
             slot.status = 'ended';
             incrementItemIndex();
-            reconcile();
+            reconcileSlots();
         }
     }
 
@@ -111,7 +111,7 @@ export function createSequencer({createLayer, playLog, onChange}) {
         }
 
         retryTracker.recordFailure(slot.key);
-        reconcile();
+        reconcileSlots();
     }
 
     function scheduleEnd() {
@@ -160,7 +160,7 @@ export function createSequencer({createLayer, playLog, onChange}) {
         if (playableIndex === -1) {
             setPreloadedSlot(null);
             clearCurrentSlot();
-            retryTimer = content.items.length > 0 ? setTimeout(reconcile, RETRY_POLL_INTERVAL_MS) : undefined;
+            retryTimer = content.items.length > 0 ? setTimeout(reconcileSlots, RETRY_POLL_INTERVAL_MS) : undefined;
 
             return;
         }
@@ -177,7 +177,7 @@ export function createSequencer({createLayer, playLog, onChange}) {
     }
 
     /** Brings the slots in line with `content` and `itemIndex`. Safe to call at any time. */
-    function reconcile() {
+    function reconcileSlots() {
         clearTimeout(retryTimer);
 
         if (!isPlaying()) {
@@ -212,7 +212,7 @@ export function createSequencer({createLayer, playLog, onChange}) {
                 markCurrentSlotRemoved();
             }
 
-            reconcile();
+            reconcileSlots();
         },
     };
 }

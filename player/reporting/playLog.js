@@ -102,7 +102,7 @@ export async function loadPlayLog({store, clock, isOnline, sendBatch}) {
         }
     }
 
-    const flush = createSerialTask(async () => {
+    const flushBatches = createSerialTask(async () => {
         await deliverClosedBatches();
 
         if (isOnline() && closedBatches.size === 0 && openBatch.plays.length > 0) {
@@ -113,7 +113,7 @@ export async function loadPlayLog({store, clock, isOnline, sendBatch}) {
 
     setInterval(() => {
         saveProgress();
-        flush();
+        flushBatches();
     }, FLUSH_INTERVAL_MS);
 
     return {

@@ -62,7 +62,7 @@ test('without its database connections a process returns 503, signs nobody out, 
     }
 });
 
-test('when its database stops answering in a transaction, a process returns 503, blocks no other process, and misses no change', async (context) => {
+test('when its database stops responding in a transaction, a process returns 503, blocks no other process, and misses no change', async (context) => {
     const proxy = await startDatabaseProxy(storage.environment.DATABASE_URL);
     const isolatedServer = await startServerProcess(storage, {DATABASE_URL: proxy.url, DATABASE_TIMEOUT_MS: '5000'});
 

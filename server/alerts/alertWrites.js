@@ -1,7 +1,8 @@
+import {MS_PER_DAY} from '@vitrina/contract';
 import {publishRecordChanges} from '../database/changeBus.js';
 import {LATEST_PLAYER_VERSION} from '../players/latestVersion.js';
 
-const ALERT_RETENTION_MS = 90 * 86_400_000;
+const ALERT_RETENTION_MS = 90 * MS_PER_DAY;
 
 /** Runs an INSERT, UPDATE or DELETE on `alerts` and announces the affected records. `transaction` must be an account transaction. */
 export async function writeAlerts(transaction, accountId, statement, values) {

@@ -1,4 +1,4 @@
-import {alertChangesSchema, alertSchema, createPageSchema, idParamsSchema, pageQuerySchema} from '@vitrina/contract';
+import {alertChangesSchema, alertSchema, createPageSchema, idParamsSchema, MS_PER_HOUR, pageQuerySchema} from '@vitrina/contract';
 import {NO_CONTENT_RESPONSE} from '../http/schemas.js';
 import {createAlertMonitor} from './alertMonitor.js';
 import {readAlertPage, readAlerts} from './alertRecords.js';
@@ -10,7 +10,7 @@ export async function registerAlertRoutes(app, context) {
 
     recordSources.set('alerts', {isPerUser: true, readRecords: (scope) => readAlerts(database, scope)});
     scheduler.addTask('checkAlerts', 3_000, createAlertMonitor(context));
-    scheduler.addTask('deleteExpiredAlerts', 3_600_000, () => deleteExpiredAlerts(database, clock.now()));
+    scheduler.addTask('deleteExpiredAlerts', MS_PER_HOUR, () => deleteExpiredAlerts(database, clock.now()));
 
     app.get(
         '/alerts',

@@ -1,4 +1,4 @@
-import {loginRequestSchema, refreshRequestSchema, sessionSchema} from '@vitrina/contract';
+import {loginRequestSchema, MS_PER_HOUR, refreshRequestSchema, sessionSchema} from '@vitrina/contract';
 import {findUserByEmail} from '../accounts/users.js';
 import {ApiError} from '../http/apiError.js';
 import {createRateLimiter} from '../http/rateLimiter.js';
@@ -24,7 +24,7 @@ export async function registerAuthRoutes(app, {database, clock, scheduler}) {
     }));
     const assertLoginAllowed = (request) => Promise.all(failureLimiters.map(({assertAllowed, getKey}) => assertAllowed(getKey(request))));
 
-    scheduler.addTask('deleteExpiredSessions', 3_600_000, () => deleteExpiredSessions(database, clock.now()));
+    scheduler.addTask('deleteExpiredSessions', MS_PER_HOUR, () => deleteExpiredSessions(database, clock.now()));
 
     app.post(
         '/auth/login',

@@ -1,8 +1,9 @@
+import {MS_PER_DAY, MS_PER_HOUR} from '@vitrina/contract';
 import {publishIds} from '../database/changeBus.js';
 import {createToken, hashToken} from './tokens.js';
 
-const ACCESS_TOKEN_TTL_MS = 3_600_000;
-const REFRESH_TOKEN_TTL_MS = 90 * 86_400_000;
+const ACCESS_TOKEN_TTL_MS = MS_PER_HOUR;
+const REFRESH_TOKEN_TTL_MS = 90 * MS_PER_DAY;
 
 /** `columnValues` are access_token_hash, access_expires_at, refresh_token_hash and refresh_expires_at. */
 function createTokenPair(now) {

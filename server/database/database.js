@@ -1,4 +1,5 @@
 import os from 'node:os';
+import {MS_PER_HOUR} from '@vitrina/contract';
 import pg from 'pg';
 import {ApiError} from '../http/apiError.js';
 
@@ -10,7 +11,7 @@ pg.types.setTypeParser(pg.types.builtins.DATE, String);
 
 const POOL_SIZE = 10;
 // For connections that serve no request: migrations, admin commands and the deletion of expired rows.
-const MAINTENANCE_TIMEOUT_MS = 3_600_000;
+const MAINTENANCE_TIMEOUT_MS = MS_PER_HOUR;
 // SQLSTATE classes: connection exception, transaction rollback, insufficient resources and operator intervention.
 const TRANSIENT_ERROR_CODE = /^(08|40|53|57)/;
 // JIT compilation takes longer than any query here. The default page cost is a spinning disk's, and turns batched lookups into table scans.

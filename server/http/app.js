@@ -10,7 +10,7 @@ import {FEATURES} from '../features.js';
 import {ApiError} from './apiError.js';
 import {handleError, handleParserError} from './errorHandler.js';
 import {registerOpenApi} from './openApi.js';
-import {answerPings} from './sockets.js';
+import {respondToPings} from './sockets.js';
 
 const SOCKET_IDLE_TIMEOUT_MS = 120_000;
 const SHUTDOWN_TIMEOUT_MS = 60_000;
@@ -87,7 +87,7 @@ export function registerFeatures(app, context) {
     registerOpenApi(app);
 
     app.addHook('onReady', async () => {
-        app.websocketServer.on('connection', answerPings);
+        app.websocketServer.on('connection', respondToPings);
     });
     app.addHook('preClose', async () => drainConnections(app.server));
     app.addHook('onRequest', async (request, reply) => {

@@ -53,7 +53,7 @@ function convertError(error, request) {
     return new ApiError('internal_error', 'Internal server error', undefined, {cause: error});
 }
 
-/** Answers a request that Node's HTTP parser refused, such as one whose URL or headers are too long. */
+/** Responds to a request that Node's HTTP parser refused, such as one whose URL or headers are too long. */
 export function handleParserError(error, socket) {
     const body = JSON.stringify({error: {code: 'validation_failed', message: `The request is not valid HTTP: ${error.message}`}});
 

@@ -10,7 +10,7 @@ export function sendText(socket, text, {isFinal = true, extraBufferedBytes = 0} 
 }
 
 /** Replaces the library's automatic pongs, which accumulate without limit for a peer that pings but does not read. */
-export function answerPings(socket) {
+export function respondToPings(socket) {
     socket.on('ping', (data) => socket.bufferedAmount <= MAX_BUFFERED_BYTES && socket.pong(data));
 }
 

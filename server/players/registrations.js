@@ -1,5 +1,5 @@
 import {randomInt} from 'node:crypto';
-import {PAIRING_CODE_LENGTH, PAIRING_CODE_TTL_MS} from '@vitrina/contract';
+import {MS_PER_DAY, PAIRING_CODE_LENGTH, PAIRING_CODE_TTL_MS} from '@vitrina/contract';
 import {createToken, hashToken} from '../auth/tokens.js';
 import {ApiError} from '../http/apiError.js';
 
@@ -7,7 +7,7 @@ import {ApiError} from '../http/apiError.js';
 const CODE_ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
 const MAX_CODE_ATTEMPTS = 20;
 const MAX_UNPAIRED_PER_ADDRESS = 1_000;
-const EXPIRED_RETENTION_MS = 86_400_000;
+const EXPIRED_RETENTION_MS = MS_PER_DAY;
 
 function createPairingCode() {
     return Array.from({length: PAIRING_CODE_LENGTH}, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');

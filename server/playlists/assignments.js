@@ -6,12 +6,12 @@ import {updateScreenConfigs} from '../screens/screenConfigs.js';
 // Each function resolves to the ScreenConfigs that it changed. In their SQL, $3 is the playlist's id.
 const HAS_PLAYLIST = '(playlist_id IS NOT DISTINCT FROM $3 OR $3 = ANY(additional_playlist_ids))';
 
-/** Takes the playlist from every screen but `keptScreenIds`. */
-export function unassignPlaylist(transaction, scope, {playlistId, keptScreenIds}) {
+/** Takes the playlist from every screen but `retainedScreenIds`. */
+export function unassignPlaylist(transaction, scope, {playlistId, retainedScreenIds}) {
     return updateScreenConfigs(transaction, scope, {
         assignments: ['playlist_id = nullif(playlist_id, $3)', 'additional_playlist_ids = array_remove(additional_playlist_ids, $3)'],
         condition: `${HAS_PLAYLIST} AND id NOT IN (SELECT unnest($4::uuid[]))`,
-        values: [playlistId, keptScreenIds],
+        values: [playlistId, retainedScreenIds],
     });
 }
 

@@ -61,7 +61,7 @@ export function updatePlaylist({clock, playerHub}, {accountId, playlistId}, chan
 
         // In this order the three statements match disjoint sets of screens, so each configVersion rises once.
         return [
-            ...(screenIds ? await unassignPlaylist(transaction, scope, {playlistId, keptScreenIds: screenIds}) : []),
+            ...(screenIds ? await unassignPlaylist(transaction, scope, {playlistId, retainedScreenIds: screenIds}) : []),
             ...(isContentChanged ? await updateAssignedScreens(transaction, scope, playlistId) : []),
             ...(screenIds ? await assignPlaylist(transaction, scope, {playlistId, screenIds, keepExisting}) : []),
         ];
@@ -78,6 +78,6 @@ export function deletePlaylist({clock, playerHub}, {accountId, playlistId}) {
 
         await publishRecordChanges(transaction, {accountId, collection: 'playlists', ids: [playlistId]});
 
-        return unassignPlaylist(transaction, {accountId, now: clock.now()}, {playlistId, keptScreenIds: []});
+        return unassignPlaylist(transaction, {accountId, now: clock.now()}, {playlistId, retainedScreenIds: []});
     });
 }

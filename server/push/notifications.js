@@ -1,7 +1,8 @@
+import {MS_PER_DAY} from '@vitrina/contract';
 import {formatNotificationText} from '../alerts/messages.js';
 
 /** How long a notification waits for a phone that is unreachable. */
-export const NOTIFICATION_TTL_MS = 3 * 86_400_000;
+export const NOTIFICATION_TTL_MS = 3 * MS_PER_DAY;
 // Android shows a limited number of notifications per app and drops the rest.
 const MAX_PENDING_COUNT = 20;
 

@@ -1,6 +1,7 @@
 import {
     idSchema,
     instantSchema,
+    MS_PER_HOUR,
     notificationPrefsSchema,
     pendingNotificationsSchema,
     pushDeviceSchema,
@@ -27,7 +28,7 @@ export async function registerPushRoutes(app, context) {
         app.addHook('onClose', apnsSender.close);
     }
 
-    scheduler.addTask('deleteExpiredNotifications', 3_600_000, () => deleteExpiredNotifications(database, clock.now()));
+    scheduler.addTask('deleteExpiredNotifications', MS_PER_HOUR, () => deleteExpiredNotifications(database, clock.now()));
 
     app.get(
         '/me/notification-prefs',

@@ -1,9 +1,10 @@
+import {MS_PER_DAY} from '@vitrina/contract';
 import {addDailyPlays} from './dailyPlays.js';
 import {addMinutePlays} from './recentPlays.js';
 import {PLAY_RETENTION_MS} from './retention.js';
 
 // Covers a TV whose clock was set by hand in the wrong time zone.
-const MAX_CLOCK_SKEW_MS = 86_400_000;
+const MAX_CLOCK_SKEW_MS = MS_PER_DAY;
 
 /** Stores the batch ids. Resolves to the batches that are new, each with its screen's `accountId` and `timeZone`. */
 async function claimBatches(transaction, batches, now) {

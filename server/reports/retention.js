@@ -1,12 +1,12 @@
-import {getZonedTime} from '@vitrina/contract';
+import {getZonedTime, MS_PER_DAY, MS_PER_HOUR} from '@vitrina/contract';
 import {deleteExpiredMinutePlays} from './recentPlays.js';
 
 /** Daily totals are kept for three years. */
-export const PLAY_RETENTION_MS = 3 * 366 * 86_400_000;
+export const PLAY_RETENTION_MS = 3 * 366 * MS_PER_DAY;
 
 // A player repeats a batch either at once or when it is next online, however much later. So a screen keeps the batch ids of the last
 // hour, and the newest of those before it.
-const BATCH_RETENTION_MS = 3_600_000;
+const BATCH_RETENTION_MS = MS_PER_HOUR;
 const RETAINED_OLDER_BATCH_COUNT = 100;
 
 function deleteExpiredBatchIds(executor, now) {

@@ -69,7 +69,7 @@ export async function startTestSite() {
         listRequests: (requestPath) => requests.filter((request) => request.path === requestPath),
         getConnectionCount: () => connectionCount,
 
-        /** Answers `pagePath` with `{status, headers, body}`, or with what a promise resolves to. Returns the page's URL. */
+        /** Responds to `pagePath` with `{status, headers, body}`, or with what a promise resolves to. Returns the page's URL. */
         servePage(pagePath, response = {}) {
             responses.set(pagePath, response);
 

@@ -15,7 +15,7 @@ for (const [rotation, expectedSize] of [
 ]) {
     for (const resizeMode of RESIZE_MODES) {
         test(`a square at rotation ${rotation} with ${resizeMode} is upright, with bars only for fit`, async () => {
-            const jpeg = await renderScreenshot({config: {rotation, resizeMode}, item, resolution: '1920x1080', toLocalUrl: String});
+            const jpeg = await renderScreenshot({config: {rotation, resizeMode}, item, resolution: '1920x1080', convertToLocalUrl: String});
             const {data, info} = await sharp(jpeg).raw().toBuffer({resolveWithObject: true});
 
             assert.deepEqual([info.width, info.height], expectedSize);

@@ -1,10 +1,10 @@
 import {addAbortListener} from 'node:events';
+import {MS_PER_MINUTE} from '@vitrina/contract';
 import {ConversionError} from './conversionError.js';
 import {completeConversion, enqueueConversionJob, failConversion, failExhaustedConversions, findConversionRow} from './conversionState.js';
 import {convertImage, convertLargeImage} from './imageConverters.js';
 import {remuxVideo, transcodeVideo} from './videoConverters.js';
 
-const MINUTE_MS = 60_000;
 const SWEEP_INTERVAL_MS = 2_000;
 
 /**
@@ -15,10 +15,10 @@ const SWEEP_INTERVAL_MS = 2_000;
 
 /** Each task has its own lane, so slow files delay only each other. */
 const CONVERSION_TASKS = {
-    convertImage: {convertFile: convertImage, concurrency: 2, timeoutMs: 10 * MINUTE_MS, nextTaskName: 'convertLargeImage'},
-    convertLargeImage: {convertFile: convertLargeImage, concurrency: 1, timeoutMs: 15 * MINUTE_MS},
-    remuxVideo: {convertFile: remuxVideo, concurrency: 2, timeoutMs: 30 * MINUTE_MS, nextTaskName: 'transcodeVideo'},
-    transcodeVideo: {convertFile: transcodeVideo, concurrency: 1, timeoutMs: 240 * MINUTE_MS},
+    convertImage: {convertFile: convertImage, concurrency: 2, timeoutMs: 10 * MS_PER_MINUTE, nextTaskName: 'convertLargeImage'},
+    convertLargeImage: {convertFile: convertLargeImage, concurrency: 1, timeoutMs: 15 * MS_PER_MINUTE},
+    remuxVideo: {convertFile: remuxVideo, concurrency: 2, timeoutMs: 30 * MS_PER_MINUTE, nextTaskName: 'transcodeVideo'},
+    transcodeVideo: {convertFile: transcodeVideo, concurrency: 1, timeoutMs: 240 * MS_PER_MINUTE},
 };
 
 function runConversion(context, {taskName, row, signal}) {

@@ -119,18 +119,18 @@ test('an account holds 2,000 playlists in natural order, and a retry of the last
     );
 });
 
-test('screenIds is the whole set: removed, kept and added screens each get one new config', async () => {
-    const [removed, kept, added] = await Promise.all([1, 2, 3].map(() => pairTestPlayer(operator)));
+test('screenIds is the whole set: removed, retained and added screens each get one new config', async () => {
+    const [removed, retained, added] = await Promise.all([1, 2, 3].map(() => pairTestPlayer(operator)));
     const {id} = await operator.post('/playlists', {...MENU, screenIds: [removed.screen.id]});
-    const screenIds = [kept.screen.id, added.screen.id].sort();
+    const screenIds = [retained.screen.id, added.screen.id].sort();
     const items = [{mediaId: videoId, durationSec: 5}];
 
-    await operator.patch(`/screens/${kept.screen.id}`, {additionalPlaylistIds: [id]});
+    await operator.patch(`/screens/${retained.screen.id}`, {additionalPlaylistIds: [id]});
     await operator.patch(`/screens/${added.screen.id}`, {contentOverride: {mediaId: imageId}});
     assertFields(await operator.patch(`/playlists/${id}`, {items, screenIds}), {screenIds});
 
     const [removedConfig, keptConfig, addedConfig] = await Promise.all(
-        [removed, kept, added].map((player) => player.takeConfig(({configVersion}) => configVersion === 3)),
+        [removed, retained, added].map((player) => player.takeConfig(({configVersion}) => configVersion === 3)),
     );
 
     assertFields(removedConfig, {playlistId: null, playlists: []});

@@ -7,8 +7,8 @@ import {isAddressAllowed} from './addressRule.js';
 const HTTPS_PORT = 443;
 
 /** Nothing is fetched without TLS. A site that redirects through an http URL gets its https equivalent. */
-function answerPlainRequest(request, response) {
-    // After a certificate error, Chromium probes for a captive portal. The probe is answered here, so that it reaches no third party.
+function respondToPlainRequest(request, response) {
+    // After a certificate error, Chromium probes for a captive portal. The probe is handled here, so that it reaches no third party.
     if (request.url.endsWith('/generate_204')) {
         response.writeHead(204).end();
     } else {
@@ -23,7 +23,7 @@ function answerPlainRequest(request, response) {
 export async function startFilteringProxy(allowedHosts) {
     const blockedHosts = new Set();
     const sockets = new Set();
-    const server = http.createServer(answerPlainRequest);
+    const server = http.createServer(respondToPlainRequest);
 
     function openTunnel(request, clientSocket, head) {
         const targetUrl = URL.parse(`https://${request.url}`);

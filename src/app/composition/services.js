@@ -3,12 +3,11 @@ import {createConnectionMonitor} from 'core/connection/connectionMonitor';
 import {createNotificationService} from 'core/notifications/notificationService';
 import {observeLanguage} from 'core/preferences/language';
 import {createPreferences} from 'core/preferences/preferences';
+import {memoizeByReference} from 'core/primitives/memoizeByReference';
 import {combineCleanups} from 'core/primitives/observable';
 import {createSessionService} from 'core/session/sessionService';
 import {createServerData} from 'core/sync/serverData';
 import {createUploadQueue} from 'core/uploads/uploadQueue';
-
-const servicesByAdapters = new WeakMap();
 
 /** @param {Adapters} adapters */
 function createServices(adapters) {
@@ -51,13 +50,7 @@ function createServices(adapters) {
 }
 
 /** Returns one instance per `adapters` object, so that Android's headless task and the UI never spend a refresh token twice. */
-export function getServices(adapters) {
-    if (!servicesByAdapters.has(adapters)) {
-        servicesByAdapters.set(adapters, createServices(adapters));
-    }
-
-    return servicesByAdapters.get(adapters);
-}
+export const getServices = memoizeByReference(createServices);
 
 /** Delivers the stored session's pending notifications, also while it is locked. Rejects with an ApiError when the request fails. */
 export async function runBackgroundPoll(adapters) {

@@ -1,25 +1,18 @@
 import {atom, useRecoilValue} from 'recoil';
+import {memoizeByReference} from 'core/primitives/memoizeByReference';
 
-const atomByObservable = new WeakMap();
 let atomCount = 0;
 
-function getAtom(observable) {
-    if (!atomByObservable.has(observable)) {
-        const followObservable = ({setSelf}) => {
-            setSelf(observable.getValue());
+const getAtom = memoizeByReference((observable) => {
+    const followObservable = ({setSelf}) => {
+        setSelf(observable.getValue());
 
-            return observable.subscribe(setSelf);
-        };
+        return observable.subscribe(setSelf);
+    };
 
-        atomByObservable.set(
-            observable,
-            // Without dangerouslyAllowMutability, a development build freezes each value recursively.
-            atom({key: `observable/${atomCount++}`, effects: [followObservable], dangerouslyAllowMutability: true}),
-        );
-    }
-
-    return atomByObservable.get(observable);
-}
+    // Without dangerouslyAllowMutability, a development build freezes each value recursively.
+    return atom({key: `observable/${atomCount++}`, effects: [followObservable], dangerouslyAllowMutability: true});
+});
 
 /** Returns the value of an observable from `core/primitives/observable`, through a recoil atom that follows it. */
 export function useObservable(observable) {

@@ -40,6 +40,6 @@ export function createAlertReadQueue({alerts, api, cache}) {
     return {
         markRead,
         flushReads: () => [...revertById.keys()].forEach((id) => sendRead(id)),
-        hydrate: async () => (await cache.readEntry(ENTRY_NAME, z.array(z.string())))?.forEach(markRead),
+        hydrateFromCache: async () => (await cache.readEntry(ENTRY_NAME, z.array(z.string())))?.forEach(markRead),
     };
 }

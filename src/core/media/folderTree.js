@@ -1,6 +1,5 @@
 import {LIMITS} from '@vitrina/contract';
-
-const treeByFolderList = new WeakMap();
+import {memoizeByReference} from 'core/primitives/memoizeByReference';
 
 function buildFolderTree(folders) {
     const folderById = new Map(folders.map((folder) => [folder.id, folder]));
@@ -46,13 +45,7 @@ function buildFolderTree(folders) {
 }
 
 /** Returns the index of `folders`, which is built once per array. The id of the root is null. */
-export function getFolderTree(folders) {
-    if (!treeByFolderList.has(folders)) {
-        treeByFolderList.set(folders, buildFolderTree(folders));
-    }
-
-    return treeByFolderList.get(folders);
-}
+export const getFolderTree = memoizeByReference(buildFolderTree);
 
 /** Returns the error with which the server would refuse `folderId` as a child of `parentId`, or null. Omit `folderId` for a new folder. */
 export function findParentError(tree, parentId, folderId) {

@@ -1,7 +1,7 @@
-import {createSearchMatcher, mediaTypeSchema} from '@vitrina/contract';
+import {mediaTypeSchema} from '@vitrina/contract';
 import {z} from 'zod';
 import {getFolderTree} from 'core/media/folderTree';
-import {getSearchText} from 'core/sync/recordKeys';
+import {createNameMatcher} from 'core/sync/recordKeys';
 
 /**
  * @typedef {object} LibraryQuery
@@ -46,8 +46,7 @@ function selectScope(folders, query) {
 
     switch (getQueryScope(query)) {
         case 'library': {
-            const matchesText = createSearchMatcher(query.searchText);
-            const isInScope = (record) => matchesText(getSearchText(record));
+            const isInScope = createNameMatcher(query.searchText);
 
             return {scopeFolders: query.type === 'all' ? folders.filter(isInScope) : [], isInScope};
         }

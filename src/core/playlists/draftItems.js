@@ -1,4 +1,5 @@
 import {getItemDurationRange} from '@vitrina/contract';
+import {clampValue} from 'core/primitives/clampValue';
 
 /**
  * @typedef {object} DraftItem
@@ -27,7 +28,7 @@ export function resolveDuration(durationSec, media) {
 
     const {minSec, maxSec, defaultSec} = getItemDurationRange(media);
 
-    return Math.min(Math.max(durationSec ?? defaultSec, minSec), maxSec);
+    return clampValue(durationSec ?? defaultSec, minSec, maxSec);
 }
 
 export function isDurationPending(media) {

@@ -30,7 +30,6 @@
  * @property {() => string} getLanguageTag The device's first language, such as "ro-RO".
  * @property {() => string} getTimeZone An IANA name.
  * @property {() => string} getAppVersion Such as "1.0.0 (1)".
- * @property {() => string} getModel
  */
 
 /**

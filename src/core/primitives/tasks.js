@@ -35,12 +35,12 @@ export function deduplicateCalls(task) {
     };
 }
 
-/** `trigger` runs `callback` at once, and then at most once per `intervalMs`. The last trigger is never lost. */
+/** `requestCall` runs `callback` at once, and then at most once per `intervalMs`. The last request is never lost. */
 export function createThrottle(callback, intervalMs) {
     let timer = null;
     let isPending = false;
 
-    function trigger() {
+    function requestCall() {
         isPending = timer !== null;
 
         if (!isPending) {
@@ -48,17 +48,17 @@ export function createThrottle(callback, intervalMs) {
                 timer = null;
 
                 if (isPending) {
-                    trigger();
+                    requestCall();
                 }
             }, intervalMs);
             callback();
         }
     }
 
-    function cancel() {
+    function cancelPendingCall() {
         clearTimeout(timer);
         timer = null;
     }
 
-    return {trigger, cancel};
+    return {requestCall, cancelPendingCall};
 }

@@ -1,3 +1,5 @@
+import {clampValue} from 'core/primitives/clampValue';
+
 const MAX_BAR_WIDTH = 72;
 const BAR_WIDTH_RATIO = 0.75;
 // Below this slot width a gap between bars would be mistaken for a day without plays.
@@ -8,7 +10,6 @@ const AXIS_STEP_FACTORS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10];
 
 export const AXIS_SECTION_COUNT = 2;
 
-const clampValue = (value, min, max) => Math.min(Math.max(value, min), max);
 const truncateLength = (length) => Math.floor(length / LAYOUT_UNIT) * LAYOUT_UNIT;
 
 /** Returns the values of the axis labels: round integers from 0 to at least `maxValue`. */

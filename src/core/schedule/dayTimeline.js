@@ -1,5 +1,4 @@
-import {getZonedDayBounds, getZonedTime, listScreenPlaylistIds, MS_PER_MINUTE, parseTimeOfDay} from '@vitrina/contract';
-import {MINUTES_PER_DAY} from 'core/schedule/weeklySchedule';
+import {getZonedDayBounds, getZonedTime, listScreenPlaylistIds, MINUTES_PER_DAY, MS_PER_MINUTE, parseTimeOfDay} from '@vitrina/contract';
 import {getActiveContent} from 'core/screens/screenContent';
 
 // A UTC offset changes only at a multiple of this interval, so wall-clock time is linear within one.

@@ -1,6 +1,5 @@
-import {addCalendarDays, getIsoWeekday, getZonedTime, isOvernightSchedule, parseTimeOfDay} from '@vitrina/contract';
+import {addCalendarDays, getIsoWeekday, getZonedTime, isOvernightSchedule, MINUTES_PER_DAY, parseTimeOfDay} from '@vitrina/contract';
 
-export const MINUTES_PER_DAY = 1_440;
 export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 export const DAY_PRESETS = {everyDay: ISO_WEEKDAYS, weekdays: [1, 2, 3, 4, 5], weekend: [6, 7]};
 export const ALL_DAY_TIMES = {startTime: '00:00', endTime: '24:00'};

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal/es6';
+import {clampValue} from 'core/primitives/clampValue';
 
-/** How long a player may take to report a change or to answer a command. */
+/** How long a player may take to report a change or to respond to a command. */
 export const REPORT_TIMEOUT_MS = 15_000;
 
 function hasUnappliedConfig(screen) {
@@ -13,7 +14,7 @@ export function isAwaitingReport(screen) {
 
 /** Returns the time left for the report of the latest change. It is clamped, because the device's clock can differ from the server's. */
 export function computeRemainingReportMs(configChangedAt, nowMs) {
-    return Math.min(Math.max(Date.parse(configChangedAt) + REPORT_TIMEOUT_MS - nowMs, 0), REPORT_TIMEOUT_MS);
+    return clampValue(Date.parse(configChangedAt) + REPORT_TIMEOUT_MS - nowMs, 0, REPORT_TIMEOUT_MS);
 }
 
 /** @returns {'applying' | 'applied' | 'unconfirmed' | 'queued' | null} Null for an offline screen with no change to apply. */

@@ -1,4 +1,5 @@
 import {PAIRING_CODE_LENGTH} from '@vitrina/contract';
+import {findUnusedName} from 'core/primitives/findUnusedName';
 
 /** Returns the code in a field's `text`, in upper case and without separators. A whole code pasted after `previousCode` replaces it. */
 export function normalizePairingCode(text, previousCode = '') {
@@ -13,14 +14,7 @@ export function normalizePairingCode(text, previousCode = '') {
 
 /** Returns `formatName(number)` for the first number above the screen count that gives an unused name. */
 export function suggestScreenName(screens, formatName) {
-    const usedNames = new Set(screens.map(({name}) => name));
-    let number = screens.length + 1;
-
-    while (usedNames.has(formatName(number))) {
-        number += 1;
-    }
-
-    return formatName(number);
+    return findUnusedName(screens, formatName, screens.length + 1);
 }
 
 /** Returns the address to type on a TV. Browsers assume https, so only another scheme is kept. */

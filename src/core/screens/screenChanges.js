@@ -29,23 +29,27 @@ function listAffectedFields(screen, changes) {
     return [...fields];
 }
 
-/**
- * @param {object[]} screens As they are before `changes`.
- * @returns {Array<{screenIds: string[], changes: object}>} The updates that reverse `changes`, one per distinct set of previous values.
- */
-export function createUndoUpdates(screens, changes) {
-    const updatesByValues = new Map();
+/** @returns {Array<{screenIds: string[], changes: object}>} One bulk update per distinct result of `getChanges(screen)`. */
+export function groupScreenUpdates(screens, getChanges) {
+    const updateByKey = new Map();
 
     for (const screen of screens) {
-        const previousValues = Object.fromEntries(listAffectedFields(screen, changes).map((field) => [field, screen[field]]));
-        const key = JSON.stringify(previousValues);
+        const changes = getChanges(screen);
+        const key = JSON.stringify(changes);
 
-        if (!updatesByValues.has(key)) {
-            updatesByValues.set(key, {screenIds: [], changes: previousValues});
+        if (!updateByKey.has(key)) {
+            updateByKey.set(key, {screenIds: [], changes});
         }
 
-        updatesByValues.get(key).screenIds.push(screen.id);
+        updateByKey.get(key).screenIds.push(screen.id);
     }
 
-    return [...updatesByValues.values()];
+    return [...updateByKey.values()];
+}
+
+/** Returns the bulk updates that reverse `changes`. `screens` are as they were before them. */
+export function createUndoUpdates(screens, changes) {
+    return groupScreenUpdates(screens, (screen) =>
+        Object.fromEntries(listAffectedFields(screen, changes).map((field) => [field, screen[field]])),
+    );
 }

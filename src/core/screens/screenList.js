@@ -1,5 +1,4 @@
-import {createSearchMatcher} from '@vitrina/contract';
-import {getSearchText} from 'core/sync/recordKeys';
+import {createNameMatcher} from 'core/sync/recordKeys';
 
 export const SCREEN_FILTERS = ['all', 'online', 'offline'];
 
@@ -9,8 +8,7 @@ export const SCREEN_FILTERS = ['all', 'online', 'offline'];
  *     `query` under each filter, and the number of all screens. A pending screen counts only under `all`.
  */
 export function filterScreens(screens, {filter, query}) {
-    const matchesQuery = createSearchMatcher(query);
-    const matchingScreens = query.trim() ? screens.filter((screen) => matchesQuery(getSearchText(screen))) : screens;
+    const matchingScreens = screens.filter(createNameMatcher(query));
     const counts = {all: matchingScreens.length, online: 0, offline: 0, pending: 0};
     const offlineIds = [];
     const otherIds = [];

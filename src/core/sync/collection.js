@@ -53,7 +53,7 @@ export function createCollection({name, api, cache}) {
         loader.setCached({updatedAt: cached.updatedAt, hasMore: Boolean(cached.responses.at(-1)?.nextCursor)});
     }
 
-    const hydrate = () => (hydration ??= loadCachedRecords());
+    const hydrateFromCache = () => (hydration ??= loadCachedRecords());
 
     async function fetchPage(cursor) {
         const loadedPage = loadedPageByCursor.get(cursor);
@@ -83,7 +83,7 @@ export function createCollection({name, api, cache}) {
 
     async function fetchPages(isCurrent) {
         // The cached records must be present before the list can remove those that were deleted.
-        await hydrate();
+        await hydrateFromCache();
 
         const requestTime = recordSet.beginRead();
         const pageByCursor = new Map();
@@ -137,5 +137,5 @@ export function createCollection({name, api, cache}) {
         return loader.refresh();
     });
 
-    return {...recordSet, ...loader, hydrate, refreshRecord, loadMore: () => loadMore()};
+    return {...recordSet, ...loader, hydrateFromCache, refreshRecord, loadMore: () => loadMore()};
 }

@@ -1,4 +1,4 @@
-import {createNameSortKey, normalizeSearchText} from '@vitrina/contract';
+import {createNameSortKey, createSearchMatcher, normalizeSearchText} from '@vitrina/contract';
 
 // Above the number of names in the largest account.
 const MAX_MEMOIZED_NAME_COUNT = 100_000;
@@ -26,5 +26,11 @@ function memoizeByName(computeValue) {
 /** @type {(record: {name: string}) => string} */
 export const getNameSortKey = memoizeByName(createNameSortKey);
 
-/** Returns a record's name in the form that the predicate of `createSearchMatcher` takes. */
-export const getSearchText = memoizeByName(normalizeSearchText);
+const getSearchText = memoizeByName(normalizeSearchText);
+
+/** Returns a predicate that is true for a record whose name matches `query`. A blank one matches all, and normalizes no name. */
+export function createNameMatcher(query) {
+    const matchesText = createSearchMatcher(query);
+
+    return query.trim() ? (record) => matchesText(getSearchText(record)) : () => true;
+}

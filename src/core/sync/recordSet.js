@@ -5,7 +5,7 @@ import {createSortedIndex} from 'core/sync/sortedIndex';
 const EVENT_BATCH_INTERVAL_MS = 250;
 
 /**
- * The records of one collection as the user sees them: the confirmed records, with the changes of unanswered writes on top.
+ * The records of one collection as the user sees them: the confirmed records, with the changes of pending writes on top.
  * A record's subscribers are notified at once. The list's subscribers are notified in batches of the updates that events bring.
  */
 export function createRecordSet(getSortKey) {

@@ -45,7 +45,7 @@ export function createReportResources({api, cache}) {
             /** Loads the report, and includes it in each refetch until the returned function is called. */
             watchReport() {
                 watcherCount += 1;
-                resource.hydrate().then(resource.invalidate);
+                resource.hydrateFromCache().then(resource.invalidate);
 
                 if (name !== DEFAULT_ENTRY_NAME) {
                     markRecent(name);

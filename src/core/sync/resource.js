@@ -44,7 +44,7 @@ export function createResource({name, schema, fetchValue, cache, enqueueWrite}) 
         return {data: computeVisibleData(), updatedAt: confirmed.updatedAt};
     }
 
-    function hydrate() {
+    function hydrateFromCache() {
         hydration ??= cache.readEntry(name, z.object({data: schema, updatedAt: z.number()})).then((cached) => {
             if (cached && !confirmed) {
                 confirmed = cached;
@@ -87,5 +87,5 @@ export function createResource({name, schema, fetchValue, cache, enqueueWrite}) 
         }
     }
 
-    return {...loader, hydrate, saveChanges};
+    return {...loader, hydrateFromCache, saveChanges};
 }

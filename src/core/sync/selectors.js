@@ -1,27 +1,22 @@
 import {listScreenPlaylistIds} from '@vitrina/contract';
-
-const groupsByScreenList = new WeakMap();
+import {memoizeByReference} from 'core/primitives/memoizeByReference';
 
 /**
  * Returns a Map from a playlist's id to the ids of the screens that have it. `Playlist.screenIds` is not updated by a change made on a
  * screen, so the app derives it. The result is computed once per `screens` array.
  */
-export function groupScreenIdsByPlaylist(screens) {
-    if (!groupsByScreenList.has(screens)) {
-        const screenIdsByPlaylistId = new Map();
+export const groupScreenIdsByPlaylist = memoizeByReference((screens) => {
+    const screenIdsByPlaylistId = new Map();
 
-        for (const screen of screens) {
-            for (const playlistId of listScreenPlaylistIds(screen)) {
-                if (!screenIdsByPlaylistId.has(playlistId)) {
-                    screenIdsByPlaylistId.set(playlistId, []);
-                }
-
-                screenIdsByPlaylistId.get(playlistId).push(screen.id);
+    for (const screen of screens) {
+        for (const playlistId of listScreenPlaylistIds(screen)) {
+            if (!screenIdsByPlaylistId.has(playlistId)) {
+                screenIdsByPlaylistId.set(playlistId, []);
             }
-        }
 
-        groupsByScreenList.set(screens, screenIdsByPlaylistId);
+            screenIdsByPlaylistId.get(playlistId).push(screen.id);
+        }
     }
 
-    return groupsByScreenList.get(screens);
-}
+    return screenIdsByPlaylistId;
+});

@@ -61,9 +61,9 @@ export function createSortedIndex({getRecord, getSortKey}) {
         dirtyIds.clear();
 
         if (hasRemovedEntries || addedEntries.length > 0) {
-            const keptEntries = entries.filter((entry) => entry.record);
+            const retainedEntries = entries.filter((entry) => entry.record);
 
-            entries = mergeSortedEntries(keptEntries, addedEntries.sort(compareEntries));
+            entries = mergeSortedEntries(retainedEntries, addedEntries.sort(compareEntries));
             ids = entries.map((entry) => entry.id);
         }
     }

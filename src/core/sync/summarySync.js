@@ -27,12 +27,12 @@ export function startSummarySync({collections, resources}) {
                 const isInitialLoad = source === 'cache' || (source === 'response' && !collection.state.getValue().hasData);
 
                 if (!isInitialLoad && changes.some(isRelevant)) {
-                    throttle.trigger();
+                    throttle.requestCall();
                 }
             });
         });
 
-        return [...subscriptions, throttle.cancel];
+        return [...subscriptions, throttle.cancelPendingCall];
     });
 
     return combineCleanups(...cleanups);

@@ -68,8 +68,8 @@ export function createUserStore({userId, api: sharedApi, cache}) {
 
         /** Reads the small resources first, so that the Dashboard does not wait for the collections. */
         async hydrateStore() {
-            await Promise.all([...Object.values(resources), alertReadQueue].map((source) => source.hydrate()));
-            await Promise.all(Object.values(collections).map((collection) => collection.hydrate()));
+            await Promise.all([...Object.values(resources), alertReadQueue].map((source) => source.hydrateFromCache()));
+            await Promise.all(Object.values(collections).map((collection) => collection.hydrateFromCache()));
         },
         closeStore() {
             isClosed = true;

@@ -1,4 +1,5 @@
-import {getZonedDayBounds, isOverrideActive, MS_PER_MINUTE} from '@vitrina/contract';
+import {getZonedDayBounds, isOverrideActive, MS_PER_HOUR} from '@vitrina/contract';
+import {groupScreenUpdates} from 'core/screens/screenChanges';
 
 export const OVERRIDE_DURATIONS = ['today', 'hour', 'indefinite'];
 
@@ -7,7 +8,7 @@ function computeExpiry(duration, timeZone, nowMs) {
         return null;
     }
 
-    return new Date(duration === 'hour' ? nowMs + 60 * MS_PER_MINUTE : getZonedDayBounds(nowMs, timeZone).endMs).toISOString();
+    return new Date(duration === 'hour' ? nowMs + MS_PER_HOUR : getZonedDayBounds(nowMs, timeZone).endMs).toISOString();
 }
 
 /** Returns null when the screen has no override, or an expired one. */
@@ -28,22 +29,8 @@ export function inferOverrideDuration({contentOverride: {expiresAt}, timeZone}, 
     return Date.parse(expiresAt) === getZonedDayBounds(nowMs, timeZone).endMs ? 'today' : 'hour';
 }
 
-/** Returns one `{screenIds, contentOverride}` per distinct result of `getOverride(screen)`. */
 function groupByOverride(screens, getOverride) {
-    const groupByKey = new Map();
-
-    for (const screen of screens) {
-        const contentOverride = getOverride(screen);
-        const key = JSON.stringify(contentOverride);
-
-        if (!groupByKey.has(key)) {
-            groupByKey.set(key, {screenIds: [], contentOverride});
-        }
-
-        groupByKey.get(key).screenIds.push(screen.id);
-    }
-
-    return [...groupByKey.values()];
+    return groupScreenUpdates(screens, (screen) => ({contentOverride: getOverride(screen)}));
 }
 
 /**

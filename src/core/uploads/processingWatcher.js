@@ -31,7 +31,7 @@ export function startProcessingWatcher({uploadStore, currentStore}) {
     const getMediaCollection = () => currentStore.getValue().collections.media;
     let unsubscribeFromMedia;
 
-    function settleUploads() {
+    function updateAcceptedUploads() {
         const acceptedUploads = uploadStore.userUploads.getValue().filter(isAccepted);
         const entries = acceptedUploads.map((upload) => [upload.id, resolveProcessing(upload, getMediaCollection())]);
 
@@ -42,12 +42,12 @@ export function startProcessingWatcher({uploadStore, currentStore}) {
         const {state, subscribeToConfirmedChanges} = getMediaCollection();
 
         unsubscribeFromMedia?.();
-        unsubscribeFromMedia = combineCleanups(subscribeToConfirmedChanges(settleUploads), state.subscribe(settleUploads));
+        unsubscribeFromMedia = combineCleanups(subscribeToConfirmedChanges(updateAcceptedUploads), state.subscribe(updateAcceptedUploads));
     }
 
     subscribeToMedia();
 
-    return combineCleanups(currentStore.subscribe(subscribeToMedia), uploadStore.userUploads.subscribe(settleUploads), () =>
+    return combineCleanups(currentStore.subscribe(subscribeToMedia), uploadStore.userUploads.subscribe(updateAcceptedUploads), () =>
         unsubscribeFromMedia(),
     );
 }

@@ -44,10 +44,10 @@ export function createProgressTracker() {
         return {
             reportProgress({sentBytes, totalBytes}) {
                 ratio = totalBytes > 0 ? sentBytes / totalBytes : 0;
-                throttle.trigger();
+                throttle.requestCall();
             },
             stopTracking() {
-                throttle.cancel();
+                throttle.cancelPendingCall();
                 progressById.delete(id);
                 changes.emit();
             },

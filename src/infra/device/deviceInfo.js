@@ -1,4 +1,4 @@
-import {getBuildNumber, getModel, getVersion} from 'react-native-device-info';
+import {getBuildNumber, getVersion} from 'react-native-device-info';
 import {getLocales, getTimeZone} from 'react-native-localize';
 
 /** A phone with no region set reports an offset such as "GMT+02:00". IANA names only whole-hour offsets, with the sign inverted. */
@@ -11,5 +11,4 @@ export const deviceInfo = {
     getLanguageTag: () => getLocales()[0].languageTag,
     getTimeZone: () => convertToIanaName(getTimeZone()),
     getAppVersion: () => `${getVersion()} (${getBuildNumber()})`,
-    getModel,
 };

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {createUseStyles, RADII, SPACING, useTheme} from 'app/theme';
+import {clampValue} from 'core/primitives/clampValue';
 
 /**
  * @param {object} props
@@ -11,7 +12,7 @@ import {createUseStyles, RADII, SPACING, useTheme} from 'app/theme';
 export function ProgressBar({ratio, label, color = 'accent', height = 6, testID}) {
     const styles = useStyles();
     const {colors} = useTheme();
-    const percent = Math.min(Math.max(ratio || 0, 0), 1) * 100;
+    const percent = clampValue(ratio || 0, 0, 1) * 100;
 
     return (
         <View

@@ -39,7 +39,7 @@ async function signIn(app, userIndex = 0) {
     await advanceTime();
 }
 
-/** Starts a 100 MB upload that the server never answers, and resolves to its UploadRequest with `reportPercent`. */
+/** Starts a 100 MB upload that gets no response, and resolves to its UploadRequest with `reportPercent`. */
 async function startManualTransfer(app) {
     app.device.fileUploader.uploadFile.mockImplementationOnce(() => new Promise(() => {}));
     await enqueueFiles(app, [buildFile('long.mp4', 100)]);

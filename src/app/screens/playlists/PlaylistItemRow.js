@@ -8,6 +8,7 @@ import {MAX_FONT_SCALE} from 'app/components/basics/Text';
 import {useRecord} from 'app/store';
 import {createUseStyles, RADII, SIZES, SPACING, TYPOGRAPHY} from 'app/theme';
 import {isDurationPending} from 'core/playlists/draftItems';
+import {clampValue} from 'core/primitives/clampValue';
 import {MediaThumbnail} from '../media/MediaThumbnail';
 import {DurationStepper, useDurationInput} from './DurationStepper';
 
@@ -19,7 +20,7 @@ const TEXT_HEIGHT = TYPOGRAPHY.bodyStrong.lineHeight + TYPOGRAPHY.caption.lineHe
 /** Every row has the same `height`, its gap included, so that the list can scroll to any row without measuring those before it. */
 export function useItemRowLayout() {
     const {width, fontScale: systemFontScale} = useWindowDimensions();
-    const fontScale = Math.min(Math.max(systemFontScale, 1), MAX_FONT_SCALE);
+    const fontScale = clampValue(systemFontScale, 1, MAX_FONT_SCALE);
     const isStacked = width / fontScale < SINGLE_LINE_MIN_WIDTH;
 
     return useMemo(

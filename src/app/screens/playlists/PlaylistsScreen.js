@@ -1,11 +1,10 @@
 import {faListUl} from '@fortawesome/free-solid-svg-icons/faListUl';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
-import {createSearchMatcher} from '@vitrina/contract';
 import {useCallback, useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState, IconButton, List, NoSearchResults, Page, SearchField} from 'app/components';
 import {useDerivedValue} from 'app/store';
-import {getSearchText} from 'core/sync/recordKeys';
+import {createNameMatcher} from 'core/sync/recordKeys';
 import {PlaylistRow} from './PlaylistRow';
 import {usePlaylistMenu} from './usePlaylistMenu';
 import {NEW_PLAYLIST_ID} from './usePlaylistPicker';
@@ -13,14 +12,7 @@ import {NEW_PLAYLIST_ID} from './usePlaylistPicker';
 function useMatchingIds(query) {
     return useDerivedValue(
         'playlists',
-        useCallback(
-            (playlists) => {
-                const matchesQuery = createSearchMatcher(query);
-
-                return (query ? playlists.filter((playlist) => matchesQuery(getSearchText(playlist))) : playlists).map(({id}) => id);
-            },
-            [query],
-        ),
+        useCallback((playlists) => playlists.filter(createNameMatcher(query)).map(({id}) => id), [query]),
     );
 }
 

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useStoreContext} from 'app/store/StoreProvider';
-import {findCopyName, findUnusedName} from 'core/playlists/playlistNames';
+import {findCopyName} from 'core/playlists/playlistNames';
+import {findUnusedName} from 'core/primitives/findUnusedName';
 
 /** Returns functions that suggest a name that no playlist has. It subscribes to nothing. */
 export function usePlaylistNames() {

@@ -1,8 +1,7 @@
-import {formatTimeOfDay} from '@vitrina/contract';
+import {formatTimeOfDay, MINUTES_PER_DAY} from '@vitrina/contract';
 import {View} from 'react-native';
 import {Row, Text} from 'app/components';
 import {createUseStyles} from 'app/theme';
-import {MINUTES_PER_DAY} from 'core/schedule/weeklySchedule';
 
 const AXIS_HOURS = [0, 6, 12, 18, 24];
 const AXIS_OVERHANG = 7;

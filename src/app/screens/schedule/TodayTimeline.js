@@ -1,4 +1,4 @@
-import {formatTimeOfDay, getZonedTime} from '@vitrina/contract';
+import {formatTimeOfDay, getZonedTime, MINUTES_PER_DAY} from '@vitrina/contract';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -8,7 +8,6 @@ import {useAdapters} from 'app/providers/ServicesProvider';
 import {useDerivedValue, useRecordGetter} from 'app/store';
 import {SPACING} from 'app/theme';
 import {buildDayTimeline} from 'core/schedule/dayTimeline';
-import {MINUTES_PER_DAY} from 'core/schedule/weeklySchedule';
 import {DayTrack, HourAxis} from './DayTrack';
 
 const POSITION_KEYS = ['schedule.timeline.now', 'schedule.timeline.next'];

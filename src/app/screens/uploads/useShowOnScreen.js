@@ -70,8 +70,7 @@ export function useShowOnScreen() {
     const getRecord = useRecordGetter();
     const getRecords = useRecordsGetter();
 
-    const sendUpdates = (updates) =>
-        Promise.all(updates.map(({screenIds, contentOverride}) => updateScreens(screenIds, {contentOverride})));
+    const sendUpdates = (updates) => Promise.all(updates.map(({screenIds, changes}) => updateScreens(screenIds, changes)));
 
     async function applyOverride(request) {
         const {mediaId, duration} = request;

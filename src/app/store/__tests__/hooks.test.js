@@ -103,7 +103,7 @@ test("a playlist's screens follow a change made on a screen", async () => {
     expect(result.current.screenIds).toEqual([till2.id]);
 });
 
-test('the dashboard shows newer records before its own refetch answers', async () => {
+test('the dashboard shows newer records before its own refetch completes', async () => {
     const {result, server} = await renderStoreHook(useDashboard);
     const releaseRequest = server.holdRequest('GET /dashboard');
 

@@ -9,8 +9,8 @@ test("today ends at each screen's own midnight, with one update per expiry", () 
     const screens = [buildScreen('a'), buildScreen('b', 'America/Detroit'), buildScreen('c', 'Europe/Athens'), buildScreen('d')];
 
     expect(planOverride(screens, {mediaId: 'photo', screenIds: ['a', 'b', 'c'], duration: 'today'}, NOW_MS).updates).toEqual([
-        {screenIds: ['a', 'c'], contentOverride: {mediaId: 'photo', expiresAt: '2027-03-28T21:00:00.000Z'}},
-        {screenIds: ['b'], contentOverride: {mediaId: 'photo', expiresAt: '2027-03-28T04:00:00.000Z'}},
+        {screenIds: ['a', 'c'], changes: {contentOverride: {mediaId: 'photo', expiresAt: '2027-03-28T21:00:00.000Z'}}},
+        {screenIds: ['b'], changes: {contentOverride: {mediaId: 'photo', expiresAt: '2027-03-28T04:00:00.000Z'}}},
     ]);
 });
 
@@ -25,19 +25,23 @@ test('ends the override on a deselected screen, and the undo restores only overr
 
     expect(planOverride(screens, {mediaId: 'photo', screenIds: ['a', 'b', 'deleted'], duration: 'hour'}, NOW_MS)).toMatchObject({
         updates: [
-            {screenIds: ['a', 'b'], contentOverride: {mediaId: 'photo', expiresAt: '2027-03-28T01:10:00.000Z'}},
-            {screenIds: ['c'], contentOverride: null},
+            {screenIds: ['a', 'b'], changes: {contentOverride: {mediaId: 'photo', expiresAt: '2027-03-28T01:10:00.000Z'}}},
+            {screenIds: ['c'], changes: {contentOverride: null}},
         ],
         undoUpdates: [
-            {screenIds: ['a'], contentOverride: otherOverride},
-            {screenIds: ['b'], contentOverride: null},
-            {screenIds: ['c'], contentOverride: ownOverride},
+            {screenIds: ['a'], changes: {contentOverride: otherOverride}},
+            {screenIds: ['b'], changes: {contentOverride: null}},
+            {screenIds: ['c'], changes: {contentOverride: ownOverride}},
         ],
     });
 });
 
 test.each(OVERRIDE_DURATIONS)('infers the duration "%s" from its override', (duration) => {
-    const [{contentOverride}] = planOverride([buildScreen('a')], {mediaId: 'photo', screenIds: ['a'], duration}, NOW_MS).updates;
+    const [
+        {
+            changes: {contentOverride},
+        },
+    ] = planOverride([buildScreen('a')], {mediaId: 'photo', screenIds: ['a'], duration}, NOW_MS).updates;
 
     expect(inferOverrideDuration({...buildScreen('a'), contentOverride}, NOW_MS)).toBe(duration);
 });

@@ -13,7 +13,7 @@ import {wakeLock} from '../wakeLock';
 
 jest.mock('@react-native-community/netinfo', () => ({configure: jest.fn(), addEventListener: jest.fn()}));
 jest.mock('@sayem314/react-native-keep-awake', () => ({activateKeepAwake: jest.fn(), deactivateKeepAwake: jest.fn()}));
-jest.mock('react-native-device-info', () => ({getVersion: () => '1.0.0', getBuildNumber: () => '7', getModel: () => 'Pixel 9'}));
+jest.mock('react-native-device-info', () => ({getVersion: () => '1.0.0', getBuildNumber: () => '7'}));
 jest.mock('react-native-haptic-feedback', () => ({trigger: jest.fn()}));
 jest.mock('react-native-localize', () => ({
     getLocales: () => [{languageTag: 'ro-RO'}, {languageTag: 'en-US'}],

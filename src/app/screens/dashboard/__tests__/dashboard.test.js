@@ -12,7 +12,7 @@ const data = {
     playsPerHour: Array(24).fill(100),
 };
 
-test('shows the figures, the latest 5 alerts and the unread count from the cache before any request answers', async () => {
+test('shows the figures, the latest 5 alerts and the unread count from the cache before any response arrives', async () => {
     const {server, relaunchApp} = await renderApp({data});
     const releaseFunctions = ['dashboard', 'screens', 'alerts', 'me'].map((name) => server.holdRequest(`GET /${name}`));
 

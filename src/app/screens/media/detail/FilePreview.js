@@ -7,6 +7,7 @@ import {FullScreenOverlay, Icon, IconButton, IsPageFocusedContext, Picture, Row,
 import {useOverlays} from 'app/hooks';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {createUseStyles, RADII, SPACING} from 'app/theme';
+import {clampValue} from 'core/primitives/clampValue';
 import {MediaThumbnail} from '../MediaThumbnail';
 
 const MIN_ASPECT_RATIO = 1;
@@ -61,7 +62,7 @@ export function FilePreview({media, children}) {
     }
 
     const isVideo = media.type === 'video';
-    const aspectRatio = Math.min(Math.max(media.width / media.height, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
+    const aspectRatio = clampValue(media.width / media.height, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
 
     return (
         <View style={styles.container}>
