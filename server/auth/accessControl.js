@@ -1,5 +1,5 @@
 import {ApiError} from '../http/apiError.js';
-import {findPairedPlayer} from './playerTokens.js';
+import {createPlayerFinder} from './playerTokens.js';
 import {findSession} from './sessions.js';
 import {getBearerToken} from './tokens.js';
 
@@ -18,6 +18,8 @@ function throwUnauthorizedError(tokenName) {
  * - `public`: none.
  */
 export function registerAccessControl(app, {database, clock}) {
+    const findPairedPlayer = createPlayerFinder(database);
+
     app.decorateRequest('session', null);
     app.decorateRequest('player', null);
 
@@ -29,7 +31,7 @@ export function registerAccessControl(app, {database, clock}) {
         }
 
         if (access === 'player') {
-            request.player = (await findPairedPlayer(database, getBearerToken(request))) ?? throwUnauthorizedError('playerToken');
+            request.player = (await findPairedPlayer(getBearerToken(request))) ?? throwUnauthorizedError('playerToken');
             return;
         }
 

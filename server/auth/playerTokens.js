@@ -1,10 +1,16 @@
+import {createBatchedOperation} from '../database/batchedOperation.js';
 import {hashToken} from './tokens.js';
 
-/** Resolves to `{screenId, accountId}`, or undefined when `playerToken` is not that of a paired player. */
-export function findPairedPlayer(executor, playerToken) {
-    return executor.queryRow({
-        name: 'findPairedPlayer',
-        text: 'SELECT screen_id AS "screenId", account_id AS "accountId" FROM players WHERE token_hash = $1',
-        values: [hashToken(playerToken)],
+/** Returns `findPairedPlayer(playerToken)`, which resolves to `{screenId, accountId}`, or to null unless the token is a paired player's. */
+export function createPlayerFinder(database) {
+    return createBatchedOperation(async (playerTokens) => {
+        const rows = await database.queryRows({
+            name: 'findPairedPlayers',
+            text: `SELECT (SELECT json_build_object('screenId', screen_id, 'accountId', account_id) FROM players WHERE token_hash = hash) AS player
+                   FROM unnest($1::bytea[]) WITH ORDINALITY AS tokens (hash) ORDER BY ordinality`,
+            values: [playerTokens.map(hashToken)],
+        });
+
+        return rows.map(({player}) => player);
     });
 }

@@ -76,10 +76,14 @@ async function adjustItemDurations(transaction, {accountId, media, previousDurat
  */
 export async function propagateMediaChange(transaction, {accountId, mediaId, now, previousDurationSec}) {
     const media = await transaction.queryRow(
-        'SELECT id, type, duration_sec AS "durationSec" FROM media WHERE account_id = $1 AND id = $2',
+        `SELECT id, type, duration_sec AS "durationSec",
+                EXISTS (SELECT FROM playlist_items WHERE media_id = $2) OR EXISTS (SELECT FROM screens WHERE override_media_id = $2) AS "isUsed"
+         FROM media WHERE account_id = $1 AND id = $2`,
         [accountId, mediaId],
     );
 
-    await adjustItemDurations(transaction, {accountId, media, previousDurationSec});
-    await updateScreensUsingMedia(transaction, {accountId, mediaIds: [mediaId], now});
+    if (media.isUsed) {
+        await adjustItemDurations(transaction, {accountId, media, previousDurationSec});
+        await updateScreensUsingMedia(transaction, {accountId, mediaIds: [mediaId], now});
+    }
 }

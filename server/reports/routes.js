@@ -11,17 +11,19 @@ import {
     reportSummarySchema,
 } from '@vitrina/contract';
 import {z} from 'zod';
+import {createBatchedOperation} from '../database/batchedOperation.js';
 import {createPage, decodeCursor} from '../http/pagination.js';
 import {NO_CONTENT_RESPONSE} from '../http/schemas.js';
 import {createCsvStream} from './csvExport.js';
-import {createPlayRecorder} from './playRecorder.js';
+import {recordPlayBatches} from './recordPlays.js';
 import {assertExportSize, getPlayRecordSortKey, readPlayRecords, readReportSummary, resolveReportFilter} from './reportQueries.js';
 import {deleteExpiredPlays} from './retention.js';
 
 const sortKeySchema = z.tuple([dateSchema, idSchema, idSchema]);
 
 export async function registerReportRoutes(app, {database, maintenanceDatabase, clock, scheduler}) {
-    const recordBatch = createPlayRecorder({database, clock});
+    // All screens of an account update the same totals, so separate transactions would only wait for each other.
+    const recordBatch = createBatchedOperation((batches) => recordPlayBatches(database, batches, clock.now()));
 
     await app.register(compress, {global: false});
     scheduler.addTask('deleteExpiredPlays', 900_000, () => deleteExpiredPlays(maintenanceDatabase, clock.now()));
