@@ -144,21 +144,36 @@ test("the language starts as the device's, switches at once and reaches the serv
     await waitUntil(async () => (await user.get('/me')).locale === 'hu');
 });
 
+/** react-native-web has no system text size, so this doubles the size in each style rule that it has not yet doubled. */
+function doubleTextSizes() {
+    const rules = [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules]);
+
+    for (const {style} of rules.filter((rule) => rule.style)) {
+        for (const property of ['font-size', 'line-height']) {
+            style.setProperty(property, style.getPropertyValue(property).replace(/^\d+px$/, 'calc($& * var(--text-scale, 2))'));
+        }
+    }
+}
+
+async function checkScreenWithLargeText(app) {
+    await app.page.evaluate(doubleTextSizes);
+    await app.checkScreen();
+}
+
 test('at 200% text on a small phone, no page overflows in Romanian', async () => {
     const app = await harness.openApp({locale: 'ro-RO', width: 320, height: 568});
 
-    await app.setControls({fontScale: 2});
-    await app.relaunch();
+    await app.getByTestId('sign-in-submit').waitFor();
+    await checkScreenWithLargeText(app);
     assert.equal(await app.getByText('Conectează-te').evaluate((element) => getComputedStyle(element).fontSize), '30px');
-    await app.checkScreen();
     await app.signIn((await server.addUser(operator, 'operator')).credentials);
     await app.getByTestId('dashboard-screens').waitFor();
-    await app.checkScreen();
+    await checkScreenWithLargeText(app);
 
     for (const area of ['alerts', 'settings']) {
         await app.getByTestId(`open-${area}`).click();
         await app.getByTestId(area).waitFor();
-        await app.checkScreen();
+        await checkScreenWithLargeText(app);
         await app.getByTestId('page-back').click();
     }
 });

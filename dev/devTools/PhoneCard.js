@@ -40,7 +40,6 @@ const CHOICES = [
         ],
     },
 ];
-const FONT_SCALE_OPTIONS = [1, 1.5, 2].map((fontScale) => [fontScale, `${fontScale * 100}%`]);
 const PERMISSION_LABELS = {camera: 'Camera', microphone: 'Microphone', photos: 'Photos', notifications: 'Notifications'};
 
 export function PhoneCard({controls, getAppWindow, onRelaunch}) {
@@ -53,11 +52,6 @@ export function PhoneCard({controls, getAppWindow, onRelaunch}) {
         standIns.setControls({isForeground: controls.isForeground});
     }
 
-    function setFontScale(fontScale) {
-        setControls({fontScale});
-        getAppWindow().location.reload();
-    }
-
     return (
         <Card title="Phone" action={<button onClick={onRelaunch}>Relaunch app</button>}>
             {CHOICES.map(({name, label, description, options}) => (
@@ -65,9 +59,6 @@ export function PhoneCard({controls, getAppWindow, onRelaunch}) {
                     <Choice options={options} value={controls[name]} onChange={(value) => setControls({[name]: value})} />
                 </Row>
             ))}
-            <Row label="Text size">
-                <Choice options={FONT_SCALE_OPTIONS} value={controls.fontScale} onChange={setFontScale} />
-            </Row>
             <Row label="Refused permissions">
                 {Object.entries(PERMISSION_LABELS).map(([permission, label]) => (
                     <label key={permission}>

@@ -17,7 +17,7 @@ function createDirectoryPattern(directoryName) {
 function resolveRequest(context, moduleName, platform) {
     return context.resolveRequest(
         {...context, preferNativePlatform: false},
-        moduleName === 'react-native' ? path.join(PROJECT_DIRECTORY, 'dev/standIns/reactNative.js') : moduleName,
+        moduleName === 'react-native' ? 'react-native-web' : moduleName,
         platform,
     );
 }

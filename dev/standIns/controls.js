@@ -9,8 +9,6 @@ const DEFAULT_CONTROLS = {
     biometricResult: 'success',
     // Any of 'camera', 'microphone', 'photos' and 'notifications'.
     deniedPermissions: [],
-    // The system's text size, which the app reads at launch.
-    fontScale: 1,
     hasRequestedNotifications: false,
     // The notification whose tap launches the app at the next page load.
     launchNotification: null,
