@@ -1,7 +1,7 @@
 // Jest's fake timers do not replace this setImmediate.
 import {setImmediate as flushPromises} from 'node:timers/promises';
 import {act, render} from '@testing-library/react-native';
-import {RefreshControl, View} from 'react-native';
+import {Linking, RefreshControl, View} from 'react-native';
 import {App} from 'app/App';
 import {getServices} from 'app/composition/services';
 import {createInMemoryServer} from '../inMemoryServer/index.js';
@@ -40,11 +40,16 @@ async function launchApp(server, device) {
  * Renders the app on a fake device against the in-memory server, and resolves once its data has loaded. Query it with `screen`.
  *
  * @param {object} [options] The options of `createFakeDevice`, and:
+ * @param {string} [options.path] The deep link that launches the app, without its scheme.
  * @param {object} [options.data] The argument of `createInMemoryServer`.
  * @param {object} [options.server] A server that the test has prepared, in place of `data`.
  * @returns {Promise<{server: object, device: object, services: object, relaunchApp: Function}>} `relaunchApp(whileClosed)` closes the app,
  *     runs the optional callback, and launches a new process on the same storage.
  */
-export function renderApp({data, server = createInMemoryServer(data), ...deviceOptions} = {}) {
+export function renderApp({path, data, server = createInMemoryServer(data), ...deviceOptions} = {}) {
+    if (path) {
+        Linking.getInitialURL.mockResolvedValueOnce(`vitrina://${path}`);
+    }
+
     return launchApp(server, createFakeDevice(server, deviceOptions));
 }

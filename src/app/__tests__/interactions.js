@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import {runAndFlush} from '../../../dev/testing/renderApp';
 
 /** Does not wait for the handler's own promise, which can depend on a later press. */
@@ -31,4 +32,12 @@ export async function returnFromBackground(device, backgroundDurationMs) {
 
     await runAndFlush(() => device.setForeground(true));
     clock.mockRestore();
+}
+
+export function setWindowWidth(width) {
+    Dimensions.set({window: {width, height: 844, scale: 1, fontScale: 1}});
+}
+
+export function expectToast(text) {
+    expect(screen.getByTestId('toast')).toHaveTextContent(text, {exact: false});
 }

@@ -1,6 +1,8 @@
 export {useAndroidBack} from './useAndroidBack';
+export {useCheckedIds} from './useCheckedIds';
 export {useForm} from './useForm';
 export {useIsDisabled} from './useIsDisabled';
 export {useNow} from './useNow';
 export {useOverlays} from './useOverlays';
-export {useErrorToast, useWriteAction} from './useWriteAction';
+export {useSelectionMode} from './useSelectionMode';
+export {useErrorToast, useUndoAction, useWriteAction} from './useWriteAction';

@@ -22,7 +22,7 @@ function scheduleTick() {
     }, delayMs);
 }
 
-function subscribe(listener) {
+function subscribeToTicks(listener) {
     if (listeners.size === 0) {
         scheduleTick();
     }
@@ -40,5 +40,5 @@ function subscribe(listener) {
 
 /** Returns a time in the current minute, in milliseconds, and renders again when the next minute starts. All callers share one timer. */
 export function useNow() {
-    return useSyncExternalStore(subscribe, getNowMs);
+    return useSyncExternalStore(subscribeToTicks, getNowMs);
 }

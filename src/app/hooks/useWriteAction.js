@@ -12,6 +12,14 @@ export function useErrorToast() {
     return useCallback((error) => showToast({message: getErrorMessage(t, error), isError: true}), [showToast, t]);
 }
 
+/** Returns `createUndoAction(undoWrite)`, which gives the action of a toast. A failure of `undoWrite` shows another toast. */
+export function useUndoAction() {
+    const {t} = useTranslation();
+    const showErrorToast = useErrorToast();
+
+    return (undoWrite) => ({label: t('common.undo'), isWrite: true, onPress: () => undoWrite()?.catch(showErrorToast)});
+}
+
 /**
  * Runs a write and shows a toast when it fails. To handle an error in another way, catch it in `action`.
  *

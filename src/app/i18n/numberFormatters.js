@@ -56,6 +56,13 @@ export function createNumberFormatters(locale, t) {
         return `${formatNumber(scaledValue)}\u00a0${BYTE_UNITS[unitIndex]}`;
     }
 
+    /** The first figure of "4.6 of 5 GB": it has its unit only when that differs from the unit of `totalBytes`. */
+    function formatPartialBytes(byteCount, totalBytes) {
+        const [value, unit] = formatBytes(byteCount).split(/\s/);
+
+        return unit === formatBytes(totalBytes).split(/\s/)[1] ? value : formatBytes(byteCount);
+    }
+
     /** "1 min 4 s", "2 h 5 s": exact to the second */
     function formatDuration(durationSec) {
         const parts = Object.entries(splitDuration(durationSec))
@@ -72,5 +79,14 @@ export function createNumberFormatters(locale, t) {
         return formatDuration(durationSec < 60 ? durationSec : Math.round(durationSec / stepSec) * stepSec);
     }
 
-    return {formatNumber, formatCompactNumber, formatPercent, formatBytes, formatDuration, formatRoundedDuration, formatClockDuration};
+    return {
+        formatNumber,
+        formatCompactNumber,
+        formatPercent,
+        formatBytes,
+        formatPartialBytes,
+        formatDuration,
+        formatRoundedDuration,
+        formatClockDuration,
+    };
 }

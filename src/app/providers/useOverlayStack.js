@@ -17,8 +17,8 @@ export function useOverlayStack() {
             new Promise((resolve) => {
                 const id = ++entryCountRef.current;
 
-                function close(result) {
-                    if (closeFunctions.delete(close)) {
+                function closeOverlay(result) {
+                    if (closeFunctions.delete(closeOverlay)) {
                         Keyboard.dismiss();
                         setEntries((current) => current.map((entry) => (entry.id === id ? {...entry, isOpen: false} : entry)));
                         resolve(result);
@@ -26,16 +26,16 @@ export function useOverlayStack() {
                 }
 
                 Keyboard.dismiss();
-                closeFunctions.add(close);
+                closeFunctions.add(closeOverlay);
                 setEntries((current) => [
                     ...selectOpenEntries(current),
-                    {id, isOpen: true, close, element: <Component {...props} onClose={close} />},
+                    {id, isOpen: true, closeOverlay, element: <Component {...props} onClose={closeOverlay} />},
                 ]);
             }),
         [closeFunctions],
     );
 
-    const closeAllOverlays = useCallback(() => closeFunctions.forEach((close) => close()), [closeFunctions]);
+    const closeAllOverlays = useCallback(() => closeFunctions.forEach((closeOverlay) => closeOverlay()), [closeFunctions]);
 
     useEffect(() => {
         if (entries.every(({isOpen}) => isOpen)) {

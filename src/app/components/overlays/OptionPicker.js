@@ -1,5 +1,5 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useCheckedIds} from 'app/hooks/useCheckedIds';
 import {SectionHeader} from '../basics/SectionHeader';
 import {Button} from '../controls/Button';
 import {CheckboxRow, RadioRow} from '../rows/ChoiceRows';
@@ -58,38 +58,23 @@ export function MultiOptionPicker({
     ...sheetProps
 }) {
     const {t} = useTranslation();
-    const [checkedValues, setCheckedValues] = useState(() => new Set(selectedValues));
-
-    function setOptionsChecked(changedOptions, isChecked) {
-        setCheckedValues((currentValues) => {
-            const nextValues = new Set(currentValues);
-
-            changedOptions.forEach(({value}) => (isChecked ? nextValues.add(value) : nextValues.delete(value)));
-
-            return nextValues;
-        });
-    }
+    const {checkedIds, toggleId, getSelectAllAction} = useCheckedIds(selectedValues);
 
     function renderRow(option) {
         return (
             <CheckboxRow
                 {...buildRowProps(option, getRowProps)}
-                checked={checkedValues.has(option.value)}
-                onChange={(isChecked) => setOptionsChecked([option], isChecked)}
+                checked={checkedIds.has(option.value)}
+                onChange={() => toggleId(option.value)}
             />
         );
     }
 
     function renderSummary(matchingOptions) {
-        const enabledOptions = matchingOptions.filter(({disabled}) => !disabled);
-        const areAllChecked = enabledOptions.every(({value}) => checkedValues.has(value));
-        const action = enabledOptions.length > 0 && {
-            label: areAllChecked ? t('common.deselectAll') : t('common.selectAll'),
-            onPress: () => setOptionsChecked(enabledOptions, !areAllChecked),
-            testID: 'picker-select-all',
-        };
+        const enabledValues = matchingOptions.filter(({disabled}) => !disabled).map(({value}) => value);
+        const action = enabledValues.length > 0 && getSelectAllAction(enabledValues, 'picker-select-all');
 
-        return <SectionHeader title={t('common.selectedCount', {count: checkedValues.size})} action={action} />;
+        return <SectionHeader title={t('common.selectedCount', {count: checkedIds.size})} action={action} />;
     }
 
     return (
@@ -102,8 +87,8 @@ export function MultiOptionPicker({
                     {footer}
                     <Button
                         label={confirmLabel ?? t('common.done')}
-                        onPress={() => onClose([...checkedValues])}
-                        disabled={!allowsEmpty && checkedValues.size === 0}
+                        onPress={() => onClose([...checkedIds])}
+                        disabled={!allowsEmpty && checkedIds.size === 0}
                         isWrite={isWrite}
                         testID="picker-confirm"
                     />

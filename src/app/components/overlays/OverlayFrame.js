@@ -10,17 +10,17 @@ import {createUseStyles, TRANSITION_DURATION_MS} from 'app/theme';
 const FADE_OFFSET = 12;
 const DOUBLE_TAP_TIMEOUT_MS = 300;
 
-/** The `isOpen` state and the `close` function of the overlay that contains the consumer. */
+/** The `isOpen` state and the `closeOverlay` function of the overlay that contains the consumer. */
 export const OverlayEntryContext = createContext(null);
 
 /** Returns a function that closes the surrounding overlay with no result, after a confirmation when `isDirty`. */
 export function useDismissOverlay(isDirty) {
-    const {close} = useContext(OverlayEntryContext);
+    const {closeOverlay} = useContext(OverlayEntryContext);
     const confirmDiscard = useConfirmDiscard();
 
     return useSingleFlight(async () => {
         if (!isDirty || (await confirmDiscard())) {
-            close();
+            closeOverlay();
         }
     });
 }

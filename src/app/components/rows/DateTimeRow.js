@@ -13,10 +13,9 @@ import {ListRow} from './ListRow';
  * @param {string} props.label
  * @param {'date' | 'time'} props.mode
  * @param {string} props.value "YYYY-MM-DD" or "HH:mm".
- * @param {string} [props.description]
  * @param {object} [props.actions] Controls after the value, such as a button that clears it.
  */
-export function DateTimeRow({label, mode, value, description, actions, ...pickerProps}) {
+export function DateTimeRow({label, mode, value, actions, ...pickerProps}) {
     const styles = useStyles();
     const {DateTimePicker} = useAdapters().views;
     const {i18n} = useTranslation();
@@ -26,7 +25,6 @@ export function DateTimeRow({label, mode, value, description, actions, ...picker
     return (
         <ListRow
             label={label}
-            description={description}
             actions={
                 <View style={styles.controls}>
                     <DateTimePicker

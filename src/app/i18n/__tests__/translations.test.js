@@ -76,6 +76,15 @@ test('every literal key in src/ is defined', () => {
     expect(findUndefinedKeys([...calledKeys, ...quotedKeys])).toEqual([]);
 });
 
+test('every key matches a literal or a template in src/app/', () => {
+    const keyPatterns = findInSources('src/app', /['`](\w+\.(?:[\w.]|\$\{[^}]*\})+)['`]/g).map(
+        (template) => new RegExp(`^${template.replace(/\$\{[^}]*\}/g, '\\w+')}$`),
+    );
+    const keys = [...englishTexts.keys()].map((key) => key.replace(PLURAL_SUFFIX, ''));
+
+    expect(keys.filter((key) => !keyPatterns.some((pattern) => pattern.test(key)))).toEqual([]);
+});
+
 test('every error code and media failure code is translated', () => {
     expect(findUndefinedKeys([...Object.keys(ERROR_STATUSES), ...CLIENT_ERROR_CODES].map((code) => `errors.codes.${code}`))).toEqual([]);
     expect(findUndefinedKeys(MEDIA_FAILURE_CODES.map((code) => `errors.mediaFailures.${code}`))).toEqual([]);

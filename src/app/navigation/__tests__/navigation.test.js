@@ -1,15 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import {MS_PER_MINUTE} from '@vitrina/contract';
-import {Dimensions, Linking} from 'react-native';
-import {enterText, pressControl, returnFromBackground, signIn} from 'app/__tests__/interactions';
+import {Linking} from 'react-native';
+import {enterText, pressControl, returnFromBackground, setWindowWidth, signIn} from 'app/__tests__/interactions';
 import {renderApp, runAndFlush} from '../../../../dev/testing/renderApp';
 
 jest.mock('../routes', () => require('./testRoutes'));
 jest.mock('../SignedInEffects', () => require('./testRoutes'));
-
-function setWindowWidth(width) {
-    Dimensions.set({window: {width, height: 800, scale: 1, fontScale: 1}});
-}
 
 async function renderDirtyEditor(options) {
     const app = await renderApp(options);

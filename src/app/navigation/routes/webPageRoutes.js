@@ -1,9 +1,9 @@
 import {webPageRequestSchema} from '@vitrina/contract';
 import {useState} from 'react';
-import {v4 as createUuid, v5 as deriveUuid} from 'uuid';
 import {useForm} from 'app/hooks';
 import {AddWebPageScreen} from 'app/screens/media/webPages/AddWebPageScreen';
 import {useActions} from 'app/store';
+import {createKeyDeriver} from 'core/actions/createKeyDeriver';
 import {useUnsavedChangesGuard} from '../useUnsavedChangesGuard';
 
 const FORM_SCHEMA = webPageRequestSchema.pick({url: true, name: true, hideOverlays: true});
@@ -11,14 +11,12 @@ const INITIAL_VALUES = {url: '', name: '', hideOverlays: false};
 
 function AddWebPageRoute({navigation, route}) {
     const {createWebPage} = useActions();
-    const [formId] = useState(() => createUuid());
+    const [deriveKey] = useState(createKeyDeriver);
     const form = useForm({schema: FORM_SCHEMA, initialValues: INITIAL_VALUES, onSubmit: addWebPage});
     const leaveWithoutPrompt = useUnsavedChangesGuard(form.isDirty);
 
     async function addWebPage(fields) {
-        // Submitting the same values again after a lost response creates no second item.
-        const idempotencyKey = deriveUuid(JSON.stringify(fields), formId);
-        const media = await createWebPage({...fields, folderId: route.params?.folderId}, idempotencyKey);
+        const media = await createWebPage({...fields, folderId: route.params?.folderId}, deriveKey(fields));
 
         if (navigation.isFocused()) {
             leaveWithoutPrompt(() => navigation.replace('MediaDetail', {mediaId: media.id}));

@@ -38,10 +38,9 @@ export function PlaysCard({dashboard: {playsLast24h, playsPerHour}, onPress}) {
 export function StorageCard({dashboard, onPress}) {
     const styles = useStyles();
     const {t} = useTranslation();
-    const {formatBytes} = useFormatters();
+    const {formatBytes, formatPartialBytes} = useFormatters();
     const isLow = isStorageLow(dashboard);
     const freeBytes = computeFreeBytes(dashboard);
-    const [usedValue, usedUnit] = formatBytes(dashboard.storageUsedBytes).split(/\s/);
     const [quotaValue, quotaUnit] = formatBytes(dashboard.storageQuotaBytes).split(/\s/);
     const warningText = freeBytes > 0 ? t('dashboard.storageAlmostFull') : t('dashboard.storageFull');
 
@@ -49,7 +48,7 @@ export function StorageCard({dashboard, onPress}) {
         <Card onPress={onPress} testID="dashboard-storage" style={styles.card}>
             <Stat
                 label={t('dashboard.storage')}
-                value={usedUnit === quotaUnit ? usedValue : `${usedValue}\u00a0${usedUnit}`}
+                value={formatPartialBytes(dashboard.storageUsedBytes, dashboard.storageQuotaBytes)}
                 suffix={t('dashboard.storageQuota', {value: quotaValue, unit: quotaUnit})}
                 testID="dashboard-storage-value"
             />

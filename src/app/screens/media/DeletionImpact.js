@@ -1,6 +1,7 @@
 import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
 import {useTranslation} from 'react-i18next';
 import {ListRow, Notice, RowGroup, Status, Text} from 'app/components';
+import {formatNames} from 'app/i18n';
 
 const MAX_LISTED_PLAYLISTS = 20;
 const MAX_LISTED_SCREENS = 5;
@@ -11,11 +12,6 @@ export function DeletionImpact({playlists, screens}) {
     const sortedPlaylists = [...playlists].sort((left, right) => right.becomesEmpty - left.becomesEmpty);
     const omittedPlaylists = sortedPlaylists.slice(MAX_LISTED_PLAYLISTS);
     const omittedEmptyCount = omittedPlaylists.filter(({becomesEmpty}) => becomesEmpty).length;
-    const names = screens
-        .slice(0, MAX_LISTED_SCREENS)
-        .map(({name}) => name)
-        .join(', ');
-    const remainingCount = screens.length - MAX_LISTED_SCREENS;
 
     return (
         <>
@@ -24,7 +20,7 @@ export function DeletionImpact({playlists, screens}) {
                     tone="warning"
                     icon={faTv}
                     title={t('media.detail.onScreens', {count: screens.length})}
-                    message={remainingCount > 0 ? t('media.nameList', {names, remainingCount}) : names}
+                    message={formatNames(t, screens, MAX_LISTED_SCREENS)}
                     testID="deletion-screens"
                 />
             )}

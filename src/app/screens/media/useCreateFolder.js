@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {v4 as createUuid, v5 as deriveUuid} from 'uuid';
 import {useErrorToast, useOverlays} from 'app/hooks';
 import {useActions} from 'app/store';
+import {createKeyDeriver} from 'core/actions/createKeyDeriver';
 import {findParentError} from 'core/media/folderTree';
 import {useFolderTree} from './browser/useFolderTree';
 
@@ -15,7 +15,7 @@ export function useCreateFolder() {
 
     return async function promptNewFolder(parentId) {
         const parentError = findParentError(tree, parentId);
-        const promptId = createUuid();
+        const deriveKey = createKeyDeriver();
         let folder;
 
         if (parentError) {
@@ -24,7 +24,7 @@ export function useCreateFolder() {
             await prompt({
                 title: t('media.folders.new'),
                 confirmLabel: t('common.create'),
-                onSubmit: async (name) => (folder = await createFolder({name, parentId}, deriveUuid(name, promptId))),
+                onSubmit: async (name) => (folder = await createFolder({name, parentId}, deriveKey(name))),
             });
         }
 

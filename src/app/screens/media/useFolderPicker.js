@@ -1,6 +1,6 @@
 import {faFolderOpen} from '@fortawesome/free-solid-svg-icons/faFolderOpen';
 import {faFolderPlus} from '@fortawesome/free-solid-svg-icons/faFolderPlus';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, List, Row, Text} from 'app/components';
 import {useOverlays} from 'app/hooks';
@@ -73,5 +73,5 @@ function FolderPicker({title, sourceFolderId, movedFolderId, onClose}) {
 export function useFolderPicker() {
     const {showOverlay} = useOverlays();
 
-    return (options) => showOverlay(FolderPicker, options);
+    return useCallback((options) => showOverlay(FolderPicker, options), [showOverlay]);
 }

@@ -3,7 +3,7 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {Button, Row, SearchField} from 'app/components';
-import {useOverlays} from 'app/hooks';
+import {useCheckedIds, useOverlays} from 'app/hooks';
 import {useRecordGetter, useUploadQueue, useUploadSettlementListener} from 'app/store';
 import {SIZES} from 'app/theme';
 import {DEFAULT_QUERY} from 'core/media/libraryQuery';
@@ -14,7 +14,6 @@ import {Breadcrumb} from './browser/Breadcrumb';
 import {FolderSheet} from './browser/FolderSheet';
 import {LibraryList} from './browser/LibraryList';
 import {QueryChips} from './browser/QueryChips';
-import {useCheckedIds} from './browser/useCheckedIds';
 import {useLibrary} from './browser/useLibrary';
 
 function useLibraryBrowser() {
@@ -82,7 +81,8 @@ function useNewUploadListener(onReady) {
 function MultiMediaPicker({onClose, ...sheetProps}) {
     const {t} = useTranslation();
     const browser = useLibraryBrowser();
-    const {checkedIds, setCheckedIds, toggleId, selectAllAction} = useCheckedIds(browser.library.mediaIds);
+    const {checkedIds, setCheckedIds, toggleId, getSelectAllAction} = useCheckedIds();
+    const {mediaIds} = browser.library;
     const openUploadSheet = useUploadSheet();
     const getRecord = useRecordGetter();
 
@@ -114,7 +114,7 @@ function MultiMediaPicker({onClose, ...sheetProps}) {
             {...sheetProps}
             browser={browser}
             getMediaProps={(mediaId) => ({checked: checkedIds.has(mediaId), onPress: toggleId})}
-            chipAction={selectAllAction}
+            chipAction={mediaIds.length > 0 && getSelectAllAction(mediaIds, 'media-select-all')}
             header={<UploadQueueCard hidesReady />}
             footer={footer}
         />

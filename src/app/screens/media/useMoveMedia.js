@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useOverlays, useWriteAction} from 'app/hooks';
+import {useOverlays, useUndoAction, useWriteAction} from 'app/hooks';
 import {useActions, useRecordGetter} from 'app/store';
 import {groupIdsByFolder} from 'core/media/folderTree';
 import {useFolderPicker} from './useFolderPicker';
@@ -11,6 +11,7 @@ export function useMoveMedia() {
     const {moveMedia} = useActions();
     const pickFolder = useFolderPicker();
     const getRecord = useRecordGetter();
+    const createUndoAction = useUndoAction();
     const listRecords = (mediaIds) => mediaIds.map((id) => getRecord('media', id)).filter(Boolean);
 
     /** Omits the items that have been deleted since, because one of them would fail the whole request. */
@@ -44,7 +45,7 @@ export function useMoveMedia() {
 
         return applyMoves([[folderId, mediaIds]], {
             message: name ? t('media.move.doneNamed', {name, folder}) : t('media.move.done', {count, folder}),
-            action: {label: t('common.undo'), isWrite: true, onPress: undoMove},
+            action: createUndoAction(undoMove),
         });
     }
 

@@ -1,11 +1,11 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Text} from 'app/components';
+import {formatNames} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {useDerivedValue, useRecordGetter} from 'app/store';
 import {findAffectedPlaylists} from 'core/playlists/affectedPlaylists';
 import {getInactiveReason} from 'core/schedule/weeklySchedule';
-import {formatNames} from './PlaylistCaptions';
 
 const MAX_NAME_COUNT = 3;
 

@@ -27,13 +27,3 @@ export function ScheduleCaption({schedule}) {
 export function formatScreenCount(t, count) {
     return count === 0 ? t('playlists.noScreens') : t('playlists.screenCount', {count});
 }
-
-/** "Bar, Lobby and 3 more" */
-export function formatNames(t, records, maxCount) {
-    const names = records
-        .slice(0, maxCount)
-        .map(({name}) => name)
-        .join(', ');
-
-    return records.length > maxCount ? t('playlists.moreNames', {names, value: records.length - maxCount}) : names;
-}

@@ -1,7 +1,7 @@
 import {playlistChangesSchema} from '@vitrina/contract';
 import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
-import {useErrorToast, useOverlays} from 'app/hooks';
+import {useErrorToast, useOverlays, useUndoAction} from 'app/hooks';
 import {getFieldErrors} from 'app/i18n';
 import {useActions, useRecordGetter} from 'app/store';
 import {removeAppendedItems} from 'core/playlists/appendedItems';
@@ -15,13 +15,14 @@ export function useAddToPlaylist() {
     const {createPlaylist, appendPlaylistItems, updatePlaylist, deletePlaylist} = useActions();
     const {suggestNewName} = usePlaylistNames();
     const showErrorToast = useErrorToast();
+    const createUndoAction = useUndoAction();
     const pickPlaylist = usePlaylistPicker();
     const getRecord = useRecordGetter();
 
-    function showAddedToast({name}, count, undo) {
+    function showAddedToast({name}, count, undoWrite) {
         showToast({
             message: t('playlists.addTo.added', {count, name}),
-            action: undo && {label: t('common.undo'), isWrite: true, onPress: () => undo().catch(showErrorToast)},
+            action: undoWrite && createUndoAction(undoWrite),
         });
     }
 

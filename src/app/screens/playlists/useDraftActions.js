@@ -46,7 +46,7 @@ export function useDraftActions(editor) {
     const {t} = useTranslation();
     const {prompt, showToast} = useOverlays();
     const {pickMediaItems} = useMediaPicker();
-    const {pickScreens} = useScreenPicker();
+    const pickScreens = useScreenPicker();
     const editSchedule = useScheduleEditor();
     const getRecord = useRecordGetter();
     const isImageItem = ({mediaId}) => getRecord('media', mediaId)?.type === 'image';

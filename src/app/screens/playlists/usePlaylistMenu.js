@@ -1,12 +1,12 @@
 import {faClone} from '@fortawesome/free-solid-svg-icons/faClone';
 import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
-import {useState} from 'react';
+import {useReducer} from 'react';
 import {useTranslation} from 'react-i18next';
-import {v4 as createUuid, v5 as deriveUuid} from 'uuid';
 import {useOverlays, useWriteAction} from 'app/hooks';
+import {formatNames} from 'app/i18n';
 import {useActions, useRecordGetter} from 'app/store';
+import {createKeyDeriver} from 'core/actions/createKeyDeriver';
 import {resolveDraft} from 'core/playlists/playlistDraft';
-import {formatNames} from './PlaylistCaptions';
 import {usePlaylistNames} from './usePlaylistNames';
 
 const MAX_NAMED_SCREEN_COUNT = 10;
@@ -21,17 +21,17 @@ export function usePlaylistMenu({onOpen, onDeleted}) {
     const {createPlaylist, deletePlaylist} = useActions();
     const {suggestCopyName} = usePlaylistNames();
     const getRecord = useRecordGetter();
-    const [keyNamespace, setKeyNamespace] = useState(() => createUuid());
+    const [deriveKey, renewKeys] = useReducer(createKeyDeriver, null, createKeyDeriver);
 
     const [duplicatePlaylist] = useWriteAction(async (playlist) => {
         const {content} = resolveDraft(
             {base: playlist, edits: {name: suggestCopyName(playlist.name)}},
             {playlist, storedScreenIds: [], getRecord},
         );
-        // The key stays the same until a copy succeeds, so a retry after a lost response creates no second one.
-        const copy = await createPlaylist(content, deriveUuid(playlist.id, keyNamespace));
 
-        setKeyNamespace(createUuid());
+        const copy = await createPlaylist(content, deriveKey(playlist.id));
+
+        renewKeys();
         showToast({message: t('playlists.actions.duplicated', {name: copy.name})});
         onOpen(copy.id);
     });

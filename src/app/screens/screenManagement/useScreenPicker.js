@@ -1,7 +1,7 @@
 import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
-import {useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, LoadFallback, MultiOptionPicker, OptionPicker, Text} from 'app/components';
+import {EmptyState, LoadFallback, MultiOptionPicker, Text} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {useCollectionStatus, useRecord, useRecordGetter, useRecordIds} from 'app/store';
 import {ScreenThumbnail} from './ScreenThumbnail';
@@ -32,17 +32,13 @@ function getRowProps({value}) {
     return {leading: <OptionThumbnail screenId={value} />, children: <OptionCaption screenId={value} />};
 }
 
-function ScreenPicker({Picker, noneLabel, ...pickerProps}) {
+function ScreenPicker(pickerProps) {
     const {t} = useTranslation();
     const loadState = useCollectionStatus('screens');
     const screenIds = useRecordIds('screens');
     const getRecord = useRecordGetter();
 
-    const options = useMemo(() => {
-        const screenOptions = screenIds.map((id) => ({value: id, label: getRecord('screens', id).name}));
-
-        return noneLabel ? [{value: null, label: noneLabel}, ...screenOptions] : screenOptions;
-    }, [screenIds, getRecord, noneLabel]);
+    const options = useMemo(() => screenIds.map((id) => ({value: id, label: getRecord('screens', id).name})), [screenIds, getRecord]);
 
     const emptyState = loadState.hasData ? (
         <EmptyState icon={faTv} title={t('screens.list.empty.title')} message={t('screens.list.empty.message')} />
@@ -51,7 +47,7 @@ function ScreenPicker({Picker, noneLabel, ...pickerProps}) {
     );
 
     return (
-        <Picker
+        <MultiOptionPicker
             options={options}
             getRowProps={getRowProps}
             searchPlaceholder={t('screens.list.search')}
@@ -61,21 +57,9 @@ function ScreenPicker({Picker, noneLabel, ...pickerProps}) {
     );
 }
 
-/**
- * Both functions resolve to undefined when the sheet is dismissed.
- * - `pickScreen(options)` takes OptionPicker's props and resolves to a screen's id. `noneLabel` adds a first option with the value null.
- * - `pickScreens(options)` takes MultiOptionPicker's props, such as `selectedValues`, `confirmLabel` and `footer`, and resolves to ids.
- */
+/** Returns `pickScreens(options)`, which takes MultiOptionPicker's props and resolves to ids, or to undefined when it is dismissed. */
 export function useScreenPicker() {
-    const {t} = useTranslation();
     const {showOverlay} = useOverlays();
 
-    return useMemo(
-        () => ({
-            pickScreen: (options) => showOverlay(ScreenPicker, {Picker: OptionPicker, title: t('screens.picker.single'), ...options}),
-            pickScreens: (options) =>
-                showOverlay(ScreenPicker, {Picker: MultiOptionPicker, title: t('screens.picker.multiple'), ...options}),
-        }),
-        [showOverlay, t],
-    );
+    return useCallback((options) => showOverlay(ScreenPicker, options), [showOverlay]);
 }

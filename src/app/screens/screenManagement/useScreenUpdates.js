@@ -1,5 +1,4 @@
-import {useTranslation} from 'react-i18next';
-import {useOverlays, useWriteAction} from 'app/hooks';
+import {useOverlays, useUndoAction, useWriteAction} from 'app/hooks';
 import {useActions, useRecordGetter} from 'app/store';
 import {createUndoUpdates} from 'core/screens/screenChanges';
 
@@ -8,10 +7,10 @@ import {createUndoUpdates} from 'core/screens/screenChanges';
  * server accepts them. With `message` it then offers Undo in a toast.
  */
 export function useScreenUpdates() {
-    const {t} = useTranslation();
     const {showToast} = useOverlays();
     const {updateScreen, updateScreens} = useActions();
     const getRecord = useRecordGetter();
+    const createUndoAction = useUndoAction();
 
     const [sendUpdates, isSaving] = useWriteAction(
         async (updates) => {
@@ -31,7 +30,7 @@ export function useScreenUpdates() {
             const isPaired = ({id}) => Boolean(getRecord('screens', id));
             const undoChanges = () => sendUpdates(createUndoUpdates(previousScreens.filter(isPaired), changes));
 
-            showToast({message, action: {label: t('common.undo'), onPress: undoChanges, isWrite: true}});
+            showToast({message, action: createUndoAction(undoChanges)});
         }
 
         return isSaved;

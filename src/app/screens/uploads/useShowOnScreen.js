@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Chip, ChipGroup} from 'app/components';
-import {useErrorToast, useOverlays} from 'app/hooks';
+import {useErrorToast, useOverlays, useUndoAction} from 'app/hooks';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {useActions, useRecordGetter, useRecordsGetter} from 'app/store';
 import {inferOverrideDuration, OVERRIDE_DURATIONS, planOverride, selectScreensShowing} from 'core/uploads/contentOverrides';
@@ -65,8 +65,9 @@ export function useShowOnScreen() {
     const {showToast} = useOverlays();
     const {haptics} = useAdapters();
     const {updateScreens} = useActions();
-    const {pickScreens} = useScreenPicker();
+    const pickScreens = useScreenPicker();
     const showErrorToast = useErrorToast();
+    const createUndoAction = useUndoAction();
     const getRecord = useRecordGetter();
     const getRecords = useRecordsGetter();
 
@@ -80,7 +81,7 @@ export function useShowOnScreen() {
         haptics.triggerFeedback('success');
         showToast({
             message: describeResult(t, {selectedScreens, duration, media: getRecord('media', mediaId)}),
-            action: {label: t('common.undo'), isWrite: true, onPress: () => sendUpdates(undoUpdates).catch(showErrorToast)},
+            action: createUndoAction(() => sendUpdates(undoUpdates)),
             secondaryAction: selectedScreens.length > 0 && {
                 label: t('uploads.show.change'),
                 isWrite: true,

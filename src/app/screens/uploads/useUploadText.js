@@ -9,7 +9,7 @@ const roundUp = (value, step) => Math.max(1, Math.ceil(value / step)) * step;
 
 export function useUploadText() {
     const {t} = useTranslation();
-    const {formatBytes, formatRoundedDuration} = useFormatters();
+    const {formatBytes, formatPartialBytes, formatRoundedDuration} = useFormatters();
 
     function describeFailure({sizeBytes, replacedSizeBytes, error}) {
         const {freeBytes, failureCode} = error.details ?? {};
@@ -39,10 +39,8 @@ export function useUploadText() {
 
     /** "52 of 84 MB · about 20 s left" */
     function describeProgress({sizeBytes}, {ratio, remainingSec}) {
-        const total = formatBytes(sizeBytes);
-        const sentText = formatBytes(Math.round(sizeBytes * ratio));
-        const [sentValue, sentUnit] = sentText.split(/\s/);
-        const amount = t('uploads.status.amount', {sent: ratio === 0 || total.split(/\s/)[1] === sentUnit ? sentValue : sentText, total});
+        const sent = ratio === 0 ? '0' : formatPartialBytes(Math.round(sizeBytes * ratio), sizeBytes);
+        const amount = t('uploads.status.amount', {sent, total: formatBytes(sizeBytes)});
 
         if (remainingSec === null || ratio === 1) {
             return amount;

@@ -1,8 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {pressControls} from 'app/__tests__/interactions';
+import {expectToast, pressControls} from 'app/__tests__/interactions';
 import {buildMedia, buildPlaylist} from '../../../../../dev/inMemoryServer';
 import {runAndFlush} from '../../../../../dev/testing/renderApp';
-import {expectToast, lunchMenu, playlist, poster, renderMediaPath, video} from './mediaFixtures';
+import {lunchMenu, playlist, poster, renderMediaPath, video} from './mediaFixtures';
 
 test('shows the facts of a video, and loads it only when it is played', async () => {
     await renderMediaPath(`media/${video.id}`);

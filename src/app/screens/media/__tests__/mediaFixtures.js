@@ -1,5 +1,4 @@
-import {screen} from '@testing-library/react-native';
-import {Dimensions, Linking} from 'react-native';
+import {setWindowWidth} from 'app/__tests__/interactions';
 import {buildFolder, buildMedia, buildPlaylist, buildScreen} from '../../../../../dev/inMemoryServer';
 import {renderApp} from '../../../../../dev/testing/renderApp';
 
@@ -12,10 +11,10 @@ export const lunchMenu = buildMedia({name: 'Prânz', folderId: menusFolder.id, s
 export const playlist = buildPlaylist({name: 'Breakfast', items: [{mediaId: poster.id}]});
 
 export function renderMediaPath(path, {data, width = 390, ...options} = {}) {
-    Dimensions.set({window: {width, height: 800, scale: 1, fontScale: 1}});
-    Linking.getInitialURL.mockResolvedValue(`vitrina://${path}`);
+    setWindowWidth(width);
 
     return renderApp({
+        path,
         ...options,
         data: {
             folders: [cafeFolder, menusFolder, emptyFolder],
@@ -25,8 +24,4 @@ export function renderMediaPath(path, {data, width = 390, ...options} = {}) {
             ...data,
         },
     });
-}
-
-export function expectToast(text) {
-    expect(screen.getByTestId('toast')).toHaveTextContent(text, {exact: false});
 }

@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {BackHandler, Platform} from 'react-native';
-import {enterText, pressControls} from 'app/__tests__/interactions';
+import {enterText, expectToast, pressControls} from 'app/__tests__/interactions';
 import {buildFolder, buildUser} from '../../../../../dev/inMemoryServer';
 import {runAndFlush} from '../../../../../dev/testing/renderApp';
-import {cafeFolder, emptyFolder, expectToast, lunchMenu, menusFolder, playlist, poster, renderMediaPath, video} from './mediaFixtures';
+import {cafeFolder, emptyFolder, lunchMenu, menusFolder, playlist, poster, renderMediaPath, video} from './mediaFixtures';
 
 const listFolderIds = (server) => [poster, video].map(({id}) => server.getRecord('media', id).folderId);
 

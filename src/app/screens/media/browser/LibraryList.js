@@ -1,7 +1,7 @@
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {List} from 'app/components';
-import {usePreference, useUploads} from 'app/store';
+import {usePreference} from 'app/store';
 import {useIsWideLayout} from 'app/theme';
 import {FolderCell} from './FolderCell';
 import {LibraryEmptyState} from './LibraryEmptyState';
@@ -14,18 +14,6 @@ function useGridColumnCount(width) {
     const columnCount = Math.max(useIsWideLayout() ? 3 : 2, Math.floor(width / COLUMN_WIDTH));
 
     return Math.max(1, Math.round(columnCount / Math.max(1, fontScale)));
-}
-
-/** Returns a number that rises when files are queued, and stays when they leave the queue. */
-function useLatestUploadPosition() {
-    const position = useUploads().at(-1)?.position ?? 0;
-    const [latestPosition, setLatestPosition] = useState(position);
-
-    if (position > latestPosition) {
-        setLatestPosition(position);
-    }
-
-    return latestPosition;
 }
 
 /**
@@ -41,8 +29,6 @@ export function LibraryList({library, width, onChangeQuery, onOpenFolder, getMed
     const {query, scope, folderIds, mediaIds, itemCounts, loadState} = library;
     const isGrid = usePreference('mediaViewMode')[0] === 'grid';
     const gridColumnCount = useGridColumnCount(width);
-    // The header holds the upload queue, so a new upload scrolls it into view.
-    const scrollResetKey = JSON.stringify([query, useLatestUploadPosition()]);
     const columnCount = isGrid ? gridColumnCount : 1;
     // Spacers complete the last row of folders, so that media starts on a row of its own.
     const firstMediaIndex = Math.ceil(folderIds.length / columnCount) * columnCount;
@@ -79,7 +65,7 @@ export function LibraryList({library, width, onChangeQuery, onOpenFolder, getMed
             renderItem={renderCell}
             loadState={loadState}
             emptyState={<LibraryEmptyState library={library} onChangeQuery={onChangeQuery} />}
-            scrollResetKey={scrollResetKey}
+            scrollResetKey={query}
         />
     );
 }

@@ -7,7 +7,7 @@ import {faRotateRight} from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {Button, Row} from 'app/components';
-import {useErrorToast, useOverlays} from 'app/hooks';
+import {useErrorToast, useOverlays, useUndoAction} from 'app/hooks';
 import {useActions} from 'app/store';
 import {useMoveMedia} from '../useMoveMedia';
 
@@ -26,6 +26,7 @@ export function EditButtons({media, onReplace}) {
     const {prompt, showActionSheet, showToast} = useOverlays();
     const {rotateMedia, updateMedia} = useActions();
     const showErrorToast = useErrorToast();
+    const createUndoAction = useUndoAction();
     const [moveItems, isMoving] = useMoveMedia();
 
     function promptRename() {
@@ -44,10 +45,10 @@ export function EditButtons({media, onReplace}) {
         });
 
         if (degrees) {
-            const undoRotation = () => rotateMedia(media.id, FULL_TURN_DEGREES - degrees).catch(showErrorToast);
+            const undoRotation = () => rotateMedia(media.id, FULL_TURN_DEGREES - degrees);
 
             await rotateMedia(media.id, degrees);
-            showToast({message: t('media.rotate.done'), action: {label: t('common.undo'), isWrite: true, onPress: undoRotation}});
+            showToast({message: t('media.rotate.done'), action: createUndoAction(undoRotation)});
         }
     }
 

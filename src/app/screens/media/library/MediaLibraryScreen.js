@@ -7,7 +7,7 @@ import {useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {Button, IconButton, IsPageFocusedContext, Page, SearchField} from 'app/components';
-import {useAndroidBack} from 'app/hooks';
+import {useAndroidBack, useSelectionMode} from 'app/hooks';
 import {usePreference, useRecord} from 'app/store';
 import {useIsCompactLayout} from 'app/theme';
 import {UploadQueueCard} from '../../uploads/UploadQueueCard';
@@ -21,7 +21,6 @@ import {useCreateFolder} from '../useCreateFolder';
 import {SelectionActions} from './SelectionActions';
 import {StorageSummary} from './StorageSummary';
 import {useFolderOptions} from './useFolderOptions';
-import {useSelectionMode} from './useSelectionMode';
 
 const VIEW_MODE_ICONS = {grid: faTableCellsLarge, list: faListUl};
 
@@ -53,7 +52,9 @@ export function MediaLibraryScreen({query, onChangeQuery, width, selectedId, onO
     // Null while the search field is closed.
     const [searchText, setSearchText] = useState(null);
     const library = useLibrary({...query, searchText: searchText ?? ''});
-    const {isSelecting, selectedIds, startSelecting, stopSelecting, selectAllAction, getCellProps} = useSelectionMode(library.mediaIds);
+    const selection = useSelectionMode(library.mediaIds);
+    const {isSelecting, selectedIds, startSelecting, stopSelecting} = selection;
+    const selectAllAction = library.mediaIds.length > 0 && selection.getSelectAllAction(library.mediaIds, 'media-select-all');
     const folder = useRecord('folders', folderId);
     const promptNewFolder = useCreateFolder();
     const openParentFolder = useParentFolderAction(folderId, openFolder);
@@ -72,6 +73,12 @@ export function MediaLibraryScreen({query, onChangeQuery, width, selectedId, onO
         setSearchText(null);
         stopSelecting();
         onChangeQuery({folderId: id});
+    }
+
+    function getMediaProps(id) {
+        return isSelecting
+            ? {highlighted: false, checked: selection.checkedIds.has(id), onPress: selection.toggleId}
+            : {highlighted: id === selectedId, onPress: onOpenMedia, onLongPress: selection.startSelectingWith};
     }
 
     function getModeProps() {
@@ -144,7 +151,7 @@ export function MediaLibraryScreen({query, onChangeQuery, width, selectedId, onO
                 onChangeQuery={onChangeQuery}
                 onOpenFolder={openFolder}
                 onShowFolderOptions={showFolderOptions}
-                getMediaProps={(id) => ({highlighted: !isSelecting && id === selectedId, onPress: onOpenMedia, ...getCellProps(id)})}
+                getMediaProps={getMediaProps}
                 testID="media-list"
             />
         </Page>

@@ -2,7 +2,7 @@ import {faFolderOpen} from '@fortawesome/free-solid-svg-icons/faFolderOpen';
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
 import {useTranslation} from 'react-i18next';
-import {useErrorToast, useOverlays} from 'app/hooks';
+import {useErrorToast, useOverlays, useUndoAction} from 'app/hooks';
 import {useActions, useRecordGetter} from 'app/store';
 import {useFolderPicker} from '../useFolderPicker';
 
@@ -12,6 +12,7 @@ export function useFolderOptions({itemCounts, onDeleted}) {
     const {confirm, prompt, showActionSheet, showToast} = useOverlays();
     const {updateFolder, deleteFolder} = useActions();
     const showErrorToast = useErrorToast();
+    const createUndoAction = useUndoAction();
     const pickFolder = useFolderPicker();
     const getRecord = useRecordGetter();
 
@@ -26,11 +27,7 @@ export function useFolderOptions({itemCounts, onDeleted}) {
             await updateFolder(id, {parentId});
             showToast({
                 message: t('media.move.doneNamed', {name, folder: getRecord('folders', parentId)?.name ?? t('media.rootFolder')}),
-                action: {
-                    label: t('common.undo'),
-                    isWrite: true,
-                    onPress: () => updateFolder(id, {parentId: sourceFolderId}).catch(showErrorToast),
-                },
+                action: createUndoAction(() => updateFolder(id, {parentId: sourceFolderId})),
             });
         }
     }

@@ -16,9 +16,7 @@ const lobby = buildScreen({name: 'Lobby', playlistId: welcome.id});
 const phoneWindow = Dimensions.get('window');
 
 function openPath(path, data) {
-    Linking.getInitialURL.mockResolvedValueOnce(`vitrina://${path}`);
-
-    return renderApp({data: {media, playlists: [lunch, welcome], screens: [counter, lobby], ...data}});
+    return renderApp({path, data: {media, playlists: [lunch, welcome], screens: [counter, lobby], ...data}});
 }
 
 const openEditor = (data) => openPath(`playlists/${lunch.id}`, data);

@@ -1,4 +1,4 @@
-import {Dimensions, Linking} from 'react-native';
+import {setWindowWidth} from 'app/__tests__/interactions';
 import {buildMedia, buildPlaylist, buildScreen} from '../../../../../dev/inMemoryServer';
 import {renderApp, runAndFlush} from '../../../../../dev/testing/renderApp';
 
@@ -12,7 +12,7 @@ export const LOBBY = buildScreen({name: 'Lobby', playlistId: BREAKFAST.id});
 
 beforeEach(() => {
     jest.useFakeTimers({doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'], now: new Date(2027, 0, 4, 12)});
-    Dimensions.set({window: {width: 390, height: 844, scale: 1, fontScale: 1}});
+    setWindowWidth(390);
 });
 
 afterEach(() => jest.useRealTimers());
@@ -23,9 +23,8 @@ export function advanceTime(durationMs) {
 
 /** Launches the app at `path`, on an account with LOBBY, changed by `lobbyFields`, and `otherScreens`. */
 export async function renderAtPath(path, {lobbyFields, otherScreens = [], data, ...options} = {}) {
-    Linking.getInitialURL.mockResolvedValueOnce(`vitrina://${path}`);
-
     const app = await renderApp({
+        path,
         data: {
             screens: [{...LOBBY, ...lobbyFields}, ...otherScreens],
             playlists: [BREAKFAST, LUNCH, DINNER],

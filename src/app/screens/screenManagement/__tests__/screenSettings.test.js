@@ -1,17 +1,10 @@
 import {screen} from '@testing-library/react-native';
 import {IDENTIFY_DURATION_MS} from '@vitrina/contract';
-import {Dimensions} from 'react-native';
-import {enterText, pressControl} from 'app/__tests__/interactions';
+import {enterText, pressControl, pressControls, setWindowWidth} from 'app/__tests__/interactions';
 import {runAndFlush} from '../../../../../dev/testing/renderApp';
 import {advanceTime, BREAKFAST, DINNER, LOBBY, LUNCH, renderAtPath} from './screenFixtures';
 
 const renderSettings = (lobbyFields) => renderAtPath(`screens/${LOBBY.id}/settings`, {lobbyFields});
-
-async function pressControls(...testIDs) {
-    for (const testID of testIDs) {
-        await pressControl(testID);
-    }
-}
 
 test('the effect line follows the rotation, the resize mode and the previewed item', async () => {
     await renderSettings();
@@ -133,7 +126,7 @@ test('dismissing "Which side is up?" removes the marks, but not before the comma
 });
 
 test.each([390, 1024])('unpairing at width %i names the screen and returns to the list with no other question', async (width) => {
-    Dimensions.set({window: {width, height: 800, scale: 1, fontScale: 1}});
+    setWindowWidth(width);
 
     const {server} = await renderAtPath('screens');
 

@@ -5,12 +5,12 @@ import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
 import {useCallback, useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Chip, ChipGroup, EmptyState, IconButton, List, NoSearchResults, Page, SearchField} from 'app/components';
+import {useSelectionMode} from 'app/hooks';
 import {useFormatters} from 'app/i18n';
-import {useDerivedValue, useLastUpdatedAt} from 'app/store';
+import {useDerivedValue, useLastUpdatedAt, useRecordIds} from 'app/store';
 import {filterScreens, SCREEN_FILTERS} from 'core/screens/screenList';
 import {BulkActions} from './BulkActions';
 import {ScreenRow} from './ScreenRow';
-import {useScreenSelection} from './useScreenSelection';
 import {useStableRowOrder} from './useStableRowOrder';
 
 function ListEmptyState({totalCount, hasQuery, filter, onShowAll, onPair}) {
@@ -39,26 +39,12 @@ function ListEmptyState({totalCount, hasQuery, filter, onShowAll, onPair}) {
     );
 }
 
-function SelectAllButton({screenIds, selection}) {
-    const {t} = useTranslation();
-    const areAllChecked = screenIds.length > 0 && screenIds.every((id) => selection.checkedIdSet.has(id));
-
-    return (
-        <Button
-            variant="link"
-            label={areAllChecked ? t('common.deselectAll') : t('common.selectAll')}
-            onPress={() => selection.setChecked(screenIds, !areAllChecked)}
-            testID="screens-select-all"
-        />
-    );
-}
-
 /** @param {{filter: 'all' | 'online' | 'offline', selectedId?: string}} props `selectedId` is the screen that is open beside the list. */
 export function ScreenListScreen({loadState, filter, selectedId, onFilterChange, onOpenScreen, onPair, onBack}) {
     const {t} = useTranslation();
     const {formatNumber} = useFormatters();
     const lastUpdatedAt = useLastUpdatedAt();
-    const selection = useScreenSelection();
+    const selection = useSelectionMode(useRecordIds('screens'));
     const [query, setQuery] = useState('');
     const deferredQuery = useDeferredValue(query);
     const {screenIds, counts, totalCount} = useDerivedValue(
@@ -67,36 +53,36 @@ export function ScreenListScreen({loadState, filter, selectedId, onFilterChange,
     );
     const searchKey = `${filter}:${deferredQuery}`;
     const {rowIds, recordInteraction} = useStableRowOrder(screenIds, `${totalCount}:${searchKey}`);
-    const {checkedIdSet, toggleChecked, startSelectionWith} = selection;
+    const {isSelecting, checkedIds, toggleId, startSelectingWith} = selection;
 
     const renderRow = useCallback(
         ({item: screenId}) => (
             <ScreenRow
                 screenId={screenId}
                 lastUpdatedAt={lastUpdatedAt}
-                isChecked={checkedIdSet?.has(screenId)}
+                isChecked={isSelecting ? checkedIds.has(screenId) : undefined}
                 isHighlighted={screenId === selectedId}
-                onPress={checkedIdSet ? toggleChecked : onOpenScreen}
-                onLongPress={startSelectionWith}
+                onPress={isSelecting ? toggleId : onOpenScreen}
+                onLongPress={startSelectingWith}
                 onPressIn={recordInteraction}
             />
         ),
-        [lastUpdatedAt, checkedIdSet, selectedId, toggleChecked, onOpenScreen, startSelectionWith, recordInteraction],
+        [lastUpdatedAt, isSelecting, checkedIds, selectedId, toggleId, onOpenScreen, startSelectingWith, recordInteraction],
     );
 
-    const modeProps = checkedIdSet
+    const modeProps = isSelecting
         ? {
-              title: t('common.selectedCount', {count: selection.checkedIds.length}),
-              onCancel: selection.endSelection,
-              actions: <SelectAllButton screenIds={rowIds} selection={selection} />,
-              footer: <BulkActions screenIds={selection.checkedIds} onDone={selection.endSelection} />,
+              title: t('common.selectedCount', {count: selection.selectedIds.length}),
+              onCancel: selection.stopSelecting,
+              actions: <Button variant="link" {...selection.getSelectAllAction(rowIds, 'screens-select-all')} />,
+              footer: <BulkActions screenIds={selection.selectedIds} onDone={selection.stopSelecting} />,
           }
         : {
               title: t('screens.list.title'),
               actions: (
                   <>
                       {totalCount > 1 && (
-                          <Button variant="link" label={t('common.select')} onPress={selection.startSelection} testID="screens-select" />
+                          <Button variant="link" label={t('common.select')} onPress={selection.startSelecting} testID="screens-select" />
                       )}
                       <IconButton isWrite icon={faPlus} label={t('screens.pair.title')} onPress={onPair} testID="screens-pair" />
                   </>

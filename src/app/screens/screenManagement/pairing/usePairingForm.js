@@ -1,11 +1,11 @@
 import {pairingRequestSchema} from '@vitrina/contract';
 import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {v4 as createUuid} from 'uuid';
 import {z} from 'zod';
 import {useForm} from 'app/hooks';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {useActions, useDerivedValue, useRecordGetter} from 'app/store';
+import {createKeyDeriver} from 'core/actions/createKeyDeriver';
 import {suggestScreenName} from 'core/screens/pairing';
 
 // A null name has not been edited, and follows the suggestion.
@@ -18,7 +18,7 @@ export function usePairingForm({screenId, onPaired}) {
     const {deviceInfo, haptics} = useAdapters();
     const {pairScreen} = useActions();
     const getRecord = useRecordGetter();
-    const [formId] = useState(() => createUuid());
+    const [deriveKey] = useState(createKeyDeriver);
     const suggestedName = useDerivedValue(
         'screens',
         useCallback((screens) => suggestScreenName(screens, (number) => t('screens.pair.suggestedName', {number})), [t]),
@@ -35,8 +35,7 @@ export function usePairingForm({screenId, onPaired}) {
     }, [deviceInfo, getRecord, screenId, suggestedName]);
 
     async function submitRequest(request) {
-        // A retry with the same code repeats the key, so a pairing whose response was lost still succeeds.
-        const screen = await pairScreen(request, `${formId}-${request.code}`);
+        const screen = await pairScreen(request, deriveKey(request.code));
 
         haptics.triggerFeedback('success');
         onPaired(screen);

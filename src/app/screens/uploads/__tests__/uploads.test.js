@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
+import {expectToast} from 'app/__tests__/interactions';
 import {buildMedia, buildPlaylist, buildScreen, buildUser} from '../../../../../dev/inMemoryServer';
 import {renderApp, runAndFlush} from '../../../../../dev/testing/renderApp';
-import {pressControl, signIn} from '../../../__tests__/interactions';
+import {pressControl, signIn} from 'app/__tests__/interactions';
 
 const PICKER_NAMES = {photo: 'takePhoto', video: 'recordVideo', library: 'pickFromLibrary'};
 const PHOTO = {uri: 'file:///photo.jpg', name: null, type: 'image', sizeBytes: 4_000_000};
@@ -18,7 +19,6 @@ async function openPicker({device}, source, result, triggerTestId = 'dashboard-u
 const pickFiles = (app, source, files, triggerTestId) => openPicker(app, source, {status: 'picked', files}, triggerTestId);
 const listOverrides = ({server}) => server.listRecords('screens').map(({contentOverride}) => contentOverride);
 const expectStatus = (text) => expect(screen.getByTestId('upload-status')).toHaveTextContent(text);
-const expectToast = (text) => expect(screen.getByTestId('toast')).toHaveTextContent(text, {exact: false});
 
 function finishProcessing({server}, changes = {status: 'ready', updatePending: false}) {
     return runAndFlush(() => server.listRecords('media').forEach(({id}) => server.updateRecord('media', id, changes)));
