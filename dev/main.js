@@ -1,13 +1,13 @@
 // `npm run dev [-- --debug]`: the database, the server, the seed data, the simulated players and the preview.
 
-import {execSync} from 'node:child_process';
 import {existsSync} from 'node:fs';
 import path from 'node:path';
 import {parseArgs} from 'node:util';
 import {loadEnvironmentFile} from '../server/config.js';
 import {startServer} from '../server/startServer.js';
-import {PROJECT_DIRECTORY} from './paths.js';
-import {HAS_FFMPEG, seedDatabase} from './seed/seedDatabase.js';
+import {HAS_FFMPEG} from '../server/testing/testMedia.js';
+import {buildPlayer} from './buildPlayer.js';
+import {seedDatabase} from './seed/seedDatabase.js';
 import {startSimulatedPlayers} from './simulatedPlayers/simulatedPlayers.js';
 import {assertPortIsFree, parseDevConfig} from './startup/devConfig.js';
 import {ensureDatabase} from './startup/ensureDatabase.js';
@@ -95,7 +95,7 @@ async function startServices() {
     }
 
     console.log('Starting the server');
-    execSync('npm run build:player', {cwd: PROJECT_DIRECTORY, stdio: 'pipe'});
+    buildPlayer();
 
     const server = registerService(await startServer({config}));
 

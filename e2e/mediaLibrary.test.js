@@ -6,6 +6,7 @@ import {createItems, openPairedPlayer} from './player/pairedPlayer.js';
 import {assertPatternLayout, createPatternImage, rotateUpright} from './player/pixels.js';
 import {clickControls} from './support/clickControls.js';
 import {setUpHarness} from './support/setUpHarness.js';
+import {waitForText} from './support/waiting.js';
 
 const harness = await setUpHarness();
 
@@ -13,10 +14,6 @@ async function submitPrompt(app, text) {
     await app.getByTestId('dialog-input').fill(text);
     await clickControls(app, 'dialog-confirm');
     await app.getByTestId('dialog').waitFor({state: 'detached'});
-}
-
-function waitForText(app, testId, hasText) {
-    return app.getByTestId(testId).filter({hasText}).waitFor();
 }
 
 test('files are moved into a new folder, found by search, renamed and deleted with their folder', async () => {

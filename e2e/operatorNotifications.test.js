@@ -4,6 +4,7 @@ import {buildPreview} from '../dev/preview/buildPreview.js';
 import {insertScreen} from '../server/testing/testRecords.js';
 import {waitUntil} from '../server/testing/waitUntil.js';
 import {setUpHarness} from './support/setUpHarness.js';
+import {waitForText} from './support/waiting.js';
 
 const harness = await setUpHarness();
 const {server} = harness;
@@ -29,7 +30,7 @@ async function openRegisteredApp(options) {
         screenId,
         raiseUpdateAlert,
         async waitForOpenedAlert() {
-            await app.getByTestId('screen-detail').filter({hasText: 'Terrace'}).waitFor();
+            await waitForText(app, 'screen-detail', 'Terrace');
             await waitUntil(async () => (await user.listAll('/alerts'))[0].read);
         },
     };
@@ -57,10 +58,7 @@ test('a notification tapped at cold start opens its screen through the lock', as
 
 test('a new alert gets a toast, a badge and a row that opens its screen', async () => {
     const {app, raiseUpdateAlert, waitForOpenedAlert} = await openRegisteredApp();
-    const [alert] = await Promise.all([
-        raiseUpdateAlert(),
-        app.getByTestId('toast').filter({hasText: 'Player update for Terrace'}).waitFor(),
-    ]);
+    const [alert] = await Promise.all([raiseUpdateAlert(), waitForText(app, 'toast', 'Player update for Terrace')]);
 
     await app.page.getByRole('button', {name: 'Alerts, 1'}).click();
     await app.getByText('1 unread').waitFor();
@@ -105,7 +103,7 @@ test('the dev tools page delivers notifications and refuses the permission', asy
         ['Storage low', /\d new alerts|Storage/],
     ]) {
         await sendNotification(typeLabel, 'Arrives');
-        await appFrame.getByTestId('toast').filter({hasText}).waitFor();
+        await waitForText(appFrame, 'toast', hasText);
     }
 
     for (const deliveryLabel of ['Is tapped', 'Launches app']) {

@@ -4,6 +4,7 @@ import {LIMITS} from '@vitrina/contract';
 import {uploadTestImage} from '../server/testing/testMedia.js';
 import {waitUntil} from '../server/testing/waitUntil.js';
 import {setUpHarness} from './support/setUpHarness.js';
+import {waitForText} from './support/waiting.js';
 
 const harness = await setUpHarness();
 
@@ -230,6 +231,6 @@ test('the preview plays the unsaved draft', async () => {
 
     await app.page.getByLabel('Duration of Soup').fill('1');
     await app.getByTestId('playlist-preview').click();
-    await app.getByTestId('preview-item-name').filter({hasText: 'Cake'}).waitFor();
+    await waitForText(app, 'preview-item-name', 'Cake');
     await app.checkScreen();
 });

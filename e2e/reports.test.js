@@ -9,6 +9,7 @@ import {insertMediaRow, insertScreen} from '../server/testing/testRecords.js';
 import {waitUntil} from '../server/testing/waitUntil.js';
 import {createItems, openPairedPlayer} from './player/pairedPlayer.js';
 import {setUpHarness} from './support/setUpHarness.js';
+import {waitForText} from './support/waiting.js';
 
 const harness = await setUpHarness();
 const {server} = harness;
@@ -58,7 +59,7 @@ async function exportCsv(app) {
     return {fileName: download.suggestedFilename(), text: await readFile(await download.path(), 'utf8')};
 }
 
-const waitForDayDetails = (app, hasText) => app.getByTestId('chart-details').filter({hasText}).waitFor();
+const waitForDayDetails = (app, hasText) => waitForText(app, 'chart-details', hasText);
 const sumValues = (values) => values.reduce((total, value) => total + value, 0);
 
 test('acceptance check 11: Reports', async () => {
@@ -94,7 +95,7 @@ test('the report shows what the real player played', async () => {
     const [firstPlays, secondPlays, screenPlays] = await readRowPlays(app);
 
     await Promise.all([...mediaItems, player.screen].map(({id}) => app.getByTestId(`report-row-${id}`).waitFor()));
-    await app.getByTestId('report-filter-screens').filter({hasText: 'Lobby'}).waitFor();
+    await waitForText(app, 'report-filter-screens', 'Lobby');
     assert.ok(secondPlays > 0);
     assert.equal(firstPlays + secondPlays, screenPlays);
     assert.equal(sumValues(await readBarPlays(app)), screenPlays);

@@ -2,18 +2,20 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import {test} from 'node:test';
 import sharp from 'sharp';
-import {createTestImage, runWithTemporaryPath, uploadTestImage, VIDEO_TEST_OPTIONS} from '../server/testing/testMedia.js';
+import {runWithTemporaryPath} from '../server/testing/temporaryPath.js';
+import {createTestImage, uploadTestImage, VIDEO_TEST_OPTIONS} from '../server/testing/testMedia.js';
 import {pairTestPlayer} from '../server/testing/testPlayer.js';
 import {waitUntil} from '../server/testing/waitUntil.js';
 import {createItems, openPairedPlayer} from './player/pairedPlayer.js';
 import {setUpHarness} from './support/setUpHarness.js';
+import {waitForText} from './support/waiting.js';
 
 const harness = await setUpHarness();
 
 const listMedia = async (operator) => (await operator.get('/media')).items;
 const readUsedBytes = async (operator) => (await operator.get('/me')).storageUsedBytes;
 const createFile = (name, buffer) => ({name, mimeType: 'image/png', buffer});
-const waitForStatus = (app, text) => app.getByTestId('upload-status').filter({hasText: text}).waitFor();
+const waitForStatus = (app, text) => waitForText(app, 'upload-status', text);
 
 async function chooseFromLibrary(app, files, triggerTestId = 'media-upload') {
     await app.getByTestId(triggerTestId).click();

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {readColorName} from '../server/testing/pixels.js';
 import {waitUntilProcessed} from '../server/testing/testMedia.js';
-import {createTestPage, readColorName, startTestSite} from '../server/testing/testSite.js';
+import {createTestPage, startTestSite} from '../server/testing/testSite.js';
 import {waitUntil} from '../server/testing/waitUntil.js';
 import {setUpHarness} from './support/setUpHarness.js';
 

@@ -39,9 +39,11 @@ export function createTransport({handleRequest, isReachable}) {
 
     /** Resolves to the response. Rejects on a network failure, or when `signal` aborts. */
     function sendRequest(request, signal) {
+        const headers = Object.fromEntries(Object.entries(request.headers ?? {}).map(([name, value]) => [name.toLowerCase(), value]));
+
         return new Promise((resolve, reject) => {
             signal?.addEventListener('abort', () => reject(new Error('Request was aborted')));
-            deliverRequest(request).then(resolve, reject);
+            deliverRequest({...request, headers}).then(resolve, reject);
         });
     }
 
@@ -60,7 +62,7 @@ export function createTransport({handleRequest, isReachable}) {
             method: config.method.toUpperCase(),
             path: config.url,
             query: Object.fromEntries(queryEntries.map(([name, value]) => [name, String(value)])),
-            headers: Object.fromEntries(Object.entries(config.headers.toJSON()).map(([name, value]) => [name.toLowerCase(), value])),
+            headers: config.headers.toJSON(),
             body: config.data && JSON.parse(config.data),
         };
         const {status, headers, body} = await sendRequest(request, config.signal);

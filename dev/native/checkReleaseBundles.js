@@ -1,11 +1,12 @@
 // Builds, inspects and compiles the iOS and Android release bundles. Needs no SDK. Usage: node dev/native/checkReleaseBundles.js
 import {execFileSync} from 'node:child_process';
-import {mkdtemp, readFile, rm, stat} from 'node:fs/promises';
-import os from 'node:os';
+import {readFile, stat} from 'node:fs/promises';
 import path from 'node:path';
 import {BYTES_PER_MEGABYTE} from '@vitrina/contract';
+import {runWithTemporaryPath} from '../../server/testing/temporaryPath.js';
+import {PROJECT_DIRECTORY} from '../paths.js';
 import {findForbiddenModules} from './bundleRules.js';
-import {PROJECT_DIRECTORY, resolveProjectPath} from './projectPaths.js';
+import {resolveProjectPath} from './projectPaths.js';
 import {buildReleaseBundle} from './reactNativeCli.js';
 
 // Only inlined in the bundles, which are never run.
@@ -28,9 +29,7 @@ async function compileBundle(bundlePath) {
     return (await stat(bytecodePath)).size;
 }
 
-async function checkBundle(platform, outputDirectory) {
-    const bundlePath = path.join(outputDirectory, `${platform}.js`);
-
+async function checkBundle(platform, bundlePath) {
     await buildReleaseBundle({platform, apiUrl: API_URL, bundlePath});
 
     const modulePaths = await listModulePaths(bundlePath);
@@ -49,14 +48,11 @@ async function checkBundle(platform, outputDirectory) {
     console.log(`${platform}: ${modulePaths.length} modules, ${megabytes.toFixed(1)} MB of Hermes bytecode`);
 }
 
-const temporaryDirectory = await mkdtemp(path.join(os.tmpdir(), 'vitrina-bundles-'));
-
 try {
-    await checkBundle('ios', temporaryDirectory);
-    await checkBundle('android', temporaryDirectory);
+    for (const platform of ['ios', 'android']) {
+        await runWithTemporaryPath(`${platform}.js`, (bundlePath) => checkBundle(platform, bundlePath));
+    }
 } catch (error) {
     console.error(error.message);
     process.exitCode = 1;
-} finally {
-    await rm(temporaryDirectory, {recursive: true});
 }

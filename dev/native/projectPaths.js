@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
+import {PROJECT_DIRECTORY} from '../paths.js';
 
-export const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 export const ANDROID_MAIN_DIRECTORY = 'android/app/src/main';
 export const IOS_ASSET_CATALOG = 'ios/Vitrina/Images.xcassets';
 

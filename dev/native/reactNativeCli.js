@@ -1,6 +1,7 @@
 import {execFile} from 'node:child_process';
 import {promisify} from 'node:util';
-import {PROJECT_DIRECTORY, resolveProjectPath} from './projectPaths.js';
+import {PROJECT_DIRECTORY} from '../paths.js';
+import {resolveProjectPath} from './projectPaths.js';
 
 /** Resolves to the command's standard output. `environment` is added to the current one. */
 export async function runReactNativeCli(commandArguments, environment = {}) {

@@ -1,7 +1,7 @@
 import {BYTES_PER_MEGABYTE} from '@vitrina/contract';
-import which from 'which';
-import {addAccountUser, createAccount} from '../../server/accounts/accounts.js';
-import {createSignedInClient} from '../../server/testing/apiClient.js';
+import {addAccountUser} from '../../server/accounts/accounts.js';
+import {createAccountFactory} from '../../server/testing/testAccounts.js';
+import {HAS_FFMPEG} from '../../server/testing/testMedia.js';
 import {saveSimulatedPlayers} from '../simulatedPlayers/simulatedPlayers.js';
 import {TEST_LOGINS} from '../testLogins.js';
 import {CAFE_POSTERS} from './artwork/cafePosters.js';
@@ -11,12 +11,12 @@ import {seedLibrary} from './seedLibrary.js';
 import {seedPlays} from './seedPlays.js';
 import {seedPlaylists, seedScreens} from './seedScreens.js';
 
-export const HAS_FFMPEG = which.sync('ffmpeg', {nothrow: true}) !== null;
-
-async function createOperator({database, url}, {email, password, displayName}, quotaMegabytes) {
-    const {accountId} = await createAccount(database, {email, password, displayName, quotaBytes: quotaMegabytes * BYTES_PER_MEGABYTE});
-
-    return Object.assign(await createSignedInClient(url, {email, password}), {accountId});
+function createOperator({database, url}, {email, password, displayName}, quotaMegabytes) {
+    return createAccountFactory(database, url).createOperator({
+        credentials: {email, password},
+        displayName,
+        quotaBytes: quotaMegabytes * BYTES_PER_MEGABYTE,
+    });
 }
 
 async function seedHotel(server, onProgress) {

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import pMap from 'p-map';
 import {adjustStorageUsed, readStorage} from '../../server/accounts/storage.js';
+import {createUploadForm} from '../../server/testing/testMedia.js';
 import {waitUntil} from '../../server/testing/waitUntil.js';
 import {renderPoster, renderVideo} from './artwork/renderArtwork.js';
 
@@ -10,7 +11,7 @@ const PROCESSING_TIMEOUT_MS = 300_000;
 const isVideo = (artwork) => 'durationSec' in artwork;
 
 /** Resolves to the artwork of the whole tree, each with its `folderId`. */
-async function createFolders(client, {artwork, folders = []}, folderId = null) {
+async function createFolders(client, {artwork, folders = []}, folderId) {
     const nestedArtwork = await pMap(folders, async (folder) => {
         const {id} = await client.post('/folders', {name: folder.name, parentId: folderId});
 
@@ -21,16 +22,9 @@ async function createFolders(client, {artwork, folders = []}, folderId = null) {
 }
 
 async function uploadArtwork(client, artwork) {
-    const body = new FormData();
+    const bytes = await (isVideo(artwork) ? renderVideo(artwork) : renderPoster(artwork));
 
-    body.append('name', artwork.name);
-
-    if (artwork.folderId) {
-        body.append('folderId', artwork.folderId);
-    }
-
-    body.append('file', new Blob([await (isVideo(artwork) ? renderVideo(artwork) : renderPoster(artwork))]));
-    await client.post('/media', body, {headers: {'idempotency-key': randomUUID()}});
+    await client.post('/media', createUploadForm(bytes, artwork), {headers: {'idempotency-key': randomUUID()}});
 }
 
 /** Spreads the uploads over past weeks, and scales their sizes to a total of `usedBytes`, as if the originals had been camera files. */

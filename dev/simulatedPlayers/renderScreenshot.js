@@ -1,19 +1,18 @@
-import {execFile} from 'node:child_process';
-import {promisify} from 'node:util';
-import {computeContentRect, computeViewportSize, formatTimeOfDay, getZonedTime, parseResolution} from '@vitrina/contract';
+import {computeContentRect, computeViewportSize, formatTimeOfDay, getOrientation, getZonedTime, parseResolution} from '@vitrina/contract';
 import sharp from 'sharp';
+import {runCommand} from '../../server/testing/testMedia.js';
 import {drawBody, drawTitle} from '../seed/artwork/typography.js';
 
 const PANEL_WIDTH = 1_280;
 
-async function loadPicture(item, viewport, convertToLocalUrl) {
+async function loadPicture(item, orientation, convertToLocalUrl) {
     if (item.type === 'video') {
         const ffmpegArguments = ['-v', 'error', '-i', convertToLocalUrl(item.url), '-frames:v', '1', '-q:v', '2', '-f', 'mjpeg', '-'];
 
-        return (await promisify(execFile)('ffmpeg', ffmpegArguments, {encoding: 'buffer', maxBuffer: Infinity})).stdout;
+        return (await runCommand('ffmpeg', ffmpegArguments, {encoding: 'buffer', maxBuffer: Infinity})).stdout;
     }
 
-    const url = item.type === 'image' ? item.url : item.snapshotUrls?.[viewport.width > viewport.height ? 'landscape' : 'portrait'];
+    const url = item.type === 'image' ? item.url : item.snapshotUrls?.[orientation];
 
     return url && (await fetch(convertToLocalUrl(url))).arrayBuffer();
 }
@@ -54,8 +53,9 @@ export async function renderScreenshot({config, item, resolution, convertToLocal
     const {width, height} = parseResolution(resolution);
     const panelSize = {width: PANEL_WIDTH, height: Math.round((PANEL_WIDTH * height) / width)};
     const viewport = computeViewportSize(panelSize, config.rotation);
-    const picture = item && (await loadPicture(item, viewport, convertToLocalUrl));
-    const image = picture ? await drawPicture(picture, {...config, panelSize}, viewport) : drawIdleView(config, viewport);
+    const layout = {...config, panelSize};
+    const picture = item && (await loadPicture(item, getOrientation(layout), convertToLocalUrl));
+    const image = picture ? await drawPicture(picture, layout, viewport) : drawIdleView(config, viewport);
 
     return image.jpeg({quality: 88}).toBuffer();
 }

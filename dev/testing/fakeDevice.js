@@ -40,8 +40,7 @@ function createMediaPorts({files}, server) {
     // Reports half of the file as sent until the server responds, so that `server.holdRequest` shows an upload in progress.
     async function uploadFile({url, method, headers, fields, fileId, onProgress, signal}) {
         const file = files.get(fileId);
-        const lowerCaseHeaders = Object.fromEntries(Object.entries(headers).map(([name, value]) => [name.toLowerCase(), value]));
-        const request = {method, path: new URL(url).pathname, headers: lowerCaseHeaders, body: fields, file};
+        const request = {method, path: new URL(url).pathname, headers, body: fields, file};
 
         onProgress({sentBytes: Math.floor(file.sizeBytes / 2), totalBytes: file.sizeBytes});
 

@@ -1,10 +1,10 @@
 // `npm test [-- level ...]`: runs every test level, or the named ones, and ends with one line of totals.
 
-import {execSync} from 'node:child_process';
 import {availableParallelism} from 'node:os';
 import pMap from 'p-map';
 import {glob} from 'tinyglobby';
 import jestConfig from '../../jest.config.js';
+import {buildPlayer} from '../buildPlayer.js';
 import {PROJECT_DIRECTORY} from '../paths.js';
 import {buildPreview} from '../preview/buildPreview.js';
 import {runJest, runNodeTestFile} from './testProcesses.js';
@@ -71,7 +71,6 @@ async function runNodeLevel(level) {
 async function runLevels(levels) {
     const jestLevels = JEST_LEVELS.filter((level) => levels.includes(level));
     const nodeLevels = NODE_LEVELS.filter((level) => levels.includes(level));
-    const buildPlayer = () => execSync('npm run build:player', {cwd: PROJECT_DIRECTORY, stdio: 'pipe'});
 
     if (jestLevels.length > 0) {
         console.log('Running Jest');

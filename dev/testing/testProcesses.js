@@ -1,9 +1,8 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {mkdtemp, readFile, rm} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
+import {readFile} from 'node:fs/promises';
 import {fileURLToPath} from 'node:url';
+import {runWithTemporaryPath} from '../../server/testing/temporaryPath.js';
 import {PROJECT_DIRECTORY} from '../paths.js';
 
 const NO_COUNTS = {passed: 0, failed: 0, skipped: 0};
@@ -43,17 +42,15 @@ async function runNode(nodeArguments, timeoutMs) {
 }
 
 /** A process that crashes, hangs or runs no test counts as at least one failure. */
-async function runTestProcess({createArguments, readCounts, timeoutMs}) {
-    const reportDirectory = await mkdtemp(path.join(tmpdir(), 'vitrina-test-report-'));
-    const reportPath = path.join(reportDirectory, 'report.json');
-    const {exitCode, output} = await runNode(createArguments(reportPath), timeoutMs);
-    const report = await readFile(reportPath, 'utf8').catch(() => '');
-    const {passed, failed, skipped} = report ? readCounts(JSON.parse(report)) : NO_COUNTS;
-    const isComplete = exitCode === 0 && passed + skipped > 0;
+function runTestProcess({createArguments, readCounts, timeoutMs}) {
+    return runWithTemporaryPath('report.json', async (reportPath) => {
+        const {exitCode, output} = await runNode(createArguments(reportPath), timeoutMs);
+        const report = await readFile(reportPath, 'utf8').catch(() => '');
+        const {passed, failed, skipped} = report ? readCounts(JSON.parse(report)) : NO_COUNTS;
+        const isComplete = exitCode === 0 && passed + skipped > 0;
 
-    await rm(reportDirectory, {recursive: true});
-
-    return {passed, failed: isComplete ? failed : Math.max(failed, 1), skipped, output};
+        return {passed, failed: isComplete ? failed : Math.max(failed, 1), skipped, output};
+    });
 }
 
 /** @returns {Promise<TestResult>} */

@@ -1,5 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
 import {MEDIA_CACHE_NAME} from '../../player/offline/mediaPaths.js';
+import {waitForScreen} from '../../server/testing/testPlayer.js';
 import {waitUntil} from '../../server/testing/waitUntil.js';
 import {readPixels} from './pixels.js';
 
@@ -28,11 +29,6 @@ export async function openPairedPlayer(harness, operator, {items, ...playerOptio
     const screen = await player.pairScreen(operator, {playlistId: playlist?.id});
     const screenPath = `/screens/${screen.id}`;
 
-    /** Resolves to the Screen once it matches `predicate`. */
-    function waitForScreen(predicate) {
-        return waitUntil(async () => [await operator.get(screenPath)].find(predicate));
-    }
-
     async function applyChanges(path, changes) {
         await operator.patch(path, changes);
 
@@ -40,7 +36,7 @@ export async function openPairedPlayer(harness, operator, {items, ...playerOptio
     }
 
     function waitUntilApplied() {
-        return waitForScreen(({configVersion, appliedConfigVersion}) => appliedConfigVersion === configVersion);
+        return waitForScreen(operator, screen.id, ({configVersion, appliedConfigVersion}) => appliedConfigVersion === configVersion);
     }
 
     const readCenterColor = async () => (await readPixels(await player.page.screenshot())).getColor(0.5, 0.5);
@@ -50,7 +46,7 @@ export async function openPairedPlayer(harness, operator, {items, ...playerOptio
     return Object.assign(player, {
         screen,
         playlist,
-        waitForScreen,
+        waitForScreen: (matchesScreen) => waitForScreen(operator, screen.id, matchesScreen),
         waitUntilApplied,
         readCenterColor,
         waitForCenterColor: (color) => waitUntil(async () => (await readCenterColor()) === color),
@@ -75,7 +71,8 @@ export async function openPairedPlayer(harness, operator, {items, ...playerOptio
                 const previousUrl = checkedUrl;
 
                 try {
-                    checkedUrl = (await waitForScreen(({screenshotUrl}) => screenshotUrl !== previousUrl)).screenshotUrl;
+                    checkedUrl = (await waitForScreen(operator, screen.id, ({screenshotUrl}) => screenshotUrl !== previousUrl))
+                        .screenshotUrl;
                 } catch (timeoutError) {
                     throw lastError ?? timeoutError;
                 }

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import sharp from 'sharp';
-import {runCommand, runWithTemporaryPath} from '../../server/testing/testMedia.js';
+import {decodeImage} from '../../server/testing/pixels.js';
+import {runWithTemporaryPath} from '../../server/testing/temporaryPath.js';
+import {runCommand} from '../../server/testing/testMedia.js';
 import {waitUntil} from '../../server/testing/waitUntil.js';
 
 // The index of a colour has one bit for each of red, green and blue, so it survives JPEG and H.264 compression.
@@ -47,13 +49,12 @@ export function createPatternVideo() {
 
 /** Decodes an image. `getColor` takes coordinates from 0 to 1 and returns one of COLOR_NAMES. */
 export async function readPixels(imageBytes) {
-    const {data, info} = await sharp(imageBytes).removeAlpha().raw().toBuffer({resolveWithObject: true});
-    const {width, height} = info;
+    const {width, height, getPixel} = await decodeImage(imageBytes);
 
     function getColor(x, y) {
-        const offset = 3 * (Math.floor(y * height) * width + Math.floor(x * width));
+        const pixel = getPixel(x, y);
 
-        return COLOR_NAMES[[0, 1, 2].reduce((index, channel) => index + (data[offset + channel] > 127 ? 2 ** channel : 0), 0)];
+        return COLOR_NAMES[[0, 1, 2].reduce((index, channel) => index + (pixel[channel] > 127 ? 2 ** channel : 0), 0)];
     }
 
     return {width, height, getColor};

@@ -9,7 +9,7 @@ export function readFolders(executor, {accountId, ids}) {
     return executor.queryRows(`SELECT ${FOLDER_COLUMNS} FROM folders WHERE account_id = $1 AND id = ANY($2)`, [accountId, ids]);
 }
 
-export function listFolders(executor, accountId, query) {
+export function readFolderPage(executor, accountId, query) {
     return readPageByName(query, ({afterName, afterId, rowCount}) =>
         executor.queryRows(
             `SELECT ${FOLDER_COLUMNS} FROM folders WHERE account_id = $1 AND (name, id) > ($2, $3) ORDER BY name, id ${formatLimitSql('$4')}`,
@@ -19,7 +19,7 @@ export function listFolders(executor, accountId, query) {
 }
 
 /** Throws `not_found`, naming the parameter `field`, unless the account has the folder. */
-export async function readFolder(executor, {accountId, id}, field = 'id') {
+async function readFolder(executor, {accountId, id}, field = 'id') {
     const [folder] = await readFolders(executor, {accountId, ids: [id]});
 
     if (!folder) {
@@ -27,6 +27,13 @@ export async function readFolder(executor, {accountId, id}, field = 'id') {
     }
 
     return folder;
+}
+
+/** Throws `not_found` unless `folderId` is absent or a folder of the account. */
+export async function assertFolderExists(executor, accountId, folderId) {
+    if (folderId) {
+        await readFolder(executor, {accountId, id: folderId}, 'folderId');
+    }
 }
 
 /** Throws unless the folder `id`, with its descendants if it has any, can be a child of `parentId`. */

@@ -1,7 +1,7 @@
 import {createPageSchema, folderChangesSchema, folderRequestSchema, folderSchema, idParamsSchema, pageQuerySchema} from '@vitrina/contract';
 import {createRecordId} from '../http/idempotency.js';
 import {idempotencyHeadersSchema, NO_CONTENT_RESPONSE} from '../http/schemas.js';
-import {createFolder, deleteFolder, listFolders, readFolders, updateFolder} from './folders.js';
+import {createFolder, deleteFolder, readFolderPage, readFolders, updateFolder} from './folders.js';
 
 export async function registerFolderRoutes(app, {database, recordSources}) {
     const runFolderWrite = (writeFolder, {session: {accountId}, body}, id) =>
@@ -18,7 +18,7 @@ export async function registerFolderRoutes(app, {database, recordSources}) {
                 response: {200: createPageSchema(folderSchema)},
             },
         },
-        ({session, query}) => listFolders(database, session.accountId, query),
+        ({session, query}) => readFolderPage(database, session.accountId, query),
     );
 
     app.post(

@@ -1,8 +1,8 @@
 import {idSchema, textSchema} from '@vitrina/contract';
+import {NIL as NIL_ID} from 'uuid';
 import {z} from 'zod';
 import {createValidationError} from './apiError.js';
 
-const NIL_ID = '00000000-0000-0000-0000-000000000000';
 const nameKeySchema = z.tuple([textSchema, idSchema]);
 
 /** Returns the sort key in `cursor`, or undefined for the first page. */

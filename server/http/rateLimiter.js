@@ -1,5 +1,5 @@
-import {createHash} from 'node:crypto';
 import {RateLimiterPostgres} from 'rate-limiter-flexible';
+import {hashToken} from '../auth/tokens.js';
 import {ApiError} from './apiError.js';
 
 /** Allows `limit` counted events per key in each window. The counters are in PostgreSQL, so they hold across processes. */
@@ -13,7 +13,7 @@ export function createRateLimiter(database, {name, limit, windowSec}) {
         points: limit,
         duration: windowSec,
     });
-    const hashKey = (key) => createHash('sha256').update(key).digest('base64url');
+    const hashKey = (key) => hashToken(key).toString('base64url');
 
     function assertAtMost(counter, maxCount) {
         if (counter?.consumedPoints > maxCount) {

@@ -1,5 +1,5 @@
 import {setTimeout as delay} from 'node:timers/promises';
-import {readFolder} from '../folders/folders.js';
+import {assertFolderExists} from '../folders/folders.js';
 import {ApiError, createNotFoundError, createValidationError} from '../http/apiError.js';
 import {listPlaylistsUsingMedia} from '../playlists/mediaUsage.js';
 import {prepareWebPageChanges} from '../webPages/webPageEdits.js';
@@ -10,12 +10,6 @@ import {deleteMediaRows, findMediaRows, readMediaRow, updateMediaRow, updateMedi
 const WEB_PAGE_FIELDS = ['url', 'hideOverlays'];
 const ROTATION_WAIT_MS = 5_000;
 const ROTATION_POLL_INTERVAL_MS = 20;
-
-async function assertFolderExists(transaction, accountId, folderId) {
-    if (folderId) {
-        await readFolder(transaction, {accountId, id: folderId}, 'folderId');
-    }
-}
 
 /** Applies `mediaChangesSchema` fields, and resolves to the row. */
 export function updateMedia(context, scope, changes) {

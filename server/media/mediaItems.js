@@ -34,7 +34,7 @@ export function readMediaItems(context, {accountId, ids}) {
     return queryMediaItems(context, 'id = ANY($2)', [accountId, ids]);
 }
 
-export function listMediaItems(context, accountId, query) {
+export function readMediaPage(context, accountId, query) {
     return readPageByName(query, ({afterName, afterId, rowCount}) =>
         queryMediaItems(
             context,

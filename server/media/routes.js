@@ -13,13 +13,13 @@ import {
     webPageRequestSchema,
 } from '@vitrina/contract';
 import {z} from 'zod';
-import {readFolder} from '../folders/folders.js';
+import {assertFolderExists} from '../folders/folders.js';
 import {createRecordId, deriveRecordId} from '../http/idempotency.js';
 import {idempotencyHeadersSchema, NO_CONTENT_RESPONSE} from '../http/schemas.js';
 import {createWebPage} from '../webPages/webPageEdits.js';
 import {registerConversionJobs} from './conversion/conversionJobs.js';
 import {deleteMedia, deleteMediaItems, moveMediaItems, rotateMedia, updateMedia} from './mediaEdits.js';
-import {formatMediaItem, listMediaItems, readMediaItems} from './mediaItems.js';
+import {formatMediaItem, readMediaPage, readMediaItems} from './mediaItems.js';
 import {readMediaRow} from './mediaRows.js';
 import {drainRequest} from './upload/drainRequest.js';
 import {MULTIPART_OPTIONS} from './upload/receiveUpload.js';
@@ -47,11 +47,9 @@ export async function registerMediaRoutes(app, context) {
             },
         },
         async ({session: {accountId}, query}) => {
-            if (query.folderId) {
-                await readFolder(database, {accountId, id: query.folderId}, 'folderId');
-            }
+            await assertFolderExists(database, accountId, query.folderId);
 
-            return listMediaItems(context, accountId, query);
+            return readMediaPage(context, accountId, query);
         },
     );
 

@@ -10,9 +10,8 @@ function createCredentials() {
 export function createAccountFactory(database, baseUrl) {
     return {
         /** Creates a new account. */
-        async createOperator({quotaBytes, locale} = {}) {
-            const credentials = createCredentials();
-            const {accountId} = await createAccount(database, {...credentials, displayName: 'Ana Pop', quotaBytes, locale});
+        async createOperator({credentials = createCredentials(), displayName = 'Ana Pop', quotaBytes, locale} = {}) {
+            const {accountId} = await createAccount(database, {...credentials, displayName, quotaBytes, locale});
 
             return Object.assign(await createSignedInClient(baseUrl, credentials), {accountId});
         },

@@ -1,25 +1,19 @@
 import assert from 'node:assert/strict';
 import {execFile} from 'node:child_process';
 import fs from 'node:fs/promises';
-import os from 'node:os';
-import path from 'node:path';
 import {promisify} from 'node:util';
 import sharp from 'sharp';
 import which from 'which';
 import {formatOptions} from '../media/conversion/ffmpeg.js';
+import {runWithTemporaryPath} from './temporaryPath.js';
 import {waitUntil} from './waitUntil.js';
 
+export const HAS_FFMPEG = which.sync('ffmpeg', {nothrow: true}) !== null;
+
 /** The options of a test that needs ffmpeg. Without it the test is skipped, except under CI=true, where it runs and fails. */
-export const VIDEO_TEST_OPTIONS = {skip: process.env.CI !== 'true' && !which.sync('ffmpeg', {nothrow: true}) && 'ffmpeg is not on PATH'};
+export const VIDEO_TEST_OPTIONS = {skip: process.env.CI !== 'true' && !HAS_FFMPEG && 'ffmpeg is not on PATH'};
 
 export const runCommand = promisify(execFile);
-
-/** Calls `operation` with a path in a temporary directory, which is removed afterwards. */
-export async function runWithTemporaryPath(fileName, operation) {
-    const directory = await fs.mkdtemp(path.join(os.tmpdir(), 'vitrina-fixture-'));
-
-    return operation(path.join(directory, fileName)).finally(() => fs.rm(directory, {recursive: true}));
-}
 
 /** Resolves to the bytes of an image of one colour. */
 export function createTestImage({width = 64, height = 48, color = 'red', format = 'png'} = {}) {

@@ -5,27 +5,13 @@ import https from 'node:https';
 import os from 'node:os';
 import path from 'node:path';
 import selfsigned from 'selfsigned';
-import sharp from 'sharp';
 import {findChromium} from '../webPages/rendering/findChromium.js';
-
-const COLORS = {red: [255, 0, 0], lime: [0, 255, 0], blue: [0, 0, 255], white: [255, 255, 255], black: [0, 0, 0]};
-const COLOR_TOLERANCE = 12;
 
 /** Returns an HTML document with a lime background, or a blue one when it is laid out in portrait. */
 export function createTestPage(body = '') {
     return `<!doctype html><html lang="en"><meta charset="utf-8"><title>Test page</title>
         <style>body {margin: 0; background: lime} @media (orientation: portrait) {body {background: blue}}</style>
         <body>${body}</body></html>`;
-}
-
-/** Resolves to the name in COLORS of the pixel at the given fractions of the image's size, or else to its channel values. */
-export async function readColorName(image, xFraction = 0.5, yFraction = 0.5) {
-    const {width, height} = await sharp(image).metadata();
-    const region = {left: Math.floor(width * xFraction), top: Math.floor(height * yFraction), width: 1, height: 1};
-    const pixel = [...(await sharp(image).extract(region).removeAlpha().raw().toBuffer())];
-    const matchesPixel = (name) => COLORS[name].every((value, index) => Math.abs(value - pixel[index]) <= COLOR_TOLERANCE);
-
-    return Object.keys(COLORS).find(matchesPixel) ?? pixel.join();
 }
 
 /**

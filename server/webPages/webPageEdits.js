@@ -1,4 +1,4 @@
-import {readFolder} from '../folders/folders.js';
+import {assertFolderExists} from '../folders/folders.js';
 import {createValidationError} from '../http/apiError.js';
 import {createRecordId} from '../http/idempotency.js';
 import {findMediaRow, insertMediaRow, readMediaRow, updateMediaRow} from '../media/mediaRows.js';
@@ -17,9 +17,7 @@ export function createWebPage(context, request) {
             return existingRow;
         }
 
-        if (folderId) {
-            await readFolder(transaction, {accountId, id: folderId}, 'folderId');
-        }
+        await assertFolderExists(transaction, accountId, folderId);
 
         return insertMediaRow(transaction, context, {
             id,

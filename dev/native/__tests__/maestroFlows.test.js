@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {globSync} from 'tinyglobby';
-import {PROJECT_DIRECTORY, readProjectFile} from '../projectPaths.js';
+import {PROJECT_DIRECTORY} from '../../paths.js';
+import {readProjectFile} from '../projectPaths.js';
 
 const FLOW_ID_PATTERN = /^ *id: '?(.+?)'?$/gm;
 const LITERAL_ID_PATTERN = /testID(?:="|: '| = ')([\w-]+)/g;

@@ -1,9 +1,8 @@
-import {execFile} from 'node:child_process';
-import {mkdtemp, readFile, rm} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
+import {readFile} from 'node:fs/promises';
 import path from 'node:path';
-import {promisify} from 'node:util';
 import sharp from 'sharp';
+import {runWithTemporaryPath} from '../../../server/testing/temporaryPath.js';
+import {runCommand} from '../../../server/testing/testMedia.js';
 
 const POSTER_SCALE = 1.2;
 const VIDEO_SCALE = 0.8;
@@ -23,8 +22,7 @@ export function renderPoster({draw, isPortrait}) {
 }
 
 /** Resolves to a 720p H.264 MP4. Needs ffmpeg. */
-export async function renderVideo({draw, drawMovingLayer, direction, durationSec}) {
-    const directory = await mkdtemp(path.join(tmpdir(), 'vitrina-seed-'));
+export function renderVideo({draw, drawMovingLayer, direction, durationSec}) {
     const frameCount = durationSec * FRAME_RATE;
     const filters = [
         '[0]format=yuv420p,loop=-1:1[still]',
@@ -34,13 +32,13 @@ export async function renderVideo({draw, drawMovingLayer, direction, durationSec
     const inputOptions = `-v error -r ${FRAME_RATE} -i still.png -r ${FRAME_RATE} -i moving.png -filter_complex ${filters.join(';')}`;
     const outputOptions = `-frames:v ${frameCount} -c:v libx264 -preset ultrafast -crf 24 video.mp4`;
 
-    try {
+    return runWithTemporaryPath('video.mp4', async (outputPath) => {
+        const directory = path.dirname(outputPath);
+
         await rasterizeSvg(draw(), VIDEO_SCALE).toFile(path.join(directory, 'still.png'));
         await rasterizeSvg(drawMovingLayer(), VIDEO_SCALE).toFile(path.join(directory, 'moving.png'));
-        await promisify(execFile)('ffmpeg', `${inputOptions} ${outputOptions}`.split(' '), {cwd: directory});
+        await runCommand('ffmpeg', `${inputOptions} ${outputOptions}`.split(' '), {cwd: directory});
 
-        return await readFile(path.join(directory, 'video.mp4'));
-    } finally {
-        await rm(directory, {recursive: true});
-    }
+        return readFile(outputPath);
+    });
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import sharp from 'sharp';
 import {assertFields} from '../../testing/assertFields.js';
+import {decodeImage, matchesColor} from '../../testing/pixels.js';
 import {createUploadForm, waitUntilProcessed} from '../../testing/testMedia.js';
 
 const QUADRANT_CENTERS = [
@@ -10,16 +10,11 @@ const QUADRANT_CENTERS = [
     {x: 0.25, y: 0.75},
 ];
 
-/** `x` and `y` are fractions of the size. Ignores any colour profile, as a TV's browser may. */
+/** `x` and `y` are fractions of the size. */
 export async function assertColor(image, expectedColor, {x = 0.5, y = 0.5, tolerance = 10} = {}) {
-    const {data, info} = await sharp(image, {ignoreIcc: true}).raw().toBuffer({resolveWithObject: true});
-    const offset = (Math.floor(y * info.height) * info.width + Math.floor(x * info.width)) * info.channels;
-    const actualColor = [...data.subarray(offset, offset + info.channels)];
+    const actualColor = (await decodeImage(image)).getPixel(x, y);
 
-    assert.ok(
-        expectedColor.every((sample, index) => Math.abs(sample - actualColor[index]) <= tolerance),
-        `Expected ${expectedColor} at (${x}, ${y}), got ${actualColor}`,
-    );
+    assert.ok(matchesColor(actualColor, expectedColor, tolerance), `Expected ${expectedColor} at (${x}, ${y}), got ${actualColor}`);
 }
 
 export async function assertQuadrantColors(image, expectedColors) {

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import {after, test} from 'node:test';
 import {assertFields} from '../../testing/assertFields.js';
-import {createTestVideo, runCommand, runWithTemporaryPath, uploadTestFile, VIDEO_TEST_OPTIONS} from '../../testing/testMedia.js';
+import {runWithTemporaryPath} from '../../testing/temporaryPath.js';
+import {createTestVideo, runCommand, uploadTestFile, VIDEO_TEST_OPTIONS} from '../../testing/testMedia.js';
 import {startTestServer} from '../../testing/testServer.js';
 import {assertColor, assertConversionFails, assertQuadrantColors} from './assertions.js';
 import {

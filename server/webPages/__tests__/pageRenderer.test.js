@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import dgram from 'node:dgram';
 import {once} from 'node:events';
 import {after, test} from 'node:test';
-import {createTestPage, readColorName, startTestSite} from '../../testing/testSite.js';
+import {readColorName} from '../../testing/pixels.js';
+import {createTestPage, startTestSite} from '../../testing/testSite.js';
 import {createPageRenderer} from '../rendering/pageRenderer.js';
 
 const [site, otherSite] = await Promise.all([startTestSite(), startTestSite()]);

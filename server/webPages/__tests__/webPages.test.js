@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import sharp from 'sharp';
 import {assertApiError} from '../../testing/apiClient.js';
+import {readColorName} from '../../testing/pixels.js';
 import {uploadTestImage, waitUntilProcessed} from '../../testing/testMedia.js';
 import {pairTestPlayer} from '../../testing/testPlayer.js';
 import {startTestServer} from '../../testing/testServer.js';
-import {createTestPage, readColorName, startTestSite} from '../../testing/testSite.js';
+import {createTestPage, startTestSite} from '../../testing/testSite.js';
 import {waitUntil} from '../../testing/waitUntil.js';
 import {enqueueDueRefreshes} from '../renderQueue.js';
 
