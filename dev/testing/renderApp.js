@@ -19,6 +19,11 @@ export function runAndFlush(action) {
     });
 }
 
+/** Makes the deep link to `path` cause the next launch. */
+export function setLaunchPath(path) {
+    Linking.getInitialURL.mockResolvedValueOnce(`vitrina://${path}`);
+}
+
 async function launchApp(server, device) {
     const adapters = device.createAdapters(VIEWS);
     const {unmount} = render(<App adapters={adapters} />);
@@ -48,7 +53,7 @@ async function launchApp(server, device) {
  */
 export function renderApp({path, data, server = createInMemoryServer(data), ...deviceOptions} = {}) {
     if (path) {
-        Linking.getInitialURL.mockResolvedValueOnce(`vitrina://${path}`);
+        setLaunchPath(path);
     }
 
     return launchApp(server, createFakeDevice(server, deviceOptions));

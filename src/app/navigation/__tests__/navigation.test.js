@@ -1,8 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {MS_PER_MINUTE} from '@vitrina/contract';
-import {Linking} from 'react-native';
 import {enterText, pressControl, returnFromBackground, setWindowWidth, signIn} from 'app/__tests__/interactions';
-import {renderApp, runAndFlush} from '../../../../dev/testing/renderApp';
+import {renderApp, runAndFlush, setLaunchPath} from '../../../../dev/testing/renderApp';
 
 jest.mock('../routes', () => require('./testRoutes'));
 jest.mock('../SignedInEffects', () => require('./testRoutes'));
@@ -88,7 +87,7 @@ describe('on a phone', () => {
     );
 
     test('a deep link has the Dashboard beneath it, also through the lock', async () => {
-        Linking.getInitialURL.mockResolvedValueOnce('vitrina://editor/linked');
+        setLaunchPath('editor/linked');
         await renderApp({biometricEnabled: true});
         expect(screen.getByTestId('editor-linked')).toBeOnTheScreen();
 

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {BackHandler, Platform} from 'react-native';
 import {enterText, expectToast, pressControls} from 'app/__tests__/interactions';
 import {buildFolder, buildUser} from '../../../../../dev/inMemoryServer';
-import {runAndFlush} from '../../../../../dev/testing/renderApp';
+import {runAndFlush, setLaunchPath} from '../../../../../dev/testing/renderApp';
 import {cafeFolder, emptyFolder, lunchMenu, menusFolder, playlist, poster, renderMediaPath, video} from './mediaFixtures';
 
 const listFolderIds = (server) => [poster, video].map(({id}) => server.getRecord('media', id).folderId);
@@ -15,7 +15,7 @@ test('the list view outlasts a relaunch', async () => {
     const {relaunchApp} = await renderMediaPath('media');
 
     await pressControls('media-view-mode');
-    await relaunchApp();
+    await relaunchApp(() => setLaunchPath('media'));
     expect(screen.getByTestId(`media-item-${video.id}`)).toHaveTextContent(/Video · 5\sMB/);
 });
 

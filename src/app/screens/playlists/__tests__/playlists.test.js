@@ -1,8 +1,8 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
-import {Dimensions, Image, Linking} from 'react-native';
+import {Dimensions, Image} from 'react-native';
 import {enterText, pressControl, pressControls} from 'app/__tests__/interactions';
 import {buildMedia, buildPlaylist, buildScreen, buildUser, createInMemoryServer} from '../../../../../dev/inMemoryServer';
-import {renderApp, runAndFlush} from '../../../../../dev/testing/renderApp';
+import {renderApp, runAndFlush, setLaunchPath} from '../../../../../dev/testing/renderApp';
 
 const media = [buildMedia({name: 'Soup'}), buildMedia({name: 'Cake'}), buildMedia({name: 'Promo', type: 'video', durationSec: 23.5})];
 const lunch = buildPlaylist({
@@ -158,7 +158,7 @@ describe('editor', () => {
         const server = createInMemoryServer({media, playlists: [lunch]});
         const endFailure = server.failRequest('GET /media', {count: Infinity});
 
-        Linking.getInitialURL.mockResolvedValueOnce(`vitrina://playlists/${lunch.id}`);
+        setLaunchPath(`playlists/${lunch.id}`);
         await renderApp({server});
         endFailure();
         await pressControl('playlist-retry');
