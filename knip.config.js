@@ -24,11 +24,12 @@ module.exports = {
                 '{devTools,preview}/index.js',
                 'native/{checkReleaseBundles,generateIcons}.js',
                 'preview/public/serviceWorker.js',
-                'standIns/reactNative.js',
                 'testing/countingReporter.js',
                 TEST_FILES,
             ],
             paths: createLayerPaths('../src'),
+            // preview/metroConfig.js resolves `react-native` to it.
+            ignoreDependencies: ['react-native-web'],
         },
         e2e: {entry: [TEST_FILES]},
         bench: {entry: ['suites/*.js']},

@@ -104,6 +104,12 @@ export function createMediaRoutes({database}) {
             return {items: mediaItems.map(({id}) => database.updateRecord('media', id, {folderId})), nextCursor: null};
         },
         'POST /media/delete': ({body}) => deleteMediaItems(parseInput(bulkMediaDeletionSchema, body)),
+        'DELETE /media/:id': ({id, query}) =>
+            deleteMediaItems({
+                mediaIds: [database.getRecord('media', id).id],
+                confirmedPlaylistIds:
+                    String(query.force) === 'true' ? database.listRecords('playlists').map((playlist) => playlist.id) : [],
+            }),
         'DELETE /media/uploads/:id': ({id}) => deleteMediaItems({mediaIds: [database.getRecord('media', mediaIdByUploadKey.get(id)).id]}),
     };
 }
