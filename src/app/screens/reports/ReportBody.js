@@ -1,7 +1,7 @@
 import {faChartColumn} from '@fortawesome/free-solid-svg-icons/faChartColumn';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
-import {EmptyState, Row, Stack, Text} from 'app/components';
+import {Deferred, EmptyState, Row, Stack, Text} from 'app/components';
 import {useFormatters} from 'app/i18n';
 import {createUseStyles, RADII, SPACING, useIsWideLayout, useTheme} from 'app/theme';
 import {getSummaryRange} from 'core/reports/reportRange';
@@ -46,7 +46,9 @@ export function ReportBody({summary, isPending, screenFilter, mediaFilter, onPic
                 {summary.totals.plays > 0 ? (
                     <Stack gap={isWideLayout ? 'xl' : 'md'} style={isWideLayout && styles.columns}>
                         <Ranking {...rankingProps} filter={mediaFilter} />
-                        <Ranking {...rankingProps} filter={screenFilter} />
+                        <Deferred>
+                            <Ranking {...rankingProps} filter={screenFilter} />
+                        </Deferred>
                     </Stack>
                 ) : (
                     <EmptyState

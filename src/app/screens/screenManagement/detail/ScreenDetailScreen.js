@@ -3,7 +3,7 @@ import {faSliders} from '@fortawesome/free-solid-svg-icons/faSliders';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button, Notice, Page, Row, Status} from 'app/components';
+import {Button, Deferred, Notice, Page, Row, Status} from 'app/components';
 import {useNow} from 'app/hooks';
 import {useFormatters} from 'app/i18n';
 import {TodayTimeline} from 'app/screens/schedule/TodayTimeline';
@@ -71,7 +71,8 @@ export function ScreenDetailScreen({screen, loadState, isNewlyPaired, onOpenSett
     const applyState = useApplyState(screen, isSaving);
     const lastChangedGroup = useLastChangedGroup(screen);
     // A compact row has no room for the badge, so it goes to the status line, as it does for a change made in Screen settings.
-    const badges = {[useIsCompactLayout() ? 'settings' : lastChangedGroup]: <ApplyBadge applyState={applyState} />};
+    const badgeGroup = useIsCompactLayout() ? 'settings' : lastChangedGroup;
+    const badges = {[badgeGroup]: <ApplyBadge applyState={applyState} />};
 
     return (
         <Page title={screen.name} onBack={onBack} loadState={{...loadState, hasData: true}} testID="screen-detail">
@@ -100,8 +101,10 @@ export function ScreenDetailScreen({screen, loadState, isNewlyPaired, onOpenSett
                     testID="no-offline-playback"
                 />
             )}
-            <TodayTimeline screen={screen} />
-            <ScreenLinks screen={screen} onEditPlaylist={onEditPlaylist} onOpenReports={onOpenReports} />
+            <Deferred>
+                <TodayTimeline screen={screen} />
+                <ScreenLinks screen={screen} onEditPlaylist={onEditPlaylist} onOpenReports={onOpenReports} />
+            </Deferred>
         </Page>
     );
 }

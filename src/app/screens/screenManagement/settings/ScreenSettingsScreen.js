@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Button, Grid, ListRow, Page, RowGroup, SectionHeader, Stack, Text} from 'app/components';
+import {Button, Deferred, Grid, ListRow, Page, RowGroup, SectionHeader, Stack, Text} from 'app/components';
 import {useOverlays, useWriteAction} from 'app/hooks';
 import {useActions} from 'app/store';
 import {useIsWideLayout} from 'app/theme';
@@ -87,9 +87,11 @@ export function ScreenSettingsScreen({screen, draft, onSaved, onReplacePlayer, o
                     <Text variant="caption" color="textSecondary">
                         {t('screens.settings.operatingHoursHint')}
                     </Text>
-                    <AdditionalPlaylists {...draft.getFieldProps('additionalPlaylistIds')} mainPlaylistId={screen.playlistId} />
-                    <SectionHeader title={t('screens.player.title')} />
-                    <PlayerRows screen={screen} onReplacePlayer={onReplacePlayer} onUnpaired={onUnpaired} />
+                    <Deferred>
+                        <AdditionalPlaylists {...draft.getFieldProps('additionalPlaylistIds')} mainPlaylistId={screen.playlistId} />
+                        <SectionHeader title={t('screens.player.title')} />
+                        <PlayerRows screen={screen} onReplacePlayer={onReplacePlayer} onUnpaired={onUnpaired} />
+                    </Deferred>
                 </Stack>
             </Grid>
         </Page>
