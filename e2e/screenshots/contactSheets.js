@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-const MAX_SHEET_SIZE = {width: 2_500, height: 1_850};
+const GRIDS = {portrait: {columnCount: 6, cellCount: 12}, landscape: {columnCount: 3, cellCount: 9}};
 const GAP = 16;
 const LABEL_HEIGHT = 28;
 
@@ -15,8 +15,7 @@ export async function writeContactSheets(pictures, pathPrefix) {
     const {width, height} = await sharp(pictures[0].filePath).metadata();
     const cellWidth = width + GAP;
     const cellHeight = LABEL_HEIGHT + height + GAP;
-    const columnCount = Math.floor(MAX_SHEET_SIZE.width / cellWidth);
-    const cellCount = columnCount * Math.floor(MAX_SHEET_SIZE.height / cellHeight);
+    const {columnCount, cellCount} = GRIDS[width > height ? 'landscape' : 'portrait'];
 
     for (let sheetIndex = 0; sheetIndex * cellCount < pictures.length; sheetIndex += 1) {
         const sheetPictures = pictures.slice(sheetIndex * cellCount, (sheetIndex + 1) * cellCount);

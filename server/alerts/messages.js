@@ -46,7 +46,7 @@ const MESSAGES = {
         screen_offline: {
             formatTitle: ({screenName}) => `${screenName}: a kijelző offline`,
             formatGroupTitle: (count) => `${count} kijelző offline`,
-            body: 'Ellenőrizd a tápellátást és az internetkapcsolatot.',
+            body: 'Ellenőrizd az áramellátást és az internetkapcsolatot.',
         },
         player_update: {
             formatTitle: ({screenName}) => `${screenName}: frissíthető a lejátszó`,
@@ -54,7 +54,7 @@ const MESSAGES = {
             body: 'Az új verzióhoz indítsd újra a lejátszót.',
         },
         storage_low: {
-            formatTitle: ({storagePercent}) => `A tárhely ${storagePercent}%-a megtelt`,
+            formatTitle: ({storagePercent}) => `A tárhely ${storagePercent}%-a foglalt`,
             body: 'Töröld a felesleges fájlokat, hogy legyen hely az újaknak.',
         },
     },

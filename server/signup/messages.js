@@ -33,7 +33,7 @@ export const MESSAGES = {
             description: 'Revino în aplicația Vitrina și conectează-te cu adresa de e-mail și parola.',
         },
         closed: {
-            title: 'Înregistrarea este închisă',
+            title: 'Înregistrările sunt închise',
             description: 'Cere-i administratorului un cont, apoi conectează-te în aplicația Vitrina.',
         },
         labels: {displayName: 'Numele tău', email: 'E-mail', password: 'Parolă'},
@@ -61,7 +61,7 @@ export const MESSAGES = {
             description: 'Térj vissza a Vitrina alkalmazásba, és jelentkezz be az e-mail-címeddel és a jelszavaddal.',
         },
         closed: {
-            title: 'A regisztráció zárva van',
+            title: 'A regisztráció nem érhető el',
             description: 'Kérj fiókot a rendszergazdától, majd jelentkezz be a Vitrina alkalmazásba.',
         },
         labels: {displayName: 'Neved', email: 'E-mail-cím', password: 'Jelszó'},

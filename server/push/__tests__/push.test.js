@@ -109,7 +109,7 @@ test("each user is notified in their language and by their preferences, and only
 
     assert.deepEqual(await Promise.all(phones.map((phone) => phone.listTitles())), [
         ['Spațiul de stocare este 92% ocupat', 'Actualizare de player pentru „Bar”'],
-        ['A tárhely 92%-a megtelt'],
+        ['A tárhely 92%-a foglalt'],
         [],
     ]);
 });

@@ -16,6 +16,7 @@ export {PasswordField} from './controls/PasswordField';
 export {SearchField} from './controls/SearchField';
 export {SegmentedControl} from './controls/SegmentedControl';
 export {SelectField} from './controls/SelectField';
+export {SelectionBar} from './controls/SelectionBar';
 export {TextField} from './controls/TextField';
 export {Tile} from './controls/Tile';
 export {Touchable} from './controls/Touchable';

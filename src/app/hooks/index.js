@@ -5,4 +5,5 @@ export {useIsDisabled} from './useIsDisabled';
 export {useNow} from './useNow';
 export {useOverlays} from './useOverlays';
 export {useSelectionMode} from './useSelectionMode';
+export {useSingleFlight} from './useSingleFlight';
 export {useErrorToast, useUndoAction, useWriteAction} from './useWriteAction';

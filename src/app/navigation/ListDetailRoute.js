@@ -1,25 +1,32 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {useCallback, useRef} from 'react';
 import {SplitView} from 'app/components';
+import {useCollectionStatus, useDerivedValue} from 'app/store';
 import {useIsWideLayout} from 'app/theme';
 import {DetailGuardContext} from './useUnsavedChangesGuard';
 
+const hasRecords = (records) => records.length > 0;
+
 /**
  * A list whose detail opens beside it in a wide layout, and as its own route otherwise. The route's `selectedId` param holds the
- * selection. Also takes SplitView's `placeholder` and `listWidth`.
+ * selection. Also takes SplitView's `listWidth`.
  *
  * @param {object} props
+ * @param {string} props.collectionName
+ * @param {object} props.placeholder Fills the detail pane, unless the collection is empty or failed to load.
  * @param {string} props.detailRouteName
  * @param {string} props.idParamName The detail route's param, such as "screenId".
  * @param {(list: {selectedId?: string, openDetail: (id: string) => void}) => object} props.renderList
  * @param {(detail: {id: string, onBack?: () => void, onClose: () => void}) => object} props.renderDetail `onBack` is undefined beside the
  *     list, where the page needs no back button.
  */
-export function ListDetailRoute({detailRouteName, idParamName, renderList, renderDetail, ...splitViewProps}) {
+export function ListDetailRoute({collectionName, placeholder, detailRouteName, idParamName, renderList, renderDetail, ...splitViewProps}) {
     const navigation = useNavigation();
     const selectedId = useRoute().params?.selectedId;
     const isWideLayout = useIsWideLayout();
     const requestLeaveRef = useRef(null);
+    const {hasData, error} = useCollectionStatus(collectionName);
+    const showsPlaceholder = useDerivedValue(collectionName, hasRecords) || !(hasData || error);
 
     const selectDetail = useCallback(
         (id) => {
@@ -47,5 +54,12 @@ export function ListDetailRoute({detailRouteName, idParamName, renderList, rende
         </DetailGuardContext>
     ) : null;
 
-    return <SplitView {...splitViewProps} list={renderList({selectedId, openDetail})} detail={detail} />;
+    return (
+        <SplitView
+            {...splitViewProps}
+            list={renderList({selectedId, openDetail})}
+            detail={detail}
+            placeholder={showsPlaceholder ? placeholder : null}
+        />
+    );
 }

@@ -1,5 +1,6 @@
+import {ActivityIndicator} from 'react-native';
 import {useIsDisabled} from 'app/hooks/useIsDisabled';
-import {createUseStyles, SPACING} from 'app/theme';
+import {createUseStyles, SPACING, useTheme} from 'app/theme';
 import {Card} from '../basics/Card';
 import {Icon} from '../basics/Icon';
 import {Text} from '../basics/Text';
@@ -11,11 +12,14 @@ import {getChoiceProps} from './Touchable';
  * @param {object} props
  * @param {string} props.label
  * @param {object} [props.icon]
+ * @param {string} [props.color] A colour name for the icon and the label, such as `error`.
+ * @param {boolean} [props.busy] Shows a spinner in place of `icon`.
  * @param {object} [props.children] A drawing in place of `icon`.
  * @param {boolean} [props.selected] Makes it a radio button.
  */
-export function Tile({label, icon, selected, disabled, isWrite, style, children, ...touchableProps}) {
+export function Tile({label, icon, color, busy, selected, disabled, isWrite, style, children, ...touchableProps}) {
     const styles = useStyles();
+    const {colors} = useTheme();
     const isDisabled = useIsDisabled({disabled, isWrite});
 
     return (
@@ -25,8 +29,10 @@ export function Tile({label, icon, selected, disabled, isWrite, style, children,
             padded={false}
             disabled={isDisabled}
             style={[styles.tile, selected && styles.selected, isDisabled && styles.disabled, style]}>
-            {icon ? <Icon icon={icon} size={20} color="accent" /> : children}
-            <Text variant="captionStrong" color={selected ? 'accent' : 'textPrimary'} align="center">
+            {busy && <ActivityIndicator aria-hidden color={colors.textPrimary} />}
+            {icon && !busy && <Icon icon={icon} size={20} color={color ?? 'accent'} />}
+            {children}
+            <Text variant="captionStrong" color={color ?? (selected ? 'accent' : 'textPrimary')} align="center">
                 {label}
             </Text>
         </Card>
@@ -34,7 +40,7 @@ export function Tile({label, icon, selected, disabled, isWrite, style, children,
 }
 
 const useStyles = createUseStyles((colors) => ({
-    tile: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 6, paddingVertical: SPACING.md, paddingHorizontal: SPACING.xs},
+    tile: {flexGrow: 1, alignItems: 'center', gap: 6, paddingVertical: SPACING.md, paddingHorizontal: SPACING.xs},
     selected: {borderColor: colors.accent, backgroundColor: colors.accentSubtle, boxShadow: `inset 0 0 0 1px ${colors.accent}`},
     disabled: {opacity: 0.5},
 }));

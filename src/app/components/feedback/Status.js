@@ -1,7 +1,7 @@
-import {StyleSheet, View} from 'react-native';
-import {RADII, TONES, useTheme} from 'app/theme';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {RADII, TONES, TYPOGRAPHY, useTheme} from 'app/theme';
 import {Icon} from '../basics/Icon';
-import {Text} from '../basics/Text';
+import {MAX_FONT_SCALE, Text} from '../basics/Text';
 
 /** Decorative. `color` is a colour name of the theme. */
 export function Dot({color = 'accent'}) {
@@ -22,10 +22,14 @@ export function Dot({color = 'accent'}) {
  */
 export function Status({label, tone, icon, muted, variant = 'caption', testID}) {
     const {color} = TONES[tone];
+    // The mark stays beside the first line of a label that wraps.
+    const lineHeight = TYPOGRAPHY[variant].lineHeight * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
     return (
         <View style={styles.status} testID={testID}>
-            {icon ? <Icon icon={icon} size={13} color={color} /> : <Dot color={color} />}
+            <View style={[styles.mark, {height: lineHeight}]}>
+                {icon ? <Icon icon={icon} size={13} color={color} /> : <Dot color={color} />}
+            </View>
             <Text variant={variant} color={muted ? 'textSecondary' : color}>
                 {label}
             </Text>
@@ -34,6 +38,7 @@ export function Status({label, tone, icon, muted, variant = 'caption', testID}) 
 }
 
 const styles = StyleSheet.create({
-    status: {flexDirection: 'row', alignItems: 'center', gap: 6, flexShrink: 1},
+    status: {flexDirection: 'row', gap: 6, flexShrink: 1},
+    mark: {justifyContent: 'center'},
     dot: {width: 8, height: 8, borderRadius: RADII.pill},
 });

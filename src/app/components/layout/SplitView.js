@@ -5,18 +5,20 @@ import {IsSidePaneContext} from './pageLayout';
 /**
  * Two Pages side by side in a wide layout. A narrow one shows `detail` alone when there is one, so turning a tablet keeps its state.
  *
- * @param {{list: object, detail: ?object, placeholder: object, listWidth?: string}} props `placeholder` fills the pane without a detail.
+ * @param {{list: object, detail: ?object, placeholder: ?object, listWidth?: string}} props `placeholder` fills the pane without a detail.
+ *     With neither, the list takes the whole width.
  */
 export function SplitView({list, detail, placeholder, listWidth = '40%'}) {
     const styles = useStyles();
     const isWideLayout = useIsWideLayout();
+    const isSplit = isWideLayout && Boolean(detail ?? placeholder);
 
     return (
         <View style={styles.container}>
-            {(isWideLayout || !detail) && <View style={isWideLayout ? [styles.listPane, {width: listWidth}] : styles.pane}>{list}</View>}
-            {(isWideLayout || detail) && (
+            {(isSplit || !detail) && <View style={isSplit ? [styles.listPane, {width: listWidth}] : styles.pane}>{list}</View>}
+            {(isSplit || detail) && (
                 <View style={styles.pane} testID="detail-pane">
-                    <IsSidePaneContext value={isWideLayout}>{detail ?? placeholder}</IsSidePaneContext>
+                    <IsSidePaneContext value={isSplit}>{detail ?? placeholder}</IsSidePaneContext>
                 </View>
             )}
         </View>

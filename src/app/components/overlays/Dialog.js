@@ -48,6 +48,6 @@ export function Dialog({title, message, confirmAction, cancelLabel, isDirty, chi
 
 const styles = StyleSheet.create({
     panel: {maxWidth: SIZES.dialogWidth, borderRadius: RADII.sheet},
-    content: {padding: SPACING.xl, gap: SPACING.md},
-    buttons: {paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xl},
+    content: {padding: SPACING.xl, paddingBottom: SPACING.md, gap: SPACING.md},
+    buttons: {padding: SPACING.xl, paddingTop: SPACING.md},
 });

@@ -18,8 +18,9 @@ import {OptionSheet} from './OptionSheet';
 
 function buildRowProps(option, getRowProps) {
     const {value, label, description, disabled} = option;
+    const rowProps = getRowProps?.(option);
 
-    return {label, description, disabled, numberOfLines: 2, testID: `option-${value}`, ...getRowProps?.(option)};
+    return {label, description, disabled, strong: Boolean(rowProps?.leading), numberOfLines: 2, testID: `option-${value}`, ...rowProps};
 }
 
 /**

@@ -47,7 +47,7 @@ export function Sheet({title, subtitle, tall, padded = true, toolbar, footer, is
                 <View collapsable={false} style={styles.header}>
                     {!isCentered && <View style={styles.handle} />}
                     <Row>
-                        <Stack fill gap="none">
+                        <Stack fill gap="none" style={styles.titles}>
                             <Text variant="title" headingLevel={2} numberOfLines={2}>
                                 {title}
                             </Text>
@@ -88,8 +88,9 @@ const useStyles = createUseStyles((colors) => ({
     fill: {flex: 1},
     header: {padding: SPACING.sm, paddingLeft: SPACING.lg, paddingRight: SPACING.xs, gap: SPACING.xs},
     handle: {alignSelf: 'center', width: 36, height: 4, marginRight: SPACING.md, borderRadius: RADII.pill, backgroundColor: colors.border},
+    titles: {paddingVertical: SPACING.sm},
     toolbar: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm},
     content: {paddingBottom: SPACING.lg},
-    padded: {paddingHorizontal: SPACING.lg, gap: SPACING.md},
+    padded: {paddingHorizontal: SPACING.lg, gap: SPACING.lg},
     footer: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, borderTopWidth: 1, borderColor: colors.border},
 }));

@@ -39,6 +39,7 @@ function MediaRoute({navigation, route}) {
 
     return (
         <ListDetailRoute
+            collectionName="media"
             detailRouteName="MediaDetail"
             idParamName="mediaId"
             listWidth={`${LIBRARY_PANE_PERCENT}%`}

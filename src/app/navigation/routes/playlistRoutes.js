@@ -65,6 +65,7 @@ function PlaylistsRoute({navigation}) {
 
     return (
         <ListDetailRoute
+            collectionName="playlists"
             detailRouteName="PlaylistEditor"
             idParamName="playlistId"
             placeholder={<NoPlaylistSelected />}

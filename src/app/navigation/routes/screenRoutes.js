@@ -58,6 +58,7 @@ function ScreensRoute({navigation, route}) {
 
     return (
         <ListDetailRoute
+            collectionName="screens"
             detailRouteName="ScreenDetail"
             idParamName="screenId"
             placeholder={

@@ -52,4 +52,4 @@ export function QuickActions({onPairScreen, onUpload}) {
     );
 }
 
-const styles = StyleSheet.create({tile: {justifyContent: 'flex-start', paddingHorizontal: 0}});
+const styles = StyleSheet.create({tile: {paddingHorizontal: 0}});

@@ -15,7 +15,7 @@ export function ItemsCaption({items}) {
         <Text variant="caption" color={isEmpty ? 'warningText' : 'textSecondary'}>
             {isEmpty
                 ? t('playlists.noItems')
-                : `${t('playlists.itemCount', {count: items.length})} · ${formatDuration(computeTotalDurationSec(items))}`}
+                : `${t('common.itemCount', {count: items.length})} · ${formatDuration(computeTotalDurationSec(items))}`}
         </Text>
     );
 }
@@ -25,5 +25,5 @@ export function ScheduleCaption({schedule}) {
 }
 
 export function formatScreenCount(t, count) {
-    return count === 0 ? t('playlists.noScreens') : t('playlists.screenCount', {count});
+    return count === 0 ? t('playlists.noScreens') : t('common.screenCount', {count});
 }

@@ -88,7 +88,7 @@ export function PlaylistFields({draft, isNew, nameError, onChangeName, onChangeS
             )}
             {draft.items.length > 0 && (
                 <SectionHeader
-                    title={t('playlists.itemCount', {count: draft.items.length})}
+                    title={t('common.itemCount', {count: draft.items.length})}
                     detail={t('playlists.editor.total', {duration: formatDuration(draft.totalDurationSec)})}
                     testID="playlist-total"
                 />

@@ -42,7 +42,7 @@ function getCaption(t, media, isDurationInvalid) {
         return {color: 'error', children: t('playlists.item.failed')};
     }
 
-    return {color: 'textSecondary', children: t(`playlists.item.${media.status === 'ready' ? media.type : 'processing'}`)};
+    return {color: 'textSecondary', children: media.status === 'ready' ? t(`media.types.${media.type}`) : t('playlists.item.processing')};
 }
 
 export const PlaylistItemRow = memo(function ItemRow({

@@ -1,10 +1,10 @@
 import {faEllipsisVertical} from '@fortawesome/free-solid-svg-icons/faEllipsisVertical';
 import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {IconButton, ListRow, Status} from 'app/components';
 import {usePlaylistScreenIds, useRecord} from 'app/store';
-import {SPACING} from 'app/theme';
+import {SPACING, useIsCompactLayout} from 'app/theme';
 import {formatScreenCount, ItemsCaption, ScheduleCaption} from './PlaylistCaptions';
 import {PlaylistThumbnail} from './PlaylistThumbnail';
 
@@ -12,6 +12,7 @@ export function PlaylistRow({playlistId, isSelected, onOpen, onOpenMenu}) {
     const {t} = useTranslation();
     const playlist = useRecord('playlists', playlistId);
     const screenIds = usePlaylistScreenIds(playlistId);
+    const thumbnailSize = useIsCompactLayout() ? 'small' : 'medium';
 
     return (
         playlist && (
@@ -19,7 +20,7 @@ export function PlaylistRow({playlistId, isSelected, onOpen, onOpenMenu}) {
                 strong
                 label={playlist.name}
                 numberOfLines={2}
-                leading={<PlaylistThumbnail playlist={playlist} />}
+                leading={<PlaylistThumbnail playlist={playlist} size={thumbnailSize} />}
                 chevron="none"
                 highlighted={isSelected}
                 onPress={() => onOpen(playlistId)}
@@ -36,16 +37,14 @@ export function PlaylistRow({playlistId, isSelected, onOpen, onOpenMenu}) {
                     />
                 }>
                 <ItemsCaption items={playlist.items} />
-                <View style={styles.details}>
-                    <Status icon={faTv} tone="neutral" label={formatScreenCount(t, screenIds.length)} />
-                    <ScheduleCaption schedule={playlist.schedule} />
-                </View>
+
+                <Status icon={faTv} tone="neutral" label={formatScreenCount(t, screenIds.length)} />
+                <ScheduleCaption schedule={playlist.schedule} />
             </ListRow>
         )
     );
 }
 
 const styles = StyleSheet.create({
-    details: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md},
     menuButton: {marginRight: -SPACING.sm},
 });

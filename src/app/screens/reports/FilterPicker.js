@@ -1,6 +1,7 @@
+import {faLayerGroup} from '@fortawesome/free-solid-svg-icons/faLayerGroup';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {OptionPicker} from 'app/components';
+import {OptionPicker, Thumbnail} from 'app/components';
 import {useRecordGetter, useRecordIds} from 'app/store';
 import {DimensionThumbnail} from './reportDimensions';
 
@@ -25,7 +26,11 @@ export function FilterPicker({dimension, deletedNameById, ...pickerProps}) {
             title={t(`reports.${dimension.name}.filter`)}
             options={options}
             getRowProps={({value}) => ({
-                leading: value && <DimensionThumbnail dimension={dimension} id={value} isDeleted={deletedNameById.has(value)} />,
+                leading: value ? (
+                    <DimensionThumbnail dimension={dimension} id={value} isDeleted={deletedNameById.has(value)} />
+                ) : (
+                    <Thumbnail size="small" fallbackIcon={faLayerGroup} />
+                ),
             })}
         />
     );

@@ -36,7 +36,7 @@ function DurationChips({initialDuration, onChange}) {
 
 /** Returns "Lobby" for one name and "3 screens" for several. */
 export function describeScreens(t, screenNames) {
-    return screenNames.length === 1 ? screenNames[0] : t('uploads.show.screenCount', {count: screenNames.length});
+    return screenNames.length === 1 ? screenNames[0] : t('common.screenCount', {count: screenNames.length});
 }
 
 function describeResult(t, {selectedScreens, duration, media}) {
@@ -50,7 +50,7 @@ function describeResult(t, {selectedScreens, duration, media}) {
         t(`uploads.show.started.${duration}`, {target: describeScreens(t, screenNames)}),
         media?.status === 'processing' && t('uploads.show.whenReady'),
         offlineCount > 0 &&
-            t(offlineCount === screenNames.length ? 'uploads.show.allOffline' : 'uploads.show.someOffline', {count: offlineCount}),
+            t(offlineCount === screenNames.length ? 'screens.apply.queuedNote' : 'uploads.show.someOffline', {count: offlineCount}),
     ];
 
     return sentences.filter(Boolean).join(' ');

@@ -63,7 +63,7 @@ test('deleting an item in use names its playlists and screens first', async () =
 
     await pressControls('dialog-confirm');
     expect(server.getRecord('playlists', playlist.id).items).toEqual([]);
-    expectToast('Deleted "Poster"');
+    expectToast('Deleted “Poster”');
     expect(screen.queryByTestId('media-detail')).toBeNull();
 });
 

@@ -33,10 +33,10 @@ export function FolderCell({folderId, itemCount, isGrid, showsLocation, onOpen, 
         return null;
     }
 
-    const countText = itemCount ? t('media.itemCount', {count: itemCount}) : t('media.folders.empty');
+    const countText = itemCount ? t('common.itemCount', {count: itemCount}) : t('media.folders.empty');
     const location = showsLocation && <FolderLocation folderId={folder.parentId} />;
     const optionsButton = onShowOptions && (
-        <FolderOptionsButton folder={folder} onShowOptions={onShowOptions} style={isGrid && styles.cardOptions} />
+        <FolderOptionsButton folder={folder} onShowOptions={onShowOptions} style={isGrid ? styles.cardOptions : styles.rowOptions} />
     );
     const pressProps = {
         onPress: () => onOpen(folderId),
@@ -91,6 +91,7 @@ const useStyles = createUseStyles((colors) => ({
     card: {paddingHorizontal: SPACING.md, paddingVertical: 10},
     cardWithOptions: {paddingRight: SPACING.xl},
     cardOptions: {position: 'absolute', right: 0, height: '100%', alignItems: 'flex-end', paddingRight: SPACING.sm},
+    rowOptions: {marginRight: -SPACING.sm},
     texts: {flex: 1},
     rowIcon: {alignItems: 'center', justifyContent: 'center', backgroundColor: colors.accentSubtle},
 }));

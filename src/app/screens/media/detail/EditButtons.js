@@ -53,7 +53,7 @@ export function EditButtons({media, onReplace}) {
     }
 
     return (
-        <Row wrap gap="sm">
+        <Row wrap align="stretch">
             <EditButton icon={faPen} label={t('common.rename')} onPress={promptRename} testID="media-rename" />
             <EditButton
                 icon={faFolderOpen}

@@ -1,4 +1,4 @@
-import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
+import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, IconButton, Page, Row} from 'app/components';
@@ -88,7 +88,7 @@ export function MediaDetailScreen({media: storedMedia, loadState, onBack, onDele
         return (
             <Page {...pageProps} title={t('media.title')}>
                 <EmptyState
-                    icon={faTrash}
+                    icon={faTrashCan}
                     tone="neutral"
                     title={t('media.detail.deleted.title')}
                     message={t('media.detail.deleted.message')}
@@ -105,7 +105,7 @@ export function MediaDetailScreen({media: storedMedia, loadState, onBack, onDele
             actions={
                 <IconButton
                     isWrite
-                    icon={faTrash}
+                    icon={faTrashCan}
                     size={18}
                     color="error"
                     label={t('common.delete')}

@@ -81,7 +81,7 @@ export function UsageSection({playlistIds, onOpenPlaylist, onOpenReport}) {
             <RowGroup>
                 <ListRow
                     label={t('media.detail.report')}
-                    leading={<Icon icon={faChartColumn} color="accent" />}
+                    leading={<Icon icon={faChartColumn} size={16} color="accent" />}
                     onPress={onOpenReport}
                     testID="media-report"
                 />

@@ -84,7 +84,7 @@ export function MediaLibraryScreen({query, onChangeQuery, width, selectedId, onO
     function getModeProps() {
         if (isSelecting) {
             return {
-                title: selectedIds.length > 0 ? t('common.selectedCount', {count: selectedIds.length}) : t('media.selection.title'),
+                title: t('common.selectedCount', {count: selectedIds.length}),
                 onCancel: stopSelecting,
                 actions: !isHeaderFull && selectAllAction && <Button variant="link" {...selectAllAction} />,
                 footer: <SelectionActions selectedIds={selectedIds} onDone={stopSelecting} />,

@@ -1,9 +1,9 @@
 import {faFolderOpen} from '@fortawesome/free-solid-svg-icons/faFolderOpen';
 import {faListUl} from '@fortawesome/free-solid-svg-icons/faListUl';
-import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
+import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import {useTranslation} from 'react-i18next';
-import {Button, Row} from 'app/components';
-import {useOverlays} from 'app/hooks';
+import {SelectionBar} from 'app/components';
+import {useOverlays, useSingleFlight} from 'app/hooks';
 import {useRecordGetter} from 'app/store';
 import {useAddToPlaylist} from '../../playlists/useAddToPlaylist';
 import {useDeleteMedia} from '../useDeleteMedia';
@@ -29,38 +29,26 @@ export function SelectionActions({selectedIds, onDone}) {
         return !unreadyMedia && addToPlaylist(ids);
     }
 
-    function getButtonProps(applyAction) {
-        return {
-            isWrite: true,
-            disabled: selectedIds.length === 0 || isMoving || isDeleting,
-            onPress: async () => (await applyAction(selectedIds)) && onDone(),
-        };
-    }
+    const applyAction = useSingleFlight(async (action) => (await action(selectedIds)) && onDone());
 
-    return (
-        <>
-            <Row wrap gap="sm">
-                <Button
-                    fill
-                    {...getButtonProps(moveItems)}
-                    variant="outline"
-                    icon={faFolderOpen}
-                    label={t('media.move.action')}
-                    busy={isMoving}
-                    testID="selection-move"
-                />
-                <Button
-                    fill
-                    {...getButtonProps(deleteItems)}
-                    variant="outline"
-                    color="error"
-                    icon={faTrash}
-                    label={t('common.delete')}
-                    busy={isDeleting}
-                    testID="selection-delete"
-                />
-            </Row>
-            <Button {...getButtonProps(addItems)} icon={faListUl} label={t('media.addToPlaylist')} testID="selection-add-to-playlist" />
-        </>
-    );
+    const actions = [
+        {icon: faListUl, label: t('media.addToPlaylist'), onPress: () => applyAction(addItems), testID: 'selection-add-to-playlist'},
+        {
+            icon: faFolderOpen,
+            label: t('media.move.action'),
+            busy: isMoving,
+            onPress: () => applyAction(moveItems),
+            testID: 'selection-move',
+        },
+        {
+            icon: faTrashCan,
+            color: 'error',
+            label: t('common.delete'),
+            busy: isDeleting,
+            onPress: () => applyAction(deleteItems),
+            testID: 'selection-delete',
+        },
+    ];
+
+    return <SelectionBar actions={actions} disabled={selectedIds.length === 0 || isMoving || isDeleting} />;
 }

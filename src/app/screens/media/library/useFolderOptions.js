@@ -1,6 +1,6 @@
 import {faFolderOpen} from '@fortawesome/free-solid-svg-icons/faFolderOpen';
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
-import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
+import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import {useTranslation} from 'react-i18next';
 import {useErrorToast, useOverlays, useUndoAction} from 'app/hooks';
 import {useActions, useRecordGetter} from 'app/store';
@@ -56,7 +56,7 @@ export function useFolderOptions({itemCounts, onDeleted}) {
                 {value: 'move', icon: faFolderOpen, label: t('media.folders.move'), isWrite: true},
                 {
                     value: 'delete',
-                    icon: faTrash,
+                    icon: faTrashCan,
                     label: t('media.folders.delete'),
                     description: hasItems && t('errors.codes.folder_not_empty'),
                     disabled: hasItems,

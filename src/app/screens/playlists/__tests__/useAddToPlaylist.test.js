@@ -43,7 +43,7 @@ test('creates a playlist with a suggested name, and Undo deletes it', async () =
 
     await pressControl('picker-new-playlist');
     await pressControl('dialog-confirm');
-    expect(screen.getByText('Added 1 item to Playlist 1')).toBeOnTheScreen();
+    expect(screen.getByText('Added 1 item to “Playlist 1”')).toBeOnTheScreen();
     expect(listDurations()).toEqual([[10], [30]]);
 
     await pressControl('toast-action');

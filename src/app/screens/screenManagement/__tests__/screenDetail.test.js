@@ -57,7 +57,7 @@ test('Undo of a playlist change also restores the override and the additional pl
 
     await pressControl('screen-playlist');
     await pressControl(`option-${LUNCH.id}`);
-    expect(screen.getByText('Now playing Lunch')).toBeOnTheScreen();
+    expect(screen.getByText('Now playing “Lunch”')).toBeOnTheScreen();
     expect(screen.queryByTestId('content-override')).toBeNull();
 
     await pressControl('toast-action');
@@ -77,7 +77,7 @@ test('"Back to playlist" ends the override, and "No playlist" clears the playlis
 });
 
 test.each([
-    [[DINNER.id], /^Main playlist.*Breakfast.*Ended 1 Jan.*Dinner plays at this hour\./],
+    [[DINNER.id], /^Main playlist.*Breakfast.*Ended 1 Jan.*“Dinner” plays at this hour\./],
     [[], /^Playlist.*Breakfast.*Ended 1 Jan.*Not playing now, so the screen shows a clock\./],
 ])('a playlist outside its schedule shows that schedule and what replaces it (%#)', async (additionalPlaylistIds, expectedText) => {
     const schedule = {startDate: null, endDate: '2027-01-01', days: [1, 2, 3, 4, 5, 6, 7], startTime: '06:00', endTime: '11:00'};

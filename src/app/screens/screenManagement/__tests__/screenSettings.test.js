@@ -84,7 +84,7 @@ test('name, time zone, opening hours and ordered additional playlists are saved 
     expect(screen.queryByTestId(`option-${BREAKFAST.id}`)).toBeNull();
 
     await pressControls(`option-${DINNER.id}`, `additional-playlist-${DINNER.id}`, 'action-up');
-    expect(screen.getAllByText('Never plays: Breakfast comes first and has no schedule.')).toHaveLength(2);
+    expect(screen.getAllByText('Never plays: “Breakfast” comes first and has no schedule.')).toHaveLength(2);
 
     await pressControl('screen-settings-save');
     expect(listBodies('PATCH /screens/:id')).toEqual([

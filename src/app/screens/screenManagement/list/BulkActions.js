@@ -3,7 +3,7 @@ import {faPowerOff} from '@fortawesome/free-solid-svg-icons/faPowerOff';
 import {faSliders} from '@fortawesome/free-solid-svg-icons/faSliders';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Grid, Text, Tile} from 'app/components';
+import {SelectionBar, Text} from 'app/components';
 import {useOverlays, useWriteAction} from 'app/hooks';
 import {usePlaylistPicker} from 'app/screens/playlists/usePlaylistPicker';
 import {useActions, useDerivedValue, useRecordGetter} from 'app/store';
@@ -61,7 +61,7 @@ export function BulkActions({screenIds, onDone}) {
         const sentences = [t('screens.restart.message'), skippedCount > 0 && t('screens.bulk.restartSkipped', {count: skippedCount})];
         const isConfirmed = await confirm({
             title: t('screens.bulk.restartTitle', {count: counts.online}),
-            message: sentences.filter(Boolean).join(' '),
+            message: sentences.filter(Boolean).join('\n\n'),
             confirmLabel: t('screens.restart.confirm'),
             isWrite: true,
         });
@@ -75,23 +75,25 @@ export function BulkActions({screenIds, onDone}) {
     });
 
     const actions = [
-        {name: 'playlist', icon: faListUl, label: t('screens.fields.playlist'), onPress: changePlaylist},
-        {name: 'settings', icon: faSliders, label: t('screens.detail.settings'), onPress: changeSettings},
-        {name: 'restart', icon: faPowerOff, label: t('screens.restart.confirm'), onPress: restartSelection, disabled: counts.online === 0},
+        {testID: 'screens-bulk-playlist', icon: faListUl, label: t('screens.fields.playlist'), onPress: changePlaylist},
+        {testID: 'screens-bulk-settings', icon: faSliders, label: t('screens.detail.settings'), onPress: changeSettings},
+        {
+            testID: 'screens-bulk-restart',
+            icon: faPowerOff,
+            label: t('screens.restart.confirm'),
+            onPress: restartSelection,
+            disabled: counts.online === 0,
+        },
     ];
 
     return (
         <>
-            {counts.online === 0 && (
+            {count > 0 && counts.online === 0 && (
                 <Text variant="caption" color="textSecondary" align="center">
-                    {count === 0 ? t('screens.bulk.hint') : t('screens.bulk.restartUnavailable')}
+                    {t('screens.bulk.restartUnavailable')}
                 </Text>
             )}
-            <Grid columnCount={actions.length} gap="sm">
-                {actions.map(({name, ...tileProps}) => (
-                    <Tile key={name} isWrite disabled={count === 0} {...tileProps} testID={`screens-bulk-${name}`} />
-                ))}
-            </Grid>
+            <SelectionBar actions={actions} disabled={count === 0} />
         </>
     );
 }

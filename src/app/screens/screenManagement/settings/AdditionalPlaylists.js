@@ -1,8 +1,8 @@
 import {faArrowDown} from '@fortawesome/free-solid-svg-icons/faArrowDown';
 import {faArrowUp} from '@fortawesome/free-solid-svg-icons/faArrowUp';
-import {faEllipsis} from '@fortawesome/free-solid-svg-icons/faEllipsis';
+import {faEllipsisVertical} from '@fortawesome/free-solid-svg-icons/faEllipsisVertical';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
-import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
+import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import {LIMITS} from '@vitrina/contract';
 import {useTranslation} from 'react-i18next';
 import {Icon, ListRow, RowGroup, SectionHeader, Stack, Text} from 'app/components';
@@ -23,7 +23,7 @@ function PlaylistRow({playlist, blockingPlaylist, onPress}) {
             label={playlist.name}
             description={useScheduleText(playlist.schedule)}
             leading={<PlaylistThumbnail playlist={playlist} size="small" />}
-            trailing={<Icon icon={faEllipsis} size={16} />}
+            trailing={<Icon icon={faEllipsisVertical} size={16} />}
             chevron="none"
             onPress={onPress}
             testID={`additional-playlist-${playlist.id}`}>
@@ -60,7 +60,7 @@ export function AdditionalPlaylists({value, mainPlaylistId, onChange}) {
         const actions = [
             index > 0 && {value: 'up', label: t('screens.additional.moveUp'), icon: faArrowUp},
             index < otherIds.length && {value: 'down', label: t('screens.additional.moveDown'), icon: faArrowDown},
-            {value: 'remove', label: t('screens.additional.remove'), icon: faXmark, destructive: true},
+            {value: 'remove', label: t('screens.additional.remove'), icon: faTrashCan, destructive: true},
         ];
         const action = await showActionSheet({title: name, actions: actions.filter(Boolean)});
 

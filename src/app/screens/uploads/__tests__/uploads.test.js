@@ -144,8 +144,8 @@ test('a batch of 100 files takes one row, and one action adds them to a playlist
 });
 
 test.each([
-    [1, {status: 'ready'}, 'menu.jpg is ready.'],
-    [1, {status: 'failed', failureCode: 'file_corrupt'}, "menu.jpg wasn't uploaded. This file is damaged"],
+    [1, {status: 'ready'}, '“menu.jpg” is ready.'],
+    [1, {status: 'failed', failureCode: 'file_corrupt'}, "“menu.jpg” wasn't uploaded. This file is damaged"],
     [2, {status: 'ready'}, '2 files are ready'],
 ])('on another page, %i uploads that end as %j are reported in a toast', async (fileCount, changes, expectedText) => {
     const app = await renderApp();
