@@ -35,6 +35,7 @@ function renderList({openDetail}) {
 function ListRoute() {
     return (
         <ListDetailRoute
+            collectionName="screens"
             detailRouteName="Editor"
             idParamName="id"
             renderList={renderList}
