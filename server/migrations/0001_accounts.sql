@@ -5,8 +5,23 @@ CREATE TABLE accounts (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     revision bigint NOT NULL DEFAULT 1,
     storage_quota_bytes bigint NOT NULL CHECK (storage_quota_bytes > 0),
-    storage_used_bytes bigint NOT NULL DEFAULT 0 CHECK (storage_used_bytes >= 0)
+    storage_used_bytes bigint NOT NULL DEFAULT 0 CHECK (storage_used_bytes >= 0),
+    -- Checking a limit reads these instead of counting the account's rows.
+    screen_count integer NOT NULL DEFAULT 0,
+    media_count integer NOT NULL DEFAULT 0
 );
+
+-- The argument names the column of accounts.
+CREATE FUNCTION update_row_count() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    EXECUTE format(
+        'UPDATE accounts SET %1$I = %1$I + $1 * row_count
+         FROM (SELECT account_id, count(*) AS row_count FROM changed_rows GROUP BY 1) AS changes WHERE id = account_id',
+        TG_ARGV[0]
+    ) USING CASE TG_OP WHEN 'INSERT' THEN 1 ELSE -1 END;
+
+    RETURN NULL;
+END $$;
 
 CREATE TABLE users (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

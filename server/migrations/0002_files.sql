@@ -4,3 +4,6 @@ CREATE TABLE unreferenced_files (
     owner_id text,
     delete_after timestamptz NOT NULL
 );
+-- The table holds about six superseded screenshot files per screen, and is searched every two seconds.
+CREATE INDEX ON unreferenced_files (delete_after);
+CREATE INDEX ON unreferenced_files (owner_id) WHERE owner_id IS NOT NULL;

@@ -43,6 +43,8 @@ CREATE TABLE media (
 CREATE INDEX ON media (account_id, name, id);
 CREATE INDEX ON media (folder_id);
 CREATE INDEX ON media (conversion_id) WHERE conversion_id IS NOT NULL;
+CREATE TRIGGER count_inserted AFTER INSERT ON media REFERENCING NEW TABLE AS changed_rows EXECUTE FUNCTION update_row_count('media_count');
+CREATE TRIGGER count_deleted AFTER DELETE ON media REFERENCING OLD TABLE AS changed_rows EXECUTE FUNCTION update_row_count('media_count');
 
 -- The replacements and rotations that were accepted, so that a retry with the same Idempotency-Key changes nothing.
 CREATE TABLE media_operations (

@@ -14,10 +14,16 @@ CREATE TABLE screens (
     override_media_id uuid,
     override_expires_at timestamptz,
     operating_hours jsonb,
+    -- Identifies the request of the latest restart, so that a retry of it sends no second command.
+    restart_id uuid,
     config_version integer NOT NULL DEFAULT 1,
     config_changed_at timestamptz NOT NULL
 ) WITH (fillfactor = 45);
 CREATE INDEX ON screens (account_id, name, id);
+-- The playlist columns have no index, so that assigning a playlist to thousands of screens is a heap-only update.
+CREATE INDEX ON screens (override_media_id) WHERE override_media_id IS NOT NULL;
+CREATE TRIGGER count_inserted AFTER INSERT ON screens REFERENCING NEW TABLE AS changed_rows EXECUTE FUNCTION update_row_count('screen_count');
+CREATE TRIGGER count_deleted AFTER DELETE ON screens REFERENCING OLD TABLE AS changed_rows EXECUTE FUNCTION update_row_count('screen_count');
 
 -- What each screen's player reports. A separate table, so that heartbeats never wait for an operator's write.
 -- A statement that changes several rows must lock them in screen_id order, or skip locked rows.
