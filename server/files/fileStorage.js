@@ -4,7 +4,7 @@ import path from 'node:path';
 import {ApiError} from '../http/apiError.js';
 
 const CLEANUP_INTERVAL_MS = 2_000;
-const CLEANUP_BATCH_SIZE = 1_000;
+const CLEANUP_BATCH_CLAUSES = 'LIMIT 1000 FOR UPDATE SKIP LOCKED';
 
 /**
  * The media directory. A file's key is "<area>/<random name>"; only the area `public` is served.
@@ -49,9 +49,13 @@ export function createFileStorage({config, database, livenessLocks, scheduler, g
 
     livenessLocks.acquireLock(ownerId);
     scheduler.addTask('deleteUnreferencedFiles', CLEANUP_INTERVAL_MS, async () => {
-        await deleteUnreferencedFiles(`delete_after <= now() OR owner_id = ANY($1) LIMIT ${CLEANUP_BATCH_SIZE} FOR UPDATE SKIP LOCKED`, [
-            await listDeadOwnerIds(),
-        ]);
+        const deadOwnerIds = await listDeadOwnerIds();
+
+        if (deadOwnerIds.length > 0) {
+            await deleteUnreferencedFiles(`owner_id = ANY($1) ${CLEANUP_BATCH_CLAUSES}`, [deadOwnerIds]);
+        }
+
+        await deleteUnreferencedFiles(`delete_after <= now() ORDER BY delete_after ${CLEANUP_BATCH_CLAUSES}`);
         await discardFiles([...keysToRetry]);
     });
 

@@ -4,6 +4,7 @@ import {getFileFormat} from '../fileFormats.js';
 import {updateMediaRow} from '../mediaRows.js';
 
 const MAX_ATTEMPTS = 4;
+const SWEEP_BATCH_SIZE = 100;
 const FIRST_TASK_NAMES = {image: 'convertImage', video: 'remuxVideo'};
 const IDLE_COLUMNS = {
     conversion_id: null,
@@ -81,7 +82,7 @@ export async function failExhaustedConversions(context) {
     const rows = await context.database.queryRows(
         `SELECT * FROM media WHERE conversion_id IS NOT NULL AND NOT EXISTS (
              SELECT FROM graphile_worker.jobs WHERE key = conversion_id::text AND (attempts < max_attempts OR locked_at IS NOT NULL)
-         )`,
+         ) ORDER BY conversion_id LIMIT ${SWEEP_BATCH_SIZE}`,
     );
 
     for (const row of rows) {
