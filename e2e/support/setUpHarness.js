@@ -2,8 +2,9 @@ import {after, afterEach, beforeEach} from 'node:test';
 import {startHarness} from './harness.js';
 
 /**
- * Starts the harness of a test file: `const harness = await setUpHarness()`. A test then fails on an error in any page. A page that a test
- * opens is closed after it; one that is opened outside a test stays for the whole file.
+ * Starts the harness of a test file: `const harness = await setUpHarness()`. A test then fails on an error in any page, and on
+ * horizontal overflow or an axe-core violation in any page of the app that is open at its end. A page that a test opens is closed after it;
+ * one that is opened outside a test stays for the whole file.
  */
 export async function setUpHarness(options) {
     const harness = await startHarness(options);
@@ -17,15 +18,13 @@ export async function setUpHarness(options) {
 
         try {
             harness.assertNoPageErrors();
+            await harness.checkAppPages();
         } catch (error) {
             // The error of a hook is not reported for a test that has already failed, where it is often the cause.
             testContext.diagnostic(error.message);
             throw error;
         } finally {
-            for (const device of [...harness.devices].filter((candidate) => !inheritedDevices.has(candidate))) {
-                harness.devices.delete(device);
-                await device.close();
-            }
+            await harness.closeDevices([...harness.devices].filter((device) => !inheritedDevices.has(device)));
         }
     });
 
