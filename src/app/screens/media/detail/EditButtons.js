@@ -9,16 +9,27 @@ import {useWindowDimensions} from 'react-native';
 import {Button, Row} from 'app/components';
 import {useErrorToast, useOverlays, useUndoAction} from 'app/hooks';
 import {useActions} from 'app/store';
+import {useIsCompactLayout} from 'app/theme';
 import {useMoveMedia} from '../useMoveMedia';
 
 const FULL_TURN_DEGREES = 360;
 // A common basis aligns the columns, whatever the length of each label.
 const BUTTON_BASE_WIDTH = 128;
 
-function EditButton(buttonProps) {
+function EditButton({icon, ...buttonProps}) {
+    const isCompactLayout = useIsCompactLayout();
     const {fontScale} = useWindowDimensions();
 
-    return <Button fill isWrite variant="outline" {...buttonProps} style={{flexBasis: BUTTON_BASE_WIDTH * fontScale}} />;
+    return (
+        <Button
+            fill
+            isWrite
+            variant="outline"
+            {...buttonProps}
+            icon={isCompactLayout ? undefined : icon}
+            style={{flexBasis: BUTTON_BASE_WIDTH * fontScale}}
+        />
+    );
 }
 
 export function EditButtons({media, onReplace}) {
