@@ -16,7 +16,10 @@ export function createFileStorage({config, database, livenessLocks, scheduler, g
     const ownerId = randomUUID();
     const unretainedKeys = new Set();
     const keysToRetry = new Set();
-    const listDeadOwnerIds = livenessLocks.createDeadOwnerDetector('SELECT owner_id FROM unreferenced_files WHERE owner_id IS NOT NULL');
+    // ORDER BY makes the planner use the index also before the table has statistics.
+    const listDeadOwnerIds = livenessLocks.createDeadOwnerDetector(
+        'SELECT owner_id FROM unreferenced_files WHERE owner_id IS NOT NULL ORDER BY owner_id',
+    );
     const getFilePath = (key) => path.join(config.mediaDirectory, key);
 
     function deleteUnreferencedFiles(clauses, values) {
