@@ -16,6 +16,8 @@ export const MULTIPART_OPTIONS = {
     // The file name is only ever a display name.
     preservePath: true,
     isPartAFile: (fieldName) => fieldName === 'file',
+    // The default is smaller than one network read, so each read would pause the socket.
+    highWaterMark: WRITE_BUFFER_BYTES,
     // The parser's own fileSize limit reports only at the end of the body, so writeOriginal counts the bytes instead.
     limits: {fileSize: Infinity, files: 1, fields: 10, fieldSize: 4_096},
 };
