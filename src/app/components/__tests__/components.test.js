@@ -1,8 +1,9 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {startTransition, use, useImperativeHandle, useState} from 'react';
 import {Image, RefreshControl} from 'react-native';
 import {pressControl} from 'app/__tests__/interactions';
 import {renderWithProviders} from 'app/__tests__/renderWithProviders';
-import {Button, List, SwitchRow, Text, Thumbnail} from 'app/components';
+import {Button, DeferredUpdates, List, SwitchRow, Text, Thumbnail} from 'app/components';
 import {useWriteAction} from 'app/hooks';
 import {renderApp, runAndFlush} from '../../../../dev/testing/renderApp';
 import {RecyclingKeyContext} from '../basics/Picture';
@@ -140,5 +141,55 @@ describe('connection state of a Page', () => {
 
         await runAndFlush(releaseRequest);
         expect(screen.queryByTestId('last-updated')).toBeNull();
+    });
+});
+
+describe('with a low-priority render that never commits', () => {
+    const pendingPromise = new Promise(() => {});
+    const stateRef = {current: null};
+
+    function SuspendedContent() {
+        return use(pendingPromise);
+    }
+
+    function StateOwner({renderState}) {
+        const [state, setState] = useState({});
+
+        useImperativeHandle(stateRef, () => ({patchState: (changes) => setState((current) => ({...current, ...changes}))}));
+
+        return renderState(state);
+    }
+
+    const patchState = (changes) => stateRef.current.patchState(changes);
+
+    test('List keeps rendering the committed data', async () => {
+        const committedNames = ['Lobby'];
+        const renderState = ({names = committedNames, suffix = ''}) => (
+            <>
+                <List data={names} renderItem={({item}) => <Text>{item + suffix}</Text>} />
+                {names !== committedNames && <SuspendedContent />}
+            </>
+        );
+
+        await renderWithProviders(<StateOwner renderState={renderState} />);
+        await runAndFlush(() => startTransition(() => patchState({names: ['Lobby', 'Terrace', 'Till']})));
+        await runAndFlush(() => patchState({suffix: ' 2'}));
+
+        expect(screen.getByText('Lobby 2')).toBeOnTheScreen();
+        expect(screen.queryByText(/Terrace/)).not.toBeOnTheScreen();
+    });
+
+    test('DeferredUpdates keeps its children while enabled, and shows the latest ones once disabled', async () => {
+        const renderState = ({isEnabled = true, content = <Text>Lobby</Text>}) => (
+            <DeferredUpdates isEnabled={isEnabled}>{content}</DeferredUpdates>
+        );
+
+        await renderWithProviders(<StateOwner renderState={renderState} />);
+        await runAndFlush(() => patchState({content: <Text>Terrace</Text>}));
+        await runAndFlush(() => patchState({content: <SuspendedContent />}));
+        expect(screen.getByText('Terrace')).toBeOnTheScreen();
+
+        await runAndFlush(() => patchState({isEnabled: false, content: <Text>Till</Text>}));
+        expect(screen.getByText('Till')).toBeOnTheScreen();
     });
 });

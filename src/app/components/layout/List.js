@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useCallback, useEffect, useRef} from 'react';
+import {useCallback, useEffect, useLayoutEffect, useRef, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useRefreshControl} from 'app/hooks/useRefreshControl';
 import {SPACING} from 'app/theme';
@@ -11,10 +11,24 @@ import {ScrollToTopContext, useScrollContentStyle} from './pageLayout';
 
 // FlashList's default follows the first visible row, which scrolls the list away when a live update moves that row.
 const FIXED_SCROLL_OFFSET = {disabled: true};
+// FlashList's default adds two rows per layout pass until the viewport is full, and shows nothing before that.
+const OVERRIDE_PROPS = {initialDrawBatchSize: 12};
 const GRID_CELL_PADDING = SPACING.md / 2;
 
 function getItemKey(item) {
     return item.id ?? item;
+}
+
+/**
+ * Renders new `children` synchronously after the parent's commit. FlashList mutates its row indexes while it renders, so a low-priority
+ * render that React discards, such as that of a deferred search, would leave it with indexes beyond the committed `data`.
+ */
+function SynchronousUpdates({children}) {
+    const [committedChildren, setCommittedChildren] = useState(children);
+
+    useLayoutEffect(() => setCommittedChildren(children), [children]);
+
+    return committedChildren;
 }
 
 /**
@@ -66,11 +80,12 @@ export function List({
         [keyExtractor, lastIndex, renderItem, variant],
     );
 
-    return (
+    const list = (
         <FlashList
             keyboardShouldPersistTaps="handled"
             onScrollBeginDrag={Keyboard.dismiss}
             maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+            overrideProps={OVERRIDE_PROPS}
             {...listProps}
             ref={listRef}
             data={data}
@@ -96,6 +111,8 @@ export function List({
             }
         />
     );
+
+    return <SynchronousUpdates>{list}</SynchronousUpdates>;
 }
 
 const contentStyles = StyleSheet.create({grid: {paddingHorizontal: SPACING.lg - GRID_CELL_PADDING}, edgeToEdge: {paddingHorizontal: 0}});
