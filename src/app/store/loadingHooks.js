@@ -68,18 +68,12 @@ export function useUnreadAlertCount() {
     return summary && (hasMore || !hasData) ? summary.unreadAlertCount : loadedUnreadCount;
 }
 
-const listIds = (records = []) => records.map(({id}) => id);
-
-/** Like `useResource('dashboard')`, with the newest known `data.screens`, `data.latestAlerts` and `data.unreadAlertCount`. */
+/** Like `useResource('dashboard')`, with the newest known `data.latestAlerts` and `data.unreadAlertCount`. */
 export function useDashboard() {
     const {data: summary, ...loadState} = useResource('dashboard');
-    const screens = useRecordsById('screens', listIds(summary?.screens));
-    const latestAlerts = useRecordsById('alerts', listIds(summary?.latestAlerts));
+    const latestAlerts = useRecordsById('alerts', summary?.latestAlerts.map(({id}) => id) ?? []);
     const unreadAlertCount = useUnreadAlertCount();
-    const data = useMemo(
-        () => summary && {...summary, screens, latestAlerts, unreadAlertCount},
-        [summary, screens, latestAlerts, unreadAlertCount],
-    );
+    const data = useMemo(() => summary && {...summary, latestAlerts, unreadAlertCount}, [summary, latestAlerts, unreadAlertCount]);
 
     return {...loadState, data};
 }

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Card, Chip, Grid, Row, Stat, Text, Touchable} from 'app/components';
 import {useFormatters} from 'app/i18n';
+import {useRecordsById} from 'app/store';
 import {RADII, SIZES, SPACING, useIsWideLayout} from 'app/theme';
 import {ScreenThumbnail} from '../screenManagement/ScreenThumbnail';
 
@@ -31,7 +32,8 @@ function ScreenshotGrid({dashboard, onOpenScreens, onOpenScreen}) {
     const isWideLayout = useIsWideLayout();
     const tabletColumnCount = useWindowDimensions().width < THREE_COLUMN_MIN_WIDTH ? 2 : 3;
     const columnCount = isWideLayout ? tabletColumnCount : PHONE_COLUMN_COUNT;
-    const screens = isWideLayout ? dashboard.screens : dashboard.screens.slice(0, columnCount);
+    const screenIds = dashboard.screens.map(({id}) => id);
+    const screens = useRecordsById('screens', screenIds).slice(0, isWideLayout ? undefined : columnCount);
     const remainingCount = dashboard.screensTotal - screens.length;
 
     return (

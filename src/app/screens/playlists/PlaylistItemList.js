@@ -11,6 +11,8 @@ import {useItemMenu} from './useItemMenu';
 // Above the touch slop of both platforms, so that a swipe outside a handle scrolls the list.
 const ACTIVATION_DISTANCE = 12;
 const AUTOSCROLL_THRESHOLD = 48;
+// The rows that fit below the header on a phone.
+const INITIAL_ROW_COUNT = 6;
 // In viewport heights. A dragged row stays mounted only within this window.
 const RENDER_WINDOW_SIZE = 9;
 // The order changes when the drop animation ends, so the spring is stiff and stops early.
@@ -76,6 +78,7 @@ export function PlaylistItemList({ref, editor, items, header, footer}) {
             keyExtractor={getItemKey}
             renderItem={renderItem}
             getItemLayout={(_, index) => ({index, length: layout.height, offset: headerHeight + index * layout.height})}
+            initialNumToRender={INITIAL_ROW_COUNT}
             windowSize={RENDER_WINDOW_SIZE}
             activationDistance={ACTIVATION_DISTANCE}
             autoscrollThreshold={AUTOSCROLL_THRESHOLD}

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ListRow, OptionSheet, ProgressBar, RowGroup, SectionHeader, Stack, Text} from 'app/components';
@@ -50,8 +50,8 @@ function RankingSheet({dimension, rows, subtitle, onClose}) {
     );
 }
 
-/** The most played rows of the filter's Dimension, with a searchable sheet of all of them. A press on a row sets the filter. */
-export function Ranking({filter: {dimension, selectId}, summary, rangeText, fill}) {
+/** The most played rows of `dimension`, with a searchable sheet of all of them. A press on a row calls `onSelect(id)`. */
+export const Ranking = memo(function MemoizedRanking({dimension, onSelect, summary, rangeText, fill}) {
     const {t} = useTranslation();
     const {showOverlay} = useOverlays();
     const rows = summary[dimension.summaryField];
@@ -60,7 +60,7 @@ export function Ranking({filter: {dimension, selectId}, summary, rangeText, fill
         const id = await showOverlay(RankingSheet, {dimension, rows, subtitle: rangeText});
 
         if (id) {
-            selectId(id);
+            onSelect(id);
         }
     }
 
@@ -75,9 +75,9 @@ export function Ranking({filter: {dimension, selectId}, summary, rangeText, fill
             <SectionHeader title={t(`reports.${dimension.name}.ranking`)} action={action} />
             <RowGroup>
                 {rows.slice(0, PREVIEW_ROW_COUNT).map((row) => (
-                    <RankingRow key={row[dimension.idField]} dimension={dimension} row={row} maxPlays={rows[0].plays} onSelect={selectId} />
+                    <RankingRow key={row[dimension.idField]} dimension={dimension} row={row} maxPlays={rows[0].plays} onSelect={onSelect} />
                 ))}
             </RowGroup>
         </Stack>
     );
-}
+});

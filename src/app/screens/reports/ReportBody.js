@@ -45,9 +45,9 @@ export function ReportBody({summary, isPending, screenFilter, mediaFilter, onPic
                 </Stack>
                 {summary.totals.plays > 0 ? (
                     <Stack gap={isWideLayout ? 'xl' : 'md'} style={isWideLayout && styles.columns}>
-                        <Ranking {...rankingProps} filter={mediaFilter} />
+                        <Ranking {...rankingProps} dimension={mediaFilter.dimension} onSelect={mediaFilter.selectId} />
                         <Deferred>
-                            <Ranking {...rankingProps} filter={screenFilter} />
+                            <Ranking {...rankingProps} dimension={screenFilter.dimension} onSelect={screenFilter.selectId} />
                         </Deferred>
                     </Stack>
                 ) : (

@@ -1,4 +1,5 @@
 import {secondsInHour} from 'date-fns/constants';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Card, Row, Stack, Stat, Text} from 'app/components';
@@ -19,7 +20,7 @@ function TotalCard({detail, testID, ...statProps}) {
 }
 
 /** The exact totals. A card whose figure is too long for half of a phone's width takes a whole row. */
-export function ReportTotals({summary: {totals, screens}}) {
+export const ReportTotals = memo(function MemoizedReportTotals({summary: {totals, screens}}) {
     const {t} = useTranslation();
     const {formatNumber, formatDuration} = useFormatters();
     const isWideLayout = useIsWideLayout();
@@ -44,7 +45,7 @@ export function ReportTotals({summary: {totals, screens}}) {
             />
         </Container>
     );
-}
+});
 
 const styles = StyleSheet.create({
     row: {flexWrap: 'wrap'},

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useOverlays} from 'app/hooks';
 import {useRecord} from 'app/store';
@@ -25,7 +25,7 @@ export function useReportFilter(dimension, {query, summary, onChangeFilters}) {
     const record = useRecord(dimension.name, selectedId);
     const deletedNameById = useDeletedNames(dimension, summary);
     const selectedName = selectedId && (record?.name ?? deletedNameById.get(selectedId) ?? t(`reports.${dimension.name}.selected`));
-    const selectId = (id) => onChangeFilters({[dimension.idField]: id ?? undefined});
+    const selectId = useCallback((id) => onChangeFilters({[dimension.idField]: id ?? undefined}), [dimension, onChangeFilters]);
 
     async function openPicker() {
         const id = await showOverlay(FilterPicker, {dimension, deletedNameById, selectedValue: selectedId});

@@ -4,7 +4,6 @@ import {
     useActions,
     useCollectionStatus,
     useConnection,
-    useDashboard,
     useDerivedValue,
     useAlertAnnouncementListener,
     useLanguage,
@@ -101,19 +100,6 @@ test("a playlist's screens follow a change made on a screen", async () => {
 
     await runAndAdvance(() => result.current.updateScreen(till2.id, {playlistId: playlist.id}));
     expect(result.current.screenIds).toEqual([till2.id]);
-});
-
-test('the dashboard shows newer records before its own refetch completes', async () => {
-    const {result, server} = await renderStoreHook(useDashboard);
-    const releaseRequest = server.holdRequest('GET /dashboard');
-
-    await runAndAdvance(() => {
-        server.updateRecord('screens', till2.id, {status: 'offline'});
-        server.deleteRecord('screens', till10.id);
-    });
-    expect(result.current.data).toMatchObject({screensTotal: 2, screens: [{id: till2.id, status: 'offline'}]});
-    await runAndAdvance(releaseRequest);
-    expect(result.current.data).toMatchObject({screensTotal: 1, screensOffline: 1});
 });
 
 test('a refresh that gets no response ends after 15 s, with one timeout report', async () => {

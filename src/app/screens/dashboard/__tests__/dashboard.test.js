@@ -38,6 +38,22 @@ test('follows a screen that comes back', async () => {
     expect(screen.getByText('All online')).toBeOnTheScreen();
 });
 
+test('shows newer screen records before its own refetch completes', async () => {
+    const {server} = await renderApp({data});
+    const releaseRequest = server.holdRequest('GET /dashboard');
+
+    await runAndFlush(() => {
+        server.updateRecord('screens', lobby.id, {name: 'Reception'});
+        server.deleteRecord('screens', terrace.id);
+    });
+    expect(screen.getByTestId(`dashboard-screen-${lobby.id}`)).toHaveAccessibleName('Reception');
+    expect(screen.queryByTestId(`dashboard-screen-${terrace.id}`)).not.toBeOnTheScreen();
+    expect(screen.getByTestId('dashboard-screens-value')).toHaveTextContent('2 / 3');
+
+    await runAndFlush(releaseRequest);
+    await waitFor(() => expect(screen.getByTestId('dashboard-screens-value')).toHaveTextContent('2 / 2'), {timeout: 20_000});
+});
+
 test.each([
     [250_000_000, '250 MB of 5 GB', '4.8 GB free', 'accent'],
     [4_499_999_999, '4.5 of 5 GB', '500 MB free', 'accent'],

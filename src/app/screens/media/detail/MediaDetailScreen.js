@@ -1,7 +1,7 @@
 import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, EmptyState, IconButton, Page, Row} from 'app/components';
+import {Button, Deferred, EmptyState, IconButton, Page, Row} from 'app/components';
 import {useAddToPlaylist} from '../../playlists/useAddToPlaylist';
 import {UploadQueueCard} from '../../uploads/UploadQueueCard';
 import {useShowOnScreen} from '../../uploads/useShowOnScreen';
@@ -37,7 +37,9 @@ function DetailContent({media, ...usageProps}) {
             )}
             <EditButtons media={media} onReplace={handleReplace} />
             <MediaFacts media={media} />
-            <UsageSection {...usageProps} playlistIds={playlistIds} />
+            <Deferred>
+                <UsageSection {...usageProps} playlistIds={playlistIds} />
+            </Deferred>
         </>
     );
 }

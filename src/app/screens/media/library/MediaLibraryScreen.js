@@ -24,6 +24,13 @@ import {useFolderOptions} from './useFolderOptions';
 
 const VIEW_MODE_ICONS = {grid: faTableCellsLarge, list: faListUl};
 
+/** A component, so that a change of focus does not render the whole library. */
+function AndroidBackHandler({onBack}) {
+    useAndroidBack(onBack, useContext(IsPageFocusedContext));
+
+    return null;
+}
+
 function ViewModeButton() {
     const {t} = useTranslation();
     const [viewMode, setViewMode] = usePreference('mediaViewMode');
@@ -66,8 +73,6 @@ export function MediaLibraryScreen({query, onChangeQuery, width, selectedId, onO
     // Large text leaves a phone's header no room for Select all beside the count.
     const isHeaderFull = useIsCompactLayout() && fontScale > 1;
     const isSearching = searchText !== null;
-
-    useAndroidBack(openParentFolder, useContext(IsPageFocusedContext) && Boolean(openParentFolder) && !isSelecting && !isSearching);
 
     function openFolder(id) {
         setSearchText(null);
@@ -144,6 +149,7 @@ export function MediaLibraryScreen({query, onChangeQuery, width, selectedId, onO
 
     return (
         <Page wide scrollable={false} title={t('media.title')} toolbar={toolbar} testID="media-library" {...getModeProps()}>
+            {openParentFolder && !isSelecting && !isSearching && <AndroidBackHandler onBack={openParentFolder} />}
             <LibraryList
                 library={library}
                 width={width}

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
@@ -41,7 +41,7 @@ function ChartPlot({days, width, selectedIndex, onSelectIndex}) {
     );
 }
 
-export function PlaysChart({days}) {
+export const PlaysChart = memo(function MemoizedPlaysChart({days}) {
     const styles = useStyles();
     const {t} = useTranslation();
     const [width, setWidth] = useState(0);
@@ -60,7 +60,7 @@ export function PlaysChart({days}) {
             {selectedIndex >= 0 && <DayDetails {...selectionProps} />}
         </Card>
     );
-}
+});
 
 const useStyles = createUseStyles((colors) => ({
     card: {paddingBottom: SPACING.md},

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Button, Deferred, Grid, ListRow, Page, RowGroup, SectionHeader, Stack, Text} from 'app/components';
+import {Button, Deferred, DeferredUpdates, Grid, ListRow, Page, RowGroup, SectionHeader, Stack, Text} from 'app/components';
 import {useOverlays, useWriteAction} from 'app/hooks';
 import {useActions} from 'app/store';
 import {useIsWideLayout} from 'app/theme';
@@ -76,24 +76,26 @@ export function ScreenSettingsScreen({screen, draft, onSaved, onReplacePlayer, o
 
     return (
         <Page wide={isWideLayout} title={t('screens.settings.title')} onBack={onBack} footer={footer} testID="screen-settings">
-            <Grid columnCount={isWideLayout ? 2 : 1} gap="lg">
-                <DisplaySettings screen={screen} draft={draft} />
-                <Stack>
-                    <RowGroup>
-                        <NameRow {...draft.getFieldProps('name')} />
-                        <TimeZoneRow {...draft.getFieldProps('timeZone')} />
-                        <OperatingHoursRow {...draft.getFieldProps('operatingHours')} />
-                    </RowGroup>
-                    <Text variant="caption" color="textSecondary">
-                        {t('screens.settings.operatingHoursHint')}
-                    </Text>
-                    <Deferred>
-                        <AdditionalPlaylists {...draft.getFieldProps('additionalPlaylistIds')} mainPlaylistId={screen.playlistId} />
-                        <SectionHeader title={t('screens.player.title')} />
-                        <PlayerRows screen={screen} onReplacePlayer={onReplacePlayer} onUnpaired={onUnpaired} />
-                    </Deferred>
-                </Stack>
-            </Grid>
+            <DeferredUpdates isEnabled={isSaving}>
+                <Grid columnCount={isWideLayout ? 2 : 1} gap="lg">
+                    <DisplaySettings screen={screen} draft={draft} />
+                    <Stack>
+                        <RowGroup>
+                            <NameRow {...draft.getFieldProps('name')} />
+                            <TimeZoneRow {...draft.getFieldProps('timeZone')} />
+                            <OperatingHoursRow {...draft.getFieldProps('operatingHours')} />
+                        </RowGroup>
+                        <Text variant="caption" color="textSecondary">
+                            {t('screens.settings.operatingHoursHint')}
+                        </Text>
+                        <Deferred>
+                            <AdditionalPlaylists {...draft.getFieldProps('additionalPlaylistIds')} mainPlaylistId={screen.playlistId} />
+                            <SectionHeader title={t('screens.player.title')} />
+                            <PlayerRows screen={screen} onReplacePlayer={onReplacePlayer} onUnpaired={onUnpaired} />
+                        </Deferred>
+                    </Stack>
+                </Grid>
+            </DeferredUpdates>
         </Page>
     );
 }
