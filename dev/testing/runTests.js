@@ -15,10 +15,9 @@ const LEVELS = [...JEST_LEVELS, ...NODE_LEVELS];
 
 const JEST_TIMEOUT_MS = 30 * 60_000;
 const FILE_TIMEOUT_MS = 10 * 60_000;
-// A test file's servers hold up to about 25 connections, and PostgreSQL allows 100 by default.
-const PROCESS_COUNT = Math.min(availableParallelism(), 4);
-// An end-to-end file keeps about two cores busy.
-const BROWSER_COUNT = Math.min(Math.ceil((availableParallelism() + 1) / 2), PROCESS_COUNT);
+const JEST_WORKER_COUNT = Math.min(availableParallelism(), 4);
+// A file holds up to 30 database connections, or 50 with two servers, and PostgreSQL allows 100 by default.
+const FILE_CONCURRENCY = 2;
 
 const totals = {passed: 0, failed: 0, skipped: 0};
 const failedStepNames = [];
@@ -61,10 +60,8 @@ async function runNodeLevel(level) {
     const filePaths = await glob(`${level}/**/*.test.js`, {cwd: PROJECT_DIRECTORY, ignore: '**/node_modules/**'});
     const runFile = async (filePath) => recordResult(filePath, await runNodeTestFile(filePath, {timeoutMs: FILE_TIMEOUT_MS}));
 
-    if (level !== 'e2e') {
-        await pMap(filePaths.sort(), runFile, {concurrency: PROCESS_COUNT});
-    } else if (await runBuild('preview build', buildPreview)) {
-        await pMap(filePaths.sort(), runFile, {concurrency: BROWSER_COUNT});
+    if (level !== 'e2e' || (await runBuild('preview build', buildPreview))) {
+        await pMap(filePaths.sort(), runFile, {concurrency: FILE_CONCURRENCY});
     }
 }
 
@@ -74,7 +71,7 @@ async function runLevels(levels) {
 
     if (jestLevels.length > 0) {
         console.log('Running Jest');
-        recordResult(jestLevels.join(', '), await runJest(jestLevels, {workerCount: PROCESS_COUNT, timeoutMs: JEST_TIMEOUT_MS}));
+        recordResult(jestLevels.join(', '), await runJest(jestLevels, {workerCount: JEST_WORKER_COUNT, timeoutMs: JEST_TIMEOUT_MS}));
     }
 
     if (nodeLevels.length > 0 && (await runBuild('player build', buildPlayer))) {
