@@ -152,10 +152,13 @@ test('refreshes a page while an online screen uses it', async (context) => {
     await player.takeConfig(({overrideItem}) => overrideItem?.displayMode === 'live');
     assert.equal((await readItem()).failureCode, null);
 
+    // A failed render may end before its second orientation has sent a request, so the total so far varies.
+    const onlineRenderCount = countRenders();
+
     await player.disconnect();
     server.clock.advanceTime(121_000);
     await refreshPages();
-    assert.equal(countRenders(), 5, 'the screen is offline');
+    assert.equal(countRenders(), onlineRenderCount, 'the screen is offline');
 });
 
 test('repeats a render that a restart interrupts', async () => {
