@@ -11,8 +11,8 @@ import {ScrollToTopContext, useScrollContentStyle} from './pageLayout';
 
 // FlashList's default follows the first visible row, which scrolls the list away when a live update moves that row.
 const FIXED_SCROLL_OFFSET = {disabled: true};
-// FlashList's default adds two rows per layout pass until the viewport is full, and shows nothing before that.
-const OVERRIDE_PROPS = {initialDrawBatchSize: 12};
+// Rows per layout pass before the first paint. The default of 2 takes more passes, and a larger batch mounts rows below the viewport.
+const OVERRIDE_PROPS = {initialDrawBatchSize: 3};
 const GRID_CELL_PADDING = SPACING.md / 2;
 
 function getItemKey(item) {
