@@ -14,7 +14,7 @@ function toggleIds(checkedIds, ids) {
     return nextIds;
 }
 
-/** Holds a Set of ids in the order in which they were checked. `getSelectAllAction(ids, testID)` returns the props of a Button. */
+/** Holds a Set of ids in the order in which they were checked. `getSelectAllAction(ids, {testID})` returns the props of a Button. */
 export function useCheckedIds(initialIds) {
     const {t} = useTranslation();
     const [checkedIds, setCheckedIds] = useState(() => new Set(initialIds));
@@ -23,7 +23,7 @@ export function useCheckedIds(initialIds) {
         checkedIds,
         setCheckedIds,
         toggleId: useCallback((id) => setCheckedIds((currentIds) => toggleIds(currentIds, [id])), []),
-        getSelectAllAction: (ids, testID) => ({
+        getSelectAllAction: (ids, {testID}) => ({
             label: areAllChecked(checkedIds, ids) ? t('common.deselectAll') : t('common.selectAll'),
             onPress: () => setCheckedIds((currentIds) => toggleIds(currentIds, ids)),
             testID,

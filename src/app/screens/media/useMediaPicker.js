@@ -114,7 +114,7 @@ function MultiMediaPicker({onClose, ...sheetProps}) {
             {...sheetProps}
             browser={browser}
             getMediaProps={(mediaId) => ({checked: checkedIds.has(mediaId), onPress: toggleId})}
-            chipAction={mediaIds.length > 0 && getSelectAllAction(mediaIds, 'media-select-all')}
+            chipAction={mediaIds.length > 0 && getSelectAllAction(mediaIds, {testID: 'media-select-all'})}
             header={<UploadQueueCard hidesReady />}
             footer={footer}
         />

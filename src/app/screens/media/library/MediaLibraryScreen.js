@@ -61,7 +61,7 @@ export function MediaLibraryScreen({query, onChangeQuery, width, selectedId, onO
     const library = useLibrary({...query, searchText: searchText ?? ''});
     const selection = useSelectionMode(library.mediaIds);
     const {isSelecting, selectedIds, startSelecting, stopSelecting} = selection;
-    const selectAllAction = library.mediaIds.length > 0 && selection.getSelectAllAction(library.mediaIds, 'media-select-all');
+    const selectAllAction = library.mediaIds.length > 0 && selection.getSelectAllAction(library.mediaIds, {testID: 'media-select-all'});
     const folder = useRecord('folders', folderId);
     const promptNewFolder = useCreateFolder();
     const openParentFolder = useParentFolderAction(folderId, openFolder);

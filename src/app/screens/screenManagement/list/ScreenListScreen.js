@@ -74,7 +74,7 @@ export function ScreenListScreen({loadState, filter, selectedId, onFilterChange,
         ? {
               title: t('common.selectedCount', {count: selection.selectedIds.length}),
               onCancel: selection.stopSelecting,
-              actions: <Button variant="link" {...selection.getSelectAllAction(rowIds, 'screens-select-all')} />,
+              actions: <Button variant="link" {...selection.getSelectAllAction(rowIds, {testID: 'screens-select-all'})} />,
               footer: <BulkActions screenIds={selection.selectedIds} onDone={selection.stopSelecting} />,
           }
         : {
