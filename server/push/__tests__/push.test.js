@@ -77,8 +77,9 @@ test('a poll leaves out the alerts that the app has announced', async () => {
     const phone = await registerPhone(operator);
     const listTitles = async ({createdAt}) => (await phone.listNotifications({announcedUntil: createdAt})).map(({title}) => title);
 
-    await addScreen({name: 'Bar', lastSeenAt: new Date(clock.now() - 121_000)});
+    // In the reverse order, a periodic check between the two inserts would create a notification for Bar alone.
     await addScreen({name: 'Spa', lastSeenAt: new Date(clock.now() - 111_000)});
+    await addScreen({name: 'Bar', lastSeenAt: new Date(clock.now() - 121_000)});
     await checkAlerts();
 
     const [spaAlert, barAlert] = await checkAlerts(10_000);
