@@ -1,5 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
-import {Dimensions} from 'react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
+import {Dimensions, RefreshControl} from 'react-native';
 import {runAndFlush} from '../../../dev/testing/renderApp';
 
 /** Does not wait for the handler's own promise, which can depend on a later press. */
@@ -17,6 +17,10 @@ export async function pressControls(...testIDs) {
 
 export function enterText(testID, text) {
     return runAndFlush(() => fireEvent.changeText(screen.getByTestId(testID), text));
+}
+
+export function pullToRefresh(pageTestID) {
+    return runAndFlush(within(screen.getByTestId(pageTestID)).UNSAFE_getByType(RefreshControl).props.onRefresh);
 }
 
 export async function signIn({email, password}) {

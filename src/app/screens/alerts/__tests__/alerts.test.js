@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {pressControl} from 'app/__tests__/interactions';
-import {buildAlert, buildScreen, buildUser} from '../../../../../dev/inMemoryServer';
+import {pressControl, pullToRefresh} from 'app/__tests__/interactions';
+import {buildAlert, buildMedia, buildScreen, buildUser} from '../../../../../dev/inMemoryServer';
 import {renderApp, runAndFlush} from '../../../../../dev/testing/renderApp';
 
 const terrace = buildScreen({name: 'Terrace', status: 'offline'});
@@ -89,6 +89,24 @@ describe('Alerts list', () => {
 
         await runAndFlush(() => device.setConnected(true));
         expect(server.getRecord('alerts', unpairedAlert.id).read).toBe(true);
+    });
+
+    test('a storage alert opens Media with the largest file first', async () => {
+        await openAlerts({media: [2_000_000, 9_000_000, 5_000_000].map((sizeBytes) => buildMedia({sizeBytes}))});
+        await pressControl(`alert-${storageAlert.id}`);
+
+        expect(screen.getByTestId('media-library')).toHaveTextContent(/9\sMB.*5\sMB.*2\sMB/);
+    });
+
+    test('pull-to-refresh fetches an alert that the socket missed', async () => {
+        const {server} = await openAlerts({alerts: [offlineAlert]});
+
+        server.dropSockets();
+        await runAndFlush(() => server.insertRecord('alerts', storageAlert));
+        expect(screen.queryByTestId(`alert-${storageAlert.id}`)).toBeNull();
+
+        await pullToRefresh('alerts');
+        expect(screen.getByTestId(`alert-${storageAlert.id}`)).toBeOnTheScreen();
     });
 
     test('has an empty state', async () => {

@@ -2,7 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {expectToast, pressControls} from 'app/__tests__/interactions';
 import {buildMedia, buildPlaylist} from '../../../../../dev/inMemoryServer';
 import {runAndFlush} from '../../../../../dev/testing/renderApp';
-import {lunchMenu, playlist, poster, renderMediaPath, video} from './mediaFixtures';
+import {emptyFolder, lunchMenu, playlist, poster, renderMediaPath, video} from './mediaFixtures';
 
 test('shows the facts of a video, and loads it only when it is played', async () => {
     await renderMediaPath(`media/${video.id}`);
@@ -17,6 +17,21 @@ test('shows the facts of a video, and loads it only when it is played', async ()
     await runAndFlush(() => fireEvent(screen.getByTestId('media-video'), 'error'));
     expectToast("The video couldn't be loaded.");
     expect(screen.getByLabelText('Play video')).toBeOnTheScreen();
+});
+
+test('shows the upload date', async () => {
+    const media = buildMedia({uploadedAt: new Date(2020, 2, 5, 9, 30).toISOString()});
+
+    await renderMediaPath(`media/${media.id}`, {data: {media: [media]}});
+    expect(screen.getByTestId('media-fact-uploadedAt')).toHaveTextContent('Uploaded5 Mar 2020, 09:30');
+});
+
+test('moves the file to the chosen folder', async () => {
+    const {server} = await renderMediaPath(`media/${poster.id}`);
+
+    await pressControls('media-move', `folder-${emptyFolder.id}`, 'folder-picker-confirm');
+    expect(server.getRecord('media', poster.id).folderId).toBe(emptyFolder.id);
+    expect(screen.getByTestId('media-fact-folder')).toHaveTextContent('FolderSpa');
 });
 
 test('follows an item through processing, an update and their failures', async () => {
@@ -65,6 +80,16 @@ test('deleting an item in use names its playlists and screens first', async () =
     expect(server.getRecord('playlists', playlist.id).items).toEqual([]);
     expectToast('Deleted “Poster”');
     expect(screen.queryByTestId('media-detail')).toBeNull();
+});
+
+test('confirming a deletion triggers haptic feedback, and cancelling does not', async () => {
+    const {device} = await renderMediaPath(`media/${video.id}`);
+
+    await pressControls('media-delete', 'dialog-cancel');
+    expect(device.haptics.triggerFeedback).not.toHaveBeenCalled();
+
+    await pressControls('media-delete', 'dialog-confirm');
+    expect(device.haptics.triggerFeedback.mock.calls).toEqual([['warning']]);
 });
 
 test.each([

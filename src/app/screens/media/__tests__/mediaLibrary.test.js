@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {BackHandler, Platform} from 'react-native';
-import {enterText, expectToast, pressControls} from 'app/__tests__/interactions';
+import {enterText, expectToast, pressControls, pullToRefresh} from 'app/__tests__/interactions';
 import {buildFolder, buildUser} from '../../../../../dev/inMemoryServer';
 import {runAndFlush, setLaunchPath} from '../../../../../dev/testing/renderApp';
 import {cafeFolder, emptyFolder, lunchMenu, menusFolder, playlist, poster, renderMediaPath, video} from './mediaFixtures';
@@ -57,7 +57,28 @@ test('the order by size includes every folder, with sizes and the storage used',
     expect(screen.getByTestId('media-storage')).toHaveTextContent('15 MB of 1 GB used');
 });
 
+test('pull-to-refresh fetches a change that the socket missed', async () => {
+    const {server} = await renderMediaPath('media');
+
+    server.dropSockets();
+    await runAndFlush(() => server.updateRecord('media', video.id, {name: 'Garden'}));
+    expect(screen.queryByText('Garden')).toBeNull();
+
+    await pullToRefresh('media-library');
+    expect(screen.getByText('Garden')).toBeOnTheScreen();
+});
+
 describe('folders', () => {
+    test('a renamed folder is saved and shows its new name', async () => {
+        const {server} = await renderMediaPath('media');
+
+        await pressControls(`folder-options-${cafeFolder.id}`, 'action-rename');
+        await enterText('dialog-input', 'Bistro');
+        await pressControls('dialog-confirm');
+        expect(server.getRecord('folders', cafeFolder.id).name).toBe('Bistro');
+        expect(screen.getByTestId(`folder-${cafeFolder.id}`)).toHaveTextContent('Bistro1 item');
+    });
+
     test('a folder with items cannot be deleted, and says why', async () => {
         await renderMediaPath('media');
         expect(screen.getByTestId(`folder-${cafeFolder.id}`)).toHaveTextContent('Café1 item');

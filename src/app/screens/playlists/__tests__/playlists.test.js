@@ -1,6 +1,6 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
 import {Dimensions, Image} from 'react-native';
-import {enterText, pressControl, pressControls} from 'app/__tests__/interactions';
+import {enterText, pressControl, pressControls, pullToRefresh} from 'app/__tests__/interactions';
 import {buildMedia, buildPlaylist, buildScreen, buildUser, createInMemoryServer} from '../../../../../dev/inMemoryServer';
 import {renderApp, runAndFlush, setLaunchPath} from '../../../../../dev/testing/renderApp';
 
@@ -41,6 +41,17 @@ describe('list', () => {
         await enterText('playlists-search', 'pranz');
 
         expect(screen.getByTestId(/^playlist-row-/)).toHaveTextContent('Prânz3 items · 44 s1 screenMon–Fri, 11:30–15:00');
+    });
+
+    test('pull-to-refresh fetches a change that the socket missed', async () => {
+        const {server} = await openPath('playlists');
+
+        server.dropSockets();
+        await runAndFlush(() => server.updateRecord('playlists', lunch.id, {name: 'Brunch'}));
+        expect(screen.queryByText('Brunch')).toBeNull();
+
+        await pullToRefresh('playlists');
+        expect(screen.getByText('Brunch')).toBeOnTheScreen();
     });
 
     test('a duplicate has the items and the schedule, and no screens', async () => {

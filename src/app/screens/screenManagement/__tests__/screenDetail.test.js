@@ -1,13 +1,32 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
+import {Image} from 'react-native';
 import {pressControl} from 'app/__tests__/interactions';
 import {buildUser} from '../../../../../dev/inMemoryServer';
 import {runAndFlush} from '../../../../../dev/testing/renderApp';
-import {advanceTime, BREAKFAST, DINNER, LOBBY, LUNCH, MENU, renderAtPath} from './screenFixtures';
+import {advanceTime, BREAKFAST, DINNER, LOBBY, LUNCH, MENU, renderAtPath, SCREENSHOT_FIELDS} from './screenFixtures';
 
 const CONTENT_OVERRIDE = {mediaId: MENU.id, expiresAt: null};
 
 const renderDetail = (lobbyFields, options) => renderAtPath(`screens/${LOBBY.id}`, {lobbyFields, ...options});
 const getApplyStatus = () => screen.getByTestId('apply-status');
+
+test("the screenshot's thumbnail shows until the full size has loaded", async () => {
+    const {screenshotUrl, screenshotThumbnailUrl} = SCREENSHOT_FIELDS;
+    const listImages = () => within(screen.getByTestId('screenshot')).UNSAFE_getAllByType(Image);
+    const listUris = () => listImages().map(({props}) => props.source.uri);
+
+    await renderDetail(SCREENSHOT_FIELDS);
+    expect(listUris()).toEqual([screenshotThumbnailUrl, screenshotUrl]);
+
+    await runAndFlush(() => fireEvent(listImages()[1], 'load'));
+    expect(listUris()).toEqual([screenshotUrl]);
+});
+
+test('shows the resolution that the player reported', async () => {
+    await renderDetail({resolution: '3840x2160'});
+
+    expect(screen.getByTestId('screen-resolution')).toHaveTextContent('Resolution3840 × 2160');
+});
 
 test('a change is "Applying…", unconfirmed after 15 s, and "Applied" at the report', async () => {
     const {server, getLobby, updateLobby} = await renderDetail();

@@ -9,6 +9,10 @@ const items = [{mediaId: POSTER.id}, {mediaId: MENU.id}];
 
 export const [BREAKFAST, LUNCH, DINNER] = ['Breakfast', 'Lunch', 'Dinner'].map((name) => buildPlaylist({name, items}));
 export const LOBBY = buildScreen({name: 'Lobby', playlistId: BREAKFAST.id});
+export const SCREENSHOT_FIELDS = {
+    screenshotUrl: 'https://vitrina.test/full.jpg',
+    screenshotThumbnailUrl: 'https://vitrina.test/thumbnail.jpg',
+};
 
 beforeEach(() => {
     jest.useFakeTimers({doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'], now: new Date(2027, 0, 4, 12)});

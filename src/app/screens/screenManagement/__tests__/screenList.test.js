@@ -1,9 +1,10 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
+import {Image} from 'react-native';
 import {enterText, pressControl} from 'app/__tests__/interactions';
 import {List} from 'app/components';
 import {buildScreen} from '../../../../../dev/inMemoryServer';
 import {runAndFlush} from '../../../../../dev/testing/renderApp';
-import {advanceTime, BREAKFAST, LOBBY, LUNCH, renderAtPath} from './screenFixtures';
+import {advanceTime, BREAKFAST, LOBBY, LUNCH, renderAtPath, SCREENSHOT_FIELDS} from './screenFixtures';
 
 const CAFE = buildScreen({name: 'Café', rotation: 90});
 const TERRACE = buildScreen({name: 'Terrace', status: 'offline', lastSeenAt: new Date(2027, 0, 4, 11, 52).toISOString()});
@@ -53,6 +54,12 @@ test('a screen that goes offline during a touch shows it at once, and moves only
     expect(getRowOrder()).toEqual([LOBBY.id, TERRACE.id, CAFE.id]);
 });
 
+test("a row shows the screenshot's thumbnail", async () => {
+    await renderAtPath('screens', {lobbyFields: SCREENSHOT_FIELDS});
+
+    expect(within(getRow(LOBBY)).UNSAFE_getByType(Image).props.source).toEqual({uri: SCREENSHOT_FIELDS.screenshotThumbnailUrl});
+});
+
 test('a long press starts a selection with that screen', async () => {
     await renderList();
     await runAndFlush(() => fireEvent(getRow(CAFE), 'longPress'));
@@ -70,6 +77,13 @@ test('the route sets the filter, and the search ignores case and accents', async
 
     await pressControl('screens-filter-all');
     expect(listRowIds()).toEqual([CAFE.id]);
+});
+
+test('"+" opens Pair screen', async () => {
+    await renderList();
+    await pressControl('screens-pair');
+
+    expect(screen.getByTestId('page-title')).toHaveTextContent('Pair screen');
 });
 
 test('an account without screens is offered pairing', async () => {
