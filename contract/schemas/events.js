@@ -29,6 +29,6 @@ export const eventMessageSchema = z.discriminatedUnion('type', [
         ),
     ),
     z.object({type: z.literal('deleted'), collection: z.enum(Object.keys(COLLECTION_SCHEMAS)), ids: z.array(z.string())}),
-    // The client must fetch `resource` again: a collection, "me", "notificationPrefs" or "dashboard".
+    // The client must fetch `resource` again: a collection, "me" or "notificationPrefs".
     z.object({type: z.literal('invalidated'), resource: z.string()}),
 ]);

@@ -16,6 +16,13 @@ function loadThumbnailPicture({thumbnailUrl, width, height}) {
     });
 }
 
+/** Avoids toBlob, which Chromium runs only in idle time and can delay by several seconds. */
+function encodeJpeg(canvas) {
+    const [, base64Text] = canvas.toDataURL('image/jpeg', JPEG_QUALITY).split(',');
+
+    return new Blob([Uint8Array.from(atob(base64Text), (character) => character.charCodeAt(0))], {type: 'image/jpeg'});
+}
+
 /** Returns an upright JPEG of `layer`, or of the idle view when `layer` is null. Returns null for a layer that has no picture yet. */
 export async function captureScreenshot(layer, settings) {
     const picture = layer?.getPicture() ?? (layer?.item.thumbnailUrl && (await loadThumbnailPicture(layer.item)));
@@ -40,5 +47,5 @@ export async function captureScreenshot(layer, settings) {
         drawIdleView(context);
     }
 
-    return new Promise((resolve) => canvas.toBlob(resolve, 'image/jpeg', JPEG_QUALITY));
+    return encodeJpeg(canvas);
 }
