@@ -1,6 +1,7 @@
 import {loginRequestSchema, MS_PER_HOUR, refreshRequestSchema, sessionSchema} from '@vitrina/contract';
 import {findUserByEmail} from '../accounts/users.js';
 import {ApiError} from '../http/apiError.js';
+import {getClientNetwork} from '../http/clientNetwork.js';
 import {createRateLimiter} from '../http/rateLimiter.js';
 import {idempotencyHeadersSchema, NO_CONTENT_RESPONSE} from '../http/schemas.js';
 import {verifyPassword} from './passwords.js';
@@ -11,9 +12,9 @@ const LOGIN_WINDOW_SEC = 900;
 
 // The lowest limit is per email and address together, so that failures elsewhere or for a colleague do not lock a user out.
 const LOGIN_FAILURE_LIMITS = [
-    {name: 'loginFailures', limit: 10, getKey: (request) => `${request.ip} ${request.body.email}`},
+    {name: 'loginFailures', limit: 10, getKey: (request) => `${getClientNetwork(request)} ${request.body.email}`},
     {name: 'loginFailuresPerEmail', limit: 100, getKey: (request) => request.body.email},
-    {name: 'loginFailuresPerAddress', limit: 500, getKey: (request) => request.ip},
+    {name: 'loginFailuresPerAddress', limit: 500, getKey: getClientNetwork},
 ];
 
 export async function registerAuthRoutes(app, {database, clock, scheduler}) {

@@ -1,4 +1,5 @@
 import {BYTES_PER_MEGABYTE, playerRegistrationRequestSchema, playerRegistrationSchema} from '@vitrina/contract';
+import {getClientNetwork} from '../http/clientNetwork.js';
 import {NO_CONTENT_RESPONSE} from '../http/schemas.js';
 import {createRegistration, purgeRegistrations} from './registrations.js';
 import {createScreenshotReceiver} from './screenshots.js';
@@ -19,7 +20,11 @@ export async function registerPlayerRoutes(app, context) {
             config: {access: 'public'},
             schema: {summary: 'Get a pairing code', body: playerRegistrationRequestSchema, response: {201: playerRegistrationSchema}},
         },
-        async ({body, ip}, reply) => reply.code(201).send(await createRegistration(database, {...body, address: ip, now: clock.now()})),
+        async (request, reply) => {
+            const address = getClientNetwork(request);
+
+            return reply.code(201).send(await createRegistration(database, {...request.body, address, now: clock.now()}));
+        },
     );
 
     app.get('/player/socket', {websocket: true, config: {access: 'public'}}, (socket, request) =>

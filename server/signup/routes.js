@@ -7,6 +7,7 @@ import {z} from 'zod';
 import {createAccount} from '../accounts/accounts.js';
 import {ROOT_DIRECTORY} from '../config.js';
 import {ApiError} from '../http/apiError.js';
+import {getClientNetwork} from '../http/clientNetwork.js';
 import {createRateLimiter} from '../http/rateLimiter.js';
 import {renderSignupPage} from './page.js';
 
@@ -61,7 +62,7 @@ export async function registerSignupRoutes(app, {config: {isSignupEnabled}, data
         }
 
         try {
-            await limiter.countEvent(request.ip);
+            await limiter.countEvent(getClientNetwork(request));
             await createAccount(database, {...validation.data, locale: getLocale(request)});
         } catch (error) {
             if (!(error instanceof ApiError)) {
