@@ -49,6 +49,8 @@ function getMediaType(file) {
 export const mediaPicker = {
     takePhoto: () => captureMedia('image', ['camera']),
     recordVideo: () => captureMedia('video', ['camera', 'microphone']),
+    // The camera is part of the page, so no capture outlasts it.
+    recoverCapture: async () => null,
 
     async pickFromLibrary({allowsMultiple}) {
         if (isPermissionDenied('photos')) {

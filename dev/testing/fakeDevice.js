@@ -26,13 +26,18 @@ function createStoragePorts(state) {
     };
 }
 
-function createMediaPorts({files}, server) {
+function createMediaPorts(state, server) {
+    const {files} = state;
     const createPicker = () => jest.fn(async () => ({status: 'cancelled'}));
 
     async function importFile(file) {
         const fileId = createId();
 
         files.set(fileId, file);
+
+        if (file.uri === state.pendingCapture?.file.uri) {
+            state.pendingCapture = null;
+        }
 
         return fileId;
     }
@@ -52,7 +57,12 @@ function createMediaPorts({files}, server) {
     }
 
     return {
-        mediaPicker: {takePhoto: createPicker(), recordVideo: createPicker(), pickFromLibrary: createPicker()},
+        mediaPicker: {
+            takePhoto: createPicker(),
+            recordVideo: createPicker(),
+            pickFromLibrary: createPicker(),
+            recoverCapture: jest.fn(async () => state.pendingCapture ?? null),
+        },
         fileStore: {
             importFile: jest.fn(importFile),
             discardPickedFile: jest.fn(async () => {}),
@@ -118,6 +128,7 @@ function createPushFake(state) {
  * @param {string} [options.languageTag]
  * @param {string} [options.timeZone]
  * @param {'granted' | 'denied' | 'undetermined'} [options.pushPermission]
+ * @param {object} [options.pendingCapture] What `mediaPicker.recoverCapture` returns until its file is imported.
  * @param {object} [options.launchNotification] The tapped notification that causes the next launch.
  */
 export function createFakeDevice(server, {isSignedIn = true, biometricEnabled = false, isConnected = true, preferences, ...options} = {}) {

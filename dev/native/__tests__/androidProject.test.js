@@ -124,3 +124,19 @@ test("the Fresco decoders have React Native's Fresco version", () => {
 
     assert.equal(/frescoVersion = "(.+)"/.exec(buildScript)[1], expectedVersion);
 });
+
+test('capture recovery uses the names that the image picker and MainActivity use', () => {
+    const readPickerSource = (name) =>
+        readProjectFile(`node_modules/react-native-image-picker/android/src/main/java/com/imagepicker/${name}.java`);
+    const activitySource = readProjectFile(`${ANDROID_MAIN_DIRECTORY}/java/com/vitrina/app/MainActivity.kt`);
+    const [, recordName] = /File\(filesDir, "(.+)"\)/.exec(activitySource);
+    const [, fileNamePrefix] = /fileNamePrefix = "(.+)"/.exec(readPickerSource('Utils'));
+
+    assert.match(readPickerSource('Utils'), /File fileDir = reactContext\.getCacheDir\(\)/);
+    assert.ok(readProjectFile('src/infra/media/pickerFiles.js').includes(`'${fileNamePrefix}'`));
+    assert.ok(readProjectFile('src/infra/media/pendingCapture.js').includes(`DocumentDir}/${recordName}`));
+    assert.deepEqual(
+        activitySource.match(/REQUEST_\w+/g),
+        readPickerSource('ImagePickerModuleImpl').match(/(?<=public static final int )\w+_CAPTURE/g),
+    );
+});

@@ -16,8 +16,10 @@
 
 /**
  * @typedef {object} MediaPicker
- * @property {() => Promise<PickResult>} takePhoto
- * @property {() => Promise<PickResult>} recordVideo
+ * @property {(context: object) => Promise<PickResult>} takePhoto `context` is JSON that `recoverCapture` returns.
+ * @property {(context: object) => Promise<PickResult>} recordVideo
+ * @property {() => Promise<?{file: PickedFile, context: object}>} recoverCapture The capture that the camera finished after an earlier process
+ *     was killed, unless an earlier process has imported its file. Never rejects.
  * @property {(options: {allowsMultiple: boolean}) => Promise<PickResult>} pickFromLibrary
  */
 

@@ -12,11 +12,11 @@ import {createUploadStore} from 'core/uploads/uploadStore';
 
 const READY_RETENTION_MS = 10 * MS_PER_MINUTE;
 
-function createUpload(pickedFile, position, {userId, isCapture = false, folderId = null, replacedMedia}) {
+function createUpload(pickedFile, position, {id = createUuid(), userId, isCapture = false, folderId = null, replacedMedia}) {
     const {name, type, sizeBytes, uri} = pickedFile;
 
     return {
-        id: createUuid(),
+        id,
         userId,
         position,
         status: 'importing',
@@ -59,13 +59,14 @@ function mayHaveCreatedItem(upload) {
 /** The upload queue. Uploads belong to the user who picked them, and outlast a sign-out and a restart. */
 export function createUploadQueue({session, connection, serverData, adapters}) {
     const {currentStore} = serverData;
-    const {keyValueStore, fileStore} = adapters;
+    const {keyValueStore, fileStore, mediaPicker} = adapters;
     const uploadStore = createUploadStore({keyValueStore, fileStore, currentStore});
     const progressTracker = createProgressTracker();
     const startScheduler = createUploadScheduler({uploadStore, progressTracker, session, connection, serverData, adapters});
     const {userUploads, removeUploads} = uploadStore;
     let lastPosition = 0;
     let retentionTimer;
+    let captureRecovery;
 
     const listCurrentVersions = (uploads) => uploads.map(({id}) => uploadStore.getUpload(id)).filter(Boolean);
     const removeReadyUploads = () => removeUploads(userUploads.getValue().filter(isReady));
@@ -103,6 +104,34 @@ export function createUploadQueue({session, connection, serverData, adapters}) {
         await Promise.all([removeReadyUploads(), uploadStore.addUploads(uploads), importPickedFiles(uploads)]);
     }
 
+    const enqueueCapture = (file, {name, ...options}) => enqueueFiles([{...file, name}], {...options, isCapture: true});
+
+    /**
+     * Opens the camera and queues its file: at the next launch, if the process is killed meanwhile. Resolves to the PickResult.
+     *
+     * @param {'image' | 'video'} type
+     * @param {{name: string, userId: string, folderId?: ?string, replacedMedia?: object}} options
+     */
+    async function captureFile(type, options) {
+        // With a fixed id, a repeated recovery overwrites the upload that an interrupted one stored.
+        const context = {...options, id: createUuid()};
+        const result = await (type === 'image' ? mediaPicker.takePhoto(context) : mediaPicker.recordVideo(context));
+
+        if (result.status === 'picked') {
+            enqueueCapture(result.files[0], context);
+        }
+
+        return result;
+    }
+
+    async function recoverCapture() {
+        const [capture] = await Promise.all([mediaPicker.recoverCapture(), uploadStore.syncStorage()]);
+
+        if (capture) {
+            await enqueueCapture(capture.file, capture.context);
+        }
+    }
+
     function retryUploads(uploads) {
         const retryableUploads = listCurrentVersions(uploads).filter(isRetryable);
 
@@ -123,18 +152,22 @@ export function createUploadQueue({session, connection, serverData, adapters}) {
         getProgress: progressTracker.getProgress,
         subscribeToProgress: progressTracker.subscribeToProgress,
         enqueueFiles,
+        captureFile,
         retryUploads,
         cancelUploads,
         /** Removes `uploads` from the queue and deletes their files. What the server already has stays there. */
         removeUploads,
         /** Returns a function that stops it. */
-        startUploads: () =>
-            combineCleanups(
+        startUploads() {
+            captureRecovery ??= recoverCapture();
+
+            return combineCleanups(
                 startScheduler(),
                 startProcessingWatcher({uploadStore, currentStore}),
                 startCancellationWorker({uploadStore, currentStore, connection}),
                 userUploads.subscribe(restartRetentionTimer),
                 () => clearTimeout(retentionTimer),
-            ),
+            );
+        },
     };
 }

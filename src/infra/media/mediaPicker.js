@@ -1,13 +1,22 @@
 import BlobUtil from 'react-native-blob-util';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {v4 as createUuid} from 'uuid';
+import {ignoreError} from 'core/primitives/tasks';
 import {requestCapturePermissions} from './capturePermissions';
 import {convertPathToUri, convertUriToPath, getFileExtension, getFileSize} from './fileSystem';
+import {clearPendingCapture, findPendingCapture, recordPendingCapture} from './pendingCapture';
+import {listPickerPaths} from './pickerFiles';
 import {createTemporaryPath, removeTemporaryPath} from './temporaryFiles';
 
-const PICKER_COPY_PREFIX = 'rn_image_picker_lib_temp_';
 // The library names files with a UUID, and Android's photo picker with a numeric media id.
 const GENERATED_NAME_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}|^\d+\.\w+$/i;
+
+let recovery;
+
+/** Reads the record once, before any pick of this process replaces it. */
+function recoverCapture() {
+    return (recovery ??= findPendingCapture().catch(() => null));
+}
 
 /** Moves the asset to a unique path, where a later pick can neither overwrite it nor delete it as a leftover. */
 async function createPickedFile({uri, fileName, duration}, source) {
@@ -28,11 +37,10 @@ async function createPickedFile({uri, fileName, duration}, source) {
 
 /** On Android the library leaves one extra copy of each picked photo in the cache, and two of each video. */
 async function removeLeftoverCopies() {
-    const cacheDirectory = BlobUtil.fs.dirs.CacheDir;
-    const fileNames = await BlobUtil.fs.ls(cacheDirectory).catch(() => []);
-    const leftoverNames = fileNames.filter((fileName) => fileName.startsWith(PICKER_COPY_PREFIX));
+    const recoveredUri = (await recoverCapture())?.file.uri;
+    const leftoverPaths = (await listPickerPaths()).filter((path) => convertPathToUri(path) !== recoveredUri);
 
-    await Promise.all(leftoverNames.map((fileName) => removeTemporaryPath(`${cacheDirectory}/${fileName}`)));
+    await Promise.all(leftoverPaths.map(removeTemporaryPath));
 }
 
 /** @param {'camera' | 'photos'} source */
@@ -52,10 +60,19 @@ async function createPickResult({didCancel, errorCode, assets}, source) {
     return {status: 'picked', files: await Promise.all(assets.map((asset) => createPickedFile(asset, source)))};
 }
 
-async function captureMedia(mediaType, permissions) {
+async function captureMedia(type, permissions, context) {
     const refusal = await requestCapturePermissions(permissions);
 
-    return refusal ?? createPickResult(await launchCamera({mediaType, presentationStyle: 'fullScreen'}), 'camera');
+    if (refusal) {
+        return refusal;
+    }
+
+    await recordPendingCapture(type, context).catch(ignoreError);
+
+    return createPickResult(
+        await launchCamera({mediaType: type === 'image' ? 'photo' : 'video', presentationStyle: 'fullScreen'}),
+        'camera',
+    );
 }
 
 async function selectMedia({allowsMultiple}) {
@@ -64,13 +81,25 @@ async function selectMedia({allowsMultiple}) {
     return createPickResult(await launchImageLibrary(options), 'photos');
 }
 
-function finalizePick(pendingResult) {
-    return pendingResult.catch(() => ({status: 'failed'})).finally(removeLeftoverCopies);
+async function runPicker(openPicker) {
+    await recoverCapture();
+
+    try {
+        // With an earlier record in place, a copy of a library file could be taken for its capture.
+        await clearPendingCapture();
+
+        return await openPicker();
+    } catch {
+        return {status: 'failed'};
+    } finally {
+        await Promise.allSettled([clearPendingCapture(), removeLeftoverCopies()]);
+    }
 }
 
 /** @type {MediaPicker} */
 export const mediaPicker = {
-    takePhoto: () => finalizePick(captureMedia('photo', ['camera'])),
-    recordVideo: () => finalizePick(captureMedia('video', ['camera', 'microphone'])),
-    pickFromLibrary: (options) => finalizePick(selectMedia(options)),
+    takePhoto: (context) => runPicker(() => captureMedia('image', ['camera'], context)),
+    recordVideo: (context) => runPicker(() => captureMedia('video', ['camera', 'microphone'], context)),
+    pickFromLibrary: (options) => runPicker(() => selectMedia(options)),
+    recoverCapture,
 };

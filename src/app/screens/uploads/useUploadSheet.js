@@ -10,17 +10,12 @@ import {useRecordGetter, useUploadAccessGetter, useUploadQueue} from 'app/store'
 
 const SOURCE_ICONS = {photo: faCamera, video: faVideo, library: faImages, webPage: faGlobe};
 
-/** Gives each file without a name one such as "Photo 7 Jan, 14:32", numbered when there are several. */
-function useFileNamer() {
-    const {t} = useTranslation();
-    const {formatDateTime} = useFormatters();
-
-    return (files) =>
-        files.map((file, index) => {
-            const generatedName = t(`uploads.names.${file.type}`, {time: formatDateTime(Date.now())});
-
-            return {...file, name: file.name?.trim() || (files.length > 1 ? `${generatedName} (${index + 1})` : generatedName)};
-        });
+/** Gives each file without a name that of `generateName(type)`, numbered when there are several. */
+function nameFiles(files, generateName) {
+    return files.map((file, index) => ({
+        ...file,
+        name: file.name?.trim() || generateName(file.type) + (files.length > 1 ? ` (${index + 1})` : ''),
+    }));
 }
 
 /** Returns a function that tells the operator why a PickResult has no files. */
@@ -51,23 +46,32 @@ function usePickFailureNotice() {
 
 function useSourceSheet() {
     const {t} = useTranslation();
-    const {formatBytes} = useFormatters();
+    const {formatBytes, formatDateTime} = useFormatters();
     const {showActionSheet} = useOverlays();
     const {mediaPicker} = useAdapters();
-    const {enqueueFiles} = useUploadQueue();
+    const {captureFile, enqueueFiles} = useUploadQueue();
     const getUploadAccess = useUploadAccessGetter();
     const showErrorToast = useErrorToast();
     const showPickFailure = usePickFailureNotice();
-    const nameFiles = useFileNamer();
 
     return async function openSourceSheet({title, subtitle, folderId, replacedMedia, onAddWebPage}) {
         // Read before the camera opens, because the session can end while it is open.
         const {userId, isViewer, availableBytes} = getUploadAccess();
-        const pickers = {
-            photo: () => mediaPicker.takePhoto(),
-            video: () => mediaPicker.recordVideo(),
-            library: () => mediaPicker.pickFromLibrary({allowsMultiple: !replacedMedia}),
-        };
+        const destination = {userId, folderId, replacedMedia};
+        const generateName = (type) => t(`uploads.names.${type}`, {time: formatDateTime(Date.now())});
+        const openCamera = (type) => captureFile(type, {...destination, name: generateName(type)});
+
+        async function openLibrary() {
+            const pickResult = await mediaPicker.pickFromLibrary({allowsMultiple: !replacedMedia});
+
+            if (pickResult.status === 'picked') {
+                enqueueFiles(nameFiles(pickResult.files, generateName), destination);
+            }
+
+            return pickResult;
+        }
+
+        const pickers = {photo: () => openCamera('image'), video: () => openCamera('video'), library: openLibrary};
 
         if (isViewer) {
             showErrorToast({code: 'forbidden'});
@@ -87,9 +91,7 @@ function useSourceSheet() {
 
         if (source === 'webPage') {
             onAddWebPage();
-        } else if (result?.status === 'picked') {
-            enqueueFiles(nameFiles(result.files), {userId, isCapture: source !== 'library', folderId, replacedMedia});
-        } else if (result && result.status !== 'cancelled') {
+        } else if (result && result.status !== 'picked' && result.status !== 'cancelled') {
             await showPickFailure(result);
         }
     };

@@ -27,6 +27,7 @@ const fs = {
     dirs: {CacheDir: '/cache', DocumentDir: '/documents', LibraryDir: '/library'},
     exists: async (filePath) => files.has(filePath) || directories.has(filePath),
     stat: async (filePath) => ({path: filePath, type: 'file', size: readFile(filePath).length}),
+    readFile: async (filePath, encoding) => readFile(filePath).toString(encoding),
 
     async mkdir(directory) {
         if (directories.has(directory)) {
