@@ -1,8 +1,12 @@
 import {createRecordWriter, refetchUnlessLive} from 'core/actions/recordWriter';
-import {addIdempotencyKey, shareStateWithRetries} from 'core/actions/retryAttempts';
+import {addIdempotencyKey, resolveIfApplied, shareStateWithRetries, watchFields} from 'core/actions/retryAttempts';
 import {hasAppendedItems} from 'core/playlists/appendedItems';
 import {deduplicateCalls} from 'core/primitives/tasks';
 import {downloadPlaysCsv} from 'core/reports/csvExport';
+
+// A player that has restarted reports its version and sends a screenshot.
+const RESTART_EFFECT_FIELDS = ['status', 'playerVersion', 'screenshotAt'];
+const ROTATION_EFFECT_FIELDS = ['url', 'updatePending', 'failureCode'];
 
 /** Wraps each action with `deduplicateCalls`, so that a double tap sends one request. */
 function deduplicateActions(actions) {
@@ -12,8 +16,15 @@ function deduplicateActions(actions) {
 function createScreenActions(store) {
     const {api} = store;
     const writer = createRecordWriter(store, 'screens');
+    const {screens} = store.collections;
     // Choosing a playlist ends an override.
     const predictChanges = (changes) => (changes.playlistId === undefined ? changes : {contentOverride: null, ...changes});
+
+    function watchRestart(ids) {
+        const onlineScreens = ids.map(screens.getConfirmedRecord).filter((screen) => screen?.status === 'online');
+
+        return watchFields(screens, onlineScreens, RESTART_EFFECT_FIELDS);
+    }
 
     return {
         updateScreen: (id, changes) => writer.updateRecord(id, changes, predictChanges(changes)),
@@ -22,8 +33,10 @@ function createScreenActions(store) {
         ...deduplicateActions({
             pairScreen: (request, idempotencyKey) => writer.writeRecord(request.screenId, () => api.pairScreen(request, idempotencyKey)),
             deleteScreen: (id) => writer.deleteRecord(id),
-            restartScreen: addIdempotencyKey((key, id) => api.sendScreenCommand(id, 'restart', key)),
-            restartScreens: addIdempotencyKey((key, ids) => api.restartScreens(ids, key)),
+            restartScreen: addIdempotencyKey((key, id) => api.sendScreenCommand(id, 'restart', key), {
+                watchEffect: (id) => watchRestart([id]),
+            }),
+            restartScreens: addIdempotencyKey((key, ids) => api.restartScreens(ids, key), {watchEffect: watchRestart}),
             identifyScreen: (id) => api.sendScreenCommand(id, 'identify'),
             stopIdentifyingScreen: (id) => api.sendScreenCommand(id, 'stop-identify'),
             requestScreenshot: (id) => api.sendScreenCommand(id, 'screenshot'),
@@ -58,7 +71,10 @@ function createPlaylistActions(store) {
         }
     }
 
-    function appendItems(initialItems, id, mediaIds) {
+    function appendPlaylistItems(id, mediaIds) {
+        const initialItems = playlists.getRecord(id)?.items ?? [];
+        const isApplied = ({items}) => hasAppendedItems(items, initialItems, mediaIds);
+
         async function appendToStoredVersion() {
             const playlist = playlists.getRecord(id);
             const {items = [], updatedAt} = playlist ?? {};
@@ -67,19 +83,21 @@ function createPlaylistActions(store) {
                 ...mediaIds.map((mediaId) => ({mediaId})),
             ];
 
-            return hasAppendedItems(items, initialItems, mediaIds) ? playlist : updatePlaylist(id, {items: requestItems, updatedAt});
+            return isApplied({items}) ? playlist : updatePlaylist(id, {items: requestItems, updatedAt});
         }
 
         // The conflicting version is another user's, or that of an attempt without a response.
-        return appendToStoredVersion().catch((error) =>
+        const pendingWrite = appendToStoredVersion().catch((error) =>
             error.code === 'playlist_conflict' ? appendToStoredVersion() : Promise.reject(error),
         );
+
+        return resolveIfApplied(pendingWrite, {collection: playlists, id, isApplied});
     }
 
     return deduplicateActions({
         createPlaylist: (request, idempotencyKey) => awaitSave(writer.createRecord(request, idempotencyKey), request),
         updatePlaylist,
-        appendPlaylistItems: shareStateWithRetries((id) => playlists.getRecord(id)?.items ?? [], appendItems),
+        appendPlaylistItems,
         async deletePlaylist(id) {
             await writer.deleteRecord(id);
             refetchUnlessLive(store, 'screens');
@@ -91,6 +109,16 @@ function createMediaActions(store) {
     const {api} = store;
     const folderWriter = createRecordWriter(store, 'folders');
     const mediaWriter = createRecordWriter(store, 'media');
+    const {media} = store.collections;
+    const watchRotation = (id) => watchFields(media, [media.getConfirmedRecord(id) ?? {id}], ROTATION_EFFECT_FIELDS);
+
+    function rotateMedia(idempotencyKey, id, degrees) {
+        // The end of an earlier update changes the same fields.
+        const isApplied = media.getConfirmedRecord(id)?.updatePending ? () => false : watchRotation(id);
+        const pendingWrite = mediaWriter.writeRecord(id, () => api.rotateMedia(id, degrees, idempotencyKey));
+
+        return resolveIfApplied(pendingWrite, {collection: media, id, isApplied});
+    }
 
     return {
         updateFolder: (id, changes) => {
@@ -103,7 +131,7 @@ function createMediaActions(store) {
             deleteFolder: (id) => folderWriter.deleteRecord(id),
             createWebPage: (request, idempotencyKey) => mediaWriter.createRecord({...request, type: 'webpage'}, idempotencyKey),
             moveMedia: (ids, folderId) => mediaWriter.writeRecords(ids, async () => (await api.moveMedia(ids, folderId)).items),
-            rotateMedia: addIdempotencyKey((key, id, degrees) => mediaWriter.writeRecord(id, () => api.rotateMedia(id, degrees, key))),
+            rotateMedia: addIdempotencyKey(rotateMedia, {watchEffect: watchRotation, retryWindowMs: Infinity}),
             retryMedia: (id) => mediaWriter.writeRecord(id, () => api.retryMedia(id)),
             async deleteMedia(ids, confirmedPlaylistIds) {
                 await mediaWriter.deleteRecords(ids, () => api.deleteMedia(ids, confirmedPlaylistIds));

@@ -2,19 +2,21 @@ import {MS_PER_MINUTE} from '@vitrina/contract';
 import {v4 as createUuid} from 'uuid';
 import {isTransientError} from 'core/api/ApiError';
 
-const RETRY_WINDOW_MS = 2 * MS_PER_MINUTE;
+const DEFAULT_RETRY_WINDOW_MS = 2 * MS_PER_MINUTE;
 
 /**
  * Wraps a write that the server may have applied although it failed. `sendWrite` receives the result of `createState` before the call's
- * arguments. A call with the same arguments within RETRY_WINDOW_MS of a transient error is a retry, and receives the same state.
+ * arguments. A call with the same arguments within `retryWindowMs` of a transient error is a retry, and receives the same state, unless
+ * `state.isEffectVisible()` is true.
  */
-export function shareStateWithRetries(createState, sendWrite) {
+export function shareStateWithRetries(createState, sendWrite, {retryWindowMs = DEFAULT_RETRY_WINDOW_MS} = {}) {
     const failureByArguments = new Map();
 
     return async (...args) => {
         const argumentsKey = JSON.stringify(args);
         const failure = failureByArguments.get(argumentsKey);
-        const state = Date.now() - failure?.failedAt < RETRY_WINDOW_MS ? failure.state : createState(...args);
+        const isRetry = Date.now() - failure?.failedAt < retryWindowMs && !failure.state.isEffectVisible?.();
+        const state = isRetry ? failure.state : createState(...args);
 
         failureByArguments.delete(argumentsKey);
 
@@ -30,7 +32,43 @@ export function shareStateWithRetries(createState, sendWrite) {
     };
 }
 
-/** Wraps `sendWrite(idempotencyKey, ...args)`, so that a retry repeats its key. */
-export function addIdempotencyKey(sendWrite) {
-    return shareStateWithRetries(() => createUuid(), sendWrite);
+/** Wraps `sendWrite(idempotencyKey, ...args)`, so that a retry repeats its key. `watchEffect(...args)` returns `isEffectVisible`. */
+export function addIdempotencyKey(sendWrite, {watchEffect, ...options}) {
+    return shareStateWithRetries(
+        (...args) => ({idempotencyKey: createUuid(), isEffectVisible: watchEffect(...args)}),
+        ({idempotencyKey}, ...args) => sendWrite(idempotencyKey, ...args),
+        options,
+    );
+}
+
+/** Returns a function that is true when each of `records` differs from its confirmed version in one of `fields`. */
+export function watchFields(collection, records, fields) {
+    return () => records.every((record) => fields.some((field) => collection.getConfirmedRecord(record.id)?.[field] !== record[field]));
+}
+
+/**
+ * Settles like `pendingWrite`, except that a transient error resolves to the record `id` if `isApplied(record)`. The error would invite a
+ * retry, which counts as a new write once the effect is visible.
+ */
+export async function resolveIfApplied(pendingWrite, {collection, id, isApplied}) {
+    try {
+        return await pendingWrite;
+    } catch (error) {
+        if (!isTransientError(error)) {
+            throw error;
+        }
+
+        // After a timeout, the event has had time to arrive, and a read could double the wait.
+        if (error.code !== 'timeout') {
+            await collection.refreshRecord(id);
+        }
+
+        const record = collection.getConfirmedRecord(id);
+
+        if (!record || !isApplied(record)) {
+            throw error;
+        }
+
+        return record;
+    }
 }

@@ -2,69 +2,142 @@ import {buildAlert, buildMedia, buildPlaylist, buildScreen} from '../../../../de
 import {advanceTime, launchServices} from '../../../../dev/testing/launchServices';
 
 const screen = buildScreen();
+const offlineScreen = buildScreen({status: 'offline'});
 const alert = buildAlert();
 const [poster, photo, menu] = [buildMedia(), buildMedia(), buildMedia()];
 const playlist = buildPlaylist({items: [{mediaId: poster.id}]});
-const data = {screens: [screen], alerts: [alert], media: [poster, photo, menu], playlists: [playlist]};
+const data = {screens: [screen, offlineScreen], alerts: [alert], media: [poster, photo, menu], playlists: [playlist]};
 
 const expectLostResponse = (pendingWrite) => expect(pendingWrite).rejects.toMatchObject({code: 'network_unavailable'});
 
+/** Launches with a socket that delivers no event. */
+async function launchApp() {
+    const {server, getActions, getStore} = await launchServices({data});
+
+    server.dropSockets();
+
+    return {
+        server,
+        actions: getActions(),
+        refreshCollection: (name) => getStore().collections[name].refresh(),
+        /** Returns, for each request of `route`, the index of the first one with its key. */
+        listKeyIndexes(route) {
+            const keys = server.listRequests(route).map(({headers}) => headers['idempotency-key']);
+
+            return keys.map((key) => keys.indexOf(key));
+        },
+    };
+}
+
 describe.each([
-    ['restartScreen', 'POST /screens/:id/restart', [screen.id]],
-    ['restartScreens', 'POST /screens/restart', [[screen.id]]],
-    ['rotateMedia', 'POST /media/:id/rotate', [photo.id, 90]],
-])('%s', (actionName, route, args) => {
+    ['restartScreen', 'POST /screens/:id/restart', screen.id],
+    ['restartScreens', 'POST /screens/restart', [screen.id, offlineScreen.id]],
+])('%s', (actionName, route, argument) => {
     test.each([
-        [119_000, [0, 0, 2]],
-        [120_000, [0, 1, 2]],
-    ])('called twice %i ms after a lost response sends the keys of the requests %j', async (elapsedMs, expectedIndexes) => {
-        const {server, getActions} = await launchServices({data});
-        const action = getActions()[actionName];
+        [119_000, {name: 'Renamed'}, [0, 0, 2]],
+        [120_000, {}, [0, 1, 2]],
+        [0, {screenshotAt: '2999-01-01T00:00:00.000Z'}, [0, 1, 2]],
+        [0, {playerVersion: '9.0.0'}, [0, 1, 2]],
+    ])('called twice %i ms after a lost response and the change %j sends the keys %j', async (elapsedMs, changes, expectedIndexes) => {
+        const {server, actions, refreshCollection, listKeyIndexes} = await launchApp();
+        const restartPlayer = () => actions[actionName](argument);
 
         server.dropResponse(route);
-        await expectLostResponse(action(...args));
-        await advanceTime(elapsedMs);
-        await action(...args);
-        await action(...args);
-
-        const keys = server.listRequests(route).map(({headers}) => headers['idempotency-key']);
-
-        expect(keys.map((key) => keys.indexOf(key))).toEqual(expectedIndexes);
+        await expectLostResponse(restartPlayer());
+        server.updateRecord('screens', screen.id, changes);
+        await Promise.all([refreshCollection('screens'), advanceTime(elapsedMs)]);
+        await restartPlayer();
+        await restartPlayer();
+        expect(listKeyIndexes(route)).toEqual(expectedIndexes);
     });
 });
 
-describe('appendPlaylistItems, while no event arrives', () => {
-    async function launchWithDeadSocket() {
-        const {server, getActions} = await launchServices({data});
-        const actions = getActions();
+describe('rotateMedia', () => {
+    const route = 'POST /media/:id/rotate';
 
-        server.dropSockets();
+    test.each([
+        [{name: 'Renamed'}, [0, 0, 2]],
+        [{url: 'https://vitrina.test/files/rotated.jpg'}, [0, 1, 2]],
+        [{updatePending: true}, [0, 1, 2]],
+        [{failureCode: 'processing_failed'}, [0, 1, 2]],
+    ])('called twice after no response and the change %j sends the keys %j', async (changes, expectedIndexes) => {
+        const {server, actions, refreshCollection, listKeyIndexes} = await launchApp();
 
-        return {
-            server,
-            appendMedia: ({id}) => actions.appendPlaylistItems(playlist.id, [id]),
-            listMediaIds: () => server.getRecord('playlists', playlist.id).items.map(({mediaId}) => mediaId),
-        };
+        server.failRequest(route);
+        await expectLostResponse(actions.rotateMedia(photo.id, 90));
+        server.updateRecord('media', photo.id, changes);
+        await refreshCollection('media');
+        await actions.rotateMedia(photo.id, 90);
+        await actions.rotateMedia(photo.id, 90);
+        expect(listKeyIndexes(route)).toEqual(expectedIndexes);
+    });
+
+    test.each([
+        [undefined, [0, 0]],
+        ['media_not_ready', [0, 1]],
+    ])('called 5 minutes after the error code %p sends the keys %j', async (code, expectedIndexes) => {
+        const {server, actions, listKeyIndexes} = await launchApp();
+
+        server.failRequest(route, {code});
+        await expect(actions.rotateMedia(photo.id, 90)).rejects.toThrow();
+        await advanceTime(300_000);
+        await actions.rotateMedia(photo.id, 90);
+        expect(listKeyIndexes(route)).toEqual(expectedIndexes);
+    });
+
+    test('succeeds without a response when the item shows the rotation, and the next call is a new one', async () => {
+        const {server, actions, listKeyIndexes} = await launchApp();
+
+        server.dropResponse(route);
+        expect(await actions.rotateMedia(photo.id, 90)).toMatchObject({updatePending: true});
+        await actions.rotateMedia(photo.id, 90);
+        expect(listKeyIndexes(route)).toEqual([0, 1]);
+    });
+});
+
+describe('appendPlaylistItems', () => {
+    const appendMedia = ({actions}, {id}) => actions.appendPlaylistItems(playlist.id, [id]);
+    const listMediaIds = ({server}) => server.getRecord('playlists', playlist.id).items.map(({mediaId}) => mediaId);
+
+    async function appendWithUnknownOutcome(media) {
+        const app = await launchApp();
+
+        app.server.dropResponse('PATCH /playlists/:id');
+        app.server.failRequest('GET /playlists/:id');
+        await expectLostResponse(appendMedia(app, media));
+
+        return app;
     }
 
     test('appends once for a retry, and again for a new call', async () => {
-        const {server, appendMedia, listMediaIds} = await launchWithDeadSocket();
+        const app = await appendWithUnknownOutcome(poster);
 
-        server.dropResponse('PATCH /playlists/:id');
-        await expectLostResponse(appendMedia(poster));
-        await appendMedia(poster);
-        expect(listMediaIds()).toEqual([poster.id, poster.id]);
-        await appendMedia(poster);
-        expect(listMediaIds()).toEqual([poster.id, poster.id, poster.id]);
+        await appendMedia(app, poster);
+        expect(listMediaIds(app)).toEqual([poster.id, poster.id]);
+        await appendMedia(app, poster);
+        expect(listMediaIds(app)).toEqual([poster.id, poster.id, poster.id]);
+    });
+
+    test('appends again once the first attempt is visible', async () => {
+        const app = await appendWithUnknownOutcome(photo);
+
+        await app.refreshCollection('playlists');
+        await appendMedia(app, photo);
+        expect(listMediaIds(app)).toEqual([poster.id, photo.id, photo.id]);
+    });
+
+    test('succeeds without a response when the playlist has the item', async () => {
+        const app = await launchApp();
+
+        app.server.dropResponse('PATCH /playlists/:id');
+        expect(await appendMedia(app, photo)).toMatchObject({items: [{mediaId: poster.id}, {mediaId: photo.id}]});
     });
 
     test('keeps the items of a version that it has not seen', async () => {
-        const {server, appendMedia, listMediaIds} = await launchWithDeadSocket();
+        const app = await appendWithUnknownOutcome(menu);
 
-        server.dropResponse('PATCH /playlists/:id');
-        await expectLostResponse(appendMedia(menu));
-        await appendMedia(photo);
-        expect(listMediaIds()).toEqual([poster.id, menu.id, photo.id]);
+        await appendMedia(app, photo);
+        expect(listMediaIds(app)).toEqual([poster.id, menu.id, photo.id]);
     });
 });
 
