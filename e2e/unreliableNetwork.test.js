@@ -6,6 +6,7 @@ import {insertScreen} from '../server/testing/testRecords.js';
 import {createTestPage, startTestSite} from '../server/testing/testSite.js';
 import {waitUntil} from '../server/testing/waitUntil.js';
 import {clickControls} from './support/clickControls.js';
+import {expireRequests, installClock} from './support/requestTimeout.js';
 import {setUpHarness} from './support/setUpHarness.js';
 import {EVENTS_ROUTE, startUnreliableProxy} from './support/unreliableProxy.js';
 import {waitForText} from './support/waiting.js';
@@ -59,7 +60,7 @@ async function openVersionedScreen() {
     };
 }
 
-test(`with replies delayed, reordered and cut by seed ${SEED}, a screen never goes back to an older version`, async () => {
+test(`with requests and replies reordered, and replies cut, by seed ${SEED}, a screen never goes back to an older version`, async () => {
     const {app, saveVersion, assertVersionsAscend} = await openVersionedScreen();
 
     proxy.startRandomFaults(SEED);
@@ -104,7 +105,7 @@ test('a late list and late events undo neither a rename nor a deletion', async (
 
 test('a refresh and a write that get no reply end with a message, and the form keeps its text', async () => {
     const user = await server.createOperator();
-    const app = await harness.openApp({user, path: '/settings'});
+    const app = await harness.openApp({user, path: '/settings', preparePage: installClock});
 
     await app.getByTestId('settings-account').waitFor();
     ['GET /me', 'PATCH /me', EVENTS_ROUTE].forEach(proxy.holdReplies);
@@ -112,7 +113,8 @@ test('a refresh and a write that get no reply end with a message, and the form k
     await app.getByTestId('refresh-indicator').waitFor();
     await app.getByTestId('settings-account').click();
     await app.getByTestId('dialog-input').fill('Ioana');
-    await app.getByTestId('dialog-confirm').click();
+    await Promise.all([app.page.waitForRequest((request) => request.method() === 'PATCH'), app.getByTestId('dialog-confirm').click()]);
+    await expireRequests(app);
 
     await waitForText(app, 'dialog-input-error', 'The server took too long to answer.');
     await app.page.getByTestId('refresh-indicator').waitFor({state: 'detached'});
@@ -139,6 +141,12 @@ async function submitWithLostReply(app, route, ...testIds) {
     await Promise.all([submitTwice(), app.getByText('Check your connection and try again.').waitFor()]);
     proxy.clearFaults();
     await submitTwice();
+}
+
+/** Hides the effect of a write to the record `id` from events and reads. */
+function hideRecordChanges(collectionName, id) {
+    [EVENTS_ROUTE, `GET /${collectionName}`].forEach(proxy.holdReplies);
+    proxy.cutReplies(`GET /${collectionName}/${id}`);
 }
 
 const listNames = async (user, path) => (await user.listAll(path)).map(({name}) => name);
@@ -206,24 +214,34 @@ test('a double tap and a retry add a photo to a playlist once', async () => {
     const listMediaIds = async () => (await user.get(`/playlists/${id}`)).items.map(({mediaId}) => mediaId);
     const app = await harness.openApp({user, path: `/media/${photo.id}`});
 
+    await clickControls(app, 'media-add-to-playlist');
+    await app.getByTestId(`option-${id}`).waitFor();
+    await clickControls(app, 'sheet-close');
+    hideRecordChanges('playlists', id);
     await submitWithLostReply(app, `PATCH /playlists/${id}`, 'media-add-to-playlist', `option-${id}`);
     await waitForText(app, 'toast', 'Undo');
     assert.deepEqual(await listMediaIds(), [poster.id, photo.id]);
 });
 
-test('a double tap and a retry rotate a photo once, and a later rotation is a new one', async () => {
+test('a double tap and a retry rotate a photo once, and a rotation after a visible one is new', async () => {
     const user = await server.createOperator();
     const {id} = await uploadTestImage(user, {width: 64, height: 48});
     const countRotations = async () => (await server.database.query('SELECT FROM media_operations WHERE media_id = $1', [id])).rowCount;
     const app = await harness.openApp({user, path: `/media/${id}`});
 
+    await app.getByTestId('media-rotate').waitFor();
+    hideRecordChanges('media', id);
     await submitWithLostReply(app, `POST /media/${id}/rotate`, 'media-rotate', 'action-90');
     await waitForText(app, 'toast', 'Undo');
     assert.equal(await countRotations(), 1);
     await waitForText(app, 'media-fact-dimensions', '48 × 64');
 
-    await clickControls(app, 'media-rotate', 'action-90');
-    await waitForText(app, 'media-fact-dimensions', '64 × 48');
+    proxy.cutReplies(`POST /media/${id}/rotate`);
+
+    for (const expectedDimensions of ['64 × 48', '48 × 64']) {
+        await clickControls(app, 'media-rotate', 'action-90');
+        await waitForText(app, 'media-fact-dimensions', expectedDimensions);
+    }
 });
 
 test('a double tap and a retry restart a player once', async () => {

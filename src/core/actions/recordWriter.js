@@ -1,21 +1,35 @@
+import {createLateWriteGuard} from 'core/actions/lateWriteGuard';
 import {isTransientError} from 'core/api/ApiError';
+import {ignoreError} from 'core/primitives/tasks';
 
-/** The writes that every collection shares. Writes to one record are sent one at a time, in the order of their calls. */
-export function createRecordWriter(store, name) {
+/**
+ * The writes that every collection shares. Writes to one record are sent one at a time, in the order of their calls.
+ *
+ * @param {(ids: string[], changes: object) => Promise<{items: object[]}>} [sendBulkUpdate] The collection's request for several records.
+ */
+export function createRecordWriter(store, name, sendBulkUpdate) {
     const {api, enqueueWrite} = store;
     const collection = store.collections[name];
+    const {trackWrite, clearTrackedWrites} = createLateWriteGuard(collection, restoreValues);
 
-    /** Merges the records that `sendRequest` resolves to. Meanwhile the records of `ids` show `optimisticChanges`, if given. */
-    async function writeRecords(ids, sendRequest, optimisticChanges) {
-        const revertChanges = optimisticChanges && collection.applyOptimisticChanges(ids, optimisticChanges);
+    /**
+     * Merges the records that `sendRequest` resolves to. `expectedChanges` are the values that it sets on the records of `ids`, which show
+     * them meanwhile unless `isOptimistic` is false.
+     */
+    async function writeRecords(ids, sendRequest, expectedChanges, {isOptimistic = true} = {}) {
+        const revertChanges = expectedChanges && isOptimistic ? collection.applyOptimisticChanges(ids, expectedChanges) : null;
+        const settleWrite = trackWrite(ids, expectedChanges ?? {});
 
         try {
             const records = await enqueueWrite(sendRequest, ids);
 
             collection.mergeWritten(records);
+            settleWrite();
 
             return records;
         } catch (error) {
+            settleWrite(error);
+
             // The write may have been applied without a response, or the record may have been deleted.
             if (isTransientError(error) || error.code === 'not_found') {
                 refetchUnlessLive(store, name);
@@ -28,10 +42,23 @@ export function createRecordWriter(store, name) {
     }
 
     /** `id` is undefined for a request that creates its record. */
-    async function writeRecord(id, sendRequest, optimisticChanges) {
-        const [record] = await writeRecords(id ? [id] : [], async () => [await sendRequest()], optimisticChanges);
+    async function writeRecord(id, sendRequest, expectedChanges) {
+        const [record] = await writeRecords(id ? [id] : [], async () => [await sendRequest()], expectedChanges);
 
         return record;
+    }
+
+    function updateRecord(id, changes, expectedChanges = changes) {
+        return writeRecord(id, () => api.updateRecord(name, id, changes), expectedChanges);
+    }
+
+    function updateRecords(ids, changes, expectedChanges = changes, options) {
+        return writeRecords(ids, async () => (await sendBulkUpdate(ids, changes)).items, expectedChanges, options);
+    }
+
+    /** A failure leaves the records showing the server's state. */
+    function restoreValues(ids, changes) {
+        (ids.length > 1 ? updateRecords(ids, changes) : updateRecord(ids[0], changes)).catch(ignoreError);
     }
 
     async function deleteRecords(ids, sendRequest) {
@@ -50,8 +77,9 @@ export function createRecordWriter(store, name) {
         writeRecords,
         writeRecord,
         createRecord: (body, idempotencyKey) => writeRecord(undefined, () => api.createRecord(name, body, idempotencyKey)),
-        updateRecord: (id, changes, optimisticChanges = changes) =>
-            writeRecord(id, () => api.updateRecord(name, id, changes), optimisticChanges),
+        updateRecord,
+        updateRecords,
+        clearTrackedWrites,
         deleteRecords,
         deleteRecord: (id) => deleteRecords([id], () => api.deleteRecord(name, id)),
     };

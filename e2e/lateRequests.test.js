@@ -1,0 +1,110 @@
+import assert from 'node:assert/strict';
+import {afterEach, test} from 'node:test';
+import {uploadTestImage} from '../server/testing/testMedia.js';
+import {insertScreen} from '../server/testing/testRecords.js';
+import {waitUntil} from '../server/testing/waitUntil.js';
+import {clickControls} from './support/clickControls.js';
+import {expireRequests, installClock} from './support/requestTimeout.js';
+import {setUpHarness} from './support/setUpHarness.js';
+import {startUnreliableProxy} from './support/unreliableProxy.js';
+import {waitForText} from './support/waiting.js';
+
+const harness = await setUpHarness({startProxy: startUnreliableProxy});
+const {server, proxy} = harness;
+
+afterEach(proxy.clearFaults);
+
+async function createAccount(playlistNames) {
+    const user = await server.createOperator();
+    const items = [{mediaId: (await uploadTestImage(user)).id}];
+
+    return {user, playlists: await Promise.all(playlistNames.map((name) => user.post('/playlists', {name, items})))};
+}
+
+const openApp = (user, path) => harness.openApp({user, path, preparePage: installClock});
+
+/** Runs in the page. Returns a live array of the distinct playlist names that the screen has shown, in order. */
+function recordPlaylistNames() {
+    const names = [];
+
+    new MutationObserver(() => {
+        const name = document.querySelector('[data-testid="screen-playlist"]').textContent.match(/Lunch|Dinner/)?.[0];
+
+        if (name !== names.at(-1)) {
+            names.push(name);
+        }
+    }).observe(document.body, {subtree: true, childList: true, characterData: true});
+
+    return names;
+}
+
+for (const isAfterTimeout of [false, true]) {
+    test(`of two choices for a screen, the last stays when the first arrives ${isAfterTimeout ? 'after' : 'before'} its timeout`, async () => {
+        const {user, playlists} = await createAccount(['Lunch', 'Dinner']);
+        const [lunch, dinner] = playlists;
+        const screenPath = `/screens/${(await insertScreen(server.database, user)).id}`;
+        const waitForDinner = () => waitUntil(async () => (await user.get(screenPath)).playlistId === dinner.id);
+        const app = await openApp(user, screenPath);
+        const heldRequest = proxy.holdRequest(`PATCH ${screenPath}`);
+
+        await clickControls(app, 'screen-playlist', `option-${lunch.id}`);
+
+        const forwardRequest = await heldRequest;
+        const namesHandle = await app.page.evaluateHandle(recordPlaylistNames);
+
+        await clickControls(app, 'screen-playlist', `option-${dinner.id}`);
+        await waitForText(app, 'screen-playlist', 'Dinner');
+
+        if (isAfterTimeout) {
+            await expireRequests(app);
+            await waitForDinner();
+        }
+
+        assert.equal(await forwardRequest(), 200);
+        await waitForDinner();
+        // Events arrive in order, so the app has received both changes once it shows this one.
+        await user.patch(screenPath, {name: 'Terrace'});
+        await app.getByText('Terrace').first().waitFor();
+        assert.deepEqual(await namesHandle.jsonValue(), ['Lunch', 'Dinner']);
+    });
+}
+
+/** Opens a playlist, and saves the duration 20 s with a request that is held past its timeout. */
+async function saveWithHeldRequest() {
+    const {user, playlists} = await createAccount(['Lunch']);
+    const playlistPath = `/playlists/${playlists[0].id}`;
+    const app = await openApp(user, '/playlists');
+    const heldRequest = proxy.holdRequest(`PATCH ${playlistPath}`);
+
+    await app.getByText('Lunch').click();
+    await app.getByTestId('item-duration').fill('20');
+    await clickControls(app, 'playlist-save');
+
+    const forwardRequest = await heldRequest;
+
+    await expireRequests(app);
+    await app.getByText('The server took too long to answer.').first().waitFor();
+
+    return {app, forwardRequest, readDurationSec: async () => (await user.get(playlistPath)).items[0].durationSec};
+}
+
+test('a save of a playlist that arrives after the next one is refused', async () => {
+    const {app, forwardRequest, readDurationSec} = await saveWithHeldRequest();
+
+    await app.getByTestId('item-duration').fill('30');
+    await clickControls(app, 'playlist-save');
+    await app.page.getByTestId('playlist-editor').waitFor({state: 'detached'});
+    assert.deepEqual([await forwardRequest(), await readDurationSec()], [409, 30]);
+    await app.getByText('1 item · 30 s').waitFor();
+});
+
+test('a save of a playlist that arrives during the next edit keeps that edit, and asks which version stays', async () => {
+    const {app, forwardRequest, readDurationSec} = await saveWithHeldRequest();
+
+    await app.getByTestId('item-duration').fill('30');
+    assert.equal(await forwardRequest(), 200);
+    await clickControls(app, 'playlist-conflict-resolve', 'action-overwrite');
+    await app.page.getByTestId('playlist-editor').waitFor({state: 'detached'});
+    assert.equal(await readDurationSec(), 30);
+    await app.getByText('1 item · 30 s').waitFor();
+});
