@@ -7,6 +7,18 @@ import {CACHE_DIRECTORY, PROJECT_DIRECTORY} from '../paths.js';
 
 const OUTPUT_DIRECTORY = path.join(CACHE_DIRECTORY, 'preview');
 const INPUT_PATTERNS = ['{src,contract,patches,dev/devTools,dev/preview,dev/standIns}/**', '*.json', 'babel.config.js'];
+const INLINE_SCRIPT_OPTION_PATTERN = /^(-e|-p|-pe|--eval|--print)(=|$)/;
+
+/** Metro's workers inherit `process.execArgv`, so each would run the inline script again and start workers of its own. */
+function assertScriptFile() {
+    const option = process.execArgv.map((argument) => INLINE_SCRIPT_OPTION_PATTERN.exec(argument)?.[1]).find(Boolean);
+
+    if (option) {
+        throw new Error(
+            `buildPreview must run from a script file, got node ${option}: Metro's workers would inherit it and fork recursively`,
+        );
+    }
+}
 
 async function computeInputHash() {
     const filePaths = await glob(INPUT_PATTERNS, {cwd: PROJECT_DIRECTORY, ignore: ['**/__tests__/**', '**/node_modules/**']});
@@ -40,6 +52,8 @@ async function compileBundle(mode, entryName) {
  * @returns {Promise<Buffer>}
  */
 export async function buildPreview(mode = 'development', entryName = 'preview') {
+    assertScriptFile();
+
     const bundleName = `${entryName}-${mode}-${await computeInputHash()}.js`;
     const bundlePath = path.join(OUTPUT_DIRECTORY, bundleName);
 
