@@ -161,6 +161,16 @@ for (const [targetName, startTarget] of Object.entries({'in-memory server': star
             assert.deepEqual((await expectBody(200, `GET /playlists/${first.id}`)).items, []);
         });
 
+        test('accepts a replacement without a file only as the repeat of an accepted one', async () => {
+            const {id} = await expectBody(201, 'POST /media', {file: FILE});
+            const route = `PUT /media/${id}/file`;
+            const headers = {'idempotency-key': 'replacement'};
+
+            await expectResponse('unsupported_media_type', route, {headers, body: {}});
+            await expectResponse(200, route, {headers, file: FILE});
+            assert.equal((await expectBody(200, route, {headers, body: {}})).id, id);
+        });
+
         test('reports zero for each hour and each day without plays', async () => {
             const summary = await expectBody(200, 'GET /reports/summary', {query: {from: '2026-03-01', to: '2026-03-03'}});
 

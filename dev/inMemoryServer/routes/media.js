@@ -15,6 +15,7 @@ import {configureScreen} from './screens.js';
 
 export function createMediaRoutes({database}) {
     const mediaIdByUploadKey = new Map();
+    const replacementKeys = new Set();
 
     function checkFileSize({user, file}, replacedBytes = 0) {
         const freeBytes = computeFreeBytes(database.serializeUser(user));
@@ -86,7 +87,19 @@ export function createMediaRoutes({database}) {
         'POST /media': (request) =>
             database.insertRecord('media', request.file ? uploadFile(request) : buildMedia(parseInput(webPageRequestSchema, request.body))),
         'PUT /media/:id/file': (request) => {
-            checkFileSize(request, database.getRecord('media', request.id).sizeBytes);
+            const media = database.getRecord('media', request.id);
+            const key = request.headers['idempotency-key'] ?? Symbol();
+
+            if (replacementKeys.has(key)) {
+                return media;
+            }
+
+            if (!request.file) {
+                throw new HttpError('unsupported_media_type');
+            }
+
+            checkFileSize(request, media.sizeBytes);
+            replacementKeys.add(key);
 
             return database.updateRecord('media', request.id, {sizeBytes: request.file.sizeBytes, updatePending: true});
         },

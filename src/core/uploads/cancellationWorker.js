@@ -1,41 +1,78 @@
+import {mediaItemSchema} from '@vitrina/contract';
 import {isTransientError} from 'core/api/ApiError';
 import {combineCleanups} from 'core/primitives/observable';
 import {createRetryDelays} from 'core/uploads/retryDelays';
+import {createLateCancellation, isReplacement} from 'core/uploads/upload';
 
-// The server can still be storing a file whose request was aborted, so one `not_found` is not final.
-const MAX_NOT_FOUND_RETRY_COUNT = 6;
+// With these codes the server reports that it has no file for an Idempotency-Key: of a new item, and of a replacement.
+const ABSENT_FILE_CODES = {newItem: 'not_found', replacement: 'unsupported_media_type'};
+// The server can still be storing a file whose request was aborted, so one such report is not final.
+const MAX_ABSENT_FILE_RETRY_COUNT = 6;
 
-/** Deletes the item that each cancelled upload may have created, and then removes the upload. Returns a function that stops it. */
+const isFileAbsent = (upload, {code}) => code === ABSENT_FILE_CODES[isReplacement(upload) ? 'replacement' : 'newItem'];
+
+/**
+ * Deletes the item that each cancelled upload may have created, and then removes the upload. A replacement that the server has accepted
+ * cannot be reverted, and returns to the queue as accepted. Returns a function that stops it.
+ */
 export function startCancellationWorker({uploadStore, currentStore, connection}) {
-    const {cancelledUploads, removeUploads} = uploadStore;
+    const {cancelledUploads, addUploads, removeUploads} = uploadStore;
     const retryDelays = createRetryDelays(sendDueRequests);
     const runningIds = new Set();
     let isStopped = false;
 
-    function isFinalError(id, error) {
-        return error.code === 'not_found'
-            ? retryDelays.getRetryCount(id) >= MAX_NOT_FOUND_RETRY_COUNT
+    function isFinalError(upload, error) {
+        return isFileAbsent(upload, error)
+            ? retryDelays.getRetryCount(upload.id) >= MAX_ABSENT_FILE_RETRY_COUNT
             : error.code !== 'unauthorized' && !isTransientError(error);
     }
 
+    /** Resolves to the MediaItem of an accepted replacement, and to undefined once a new item is deleted. */
+    async function sendCancellation(api, upload) {
+        const {mediaId, idempotencyKey} = upload;
+
+        if (isReplacement(upload)) {
+            // A repeat without a file changes nothing, and succeeds only if the server has accepted this key.
+            const request = {method: 'PUT', path: `/media/${mediaId}/file`, headers: {'Idempotency-Key': idempotencyKey}, body: {}};
+
+            return mediaItemSchema.parse((await connection.sendRequest(request)).body);
+        }
+
+        // After a retried conversion, idempotencyKey is no longer the one that created the item.
+        return mediaId ? api.deleteMedia([mediaId]) : api.deleteUpload(idempotencyKey);
+    }
+
     async function sendRequest(upload) {
-        const {id, idempotencyKey} = upload;
-        const {api} = currentStore.getValue();
+        const {id} = upload;
+        const {api, collections} = currentStore.getValue();
 
         runningIds.add(id);
 
-        const isFinished = await api.deleteUpload(idempotencyKey).then(
-            () => true,
-            (error) => isFinalError(id, error),
-        );
+        const [{value: media, reason: error}] = await Promise.allSettled([sendCancellation(api, upload)]);
 
         runningIds.delete(id);
 
-        if (isFinished) {
-            retryDelays.resetDelay(id);
-            removeUploads([upload]);
-        } else if (!isStopped) {
+        if (isStopped) {
+            return;
+        }
+
+        if (error && !isFinalError(upload, error)) {
             retryDelays.startDelay(id);
+
+            if (isFileAbsent(upload, error)) {
+                addUploads([{...upload, isAbsentFromServer: true}]);
+            }
+
+            return;
+        }
+
+        retryDelays.resetDelay(id);
+
+        if (media) {
+            collections.media.mergeWritten([media]);
+            addUploads([{...upload, ...createLateCancellation(), mediaRevision: media.revision}]);
+        } else {
+            removeUploads([upload]);
         }
     }
 

@@ -3,7 +3,7 @@ import {combineCleanups} from 'core/primitives/observable';
 import {createFailure, isAccepted} from 'core/uploads/upload';
 
 /** Returns the changes of an accepted upload, null when its item was deleted, or undefined when there are none. */
-function resolveProcessing({status, mediaId, mediaRevision}, mediaCollection) {
+function resolveProcessing({status, mediaId, mediaRevision, isCancelledLate}, mediaCollection) {
     const media = mediaCollection.getConfirmedRecord(mediaId);
     const {hasData, isFromCache} = mediaCollection.state.getValue();
 
@@ -19,8 +19,8 @@ function resolveProcessing({status, mediaId, mediaRevision}, mediaCollection) {
     if (media.status === 'failed' || (media.status === 'ready' && media.failureCode)) {
         const failure = createFailure({code: 'conversion_failed', details: {failureCode: media.failureCode}});
 
-        // A retry is a new request, which replaces the file of the same item.
-        return {...failure, idempotencyKey: createUuid(), attemptCount: 0};
+        // The old file stays, as a cancellation intended. A retry is a new request, which replaces the file of the same item.
+        return isCancelledLate ? null : {...failure, idempotencyKey: createUuid(), attemptCount: 0};
     }
 
     return media.status === 'ready' ? {status: 'ready', fileId: null, localUri: null} : undefined;

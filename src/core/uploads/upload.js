@@ -2,8 +2,8 @@ import {z} from 'zod';
 
 /**
  * One file in the queue. Its status moves through importing, checking (the quota), queued (which includes sending), processing and ready,
- * and from any of them to failed. A cancelled one is kept, hidden, until its item is known not to exist on the server.
- * In memory it also has `localUri` and, until it is imported, `pickedFile`.
+ * and from any of them to failed. A cancelled one is kept until its file is known not to exist on the server.
+ * In memory it also has `localUri`, `pickedFile` until it is imported, and `isAbsentFromServer` once the server has confirmed a cancellation.
  */
 export const uploadSchema = z.object({
     id: z.string(),
@@ -25,6 +25,8 @@ export const uploadSchema = z.object({
     replacedSizeBytes: z.number().nullable(),
     idempotencyKey: z.string(),
     attemptCount: z.number(),
+    // True for a replacement that the server accepted although it was cancelled.
+    isCancelledLate: z.boolean().optional(),
     // The fields of an ApiError. The queue's own codes are `import_failed`, `file_missing`, `device_storage_full`, `transfer_failed`
     // and `conversion_failed`.
     error: z.looseObject({code: z.string()}).nullable(),
@@ -49,6 +51,8 @@ export const sortFailedFirst = (uploads) => [...uploads.filter(isFailed), ...upl
 export function isRetryable({error}) {
     return error !== null && !PERMANENT_ERROR_CODES.includes(error.code) && !PERMANENT_FAILURE_CODES.includes(error.details?.failureCode);
 }
+
+export const createLateCancellation = () => ({status: 'processing', error: null, isCancelledLate: true});
 
 /** Returns the changes that fail an upload. With `isTransient`, it is queued again when the connection or the app comes back. */
 export function createFailure({code, status, message, details}, {isTransient = false} = {}) {

@@ -6,7 +6,16 @@ import {startCancellationWorker} from 'core/uploads/cancellationWorker';
 import {startProcessingWatcher} from 'core/uploads/processingWatcher';
 import {createProgressTracker} from 'core/uploads/progressTracker';
 import {isOversized} from 'core/uploads/quotaCheck';
-import {createFailure, isFailed, isReady, isReplacement, isRetryable, isSettled} from 'core/uploads/upload';
+import {
+    createFailure,
+    createLateCancellation,
+    isAccepted,
+    isFailed,
+    isReady,
+    isReplacement,
+    isRetryable,
+    isSettled,
+} from 'core/uploads/upload';
 import {createUploadScheduler} from 'core/uploads/uploadScheduler';
 import {createUploadStore} from 'core/uploads/uploadStore';
 
@@ -51,9 +60,13 @@ function getRetryChanges({pickedFile, error}) {
     return {status: error.isTransient ? 'queued' : 'checking'};
 }
 
-/** False when no request was sent, or when the server refused the last one. */
-function mayHaveCreatedItem(upload) {
-    return !isReplacement(upload) && upload.attemptCount > 0 && (!isFailed(upload) || upload.error.isTransient);
+/** Returns null when no request was sent, or when the server refused the last one. */
+function getCancellationChanges(upload) {
+    if (isReplacement(upload) && isAccepted(upload)) {
+        return createLateCancellation();
+    }
+
+    return upload.attemptCount > 0 && (!isFailed(upload) || upload.error.isTransient) ? {status: 'cancelled'} : null;
 }
 
 /** The upload queue. Uploads belong to the user who picked them, and outlast a sign-out and a restart. */
@@ -141,13 +154,12 @@ export function createUploadQueue({session, connection, serverData, adapters}) {
 
     /** Aborts the transfers of `uploads`, deletes their files and, unless a playlist has them, the new items that they created. */
     function cancelUploads(uploads) {
-        return uploadStore.updateUploads(
-            listCurrentVersions(uploads).map((upload) => [upload.id, mayHaveCreatedItem(upload) ? {status: 'cancelled'} : null]),
-        );
+        return uploadStore.updateUploads(listCurrentVersions(uploads).map((upload) => [upload.id, getCancellationChanges(upload)]));
     }
 
     return {
         userUploads,
+        cancelledUploads: uploadStore.cancelledUploads,
         subscribeToSettlements: uploadStore.subscribeToSettlements,
         getProgress: progressTracker.getProgress,
         subscribeToProgress: progressTracker.subscribeToProgress,

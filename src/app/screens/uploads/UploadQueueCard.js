@@ -7,6 +7,7 @@ import {StyleSheet} from 'react-native';
 import {Button, IconTile, ListRow, ProgressBar, Row, RowGroup, ScrollToTopContext, Status} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {useConnection, useUploadQueue, useUploads} from 'app/store';
+import {useObservable} from 'app/store/useObservable';
 import {SPACING} from 'app/theme';
 import {isAccepted, isFailed, isOutgoing, isReady, isReplacement, isSettled, sortFailedFirst} from 'core/uploads/upload';
 import {useAddToPlaylist} from '../playlists/useAddToPlaylist';
@@ -39,6 +40,17 @@ function BatchRow({uploads}) {
             {!isFinished && <ProgressBar ratio={ratio} label={t('uploads.title')} />}
             {!isOnline && uploads.some(isOutgoing) && <Status tone="neutral" label={t('uploads.status.offline')} />}
             {failedCount > 0 && <Status tone="error" label={t('uploads.batch.failed', {count: failedCount})} />}
+        </ListRow>
+    );
+}
+
+/** A cancelled replacement that the server may have accepted. */
+function CancellingRow({upload}) {
+    const {t} = useTranslation();
+
+    return (
+        <ListRow strong label={upload.name} numberOfLines={1} leading={<IconTile icon={faCloudArrowUp} />} testID="upload-cancelling">
+            <Status tone="neutral" label={t('uploads.status.cancelling')} />
         </ListRow>
     );
 }
@@ -94,6 +106,9 @@ function useScrollToNewUploads(uploads) {
 /** The current user's uploads, or nothing, for the top of a page. With `mediaId`, only the replacements of that item. */
 export function UploadQueueCard({mediaId, hidesReady}) {
     const uploads = useUploads().filter((upload) => !mediaId || (upload.mediaId === mediaId && isReplacement(upload)));
+    const cancellingUploads = useObservable(useUploadQueue().cancelledUploads).filter(
+        (upload) => isReplacement(upload) && !upload.isAbsentFromServer && (!mediaId || upload.mediaId === mediaId),
+    );
     const readyUploads = uploads.filter((upload) => isReady(upload) && !isReplacement(upload));
     const isBatch = uploads.length > MAX_ROW_COUNT;
     // A photo that is taken during a batch keeps its own row, so that showing it takes no further tap.
@@ -104,7 +119,7 @@ export function UploadQueueCard({mediaId, hidesReady}) {
     useVisibleUploads(mediaId);
     useScrollToNewUploads(uploads);
 
-    if (!uploads.some(isShown)) {
+    if (!uploads.some(isShown) && cancellingUploads.length === 0) {
         return null;
     }
 
@@ -113,6 +128,9 @@ export function UploadQueueCard({mediaId, hidesReady}) {
             {isBatch && <BatchRow uploads={uploads} />}
             {listedUploads.filter(isShown).map((upload) => (
                 <UploadRow key={upload.id} upload={upload} showsVideoFrame />
+            ))}
+            {cancellingUploads.map((upload) => (
+                <CancellingRow key={upload.id} upload={upload} />
             ))}
             {readyUploads.some(isShown) && <ReadyActions readyUploads={readyUploads} />}
         </RowGroup>

@@ -8,7 +8,7 @@ import {StyleSheet} from 'react-native';
 import {Button, IconButton, ListRow, Row, Thumbnail} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {useAdapters} from 'app/providers/ServicesProvider';
-import {useDerivedValue, useRecord, useUploadQueue} from 'app/store';
+import {useDerivedValue, useRecord, useUploadProgress, useUploadQueue} from 'app/store';
 import {SPACING, useIsCompactLayout} from 'app/theme';
 import {selectScreensShowing} from 'core/uploads/contentOverrides';
 import {isAccepted, isFailed, isOutgoing, isReady, isReplacement, isRetryable} from 'core/uploads/upload';
@@ -29,6 +29,19 @@ function UploadThumbnail({upload: {type, localUri}, thumbnailUrl, showsVideoFram
             {localUri && showsVideoFrame ? <Video uri={localUri} paused muted style={StyleSheet.absoluteFill} /> : null}
         </Thumbnail>
     );
+}
+
+function RemoveButton({upload, name, onPress}) {
+    const {t} = useTranslation();
+    const isSent = useUploadProgress(upload.id)?.ratio === 1 || upload.status === 'processing';
+    const label = isOutgoing(upload) ? t('uploads.cancelUpload', {name}) : t('uploads.dismiss');
+
+    // A replacement that has been sent cannot be cancelled.
+    if (isReplacement(upload) && isSent) {
+        return null;
+    }
+
+    return <IconButton icon={faXmark} color="textSecondary" size={18} label={label} onPress={onPress} testID="upload-remove" />;
 }
 
 function useShowingScreenNames(mediaId) {
@@ -81,11 +94,7 @@ export const UploadRow = memo(function MemoizedUploadRow({upload, showsVideoFram
             );
         }
 
-        const label = isOutgoing(upload) ? t('uploads.cancelUpload', {name}) : t('uploads.dismiss');
-
-        return (
-            <IconButton icon={faXmark} color="textSecondary" size={18} label={label} onPress={handlers.dismiss} testID="upload-remove" />
-        );
+        return <RemoveButton upload={upload} name={name} onPress={handlers.dismiss} />;
     }
 
     return (

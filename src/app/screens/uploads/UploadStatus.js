@@ -55,7 +55,11 @@ export function UploadStatus({upload, screenNames}) {
 
     function getStatusProps() {
         if (!isReady(upload)) {
-            return {tone: 'neutral', icon: faArrowsRotate, label: t('uploads.status.processing')};
+            return {
+                tone: 'neutral',
+                icon: faArrowsRotate,
+                label: upload.isCancelledLate ? t('uploads.status.cancelledLate') : t('uploads.status.processing'),
+            };
         }
 
         if (isReplacement(upload)) {

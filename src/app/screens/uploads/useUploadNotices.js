@@ -68,7 +68,9 @@ export function useUploadNotices() {
     useUploadSettlementListener((upload, uploads) => {
         const notice = getNotice(upload, uploads);
 
-        if (notice && [...visibleScopes].some(({mediaId}) => !mediaId || mediaId === upload.mediaId)) {
+        if (upload.isCancelledLate) {
+            showToast({message: `${t('uploads.notices.cancelledLate')} ${notice.message}`});
+        } else if (notice && [...visibleScopes].some(({mediaId}) => !mediaId || mediaId === upload.mediaId)) {
             AccessibilityInfo.announceForAccessibility(notice.message);
         } else if (notice) {
             showToast(notice);

@@ -156,6 +156,64 @@ test.each([
     expectToast(expectedText);
 });
 
+describe('cancelling a replacement', () => {
+    const route = 'PUT /media/:id/file';
+    const expectedNotice = 'It was too late to cancel. The file was replaced with “Photo 7 Jan, 14:32”.';
+
+    async function startReplacement(source, holdName) {
+        const media = buildMedia();
+        const app = await renderApp({path: `media/${media.id}`, data: {media: [media]}});
+        const releaseUpload = app.server[holdName](route);
+
+        await pickFiles(app, source, [PHOTO], 'media-replace');
+
+        return {...app, releaseUpload};
+    }
+
+    test('removes its row only once the server confirms that it has no file', async () => {
+        const app = await startReplacement('library', 'holdRequest');
+        const releaseCheck = app.server.holdRequest(route);
+
+        await pressControl('upload-remove');
+        expect(screen.getByTestId('upload-cancelling')).toBeOnTheScreen();
+        await runAndFlush(releaseCheck);
+        expect(screen.queryByTestId('upload-queue')).toBeNull();
+    });
+
+    test('says that the file was replaced when the server already had it', async () => {
+        const app = await startReplacement('library', 'holdResponse');
+
+        await pressControl('upload-remove');
+        expectStatus('Too late to cancel. Processing…');
+        await finishProcessing(app);
+        expectStatus('Replaced');
+        expectToast(expectedNotice);
+    });
+
+    test('says that the file was replaced when that happened during the discard question', async () => {
+        const app = await startReplacement('photo', 'holdRequest');
+
+        await pressControl('upload-remove');
+        await runAndFlush(app.releaseUpload);
+        await finishProcessing(app);
+        await pressControl('dialog-confirm');
+        expectToast(expectedNotice);
+    });
+
+    test('is not offered after the last byte', async () => {
+        const app = await startReplacement('library', 'holdResponse');
+
+        await runAndFlush(() => {
+            app.device.fileUploader.uploadFile.mock.lastCall[0].onProgress({sentBytes: 1, totalBytes: 1});
+            jest.advanceTimersByTime(250);
+        });
+        expect(screen.queryByTestId('upload-remove')).toBeNull();
+        await runAndFlush(app.releaseUpload);
+        expectStatus('Processing…');
+        expect(screen.queryByTestId('upload-remove')).toBeNull();
+    });
+});
+
 describe('Show on screen', () => {
     test('goes to the only screen at once, before processing ends, and its duration can be changed', async () => {
         const app = await renderApp({data: {screens: [buildScreen()]}});
