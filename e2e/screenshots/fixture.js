@@ -10,7 +10,11 @@ const WEB_PAGE_HTML = `<!doctype html><html lang="en"><meta charset="utf-8"><tit
 /** Starts the harness with the seed. `ids` holds the id of each of the hotel's records, by collection and name. */
 export async function startFixture() {
     const site = await startTestSite();
-    const harness = await startHarness({environment: site.environment, chromiumArguments: [site.trustArgument], timeoutMs: 30_000});
+    const harness = await startHarness({
+        environment: {...site.environment, SIGNUP_ENABLED: 'true'},
+        chromiumArguments: [site.trustArgument],
+        timeoutMs: 30_000,
+    });
     const users = await harness.seedServer();
     const ids = {};
     let webPagePromise;

@@ -26,10 +26,7 @@ export async function runFlow(flow, {fixture, locale, width, colorSchemes, skips
     async function openApp(options) {
         const app = await harness.openApp({width, height: HEIGHT_BY_WIDTH[width], locale, ...options});
 
-        /** `testId` is an element that only the expected state has. */
-        async function captureState(name, testId = name) {
-            await (testId === 'skeleton' ? app.getByTestId(testId).first().waitFor() : waitForContent(app, testId));
-
+        async function capturePage(name) {
             for (const colorScheme of colorSchemes) {
                 await app.page.emulateMedia({colorScheme});
                 await savePicture(app, name, colorScheme);
@@ -38,6 +35,12 @@ export async function runFlow(flow, {fixture, locale, width, colorSchemes, skips
                     await checkScreen(app.page).catch((error) => problems.push(`${name}, ${colorScheme}: ${error.message}`));
                 }
             }
+        }
+
+        /** `testId` is an element that only the expected state has. */
+        async function captureState(name, testId = name) {
+            await (testId === 'skeleton' ? app.getByTestId(testId).first().waitFor() : waitForContent(app, testId));
+            await capturePage(name);
         }
 
         async function pressControls(...testIds) {
@@ -69,7 +72,7 @@ export async function runFlow(flow, {fixture, locale, width, colorSchemes, skips
             await captureState(name, testId);
         }
 
-        return Object.assign(app, {captureState, captureOverlay, captureScrollEnd, pressControls, closeOverlay});
+        return Object.assign(app, {capturePage, captureState, captureOverlay, captureScrollEnd, pressControls, closeOverlay});
     }
 
     async function openPlayer() {

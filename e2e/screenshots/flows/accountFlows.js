@@ -15,6 +15,24 @@ export async function captureSignIn({openApp, users, harness}) {
     await lockedApp.captureState('lock');
 }
 
+export async function captureSignUp({openApp, harness}) {
+    const {page, capturePage} = await openApp();
+    const signUpUrl = `${harness.server.url}/signup`;
+
+    await page.goto(signUpUrl);
+    await capturePage('sign-up');
+
+    // A blank name passes the browser's validation and fails the server's.
+    for (const [name, value] of Object.entries({displayName: ' ', email: 'ioana@cafe.example', password: 'a long password'})) {
+        await page.locator(`#${name}`).fill(value);
+    }
+
+    await Promise.all([page.waitForEvent('load'), page.getByRole('button').click()]);
+    await capturePage('sign-up-error');
+    await page.goto(`${signUpUrl}/complete`);
+    await capturePage('sign-up-complete');
+}
+
 export async function captureDashboard({openApp, users}) {
     const app = await openApp({user: users.operator});
 

@@ -1,5 +1,7 @@
-import {captureDashboard, captureSettings, captureSignIn} from './accountFlows.js';
-import {captureMedia, captureUploads, captureWebPages} from './mediaFlows.js';
+import {captureDashboard, captureSettings, captureSignIn, captureSignUp} from './accountFlows.js';
+import {captureDeletedRecords, capturePlaylistConflict} from './concurrentEditFlows.js';
+import {captureMedia, captureReplacement, captureUploads, captureWebPages} from './mediaFlows.js';
+import {capturePlayback} from './playerFlows.js';
 import {capturePlaylists, captureReports} from './playlistFlows.js';
 import {capturePairing, captureScreenDetail, captureScreens} from './screenFlows.js';
 import {captureEmptyStates, captureErrorStates, captureLoadingStates, captureOfflineStates} from './stateFlows.js';
@@ -7,15 +9,20 @@ import {captureEmptyStates, captureErrorStates, captureLoadingStates, captureOff
 /** A flow leaves the seed unchanged, so that every variant shows the same data. One that writes creates an account of its own. */
 export const FLOWS = {
     'sign-in': captureSignIn,
+    'sign-up': captureSignUp,
     dashboard: captureDashboard,
     settings: captureSettings,
     screens: captureScreens,
     screen: captureScreenDetail,
     pairing: capturePairing,
+    playback: capturePlayback,
     media: captureMedia,
     uploads: captureUploads,
+    replacement: captureReplacement,
     'web-pages': captureWebPages,
     playlists: capturePlaylists,
+    conflict: capturePlaylistConflict,
+    deleted: captureDeletedRecords,
     reports: captureReports,
     empty: captureEmptyStates,
     loading: captureLoadingStates,

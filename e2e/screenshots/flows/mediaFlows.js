@@ -1,6 +1,11 @@
 import {BYTES_PER_MEGABYTE} from '@vitrina/contract';
 import {CAFE_POSTERS} from '../../../dev/seed/artwork/cafePosters.js';
 import {renderPoster} from '../../../dev/seed/artwork/renderArtwork.js';
+import {createUploadForm} from '../../../server/testing/testMedia.js';
+import {waitUntil} from '../../../server/testing/waitUntil.js';
+import {createPosterAccount} from '../posterAccount.js';
+
+const createFile = async (poster) => ({name: `${poster.name}.jpg`, mimeType: 'image/jpeg', buffer: await renderPoster(poster)});
 
 export async function captureMedia({openApp, users, ids}) {
     const app = await openApp({user: users.operator, path: '/media'});
@@ -30,7 +35,6 @@ export async function captureMedia({openApp, users, ids}) {
 export async function captureUploads({openApp, harness}) {
     const user = await harness.server.createOperator({quotaBytes: 5 * BYTES_PER_MEGABYTE});
     const app = await openApp({user, path: '/media', controls: {deniedPermissions: ['camera']}});
-    const createFile = async (poster) => ({name: `${poster.name}.jpg`, mimeType: 'image/jpeg', buffer: await renderPoster(poster)});
     const [firstFile, ...otherFiles] = await Promise.all(CAFE_POSTERS.slice(0, 5).map(createFile));
     const oversizedFile = {name: 'Opening day.mp4', mimeType: 'video/mp4', buffer: Buffer.alloc(6 * BYTES_PER_MEGABYTE)};
 
@@ -46,6 +50,27 @@ export async function captureUploads({openApp, harness}) {
     await app.chooseFiles(app.getByTestId('action-library'), otherFiles);
     await app.captureState('upload-batch');
     await app.captureOverlay('upload-list', 'upload-batch');
+}
+
+export async function captureReplacement({openApp, harness}) {
+    const {user, mediaItems} = await createPosterAccount(harness);
+    const app = await openApp({user, path: `/media?selectedId=${mediaItems[0].id}`});
+    const filePath = `/media/${mediaItems[0].id}/file`;
+    const file = await createFile(CAFE_POSTERS[2]);
+    const heldRoutes = [];
+
+    await app.page.route(harness.server.url + filePath, (route) => heldRoutes.push(route));
+    await app.pressControls('media-replace');
+    await app.chooseFiles(app.getByTestId('action-library'), [file]);
+
+    const idempotencyKey = (await waitUntil(() => heldRoutes[0])).request().headers()['idempotency-key'];
+
+    // The server accepts the file while the app's request has no response.
+    await user.put(filePath, createUploadForm(file.buffer), {headers: {'idempotency-key': idempotencyKey}});
+    await app.pressControls('upload-remove');
+    await app.captureState('upload-cancelling');
+    await (await waitUntil(() => heldRoutes[1])).continue();
+    await app.captureState('cancelled-late', 'toast');
 }
 
 export async function captureWebPages({openApp, getWebPage}) {
