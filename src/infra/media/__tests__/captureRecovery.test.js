@@ -6,7 +6,8 @@ const mockLaunchPicker = jest.fn();
 
 jest.mock('react-native-blob-util', () => mockBlobUtil);
 jest.mock('react-native-image-picker', () => ({launchCamera: mockLaunchPicker, launchImageLibrary: mockLaunchPicker}));
-jest.mock('../capturePermissions', () => jest.requireActual('../capturePermissions.android'));
+// Jest resolves platform-specific imports for iOS.
+jest.mock('../capturePermissions.ios', () => jest.requireActual('../capturePermissions.android'));
 
 const CONTEXT = {userId: 'user-1', name: 'Fotó 7 ian.'};
 
