@@ -18,6 +18,7 @@ import {createRecordId, deriveRecordId} from '../http/idempotency.js';
 import {idempotencyHeadersSchema, NO_CONTENT_RESPONSE} from '../http/schemas.js';
 import {createWebPage} from '../webPages/webPageEdits.js';
 import {registerConversionJobs} from './conversion/conversionJobs.js';
+import {createEagerConverter} from './conversion/eagerConversion.js';
 import {deleteMedia, deleteMediaItems, moveMediaItems, rotateMedia, updateMedia} from './mediaEdits.js';
 import {formatMediaItem, readMediaPage, readMediaItems} from './mediaItems.js';
 import {readMediaRow} from './mediaRows.js';
@@ -32,9 +33,11 @@ const getScope = ({session, params}) => ({accountId: session.accountId, id: para
 
 export async function registerMediaRoutes(app, context) {
     const {database, files, recordSources} = context;
+    const eagerConverter = createEagerConverter(context, registerConversionJobs(context));
+    const uploadContext = {...context, eagerConverter};
 
     await app.register(multipart, MULTIPART_OPTIONS);
-    registerConversionJobs(context);
+    app.addHook('onClose', eagerConverter.waitUntilIdle);
     recordSources.set('media', {readRecords: (scope) => readMediaItems(context, scope)});
 
     app.get(
@@ -70,7 +73,7 @@ export async function registerMediaRoutes(app, context) {
         async (request, reply) => {
             const createMedia = request.body ? createWebPage : uploadMedia;
 
-            return reply.code(201).send(formatMediaItem(await createMedia(context, request), files));
+            return reply.code(201).send(formatMediaItem(await createMedia(uploadContext, request), files));
         },
     );
 
@@ -131,7 +134,7 @@ export async function registerMediaRoutes(app, context) {
                 headers: idempotencyHeadersSchema,
             },
         },
-        async (request) => formatMediaItem(await replaceMediaFile(context, request), files),
+        async (request) => formatMediaItem(await replaceMediaFile(uploadContext, request), files),
     );
 
     app.post(

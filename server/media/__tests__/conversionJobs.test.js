@@ -102,6 +102,27 @@ for (const [signalName, isLastAttempt, expectedFields] of [
     });
 }
 
+test('SIGKILL during the eager conversion of an acknowledged JPEG leaves it to the queued job', async () => {
+    const form = createUploadForm(await createTestImage({format: 'jpeg'}));
+    const item = await storage.database.runTransaction(async (transaction) => {
+        // The transaction that completes a conversion reads this table, and that of an upload does not.
+        await transaction.query('LOCK TABLE playlist_items');
+
+        const acknowledgedItem = await client.post('/media', form);
+
+        await waitUntil(() =>
+            storage.database.queryRow("SELECT FROM pg_locks WHERE relation = 'playlist_items'::regclass AND NOT granted"),
+        );
+        await server.stop('SIGKILL');
+
+        return acknowledgedItem;
+    });
+
+    assertFields(await storage.database.queryRow('SELECT status FROM media WHERE id = $1', [item.id]), {status: 'processing'});
+    await startNextServer();
+    assertFields(await waitUntilProcessed(client, item), {status: 'ready'});
+});
+
 test('a transcode that dies during a database outage runs again afterwards', VIDEO_TEST_OPTIONS, async () => {
     const {item, transcode} = await startBlockedTranscode();
 

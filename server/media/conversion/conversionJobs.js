@@ -21,7 +21,8 @@ const CONVERSION_TASKS = {
     transcodeVideo: {convertFile: transcodeVideo, concurrency: 1, timeoutMs: 240 * MS_PER_MINUTE},
 };
 
-function runConversion(context, {taskName, row, signal}) {
+/** With `commitPromise`, `row` is not stored yet, and the result waits for the transaction that stores it. */
+export function runConversion(context, {taskName, row, signal, commitPromise}) {
     const {database, files} = context;
     const {convertFile, nextTaskName} = CONVERSION_TASKS[taskName];
 
@@ -38,6 +39,8 @@ function runConversion(context, {taskName, row, signal}) {
             signal,
             reserveOutputs: (formats) => Promise.all(formats.map(reserveOutput)),
         });
+
+        await commitPromise;
 
         if (result) {
             await files.syncFiles([result.renditionKey, result.thumbnailKey]);
@@ -102,4 +105,6 @@ export function registerConversionJobs(context) {
         runningJobs.forEach((job) => job.conversionId === conversionId && job.controller.abort()),
     );
     context.scheduler.addTask('failExhaustedConversions', SWEEP_INTERVAL_MS, () => failExhaustedConversions(context));
+
+    return {hasRunningJobs: () => runningJobs.size > 0};
 }

@@ -15,25 +15,23 @@ const IDLE_COLUMNS = {
 };
 
 /** The new job takes over from the conversion's current job, if it has one. */
-export function enqueueConversionJob(executor, taskName, conversionId) {
-    return enqueueJob(executor, taskName, {conversionId}, {jobKey: conversionId, maxAttempts: MAX_ATTEMPTS});
+export function enqueueConversionJob(executor, taskName, conversionId, {delayMs} = {}) {
+    return enqueueJob(executor, taskName, {conversionId}, {jobKey: conversionId, maxAttempts: MAX_ATTEMPTS, delayMs});
 }
 
 /** Queues a conversion, and resolves to the columns that the transaction must store in the item. They supersede any earlier conversion. */
-export async function enqueueConversion(transaction, {type, rotation}) {
-    const conversionId = randomUUID();
-
-    await enqueueConversionJob(transaction, FIRST_TASK_NAMES[type], conversionId);
+export async function enqueueConversion(transaction, {type, rotation, conversionId = randomUUID(), delayMs}) {
+    await enqueueConversionJob(transaction, FIRST_TASK_NAMES[type], conversionId, {delayMs});
 
     return {conversion_id: conversionId, pending_rotation: rotation, update_pending: true, failure_code: null};
 }
 
 /** Like enqueueConversion, for a new original. An item that `isReady` keeps its current file until the conversion completes. */
-export async function enqueueUploadConversion(transaction, {key, sizeBytes}, {isReady}) {
+export async function enqueueUploadConversion(transaction, {key, sizeBytes, conversionId, delayMs}, {isReady}) {
     const {type} = getFileFormat(key);
 
     return {
-        ...(await enqueueConversion(transaction, {type, rotation: 0})),
+        ...(await enqueueConversion(transaction, {type, rotation: 0, conversionId, delayMs})),
         pending_original_key: key,
         pending_size_bytes: sizeBytes,
         ...(!isReady && {type, status: 'processing', update_pending: false, size_bytes: sizeBytes}),
@@ -45,18 +43,18 @@ export function findConversionRow(executor, conversionId) {
     return executor.queryRow('SELECT * FROM media WHERE conversion_id = $1', [conversionId]);
 }
 
-function endConversion(context, {account_id: accountId, conversion_id: conversionId}, columns) {
+function endConversion(context, {account_id: accountId, conversion_id: conversionId}, getColumns) {
     return context.database.runAccountTransaction(accountId, async (transaction) => {
         const row = await findConversionRow(transaction, conversionId);
 
         if (row) {
-            await updateMediaRow(transaction, context, row, {...IDLE_COLUMNS, ...columns});
+            await updateMediaRow(transaction, context, row, {...IDLE_COLUMNS, ...getColumns(row)});
         }
     });
 }
 
-export function completeConversion(context, row, {renditionKey, thumbnailKey, width, height, durationSec = null}) {
-    return endConversion(context, row, {
+export function completeConversion(context, conversion, {renditionKey, thumbnailKey, width, height, durationSec = null}) {
+    return endConversion(context, conversion, (row) => ({
         status: 'ready',
         rendition_key: renditionKey,
         thumbnail_key: thumbnailKey,
@@ -70,11 +68,14 @@ export function completeConversion(context, row, {renditionKey, thumbnailKey, wi
             size_bytes: row.pending_size_bytes,
             uploaded_at: row.update_pending ? context.clock.now() : row.uploaded_at,
         }),
-    });
+    }));
 }
 
-export function failConversion(context, row, failureCode) {
-    return endConversion(context, row, {failure_code: failureCode, ...(!row.update_pending && {status: 'failed', size_bytes: 0})});
+export function failConversion(context, conversion, failureCode) {
+    return endConversion(context, conversion, (row) => ({
+        failure_code: failureCode,
+        ...(!row.update_pending && {status: 'failed', size_bytes: 0}),
+    }));
 }
 
 /** Fails each conversion whose job has no attempt left, whether the last one threw or died with its process. */

@@ -1,10 +1,11 @@
-import fs from 'node:fs/promises';
 import sharp from 'sharp';
+import {syncWhileWriting} from '../../files/syncWhileWriting.js';
 import {ConversionError} from './conversionError.js';
 import {isDarkArtwork} from './darkArtwork.js';
 
 export const RENDITION_SIZE = 4_096;
 export const THUMBNAIL_SIZE = 480;
+const SYNC_THRESHOLD_BYTES = 500_000;
 
 export const ENCODER_OPTIONS = {
     // Chroma subsampling would smear coloured text.
@@ -35,16 +36,26 @@ export function decodePixels(pipeline) {
     return pipeline.raw().toBuffer({resolveWithObject: true}).catch(throwCorruptImageError);
 }
 
-/** Encodes two pipelines to the outputs of `plan`. Decoding ends before writing begins, so a full disk is not taken for a corrupt file. */
-export async function encodeOutputs(plan, {renditionPipeline, thumbnailPipeline, animationOptions}) {
-    const {rendition, thumbnail} = plan;
-    const [renditionBytes, thumbnailBytes] = await Promise.all([
-        renditionPipeline.toFormat(rendition.format, {...ENCODER_OPTIONS[rendition.format], ...animationOptions}).toBuffer(),
-        thumbnailPipeline.toFormat(thumbnail.format).toBuffer(),
-    ]).catch(throwCorruptImageError);
+async function writeOutput(pipeline, {format, path}, encoderOptions) {
+    pipeline.toFormat(format, encoderOptions);
 
-    await fs.writeFile(rendition.path, renditionBytes);
-    await fs.writeFile(thumbnail.path, thumbnailBytes);
+    try {
+        await syncWhileWriting(path, () => pipeline.toFile(path), {thresholdBytes: SYNC_THRESHOLD_BYTES});
+    } catch (error) {
+        // sharp's errors have no code. An image that encodes to memory is not corrupt, so the disk was at fault.
+        await pipeline.toBuffer().catch(throwCorruptImageError);
+        throw error;
+    }
+}
+
+/** Encodes two pipelines to the outputs of `plan`. Waits for both also after a failure, so that neither recreates a discarded file. */
+export async function encodeOutputs({rendition, thumbnail}, {renditionPipeline, thumbnailPipeline, animationOptions}) {
+    const writes = [
+        writeOutput(renditionPipeline, rendition, {...ENCODER_OPTIONS[rendition.format], ...animationOptions}),
+        writeOutput(thumbnailPipeline, thumbnail),
+    ];
+
+    await Promise.all(writes).finally(() => Promise.allSettled(writes));
 }
 
 /** Writes the rendition and the thumbnail of a still image: upright, 8-bit sRGB and without metadata. `source` is a path or a buffer. */

@@ -92,13 +92,12 @@ async function writeOriginal(stream, {files, reserveFile, assertSizeAllowed}) {
     await syncWhileWriting(filePath, () =>
         pipeline(readChunks, createWriteStream(filePath, {flags: 'r+', highWaterMark: WRITE_BUFFER_BYTES})),
     );
-    await files.syncFiles([key]);
 
     return {key, sizeBytes, name: `upload.${extension}`};
 }
 
 /**
- * Streams the part `file` of a multipart request to a reserved original, and flushes it to disk.
+ * Streams the part `file` of a multipart request to a reserved original. The caller must flush it to disk.
  *
  * @param {object} options
  * @param {(sizeBytes: number) => void} options.assertQuota Called with a growing lower bound of the file's size.

@@ -19,7 +19,7 @@ async function resolveFolderId(executor, accountId, {folderId}) {
 
 /** Creates an item from a multipart request, and resolves to its row. */
 export async function uploadMedia(context, request) {
-    const {database, files} = context;
+    const {database, eagerConverter, files} = context;
     const {accountId} = request.session;
     const scope = {accountId, id: createRecordId(request)};
     // Read before the search for an earlier attempt, so that it never includes the bytes of a concurrent one.
@@ -43,23 +43,25 @@ export async function uploadMedia(context, request) {
     await assertBelowMediaLimit(database, accountId);
 
     return files.runWithFiles(async (reserveFile) => {
-        const upload = await receiveUpload(request, {
+        const receivedUpload = await receiveUpload(request, {
             files,
             reserveFile,
             assertQuota: (sizeBytes) => assertWithinQuota(storage, sizeBytes),
             checkFields: (fields) => resolveFolderId(database, accountId, fields),
         });
 
-        return database.runAccountTransaction(
-            accountId,
-            async (transaction) => (await findMediaRow(transaction, scope)) ?? insertUpload(transaction, upload),
+        return eagerConverter.commitUpload(accountId, receivedUpload, (upload) =>
+            database.runAccountTransaction(
+                accountId,
+                async (transaction) => (await findMediaRow(transaction, scope)) ?? insertUpload(transaction, upload),
+            ),
         );
     });
 }
 
 /** Replaces the file of the item in the path, and resolves to its row. Only the growth in size counts against the quota. */
 export async function replaceMediaFile(context, request) {
-    const {database, files} = context;
+    const {database, eagerConverter, files} = context;
     const operation = {accountId: request.session.accountId, id: request.params.id, operationId: createRecordId(request)};
     const storage = await readStorage(database, operation.accountId);
     const row = await readMediaRow(database, operation);
@@ -73,14 +75,16 @@ export async function replaceMediaFile(context, request) {
     }
 
     return files.runWithFiles(async (reserveFile) => {
-        const upload = await receiveUpload(request, {
+        const receivedUpload = await receiveUpload(request, {
             files,
             reserveFile,
             assertQuota: (sizeBytes) => assertWithinQuota(storage, sizeBytes - countQuotaBytes(row)),
         });
 
-        return applyOperationOnce(context, operation, (transaction, {status}) =>
-            enqueueUploadConversion(transaction, upload, {isReady: status === 'ready'}),
+        return eagerConverter.commitUpload(operation.accountId, receivedUpload, (upload) =>
+            applyOperationOnce(context, operation, (transaction, {status}) =>
+                enqueueUploadConversion(transaction, upload, {isReady: status === 'ready'}),
+            ),
         );
     });
 }
