@@ -61,7 +61,8 @@ function drainConnections(server) {
 export function registerFeatures(app, context) {
     app.setValidatorCompiler(validatorCompiler);
     // Response schemas document the API. Tests check each response against them; checking here would double the cost of a list.
-    app.setSerializerCompiler(() => (payload) => JSON.stringify(payload));
+    // A string would be encoded three times: for the ETag, for Content-Length and for the socket.
+    app.setSerializerCompiler(() => (payload) => Buffer.from(JSON.stringify(payload)));
     app.setErrorHandler(handleError);
     app.setNotFoundHandler((request) => {
         throw new ApiError('not_found', `No ${request.method} route matches the path`);
