@@ -1,4 +1,4 @@
-import {PLAYER_CONFIG_COLUMNS} from '../screens/screenConfigs.js';
+import {SCREEN_SETTINGS_COLUMNS} from '../screens/screenConfigs.js';
 import {loadConfigSerializer} from './playerConfigs.js';
 import {createSerialTask} from './serialTask.js';
 
@@ -15,16 +15,15 @@ export function createConfigDelivery({clock, database, files, logger, scheduler}
         return new Map(rows.map(({tokenHash, ...row}) => [tokenHash, row]));
     }
 
-    function sendConfigs(screenConfigs, serializeConfig) {
+    function sendConfigs(configMessages) {
         const now = clock.now();
-        const serverTime = now.toISOString();
 
-        for (const screenConfig of screenConfigs) {
-            for (const connection of registry.findConnections(screenConfig.id)) {
+        for (const {id, configVersion, frame} of configMessages) {
+            for (const connection of registry.findConnections(id)) {
                 const previousVersion = connection.sentConfigVersion;
 
-                if (screenConfig.configVersion > previousVersion) {
-                    connection.sendConfig(screenConfig.configVersion, serializeConfig(screenConfig, serverTime));
+                if (configVersion > previousVersion) {
+                    connection.sendConfig(configVersion, frame);
                 }
 
                 if (previousVersion === 0) {
@@ -66,23 +65,26 @@ export function createConfigDelivery({clock, database, files, logger, scheduler}
     }
 
     async function refreshConfigs(connections) {
-        const configsByTokenHash = await queryRowsByTokenHash(
-            `SELECT "tokenHash", ${PLAYER_CONFIG_COLUMNS} FROM ${TOKENS} JOIN players USING (token_hash) JOIN screens ON id = screen_id`,
+        const screensByTokenHash = await queryRowsByTokenHash(
+            `SELECT "tokenHash", id, name, config_version AS "configVersion", locale, ${SCREEN_SETTINGS_COLUMNS}
+             FROM ${TOKENS} JOIN players USING (token_hash) JOIN screens ON id = screen_id`,
             connections,
         );
         const unsentConfigs = [];
 
         for (const connection of connections) {
-            const screenConfig = configsByTokenHash.get(connection.tokenHash);
+            const {id, name, configVersion, ...settings} = screensByTokenHash.get(connection.tokenHash) ?? {};
 
-            if (!screenConfig) {
+            if (!id) {
                 connection.unpair();
-            } else if (screenConfig.configVersion > connection.sentConfigVersion) {
-                unsentConfigs.push(screenConfig);
+            } else if (configVersion > connection.sentConfigVersion) {
+                unsentConfigs.push({id, name, configVersion, settings});
             }
         }
 
-        sendConfigs(unsentConfigs, await loadConfigSerializer(database, files, unsentConfigs));
+        const serializeConfigs = await loadConfigSerializer(database, files, unsentConfigs);
+
+        sendConfigs(serializeConfigs(clock.now()));
     }
 
     const refreshStaleConnections = createSerialTask(async () => {

@@ -1,4 +1,5 @@
 import {getItemDurationRange, listScreenPlaylistIds} from '@vitrina/contract';
+import {createTextFrame} from '../http/sockets.js';
 import {formatMediaSource, MEDIA_SOURCE_COLUMNS} from '../media/mediaSource.js';
 
 const ITEM_SOURCE_COLUMNS = `${MEDIA_SOURCE_COLUMNS}, media.thumbnail_key`;
@@ -39,15 +40,16 @@ async function readOverrideJsonById(executor, files, mediaIds) {
 /**
  * Reads the playlists and override items of `screenConfigs`, and serializes each once.
  *
- * @returns {Promise<(screenConfig: object, serverTime: string) => [string, Buffer]>} Returns the two parts of a config message. Screens with
- *     the same content share the second.
+ * @returns {Promise<(now: Date) => {id: string, configVersion: number, frame: Buffer[]}[]>} Returns each screen's config message. Screens
+ *     with the same content share its buffer.
  */
 export async function loadConfigSerializer(executor, files, screenConfigs) {
     const readJsonById = (readJson, ids) => (ids.length > 0 ? readJson(executor, files, [...new Set(ids)]) : new Map());
-    const playlistJsonById = await readJsonById(readPlaylistJsonById, screenConfigs.flatMap(listScreenPlaylistIds));
+    const distinctSettings = [...new Set(screenConfigs.map(({settings}) => settings))];
+    const playlistJsonById = await readJsonById(readPlaylistJsonById, distinctSettings.flatMap(listScreenPlaylistIds));
     const overrideJsonById = await readJsonById(
         readOverrideJsonById,
-        screenConfigs.map(({contentOverride}) => contentOverride?.mediaId).filter(Boolean),
+        distinctSettings.map(({contentOverride}) => contentOverride?.mediaId).filter(Boolean),
     );
     const contentsByKey = new Map();
 
@@ -65,8 +67,24 @@ export async function loadConfigSerializer(executor, files, screenConfigs) {
         return contentsByKey.get(key);
     }
 
-    return (screenConfig, serverTime) => [
-        JSON.stringify({type: 'config', serverTime, ...screenConfig, id: undefined}).slice(0, -1),
-        serializeContent(listScreenPlaylistIds(screenConfig), screenConfig.contentOverride?.mediaId),
-    ];
+    const partsBySettings = new Map(
+        distinctSettings.map((settings) => [
+            settings,
+            {
+                settingsJson: JSON.stringify(settings).slice(1, -1),
+                content: serializeContent(listScreenPlaylistIds(settings), settings.contentOverride?.mediaId),
+            },
+        ]),
+    );
+
+    return (now) => {
+        const startJson = JSON.stringify({type: 'config', serverTime: now}).slice(0, -1);
+
+        return screenConfigs.map(({id, name, configVersion, settings}) => {
+            const {settingsJson, content} = partsBySettings.get(settings);
+            const prefixText = `${startJson},"name":${JSON.stringify(name)},"configVersion":${configVersion},${settingsJson}`;
+
+            return {id, configVersion, frame: createTextFrame(prefixText, content)};
+        });
+    };
 }

@@ -1,5 +1,5 @@
 import {UNAUTHORIZED_CLOSE_CODE} from '@vitrina/contract';
-import {sendText} from '../http/sockets.js';
+import {sendFrame, sendText} from '../http/sockets.js';
 
 /** One player's socket. A class, so that thousands of instances share their methods. */
 export class PlayerConnection {
@@ -35,16 +35,10 @@ export class PlayerConnection {
         sendText(this.#socket, JSON.stringify(message), {extraBufferedBytes: this.#configByteCount});
     }
 
-    /** Sends both parts as fragments of one message, so that `contentBuffer` is not copied for each player. */
-    sendConfig(configVersion, [settingsText, contentBuffer]) {
-        const extraBufferedBytes = this.#configByteCount;
-
+    sendConfig(configVersion, frame) {
+        sendFrame(this.#socket, this.#tcpSocket, frame, {extraBufferedBytes: this.#configByteCount});
         this.sentConfigVersion = configVersion;
-        this.#configByteCount = contentBuffer.length;
-        this.#tcpSocket.cork();
-        sendText(this.#socket, settingsText, {extraBufferedBytes, isFinal: false});
-        sendText(this.#socket, contentBuffer, {extraBufferedBytes});
-        this.#tcpSocket.uncork();
+        this.#configByteCount = frame.at(-1).length;
     }
 
     /** Waits for the token's lookup: a player takes an acknowledgement that no config precedes to mean that it is not paired yet. */

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {setImmediate as waitForImmediate} from 'node:timers/promises';
 import {playerMessageSchema} from '@vitrina/contract';
 import {hashToken} from '../auth/tokens.js';
 import {publishIds} from '../database/changeBus.js';
@@ -108,15 +109,23 @@ export function createPlayerHub(context) {
                 await database.runAccountTransaction(accountId, async (transaction) => {
                     screenConfigs = await operation(transaction);
 
-                    const localConfigs = screenConfigs.filter(({id}) => registry.findConnections(id).length > 0);
-                    const otherScreenIds = screenConfigs.filter(({id}) => registry.findConnections(id).length === 0).map(({id}) => id);
-                    const serializeConfig = await loadConfigSerializer(transaction, files, localConfigs);
+                    const [localConfigs, otherConfigs] = [[], []];
+
+                    screenConfigs.forEach((config) =>
+                        (registry.findConnections(config.id).length > 0 ? localConfigs : otherConfigs).push(config),
+                    );
+
+                    const serializeConfigs = await loadConfigSerializer(transaction, files, localConfigs);
 
                     await publishScreenConfigs(transaction, {accountId, screenConfigs, originId: localOriginId});
-                    transaction.afterCommit(() => {
-                        sendConfigs(localConfigs, serializeConfig);
+
+                    // Serializes while PostgreSQL commits.
+                    const messagesPromise = waitForImmediate().then(() => serializeConfigs(clock.now()));
+
+                    transaction.afterCommit(async () => {
+                        sendConfigs(await messagesPromise);
                         // These players connected during the transaction.
-                        refreshConnections(findConnections(otherScreenIds));
+                        refreshConnections(findConnections(otherConfigs.map(({id}) => id)));
                     });
                 });
             } catch (error) {

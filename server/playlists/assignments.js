@@ -1,41 +1,48 @@
 import {LIMITS} from '@vitrina/contract';
+import {encodeIdArray} from '../database/idArray.js';
 import {createLimitError} from '../http/apiError.js';
 import {assertScreensExist} from '../screens/references.js';
 import {updateScreenConfigs} from '../screens/screenConfigs.js';
 
-// Each function resolves to the ScreenConfigs that it changed. In their SQL, $3 is the playlist's id.
+// Each function resolves to the ScreenConfigs that it changed. In their SQL, $3 is the playlist's id and $4 is `screenIds`.
 const HAS_PLAYLIST = '(playlist_id IS NOT DISTINCT FROM $3 OR $3 = ANY(additional_playlist_ids))';
-
-/** Takes the playlist from every screen but `retainedScreenIds`. */
-export function unassignPlaylist(transaction, scope, {playlistId, retainedScreenIds}) {
-    return updateScreenConfigs(transaction, scope, {
-        assignments: ['playlist_id = nullif(playlist_id, $3)', 'additional_playlist_ids = array_remove(additional_playlist_ids, $3)'],
-        condition: `${HAS_PLAYLIST} AND id NOT IN (SELECT unnest($4::uuid[]))`,
-        values: [playlistId, retainedScreenIds],
-    });
-}
+const IS_LISTED = '(id = ANY($4))';
 
 /** Raises the configVersion of the screens that have the playlist. */
 export function updateAssignedScreens(transaction, scope, playlistId) {
     return updateScreenConfigs(transaction, scope, {condition: HAS_PLAYLIST, values: [playlistId]});
 }
 
-/** Makes it the main playlist of those of `screenIds` that do not have it yet, which ends their override. */
-export async function assignPlaylist(transaction, scope, {playlistId, screenIds, keepExisting}) {
+/** Returns SQL that sets `column` to `added` on a screen that gains the playlist, and to `removed` on one that loses it. */
+function formatAssignmentSql(column, {added = column, removed = column}) {
+    return `${column} = CASE WHEN NOT ${HAS_PLAYLIST} THEN ${added} WHEN ${IS_LISTED} THEN ${column} ELSE ${removed} END`;
+}
+
+/**
+ * Makes `screenIds` the screens that have the playlist. An added screen gets it as its main playlist, which ends its override.
+ *
+ * @param {object} assignment
+ * @param {boolean} [assignment.isContentChanged] Also raises the configVersion of the screens that keep the playlist.
+ * @param {boolean} [assignment.isNew] No screen has the playlist yet, so the account's other screens are not scanned.
+ */
+export async function setPlaylistScreens(transaction, scope, {playlistId, screenIds, keepExisting, isContentChanged, isNew}) {
     const screenConfigs = await updateScreenConfigs(transaction, scope, {
         assignments: [
-            'playlist_id = $3',
-            'override_media_id = NULL',
-            'override_expires_at = NULL',
-            ...(keepExisting ? ['additional_playlist_ids = array_remove(playlist_id || additional_playlist_ids, NULL)'] : []),
+            formatAssignmentSql('playlist_id', {added: '$3', removed: 'nullif(playlist_id, $3)'}),
+            formatAssignmentSql('additional_playlist_ids', {
+                added: keepExisting ? 'array_remove(playlist_id || additional_playlist_ids, NULL)' : undefined,
+                removed: 'array_remove(additional_playlist_ids, $3)',
+            }),
+            formatAssignmentSql('override_media_id', {added: 'NULL'}),
+            formatAssignmentSql('override_expires_at', {added: 'NULL'}),
         ],
-        condition: `id = ANY($4) AND NOT ${HAS_PLAYLIST}`,
-        values: [playlistId, screenIds],
+        condition: isNew ? IS_LISTED : `${IS_LISTED} ${isContentChanged ? 'OR' : '<>'} ${HAS_PLAYLIST}`,
+        values: [playlistId, encodeIdArray(screenIds)],
     });
 
     await assertScreensExist(transaction, {accountId: scope.accountId, screenIds, screenConfigs});
 
-    if (screenConfigs.some(({additionalPlaylistIds}) => additionalPlaylistIds.length > LIMITS.additionalPlaylists)) {
+    if (screenConfigs.some(({settings}) => settings.additionalPlaylistIds.length > LIMITS.additionalPlaylists)) {
         throw createLimitError('additionalPlaylists');
     }
 

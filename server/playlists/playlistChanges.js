@@ -2,7 +2,7 @@ import {isDeepStrictEqual} from 'node:util';
 import {LIMITS} from '@vitrina/contract';
 import {publishRecordChanges} from '../database/changeBus.js';
 import {ApiError, createLimitError, createNotFoundError} from '../http/apiError.js';
-import {assignPlaylist, unassignPlaylist, updateAssignedScreens} from './assignments.js';
+import {setPlaylistScreens, updateAssignedScreens} from './assignments.js';
 import {replacePlaylistItems} from './playlistItems.js';
 import {markPlaylistsUpdated} from './playlistRecords.js';
 
@@ -34,7 +34,7 @@ export function createPlaylist({clock, playerHub}, {accountId, playlistId}, {nam
         await replacePlaylistItems(transaction, {accountId, playlistId, items});
         await publishRecordChanges(transaction, {accountId, collection: 'playlists', ids: [playlistId]});
 
-        return screenIds ? assignPlaylist(transaction, {accountId, now}, {playlistId, screenIds, keepExisting}) : [];
+        return screenIds ? setPlaylistScreens(transaction, {accountId, now}, {playlistId, screenIds, keepExisting, isNew: true}) : [];
     });
 }
 
@@ -54,17 +54,20 @@ export function updatePlaylist({clock, playerHub}, {accountId, playlistId}, chan
         }
 
         const areItemsChanged = items && (await replacePlaylistItems(transaction, {accountId, playlistId, items}));
-        const isContentChanged = areItemsChanged || !isDeepStrictEqual(schedule, stored.schedule);
+        const isScheduleChanged = !isDeepStrictEqual(schedule, stored.schedule);
+        const isContentChanged = areItemsChanged || isScheduleChanged;
 
-        await transaction.query('UPDATE playlists SET name = $2, schedule = $3 WHERE id = $1', [playlistId, name, schedule]);
+        if (isScheduleChanged || name !== stored.name) {
+            await transaction.query('UPDATE playlists SET name = $2, schedule = $3 WHERE id = $1', [playlistId, name, schedule]);
+        }
+
         await markPlaylistsUpdated(transaction, {...scope, playlistIds: [playlistId]});
 
-        // In this order the three statements match disjoint sets of screens, so each configVersion rises once.
-        return [
-            ...(screenIds ? await unassignPlaylist(transaction, scope, {playlistId, retainedScreenIds: screenIds}) : []),
-            ...(isContentChanged ? await updateAssignedScreens(transaction, scope, playlistId) : []),
-            ...(screenIds ? await assignPlaylist(transaction, scope, {playlistId, screenIds, keepExisting}) : []),
-        ];
+        if (screenIds) {
+            return setPlaylistScreens(transaction, scope, {playlistId, screenIds, keepExisting, isContentChanged});
+        }
+
+        return isContentChanged ? updateAssignedScreens(transaction, scope, playlistId) : [];
     });
 }
 
@@ -78,6 +81,6 @@ export function deletePlaylist({clock, playerHub}, {accountId, playlistId}) {
 
         await publishRecordChanges(transaction, {accountId, collection: 'playlists', ids: [playlistId]});
 
-        return unassignPlaylist(transaction, {accountId, now: clock.now()}, {playlistId, retainedScreenIds: []});
+        return setPlaylistScreens(transaction, {accountId, now: clock.now()}, {playlistId, screenIds: []});
     });
 }

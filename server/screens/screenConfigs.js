@@ -2,30 +2,44 @@ import {publishIds, publishInvalidation, publishMessages, publishRecordChanges} 
 import {formatInstantSql} from '../database/instantSql.js';
 import {MAX_RECORDS_PER_EVENT} from '../events/accountChannel.js';
 
-/** The fields of screenConfigSchema. */
-export const SCREEN_CONFIG_COLUMNS = `
-    screens.name, rotation, resize_mode AS "resizeMode", sound_enabled AS "soundEnabled", time_zone AS "timeZone",
+/**
+ * A screen's own part of the player's config message.
+ *
+ * @typedef {object} ScreenConfig
+ * @property {string} id
+ * @property {string} name
+ * @property {number} configVersion
+ * @property {object} settings `locale` and SCREEN_SETTINGS_COLUMNS. Screens with equal settings can share the object.
+ */
+
+/** The fields of screenConfigSchema, except `name` and `configVersion`. */
+export const SCREEN_SETTINGS_COLUMNS = `
+    rotation, resize_mode AS "resizeMode", sound_enabled AS "soundEnabled", time_zone AS "timeZone",
     playlist_id AS "playlistId", to_json(additional_playlist_ids) AS "additionalPlaylistIds",
     CASE WHEN override_media_id IS NOT NULL
         THEN json_build_object('mediaId', override_media_id, 'expiresAt', ${formatInstantSql('override_expires_at')})
-    END AS "contentOverride",
-    config_version AS "configVersion"`;
-
-/** A ScreenConfig: the screen's `id` and its own part of the player's config message. */
-export const PLAYER_CONFIG_COLUMNS = `screens.id, locale, ${SCREEN_CONFIG_COLUMNS}`;
+    END AS "contentOverride"`;
 
 /**
  * Applies `assignments` to the account's screens that match `condition` and raises their configVersion. Both are SQL, in which `values`
  * are numbered from $3. Resolves to the ScreenConfig of each, which the caller must publish.
  */
-export function updateScreenConfigs(transaction, {accountId, now}, {assignments = [], condition, values}) {
+export async function updateScreenConfigs(transaction, {accountId, now}, {assignments = [], condition, values}) {
     const versionAssignments = ['revision = revision + 1', 'config_version = config_version + 1', 'config_changed_at = $2'];
-
-    return transaction.queryRows(
-        `UPDATE screens SET ${[...versionAssignments, ...assignments].join(', ')}
-         WHERE account_id = $1 AND (${condition})
-         RETURNING ${PLAYER_CONFIG_COLUMNS}`,
+    // Grouped, so that settings that thousands of screens share are transferred, parsed and serialized once.
+    const groups = await transaction.queryRows(
+        `WITH updated AS (
+             UPDATE screens SET ${[...versionAssignments, ...assignments].join(', ')} WHERE account_id = $1 AND (${condition}) RETURNING *
+         )
+         SELECT json_agg(id) AS ids, json_agg(name) AS names, json_agg(config_version) AS versions, locale, ${SCREEN_SETTINGS_COLUMNS}
+         FROM updated
+         GROUP BY locale, rotation, resize_mode, sound_enabled, time_zone, playlist_id, additional_playlist_ids, override_media_id,
+             override_expires_at`,
         [accountId, now, ...values],
+    );
+
+    return groups.flatMap(({ids, names, versions, ...settings}) =>
+        ids.map((id, index) => ({id, name: names[index], configVersion: versions[index], settings})),
     );
 }
 

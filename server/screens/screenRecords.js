@@ -3,7 +3,7 @@ import {formatInstantSql} from '../database/instantSql.js';
 import {createNotFoundError} from '../http/apiError.js';
 import {formatLimitSql, readPageByName} from '../http/pagination.js';
 import {LATEST_PLAYER_VERSION} from '../players/latestVersion.js';
-import {SCREEN_CONFIG_COLUMNS} from './screenConfigs.js';
+import {SCREEN_SETTINGS_COLUMNS} from './screenConfigs.js';
 
 /** A screen that is not pending is offline when its `last_seen_at` precedes the result. */
 export function getOfflineCutoff(now) {
@@ -17,7 +17,8 @@ export const SCREEN_STATUS = `CASE WHEN is_pending THEN 'pending' WHEN last_seen
 export const PLAYER_REVISION_STEP = 2;
 
 const SCREEN_COLUMNS = `
-    screens.id, screens.revision + players.revision + (${SCREEN_STATUS} = 'offline')::integer AS revision, ${SCREEN_CONFIG_COLUMNS},
+    screens.id, screens.revision + players.revision + (${SCREEN_STATUS} = 'offline')::integer AS revision,
+    name, ${SCREEN_SETTINGS_COLUMNS}, config_version AS "configVersion",
     ${SCREEN_STATUS} AS status, ${formatInstantSql('last_seen_at')} AS "lastSeenAt", operating_hours AS "operatingHours",
     player_version AS "playerVersion", resolution, sound_blocked AS "soundBlocked", offline_capable AS "offlineCapable",
     screenshot_key AS "screenshotUrl", screenshot_thumbnail_key AS "screenshotThumbnailUrl",

@@ -150,8 +150,14 @@ test('the largest config arrives whole', async () => {
 });
 
 test('a player that stops reading is disconnected, but not for one large config in transit', (context) => {
-    const socket = {bufferedAmount: 0, send: (data) => (socket.bufferedAmount += data.length), terminate: context.mock.fn()};
-    const connection = new PlayerConnection(socket, {cork() {}, uncork() {}});
+    const socket = {
+        OPEN: 1,
+        readyState: 1,
+        bufferedAmount: 0,
+        send: (data) => (socket.bufferedAmount += data.length),
+        terminate: context.mock.fn(() => (socket.readyState = 2)),
+    };
+    const connection = new PlayerConnection(socket, {cork() {}, uncork() {}, write: socket.send});
     const configParts = ['{', Buffer.alloc(2_000_000)];
 
     connection.sendConfig(1, configParts);

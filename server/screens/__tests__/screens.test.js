@@ -174,3 +174,20 @@ test('an offline screen refuses commands, and a bulk restart skips it', async ()
     });
     await player.takeMessage(({name}) => name === 'restart');
 });
+
+test('after a bulk change each player gets its own name, version and settings, as it does when it reconnects', async () => {
+    const names = ['Till "1" \\', 'Vitrină, 😀', 'Window'];
+    const players = await Promise.all(names.map((name) => pairTestPlayer(operator, {name})));
+
+    await operator.patch(`/screens/${players[1].screen.id}`, {rotation: 90, timeZone: 'Europe/Bucharest'});
+    await players[1].takeConfig();
+    await operator.patch('/screens', {screenIds: players.map(({screen}) => screen.id), changes: {soundEnabled: true}});
+
+    for (const [index, player] of players.entries()) {
+        const config = await player.takeConfig();
+
+        assertFields(config, {name: names[index], soundEnabled: true, rotation: [0, 90, 0][index], configVersion: [2, 3, 2][index]});
+        await player.connect();
+        assert.deepEqual({...(await player.takeConfig()), serverTime: config.serverTime}, config);
+    }
+});
