@@ -20,7 +20,7 @@ import {createWebPage} from '../webPages/webPageEdits.js';
 import {registerConversionJobs} from './conversion/conversionJobs.js';
 import {createEagerConverter} from './conversion/eagerConversion.js';
 import {deleteMedia, deleteMediaItems, moveMediaItems, rotateMedia, updateMedia} from './mediaEdits.js';
-import {formatMediaItem, readMediaPage, readMediaItems} from './mediaItems.js';
+import {formatMediaItem, readMediaItems, readMediaPageJson} from './mediaItems.js';
 import {readMediaRow} from './mediaRows.js';
 import {drainRequest} from './upload/drainRequest.js';
 import {MULTIPART_OPTIONS} from './upload/receiveUpload.js';
@@ -49,10 +49,12 @@ export async function registerMediaRoutes(app, context) {
                 response: PAGE_RESPONSE,
             },
         },
-        async ({session: {accountId}, query}) => {
+        async ({session: {accountId}, query}, reply) => {
             await assertFolderExists(database, accountId, query.folderId);
 
-            return readMediaPage(context, accountId, query);
+            const pageJson = await readMediaPageJson(context, accountId, query);
+
+            return reply.type('application/json; charset=utf-8').send(pageJson);
         },
     );
 
