@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {UNAUTHORIZED_CLOSE_CODE} from '@vitrina/contract';
 import {z} from 'zod';
 import {hashToken} from '../auth/tokens.js';
 import {assertApiError, createApiClient, createSignedInClient} from '../testing/apiClient.js';
+import {openSocket} from '../testing/socketClient.js';
 import {waitUntilProcessed} from '../testing/testMedia.js';
 import {registerTestPlayer} from '../testing/testPlayer.js';
 import {createAccountFixture, createRouteExamples, listFields, replaceField, sendRequest, startRouteServer} from './routeExamples.js';
@@ -110,6 +112,21 @@ for (const routeName of foreignExamples.keys()) {
         }
     });
 }
+
+test('each socket closes on an expired token or one of another kind, and sends no data', async () => {
+    const {operator, player} = readOnlyFixture;
+    const wrongKindTokens = {'/events': [player.token, unpairedPlayer.playerToken], '/player/socket': [operator.token]};
+
+    for (const [path, tokens] of Object.entries(wrongKindTokens)) {
+        for (const token of [...tokens, expiredClient.token, operator.session.refreshToken]) {
+            const {messages, sendMessage, waitForClose} = await openSocket(server.url, path);
+
+            sendMessage({type: 'hello', playerVersion: '1.0.0', resolution: '800x600', playerToken: token, accessToken: token});
+            assert.equal(await waitForClose(), UNAUTHORIZED_CLOSE_CODE);
+            assert.deepEqual(messages, path === '/events' ? [] : [{type: 'unpaired'}]);
+        }
+    }
+});
 
 test("deleting an account's row deletes its records", async () => {
     const {accountId} = readOnlyFixture.operator;

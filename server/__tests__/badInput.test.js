@@ -106,6 +106,22 @@ for (const [routeName, {client, requests}] of createRouteExamples(sharedFixture)
         });
     }
 
+    if (server.routesByName.get(routeName).schema?.headers) {
+        test(`${routeName} names an invalid Idempotency-Key, and has no server error for any other`, async () => {
+            const example = createRouteExamples(await createAccountFixture(server)).get(routeName);
+            const sendWithKey = (key) => sendRequest(example.client, {...example.requests[0], headers: {'idempotency-key': key}});
+            // A header value can hold only Latin-1 characters, and no NUL.
+            const keyArbitrary = fc.string({unit: fc.constantFrom("'", '"', '\\', '%', '$1', '../', '\x80', '\xff'), minLength: 1});
+
+            for (const key of ['', 'a'.repeat(256)]) {
+                assertFieldRefused(await sendWithKey(key), ['headers', 'idempotency-key'], key);
+            }
+
+            assert.ok((await sendWithKey('a'.repeat(255))).status < 300);
+            await assertProperty(keyArbitrary, 5, async (key) => (await sendWithKey(key)).status < 500);
+        });
+    }
+
     if (!/^(GET|OPTIONS) /.test(routeName)) {
         test(`${routeName} refuses an oversize body and names the limit`, async () => {
             const {bodyLimit = 1_000_000} = server.routesByName.get(routeName);

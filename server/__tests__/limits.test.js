@@ -1,8 +1,11 @@
-// The limits on files, records per account, folder depth, playlist items and report ranges are tested with their features.
+// The limits on files, records per account and folder depth are tested with their features.
 
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {MS_PER_DAY} from '@vitrina/contract';
+import {createPaddedJpeg} from '../media/__tests__/fixtures.js';
 import {assertApiError} from '../testing/apiClient.js';
+import {pairTestPlayer} from '../testing/testPlayer.js';
 import {createTestPlaylists, insertScreens} from '../testing/testRecords.js';
 import {createAccountFixture, createRouteExamples, listFields, replaceField, sendRequest, startRouteServer} from './routeExamples.js';
 
@@ -19,7 +22,18 @@ for (const {fieldName, limit, createValue} of [
     {fieldName: 'url', limit: 2_048, createValue: (length) => 'https://127.0.0.1/'.padEnd(length, 'a')},
     {fieldName: 'limit', limit: 1_000, createValue: String},
     {fieldName: 'plays', limit: 1_000, createValue: (count) => Array(count).fill(fixture.plays[0])},
+    {fieldName: 'items', limit: 500, createValue: (count) => Array(count).fill({mediaId: fixture.ids.imageId})},
+    {fieldName: 'durationSec', limit: 3_600, createValue: Number},
+    {fieldName: 'screenIds', limit: 10_000, createValue: (count) => Array(count).fill(fixture.ids.screenId)},
+    {
+        fieldName: 'to',
+        limit: 366,
+        createValue: (dayCount) =>
+            new Date(Date.parse(fixture.plays[0].startedAt) + (dayCount - 1) * MS_PER_DAY).toISOString().slice(0, 10),
+    },
     {fieldName: 'additionalPlaylistIds', limit: 10, createValue: (count) => playlistIds.slice(0, count)},
+    {fieldName: 'mediaIds', limit: 20_000, createValue: (count) => Array(count).fill(fixture.ids.webPageId)},
+    {fieldName: 'confirmedPlaylistIds', limit: 2_000, createValue: (count) => Array(count).fill(fixture.ids.playlistId)},
     {fieldName: 'newPassword', limit: 1_024, createValue: (length) => 'a'.repeat(length)},
 ]) {
     test(`every route accepts ${fieldName} at ${limit}, and refuses it above with the limit`, async () => {
@@ -42,6 +56,24 @@ for (const {fieldName, limit, createValue} of [
         }
     });
 }
+
+test('a JSON body, a screenshot and a socket message are accepted at their size limits, and refused with one more byte', async () => {
+    const player = await pairTestPlayer(await server.createOperator());
+    const sendJson = (sizeBytes) =>
+        operator.request('POST', '/folders', '{"name":"Menus"}'.padEnd(sizeBytes), {headers: {'content-type': 'application/json'}});
+    const sendScreenshot = async (sizeBytes) =>
+        player.client.request('POST', '/player/screenshot', await createPaddedJpeg(sizeBytes), {headers: {'content-type': 'image/jpeg'}});
+
+    assert.equal((await sendJson(1_000_000)).status, 201);
+    assertApiError(await sendJson(1_000_001), 413, 'body_too_large');
+    assert.equal((await sendScreenshot(5_000_000)).status, 204);
+    assertApiError(await sendScreenshot(5_000_001), 413, 'body_too_large');
+
+    player.socket.send('{"type":"heartbeat"}'.padEnd(4_096));
+    await player.takeMessage(({type}) => type === 'heartbeatAck');
+    player.socket.send('{"type":"heartbeat"}'.padEnd(4_097));
+    assert.equal(await player.waitForClose(), 1009);
+});
 
 test('a page has 200 items by default, and one request can name all 10,000 screens', async () => {
     const screenIds = [fixture.ids.screenId, ...(await insertScreens(server.database, {accountId: operator.accountId, count: 9_999}))];

@@ -6,7 +6,7 @@ import {assertApiError, createApiClient, createSignedInClient} from '../testing/
 import {assertFields} from '../testing/assertFields.js';
 import {startServerProcess} from '../testing/serverProcess.js';
 import {openEventSocket, openSocket} from '../testing/socketClient.js';
-import {uploadTestImage} from '../testing/testMedia.js';
+import {createTestImage, uploadTestImage} from '../testing/testMedia.js';
 import {pairTestPlayer, waitForScreen} from '../testing/testPlayer.js';
 import {startTestServer} from '../testing/testServer.js';
 
@@ -27,6 +27,13 @@ function createAlternatingSender(token) {
     const clients = [server, childServer].map(({url}) => createApiClient(url, token));
 
     return (forwardedFor, path, body) => clients.reverse()[0].request('POST', path, body, {headers: {'x-forwarded-for': forwardedFor}});
+}
+
+/** Calls `countEvent`, then sets the counter that it created for the limit `limitName` to `eventCount`. */
+async function presetRateLimit(limitName, eventCount, countEvent) {
+    await server.database.query('DELETE FROM rate_limits');
+    await countEvent();
+    await server.database.query('UPDATE rate_limits SET points = $2 WHERE starts_with(key, $1)', [`${limitName}:`, eventCount]);
 }
 
 test('a change made through one process reaches a player and an app on the other', async () => {
@@ -121,6 +128,51 @@ for (const {kind, network, getLimitedAddress, getOtherAddress} of [
         }
     });
 }
+
+test('an email gets 100 sign-in failures across addresses', async () => {
+    const {credentials} = await server.createOperator();
+    const sendRequest = createAlternatingSender();
+    const sendWrongPassword = (address) => sendRequest(address, '/auth/login', {...credentials, password: 'wrong'});
+
+    await presetRateLimit('loginFailuresPerEmail', 99, () => sendWrongPassword('203.0.113.1'));
+    assertApiError(await sendWrongPassword('203.0.113.2'), 401, 'invalid_credentials');
+    assertApiError(await sendRequest('203.0.113.3', '/auth/login', credentials), 429, 'rate_limited');
+});
+
+test('a network gets 500 sign-in failures across emails, and its players can still register', async () => {
+    const sendRequest = createAlternatingSender();
+    const sendUnknownEmail = (address) => sendRequest(address, '/auth/login', {email: `${randomUUID()}@example.com`, password: 'wrong'});
+
+    await presetRateLimit('loginFailuresPerAddress', 499, () => sendUnknownEmail('2001:db8::1'));
+    assertApiError(await sendUnknownEmail('2001:db8::2'), 401, 'invalid_credentials');
+    assertApiError(await sendUnknownEmail('2001:db8::3'), 429, 'rate_limited');
+    assert.equal((await sendRequest('2001:db8::3', '/player/register', {playerVersion: '1.0.0', resolution: '800x600'})).status, 201);
+});
+
+test('wrong current passwords count across processes and addresses', async () => {
+    const sendRequest = createAlternatingSender((await server.createOperator()).token);
+
+    for (let attemptIndex = 0; attemptIndex < 12; attemptIndex += 1) {
+        const {body} = await sendRequest(`203.0.113.${attemptIndex}`, '/me/password', {
+            currentPassword: 'wrong',
+            newPassword: randomUUID(),
+        });
+
+        assert.equal(body.error.code, attemptIndex < 10 ? 'password_incorrect' : 'rate_limited');
+    }
+});
+
+test('a screen gets 120 screenshots a minute across processes, and does not limit another at its address', async () => {
+    const operator = await server.createOperator();
+    const [player, otherPlayer] = await Promise.all([0, 1].map(() => pairTestPlayer(operator)));
+    const jpeg = new Blob([await createTestImage({format: 'jpeg'})], {type: 'image/jpeg'});
+    const sendScreenshot = ({url}, {playerToken}) => createApiClient(url, playerToken).request('POST', '/player/screenshot', jpeg);
+
+    await presetRateLimit('screenshots', 119, () => sendScreenshot(server, player));
+    assert.equal((await sendScreenshot(childServer, player)).status, 204);
+    assertApiError(await sendScreenshot(server, player), 429, 'rate_limited');
+    assert.equal((await sendScreenshot(server, otherPlayer)).status, 204);
+});
 
 test('no address from the proxy causes a server error', async () => {
     const {credentials} = await server.createOperator();

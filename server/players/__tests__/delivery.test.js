@@ -132,6 +132,21 @@ test('a change whose commit succeeded without a reply still reaches the player',
     assertFields(await player.takeConfig(), {rotation: 270});
 });
 
+test('a change whose commit fails never reaches the player', async (context) => {
+    const player = await pairTestPlayer(operator);
+
+    await database.query(
+        `CREATE FUNCTION fail_commit() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN RAISE 'The commit failed'; END $$;
+         CREATE CONSTRAINT TRIGGER fail_commit AFTER UPDATE ON screens INITIALLY DEFERRED
+         FOR EACH ROW WHEN (NEW.rotation = 180) EXECUTE FUNCTION fail_commit()`,
+    );
+    context.after(() => database.query('DROP FUNCTION fail_commit CASCADE'));
+
+    assert.equal((await operator.request('PATCH', `/screens/${player.screen.id}`, {rotation: 180})).status, 500);
+    await operator.patch(`/screens/${player.screen.id}`, {rotation: 90});
+    assertFields(await player.takeConfig(), {rotation: 90, configVersion: 2});
+});
+
 test('the largest config arrives whole', async () => {
     const player = await pairTestPlayer(operator);
     const items = Array(LIMITS.playlistItems).fill({mediaId: await insertMediaRow(database, operator)});

@@ -139,6 +139,20 @@ test('screenIds is the whole set: removed, retained and added screens each get o
     assert.deepEqual(addedConfig.playlists.map(listDurations), [items]);
 });
 
+test('a screen that loses or keeps a playlist keeps its override and its other playlists', async () => {
+    const [removed, retained] = await Promise.all([1, 2].map(() => pairTestPlayer(operator)));
+    const screenIds = [removed.screen.id, retained.screen.id];
+    const {id} = await operator.post('/playlists', {...MENU, screenIds});
+    const {id: playlistId} = await operator.post('/playlists', {...MENU, screenIds, keepExisting: true});
+    const contentOverride = {mediaId: imageId, expiresAt: '2999-01-01T00:00:00.000Z'};
+
+    await operator.patch('/screens', {screenIds, changes: {contentOverride}});
+    await operator.patch(`/playlists/${id}`, {schedule: SCHEDULE, screenIds: [retained.screen.id], keepExisting: true});
+
+    assertFields(await operator.get(`/screens/${removed.screen.id}`), {playlistId, contentOverride, additionalPlaylistIds: []});
+    assertFields(await operator.get(`/screens/${retained.screen.id}`), {playlistId, contentOverride, additionalPlaylistIds: [id]});
+});
+
 test('only a change of the items or the schedule raises configVersion', async () => {
     const screenIds = await insertScreens(database, {accountId, count: 1});
     const {id} = await operator.post('/playlists', {...MENU, schedule: SCHEDULE, screenIds});
