@@ -9,7 +9,7 @@ const SWEEP_INTERVAL_MS = 2_000;
 
 /**
  * @callback Converter
- * @param {{sourcePath: string, rotation: number, signal: AbortSignal, reserveOutputs: (formats) => Promise<{key, format, path}[]>}} input
+ * @param {{sourcePath: string, rotation: number, signal?: AbortSignal, reserveOutputs: (formats) => Promise<{key, format, path}[]>}} input
  * @returns {Promise<?{renditionKey, thumbnailKey, width, height, durationSec?}>} null leaves the file to the lane `nextTaskName`.
  */
 
