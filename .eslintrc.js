@@ -28,6 +28,8 @@ const NO_REACT = {group: ['/react', '/react-*', '@react-*/*'], message: 'This la
 const NO_ADAPTER_LIBRARIES = {group: [...NATIVE_MODULES, '/axios'], message: 'Only src/infra imports this library. Use a port.'};
 const NO_NAVIGATION = {group: ['@react-navigation/*'], message: 'Only src/app/navigation imports react-navigation.'};
 const NO_RECOIL = {group: ['/recoil'], message: 'Only src/app/store imports recoil.'};
+const NO_REACT_I18NEXT = {group: ['/react-i18next'], message: 'Import useTranslation from app/i18n.'};
+const APP_RESTRICTIONS = [NO_ADAPTER_LIBRARIES, NO_NAVIGATION, NO_RECOIL, NO_REACT_I18NEXT];
 
 const MISSING_ON_PHONES = 'Hermes or React Native lacks this API or implements only part of it.';
 const PHONE_RUNTIME_RULES = {
@@ -57,6 +59,12 @@ function defineLayer(files, restrictedDirectories, restrictedLibraries = []) {
     return {files, excludedFiles: TEST_FILES, rules: {'no-restricted-imports': ['error', {patterns}]}};
 }
 
+function defineAppLayer(files, exemptRestriction) {
+    const restrictedLibraries = APP_RESTRICTIONS.filter((restriction) => restriction !== exemptRestriction);
+
+    return defineLayer(files, ['infra', 'server', 'player'], restrictedLibraries);
+}
+
 module.exports = {
     root: true,
     extends: '@react-native',
@@ -69,9 +77,10 @@ module.exports = {
         defineLayer(['player/**'], ['src', 'app', 'core', 'infra', 'server'], [NO_REACT]),
         defineLayer(['src/core/**'], ['app', 'infra', 'server', 'player'], [NO_REACT, NO_ADAPTER_LIBRARIES, NO_RECOIL]),
         defineLayer(['src/infra/**'], ['app', 'server', 'player'], [NO_NAVIGATION, NO_RECOIL]),
-        defineLayer(['src/app/**'], ['infra', 'server', 'player'], [NO_ADAPTER_LIBRARIES, NO_NAVIGATION, NO_RECOIL]),
-        defineLayer(['src/app/navigation/**'], ['infra', 'server', 'player'], [NO_ADAPTER_LIBRARIES, NO_RECOIL]),
-        defineLayer(['src/app/store/**'], ['infra', 'server', 'player'], [NO_ADAPTER_LIBRARIES, NO_NAVIGATION]),
+        defineAppLayer(['src/app/**']),
+        defineAppLayer(['src/app/i18n/**'], NO_REACT_I18NEXT),
+        defineAppLayer(['src/app/navigation/**'], NO_NAVIGATION),
+        defineAppLayer(['src/app/store/**'], NO_RECOIL),
         {files: ['./index.js', 'src/**', 'contract/**'], excludedFiles: TEST_FILES, rules: PHONE_RUNTIME_RULES},
         {files: ['server/**', 'dev/**', 'e2e/**', 'bench/**', './*.config.js', 'player/build.js', ...TEST_FILES], env: {node: true}},
         {files: ['player/**', 'dev/**', 'e2e/**', 'bench/**'], env: {browser: true}},

@@ -1,5 +1,5 @@
 import {useCallback, useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from 'app/i18n';
 
 function areAllChecked(checkedIds, ids) {
     return ids.length > 0 && ids.every((id) => checkedIds.has(id));

@@ -1,5 +1,5 @@
 import {useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from 'app/i18n';
 import {useOverlays} from './useOverlays';
 
 /** Returns a function that asks whether to discard unsaved changes and resolves to the answer. */

@@ -1,6 +1,5 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {getErrorMessage, getFieldErrors} from 'app/i18n';
+import {getErrorMessage, getFieldErrors, useTranslation} from 'app/i18n';
 import {useSingleFlight} from './useSingleFlight';
 
 /**

@@ -1,6 +1,5 @@
 import {useCallback, useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {getErrorMessage} from 'app/i18n';
+import {getErrorMessage, useTranslation} from 'app/i18n';
 import {useOverlays} from './useOverlays';
 import {useSingleFlight} from './useSingleFlight';
 

@@ -1,18 +1,25 @@
-import {useLayoutEffect, useState} from 'react';
-import {I18nextProvider} from 'react-i18next';
+import {useLayoutEffect, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {createI18n} from './createI18n';
-import {FormattersProvider} from './useFormatters';
+import {createFormatters, FormattersContext} from './useFormatters';
+import {TranslationContext} from './useTranslation';
 
 export function LocaleProvider({locale, children}) {
-    const [i18n] = useState(() => createI18n(locale));
+    const [i18nInstance] = useState(() => createI18n(locale));
+    const {t, i18n} = useTranslation(undefined, {i18n: i18nInstance});
+    const translation = useMemo(() => ({t, locale: i18n.language}), [t, i18n.language]);
+    const formatters = useMemo(() => createFormatters(translation), [translation]);
 
     useLayoutEffect(() => {
-        i18n.changeLanguage(locale);
-    }, [i18n, locale]);
+        // An unchanged language would still emit languageChanged, which renders every text again.
+        if (i18nInstance.language !== locale) {
+            i18nInstance.changeLanguage(locale);
+        }
+    }, [i18nInstance, locale]);
 
     return (
-        <I18nextProvider i18n={i18n}>
-            <FormattersProvider>{children}</FormattersProvider>
-        </I18nextProvider>
+        <TranslationContext value={translation}>
+            <FormattersContext value={formatters}>{children}</FormattersContext>
+        </TranslationContext>
     );
 }

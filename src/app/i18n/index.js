@@ -2,3 +2,4 @@ export {getErrorMessage, getFieldErrors, getMediaFailureMessage} from './errorMe
 export {formatNames} from './formatNames';
 export {LocaleProvider} from './LocaleProvider';
 export {useFormatters} from './useFormatters';
+export {useTranslation} from './useTranslation';

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useOverlays} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {useActions} from 'app/store';
 import {isScreenUnpaired} from 'core/alerts/alertRules';
 

@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useOverlays} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {getAnnouncementText} from 'app/screens/alerts/alertTexts';
 import {useActions, useAlertAnnouncementListener, useNotifications, usePushRegistration} from 'app/store';
 import {getAlertRoute} from './alertNavigation';

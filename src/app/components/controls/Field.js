@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useAnnouncement} from 'app/hooks/useAnnouncement';
+import {useTranslation} from 'app/i18n';
 import {createUseStyles, RADII, SIZES, SPACING, TYPOGRAPHY} from 'app/theme';
 import {Stack} from '../basics/Stack';
 import {Text} from '../basics/Text';

@@ -1,7 +1,7 @@
 import {faEye} from '@fortawesome/free-solid-svg-icons/faEye';
 import {faEyeSlash} from '@fortawesome/free-solid-svg-icons/faEyeSlash';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from 'app/i18n';
 import {TextField} from './TextField';
 
 /** A TextField whose button, `<testID>-toggle`, shows and hides the password. */

@@ -1,6 +1,6 @@
 import {faCircleXmark} from '@fortawesome/free-solid-svg-icons/faCircleXmark';
 import {faMagnifyingGlass} from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from 'app/i18n';
 import {TextField} from './TextField';
 
 /**

@@ -1,8 +1,7 @@
 import {faMagnifyingGlass} from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {getErrorMessage} from 'app/i18n';
+import {getErrorMessage, useTranslation} from 'app/i18n';
 import {SIZES, SPACING} from 'app/theme';
 import {IconTile} from '../basics/Icon';
 import {Stack} from '../basics/Stack';

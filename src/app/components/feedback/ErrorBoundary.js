@@ -1,6 +1,6 @@
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import {Component} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from 'app/i18n';
 import {EmptyState} from './EmptyState';
 
 function RenderErrorState({onRecover}) {

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useTranslation} from 'app/i18n';
 import {createUseStyles, RADII, SPACING} from 'app/theme';
 import {Card} from '../basics/Card';
 import {Grid} from '../basics/Grid';

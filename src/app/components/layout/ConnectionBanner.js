@@ -1,9 +1,8 @@
 import {faPlaneUp} from '@fortawesome/free-solid-svg-icons/faPlaneUp';
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useNow} from 'app/hooks/useNow';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {useConnection, useLastUpdatedAt} from 'app/store';
 import {createUseStyles, SPACING} from 'app/theme';
 import {Icon} from '../basics/Icon';

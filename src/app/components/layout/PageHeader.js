@@ -1,9 +1,9 @@
 import {faChevronLeft} from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
 import {useContext} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAndroidBack} from 'app/hooks/useAndroidBack';
+import {useTranslation} from 'app/i18n';
 import {SIZES, SPACING} from 'app/theme';
 import {Text} from '../basics/Text';
 import {IconButton} from '../controls/IconButton';

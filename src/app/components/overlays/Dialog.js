@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTranslation} from 'app/i18n';
 import {RADII, SIZES, SPACING} from 'app/theme';
 import {Row} from '../basics/Stack';
 import {Text} from '../basics/Text';

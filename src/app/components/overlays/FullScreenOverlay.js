@@ -1,7 +1,7 @@
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
-import {useTranslation} from 'react-i18next';
 import {StatusBar, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
+import {useTranslation} from 'app/i18n';
 import {createUseStyles, SIZES, SPACING} from 'app/theme';
 import {Row} from '../basics/Stack';
 import {Text} from '../basics/Text';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useCheckedIds} from 'app/hooks/useCheckedIds';
+import {useTranslation} from 'app/i18n';
 import {SectionHeader} from '../basics/SectionHeader';
 import {Button} from '../controls/Button';
 import {CheckboxRow, RadioRow} from '../rows/ChoiceRows';

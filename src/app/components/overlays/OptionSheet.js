@@ -1,6 +1,6 @@
 import {createSearchMatcher, normalizeSearchText} from '@vitrina/contract';
 import {Fragment, useDeferredValue, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from 'app/i18n';
 import {SearchField} from '../controls/SearchField';
 import {NoSearchResults} from '../feedback/EmptyState';
 import {List} from '../layout/List';

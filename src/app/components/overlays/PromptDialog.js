@@ -1,8 +1,8 @@
 import {nameSchema} from '@vitrina/contract';
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {useForm} from 'app/hooks/useForm';
+import {useTranslation} from 'app/i18n';
 import {TextField} from '../controls/TextField';
 import {Dialog} from './Dialog';
 

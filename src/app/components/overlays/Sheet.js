@@ -1,8 +1,8 @@
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {Directions, Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTranslation} from 'app/i18n';
 import {createUseStyles, RADII, SIZES, SPACING, useIsWideLayout} from 'app/theme';
 import {Row, Stack} from '../basics/Stack';
 import {Text} from '../basics/Text';

@@ -1,6 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {createUseStyles, RADII, SIZES, SPACING, useTheme} from 'app/theme';
 import {Text} from '../basics/Text';
@@ -18,7 +17,7 @@ import {ListRow} from './ListRow';
 export function DateTimeRow({label, mode, value, actions, ...pickerProps}) {
     const styles = useStyles();
     const {DateTimePicker} = useAdapters().views;
-    const {i18n} = useTranslation();
+    const {locale} = useTranslation();
     const {colorScheme} = useTheme();
     const {formatCalendarDate} = useFormatters();
 
@@ -31,7 +30,7 @@ export function DateTimeRow({label, mode, value, actions, ...pickerProps}) {
                         {...pickerProps}
                         mode={mode}
                         value={value}
-                        locale={i18n.language}
+                        locale={locale}
                         colorScheme={colorScheme}
                         accessibilityLabel={label}>
                         <View style={styles.value}>

@@ -44,5 +44,5 @@ test.each([
     ['en', 'formatWeekday', [7], 'Sun'],
     ['ro', 'formatWeekday', [2, 'wide'], 'marți'],
 ])('%s %s%j is "%s"', (locale, formatterName, args, expectedText) => {
-    expect(createFormatters(createI18n(locale))[formatterName](...args)).toBe(expectedText);
+    expect(createFormatters({locale, t: createI18n(locale).t})[formatterName](...args)).toBe(expectedText);
 });

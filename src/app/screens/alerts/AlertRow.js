@@ -1,9 +1,8 @@
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import {faLinkSlash} from '@fortawesome/free-solid-svg-icons/faLinkSlash';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Dot, Icon, ListRow, Status} from 'app/components';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {computeOutageDurationSec, isScreenUnpaired} from 'core/alerts/alertRules';
 import {ALERT_STYLES} from './alertStyles';
 import {getAlertTitle} from './alertTexts';

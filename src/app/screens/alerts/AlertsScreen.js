@@ -1,10 +1,9 @@
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import {useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {CardSegment, EmptyState, List, Page, SectionHeader, Text} from 'app/components';
 import {useNow} from 'app/hooks';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {useRecord} from 'app/store';
 import {SPACING} from 'app/theme';
 import {AlertRow} from './AlertRow';

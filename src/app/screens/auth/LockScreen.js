@@ -1,10 +1,10 @@
 import {faFingerprint} from '@fortawesome/free-solid-svg-icons/faFingerprint';
 import {faLockOpen} from '@fortawesome/free-solid-svg-icons/faLockOpen';
 import {useEffect, useEffectEvent} from 'react';
-import {useTranslation} from 'react-i18next';
 import {BackHandler, Keyboard} from 'react-native';
 import {Button, Stack} from 'app/components';
 import {useAndroidBack} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {AuthLayout} from './AuthLayout';
 
 /**

@@ -1,8 +1,8 @@
 import {loginRequestSchema} from '@vitrina/contract';
 import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button, ConnectionBanner, Notice, PasswordField, Row, Stack, Text, TextField} from 'app/components';
 import {useForm} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {AuthLayout} from './AuthLayout';
 
 /** @param {{initialEmail: string, isSessionExpired: boolean, onSignIn: (credentials: object) => Promise, onSignUp: () => Promise}} props */

@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useOverlays} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {useSession} from 'app/store';
 
 /** Offers biometric unlock after a user's first sign-in on this device. */

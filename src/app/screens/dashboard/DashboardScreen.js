@@ -1,8 +1,8 @@
 import {faBell} from '@fortawesome/free-solid-svg-icons/faBell';
 import {faGear} from '@fortawesome/free-solid-svg-icons/faGear';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Grid, IconButton, Page, Stack} from 'app/components';
+import {useTranslation} from 'app/i18n';
 import {useIsWideLayout} from 'app/theme';
 import {listSetupSteps} from 'core/dashboard/setupSteps';
 import {UploadQueueCard} from '../uploads/UploadQueueCard';

@@ -1,8 +1,7 @@
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
-import {useTranslation} from 'react-i18next';
 import {IconTile, ListRow, RowGroup, SectionHeader} from 'app/components';
 import {useNow} from 'app/hooks';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {AlertRow} from '../alerts/AlertRow';
 
 export function LatestAlerts({alerts, onOpenAlert, onOpenAlerts}) {

@@ -1,7 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Card, Chip, Grid, Row, Stat, Text, Touchable} from 'app/components';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {useRecordsById} from 'app/store';
 import {RADII, SIZES, SPACING, useIsWideLayout} from 'app/theme';
 import {ScreenThumbnail} from '../screenManagement/ScreenThumbnail';

@@ -1,7 +1,7 @@
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card, Icon, ListRow, Stack, Text} from 'app/components';
+import {useTranslation} from 'app/i18n';
 import {createUseStyles, RADII, SPACING, useIsWideLayout} from 'app/theme';
 import {SetupIllustration} from './SetupIllustration';
 

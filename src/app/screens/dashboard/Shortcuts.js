@@ -4,9 +4,9 @@ import {faImages} from '@fortawesome/free-solid-svg-icons/faImages';
 import {faListUl} from '@fortawesome/free-solid-svg-icons/faListUl';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Button, Grid, Row, Tile} from 'app/components';
+import {useTranslation} from 'app/i18n';
 
 const AREA_ICONS = {screens: faTv, media: faImages, playlists: faListUl, reports: faChartColumn};
 // Below this window width, a quarter of the row is narrower than the longest Hungarian and Romanian labels.

@@ -1,8 +1,7 @@
 import {computeFreeBytes, isStorageLow} from '@vitrina/contract';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card, ProgressBar, Stat, Text} from 'app/components';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {createUseStyles, SPACING} from 'app/theme';
 
 const SPARKLINE_HEIGHT = 32;

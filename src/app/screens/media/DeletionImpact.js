@@ -1,7 +1,6 @@
 import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
-import {useTranslation} from 'react-i18next';
 import {ListRow, Notice, RowGroup, Status, Text} from 'app/components';
-import {formatNames} from 'app/i18n';
+import {formatNames, useTranslation} from 'app/i18n';
 
 const MAX_LISTED_PLAYLISTS = 20;
 const MAX_LISTED_SCREENS = 5;

@@ -4,9 +4,8 @@ import {faGlobe} from '@fortawesome/free-solid-svg-icons/faGlobe';
 import {faImage} from '@fortawesome/free-solid-svg-icons/faImage';
 import {faPlay} from '@fortawesome/free-solid-svg-icons/faPlay';
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
-import {useTranslation} from 'react-i18next';
 import {Thumbnail} from 'app/components';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {getMediaState} from 'core/media/mediaState';
 
 const TYPE_ICONS = {image: faImage, video: faFilm, webpage: faGlobe};

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useErrorToast, useOverlays} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {useActions} from 'app/store';
 import {createKeyDeriver} from 'core/actions/createKeyDeriver';
 import {findParentError} from 'core/media/folderTree';

@@ -1,7 +1,6 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useErrorToast, useOverlays} from 'app/hooks';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {useActions, useRecordGetter} from 'app/store';
 import {useStoreContext} from 'app/store/StoreProvider';
 import {listShowingScreens, listUsingPlaylists} from 'core/media/mediaUsage';

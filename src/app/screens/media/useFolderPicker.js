@@ -1,10 +1,9 @@
 import {faFolderOpen} from '@fortawesome/free-solid-svg-icons/faFolderOpen';
 import {faFolderPlus} from '@fortawesome/free-solid-svg-icons/faFolderPlus';
 import {useCallback, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, List, Row, Text} from 'app/components';
 import {useOverlays} from 'app/hooks';
-import {getErrorMessage} from 'app/i18n';
+import {getErrorMessage, useTranslation} from 'app/i18n';
 import {useDerivedValue} from 'app/store';
 import {countFolderItems, findParentError} from 'core/media/folderTree';
 import {Breadcrumb} from './browser/Breadcrumb';

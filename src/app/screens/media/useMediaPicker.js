@@ -1,9 +1,9 @@
 import {faCamera} from '@fortawesome/free-solid-svg-icons/faCamera';
 import {useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {Button, Row, SearchField} from 'app/components';
 import {useCheckedIds, useOverlays} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {useRecordGetter, useUploadQueue, useUploadSettlementListener} from 'app/store';
 import {SIZES} from 'app/theme';
 import {DEFAULT_QUERY} from 'core/media/libraryQuery';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useOverlays, useUndoAction, useWriteAction} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {useActions, useRecordGetter} from 'app/store';
 import {groupIdsByFolder} from 'core/media/folderTree';
 import {useFolderPicker} from './useFolderPicker';

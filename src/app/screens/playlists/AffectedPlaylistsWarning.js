@@ -1,7 +1,6 @@
 import {useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Text} from 'app/components';
-import {formatNames} from 'app/i18n';
+import {formatNames, useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {useDerivedValue, useRecordGetter} from 'app/store';
 import {findAffectedPlaylists} from 'core/playlists/affectedPlaylists';

@@ -1,8 +1,7 @@
 import {faClock} from '@fortawesome/free-solid-svg-icons/faClock';
 import {computeTotalDurationSec} from '@vitrina/contract';
-import {useTranslation} from 'react-i18next';
 import {Status, Text} from 'app/components';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {useInactiveReason, useScheduleText} from '../schedule/useScheduleText';
 
 /** "4 items · 1 min 4 s" */

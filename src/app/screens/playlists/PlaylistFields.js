@@ -1,6 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {ListRow, Notice, RowGroup, SectionHeader, TextField} from 'app/components';
-import {getErrorMessage, useFormatters} from 'app/i18n';
+import {getErrorMessage, useFormatters, useTranslation} from 'app/i18n';
 import {useCollectionStatus, useRecord} from 'app/store';
 import {formatInactiveReason, useInactiveReason, useScheduleText} from '../schedule/useScheduleText';
 import {formatScreenCount} from './PlaylistCaptions';

@@ -1,10 +1,10 @@
 import {faGripLines} from '@fortawesome/free-solid-svg-icons/faGripLines';
 import {getItemDurationRange} from '@vitrina/contract';
 import {memo, useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {Icon, Stack, Text, Touchable} from 'app/components';
 import {MAX_FONT_SCALE} from 'app/components/basics/Text';
+import {useTranslation} from 'app/i18n';
 import {useRecord} from 'app/store';
 import {createUseStyles, RADII, SIZES, SPACING, TYPOGRAPHY} from 'app/theme';
 import {isDurationPending} from 'core/playlists/draftItems';

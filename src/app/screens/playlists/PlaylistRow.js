@@ -1,8 +1,8 @@
 import {faEllipsisVertical} from '@fortawesome/free-solid-svg-icons/faEllipsisVertical';
 import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {IconButton, ListRow, Status} from 'app/components';
+import {useTranslation} from 'app/i18n';
 import {usePlaylistScreenIds, useRecord} from 'app/store';
 import {SPACING, useIsCompactLayout} from 'app/theme';
 import {formatScreenCount, ItemsCaption, ScheduleCaption} from './PlaylistCaptions';

@@ -1,8 +1,8 @@
 import {faListUl} from '@fortawesome/free-solid-svg-icons/faListUl';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {useCallback, useDeferredValue, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {EmptyState, IconButton, List, NoSearchResults, Page, SearchField} from 'app/components';
+import {useTranslation} from 'app/i18n';
 import {useDerivedValue} from 'app/store';
 import {createNameMatcher} from 'core/sync/recordKeys';
 import {PlaylistRow} from './PlaylistRow';

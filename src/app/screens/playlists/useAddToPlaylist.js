@@ -1,8 +1,7 @@
 import {playlistChangesSchema} from '@vitrina/contract';
-import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
 import {useErrorToast, useOverlays, useUndoAction} from 'app/hooks';
-import {getFieldErrors} from 'app/i18n';
+import {getFieldErrors, useTranslation} from 'app/i18n';
 import {useActions, useRecordGetter} from 'app/store';
 import {removeAppendedItems} from 'core/playlists/appendedItems';
 import {usePlaylistNames} from './usePlaylistNames';

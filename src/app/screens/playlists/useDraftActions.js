@@ -1,9 +1,9 @@
 import {getItemDurationRange, LIMITS} from '@vitrina/contract';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {Field, SegmentedControl, Text} from 'app/components';
 import {useOverlays} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {useRecordGetter} from 'app/store';
 import {createDraftItem, setItemDurations} from 'core/playlists/draftItems';
 import {parseDurationText} from 'core/playlists/durationInput';

@@ -7,9 +7,9 @@ import {faListOl} from '@fortawesome/free-solid-svg-icons/faListOl';
 import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import {LIMITS} from '@vitrina/contract';
 import {useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {useOverlays} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {useRecordGetter} from 'app/store';
 import {createDraftItem, insertItem, moveItem, removeItem} from 'core/playlists/draftItems';
 

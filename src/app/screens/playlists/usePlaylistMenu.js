@@ -1,9 +1,8 @@
 import {faClone} from '@fortawesome/free-solid-svg-icons/faClone';
 import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import {useReducer} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useOverlays, useWriteAction} from 'app/hooks';
-import {formatNames} from 'app/i18n';
+import {formatNames, useTranslation} from 'app/i18n';
 import {useActions, useRecordGetter} from 'app/store';
 import {createKeyDeriver} from 'core/actions/createKeyDeriver';
 import {resolveDraft} from 'core/playlists/playlistDraft';

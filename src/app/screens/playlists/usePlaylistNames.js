@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from 'app/i18n';
 import {useRecordsGetter} from 'app/store';
 import {findCopyName} from 'core/playlists/playlistNames';
 import {findUnusedName} from 'core/primitives/findUnusedName';

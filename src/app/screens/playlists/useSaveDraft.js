@@ -1,8 +1,8 @@
 import {faFloppyDisk} from '@fortawesome/free-solid-svg-icons/faFloppyDisk';
 import {faRotate} from '@fortawesome/free-solid-svg-icons/faRotate';
-import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {useOverlays, useWriteAction} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
 
 /**

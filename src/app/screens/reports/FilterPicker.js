@@ -1,7 +1,7 @@
 import {faLayerGroup} from '@fortawesome/free-solid-svg-icons/faLayerGroup';
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {OptionPicker, Thumbnail} from 'app/components';
+import {useTranslation} from 'app/i18n';
 import {useRecordGetter, useRecordIds} from 'app/store';
 import {DimensionThumbnail} from './reportDimensions';
 

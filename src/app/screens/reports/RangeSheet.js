@@ -1,8 +1,7 @@
 import {countRangeDays, reportQuerySchema} from '@vitrina/contract';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button, Chip, ChipGroup, DateTimeRow, Field, RowGroup, Sheet} from 'app/components';
-import {getFieldErrors} from 'app/i18n';
+import {getFieldErrors, useTranslation} from 'app/i18n';
 import {RANGE_PRESETS} from 'core/reports/reportRange';
 
 /** Closes with a RangeSelection. */

@@ -1,9 +1,8 @@
 import {memo, useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ListRow, OptionSheet, ProgressBar, RowGroup, SectionHeader, Stack, Text} from 'app/components';
 import {useOverlays} from 'app/hooks';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {DimensionThumbnail} from './reportDimensions';
 
 const PREVIEW_ROW_COUNT = 5;

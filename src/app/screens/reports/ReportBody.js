@@ -1,8 +1,7 @@
 import {faChartColumn} from '@fortawesome/free-solid-svg-icons/faChartColumn';
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 import {Deferred, EmptyState, Row, Stack, Text} from 'app/components';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {createUseStyles, RADII, SPACING, useIsWideLayout, useTheme} from 'app/theme';
 import {getSummaryRange} from 'core/reports/reportRange';
 import {PlaysChart} from './chart/PlaysChart';

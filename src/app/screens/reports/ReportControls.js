@@ -1,10 +1,9 @@
 import {faCalendarDays} from '@fortawesome/free-solid-svg-icons/faCalendarDays';
 import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Chip, ChipGroup, Icon, SelectField, Stack} from 'app/components';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {useIsWideLayout} from 'app/theme';
 
 /** Opens the picker, or clears the filter when one is set. */

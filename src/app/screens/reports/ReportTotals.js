@@ -1,9 +1,8 @@
 import {secondsInHour} from 'date-fns/constants';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Card, Row, Stack, Stat, Text} from 'app/components';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {SPACING, useIsWideLayout} from 'app/theme';
 
 function TotalCard({detail, testID, ...statProps}) {

@@ -1,9 +1,8 @@
 import {faArrowUpFromBracket} from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
-import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {IconButton, LoadFallback, Notice, Page} from 'app/components';
 import {useOverlays} from 'app/hooks';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {RangeSheet} from './RangeSheet';
 import {ReportBody} from './ReportBody';
 import {ReportControls} from './ReportControls';

@@ -1,7 +1,7 @@
 import {LIMITS} from '@vitrina/contract';
 import {useEffect, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useOverlays, useWriteAction} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {useActions} from 'app/store';
 import {createCsvFileName} from 'core/reports/csvExport';
@@ -14,7 +14,7 @@ const NARROWING_REASON_BY_CODE = {limit_exceeded: 'tooLarge', timeout: 'timeout'
  * @param {{query: object, filterNames: string[], onPickRange: () => void}} options `onPickRange` is offered for an export that is too large.
  */
 export function useCsvExport({query, filterNames, onPickRange}) {
-    const {t, i18n} = useTranslation();
+    const {t, locale} = useTranslation();
     const {fileSharer} = useAdapters();
     const {downloadPlaysCsv} = useActions();
     const {confirm} = useOverlays();
@@ -39,7 +39,7 @@ export function useCsvExport({query, filterNames, onPickRange}) {
     return useWriteAction(async () => {
         abortControllerRef.current = new AbortController();
 
-        const [{value: text, reason: error}] = await Promise.allSettled([downloadPlaysCsv({...query, locale: i18n.language})]);
+        const [{value: text, reason: error}] = await Promise.allSettled([downloadPlaysCsv({...query, locale})]);
 
         if (abortControllerRef.current.signal.aborted) {
             return;

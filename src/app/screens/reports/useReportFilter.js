@@ -1,6 +1,6 @@
 import {useCallback, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useOverlays} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {useRecord} from 'app/store';
 import {FilterPicker} from './FilterPicker';
 

@@ -1,9 +1,8 @@
 import {scheduleSchema} from '@vitrina/contract';
 import isEqual from 'fast-deep-equal/es6';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button, Row, Sheet, Stack, Text} from 'app/components';
-import {getFieldErrors} from 'app/i18n';
+import {getFieldErrors, useTranslation} from 'app/i18n';
 import {DEFAULT_SCHEDULE, isUnrestrictedSchedule} from 'core/schedule/weeklySchedule';
 import {DatesField, HoursField} from './ScheduleFields';
 import {formatInactiveReason, useInactiveReason, useScheduleSentence} from './useScheduleText';

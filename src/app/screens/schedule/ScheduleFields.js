@@ -1,9 +1,9 @@
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
 import {addCalendarDays, getZonedTime} from '@vitrina/contract';
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {DateTimeRow, Field, IconButton, ListRow, RowGroup, SwitchRow} from 'app/components';
 import {useNow} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {ALL_DAY_TIMES, DEFAULT_TIMES, isAllDaySchedule} from 'core/schedule/weeklySchedule';
 

@@ -1,9 +1,9 @@
 import {formatTimeOfDay, getZonedTime, MINUTES_PER_DAY} from '@vitrina/contract';
 import {useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {ListRow, Row, RowGroup, Stack, Text} from 'app/components';
 import {useNow} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {useDerivedValue, useRecordGetter} from 'app/store';
 import {SPACING} from 'app/theme';

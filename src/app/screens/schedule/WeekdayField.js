@@ -1,8 +1,7 @@
 import isEqual from 'fast-deep-equal/es6';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Chip, ChipGroup, Field, Text, Touchable} from 'app/components';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {createUseStyles, RADII, SIZES} from 'app/theme';
 import {DAY_PRESETS, ISO_WEEKDAYS, toggleWeekday} from 'core/schedule/weeklySchedule';
 

@@ -1,7 +1,6 @@
 import {isOvernightSchedule} from '@vitrina/contract';
-import {useTranslation} from 'react-i18next';
 import {useNow} from 'app/hooks';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {getInactiveReason, getNextWeekday, groupConsecutiveDays, isAllDaySchedule, isDailySchedule} from 'core/schedule/weeklySchedule';
 

@@ -1,6 +1,6 @@
 import {faLinkSlash} from '@fortawesome/free-solid-svg-icons/faLinkSlash';
-import {useTranslation} from 'react-i18next';
 import {EmptyState, Page} from 'app/components';
+import {useTranslation} from 'app/i18n';
 
 /** Stands in for a page whose screen has not loaded yet, or was unpaired. */
 export function MissingScreenPage({loadState, onClose, onBack}) {

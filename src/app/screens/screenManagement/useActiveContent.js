@@ -1,7 +1,7 @@
 import {listScreenPlaylistIds} from '@vitrina/contract';
 import {useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useNow} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {useDerivedValue, useRecord, useRecordGetter} from 'app/store';
 import {getActiveContent} from 'core/screens/screenContent';
 

@@ -1,12 +1,11 @@
 import {EDGE_MARKS, IDENTIFY_DURATION_MS} from '@vitrina/contract';
 import {useCallback, useContext, useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {Grid, Notice, Sheet, Text, Tile} from 'app/components';
 import {OverlayEntryContext} from 'app/components/overlays/OverlayFrame';
 import {useOverlays} from 'app/hooks';
-import {getErrorMessage} from 'app/i18n';
+import {getErrorMessage, useTranslation} from 'app/i18n';
 import {useActions} from 'app/store';
 import {createUseStyles, RADII, SPACING} from 'app/theme';
 import {formatRotation} from './screenText';

@@ -1,8 +1,8 @@
 import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
 import {useCallback, useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {EmptyState, LoadFallback, MultiOptionPicker, Text} from 'app/components';
 import {useOverlays} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {useCollectionStatus, useRecord, useRecordGetter, useRecordIds} from 'app/store';
 import {ScreenThumbnail} from './ScreenThumbnail';
 import {useActiveContentText} from './useActiveContent';

@@ -1,7 +1,7 @@
 import {faUser} from '@fortawesome/free-solid-svg-icons/faUser';
-import {useTranslation} from 'react-i18next';
 import {IconTile, ListRow, RowGroup, Text} from 'app/components';
 import {useOverlays} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {useIsCompactLayout} from 'app/theme';
 
 export function AccountCard({user, onUpdateUser}) {

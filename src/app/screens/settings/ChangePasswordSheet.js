@@ -1,8 +1,8 @@
 import {LIMITS, passwordChangeSchema} from '@vitrina/contract';
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button, Notice, PasswordField, Sheet} from 'app/components';
 import {useForm, useOverlays} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 
 /** @param {{onSubmit: (passwords: {currentPassword: string, newPassword: string}) => Promise}} props */
 export function ChangePasswordSheet({onSubmit, onClose}) {

@@ -1,9 +1,9 @@
 import {faGlobe} from '@fortawesome/free-solid-svg-icons/faGlobe';
 import {LOCALES} from '@vitrina/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon, ListRow, RowGroup, SectionHeader, SegmentedControl} from 'app/components';
 import {useOverlays} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {SPACING} from 'app/theme';
 import {APPEARANCES} from 'core/preferences/preferences';
 

@@ -1,7 +1,7 @@
 import {faBellSlash} from '@fortawesome/free-solid-svg-icons/faBellSlash';
 import {PREFERENCE_BY_ALERT_TYPE} from '@vitrina/contract';
-import {useTranslation} from 'react-i18next';
 import {Icon, ListRow, RowGroup, SectionHeader, SwitchRow} from 'app/components';
+import {useTranslation} from 'app/i18n';
 import {ALERT_STYLES} from '../alerts/alertStyles';
 
 /** @param {{permission: ?string, prefs: ?object, onAllow: () => void, onChangePrefs: (changes: object) => void}} props */

@@ -1,9 +1,9 @@
 import {faFingerprint} from '@fortawesome/free-solid-svg-icons/faFingerprint';
 import {faKey} from '@fortawesome/free-solid-svg-icons/faKey';
 import {MS_PER_MINUTE} from '@vitrina/contract';
-import {useTranslation} from 'react-i18next';
 import {Icon, ListRow, RowGroup, SectionHeader, SwitchRow} from 'app/components';
 import {useOverlays} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {BACKGROUND_LOCK_TIMEOUT_MS} from 'core/session/sessionService';
 import {ChangePasswordSheet} from './ChangePasswordSheet';
 

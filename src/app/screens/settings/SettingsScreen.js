@@ -1,8 +1,7 @@
 import {faRightFromBracket} from '@fortawesome/free-solid-svg-icons/faRightFromBracket';
-import {useTranslation} from 'react-i18next';
 import {Button, Notice, Page, Text} from 'app/components';
 import {useOverlays} from 'app/hooks';
-import {getErrorMessage} from 'app/i18n';
+import {getErrorMessage, useTranslation} from 'app/i18n';
 import {isFailedCapture, isOutgoing} from 'core/uploads/upload';
 import {AccountCard} from './AccountCard';
 import {DisplaySection} from './DisplaySection';

@@ -1,6 +1,6 @@
 import {useEffect, useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button, List, Row, Sheet} from 'app/components';
+import {useTranslation} from 'app/i18n';
 import {useUploadQueue, useUploads} from 'app/store';
 import {isAccepted, isRetryable, sortFailedFirst} from 'core/uploads/upload';
 import {UploadRow} from './UploadRow';

@@ -1,8 +1,8 @@
 import {faArrowsRotate} from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
-import {useTranslation} from 'react-i18next';
 import {ProgressBar, Status, Text} from 'app/components';
+import {useTranslation} from 'app/i18n';
 import {useConnection, useUploadProgress} from 'app/store';
 import {isFailed, isOutgoing, isReady, isReplacement} from 'core/uploads/upload';
 import {describeScreens} from './useShowOnScreen';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useOverlays} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {useActions, useRecordGetter, useUploadQueue} from 'app/store';
 import {ignoreError} from 'core/primitives/tasks';
 import {isReplacement} from 'core/uploads/upload';

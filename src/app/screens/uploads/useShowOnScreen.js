@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Chip, ChipGroup} from 'app/components';
 import {useErrorToast, useOverlays, useUndoAction} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {useActions, useRecordGetter, useRecordsGetter} from 'app/store';
 import {inferOverrideDuration, OVERRIDE_DURATIONS, planOverride, selectScreensShowing} from 'core/uploads/contentOverrides';

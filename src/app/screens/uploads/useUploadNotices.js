@@ -1,8 +1,8 @@
 import {useContext, useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo} from 'react-native';
 import {IsPageFocusedContext} from 'app/components';
 import {useOverlays} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {useUploadSettlementListener} from 'app/store';
 import {isFailed, isReplacement, isSettled} from 'core/uploads/upload';
 import {UploadListSheet} from './UploadListSheet';

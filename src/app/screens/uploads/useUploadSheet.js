@@ -2,9 +2,8 @@ import {faCamera} from '@fortawesome/free-solid-svg-icons/faCamera';
 import {faGlobe} from '@fortawesome/free-solid-svg-icons/faGlobe';
 import {faImages} from '@fortawesome/free-solid-svg-icons/faImages';
 import {faVideo} from '@fortawesome/free-solid-svg-icons/faVideo';
-import {useTranslation} from 'react-i18next';
 import {useErrorToast, useOverlays} from 'app/hooks';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {useRecordGetter, useUploadAccessGetter, useUploadQueue} from 'app/store';
 

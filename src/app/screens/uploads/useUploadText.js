@@ -1,6 +1,5 @@
 import {BYTES_PER_MEGABYTE, LIMITS} from '@vitrina/contract';
-import {useTranslation} from 'react-i18next';
-import {getErrorMessage, getMediaFailureMessage, useFormatters} from 'app/i18n';
+import {getErrorMessage, getMediaFailureMessage, useFormatters, useTranslation} from 'app/i18n';
 
 const UPLOAD_ERROR_CODES = ['import_failed', 'file_missing', 'transfer_failed', 'not_found'];
 const REMAINING_TIME_STEP_SEC = 5;

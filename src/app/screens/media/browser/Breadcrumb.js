@@ -1,8 +1,8 @@
 import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import {Fragment, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Button, Icon, Row, Text} from 'app/components';
+import {useTranslation} from 'app/i18n';
 import {SIZES, SPACING} from 'app/theme';
 import {useFolderTree} from './useFolderTree';
 

@@ -1,8 +1,8 @@
 import {faEllipsisVertical} from '@fortawesome/free-solid-svg-icons/faEllipsisVertical';
 import {faFolder} from '@fortawesome/free-solid-svg-icons/faFolder';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card, Icon, IconButton, ListRow, Row, Text, Thumbnail} from 'app/components';
+import {useTranslation} from 'app/i18n';
 import {useRecord} from 'app/store';
 import {createUseStyles, SPACING} from 'app/theme';
 import {FolderLocation} from './FolderLocation';

@@ -1,8 +1,8 @@
 import {faFilter} from '@fortawesome/free-solid-svg-icons/faFilter';
 import {faFolderOpen} from '@fortawesome/free-solid-svg-icons/faFolderOpen';
 import {faImages} from '@fortawesome/free-solid-svg-icons/faImages';
-import {useTranslation} from 'react-i18next';
 import {EmptyState, NoSearchResults} from 'app/components';
+import {useTranslation} from 'app/i18n';
 import {useFolderTree} from './useFolderTree';
 
 export function LibraryEmptyState({library: {query, scope}, onChangeQuery}) {

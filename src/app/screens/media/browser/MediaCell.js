@@ -1,8 +1,7 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {CheckMark, ListRow, Row, Status, Text, Touchable} from 'app/components';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {useRecord} from 'app/store';
 import {createUseStyles, RADII, SPACING} from 'app/theme';
 import {getMediaState} from 'core/media/mediaState';

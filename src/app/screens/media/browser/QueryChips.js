@@ -1,8 +1,8 @@
 import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button, Chip, Row} from 'app/components';
 import {useOverlays} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {SPACING} from 'app/theme';
 import {SORT_NAMES, TYPE_FILTERS} from 'core/media/libraryQuery';
 

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from 'app/i18n';
 import {useRecords} from 'app/store';
 import {getFolderTree} from 'core/media/folderTree';
 

@@ -1,10 +1,10 @@
 import {faExpand} from '@fortawesome/free-solid-svg-icons/faExpand';
 import {faPlay} from '@fortawesome/free-solid-svg-icons/faPlay';
 import {useContext, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {FullScreenOverlay, Icon, IconButton, IsPageFocusedContext, Picture, Row, Thumbnail, Touchable} from 'app/components';
 import {useOverlays} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {createUseStyles, RADII, SPACING} from 'app/theme';
 import {clampValue} from 'core/primitives/clampValue';

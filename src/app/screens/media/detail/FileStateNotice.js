@@ -1,7 +1,6 @@
 import {faArrowsRotate} from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
-import {useTranslation} from 'react-i18next';
 import {Notice} from 'app/components';
-import {getMediaFailureMessage} from 'app/i18n';
+import {getMediaFailureMessage, useTranslation} from 'app/i18n';
 import {useUploads} from 'app/store';
 import {getMediaState} from 'core/media/mediaState';
 import {isReady, isReplacement} from 'core/uploads/upload';

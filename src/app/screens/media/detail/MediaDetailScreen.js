@@ -1,7 +1,7 @@
 import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button, Deferred, EmptyState, IconButton, Page, Row} from 'app/components';
+import {useTranslation} from 'app/i18n';
 import {useAddToPlaylist} from '../../playlists/useAddToPlaylist';
 import {UploadQueueCard} from '../../uploads/UploadQueueCard';
 import {useShowOnScreen} from '../../uploads/useShowOnScreen';

@@ -1,6 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {ListRow, RowGroup} from 'app/components';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {useFolderPathFormatter} from '../browser/useFolderTree';
 
 export function MediaFacts({media}) {

@@ -1,8 +1,8 @@
 import {faChartColumn} from '@fortawesome/free-solid-svg-icons/faChartColumn';
 import {useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Icon, ListRow, RowGroup, SectionHeader, Status} from 'app/components';
 import {useNow, useOverlays} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {useDerivedValue, useRecordGetter, useRecordsById} from 'app/store';
 import {listShowingScreens, listUsingPlaylists} from 'core/media/mediaUsage';
 import {ItemsCaption} from '../../playlists/PlaylistCaptions';

@@ -1,6 +1,6 @@
 import {faImage} from '@fortawesome/free-solid-svg-icons/faImage';
-import {useTranslation} from 'react-i18next';
 import {EmptyState} from 'app/components';
+import {useTranslation} from 'app/i18n';
 
 /** Fills the detail pane of a wide layout while no item is open. */
 export function MediaPlaceholder() {

@@ -1,9 +1,9 @@
 import {faFolderOpen} from '@fortawesome/free-solid-svg-icons/faFolderOpen';
 import {faListUl} from '@fortawesome/free-solid-svg-icons/faListUl';
 import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
-import {useTranslation} from 'react-i18next';
 import {SelectionBar} from 'app/components';
 import {useOverlays, useSingleFlight} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {useRecordGetter} from 'app/store';
 import {useAddToPlaylist} from '../../playlists/useAddToPlaylist';
 import {useDeleteMedia} from '../useDeleteMedia';

@@ -1,7 +1,6 @@
 import {isStorageLow} from '@vitrina/contract';
-import {useTranslation} from 'react-i18next';
 import {Card, ProgressBar, Text} from 'app/components';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {useResource} from 'app/store';
 
 export function StorageSummary() {

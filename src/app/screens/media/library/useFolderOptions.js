@@ -1,8 +1,8 @@
 import {faFolderOpen} from '@fortawesome/free-solid-svg-icons/faFolderOpen';
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
-import {useTranslation} from 'react-i18next';
 import {useErrorToast, useOverlays, useUndoAction} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {useActions, useRecordGetter} from 'app/store';
 import {useFolderPicker} from '../useFolderPicker';
 

@@ -1,8 +1,8 @@
 import {faGlobe} from '@fortawesome/free-solid-svg-icons/faGlobe';
 import {normalizeWebUrl} from '@vitrina/contract';
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button, IconTile, Notice, Page, Row, RowGroup, Stack, Text, TextField} from 'app/components';
+import {useTranslation} from 'app/i18n';
 import {suggestPageName} from 'core/webPages/suggestPageName';
 import {ADDRESS_INPUT_PROPS, HideOverlaysRow} from './fields';
 

@@ -1,9 +1,9 @@
 import {faGlobe} from '@fortawesome/free-solid-svg-icons/faGlobe';
 import {OVERLAY_HIDING_SCRIPT} from '@vitrina/contract';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {SegmentedControl, Stack, Thumbnail} from 'app/components';
+import {useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {useConnection} from 'app/store';
 import {createUseStyles, RADII, useTheme} from 'app/theme';

@@ -1,10 +1,9 @@
 import {faGlobe} from '@fortawesome/free-solid-svg-icons/faGlobe';
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {webUrlSchema} from '@vitrina/contract';
-import {useTranslation} from 'react-i18next';
 import {Icon, ListRow, Notice, RowGroup, Stack, Thumbnail} from 'app/components';
 import {useOverlays, useWriteAction} from 'app/hooks';
-import {getMediaFailureMessage} from 'app/i18n';
+import {getMediaFailureMessage, useTranslation} from 'app/i18n';
 import {useActions} from 'app/store';
 import {describeDisplay} from 'core/webPages/describeDisplay';
 import {ADDRESS_INPUT_PROPS, HideOverlaysRow} from './fields';

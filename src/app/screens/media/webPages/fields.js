@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {SwitchRow} from 'app/components';
+import {useTranslation} from 'app/i18n';
 
 export const ADDRESS_INPUT_PROPS = {inputMode: 'url', autoCapitalize: 'none', autoComplete: 'url', autoCorrect: false};
 

@@ -1,8 +1,8 @@
 import {faChevronLeft} from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
-import {useTranslation} from 'react-i18next';
 import {IconButton, Row, Stack, Text} from 'app/components';
 import {useAnnouncement} from 'app/hooks/useAnnouncement';
+import {useTranslation} from 'app/i18n';
 import {createUseStyles, RADII, SPACING} from 'app/theme';
 import {useDayTexts} from './useDayTexts';
 

@@ -1,8 +1,8 @@
 import {memo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {Card, Text} from 'app/components';
+import {useTranslation} from 'app/i18n';
 import {createUseStyles, RADII, SPACING, useIsWideLayout} from 'app/theme';
 import {findDayIndex} from 'core/reports/chartLayout';
 import {ChartBars} from './ChartBars';

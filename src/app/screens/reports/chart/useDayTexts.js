@@ -1,6 +1,5 @@
 import {getIsoWeekday} from '@vitrina/contract';
-import {useTranslation} from 'react-i18next';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 
 /** Returns a function that gives a summary day's exact `{dateText, playsText, durationText}`. */
 export function useDayTexts() {

@@ -1,8 +1,8 @@
 import {faArrowsRotate} from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import {faClock} from '@fortawesome/free-solid-svg-icons/faClock';
-import {useTranslation} from 'react-i18next';
 import {Notice, Status} from 'app/components';
+import {useTranslation} from 'app/i18n';
 
 const BADGE_PROPS = {applying: {icon: faArrowsRotate, tone: 'info'}, applied: {icon: faCheck, tone: 'success'}};
 

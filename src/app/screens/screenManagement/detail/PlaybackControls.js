@@ -1,11 +1,10 @@
 import {faArrowRotateLeft} from '@fortawesome/free-solid-svg-icons/faArrowRotateLeft';
 import {faVolumeXmark} from '@fortawesome/free-solid-svg-icons/faVolumeXmark';
 import {listScreenPlaylistIds} from '@vitrina/contract';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button, ListRow, Notice, RowGroup, SwitchRow, Text, Thumbnail} from 'app/components';
 import {useNow} from 'app/hooks';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {PlaylistThumbnail} from 'app/screens/playlists/PlaylistThumbnail';
 import {usePlaylistPicker} from 'app/screens/playlists/usePlaylistPicker';
 import {useScheduleText} from 'app/screens/schedule/useScheduleText';

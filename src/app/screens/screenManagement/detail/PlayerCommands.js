@@ -2,10 +2,9 @@ import {faCircleArrowUp} from '@fortawesome/free-solid-svg-icons/faCircleArrowUp
 import {faEye} from '@fortawesome/free-solid-svg-icons/faEye';
 import {faPowerOff} from '@fortawesome/free-solid-svg-icons/faPowerOff';
 import {IDENTIFY_DURATION_MS} from '@vitrina/contract';
-import {useTranslation} from 'react-i18next';
 import {Button, Notice, Row, Text} from 'app/components';
 import {useOverlays, useWriteAction} from 'app/hooks';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {useActions} from 'app/store';
 
 /** Identify and Restart, with the reason when they are disabled and the note that a restart updates an outdated player. */

@@ -1,11 +1,10 @@
 import {faPlugCircleXmark} from '@fortawesome/free-solid-svg-icons/faPlugCircleXmark';
 import {faSliders} from '@fortawesome/free-solid-svg-icons/faSliders';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button, Deferred, Notice, Page, Row, Status} from 'app/components';
 import {useNow} from 'app/hooks';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {TodayTimeline} from 'app/screens/schedule/TodayTimeline';
 import {SPACING, useIsCompactLayout} from 'app/theme';
 import {findChangedGroup} from 'core/screens/applyState';

@@ -1,8 +1,8 @@
 import {faChartColumn} from '@fortawesome/free-solid-svg-icons/faChartColumn';
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {parseResolution} from '@vitrina/contract';
-import {useTranslation} from 'react-i18next';
 import {Icon, ListRow, RowGroup} from 'app/components';
+import {useTranslation} from 'app/i18n';
 import {useRecord} from 'app/store';
 import {formatRotation, formatSize} from '../screenText';
 import {useActiveContent} from '../useActiveContent';

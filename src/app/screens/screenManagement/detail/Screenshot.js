@@ -1,10 +1,10 @@
 import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
 import {computeViewportSize, parseResolution} from '@vitrina/contract';
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {FullScreenOverlay, Icon, Picture, Touchable} from 'app/components';
 import {useOverlays} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {useRecord} from 'app/store';
 import {BEZEL_WIDTH, TvFrame} from '../TvFrame';
 

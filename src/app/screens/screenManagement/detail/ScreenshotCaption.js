@@ -1,10 +1,9 @@
 import {faArrowsRotate} from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {IconButton, Row, Text} from 'app/components';
 import {useNow, useOverlays, useWriteAction} from 'app/hooks';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {useActions} from 'app/store';
 import {SPACING} from 'app/theme';
 import {REPORT_TIMEOUT_MS} from 'core/screens/applyState';

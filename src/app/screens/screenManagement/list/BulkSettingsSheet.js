@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Button, Field, RowGroup, SegmentedControl, Sheet} from 'app/components';
 import {useWriteAction} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {createPreview} from 'core/screens/previewGeometry';
 import {AdditionalPlaylists} from '../settings/AdditionalPlaylists';
 import {ResizeModeTiles, RotationTiles} from '../settings/DisplayTiles';

@@ -3,10 +3,9 @@ import {faPlugCircleXmark} from '@fortawesome/free-solid-svg-icons/faPlugCircleX
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
 import {useCallback, useDeferredValue, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button, Chip, ChipGroup, EmptyState, IconButton, List, NoSearchResults, Page, SearchField} from 'app/components';
 import {useSelectionMode} from 'app/hooks';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {useDerivedValue, useLastUpdatedAt, useRecordIds} from 'app/store';
 import {filterScreens, SCREEN_FILTERS} from 'core/screens/screenList';
 import {BulkActions} from './BulkActions';

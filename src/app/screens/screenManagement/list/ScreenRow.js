@@ -1,8 +1,7 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {CheckboxRow, ListRow, Status, Text} from 'app/components';
 import {useNow} from 'app/hooks';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {useRecord} from 'app/store';
 import {useIsCompactLayout, useIsWideLayout} from 'app/theme';
 import {formatStatus, STATUS_TONES} from '../screenText';

@@ -1,8 +1,8 @@
 import {PAIRING_CODE_LENGTH, pairingCodeSchema} from '@vitrina/contract';
-import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {Button, Card, Dot, Notice, Page, Row, SelectField, Text, TextField} from 'app/components';
 import {useIsDisabled} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {PlaylistThumbnail} from 'app/screens/playlists/PlaylistThumbnail';
 import {usePlaylistPicker} from 'app/screens/playlists/usePlaylistPicker';
 import {useRecord} from 'app/store';

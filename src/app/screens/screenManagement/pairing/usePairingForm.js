@@ -1,8 +1,8 @@
 import {pairingRequestSchema} from '@vitrina/contract';
 import {useCallback, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {useForm} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {useActions, useDerivedValue, useRecordGetter} from 'app/store';
 import {createKeyDeriver} from 'core/actions/createKeyDeriver';

@@ -4,9 +4,9 @@ import {faEllipsisVertical} from '@fortawesome/free-solid-svg-icons/faEllipsisVe
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import {LIMITS} from '@vitrina/contract';
-import {useTranslation} from 'react-i18next';
 import {Icon, ListRow, RowGroup, SectionHeader, Stack, Text} from 'app/components';
 import {useOverlays} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {PlaylistThumbnail} from 'app/screens/playlists/PlaylistThumbnail';
 import {usePlaylistPicker} from 'app/screens/playlists/usePlaylistPicker';
 import {useScheduleText} from 'app/screens/schedule/useScheduleText';

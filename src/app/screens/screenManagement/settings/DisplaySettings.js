@@ -1,9 +1,8 @@
 import {parseResolution} from '@vitrina/contract';
 import {useCallback, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {SectionHeader, Stack, Text} from 'app/components';
 import {useNow} from 'app/hooks';
-import {useFormatters} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {useDerivedValue, useRecord, useRecordGetter} from 'app/store';
 import {classifyResizeEffect, createPreview} from 'core/screens/previewGeometry';
 import {listPreviewMediaIds} from 'core/screens/screenContent';

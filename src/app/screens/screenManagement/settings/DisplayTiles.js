@@ -1,8 +1,8 @@
 import {computeContentRect, computeViewportSize, RESIZE_MODES, ROTATIONS} from '@vitrina/contract';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {G, Path, Rect} from 'react-native-svg';
 import {Grid, Tile} from 'app/components';
+import {useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {createUseStyles, useTheme} from 'app/theme';
 import {fitSize} from 'core/screens/previewGeometry';

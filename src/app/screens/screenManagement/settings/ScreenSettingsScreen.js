@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Button, Deferred, DeferredUpdates, Grid, ListRow, Page, RowGroup, SectionHeader, Stack, Text} from 'app/components';
 import {useOverlays, useWriteAction} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {useActions} from 'app/store';
 import {useIsWideLayout} from 'app/theme';
 import {useScreenUpdates} from '../useScreenUpdates';

@@ -1,9 +1,9 @@
 // Each row takes `value` and `onChange`. An undefined `value` stands for several screens that differ.
 
 import {formatTimeOfDay, getZonedTime, normalizeTimeZone} from '@vitrina/contract';
-import {useTranslation} from 'react-i18next';
 import {ListRow} from 'app/components';
 import {useOverlays} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {useScheduleEditor} from 'app/screens/schedule/useScheduleEditor';
 import {useScheduleText} from 'app/screens/schedule/useScheduleText';
@@ -47,7 +47,7 @@ function getTimeZoneRowProps({value: timeZone}) {
 }
 
 export function TimeZoneRow(fieldProps) {
-    const {t, i18n} = useTranslation();
+    const {t, locale} = useTranslation();
     const {pickOption} = useOverlays();
     const {deviceInfo} = useAdapters();
 
@@ -56,7 +56,7 @@ export function TimeZoneRow(fieldProps) {
             title: t('screens.fields.timeZone'),
             subtitle: t('screens.settings.timeZoneHint'),
             searchPlaceholder: t('screens.settings.timeZoneSearch'),
-            options: listTimeZoneOptions([fieldProps.value, deviceInfo.getTimeZone()].filter(Boolean), i18n.language),
+            options: listTimeZoneOptions([fieldProps.value, deviceInfo.getTimeZone()].filter(Boolean), locale),
             selectedValue: fieldProps.value,
             getRowProps: getTimeZoneRowProps,
         });
@@ -66,7 +66,7 @@ export function TimeZoneRow(fieldProps) {
         <SettingRow
             {...fieldProps}
             label={t('screens.fields.timeZone')}
-            valueText={fieldProps.value && getTimeZoneCity(fieldProps.value, i18n.language)}
+            valueText={fieldProps.value && getTimeZoneCity(fieldProps.value, locale)}
             requestValue={pickTimeZone}
             testID="setting-time-zone"
         />
