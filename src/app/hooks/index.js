@@ -2,6 +2,7 @@ export {useAndroidBack} from './useAndroidBack';
 export {useCheckedIds} from './useCheckedIds';
 export {useForm} from './useForm';
 export {useIsDisabled} from './useIsDisabled';
+export {useMeasuredWidth} from './useMeasuredWidth';
 export {useNow} from './useNow';
 export {useOverlays} from './useOverlays';
 export {useSelectionMode} from './useSelectionMode';

@@ -5,7 +5,7 @@ import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-con
 import {IsOfflineContext} from 'app/hooks/useIsDisabled';
 import {LocaleProvider} from 'app/i18n';
 import {useConnection, useLanguage, usePreference} from 'app/store';
-import {createUseStyles, ThemeProvider} from 'app/theme';
+import {createUseStyles, LayoutProvider, ThemeProvider} from 'app/theme';
 import {useAdapters} from './ServicesProvider';
 
 /** Ends above the keyboard, which keeps every footer, overlay and toast above it. The bottom inset is then 0. */
@@ -36,7 +36,9 @@ export function AppProviders({children}) {
         <ThemeProvider appearance={appearance}>
             <LocaleProvider locale={locale}>
                 <IsOfflineContext value={status === 'offline'}>
-                    <Viewport>{children}</Viewport>
+                    <LayoutProvider>
+                        <Viewport>{children}</Viewport>
+                    </LayoutProvider>
                 </IsOfflineContext>
             </LocaleProvider>
         </ThemeProvider>

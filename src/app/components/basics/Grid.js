@@ -1,6 +1,6 @@
 import {Children} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {SPACING} from 'app/theme';
+import {StyleSheet, View} from 'react-native';
+import {SPACING, useFontScale} from 'app/theme';
 
 const LARGE_FONT_SCALE = 1.3;
 
@@ -10,7 +10,7 @@ const LARGE_FONT_SCALE = 1.3;
  * @param {{columnCount: number, gap?: 'xs' | 'sm' | 'md' | 'lg'}} props A child with `flexGrow: 1` takes the height of its row.
  */
 export function Grid({columnCount, gap = 'md', children, ...viewProps}) {
-    const {fontScale} = useWindowDimensions();
+    const fontScale = useFontScale();
     const fittedColumnCount = fontScale > LARGE_FONT_SCALE ? Math.ceil(columnCount / 2) : columnCount;
     const padding = SPACING[gap] / 2;
     // Rounded down, because widths that sum to slightly over 100 % wrap the last column.

@@ -8,14 +8,10 @@ import {TONES, useTheme} from 'app/theme';
  *
  * @param {{icon: object, size?: number, color?: string}} props `color` is a colour name of the theme.
  */
-export const Icon = memo(function ThemedIcon({icon, size = 18, color = 'textSecondary'}) {
+export const Icon = memo(function ThemedIcon({icon, size = 18, color = 'textSecondary', style}) {
     const {colors} = useTheme();
 
-    return (
-        <View aria-hidden>
-            <FontAwesomeIcon icon={icon} size={size} color={colors[color]} />
-        </View>
-    );
+    return <FontAwesomeIcon icon={icon} size={size} color={colors[color]} style={[styles.icon, style]} />;
 });
 
 /**
@@ -34,4 +30,4 @@ export function IconTile({icon, size = 40, tone = 'info'}) {
     );
 }
 
-const styles = StyleSheet.create({tile: {alignItems: 'center', justifyContent: 'center'}});
+const styles = StyleSheet.create({icon: {position: 'relative', flexShrink: 0}, tile: {alignItems: 'center', justifyContent: 'center'}});

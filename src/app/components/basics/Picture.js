@@ -1,4 +1,4 @@
-import {createContext, useCallback, useContext, useState} from 'react';
+import {createContext, useCallback, useContext, useReducer, useState} from 'react';
 import {Image, StyleSheet} from 'react-native';
 
 /** The key of the list item that a recycled cell shows. A Picture discards its previous image when the key changes. */
@@ -20,17 +20,21 @@ function ImageLayer({uri, resizeMode, onLoaded, onFailed}) {
     );
 }
 
+// One entry for each of the two layers.
+const appendFailedUri = (failedUris, uri) => [...failedUris, uri].slice(-2);
+
 function ImageLayers({uri, placeholderUri, resizeMode = 'contain', fallback = null}) {
-    const [loadedUri, setLoadedUri] = useState(null);
-    const [failedUri, setFailedUri] = useState(null);
-    const layerUris = [...new Set([loadedUri ?? placeholderUri, uri])].filter((layerUri) => layerUri && layerUri !== failedUri);
+    // The image beneath `uri` while that loads. It starts as `uri` itself, so that the first load causes no render.
+    const [baseUri, setBaseUri] = useState(placeholderUri ?? uri);
+    const [failedUris, addFailedUri] = useReducer(appendFailedUri, []);
+    const layerUris = [...new Set([baseUri ?? placeholderUri, uri])].filter((layerUri) => layerUri && !failedUris.includes(layerUri));
 
     if (!uri || layerUris.length === 0) {
         return fallback;
     }
 
     return layerUris.map((layerUri) => (
-        <ImageLayer key={layerUri} uri={layerUri} resizeMode={resizeMode} onLoaded={setLoadedUri} onFailed={setFailedUri} />
+        <ImageLayer key={layerUri} uri={layerUri} resizeMode={resizeMode} onLoaded={setBaseUri} onFailed={addFailedUri} />
     ));
 }
 

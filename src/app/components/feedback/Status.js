@@ -1,13 +1,16 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {RADII, TONES, TYPOGRAPHY, useTheme} from 'app/theme';
+import {StyleSheet, View} from 'react-native';
+import {RADII, TONES, TYPOGRAPHY, useFontScale, useTheme} from 'app/theme';
 import {Icon} from '../basics/Icon';
 import {MAX_FONT_SCALE, Text} from '../basics/Text';
 
+const DOT_SIZE = 8;
+const ICON_SIZE = 13;
+
 /** Decorative. `color` is a colour name of the theme. */
-export function Dot({color = 'accent'}) {
+export function Dot({color = 'accent', style}) {
     const {colors} = useTheme();
 
-    return <View style={[styles.dot, {backgroundColor: colors[color]}]} />;
+    return <View style={[styles.dot, {backgroundColor: colors[color]}, style]} />;
 }
 
 /**
@@ -22,14 +25,13 @@ export function Dot({color = 'accent'}) {
  */
 export function Status({label, tone, icon, muted, variant = 'caption', testID}) {
     const {color} = TONES[tone];
+    const lineHeight = TYPOGRAPHY[variant].lineHeight * Math.min(useFontScale(), MAX_FONT_SCALE);
     // The mark stays beside the first line of a label that wraps.
-    const lineHeight = TYPOGRAPHY[variant].lineHeight * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+    const markStyle = {marginTop: (lineHeight - (icon ? ICON_SIZE : DOT_SIZE)) / 2};
 
     return (
         <View style={styles.status} testID={testID}>
-            <View style={[styles.mark, {height: lineHeight}]}>
-                {icon ? <Icon icon={icon} size={13} color={color} /> : <Dot color={color} />}
-            </View>
+            {icon ? <Icon icon={icon} size={ICON_SIZE} color={color} style={markStyle} /> : <Dot color={color} style={markStyle} />}
             <Text variant={variant} color={muted ? 'textSecondary' : color}>
                 {label}
             </Text>
@@ -39,6 +41,5 @@ export function Status({label, tone, icon, muted, variant = 'caption', testID}) 
 
 const styles = StyleSheet.create({
     status: {flexDirection: 'row', gap: 6, flexShrink: 1},
-    mark: {justifyContent: 'center'},
-    dot: {width: 8, height: 8, borderRadius: RADII.pill},
+    dot: {width: DOT_SIZE, height: DOT_SIZE, borderRadius: RADII.pill},
 });

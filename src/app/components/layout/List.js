@@ -13,6 +13,8 @@ import {ScrollToTopContext, useScrollContentStyle} from './pageLayout';
 const FIXED_SCROLL_OFFSET = {disabled: true};
 // Rows per layout pass before the first paint. The default of 2 takes more passes, and a larger batch mounts rows below the viewport.
 const OVERRIDE_PROPS = {initialDrawBatchSize: 3};
+// The distance beyond the viewport within which rows are mounted.
+const DRAW_DISTANCE = 250;
 const GRID_CELL_PADDING = SPACING.md / 2;
 
 function getItemKey(item) {
@@ -85,6 +87,7 @@ export function List({
             keyboardShouldPersistTaps="handled"
             onScrollBeginDrag={Keyboard.dismiss}
             maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+            drawDistance={DRAW_DISTANCE}
             overrideProps={OVERRIDE_PROPS}
             {...listProps}
             ref={listRef}

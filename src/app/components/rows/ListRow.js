@@ -9,7 +9,7 @@ import {Touchable} from '../controls/Touchable';
 
 const CHEVRONS = {right: faChevronRight, down: faChevronDown};
 
-function Caption({text, numberOfLines}) {
+function renderCaption(text, numberOfLines) {
     return text ? (
         <Text variant="caption" color="textSecondary" numberOfLines={numberOfLines}>
             {text}
@@ -58,46 +58,58 @@ export function ListRow({
     const isPressable = Boolean(containerProps.onPress);
     const Container = isPressable ? Touchable : View;
 
-    return (
-        <View style={[styles.row, actions && styles.rowWithActions, highlighted && styles.highlighted]}>
-            <Container
-                {...containerProps}
-                {...(isPressable && {disabled: isDisabled, pressedStyle: styles.pressed, 'aria-current': highlighted})}
-                style={[styles.content, actions && styles.contentBeforeActions]}>
-                {leading}
-                <View style={[styles.texts, value && styles.textsWithValue]}>
-                    <View style={styles.labels}>
-                        <Caption text={overline} />
-                        <Text
-                            variant={strong ? 'bodyStrong' : 'body'}
-                            color={isDisabled ? 'textDisabled' : color}
-                            numberOfLines={numberOfLines}>
-                            {label}
-                        </Text>
-                        <Caption text={description} numberOfLines={numberOfLines} />
-                    </View>
-                    {value ? (
-                        <Text color="textSecondary" style={styles.labels}>
-                            {value}
-                        </Text>
-                    ) : null}
-                    {children && <View style={styles.extraLines}>{children}</View>}
-                </View>
-                {trailing}
-                {isPressable && CHEVRONS[chevron] && <Icon icon={CHEVRONS[chevron]} size={13} />}
-            </Container>
+    const labels = (
+        <>
+            {renderCaption(overline)}
+            <Text variant={strong ? 'bodyStrong' : 'body'} color={isDisabled ? 'textDisabled' : color} numberOfLines={numberOfLines}>
+                {label}
+            </Text>
+            {renderCaption(description, numberOfLines)}
+        </>
+    );
+
+    const texts = value ? (
+        <View style={[styles.texts, styles.textsWithValue]}>
+            <View style={styles.labels}>{labels}</View>
+            <Text color="textSecondary" style={styles.labels}>
+                {value}
+            </Text>
+            {children && <View style={styles.extraLines}>{children}</View>}
+        </View>
+    ) : (
+        <View style={styles.texts}>
+            {labels}
+            {children}
+        </View>
+    );
+
+    const highlightStyle = highlighted && styles.highlighted;
+    const content = (
+        <Container
+            {...containerProps}
+            {...(isPressable && {disabled: isDisabled, pressedStyle: styles.pressed, 'aria-current': highlighted})}
+            style={[styles.content, actions ? styles.contentBeforeActions : highlightStyle]}>
+            {leading}
+            {texts}
+            {trailing}
+            {isPressable && CHEVRONS[chevron] && <Icon icon={CHEVRONS[chevron]} size={13} />}
+        </Container>
+    );
+
+    return actions ? (
+        <View style={[styles.rowWithActions, highlightStyle]}>
+            {content}
             {actions}
         </View>
+    ) : (
+        content
     );
 }
 
 const useStyles = createUseStyles((colors) => ({
-    row: {flexDirection: 'row', alignItems: 'center'},
-    rowWithActions: {paddingRight: SPACING.sm},
+    rowWithActions: {flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.sm},
     highlighted: {backgroundColor: colors.accentSubtle},
     content: {
-        flex: 1,
-        minWidth: '50%',
         minHeight: SIZES.control,
         flexDirection: 'row',
         alignItems: 'center',
@@ -105,7 +117,7 @@ const useStyles = createUseStyles((colors) => ({
         paddingHorizontal: SPACING.lg,
         paddingVertical: 10,
     },
-    contentBeforeActions: {paddingRight: SPACING.xs},
+    contentBeforeActions: {flex: 1, minWidth: '50%', paddingRight: SPACING.xs},
     pressed: {backgroundColor: colors.surfaceInset},
     texts: {flex: 1},
     textsWithValue: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: SPACING.md},

@@ -25,7 +25,7 @@ export function RowGroup({children, ...viewProps}) {
 }
 
 const useStyles = createUseStyles((colors) => ({
-    segment: {borderWidth: 1, borderTopWidth: 0, borderColor: colors.border, backgroundColor: colors.surface, overflow: 'hidden'},
-    first: {borderTopWidth: 1, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card},
-    last: {borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card},
+    segment: {borderWidth: 1, borderTopWidth: 0, borderColor: colors.border, backgroundColor: colors.surface},
+    first: {borderTopWidth: 1, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card, overflow: 'hidden'},
+    last: {borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card, overflow: 'hidden'},
 }));

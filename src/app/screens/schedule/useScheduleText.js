@@ -31,7 +31,11 @@ function formatDates({startDate, endDate}, t, {formatCalendarDate, formatCalenda
 
 /** Returns `getInactiveReason` for the current time. A schedule has no time zone of its own, so the device's decides when it has ended. */
 export function useInactiveReason(schedule) {
-    return getInactiveReason(schedule, useNow(), useAdapters().deviceInfo.getTimeZone());
+    const {deviceInfo} = useAdapters();
+    const nowMs = useNow();
+
+    // Reading the time zone is a native call, which a schedule without an end date does not need.
+    return schedule?.endDate ? getInactiveReason(schedule, nowMs, deviceInfo.getTimeZone()) : null;
 }
 
 /** Returns "Mon–Fri, 11:30–15:00", "Ended 5 Jan" or, for a null `schedule`, "Always". */

@@ -1,8 +1,7 @@
 import {useMemo} from 'react';
-import {useWindowDimensions} from 'react-native';
 import {List} from 'app/components';
 import {usePreference} from 'app/store';
-import {useIsWideLayout} from 'app/theme';
+import {useFontScale, useIsWideLayout} from 'app/theme';
 import {FolderCell} from './FolderCell';
 import {LibraryEmptyState} from './LibraryEmptyState';
 import {MediaCell} from './MediaCell';
@@ -10,7 +9,7 @@ import {MediaCell} from './MediaCell';
 const COLUMN_WIDTH = 180;
 
 function useGridColumnCount(width) {
-    const {fontScale} = useWindowDimensions();
+    const fontScale = useFontScale();
     const columnCount = Math.max(useIsWideLayout() ? 3 : 2, Math.floor(width / COLUMN_WIDTH));
 
     return Math.max(1, Math.round(columnCount / Math.max(1, fontScale)));

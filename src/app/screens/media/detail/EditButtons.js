@@ -4,12 +4,11 @@ import {faFolderOpen} from '@fortawesome/free-solid-svg-icons/faFolderOpen';
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {faRotateLeft} from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import {faRotateRight} from '@fortawesome/free-solid-svg-icons/faRotateRight';
-import {useWindowDimensions} from 'react-native';
 import {Button, Row} from 'app/components';
 import {useErrorToast, useOverlays, useUndoAction} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useActions} from 'app/store';
-import {useIsCompactLayout} from 'app/theme';
+import {useFontScale, useIsCompactLayout} from 'app/theme';
 import {useMoveMedia} from '../useMoveMedia';
 
 const FULL_TURN_DEGREES = 360;
@@ -18,7 +17,7 @@ const BUTTON_BASE_WIDTH = 128;
 
 function EditButton({icon, ...buttonProps}) {
     const isCompactLayout = useIsCompactLayout();
-    const {fontScale} = useWindowDimensions();
+    const fontScale = useFontScale();
 
     return (
         <Button

@@ -4,12 +4,11 @@ import {faListUl} from '@fortawesome/free-solid-svg-icons/faListUl';
 import {faMagnifyingGlass} from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import {faTableCellsLarge} from '@fortawesome/free-solid-svg-icons/faTableCellsLarge';
 import {useContext, useState} from 'react';
-import {useWindowDimensions} from 'react-native';
 import {Button, IconButton, IsPageFocusedContext, Page, SearchField} from 'app/components';
 import {useAndroidBack, useSelectionMode} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {usePreference, useRecord} from 'app/store';
-import {useIsCompactLayout} from 'app/theme';
+import {useFontScale, useIsCompactLayout} from 'app/theme';
 import {UploadQueueCard} from '../../uploads/UploadQueueCard';
 import {Breadcrumb} from '../browser/Breadcrumb';
 import {FolderOptionsButton} from '../browser/FolderCell';
@@ -69,7 +68,7 @@ export function MediaLibraryScreen({query, onChangeQuery, width, selectedId, onO
         itemCounts: library.itemCounts,
         onDeleted: ({id, parentId}) => id === folderId && openFolder(parentId),
     });
-    const {fontScale} = useWindowDimensions();
+    const fontScale = useFontScale();
     // Large text leaves a phone's header no room for Select all beside the count.
     const isHeaderFull = useIsCompactLayout() && fontScale > 1;
     const isSearching = searchText !== null;

@@ -2,6 +2,7 @@ import {memo, useState} from 'react';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {Card, Text} from 'app/components';
+import {useMeasuredWidth} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {createUseStyles, RADII, SPACING, useIsWideLayout} from 'app/theme';
 import {findDayIndex} from 'core/reports/chartLayout';
@@ -44,7 +45,7 @@ function ChartPlot({days, width, selectedIndex, onSelectIndex}) {
 export const PlaysChart = memo(function MemoizedPlaysChart({days}) {
     const styles = useStyles();
     const {t} = useTranslation();
-    const [width, setWidth] = useState(0);
+    const [width, measurementProps] = useMeasuredWidth();
     const [selectedDate, setSelectedDate] = useState(null);
     const selectedIndex = days.findIndex(({date}) => date === selectedDate);
     const selectionProps = {days, selectedIndex, onSelectIndex: (dayIndex) => setSelectedDate(days[dayIndex].date)};
@@ -54,7 +55,7 @@ export const PlaysChart = memo(function MemoizedPlaysChart({days}) {
             <Text variant="bodyStrong" headingLevel={2}>
                 {t('reports.chart.title')}
             </Text>
-            <View onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)} testID="chart">
+            <View {...measurementProps} testID="chart">
                 <ChartPlot {...selectionProps} width={width} />
             </View>
             {selectedIndex >= 0 && <DayDetails {...selectionProps} />}

@@ -1,9 +1,9 @@
 import {faChevronLeft} from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import {computeViewportSize, getOrientation} from '@vitrina/contract';
-import {useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Card, IconButton, Row, Text} from 'app/components';
+import {useMeasuredWidth} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {SPACING, useIsWideLayout} from 'app/theme';
 import {formatSize} from '../screenText';
@@ -15,7 +15,7 @@ const HEIGHT_RATIOS = {narrow: 0.21, wide: 0.28};
 /** @param {{preview: object, media?: object, itemIndex: number, itemCount: number, onIndexChange: (index: number) => void}} props */
 export function DisplayPreview({preview, media, itemIndex, itemCount, onIndexChange}) {
     const {t} = useTranslation();
-    const [width, setWidth] = useState(0);
+    const [width, measurementProps] = useMeasuredWidth();
     const height = Math.round(useWindowDimensions().height * HEIGHT_RATIOS[useIsWideLayout() ? 'wide' : 'narrow']);
     const {layout} = preview;
     const name = media?.name ?? t('screens.preview.testPattern');
@@ -35,12 +35,7 @@ export function DisplayPreview({preview, media, itemIndex, itemCount, onIndexCha
         <Card inset style={itemCount > 1 && styles.cardWithButtons} testID="display-preview">
             <Row gap="none">
                 {renderStepButton(-1, {icon: faChevronLeft, label: t('screens.preview.previous'), testID: 'preview-previous'})}
-                <View
-                    accessible
-                    role="img"
-                    aria-label={`${caption}, ${name}`}
-                    onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
-                    style={[styles.tvArea, {height}]}>
+                <View accessible role="img" aria-label={`${caption}, ${name}`} {...measurementProps} style={[styles.tvArea, {height}]}>
                     {width > 0 && <AnimatedTv preview={preview} bounds={{width, height}} contentKey={media?.id} />}
                 </View>
                 {renderStepButton(1, {icon: faChevronRight, label: t('screens.preview.next'), testID: 'preview-next'})}
