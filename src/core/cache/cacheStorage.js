@@ -1,12 +1,12 @@
+import {createWriteScheduler} from 'core/cache/writeScheduler';
 import {parseJson} from 'core/primitives/parseJson';
 import {createTaskQueue, ignoreError} from 'core/primitives/tasks';
 
 const KEY_PREFIX = 'cache:';
 // Raise it when the layout of the entries changes, or a record gains an optional field. The entries of other versions are erased.
 const FORMAT_VERSION = 1;
-const WRITE_DELAY_MS = 1_000;
 // Entries are serialized one batch at a time, so that a large collection does not block the UI.
-const WRITE_BATCH_SIZE = 8;
+const WRITE_BATCH_SIZE = 2;
 const MAX_ENTRY_BYTES = 1_000_000;
 const NON_ASCII_CHARACTERS = /[\u0080-\uffff]/g;
 
@@ -52,34 +52,32 @@ export function createCacheStorage(keyValueStore) {
 
     function openUserCache(userId) {
         const prefix = getUserPrefix(userId);
-        const pendingSerializers = new Set();
-        let timer = null;
+        const scheduler = createWriteScheduler((serialize) => enqueueWrite(() => writeSerializedEntries(serialize)));
         let isClosed = false;
 
-        async function writePendingEntries() {
-            const serializers = [...pendingSerializers];
+        /** Resolves to the number of characters written. */
+        async function writeSerializedEntries(serialize) {
             const batch = [];
+            let characterCount = 0;
 
-            pendingSerializers.clear();
+            for (const [name, text] of serialize()) {
+                batch.push([prefix + name, text]);
+                characterCount += text?.length ?? 0;
 
-            for (const serialize of serializers) {
-                for (const [name, text] of serialize()) {
-                    batch.push([prefix + name, text]);
-
-                    if (batch.length === WRITE_BATCH_SIZE) {
-                        await writeEntries(batch.splice(0));
-                    }
+                if (batch.length === WRITE_BATCH_SIZE) {
+                    await writeEntries(batch.splice(0));
                 }
             }
 
             await writeEntries(batch);
+
+            return characterCount;
         }
 
         function flushWrites() {
-            clearTimeout(timer);
-            timer = null;
+            scheduler.flushWrites();
 
-            return enqueueWrite(writePendingEntries);
+            return lastWrite;
         }
 
         return {
@@ -96,11 +94,10 @@ export function createCacheStorage(keyValueStore) {
 
                 return value;
             },
-            /** `serialize` runs once per flush and returns an iterable of `[name, text]` pairs. A null text removes the entry. */
+            /** `serialize` runs once per write and returns an iterable of `[name, text]` pairs. A null text removes the entry. */
             scheduleWrite(serialize) {
                 if (!isClosed) {
-                    pendingSerializers.add(serialize);
-                    timer ??= setTimeout(flushWrites, WRITE_DELAY_MS);
+                    scheduler.scheduleWrite(serialize);
                 }
             },
             removeEntries: (namePrefix) => removeMatchingKeys((key) => key.startsWith(prefix + namePrefix)),
