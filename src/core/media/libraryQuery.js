@@ -1,7 +1,8 @@
 import {mediaTypeSchema} from '@vitrina/contract';
 import {z} from 'zod';
 import {getFolderTree} from 'core/media/folderTree';
-import {createNameMatcher} from 'core/sync/recordKeys';
+import {sortByKeys} from 'core/primitives/sortByKeys';
+import {createNameMatcher, getNameSortKey} from 'core/sync/recordKeys';
 
 /**
  * @typedef {object} LibraryQuery
@@ -12,12 +13,12 @@ import {createNameMatcher} from 'core/sync/recordKeys';
  * @property {boolean} [isReadyOnly]
  */
 
-// The store's lists are already in name order.
+// The store's list is already newest first.
 const SORT_ORDERS = {
-    newest: {field: 'uploadedAt', direction: -1},
-    oldest: {field: 'uploadedAt', direction: 1},
-    name: null,
-    size: {field: 'sizeBytes', direction: -1},
+    newest: null,
+    oldest: {getKey: ({uploadedAt}) => uploadedAt, direction: 1},
+    name: {getKey: getNameSortKey, direction: 1},
+    size: {getKey: ({sizeBytes}) => sizeBytes, direction: -1},
 };
 
 export const SORT_NAMES = Object.keys(SORT_ORDERS);
@@ -75,20 +76,11 @@ export function findMatches(folders, mediaItems, query, usedIds) {
     return {
         folderIds: scopeFolders.map(({id}) => id),
         mediaIds: matches.map(({id}) => id),
-        order: order && {keys: matches.map((media) => media[order.field]), direction: order.direction},
+        order: order && {keys: matches.map(order.getKey), direction: order.direction},
     };
 }
 
-/** Returns the media ids of a result of `findMatches` in the query's order. Equal keys stay in name order. */
+/** Returns the media ids of a result of `findMatches` in the query's order. Equal keys stay newest first. */
 export function sortMatches({mediaIds, order}) {
-    if (!order) {
-        return mediaIds;
-    }
-
-    const {keys, direction} = order;
-    const compareIndexes = (left, right) => direction * ((keys[left] > keys[right]) - (keys[left] < keys[right])) || left - right;
-
-    return Array.from(mediaIds.keys())
-        .sort(compareIndexes)
-        .map((index) => mediaIds[index]);
+    return order ? sortByKeys(mediaIds, order.keys, order.direction) : mediaIds;
 }

@@ -6,13 +6,16 @@ import {getNameSortKey} from 'core/sync/recordKeys';
 import {createRecordSet} from 'core/sync/recordSet';
 
 const DEFAULT_OPTIONS = {getSortKey: getNameSortKey, pageSize: LIMITS.maxPageSize, initialPageLimit: Infinity, canBeRenamed: true};
-const ALERT_OPTIONS = {getSortKey: (alert) => -Date.parse(alert.createdAt), pageSize: LIMITS.defaultPageSize, initialPageLimit: 1};
+const OPTIONS_BY_NAME = {
+    alerts: {getSortKey: (alert) => -Date.parse(alert.createdAt), pageSize: LIMITS.defaultPageSize, initialPageLimit: 1},
+    media: {...DEFAULT_OPTIONS, getSortKey: (media) => -Date.parse(media.uploadedAt)},
+};
 const HYDRATION_CHUNK_SIZE = 2_000;
 const MAX_VERIFIED_RECORD_COUNT = 20;
 
 /** Connects the records of the collection `name` to the API and to the persisted cache. */
 export function createCollection({name, api, cache}) {
-    const {getSortKey, pageSize, initialPageLimit, canBeRenamed} = name === 'alerts' ? ALERT_OPTIONS : DEFAULT_OPTIONS;
+    const {getSortKey, pageSize, initialPageLimit, canBeRenamed} = OPTIONS_BY_NAME[name] ?? DEFAULT_OPTIONS;
     const recordSet = createRecordSet(getSortKey);
     const collectionCache = createCollectionCache({name, cache, getRecord: recordSet.getConfirmedRecord});
     const loader = createLoader(fetchPages, {hasMore: false});

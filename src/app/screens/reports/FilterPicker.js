@@ -2,22 +2,27 @@ import {faLayerGroup} from '@fortawesome/free-solid-svg-icons/faLayerGroup';
 import {useMemo} from 'react';
 import {OptionPicker, Thumbnail} from 'app/components';
 import {useTranslation} from 'app/i18n';
-import {useRecordGetter, useRecordIds} from 'app/store';
+import {useDerivedValue} from 'app/store';
+import {sortByKeys} from 'core/primitives/sortByKeys';
+import {getNameSortKey} from 'core/sync/recordKeys';
 import {DimensionThumbnail} from './reportDimensions';
+
+const selectNames = (records) => records.map(({id, name}) => ({id, name}));
 
 /** Lists "All", the records of `dimension` and then the deleted ones. Also takes OptionPicker's props. */
 export function FilterPicker({dimension, deletedNameById, ...pickerProps}) {
     const {t} = useTranslation();
-    const recordIds = useRecordIds(dimension.name);
-    const getRecord = useRecordGetter();
+    const records = useDerivedValue(dimension.name, selectNames);
 
     const options = useMemo(
         () => [
             {value: null, label: t(`reports.${dimension.name}.all`)},
-            ...recordIds.filter((id) => !deletedNameById.has(id)).map((id) => ({value: id, label: getRecord(dimension.name, id).name})),
+            ...sortByKeys(records, records.map(getNameSortKey))
+                .filter(({id}) => !deletedNameById.has(id))
+                .map(({id, name}) => ({value: id, label: name})),
             ...Array.from(deletedNameById, ([id, name]) => ({value: id, label: name, description: t(`reports.${dimension.name}.deleted`)})),
         ],
-        [deletedNameById, dimension, getRecord, recordIds, t],
+        [deletedNameById, dimension, records, t],
     );
 
     return (

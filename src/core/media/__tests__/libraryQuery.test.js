@@ -5,10 +5,10 @@ const folders = [
     {id: 'menus', name: 'Menus', parentId: 'cafe'},
 ];
 const mediaItems = [
-    {id: 'clip', name: 'Café clip', folderId: 'menus', type: 'video', sizeBytes: 900, uploadedAt: '2027-01-01', status: 'ready'},
-    {id: 'lunch', name: 'Lunch menu', folderId: 'cafe', type: 'image', sizeBytes: 20, uploadedAt: '2027-01-02', status: 'ready'},
-    {id: 'tour', name: 'Tour', folderId: null, type: 'video', sizeBytes: 1_000, uploadedAt: '2027-01-03', status: 'failed'},
     {id: 'welcome', name: 'Welcome', folderId: null, type: 'image', sizeBytes: 20, uploadedAt: '2027-01-04', status: 'ready'},
+    {id: 'tour', name: 'Tour', folderId: null, type: 'video', sizeBytes: 1_000, uploadedAt: '2027-01-03', status: 'failed'},
+    {id: 'lunch', name: 'Lunch menu', folderId: 'cafe', type: 'image', sizeBytes: 20, uploadedAt: '2027-01-02', status: 'ready'},
+    {id: 'clip', name: 'Café clip', folderId: 'menus', type: 'video', sizeBytes: 900, uploadedAt: '2027-01-01', status: 'ready'},
 ];
 
 test.each([
@@ -16,7 +16,7 @@ test.each([
     [{sort: 'oldest'}, ['cafe'], ['tour', 'welcome']],
     [{sort: 'name'}, ['cafe'], ['tour', 'welcome']],
     [{folderId: 'cafe'}, ['menus'], ['lunch']],
-    [{sort: 'size'}, [], ['tour', 'clip', 'lunch', 'welcome']],
+    [{sort: 'size'}, [], ['tour', 'clip', 'welcome', 'lunch']],
     [{type: 'video'}, [], ['tour', 'clip']],
     [{type: 'video', folderId: 'cafe'}, [], ['clip']],
     [{searchText: ' CAFE ', folderId: 'menus'}, ['cafe'], ['clip']],
