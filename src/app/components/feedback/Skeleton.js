@@ -22,7 +22,7 @@ function TextLines({width, fill}) {
 /**
  * The outline of content during its first load.
  *
- * @param {{variant?: 'rows' | 'grid' | 'cards' | 'detail', columnCount?: number}} props `detail` is a picture above cards.
+ * @param {{variant?: 'rows' | 'iconRows' | 'grid' | 'cards' | 'detail', columnCount?: number}} props `detail` is a picture above cards.
  */
 export function Skeleton({variant = 'rows', columnCount = 2}) {
     const styles = useStyles();
@@ -30,11 +30,11 @@ export function Skeleton({variant = 'rows', columnCount = 2}) {
 
     return (
         <Stack accessible role="progressbar" aria-label={t('common.loading')} testID="skeleton">
-            {variant === 'rows' && (
+            {(variant === 'rows' || variant === 'iconRows') && (
                 <RowGroup>
                     {LINE_WIDTHS.map((width) => (
                         <Row key={width} style={styles.row}>
-                            <View style={[styles.picture, styles.rowPicture]} />
+                            <View style={[styles.picture, variant === 'rows' ? styles.rowPicture : styles.rowIcon]} />
                             <TextLines fill width={width} />
                         </Row>
                     ))}
@@ -66,6 +66,7 @@ const useStyles = createUseStyles((colors) => ({
     card: {minHeight: 96},
     picture: {aspectRatio: 16 / 9, borderRadius: RADII.thumbnail, backgroundColor: colors.surfaceInset},
     rowPicture: {width: 96},
+    rowIcon: {width: 20, aspectRatio: 1, marginVertical: SPACING.lg},
     line: {height: 12, borderRadius: RADII.pill, backgroundColor: colors.surfaceInset},
     shortLine: {width: '32%'},
 }));

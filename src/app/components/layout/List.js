@@ -43,6 +43,7 @@ function SynchronousUpdates({children}) {
  * @param {'card' | 'grid' | 'plain' | 'edgeToEdge'} [props.variant] `card` joins the rows into one card, `grid` spaces `numColumns` cells,
  *     `plain` gives only the page's edge padding, and `edgeToEdge` gives none.
  * @param {LoadState & Refresh} [props.loadState] Gives pull-to-refresh, and a skeleton or an error until there is data.
+ * @param {string} [props.skeleton] A Skeleton variant, unless the list is a grid.
  * @param {object} [props.emptyState]
  * @param {object} [props.header] Scrolls with the rows.
  * @param {*} [props.scrollResetKey] A change, such as a new search or filter, scrolls to the top.
@@ -53,6 +54,7 @@ export function List({
     keyExtractor = getItemKey,
     variant = 'card',
     loadState,
+    skeleton = 'rows',
     emptyState,
     header,
     scrollResetKey,
@@ -106,7 +108,7 @@ export function List({
             ListEmptyComponent={
                 <View style={[styles.empty, isGrid && styles.gridCell]}>
                     {loadState?.hasData === false ? (
-                        <LoadFallback loadState={loadState} variant={isGrid ? 'grid' : 'rows'} columnCount={listProps.numColumns} />
+                        <LoadFallback loadState={loadState} variant={isGrid ? 'grid' : skeleton} columnCount={listProps.numColumns} />
                     ) : (
                         emptyState
                     )}

@@ -58,6 +58,7 @@ export function AlertsScreen({rows, unreadCount, loadState, onOpenAlert, onMarkA
                 renderItem={renderRow}
                 getItemType={getRowType}
                 loadState={loadState}
+                skeleton="iconRows"
                 onEndReached={loadState.loadMore}
                 onEndReachedThreshold={2}
                 emptyState={

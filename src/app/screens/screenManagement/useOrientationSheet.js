@@ -57,7 +57,11 @@ function OrientationSheet({screenId, onClose}) {
     return (
         <Sheet title={t('screens.orientation.title')} testID="orientation-sheet">
             {error ? (
-                <Notice tone="error" message={getErrorMessage(t, error)} action={{label: t('common.retry'), onPress: showMarks}} />
+                <Notice
+                    tone="error"
+                    message={getErrorMessage(t, error)}
+                    action={error.code !== 'forbidden' && {label: t('common.retry'), onPress: showMarks}}
+                />
             ) : (
                 <Text color="textSecondary">{t('screens.orientation.instructions')}</Text>
             )}
