@@ -53,6 +53,14 @@ const PHONE_RUNTIME_RULES = {
     ],
 };
 
+// React Compiler skips or miscompiles code that breaks these rules.
+const REACT_COMPILER_RULES = Object.fromEntries(
+    ['globals', 'immutability', 'preserve-manual-memoization', 'set-state-in-render', 'static-components'].map((name) => [
+        `react-hooks/${name}`,
+        'error',
+    ]),
+);
+
 function defineLayer(files, restrictedDirectories, restrictedLibraries = []) {
     const patterns = [...NO_TOOLING, ...restrictedDirectories.map(restrictDirectory), ...restrictedLibraries];
 
@@ -82,6 +90,7 @@ module.exports = {
         defineAppLayer(['src/app/navigation/**'], NO_NAVIGATION),
         defineAppLayer(['src/app/store/**'], NO_RECOIL),
         {files: ['./index.js', 'src/**', 'contract/**'], excludedFiles: TEST_FILES, rules: PHONE_RUNTIME_RULES},
+        {files: ['src/app/**'], excludedFiles: TEST_FILES, rules: REACT_COMPILER_RULES},
         {files: ['server/**', 'dev/**', 'e2e/**', 'bench/**', './*.config.js', 'player/build.js', ...TEST_FILES], env: {node: true}},
         {files: ['player/**', 'dev/**', 'e2e/**', 'bench/**'], env: {browser: true}},
     ],

@@ -27,7 +27,7 @@ export {Notice} from './feedback/Notice';
 export {ProgressBar} from './feedback/ProgressBar';
 export {Dot, Status} from './feedback/Status';
 export {ConnectionBanner} from './layout/ConnectionBanner';
-export {Deferred, DeferredUpdates} from './layout/Deferred';
+export {Deferred} from './layout/Deferred';
 export {Layer} from './layout/Layer';
 export {List} from './layout/List';
 export {Page} from './layout/Page';

@@ -58,9 +58,9 @@ export function useForm({schema, initialValues, onSubmit, fieldByErrorCode = {}}
             await onSubmit(parseResult.data);
         } catch (error) {
             setSubmitError(error);
-        } finally {
-            setIsSubmitting(false);
         }
+
+        setIsSubmitting(false);
     });
 
     return {

@@ -1,12 +1,16 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {useCheckedIds} from './useCheckedIds';
+
+const NO_IDS = [];
 
 /** `selectedIds` holds only members of `selectableIds`, so that no action affects a record that left the list after it was checked. */
 export function useSelectionMode(selectableIds) {
     const {haptics} = useAdapters();
     const [isSelecting, setIsSelecting] = useState(false);
     const {checkedIds, setCheckedIds, toggleId, getSelectAllAction} = useCheckedIds();
+
+    const selectedIds = checkedIds.size === 0 ? NO_IDS : selectableIds.filter((id) => checkedIds.has(id));
 
     const startSelectingWith = useCallback(
         (id) => {
@@ -20,7 +24,7 @@ export function useSelectionMode(selectableIds) {
     return {
         isSelecting,
         checkedIds,
-        selectedIds: useMemo(() => selectableIds.filter((id) => checkedIds.has(id)), [selectableIds, checkedIds]),
+        selectedIds,
         toggleId,
         getSelectAllAction,
         startSelecting: () => setIsSelecting(true),

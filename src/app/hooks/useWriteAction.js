@@ -19,6 +19,18 @@ export function useUndoAction() {
     return (undoWrite) => ({label: t('common.undo'), isWrite: true, onPress: () => undoWrite()?.catch(showErrorToast)});
 }
 
+async function runWrite(write, onError) {
+    try {
+        await write();
+
+        return true;
+    } catch (error) {
+        onError(error);
+
+        return false;
+    }
+}
+
 /**
  * Runs a write and shows a toast when it fails. To handle an error in another way, catch it in `action`.
  *
@@ -31,20 +43,10 @@ export function useWriteAction(action, {allowsOverlap = false} = {}) {
     const showErrorToast = useErrorToast();
     const [pendingCount, setPendingCount] = useState(0);
 
-    async function runAction(...args) {
+    function runAction(...args) {
         setPendingCount((count) => count + 1);
 
-        try {
-            await action(...args);
-
-            return true;
-        } catch (error) {
-            showErrorToast(error);
-
-            return false;
-        } finally {
-            setPendingCount((count) => count - 1);
-        }
+        return runWrite(() => action(...args), showErrorToast).finally(() => setPendingCount((count) => count - 1));
     }
 
     const runExclusiveAction = useSingleFlight(runAction);

@@ -4,7 +4,7 @@ import {useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {ErrorBoundary, IsPageFocusedContext} from 'app/components';
-import {useSession} from 'app/store';
+import {BatchedRecordUpdates, useSession} from 'app/store';
 import {useTheme} from 'app/theme';
 import {LINKING} from './linking';
 import {SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES} from './routes';
@@ -13,11 +13,15 @@ import {SignedInEffects} from './SignedInEffects';
 const Stack = createNativeStackNavigator();
 
 function RouteLayout({navigation, children}) {
+    const isFocused = useIsFocused();
+
     return (
-        <IsPageFocusedContext value={useIsFocused()}>
-            <SafeAreaView edges={['left', 'right']} style={styles.route}>
-                <ErrorBoundary onRecover={() => navigation.canGoBack() && navigation.popToTop()}>{children}</ErrorBoundary>
-            </SafeAreaView>
+        <IsPageFocusedContext value={isFocused}>
+            <BatchedRecordUpdates isEnabled={!isFocused}>
+                <SafeAreaView edges={['left', 'right']} style={styles.route}>
+                    <ErrorBoundary onRecover={() => navigation.canGoBack() && navigation.popToTop()}>{children}</ErrorBoundary>
+                </SafeAreaView>
+            </BatchedRecordUpdates>
         </IsPageFocusedContext>
     );
 }

@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {startTransition, useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {Layer} from 'app/components/layout/Layer';
 import {ActionSheet} from 'app/components/overlays/ActionSheet';
 import {ConfirmDialog} from 'app/components/overlays/ConfirmDialog';
@@ -44,7 +44,8 @@ export function OverlayProvider({resetKey, children}) {
             showActionSheet: (props) => showOverlay(ActionSheet, props),
             pickOption: (props) => showOverlay(OptionPicker, props),
             pickOptions: (props) => showOverlay(MultiOptionPicker, props),
-            showToast: (props) => setToast({id: ++toastCountRef.current, props}),
+            // At low priority, so that the change that a toast reports is painted first.
+            showToast: (props) => startTransition(() => setToast({id: ++toastCountRef.current, props})),
         }),
         [showOverlay, closeAllOverlays],
     );

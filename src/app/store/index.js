@@ -1,3 +1,4 @@
+export {BatchedRecordUpdates} from 'app/store/BatchedRecordUpdates';
 export * from 'app/store/deviceHooks';
 export * from 'app/store/loadingHooks';
 export * from 'app/store/recordHooks';

@@ -1,8 +1,9 @@
 // Records are read by subscription and not through one atom each, because recoil never releases an atom.
-// `name` is 'screens', 'playlists', 'folders', 'media' or 'alerts'. Lists are in name order; alerts are newest first.
+// `name` is 'screens', 'playlists', 'folders', 'media' or 'alerts'. Lists are in name order; media and alerts are newest first.
 
 import isEqual from 'fast-deep-equal/es6';
-import {useCallback, useRef, useSyncExternalStore} from 'react';
+import {useCallback, useRef} from 'react';
+import {useRecordSubscription} from 'app/store/BatchedRecordUpdates';
 import {useStoreContext} from 'app/store/StoreProvider';
 import {combineCleanups} from 'core/primitives/observable';
 import {groupScreenIdsByPlaylist} from 'core/sync/selectors';
@@ -29,7 +30,7 @@ export function useRecord(name, id) {
     const collection = useCollection(name);
     const subscribe = useCallback((listener) => collection.subscribeToRecords(id ? [id] : [], listener), [collection, id]);
 
-    return useSyncExternalStore(subscribe, () => collection.getRecord(id));
+    return useRecordSubscription(subscribe, () => collection.getRecord(id));
 }
 
 /** Returns the records of `ids` that exist, in that order. Renders only when one of them changes. */
@@ -39,21 +40,21 @@ export function useRecordsById(name, ids) {
     const stabilizeRecords = useStabilizer();
     const subscribe = useCallback((listener) => collection.subscribeToRecords(stableIds, listener), [collection, stableIds]);
 
-    return useSyncExternalStore(subscribe, () => stabilizeRecords(stableIds.map(collection.getRecord).filter(Boolean)));
+    return useRecordSubscription(subscribe, () => stabilizeRecords(stableIds.map(collection.getRecord).filter(Boolean)));
 }
 
 /** Returns every record, sorted. Renders on any change, so a long list uses `useRecordIds` or `useDerivedValue`. */
 export function useRecords(name) {
     const {subscribeToList, getRecords} = useCollection(name);
 
-    return useSyncExternalStore(subscribeToList, getRecords);
+    return useRecordSubscription(subscribeToList, getRecords);
 }
 
-/** Returns every id, sorted. Renders only when a record is added, removed or renamed. */
+/** Returns every id, sorted. Renders only when a record is added or removed, or its sort key changes. */
 export function useRecordIds(name) {
     const {subscribeToList, getIds} = useCollection(name);
 
-    return useSyncExternalStore(subscribeToList, getIds);
+    return useRecordSubscription(subscribeToList, getIds);
 }
 
 /**
@@ -74,7 +75,7 @@ export function useDerivedValue(names, computeValue) {
         [collections, stableNames],
     );
 
-    return useSyncExternalStore(subscribe, () => {
+    return useRecordSubscription(subscribe, () => {
         const lists = stableNames.map((name) => collections[name].getRecords());
         const inputs = [computeValue, ...lists];
 

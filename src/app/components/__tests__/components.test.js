@@ -3,10 +3,13 @@ import {startTransition, use, useImperativeHandle, useState} from 'react';
 import {Image, RefreshControl} from 'react-native';
 import {pressControl} from 'app/__tests__/interactions';
 import {renderWithProviders} from 'app/__tests__/renderWithProviders';
-import {Button, DeferredUpdates, List, SwitchRow, Text, Thumbnail} from 'app/components';
+import {Button, List, SwitchRow, Text, Thumbnail} from 'app/components';
 import {useWriteAction} from 'app/hooks';
 import {renderApp, runAndFlush} from '../../../../dev/testing/renderApp';
 import {RecyclingKeyContext} from '../basics/Picture';
+
+const listImages = () => screen.UNSAFE_queryAllByType(Image);
+const listUris = () => listImages().map(({props}) => props.source.uri);
 
 test('Button ignores presses until the promise of onPress settles', async () => {
     let resolvePress;
@@ -62,8 +65,6 @@ test("Thumbnail keeps the previous picture until the next one loads, but never a
             <Thumbnail uri={uri} />
         </RecyclingKeyContext>
     );
-    const listImages = () => screen.UNSAFE_queryAllByType(Image);
-    const listUris = () => listImages().map(({props}) => props.source.uri);
 
     await renderWithProviders(buildThumbnail('a', 'first'));
     fireEvent(listImages()[0], 'load');
@@ -75,6 +76,15 @@ test("Thumbnail keeps the previous picture until the next one loads, but never a
 
     screen.rerender(buildThumbnail('b', 'third'));
     expect(listUris()).toEqual(['third']);
+
+    fireEvent(listImages()[0], 'error');
+    expect(listUris()).toEqual([]);
+});
+
+test('a picture and its placeholder that both fail are not requested again', async () => {
+    await renderWithProviders(<Thumbnail uri="full" placeholderUri="small" />);
+    fireEvent(listImages()[0], 'error');
+    expect(listUris()).toEqual(['full']);
 
     fireEvent(listImages()[0], 'error');
     expect(listUris()).toEqual([]);
@@ -177,19 +187,5 @@ describe('with a low-priority render that never commits', () => {
 
         expect(screen.getByText('Lobby 2')).toBeOnTheScreen();
         expect(screen.queryByText(/Terrace/)).not.toBeOnTheScreen();
-    });
-
-    test('DeferredUpdates keeps its children while enabled, and shows the latest ones once disabled', async () => {
-        const renderState = ({isEnabled = true, content = <Text>Lobby</Text>}) => (
-            <DeferredUpdates isEnabled={isEnabled}>{content}</DeferredUpdates>
-        );
-
-        await renderWithProviders(<StateOwner renderState={renderState} />);
-        await runAndFlush(() => patchState({content: <Text>Terrace</Text>}));
-        await runAndFlush(() => patchState({content: <SuspendedContent />}));
-        expect(screen.getByText('Terrace')).toBeOnTheScreen();
-
-        await runAndFlush(() => patchState({isEnabled: false, content: <Text>Till</Text>}));
-        expect(screen.getByText('Till')).toBeOnTheScreen();
     });
 });

@@ -6,7 +6,6 @@ import {createUseStyles, SPACING} from 'app/theme';
 import {Stack} from '../basics/Stack';
 import {LoadFallback} from '../feedback/LoadFallback';
 import {ToastInsetContext} from '../overlays/Toast';
-import {DeferredUpdates} from './Deferred';
 import {PageHeader} from './PageHeader';
 import {
     BottomInsetContext,
@@ -61,7 +60,24 @@ function PageFooter({children}) {
     );
 }
 
-function PageContent({toolbar, footer, wide = false, scrollable = true, loadState, skeleton, testID, children, ...headerProps}) {
+/**
+ * The root of every screen: header, connection banner, body and footer.
+ *
+ * @param {object} props
+ * @param {string} props.title
+ * @param {boolean} [props.largeTitle]
+ * @param {() => void} [props.onBack] Shows the back button, `page-back`.
+ * @param {() => void} [props.onCancel] Replaces it, and Android's back action, with `page-cancel`. For a mode such as selection.
+ * @param {object} [props.actions] IconButtons and link Buttons at the end of the header.
+ * @param {object} [props.toolbar] Stays above the body, such as a SearchField and a ChipGroup.
+ * @param {object} [props.footer] Stays above the keyboard and the home indicator.
+ * @param {boolean} [props.wide] Raises the maximum content width, for grids.
+ * @param {boolean} [props.scrollable] True scrolls the children, 12 apart. Pass false when the child is a List.
+ * @param {LoadState & Refresh} [props.loadState] Gives a scrollable page pull-to-refresh, and a skeleton or an error until it has data.
+ * @param {string} [props.skeleton] A Skeleton variant.
+ * @param {string} props.testID The scroll view's is `<testID>-scroll`.
+ */
+export function Page({toolbar, footer, wide = false, scrollable = true, loadState, skeleton, testID, children, ...headerProps}) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
 
@@ -88,35 +104,6 @@ function PageContent({toolbar, footer, wide = false, scrollable = true, loadStat
                 )}
             </View>
         </IsWidePageContext>
-    );
-}
-
-function DeferredWhileCovered({children}) {
-    return <DeferredUpdates isEnabled={!useContext(IsPageFocusedContext)}>{children}</DeferredUpdates>;
-}
-
-/**
- * The root of every screen: header, connection banner, body and footer.
- *
- * @param {object} props
- * @param {string} props.title
- * @param {boolean} [props.largeTitle]
- * @param {() => void} [props.onBack] Shows the back button, `page-back`.
- * @param {() => void} [props.onCancel] Replaces it, and Android's back action, with `page-cancel`. For a mode such as selection.
- * @param {object} [props.actions] IconButtons and link Buttons at the end of the header.
- * @param {object} [props.toolbar] Stays above the body, such as a SearchField and a ChipGroup.
- * @param {object} [props.footer] Stays above the keyboard and the home indicator.
- * @param {boolean} [props.wide] Raises the maximum content width, for grids.
- * @param {boolean} [props.scrollable] True scrolls the children, 12 apart. Pass false when the child is a List.
- * @param {LoadState & Refresh} [props.loadState] Gives a scrollable page pull-to-refresh, and a skeleton or an error until it has data.
- * @param {string} [props.skeleton] A Skeleton variant.
- * @param {string} props.testID The scroll view's is `<testID>-scroll`.
- */
-export function Page(props) {
-    return (
-        <DeferredWhileCovered>
-            <PageContent {...props} />
-        </DeferredWhileCovered>
     );
 }
 

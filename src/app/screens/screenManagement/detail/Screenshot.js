@@ -11,14 +11,8 @@ import {BEZEL_WIDTH, TvFrame} from '../TvFrame';
 // On a phone, this share of the window's height leaves the Settings button on view without scrolling.
 const MAX_HEIGHT_RATIO = 0.32;
 
-function ScreenshotPicture({screen}) {
-    return (
-        <Picture
-            uri={screen?.screenshotUrl}
-            placeholderUri={screen?.screenshotThumbnailUrl}
-            fallback={<Icon icon={faTv} size={32} color="controlBorder" />}
-        />
-    );
+function ScreenshotPicture(pictureProps) {
+    return <Picture {...pictureProps} fallback={<Icon icon={faTv} size={32} color="controlBorder" />} />;
 }
 
 function FullScreenScreenshot({screenId}) {
@@ -27,7 +21,7 @@ function FullScreenScreenshot({screenId}) {
     return (
         <FullScreenOverlay title={screen?.name}>
             <View style={styles.picture}>
-                <ScreenshotPicture screen={screen} />
+                <ScreenshotPicture uri={screen?.screenshotUrl} placeholderUri={screen?.screenshotThumbnailUrl} />
             </View>
         </FullScreenOverlay>
     );
@@ -74,7 +68,7 @@ export function Screenshot({screen}) {
             style={[styles.button, {maxWidth}]}>
             <TvFrame panelStyle={[styles.panel, {aspectRatio}]}>
                 <View style={[styles.picture, screen.status === 'offline' && styles.dimmed]}>
-                    <ScreenshotPicture screen={screen} />
+                    <ScreenshotPicture uri={screen.screenshotUrl} placeholderUri={screen.screenshotThumbnailUrl} />
                 </View>
             </TvFrame>
         </Touchable>

@@ -16,7 +16,8 @@ const SAMPLE_PREVIEW = createPreview(null, {panelSize: {width: 16, height: 9}, r
  */
 export function BulkSettingsSheet({count, commonSettings, onSave, onClose}) {
     const {t} = useTranslation();
-    const {values, isDirty, getFieldProps, saveDraft} = useSettingsDraft(commonSettings);
+    const {values, isDirty, editField, saveDraft} = useSettingsDraft(commonSettings);
+    const getFieldProps = (field) => ({value: values[field], onChange: (value) => editField(field, value)});
     const [saveSettings, isSaving] = useWriteAction(async () => (await saveDraft(onSave)) && onClose());
     const soundOptions = [
         {value: false, label: t('screens.bulk.soundOff')},

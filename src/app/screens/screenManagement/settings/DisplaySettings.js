@@ -29,21 +29,20 @@ function usePreviewItem(screen) {
     };
 }
 
-/** The live preview with the rotation and the resize mode of `draft`. */
-export function DisplaySettings({screen, draft}) {
+/** The live preview with the edited `rotation` and `resizeMode`. */
+export function DisplaySettings({screen, rotation, resizeMode, onEdit, onDiscardEdit}) {
     const {t} = useTranslation();
     const {formatPercent} = useFormatters();
     const [saveChanges] = useScreenUpdates();
     const askOrientation = useOrientationSheet(screen.id, saveChanges);
     const previewItem = usePreviewItem(screen);
-    const {rotation, resizeMode} = draft.values;
     const preview = createPreview(previewItem.media, {panelSize: parseResolution(screen.resolution), rotation, resizeMode});
     const effect = classifyResizeEffect(preview.layout);
     const isOnline = screen.status === 'online';
 
     const orientationAction = {
         label: t('screens.orientation.title'),
-        onPress: async () => (await askOrientation()) && draft.discardEdit('rotation'),
+        onPress: async () => (await askOrientation()) && onDiscardEdit('rotation'),
         disabled: !isOnline,
         isWrite: true,
         testID: 'which-side-is-up',
@@ -58,9 +57,9 @@ export function DisplaySettings({screen, draft}) {
                     {t('screens.orientation.unavailable')}
                 </Text>
             )}
-            <RotationTiles {...draft.getFieldProps('rotation')} />
+            <RotationTiles value={rotation} onChange={(value) => onEdit('rotation', value)} />
             <SectionHeader title={t('screens.fields.resizeMode')} />
-            <ResizeModeTiles {...draft.getFieldProps('resizeMode')} preview={preview} />
+            <ResizeModeTiles value={resizeMode} onChange={(value) => onEdit('resizeMode', value)} preview={preview} />
             <Text variant="caption" color="textSecondary" aria-live="polite" testID="resize-effect">
                 {t(`screens.effects.${effect.type}`, {percent: formatPercent(effect.ratio)})}
             </Text>

@@ -1,4 +1,4 @@
-import {Button, Deferred, DeferredUpdates, Grid, ListRow, Page, RowGroup, SectionHeader, Stack, Text} from 'app/components';
+import {Button, Deferred, Grid, ListRow, Page, RowGroup, SectionHeader, Stack, Text} from 'app/components';
 import {useOverlays, useWriteAction} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useActions} from 'app/store';
@@ -56,9 +56,10 @@ export function ScreenSettingsScreen({screen, draft, onSaved, onReplacePlayer, o
     const {t} = useTranslation();
     const isWideLayout = useIsWideLayout();
     const [saveChanges, isSaving] = useScreenUpdates();
+    const {values, editField, discardEdit, saveDraft} = draft;
 
     async function saveSettings() {
-        if (await draft.saveDraft((changes) => saveChanges([screen.id], changes, t('screens.settings.saved')))) {
+        if (await saveDraft((changes) => saveChanges([screen.id], changes, t('screens.settings.saved')))) {
             onSaved();
         }
     }
@@ -76,26 +77,34 @@ export function ScreenSettingsScreen({screen, draft, onSaved, onReplacePlayer, o
 
     return (
         <Page wide={isWideLayout} title={t('screens.settings.title')} onBack={onBack} footer={footer} testID="screen-settings">
-            <DeferredUpdates isEnabled={isSaving}>
-                <Grid columnCount={isWideLayout ? 2 : 1} gap="lg">
-                    <DisplaySettings screen={screen} draft={draft} />
-                    <Stack>
-                        <RowGroup>
-                            <NameRow {...draft.getFieldProps('name')} />
-                            <TimeZoneRow {...draft.getFieldProps('timeZone')} />
-                            <OperatingHoursRow {...draft.getFieldProps('operatingHours')} />
-                        </RowGroup>
-                        <Text variant="caption" color="textSecondary">
-                            {t('screens.settings.operatingHoursHint')}
-                        </Text>
-                        <Deferred>
-                            <AdditionalPlaylists {...draft.getFieldProps('additionalPlaylistIds')} mainPlaylistId={screen.playlistId} />
-                            <SectionHeader title={t('screens.player.title')} />
-                            <PlayerRows screen={screen} onReplacePlayer={onReplacePlayer} onUnpaired={onUnpaired} />
-                        </Deferred>
-                    </Stack>
-                </Grid>
-            </DeferredUpdates>
+            <Grid columnCount={isWideLayout ? 2 : 1} gap="lg">
+                <DisplaySettings
+                    screen={screen}
+                    rotation={values.rotation}
+                    resizeMode={values.resizeMode}
+                    onEdit={editField}
+                    onDiscardEdit={discardEdit}
+                />
+                <Stack>
+                    <RowGroup>
+                        <NameRow value={values.name} onChange={(value) => editField('name', value)} />
+                        <TimeZoneRow value={values.timeZone} onChange={(value) => editField('timeZone', value)} />
+                        <OperatingHoursRow value={values.operatingHours} onChange={(value) => editField('operatingHours', value)} />
+                    </RowGroup>
+                    <Text variant="caption" color="textSecondary">
+                        {t('screens.settings.operatingHoursHint')}
+                    </Text>
+                    <Deferred>
+                        <AdditionalPlaylists
+                            value={values.additionalPlaylistIds}
+                            onChange={(value) => editField('additionalPlaylistIds', value)}
+                            mainPlaylistId={screen.playlistId}
+                        />
+                        <SectionHeader title={t('screens.player.title')} />
+                        <PlayerRows screen={screen} onReplacePlayer={onReplacePlayer} onUnpaired={onUnpaired} />
+                    </Deferred>
+                </Stack>
+            </Grid>
         </Page>
     );
 }

@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useLayoutEffect, useRef, useState} from 'react';
 import {useRecordsById} from 'app/store';
 import {pickChangedFields} from 'core/screens/screenChanges';
 
@@ -6,6 +6,8 @@ import {pickChangedFields} from 'core/screens/screenChanges';
 export function useSettingsDraft(savedValues) {
     const [edits, setEdits] = useState({});
     const editCountRef = useRef(0);
+    // A ref keeps `editField` stable, so that a change of the screen does not render every control.
+    const savedValuesRef = useRef(savedValues);
     // A playlist that is deleted after it was added to the draft would make the server refuse the save.
     const additionalPlaylistIds = useRecordsById('playlists', edits.additionalPlaylistIds ?? []).map(({id}) => id);
     const changes = savedValues
@@ -14,14 +16,20 @@ export function useSettingsDraft(savedValues) {
     const values = {...savedValues, ...changes};
     const isDirty = Object.keys(changes).length > 0;
 
+    useLayoutEffect(() => {
+        savedValuesRef.current = savedValues;
+    }, [savedValues]);
+
     function discardEdit(field) {
         setEdits((currentEdits) => Object.fromEntries(Object.entries(currentEdits).filter(([name]) => name !== field)));
     }
 
     function editField(field, value) {
+        const fieldChanges = pickChangedFields(savedValuesRef.current, {[field]: value});
+
         editCountRef.current += 1;
         discardEdit(field);
-        setEdits((currentEdits) => ({...currentEdits, ...pickChangedFields(savedValues, {[field]: value})}));
+        setEdits((currentEdits) => ({...currentEdits, ...fieldChanges}));
     }
 
     /** Resolves to true when nothing is left to save: `saveChanges` resolved to true, and no edit was made meanwhile. */
@@ -34,7 +42,7 @@ export function useSettingsDraft(savedValues) {
     return {
         values,
         isDirty,
-        getFieldProps: (field) => ({value: values[field], onChange: (value) => editField(field, value)}),
+        editField,
         discardEdit,
         saveDraft,
     };
