@@ -12,7 +12,7 @@ import {ScrollToTopContext, useScrollContentStyle} from './pageLayout';
 // FlashList's default follows the first visible row, which scrolls the list away when a live update moves that row.
 const FIXED_SCROLL_OFFSET = {disabled: true};
 // Rows per layout pass before the first paint. The default of 2 takes more passes, and a larger batch mounts rows below the viewport.
-const OVERRIDE_PROPS = {initialDrawBatchSize: 3};
+const OVERRIDE_PROPS = {initialDrawBatchSize: 5};
 // The distance beyond the viewport within which rows are mounted.
 const DRAW_DISTANCE = 250;
 const GRID_CELL_PADDING = SPACING.md / 2;

@@ -13,6 +13,8 @@ const ACTIVATION_DISTANCE = 12;
 const AUTOSCROLL_THRESHOLD = 48;
 // The rows that fit below the header on a phone.
 const INITIAL_ROW_COUNT = 6;
+// The default of 10 blocks input for too long while the rest of the window mounts.
+const BATCH_ROW_COUNT = 4;
 // In viewport heights. A dragged row stays mounted only within this window.
 const RENDER_WINDOW_SIZE = 9;
 // The order changes when the drop animation ends, so the spring is stiff and stops early.
@@ -79,6 +81,7 @@ export function PlaylistItemList({ref, editor, items, header, footer}) {
             renderItem={renderItem}
             getItemLayout={(_, index) => ({index, length: layout.height, offset: headerHeight + index * layout.height})}
             initialNumToRender={INITIAL_ROW_COUNT}
+            maxToRenderPerBatch={BATCH_ROW_COUNT}
             windowSize={RENDER_WINDOW_SIZE}
             activationDistance={ACTIVATION_DISTANCE}
             autoscrollThreshold={AUTOSCROLL_THRESHOLD}
