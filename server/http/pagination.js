@@ -29,13 +29,9 @@ export function createPage(records, limit, getSortKey) {
     return {items, nextCursor: records.length > limit ? Buffer.from(JSON.stringify(getSortKey(items.at(-1)))).toString('base64url') : null};
 }
 
-/**
- * Pages a list ordered by `(name, id)`. `readRows` selects up to `rowCount` rows where `(name, id) > (afterName, afterId)`. `parseRow` returns
- * a row's `{name, id}`.
- */
-export async function readPageByName({limit, cursor}, readRows, parseRow = (row) => row) {
+/** Pages a list ordered by `(name, id)`. `readRecords` selects up to `rowCount` records where `(name, id) > (afterName, afterId)`. */
+export async function readPageByName({limit, cursor}, readRecords) {
     const [afterName, afterId] = decodeCursor(cursor, nameKeySchema) ?? ['', NIL_ID];
-    const getSortKey = ({name, id}) => [name, id];
 
-    return createPage(await readRows({afterName, afterId, rowCount: limit + 1}), limit, (row) => getSortKey(parseRow(row)));
+    return createPage(await readRecords({afterName, afterId, rowCount: limit + 1}), limit, (record) => [record.name, record.id]);
 }

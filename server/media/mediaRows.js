@@ -3,7 +3,7 @@ import {adjustStorageUsed} from '../accounts/storage.js';
 import {publishMessages, publishRecordChanges} from '../database/changeBus.js';
 import {createLimitError, createNotFoundError} from '../http/apiError.js';
 import {propagateMediaChange, removeMediaUsage} from '../playlists/mediaUsage.js';
-import {pickMediaSource} from './mediaItems.js';
+import {formatMediaSource} from './mediaSource.js';
 
 const FILE_COLUMNS = [
     'original_key',
@@ -61,7 +61,7 @@ async function applyWriteEffects(transaction, {clock, files}, writes) {
     const accountId = rows[0].account_id;
     const now = clock.now();
     const deltaBytes = writes.reduce((sum, {previousRow, row}) => sum + countQuotaBytes(row) - countQuotaBytes(previousRow), 0);
-    const serializePlayback = (state) => state.status === 'ready' && JSON.stringify(pickMediaSource(JSON.parse(state.item_json)));
+    const serializePlayback = (state) => state.status === 'ready' && JSON.stringify(formatMediaSource(state, files));
     const playbackWrites = writes.filter(
         ({previousRow, row}) => previousRow && row && serializePlayback(previousRow) !== serializePlayback(row),
     );

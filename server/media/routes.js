@@ -20,7 +20,7 @@ import {createWebPage} from '../webPages/webPageEdits.js';
 import {registerConversionJobs} from './conversion/conversionJobs.js';
 import {createEagerConverter} from './conversion/eagerConversion.js';
 import {deleteMedia, deleteMediaItems, moveMediaItems, rotateMedia, updateMedia} from './mediaEdits.js';
-import {formatMediaItem, readMediaItems, readMediaPageJson} from './mediaItems.js';
+import {formatMediaItem, readMediaPage, readMediaItems} from './mediaItems.js';
 import {readMediaRow} from './mediaRows.js';
 import {drainRequest} from './upload/drainRequest.js';
 import {MULTIPART_OPTIONS} from './upload/receiveUpload.js';
@@ -49,12 +49,10 @@ export async function registerMediaRoutes(app, context) {
                 response: PAGE_RESPONSE,
             },
         },
-        async ({session: {accountId}, query}, reply) => {
+        async ({session: {accountId}, query}) => {
             await assertFolderExists(database, accountId, query.folderId);
 
-            const pageJson = await readMediaPageJson(context, accountId, query);
-
-            return reply.type('application/json; charset=utf-8').send(pageJson);
+            return readMediaPage(context, accountId, query);
         },
     );
 

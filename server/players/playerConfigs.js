@@ -1,17 +1,17 @@
 import {getItemDurationRange, listScreenPlaylistIds} from '@vitrina/contract';
 import {createTextFrame} from '../http/sockets.js';
-import {formatMediaItem, pickMediaSource} from '../media/mediaItems.js';
+import {formatMediaSource, MEDIA_SOURCE_COLUMNS} from '../media/mediaSource.js';
+
+const ITEM_SOURCE_COLUMNS = `${MEDIA_SOURCE_COLUMNS}, media.thumbnail_key`;
 
 function formatItemSource(row, files) {
-    const item = formatMediaItem(row, files);
-
-    return {...pickMediaSource(item), thumbnailUrl: item.type === 'video' ? item.thumbnailUrl : undefined};
+    return {...formatMediaSource(row, files), thumbnailUrl: row.type === 'video' ? files.getFileUrl(row.thumbnail_key) : undefined};
 }
 
 async function readPlaylistJsonById(executor, files, playlistIds) {
     const rows = await executor.queryRows({
         name: 'readPlayerPlaylists',
-        text: `SELECT playlists.id, schedule, media.id AS media_id, playlist_items.duration_sec, item_json
+        text: `SELECT playlists.id, schedule, media.id AS media_id, playlist_items.duration_sec, ${ITEM_SOURCE_COLUMNS}
                FROM playlists
                LEFT JOIN (playlist_items JOIN media ON media.id = media_id AND status = 'ready') ON playlist_id = playlists.id
                WHERE playlists.id = ANY($1)
@@ -29,7 +29,7 @@ async function readPlaylistJsonById(executor, files, playlistIds) {
 
 async function readOverrideJsonById(executor, files, mediaIds) {
     const rows = await executor.queryRows(
-        `SELECT id, type, duration_sec AS "durationSec", item_json FROM media WHERE id = ANY($1) AND status = 'ready'`,
+        `SELECT id, duration_sec AS "durationSec", ${ITEM_SOURCE_COLUMNS} FROM media WHERE id = ANY($1) AND status = 'ready'`,
         [mediaIds],
     );
     const formatItem = (row) => ({mediaId: row.id, durationSec: getItemDurationRange(row).defaultSec, ...formatItemSource(row, files)});

@@ -22,8 +22,8 @@ function createTestClock() {
 async function validateResponse(request, reply, payload) {
     const schema = request.routeOptions.schema?.response?.[reply.statusCode];
 
-    if (schema?.parse && reply.getHeader('content-type')?.startsWith('application/json')) {
-        const body = JSON.parse(payload);
+    if (schema?.parse) {
+        const body = JSON.parse(JSON.stringify(payload));
 
         assert.deepEqual(body, schema.parse(body));
     }
@@ -51,7 +51,7 @@ export async function startTestServer(environment = {}) {
                 app.addHook('onRoute', (route) => {
                     routes.push(route);
                 });
-                app.addHook('onSend', validateResponse);
+                app.addHook('preSerialization', validateResponse);
             },
         });
     }
