@@ -1,5 +1,4 @@
 import {LIMITS} from '@vitrina/contract';
-import {encodeIdArray} from '../database/idArray.js';
 import {createLimitError} from '../http/apiError.js';
 import {assertScreensExist} from '../screens/references.js';
 import {updateScreenConfigs} from '../screens/screenConfigs.js';
@@ -37,7 +36,7 @@ export async function setPlaylistScreens(transaction, scope, {playlistId, screen
             formatAssignmentSql('override_expires_at', {added: 'NULL'}),
         ],
         condition: isNew ? IS_LISTED : `${IS_LISTED} ${isContentChanged ? 'OR' : '<>'} ${HAS_PLAYLIST}`,
-        values: [playlistId, encodeIdArray(screenIds)],
+        values: [playlistId, screenIds],
     });
 
     await assertScreensExist(transaction, {accountId: scope.accountId, screenIds, screenConfigs});
