@@ -21,7 +21,7 @@ module.exports = {
         player: {entry: ['main.js', 'offline/serviceWorker.js', TEST_FILES]},
         dev: {
             entry: [
-                '{devTools,preview}/index.js',
+                '{devTools,preview,referenceApp}/index.js',
                 'native/{checkReleaseBundles,generateIcons}.js',
                 'preview/public/serviceWorker.js',
                 'testing/countingReporter.js',

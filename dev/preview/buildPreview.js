@@ -6,7 +6,7 @@ import {glob} from 'tinyglobby';
 import {CACHE_DIRECTORY, PROJECT_DIRECTORY} from '../paths.js';
 
 const OUTPUT_DIRECTORY = path.join(CACHE_DIRECTORY, 'preview');
-const INPUT_PATTERNS = ['{src,contract,patches,dev/devTools,dev/preview,dev/standIns}/**', '*.json', 'babel.config.js'];
+const INPUT_PATTERNS = ['{src,contract,patches,dev/devTools,dev/preview,dev/referenceApp,dev/standIns}/**', '*.json', 'babel.config.js'];
 const INLINE_SCRIPT_OPTION_PATTERN = /^(-e|-p|-pe|--eval|--print)(=|$)/;
 
 /** Metro's workers inherit `process.execArgv`, so each would run the inline script again and start workers of its own. */
@@ -48,7 +48,7 @@ async function compileBundle(mode, entryName) {
  * Builds a web bundle, or reads it from .cache/preview when no input has changed.
  *
  * @param {'development' | 'production'} [mode] Development reports React's warnings; production is the one to time.
- * @param {'preview' | 'devTools'} [entryName] The app or the dev tools page.
+ * @param {'preview' | 'devTools' | 'referenceApp'} [entryName] The app, the dev tools page, or the benchmarks' reference.
  * @returns {Promise<Buffer>}
  */
 export async function buildPreview(mode = 'development', entryName = 'preview') {
