@@ -25,12 +25,27 @@ function useStabilizer() {
     };
 }
 
-/** Returns one record with its optimistic changes, or undefined. `id` may be null. Renders only when that record changes. */
-export function useRecord(name, id) {
+function useSelectedRecord(name, id, selectValue) {
     const collection = useCollection(name);
     const subscribe = useCallback((listener) => collection.subscribeToRecords(id ? [id] : [], listener), [collection, id]);
 
-    return useRecordSubscription(subscribe, () => collection.getRecord(id));
+    return useRecordSubscription(subscribe, () => selectValue(collection.getRecord(id)));
+}
+
+/** Returns one record with its optimistic changes, or undefined. `id` may be null. Renders only when that record changes. */
+export function useRecord(name, id) {
+    return useSelectedRecord(name, id, (record) => record);
+}
+
+/** Like `useRecord`, with only `fields`. Renders only when one of them changes. */
+export function useRecordFields(name, id, fields) {
+    const stabilizeValue = useStabilizer();
+
+    return useSelectedRecord(
+        name,
+        id,
+        (record) => record && stabilizeValue(Object.fromEntries(fields.map((field) => [field, record[field]]))),
+    );
 }
 
 /** Returns the records of `ids` that exist, in that order. Renders only when one of them changes. */

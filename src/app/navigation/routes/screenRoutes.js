@@ -1,5 +1,6 @@
 import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
 import {useNavigation} from '@react-navigation/native';
+import {screenChangesSchema} from '@vitrina/contract';
 import {EmptyState} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
@@ -11,11 +12,14 @@ import {PairScreen} from 'app/screens/screenManagement/pairing/PairScreen';
 import {usePairingForm} from 'app/screens/screenManagement/pairing/usePairingForm';
 import {ScreenSettingsScreen} from 'app/screens/screenManagement/settings/ScreenSettingsScreen';
 import {useSettingsDraft} from 'app/screens/screenManagement/settings/useSettingsDraft';
-import {useCollectionStatus, useRecord, useRefresh} from 'app/store';
+import {useCollectionStatus, useRecord, useRecordFields, useRefresh} from 'app/store';
 import {formatPlayerAddress} from 'core/screens/pairing';
 import {SCREEN_FILTERS} from 'core/screens/screenList';
 import {ListDetailRoute} from '../ListDetailRoute';
 import {useUnsavedChangesGuard} from '../useUnsavedChangesGuard';
+
+// Without the fields that each report and screenshot of the player changes.
+const SETTINGS_PAGE_FIELDS = ['id', 'status', 'resolution', ...Object.keys(screenChangesSchema.shape)];
 
 function useScreensLoadState() {
     return {...useCollectionStatus('screens'), ...useRefresh(['screens', 'playlists'])};
@@ -36,7 +40,11 @@ function ScreenDetailPane({id: screenId, isNewlyPaired, onBack, onClose}) {
     const screen = useRecord('screens', screenId);
     const loadState = useScreensLoadState();
 
-    return screen ? (
+    if (!screen) {
+        return <MissingScreenPage loadState={loadState} onBack={onBack} onClose={onClose} />;
+    }
+
+    return (
         <ScreenDetailScreen
             key={screenId}
             screen={screen}
@@ -47,8 +55,6 @@ function ScreenDetailPane({id: screenId, isNewlyPaired, onBack, onClose}) {
             onOpenReports={() => navigation.navigate('Reports', {screenId})}
             onBack={onBack}
         />
-    ) : (
-        <MissingScreenPage loadState={loadState} onBack={onBack} onClose={onClose} />
     );
 }
 
@@ -114,13 +120,17 @@ function PairScreenRoute({navigation, route}) {
 
 function ScreenSettingsRoute({navigation, route}) {
     const {screenId} = route.params;
-    const screen = useRecord('screens', screenId);
+    const screen = useRecordFields('screens', screenId, SETTINGS_PAGE_FIELDS);
     const loadState = useScreensLoadState();
     const draft = useSettingsDraft(screen);
     const leaveWithoutPrompt = useUnsavedChangesGuard(draft.isDirty);
     const closeScreen = () => leaveWithoutPrompt(() => closeScreenRoutes(navigation, screenId));
 
-    return screen ? (
+    if (!screen) {
+        return <MissingScreenPage loadState={loadState} onBack={closeScreen} onClose={closeScreen} />;
+    }
+
+    return (
         <ScreenSettingsScreen
             screen={screen}
             draft={draft}
@@ -129,8 +139,6 @@ function ScreenSettingsRoute({navigation, route}) {
             onUnpaired={closeScreen}
             onBack={navigation.goBack}
         />
-    ) : (
-        <MissingScreenPage loadState={loadState} onBack={closeScreen} onClose={closeScreen} />
     );
 }
 
