@@ -72,12 +72,24 @@ function PageFooter({children}) {
  * @param {object} [props.toolbar] Stays above the body, such as a SearchField and a ChipGroup.
  * @param {object} [props.footer] Stays above the keyboard and the home indicator.
  * @param {boolean} [props.wide] Raises the maximum content width, for grids.
+ * @param {boolean} [props.wideFooter] Raises that of the footer.
  * @param {boolean} [props.scrollable] True scrolls the children, 12 apart. Pass false when the child is a List.
  * @param {LoadState & Refresh} [props.loadState] Gives a scrollable page pull-to-refresh, and a skeleton or an error until it has data.
  * @param {string} [props.skeleton] A Skeleton variant.
  * @param {string} props.testID The scroll view's is `<testID>-scroll`.
  */
-export function Page({toolbar, footer, wide = false, scrollable = true, loadState, skeleton, testID, children, ...headerProps}) {
+export function Page({
+    toolbar,
+    footer,
+    wide = false,
+    wideFooter = false,
+    scrollable = true,
+    loadState,
+    skeleton,
+    testID,
+    children,
+    ...headerProps
+}) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
 
@@ -98,7 +110,7 @@ export function Page({toolbar, footer, wide = false, scrollable = true, loadStat
                     </View>
                 </BottomInsetContext>
                 {footer && (
-                    <IsWidePageContext value={false}>
+                    <IsWidePageContext value={wideFooter}>
                         <PageFooter>{footer}</PageFooter>
                     </IsWidePageContext>
                 )}

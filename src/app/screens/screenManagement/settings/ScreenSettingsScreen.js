@@ -1,8 +1,9 @@
+import {StyleSheet} from 'react-native';
 import {Button, Deferred, Grid, ListRow, Page, RowGroup, SectionHeader, Stack, Text} from 'app/components';
 import {useOverlays, useWriteAction} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useActions} from 'app/store';
-import {useIsWideLayout} from 'app/theme';
+import {SPACING, useIsWideLayout} from 'app/theme';
 import {useScreenUpdates} from '../useScreenUpdates';
 import {AdditionalPlaylists} from './AdditionalPlaylists';
 import {DisplaySettings} from './DisplaySettings';
@@ -65,18 +66,24 @@ export function ScreenSettingsScreen({screen, draft, onSaved, onReplacePlayer, o
     }
 
     const footer = (
-        <>
+        <Stack gap="sm" style={isWideLayout && styles.secondColumn}>
             {screen.status === 'offline' && (
                 <Text variant="caption" color="warningText" align="center">
                     {t('screens.apply.queuedNote')}
                 </Text>
             )}
             <Button isWrite label={t('common.save')} onPress={saveSettings} busy={isSaving} testID="screen-settings-save" />
-        </>
+        </Stack>
     );
 
     return (
-        <Page wide={isWideLayout} title={t('screens.settings.title')} onBack={onBack} footer={footer} testID="screen-settings">
+        <Page
+            wide={isWideLayout}
+            wideFooter={isWideLayout}
+            title={t('screens.settings.title')}
+            onBack={onBack}
+            footer={footer}
+            testID="screen-settings">
             <Grid columnCount={isWideLayout ? 2 : 1} gap="lg">
                 <DisplaySettings
                     screen={screen}
@@ -108,3 +115,5 @@ export function ScreenSettingsScreen({screen, draft, onSaved, onReplacePlayer, o
         </Page>
     );
 }
+
+const styles = StyleSheet.create({secondColumn: {width: '50%', alignSelf: 'flex-end', paddingLeft: SPACING.lg / 2}});
