@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal/es6';
-import {applyAssignment, getDraftFields, resolveDraft, shouldKeepExisting} from 'core/playlists/playlistDraft';
+import {applyAssignment, createAssignment, getDraftFields, resolveDraft, shouldKeepExisting} from 'core/playlists/playlistDraft';
 import {createObservable} from 'core/primitives/observable';
 import {groupScreenIdsByPlaylist} from 'core/sync/selectors';
 
@@ -48,6 +48,25 @@ export function createPlaylistEditor({store, actions, playlistId, suggestedName,
         return {screenIds: applyAssignment(storedScreenIds, draft.assignment, getRecord), keepExisting: shouldKeepExisting(draft)};
     }
 
+    /** Makes `draft` an edit of the created `playlist`. Content that no attempt has sent is another user's, and so a conflict. */
+    function rebaseDraft({name, schedule, items, screenIds, assignment}, playlist) {
+        playlistId = playlist.id;
+
+        const {content} = getDraft({base: playlist, edits: {}});
+        const isOwnContent = createRequests.some((request) => isEqual(request, {...request, ...content}));
+        const sentScreenIds = createRequests.flatMap((request) => request.screenIds);
+
+        state.setValue({
+            base: isOwnContent ? playlist : state.getValue().base,
+            edits: {
+                name,
+                schedule,
+                items,
+                assignment: {...createAssignment(sentScreenIds, screenIds, assignment.keepExisting), addedIds: screenIds},
+            },
+        });
+    }
+
     async function createFromDraft(draft) {
         const request = {...draft.content, ...buildAssignmentFields(draft, [])};
 
@@ -55,8 +74,14 @@ export function createPlaylistEditor({store, actions, playlistId, suggestedName,
 
         const playlist = await actions.createPlaylist(request, idempotencyKey);
 
+        if (createRequests.every((other) => isEqual(other, request)) || !getRecord('playlists', playlist.id)) {
+            return playlist;
+        }
+
         // The server ignores the body of a retry when an earlier attempt succeeded without a response.
-        return createRequests.every((other) => isEqual(other, request)) ? playlist : actions.updatePlaylist(playlist.id, request);
+        rebaseDraft(draft, playlist);
+
+        return saveDraft();
     }
 
     async function updateFromDraft(draft) {
