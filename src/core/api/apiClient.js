@@ -77,6 +77,9 @@ export function createApiClient({sendRequest}) {
         moveMedia: (mediaIds, folderId) => callApi('POST', '/media/move', {body: {mediaIds, folderId}, schema: PAGE_SCHEMAS.media}),
         deleteMedia: (mediaIds, confirmedPlaylistIds) => callApi('POST', '/media/delete', {body: {mediaIds, confirmedPlaylistIds}}),
         deleteUpload: (idempotencyKey) => callApi('DELETE', `/media/uploads/${idempotencyKey}`),
+        /** A repeat without a file changes nothing, and succeeds only if the server has accepted `idempotencyKey`. */
+        confirmReplacement: (id, idempotencyKey) =>
+            callApi('PUT', `/media/${id}/file`, {body: {}, idempotencyKey, schema: mediaItemSchema}),
         sendScreenCommand: (id, commandName, idempotencyKey) =>
             callApi('POST', `/screens/${id}/${commandName}`, {body: {}, idempotencyKey}),
         restartScreens: (screenIds, idempotencyKey) =>

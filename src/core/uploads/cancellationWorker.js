@@ -1,4 +1,3 @@
-import {mediaItemSchema} from '@vitrina/contract';
 import {isTransientError} from 'core/api/ApiError';
 import {combineCleanups} from 'core/primitives/observable';
 import {createRetryDelays} from 'core/uploads/retryDelays';
@@ -32,10 +31,7 @@ export function startCancellationWorker({uploadStore, currentStore, connection})
         const {mediaId, idempotencyKey} = upload;
 
         if (isReplacement(upload)) {
-            // A repeat without a file changes nothing, and succeeds only if the server has accepted this key.
-            const request = {method: 'PUT', path: `/media/${mediaId}/file`, headers: {'Idempotency-Key': idempotencyKey}, body: {}};
-
-            return mediaItemSchema.parse((await connection.sendRequest(request)).body);
+            return api.confirmReplacement(mediaId, idempotencyKey);
         }
 
         // After a retried conversion, idempotencyKey is no longer the one that created the item.
