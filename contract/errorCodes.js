@@ -20,6 +20,8 @@ export const ERROR_STATUSES = Object.freeze({
     // details: {freeBytes}
     quota_exceeded: 409,
     screen_offline: 409,
+    // details: {currentEpoch}
+    write_epoch_stale: 409,
     file_too_large: 413,
     body_too_large: 413,
     unsupported_media_type: 415,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {afterEach, test} from 'node:test';
 import {uploadTestImage} from '../server/testing/testMedia.js';
-import {insertScreen} from '../server/testing/testRecords.js';
+import {pairTestPlayer} from '../server/testing/testPlayer.js';
 import {waitUntil} from '../server/testing/waitUntil.js';
 import {clickControls} from './support/clickControls.js';
 import {expireRequests, installClock} from './support/requestTimeout.js';
@@ -38,11 +38,23 @@ function recordPlaylistNames() {
     return names;
 }
 
+/** Resolves to the id of the playlist in each config that `player` has received, without consecutive duplicates. */
+async function listReceivedPlaylistIds(player) {
+    await player.sendHeartbeat();
+
+    return player.messages
+        .filter(({type}) => type === 'config')
+        .map(({playlists}) => playlists[0]?.id)
+        .filter((id, index, ids) => id !== ids[index - 1]);
+}
+
 for (const isAfterTimeout of [false, true]) {
-    test(`of two choices for a screen, the last stays when the first arrives ${isAfterTimeout ? 'after' : 'before'} its timeout`, async () => {
+    test(`of two choices for a screen, the last stays when the first arrives ${isAfterTimeout ? 'after' : 'before'} its timeout, until a colleague repeats the first`, async () => {
         const {user, playlists} = await createAccount(['Lunch', 'Dinner']);
         const [lunch, dinner] = playlists;
-        const screenPath = `/screens/${(await insertScreen(server.database, user)).id}`;
+        const player = await pairTestPlayer(user);
+        const colleague = await server.addUser(user, 'operator');
+        const screenPath = `/screens/${player.screen.id}`;
         const waitForDinner = () => waitUntil(async () => (await user.get(screenPath)).playlistId === dinner.id);
         const app = await openApp(user, screenPath);
         const heldRequest = proxy.holdRequest(`PATCH ${screenPath}`);
@@ -60,12 +72,21 @@ for (const isAfterTimeout of [false, true]) {
             await waitForDinner();
         }
 
-        assert.equal(await forwardRequest(), 200);
+        assert.equal(await forwardRequest(), isAfterTimeout ? 409 : 200);
         await waitForDinner();
         // Events arrive in order, so the app has received both changes once it shows this one.
         await user.patch(screenPath, {name: 'Terrace'});
         await app.getByText('Terrace').first().waitFor();
         assert.deepEqual(await namesHandle.jsonValue(), ['Lunch', 'Dinner']);
+        assert.deepEqual(await listReceivedPlaylistIds(player), isAfterTimeout ? [dinner.id] : [lunch.id, dinner.id]);
+
+        await colleague.patch(screenPath, {playlistId: lunch.id});
+        await colleague.patch(screenPath, {name: 'Garden'});
+        await app.getByText('Garden').first().waitFor();
+        assert.deepEqual(await namesHandle.jsonValue(), ['Lunch', 'Dinner', 'Lunch']);
+        assert.equal((await user.get(screenPath)).playlistId, lunch.id);
+        assert.equal((await listReceivedPlaylistIds(player)).at(-1), lunch.id);
+        await player.disconnect();
     });
 }
 

@@ -31,10 +31,9 @@ export function createRouter(context) {
     const handlers = Object.assign({'GET /health': () => ({status: 'ok'})}, ...routeFactories.map((createRoutes) => createRoutes(context)));
     const createdRecordByKey = new Map();
 
-    function dispatchRequest({query = {}, headers = {}, ...request}) {
+    function dispatchRequest({query = {}, headers = {}, ...request}, session) {
         const {method, path} = request;
         const route = getRoute(request);
-        const session = context.findSession(headers.authorization?.replace('Bearer ', ''));
 
         if (!handlers[route]) {
             throw new HttpError('not_found');
@@ -46,6 +45,10 @@ export function createRouter(context) {
 
         if (session?.user.role === 'viewer' && method !== 'GET' && ACCOUNT_DATA_PATH_PATTERN.test(path)) {
             throw new HttpError('forbidden');
+        }
+
+        if (Number(headers['write-epoch']) < session?.writeEpoch) {
+            throw new HttpError('write_epoch_stale', {currentEpoch: session.writeEpoch});
         }
 
         const runHandler = () =>
@@ -71,8 +74,17 @@ export function createRouter(context) {
     }
 
     return function handleRequest(request) {
+        const {authorization, 'write-epoch': writeEpoch} = request.headers ?? {};
+        const session = context.findSession(authorization?.replace('Bearer ', ''));
+
         try {
-            return dispatchRequest(request);
+            const response = dispatchRequest(request, session);
+
+            if (session && writeEpoch) {
+                session.writeEpoch = Number(writeEpoch);
+            }
+
+            return response;
         } catch (error) {
             if (error instanceof HttpError) {
                 return error.response;

@@ -106,7 +106,7 @@ for (const [routeName, {client, requests}] of createRouteExamples(sharedFixture)
         });
     }
 
-    if (server.routesByName.get(routeName).schema?.headers) {
+    if (server.routesByName.get(routeName).schema?.headers?.shape['idempotency-key']) {
         test(`${routeName} names an invalid Idempotency-Key, and has no server error for any other`, async () => {
             const example = createRouteExamples(await createAccountFixture(server)).get(routeName);
             const sendWithKey = (key) => sendRequest(example.client, {...example.requests[0], headers: {'idempotency-key': key}});

@@ -3,11 +3,14 @@ import {createPlayerFinder} from './playerTokens.js';
 import {findSession} from './sessions.js';
 import {getBearerToken} from './tokens.js';
 
-const READ_METHODS = new Set(['GET', 'HEAD']);
+const WRITE_METHODS = new Set(['POST', 'PUT', 'PATCH', 'DELETE']);
 
 function throwUnauthorizedError(tokenName) {
     throw new ApiError('unauthorized', `Authorization must carry a valid ${tokenName}`);
 }
+
+/** True for a route that writes on behalf of `request.session`. */
+export const isSessionWrite = ({method, config}) => WRITE_METHODS.has(method) && !['public', 'player'].includes(config?.access);
 
 /**
  * Authenticates each request by its route's `config.access`:
@@ -37,7 +40,7 @@ export function registerAccessControl(app, {database, clock}) {
 
         request.session = (await findSession(database, getBearerToken(request), clock.now())) ?? throwUnauthorizedError('accessToken');
 
-        if (access !== 'user' && request.session.role !== 'operator' && !READ_METHODS.has(request.method)) {
+        if (access !== 'user' && request.session.role !== 'operator' && WRITE_METHODS.has(request.method)) {
             throw new ApiError('forbidden', "You don't have permission for this.");
         }
     });

@@ -55,6 +55,17 @@ export function findSession(executor, accessToken, now) {
     });
 }
 
+/** Raises the session's write epoch to at least `epoch`. Resolves to the result, or to undefined for a revoked session. */
+export async function raiseWriteEpoch(transaction, sessionId, epoch) {
+    const row = await transaction.queryRow({
+        name: 'raiseWriteEpoch',
+        text: 'UPDATE sessions SET write_epoch = greatest(write_epoch, $2) WHERE id = $1 RETURNING write_epoch',
+        values: [sessionId, epoch],
+    });
+
+    return row?.write_epoch;
+}
+
 async function revokeSessions(transaction, condition, values) {
     const rows = await transaction.queryRows(`DELETE FROM sessions WHERE ${condition} RETURNING id`, values);
 

@@ -2,6 +2,7 @@ import os from 'node:os';
 import {MS_PER_HOUR} from '@vitrina/contract';
 import pg from 'pg';
 import {ApiError} from '../http/apiError.js';
+import {getCommitGuard, runWithoutCommitGuard} from './commitGuard.js';
 
 // pg takes its default role from USER, which services and containers often leave unset.
 pg.defaults.user ??= os.userInfo().username;
@@ -69,6 +70,7 @@ function createExecutor(sendQuery) {
 /** The database and each transaction are both an "executor": an object with query, queryRows, queryRow and queryAtCommit. */
 export function createDatabase(databaseUrl, poolOptions) {
     const pool = createPool(databaseUrl, poolOptions);
+    const poolExecutor = createExecutor(pool.query.bind(pool));
 
     async function executeTransaction(beginStatement, operation) {
         const client = await pool.connect().catch(throwUnavailableError);
@@ -84,6 +86,7 @@ export function createDatabase(databaseUrl, poolOptions) {
         try {
             await transaction.query(beginStatement);
             result = await operation(transaction);
+            await getCommitGuard()?.(transaction);
             await transaction.query([...deferredStatements, 'COMMIT'].join(';'));
             client.release();
         } catch (error) {
@@ -97,13 +100,16 @@ export function createDatabase(databaseUrl, poolOptions) {
             throw error;
         }
 
-        await Promise.all(commitCallbacks.map((callback) => callback()));
+        await Promise.all(commitCallbacks.map(runWithoutCommitGuard));
 
         return result;
     }
 
     return {
-        ...createExecutor(pool.query.bind(pool)),
+        ...poolExecutor,
+
+        /** For a request's write of one statement, which needs a transaction only under a commit guard. */
+        runSingleWrite: (operation) => (getCommitGuard() ? executeTransaction('BEGIN', operation) : operation(poolExecutor)),
 
         /** `operation` must query only through its transaction: waiting for a second connection can exhaust the pool. */
         runTransaction: (operation) => executeTransaction('BEGIN', operation),

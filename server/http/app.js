@@ -6,6 +6,7 @@ import websocket from '@fastify/websocket';
 import Fastify, {LogController} from 'fastify';
 import {validatorCompiler} from 'fastify-type-provider-zod';
 import {registerAccessControl} from '../auth/accessControl.js';
+import {registerWriteFencing} from '../auth/writeFencing.js';
 import {FEATURES} from '../features.js';
 import {ApiError} from './apiError.js';
 import {handleError, handleParserError} from './errorHandler.js';
@@ -100,6 +101,7 @@ export function registerFeatures(app, context) {
         }
     });
     registerAccessControl(app, context);
+    registerWriteFencing(app);
 
     FEATURES.forEach((registerRoutes) => app.register(registerRoutes, context));
 }

@@ -72,7 +72,9 @@ export async function registerPushRoutes(app, context) {
         '/push/devices/:installationId',
         {config, schema: {summary: 'Stop notifications to a phone', params, response: NO_CONTENT_RESPONSE}},
         async (request, reply) => {
-            await deleteDevice(database, await requireOwnDeviceId(request));
+            const deviceId = await requireOwnDeviceId(request);
+
+            await database.runSingleWrite((executor) => deleteDevice(executor, deviceId));
 
             return reply.code(204).send();
         },

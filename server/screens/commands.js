@@ -41,7 +41,7 @@ export async function sendCommand({clock, database}, {accountId, screenIds, name
             publishCommand(transaction, await claimRestart(transaction, sentIds, commandId)),
         );
     } else {
-        await publishCommand(database, sentIds);
+        await database.runSingleWrite((executor) => publishCommand(executor, sentIds));
     }
 
     return {sentIds, offlineIds: screenIds.filter((id) => !isReachable(id))};

@@ -171,6 +171,15 @@ for (const [targetName, startTarget] of Object.entries({'in-memory server': star
             assert.equal((await expectBody(200, route, {headers, body: {}})).id, id);
         });
 
+        test('refuses a Write-Epoch below that of a committed write', async () => {
+            const createOptions = (epoch) => ({headers: {'write-epoch': epoch}, body: {displayName: 'Ana'}});
+
+            await expectResponse(200, 'PATCH /me', createOptions('10'));
+            await expectResponse('not_found', `DELETE /folders/${createId()}`, createOptions('11'));
+            assert.deepEqual((await expectBody('write_epoch_stale', 'PATCH /me', createOptions('9'))).error.details, {currentEpoch: 10});
+            await expectResponse(200, 'PATCH /me', createOptions('10'));
+        });
+
         test('reports zero for each hour and each day without plays', async () => {
             const summary = await expectBody(200, 'GET /reports/summary', {query: {from: '2026-03-01', to: '2026-03-03'}});
 

@@ -1,4 +1,5 @@
 import {createApiClient} from 'core/api/apiClient';
+import {createFencedClient} from 'core/api/fencedClient';
 import {createConnectionMonitor} from 'core/connection/connectionMonitor';
 import {createNotificationService} from 'core/notifications/notificationService';
 import {observeLanguage} from 'core/preferences/language';
@@ -22,7 +23,7 @@ function createServices(adapters) {
     const openSocket = (options) => adapters.createEventSocket({baseUrl, ...options});
 
     const connection = createConnectionMonitor({httpClient, connectivity, appLifecycle});
-    const api = createApiClient(connection);
+    const api = createApiClient(createFencedClient({httpClient: connection, credentialSource, keyValueStore}));
     const preferences = createPreferences(keyValueStore);
     const language = observeLanguage({preferences, deviceInfo, appLifecycle});
     const session = createSessionService({api, connection, preferences, secureStore, keyValueStore, biometrics, appLifecycle});

@@ -13,8 +13,9 @@ function deduplicateActions(actions) {
     return Object.fromEntries(Object.entries(actions).map(([name, action]) => [name, deduplicateCalls(action)]));
 }
 
-function createScreenActions(store, writer) {
+function createScreenActions(store) {
     const {api} = store;
+    const writer = createRecordWriter(store, 'screens');
     const {screens} = store.collections;
     // Choosing a playlist ends an override.
     const predictChanges = (changes) => (changes.playlistId === undefined ? changes : {contentOverride: null, ...changes});
@@ -27,7 +28,8 @@ function createScreenActions(store, writer) {
 
     return {
         updateScreen: (id, changes) => writer.updateRecord(id, changes, predictChanges(changes)),
-        updateScreens: (ids, changes) => writer.updateRecords(ids, changes, predictChanges(changes)),
+        updateScreens: (ids, changes) =>
+            writer.writeRecords(ids, async () => (await api.updateScreens(ids, changes)).items, predictChanges(changes)),
         ...deduplicateActions({
             pairScreen: (request, idempotencyKey) => writer.writeRecord(request.screenId, () => api.pairScreen(request, idempotencyKey)),
             deleteScreen: (id) => writer.deleteRecord(id),
@@ -42,15 +44,11 @@ function createScreenActions(store, writer) {
     };
 }
 
-function createPlaylistActions(store, screenWriter) {
+function createPlaylistActions(store) {
     const {playlists} = store.collections;
     const writer = createRecordWriter(store, 'playlists');
 
     async function awaitSave(pendingSave, {screenIds}) {
-        if (screenIds) {
-            screenWriter.clearTrackedWrites();
-        }
-
         const playlist = await pendingSave;
 
         if (screenIds) {
@@ -110,7 +108,7 @@ function createPlaylistActions(store, screenWriter) {
 function createMediaActions(store) {
     const {api} = store;
     const folderWriter = createRecordWriter(store, 'folders');
-    const mediaWriter = createRecordWriter(store, 'media', (ids, {folderId}) => api.moveMedia(ids, folderId));
+    const mediaWriter = createRecordWriter(store, 'media');
     const {media} = store.collections;
     const watchRotation = (id) => watchFields(media, [media.getConfirmedRecord(id) ?? {id}], ROTATION_EFFECT_FIELDS);
 
@@ -132,7 +130,7 @@ function createMediaActions(store) {
             createFolder: folderWriter.createRecord,
             deleteFolder: (id) => folderWriter.deleteRecord(id),
             createWebPage: (request, idempotencyKey) => mediaWriter.createRecord({...request, type: 'webpage'}, idempotencyKey),
-            moveMedia: (ids, folderId) => mediaWriter.updateRecords(ids, {folderId}, {folderId}, {isOptimistic: false}),
+            moveMedia: (ids, folderId) => mediaWriter.writeRecords(ids, async () => (await api.moveMedia(ids, folderId)).items),
             rotateMedia: addIdempotencyKey(rotateMedia, {watchEffect: watchRotation, retryWindowMs: Infinity}),
             retryMedia: (id) => mediaWriter.writeRecord(id, () => api.retryMedia(id)),
             async deleteMedia(ids, confirmedPlaylistIds) {
@@ -189,11 +187,9 @@ function createUserActions({api, resources}, pushService) {
 
 /** Every write of the app, bound to one user's store. `useActions` documents them. */
 export function createActions({store, pushService}) {
-    const screenWriter = createRecordWriter(store, 'screens', store.api.updateScreens);
-
     return {
-        ...createScreenActions(store, screenWriter),
-        ...createPlaylistActions(store, screenWriter),
+        ...createScreenActions(store),
+        ...createPlaylistActions(store),
         ...createMediaActions(store),
         ...createAlertActions(store),
         ...createUserActions(store, pushService),
