@@ -21,9 +21,9 @@ export async function captureDeletedRecords({openApp, harness}) {
     await user.delete(`/playlists/${playlist.id}`);
     await app.captureState('edited-playlist-deleted', 'playlist-deleted-notice');
     await app.relaunch(`/playlists?selectedId=${playlist.id}`);
-    await app.captureState('playlist-deleted', 'playlist-missing');
+    await app.captureState('playlist-deleted', 'playlist-missing-close');
     await deleteOpenRecord('media', mediaItems[0], 'media-rename');
-    await app.captureState('media-deleted');
+    await app.captureState('media-deleted', 'media-missing-close');
 }
 
 export async function capturePlaylistConflict({openApp, harness}) {

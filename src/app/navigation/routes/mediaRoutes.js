@@ -19,6 +19,7 @@ function MediaDetailPane({id: mediaId, onBack, onClose}) {
             media={useRecord('media', mediaId)}
             loadState={{...useCollectionStatus('media'), ...useRefresh(['media', 'playlists'])}}
             onBack={onBack}
+            onClose={onClose}
             onDeleted={() => navigation.isFocused() && onClose()}
             onOpenPlaylist={(playlistId) => navigation.navigate('PlaylistEditor', {playlistId})}
             onOpenReport={() => navigation.navigate('Reports', {mediaId})}

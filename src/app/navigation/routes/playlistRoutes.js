@@ -28,7 +28,7 @@ function PlaylistEditorPane({id, onBack, onClose, onReplace}) {
     const leaveAfterWrite = (navigate) => isMountedRef.current && leaveWithoutPrompt(navigate);
 
     if (!isNew && !playlist && !draft.isDirty) {
-        return <MissingPlaylistScreen loadState={loadState} onBack={onBack} />;
+        return <MissingPlaylistScreen loadState={loadState} onBack={onBack} onClose={onClose} />;
     }
 
     return (

@@ -3,12 +3,12 @@ import {faImages} from '@fortawesome/free-solid-svg-icons/faImages';
 import {faPlay} from '@fortawesome/free-solid-svg-icons/faPlay';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {faStopwatch} from '@fortawesome/free-solid-svg-icons/faStopwatch';
-import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import {playlistRequestSchema} from '@vitrina/contract';
 import {useRef} from 'react';
 import {Button, EmptyState, IconButton, Layer, Page, Row, Text} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {getFieldErrors, useTranslation} from 'app/i18n';
+import {MissingRecordPage} from '../media/MissingRecordPage';
 import {AffectedPlaylistsWarning} from './AffectedPlaylistsWarning';
 import {DraftNotices, LoadErrorNotice, PlaylistFields} from './PlaylistFields';
 import {PlaylistItemList} from './PlaylistItemList';
@@ -154,17 +154,17 @@ export function PlaylistEditorScreen({editor, draft, playlist, isNew, onBack, on
 }
 
 /** Shown in place of the editor while the playlist is not loaded, and after it was deleted. */
-export function MissingPlaylistScreen({loadState, onBack}) {
+export function MissingPlaylistScreen(pageProps) {
     const {t} = useTranslation();
 
     return (
-        <Page title={t('playlists.editor.title')} onBack={onBack} loadState={loadState} skeleton="rows" testID="playlist-missing">
-            <EmptyState
-                icon={faTrashCan}
-                tone="neutral"
-                title={t('playlists.editor.deleted.title')}
-                message={t('playlists.editor.deleted.message')}
-            />
-        </Page>
+        <MissingRecordPage
+            {...pageProps}
+            pageTitle={t('playlists.editor.deleted.pageTitle')}
+            title={t('playlists.editor.deleted.title')}
+            message={t('playlists.editor.deleted.message')}
+            skeleton="rows"
+            testID="playlist-missing"
+        />
     );
 }

@@ -61,11 +61,20 @@ test('Undo of a rotation turns the image through the rest of the circle', async 
     expect(server.listRequests('POST /media/:id/rotate').map(({body}) => body.degrees)).toEqual([90, 270]);
 });
 
-test('an item that is deleted elsewhere says so', async () => {
-    const {server} = await renderMediaPath(`media/${video.id}`);
+test.each([
+    [390, ['File']],
+    [1024, ['Media', 'File']],
+])('at width %d, an item that is deleted elsewhere says so, and Close returns to the library', async (width, expectedTitles) => {
+    const {server} = await renderMediaPath('media', {width});
+    const listTitles = () => screen.getAllByTestId('page-title').map(({props}) => props.children);
 
+    await pressControls(`media-item-${video.id}`);
     await runAndFlush(() => server.deleteRecord('media', video.id));
     expect(screen.getByText('This file was deleted')).toBeOnTheScreen();
+    expect(listTitles()).toEqual(expectedTitles);
+
+    await pressControls('media-missing-close');
+    expect(listTitles()).toEqual(['Media']);
 });
 
 test('deleting an item in use names its playlists and screens first', async () => {

@@ -1,11 +1,12 @@
 import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import {useState} from 'react';
-import {Button, Deferred, EmptyState, IconButton, Page, Row} from 'app/components';
+import {Button, Deferred, IconButton, Page, Row} from 'app/components';
 import {useTranslation} from 'app/i18n';
 import {useAddToPlaylist} from '../../playlists/useAddToPlaylist';
 import {UploadQueueCard} from '../../uploads/UploadQueueCard';
 import {useShowOnScreen} from '../../uploads/useShowOnScreen';
 import {useReplaceFile} from '../../uploads/useUploadSheet';
+import {MissingRecordPage} from '../MissingRecordPage';
 import {useDeleteMedia} from '../useDeleteMedia';
 import {WebPagePreview, WebPageSettings} from '../webPages';
 import {EditButtons} from './EditButtons';
@@ -66,18 +67,12 @@ function DetailFooter({media: {id: mediaId, status}}) {
 }
 
 /** `media` is undefined while it loads and once it has been deleted. `onDeleted` follows only a deletion made on this page. */
-export function MediaDetailScreen({media: storedMedia, loadState, onBack, onDeleted, ...usageProps}) {
+export function MediaDetailScreen({media: storedMedia, loadState, onBack, onClose, onDeleted, ...usageProps}) {
     const {t} = useTranslation();
     const [deleteItems, isDeleting] = useDeleteMedia();
     // Keeps the page's content during the transition that follows its own deletion.
     const [closingMedia, setClosingMedia] = useState(null);
     const media = storedMedia ?? closingMedia;
-    const pageProps = {
-        onBack,
-        skeleton: 'detail',
-        loadState: {...loadState, hasData: Boolean(media) || loadState.hasData},
-        testID: 'media-detail',
-    };
 
     async function handleDelete() {
         if (await deleteItems([media.id])) {
@@ -88,22 +83,23 @@ export function MediaDetailScreen({media: storedMedia, loadState, onBack, onDele
 
     if (!media) {
         return (
-            <Page {...pageProps} title={t('media.title')}>
-                <EmptyState
-                    icon={faTrashCan}
-                    tone="neutral"
-                    title={t('media.detail.deleted.title')}
-                    message={t('media.detail.deleted.message')}
-                    testID="media-deleted"
-                />
-            </Page>
+            <MissingRecordPage
+                pageTitle={t('media.detail.deleted.pageTitle')}
+                title={t('media.detail.deleted.title')}
+                message={t('media.detail.deleted.message')}
+                loadState={loadState}
+                onBack={onBack}
+                onClose={onClose}
+                testID="media-missing"
+            />
         );
     }
 
     return (
         <Page
-            {...pageProps}
             title={media.name}
+            onBack={onBack}
+            loadState={{...loadState, hasData: true}}
             actions={
                 <IconButton
                     isWrite
@@ -116,7 +112,8 @@ export function MediaDetailScreen({media: storedMedia, loadState, onBack, onDele
                     testID="media-delete"
                 />
             }
-            footer={media.status !== 'failed' && <DetailFooter media={media} />}>
+            footer={media.status !== 'failed' && <DetailFooter media={media} />}
+            testID="media-detail">
             <DetailContent {...usageProps} media={media} />
         </Page>
     );

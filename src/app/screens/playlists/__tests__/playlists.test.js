@@ -200,6 +200,35 @@ describe('editor', () => {
         expect(server.listRecords('playlists').at(-1)).toMatchObject({name: 'Mine', items: media.map(({id}) => ({mediaId: id}))});
     });
 
+    test.each([390, 1024])('at width %d, a playlist that is deleted elsewhere says so, and Close returns to the list', async (width) => {
+        Dimensions.set({window: {...phoneWindow, width}});
+
+        const {server} = await openPath('playlists', {screens: []});
+
+        await pressControl(`playlist-row-${lunch.id}`);
+        await runAndFlush(() => server.deleteRecord('playlists', lunch.id));
+        expect(screen.getByTestId('playlist-missing')).toHaveTextContent(/^PlaylistThis playlist was deleted/);
+
+        await pressControl('playlist-missing-close');
+        expect(screen.getByTestId('page-title')).toHaveTextContent('Playlists');
+    });
+
+    test('a playlist that is newer than the cache is not reported as deleted', async () => {
+        const {server, relaunchApp} = await openPath('playlists', {playlists: [welcome], screens: []});
+
+        await runAndFlush(() => jest.advanceTimersByTimeAsync(5_000));
+        await relaunchApp(() => {
+            server.insertRecord('playlists', lunch);
+            server.setReachable(false);
+            setLaunchPath(`playlists/${lunch.id}`);
+        });
+        expect(screen.queryByText('This playlist was deleted')).toBeNull();
+
+        server.setReachable(true);
+        await pressControl('retry');
+        expect(screen.getByTestId('playlist-name')).toHaveDisplayValue('Prânz');
+    });
+
     test('a new playlist has a name and cannot be saved empty', async () => {
         await openPath('playlists/new');
 
