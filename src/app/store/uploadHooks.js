@@ -15,6 +15,11 @@ export function useUploads() {
     return useObservable(useUploadQueue().userUploads);
 }
 
+/** Returns the current user's uploads whose cancellation has not completed yet. */
+export function useCancelledUploads() {
+    return useObservable(useUploadQueue().cancelledUploads);
+}
+
 /** Returns `{ratio, remainingSec}`, or undefined unless the upload is being sent. Renders only on that upload's progress. */
 export function useUploadProgress(id) {
     const {subscribeToProgress, getProgress} = useUploadQueue();

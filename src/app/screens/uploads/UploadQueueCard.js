@@ -6,8 +6,7 @@ import {StyleSheet} from 'react-native';
 import {Button, IconTile, ListRow, ProgressBar, Row, RowGroup, ScrollToTopContext, Status} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
-import {useConnection, useUploadQueue, useUploads} from 'app/store';
-import {useObservable} from 'app/store/useObservable';
+import {useCancelledUploads, useConnection, useUploadQueue, useUploads} from 'app/store';
 import {SPACING} from 'app/theme';
 import {isAccepted, isFailed, isOutgoing, isReady, isReplacement, isSettled, sortFailedFirst} from 'core/uploads/upload';
 import {useAddToPlaylist} from '../playlists/useAddToPlaylist';
@@ -106,7 +105,7 @@ function useScrollToNewUploads(uploads) {
 /** The current user's uploads, or nothing, for the top of a page. With `mediaId`, only the replacements of that item. */
 export function UploadQueueCard({mediaId, hidesReady}) {
     const uploads = useUploads().filter((upload) => !mediaId || (upload.mediaId === mediaId && isReplacement(upload)));
-    const cancellingUploads = useObservable(useUploadQueue().cancelledUploads).filter(
+    const cancellingUploads = useCancelledUploads().filter(
         (upload) => isReplacement(upload) && !upload.isAbsentFromServer && (!mediaId || upload.mediaId === mediaId),
     );
     const readyUploads = uploads.filter((upload) => isReady(upload) && !isReplacement(upload));
