@@ -1,10 +1,10 @@
 import {faCamera} from '@fortawesome/free-solid-svg-icons/faCamera';
-import {useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {Button, Row, SearchField} from 'app/components';
 import {useCheckedIds, useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
-import {useRecordGetter, useUploadQueue, useUploadSettlementListener} from 'app/store';
+import {useDerivedValue, useRecordGetter, useUploadQueue, useUploadSettlementListener} from 'app/store';
 import {SIZES} from 'app/theme';
 import {DEFAULT_QUERY} from 'core/media/libraryQuery';
 import {isReady, isSettled} from 'core/uploads/upload';
@@ -85,6 +85,10 @@ function MultiMediaPicker({onClose, ...sheetProps}) {
     const {mediaIds} = browser.library;
     const openUploadSheet = useUploadSheet();
     const getRecord = useRecordGetter();
+    const existingIds = useDerivedValue(
+        'media',
+        useCallback(() => [...checkedIds].filter((id) => getRecord('media', id)), [checkedIds, getRecord]),
+    );
 
     useNewUploadListener((mediaId) => setCheckedIds((currentIds) => new Set(currentIds).add(mediaId)));
 
@@ -101,9 +105,9 @@ function MultiMediaPicker({onClose, ...sheetProps}) {
             />
             <Button
                 fill
-                label={checkedIds.size > 0 ? t('media.picker.addCount', {count: checkedIds.size}) : t('media.picker.add')}
-                disabled={checkedIds.size === 0}
-                onPress={() => onClose([...checkedIds].filter((id) => getRecord('media', id)))}
+                label={existingIds.length > 0 ? t('media.picker.addCount', {count: existingIds.length}) : t('media.picker.add')}
+                disabled={existingIds.length === 0}
+                onPress={() => onClose(existingIds)}
                 testID="picker-confirm"
             />
         </Row>

@@ -30,3 +30,13 @@ test('items are picked across folders in the order of their selection, and an up
         uploadedId,
     ]);
 });
+
+test('a checked item that is deleted elsewhere is no longer counted', async () => {
+    const {server} = await renderMediaPath(`playlists/${playlist.id}`);
+
+    await pressControls('playlist-add-items', 'media-select-all');
+    expect(screen.getByTestId('picker-confirm')).toHaveTextContent('Add 2 items');
+
+    await runAndFlush(() => server.deleteRecord('media', video.id));
+    expect(screen.getByTestId('picker-confirm')).toHaveTextContent('Add 1 item');
+});
