@@ -5,7 +5,7 @@ import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
 import {memo, useCallback} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button, IconButton, ListRow, Row, Thumbnail} from 'app/components';
-import {useOverlays} from 'app/hooks';
+import {useNow, useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {useDerivedValue, useRecord, useUploadProgress, useUploadQueue} from 'app/store';
@@ -45,9 +45,11 @@ function RemoveButton({upload, name, onPress}) {
 }
 
 function useShowingScreenNames(mediaId) {
+    const nowMs = useNow();
+
     return useDerivedValue(
         'screens',
-        useCallback((screens) => (mediaId ? selectScreensShowing(screens, mediaId, Date.now()).map(({name}) => name) : []), [mediaId]),
+        useCallback((screens) => (mediaId ? selectScreensShowing(screens, mediaId, nowMs).map(({name}) => name) : []), [mediaId, nowMs]),
     );
 }
 

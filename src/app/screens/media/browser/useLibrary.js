@@ -1,4 +1,5 @@
 import {useCallback, useDeferredValue, useMemo} from 'react';
+import {useNow} from 'app/hooks';
 import {useCollectionStatus, useDerivedValue, useRefresh} from 'app/store';
 import {countFolderItems} from 'core/media/folderTree';
 import {findMatches, getQueryScope, sortMatches} from 'core/media/libraryQuery';
@@ -19,12 +20,15 @@ export function useLibrary({folderId, searchText: typedText, type, sort, isReady
     const query = useMemo(() => ({folderId, searchText, type, sort, isReadyOnly}), [folderId, searchText, type, sort, isReadyOnly]);
     const needsUsage = type === 'unused';
     const collectionNames = needsUsage ? USAGE_COLLECTION_NAMES : COLLECTION_NAMES;
+    const nowMs = useNow();
+    // An override expires without an event. Other queries do not depend on the time.
+    const instant = needsUsage ? nowMs : null;
     const matches = useDerivedValue(
         collectionNames,
         useCallback(
             (folders, mediaItems, playlists, screens) =>
-                findMatches(folders, mediaItems, query, playlists && collectUsedMediaIds({playlists, screens, instant: Date.now()})),
-            [query],
+                findMatches(folders, mediaItems, query, playlists && collectUsedMediaIds({playlists, screens, instant})),
+            [query, instant],
         ),
     );
     const mediaStatus = useCollectionStatus('media');

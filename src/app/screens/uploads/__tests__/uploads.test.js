@@ -233,6 +233,26 @@ describe('Show on screen', () => {
         expectStatus('On Window');
     });
 
+    test('an expired override leaves the upload status, and its item becomes unused', async () => {
+        const app = await renderApp({path: 'media?type=unused', data: {screens: [buildScreen()]}});
+
+        await pickFiles(app, 'photo', [PHOTO], 'media-upload');
+        await finishProcessing(app);
+
+        const [{id: mediaId}] = app.server.listRecords('media');
+        const [{id: screenId}] = app.server.listRecords('screens');
+        const contentOverride = {mediaId, expiresAt: new Date(2027, 0, 7, 14, 33).toISOString()};
+
+        await runAndFlush(() => app.server.updateRecord('screens', screenId, {contentOverride}));
+        await runAndFlush(() => jest.advanceTimersByTimeAsync(59_000));
+        expectStatus('On Window');
+        expect(screen.queryByTestId(`media-item-${mediaId}`)).toBeNull();
+
+        await runAndFlush(() => jest.advanceTimersByTimeAsync(1_000));
+        expectStatus('Ready');
+        expect(screen.getByTestId(`media-item-${mediaId}`)).toBeOnTheScreen();
+    });
+
     test('asks which of several screens, mentions an offline one, and Undo restores what each showed', async () => {
         const media = buildMedia();
         const contentOverride = {mediaId: media.id, expiresAt: null};
