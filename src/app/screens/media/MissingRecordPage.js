@@ -1,15 +1,19 @@
 import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import {EmptyState, Page} from 'app/components';
 import {useTranslation} from 'app/i18n';
+import {useConnection} from 'app/store';
 
 /** Replaces a page whose record has not loaded yet, or was deleted. Also takes EmptyState's props. Its button is `<testID>-close`. */
 export function MissingRecordPage({pageTitle, skeleton = 'detail', loadState, onBack, onClose, testID, ...emptyStateProps}) {
     const {t} = useTranslation();
+    const {status} = useConnection();
     // A record that is absent from the cache may have been created since it was written.
     const hasData = loadState.hasData && !loadState.isFromCache;
+    // An offline launch sends no request for a cached collection, so `loadState` has no error.
+    const error = loadState.isFromCache && status === 'offline' ? {code: 'network_unavailable'} : loadState.error;
 
     return (
-        <Page title={pageTitle} skeleton={skeleton} loadState={{...loadState, hasData}} onBack={onBack} testID={testID}>
+        <Page title={pageTitle} skeleton={skeleton} loadState={{...loadState, hasData, error}} onBack={onBack} testID={testID}>
             <EmptyState
                 icon={faTrashCan}
                 tone="neutral"

@@ -59,7 +59,7 @@ export function PlaylistEditorScreen({editor, draft, playlist, isNew, onBack, on
             onChoose: setImageDurations,
         };
 
-        return openPlaylistMenu({playlist, screenIds: draft.storedScreenIds, isDirty: draft.isDirty, extraActions: [setDurationsAction]});
+        return openPlaylistMenu({playlist, isDirty: draft.isDirty, extraActions: [setDurationsAction]});
     }
 
     const headerActions = (

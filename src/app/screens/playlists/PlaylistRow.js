@@ -31,7 +31,7 @@ export function PlaylistRow({playlistId, isSelected, onOpen, onOpenMenu}) {
                         size={16}
                         color="textSecondary"
                         label={t('playlists.actions.more', {name: playlist.name})}
-                        onPress={() => onOpenMenu({playlist, screenIds})}
+                        onPress={() => onOpenMenu({playlist})}
                         testID={`playlist-menu-${playlistId}`}
                         style={styles.menuButton}
                     />

@@ -3,15 +3,16 @@ import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import {useReducer} from 'react';
 import {useOverlays, useWriteAction} from 'app/hooks';
 import {formatNames, useTranslation} from 'app/i18n';
-import {useActions, useRecordGetter} from 'app/store';
+import {useActions, useRecordGetter, useRecordsGetter} from 'app/store';
 import {createKeyDeriver} from 'core/actions/createKeyDeriver';
 import {resolveDraft} from 'core/playlists/playlistDraft';
+import {groupScreenIdsByPlaylist} from 'core/sync/selectors';
 import {usePlaylistNames} from './usePlaylistNames';
 
 const MAX_NAMED_SCREEN_COUNT = 10;
 
 /**
- * Returns `openMenu({playlist, screenIds, isDirty, extraActions})`, which offers Duplicate and Delete when `playlist` is defined. Each of
+ * Returns `openMenu({playlist, isDirty, extraActions})`, which offers Duplicate and Delete when `playlist` is defined. Each of
  * `extraActions` is an ActionSheet action with `onChoose`.
  */
 export function usePlaylistMenu({onOpen, onDeleted}) {
@@ -20,6 +21,7 @@ export function usePlaylistMenu({onOpen, onDeleted}) {
     const {createPlaylist, deletePlaylist} = useActions();
     const {suggestCopyName} = usePlaylistNames();
     const getRecord = useRecordGetter();
+    const getRecords = useRecordsGetter();
     const [deriveKey, renewKeys] = useReducer(createKeyDeriver, null, createKeyDeriver);
 
     const [duplicatePlaylist] = useWriteAction(async (playlist) => {
@@ -35,7 +37,8 @@ export function usePlaylistMenu({onOpen, onDeleted}) {
         onOpen(copy.id);
     });
 
-    function describeScreens(screenIds) {
+    function describeScreens(playlistId) {
+        const screenIds = groupScreenIdsByPlaylist(getRecords('screens').records).get(playlistId) ?? [];
         const screens = screenIds.map((id) => getRecord('screens', id)).filter(Boolean);
 
         return screens.length > 0
@@ -44,10 +47,10 @@ export function usePlaylistMenu({onOpen, onDeleted}) {
     }
 
     const [confirmAndDelete] = useWriteAction(
-        async ({id, name}, screenIds) => {
+        async ({id, name}) => {
             const isConfirmed = await confirm({
                 title: t('playlists.delete.title', {name}),
-                message: `${describeScreens(screenIds)} ${t('playlists.delete.mediaKept')}`,
+                message: `${describeScreens(id)} ${t('playlists.delete.mediaKept')}`,
                 confirmLabel: t('common.delete'),
                 destructive: true,
                 isWrite: true,
@@ -62,7 +65,8 @@ export function usePlaylistMenu({onOpen, onDeleted}) {
         {allowsOverlap: true},
     );
 
-    function listPlaylistActions({playlist, screenIds, isDirty}) {
+    function listPlaylistActions({playlist, isDirty}) {
+        const getLatestPlaylist = () => getRecord('playlists', playlist.id) ?? playlist;
         const duplicateBlockReason = isDirty
             ? t('playlists.actions.saveFirst')
             : playlist.items.length === 0 && t('errors.validation.playlist_empty');
@@ -75,7 +79,7 @@ export function usePlaylistMenu({onOpen, onDeleted}) {
                 description: duplicateBlockReason,
                 disabled: Boolean(duplicateBlockReason),
                 isWrite: true,
-                onChoose: () => duplicatePlaylist(playlist),
+                onChoose: () => duplicatePlaylist(getLatestPlaylist()),
             },
             {
                 value: 'delete',
@@ -83,7 +87,7 @@ export function usePlaylistMenu({onOpen, onDeleted}) {
                 label: t('common.delete'),
                 destructive: true,
                 isWrite: true,
-                onChoose: () => confirmAndDelete(playlist, screenIds),
+                onChoose: () => confirmAndDelete(getLatestPlaylist()),
             },
         ];
     }

@@ -79,6 +79,15 @@ describe('folders', () => {
         expect(screen.getByTestId(`folder-${cafeFolder.id}`)).toHaveTextContent('Bistro1 item');
     });
 
+    test('Rename starts from a name that was changed elsewhere while the options were open', async () => {
+        const {server} = await renderMediaPath('media');
+
+        await pressControls(`folder-options-${cafeFolder.id}`);
+        await runAndFlush(() => server.updateRecord('folders', cafeFolder.id, {name: 'Bistro'}));
+        await pressControls('action-rename');
+        expect(screen.getByTestId('dialog-input')).toHaveDisplayValue('Bistro');
+    });
+
     test('a folder with items cannot be deleted, and says why', async () => {
         await renderMediaPath('media');
         expect(screen.getByTestId(`folder-${cafeFolder.id}`)).toHaveTextContent('Café1 item');

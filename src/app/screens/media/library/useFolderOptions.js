@@ -65,7 +65,8 @@ export function useFolderOptions({itemCounts, onDeleted}) {
                 },
             ],
         });
+        const latestFolder = getRecord('folders', folder.id) ?? folder;
 
-        await {rename: promptRename, move: promptMove, delete: promptDeletion}[actionName]?.(folder).catch(showErrorToast);
+        await {rename: promptRename, move: promptMove, delete: promptDeletion}[actionName]?.(latestFolder).catch(showErrorToast);
     };
 }

@@ -63,6 +63,20 @@ describe('list', () => {
         expect(listItemNames()).toEqual(['Soup', 'Cake', 'Promo']);
     });
 
+    test('the actions of an open menu include a change that is made elsewhere', async () => {
+        const {server} = await openPath('playlists');
+
+        await pressControl(`playlist-menu-${lunch.id}`);
+        await runAndFlush(() => server.updateRecord('screens', lobby.id, {playlistId: lunch.id}));
+        await pressControl('action-delete');
+        expect(screen.getByTestId('dialog')).toHaveTextContent(/2 screens: Counter.+Lobby/);
+
+        await pressControls('dialog-cancel', `playlist-menu-${lunch.id}`);
+        await runAndFlush(() => server.updateRecord('playlists', lunch.id, {name: 'Brunch', schedule: null}));
+        await pressControl('action-duplicate');
+        expect(server.listRecords('playlists').at(-1)).toMatchObject({name: 'Brunch (copy)', schedule: null});
+    });
+
     test('delete names the affected screens', async () => {
         await openPath('playlists');
         await pressControls(`playlist-menu-${lunch.id}`, 'action-delete');
@@ -213,19 +227,23 @@ describe('editor', () => {
         expect(screen.getByTestId('page-title')).toHaveTextContent('Playlists');
     });
 
-    test('a playlist that is newer than the cache is not reported as deleted', async () => {
-        const {server, relaunchApp} = await openPath('playlists', {playlists: [welcome], screens: []});
+    test.each([
+        ['an offline device', ({device}) => device.setConnected],
+        ['an unreachable server', ({server}) => server.setReachable],
+    ])('with %s, a playlist that is newer than the cache shows a load error', async (_, getConnectionSetter) => {
+        const app = await openPath('playlists', {playlists: [welcome], screens: []});
+        const setConnected = getConnectionSetter(app);
 
         await runAndFlush(() => jest.advanceTimersByTimeAsync(5_000));
-        await relaunchApp(() => {
-            server.insertRecord('playlists', lunch);
-            server.setReachable(false);
+        await app.relaunchApp(() => {
+            app.server.insertRecord('playlists', lunch);
+            setConnected(false);
             setLaunchPath(`playlists/${lunch.id}`);
         });
-        expect(screen.queryByText('This playlist was deleted')).toBeNull();
+        expect(screen.getByTestId('error-state')).toBeOnTheScreen();
 
-        server.setReachable(true);
-        await pressControl('retry');
+        await runAndFlush(() => setConnected(true));
+        await runAndFlush(() => jest.advanceTimersByTimeAsync(5_000));
         expect(screen.getByTestId('playlist-name')).toHaveDisplayValue('Prânz');
     });
 
