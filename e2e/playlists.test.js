@@ -80,6 +80,7 @@ async function openLongPlaylist(itemCount, appOptions) {
         app,
         list: app.getByTestId('playlist-items'),
         durations: items.map(({durationSec}) => durationSec),
+        renamePlaylist: (name) => operator.patch(path, {name}),
         readSavedDurations: async () => (await operator.get(path)).items.map(({durationSec}) => durationSec),
     };
 }
@@ -222,6 +223,25 @@ test('after a press and a swipe that moved nothing, a drag in the scrolled list 
     await savePlaylist(app);
 
     assert.deepEqual(await readSavedDurations(), durations.toSpliced(8, 3, 10, 11, 9));
+});
+
+test('after a notice has moved the rows, a drag drops under the pointer', async () => {
+    const {app, renamePlaylist} = await openLongPlaylist(8, {height: 1_200});
+    const findSoupIndex = async () => (await app.getByTestId('item-name').allTextContents()).indexOf('Soup');
+
+    async function moveSoup(fromIndex, toIndex) {
+        await startDrag(app, fromIndex, (await getItemTop(app, toIndex)) + 44);
+        await app.page.mouse.up();
+        await waitUntil(async () => (await findSoupIndex()) !== fromIndex);
+        assert.equal(await findSoupIndex(), toIndex);
+    }
+
+    await app.getByTestId('playlist-name').fill('Mine');
+    await renamePlaylist('Theirs');
+    await app.getByTestId('playlist-conflict').waitFor();
+    // A drop measures only the moved rows again, so the second drag is the one that compares old and new offsets.
+    await moveSoup(0, 1);
+    await moveSoup(1, 3);
 });
 
 test('the preview plays the unsaved draft', async () => {
