@@ -46,13 +46,14 @@ export function OptionPicker({selectedValue, getRowProps, onClose, ...sheetProps
  * Closes with the checked values when its button (`picker-confirm`) is pressed. "Select all" applies to the options that match the search.
  *
  * @param {PickerProps & {selectedValues?: Array, confirmLabel?: string, allowsEmpty?: boolean, isWrite?: boolean, footer?: object}} props
- *     `footer` shows above the button.
+ *     `footer` shows above the button. A checked value that is not among `options` counts only while `isLoading`.
  */
 export function MultiOptionPicker({
     selectedValues,
     confirmLabel,
     allowsEmpty = true,
     isWrite,
+    isLoading,
     footer,
     getRowProps,
     onClose,
@@ -60,6 +61,8 @@ export function MultiOptionPicker({
 }) {
     const {t} = useTranslation();
     const {checkedIds, toggleId, getSelectAllAction} = useCheckedIds(selectedValues);
+    const optionValues = new Set(sheetProps.options.map(({value}) => value));
+    const checkedValues = [...checkedIds].filter((value) => isLoading || optionValues.has(value));
 
     function renderRow(option) {
         return (
@@ -75,7 +78,7 @@ export function MultiOptionPicker({
         const enabledValues = matchingOptions.filter(({disabled}) => !disabled).map(({value}) => value);
         const action = enabledValues.length > 0 && getSelectAllAction(enabledValues, {testID: 'picker-select-all'});
 
-        return <SectionHeader title={t('common.selectedCount', {count: checkedIds.size})} action={action} />;
+        return <SectionHeader title={t('common.selectedCount', {count: checkedValues.length})} action={action} />;
     }
 
     return (
@@ -88,8 +91,8 @@ export function MultiOptionPicker({
                     {footer}
                     <Button
                         label={confirmLabel ?? t('common.done')}
-                        onPress={() => onClose([...checkedIds])}
-                        disabled={!allowsEmpty && checkedIds.size === 0}
+                        onPress={() => onClose(checkedValues)}
+                        disabled={!allowsEmpty && checkedValues.length === 0}
                         isWrite={isWrite}
                         testID="picker-confirm"
                     />

@@ -49,6 +49,7 @@ function ScreenPicker(pickerProps) {
     return (
         <MultiOptionPicker
             options={options}
+            isLoading={!loadState.hasData}
             getRowProps={getRowProps}
             searchPlaceholder={t('screens.list.search')}
             emptyState={emptyState}

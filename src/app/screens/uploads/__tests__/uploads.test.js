@@ -253,6 +253,18 @@ describe('Show on screen', () => {
         expect(screen.getByTestId(`media-item-${mediaId}`)).toBeOnTheScreen();
     });
 
+    test('a checked screen that is unpaired meanwhile no longer counts', async () => {
+        const screens = [buildScreen(), buildScreen()];
+        const app = await renderApp({data: {screens}});
+
+        await pickFiles(app, 'photo', [PHOTO]);
+        await pressControl('upload-show');
+        await pressControl(`option-${screens[0].id}`);
+        await runAndFlush(() => app.server.deleteRecord('screens', screens[0].id));
+        expect(screen.getByText('0 selected')).toBeOnTheScreen();
+        expect(screen.getByTestId('picker-confirm')).toBeDisabled();
+    });
+
     test('asks which of several screens, mentions an offline one, and Undo restores what each showed', async () => {
         const media = buildMedia();
         const contentOverride = {mediaId: media.id, expiresAt: null};
