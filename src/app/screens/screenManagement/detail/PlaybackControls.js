@@ -13,7 +13,7 @@ import {SPACING} from 'app/theme';
 import {getActiveContent} from 'core/screens/screenContent';
 import {useActiveContent} from '../useActiveContent';
 
-function OverrideRow({screen, media, badge, onChange}) {
+function OverrideRow({screen, media, onChange}) {
     const {t} = useTranslation();
     const {formatTimestamp} = useFormatters();
     const nowMs = useNow();
@@ -28,7 +28,6 @@ function OverrideRow({screen, media, badge, onChange}) {
             label={media.name}
             numberOfLines={1}
             leading={<Thumbnail uri={media.thumbnailUrl} size="small" />}
-            trailing={badge}
             testID="content-override">
             <Button
                 isWrite
@@ -109,15 +108,8 @@ export function PlaybackControls({screen, badges, onChange}) {
     return (
         <>
             <RowGroup>
-                {activeContent.media && (
-                    <OverrideRow screen={screen} media={activeContent.media} badge={badges.content} onChange={onChange} />
-                )}
-                <PlaylistRow
-                    screen={screen}
-                    activeContent={activeContent}
-                    badge={!activeContent.media && badges.content}
-                    onChange={onChange}
-                />
+                {activeContent.media && <OverrideRow screen={screen} media={activeContent.media} onChange={onChange} />}
+                <PlaylistRow screen={screen} activeContent={activeContent} badge={badges.content} onChange={onChange} />
                 <SwitchRow
                     isWrite
                     label={t('screens.fields.sound')}

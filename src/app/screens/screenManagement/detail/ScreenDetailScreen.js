@@ -69,8 +69,9 @@ export function ScreenDetailScreen({screen, loadState, isNewlyPaired, onOpenSett
     const [saveChanges, isSaving] = useScreenUpdates();
     const applyState = useApplyState(screen, isSaving);
     const lastChangedGroup = useLastChangedGroup(screen);
-    // A compact row has no room for the badge, so it goes to the status line, as it does for a change made in Screen settings.
-    const badgeGroup = useIsCompactLayout() ? 'settings' : lastChangedGroup;
+    const isOverrideChange = lastChangedGroup === 'content' && Boolean(screen.contentOverride);
+    // A compact row or an override's has no room for the badge, so it goes to the status line, as for a change made in Screen settings.
+    const badgeGroup = useIsCompactLayout() || isOverrideChange ? 'settings' : lastChangedGroup;
     const badges = {[badgeGroup]: <ApplyBadge applyState={applyState} />};
 
     return (
