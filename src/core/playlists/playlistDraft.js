@@ -27,6 +27,10 @@ export function createAssignment(storedIds, selectedIds, keepExisting) {
 
 /** Skips an added screen that has been unpaired since. */
 export function applyAssignment(storedIds, {addedIds, removedIds}, getRecord) {
+    if (addedIds.length === 0 && removedIds.length === 0) {
+        return storedIds;
+    }
+
     return [...subtractIds(storedIds, removedIds), ...subtractIds(addedIds, storedIds).filter((id) => getRecord('screens', id))];
 }
 
