@@ -30,6 +30,7 @@ export {ConnectionBanner} from './layout/ConnectionBanner';
 export {Deferred} from './layout/Deferred';
 export {Layer} from './layout/Layer';
 export {List} from './layout/List';
+export {MissingRecordPage} from './layout/MissingRecordPage';
 export {Page} from './layout/Page';
 export {IsPageFocusedContext, ScrollToTopContext, useScrollContentStyle} from './layout/pageLayout';
 export {SplitView} from './layout/SplitView';

@@ -1,12 +1,11 @@
 import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import {useState} from 'react';
-import {Button, Deferred, IconButton, Page, Row} from 'app/components';
+import {Button, Deferred, IconButton, MissingRecordPage, Page, Row} from 'app/components';
 import {useTranslation} from 'app/i18n';
 import {useAddToPlaylist} from '../../playlists/useAddToPlaylist';
 import {UploadQueueCard} from '../../uploads/UploadQueueCard';
 import {useShowOnScreen} from '../../uploads/useShowOnScreen';
 import {useReplaceFile} from '../../uploads/useUploadSheet';
-import {MissingRecordPage} from '../MissingRecordPage';
 import {useDeleteMedia} from '../useDeleteMedia';
 import {WebPagePreview, WebPageSettings} from '../webPages';
 import {EditButtons} from './EditButtons';

@@ -1,8 +1,8 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
 import {Image} from 'react-native';
 import {pressControl} from 'app/__tests__/interactions';
-import {buildUser} from '../../../../../dev/inMemoryServer';
-import {runAndFlush} from '../../../../../dev/testing/renderApp';
+import {buildScreen, buildUser} from '../../../../../dev/inMemoryServer';
+import {runAndFlush, setLaunchPath} from '../../../../../dev/testing/renderApp';
 import {advanceTime, BREAKFAST, DINNER, LOBBY, LUNCH, MENU, renderAtPath, SCREENSHOT_FIELDS} from './screenFixtures';
 
 const CONTENT_OVERRIDE = {mediaId: MENU.id, expiresAt: null};
@@ -173,4 +173,14 @@ test('a screenshot refresh ends with the new screenshot, or with a message after
     await advanceTime(15_000);
     expect(screen.getByText(/didn't send a new screenshot/)).toBeOnTheScreen();
     expect(screen.getByTestId('screenshot-refresh')).toBeEnabled();
+});
+
+test('an offline launch at a screen that is not cached shows an error and no skeleton', async () => {
+    const {device, relaunchApp} = await renderAtPath('screens');
+
+    await advanceTime(2_000);
+    setLaunchPath(`screens/${buildScreen().id}`);
+    await relaunchApp(() => device.setConnected(false));
+    expect(screen.queryByTestId('skeleton')).toBeNull();
+    expect(screen.getByRole('button', {name: 'Retry'})).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
-import {EmptyState, Page} from 'app/components';
 import {useTranslation} from 'app/i18n';
 import {useConnection} from 'app/store';
+import {EmptyState} from '../feedback/EmptyState';
+import {Page} from './Page';
 
 /** Replaces a page whose record has not loaded yet, or was deleted. Also takes EmptyState's props. Its button is `<testID>-close`. */
 export function MissingRecordPage({pageTitle, skeleton = 'detail', loadState, onBack, onClose, testID, ...emptyStateProps}) {
