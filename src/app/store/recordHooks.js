@@ -91,10 +91,11 @@ export function useDerivedValue(names, computeValue) {
     );
 
     return useRecordSubscription(subscribe, () => {
-        const lists = stableNames.map((name) => collections[name].getRecords());
-        const inputs = [computeValue, ...lists];
+        const inputs = [computeValue, subscribe, ...stableNames.map((name) => collections[name].getListVersion())];
 
         if (inputs.some((input, index) => input !== memoRef.current.inputs[index])) {
+            const lists = stableNames.map((name) => collections[name].getRecords());
+
             memoRef.current = {inputs, value: stabilizeValue(computeValue(...lists))};
         }
 

@@ -18,6 +18,7 @@ export function createRecordSet(getSortKey) {
     const getRecord = (id) => optimisticRecordById.get(id) ?? replica.getRecord(id);
     const sortedIndex = createSortedIndex({getRecord, getSortKey});
     let batchTimer = null;
+    let listVersion = 0;
 
     function updateRecord(id) {
         const layers = optimisticLayersById.get(id);
@@ -34,6 +35,7 @@ export function createRecordSet(getSortKey) {
     function flushBatch() {
         clearTimeout(batchTimer);
         batchTimer = null;
+        listVersion += 1;
         listChanges.emit();
     }
 
@@ -79,6 +81,8 @@ export function createRecordSet(getSortKey) {
         getRecords: sortedIndex.getRecords,
         getIds: sortedIndex.getIds,
         updateIndex: sortedIndex.applyChanges,
+        /** Rises with each notification of the list's subscribers. */
+        getListVersion: () => listVersion,
         subscribeToList: listChanges.subscribe,
         subscribeToRecords: (ids, listener) => addToLists(listenersById, ids, listener),
         /** Reports `{changes, source}`, where `source` is 'cache', 'event' or 'response'. */

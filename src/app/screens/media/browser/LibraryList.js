@@ -29,6 +29,7 @@ export function LibraryList({library, width, onChangeQuery, onOpenFolder, getMed
     const isGrid = usePreference('mediaViewMode')[0] === 'grid';
     const gridColumnCount = useGridColumnCount(width);
     const columnCount = isGrid ? gridColumnCount : 1;
+    const showsSize = query.sort === 'size';
     // Spacers complete the last row of folders, so that media starts on a row of its own.
     const firstMediaIndex = Math.ceil(folderIds.length / columnCount) * columnCount;
 
@@ -49,7 +50,7 @@ export function LibraryList({library, width, onChangeQuery, onOpenFolder, getMed
                 onShowOptions={onShowFolderOptions}
             />
         ) : (
-            <MediaCell {...cellProps} {...getMediaProps(id)} mediaId={id} showsSize={query.sort === 'size'} />
+            <MediaCell {...cellProps} {...getMediaProps(id)} mediaId={id} showsSize={showsSize} />
         );
     }
 

@@ -63,6 +63,13 @@ export function MediaLibraryScreen({query, onChangeQuery, width, selectedId, onO
     const selectAllAction = library.mediaIds.length > 0 && selection.getSelectAllAction(library.mediaIds, {testID: 'media-select-all'});
     const folder = useRecord('folders', folderId);
     const promptNewFolder = useCreateFolder();
+
+    function openFolder(id) {
+        setSearchText(null);
+        stopSelecting();
+        onChangeQuery({folderId: id});
+    }
+
     const openParentFolder = useParentFolderAction(folderId, openFolder);
     const showFolderOptions = useFolderOptions({
         itemCounts: library.itemCounts,
@@ -72,12 +79,6 @@ export function MediaLibraryScreen({query, onChangeQuery, width, selectedId, onO
     // Large text leaves a phone's header no room for Select all beside the count.
     const isHeaderFull = useIsCompactLayout() && fontScale > 1;
     const isSearching = searchText !== null;
-
-    function openFolder(id) {
-        setSearchText(null);
-        stopSelecting();
-        onChangeQuery({folderId: id});
-    }
 
     function getMediaProps(id) {
         return isSelecting
