@@ -75,10 +75,13 @@ export function createDatabase(databaseUrl, poolOptions) {
     async function executeTransaction(beginStatement, operation) {
         const client = await pool.connect().catch(throwUnavailableError);
         const commitCallbacks = [];
+        const overlappingTasks = [];
         const deferredStatements = [];
         const transaction = {
             ...createExecutor(client.query.bind(client)),
             queryAtCommit: (statement) => deferredStatements.push(statement),
+            /** Runs the synchronous `task` while PostgreSQL commits. The commit can still fail. */
+            duringCommit: (task) => overlappingTasks.push(task),
             afterCommit: (callback) => commitCallbacks.push(callback),
         };
         let result;
@@ -87,7 +90,10 @@ export function createDatabase(databaseUrl, poolOptions) {
             await transaction.query(beginStatement);
             result = await operation(transaction);
             await getCommitGuard()?.(transaction);
-            await transaction.query([...deferredStatements, 'COMMIT'].join(';'));
+            await Promise.all([
+                transaction.query([...deferredStatements, 'COMMIT'].join(';')),
+                ...overlappingTasks.map(async (task) => task()),
+            ]);
             client.release();
         } catch (error) {
             if (error.code === 'service_unavailable') {

@@ -1,5 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import {setImmediate as waitForImmediate} from 'node:timers/promises';
 import {playerMessageSchema} from '@vitrina/contract';
 import {hashToken} from '../auth/tokens.js';
 import {publishIds} from '../database/changeBus.js';
@@ -119,11 +118,11 @@ export function createPlayerHub(context) {
 
                     await publishScreenConfigs(transaction, {accountId, screenConfigs, originId: localOriginId});
 
-                    // Serializes while PostgreSQL commits.
-                    const messagesPromise = waitForImmediate().then(() => serializeConfigs(clock.now()));
+                    let configMessages;
 
-                    transaction.afterCommit(async () => {
-                        sendConfigs(await messagesPromise);
+                    transaction.duringCommit(() => (configMessages = serializeConfigs(clock.now())));
+                    transaction.afterCommit(() => {
+                        sendConfigs(configMessages);
                         // These players connected during the transaction.
                         refreshConnections(findConnections(otherConfigs.map(({id}) => id)));
                     });
