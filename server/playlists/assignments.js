@@ -1,4 +1,5 @@
 import {LIMITS} from '@vitrina/contract';
+import {encodeIdArray} from '../database/idArray.js';
 import {createLimitError} from '../http/apiError.js';
 import {assertScreensExist} from '../screens/references.js';
 import {updateScreenConfigs} from '../screens/screenConfigs.js';
@@ -36,7 +37,7 @@ export async function setPlaylistScreens(transaction, scope, {playlistId, screen
             formatAssignmentSql('override_expires_at', {added: 'NULL'}),
         ],
         condition: isNew ? IS_LISTED : `${IS_LISTED} ${isContentChanged ? 'OR' : '<>'} ${HAS_PLAYLIST}`,
-        values: [playlistId, screenIds],
+        values: [playlistId, encodeIdArray(screenIds)],
     });
 
     await assertScreensExist(transaction, {accountId: scope.accountId, screenIds, screenConfigs});

@@ -1,5 +1,6 @@
 import {renameScreenAlerts} from '../alerts/alertWrites.js';
 import {publishRecordChanges} from '../database/changeBus.js';
+import {encodeIdArray} from '../database/idArray.js';
 import {assertRecordsExist, assertScreensExist} from './references.js';
 import {updateScreenConfigs} from './screenConfigs.js';
 
@@ -50,7 +51,7 @@ function createColumnExpressions(changes, addValue) {
 
 /** Skips the screens that already have these values, so that their configVersion stays. */
 async function updateChangedConfigs(transaction, scope, {screenIds, changes}) {
-    const values = [screenIds];
+    const values = [encodeIdArray(screenIds)];
     const expressions = createColumnExpressions(changes, (value) => `$${values.push(value) + 2}`);
 
     if (expressions.size === 0) {
