@@ -90,6 +90,49 @@ for (const isAfterTimeout of [false, true]) {
     });
 }
 
+/** Opens a screen that plays Dinner. `clickWithHeldRequest` holds the resulting request past its timeout. */
+async function openAssignedScreen() {
+    const {user, playlists} = await createAccount(['Lunch', 'Dinner']);
+    const player = await pairTestPlayer(user, {playlistId: playlists[1].id});
+    const screenPath = `/screens/${player.screen.id}`;
+
+    await player.disconnect();
+
+    const app = await openApp(user, screenPath);
+
+    return {
+        playlists,
+        readScreen: () => user.get(screenPath),
+        async clickWithHeldRequest(...testIds) {
+            const [forwardRequest] = await Promise.all([proxy.holdRequest(`PATCH ${screenPath}`), clickControls(app, ...testIds)]);
+
+            await expireRequests(app);
+            await waitForText(app, 'toast', 'The server took too long to answer.');
+
+            return forwardRequest;
+        },
+        clickAndAwaitResponse: (...testIds) =>
+            Promise.all([app.page.waitForResponse((response) => response.request().method() === 'PATCH'), clickControls(app, ...testIds)]),
+    };
+}
+
+test("choosing a screen's current playlist again makes the server refuse the choice that timed out", async () => {
+    const {playlists, readScreen, clickWithHeldRequest, clickAndAwaitResponse} = await openAssignedScreen();
+    const [lunch, dinner] = playlists;
+    const forwardRequest = await clickWithHeldRequest('screen-playlist', `option-${lunch.id}`);
+
+    await clickAndAwaitResponse('screen-playlist', `option-${dinner.id}`);
+    assert.deepEqual([await forwardRequest(), (await readScreen()).playlistId], [409, dinner.id]);
+});
+
+test("saving a screen's original settings again makes the server refuse the save that timed out", async () => {
+    const {readScreen, clickWithHeldRequest, clickAndAwaitResponse} = await openAssignedScreen();
+    const forwardRequest = await clickWithHeldRequest('screen-open-settings', 'rotation-90', 'screen-settings-save');
+
+    await clickAndAwaitResponse('rotation-0', 'screen-settings-save');
+    assert.deepEqual([await forwardRequest(), (await readScreen()).rotation], [409, 0]);
+});
+
 /** Opens a playlist, and saves the duration 20 s with a request that is held past its timeout. */
 async function saveWithHeldRequest() {
     const {user, playlists} = await createAccount(['Lunch']);

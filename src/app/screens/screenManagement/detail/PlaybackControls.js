@@ -68,9 +68,11 @@ function PlaylistRow({screen, activeContent, badge, onChange}) {
 
     async function changePlaylist() {
         const playlistId = await pickPlaylist({selectedValue: screen.playlistId, allowsNone: true});
+        const isChanged = playlistId !== screen.playlistId || activeContent.type === 'override';
 
-        if (playlistId !== undefined && (playlistId !== screen.playlistId || activeContent.type === 'override')) {
-            onChange({playlistId}, describeChoice(playlistId));
+        // An unchanged playlistId is sent too, so that the server refuses an earlier request that timed out.
+        if (playlistId !== undefined) {
+            onChange({playlistId}, isChanged ? describeChoice(playlistId) : undefined);
         }
     }
 

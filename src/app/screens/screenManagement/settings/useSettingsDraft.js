@@ -6,6 +6,8 @@ import {pickChangedFields} from 'core/screens/screenChanges';
 export function useSettingsDraft(savedValues) {
     const [edits, setEdits] = useState({});
     const editCountRef = useRef(0);
+    // A failed request can still reach the server, so the next save sends its fields even if they equal `savedValues` again.
+    const failedFieldsRef = useRef([]);
     // A ref keeps `editField` stable, so that a change of the screen does not render every control.
     const savedValuesRef = useRef(savedValues);
     // A playlist that is deleted after it was added to the draft would make the server refuse the save.
@@ -35,8 +37,12 @@ export function useSettingsDraft(savedValues) {
     /** Resolves to true when nothing is left to save: `saveChanges` resolved to true, and no edit was made meanwhile. */
     async function saveDraft(saveChanges) {
         const editCount = editCountRef.current;
+        const fields = [...new Set([...failedFieldsRef.current, ...Object.keys(changes)])];
+        const isSaved = fields.length === 0 || (await saveChanges(Object.fromEntries(fields.map((field) => [field, values[field]]))));
 
-        return !isDirty || ((await saveChanges(changes)) && editCount === editCountRef.current);
+        failedFieldsRef.current = isSaved ? [] : fields;
+
+        return isSaved && editCount === editCountRef.current;
     }
 
     return {
