@@ -172,3 +172,26 @@ test('a save of a playlist that arrives during the next edit keeps that edit, an
     assert.equal(await readDurationSec(), 30);
     await app.getByText('1 item · 30 s').waitFor();
 });
+
+test('a write that is refused after a sign-out shows no error to the next user', async () => {
+    const user = await server.createOperator();
+    const colleague = await server.addUser(user, 'operator');
+    const player = await pairTestPlayer(user);
+    const screenPath = `/screens/${player.screen.id}`;
+    const app = await openApp(user, screenPath);
+    // The second write waits for the first, so it is rejected last.
+    const [forwardRequest] = await Promise.all([
+        proxy.holdRequest(`PATCH ${screenPath}`),
+        clickControls(app, 'screen-sound', 'screen-sound'),
+    ]);
+
+    await app.openPath('/settings');
+    await clickControls(app, 'sign-out', 'dialog-confirm');
+    await app.signIn(colleague.credentials);
+    await app.openPath(screenPath);
+    assert.equal(await forwardRequest(), 401);
+    await colleague.patch(screenPath, {name: 'Terrace'});
+    await app.getByText('Terrace').first().waitFor();
+    assert.equal(await app.getByText('Your session has ended.').count(), 0);
+    await player.disconnect();
+});

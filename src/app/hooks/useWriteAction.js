@@ -3,12 +3,18 @@ import {getErrorMessage, useTranslation} from 'app/i18n';
 import {useOverlays} from './useOverlays';
 import {useSingleFlight} from './useSingleFlight';
 
-/** Returns a function that shows an error's translated text as a toast. */
+/**
+ * Returns a function that shows an error's translated text as a toast.
+ * It skips `unauthorized`: Sign-in reports an ended session, and the error can arrive during the next one.
+ */
 export function useErrorToast() {
     const {t} = useTranslation();
     const {showToast} = useOverlays();
 
-    return useCallback((error) => showToast({message: getErrorMessage(t, error), isError: true}), [showToast, t]);
+    return useCallback(
+        (error) => error.code !== 'unauthorized' && showToast({message: getErrorMessage(t, error), isError: true}),
+        [showToast, t],
+    );
 }
 
 /** Returns `createUndoAction(undoWrite)`, which gives the action of a toast. A failure of `undoWrite` shows another toast. */
