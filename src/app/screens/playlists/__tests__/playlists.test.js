@@ -196,11 +196,23 @@ describe('editor', () => {
 
         await enterText('playlist-name', 'Mine');
         await runAndFlush(() => server.updateRecord('playlists', lunch.id, {name: 'Theirs', updatedAt: '2999-01-01T00:00:00.000Z'}));
+        // Events reach the draft in batches.
+        await runAndFlush(() => jest.advanceTimersByTimeAsync(250));
         await pressControls('playlist-conflict-resolve', 'action-reload');
         expect(screen.getByTestId('playlist-name')).toHaveDisplayValue('Theirs');
 
         await pressControls('toast-action', 'playlist-save', 'action-overwrite');
         expect(server.getRecord('playlists', lunch.id).name).toBe('Mine');
+    });
+
+    test('a save reports a conflict whose notice has not appeared yet', async () => {
+        const {server} = await openEditor();
+
+        await enterText('playlist-name', 'Mine');
+        await runAndFlush(() => server.updateRecord('playlists', lunch.id, {name: 'Theirs', updatedAt: '2999-01-01T00:00:00.000Z'}));
+        await pressControl('playlist-save');
+        expect(screen.getByTestId('action-overwrite')).toBeOnTheScreen();
+        expect(server.getRecord('playlists', lunch.id).name).toBe('Theirs');
     });
 
     test('a draft of a playlist that was deleted elsewhere is saved as a new one', async () => {
