@@ -195,3 +195,13 @@ test('a write that is refused after a sign-out shows no error to the next user',
     assert.equal(await app.getByText('Your session has ended.').count(), 0);
     await player.disconnect();
 });
+
+test("saving a playlist's original content again makes the server refuse the save that timed out", async () => {
+    const {app, forwardRequest, readDurationSec} = await saveWithHeldRequest();
+    const originalDurationSec = await readDurationSec();
+
+    await app.getByTestId('item-duration').fill(String(originalDurationSec));
+    await clickControls(app, 'playlist-save');
+    await app.page.getByTestId('playlist-editor').waitFor({state: 'detached'});
+    assert.deepEqual([await forwardRequest(), await readDurationSec()], [409, originalDurationSec]);
+});

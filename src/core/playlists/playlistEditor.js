@@ -16,6 +16,7 @@ export function createPlaylistEditor({store, actions, playlistId, suggestedName,
     const {api, collections} = store;
     const state = createObservable({base: {name: suggestedName, schedule: null, items: []}, edits: {}});
     const createRequests = [];
+    let hasUnconfirmedUpdate = false;
     const getRecord = (name, id) => collections[name].getRecord(id);
     const getPlaylist = () => getRecord('playlists', playlistId);
 
@@ -89,10 +90,15 @@ export function createPlaylistEditor({store, actions, playlistId, suggestedName,
         // screenIds replaces the whole set, and an assignment made on a screen does not raise updatedAt, so the current set is read first.
         const assignmentFields =
             draft.isAssignmentChanged && buildAssignmentFields(draft, (await api.getRecord('playlists', playlistId)).screenIds);
-        const playlist = draft.isDirty
+
+        // A failed update can still reach the server, which refuses it only after another one, so a reverted draft is sent too.
+        hasUnconfirmedUpdate ||= draft.isDirty;
+
+        const playlist = hasUnconfirmedUpdate
             ? await actions.updatePlaylist(playlistId, {...draft.changes, ...assignmentFields, updatedAt})
             : getPlaylist();
 
+        hasUnconfirmedUpdate = false;
         discardEdits();
 
         return playlist;
