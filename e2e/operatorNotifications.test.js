@@ -112,6 +112,8 @@ test('the dev tools page delivers notifications and refuses the permission', asy
     }
 
     await appFrame.getByTestId('open-settings').click();
-    await page.getByRole('checkbox', {name: 'Notifications'}).check();
+    // Not check(), which expects the new state at once: the checkbox follows a storage event from the app's frame.
+    await page.getByRole('checkbox', {name: 'Notifications'}).click();
+    await page.getByRole('checkbox', {name: 'Notifications', checked: true}).waitFor();
     await appFrame.getByText('Notifications are off').waitFor();
 });
