@@ -9,6 +9,7 @@ export * from './limits.js';
 export * from './locales.js';
 export * from './overlayHidingScript.js';
 export * from './playerVersion.js';
+export * from './playlistItemIds.js';
 export * from './protocol.js';
 export * from './schedule.js';
 export * from './schemas/alerts.js';

@@ -16,7 +16,7 @@ export const playlistRequestSchema = z.object({
     name: nameSchema,
     items: z
         // The maximum and the default of durationSec depend on the media: see getItemDurationRange.
-        .array(z.object({mediaId: idSchema, durationSec: z.int().min(1).optional()}))
+        .array(z.object({id: idSchema.optional(), mediaId: idSchema, durationSec: z.int().min(1).optional()}))
         .refine((items) => items.length > 0, describeIssue('playlist_empty', 'must contain at least one item'))
         .refine(
             (items) => items.length <= LIMITS.playlistItems,

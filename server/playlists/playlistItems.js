@@ -1,8 +1,9 @@
+import {randomUUID} from 'node:crypto';
 import {isDeepStrictEqual} from 'node:util';
-import {getItemDurationRange} from '@vitrina/contract';
+import {assignItemIds, getItemDurationRange} from '@vitrina/contract';
 import {createNotFoundError, createValidationError} from '../http/apiError.js';
 
-/** Checks each requested item against its media, and fills in its default duration. */
+/** Checks each requested item against its media, and fills in its id and its default duration. */
 async function resolveItems(transaction, {accountId, items, storedItems}) {
     const mediaRows = await transaction.queryRows(
         'SELECT id, type, duration_sec AS "durationSec" FROM media WHERE account_id = $1 AND id = ANY($2)',
@@ -11,7 +12,7 @@ async function resolveItems(transaction, {accountId, items, storedItems}) {
     const mediaById = new Map(mediaRows.map((media) => [media.id, media]));
     const pendingMediaIds = new Set(storedItems.filter((item) => item.isDurationPending).map((item) => item.mediaId));
 
-    return items.map(({mediaId, durationSec}, itemIndex) => {
+    return assignItemIds(items, storedItems, randomUUID).map(({id, mediaId, durationSec}, itemIndex) => {
         const media = mediaById.get(mediaId);
 
         if (!media) {
@@ -30,6 +31,7 @@ async function resolveItems(transaction, {accountId, items, storedItems}) {
         const isDefault = durationSec === undefined || (durationSec === defaultSec && pendingMediaIds.has(mediaId));
 
         return {
+            id,
             mediaId,
             durationSec: durationSec ?? defaultSec,
             isDurationPending: isDefault && media.type === 'video' && !media.durationSec,
@@ -40,7 +42,7 @@ async function resolveItems(transaction, {accountId, items, storedItems}) {
 /** Resolves to false, and keeps the stored items, when they equal `items`. */
 export async function replacePlaylistItems(transaction, {accountId, playlistId, items}) {
     const storedItems = await transaction.queryRows(
-        `SELECT media_id AS "mediaId", duration_sec AS "durationSec", is_duration_pending AS "isDurationPending"
+        `SELECT id, media_id AS "mediaId", duration_sec AS "durationSec", is_duration_pending AS "isDurationPending"
          FROM playlist_items WHERE playlist_id = $1 ORDER BY position`,
         [playlistId],
     );
@@ -52,8 +54,9 @@ export async function replacePlaylistItems(transaction, {accountId, playlistId, 
 
     await transaction.query('DELETE FROM playlist_items WHERE playlist_id = $1', [playlistId]);
     await transaction.query(
-        `INSERT INTO playlist_items (playlist_id, position, media_id, duration_sec, is_duration_pending)
-         SELECT $1, * FROM json_to_recordset($2) AS item(position integer, "mediaId" uuid, "durationSec" integer, "isDurationPending" boolean)`,
+        `INSERT INTO playlist_items (playlist_id, position, id, media_id, duration_sec, is_duration_pending)
+         SELECT $1, * FROM json_to_recordset($2)
+             AS item(position integer, id uuid, "mediaId" uuid, "durationSec" integer, "isDurationPending" boolean)`,
         [playlistId, JSON.stringify(resolvedItems.map((item, position) => ({...item, position})))],
     );
 

@@ -1,19 +1,19 @@
-import {getItemDurationRange, listScreenPlaylistIds, playlistChangesSchema, playlistRequestSchema} from '@vitrina/contract';
-import {buildPlaylist, buildPlaylistItems} from '../factories.js';
+import {assignItemIds, getItemDurationRange, listScreenPlaylistIds, playlistChangesSchema, playlistRequestSchema} from '@vitrina/contract';
+import {buildPlaylist, buildPlaylistItems, createId} from '../factories.js';
 import {HttpError, parseInput} from '../httpError.js';
 import {configureScreen} from './screens.js';
 
 export function createPlaylistRoutes({database}) {
-    function resolveItems(items) {
+    function resolveItems(items, storedItems = []) {
         return buildPlaylistItems(
-            items.map(({mediaId, durationSec}) => {
+            assignItemIds(items, storedItems, createId).map(({id, mediaId, durationSec}) => {
                 const {maxSec, defaultSec} = getItemDurationRange(database.getRecord('media', mediaId));
 
                 if (durationSec > maxSec) {
                     throw new HttpError('validation_failed', undefined, `durationSec must be at most ${maxSec}, got ${durationSec}`);
                 }
 
-                return {mediaId, durationSec: durationSec ?? defaultSec};
+                return {id, mediaId, durationSec: durationSec ?? defaultSec};
             }),
         );
     }
@@ -52,7 +52,7 @@ export function createPlaylistRoutes({database}) {
 
             const changes = {
                 ...fields,
-                items: items ? resolveItems(items) : playlist.items,
+                items: items ? resolveItems(items, playlist.items) : playlist.items,
                 updatedAt: new Date(Math.max(Date.now(), Date.parse(playlist.updatedAt) + 1)).toISOString(),
             };
 

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
 import {LIMITS} from '@vitrina/contract';
 import {assertApiError} from '../../testing/apiClient.js';
@@ -54,10 +55,41 @@ test('items get default durations, and their order holds after an edit', async (
     );
 });
 
+test('an item keeps the id that is sent, and one without an id keeps that of the stored item with its media', async () => {
+    const {id, items} = await operator.post('/playlists', {...MENU, items: [5, 6].map((durationSec) => ({mediaId: imageId, durationSec}))});
+    const [first, second] = items;
+    const added = {id: randomUUID(), mediaId: videoId};
+    const saveItems = async (newItems) => (await operator.patch(`/playlists/${id}`, {items: newItems})).items.map((item) => item.id);
+
+    assert.deepEqual(await saveItems([second, added, first]), [second.id, added.id, first.id]);
+    assert.deepEqual(await saveItems([...listDurations({items}), {mediaId: videoId, durationSec: 2}]), [first.id, second.id, added.id]);
+
+    const ids = await saveItems([{mediaId: imageId, durationSec: 5}, first, first, second]);
+
+    assert.deepEqual([ids[1], ids[3]], [first.id, second.id]);
+    assert.equal(new Set(ids).size, 4);
+});
+
+test("an item id of another playlist or account leaves that playlist's item unchanged", async () => {
+    const otherOperator = await server.createOperator();
+    const playlist = await operator.post('/playlists', MENU);
+    const [{id}] = playlist.items;
+
+    for (const [author, mediaId] of [
+        [operator, videoId],
+        [otherOperator, await insertMediaRow(database, otherOperator)],
+    ]) {
+        assertFields((await author.post('/playlists', {name: 'Copy', items: [{id, mediaId}]})).items[0], {id, mediaId});
+    }
+
+    assert.deepEqual(await operator.get(`/playlists/${playlist.id}`), playlist);
+});
+
 test('an invalid playlist is refused with the name of the field', async () => {
     const invalidFields = [
         ['items', {items: []}],
         ['items', {items: Array(LIMITS.playlistItems + 1).fill({mediaId: imageId})}],
+        ['items.0.id', {items: [{id: 'first', mediaId: imageId}]}],
         ['items.0.durationSec', {items: [{mediaId: imageId, durationSec: 0}]}],
         ['items.0.durationSec', {items: [{mediaId: imageId, durationSec: 3_601}]}],
         ['items.1.durationSec', {items: [{mediaId: imageId}, {mediaId: videoId, durationSec: 14}]}],
