@@ -1,12 +1,89 @@
-import {isScheduleActive} from './schedule.js';
+import {isScheduleActive, isScheduleLimitedToDaysOrHours} from './schedule.js';
 
-/** Returns the ids of a screen's playlists in priority order. */
-export function listScreenPlaylistIds(screen) {
-    return screen.playlistId ? [screen.playlistId, ...screen.additionalPlaylistIds] : screen.additionalPlaylistIds;
+/**
+ * Has exactly one of `mediaId`, `mediaIds` and `playlistId`.
+ *
+ * @typedef {object} ContentOverride
+ * @property {string} [mediaId]
+ * @property {string[]} [mediaIds]
+ * @property {string} [playlistId] Plays whatever its schedule.
+ * @property {?string} expiresAt
+ * @property {'replace' | 'append'} [mode] `replace` when absent.
+ */
+
+/**
+ * @typedef {object} ActiveContent
+ * @property {'override' | 'playlist' | 'idle'} type
+ * @property {object} [playlist] The playlist that plays, which for an override is the one of its `playlistId`.
+ * @property {string[]} [mediaIds] The playable media of an override of any shape, in order.
+ * @property {string} [mediaId] The first of `mediaIds`, unless the override is a playlist.
+ * @property {object} [basePlaylist] The playlist to whose loop an `append` override is added.
+ */
+
+/** Returns the ids of the playlists that are assigned to a screen, each once, in the order that breaks ties between equal ranks. */
+export function listScreenPlaylistIds({playlistId, additionalPlaylistIds}) {
+    return playlistId ? [playlistId, ...additionalPlaylistIds.filter((id) => id !== playlistId)] : additionalPlaylistIds;
+}
+
+/** Returns the ids of the media that an override names itself: none for null or for a playlist override. */
+export function listOverrideMediaIds(contentOverride) {
+    return contentOverride?.mediaId ? [contentOverride.mediaId] : (contentOverride?.mediaIds ?? []);
 }
 
 export function isOverrideActive(contentOverride, instant) {
     return Boolean(contentOverride) && (!contentOverride.expiresAt || Date.parse(contentOverride.expiresAt) > Number(instant));
+}
+
+/** Of two playlists that are in schedule, the one with the lower rank plays. */
+export function getScheduleRank(schedule) {
+    if (!schedule) {
+        return 3;
+    }
+
+    if (schedule.endDate) {
+        return 0;
+    }
+
+    return isScheduleLimitedToDaysOrHours(schedule) ? 1 : 2;
+}
+
+/** Returns a screen's playlists in order of precedence, without those for which `getPlaylist` returns undefined. */
+export function rankScreenPlaylists(screen, getPlaylist) {
+    const playlists = listScreenPlaylistIds(screen)
+        .map((playlistId) => getPlaylist(playlistId))
+        .filter(Boolean);
+
+    // Array.prototype.sort is not stable in the Chromium of older TVs.
+    return [...playlists].sort(
+        (left, right) =>
+            getScheduleRank(left.schedule) - getScheduleRank(right.schedule) || playlists.indexOf(left) - playlists.indexOf(right),
+    );
+}
+
+function findActivePlaylist({screen, getPlaylist, isMediaPlayable, instant}) {
+    return rankScreenPlaylists(screen, getPlaylist).find(
+        ({schedule, items}) => isScheduleActive(schedule, instant, screen.timeZone) && items.some(({mediaId}) => isMediaPlayable(mediaId)),
+    );
+}
+
+/** Returns null when the override has nothing to play. */
+function resolveOverride(options) {
+    const {screen, getPlaylist, isMediaPlayable} = options;
+    const {playlistId, mode} = screen.contentOverride;
+    const playlist = playlistId && getPlaylist(playlistId);
+    const allMediaIds = playlist ? playlist.items.map(({mediaId}) => mediaId) : listOverrideMediaIds(screen.contentOverride);
+    const mediaIds = allMediaIds.filter((mediaId) => isMediaPlayable(mediaId));
+
+    if (mediaIds.length === 0) {
+        return null;
+    }
+
+    return {
+        type: 'override',
+        mediaIds,
+        ...(playlist ? {playlist} : {mediaId: mediaIds[0]}),
+        ...(mode === 'append' && {basePlaylist: findActivePlaylist(options)}),
+    };
 }
 
 /**
@@ -17,24 +94,16 @@ export function isOverrideActive(contentOverride, instant) {
  * @param {(playlistId: string) => ({schedule: ?object, items: {mediaId: string}[]} | undefined)} options.getPlaylist
  * @param {(mediaId: string) => boolean} options.isMediaPlayable
  * @param {Date | number} options.instant
- * @returns {{type: 'override', mediaId: string} | {type: 'playlist', playlist: object} | {type: 'idle'}}
+ * @returns {ActiveContent}
  */
-export function resolveActiveContent({screen, getPlaylist, isMediaPlayable, instant}) {
-    if (isOverrideActive(screen.contentOverride, instant) && isMediaPlayable(screen.contentOverride.mediaId)) {
-        return {type: 'override', mediaId: screen.contentOverride.mediaId};
+export function resolveActiveContent(options) {
+    const override = isOverrideActive(options.screen.contentOverride, options.instant) && resolveOverride(options);
+
+    if (override) {
+        return override;
     }
 
-    for (const playlistId of listScreenPlaylistIds(screen)) {
-        const playlist = getPlaylist(playlistId);
+    const playlist = findActivePlaylist(options);
 
-        if (
-            playlist &&
-            isScheduleActive(playlist.schedule, instant, screen.timeZone) &&
-            playlist.items.some((item) => isMediaPlayable(item.mediaId))
-        ) {
-            return {type: 'playlist', playlist};
-        }
-    }
-
-    return {type: 'idle'};
+    return playlist ? {type: 'playlist', playlist} : {type: 'idle'};
 }

@@ -11,7 +11,7 @@ export const ERROR_STATUSES = Object.freeze({
     email_taken: 409,
     folder_cycle: 409,
     folder_not_empty: 409,
-    // details: {limitName, limit}, where limitName is a key of LIMITS
+    // details: {limitName, limit}, where limitName is a key of LIMITS. For additionalPlaylists, also the screenIds without room.
     limit_exceeded: 409,
     // details: {playlists: [{id, name}]}
     media_in_use: 409,

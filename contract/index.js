@@ -23,6 +23,7 @@ export * from './schemas/playlists.js';
 export * from './schemas/reports.js';
 export * from './schemas/schedule.js';
 export * from './schemas/screens.js';
+export * from './screenChanges.js';
 export * from './storage.js';
 export * from './text.js';
 export * from './timeUnits.js';

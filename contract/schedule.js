@@ -1,6 +1,8 @@
 import {addCalendarDays, getIsoWeekday} from './calendarDate.js';
 import {getZonedTime} from './zonedTime.js';
 
+const DAYS_PER_WEEK = 7;
+
 /** Converts "HH:mm" to minutes after midnight. */
 export function parseTimeOfDay(time) {
     return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
@@ -37,4 +39,22 @@ export function isScheduleActive(schedule, instant, timeZone) {
     }
 
     return isBeforeEndTime && isOvernightSchedule(schedule) && hasWindowStartingOn(schedule, addCalendarDays(date, -1));
+}
+
+export function isScheduleLimitedToDaysOrHours({days, startTime, endTime}) {
+    return days.length < DAYS_PER_WEEK || startTime !== '00:00' || endTime !== '24:00';
+}
+
+/** Returns true when the last window of `schedule` is over, which can be before or, for an overnight window, after its `endDate`. */
+export function hasScheduleEnded(schedule, instant, timeZone) {
+    if (!schedule?.endDate || isScheduleActive(schedule, instant, timeZone)) {
+        return false;
+    }
+
+    const {date, minuteOfDay} = getZonedTime(instant, timeZone);
+    const nextStartDate = minuteOfDay < parseTimeOfDay(schedule.startTime) ? date : addCalendarDays(date, 1);
+    const firstDate = schedule.startDate && schedule.startDate > nextStartDate ? schedule.startDate : nextStartDate;
+    const weekDates = Array.from({length: DAYS_PER_WEEK}, (_, dayOffset) => addCalendarDays(firstDate, dayOffset));
+
+    return !weekDates.some((weekDate) => hasWindowStartingOn(schedule, weekDate));
 }

@@ -41,7 +41,10 @@ export const playerServerMessageSchema = z.discriminatedUnion('type', [
         // The locale of the user who paired the screen.
         locale: localeSchema,
         playlists: z.array(z.object({id: z.string(), schedule: scheduleSchema.nullable(), items: z.array(playerItemSchema)})),
+        // The item of `contentOverride.mediaId`. The playlist of `contentOverride.playlistId` is in `playlists`.
         overrideItem: playerItemSchema.nullable(),
+        // The items of `contentOverride.mediaIds`, and absent without it.
+        overrideItems: z.array(playerItemSchema).optional(),
     }),
     // The reply to each heartbeat, also before pairing.
     z.object({type: z.literal('heartbeatAck'), serverTime: z.string()}),

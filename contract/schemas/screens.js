@@ -16,6 +16,25 @@ export const pairingCodeSchema = z
         describeIssue('pairing_code_format', `must be ${PAIRING_CODE_LENGTH} characters from A-Z and 0-9`),
     );
 
+const contentOverrideSchema = z.object({
+    mediaId: z.string().optional(),
+    mediaIds: z.array(z.string()).optional(),
+    playlistId: z.string().optional(),
+    expiresAt: z.string().nullable(),
+    mode: z.enum(['replace', 'append']).optional(),
+});
+
+const contentOverrideRequestSchema = contentOverrideSchema
+    .extend({
+        mediaId: idSchema.optional(),
+        mediaIds: createIdListSchema(LIMITS.overrideMedia).min(1).optional(),
+        playlistId: idSchema.optional(),
+        expiresAt: instantSchema.nullable().default(null),
+    })
+    .refine(({mediaId, mediaIds, playlistId}) => [mediaId, mediaIds, playlistId].filter(Boolean).length === 1, {
+        message: 'must have exactly one of mediaId, mediaIds and playlistId',
+    });
+
 /** The fields that a Screen and the player's config message share. */
 export const screenConfigSchema = z.object({
     name: z.string(),
@@ -25,7 +44,7 @@ export const screenConfigSchema = z.object({
     timeZone: z.string(),
     playlistId: z.string().nullable(),
     additionalPlaylistIds: z.array(z.string()),
-    contentOverride: z.object({mediaId: z.string(), expiresAt: z.string().nullable()}).nullable(),
+    contentOverride: contentOverrideSchema.nullable(),
     configVersion: z.number(),
 });
 
@@ -56,7 +75,7 @@ export const screenChangesSchema = screenConfigSchema
         timeZone: timeZoneSchema,
         playlistId: idSchema.nullable(),
         additionalPlaylistIds: createIdListSchema(LIMITS.additionalPlaylists),
-        contentOverride: z.object({mediaId: idSchema, expiresAt: instantSchema.nullable().default(null)}).nullable(),
+        contentOverride: contentOverrideRequestSchema.nullable(),
         operatingHours: scheduleSchema.nullable(),
     })
     .partial();

@@ -44,7 +44,7 @@ export function buildScreen(fields) {
         configVersion: 1,
         appliedConfigVersion: 1,
         configChangedAt: getCurrentInstant(),
-        playerVersion: '1.0.0',
+        playerVersion: '1.1.0',
         updateAvailable: false,
         resolution: '1920x1080',
         soundBlocked: false,

@@ -46,7 +46,7 @@ async function startRealTarget() {
     }
 
     async function createPairingCode() {
-        return (await server.anonymous.post('/player/register', {playerVersion: '1.0.0', resolution: '1920x1080'})).pairingCode;
+        return (await server.anonymous.post('/player/register', {playerVersion: '1.1.0', resolution: '1920x1080'})).pairingCode;
     }
 
     return {users: [operator.credentials, viewer.credentials], sendRequest, createPairingCode, stop: () => server.stop()};
