@@ -13,6 +13,8 @@ export const ERROR_STATUSES = Object.freeze({
     folder_not_empty: 409,
     // details: {limitName, limit}, where limitName is a key of LIMITS. For additionalPlaylists, also the screenIds without room.
     limit_exceeded: 409,
+    // details: {revision}
+    media_conflict: 409,
     // details: {playlists: [{id, name}]}
     media_in_use: 409,
     media_not_ready: 409,

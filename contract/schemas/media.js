@@ -61,10 +61,13 @@ export const webPageRequestSchema = z.object({
     hideOverlays: z.boolean().default(false),
 });
 
-/** `url` and `hideOverlays` apply to web pages only. */
+/** `url` and `hideOverlays` apply to web pages only. A null `failureCode` dismisses the failed update of a ready file. */
 export const mediaChangesSchema = z
-    .object({name: nameSchema, folderId: idSchema.nullable(), url: webUrlSchema, hideOverlays: z.boolean()})
+    .object({name: nameSchema, folderId: idSchema.nullable(), url: webUrlSchema, hideOverlays: z.boolean(), failureCode: z.null()})
     .partial();
+
+/** With `baseRevision`, a replacement is refused when the item received another file after that revision. */
+export const replacementQuerySchema = z.object({baseRevision: z.coerce.number().int().min(0).optional()});
 
 const mediaSelectionSchema = z.object({mediaIds: createIdListSchema(LIMITS.mediaPerAccount).min(1)});
 

@@ -45,7 +45,8 @@ function createMediaPorts(state, server) {
     // Reports half of the file as sent until the server responds, so that `server.holdRequest` shows an upload in progress.
     async function uploadFile({url, method, headers, fields, fileId, onProgress, signal}) {
         const file = files.get(fileId);
-        const request = {method, path: new URL(url).pathname, headers, body: fields, file};
+        const {pathname, searchParams} = new URL(url);
+        const request = {method, path: pathname, query: Object.fromEntries(searchParams), headers, body: fields, file};
 
         onProgress({sentBytes: Math.floor(file.sizeBytes / 2), totalBytes: file.sizeBytes});
 

@@ -26,6 +26,7 @@ export function updateMedia(context, scope, changes) {
         return updateMediaRow(transaction, context, row, {
             name: changes.name,
             folder_id: changes.folderId,
+            ...(row.status === 'ready' && row.type !== 'webpage' && {failure_code: changes.failureCode}),
             ...(await prepareWebPageChanges(transaction, context, row, changes)),
         });
     });

@@ -76,7 +76,9 @@ async function applyWriteEffects(transaction, {clock, files}, writes) {
     }
 
     for (const {previousRow} of playbackWrites) {
-        await propagateMediaChange(transaction, {accountId, mediaId: previousRow.id, now, previousDurationSec: previousRow.duration_sec});
+        const previousMedia = {type: previousRow.type, durationSec: previousRow.duration_sec};
+
+        await propagateMediaChange(transaction, {accountId, mediaId: previousRow.id, now, previousMedia});
     }
 
     await publishMessages(transaction, 'conversionEnded', endedConversions);

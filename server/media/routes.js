@@ -10,6 +10,7 @@ import {
     mediaRotationSchema,
     mediaTypeSchema,
     pageQuerySchema,
+    replacementQuerySchema,
     webPageRequestSchema,
 } from '@vitrina/contract';
 import {z} from 'zod';
@@ -131,6 +132,7 @@ export async function registerMediaRoutes(app, context) {
                 ...ITEM_ROUTE_SCHEMA,
                 summary: 'Replace the file, keeping the id, the name and the playlists',
                 description: 'The body is multipart/form-data with the part `file`. The old file plays until `updatePending` is false.',
+                querystring: replacementQuerySchema,
                 headers: idempotencyHeadersSchema,
             },
         },

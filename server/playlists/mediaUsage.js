@@ -52,19 +52,32 @@ export async function removeMediaUsage(transaction, {accountId, mediaIds, now}) 
     }
 }
 
-/** Leaves `updatedAt` as it is, so that a video that finishes processing causes no conflict for an operator who is editing. */
-async function adjustItemDurations(transaction, {accountId, media, previousDurationSec}) {
-    const previousMaxSec = previousDurationSec ? getItemDurationRange({type: 'video', durationSec: previousDurationSec}).maxSec : null;
-    const {defaultSec, maxSec} = getItemDurationRange(media);
-    const adjustedDuration = 'CASE WHEN is_duration_pending OR duration_sec = $2 THEN $3 ELSE least(duration_sec, $4) END';
+/**
+ * A picture gets the duration that was last set for a picture. A video plays in full, unless an earlier video of the item was trimmed.
+ * Leaves `updatedAt` as it is, so that a video that finishes processing causes no conflict for an operator who is editing.
+ */
+async function adjustItemDurations(transaction, {accountId, media, previousMedia}) {
     const playlists = await transaction.queryRows(
-        `WITH adjusted_items AS (
-             UPDATE playlist_items SET duration_sec = ${adjustedDuration}, is_duration_pending = false
-             WHERE media_id = $1 AND (is_duration_pending OR duration_sec <> ${adjustedDuration})
-             RETURNING playlist_id
+        `WITH retained AS (
+             SELECT playlist_id, position,
+                    CASE WHEN $2 THEN still_duration_sec ELSE duration_sec END AS still_sec,
+                    CASE WHEN $2 AND NOT is_duration_pending AND duration_sec < $3 THEN duration_sec ELSE trimmed_duration_sec END AS trimmed_sec
+             FROM playlist_items WHERE media_id = $1
+         ), adjusted_items AS (
+             UPDATE playlist_items AS items
+             SET duration_sec = least(CASE WHEN $4 THEN trimmed_sec ELSE coalesce(still_sec, trimmed_sec, duration_sec) END, $5),
+                 still_duration_sec = still_sec, trimmed_duration_sec = trimmed_sec, is_duration_pending = false
+             FROM retained WHERE (items.playlist_id, items.position) = (retained.playlist_id, retained.position)
+             RETURNING items.playlist_id
          )
          UPDATE playlists SET revision = revision + 1 WHERE id IN (SELECT playlist_id FROM adjusted_items) RETURNING id`,
-        [media.id, media.type === 'video' ? previousMaxSec : null, defaultSec, maxSec],
+        [
+            media.id,
+            previousMedia.type === 'video',
+            getItemDurationRange(previousMedia).maxSec,
+            media.type === 'video',
+            getItemDurationRange(media).maxSec,
+        ],
     );
 
     await publishRecordChanges(transaction, {accountId, collection: 'playlists', ids: playlists.map(({id}) => id)});
@@ -72,9 +85,9 @@ async function adjustItemDurations(transaction, {accountId, media, previousDurat
 
 /**
  * Updates the playlists and screens that use a media item. Call it in the account transaction that made the item ready or changed its
- * files, after the UPDATE. With `previousDurationSec`, an item that played the previous video in full plays the new one in full.
+ * files, after the UPDATE. `previousMedia` is the item's `{type, durationSec}` before it.
  */
-export async function propagateMediaChange(transaction, {accountId, mediaId, now, previousDurationSec}) {
+export async function propagateMediaChange(transaction, {accountId, mediaId, now, previousMedia}) {
     const media = await transaction.queryRow(
         `SELECT id, type, duration_sec AS "durationSec",
                 EXISTS (SELECT FROM playlist_items WHERE media_id = $2) OR EXISTS (SELECT FROM screens WHERE override_media_id = $2) AS "isUsed"
@@ -83,7 +96,10 @@ export async function propagateMediaChange(transaction, {accountId, mediaId, now
     );
 
     if (media.isUsed) {
-        await adjustItemDurations(transaction, {accountId, media, previousDurationSec});
+        if (media.type === 'video' || previousMedia.type === 'video') {
+            await adjustItemDurations(transaction, {accountId, media, previousMedia});
+        }
+
         await updateScreensUsingMedia(transaction, {accountId, mediaIds: [mediaId], now});
     }
 }

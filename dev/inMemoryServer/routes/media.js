@@ -7,6 +7,7 @@ import {
     LIMITS,
     mediaChangesSchema,
     mediaRotationSchema,
+    replacementQuerySchema,
     webPageRequestSchema,
 } from '@vitrina/contract';
 import {buildFolder, buildMedia} from '../factories.js';
@@ -16,6 +17,7 @@ import {configureScreen} from './screens.js';
 export function createMediaRoutes({database}) {
     const mediaIdByUploadKey = new Map();
     const replacementKeys = new Set();
+    const fileRevisionByMediaId = new Map();
 
     function checkFileSize({user, file}, replacedBytes = 0) {
         const freeBytes = computeFreeBytes(database.serializeUser(user));
@@ -89,9 +91,14 @@ export function createMediaRoutes({database}) {
         'PUT /media/:id/file': (request) => {
             const media = database.getRecord('media', request.id);
             const key = request.headers['idempotency-key'] ?? Symbol();
+            const {baseRevision} = parseInput(replacementQuerySchema, request.query);
 
             if (replacementKeys.has(key)) {
                 return media;
+            }
+
+            if (fileRevisionByMediaId.get(media.id) > baseRevision) {
+                throw new HttpError('media_conflict', {revision: media.revision});
             }
 
             if (!request.file) {
@@ -100,6 +107,7 @@ export function createMediaRoutes({database}) {
 
             checkFileSize(request, media.sizeBytes);
             replacementKeys.add(key);
+            fileRevisionByMediaId.set(media.id, media.revision + 1);
 
             return database.updateRecord('media', request.id, {sizeBytes: request.file.sizeBytes, updatePending: true});
         },

@@ -10,6 +10,7 @@ const IDLE_COLUMNS = {
     conversion_id: null,
     pending_original_key: null,
     pending_size_bytes: 0,
+    pending_file_revision: 0,
     pending_rotation: null,
     update_pending: false,
 };
@@ -66,6 +67,7 @@ export function completeConversion(context, conversion, {renditionKey, thumbnail
             type: getFileFormat(row.pending_original_key).type,
             original_key: row.pending_original_key,
             size_bytes: row.pending_size_bytes,
+            file_revision: row.pending_file_revision,
             uploaded_at: row.update_pending ? context.clock.now() : row.uploaded_at,
         }),
     }));

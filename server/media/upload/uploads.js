@@ -1,5 +1,5 @@
 import {assertWithinQuota, readStorage} from '../../accounts/storage.js';
-import {createNotFoundError, createValidationError} from '../../http/apiError.js';
+import {ApiError, createNotFoundError, createValidationError} from '../../http/apiError.js';
 import {createRecordId} from '../../http/idempotency.js';
 import {enqueueUploadConversion} from '../conversion/conversionState.js';
 import {applyOperationOnce, isOperationApplied} from '../mediaOperations.js';
@@ -59,6 +59,16 @@ export async function uploadMedia(context, request) {
     });
 }
 
+function assertNoNewerFile(row, {baseRevision = row.revision}) {
+    const fileRevision = Math.max(row.file_revision, row.pending_file_revision);
+
+    if (fileRevision > baseRevision) {
+        throw new ApiError('media_conflict', `The file was replaced at revision ${fileRevision}, got baseRevision ${baseRevision}`, {
+            revision: row.revision,
+        });
+    }
+}
+
 /** Replaces the file of the item in the path, and resolves to its row. Only the growth in size counts against the quota. */
 export async function replaceMediaFile(context, request) {
     const {database, eagerConverter, files} = context;
@@ -74,6 +84,8 @@ export async function replaceMediaFile(context, request) {
         return readMediaRow(database, operation);
     }
 
+    assertNoNewerFile(row, request.query);
+
     return files.runWithFiles(async (reserveFile) => {
         const receivedUpload = await receiveUpload(request, {
             files,
@@ -82,9 +94,15 @@ export async function replaceMediaFile(context, request) {
         });
 
         return eagerConverter.commitUpload(operation.accountId, receivedUpload, (upload) =>
-            applyOperationOnce(context, operation, (transaction, {status}) =>
-                enqueueUploadConversion(transaction, upload, {isReady: status === 'ready'}),
-            ),
+            applyOperationOnce(context, operation, async (transaction, currentRow) => {
+                // Another file can arrive during the transfer.
+                assertNoNewerFile(currentRow, request.query);
+
+                return {
+                    ...(await enqueueUploadConversion(transaction, upload, {isReady: currentRow.status === 'ready'})),
+                    pending_file_revision: currentRow.revision + 1,
+                };
+            }),
         );
     });
 }

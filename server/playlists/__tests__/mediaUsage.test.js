@@ -14,9 +14,11 @@ const {accountId} = operator;
 after(() => server.stop());
 
 function finishVideoProcessing(mediaId, {durationSec, previousDurationSec}) {
+    const previousMedia = {type: 'video', durationSec: previousDurationSec};
+
     return database.runAccountTransaction(accountId, async (transaction) => {
         await transaction.query("UPDATE media SET status = 'ready', duration_sec = $2 WHERE id = $1", [mediaId, durationSec]);
-        await propagateMediaChange(transaction, {accountId, mediaId, now: server.clock.now(), previousDurationSec});
+        await propagateMediaChange(transaction, {accountId, mediaId, now: server.clock.now(), previousMedia});
     });
 }
 
