@@ -10,6 +10,7 @@ async function resolveItems(transaction, {accountId, items, storedItems}) {
         [accountId, items.map(({mediaId}) => mediaId)],
     );
     const mediaById = new Map(mediaRows.map((media) => [media.id, media]));
+    const storedItemById = new Map(storedItems.map((item) => [item.id, item]));
     const pendingMediaIds = new Set(storedItems.filter((item) => item.isDurationPending).map((item) => item.mediaId));
 
     return assignItemIds(items, storedItems, randomUUID).map(({id, mediaId, durationSec}, itemIndex) => {
@@ -29,12 +30,16 @@ async function resolveItems(transaction, {accountId, items, storedItems}) {
 
         // A client that saves the playlist again sends back the provisional duration that it was given.
         const isDefault = durationSec === undefined || (durationSec === defaultSec && pendingMediaIds.has(mediaId));
+        const storedItem = storedItemById.get(id);
+        const isUntouched = storedItem?.mediaId === mediaId && storedItem.durationSec === (durationSec ?? defaultSec);
 
         return {
             id,
             mediaId,
             durationSec: durationSec ?? defaultSec,
             isDurationPending: isDefault && media.type === 'video' && !media.durationSec,
+            stillDurationSec: isUntouched ? storedItem.stillDurationSec : null,
+            trimmedDurationSec: isUntouched ? storedItem.trimmedDurationSec : null,
         };
     });
 }
@@ -42,7 +47,8 @@ async function resolveItems(transaction, {accountId, items, storedItems}) {
 /** Resolves to false, and keeps the stored items, when they equal `items`. */
 export async function replacePlaylistItems(transaction, {accountId, playlistId, items}) {
     const storedItems = await transaction.queryRows(
-        `SELECT id, media_id AS "mediaId", duration_sec AS "durationSec", is_duration_pending AS "isDurationPending"
+        `SELECT id, media_id AS "mediaId", duration_sec AS "durationSec", is_duration_pending AS "isDurationPending",
+                still_duration_sec AS "stillDurationSec", trimmed_duration_sec AS "trimmedDurationSec"
          FROM playlist_items WHERE playlist_id = $1 ORDER BY position`,
         [playlistId],
     );
@@ -54,9 +60,11 @@ export async function replacePlaylistItems(transaction, {accountId, playlistId, 
 
     await transaction.query('DELETE FROM playlist_items WHERE playlist_id = $1', [playlistId]);
     await transaction.query(
-        `INSERT INTO playlist_items (playlist_id, position, id, media_id, duration_sec, is_duration_pending)
+        `INSERT INTO playlist_items
+             (playlist_id, position, id, media_id, duration_sec, is_duration_pending, still_duration_sec, trimmed_duration_sec)
          SELECT $1, * FROM json_to_recordset($2)
-             AS item(position integer, id uuid, "mediaId" uuid, "durationSec" integer, "isDurationPending" boolean)`,
+             AS item(position integer, id uuid, "mediaId" uuid, "durationSec" integer, "isDurationPending" boolean,
+                     "stillDurationSec" integer, "trimmedDurationSec" integer)`,
         [playlistId, JSON.stringify(resolvedItems.map((item, position) => ({...item, position})))],
     );
 
