@@ -2,6 +2,7 @@ export {BrandMark} from './basics/BrandMark';
 export {Card} from './basics/Card';
 export {Grid} from './basics/Grid';
 export {Icon, IconTile} from './basics/Icon';
+export {NameText} from './basics/NameText';
 export {Picture} from './basics/Picture';
 export {SectionHeader} from './basics/SectionHeader';
 export {Row, Stack} from './basics/Stack';

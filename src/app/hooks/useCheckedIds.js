@@ -1,32 +1,30 @@
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'app/i18n';
 
-function areAllChecked(checkedIds, ids) {
-    return ids.length > 0 && ids.every((id) => checkedIds.has(id));
+function toggleMember(ids, id) {
+    const nextIds = new Set(ids);
+
+    return nextIds.delete(id) ? nextIds : nextIds.add(id);
 }
 
-function toggleIds(checkedIds, ids) {
-    const nextIds = new Set(checkedIds);
-    const shouldUncheck = areAllChecked(checkedIds, ids);
-
-    ids.forEach((id) => (shouldUncheck ? nextIds.delete(id) : nextIds.add(id)));
-
-    return nextIds;
-}
-
-/** Holds a Set of ids in the order in which they were checked. `getSelectAllAction(ids, {testID})` returns the props of a Button. */
+/**
+ * Holds a Set of ids in the order in which they were checked. `getSelectAllAction(visibleIds, {testID})` returns the props of a Button:
+ * "Select all" adds `visibleIds`, and "Deselect all" clears every id, including those that a search or a filter hides.
+ */
 export function useCheckedIds(initialIds) {
     const {t} = useTranslation();
     const [checkedIds, setCheckedIds] = useState(() => new Set(initialIds));
 
+    function getSelectAllAction(visibleIds, {testID}) {
+        return checkedIds.size > 0 && visibleIds.every((id) => checkedIds.has(id))
+            ? {label: t('common.deselectAll'), onPress: () => setCheckedIds(new Set()), testID}
+            : {label: t('common.selectAll'), onPress: () => setCheckedIds((ids) => new Set([...ids, ...visibleIds])), testID};
+    }
+
     return {
         checkedIds,
         setCheckedIds,
-        toggleId: useCallback((id) => setCheckedIds((currentIds) => toggleIds(currentIds, [id])), []),
-        getSelectAllAction: (ids, {testID}) => ({
-            label: areAllChecked(checkedIds, ids) ? t('common.deselectAll') : t('common.selectAll'),
-            onPress: () => setCheckedIds((currentIds) => toggleIds(currentIds, ids)),
-            testID,
-        }),
+        toggleId: useCallback((id) => setCheckedIds((ids) => toggleMember(ids, id)), []),
+        getSelectAllAction,
     };
 }

@@ -5,14 +5,15 @@ import {Stack} from '../basics/Stack';
 import {Text} from '../basics/Text';
 
 /**
- * A label above any control, with its error or hint below.
+ * A label above any control, with the first of its error, warning and hint below. A warning does not block a submit.
  *
- * @param {{label?: string, optional?: boolean, error?: ?string, hint?: string, testID?: string}} props The error's testID is `<testID>-error`.
+ * @param {{label?: string, optional?: boolean, error?: ?string, warning?: ?string, hint?: string, testID?: string}} props
+ *     The messages' testIDs are `<testID>-error` and `<testID>-warning`.
  */
-export function Field({label, optional, error, hint, style, testID, children}) {
+export function Field({label, optional, error, warning, hint, style, testID, children}) {
     const {t} = useTranslation();
 
-    useAnnouncement(error);
+    useAnnouncement(error || warning);
 
     return (
         <Stack gap="sm" style={style}>
@@ -28,7 +29,12 @@ export function Field({label, optional, error, hint, style, testID, children}) {
                     {error}
                 </Text>
             ) : null}
-            {hint && !error ? (
+            {warning && !error ? (
+                <Text variant="caption" color="warningText" role="status" testID={testID && `${testID}-warning`}>
+                    {warning}
+                </Text>
+            ) : null}
+            {hint && !error && !warning ? (
                 <Text variant="caption" color="textSecondary">
                     {hint}
                 </Text>

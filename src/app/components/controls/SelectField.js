@@ -2,6 +2,7 @@ import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import {useIsDisabled} from 'app/hooks/useIsDisabled';
 import {Icon} from '../basics/Icon';
 import {Row} from '../basics/Stack';
+import {NameText} from '../basics/NameText';
 import {Text} from '../basics/Text';
 import {Field, useFieldStyles} from './Field';
 import {Touchable} from './Touchable';
@@ -30,9 +31,9 @@ export function SelectField({value, strong, detail, leading, onPress, disabled, 
                 style={[styles.box, styles.padded, fieldProps.error && styles.invalid]}>
                 {leading}
                 <Row fill wrap gap="xs" justify="space-between">
-                    <Text variant={strong ? 'bodyStrong' : 'body'} color={isDisabled ? 'textDisabled' : 'textPrimary'} numberOfLines={2}>
+                    <NameText variant={strong ? 'bodyStrong' : 'body'} color={isDisabled ? 'textDisabled' : 'textPrimary'}>
                         {value}
-                    </Text>
+                    </NameText>
                     {detail ? <Text color="textSecondary">{detail}</Text> : null}
                 </Row>
                 <Icon icon={faChevronDown} size={13} />

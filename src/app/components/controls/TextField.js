@@ -13,7 +13,7 @@ import {IconButton} from './IconButton';
  * @param {object} [props.action] The props of a trailing IconButton.
  * @param {object} [props.insetIcon] Gives the grey look of a search field, with this icon in front.
  */
-export function TextField({label, optional, error, hint, action, insetIcon, onFocus, onBlur, style, testID, ...inputProps}) {
+export function TextField({label, optional, error, warning, hint, action, insetIcon, onFocus, onBlur, style, testID, ...inputProps}) {
     const styles = useFieldStyles();
     const {colors, colorScheme} = useTheme();
     const [isFocused, setIsFocused] = useState(false);
@@ -29,7 +29,7 @@ export function TextField({label, optional, error, hint, action, insetIcon, onFo
     }
 
     return (
-        <Field label={label} optional={optional} error={error} hint={hint} style={style} testID={testID}>
+        <Field label={label} optional={optional} error={error} warning={warning} hint={hint} style={style} testID={testID}>
             <View style={[styles.box, insetIcon && styles.inset, isFocused && styles.focused, error && styles.invalid]}>
                 {insetIcon && <Icon icon={insetIcon} size={16} />}
                 <TextInput

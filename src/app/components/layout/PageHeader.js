@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {useAndroidBack} from 'app/hooks/useAndroidBack';
 import {useTranslation} from 'app/i18n';
 import {SIZES, SPACING} from 'app/theme';
-import {Text} from '../basics/Text';
+import {NameText} from '../basics/NameText';
 import {IconButton} from '../controls/IconButton';
 import {CachedDataNote, ConnectionBanner} from './ConnectionBanner';
 import {IsPageFocusedContext, IsSidePaneContext, useContentStyle} from './pageLayout';
@@ -26,14 +26,9 @@ export function PageHeader({title, largeTitle, onBack, onCancel, actions}) {
             <View style={[contentStyle, styles.header]}>
                 {leadingAction.onPress && <IconButton {...leadingAction} color="textPrimary" style={styles.leadingAction} />}
                 <View style={styles.title}>
-                    <Text
-                        variant={largeTitle ? 'figure' : 'title'}
-                        headingLevel={1}
-                        numberOfLines={2}
-                        maxFontSizeMultiplier={1.3}
-                        testID="page-title">
+                    <NameText variant={largeTitle ? 'figure' : 'title'} headingLevel={1} maxFontSizeMultiplier={1.3} testID="page-title">
                         {title}
-                    </Text>
+                    </NameText>
                     {showsConnection && <CachedDataNote />}
                 </View>
                 {actions && <View style={styles.actions}>{actions}</View>}

@@ -4,7 +4,7 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 import {useTranslation} from 'app/i18n';
 import {createUseStyles, SIZES, SPACING} from 'app/theme';
 import {Row} from '../basics/Stack';
-import {Text} from '../basics/Text';
+import {NameText} from '../basics/NameText';
 import {IconButton} from '../controls/IconButton';
 import {OverlayFrame, useDismissOverlay} from './OverlayFrame';
 
@@ -19,9 +19,9 @@ export function FullScreenOverlay({title, testID = 'full-screen', children}) {
             <StatusBar barStyle="light-content" />
             <SafeAreaView style={styles.panel}>
                 <Row justify="space-between" style={styles.header}>
-                    <Text variant="title" color="onMedia" headingLevel={2} numberOfLines={1}>
+                    <NameText variant="title" color="onMedia" headingLevel={2}>
                         {title}
-                    </Text>
+                    </NameText>
                     <IconButton icon={faXmark} color="onMedia" label={t('common.close')} onPress={dismiss} testID="full-screen-close" />
                 </Row>
                 <View style={styles.panel}>{children}</View>

@@ -76,7 +76,7 @@ export function MultiOptionPicker({
 
     function renderSummary(matchingOptions) {
         const enabledValues = matchingOptions.filter(({disabled}) => !disabled).map(({value}) => value);
-        const action = enabledValues.length > 0 && getSelectAllAction(enabledValues, {testID: 'picker-select-all'});
+        const action = enabledValues.length + checkedValues.length > 0 && getSelectAllAction(enabledValues, {testID: 'picker-select-all'});
 
         return <SectionHeader title={t('common.selectedCount', {count: checkedValues.length})} action={action} />;
     }

@@ -16,6 +16,7 @@ import {Dialog} from './Dialog';
  * @param {string} [props.initialValue]
  * @param {object} [props.schema] A zod schema for the text. Defaults to `nameSchema`.
  * @param {string} [props.invalidMessage] Replaces the schema's translated message.
+ * @param {(text: string) => ?string} [props.getWarning] Returns a message about the text that does not block the submit.
  * @param {string} [props.confirmLabel] Defaults to "Save".
  * @param {(value: *) => Promise} [props.onSubmit] A write. When it rejects, the dialog stays open with its text and shows the error.
  * @param {object} [props.inputProps] Further TextField props.
@@ -27,6 +28,7 @@ export function PromptDialog({
     initialValue = '',
     schema = nameSchema,
     invalidMessage,
+    getWarning,
     confirmLabel,
     onSubmit,
     inputProps,
@@ -59,6 +61,7 @@ export function PromptDialog({
                 {...form.getFieldProps('value')}
                 label={label ?? t('common.name')}
                 error={form.errors.value ? (invalidMessage ?? form.errors.value) : form.formError}
+                warning={form.isSubmitting ? null : getWarning?.(form.values.value)}
                 onSubmitEditing={form.submit}
                 testID="dialog-input"
             />

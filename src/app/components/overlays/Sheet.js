@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTranslation} from 'app/i18n';
 import {createUseStyles, RADII, SIZES, SPACING, useIsWideLayout} from 'app/theme';
 import {Row, Stack} from '../basics/Stack';
+import {NameText} from '../basics/NameText';
 import {Text} from '../basics/Text';
 import {IconButton} from '../controls/IconButton';
 import {OverlayFrame, useDismissOverlay} from './OverlayFrame';
@@ -48,9 +49,9 @@ export function Sheet({title, subtitle, tall, padded = true, toolbar, footer, is
                     {!isCentered && <View style={styles.handle} />}
                     <Row>
                         <Stack fill gap="none" style={styles.titles}>
-                            <Text variant="title" headingLevel={2} numberOfLines={2}>
+                            <NameText variant="title" headingLevel={2}>
                                 {title}
-                            </Text>
+                            </NameText>
                             {subtitle ? (
                                 <Text variant="caption" color="textSecondary">
                                     {subtitle}

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {useIsDisabled} from 'app/hooks/useIsDisabled';
 import {createUseStyles, SIZES, SPACING} from 'app/theme';
 import {Icon} from '../basics/Icon';
+import {NameText} from '../basics/NameText';
 import {Text} from '../basics/Text';
 import {Touchable} from '../controls/Touchable';
 
@@ -26,7 +27,7 @@ function renderCaption(text, numberOfLines) {
  * @param {string} [props.color] The label's colour name.
  * @param {string} [props.overline] A caption above the label.
  * @param {string} [props.description] A caption below the label.
- * @param {number} [props.numberOfLines] Truncates the label and the description, which otherwise wrap.
+ * @param {number} [props.numberOfLines] Truncates the description, and makes the label a two-line NameText. Both otherwise wrap.
  * @param {object} [props.children] Further lines below the description, such as a Status or a ProgressBar.
  * @param {string} [props.value] At the end of the row, or below the label when both do not fit.
  * @param {object} [props.leading] A Thumbnail, Icon or IconTile.
@@ -57,13 +58,14 @@ export function ListRow({
     const isDisabled = useIsDisabled({disabled, isWrite});
     const isPressable = Boolean(containerProps.onPress);
     const Container = isPressable ? Touchable : View;
+    const Label = numberOfLines ? NameText : Text;
 
     const labels = (
         <>
             {renderCaption(overline)}
-            <Text variant={strong ? 'bodyStrong' : 'body'} color={isDisabled ? 'textDisabled' : color} numberOfLines={numberOfLines}>
+            <Label variant={strong ? 'bodyStrong' : 'body'} color={isDisabled ? 'textDisabled' : color}>
                 {label}
-            </Text>
+            </Label>
             {renderCaption(description, numberOfLines)}
         </>
     );
