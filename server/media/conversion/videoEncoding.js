@@ -1,3 +1,5 @@
+import {HDR_TRANSFERS, listToneMappingFilters} from './toneMapping.js';
+
 // What the hardware decoders of 4K TVs accept: H.264 level 5.1 in a landscape frame.
 const MAX_WIDTH = 3_840;
 const MAX_HEIGHT = 2_160;
@@ -15,7 +17,6 @@ const MAX_RESERVED_INDEX_BYTES = 4_000_000;
 
 const PLAYABLE_PROFILES = ['Constrained Baseline', 'Baseline', 'Main', 'High'];
 const PLAYABLE_PIXEL_FORMATS = ['yuv420p', 'yuvj420p'];
-const HDR_TRANSFERS = ['smpte2084', 'arib-std-b67'];
 const WIDE_GAMUT_PRIMARIES = ['bt2020', 'smpte431', 'smpte432'];
 const INTERLACED_FIELD_ORDERS = ['tt', 'bb', 'tb', 'bt'];
 
@@ -47,14 +48,7 @@ function listColorFilters(videoStream, {width, height}) {
     const {color_space: matrix, color_transfer: transfer, color_primaries: primaries} = videoStream;
 
     if (HDR_TRANSFERS.includes(transfer)) {
-        return [
-            `scale=${width}:${height}`,
-            `setparams=colorspace=${matrix ?? 'bt2020nc'}:color_primaries=${primaries ?? 'bt2020'}:color_trc=${transfer}`,
-            // HDR reference white is 203 nits (ITU-R BT.2408). Highlights up to 1,000 nits are compressed, and midtones are kept.
-            'zscale=transfer=linear:npl=203,format=gbrpf32le,zscale=primaries=bt709',
-            `tonemap=mobius:param=0.5:desat=0:peak=${1_000 / 203}`,
-            'zscale=transfer=bt709:matrix=bt709:range=limited,format=yuv420p',
-        ];
+        return listToneMappingFilters(videoStream, {width, height});
     }
 
     // Players assume BT.709 for untagged HD video, whereas the scaler assumes BT.601.
@@ -124,6 +118,8 @@ export function createTranscodeOptions(video) {
         `fps=${computeOutputFrameRate(video, outputSize)}`,
         ...listColorFilters(video.videoStream, outputSize),
         'setsar=1',
+        // ffmpeg 7 tags the output with the frames' values, and ffmpeg 4 with the options below.
+        'setparams=colorspace=bt709:color_primaries=bt709:color_trc=bt709:range=tv',
     ];
 
     return {

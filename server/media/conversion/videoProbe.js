@@ -9,7 +9,8 @@ const PROBED_ENTRIES = [
     'stream=index,codec_type,codec_name,profile,width,height,pix_fmt,field_order,sample_aspect_ratio,r_frame_rate,avg_frame_rate,duration',
     'stream=color_space,color_transfer,color_primaries,channels,sample_rate',
     'stream_disposition=attached_pic',
-    'stream_side_data=rotation',
+    // ffmpeg 4.4 has a section name only for the whole list.
+    'stream_side_data_list',
 ].join(':');
 
 /** Parses "30000/1001" or "4:3". Returns undefined for an unknown ratio. */
@@ -17,6 +18,22 @@ function parseRatio(text = '') {
     const [numerator, denominator] = text.split(/[/:]/).map(Number);
 
     return numerator > 0 && denominator > 0 ? numerator / denominator : undefined;
+}
+
+function findSideData(videoStream, fieldName) {
+    return videoStream.side_data_list?.find((sideData) => fieldName in sideData);
+}
+
+/** From version 7.1, ffmpeg reports and applies a container's cropping. Earlier versions do neither. */
+function computeCroppedSize(videoStream) {
+    const {
+        crop_left: left = 0,
+        crop_right: right = 0,
+        crop_top: top = 0,
+        crop_bottom: bottom = 0,
+    } = findSideData(videoStream, 'crop_top') ?? {};
+
+    return {width: videoStream.width - left - right, height: videoStream.height - top - bottom};
 }
 
 function selectDurationSec(format, videoStream) {
@@ -49,8 +66,9 @@ export async function probeVideo(sourcePath, signal) {
         );
     }
 
-    const displayMatrix = videoStream.side_data_list?.find((sideData) => 'rotation' in sideData);
-    const sides = [Math.round(videoStream.width * (parseRatio(videoStream.sample_aspect_ratio) ?? 1)), videoStream.height];
+    const displayMatrix = findSideData(videoStream, 'rotation');
+    const croppedSize = computeCroppedSize(videoStream);
+    const sides = [Math.round(croppedSize.width * (parseRatio(videoStream.sample_aspect_ratio) ?? 1)), croppedSize.height];
     const [width, height] = Math.abs(displayMatrix?.rotation) % 180 === 90 ? sides.reverse() : sides;
 
     return {
