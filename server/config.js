@@ -18,7 +18,7 @@ const environmentSchema = z.object({
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     PUBLIC_URL: z.url({protocol: /^https?$/, error: 'must be an http or https URL'}).optional(),
     MEDIA_DIRECTORY: z.string().default('data/media'),
-    TRUSTED_PROXIES: listSchema.pipe(z.array(proxyAddressSchema)).default([]),
+    TRUSTED_PROXIES: listSchema.pipe(z.array(proxyAddressSchema)).default(['loopback']),
     SIGNUP_ENABLED: z.stringbool().default(false),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
     CHROMIUM_PATH: z.string().optional(),

@@ -6,6 +6,7 @@ import {
     isPlayerOutdated,
     isStorageLow,
     nameSchema,
+    newEmailSchema,
     normalizeSearchText,
     pairingCodeSchema,
     reportQuerySchema,
@@ -15,12 +16,24 @@ import {
     webUrlSchema,
 } from '../index.js';
 
-const SCHEMAS = {emailSchema, nameSchema, pairingCodeSchema, reportQuerySchema, scheduleSchema, timeZoneSchema, webUrlSchema};
+const SCHEMAS = {
+    emailSchema,
+    nameSchema,
+    newEmailSchema,
+    pairingCodeSchema,
+    reportQuerySchema,
+    scheduleSchema,
+    timeZoneSchema,
+    webUrlSchema,
+};
 const SCHEDULE = {days: [1], startTime: '08:00', endTime: '20:00'};
 
 test.each([
     ['pairingCodeSchema', ' ab12 ', 'AB12'],
     ['emailSchema', ' Ana@Example.COM ', 'ana@example.com'],
+    ['emailSchema', 'ana@example,com', 'ana@example,com'],
+    ['newEmailSchema', " Ana.O'Neil+tv@Mail.Example.COM ", "ana.o'neil+tv@mail.example.com"],
+    ['newEmailSchema', 'Ștefan@kávézó.hu', 'ștefan@kávézó.hu'],
     ['nameSchema', ' Cafe\u0301\nmenu 🍰 ', 'Café menu 🍰'],
     ['nameSchema', '🍰'.repeat(120), '🍰'.repeat(120)],
     ['timeZoneSchema', ' europe/bucharest', 'Europe/Bucharest'],
@@ -40,6 +53,19 @@ test.each([
     ['pairingCodeSchema', 'ab1', 'pairing_code_format'],
     ['pairingCodeSchema', 'ab-1', 'pairing_code_format'],
     ['emailSchema', 'ana', 'email_invalid'],
+    ...[
+        'ana',
+        'ana@example',
+        'ana@example,com',
+        'ana@mail.example,com',
+        'ana@example.',
+        'ana@.com',
+        'ana@example..com',
+        'ana,pop@example.com',
+        'mailto:ana@example.com',
+        '<ana@example.com>',
+        '\u200bana@example.com',
+    ].map((email) => ['newEmailSchema', email, 'email_invalid']),
     ['nameSchema', '  ', 'name_required'],
     ['nameSchema', 'a'.repeat(121), 'name_too_long'],
     ['nameSchema', 'a\u0000', 'invalid_characters'],

@@ -3,12 +3,31 @@ import {LIMITS} from '../limits.js';
 import {composeText} from '../text.js';
 import {describeIssue, localeSchema, nameSchema, recordSchema, textSchema} from './fields.js';
 
+// Excludes the punctuation and the invisible characters that come with a pasted address.
+const LOCAL_PART_ATOM = /^[^\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069,;:<>()[\]\\]+$/;
+const DOMAIN_LABEL = /^(?!-)[a-z0-9\u00c0-\u1fff\u3040-\ud7ff-]+$/;
+const EMAIL_ISSUE = describeIssue('email_invalid', 'must be an email address');
+
+function isDeliverableEmail(email) {
+    const [localPart, domain = ''] = email.split('@');
+    const labels = domain.split('.');
+
+    return (
+        localPart.split('.').every((atom) => LOCAL_PART_ATOM.test(atom)) &&
+        labels.length > 1 &&
+        labels.every((label) => DOMAIN_LABEL.test(label))
+    );
+}
+
 export const roleSchema = z.enum(['operator', 'viewer']);
 
 export const emailSchema = textSchema
     .toLowerCase()
     .overwrite(composeText)
-    .refine((email) => z.regexes.unicodeEmail.test(email), describeIssue('email_invalid', 'must be an email address'));
+    .refine((email) => z.regexes.unicodeEmail.test(email), EMAIL_ISSUE);
+
+/** The email of a new user. `emailSchema` also accepts every address that an existing user can have. */
+export const newEmailSchema = emailSchema.pipe(z.string().refine(isDeliverableEmail, EMAIL_ISSUE));
 
 const passwordSchema = z
     .string()

@@ -1,4 +1,4 @@
-import {emailSchema, idSchema, nameSchema, roleSchema} from '@vitrina/contract';
+import {emailSchema, idSchema, nameSchema, newEmailSchema, roleSchema} from '@vitrina/contract';
 import {z} from 'zod';
 import {addAccountUser, createAccount} from '../accounts/accounts.js';
 import {setStorageQuota} from '../accounts/storage.js';
@@ -33,7 +33,7 @@ async function requireAccountId(database, {'account-email': email, 'account-id':
 /** Each `execute` resolves to the line that the command prints. */
 export const COMMANDS = {
     'create-account': {
-        options: {email: emailSchema, name: nameSchema, 'quota-bytes': byteCountSchema.optional()},
+        options: {email: newEmailSchema, name: nameSchema, 'quota-bytes': byteCountSchema.optional()},
         async execute({database, options, readPassword}) {
             await createAccount(database, {
                 email: options.email,
@@ -49,7 +49,7 @@ export const COMMANDS = {
         options: {
             'account-email': emailSchema.optional(),
             'account-id': idSchema.optional(),
-            email: emailSchema,
+            email: newEmailSchema,
             name: nameSchema,
             role: z.string().trim().toLowerCase().pipe(roleSchema),
         },

@@ -1,29 +1,13 @@
 import {loginRequestSchema, MS_PER_HOUR, refreshRequestSchema, sessionSchema} from '@vitrina/contract';
-import {findUserByEmail} from '../accounts/users.js';
 import {ApiError} from '../http/apiError.js';
-import {getClientNetwork} from '../http/clientNetwork.js';
-import {createRateLimiter} from '../http/rateLimiter.js';
 import {idempotencyHeadersSchema, NO_CONTENT_RESPONSE} from '../http/schemas.js';
-import {verifyPassword} from './passwords.js';
+import {createAuthenticator} from './credentials.js';
 import {createSession, deleteExpiredSessions, refreshSession, revokeSessionByToken} from './sessions.js';
 import {getBearerToken} from './tokens.js';
 
-const LOGIN_WINDOW_SEC = 900;
-
-// The lowest limit is per email and address together, so that failures elsewhere or for a colleague do not lock a user out.
-const LOGIN_FAILURE_LIMITS = [
-    {name: 'loginFailures', limit: 10, getKey: (request) => `${getClientNetwork(request)} ${request.body.email}`},
-    {name: 'loginFailuresPerEmail', limit: 100, getKey: (request) => request.body.email},
-    {name: 'loginFailuresPerAddress', limit: 500, getKey: getClientNetwork},
-];
-
 export async function registerAuthRoutes(app, {database, clock, scheduler}) {
     const config = {access: 'public'};
-    const failureLimiters = LOGIN_FAILURE_LIMITS.map(({getKey, ...options}) => ({
-        getKey,
-        ...createRateLimiter(database, {...options, windowSec: LOGIN_WINDOW_SEC}),
-    }));
-    const assertLoginAllowed = (request) => Promise.all(failureLimiters.map(({assertAllowed, getKey}) => assertAllowed(getKey(request))));
+    const authenticateUser = createAuthenticator(database);
 
     scheduler.addTask('deleteExpiredSessions', MS_PER_HOUR, () => deleteExpiredSessions(database, clock.now()));
 
@@ -31,25 +15,14 @@ export async function registerAuthRoutes(app, {database, clock, scheduler}) {
         '/auth/login',
         {config, schema: {summary: 'Sign in', body: loginRequestSchema, response: {200: sessionSchema}}},
         async (request) => {
-            await assertLoginAllowed(request);
+            const user = await authenticateUser(request, request.body);
+            const session = user && (await createSession(database, {userId: user.id, passwordHash: user.passwordHash, now: clock.now()}));
 
-            const user = await findUserByEmail(database, request.body.email);
-
-            if (await verifyPassword(user?.passwordHash, request.body.password)) {
-                // Parallel attempts all pass the first check.
-                await assertLoginAllowed(request);
-
-                const session = await createSession(database, {userId: user.id, passwordHash: user.passwordHash, now: clock.now()});
-                const [{resetCount, getKey}] = failureLimiters;
-
-                if (session) {
-                    await resetCount(getKey(request));
-                    return session;
-                }
+            if (!session) {
+                throw new ApiError('invalid_credentials', 'email or password is incorrect');
             }
 
-            await Promise.all(failureLimiters.map(({countEvent, getKey}) => countEvent(getKey(request))));
-            throw new ApiError('invalid_credentials', 'email or password is incorrect');
+            return session;
         },
     );
 

@@ -37,7 +37,7 @@ export function createApp(config) {
             serializers: {err: ({code, message, stack}) => ({code, message, stack})},
         },
         logController: new LogController({disableRequestLogging: true}),
-        trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+        trustProxy: config.trustedProxies,
         http: {IncomingMessage: WebSocketUpgradeMessage},
         bodyLimit: 1_000_000,
         connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,

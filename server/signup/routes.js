@@ -2,9 +2,11 @@ import path from 'node:path';
 import accepts from '@fastify/accepts';
 import formBody from '@fastify/formbody';
 import fastifyStatic from '@fastify/static';
-import {emailSchema, LOCALES, nameSchema, newPasswordSchema} from '@vitrina/contract';
+import {LOCALES, nameSchema, newEmailSchema, newPasswordSchema} from '@vitrina/contract';
 import {z} from 'zod';
 import {createAccount} from '../accounts/accounts.js';
+import {readUser} from '../accounts/users.js';
+import {createAuthenticator} from '../auth/credentials.js';
 import {ROOT_DIRECTORY} from '../config.js';
 import {ApiError} from '../http/apiError.js';
 import {getClientNetwork} from '../http/clientNetwork.js';
@@ -14,7 +16,7 @@ import {renderSignupPage} from './page.js';
 // A missing or repeated field counts as empty.
 const fieldSchema = z.string().catch('');
 const submissionSchema = z.object({displayName: fieldSchema, email: fieldSchema, password: fieldSchema});
-const accountSchema = z.object({displayName: nameSchema, email: emailSchema, password: newPasswordSchema});
+const accountSchema = z.object({displayName: nameSchema, email: newEmailSchema, password: newPasswordSchema});
 
 function getLocale(request) {
     return request.language([...LOCALES]) || LOCALES[0];
@@ -31,6 +33,20 @@ export async function registerSignupRoutes(app, {config: {isSignupEnabled}, data
     const limiter = createRateLimiter(database, {name: 'signups', limit: 10, windowSec: 3_600});
     const config = {access: 'public'};
     const pageOptions = {config, schema: {hide: true}};
+    const authenticateUser = createAuthenticator(database);
+
+    /** Idempotent, since a double tap submits twice and shows the second response: a user with the same three fields is a success. */
+    async function signUpUser(request, fields) {
+        try {
+            await createAccount(database, {...fields, locale: getLocale(request)});
+        } catch (error) {
+            const user = error.code === 'email_taken' && (await authenticateUser(request, fields).catch(() => null));
+
+            if (!user || (await readUser(database, user.id))?.displayName !== fields.displayName) {
+                throw error;
+            }
+        }
+    }
 
     app.removeAllContentTypeParsers();
     await app.register(formBody);
@@ -63,7 +79,7 @@ export async function registerSignupRoutes(app, {config: {isSignupEnabled}, data
 
         try {
             await limiter.countEvent(getClientNetwork(request));
-            await createAccount(database, {...validation.data, locale: getLocale(request)});
+            await signUpUser(request, validation.data);
         } catch (error) {
             if (!(error instanceof ApiError)) {
                 throw error;

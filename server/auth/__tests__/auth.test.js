@@ -39,18 +39,40 @@ test('a wrong password and an unknown email get the same response', async () => 
     assert.deepEqual((await requestLogin({...credentials, email: 'unknown@example.com'})).body, wrongPasswordResponse.body);
 });
 
-test('ten failures block that email only, whatever X-Forwarded-For says', async () => {
+test('ten failures block that email only', async () => {
     const [blockedUser, otherUser] = await Promise.all([server.createOperator(), server.createOperator()]);
 
     for (let attempt = 0; attempt < 10; attempt += 1) {
         assert.equal((await requestLogin({...blockedUser.credentials, password: 'incorrect'})).status, 401);
     }
 
-    const response = await requestLogin(blockedUser.credentials, {'x-forwarded-for': '203.0.113.9'});
+    const response = await requestLogin(blockedUser.credentials);
 
     assertApiError(response, 429, 'rate_limited');
     assert.equal(Number(response.headers.get('retry-after')), response.body.error.details.retryAfterSec);
     assert.equal((await requestLogin(otherUser.credentials)).status, 200);
+});
+
+/** Sends ten incorrect passwords for one forwarded address, then resolves to the status of a correct one for each of `forwardedHeaders`. */
+async function listStatusesAfterFailures({anonymous, createOperator}, forwardedHeaders) {
+    const {credentials} = await createOperator();
+    const requestStatus = async (password, header) =>
+        (await anonymous.request('POST', '/auth/login', {...credentials, password}, {headers: {'x-forwarded-for': header}})).status;
+
+    await Promise.all(Array.from({length: 10}, () => requestStatus('incorrect', '203.0.113.1')));
+
+    return Promise.all(forwardedHeaders.map((header) => requestStatus(credentials.password, header)));
+}
+
+test('by default, failures behind a proxy on loopback block only the address that the proxy appended', async () => {
+    assert.deepEqual(await listStatusesAfterFailures(server, ['203.0.113.1', '203.0.113.2, 203.0.113.1', '203.0.113.2']), [429, 429, 200]);
+});
+
+test('X-Forwarded-For is ignored from a peer that TRUSTED_PROXIES does not list', async (context) => {
+    const proxiedServer = await startTestServer({TRUSTED_PROXIES: '192.0.2.1'});
+
+    context.after(() => proxiedServer.stop());
+    assert.deepEqual(await listStatusesAfterFailures(proxiedServer, ['203.0.113.2']), [429]);
 });
 
 test('a refresh token works once, also in parallel', async () => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {createAccount} from '../../accounts/accounts.js';
 import {createSignedInClient} from '../../testing/apiClient.js';
 import {startTestServer} from '../../testing/testServer.js';
 import {MESSAGES} from '../messages.js';
@@ -32,14 +33,46 @@ test('sign-up is closed by default', async (context) => {
     assert.deepEqual(await closedServer.database.queryRows('SELECT FROM accounts'), []);
 });
 
-test("it creates an operator in the page's language, and refuses the same email again", async () => {
+test("it creates an operator in the page's language, and refuses the email with another password", async () => {
     const response = await submitForm({...FIELDS, email: ' Stefan@Example.com '}, {language: 'hu-HU'});
     const {displayName, locale, role} = await (await createSignedInClient(server.url, FIELDS)).get('/me');
-    const repeatResponse = await submitForm(FIELDS);
+    const repeatResponse = await submitForm({...FIELDS, password: 'another password'});
 
     assert.match(String(await server.anonymous.get(response.headers.get('location'))), /<h1>Your account is ready/);
     assert.deepEqual([displayName, locale, role], [FIELDS.displayName, 'hu', 'operator']);
     assert.deepEqual([repeatResponse.status, readFieldNotes(repeatResponse.html)[1]], [409, MESSAGES.en.errors.email_taken]);
+});
+
+test('a double submit creates one account and succeeds twice, and another name is no repeat', async () => {
+    const fields = {...FIELDS, email: 'double@example.com'};
+    const countAccounts = async () => (await server.database.queryRows('SELECT FROM accounts')).length;
+    const initialCount = await countAccounts();
+    const responses = [...(await Promise.all([submitForm(fields), submitForm(fields)])), await submitForm({...fields, displayName: 'Ana'})];
+
+    assert.deepEqual(
+        responses.map(({status}) => status),
+        [303, 303, 409],
+    );
+    assert.equal(await countAccounts(), initialCount + 1);
+});
+
+test('the form confirms no password of an email whose sign-in is rate limited', async () => {
+    const {credentials} = await server.createOperator();
+
+    await Promise.all(
+        Array.from({length: 10}, () => server.anonymous.request('POST', '/auth/login', {...credentials, password: 'incorrect'})),
+    );
+
+    assert.equal((await submitForm({...credentials, displayName: 'Ana Pop'})).status, 409);
+});
+
+test('a mistyped domain is refused, and an existing user with one still signs in', async () => {
+    for (const email of ['name@example,com', 'name@example']) {
+        assert.equal(readFieldNotes((await submitForm({...FIELDS, email})).html)[1], MESSAGES.en.errors.email_invalid);
+
+        await createAccount(server.database, {...FIELDS, email});
+        assert.equal((await (await createSignedInClient(server.url, {...FIELDS, email})).get('/me')).email, email);
+    }
 });
 
 test('the language is the best match for Accept-Language', async () => {
