@@ -8,6 +8,7 @@ export const ERROR_STATUSES = Object.freeze({
     unauthorized: 401,
     forbidden: 403,
     not_found: 404,
+    command_unconfirmed: 409,
     email_taken: 409,
     folder_cycle: 409,
     folder_not_empty: 409,

@@ -43,6 +43,7 @@ export async function startServer({config, clock = SYSTEM_CLOCK, configureApp}) 
         database,
         // For statements that may outlast `config.databaseTimeoutMs`.
         maintenanceDatabase,
+        livenessLocks,
         scheduler,
         jobs,
         getPublicUrl,

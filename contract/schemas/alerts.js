@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {recordSchema, textSchema} from './fields.js';
+import {localeSchema, recordSchema, textSchema} from './fields.js';
 
 /** The NotificationPrefs field that controls each alert type. */
 export const PREFERENCE_BY_ALERT_TYPE = Object.freeze({
@@ -30,10 +30,14 @@ export const alertChangesSchema = z.object({read: z.boolean()});
 export const notificationPrefsSchema = z.object({offline: z.boolean(), playerUpdate: z.boolean(), storageLow: z.boolean()});
 
 /** The body and the response of `PUT /push/devices/{installationId}`. */
-export const pushDeviceSchema = z.object({platform: z.enum(['ios', 'android']), token: textSchema.min(1).max(512)});
+export const pushDeviceSchema = z.object({
+    platform: z.enum(['ios', 'android']),
+    token: textSchema.min(1).max(512),
+    locale: localeSchema.optional(),
+});
 
 /**
- * A notification, worded in the user's language. APNs carries `title` and `body` in `aps.alert` and the other fields beside `aps`.
+ * A notification, in the device's `locale` or else the user's. APNs carries `title` and `body` in `aps.alert` and the other fields beside `aps`.
  * `alertId` and `screenId` are null when it stands for several alerts.
  */
 export const notificationSchema = z.object({

@@ -20,5 +20,6 @@ export const dashboardSchema = z.object({
     storageUsedBytes: z.number(),
     storageQuotaBytes: z.number(),
     unreadAlertCount: z.number(),
+    // Open outages first, and otherwise newest first.
     latestAlerts: z.array(alertSchema),
 });

@@ -18,7 +18,12 @@ export const playerRegistrationSchema = z.object({playerToken: z.string(), pairi
 
 /** The messages that a player sends on `/player/socket`. */
 export const playerMessageSchema = z.discriminatedUnion('type', [
-    playerRegistrationRequestSchema.extend({type: z.literal('hello'), playerToken: z.string().max(512)}),
+    playerRegistrationRequestSchema.extend({
+        type: z.literal('hello'),
+        playerToken: z.string().max(512),
+        confirmsCommands: z.boolean().optional(),
+    }),
+    z.object({type: z.literal('commandConfirmed'), commandId: idSchema}),
     z.object({type: z.literal('heartbeat')}),
     z.object({type: z.literal('configApplied'), configVersion: z.int32().min(0)}),
     // Sent after the first config of each connection, and whenever a value changes.
@@ -48,7 +53,12 @@ export const playerServerMessageSchema = z.discriminatedUnion('type', [
     }),
     // The reply to each heartbeat, also before pairing.
     z.object({type: z.literal('heartbeatAck'), serverTime: z.string()}),
-    z.object({type: z.literal('command'), name: z.enum(['restart', 'identify', 'stop-identify', 'screenshot'])}),
+    // It has a commandId when its sender waits for `commandConfirmed`.
+    z.object({
+        type: z.literal('command'),
+        name: z.enum(['restart', 'identify', 'stop-identify', 'screenshot']),
+        commandId: z.string().optional(),
+    }),
     // The token is unknown: the screen was unpaired, its player was replaced, or the registration was purged.
     z.object({type: z.literal('unpaired')}),
 ]);

@@ -51,6 +51,8 @@ export const screenConfigSchema = z.object({
 export const screenSchema = recordSchema.extend({
     ...screenConfigSchema.shape,
     status: screenStatusSchema,
+    // The player has a live socket. The default is for records that a 1.0 app cached.
+    isConnected: z.boolean().default(true),
     // A heartbeat changes lastSeenAt without raising the revision or sending an event.
     lastSeenAt: z.string(),
     operatingHours: scheduleSchema.nullable(),
@@ -82,7 +84,12 @@ export const screenChangesSchema = screenConfigSchema
 
 /** The body of `POST /screens/restart`. */
 export const screenSelectionSchema = z.object({screenIds: createIdListSchema(LIMITS.screensPerAccount).min(1)});
-export const bulkRestartResponseSchema = z.object({restartedScreenIds: z.array(z.string()), offlineScreenIds: z.array(z.string())});
+export const bulkRestartResponseSchema = z.object({
+    restartedScreenIds: z.array(z.string()),
+    offlineScreenIds: z.array(z.string()),
+    // Only with `confirm=true`.
+    unconfirmedScreenIds: z.array(z.string()).optional(),
+});
 
 /** The body of `PATCH /screens`, whose response is one page with every updated screen. */
 export const bulkScreenChangesSchema = screenSelectionSchema.extend({

@@ -32,6 +32,7 @@ export function buildScreen(fields) {
     const defaults = {
         name: 'Window',
         status: 'online',
+        isConnected: (fields?.status ?? 'online') === 'online',
         lastSeenAt: getCurrentInstant(),
         rotation: 0,
         resizeMode: 'fit',

@@ -52,6 +52,10 @@ export async function startSimulatedPlayer({url, publicUrl = url}, {playerToken,
     }
 
     async function handleMessage(message) {
+        if (message.commandId) {
+            sendMessage({type: 'commandConfirmed', commandId: message.commandId});
+        }
+
         if (message.type === 'config') {
             config = message;
             playback.applyConfig(config);
@@ -71,7 +75,7 @@ export async function startSimulatedPlayer({url, publicUrl = url}, {playerToken,
 
     function connectPlayer() {
         socket = new WebSocket(`${url}/player/socket`);
-        socket.on('open', () => sendMessage({type: 'hello', playerToken, playerVersion, resolution}));
+        socket.on('open', () => sendMessage({type: 'hello', playerToken, playerVersion, resolution, confirmsCommands: true}));
         socket.on('message', (data) => enqueueTask(() => handleMessage(JSON.parse(data))));
         // Each error is followed by a close event.
         socket.on('error', () => {});

@@ -90,6 +90,14 @@ export function createSession({store, clock, getPlayerInfo, onPairingChange, onC
         }
     }
 
+    function runCommand({name, commandId}) {
+        onCommand(name);
+
+        if (commandId) {
+            socket.sendMessage({type: 'commandConfirmed', commandId});
+        }
+    }
+
     function handleMessage(message) {
         if (message.serverTime) {
             clock.setServerTime(message.serverTime);
@@ -103,7 +111,7 @@ export function createSession({store, clock, getPlayerInfo, onPairingChange, onC
         } else if (message.type === 'heartbeatAck' && !registration.config) {
             checkCodeExpiry();
         } else if (message.type === 'command' && isOnline) {
-            onCommand(message.name);
+            runCommand(message);
         } else if (message.type === 'unpaired') {
             socket.close();
             replaceRegistration(null);
@@ -124,7 +132,7 @@ export function createSession({store, clock, getPlayerInfo, onPairingChange, onC
 
         if (registration) {
             socket = openPlayerSocket({
-                createHello: () => ({type: 'hello', playerToken: registration.playerToken, ...getPlayerInfo()}),
+                createHello: () => ({type: 'hello', playerToken: registration.playerToken, confirmsCommands: true, ...getPlayerInfo()}),
                 onMessage: handleMessage,
                 onDisconnect: () => resetConnectionState({isUnreachable: true}),
             });

@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {createPage, decodeCursor, formatLimitSql} from '../http/pagination.js';
 import {formatAlertMessage} from './messages.js';
 
+const OPEN_OUTAGE = `is_open AND type = 'screen_offline'`;
 const sortKeySchema = z.tuple([instantSchema.transform((instant) => new Date(instant)), z.int()]);
 
 // A user's flags are newer than the watermark and take their revisions from the same sequence, so the sum rises with every change.
@@ -28,6 +29,16 @@ function convertRow({locale, sequenceNumber: _sequenceNumber, ...alert}) {
 /** Resolves to the API's Alert records for `ids`, as `userId` sees them. */
 export async function readAlerts(executor, {ids, ...user}) {
     return (await selectAlerts(executor, user, 'id = ANY($3)', [ids])).map(convertRow);
+}
+
+/** Resolves to `limit` Alert records: the open outages, then the other alerts, each newest first. */
+export async function readLatestAlerts(executor, user, limit) {
+    const selectNewest = (condition) =>
+        selectAlerts(executor, user, `${condition} ORDER BY created_at DESC, sequence_number DESC LIMIT $3`, [limit]);
+    const outageRows = await selectNewest(OPEN_OUTAGE);
+    const otherRows = (await selectNewest('true')).filter((row) => !outageRows.some(({id}) => id === row.id));
+
+    return [...outageRows, ...otherRows].slice(0, limit).map(convertRow);
 }
 
 /** Resolves to a page of Alert records, newest first. `user` has `accountId` and `userId`. */

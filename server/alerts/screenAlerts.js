@@ -12,7 +12,7 @@ const OPENING_GRACE_MS = 120_000;
 // PostgreSQL runs each of these subqueries as one index lookup per row. A plain join takes quadratic time just after a mass outage, when the
 // planner's statistics still show no offline player and no open alert.
 const PLAYERS_WITH_SCREENS = 'players CROSS JOIN LATERAL (SELECT * FROM screens WHERE id = screen_id LIMIT 1) AS screens';
-const OFFLINE_CONDITION = `last_seen_at < $1 AND NOT is_pending
+const OFFLINE_CONDITION = `last_seen_at < $1
     AND (SELECT id FROM alerts WHERE alerts.screen_id = players.screen_id AND is_open AND type = 'screen_offline') IS NULL`;
 const OTHER_VERSION_CONDITION = `player_version <> $1
     AND (SELECT id FROM alerts WHERE alerts.screen_id = players.screen_id AND available_version = $1) IS NULL`;

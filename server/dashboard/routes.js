@@ -1,6 +1,6 @@
 import {DASHBOARD_ALERT_COUNT, DASHBOARD_SCREEN_COUNT, dashboardSchema} from '@vitrina/contract';
 import {readStorage} from '../accounts/storage.js';
-import {readAlertPage} from '../alerts/alertRecords.js';
+import {readLatestAlerts} from '../alerts/alertRecords.js';
 import {countUnreadAlerts} from '../alerts/readState.js';
 import {readMediaCount} from '../media/mediaRows.js';
 import {readPlaysPerHour} from '../reports/recentPlays.js';
@@ -31,13 +31,13 @@ export async function registerDashboardRoutes(app, context) {
     app.get('/dashboard', {schema: {summary: 'Everything on the Dashboard', response: {200: dashboardSchema}}}, async ({session}) => {
         const {accountId} = session;
         const now = clock.now();
-        const [screenOverview, storage, mediaCount, playsPerHour, unreadAlertCount, alertPage] = await Promise.all([
+        const [screenOverview, storage, mediaCount, playsPerHour, unreadAlertCount, latestAlerts] = await Promise.all([
             readScreenOverview(context, accountId, now),
             readStorage(database, accountId),
             readMediaCount(database, accountId),
             readPlaysPerHour(database, accountId, now),
             countUnreadAlerts(database, session),
-            readAlertPage(database, session, {limit: DASHBOARD_ALERT_COUNT}),
+            readLatestAlerts(database, session, DASHBOARD_ALERT_COUNT),
         ]);
 
         return {
@@ -47,7 +47,7 @@ export async function registerDashboardRoutes(app, context) {
             playsLast24h: playsPerHour.reduce((total, playCount) => total + playCount),
             playsPerHour,
             unreadAlertCount,
-            latestAlerts: alertPage.items,
+            latestAlerts,
         };
     });
 }

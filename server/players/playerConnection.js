@@ -1,6 +1,9 @@
 import {UNAUTHORIZED_CLOSE_CODE} from '@vitrina/contract';
 import {sendFrame, sendText} from '../http/sockets.js';
 
+/** How long a player may take to answer a ping or to confirm a command. */
+export const RESPONSE_TIMEOUT_MS = 4_000;
+
 /** One player's socket. A class, so that thousands of instances share their methods. */
 export class PlayerConnection {
     /** Hexadecimal; null until the hello. */
@@ -10,6 +13,8 @@ export class PlayerConnection {
     accountId = null;
     /** True once the token has been found among the unpaired registrations. */
     isRegistered = false;
+    /** From the hello. */
+    confirmsCommands = false;
     /** 0 until the first config. */
     sentConfigVersion = 0;
     /** When the latest message arrived; null when there is none to report. */
@@ -24,6 +29,8 @@ export class PlayerConnection {
     #socket;
     #tcpSocket;
     #configByteCount = 0;
+    #pingCount = 0;
+    #pendingProbes = [];
 
     constructor(socket, tcpSocket) {
         this.#socket = socket;
@@ -46,6 +53,34 @@ export class PlayerConnection {
         while (this.unacknowledgedCount > 0 && (this.isRegistered || this.sentConfigVersion > 0)) {
             this.unacknowledgedCount -= 1;
             this.sendMessage({type: 'heartbeatAck', serverTime: now.toISOString()});
+        }
+    }
+
+    /**
+     * Sends a ping, whose pong proves that every earlier message has arrived. Terminates the socket after RESPONSE_TIMEOUT_MS without one.
+     *
+     * @returns {Promise<'pong' | 'close' | 'timeout'>}
+     */
+    probeSocket() {
+        return new Promise((resolve) => {
+            const timeoutTimer = setTimeout(() => {
+                resolve('timeout');
+                this.terminate();
+            }, RESPONSE_TIMEOUT_MS);
+
+            this.#pingCount += 1;
+            this.#pendingProbes.push({pingNumber: this.#pingCount, timeoutTimer, resolve});
+            this.#socket.ping(this.#pingCount);
+        });
+    }
+
+    /** Resolves the probes up to `lastPingNumber`, since a peer may answer only the latest of several pings. */
+    resolveProbes(result, lastPingNumber = Infinity) {
+        while (this.#pendingProbes[0]?.pingNumber <= lastPingNumber) {
+            const {timeoutTimer, resolve} = this.#pendingProbes.shift();
+
+            clearTimeout(timeoutTimer);
+            resolve(result);
         }
     }
 

@@ -1,9 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {playerMessageSchema} from '@vitrina/contract';
+import {HEARTBEAT_INTERVAL_MS, playerMessageSchema} from '@vitrina/contract';
 import {hashToken} from '../auth/tokens.js';
 import {publishIds} from '../database/changeBus.js';
 import {parseMessage} from '../http/sockets.js';
 import {publishScreenConfigs} from '../screens/screenConfigs.js';
+import {createCommandDelivery} from './commandDelivery.js';
 import {createConfigDelivery} from './configDelivery.js';
 import {createConnectionRegistry} from './connectionRegistry.js';
 import {loadConfigSerializer} from './playerConfigs.js';
@@ -19,18 +20,21 @@ const POLICY_VIOLATION_CLOSE_CODE = 1008;
 export function createPlayerHub(context) {
     const {bus, clock, database, files, scheduler} = context;
     const registry = createConnectionRegistry();
-    const presence = createPresenceTracker(context);
+    const presence = createPresenceTracker(context, {registry});
+    const commandDelivery = createCommandDelivery(context, {registry});
     const {sendConfigs, refreshConnections} = createConfigDelivery(context, {registry, presence});
     const findConnections = (keys) => keys.flatMap(registry.findConnections);
     // Marks the notifications whose configs this hub sends straight from the transaction.
     let localOriginId = randomUUID();
 
-    function handleMessage(connection, {type, playerToken, ...fields}) {
+    function handleMessage(connection, {type, playerToken, confirmsCommands = false, ...fields}) {
         const now = clock.now();
 
         if (type === 'hello' && !connection.tokenHash) {
             connection.tokenHash = hashToken(playerToken).toString('hex');
+            connection.confirmsCommands = confirmsCommands;
             registry.indexConnection(connection, connection.tokenHash);
+            commandDelivery.reportNewConnection(connection);
             refreshConnections([connection]);
         } else if (type === 'hello' || !connection.tokenHash) {
             return;
@@ -39,6 +43,8 @@ export function createPlayerHub(context) {
         if (type === 'heartbeat') {
             connection.unacknowledgedCount += 1;
             connection.acknowledgeHeartbeats(now);
+        } else if (type === 'commandConfirmed') {
+            commandDelivery.reportConfirmation(connection, fields.commandId);
         } else {
             connection.unreportedFields = {...connection.unreportedFields, ...fields};
         }
@@ -54,15 +60,15 @@ export function createPlayerHub(context) {
             refreshConnections(ids ? findConnections(ids) : [...registry.connections].filter((other) => other.accountId === accountId));
         }
     });
-    bus.subscribe('playersCommanded', ({name, ids}) =>
-        findConnections(ids).forEach((connection) => connection.sendMessage({type: 'command', name})),
-    );
     bus.subscribe('reconnected', () => refreshConnections(registry.connections));
 
     scheduler.addTask('closeIdlePlayerSockets', IDLE_CHECK_INTERVAL_MS, () => {
         for (const connection of registry.connections) {
             if (connection.idleCheckCount * IDLE_CHECK_INTERVAL_MS >= (connection.tokenHash ? IDLE_TIMEOUT_MS : HELLO_TIMEOUT_MS)) {
                 connection.terminate();
+            } else if (connection.idleCheckCount * IDLE_CHECK_INTERVAL_MS >= HEARTBEAT_INTERVAL_MS) {
+                // A TV that loses power does not close its socket. Only a player whose heartbeat is overdue costs a ping.
+                connection.probeSocket();
             }
 
             connection.idleCheckCount += 1;
@@ -78,7 +84,12 @@ export function createPlayerHub(context) {
             const connection = new PlayerConnection(socket, tcpSocket);
 
             registry.connections.add(connection);
-            socket.on('close', () => registry.removeConnection(connection));
+            socket.on('close', () => {
+                registry.removeConnection(connection);
+                connection.resolveProbes('close');
+                presence.reportDisconnection(connection);
+            });
+            socket.on('pong', (data) => connection.resolveProbes('pong', Number(data)));
             socket.on('message', (data) => {
                 const {data: message, error} = parseMessage(data, playerMessageSchema);
 

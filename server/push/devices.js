@@ -6,7 +6,7 @@ const MAX_DEVICES_PER_SESSION = 10;
  * Replaces any registration of the installation by another session, and of the token by another installation, as after a reinstall.
  * Their undelivered notifications are deleted with them.
  */
-export async function registerDevice(transaction, {sessionId, installationId, platform, token}) {
+export async function registerDevice(transaction, {sessionId, installationId, platform, token, locale}) {
     const values = [sessionId, installationId, platform, token];
 
     if (!(await transaction.queryRow('SELECT FROM sessions WHERE id = $1 FOR NO KEY UPDATE', [sessionId]))) {
@@ -21,9 +21,9 @@ export async function registerDevice(transaction, {sessionId, installationId, pl
         values,
     );
     await transaction.query(
-        `INSERT INTO push_devices (session_id, installation_id, platform, token) VALUES ($1, $2, $3, $4)
-         ON CONFLICT (installation_id) DO UPDATE SET session_id = $1, platform = $3, token = $4`,
-        values,
+        `INSERT INTO push_devices (session_id, installation_id, platform, token, locale) VALUES ($1, $2, $3, $4, $5)
+         ON CONFLICT (installation_id) DO UPDATE SET session_id = $1, platform = $3, token = $4, locale = $5`,
+        [...values, locale],
     );
 }
 

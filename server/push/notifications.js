@@ -12,7 +12,7 @@ const MAX_PENDING_COUNT = 20;
  */
 function selectNotifications(executor, condition, values, announcedUntil = '-infinity') {
     return executor.queryRows(
-        `SELECT notifications.id, type, locale, token, open_alerts.alerts
+        `SELECT notifications.id, type, coalesce(push_devices.locale, users.locale) AS locale, token, open_alerts.alerts
          FROM notifications JOIN push_devices ON push_devices.id = device_id JOIN sessions ON sessions.id = session_id
          JOIN users ON users.id = user_id
          JOIN LATERAL (

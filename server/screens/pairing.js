@@ -37,7 +37,7 @@ function upsertPlayer(transaction, {accountId, now}, {screenId, pairingId, token
          ON CONFLICT (screen_id) DO UPDATE SET
              (pairing_id, token_hash, player_version, resolution, last_seen_at) = ($3, $4, $5, $6, $7),
              revision = players.revision + ${PLAYER_REVISION_STEP}, applied_config_version = DEFAULT, sound_blocked = DEFAULT,
-             offline_capable = DEFAULT, is_pending = DEFAULT, is_offline_published = DEFAULT`,
+             offline_capable = DEFAULT, is_pending = DEFAULT, is_offline_published = DEFAULT, connection_owner_ids = DEFAULT`,
         [accountId, screenId, pairingId, tokenHash, playerVersion, resolution, now],
     );
 }

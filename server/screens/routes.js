@@ -3,22 +3,25 @@ import {
     bulkScreenChangesSchema,
     createPageSchema,
     idParamsSchema,
+    MS_PER_HOUR,
     pageQuerySchema,
     pairingRequestSchema,
     screenChangesSchema,
     screenSchema,
     screenSelectionSchema,
 } from '@vitrina/contract';
+import {z} from 'zod';
 import {ApiError} from '../http/apiError.js';
 import {createRecordId} from '../http/idempotency.js';
 import {idempotencyHeadersSchema, NO_CONTENT_RESPONSE} from '../http/schemas.js';
-import {sendCommand} from './commands.js';
+import {deleteExpiredCommands, sendCommand} from './commands.js';
 import {pairScreen, unpairScreen} from './pairing.js';
 import {createPairingLimiter} from './pairingLimiter.js';
 import {updateScreens} from './screenChanges.js';
 import {readScreen, readScreenPage, readScreens} from './screenRecords.js';
 
 const PAGE_RESPONSE = {200: createPageSchema(screenSchema)};
+const commandQuerySchema = z.object({confirm: z.stringbool().default(false).describe('Waits until the player confirms the command.')});
 const COMMAND_SUMMARIES = {
     restart: 'Restart the player',
     identify: "Show the screen's name and edge marks on its panel",
@@ -29,8 +32,15 @@ const COMMAND_SUMMARIES = {
 export async function registerScreenRoutes(app, context) {
     const limitPairingAttempt = createPairingLimiter(context.database);
     const sendRequestedCommand = (request, name, screenIds) =>
-        sendCommand(context, {accountId: request.session.accountId, screenIds, name, commandId: createRecordId(request)});
+        sendCommand(context, {
+            accountId: request.session.accountId,
+            screenIds,
+            name,
+            commandId: createRecordId(request),
+            needsConfirmation: request.query.confirm,
+        });
 
+    context.scheduler.addTask('deleteExpiredCommands', MS_PER_HOUR, () => deleteExpiredCommands(context.database, context.clock.now()));
     context.recordSources.set('screens', {readRecords: (scope) => readScreens(context, scope)});
     // A screen whose player has had this process's reply must already be online, and accept commands.
     app.addHook('preHandler', async () => context.playerHub.waitForStatusChanges());
@@ -77,14 +87,19 @@ export async function registerScreenRoutes(app, context) {
             schema: {
                 summary: 'Restart the online players of several screens',
                 headers: idempotencyHeadersSchema,
+                querystring: commandQuerySchema,
                 body: screenSelectionSchema,
                 response: {200: bulkRestartResponseSchema},
             },
         },
         async (request) => {
-            const {sentIds, offlineIds} = await sendRequestedCommand(request, 'restart', request.body.screenIds);
+            const {succeededIds, unconfirmedIds, offlineIds} = await sendRequestedCommand(request, 'restart', request.body.screenIds);
 
-            return {restartedScreenIds: sentIds, offlineScreenIds: offlineIds};
+            return {
+                restartedScreenIds: succeededIds,
+                offlineScreenIds: offlineIds,
+                ...(request.query.confirm && {unconfirmedScreenIds: unconfirmedIds}),
+            };
         },
     );
 
@@ -115,12 +130,27 @@ export async function registerScreenRoutes(app, context) {
     for (const [name, summary] of Object.entries(COMMAND_SUMMARIES)) {
         app.post(
             `/screens/:id/${name}`,
-            {schema: {summary, headers: idempotencyHeadersSchema, params: idParamsSchema, response: NO_CONTENT_RESPONSE}},
+            {
+                schema: {
+                    summary,
+                    headers: idempotencyHeadersSchema,
+                    params: idParamsSchema,
+                    querystring: commandQuerySchema,
+                    response: NO_CONTENT_RESPONSE,
+                },
+            },
             async (request, reply) => {
-                const {offlineIds} = await sendRequestedCommand(request, name, [request.params.id]);
+                const {unconfirmedIds, offlineIds} = await sendRequestedCommand(request, name, [request.params.id]);
 
                 if (offlineIds.length > 0) {
                     throw new ApiError('screen_offline', `screenId ${request.params.id} is not online`);
+                }
+
+                if (unconfirmedIds.length > 0) {
+                    throw new ApiError(
+                        'command_unconfirmed',
+                        `The player of screenId ${request.params.id} did not confirm ${name} in time`,
+                    );
                 }
 
                 return reply.code(204).send();

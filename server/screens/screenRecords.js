@@ -5,13 +5,13 @@ import {formatLimitSql, readPageByName} from '../http/pagination.js';
 import {LATEST_PLAYER_VERSION} from '../players/latestVersion.js';
 import {SCREEN_SETTINGS_COLUMNS} from './screenConfigs.js';
 
-/** A screen that is not pending is offline when its `last_seen_at` precedes the result. */
+/** A screen is offline when its `last_seen_at`, which starts as the time of pairing, precedes the result. */
 export function getOfflineCutoff(now) {
     return new Date(now.getTime() - OFFLINE_THRESHOLD_MS);
 }
 
 /** SQL for the status of a row of `players`. The statement's $2 must be the result of getOfflineCutoff. */
-export const SCREEN_STATUS = `CASE WHEN is_pending THEN 'pending' WHEN last_seen_at < $2 THEN 'offline' ELSE 'online' END`;
+export const SCREEN_STATUS = `CASE WHEN last_seen_at < $2 THEN 'offline' WHEN is_pending THEN 'pending' ELSE 'online' END`;
 
 /** Turning offline adds 1 to a Screen's revision without any write, so a write that can end an outage must add this much. */
 export const PLAYER_REVISION_STEP = 2;
@@ -20,6 +20,7 @@ const SCREEN_COLUMNS = `
     screens.id, screens.revision + players.revision + (${SCREEN_STATUS} = 'offline')::integer AS revision,
     name, ${SCREEN_SETTINGS_COLUMNS}, config_version AS "configVersion",
     ${SCREEN_STATUS} AS status, ${formatInstantSql('last_seen_at')} AS "lastSeenAt", operating_hours AS "operatingHours",
+    connection_owner_ids <> '{}' AND last_seen_at >= $2 AS "isConnected",
     player_version AS "playerVersion", resolution, sound_blocked AS "soundBlocked", offline_capable AS "offlineCapable",
     screenshot_key AS "screenshotUrl", screenshot_thumbnail_key AS "screenshotThumbnailUrl",
     ${formatInstantSql('screenshot_at')} AS "screenshotAt", ${formatInstantSql('config_changed_at')} AS "configChangedAt",

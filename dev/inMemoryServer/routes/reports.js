@@ -18,6 +18,8 @@ const sumPlays = (rows) => ({
 });
 const getDashboardSortKey = (screen) => `${screen.status === 'online' ? 0 : 1}${createNameSortKey(screen.name)}`;
 
+const isOpenOutage = ({type, screenId, resolvedAt}) => type === 'screen_offline' && screenId !== null && resolvedAt === null;
+
 export function createReportRoutes({database, playsPerHour}) {
     function selectPlays(query) {
         const {from, to, screenId, mediaId} = parseInput(reportQuerySchema, query);
@@ -80,7 +82,7 @@ export function createReportRoutes({database, playsPerHour}) {
                 storageUsedBytes,
                 storageQuotaBytes,
                 unreadAlertCount: alerts.filter(({read}) => !read).length,
-                latestAlerts: alerts.slice(0, DASHBOARD_ALERT_COUNT),
+                latestAlerts: [...new Set([...alerts.filter(isOpenOutage), ...alerts])].slice(0, DASHBOARD_ALERT_COUNT),
             };
         },
     };

@@ -14,10 +14,15 @@ export function configureScreen(database, id, changes) {
 
 export function createScreenRoutes({database, pairingCodes}) {
     const isOnline = (id) => database.getRecord('screens', id).status === 'online';
+    const isConnected = (id) => database.getRecord('screens', id).isConnected;
 
-    function runCommand({id}) {
+    function runCommand({id, query}) {
         if (!isOnline(id)) {
             throw new HttpError('screen_offline');
+        }
+
+        if (query.confirm && !isConnected(id)) {
+            throw new HttpError('command_unconfirmed');
         }
     }
 
@@ -29,7 +34,7 @@ export function createScreenRoutes({database, pairingCodes}) {
                 throw new HttpError(pairingCodes.has(code) ? 'pairing_code_expired' : 'pairing_code_invalid');
             }
 
-            const playerFields = {status: 'pending', appliedConfigVersion: 0};
+            const playerFields = {status: 'pending', isConnected: false, appliedConfigVersion: 0};
 
             pairingCodes.delete(code);
 
@@ -43,10 +48,18 @@ export function createScreenRoutes({database, pairingCodes}) {
 
             return {items: screens.map(({id}) => configureScreen(database, id, changes)), nextCursor: null};
         },
-        'POST /screens/restart': ({body}) => {
+        'POST /screens/restart': ({body, query}) => {
             const {screenIds} = parseInput(screenSelectionSchema, body);
+            const onlineIds = screenIds.filter(isOnline);
+            const offlineScreenIds = screenIds.filter((id) => !isOnline(id));
 
-            return {restartedScreenIds: screenIds.filter(isOnline), offlineScreenIds: screenIds.filter((id) => !isOnline(id))};
+            return query.confirm
+                ? {
+                      restartedScreenIds: onlineIds.filter(isConnected),
+                      offlineScreenIds,
+                      unconfirmedScreenIds: onlineIds.filter((id) => !isConnected(id)),
+                  }
+                : {restartedScreenIds: onlineIds, offlineScreenIds};
         },
         'PATCH /screens/:id': ({id, body}) => configureScreen(database, id, parseInput(screenChangesSchema, body)),
         'DELETE /screens/:id': ({id}) => {

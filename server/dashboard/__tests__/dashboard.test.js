@@ -46,6 +46,23 @@ test('it counts screens by status, lists online ones first, and has the latest 5
     });
 });
 
+test('an open outage precedes newer ones that have ended', async () => {
+    const {operator, addScreen, checkAlerts} = await createAlertScenario(server);
+
+    await addScreen({name: 'Window'});
+    await checkAlerts(121_000);
+
+    const screens = await Promise.all([...'ABCDE'].map((name) => addScreen({name})));
+
+    await checkAlerts(121_000);
+    await Promise.all(screens.map((screen) => screen.setLastSeenAt(clock.now())));
+    await checkAlerts();
+    assert.deepEqual(
+        (await operator.get('/dashboard')).latestAlerts.map(({screenName}) => screenName),
+        ['Window', ...'ABCD'],
+    );
+});
+
 test('the 24 hours of plays roll by the minute', async () => {
     const {operator, addScreen} = await createAlertScenario(server, {startTime: '2025-06-02T09:20:30Z'});
     const [screen, mediaId] = await Promise.all([addScreen(), insertMediaRow(database, operator)]);

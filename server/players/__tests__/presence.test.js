@@ -48,20 +48,32 @@ test('a screen is online 119 s after its last message and offline after 121 s, a
     assert.deepEqual(await operator.get(path), onlineScreen);
 });
 
-test('a screen is pending, and raises no alert, until its player is heard from', async () => {
+test('a screen whose player never connects turns offline after 2 minutes, and is counted and alerted until it is heard from', async () => {
     const operator = await server.createOperator();
     const player = await registerTestPlayer(server.url);
     const screen = await operator.post('/screens/pair', {code: player.pairingCode, name: 'Window'});
+    const events = await openEventSocket(operator);
 
-    clock.advanceTime(300_000);
+    clock.advanceTime(119_000);
     await runTask('checkAlerts');
-    assert.deepEqual(await operator.get(`/screens/${screen.id}`), screen);
+    assertFields(await operator.get(`/screens/${screen.id}`), {status: 'pending', isConnected: false});
     assert.deepEqual(await operator.listAll('/alerts'), []);
+
+    clock.advanceTime(2_000);
+    await Promise.all([runTask('checkAlerts'), runTask('publishOfflineScreens')]);
+    assertFields(await takeScreenEvent(events, ({status}) => status === 'offline'), {revision: screen.revision + 1});
+
+    const {screensOffline, latestAlerts} = await operator.get('/dashboard');
+
+    assert.equal(screensOffline, 1);
+    assertFields(latestAlerts[0], {type: 'screen_offline', screenId: screen.id, resolvedAt: null});
     assert.equal((await operator.request('POST', `/screens/${screen.id}/identify`)).body.error.code, 'screen_offline');
 
     await player.connect();
     await player.takeConfig();
-    assertFields(await operator.get(`/screens/${screen.id}`), {status: 'online'});
+    assertFields(await operator.get(`/screens/${screen.id}`), {status: 'online', isConnected: true});
+    await runTask('checkAlerts');
+    assertFields((await operator.listAll('/alerts'))[0], {resolvedAt: clock.now().toISOString()});
 });
 
 test('a heartbeat changes only lastSeenAt', async () => {

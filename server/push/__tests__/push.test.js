@@ -12,11 +12,12 @@ const {clock, database} = server;
 
 after(() => server.stop());
 
-async function registerPhone(client, {installationId = randomUUID(), platform = 'android', token = installationId} = {}) {
+async function registerPhone(client, {installationId = randomUUID(), platform = 'android', token = installationId, locale} = {}) {
     const path = `/push/devices/${installationId}`;
     const listNotifications = async (query = {}) => (await client.get(`${path}/notifications?${new URLSearchParams(query)}`)).items;
+    const device = {platform, token, ...(locale && {locale})};
 
-    assert.deepEqual(await client.put(path, {platform, token}), {platform, token});
+    assert.deepEqual(await client.put(path, device), device);
 
     return {
         installationId,
@@ -70,6 +71,17 @@ test('a single outage notifies at once, and is no longer delivered after the scr
     await screen.setLastSeenAt(clock.now());
     await checkAlerts();
     assert.deepEqual(await phone.listNotifications(), []);
+});
+
+test('each phone of a user is notified in the locale of its latest registration', async () => {
+    const {operator, addScreen, checkAlerts} = await createAlertScenario(server);
+    const phones = [await registerPhone(operator, {locale: 'en'}), await registerPhone(operator, {locale: 'en'})];
+
+    await registerPhone(operator, {installationId: phones[1].installationId, locale: 'hu'});
+    await operator.patch('/me', {locale: 'ro'});
+    await addScreen({lastSeenAt: new Date(clock.now() - 121_000)});
+    await checkAlerts();
+    assert.deepEqual(await Promise.all(phones.map((phone) => phone.listTitles())), [['Lobby is offline'], ['Lobby: a kijelző offline']]);
 });
 
 test('a poll leaves out the alerts that the app has announced', async () => {
