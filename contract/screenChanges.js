@@ -54,6 +54,11 @@ export function removePlaylistReferences(screen, playlistId) {
     return {...unassignPlaylist(screen, playlistId), contentOverride};
 }
 
+/** A failed file leaves every override. A failed web page stays, because the server renders it again while a screen uses it. */
+export function isFailedFile({type, status}) {
+    return status === 'failed' && type !== 'webpage';
+}
+
 /** Removes deleted or failed media from the override, which ends with its last item. */
 export function removeOverrideMedia(screen, removedMediaIds) {
     const currentIds = listOverrideMediaIds(screen.contentOverride);

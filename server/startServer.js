@@ -20,10 +20,11 @@ const SYSTEM_CLOCK = {now: () => new Date()};
  * @param {(app: import('fastify').FastifyInstance) => void} [options.configureApp] Runs before any route is registered.
  */
 export async function startServer({config, clock = SYSTEM_CLOCK, configureApp}) {
-    await migrateDatabase(config.databaseUrl);
-
     const app = createApp(config);
     const logger = app.log;
+
+    await migrateDatabase(config.databaseUrl, logger);
+
     const database = createDatabase(config.databaseUrl, {timeoutMs: config.databaseTimeoutMs});
     const maintenanceDatabase = createDatabase(config.databaseUrl, {maxConnectionCount: 1});
     const connection = createPersistentConnection({config, logger});

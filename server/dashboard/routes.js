@@ -11,7 +11,7 @@ async function readScreenOverview(context, accountId, now) {
     const {screenIds, ...counts} = await context.database.queryRow(
         `WITH states AS (
              SELECT id, name, ${SCREEN_STATUS} AS status, playlist_id IS NOT NULL OR additional_playlist_ids <> '{}'
-                 OR (override_media_id IS NOT NULL AND coalesce(override_expires_at, 'infinity') > $3) AS is_assigned
+                 OR (content_override IS NOT NULL AND coalesce(content_override ->> 'expiresAt', 'infinity')::timestamptz > $3) AS is_assigned
              FROM screens JOIN players ON screen_id = id WHERE screens.account_id = $1
          )
          SELECT count(*) AS "screensTotal", count(*) FILTER (WHERE status = 'online') AS "screensOnline",

@@ -4,11 +4,15 @@ import {runner as migrateSchema} from 'node-pg-migrate';
 import {createPool} from './database.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
+const WARNING_SQLSTATE = '01000';
 
-export async function migrateDatabase(databaseUrl) {
+/** `logger` receives each message that a migration raises with RAISE WARNING. */
+export async function migrateDatabase(databaseUrl, logger = console) {
     const pool = createPool(databaseUrl, {maxConnectionCount: 2});
     const discardLog = () => {};
     const client = await pool.connect();
+
+    client.on('notice', ({code, message}) => code === WARNING_SQLSTATE && logger.warn(message));
 
     try {
         // Serializes processes that start together. Closing the connection releases the lock.

@@ -21,6 +21,10 @@ export function createNotFoundError(field, id) {
 }
 
 /** @param {string} limitName A key of LIMITS. */
-export function createLimitError(limitName) {
-    return new ApiError('limit_exceeded', `${limitName} is limited to ${LIMITS[limitName]}`, {limitName, limit: LIMITS[limitName]});
+export function createLimitError(limitName, details) {
+    return new ApiError('limit_exceeded', `${limitName} is limited to ${LIMITS[limitName]}`, {
+        limitName,
+        limit: LIMITS[limitName],
+        ...details,
+    });
 }

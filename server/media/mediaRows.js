@@ -1,8 +1,8 @@
-import {LIMITS} from '@vitrina/contract';
+import {isFailedFile, LIMITS} from '@vitrina/contract';
 import {adjustStorageUsed} from '../accounts/storage.js';
 import {publishMessages, publishRecordChanges} from '../database/changeBus.js';
 import {createLimitError, createNotFoundError} from '../http/apiError.js';
-import {propagateMediaChange, removeMediaUsage} from '../playlists/mediaUsage.js';
+import {propagateMediaChange, removeFailedFileFromOverrides, removeMediaUsage} from '../playlists/mediaUsage.js';
 import {formatMediaSource} from './mediaSource.js';
 
 const FILE_COLUMNS = [
@@ -65,6 +65,7 @@ async function applyWriteEffects(transaction, {clock, files}, writes) {
     const playbackWrites = writes.filter(
         ({previousRow, row}) => previousRow && row && serializePlayback(previousRow) !== serializePlayback(row),
     );
+    const failureWrites = writes.filter(({previousRow, row}) => previousRow && row && isFailedFile(row) && !isFailedFile(previousRow));
     const endedConversions = writes
         .filter(({previousRow, row}) => previousRow?.conversion_id && previousRow.conversion_id !== row?.conversion_id)
         .map(({previousRow}) => ({conversionId: previousRow.conversion_id}));
@@ -79,6 +80,10 @@ async function applyWriteEffects(transaction, {clock, files}, writes) {
         const previousMedia = {type: previousRow.type, durationSec: previousRow.duration_sec};
 
         await propagateMediaChange(transaction, {accountId, mediaId: previousRow.id, now, previousMedia});
+    }
+
+    for (const {row} of failureWrites) {
+        await removeFailedFileFromOverrides(transaction, {accountId, mediaId: row.id, now});
     }
 
     await publishMessages(transaction, 'conversionEnded', endedConversions);

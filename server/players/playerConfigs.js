@@ -1,4 +1,4 @@
-import {getItemDurationRange, listScreenPlaylistIds} from '@vitrina/contract';
+import {getItemDurationRange, listOverrideMediaIds, listScreenPlaylistIds} from '@vitrina/contract';
 import {createTextFrame} from '../http/sockets.js';
 import {formatMediaSource, MEDIA_SOURCE_COLUMNS} from '../media/mediaSource.js';
 
@@ -6,6 +6,10 @@ const ITEM_SOURCE_COLUMNS = `${MEDIA_SOURCE_COLUMNS}, media.thumbnail_key`;
 
 function formatItemSource(row, files) {
     return {...formatMediaSource(row, files), thumbnailUrl: row.type === 'video' ? files.getFileUrl(row.thumbnail_key) : undefined};
+}
+
+function listConfigPlaylistIds(settings) {
+    return [...new Set(listScreenPlaylistIds(settings).concat(settings.contentOverride?.playlistId ?? []))];
 }
 
 async function readPlaylistJsonById(executor, files, playlistIds) {
@@ -46,22 +50,25 @@ async function readOverrideJsonById(executor, files, mediaIds) {
 export async function loadConfigSerializer(executor, files, screenConfigs) {
     const readJsonById = (readJson, ids) => (ids.length > 0 ? readJson(executor, files, [...new Set(ids)]) : new Map());
     const distinctSettings = [...new Set(screenConfigs.map(({settings}) => settings))];
-    const playlistJsonById = await readJsonById(readPlaylistJsonById, distinctSettings.flatMap(listScreenPlaylistIds));
+    const playlistJsonById = await readJsonById(readPlaylistJsonById, distinctSettings.flatMap(listConfigPlaylistIds));
     const overrideJsonById = await readJsonById(
         readOverrideJsonById,
-        distinctSettings.map(({contentOverride}) => contentOverride?.mediaId).filter(Boolean),
+        distinctSettings.flatMap(({contentOverride}) => listOverrideMediaIds(contentOverride)),
     );
     const contentsByKey = new Map();
 
-    function serializeContent(playlistIds, overrideMediaId) {
-        const key = `${playlistIds} ${overrideMediaId}`;
+    function serializeContent(settings) {
+        const playlistIds = listConfigPlaylistIds(settings);
+        const {mediaId, mediaIds} = settings.contentOverride ?? {};
+        const key = `${playlistIds} ${mediaId} ${mediaIds}`;
 
         if (!contentsByKey.has(key)) {
             // A playlist is missing when it was deleted after the screen was read. A newer config then follows.
             const playlistsJson = playlistIds.flatMap((id) => playlistJsonById.get(id) ?? []).join();
-            const overrideJson = overrideJsonById.get(overrideMediaId) ?? 'null';
+            const itemJson = overrideJsonById.get(mediaId) ?? 'null';
+            const itemsField = mediaIds ? `,"overrideItems":[${mediaIds.flatMap((id) => overrideJsonById.get(id) ?? []).join()}]` : '';
 
-            contentsByKey.set(key, Buffer.from(`,"playlists":[${playlistsJson}],"overrideItem":${overrideJson}}`));
+            contentsByKey.set(key, Buffer.from(`,"playlists":[${playlistsJson}],"overrideItem":${itemJson}${itemsField}}`));
         }
 
         return contentsByKey.get(key);
@@ -72,7 +79,7 @@ export async function loadConfigSerializer(executor, files, screenConfigs) {
             settings,
             {
                 settingsJson: JSON.stringify(settings).slice(1, -1),
-                content: serializeContent(listScreenPlaylistIds(settings), settings.contentOverride?.mediaId),
+                content: serializeContent(settings),
             },
         ]),
     );

@@ -1,50 +1,67 @@
-import {LIMITS} from '@vitrina/contract';
+// Each exported function resolves to the ScreenConfigs that it changed.
+
+import {assignPlaylist, removePlaylistReferences, unassignPlaylist} from '@vitrina/contract';
 import {encodeIdArray} from '../database/idArray.js';
 import {createLimitError} from '../http/apiError.js';
-import {assertScreensExist} from '../screens/references.js';
-import {updateScreenConfigs} from '../screens/screenConfigs.js';
+import {assertScreensFound} from '../screens/references.js';
+import {readScreenBatches, writeScreenBatches} from '../screens/screenBatches.js';
+import {CONFIG_PLAYLIST_IDS, updateScreenConfigs} from '../screens/screenConfigs.js';
 
-// Each function resolves to the ScreenConfigs that it changed. In their SQL, $3 is the playlist's id and $4 is `screenIds`.
-const HAS_PLAYLIST = '(playlist_id IS NOT DISTINCT FROM $3 OR $3 = ANY(additional_playlist_ids))';
-const IS_LISTED = '(id = ANY($4))';
-
-/** Raises the configVersion of the screens that have the playlist. */
+/** Raises the configVersion of the screens that have the playlist, also as their override. */
 export function updateAssignedScreens(transaction, scope, playlistId) {
-    return updateScreenConfigs(transaction, scope, {condition: HAS_PLAYLIST, values: [playlistId]});
+    return updateScreenConfigs(transaction, scope, {condition: `$3 = ANY(${CONFIG_PLAYLIST_IDS})`, values: [playlistId]});
 }
 
-/** Returns SQL that sets `column` to `added` on a screen that gains the playlist, and to `removed` on one that loses it. */
-function formatAssignmentSql(column, {added = column, removed = column}) {
-    return `${column} = CASE WHEN NOT ${HAS_PLAYLIST} THEN ${added} WHEN ${IS_LISTED} THEN ${column} ELSE ${removed} END`;
+/** Resolves to a `getPlaylist` for the additional playlists of `batches`. */
+async function loadPlaylistLookup(transaction, batches) {
+    const playlistIds = new Set(batches.flatMap(({screen}) => screen.additionalPlaylistIds));
+    const playlists = await transaction.queryRows('SELECT id, schedule FROM playlists WHERE id = ANY($1)', [[...playlistIds]]);
+    const playlistsById = new Map(playlists.map((playlist) => [playlist.id, playlist]));
+
+    return (playlistId) => playlistsById.get(playlistId);
 }
 
 /**
- * Makes `screenIds` the screens that have the playlist. An added screen gets it as its main playlist, which ends its override.
+ * Makes `screenIds` the screens that have the playlist.
  *
  * @param {object} assignment
  * @param {boolean} [assignment.isContentChanged] Also raises the configVersion of the screens that keep the playlist.
  * @param {boolean} [assignment.isNew] No screen has the playlist yet, so the account's other screens are not scanned.
  */
 export async function setPlaylistScreens(transaction, scope, {playlistId, screenIds, keepExisting, isContentChanged, isNew}) {
-    const screenConfigs = await updateScreenConfigs(transaction, scope, {
-        assignments: [
-            formatAssignmentSql('playlist_id', {added: '$3', removed: 'nullif(playlist_id, $3)'}),
-            formatAssignmentSql('additional_playlist_ids', {
-                added: keepExisting ? 'array_remove(playlist_id || additional_playlist_ids, NULL)' : undefined,
-                removed: 'array_remove(additional_playlist_ids, $3)',
-            }),
-            formatAssignmentSql('override_media_id', {added: 'NULL'}),
-            formatAssignmentSql('override_expires_at', {added: 'NULL'}),
-        ],
-        condition: isNew ? IS_LISTED : `${IS_LISTED} ${isContentChanged ? 'OR' : '<>'} ${HAS_PLAYLIST}`,
-        values: [playlistId, encodeIdArray(screenIds)],
+    const isListed = 'id = ANY($2)';
+    const batches = await readScreenBatches(transaction, scope.accountId, {
+        condition: isNew ? isListed : `${isListed} OR $3 = ANY(${CONFIG_PLAYLIST_IDS})`,
+        values: [encodeIdArray(screenIds), ...(isNew ? [] : [playlistId])],
+        extraFields: {isListed},
     });
 
-    await assertScreensExist(transaction, {accountId: scope.accountId, screenIds, screenConfigs});
+    assertScreensFound(screenIds, batches);
 
-    if (screenConfigs.some(({settings}) => settings.additionalPlaylistIds.length > LIMITS.additionalPlaylists)) {
-        throw createLimitError('additionalPlaylists');
+    const getPlaylist = keepExisting && (await loadPlaylistLookup(transaction, batches));
+    const assignment = {playlistId, keepExisting, getPlaylist, instant: scope.now};
+    const updates = batches.map(({ids, screen}) => ({
+        ids,
+        screen,
+        nextScreen: screen.isListed ? assignPlaylist(screen, assignment) : unassignPlaylist(screen, playlistId),
+        isContentChanged,
+    }));
+    const fullScreenIds = updates.filter(({nextScreen}) => !nextScreen).flatMap(({ids}) => ids);
+
+    if (fullScreenIds.length > 0) {
+        throw createLimitError('additionalPlaylists', {screenIds: fullScreenIds.sort()});
     }
 
-    return screenConfigs;
+    return writeScreenBatches(transaction, scope, updates);
+}
+
+/** Takes a deleted playlist off its screens, and ends the overrides that show it. */
+export async function removePlaylistUsage(transaction, scope, playlistId) {
+    const batches = await readScreenBatches(transaction, scope.accountId, {
+        condition: `$2 = ANY(${CONFIG_PLAYLIST_IDS})`,
+        values: [playlistId],
+    });
+    const updates = batches.map((batch) => ({...batch, nextScreen: removePlaylistReferences(batch.screen, playlistId)}));
+
+    return writeScreenBatches(transaction, scope, updates);
 }

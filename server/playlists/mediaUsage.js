@@ -1,6 +1,7 @@
-import {getItemDurationRange} from '@vitrina/contract';
+import {getItemDurationRange, removeOverrideMedia} from '@vitrina/contract';
 import {publishRecordChanges} from '../database/changeBus.js';
-import {publishScreenConfigs, updateScreenConfigs} from '../screens/screenConfigs.js';
+import {readScreenBatches, writeScreenBatches} from '../screens/screenBatches.js';
+import {CONFIG_PLAYLIST_IDS, formatOverrideHasMediaSql, publishScreenConfigs} from '../screens/screenConfigs.js';
 import {markPlaylistsUpdated} from './playlistRecords.js';
 
 /** Resolves to `[{id, name}]`, ordered by name. */
@@ -13,31 +14,37 @@ export function listPlaylistsUsingMedia(executor, {accountId, mediaIds}) {
     );
 }
 
-async function updateScreensUsingMedia(transaction, {accountId, mediaIds, now}, assignments) {
-    const playlistIds = (await listPlaylistsUsingMedia(transaction, {accountId, mediaIds})).map(({id}) => id);
-    const screenConfigs = await updateScreenConfigs(
-        transaction,
-        {accountId, now},
-        {
-            assignments,
-            // Without playlists, the planner reduces this to an index lookup.
-            condition: `override_media_id = ANY($3)
-                OR (cardinality($4::uuid[]) > 0 AND (playlist_id = ANY($4) OR additional_playlist_ids && $4))`,
-            values: [mediaIds, playlistIds],
-        },
-    );
+/** Sends a new config to the screens that have one of `playlistIds`, or one of `mediaIds` in their override. */
+async function updateScreensUsingMedia(transaction, {accountId, now}, {mediaIds, playlistIds, isRemoved}) {
+    const batches = await readScreenBatches(transaction, accountId, {
+        // Without playlists, the planner reduces this to an index lookup.
+        condition: `${formatOverrideHasMediaSql('$2')} OR (cardinality($3::uuid[]) > 0 AND ${CONFIG_PLAYLIST_IDS} && $3)`,
+        values: [mediaIds, playlistIds],
+    });
+    const updates = batches.map(({ids, screen}) => ({
+        ids,
+        screen,
+        nextScreen: isRemoved ? removeOverrideMedia(screen, mediaIds) : screen,
+        isContentChanged: true,
+    }));
 
-    await publishScreenConfigs(transaction, {accountId, screenConfigs});
+    await publishScreenConfigs(transaction, {accountId, screenConfigs: await writeScreenBatches(transaction, {accountId, now}, updates)});
+}
 
-    return playlistIds;
+async function listUsingPlaylistIds(executor, {accountId, mediaIds}) {
+    return (await listPlaylistsUsingMedia(executor, {accountId, mediaIds})).map(({id}) => id);
+}
+
+/** Call it in the account transaction that makes isFailedFile true for the item. Playlists keep it, and show it as failed. */
+export function removeFailedFileFromOverrides(transaction, {accountId, mediaId, now}) {
+    return updateScreensUsingMedia(transaction, {accountId, now}, {mediaIds: [mediaId], playlistIds: [], isRemoved: true});
 }
 
 /** Removes media items from every playlist and override. Call it in the account transaction that deletes them, before the DELETE. */
 export async function removeMediaUsage(transaction, {accountId, mediaIds, now}) {
-    const playlistIds = await updateScreensUsingMedia(transaction, {accountId, mediaIds, now}, [
-        'override_media_id = CASE WHEN override_media_id <> ALL($3) THEN override_media_id END',
-        'override_expires_at = CASE WHEN override_media_id <> ALL($3) THEN override_expires_at END',
-    ]);
+    const playlistIds = await listUsingPlaylistIds(transaction, {accountId, mediaIds});
+
+    await updateScreensUsingMedia(transaction, {accountId, now}, {mediaIds, playlistIds, isRemoved: true});
 
     if (playlistIds.length > 0) {
         await transaction.query('DELETE FROM playlist_items WHERE media_id = ANY($1)', [mediaIds]);
@@ -90,7 +97,8 @@ async function adjustItemDurations(transaction, {accountId, media, previousMedia
 export async function propagateMediaChange(transaction, {accountId, mediaId, now, previousMedia}) {
     const media = await transaction.queryRow(
         `SELECT id, type, duration_sec AS "durationSec",
-                EXISTS (SELECT FROM playlist_items WHERE media_id = $2) OR EXISTS (SELECT FROM screens WHERE override_media_id = $2) AS "isUsed"
+                EXISTS (SELECT FROM playlist_items WHERE media_id = $2)
+                    OR EXISTS (SELECT FROM screens WHERE account_id = $1 AND ${formatOverrideHasMediaSql('ARRAY[$2::uuid]')}) AS "isUsed"
          FROM media WHERE account_id = $1 AND id = $2`,
         [accountId, mediaId],
     );
@@ -100,6 +108,8 @@ export async function propagateMediaChange(transaction, {accountId, mediaId, now
             await adjustItemDurations(transaction, {accountId, media, previousMedia});
         }
 
-        await updateScreensUsingMedia(transaction, {accountId, mediaIds: [mediaId], now});
+        const playlistIds = await listUsingPlaylistIds(transaction, {accountId, mediaIds: [mediaId]});
+
+        await updateScreensUsingMedia(transaction, {accountId, now}, {mediaIds: [mediaId], playlistIds});
     }
 }

@@ -2,7 +2,7 @@ import {isDeepStrictEqual} from 'node:util';
 import {LIMITS} from '@vitrina/contract';
 import {publishRecordChanges} from '../database/changeBus.js';
 import {ApiError, createLimitError, createNotFoundError} from '../http/apiError.js';
-import {setPlaylistScreens, updateAssignedScreens} from './assignments.js';
+import {removePlaylistUsage, setPlaylistScreens, updateAssignedScreens} from './assignments.js';
 import {replacePlaylistItems} from './playlistItems.js';
 import {markPlaylistsUpdated} from './playlistRecords.js';
 
@@ -81,6 +81,6 @@ export function deletePlaylist({clock, playerHub}, {accountId, playlistId}) {
 
         await publishRecordChanges(transaction, {accountId, collection: 'playlists', ids: [playlistId]});
 
-        return setPlaylistScreens(transaction, {accountId, now: clock.now()}, {playlistId, screenIds: []});
+        return removePlaylistUsage(transaction, {accountId, now: clock.now()}, playlistId);
     });
 }

@@ -13,7 +13,7 @@ function queryPlaylists(executor, {accountId, clauses, values}) {
         `WITH selected AS (SELECT ${PLAYLIST_COLUMNS} FROM playlists WHERE account_id = $1 ${clauses}),
          assignments AS MATERIALIZED (
              SELECT assigned_id, json_agg(screens.id ORDER BY screens.id) AS screen_ids
-             FROM (SELECT id, unnest(additional_playlist_ids || playlist_id) AS assigned_id FROM screens
+             FROM (SELECT id, unnest(array_remove(additional_playlist_ids, playlist_id) || playlist_id) AS assigned_id FROM screens
                    WHERE account_id = $1 AND (playlist_id IN (SELECT id FROM selected) OR cardinality(additional_playlist_ids) > 0)) AS screens
              WHERE assigned_id IN (SELECT id FROM selected)
              GROUP BY assigned_id

@@ -14,14 +14,12 @@ export async function assertRecordsExist(executor, {accountId, table, field, ids
     }
 }
 
-/** Checks only those of `screenIds` that the UPDATE that returned `screenConfigs` has not already found. */
-export function assertScreensExist(executor, {accountId, screenIds, screenConfigs}) {
-    const updatedIds = new Set(screenConfigs.map(({id}) => id));
+/** Throws `not_found` for the first of `screenIds` that is in none of the ScreenBatches. */
+export function assertScreensFound(screenIds, batches) {
+    const foundIds = new Set(batches.flatMap(({ids}) => ids));
+    const missingId = screenIds.find((id) => !foundIds.has(id));
 
-    return assertRecordsExist(executor, {
-        accountId,
-        table: 'screens',
-        field: 'screenId',
-        ids: screenIds.filter((id) => !updatedIds.has(id)),
-    });
+    if (missingId) {
+        throw createNotFoundError('screenId', missingId);
+    }
 }

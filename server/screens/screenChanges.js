@@ -1,68 +1,52 @@
+import {applyScreenChanges, isFailedFile, listOverrideMediaIds, removeOverrideMedia} from '@vitrina/contract';
 import {renameScreenAlerts} from '../alerts/alertWrites.js';
 import {publishRecordChanges} from '../database/changeBus.js';
 import {encodeIdArray} from '../database/idArray.js';
-import {assertRecordsExist, assertScreensExist} from './references.js';
-import {updateScreenConfigs} from './screenConfigs.js';
+import {assertRecordsExist, assertScreensFound} from './references.js';
+import {readScreenBatches, writeScreenBatches} from './screenBatches.js';
 
 async function assertReferencesExist(transaction, accountId, {playlistId, additionalPlaylistIds = [], contentOverride}) {
     const references = [
-        {table: 'playlists', field: 'playlistId', ids: playlistId ? [playlistId] : []},
+        {table: 'playlists', field: 'playlistId', ids: [playlistId]},
         {table: 'playlists', field: 'additionalPlaylistIds', ids: additionalPlaylistIds},
-        {table: 'media', field: 'contentOverride.mediaId', ids: contentOverride ? [contentOverride.mediaId] : []},
+        {table: 'media', field: 'contentOverride.mediaId', ids: [contentOverride?.mediaId]},
+        {table: 'media', field: 'contentOverride.mediaIds', ids: contentOverride?.mediaIds ?? []},
+        {table: 'playlists', field: 'contentOverride.playlistId', ids: [contentOverride?.playlistId]},
     ];
 
-    for (const reference of references) {
-        await assertRecordsExist(transaction, {accountId, ...reference});
+    for (const {table, field, ids} of references) {
+        await assertRecordsExist(transaction, {accountId, table, field, ids: ids.filter(Boolean)});
     }
 }
 
-/** Returns a Map from each column that `changes` sets to its SQL expression. `addValue` returns the placeholder of a value. */
-function createColumnExpressions(changes, addValue) {
-    const {playlistId, additionalPlaylistIds} = changes;
-    // Choosing a playlist ends an override.
-    const {contentOverride = playlistId === undefined ? undefined : null} = changes;
-    const columnValues = Object.entries({
-        name: changes.name,
-        rotation: changes.rotation,
-        resize_mode: changes.resizeMode,
-        sound_enabled: changes.soundEnabled,
-        time_zone: changes.timeZone,
-        playlist_id: playlistId,
-        additional_playlist_ids: additionalPlaylistIds,
-        override_media_id: contentOverride && contentOverride.mediaId,
-        override_expires_at: contentOverride && contentOverride.expiresAt && new Date(contentOverride.expiresAt),
-    });
-    const expressions = new Map(
-        columnValues.filter(([, value]) => value !== undefined).map(([column, value]) => [column, addValue(value)]),
-    );
-
-    // The main playlist is never also an additional one.
-    if (playlistId || additionalPlaylistIds) {
-        const getExpression = (column) => expressions.get(column) ?? column;
-
-        expressions.set(
-            'additional_playlist_ids',
-            `array_remove(${getExpression('additional_playlist_ids')}::uuid[], ${getExpression('playlist_id')})`,
-        );
+/** Returns `changes` with its override as it is stored. A file that has already failed is left out, as if it had failed after the write. */
+async function normalizeOverride(transaction, changes) {
+    if (!changes.contentOverride) {
+        return changes;
     }
 
-    return expressions;
+    const {expiresAt} = changes.contentOverride;
+    const contentOverride = {...changes.contentOverride, expiresAt: expiresAt && new Date(expiresAt).toISOString()};
+    const media = await transaction.queryRows('SELECT id, type, status FROM media WHERE id = ANY($1)', [
+        listOverrideMediaIds(contentOverride),
+    ]);
+    const failedMediaIds = media.filter(isFailedFile).map(({id}) => id);
+
+    return removeOverrideMedia({...changes, contentOverride}, failedMediaIds);
 }
 
-/** Skips the screens that already have these values, so that their configVersion stays. */
 async function updateChangedConfigs(transaction, scope, {screenIds, changes}) {
-    const values = [encodeIdArray(screenIds)];
-    const expressions = createColumnExpressions(changes, (value) => `$${values.push(value) + 2}`);
-
-    if (expressions.size === 0) {
-        return [];
-    }
-
-    return updateScreenConfigs(transaction, scope, {
-        assignments: [...expressions].map(([column, expression]) => `${column} = ${expression}`),
-        condition: `id = ANY($3) AND (${[...expressions.keys()]}) IS DISTINCT FROM (${[...expressions.values()]})`,
-        values,
+    const normalizedChanges = await normalizeOverride(transaction, changes);
+    const batches = await readScreenBatches(transaction, scope.accountId, {
+        condition: 'id = ANY($2)',
+        values: [encodeIdArray(screenIds)],
+        extraFields: changes.name && {name: 'name'},
     });
+    const updates = batches.map((batch) => ({...batch, nextScreen: applyScreenChanges(batch.screen, normalizedChanges)}));
+
+    assertScreensFound(screenIds, batches);
+
+    return writeScreenBatches(transaction, scope, updates);
 }
 
 /** Players do not know the operating hours, so these leave the configVersion as it is. */
@@ -83,8 +67,6 @@ export function updateScreens({clock, playerHub}, {accountId, screenIds, changes
         await assertReferencesExist(transaction, accountId, changes);
 
         const screenConfigs = await updateChangedConfigs(transaction, {accountId, now: clock.now()}, {screenIds, changes});
-
-        await assertScreensExist(transaction, {accountId, screenIds, screenConfigs});
 
         if (changes.name) {
             await renameScreenAlerts(transaction, {accountId, screenIds, name: changes.name});

@@ -1,5 +1,4 @@
 import {publishIds, publishInvalidation, publishMessages, publishRecordChanges} from '../database/changeBus.js';
-import {formatInstantSql} from '../database/instantSql.js';
 import {MAX_RECORDS_PER_EVENT} from '../events/accountChannel.js';
 
 /**
@@ -13,12 +12,31 @@ import {MAX_RECORDS_PER_EVENT} from '../events/accountChannel.js';
  */
 
 /** The fields of screenConfigSchema, except `name` and `configVersion`. */
-export const SCREEN_SETTINGS_COLUMNS = `
-    rotation, resize_mode AS "resizeMode", sound_enabled AS "soundEnabled", time_zone AS "timeZone",
-    playlist_id AS "playlistId", to_json(additional_playlist_ids) AS "additionalPlaylistIds",
-    CASE WHEN override_media_id IS NOT NULL
-        THEN json_build_object('mediaId', override_media_id, 'expiresAt', ${formatInstantSql('override_expires_at')})
-    END AS "contentOverride"`;
+export const COLUMN_BY_SETTING = {
+    rotation: 'rotation',
+    resizeMode: 'resize_mode',
+    soundEnabled: 'sound_enabled',
+    timeZone: 'time_zone',
+    playlistId: 'playlist_id',
+    additionalPlaylistIds: 'additional_playlist_ids',
+    contentOverride: 'content_override',
+};
+
+// pg parses JSON faster than an array.
+export const SCREEN_SETTINGS_COLUMNS = Object.entries({...COLUMN_BY_SETTING, additionalPlaylistIds: 'to_json(additional_playlist_ids)'})
+    .map(([field, expression]) => `${expression} AS "${field}"`)
+    .join(', ');
+
+/** SQL for the ids of the playlists in a screen's config, as a uuid[] that can have nulls. */
+export const CONFIG_PLAYLIST_IDS = `(additional_playlist_ids || playlist_id || (content_override ->> 'playlistId')::uuid)`;
+
+/** SQL for the ids of the media that a screen's override names, as a jsonb array that can have a null. */
+export const OVERRIDE_MEDIA_IDS = `coalesce(content_override -> 'mediaIds', jsonb_build_array(content_override -> 'mediaId'))`;
+
+/** Returns SQL that is true when a screen's override names one of the ids in `parameter`. Its first term selects the partial index. */
+export function formatOverrideHasMediaSql(parameter) {
+    return `(content_override IS NOT NULL AND ${OVERRIDE_MEDIA_IDS} ?| ${parameter}::text[])`;
+}
 
 /**
  * Applies `assignments` to the account's screens that match `condition` and raises their configVersion. Both are SQL, in which `values`
@@ -33,8 +51,7 @@ export async function updateScreenConfigs(transaction, {accountId, now}, {assign
          )
          SELECT json_agg(id) AS ids, json_agg(name) AS names, json_agg(config_version) AS versions, locale, ${SCREEN_SETTINGS_COLUMNS}
          FROM updated
-         GROUP BY locale, rotation, resize_mode, sound_enabled, time_zone, playlist_id, additional_playlist_ids, override_media_id,
-             override_expires_at`,
+         GROUP BY locale, ${Object.values(COLUMN_BY_SETTING)}`,
         [accountId, now, ...values],
     );
 

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {enqueueJob} from '../jobs/enqueueJob.js';
+import {CONFIG_PLAYLIST_IDS, OVERRIDE_MEDIA_IDS} from '../screens/screenConfigs.js';
 import {getOfflineCutoff} from '../screens/screenRecords.js';
 
 const REFRESH_INTERVAL_MS = 60_000;
@@ -11,11 +12,12 @@ const JOB_KEY_PREFIX = 'renderWebPage:';
 // $1 is the current time, and $2 the offline cutoff.
 const MEDIA_ON_ONLINE_SCREENS = `
     WITH online_screens AS (
-        SELECT additional_playlist_ids || playlist_id AS playlist_ids, override_media_id, override_expires_at
+        SELECT playlist_id, additional_playlist_ids,
+            CASE WHEN coalesce(content_override ->> 'expiresAt', 'infinity')::timestamptz > $1 THEN content_override END AS content_override
         FROM screens JOIN players ON screen_id = screens.id WHERE last_seen_at >= $2
     )
-    SELECT override_media_id FROM online_screens WHERE coalesce(override_expires_at > $1, true)
-    UNION SELECT media_id FROM playlist_items WHERE playlist_id IN (SELECT unnest(playlist_ids) FROM online_screens)`;
+    SELECT jsonb_array_elements_text(${OVERRIDE_MEDIA_IDS})::uuid FROM online_screens WHERE content_override IS NOT NULL
+    UNION SELECT media_id FROM playlist_items WHERE playlist_id IN (SELECT unnest(${CONFIG_PLAYLIST_IDS}) FROM online_screens)`;
 
 export function enqueueRenderJob(executor, {accountId, id}, priority) {
     return enqueueJob(executor, 'renderWebPage', {accountId, id}, {jobKey: `${JOB_KEY_PREFIX}${id}`, priority});

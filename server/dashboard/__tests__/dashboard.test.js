@@ -14,11 +14,7 @@ test('it counts screens by status, lists online ones first, and has the latest 5
     const mediaId = await insertMediaRow(database, operator);
     const [pendingScreen, ...onlineScreens] = await Promise.all(['Atrium', 'Till 10', 'Till 2'].map((name) => addScreen({name})));
     const setOverride = (screen, expiresAt) =>
-        database.query('UPDATE screens SET override_media_id = $2, override_expires_at = $3 WHERE id = $1', [
-            screen.id,
-            mediaId,
-            expiresAt,
-        ]);
+        database.query('UPDATE screens SET content_override = $2 WHERE id = $1', [screen.id, {mediaId, expiresAt}]);
 
     await Promise.all([...'BCDEFG'].map((name) => addScreen({name, lastSeenAt: new Date(clock.now() - 121_000)})));
     await database.query('UPDATE players SET is_pending = true WHERE screen_id = $1', [pendingScreen.id]);

@@ -174,8 +174,8 @@ test('screenIds is the whole set: removed, retained and added screens each get o
 test('a screen that loses or keeps a playlist keeps its override and its other playlists', async () => {
     const [removed, retained] = await Promise.all([1, 2].map(() => pairTestPlayer(operator)));
     const screenIds = [removed.screen.id, retained.screen.id];
-    const {id} = await operator.post('/playlists', {...MENU, screenIds});
-    const {id: playlistId} = await operator.post('/playlists', {...MENU, screenIds, keepExisting: true});
+    const {id} = await operator.post('/playlists', {...MENU, screenIds, keepExisting: true});
+    const {id: playlistId} = await operator.post('/playlists', {...MENU, screenIds});
     const contentOverride = {mediaId: imageId, expiresAt: '2999-01-01T00:00:00.000Z'};
 
     await operator.patch('/screens', {screenIds, changes: {contentOverride}});
@@ -199,20 +199,45 @@ test('only a change of the items or the schedule raises configVersion', async ()
     }
 });
 
-test('keepExisting makes the previous playlist the first additional one, up to 10', async () => {
-    const screenIds = await insertScreens(database, {accountId, count: 1});
-    const [extraId, ...playlistIds] = await createTestPlaylists(database, operator, LIMITS.additionalPlaylists + 2);
-    const [playlistId, ...additionalPlaylistIds] = playlistIds.toReversed();
+test('keepExisting adds the first additional playlist, and leaves the main playlist and the override of each screen', async () => {
+    const screenIds = await insertScreens(database, {accountId, count: 3});
+    const [mainId, lunchId] = await createTestPlaylists(database, operator, 2);
+    const settings = [
+        {playlistId: mainId, additionalPlaylistIds: [lunchId], contentOverride: {mediaId: imageId, expiresAt: null}},
+        {playlistId: lunchId, additionalPlaylistIds: [], contentOverride: null},
+        {playlistId: null, additionalPlaylistIds: [mainId], contentOverride: null},
+    ];
 
-    for (const id of playlistIds) {
-        await operator.patch(`/playlists/${id}`, {screenIds, keepExisting: true});
+    await Promise.all(screenIds.map((screenId, index) => operator.patch(`/screens/${screenId}`, settings[index])));
+
+    const {id} = await operator.post('/playlists', {...MENU, schedule: SCHEDULE, screenIds, keepExisting: true});
+
+    for (const [index, {additionalPlaylistIds, ...fields}] of settings.entries()) {
+        assertFields(await operator.get(`/screens/${screenIds[index]}`), {
+            ...fields,
+            additionalPlaylistIds: [id, ...additionalPlaylistIds],
+        });
     }
+});
 
-    assertApiError(await operator.request('PATCH', `/playlists/${extraId}`, {screenIds, keepExisting: true}), 409, 'limit_exceeded');
-    assertFields(await operator.get(`/screens/${screenIds}`), {playlistId, additionalPlaylistIds});
+test('at the limit, keepExisting displaces an ended playlist, or names the full screens and changes nothing', async () => {
+    const screenIds = await insertScreens(database, {accountId, count: 3});
+    const [emptyScreenId, ...fullScreenIds] = screenIds;
+    const [extraId, ...additionalPlaylistIds] = await createTestPlaylists(database, operator, LIMITS.additionalPlaylists + 1);
 
-    await operator.patch(`/playlists/${extraId}`, {screenIds});
-    assertFields(await operator.get(`/screens/${screenIds}`), {playlistId: extraId, additionalPlaylistIds});
+    await operator.patch('/screens', {screenIds: fullScreenIds, changes: {additionalPlaylistIds}});
+
+    const response = await operator.request('PATCH', `/playlists/${extraId}`, {screenIds, keepExisting: true});
+
+    assertApiError(response, 409, 'limit_exceeded');
+    assertFields(response.body.error.details, {limitName: 'additionalPlaylists', screenIds: fullScreenIds.toSorted()});
+    assertFields(await operator.get(`/screens/${emptyScreenId}`), {additionalPlaylistIds: []});
+
+    await operator.patch(`/playlists/${additionalPlaylistIds[3]}`, {schedule: {...SCHEDULE, startDate: null, endDate: '2020-01-31'}});
+    await operator.patch(`/playlists/${extraId}`, {screenIds, keepExisting: true});
+    assertFields(await operator.get(`/screens/${fullScreenIds[0]}`), {
+        additionalPlaylistIds: [extraId, ...additionalPlaylistIds.toSpliced(3, 1)],
+    });
 });
 
 test('deleting a playlist takes it from its screens and tells the apps', async () => {

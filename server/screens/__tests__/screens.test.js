@@ -92,23 +92,24 @@ test('choosing a playlist ends an override, unless the same request sets one', a
     assertFields(await operator.patch(path, {playlistId}), {playlistId, contentOverride: null, configVersion: 4});
 });
 
-test('a playlist is never both the main and an additional one', async () => {
+test('playlistId never changes additionalPlaylistIds, and a playlist that is in both lists the screen once', async () => {
     const path = await createScreenPath();
-    const [firstId, secondId] = await createTestPlaylists(database, operator, 2);
-    const additionalPlaylistIds = [firstId, secondId];
+    const additionalPlaylistIds = await createTestPlaylists(database, operator, 2);
+    const {id: screenId} = await operator.patch(path, {additionalPlaylistIds});
 
-    assertFields(await operator.patch(path, {playlistId: firstId, additionalPlaylistIds}), {additionalPlaylistIds: [secondId]});
-    assertFields(await operator.patch(path, {playlistId: secondId}), {additionalPlaylistIds: []});
-    assertFields(await operator.patch(path, {additionalPlaylistIds}), {playlistId: secondId, additionalPlaylistIds: [firstId]});
-    assertFields(await operator.patch(path, {playlistId: null, additionalPlaylistIds}), {playlistId: null, additionalPlaylistIds});
+    for (const playlistId of [...additionalPlaylistIds, null]) {
+        assertFields(await operator.patch(path, {playlistId}), {playlistId, additionalPlaylistIds});
+        assertFields(await operator.get(`/playlists/${additionalPlaylistIds[0]}`), {screenIds: [screenId]});
+    }
 });
 
 test("another account's ids are 404 and change nothing", async () => {
     const path = await createScreenPath();
     const [playlistId] = await createTestPlaylists(database, otherOperator, 1);
     const mediaId = await insertMediaRow(database, otherOperator);
+    const overrideChanges = [{mediaId}, {mediaIds: [mediaId]}, {playlistId}].map((contentOverride) => ({contentOverride}));
 
-    for (const changes of [{playlistId}, {additionalPlaylistIds: [playlistId]}, {contentOverride: {mediaId}}]) {
+    for (const changes of [{playlistId}, {additionalPlaylistIds: [playlistId]}, ...overrideChanges]) {
         assertApiError(await operator.request('PATCH', path, {rotation: 90, ...changes}), 404, 'not_found');
     }
 
