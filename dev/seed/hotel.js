@@ -85,14 +85,14 @@ export const PLAYLISTS = [
 const ALL_DAY = ['00:00', '24:00'];
 
 /**
- * `playlistNames` are in priority order and end with an unscheduled one, so that something plays at any hour. `poweredHours` shape the
+ * `playlistNames` start with the main one, which has no schedule, so that something plays at any hour. `poweredHours` shape the
  * play history. `firstItemIndex` keeps screens with the same playlist on different items.
  */
 export const SCREENS = [
-    {name: 'Breakfast room', playlistNames: ['Breakfast', 'Hotel welcome'], poweredHours: ['06:00', '11:00']},
+    {name: 'Breakfast room', playlistNames: ['Hotel welcome', 'Breakfast'], poweredHours: ['06:00', '11:00']},
     {
         name: 'Café counter',
-        playlistNames: ['Breakfast', 'Lunch', 'Dinner', 'Hotel welcome'],
+        playlistNames: ['Hotel welcome', 'Breakfast', 'Lunch', 'Dinner'],
         poweredHours: ['06:30', '22:30'],
         firstItemIndex: 1,
     },
@@ -112,7 +112,7 @@ export const SCREENS = [
         settings: {resizeMode: 'fill', operatingHours: createDailySchedule(['07:00', '22:00'])},
     },
     {name: 'Reception', playlistNames: ['Hotel welcome'], poweredHours: ALL_DAY, firstItemIndex: 6, playerVersion: '0.9.2'},
-    {name: 'Restaurant', playlistNames: ['Lunch', 'Dinner', 'Hotel welcome'], poweredHours: ['11:30', '23:00']},
+    {name: 'Restaurant', playlistNames: ['Hotel welcome', 'Lunch', 'Dinner'], poweredHours: ['11:30', '23:00']},
     {
         name: 'Shop window',
         playlistNames: ['Shop and offers'],
@@ -122,7 +122,7 @@ export const SCREENS = [
     {name: 'Spa entrance', playlistNames: ['Spa and pool'], poweredHours: ['10:00', '21:00'], firstItemIndex: 1, offlineMinutes: 26 * 60},
     {
         name: 'Terrace',
-        playlistNames: ['Lunch', 'Dinner', 'Hotel welcome'],
+        playlistNames: ['Hotel welcome', 'Lunch', 'Dinner'],
         poweredHours: ['12:00', '21:00'],
         firstItemIndex: 2,
         resolution: '1280x720',
@@ -130,7 +130,7 @@ export const SCREENS = [
     },
     {
         name: 'Wine bar',
-        playlistNames: ['Dinner', 'Hotel welcome'],
+        playlistNames: ['Hotel welcome', 'Dinner'],
         poweredHours: ['17:00', '02:00'],
         firstItemIndex: 3,
         settings: {soundEnabled: true},

@@ -11,7 +11,8 @@ const MAX_SHUTDOWN_JITTER_MINUTES = 60;
 
 /** Returns the plays of one interval, all dated at its start. */
 function listIntervalPlays(screen, startMs) {
-    const {items} = screen.playlists.find(({schedule}) => isScheduleActive(schedule, startMs, TIME_ZONE));
+    const [mainPlaylist, ...scheduledPlaylists] = screen.playlists;
+    const {items} = scheduledPlaylists.find(({schedule}) => isScheduleActive(schedule, startMs, TIME_ZONE)) ?? mainPlaylist;
     const startedAt = new Date(startMs).toISOString();
     const cyclePlays = items.map(({mediaId, durationSec}) => ({mediaId, startedAt, durationMs: durationSec * 1_000}));
     const playCount = Math.floor((items.length * INTERVAL_MS) / (computeTotalDurationSec(items) * 1_000));

@@ -127,9 +127,8 @@ test('an override ends and a schedule starts by the server’s clock in the scre
     await player.page.clock.install();
     await player.updateScreen({
         timeZone: 'Europe/Rome',
-        playlistId: brunch.id,
-        additionalPlaylistIds: [player.playlist.id],
-        contentOverride: {mediaId: blue.id, expiresAt: '2001-06-04T10:25:00+02:00'},
+        additionalPlaylistIds: [brunch.id],
+        contentOverride: {mediaIds: [blue.id], expiresAt: '2001-06-04T10:25:00+02:00'},
     });
     assert.equal(await player.readCenterColor(), 'blue');
     await player.waitForCachedMedia([red, lime, blue]);
@@ -139,6 +138,23 @@ test('an override ends and a schedule starts by the server’s clock in the scre
             await player.page.clock.fastForward('05:00');
             await player.waitForCenterColor(color);
         }
+    });
+});
+
+test('an appended override joins the loop, and leaves it when it expires', async (testContext) => {
+    await setServerTime(testContext, '2001-06-04T10:20:00Z');
+
+    const player = await openPlayer(createItems([red, lime], 1));
+
+    await player.page.clock.install();
+    await player.updateScreen({contentOverride: {mediaId: blue.id, mode: 'append', expiresAt: '2001-06-04T10:25:00Z'}});
+    await player.waitForCenterColor('blue');
+    await player.waitForCachedMedia([red, lime, blue]);
+
+    await server.restart(async () => {
+        await player.page.clock.fastForward('05:00');
+        await player.waitForCenterColor('red');
+        await assertLoopColors(player, ['red', 'lime'], 2);
     });
 });
 

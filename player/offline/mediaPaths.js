@@ -1,4 +1,5 @@
 import {getOrientation} from '@vitrina/contract';
+import {listOverrideItems} from '../playback/content.js';
 
 export const MEDIA_CACHE_NAME = 'vitrina-media';
 
@@ -11,8 +12,9 @@ export function getMediaPath(item, settings) {
 }
 
 /** Returns the paths of all files that `config` can play, with videos last so that they delay no picture. */
-export function listMediaPaths({playlists, overrideItem, rotation}, panelSize) {
-    const items = [].concat(overrideItem ?? [], ...playlists.map((playlist) => playlist.items));
+export function listMediaPaths(config, panelSize) {
+    const {playlists, rotation} = config;
+    const items = listOverrideItems(config).concat(...playlists.map((playlist) => playlist.items));
     const orderedItems = [...items.filter(({type}) => type !== 'video'), ...items.filter(({type}) => type === 'video')];
 
     return [...new Set(orderedItems.map((item) => getMediaPath(item, {panelSize, rotation})))];

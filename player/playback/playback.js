@@ -20,6 +20,7 @@ export function createPlayback({clock, playLog, onApplied, onSettingsChange}) {
     const stage = createStage({onSoundBlocked: () => setAutoplayBlocked(true)});
     const sequencer = createSequencer({createLayer: stage.createLayer, playLog, onChange: handleStageChange});
     let config = null;
+    let content = IDLE_CONTENT;
     let isOnline = false;
     let isAutoplayBlocked = false;
     let isApplying = false;
@@ -40,9 +41,14 @@ export function createPlayback({clock, playLog, onApplied, onSettingsChange}) {
         applySettings();
     }
 
+    function selectCurrentContent() {
+        return config ? selectContent(config, clock.getTime()) : IDLE_CONTENT;
+    }
+
     function applyContent() {
         isApplying = config !== null;
-        sequencer.setContent(config ? selectContent(config, clock.getTime()) : IDLE_CONTENT);
+        content = selectCurrentContent();
+        sequencer.setContent(content);
     }
 
     function renderIdleView() {
@@ -65,7 +71,10 @@ export function createPlayback({clock, playLog, onApplied, onSettingsChange}) {
     }
 
     function pollSchedule() {
-        if (config && selectContent(config, clock.getTime()).id !== sequencer.getContentId()) {
+        const {id, items} = selectCurrentContent();
+
+        // The expiry of an appended override changes only the items.
+        if (id !== content.id || items.length !== content.items.length) {
             applyContent();
         }
 

@@ -192,8 +192,6 @@ export function createSequencer({createLayer, playLog, onChange}) {
     }
 
     return {
-        getContentId: () => content.id,
-
         /** True when the panel shows an item of the content, or the content has no items. */
         isContentVisible: () => (currentSlot ? currentSlot.status !== 'removed' : content.items.length === 0),
 

@@ -142,17 +142,21 @@ for (const [targetName, startTarget] of Object.entries({'in-memory server': star
             const second = await expectBody(201, 'POST /playlists', {body});
 
             async function getAssignment() {
-                const {playlistId, additionalPlaylistIds} = await expectBody(200, `GET /screens/${screen.id}`);
+                const {playlistId, additionalPlaylistIds, contentOverride} = await expectBody(200, `GET /screens/${screen.id}`);
 
-                return [playlistId, additionalPlaylistIds];
+                return [playlistId, additionalPlaylistIds, contentOverride];
             }
 
             assert.deepEqual([media.name, media.type, media.status], [FILE.name, 'image', 'processing']);
             assert.equal(userSchema.parse(await expectBody(200, 'GET /me')).storageUsedBytes, FILE.sizeBytes);
             assert.deepEqual([first.items[0].durationSec, first.items[0].position, first.screenIds], [10, 0, [screen.id]]);
-            assert.deepEqual(await getAssignment(), [second.id, [first.id]]);
+            assert.deepEqual(await getAssignment(), [null, [second.id, first.id], null]);
+            await expectResponse(200, `PATCH /screens/${screen.id}`, {
+                body: {playlistId: second.id, contentOverride: {playlistId: second.id}},
+            });
+            assert.deepEqual(await getAssignment(), [second.id, [second.id, first.id], {playlistId: second.id, expiresAt: null}]);
             await expectResponse(204, `DELETE /playlists/${second.id}`);
-            assert.deepEqual(await getAssignment(), [null, [first.id]]);
+            assert.deepEqual(await getAssignment(), [null, [first.id], null]);
             await expectResponse('playlist_conflict', `PATCH /playlists/${first.id}`, {
                 body: {name: 'Dinner', updatedAt: '2000-01-01T00:00:00Z'},
             });

@@ -7,12 +7,13 @@ import {
     LIMITS,
     mediaChangesSchema,
     mediaRotationSchema,
+    removeOverrideMedia,
     replacementQuerySchema,
     webPageRequestSchema,
 } from '@vitrina/contract';
 import {buildFolder, buildMedia} from '../factories.js';
 import {HttpError, parseInput} from '../httpError.js';
-import {configureScreen} from './screens.js';
+import {transformScreens} from './screens.js';
 
 export function createMediaRoutes({database}) {
     const mediaIdByUploadKey = new Map();
@@ -44,9 +45,8 @@ export function createMediaRoutes({database}) {
     }
 
     function deleteMediaItems({mediaIds, confirmedPlaylistIds = []}) {
-        const isDeleted = (item) => mediaIds.includes(item?.mediaId);
+        const isDeleted = (item) => mediaIds.includes(item.mediaId);
         const playlists = database.listRecords('playlists').filter(({items}) => items.some(isDeleted));
-        const screens = database.listRecords('screens').filter(({contentOverride}) => isDeleted(contentOverride));
         const mediaItems = database.listRecords('media').filter(({id}) => mediaIds.includes(id));
 
         if (playlists.some(({id}) => !confirmedPlaylistIds.includes(id))) {
@@ -59,7 +59,7 @@ export function createMediaRoutes({database}) {
             database.updateRecord('playlists', playlist.id, {items});
         }
 
-        screens.forEach((screen) => configureScreen(database, screen.id, {contentOverride: null}));
+        transformScreens(database, (screen) => removeOverrideMedia(screen, mediaIds));
         mediaItems.forEach(({id}) => database.deleteRecord('media', id));
     }
 

@@ -1,7 +1,16 @@
-import {assignItemIds, getItemDurationRange, listScreenPlaylistIds, playlistChangesSchema, playlistRequestSchema} from '@vitrina/contract';
+import {
+    assignItemIds,
+    assignPlaylist,
+    getItemDurationRange,
+    LIMITS,
+    playlistChangesSchema,
+    playlistRequestSchema,
+    removePlaylistReferences,
+    unassignPlaylist,
+} from '@vitrina/contract';
 import {buildPlaylist, buildPlaylistItems, createId} from '../factories.js';
 import {HttpError, parseInput} from '../httpError.js';
-import {configureScreen} from './screens.js';
+import {transformScreens} from './screens.js';
 
 export function createPlaylistRoutes({database}) {
     function resolveItems(items, storedItems = []) {
@@ -18,29 +27,32 @@ export function createPlaylistRoutes({database}) {
         );
     }
 
-    function assignScreens(id, screenIds, keepExisting) {
-        for (const screen of database.listRecords('screens')) {
-            const playlistIds = listScreenPlaylistIds(screen);
+    /** Changes nothing when it throws. */
+    function assignScreens(playlistId, screenIds, keepExisting) {
+        const assignment = {playlistId, keepExisting, getPlaylist: (id) => database.getRecord('playlists', id), instant: Date.now()};
+        const fullScreenIds = screenIds.filter((id) => !assignPlaylist(database.getRecord('screens', id), assignment));
 
-            if (screenIds.includes(screen.id) && !playlistIds.includes(id)) {
-                configureScreen(database, screen.id, {playlistId: id, ...(keepExisting && {additionalPlaylistIds: playlistIds})});
-            } else if (!screenIds.includes(screen.id) && playlistIds.includes(id)) {
-                configureScreen(database, screen.id, {
-                    ...(screen.playlistId === id && {playlistId: null}),
-                    additionalPlaylistIds: screen.additionalPlaylistIds.filter((otherId) => otherId !== id),
-                });
-            }
+        if (fullScreenIds.length > 0) {
+            throw new HttpError('limit_exceeded', {
+                limitName: 'additionalPlaylists',
+                limit: LIMITS.additionalPlaylists,
+                screenIds: fullScreenIds,
+            });
         }
+
+        transformScreens(database, (screen) =>
+            screenIds.includes(screen.id) ? assignPlaylist(screen, assignment) : unassignPlaylist(screen, playlistId),
+        );
     }
 
     return {
         'POST /playlists': ({body}) => {
             const {items, screenIds = [], keepExisting, ...fields} = parseInput(playlistRequestSchema, body);
-            const {id} = database.insertRecord('playlists', buildPlaylist({...fields, items: resolveItems(items)}));
+            const playlist = buildPlaylist({...fields, items: resolveItems(items)});
 
-            assignScreens(id, screenIds, keepExisting);
+            assignScreens(playlist.id, screenIds, keepExisting);
 
-            return database.getRecord('playlists', id);
+            return database.insertRecord('playlists', playlist);
         },
         'PATCH /playlists/:id': ({id, body}) => {
             const playlist = database.getRecord('playlists', id);
@@ -61,7 +73,7 @@ export function createPlaylistRoutes({database}) {
             return database.updateRecord('playlists', id, changes);
         },
         'DELETE /playlists/:id': ({id}) => {
-            assignScreens(id, []);
+            transformScreens(database, (screen) => removePlaylistReferences(screen, id));
             database.deleteRecord('playlists', id);
         },
     };

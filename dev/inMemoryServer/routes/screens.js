@@ -1,15 +1,39 @@
-import {bulkScreenChangesSchema, pairingRequestSchema, screenChangesSchema, screenSelectionSchema} from '@vitrina/contract';
+import {
+    applyScreenChanges,
+    bulkScreenChangesSchema,
+    isFailedFile,
+    pairingRequestSchema,
+    removeOverrideMedia,
+    screenChangesSchema,
+    screenSelectionSchema,
+} from '@vitrina/contract';
 import {buildScreen, getCurrentInstant} from '../factories.js';
 import {HttpError, parseInput} from '../httpError.js';
 
 /** Raises `configVersion`. No player runs here, so a test sets `appliedConfigVersion` itself. */
 export function configureScreen(database, id, changes) {
+    const screen = database.getRecord('screens', id);
+    const failedMediaIds = database
+        .listRecords('media')
+        .filter(isFailedFile)
+        .map((media) => media.id);
+
     return database.updateRecord('screens', id, {
-        ...(changes.playlistId !== undefined && {contentOverride: null}),
-        ...changes,
-        configVersion: database.getRecord('screens', id).configVersion + 1,
+        ...applyScreenChanges(screen, removeOverrideMedia(changes, failedMediaIds)),
+        configVersion: screen.configVersion + 1,
         configChangedAt: getCurrentInstant(),
     });
+}
+
+/** Stores `transformScreen(screen)` for each screen that it changes. */
+export function transformScreens(database, transformScreen) {
+    for (const screen of database.listRecords('screens')) {
+        const nextScreen = transformScreen(screen);
+
+        if (JSON.stringify(nextScreen) !== JSON.stringify(screen)) {
+            configureScreen(database, screen.id, nextScreen);
+        }
+    }
 }
 
 export function createScreenRoutes({database, pairingCodes}) {

@@ -61,3 +61,24 @@ test('ignores an override that is not ready, and a playlist without items', () =
 
     expect(selectContent(config, Date.parse('2027-01-04T10:00:00Z')).id).toBe('lunch');
 });
+
+describe('at 12:00', () => {
+    const instant = Date.parse('2027-01-04T12:00:00+02:00');
+    const overrideItems = [{mediaId: 'first'}, {mediaId: 'second'}];
+    const mediaIds = ['first', 'processing', 'second'];
+
+    test.each([
+        [{contentOverride: {mediaIds}, overrideItems}, 'override', ['first', 'second']],
+        [{contentOverride: {mediaIds}, overrideItems: []}, 'lunch', ['lunch-poster']],
+        [{contentOverride: {mediaIds, mode: 'append'}, overrideItems}, 'lunch', ['lunch-poster', 'first', 'second']],
+        [{contentOverride: {mediaIds, mode: 'append'}, overrideItems, additionalPlaylistIds: []}, 'override', ['first', 'second']],
+        [{contentOverride: {playlistId: 'dinner'}}, 'dinner', ['dinner-poster']],
+        [{contentOverride: {playlistId: 'dinner', mode: 'append'}}, 'lunch', ['lunch-poster', 'dinner-poster']],
+        [{contentOverride: {playlistId: 'lunch', mode: 'append'}}, 'lunch', ['lunch-poster']],
+        [{contentOverride: {playlistId: 'deleted'}}, 'lunch', ['lunch-poster']],
+    ])('%j selects %s with %j', (fields, expectedId, expectedMediaIds) => {
+        const {id, items} = selectContent(createConfig(MEALS, fields), instant);
+
+        expect([id, items.map(({mediaId}) => mediaId)]).toEqual([expectedId, expectedMediaIds]);
+    });
+});
