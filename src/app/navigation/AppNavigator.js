@@ -30,7 +30,8 @@ function renderRouteLayout(props) {
     return <RouteLayout {...props} />;
 }
 
-export function AppNavigator() {
+/** @param {{initialState?: object}} props `initialState` takes precedence over the link that launched the app. */
+export function AppNavigator({initialState}) {
     const {colorScheme, colors, isReducedMotion} = useTheme();
     const hasUser = useSession().userId !== null;
 
@@ -41,7 +42,7 @@ export function AppNavigator() {
     }, [colorScheme, colors]);
 
     return (
-        <NavigationContainer linking={LINKING} theme={navigationTheme} documentTitle={{enabled: false}}>
+        <NavigationContainer initialState={initialState} linking={LINKING} theme={navigationTheme} documentTitle={{enabled: false}}>
             <Stack.Navigator
                 screenLayout={renderRouteLayout}
                 screenOptions={{headerShown: false, animation: isReducedMotion ? 'fade' : 'default'}}>

@@ -7,7 +7,7 @@ import {useSubscription} from 'app/store/useSubscription';
  * Returns the SessionState with these functions:
  * - `signIn({email, password})` rejects with an ApiError.
  * - `signOut()` works offline.
- * - `unlockSession({promptMessage, cancelLabel})` shows the system's prompt; `cancelUnlock()` and a failed prompt lead to signedOut.
+ * - `unlockSession({promptMessage, cancelLabel})` shows the system's prompt and resolves to its result.
  * - `setBiometricEnabled(isEnabled)` also answers the pending offer.
  */
 export function useSession() {
@@ -15,9 +15,9 @@ export function useSession() {
     const state = useObservable(session.state);
 
     return useMemo(() => {
-        const {signIn, signOut, unlockSession, cancelUnlock, setBiometricEnabled} = session;
+        const {signIn, signOut, unlockSession, setBiometricEnabled} = session;
 
-        return {...state, signIn, signOut, unlockSession, cancelUnlock, setBiometricEnabled};
+        return {...state, signIn, signOut, unlockSession, setBiometricEnabled};
     }, [session, state]);
 }
 

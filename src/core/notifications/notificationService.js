@@ -41,8 +41,8 @@ export function createNotificationService({pushService, session, currentStore, p
         enqueueTask(async () => {
             isRegistrationQueued = false;
 
-            const target = {store: currentStore.getValue(), channelName};
-            const isRegistered = registration?.store === target.store && registration.channelName === channelName;
+            const target = {store: currentStore.getValue(), signInCount: session.state.getValue().signInCount, channelName};
+            const isRegistered = Object.keys(target).every((key) => registration?.[key] === target[key]);
 
             if (!isRegistered && channelName && isSignedIn() && state.getValue().permission === 'granted') {
                 await pushService.registerDevice({channelName});

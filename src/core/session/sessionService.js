@@ -14,6 +14,7 @@ export const BACKGROUND_LOCK_TIMEOUT_MS = 5 * MS_PER_MINUTE;
  * @property {boolean} biometricEnabled
  * @property {boolean} isBiometricOfferPending True from a user's first sign-in until `setBiometricEnabled` is called.
  * @property {boolean} isExpired True when `status` is signedOut because the server refused the refresh.
+ * @property {number} signInCount Rises with each `signIn`, which starts a new session on the server, also for the same user.
  */
 
 /**
@@ -25,7 +26,7 @@ export const BACKGROUND_LOCK_TIMEOUT_MS = 5 * MS_PER_MINUTE;
 const SIGNED_OUT_STATE = {status: 'signedOut', userId: null, biometricEnabled: false, isBiometricOfferPending: false, isExpired: false};
 
 export function createSessionService({api, connection, preferences, secureStore, keyValueStore, biometrics, appLifecycle}) {
-    const state = createObservable({...SIGNED_OUT_STATE, status: 'restoring', sensorType: null});
+    const state = createObservable({...SIGNED_OUT_STATE, status: 'restoring', sensorType: null, signInCount: 0});
     const sessionEnds = createEmitter();
     const storage = createSessionStorage({secureStore, keyValueStore});
     const tokenManager = createTokenManager({api, storage, onRefreshRefused: () => endSession('expired')});
@@ -62,25 +63,36 @@ export function createSessionService({api, connection, preferences, secureStore,
     const signIn = deduplicateCalls(async ({email, password}) => {
         const [tokens] = await Promise.all([api.signIn({email, password}), readSensorType()]);
         const {userId} = tokens;
-        const previousUserId = storage.getValue().session?.userId ?? preferences.getPreference('lastUserId');
-        const biometricChoice = preferences.getPreference('biometricChoiceByUserId')[userId];
-        const hasSensor = state.getValue().sensorType !== null;
-        const biometricEnabled = hasSensor && biometricChoice === true;
+        const previousSession = storage.getValue().session;
+        const previousUserId = previousSession?.userId ?? preferences.getPreference('lastUserId');
+        const isOwnLock = previousSession?.userId === userId && previousSession.biometricEnabled;
+        const biometricChoice = isOwnLock || preferences.getPreference('biometricChoiceByUserId')[userId];
+        // Independent of sensorType, which is also null while the system blocks the sensor after failed scans.
+        const biometricEnabled = biometricChoice === true;
+        const {sensorType, signInCount} = state.getValue();
 
         isRestored = true;
-        await Promise.all([
+
+        // These take effect at once. The state changes in the same tick, so a locked user's store never has the next user's token.
+        const pendingWrites = [
             tokenManager.replaceSession({...tokens, biometricEnabled}),
             preferences.setPreference('lastUserId', userId),
             preferences.setPreference('lastEmail', email),
-        ]);
+        ];
 
         if (previousUserId && previousUserId !== userId) {
             sessionEnds.emit({userId: previousUserId, reason: 'replaced'});
         }
 
-        const isBiometricOfferPending = hasSensor && biometricChoice === undefined;
-
-        state.patchValue({status: 'signedIn', userId, biometricEnabled, isBiometricOfferPending, isExpired: false});
+        state.patchValue({
+            status: 'signedIn',
+            userId,
+            biometricEnabled,
+            isBiometricOfferPending: sensorType !== null && biometricChoice === undefined,
+            isExpired: false,
+            signInCount: signInCount + 1,
+        });
+        await Promise.all(pendingWrites);
     });
 
     async function endSession(reason) {
@@ -103,19 +115,17 @@ export function createSessionService({api, connection, preferences, secureStore,
         }
     }
 
-    /** Leaves the lock for Sign-in. The stored session stays until someone signs in, so the next launch shows the lock again. */
-    function cancelUnlock() {
-        if (state.getValue().status === 'locked') {
-            state.patchValue(SIGNED_OUT_STATE);
-        }
-    }
-
+    /** Resolves to the result of the system's prompt. After a failure the session stays locked, for another prompt or `signIn`. */
     const unlockSession = deduplicateCalls(async (labels) => {
-        if (!(await biometrics.authenticateUser(labels))) {
-            cancelUnlock();
-        } else if (state.getValue().status === 'locked') {
+        const isAuthenticated = await biometrics.authenticateUser(labels);
+
+        if (isAuthenticated && state.getValue().status === 'locked') {
             state.patchValue({status: 'signedIn'});
         }
+
+        await readSensorType();
+
+        return isAuthenticated;
     });
 
     async function setBiometricEnabled(biometricEnabled) {
@@ -181,7 +191,6 @@ export function createSessionService({api, connection, preferences, secureStore,
             await Promise.all([preferences.setPreference('lastEmail', ''), endSession('signedOut')]);
         },
         unlockSession,
-        cancelUnlock,
         setBiometricEnabled,
     };
 }

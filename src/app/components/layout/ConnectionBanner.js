@@ -30,7 +30,7 @@ export function CachedDataNote() {
     return useConnection().isOnline && <LastUpdatedText numberOfLines={1} allowFontScaling={false} style={styles.note} />;
 }
 
-export function ConnectionBanner() {
+export function ConnectionBanner({showsLastUpdated = true}) {
     const styles = useStyles();
     const contentStyle = useContentStyle();
     const {t} = useTranslation();
@@ -50,7 +50,7 @@ export function ConnectionBanner() {
                         <Text variant="captionStrong">
                             {isOffline ? t('common.connection.offline') : t('common.connection.unreachable')}
                         </Text>
-                        <LastUpdatedText />
+                        {showsLastUpdated && <LastUpdatedText />}
                     </View>
                 </Row>
             </Stack>

@@ -80,9 +80,20 @@ describe('notifications under the lock', () => {
     ])('after a sign-in with a password, a tapped one is %s', async (description, user, expectedNotification) => {
         const app = await launchLocked();
 
-        app.session.cancelUnlock();
         await app.session.signIn(user);
         expect(getOpenedNotification(app)).toEqual(expectedNotification);
+    });
+
+    test("the same user's password at a later lock registers the device for the new session", async () => {
+        const {server, device, session} = await launchServices({data});
+
+        await session.setBiometricEnabled(true);
+        device.setForeground(false);
+        await advanceTime(300_000);
+        device.setForeground(true);
+        await session.signIn(users[0]);
+        await advanceTime();
+        expect([server.sessions.size, isRegistered(server)]).toEqual([1, true]);
     });
 
     test('one that arrives in the foreground is reported only after the unlock', async () => {

@@ -16,7 +16,6 @@ describe('sign-in', () => {
     test('a wrong password rejects with its code and triggers no refresh', async () => {
         const app = await launchServices({data, biometricEnabled: true});
 
-        app.session.cancelUnlock();
         await expect(app.session.signIn({...firstUser, password: 'wrong'})).rejects.toMatchObject({
             code: 'invalid_credentials',
             status: 401,
@@ -55,7 +54,6 @@ describe('sign-in', () => {
 
         expect(listCacheKeys(app).join()).toContain(firstUser.id);
         app.session.subscribeToSessionEnd(onSessionEnd);
-        app.session.cancelUnlock();
         await app.session.signIn(secondUser);
         await advanceTime(2_000);
         expect([...app.server.sessions].map(({user}) => user.id)).toEqual([secondUser.id]);
@@ -177,16 +175,42 @@ describe('lock', () => {
         expect(app.getStore().collections.screens.getRecords()).toEqual([screen]);
     });
 
-    test('a failed prompt leads to sign-in, and the next launch is locked again', async () => {
+    test('a failed prompt leaves the session locked, also at the next launch', async () => {
         const app = await launchServices({data, biometricEnabled: true});
 
         app.device.biometrics.authenticateUser.mockResolvedValueOnce(false);
-        await app.session.unlockSession(LABELS);
+        expect(await app.session.unlockSession(LABELS)).toBe(false);
         app.device.setForeground(false);
         app.device.setForeground(true);
         await advanceTime();
-        expect(getStatus(app)).toBe('signedOut');
+        expect(getStatus(app)).toBe('locked');
         expect(getStatus(await app.relaunchServices())).toBe('locked');
+    });
+
+    test.each([false, true])('a sign-in while the sensor is unavailable keeps the lock, with isSignedOut %s', async (isSignedOut) => {
+        const {session, device, relaunchServices} = await launchServices({data});
+
+        await session.setBiometricEnabled(true);
+        await (isSignedOut && session.signOut());
+        jest.spyOn(device.biometrics, 'getSensorType').mockResolvedValue(null);
+        await session.signIn(firstUser);
+        expect(session.state.getValue()).toMatchObject({sensorType: null, biometricEnabled: true});
+        expect(getStatus(await relaunchServices())).toBe('locked');
+    });
+
+    test("another user's sign-in at a later lock leaves none of the open store's cache", async () => {
+        const app = await launchServices({data});
+
+        await app.session.setBiometricEnabled(true);
+        await app.getActions().updateScreen(screen.id, {rotation: 90});
+        app.device.setForeground(false);
+        jest.setSystemTime(Date.now() + 5 * MS_PER_MINUTE);
+        app.device.setForeground(true);
+        await app.getActions().updateScreen(screen.id, {rotation: 180});
+        await app.session.signIn(secondUser);
+        await advanceTime(MS_PER_MINUTE);
+        expect(app.getStore().userId).toBe(secondUser.id);
+        expect(listCacheKeys(app).join()).not.toContain(firstUser.id);
     });
 
     test.each([

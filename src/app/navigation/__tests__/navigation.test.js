@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {MS_PER_MINUTE} from '@vitrina/contract';
 import {enterText, pressControl, returnFromBackground, setWindowWidth, signIn} from 'app/__tests__/interactions';
+import {buildUser} from '../../../../dev/inMemoryServer';
 import {renderApp, runAndFlush, setLaunchPath} from '../../../../dev/testing/renderApp';
 
 jest.mock('../routes', () => require('./testRoutes'));
@@ -108,6 +109,37 @@ describe('on a phone', () => {
         await runAndFlush(() => resolvePrompt(true));
         await pressControl('dialog-cancel');
         expect(screen.getByDisplayValue('Unsaved')).toBeOnTheScreen();
+    });
+
+    describe('after a failed scan at the lock', () => {
+        const users = [buildUser(), buildUser({email: 'second@example.com'})];
+
+        beforeEach(async () => {
+            const {device} = await renderDirtyEditor({data: {users}, biometricEnabled: true});
+
+            await pressControl('page-back');
+            device.biometrics.authenticateUser.mockResolvedValueOnce(false);
+            await returnFromBackground(device, 6 * MS_PER_MINUTE);
+        });
+
+        test("Sign-in hides the draft and the dialog, and the same user's password returns to both", async () => {
+            expect([screen.queryByTestId('draft'), screen.queryByTestId('dialog')]).toEqual([null, null]);
+
+            await signIn(users[0]);
+            expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+
+            await pressControl('dialog-cancel');
+            expect(screen.getByDisplayValue('Unsaved')).toBeOnTheScreen();
+        });
+
+        test("another user's sign-in unmounts both at once", async () => {
+            await signIn(users[1]);
+            expect(screen.queryByTestId('draft', {includeHiddenElements: true})).toBeNull();
+            expect(screen.queryByText('Discard your changes?', {includeHiddenElements: true})).toBeNull();
+
+            await pressControl('dialog-cancel');
+            expect(screen.getByTestId('open-a')).toBeOnTheScreen();
+        });
     });
 
     test('signing out closes overlays and is not held up by unsaved changes', async () => {

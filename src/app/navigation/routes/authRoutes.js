@@ -3,8 +3,9 @@ import {useAdapters} from 'app/providers/ServicesProvider';
 import {SignInScreen} from 'app/screens/auth/SignInScreen';
 import {usePreference, useSession} from 'app/store';
 
-function SignInRoute() {
-    const {signIn, isExpired} = useSession();
+/** @param {{onUnlock?: () => Promise}} props The lock passes `onUnlock`, which opens the biometric prompt again. */
+export function SignInRoute({onUnlock}) {
+    const {signIn, isExpired, sensorType} = useSession();
     const [lastEmail] = usePreference('lastEmail');
     const {apiUrl, systemLinks} = useAdapters();
     const showErrorToast = useErrorToast();
@@ -13,6 +14,8 @@ function SignInRoute() {
         <SignInScreen
             initialEmail={lastEmail}
             isSessionExpired={isExpired}
+            sensorType={sensorType}
+            onUnlock={onUnlock}
             onSignIn={signIn}
             onSignUp={() => systemLinks.openUrl(`${apiUrl}/signup`).catch(showErrorToast)}
         />

@@ -4,9 +4,18 @@ import {Button, ConnectionBanner, Notice, PasswordField, Row, Stack, Text, TextF
 import {useForm} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {AuthLayout} from './AuthLayout';
+import {UnlockButton} from './UnlockButton';
 
-/** @param {{initialEmail: string, isSessionExpired: boolean, onSignIn: (credentials: object) => Promise, onSignUp: () => Promise}} props */
-export function SignInScreen({initialEmail, isSessionExpired, onSignIn, onSignUp}) {
+/**
+ * @param {object} props
+ * @param {string} props.initialEmail
+ * @param {boolean} props.isSessionExpired
+ * @param {?string} props.sensorType
+ * @param {() => Promise} [props.onUnlock] Defined while a session is locked.
+ * @param {(credentials: object) => Promise} props.onSignIn
+ * @param {() => Promise} props.onSignUp
+ */
+export function SignInScreen({initialEmail, isSessionExpired, sensorType, onUnlock, onSignIn, onSignUp}) {
     const {t} = useTranslation();
     const passwordInputRef = useRef(null);
     const [isResetHintVisible, setIsResetHintVisible] = useState(false);
@@ -17,7 +26,7 @@ export function SignInScreen({initialEmail, isSessionExpired, onSignIn, onSignUp
             title={t('common.appName')}
             titleVariant="display"
             message={t('auth.tagline')}
-            banner={<ConnectionBanner />}
+            banner={<ConnectionBanner showsLastUpdated={false} />}
             testID="sign-in">
             <Stack gap="lg">
                 {isSessionExpired && <Notice message={t('errors.codes.unauthorized')} testID="sign-in-expired" />}
@@ -44,6 +53,22 @@ export function SignInScreen({initialEmail, isSessionExpired, onSignIn, onSignUp
                 />
                 {form.formError && <Notice tone="error" message={form.formError} testID="sign-in-error" />}
                 <Button isWrite label={t('auth.signIn')} onPress={form.submit} busy={form.isSubmitting} testID="sign-in-submit" />
+                {onUnlock && (
+                    <Stack gap="sm">
+                        <UnlockButton
+                            variant="subtle"
+                            sensorType={sensorType}
+                            label={t('auth.lock.scanAgain')}
+                            onPress={onUnlock}
+                            testID="sign-in-unlock"
+                        />
+                        {sensorType === null && (
+                            <Text variant="caption" color="textSecondary" align="center" testID="sign-in-sensor-unavailable">
+                                {t('auth.lock.unavailable')}
+                            </Text>
+                        )}
+                    </Stack>
+                )}
                 {isResetHintVisible ? (
                     <Notice message={t('auth.resetHint')} testID="sign-in-reset-hint" />
                 ) : (

@@ -25,6 +25,16 @@ export function SecuritySection({hasSensor, biometricEnabled, onChangeBiometricE
                         testID="settings-biometrics"
                     />
                 )}
+                {!hasSensor && biometricEnabled && (
+                    <ListRow
+                        label={t('auth.lock.turnOff')}
+                        description={t('auth.lock.unavailable')}
+                        leading={<Icon icon={faFingerprint} />}
+                        chevron="none"
+                        onPress={() => onChangeBiometricEnabled(false)}
+                        testID="settings-lock-off"
+                    />
+                )}
                 <ListRow
                     isWrite
                     label={t('settings.password.change')}

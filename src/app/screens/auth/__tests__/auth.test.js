@@ -124,6 +124,35 @@ describe('Biometric lock', () => {
         expect(screen.getByTestId('sign-in')).toBeOnTheScreen();
     });
 
+    test('offline, Sign-in offers another scan, and keeps its text when that fails too', async () => {
+        const {device, relaunchApp} = await renderApp({biometricEnabled: true});
+
+        await relaunchApp(() => {
+            device.setConnected(false);
+            device.biometrics.authenticateUser.mockResolvedValueOnce(false).mockResolvedValueOnce(false);
+        });
+        await enterText('sign-in-password', 'typed');
+        await pressControl('sign-in-unlock');
+        expect(screen.getByTestId('sign-in-password')).toHaveDisplayValue('typed');
+
+        await pressControl('sign-in-unlock');
+        expect(screen.getByTestId('dashboard')).toBeOnTheScreen();
+    });
+
+    test('without a sensor, Sign-in names the cause and Settings can turn the lock off', async () => {
+        const {server, device, relaunchApp} = await renderApp({biometricEnabled: true, sensorType: null});
+        const app = await relaunchApp(() => {
+            device.biometrics.authenticateUser.mockResolvedValue(false);
+        });
+
+        expect(screen.getByTestId('sign-in-sensor-unavailable')).toBeOnTheScreen();
+
+        await signIn(server.users[0]);
+        await pressControls('open-settings', 'settings-lock-off');
+        await app.relaunchApp();
+        expect(screen.getByTestId('dashboard')).toBeOnTheScreen();
+    });
+
     test('"Use password" opens Sign-in', async () => {
         await launchLockedApp();
         await pressControl('lock-use-password');
