@@ -3,13 +3,16 @@ const COMPACT_UNIT_KEYS = [null, 'common.units.thousands', 'common.units.million
 const MAX_HOURS_WITH_MINUTES = 99;
 
 /** Divides `value` by 1,000 until it rounds to less than that. Keeps one decimal for a result under `decimalLimit`. */
-function scaleToUnit(value, unitCount, decimalLimit, unitIndex = 0) {
-    const scaledValue = value < decimalLimit ? Math.round(value * 10) / 10 : Math.round(value);
+function scaleToUnit(value, {unitCount, decimalLimit, round = Math.round}, unitIndex = 0) {
+    const divisor = 1000 ** unitIndex;
+    const scaledValue = value / divisor < decimalLimit ? round((value * 10) / divisor) / 10 : round(value / divisor);
 
     return scaledValue < 1000 || unitIndex === unitCount - 1
         ? {scaledValue, unitIndex}
-        : scaleToUnit(value / 1000, unitCount, decimalLimit, unitIndex + 1);
+        : scaleToUnit(value, {unitCount, decimalLimit, round}, unitIndex + 1);
 }
+
+const scaleBytes = (byteCount, round) => scaleToUnit(byteCount, {unitCount: BYTE_UNITS.length, decimalLimit: 100, round});
 
 function splitDuration(durationSec) {
     const totalSeconds = Math.round(durationSec);
@@ -39,7 +42,7 @@ export function createNumberFormatters(locale, t) {
 
     /** "950", "1.2k", "31k", "4.5M" */
     function formatCompactNumber(value) {
-        const {scaledValue, unitIndex} = scaleToUnit(value, COMPACT_UNIT_KEYS.length, 10);
+        const {scaledValue, unitIndex} = scaleToUnit(value, {unitCount: COMPACT_UNIT_KEYS.length, decimalLimit: 10});
 
         return unitIndex === 0 ? formatNumber(scaledValue) : t(COMPACT_UNIT_KEYS[unitIndex], {value: formatNumber(scaledValue)});
     }
@@ -49,18 +52,27 @@ export function createNumberFormatters(locale, t) {
         return `${formatNumber(Math.round(ratio * 100))}%`;
     }
 
-    /** "4.6 GB" with a no-break space, where 1 kB is 1,000 bytes */
-    function formatBytes(byteCount) {
-        const {scaledValue, unitIndex} = scaleToUnit(byteCount, BYTE_UNITS.length, 100);
+    /** "4.6 GB" with a no-break space, where 1 kB is 1,000 bytes. `round` is `Math.ceil` for required space and `Math.floor` for free. */
+    function formatBytes(byteCount, round) {
+        const {scaledValue, unitIndex} = scaleBytes(byteCount, round);
 
         return `${formatNumber(scaledValue)}\u00a0${BYTE_UNITS[unitIndex]}`;
     }
 
+    /** Like `formatBytes`, except that a `byteCount` below `totalBytes` never reads the same as it. */
+    function formatUsedBytes(byteCount, totalBytes) {
+        const {scaledValue, unitIndex} = scaleBytes(totalBytes);
+        const readsAsTotal = byteCount < totalBytes && formatBytes(byteCount) === formatBytes(totalBytes);
+
+        return readsAsTotal ? formatBytes(scaledValue * 1000 ** unitIndex - 1, Math.floor) : formatBytes(byteCount);
+    }
+
     /** The first figure of "4.6 of 5 GB": it has its unit only when that differs from the unit of `totalBytes`. */
     function formatPartialBytes(byteCount, totalBytes) {
-        const [value, unit] = formatBytes(byteCount).split(/\s/);
+        const text = formatUsedBytes(byteCount, totalBytes);
+        const [value, unit] = text.split(/\s/);
 
-        return unit === formatBytes(totalBytes).split(/\s/)[1] ? value : formatBytes(byteCount);
+        return unit === formatBytes(totalBytes).split(/\s/)[1] ? value : text;
     }
 
     /** "1 min 4 s", "2 h 5 s": exact to the second */
@@ -84,6 +96,7 @@ export function createNumberFormatters(locale, t) {
         formatCompactNumber,
         formatPercent,
         formatBytes,
+        formatUsedBytes,
         formatPartialBytes,
         formatDuration,
         formatRoundedDuration,

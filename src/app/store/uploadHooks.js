@@ -27,11 +27,24 @@ export function useUploadProgress(id) {
     return useSyncExternalStore(subscribeToProgress, () => getProgress(id));
 }
 
+/** Calls `listener(uploads)` on each change of the current user's uploads. */
+export function useUploadsListener(listener) {
+    useSubscription(useUploadQueue().userUploads.subscribe, listener);
+}
+
 /** Calls `listener(upload, uploads)` when one of the current user's uploads becomes ready or failed. */
 export function useUploadSettlementListener(listener) {
     const {subscribeToSettlements, userUploads} = useUploadQueue();
 
     useSubscription(subscribeToSettlements, (upload) => listener(upload, userUploads.getValue()));
+}
+
+/** Returns the storage that is left once the queued files have arrived, or undefined until the user has loaded. */
+export function useAvailableBytes() {
+    const {data: user} = useObservable(useStoreContext().store.resources.me.state);
+    const uploads = useUploads();
+
+    return user ? computeAvailableBytes(user, uploads.filter(isOutgoing)) : undefined;
 }
 
 /**

@@ -1,5 +1,6 @@
 import {v4 as createUuid} from 'uuid';
 import {combineCleanups} from 'core/primitives/observable';
+import {collectTargetScreens} from 'core/uploads/targetScreens';
 import {createFailure, isAccepted} from 'core/uploads/upload';
 
 /** Returns the changes of an accepted upload, null when its item was deleted, or undefined when there are none. */
@@ -29,7 +30,7 @@ function resolveProcessing({status, mediaId, mediaRevision, isCancelledLate}, me
 /** Makes each accepted upload follow its item to ready, failed or deleted. Returns a function that stops it. */
 export function startProcessingWatcher({uploadStore, currentStore}) {
     const getMediaCollection = () => currentStore.getValue().collections.media;
-    let unsubscribeFromMedia;
+    let unsubscribeFromStore;
 
     function updateAcceptedUploads() {
         const acceptedUploads = uploadStore.userUploads.getValue().filter(isAccepted);
@@ -38,16 +39,26 @@ export function startProcessingWatcher({uploadStore, currentStore}) {
         uploadStore.updateUploads(entries.filter(([, changes]) => changes !== undefined));
     }
 
-    function subscribeToMedia() {
-        const {state, subscribeToConfirmedChanges} = getMediaCollection();
+    function updateTargetScreens() {
+        const {getRecords} = currentStore.getValue().collections.screens;
 
-        unsubscribeFromMedia?.();
-        unsubscribeFromMedia = combineCleanups(subscribeToConfirmedChanges(updateAcceptedUploads), state.subscribe(updateAcceptedUploads));
+        uploadStore.updateUploads(collectTargetScreens(uploadStore.userUploads.getValue(), getRecords, Date.now()));
     }
 
-    subscribeToMedia();
+    function subscribeToStore() {
+        const {media, screens} = currentStore.getValue().collections;
 
-    return combineCleanups(currentStore.subscribe(subscribeToMedia), uploadStore.userUploads.subscribe(updateAcceptedUploads), () =>
-        unsubscribeFromMedia(),
+        unsubscribeFromStore?.();
+        unsubscribeFromStore = combineCleanups(
+            media.subscribeToConfirmedChanges(updateAcceptedUploads),
+            media.state.subscribe(updateAcceptedUploads),
+            screens.subscribeToConfirmedChanges(updateTargetScreens),
+        );
+    }
+
+    subscribeToStore();
+
+    return combineCleanups(currentStore.subscribe(subscribeToStore), uploadStore.userUploads.subscribe(updateAcceptedUploads), () =>
+        unsubscribeFromStore(),
     );
 }

@@ -14,9 +14,9 @@ export function isFinalProgress({sentBytes, totalBytes}) {
     return sentBytes >= totalBytes * FINAL_PROGRESS_RATIO;
 }
 
-function describeRequest({mediaId, name, folderId}, apiUrl) {
+function describeRequest({mediaId, mediaRevision, name, folderId}, apiUrl) {
     return mediaId
-        ? {method: 'PUT', url: `${apiUrl}/media/${mediaId}/file`, fields: {}}
+        ? {method: 'PUT', url: `${apiUrl}/media/${mediaId}/file?baseRevision=${mediaRevision ?? 0}`, fields: {}}
         : {method: 'POST', url: `${apiUrl}/media`, fields: {name, ...(folderId && {folderId})}};
 }
 

@@ -19,7 +19,7 @@ export const uploadSchema = z.object({
     folderId: z.string().nullable(),
     // The item that the file replaces, or else the one that it created.
     mediaId: z.string().nullable(),
-    // The item's revision when the server accepted the file.
+    // The item's revision that a replacement may overwrite and, once the server has accepted the file, its revision then.
     mediaRevision: z.number().nullable(),
     // Null unless the file is a replacement.
     replacedSizeBytes: z.number().nullable(),
@@ -27,6 +27,8 @@ export const uploadSchema = z.object({
     attemptCount: z.number(),
     // True for a replacement that the server accepted although it was cancelled.
     isCancelledLate: z.boolean().optional(),
+    // The screens whose override waited for the file while it was processed.
+    targetScreenIds: z.array(z.string()).optional(),
     // The fields of an ApiError. The queue's own codes are `import_failed`, `file_missing`, `device_storage_full`, `transfer_failed`
     // and `conversion_failed`.
     error: z.looseObject({code: z.string()}).nullable(),
@@ -43,6 +45,8 @@ export const isCancelled = ({status}) => status === 'cancelled';
 export const isAccepted = (upload) => upload.status === 'processing' || isReady(upload);
 export const isOutgoing = (upload) => !isAccepted(upload) && !isFailed(upload);
 export const isSettled = (upload) => isReady(upload) || isFailed(upload);
+/** True for a replacement that the server refused because the item has a newer file. */
+export const hasConflict = ({error}) => error?.code === 'media_conflict';
 export const isFailedCapture = (upload) => upload.isCapture && isFailed(upload) && upload.error.code !== 'file_missing';
 
 export const sortFailedFirst = (uploads) => [...uploads.filter(isFailed), ...uploads.filter((upload) => !isFailed(upload))];

@@ -9,6 +9,7 @@ import {isOversized} from 'core/uploads/quotaCheck';
 import {
     createFailure,
     createLateCancellation,
+    hasConflict,
     isAccepted,
     isFailed,
     isReady,
@@ -36,7 +37,7 @@ function createUpload(pickedFile, position, {id = createUuid(), userId, isCaptur
         fileId: null,
         folderId,
         mediaId: replacedMedia?.id ?? null,
-        mediaRevision: null,
+        mediaRevision: replacedMedia?.revision ?? null,
         replacedSizeBytes: replacedMedia?.sizeBytes ?? null,
         idempotencyKey: createUuid(),
         attemptCount: 0,
@@ -54,6 +55,10 @@ function getRetryChanges({pickedFile, error}) {
     // The item to replace was deleted, so the file becomes a new one.
     if (error.code === 'not_found') {
         return {status: 'checking', mediaId: null, replacedSizeBytes: null, folderId: null};
+    }
+
+    if (hasConflict({error})) {
+        return {status: 'checking', mediaRevision: error.details.revision};
     }
 
     // After a lost response the server's figures already include the file, so a second quota check could count it twice.
@@ -82,14 +87,20 @@ export function createUploadQueue({session, connection, serverData, adapters}) {
     let captureRecovery;
 
     const listCurrentVersions = (uploads) => uploads.map(({id}) => uploadStore.getUpload(id)).filter(Boolean);
-    const removeReadyUploads = () => removeUploads(userUploads.getValue().filter(isReady));
     const importPickedFiles = (uploads) => uploadStore.importFiles(uploads.filter(({pickedFile}) => pickedFile));
+
+    /** Keeps the ready uploads of an unfinished batch, whose count includes them. */
+    function removeFinishedBatch() {
+        const uploads = userUploads.getValue();
+
+        return removeUploads(uploads.every(isSettled) ? uploads.filter(isReady) : []);
+    }
 
     function restartRetentionTimer(uploads) {
         clearTimeout(retentionTimer);
 
         if (uploads.some(isReady) && uploads.every(isSettled)) {
-            retentionTimer = setTimeout(removeReadyUploads, READY_RETENTION_MS);
+            retentionTimer = setTimeout(removeFinishedBatch, READY_RETENTION_MS);
         }
     }
 
@@ -101,7 +112,7 @@ export function createUploadQueue({session, connection, serverData, adapters}) {
     }
 
     /**
-     * Queues `files` in place of the uploads that are ready. Resolves when they are stored, and never rejects.
+     * Queues `files` in place of a finished batch. Resolves when they are stored, and never rejects.
      *
      * @param {PickedFile[]} files Each must have a name.
      * @param {{userId: string, isCapture?: boolean, folderId?: ?string, replacedMedia?: object}} options `userId` is the user who opened the
@@ -114,7 +125,7 @@ export function createUploadQueue({session, connection, serverData, adapters}) {
             .map((upload) => (isOversized(upload) && !upload.isCapture ? refuseOversizedCopy(upload) : upload));
 
         lastPosition = firstPosition + files.length;
-        await Promise.all([removeReadyUploads(), uploadStore.addUploads(uploads), importPickedFiles(uploads)]);
+        await Promise.all([removeFinishedBatch(), uploadStore.addUploads(uploads), importPickedFiles(uploads)]);
     }
 
     const enqueueCapture = (file, {name, ...options}) => enqueueFiles([{...file, name}], {...options, isCapture: true});
@@ -145,10 +156,13 @@ export function createUploadQueue({session, connection, serverData, adapters}) {
         }
     }
 
+    /** The retry of an upload with a conflict overwrites the newer file. */
     function retryUploads(uploads) {
         const retryableUploads = listCurrentVersions(uploads).filter(isRetryable);
 
-        uploadStore.updateUploads(retryableUploads.map((upload) => [upload.id, {...getRetryChanges(upload), error: null}]));
+        uploadStore.updateUploads(
+            retryableUploads.map((upload) => [upload.id, {...getRetryChanges(upload), error: null, targetScreenIds: undefined}]),
+        );
         importPickedFiles(retryableUploads);
     }
 

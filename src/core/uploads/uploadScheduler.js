@@ -4,7 +4,7 @@ import {combineCleanups, createObservable} from 'core/primitives/observable';
 import {checkQuota, isOversized} from 'core/uploads/quotaCheck';
 import {createRetryDelays} from 'core/uploads/retryDelays';
 import {isFinalProgress, sendUpload} from 'core/uploads/sendUpload';
-import {createFailure, isOutgoing} from 'core/uploads/upload';
+import {createFailure, isAccepted, isOutgoing} from 'core/uploads/upload';
 
 const LARGE_FILE_BYTES = 25 * BYTES_PER_MEGABYTE;
 // Each size class has its own limit, so a long video never delays a photo.
@@ -82,6 +82,13 @@ export function createUploadScheduler({uploadStore, progressTracker, session, co
         updateUploads(supersededUploads.map(({id, isCapture, error}) => [id, isCapture ? createFailure(error) : null]));
     }
 
+    /** The user chose the later replacements of an item in order to overwrite this one. */
+    function rebaseLaterUploads({mediaId, position}, mediaRevision) {
+        const laterUploads = userUploads.getValue().filter((other) => mediaId && other.mediaId === mediaId && other.position > position);
+
+        updateUploads(laterUploads.filter((other) => !isAccepted(other)).map(({id}) => [id, {mediaRevision}]));
+    }
+
     async function runTransfer(upload) {
         const {id} = upload;
         const transfer = {upload, controller: new AbortController(), isBodySent: false};
@@ -105,6 +112,7 @@ export function createUploadScheduler({uploadStore, progressTracker, session, co
             if (!signal.aborted) {
                 [upload, ...listUploads('checking')].forEach((other) => retryDelays.resetDelay(other.id));
                 serverData.mergeRecord('media', media);
+                rebaseLaterUploads(upload, media.revision);
                 updateUpload(id, {status: 'processing', mediaId: media.id, mediaRevision: media.revision});
                 stopSupersededUploads(upload);
             }

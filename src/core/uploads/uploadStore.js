@@ -37,7 +37,16 @@ export function createUploadStore({keyValueStore, fileStore, currentStore}) {
         cancelledUploads.setValue(listUserUploads().filter(isCancelled));
     }
 
-    /** Applies `[id, upload]` pairs, where null removes the upload. Resolves when they are stored. A ready upload is not stored. */
+    /** A ready upload outlasts a restart only while others are not ready, so that the batch keeps its count. */
+    function removeFinishedEntries() {
+        const uploads = listUserUploads().filter((upload) => !isCancelled(upload));
+
+        if (uploads.every(isReady)) {
+            uploads.forEach(({id}) => storage.scheduleRemoval(id));
+        }
+    }
+
+    /** Applies `[id, upload]` pairs, where null removes the upload. Resolves when they are stored. */
     async function commitUploads(entries) {
         const releasedFileIds = [];
         const settledUploads = [];
@@ -47,13 +56,9 @@ export function createUploadStore({keyValueStore, fileStore, currentStore}) {
 
             if (upload) {
                 uploadById.set(id, upload);
-            } else {
-                uploadById.delete(id);
-            }
-
-            if (upload && !isReady(upload)) {
                 storage.scheduleWrite(upload);
             } else {
+                uploadById.delete(id);
                 storage.scheduleRemoval(id);
             }
 
@@ -65,6 +70,8 @@ export function createUploadStore({keyValueStore, fileStore, currentStore}) {
                 settledUploads.push(upload);
             }
         }
+
+        removeFinishedEntries();
 
         // Started before the listeners run, so that commits resolve in order when a listener makes another.
         const pendingWrite = storage.flushWrites();

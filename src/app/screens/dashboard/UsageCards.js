@@ -60,7 +60,7 @@ export function StorageCard({dashboard, onPress}) {
                     testID="dashboard-storage-bar"
                 />
                 <Text variant={isLow ? 'captionStrong' : 'caption'} color={isLow ? 'warningText' : 'textSecondary'}>
-                    {isLow ? warningText : t('dashboard.storageFree', {size: formatBytes(freeBytes)})}
+                    {isLow ? warningText : t('dashboard.storageFree', {size: formatBytes(freeBytes, Math.floor)})}
                 </Text>
             </View>
         </Card>

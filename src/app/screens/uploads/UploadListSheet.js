@@ -2,13 +2,10 @@ import {useEffect, useMemo} from 'react';
 import {Button, List, Row, Sheet} from 'app/components';
 import {useTranslation} from 'app/i18n';
 import {useUploadQueue, useUploads} from 'app/store';
-import {isAccepted, isRetryable, sortFailedFirst} from 'core/uploads/upload';
+import {hasConflict, isAccepted, isRetryable, sortFailedFirst} from 'core/uploads/upload';
 import {UploadRow} from './UploadRow';
 import {useDiscardUploads} from './useDiscardUploads';
-
-function renderRow({item}) {
-    return <UploadRow upload={item} />;
-}
+import {useRowShiftGuard} from './useRowShiftGuard';
 
 /** Every upload of a batch, the failed ones first. */
 export function UploadListSheet({onClose}) {
@@ -18,7 +15,11 @@ export function UploadListSheet({onClose}) {
     const uploads = useUploads();
     const sortedUploads = useMemo(() => sortFailedFirst(uploads), [uploads]);
     const unsentUploads = uploads.filter((upload) => !isAccepted(upload));
+    // Overwriting a newer file is decided in its own row.
+    const retryableUploads = uploads.filter((upload) => isRetryable(upload) && !hasConflict(upload));
     const isEmpty = uploads.length === 0;
+    const shiftGuard = useRowShiftGuard();
+    const renderRow = ({item}) => <UploadRow upload={item} shiftGuard={shiftGuard} />;
 
     useEffect(() => {
         if (isEmpty) {
@@ -36,8 +37,14 @@ export function UploadListSheet({onClose}) {
                 onPress={() => discardUploads(unsentUploads)}
                 testID="uploads-discard-all"
             />
-            {uploads.some(isRetryable) && (
-                <Button fill isWrite label={t('uploads.batch.retryAll')} onPress={() => retryUploads(uploads)} testID="uploads-retry-all" />
+            {retryableUploads.length > 0 && (
+                <Button
+                    fill
+                    isWrite
+                    label={t('uploads.batch.retryAll')}
+                    onPress={() => retryUploads(retryableUploads)}
+                    testID="uploads-retry-all"
+                />
             )}
         </Row>
     );

@@ -12,6 +12,7 @@ import {isAccepted, isFailed, isOutgoing, isReady, isReplacement, isSettled, sor
 import {useAddToPlaylist} from '../playlists/useAddToPlaylist';
 import {UploadListSheet} from './UploadListSheet';
 import {UploadRow} from './UploadRow';
+import {useRowShiftGuard} from './useRowShiftGuard';
 import {useVisibleUploads} from './useUploadNotices';
 
 const MAX_ROW_COUNT = 3;
@@ -108,6 +109,7 @@ export function UploadQueueCard({mediaId, hidesReady}) {
     const cancellingUploads = useCancelledUploads().filter(
         (upload) => isReplacement(upload) && !upload.isAbsentFromServer && (!mediaId || upload.mediaId === mediaId),
     );
+    const shiftGuard = useRowShiftGuard();
     const readyUploads = uploads.filter((upload) => isReady(upload) && !isReplacement(upload));
     const isBatch = uploads.length > MAX_ROW_COUNT;
     // A photo that is taken during a batch keeps its own row, so that showing it takes no further tap.
@@ -126,7 +128,7 @@ export function UploadQueueCard({mediaId, hidesReady}) {
         <RowGroup testID="upload-queue">
             {isBatch && <BatchRow uploads={uploads} />}
             {listedUploads.filter(isShown).map((upload) => (
-                <UploadRow key={upload.id} upload={upload} showsVideoFrame />
+                <UploadRow key={upload.id} upload={upload} shiftGuard={shiftGuard} showsVideoFrame />
             ))}
             {cancellingUploads.map((upload) => (
                 <CancellingRow key={upload.id} upload={upload} />

@@ -11,7 +11,7 @@ import {useAdapters} from 'app/providers/ServicesProvider';
 import {useDerivedValue, useRecord, useUploadProgress, useUploadQueue} from 'app/store';
 import {SPACING, useIsCompactLayout} from 'app/theme';
 import {selectScreensShowing} from 'core/uploads/contentOverrides';
-import {isAccepted, isFailed, isOutgoing, isReady, isReplacement, isRetryable} from 'core/uploads/upload';
+import {hasConflict, isAccepted, isFailed, isOutgoing, isReady, isReplacement, isRetryable} from 'core/uploads/upload';
 import {useAddToPlaylist} from '../playlists/useAddToPlaylist';
 import {UploadStatus} from './UploadStatus';
 import {useDiscardUploads} from './useDiscardUploads';
@@ -53,13 +53,14 @@ function useShowingScreenNames(mediaId) {
     );
 }
 
-/** `showsVideoFrame` costs a hardware decoder per video, so a long list leaves it off. */
-export const UploadRow = memo(function MemoizedUploadRow({upload, showsVideoFrame}) {
+/** `showsVideoFrame` costs a hardware decoder per video, so a long list leaves it off. `shiftGuard` is the list's useRowShiftGuard. */
+export const UploadRow = memo(function MemoizedUploadRow({upload, showsVideoFrame, shiftGuard}) {
     const {t} = useTranslation();
     const {showActionSheet} = useOverlays();
     const {retryUploads, removeUploads} = useUploadQueue();
     const {mediaId} = upload;
-    const media = useRecord('media', mediaId);
+    // The row of a failed replacement is about the new file, not the item that stays.
+    const media = useRecord('media', isReplacement(upload) && isFailed(upload) ? null : mediaId);
     const screenNames = useShowingScreenNames(mediaId);
     const showOnScreen = useShowOnScreen();
     const addToPlaylist = useAddToPlaylist();
@@ -72,6 +73,22 @@ export const UploadRow = memo(function MemoizedUploadRow({upload, showsVideoFram
         addToPlaylist: () => addToPlaylist([mediaId]),
         dismiss: () => (isAccepted(upload) ? removeUploads([upload]) : discardUploads([upload])),
     };
+
+    function guardPress(handler, {shiftsRows} = {}) {
+        return () => {
+            if (!shiftGuard.isPressAllowed(upload.id)) {
+                return undefined;
+            }
+
+            if (shiftsRows) {
+                shiftGuard.reportShift(upload.id);
+            }
+
+            return handler();
+        };
+    }
+
+    const handleRemove = guardPress(handlers.dismiss, {shiftsRows: true});
 
     async function openMenu() {
         const actions = [
@@ -87,7 +104,7 @@ export const UploadRow = memo(function MemoizedUploadRow({upload, showsVideoFram
     function renderTrailingAction() {
         if (isNewItem) {
             const label = screenNames.length > 0 ? t('uploads.show.change') : t('media.showOnScreen');
-            const buttonProps = {isWrite: true, label, onPress: handlers.show, testID: 'upload-show'};
+            const buttonProps = {isWrite: true, label, onPress: guardPress(handlers.show), testID: 'upload-show'};
 
             return isCompact ? (
                 <IconButton {...buttonProps} icon={faTv} />
@@ -96,7 +113,7 @@ export const UploadRow = memo(function MemoizedUploadRow({upload, showsVideoFram
             );
         }
 
-        return <RemoveButton upload={upload} name={name} onPress={handlers.dismiss} />;
+        return <RemoveButton upload={upload} name={name} onPress={handleRemove} />;
     }
 
     return (
@@ -107,7 +124,7 @@ export const UploadRow = memo(function MemoizedUploadRow({upload, showsVideoFram
             leading={<UploadThumbnail upload={upload} thumbnailUrl={media?.thumbnailUrl} showsVideoFrame={showsVideoFrame} />}
             actions={!isFailed(upload) && renderTrailingAction()}
             chevron="none"
-            {...(isNewItem && {onPress: openMenu})}
+            {...(isNewItem && {onPress: guardPress(openMenu)})}
             testID="upload-row">
             <UploadStatus upload={upload} screenNames={screenNames} />
             {isFailed(upload) && (
@@ -117,12 +134,12 @@ export const UploadRow = memo(function MemoizedUploadRow({upload, showsVideoFram
                             variant="link"
                             small
                             isWrite
-                            label={t('common.retry')}
-                            onPress={() => retryUploads([upload])}
+                            label={hasConflict(upload) ? t('uploads.replaceAnyway') : t('common.retry')}
+                            onPress={guardPress(() => retryUploads([upload]), {shiftsRows: true})}
                             testID="upload-retry"
                         />
                     )}
-                    <Button variant="link" small label={t('uploads.discard.action')} onPress={handlers.dismiss} testID="upload-remove" />
+                    <Button variant="link" small label={t('uploads.discard.action')} onPress={handleRemove} testID="upload-remove" />
                 </Row>
             )}
         </ListRow>

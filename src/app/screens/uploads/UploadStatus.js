@@ -3,7 +3,7 @@ import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
 import {ProgressBar, Status, Text} from 'app/components';
 import {useTranslation} from 'app/i18n';
-import {useConnection, useUploadProgress} from 'app/store';
+import {useAvailableBytes, useConnection, useRecordsById, useUploadProgress} from 'app/store';
 import {isFailed, isOutgoing, isReady, isReplacement} from 'core/uploads/upload';
 import {describeScreens} from './useShowOnScreen';
 import {useUploadText} from './useUploadText';
@@ -36,21 +36,28 @@ function TransferStatus({upload}) {
     );
 }
 
+function FailureStatus({upload}) {
+    const {describeFailure} = useUploadText();
+    const screens = useRecordsById('screens', upload.targetScreenIds ?? []);
+    const freeBytes = useAvailableBytes();
+
+    return (
+        <Text variant="caption" color="error" testID="upload-status">
+            {describeFailure(upload, {screens, freeBytes})}
+        </Text>
+    );
+}
+
 /** `screenNames` are those of the screens that show the upload's item. */
 export function UploadStatus({upload, screenNames}) {
     const {t} = useTranslation();
-    const {describeFailure} = useUploadText();
 
     if (isOutgoing(upload)) {
         return <TransferStatus upload={upload} />;
     }
 
     if (isFailed(upload)) {
-        return (
-            <Text variant="caption" color="error" testID="upload-status">
-                {describeFailure(upload)}
-            </Text>
-        );
+        return <FailureStatus upload={upload} />;
     }
 
     function getStatusProps() {

@@ -8,7 +8,7 @@ import {isReplacement} from 'core/uploads/upload';
 export function useDiscardUploads() {
     const {t} = useTranslation();
     const {confirm} = useOverlays();
-    const {deleteMedia} = useActions();
+    const {deleteMedia, updateMedia} = useActions();
     const {cancelUploads} = useUploadQueue();
     const getRecord = useRecordGetter();
 
@@ -41,7 +41,11 @@ export function useDiscardUploads() {
             .filter((upload) => !isReplacement(upload) && getRecord('media', upload.mediaId)?.status === 'failed')
             .map(({mediaId}) => mediaId);
 
+        // Media detail would otherwise report the same failure again.
+        const failedReplacements = uploads.filter((upload) => isReplacement(upload) && upload.error?.code === 'conversion_failed');
+
         cancelUploads(uploads);
+        failedReplacements.forEach(({mediaId}) => updateMedia(mediaId, {failureCode: null}).catch(ignoreError));
 
         if (failedIds.length > 0) {
             deleteMedia(failedIds).catch(ignoreError);

@@ -80,7 +80,7 @@ function useSourceSheet() {
 
         const source = await showActionSheet({
             title,
-            subtitle: subtitle ?? (availableBytes !== null && t('uploads.sheet.free', {size: formatBytes(availableBytes)})),
+            subtitle: subtitle ?? (availableBytes !== null && t('uploads.sheet.free', {size: formatBytes(availableBytes, Math.floor)})),
             actions: Object.entries(SOURCE_ICONS)
                 .filter(([value]) => pickers[value] || onAddWebPage)
                 .map(([value, icon]) => ({value, icon, label: t(`uploads.sheet.${value}`), isWrite: true})),

@@ -1,6 +1,8 @@
 import {BYTES_PER_MEGABYTE, LIMITS} from '@vitrina/contract';
-import {getErrorMessage, getMediaFailureMessage, useFormatters, useTranslation} from 'app/i18n';
+import {formatNames, getErrorMessage, getMediaFailureMessage, useFormatters, useTranslation} from 'app/i18n';
+import {isReplacement, isRetryable} from 'core/uploads/upload';
 
+const MAX_NAMED_SCREEN_COUNT = 3;
 const UPLOAD_ERROR_CODES = ['import_failed', 'file_missing', 'transfer_failed', 'not_found'];
 const REMAINING_TIME_STEP_SEC = 5;
 
@@ -10,9 +12,13 @@ export function useUploadText() {
     const {t} = useTranslation();
     const {formatBytes, formatPartialBytes, formatRoundedDuration} = useFormatters();
 
-    function describeFailure({sizeBytes, replacedSizeBytes, error}) {
-        const {freeBytes, failureCode} = error.details ?? {};
+    function describeQuota(requiredBytes, freeBytes) {
+        return requiredBytes > freeBytes
+            ? t('uploads.errors.overQuota', {size: formatBytes(requiredBytes, Math.ceil), free: formatBytes(freeBytes, Math.floor)})
+            : t('uploads.errors.fitsNow');
+    }
 
+    function describeCause({sizeBytes, replacedSizeBytes, error}, freeBytes) {
         if (error.code === 'file_too_large') {
             // Rounded up, so that the size never reads the same as the limit.
             return t('uploads.errors.tooLarge', {
@@ -22,18 +28,29 @@ export function useUploadText() {
         }
 
         if (error.code === 'quota_exceeded' && freeBytes !== undefined) {
-            return t('uploads.errors.overQuota', {size: formatBytes(sizeBytes - (replacedSizeBytes ?? 0)), free: formatBytes(freeBytes)});
+            return describeQuota(sizeBytes - (replacedSizeBytes ?? 0), freeBytes);
         }
 
         if (error.code === 'device_storage_full') {
-            return t('uploads.errors.deviceFull', {size: formatBytes(sizeBytes)});
+            return t('uploads.errors.deviceFull', {size: formatBytes(sizeBytes, Math.ceil)});
         }
 
         if (error.code === 'conversion_failed') {
-            return getMediaFailureMessage(t, failureCode);
+            return getMediaFailureMessage(t, error.details.failureCode);
         }
 
         return UPLOAD_ERROR_CODES.includes(error.code) ? t(`uploads.errors.${error.code}`) : getErrorMessage(t, error);
+    }
+
+    /** `screens` are the records of `upload.targetScreenIds`. `freeBytes` defaults to the storage that was free at the failure. */
+    function describeFailure(upload, {screens, freeBytes = upload.error.details?.freeBytes}) {
+        const sentences = [
+            screens.length > 0 && t('uploads.errors.notShown', {names: formatNames(t, screens, MAX_NAMED_SCREEN_COUNT)}),
+            describeCause(upload, freeBytes),
+            isReplacement(upload) && !isRetryable(upload) && t('uploads.errors.notReplaced'),
+        ];
+
+        return sentences.filter(Boolean).join(' ');
     }
 
     /** "52 of 84 MB · about 20 s left" */

@@ -58,6 +58,21 @@ test('retries a failed import, and repeats a failed write when the app leaves th
     expect(listMediaNames(app)).toEqual(['a.jpg']);
 });
 
+test('an unfinished batch keeps its ready uploads across a restart and a further pick', async () => {
+    const app = await launchServices();
+
+    await enqueueFiles(app, [buildFile('a.jpg'), buildFile('b.jpg')]);
+    app.server.updateRecord('media', listUploads(app)[0].mediaId, {status: 'ready'});
+    await advanceTime();
+
+    const relaunchedApp = await app.relaunchServices();
+
+    await enqueueFiles(relaunchedApp, [buildFile('c.jpg')]);
+    expect(listStatuses(relaunchedApp)).toEqual(['ready', 'processing', 'processing']);
+    await updateAllMedia(relaunchedApp);
+    expect([listStatuses(relaunchedApp), listStoredKeys(relaunchedApp)]).toEqual([['ready', 'ready', 'ready'], []]);
+});
+
 test('reports a queued file that has disappeared', async () => {
     const app = await launchServices({isConnected: false});
 

@@ -7,6 +7,7 @@ import {
     launchWithQuota,
     listMediaNames,
     listStatuses,
+    listStoredKeys,
     listUploads,
     retryUploads,
     updateAllMedia,
@@ -31,6 +32,18 @@ test('of two replacements of one item, the later one stays', async () => {
     await enqueueFiles(app, [buildFile('second.jpg', 2)], {replacedMedia: media});
     await advanceTime(1_000);
     expect([listStatuses(app), app.server.getRecord('media', media.id).sizeBytes]).toEqual([['processing', 'processing'], 2_000_000]);
+});
+
+test('an entry that was stored without a revision is sent', async () => {
+    const app = await launchServices({isConnected: false, data: {media: [media]}});
+    const {storedEntries} = app.device.state;
+
+    await enqueueFiles(app, [buildFile('new.jpg', 2)], {replacedMedia: media});
+
+    const [key] = listStoredKeys(app);
+
+    storedEntries.set(key, JSON.stringify({...JSON.parse(storedEntries.get(key)), mediaRevision: null}));
+    expect(listStatuses(await app.relaunchServices(() => app.device.setConnected(true)))).toEqual(['processing']);
 });
 
 test('becomes a new item on retry when its target was deleted', async () => {
