@@ -1,4 +1,4 @@
-import {isOverrideActive} from '@vitrina/contract';
+import {isOverrideActive, listOverrideMediaIds} from '@vitrina/contract';
 import {getActiveContent} from 'core/screens/screenContent';
 import {groupScreenIdsByPlaylist} from 'core/sync/selectors';
 
@@ -16,7 +16,7 @@ export function listUsingPlaylists(playlists, mediaIds) {
 export function collectUsedMediaIds({playlists, screens, instant}) {
     const overrides = screens.map(({contentOverride}) => contentOverride).filter((override) => isOverrideActive(override, instant));
 
-    return new Set([...playlists.flatMap(({items}) => items), ...overrides].map(({mediaId}) => mediaId));
+    return new Set([...playlists.flatMap(({items}) => items.map(({mediaId}) => mediaId)), ...overrides.flatMap(listOverrideMediaIds)]);
 }
 
 /** Returns the connected screens whose active playlist or override has one of `mediaIds` at `instant`. */
@@ -27,14 +27,16 @@ export function listShowingScreens({screens, playlistIds, mediaIds, getRecord, i
     );
     // Evaluating a schedule is costly, so only the screens that refer to the items are resolved.
     const candidateIds = new Set([...playlistIdSet].flatMap((id) => groupScreenIdsByPlaylist(screens).get(id) ?? []));
+    const isCandidateOverride = (override) =>
+        playlistIdSet.has(override?.playlistId) || listOverrideMediaIds(override).some((id) => mediaIdSet.has(id));
 
     return screens.filter((screen) => {
-        if (screen.status === 'offline' || !(candidateIds.has(screen.id) || mediaIdSet.has(screen.contentOverride?.mediaId))) {
+        if (screen.status === 'offline' || !(candidateIds.has(screen.id) || isCandidateOverride(screen.contentOverride))) {
             return false;
         }
 
-        const {mediaId, playlist} = getActiveContent(screen, getRecord, instant);
+        const content = getActiveContent(screen, getRecord, instant);
 
-        return mediaIdSet.has(mediaId) || playlistIdSet.has(playlist?.id);
+        return content.mediaIds?.some((id) => mediaIdSet.has(id)) || playlistIdSet.has((content.basePlaylist ?? content.playlist)?.id);
     });
 }

@@ -2,6 +2,7 @@ import {faCircleCheck} from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import {faCircleExclamation} from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import {faCircleInfo} from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
 import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from 'app/hooks/useAnnouncement';
 import {RADII, SPACING, TONES, useTheme} from 'app/theme';
@@ -9,6 +10,7 @@ import {Icon} from '../basics/Icon';
 import {Stack} from '../basics/Stack';
 import {Text} from '../basics/Text';
 import {Button} from '../controls/Button';
+import {IconButton} from '../controls/IconButton';
 
 const ICONS = {info: faCircleInfo, success: faCircleCheck, warning: faTriangleExclamation, error: faCircleExclamation};
 
@@ -19,8 +21,9 @@ const ICONS = {info: faCircleInfo, success: faCircleCheck, warning: faTriangleEx
  * @param {string} props.message
  * @param {object} [props.icon] Replaces the tone's icon.
  * @param {object} [props.action] The props of a link Button.
+ * @param {object} [props.dismissAction] The props of an IconButton that closes the notice.
  */
-export function Notice({tone = 'info', title, message, icon = ICONS[tone], action, testID}) {
+export function Notice({tone = 'info', title, message, icon = ICONS[tone], action, dismissAction, testID}) {
     const {colors} = useTheme();
     const {color, backgroundColor} = TONES[tone];
     const isError = tone === 'error';
@@ -37,6 +40,7 @@ export function Notice({tone = 'info', title, message, icon = ICONS[tone], actio
                 <Text>{message}</Text>
                 {action && <Button variant="link" color={color} {...action} style={styles.action} />}
             </Stack>
+            {dismissAction && <IconButton icon={faXmark} size={16} color="textSecondary" {...dismissAction} style={styles.dismiss} />}
         </View>
     );
 }
@@ -45,4 +49,5 @@ const styles = StyleSheet.create({
     notice: {flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, borderRadius: RADII.card},
     icon: {paddingTop: 2},
     action: {alignSelf: 'flex-start', margin: -SPACING.sm},
+    dismiss: {margin: -SPACING.md},
 });

@@ -1,12 +1,13 @@
 import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
 import {ListRow, Notice, RowGroup, Status, Text} from 'app/components';
 import {formatNames, useTranslation} from 'app/i18n';
+import {MAX_NAMED_SCREEN_COUNT, ScreenImpact} from './ScreenImpact';
 
 const MAX_LISTED_PLAYLISTS = 20;
-const MAX_LISTED_SCREENS = 5;
+const MAX_NAMED_ITEM_COUNT = 10;
 
-/** The screens that show the items to be deleted, and the playlists that have them. Playlists that would become empty come first. */
-export function DeletionImpact({playlists, screens}) {
+/** The `mediaItems` to be deleted, and the screens and playlists that use them. Playlists that would become empty come first. */
+export function DeletionImpact({mediaItems, playlists, screens}) {
     const {t} = useTranslation();
     const sortedPlaylists = [...playlists].sort((left, right) => right.becomesEmpty - left.becomesEmpty);
     const omittedPlaylists = sortedPlaylists.slice(MAX_LISTED_PLAYLISTS);
@@ -14,12 +15,17 @@ export function DeletionImpact({playlists, screens}) {
 
     return (
         <>
+            {mediaItems.length > 1 && (
+                <Text variant="caption" color="textSecondary" testID="deletion-items">
+                    {formatNames(t, mediaItems, MAX_NAMED_ITEM_COUNT)}
+                </Text>
+            )}
+            <ScreenImpact screens={screens} />
             {screens.length > 0 && (
                 <Notice
-                    tone="warning"
                     icon={faTv}
-                    title={t('media.detail.onScreens', {count: screens.length})}
-                    message={formatNames(t, screens, MAX_LISTED_SCREENS)}
+                    title={t('media.delete.screens', {count: screens.length})}
+                    message={formatNames(t, screens, MAX_NAMED_SCREEN_COUNT)}
                     testID="deletion-screens"
                 />
             )}

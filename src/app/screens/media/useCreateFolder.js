@@ -4,6 +4,7 @@ import {useActions} from 'app/store';
 import {createKeyDeriver} from 'core/actions/createKeyDeriver';
 import {findParentError} from 'core/media/folderTree';
 import {useFolderTree} from './browser/useFolderTree';
+import {useFolderNameWarning} from './useFolderNameWarning';
 
 /** Returns `promptNewFolder(parentId)`, which asks for a name and resolves to the new folder, or to undefined. */
 export function useCreateFolder() {
@@ -12,6 +13,7 @@ export function useCreateFolder() {
     const {createFolder} = useActions();
     const showErrorToast = useErrorToast();
     const tree = useFolderTree();
+    const getNameWarning = useFolderNameWarning();
 
     return async function promptNewFolder(parentId) {
         const parentError = findParentError(tree, parentId);
@@ -24,6 +26,7 @@ export function useCreateFolder() {
             await prompt({
                 title: t('media.folders.new'),
                 confirmLabel: t('common.create'),
+                getWarning: (name) => getNameWarning({name, parentId}),
                 onSubmit: async (name) => (folder = await createFolder({name, parentId}, deriveKey(name))),
             });
         }

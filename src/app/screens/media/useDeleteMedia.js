@@ -3,8 +3,9 @@ import {useErrorToast, useOverlays} from 'app/hooks';
 import {useFormatters, useTranslation} from 'app/i18n';
 import {useActions, useRecordGetter} from 'app/store';
 import {useStoreContext} from 'app/store/StoreProvider';
-import {listShowingScreens, listUsingPlaylists} from 'core/media/mediaUsage';
+import {listUsingPlaylists} from 'core/media/mediaUsage';
 import {DeletionImpact} from './DeletionImpact';
+import {useAffectedScreensGetter} from './ScreenImpact';
 
 /**
  * Returns `[deleteItems, isDeleting]`. `deleteItems(mediaIds)` asks first, and resolves to true when it has deleted them. It never removes
@@ -18,6 +19,7 @@ export function useDeleteMedia() {
     const {collections} = useStoreContext().store;
     const showErrorToast = useErrorToast();
     const getRecord = useRecordGetter();
+    const getAffectedScreens = useAffectedScreensGetter();
     const [isDeleting, setIsDeleting] = useState(false);
 
     function describeDeletion(mediaIds) {
@@ -30,25 +32,20 @@ export function useDeleteMedia() {
     async function confirmDeletion({mediaIds, name, serverPlaylists}) {
         const playlists = [...serverPlaylists, ...listUsingPlaylists(collections.playlists.getRecords(), mediaIds)];
         const playlistById = new Map(playlists.map((playlist) => [playlist.id, {becomesEmpty: false, ...playlist}]));
-        const playlistIds = [...playlistById.keys()];
-        const screens = listShowingScreens({
-            screens: collections.screens.getRecords(),
-            playlistIds,
-            mediaIds,
-            getRecord,
-            instant: Date.now(),
-        });
+        const mediaItems = mediaIds.map((id) => getRecord('media', id)).filter(Boolean);
 
         const isConfirmed = await confirm({
             title: name ? t('media.delete.titleNamed', {name}) : t('media.delete.title', {count: mediaIds.length}),
             message: serverPlaylists.length > 0 ? t('media.delete.newlyUsed') : describeDeletion(mediaIds),
-            children: <DeletionImpact playlists={[...playlistById.values()]} screens={screens} />,
+            children: (
+                <DeletionImpact mediaItems={mediaItems} playlists={[...playlistById.values()]} screens={getAffectedScreens({mediaIds})} />
+            ),
             confirmLabel: t('common.delete'),
             destructive: true,
             isWrite: true,
         });
 
-        return isConfirmed ? playlistIds : null;
+        return isConfirmed ? [...playlistById.keys()] : null;
     }
 
     async function deleteItems(mediaIds, serverPlaylists = []) {

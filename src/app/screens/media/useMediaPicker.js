@@ -4,7 +4,7 @@ import {useWindowDimensions} from 'react-native';
 import {Button, Row, SearchField} from 'app/components';
 import {useCheckedIds, useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
-import {useDerivedValue, useRecordGetter, useUploadQueue, useUploadSettlementListener} from 'app/store';
+import {useDerivedValue, useRecordGetter, useUploadQueue, useUploadSettlementListener, useUploadsListener} from 'app/store';
 import {SIZES} from 'app/theme';
 import {DEFAULT_QUERY} from 'core/media/libraryQuery';
 import {isReady, isSettled} from 'core/uploads/upload';
@@ -62,14 +62,26 @@ function SingleMediaPicker({onClose, ...sheetProps}) {
     return <LibrarySheet {...sheetProps} browser={useLibraryBrowser()} getMediaProps={() => ({onPress: onClose})} />;
 }
 
-/** Calls `onReady(mediaId)` for each upload that starts after mounting. Finished uploads leave the queue, since the list shows them. */
-function useNewUploadListener(onReady) {
+/**
+ * Checks the item of each upload that starts after mounting. The upload's id holds its index among the checked ids until the item is ready.
+ * Finished uploads leave the queue, since the list shows them.
+ */
+function useCheckNewUploads(setCheckedIds) {
     const {userUploads, removeUploads} = useUploadQueue();
-    const [earlierUploads] = useState(userUploads.getValue);
+    const [seenIds] = useState(() => new Set(userUploads.getValue().map(({id}) => id)));
+
+    useUploadsListener((uploads) => {
+        const newIds = uploads.map(({id}) => id).filter((id) => !seenIds.has(id));
+
+        if (newIds.length > 0) {
+            newIds.forEach((id) => seenIds.add(id));
+            setCheckedIds((ids) => new Set([...ids, ...newIds]));
+        }
+    });
 
     useUploadSettlementListener((upload, uploads) => {
-        if (isReady(upload) && !earlierUploads.some(({id}) => id === upload.id)) {
-            onReady(upload.mediaId);
+        if (isReady(upload)) {
+            setCheckedIds((ids) => new Set([...ids].map((id) => (id === upload.id ? upload.mediaId : id))));
         }
 
         if (uploads.every(isSettled)) {
@@ -90,7 +102,7 @@ function MultiMediaPicker({onClose, ...sheetProps}) {
         useCallback(() => [...checkedIds].filter((id) => getRecord('media', id)), [checkedIds, getRecord]),
     );
 
-    useNewUploadListener((mediaId) => setCheckedIds((currentIds) => new Set(currentIds).add(mediaId)));
+    useCheckNewUploads(setCheckedIds);
 
     const footer = (
         <Row wrap gap="sm">

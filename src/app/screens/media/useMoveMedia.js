@@ -44,7 +44,7 @@ export function useMoveMedia() {
         const undoMove = () => applyMoves([...idsBySourceFolder], {message: t('media.move.undone')});
 
         return applyMoves([[folderId, mediaIds]], {
-            message: name ? t('media.move.doneNamed', {name, folder}) : t('media.move.done', {count, folder}),
+            message: name ? t('media.move.doneNamed', {name, folder}) : t('media.move.done', {count: listRecords(mediaIds).length, folder}),
             action: createUndoAction(undoMove),
         });
     }

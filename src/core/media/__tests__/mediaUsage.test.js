@@ -25,6 +25,9 @@ test('a screen shows an item only through its active content', () => {
         buildScreen({name: 'playlist', playlistId: mixed.id}),
         buildScreen({name: 'fallback', playlistId: evening.id, additionalPlaylistIds: [mixed.id]}),
         buildScreen({name: 'override', contentOverride: {mediaId: poster.id, expiresAt: null}}),
+        buildScreen({name: 'files', contentOverride: {mediaIds: [otherMedia.id, poster.id], expiresAt: null}}),
+        buildScreen({name: 'play now', contentOverride: {playlistId: evening.id, expiresAt: null}}),
+        buildScreen({name: 'append', playlistId: mixed.id, contentOverride: {mediaId: otherMedia.id, mode: 'append', expiresAt: null}}),
         buildScreen({name: 'offline', playlistId: mixed.id, status: 'offline'}),
         buildScreen({name: 'out of schedule', playlistId: evening.id}),
         buildScreen({name: 'lower priority', playlistId: unrelated.id, additionalPlaylistIds: [mixed.id]}),
@@ -38,7 +41,14 @@ test('a screen shows an item only through its active content', () => {
         instant: MONDAY_NOON,
     };
 
-    expect(listShowingScreens({...options, mediaIds: [poster.id]}).map(({name}) => name)).toEqual(['playlist', 'fallback', 'override']);
+    expect(listShowingScreens({...options, mediaIds: [poster.id]}).map(({name}) => name)).toEqual([
+        'playlist',
+        'fallback',
+        'override',
+        'files',
+        'play now',
+        'append',
+    ]);
     expect(listShowingScreens({...options, mediaIds: [unprocessedMedia.id]})).toEqual([]);
 });
 

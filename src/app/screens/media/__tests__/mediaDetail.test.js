@@ -51,7 +51,10 @@ test('follows an item through processing, an update and their failures', async (
     expect(screen.getByTestId('media-processing')).toHaveTextContent(/This version plays until/);
 
     await applyChanges({updatePending: false});
-    expect(screen.getByTestId('media-failure')).toHaveTextContent(/the previous version stays/);
+    expect(screen.getByTestId('media-failure')).toHaveTextContent(/the previous version staysThe new file was damaged/);
+
+    await pressControls('media-failure-dismiss');
+    expect([screen.queryByTestId('media-failure'), server.getRecord('media', media.id).failureCode]).toEqual([null, null]);
 });
 
 test('Undo of a rotation turns the image through the rest of the circle', async () => {
@@ -82,7 +85,8 @@ test('deleting an item in use names its playlists and screens first', async () =
 
     await pressControls('media-delete');
     expect(screen.getByTestId('deletion-playlists')).toHaveTextContent('BreakfastWill be left empty');
-    expect(screen.getByTestId('deletion-screens')).toHaveTextContent('On 1 screen nowWindow');
+    expect(screen.getByTestId('deletion-screens')).toHaveTextContent('Used on 1 screenWindow');
+    expect(screen.getByTestId('deletion-remaining-none')).toHaveTextContent('1 screen will have nothing to playWindow');
     expect(server.listRequests('POST /media/delete')).toEqual([]);
 
     await pressControls('dialog-confirm');

@@ -197,12 +197,42 @@ describe('a selection', () => {
         expect(screen.getByTestId('page-title')).toHaveTextContent('Media');
     });
 
+    test('keeps its items across searches, and names them before a deletion', async () => {
+        const {server} = await renderMediaPath('media');
+
+        await pressControls('media-open-search');
+        await enterText('media-search', 'tour');
+        await pressControls('media-select', `media-item-${video.id}`);
+        await enterText('media-search', 'pranz');
+        await pressControls(`media-item-${lunchMenu.id}`, 'selection-delete');
+        expect(screen.getByTestId('deletion-items')).toHaveTextContent('Tour, Prânz');
+
+        await pressControls('dialog-confirm');
+        expect(server.listRecords('media')).toEqual([poster]);
+    });
+
     test('is added to a playlist', async () => {
         const {server} = await renderMediaPath('media');
 
         await pressControls('media-select', `media-item-${video.id}`, 'selection-add-to-playlist', `option-${playlist.id}`);
         expect(server.getRecord('playlists', playlist.id).items.map(({mediaId}) => mediaId)).toEqual([poster.id, video.id]);
     });
+});
+
+test('a folder name that a sibling has gets a warning', async () => {
+    await renderMediaPath('media');
+    await pressControls(`folder-options-${emptyFolder.id}`, 'action-rename');
+    expect(screen.queryByTestId('dialog-input-warning')).toBeNull();
+
+    await enterText('dialog-input', ' café');
+    expect(screen.getByTestId('dialog-input-warning')).toHaveTextContent(/already a folder with this name/);
+
+    await enterText('dialog-input', menusFolder.name);
+    expect(screen.queryByTestId('dialog-input-warning')).toBeNull();
+
+    await pressControls('dialog-confirm', 'media-new-folder');
+    await enterText('dialog-input', cafeFolder.name);
+    expect(screen.getByTestId('dialog-input-warning')).toBeOnTheScreen();
 });
 
 test('offline, every write is disabled', async () => {

@@ -1,7 +1,7 @@
 import {faEllipsisVertical} from '@fortawesome/free-solid-svg-icons/faEllipsisVertical';
 import {faFolder} from '@fortawesome/free-solid-svg-icons/faFolder';
 import {StyleSheet, View} from 'react-native';
-import {Card, Icon, IconButton, ListRow, Row, Text, Thumbnail} from 'app/components';
+import {Card, Icon, IconButton, ListRow, NameText, Row, Text, Thumbnail} from 'app/components';
 import {useTranslation} from 'app/i18n';
 import {useRecord} from 'app/store';
 import {createUseStyles, SPACING} from 'app/theme';
@@ -72,9 +72,7 @@ export function FolderCell({folderId, itemCount, isGrid, showsLocation, onOpen, 
                 <Row gap="sm">
                     <Icon icon={faFolder} size={20} color="accent" />
                     <View style={styles.texts}>
-                        <Text variant="bodyStrong" numberOfLines={1}>
-                            {folder.name}
-                        </Text>
+                        <NameText variant="bodyStrong">{folder.name}</NameText>
                         <Text variant="caption" color="textSecondary" numberOfLines={1}>
                             {countText}
                         </Text>

@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {CheckMark, ListRow, Row, Status, Text, Touchable} from 'app/components';
+import {CheckMark, ListRow, NameText, Row, Status, Text, Touchable} from 'app/components';
 import {useFormatters, useTranslation} from 'app/i18n';
 import {useRecord} from 'app/store';
 import {createUseStyles, RADII, SPACING} from 'app/theme';
@@ -18,10 +18,8 @@ function MediaTile({media, checked, highlighted, showsSize, children, ...touchab
                 {(highlighted || checked) && <View style={[StyleSheet.absoluteFill, styles.outline]} />}
                 {checked !== undefined && <CheckMark checked={checked} style={styles.mark} />}
             </MediaThumbnail>
-            <Row gap="sm" justify="space-between" style={styles.caption}>
-                <Text variant="caption" numberOfLines={1}>
-                    {media.name}
-                </Text>
+            <Row gap="sm" align="flex-start" justify="space-between" style={styles.caption}>
+                <NameText variant="caption">{media.name}</NameText>
                 {showsSize && (
                     <Text variant="captionStrong" style={styles.size}>
                         {formatBytes(media.sizeBytes)}

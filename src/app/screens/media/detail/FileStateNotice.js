@@ -1,13 +1,16 @@
 import {faArrowsRotate} from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
 import {Notice} from 'app/components';
+import {useWriteAction} from 'app/hooks';
 import {getMediaFailureMessage, useTranslation} from 'app/i18n';
-import {useUploads} from 'app/store';
+import {useActions, useUploads} from 'app/store';
 import {getMediaState} from 'core/media/mediaState';
 import {isReady, isReplacement} from 'core/uploads/upload';
 
 /** Says why a file is not ready or why its latest update failed, unless the upload queue's row for a replacement does. */
 export function FileStateNotice({media, onReplace}) {
     const {t} = useTranslation();
+    const {updateMedia} = useActions();
+    const [dismissFailure] = useWriteAction(() => updateMedia(media.id, {failureCode: null}));
     const state = getMediaState(media);
     const isBeingReplaced = useUploads().some((upload) => upload.mediaId === media.id && isReplacement(upload) && !isReady(upload));
 
@@ -16,11 +19,17 @@ export function FileStateNotice({media, onReplace}) {
     }
 
     if (state === 'failed' || (state === 'ready' && media.failureCode)) {
+        const message = getMediaFailureMessage(t, media.failureCode);
+        const updateFailureProps = {
+            tone: 'warning',
+            title: t('media.detail.updateFailed'),
+            message: t(`media.detail.replacementFailures.${media.failureCode}`, {defaultValue: message}),
+            dismissAction: {isWrite: true, label: t('uploads.dismiss'), onPress: dismissFailure, testID: 'media-failure-dismiss'},
+        };
+
         return (
             <Notice
-                tone={state === 'failed' ? 'error' : 'warning'}
-                title={state === 'failed' ? t('media.detail.failed') : t('media.detail.updateFailed')}
-                message={getMediaFailureMessage(t, media.failureCode)}
+                {...(state === 'failed' ? {tone: 'error', title: t('media.detail.failed'), message} : updateFailureProps)}
                 action={{isWrite: true, label: t('media.detail.chooseAnother'), onPress: onReplace, testID: 'media-choose-another'}}
                 testID="media-failure"
             />

@@ -7,7 +7,7 @@ import {useContext, useState} from 'react';
 import {Button, IconButton, IsPageFocusedContext, Page, SearchField} from 'app/components';
 import {useAndroidBack, useSelectionMode} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
-import {usePreference, useRecord} from 'app/store';
+import {usePreference, useRecord, useRecordIds} from 'app/store';
 import {useFontScale, useIsCompactLayout} from 'app/theme';
 import {UploadQueueCard} from '../../uploads/UploadQueueCard';
 import {Breadcrumb} from '../browser/Breadcrumb';
@@ -58,7 +58,10 @@ export function MediaLibraryScreen({query, onChangeQuery, width, selectedId, onO
     // Null while the search field is closed.
     const [searchText, setSearchText] = useState(null);
     const library = useLibrary({...query, searchText: searchText ?? ''});
-    const selection = useSelectionMode(library.mediaIds);
+    const isSearching = searchText !== null;
+    const allMediaIds = useRecordIds('media');
+    // One selection can collect the results of several searches.
+    const selection = useSelectionMode(isSearching ? allMediaIds : library.mediaIds);
     const {isSelecting, selectedIds, startSelecting, stopSelecting} = selection;
     const selectAllAction = library.mediaIds.length > 0 && selection.getSelectAllAction(library.mediaIds, {testID: 'media-select-all'});
     const folder = useRecord('folders', folderId);
@@ -78,7 +81,6 @@ export function MediaLibraryScreen({query, onChangeQuery, width, selectedId, onO
     const fontScale = useFontScale();
     // Large text leaves a phone's header no room for Select all beside the count.
     const isHeaderFull = useIsCompactLayout() && fontScale > 1;
-    const isSearching = searchText !== null;
 
     function getMediaProps(id) {
         return isSelecting

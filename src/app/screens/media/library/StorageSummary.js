@@ -5,14 +5,17 @@ import {useResource} from 'app/store';
 
 export function StorageSummary() {
     const {t} = useTranslation();
-    const {formatBytes} = useFormatters();
+    const {formatBytes, formatUsedBytes} = useFormatters();
     const {data: user} = useResource('me');
 
     if (!user) {
         return null;
     }
 
-    const label = t('media.storageUsed', {used: formatBytes(user.storageUsedBytes), quota: formatBytes(user.storageQuotaBytes)});
+    const label = t('media.storageUsed', {
+        used: formatUsedBytes(user.storageUsedBytes, user.storageQuotaBytes),
+        quota: formatBytes(user.storageQuotaBytes),
+    });
 
     return (
         <Card testID="media-storage">

@@ -4,6 +4,7 @@ import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import {useErrorToast, useOverlays, useUndoAction} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useActions, useRecordGetter} from 'app/store';
+import {useFolderNameWarning} from '../useFolderNameWarning';
 import {useFolderPicker} from '../useFolderPicker';
 
 /** Returns `showFolderOptions(folder)`, which offers to rename, move or delete it. `onDeleted(folder)` follows a deletion. */
@@ -15,9 +16,15 @@ export function useFolderOptions({itemCounts, onDeleted}) {
     const createUndoAction = useUndoAction();
     const pickFolder = useFolderPicker();
     const getRecord = useRecordGetter();
+    const getNameWarning = useFolderNameWarning();
 
-    function promptRename({id, name}) {
-        return prompt({title: t('media.folders.rename'), initialValue: name, onSubmit: (newName) => updateFolder(id, {name: newName})});
+    function promptRename({id, name, parentId}) {
+        return prompt({
+            title: t('media.folders.rename'),
+            initialValue: name,
+            getWarning: (newName) => getNameWarning({id, name: newName, parentId}),
+            onSubmit: (newName) => updateFolder(id, {name: newName}),
+        });
     }
 
     async function promptMove({id, name, parentId: sourceFolderId}) {
