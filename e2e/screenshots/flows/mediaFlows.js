@@ -59,7 +59,10 @@ export async function captureReplacement({openApp, harness}) {
     const file = await createFile(CAFE_POSTERS[2]);
     const heldRoutes = [];
 
-    await app.page.route(harness.server.url + filePath, (route) => heldRoutes.push(route));
+    await app.page.route(
+        ({pathname}) => pathname === filePath,
+        (route) => heldRoutes.push(route),
+    );
     await app.pressControls('media-replace');
     await app.chooseFiles(app.getByTestId('action-library'), [file]);
 
