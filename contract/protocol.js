@@ -1,5 +1,7 @@
 export const HEARTBEAT_INTERVAL_MS = 30_000;
 export const OFFLINE_THRESHOLD_MS = 120_000;
+/** The last heartbeats of screens that lose power together are up to one interval apart, plus network and timer jitter. */
+export const OUTAGE_SPREAD_MS = HEARTBEAT_INTERVAL_MS + 5_000;
 export const PAIRING_CODE_LENGTH = 4;
 export const PAIRING_CODE_TTL_MS = 600_000;
 export const IDENTIFY_DURATION_MS = 30_000;

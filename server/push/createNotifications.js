@@ -1,9 +1,7 @@
-import {HEARTBEAT_INTERVAL_MS} from '@vitrina/contract';
+import {OUTAGE_SPREAD_MS} from '@vitrina/contract';
 import {enqueueJob} from '../jobs/enqueueJob.js';
 import {getOfflineCutoff} from '../screens/screenRecords.js';
 
-// The last heartbeats of screens that lose power together are up to one interval apart, plus network and timer jitter.
-const OUTAGE_SPREAD_MS = HEARTBEAT_INTERVAL_MS + 5_000;
 const MAX_GROUPING_DELAY_MS = 2 * OUTAGE_SPREAD_MS;
 // With the queue's exponential backoff, the last attempt is about half an hour after the first.
 const MAX_APNS_ATTEMPTS = 8;

@@ -32,8 +32,12 @@ function createServices(adapters) {
     // The server groups an outage for up to 70 s, so its notification can be queued after the toast was shown and the app was left.
     const listPendingNotifications = (installationId, afterId) =>
         api.listPendingNotifications(installationId, afterId, preferences.getPreference('alertsAnnouncedUntil'));
-    const pushService = adapters.createPushService({api: {...api, listPendingNotifications}, getInstallationId: session.getInstallationId});
-    const notifications = createNotificationService({pushService, session, currentStore, preferences, appLifecycle});
+    const registerPushDevice = (installationId, device) => api.registerPushDevice(installationId, {...device, locale: language.getValue()});
+    const pushService = adapters.createPushService({
+        api: {...api, listPendingNotifications, registerPushDevice},
+        getInstallationId: session.getInstallationId,
+    });
+    const notifications = createNotificationService({pushService, session, currentStore, preferences, language, appLifecycle});
     const uploadQueue = createUploadQueue({session, connection, serverData, adapters});
 
     const startFunctions = [

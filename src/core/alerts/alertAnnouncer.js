@@ -1,9 +1,9 @@
-import {PREFERENCE_BY_ALERT_TYPE} from '@vitrina/contract';
-import {isScreenUnpaired} from 'core/alerts/alertRules';
+import {OUTAGE_SPREAD_MS, PREFERENCE_BY_ALERT_TYPE} from '@vitrina/contract';
+import {isAlertOpen, isOutageIncomplete} from 'core/alerts/alertRules';
 import {combineCleanups} from 'core/primitives/observable';
 
-// Screens that lose power together pass the offline threshold in several of the server's checks.
-const BATCH_GAP_MS = 10_000;
+// The time over which the alerts of one outage arrive, allowing for the interval between the server's checks.
+const GROUPING_WINDOW_MS = OUTAGE_SPREAD_MS + 5_000;
 
 /**
  * @typedef {object} Announcement
@@ -14,61 +14,99 @@ const BATCH_GAP_MS = 10_000;
  * @property {string} [title] Present when it came as a push notification.
  */
 
-function isNewOpenAlert({previous, record}) {
-    return !previous && !record.read && !record.resolvedAt && !isScreenUnpaired(record);
-}
+const isUnreadAndOpen = (alert) => !alert.read && isAlertOpen(alert);
 
 /**
  * Reports each alert that is raised while the app is open once, whether `/events`, a response or a push notification delivers it first.
+ * An outage waits up to GROUPING_WINDOW_MS for the alerts of the screens that disconnected with it.
  *
  * @param {object} options
  * @param {object} options.store
  * @param {AppLifecycle} options.appLifecycle
- * @param {(batch: Announcement[]) => void} options.onAnnounce Receives the batch so far. A pause of BATCH_GAP_MS starts a new one.
+ * @param {(batch: Announcement[]) => void} options.onAnnounce Receives the batch so far. A pause of GROUPING_WINDOW_MS starts a new one.
  */
 export function startAlertAnnouncer({store, appLifecycle, onAnnounce}) {
-    const {alerts} = store.collections;
-    const announcedAlertIds = new Set();
+    const {alerts, screens} = store.collections;
+    const knownAlertIds = new Set();
+    let pendingAnnouncements = [];
+    let flushTimer = null;
     let batch = [];
     let lastAnnouncedAt = 0;
     let foregroundedAt = Date.now();
 
-    function isAnnounced({type, alertId}) {
+    function isKnown({type, alertId}) {
         // A combined notification lists no ids. While the socket is live, the newest alert of its type is among its alerts.
         const findNewestAlertId = () => store.isLive.getValue() && alerts.getRecords().find((alert) => alert.type === type)?.id;
 
-        return announcedAlertIds.has(alertId ?? findNewestAlertId());
+        return knownAlertIds.has(alertId ?? findNewestAlertId());
     }
 
     const isEnabled = ({type}) => store.resources.notificationPrefs.state.getValue().data?.[PREFERENCE_BY_ALERT_TYPE[type]] !== false;
-    const isUnread = ({alertId}) => !alerts.getRecord(alertId)?.read;
+    const isRelevant = ({alertId}) => !alerts.getRecord(alertId) || isUnreadAndOpen(alerts.getRecord(alertId));
 
-    function announceAlerts(candidates) {
-        const announcements = candidates.filter((candidate) => isEnabled(candidate) && isUnread(candidate) && !isAnnounced(candidate));
+    function takePendingAnnouncements() {
+        clearTimeout(flushTimer);
+        flushTimer = null;
 
-        if (announcements.length === 0) {
-            return;
+        return pendingAnnouncements.splice(0);
+    }
+
+    function flushAnnouncements() {
+        const announcements = takePendingAnnouncements().filter(isRelevant);
+
+        if (announcements.length > 0) {
+            batch = Date.now() - lastAnnouncedAt < GROUPING_WINDOW_MS ? [...batch.filter(isRelevant), ...announcements] : announcements;
+            lastAnnouncedAt = Date.now();
+            onAnnounce(batch);
         }
+    }
 
-        announcements.filter(({alertId}) => alertId).forEach(({alertId}) => announcedAlertIds.add(alertId));
-        batch = Date.now() - lastAnnouncedAt < BATCH_GAP_MS ? [...batch.filter(isUnread), ...announcements] : announcements;
-        lastAnnouncedAt = Date.now();
-        onAnnounce(batch);
+    function flushIfComplete() {
+        const outageAlerts = pendingAnnouncements.flatMap(({alert}) => (alert?.offlineSince ? alert : []));
+
+        if (outageAlerts.length > 0 && isOutageIncomplete(outageAlerts, screens.getRecords())) {
+            flushTimer ??= setTimeout(flushAnnouncements, GROUPING_WINDOW_MS);
+        } else {
+            flushAnnouncements();
+        }
+    }
+
+    function queueAnnouncements(candidates) {
+        const announcements = candidates.filter((candidate) => isEnabled(candidate) && !isKnown(candidate));
+
+        announcements.filter(({alertId}) => alertId).forEach(({alertId}) => knownAlertIds.add(alertId));
+        pendingAnnouncements = pendingAnnouncements.concat(announcements);
     }
 
     function handleAlertChanges({changes, source}) {
         // A response also brings the alerts from before the app was opened, which the system's notifications cover.
-        const isRaisedInForeground = ({record}) => source === 'event' || Date.parse(record.createdAt) > foregroundedAt;
-        const newAlerts = changes.filter((change) => isNewOpenAlert(change) && isRaisedInForeground(change)).map(({record}) => record);
+        const isRaisedInForeground = (alert) => source === 'event' || Date.parse(alert.createdAt) > foregroundedAt;
+        const newAlerts = changes.filter(({previous, record}) => !previous && isUnreadAndOpen(record) && isRaisedInForeground(record));
 
-        announceAlerts(newAlerts.map((alert) => ({type: alert.type, alertId: alert.id, screenId: alert.screenId, alert})));
+        queueAnnouncements(newAlerts.map(({record: alert}) => ({type: alert.type, alertId: alert.id, screenId: alert.screenId, alert})));
+        flushIfComplete();
+    }
+
+    function handleLifecycleChange(isForeground) {
+        foregroundedAt = isForeground ? Date.now() : Infinity;
+
+        // Nobody would see their toast, and announcing them would suppress their system notification.
+        if (!isForeground) {
+            takePendingAnnouncements();
+        }
     }
 
     return {
-        announceNotification: (notification) => announceAlerts([notification]),
+        /** Does not wait, since the server sends a notification only once its outage is complete. */
+        announceNotification(notification) {
+            queueAnnouncements([notification]);
+            flushAnnouncements();
+        },
         stopAnnouncer: combineCleanups(
             alerts.subscribeToConfirmedChanges(handleAlertChanges),
-            appLifecycle.subscribe((isForeground) => (foregroundedAt = isForeground ? Date.now() : Infinity)),
+            screens.subscribeToConfirmedChanges(flushIfComplete),
+            appLifecycle.subscribe(handleLifecycleChange),
+            takePendingAnnouncements,
         ),
     };
 }

@@ -80,10 +80,16 @@ export function createApiClient({sendRequest}) {
         /** A repeat without a file changes nothing, and succeeds only if the server has accepted `idempotencyKey`. */
         confirmReplacement: (id, idempotencyKey) =>
             callApi('PUT', `/media/${id}/file`, {body: {}, idempotencyKey, schema: mediaItemSchema}),
+        /** Resolves once the player has confirmed the command. */
         sendScreenCommand: (id, commandName, idempotencyKey) =>
-            callApi('POST', `/screens/${id}/${commandName}`, {body: {}, idempotencyKey}),
+            callApi('POST', `/screens/${id}/${commandName}`, {query: {confirm: true}, body: {}, idempotencyKey}),
         restartScreens: (screenIds, idempotencyKey) =>
-            callApi('POST', '/screens/restart', {body: {screenIds}, idempotencyKey, schema: bulkRestartResponseSchema}),
+            callApi('POST', '/screens/restart', {
+                query: {confirm: true},
+                body: {screenIds},
+                idempotencyKey,
+                schema: bulkRestartResponseSchema,
+            }),
         rotateMedia: (id, degrees, idempotencyKey) =>
             callApi('POST', `/media/${id}/rotate`, {body: {degrees}, idempotencyKey, schema: mediaItemSchema}),
         retryMedia: (id) => callApi('POST', `/media/${id}/retry`, {body: {}, schema: mediaItemSchema}),

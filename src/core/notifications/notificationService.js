@@ -6,7 +6,7 @@ import {createTaskQueue, deduplicateCalls, ignoreError} from 'core/primitives/ta
  * Connects the PushService to the session. In `state`, `permission` is null until it is read, and `openedNotification` is a tapped
  * notification that the app has yet to navigate to. It is withheld until the session is signed in and unlocked.
  */
-export function createNotificationService({pushService, session, currentStore, preferences, appLifecycle}) {
+export function createNotificationService({pushService, session, currentStore, preferences, language, appLifecycle}) {
     const state = createObservable({permission: null, openedNotification: null});
     const announcements = createEmitter();
     const enqueueTask = createTaskQueue();
@@ -31,7 +31,7 @@ export function createNotificationService({pushService, session, currentStore, p
         }
     });
 
-    /** Registers once per sign-in and channel name. A failure is retried on the next call. */
+    /** Registers once per sign-in, channel name and language. A failure is retried on the next call. */
     function syncRegistration() {
         if (isRegistrationQueued) {
             return;
@@ -41,7 +41,12 @@ export function createNotificationService({pushService, session, currentStore, p
         enqueueTask(async () => {
             isRegistrationQueued = false;
 
-            const target = {store: currentStore.getValue(), signInCount: session.state.getValue().signInCount, channelName};
+            const target = {
+                store: currentStore.getValue(),
+                signInCount: session.state.getValue().signInCount,
+                channelName,
+                locale: language.getValue(),
+            };
             const isRegistered = Object.keys(target).every((key) => registration?.[key] === target[key]);
 
             if (!isRegistered && channelName && isSignedIn() && state.getValue().permission === 'granted') {
@@ -127,6 +132,7 @@ export function createNotificationService({pushService, session, currentStore, p
             pushService.onNotification(handlePushEvent),
             appLifecycle.subscribe((isForeground) => isForeground && readPermission()),
             session.state.subscribe(syncNotifications),
+            language.subscribe(syncRegistration),
             currentStore.subscribe((store) => {
                 storeWatcher.stopWatching();
                 storeWatcher = watchStore(store);

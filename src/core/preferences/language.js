@@ -15,7 +15,7 @@ export function observeLanguage({preferences, deviceInfo, appLifecycle}) {
 }
 
 /**
- * Sets the user's `locale`, in which the server words notifications, to the effective language. Each language is sent once per call, so
+ * Sets the user's `locale`, which a newly paired player takes, to the effective language. Each language is sent once per call, so
  * that two devices with different languages do not overwrite each other in a loop. Returns a function that stops it.
  */
 export function startLocaleSync({language, userResource, api}) {

@@ -88,7 +88,11 @@ describe('screens', () => {
     test('a bulk restart reports the offline screens', async () => {
         const {actions} = await launchWithoutEvents();
 
-        expect(await actions.restartScreens(screenIds)).toEqual({restartedScreenIds: [screenId], offlineScreenIds: [offlineScreenId]});
+        expect(await actions.restartScreens(screenIds)).toEqual({
+            restartedScreenIds: [screenId],
+            offlineScreenIds: [offlineScreenId],
+            unconfirmedScreenIds: [],
+        });
     });
 
     test('pairing that is retried with its key gives one screen', async () => {

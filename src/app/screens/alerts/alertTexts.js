@@ -1,8 +1,8 @@
-import {isScreenUnpaired} from 'core/alerts/alertRules';
+import {isAlertOpen} from 'core/alerts/alertRules';
 
 /** Words an alert from its type, in the past tense once it no longer applies. */
 export function getAlertTitle(t, alert) {
-    const tense = alert.resolvedAt || isScreenUnpaired(alert) ? 'past' : 'present';
+    const tense = isAlertOpen(alert) ? 'present' : 'past';
 
     return t(`alerts.types.${alert.type}.${tense}`, {name: alert.screenName, percent: alert.storagePercent});
 }
