@@ -53,7 +53,7 @@ export async function openPairedPlayer(harness, operator, {items, ...playerOptio
         /** Both resolve to the Screen once the player has applied the change. */
         updateScreen: (changes) => applyChanges(screenPath, changes),
         updatePlaylist: (changes) => applyChanges(`/playlists/${playlist.id}`, changes),
-        sendCommand: (name) => operator.post(`${screenPath}/${name}`),
+        sendCommand: (name) => operator.post(`${screenPath}/${name}?confirm=true`),
 
         /** Waits until a service worker controls the page and the media cache holds the files of `mediaItems` and no others. */
         waitForCachedMedia(mediaItems) {
