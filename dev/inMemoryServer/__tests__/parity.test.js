@@ -175,6 +175,14 @@ for (const [targetName, startTarget] of Object.entries({'in-memory server': star
             assert.equal((await expectBody(200, route, {headers, body: {}})).id, id);
         });
 
+        test('refuses a replacement whose baseRevision precedes another file', async () => {
+            const {id, revision} = await expectBody(201, 'POST /media', {file: FILE});
+            const options = {query: {baseRevision: String(revision)}, file: FILE};
+
+            await expectResponse(200, `PUT /media/${id}/file`, options);
+            await expectResponse('media_conflict', `PUT /media/${id}/file`, options);
+        });
+
         test('refuses a Write-Epoch below that of a committed write', async () => {
             const createOptions = (epoch) => ({headers: {'write-epoch': epoch}, body: {displayName: 'Ana'}});
 

@@ -1,6 +1,6 @@
 import {captureDashboard, captureSettings, captureSignIn, captureSignUp} from './accountFlows.js';
 import {captureDeletedRecords, capturePlaylistConflict} from './concurrentEditFlows.js';
-import {captureMedia, captureReplacement, captureUploads, captureWebPages} from './mediaFlows.js';
+import {captureMedia, captureMediaWarnings, captureReplacement, captureUploads, captureWebPages} from './mediaFlows.js';
 import {capturePlayback} from './playerFlows.js';
 import {capturePlaylists, captureReports} from './playlistFlows.js';
 import {capturePairing, captureScreenDetail, captureScreens} from './screenFlows.js';
@@ -19,6 +19,7 @@ export const FLOWS = {
     media: captureMedia,
     uploads: captureUploads,
     replacement: captureReplacement,
+    'media-warnings': captureMediaWarnings,
     'web-pages': captureWebPages,
     playlists: capturePlaylists,
     conflict: capturePlaylistConflict,

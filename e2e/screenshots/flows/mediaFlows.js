@@ -1,7 +1,8 @@
 import {BYTES_PER_MEGABYTE} from '@vitrina/contract';
 import {CAFE_POSTERS} from '../../../dev/seed/artwork/cafePosters.js';
 import {renderPoster} from '../../../dev/seed/artwork/renderArtwork.js';
-import {createUploadForm} from '../../../server/testing/testMedia.js';
+import {createUploadForm, waitUntilProcessed} from '../../../server/testing/testMedia.js';
+import {pairTestPlayer} from '../../../server/testing/testPlayer.js';
 import {waitUntil} from '../../../server/testing/waitUntil.js';
 import {createPosterAccount} from '../posterAccount.js';
 
@@ -74,6 +75,32 @@ export async function captureReplacement({openApp, harness}) {
     await app.captureState('upload-cancelling');
     await (await waitUntil(() => heldRoutes[1])).continue();
     await app.captureState('cancelled-late', 'toast');
+}
+
+export async function captureMediaWarnings({openApp, harness}) {
+    const {user, mediaItems, playlist} = await createPosterAccount(harness);
+    const filePath = `/media/${mediaItems[0].id}/file`;
+    const file = await createFile(CAFE_POSTERS[2]);
+    const replaceFile = async (bytes) => waitUntilProcessed(user, await user.put(filePath, createUploadForm(bytes)));
+
+    await pairTestPlayer(user, {playlistId: playlist.id});
+
+    for (const [index, side] of ['left', 'right'].entries()) {
+        await user.patch(`/media/${mediaItems[index].id}`, {name: `Winter breakfast and brunch menu for the counter board ${side}`});
+    }
+
+    const app = await openApp({user, path: '/media'});
+
+    await app.pressControls('media-select', 'media-select-all');
+    await app.captureState('media-long-names', 'page-cancel');
+    await app.captureOverlay('delete-last-media', 'selection-delete');
+    await app.pressControls('page-cancel', `media-item-${mediaItems[0].id}`, 'media-replace');
+    await replaceFile(file.buffer);
+    await app.chooseFiles(app.getByTestId('action-library'), [file]);
+    await app.captureState('replacement-conflict', 'upload-retry');
+    await app.pressControls('upload-remove');
+    await replaceFile(Buffer.concat([file.buffer.subarray(0, 4)], 3_000));
+    await app.captureState('replacement-failed', 'media-failure');
 }
 
 export async function captureWebPages({openApp, getWebPage}) {
