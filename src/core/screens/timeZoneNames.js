@@ -54,3 +54,12 @@ export const SEARCH_ALIASES = {
     ],
     'Europe/Budapest': ['Győr Kecskemét Nyíregyháza Pécs Székesfehérvár', 'Debrețin Seghedin'],
 };
+
+/** The database lists only the zones of countries. */
+export const UTC_ZONE = {
+    name: 'UTC',
+    alternativeName: 'GMT',
+    countryNames: {en: 'Coordinated Universal Time', ro: 'Timpul universal coordonat', hu: 'Egyezményes koordinált világidő'},
+    mainCities: [],
+    group: ['Etc/UTC', 'Etc/GMT', 'GMT'],
+};

@@ -1,12 +1,12 @@
 import {createNameSortKey, LOCALES} from '@vitrina/contract';
-import {CITY_NAMES, SEARCH_ALIASES} from 'core/screens/timeZoneNames';
+import {CITY_NAMES, SEARCH_ALIASES, UTC_ZONE} from 'core/screens/timeZoneNames';
 
 /** "Buenos Aires" for "America/Argentina/Buenos_Aires", and "Bécs" for "Europe/Vienna" with the locale "hu" */
 export function getTimeZoneCity(timeZone, locale) {
     return CITY_NAMES[timeZone]?.[locale] ?? timeZone.split('/').pop().replace(/_/g, ' ');
 }
 
-/** Returns each zone of the database with `countryNames` by locale. The modules are evaluated at first use and not at launch. */
+/** Returns each zone with `countryNames` by locale. The modules are evaluated at first use and not at launch. */
 function loadZones() {
     const {rawTimeZones} = require('@vvo/tzdb');
     const {getName, registerLocale} = require('i18n-iso-countries');
@@ -14,10 +14,12 @@ function loadZones() {
     registerLocale(require('i18n-iso-countries/langs/ro.json'));
     registerLocale(require('i18n-iso-countries/langs/hu.json'));
 
-    return rawTimeZones.map((zone) => ({
-        ...zone,
-        countryNames: {en: zone.countryName, ro: getName(zone.countryCode, 'ro'), hu: getName(zone.countryCode, 'hu')},
-    }));
+    return rawTimeZones
+        .map((zone) => ({
+            ...zone,
+            countryNames: {en: zone.countryName, ro: getName(zone.countryCode, 'ro'), hu: getName(zone.countryCode, 'hu')},
+        }))
+        .concat(UTC_ZONE);
 }
 
 /** Returns the names of a zone in every locale, since an operator may type a name in another language than the app's. */

@@ -1,5 +1,5 @@
-import {useState} from 'react';
-import {TextInput, View} from 'react-native';
+import {useImperativeHandle, useRef, useState} from 'react';
+import {Platform, TextInput, View} from 'react-native';
 import {useTheme} from 'app/theme';
 import {Icon} from '../basics/Icon';
 import {MAX_FONT_SCALE} from '../basics/Text';
@@ -13,12 +13,22 @@ import {IconButton} from './IconButton';
  * @param {object} [props.action] The props of a trailing IconButton.
  * @param {object} [props.insetIcon] Gives the grey look of a search field, with this icon in front.
  */
-export function TextField({label, optional, error, warning, hint, action, insetIcon, onFocus, onBlur, style, testID, ...inputProps}) {
+export function TextField({label, optional, error, warning, hint, action, insetIcon, onFocus, onBlur, style, testID, ref, ...inputProps}) {
     const styles = useFieldStyles();
     const {colors, colorScheme} = useTheme();
     const [isFocused, setIsFocused] = useState(false);
+    const inputRef = useRef(null);
+    // iOS applies selectTextOnFocus in its focus command, which autoFocus bypasses.
+    const isSelectionPendingRef = useRef(Platform.OS === 'ios' && inputProps.autoFocus && inputProps.selectTextOnFocus);
+
+    useImperativeHandle(ref, () => inputRef.current, []);
 
     function handleFocus(event) {
+        if (isSelectionPendingRef.current) {
+            isSelectionPendingRef.current = false;
+            inputRef.current.setSelection(0, inputProps.value.length);
+        }
+
         setIsFocused(true);
         onFocus?.(event);
     }
@@ -40,6 +50,7 @@ export function TextField({label, optional, error, warning, hint, action, insetI
                     keyboardAppearance={colorScheme}
                     maxFontSizeMultiplier={MAX_FONT_SCALE}
                     {...inputProps}
+                    ref={inputRef}
                     testID={testID}
                     onFocus={handleFocus}
                     onBlur={handleBlur}

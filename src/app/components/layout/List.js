@@ -1,13 +1,13 @@
 import {FlashList} from '@shopify/flash-list';
 import {useCallback, useEffect, useLayoutEffect, useRef, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
-import {useRefreshControl} from 'app/hooks/useRefreshControl';
 import {SPACING} from 'app/theme';
 import {RecyclingKeyContext} from '../basics/Picture';
 import {Stack} from '../basics/Stack';
 import {LoadFallback} from '../feedback/LoadFallback';
 import {CardSegment} from '../rows/RowGroup';
 import {ScrollToTopContext, useScrollContentStyle} from './pageLayout';
+import {PullToRefresh} from './PullToRefresh';
 
 // FlashList's default follows the first visible row, which scrolls the list away when a live update moves that row.
 const FIXED_SCROLL_OFFSET = {disabled: true};
@@ -62,7 +62,8 @@ export function List({
 }) {
     const listRef = useRef(null);
     const isGrid = variant === 'grid';
-    const lastIndex = data.length - 1;
+    // FlashList does not render a cell again when only its index changes, so the ends of the card are identified by their keys.
+    const [firstKey, lastKey] = [0, data.length - 1].map((index) => (data.length > 0 ? keyExtractor(data[index], index) : null));
     const scrollToTop = useCallback(() => listRef.current.scrollToOffset({offset: 0, animated: false}), []);
 
     useEffect(() => {
@@ -70,18 +71,22 @@ export function List({
     }, [scrollResetKey, scrollToTop]);
 
     const renderCell = useCallback(
-        (info) => (
-            <RecyclingKeyContext value={keyExtractor(info.item, info.index)}>
-                {variant === 'card' ? (
-                    <CardSegment isFirst={info.index === 0} isLast={info.index === lastIndex}>
-                        {renderItem(info)}
-                    </CardSegment>
-                ) : (
-                    <View style={variant === 'grid' && styles.gridCell}>{renderItem(info)}</View>
-                )}
-            </RecyclingKeyContext>
-        ),
-        [keyExtractor, lastIndex, renderItem, variant],
+        (info) => {
+            const key = keyExtractor(info.item, info.index);
+
+            return (
+                <RecyclingKeyContext value={key}>
+                    {variant === 'card' ? (
+                        <CardSegment isFirst={key === firstKey} isLast={key === lastKey}>
+                            {renderItem(info)}
+                        </CardSegment>
+                    ) : (
+                        <View style={variant === 'grid' && styles.gridCell}>{renderItem(info)}</View>
+                    )}
+                </RecyclingKeyContext>
+            );
+        },
+        [firstKey, keyExtractor, lastKey, renderItem, variant],
     );
 
     const list = (
@@ -96,7 +101,7 @@ export function List({
             data={data}
             keyExtractor={keyExtractor}
             renderItem={renderCell}
-            refreshControl={useRefreshControl(loadState)}
+            refreshControl={loadState && <PullToRefresh loadState={loadState} />}
             contentContainerStyle={StyleSheet.flatten([useScrollContentStyle(), contentStyles[variant]])}
             ListHeaderComponent={
                 header && (

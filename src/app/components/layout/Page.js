@@ -1,7 +1,6 @@
 import {useCallback, useContext, useEffect, useRef, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useRefreshControl} from 'app/hooks/useRefreshControl';
 import {createUseStyles, SPACING} from 'app/theme';
 import {Stack} from '../basics/Stack';
 import {LoadFallback} from '../feedback/LoadFallback';
@@ -15,6 +14,7 @@ import {
     useContentStyle,
     useScrollContentStyle,
 } from './pageLayout';
+import {PullToRefresh} from './PullToRefresh';
 
 function PageToolbar({children}) {
     return <Stack style={[useContentStyle(), useStyles().toolbar]}>{children}</Stack>;
@@ -28,7 +28,7 @@ function ScrollBody({loadState, skeleton = 'cards', testID, children}) {
     return (
         <ScrollView
             ref={scrollViewRef}
-            refreshControl={useRefreshControl(loadState)}
+            refreshControl={loadState && <PullToRefresh loadState={loadState} />}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[useScrollContentStyle(), styles.scrollContent]}
             testID={testID}>

@@ -1,6 +1,6 @@
-import {createSearchMatcher, normalizeSearchText} from '@vitrina/contract';
 import {Fragment, useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'app/i18n';
+import {createOptionSearch} from 'core/primitives/createOptionSearch';
 import {SearchField} from '../controls/SearchField';
 import {NoSearchResults} from '../feedback/EmptyState';
 import {List} from '../layout/List';
@@ -15,16 +15,9 @@ function getOptionKey(option) {
 function useMatchingOptions(options, query) {
     const hasQuery = query.trim() !== '';
     // Built at the first keystroke, so that opening the picker does no work per option.
-    const searchTexts = useMemo(
-        () => (hasQuery ? options.map(({label, searchText = ''}) => normalizeSearchText(`${label} ${searchText}`)) : null),
-        [hasQuery, options],
-    );
+    const searchOptions = useMemo(() => (hasQuery ? createOptionSearch(options) : null), [hasQuery, options]);
 
-    return useMemo(() => {
-        const matchesQuery = createSearchMatcher(query);
-
-        return searchTexts ? options.filter((_, index) => matchesQuery(searchTexts[index])) : options;
-    }, [options, query, searchTexts]);
+    return useMemo(() => searchOptions?.(query) ?? options, [options, query, searchOptions]);
 }
 
 /** The sheet of both pickers: as high as a few options, or tall, virtualized and searchable for many. */

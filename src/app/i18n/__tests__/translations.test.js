@@ -95,3 +95,12 @@ test('every validation reason in contract/ is translated', () => {
 
     expect(findUndefinedKeys(reasons.map((reason) => `errors.validation.${reason}`))).toEqual([]);
 });
+
+test.each(LOCALES)('the common texts, such as Cancel and Undo, differ in %s wherever they differ in English', (locale) => {
+    const entries = listEntries(locale).filter(([key]) => key.startsWith('common.') && !PLURAL_SUFFIX.test(key));
+    const collisions = entries.filter(([key, text]) =>
+        entries.some(([otherKey, otherText]) => text === otherText && englishTexts.get(key) !== englishTexts.get(otherKey)),
+    );
+
+    expect(collisions).toEqual([]);
+});
