@@ -3,13 +3,11 @@ import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import {useReducer} from 'react';
 import {useOverlays, useWriteAction} from 'app/hooks';
 import {formatNames, useTranslation} from 'app/i18n';
-import {useActions, useRecordGetter, useRecordsGetter} from 'app/store';
+import {useActions, useRecordGetter} from 'app/store';
 import {createKeyDeriver} from 'core/actions/createKeyDeriver';
 import {resolveDraft} from 'core/playlists/playlistDraft';
-import {groupScreenIdsByPlaylist} from 'core/sync/selectors';
+import {MAX_NAMED_SCREEN_COUNT, ScreenImpact, useAffectedScreensGetter} from '../media/ScreenImpact';
 import {usePlaylistNames} from './usePlaylistNames';
-
-const MAX_NAMED_SCREEN_COUNT = 10;
 
 /**
  * Returns `openMenu({playlist, isDirty, extraActions})`, which offers Duplicate and Delete when `playlist` is defined. Each of
@@ -21,7 +19,7 @@ export function usePlaylistMenu({onOpen, onDeleted}) {
     const {createPlaylist, deletePlaylist} = useActions();
     const {suggestCopyName} = usePlaylistNames();
     const getRecord = useRecordGetter();
-    const getRecords = useRecordsGetter();
+    const getAffectedScreens = useAffectedScreensGetter();
     const [deriveKey, renewKeys] = useReducer(createKeyDeriver, null, createKeyDeriver);
 
     const [duplicatePlaylist] = useWriteAction(async (playlist) => {
@@ -37,10 +35,7 @@ export function usePlaylistMenu({onOpen, onDeleted}) {
         onOpen(copy.id);
     });
 
-    function describeScreens(playlistId) {
-        const screenIds = groupScreenIdsByPlaylist(getRecords('screens').records).get(playlistId) ?? [];
-        const screens = screenIds.map((id) => getRecord('screens', id)).filter(Boolean);
-
+    function describeScreens(screens) {
         return screens.length > 0
             ? t('playlists.delete.assigned', {count: screens.length, names: formatNames(t, screens, MAX_NAMED_SCREEN_COUNT)})
             : t('playlists.delete.unassigned');
@@ -48,9 +43,11 @@ export function usePlaylistMenu({onOpen, onDeleted}) {
 
     const [confirmAndDelete] = useWriteAction(
         async ({id, name}) => {
+            const screens = getAffectedScreens({playlistId: id});
             const isConfirmed = await confirm({
                 title: t('playlists.delete.title', {name}),
-                message: `${describeScreens(id)} ${t('playlists.delete.mediaKept')}`,
+                message: `${describeScreens(screens)} ${t('playlists.delete.mediaKept')}`,
+                children: <ScreenImpact screens={screens} />,
                 confirmLabel: t('common.delete'),
                 destructive: true,
                 isWrite: true,

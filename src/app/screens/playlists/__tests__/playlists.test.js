@@ -81,6 +81,7 @@ describe('list', () => {
         await openPath('playlists');
         await pressControls(`playlist-menu-${lunch.id}`, 'action-delete');
         expect(screen.getByTestId('dialog')).toHaveTextContent(/1 screen: Counter\./);
+        expect(screen.getByTestId('deletion-remaining-none')).toHaveTextContent('1 screen will have nothing to playCounter');
 
         await pressControl('dialog-confirm');
         expect(screen.getByTestId(/^playlist-row-/)).toHaveTextContent(/^Welcome/);
