@@ -82,16 +82,16 @@ export function useDashboard() {
  * Fetches the summary of `query`, and shows a cached one meanwhile.
  *
  * @param {{from: string, to: string, screenId?: ?string, mediaId?: ?string}} query
- * @returns {LoadState & Refresh & {data: ?object}}
+ * @returns {LoadState & Refresh & {data: ?object, invalidate: () => void}}
  */
 export function useReportSummary(query) {
-    const {state, refresh, watchReport} = useStoreContext().store.getReport(query);
+    const {state, refresh, invalidate, watchReport} = useStoreContext().store.getReport(query);
 
     // The default report is one resource on every date, so `query.to` triggers its fetch at midnight.
     useEffect(() => watchReport(), [watchReport, query.to]);
 
     // An atom per query would never be released.
-    return {...useSyncExternalStore(state.subscribe, state.getValue), ...useRefreshState(refresh)};
+    return {...useSyncExternalStore(state.subscribe, state.getValue), ...useRefreshState(refresh), invalidate};
 }
 
 /**

@@ -9,13 +9,13 @@ const DEFAULT_ENTRY_NAME = 'defaultReport';
 const MIN_PREFETCH_INTERVAL_MS = 15 * MS_PER_MINUTE;
 
 const getEntryName = ({from, to, screenId, mediaId}) => ['report', from, to, screenId, mediaId].join(':');
-const getDefaultQuery = () => resolveRange(DEFAULT_RANGE_SELECTION, Date.now());
 
 /**
  * One resource per report query. The most recently opened ones are retained, in memory and in the cache. The default report is always
  * retained, under a name without dates so that it also opens offline on a later date. Its data can therefore be of an earlier range.
  */
-export function createReportResources({api, cache}) {
+export function createReportResources({api, cache, screens}) {
+    const getDefaultQuery = () => resolveRange(DEFAULT_RANGE_SELECTION, Date.now(), screens.getRecords());
     const reportByName = new Map();
     const defaultReport = createReport(DEFAULT_ENTRY_NAME, getDefaultQuery);
     let recentNames = null;
@@ -41,6 +41,8 @@ export function createReportResources({api, cache}) {
 
         return {
             ...resource,
+            // Plays cause no event.
+            isAlwaysPolled: true,
             isWatched: () => watcherCount > 0,
             /** Loads the report, and includes it in each refetch until the returned function is called. */
             watchReport() {

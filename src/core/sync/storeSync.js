@@ -56,7 +56,7 @@ export function startStoreSync({store, openSocket, credentialSource}) {
         for (const source of store.listSources()) {
             const {error} = source.state.getValue();
 
-            if (!source.isFetching() && (!isLive.getValue() || (error && isTransientError(error)))) {
+            if (!source.isFetching() && (source.isAlwaysPolled || !isLive.getValue() || (error && isTransientError(error)))) {
                 source.invalidate();
             }
         }

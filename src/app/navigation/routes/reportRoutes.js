@@ -1,13 +1,19 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useNow} from 'app/hooks';
 import {ReportsScreen} from 'app/screens/reports/ReportsScreen';
 import {useDisplayedReport} from 'app/screens/reports/useDisplayedReport';
+import {useDerivedValue} from 'app/store';
 import {DEFAULT_RANGE_SELECTION, resolveRange} from 'core/reports/reportRange';
 
 function ReportsRoute({navigation, route}) {
     const {screenId, mediaId} = route.params ?? {};
     const [rangeSelection, setRangeSelection] = useState(DEFAULT_RANGE_SELECTION);
-    const query = {...resolveRange(rangeSelection, useNow()), screenId, mediaId};
+    const nowMs = useNow();
+    const computeRange = useCallback(
+        (screens) => resolveRange(rangeSelection, nowMs, screenId ? screens.filter(({id}) => id === screenId) : screens),
+        [rangeSelection, nowMs, screenId],
+    );
+    const query = {...useDerivedValue('screens', computeRange), screenId, mediaId};
 
     return (
         <ReportsScreen

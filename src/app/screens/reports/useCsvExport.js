@@ -11,9 +11,10 @@ const NARROWING_REASON_BY_CODE = {limit_exceeded: 'tooLarge', timeout: 'timeout'
 /**
  * Returns `[exportCsv, isExporting]`.
  *
- * @param {{query: object, filterNames: string[], onPickRange: () => void}} options `onPickRange` is offered for an export that is too large.
+ * @param {{query: object, filterNames: string[], refreshReport: () => void, onPickRange: () => void}} options `refreshReport` makes the
+ *     page's totals match the file. `onPickRange` is offered for an export that is too large.
  */
-export function useCsvExport({query, filterNames, onPickRange}) {
+export function useCsvExport({query, filterNames, refreshReport, onPickRange}) {
     const {t, locale} = useTranslation();
     const {fileSharer} = useAdapters();
     const {downloadPlaysCsv} = useActions();
@@ -38,6 +39,7 @@ export function useCsvExport({query, filterNames, onPickRange}) {
 
     return useWriteAction(async () => {
         abortControllerRef.current = new AbortController();
+        refreshReport();
 
         const [{value: text, reason: error}] = await Promise.allSettled([downloadPlaysCsv({...query, locale})]);
 

@@ -4,7 +4,8 @@ import {enterText, pressControl} from 'app/__tests__/interactions';
 import {buildMedia, buildPlayRecord, buildScreen} from '../../../../../dev/inMemoryServer';
 import {renderApp, runAndFlush} from '../../../../../dev/testing/renderApp';
 
-const screens = Array.from({length: 10}, (_, index) => buildScreen({name: `Till ${index + 1}`}));
+const {timeZone} = Intl.DateTimeFormat().resolvedOptions();
+const screens = Array.from({length: 10}, (_, index) => buildScreen({name: `Till ${index + 1}`, timeZone}));
 const menu = buildMedia({name: 'Menu'});
 const deletedMedia = buildMedia({name: 'Ofertă veche'});
 const deletedScreen = buildScreen({name: 'Old bar'});
@@ -116,6 +117,32 @@ test('"See all" searches every screen, and a press filters by it', async () => {
     await enterText('picker-search', 'till 9');
     await pressControl(`report-row-${screens[8].id}`);
     expectPlays('2');
+});
+
+test.each([
+    ['within 15 s', () => runAndFlush(() => jest.advanceTimersByTimeAsync(15_000))],
+    ['at an export', () => pressControl('report-export')],
+])('an open report shows new plays %s', async (_, triggerUpdate) => {
+    const {server} = await openReports();
+
+    server.plays.push(buildPlayRecord({date: '2027-03-12', screen: deletedScreen, media: menu, plays: 13}));
+    await triggerUpdate();
+    await runAndFlush();
+    expectPlays('1,234,580');
+});
+
+test("presets include today on a screen whose date is ahead of the phone's", async () => {
+    const aheadScreen = buildScreen({timeZone: 'Pacific/Kiritimati'});
+    const aheadPlay = buildPlayRecord({date: '2027-03-13', screen: aheadScreen, media: menu, plays: 100});
+
+    await renderApp({data: {screens: [...screens, aheadScreen], media: [menu], plays: [...plays, aheadPlay]}});
+    await navigateToReports();
+    expectText('report-range', 'Last 7 days7–13 Mar');
+    await choosePreset('today');
+    expectPlays('155');
+    await pressControl(`report-row-${aheadScreen.id}`);
+    expectText('report-range', 'Today13 Mar');
+    expectPlays('100');
 });
 
 test('the default report moves to the new date at midnight', async () => {
