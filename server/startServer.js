@@ -4,6 +4,8 @@ import {createLivenessLocks} from './database/livenessLocks.js';
 import {migrateDatabase} from './database/migrate.js';
 import {createPersistentConnection} from './database/persistentConnection.js';
 import {createFileStorage} from './files/fileStorage.js';
+import {openMediaStore} from './files/fileStore.js';
+import {logMissingMedia} from './files/referencedFiles.js';
 import {createApp, registerFeatures} from './http/app.js';
 import {createJobRunner} from './jobs/jobRunner.js';
 import {createScheduler} from './jobs/scheduler.js';
@@ -31,6 +33,7 @@ export async function startServer({config, clock = SYSTEM_CLOCK, configureApp}) 
     const livenessLocks = createLivenessLocks({connection, database});
     const scheduler = createScheduler(logger);
     const jobs = createJobRunner({config, database, livenessLocks, logger, scheduler});
+    const mediaStore = openMediaStore(config);
     let publicUrl = config.publicUrl;
     let stopPromise;
 
@@ -49,7 +52,7 @@ export async function startServer({config, clock = SYSTEM_CLOCK, configureApp}) 
         jobs,
         getPublicUrl,
         bus: createChangeBus({connection, logger}),
-        files: createFileStorage({config, database, livenessLocks, scheduler, getPublicUrl}),
+        files: createFileStorage({mediaStore, database, livenessLocks, scheduler, getPublicUrl}),
         // Collection name to RecordSource: how `/events` reads changed records.
         recordSources: new Map(),
     };
@@ -65,6 +68,7 @@ export async function startServer({config, clock = SYSTEM_CLOCK, configureApp}) 
         configureApp?.(app);
         registerFeatures(app, context);
         await connection.open();
+        await logMissingMedia(context, mediaStore);
         await app.listen({host: config.host, port: config.port, backlog: 4096});
         await jobs.start();
         scheduler.start();

@@ -13,12 +13,16 @@ const resolutionSchema = z
     .overwrite((resolution) => resolution.replace(/\s/g, '').replace(/[X×]/, 'x'))
     .regex(/^[1-9]\d{0,4}x[1-9]\d{0,4}$/, 'must be WIDTHxHEIGHT, such as 1920x1080');
 
-export const playerRegistrationRequestSchema = z.object({playerVersion: textSchema.min(1).max(64), resolution: resolutionSchema});
+const playerInfoSchema = z.object({playerVersion: textSchema.min(1).max(64), resolution: resolutionSchema});
+const issuedTokenSchema = z.string().regex(/^[\w-]{43}$/, 'must be a token from an earlier registration');
+
+/** With `playerToken`, the code is for that token instead of a new one. */
+export const playerRegistrationRequestSchema = playerInfoSchema.extend({playerToken: issuedTokenSchema.optional()});
 export const playerRegistrationSchema = z.object({playerToken: z.string(), pairingCode: z.string(), expiresAt: z.string()});
 
 /** The messages that a player sends on `/player/socket`. */
 export const playerMessageSchema = z.discriminatedUnion('type', [
-    playerRegistrationRequestSchema.extend({
+    playerInfoSchema.extend({
         type: z.literal('hello'),
         playerToken: z.string().max(512),
         confirmsCommands: z.boolean().optional(),
@@ -59,13 +63,22 @@ export const playerServerMessageSchema = z.discriminatedUnion('type', [
         name: z.enum(['restart', 'identify', 'stop-identify', 'screenshot']),
         commandId: z.string().optional(),
     }),
-    // The token is unknown: the screen was unpaired, its player was replaced, or the registration was purged.
+    // The token was revoked: the screen was unpaired, its player was replaced, or its account was deleted.
     z.object({type: z.literal('unpaired')}),
+    // The database has no record of the token: it is empty or older than the pairing, or an unused registration was purged.
+    z.object({type: z.literal('unknownToken')}),
 ]);
+
+const playSchema = z.object({
+    mediaId: idSchema,
+    startedAt: instantSchema,
+    durationMs: z.number().min(0).max(MAX_PLAY_DURATION_MS),
+    // True for a further part of a play that was reported while in progress. It adds its duration and no play.
+    isContinuation: z.boolean().optional(),
+});
 
 export const playBatchSchema = z.object({
     batchId: textSchema.min(1).max(128),
-    plays: z
-        .array(z.object({mediaId: idSchema, startedAt: instantSchema, durationMs: z.number().min(0).max(MAX_PLAY_DURATION_MS)}))
-        .max(LIMITS.playsPerBatch),
+    plays: z.array(playSchema).max(LIMITS.playsPerBatch),
 });
+export const finalPlayBatchSchema = playBatchSchema.extend({playerToken: issuedTokenSchema});

@@ -123,7 +123,7 @@ test('each socket closes on an expired token or one of another kind, and sends n
 
             sendMessage({type: 'hello', playerVersion: '1.0.0', resolution: '800x600', playerToken: token, accessToken: token});
             assert.equal(await waitForClose(), UNAUTHORIZED_CLOSE_CODE);
-            assert.deepEqual(messages, path === '/events' ? [] : [{type: 'unpaired'}]);
+            assert.deepEqual(messages, path === '/events' ? [] : [{type: 'unknownToken'}]);
         }
     }
 });

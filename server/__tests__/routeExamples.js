@@ -104,6 +104,7 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
             'POST /auth/refresh': {body: {refreshToken}},
             'POST /auth/logout': {body: {refreshToken}},
             'POST /player/register': {body: {playerVersion: '1.0.0', resolution: '1920x1080'}},
+            'POST /player/final-plays': {body: {playerToken: 'A'.repeat(43), batchId: 'last', plays: []}, expectedStatus: 401},
         },
         player: {
             'POST /player/plays': {body: {batchId: 'second', plays}, ignoresUnknownIds: true},

@@ -1,11 +1,21 @@
+import path from 'node:path';
 import {emailSchema, idSchema, nameSchema, newEmailSchema, roleSchema} from '@vitrina/contract';
 import {z} from 'zod';
 import {addAccountUser, createAccount} from '../accounts/accounts.js';
 import {setStorageQuota} from '../accounts/storage.js';
 import {deleteUser, findUserByEmail, replacePassword} from '../accounts/users.js';
 import {hashPassword} from '../auth/passwords.js';
+import {checkMediaFiles} from '../files/referencedFiles.js';
+import {createBackup} from './backup.js';
+import {restoreBackup} from './restore.js';
 
 const byteCountSchema = z.string().trim().regex(/^\d+$/, 'must be a whole number of bytes').transform(Number).pipe(z.int().min(1));
+// npm runs a script in the package's root, and passes the caller's working directory as INIT_CWD.
+const directorySchema = z
+    .string()
+    .trim()
+    .min(1, 'must not be empty')
+    .transform((directory) => path.resolve(process.env.INIT_CWD ?? '', directory));
 
 async function requireUser(database, email) {
     const user = await findUserByEmail(database, email);
@@ -30,7 +40,11 @@ async function requireAccountId(database, {'account-email': email, 'account-id':
     return accountId ?? (await requireUser(database, email)).accountId;
 }
 
-/** Each `execute` resolves to the line that the command prints. */
+function describeMissingFiles(missingFileCount) {
+    return missingFileCount > 0 ? `\nFiles missing from the backup: ${missingFileCount}. check-media lists the affected items.` : '';
+}
+
+/** Each `execute` resolves to the text that the command prints. The database is migrated first, unless `skipsMigration` is set. */
 export const COMMANDS = {
     'create-account': {
         options: {email: newEmailSchema, name: nameSchema, 'quota-bytes': byteCountSchema.optional()},
@@ -99,6 +113,41 @@ export const COMMANDS = {
             );
 
             return `Set the quota of the account of ${email} to ${quotaBytes} bytes`;
+        },
+    },
+    backup: {
+        options: {directory: directorySchema},
+        skipsMigration: true,
+        async execute({options: {directory}, ...context}) {
+            const {fileCount, missingFileCount} = await createBackup(context, directory);
+
+            return `Backed up the database and ${fileCount} files to ${directory}${describeMissingFiles(missingFileCount)}`;
+        },
+    },
+    restore: {
+        options: {directory: directorySchema},
+        skipsMigration: true,
+        async execute({options: {directory}, ...context}) {
+            const {createdAt, fileCount, missingFileCount} = await restoreBackup(context, directory);
+
+            return (
+                `Restored the database and ${fileCount} files as of ${createdAt}. Everyone is signed out. ` +
+                `Repeat any later removal of a user, password change or unpairing.${describeMissingFiles(missingFileCount)}`
+            );
+        },
+    },
+    'check-media': {
+        options: {},
+        async execute({database, mediaStore}) {
+            const {itemCount, incompleteItems} = await checkMediaFiles(database, mediaStore);
+            const lines = incompleteItems.map(
+                ({id, name, accountId, missingKeys}) =>
+                    `${id} ${JSON.stringify(name)} of account ${accountId} lacks ${missingKeys.join(', ')}`,
+            );
+
+            process.exitCode = lines.length > 0 ? 1 : 0;
+
+            return [...lines, `${lines.length} of ${itemCount} media items have missing files`].join('\n');
         },
     },
 };

@@ -4,6 +4,7 @@ import {newPasswordSchema} from '@vitrina/contract';
 import {loadEnvironmentFile, parseConfig} from '../config.js';
 import {createDatabase} from '../database/database.js';
 import {migrateDatabase} from '../database/migrate.js';
+import {openMediaStore} from '../files/fileStore.js';
 import {COMMANDS} from './commands.js';
 
 function formatUsage() {
@@ -48,13 +49,15 @@ async function runCommand([commandName, ...args]) {
     const optionSchemas = Object.entries(command.options);
     const {values} = parseArgs({args, options: Object.fromEntries(optionSchemas.map(([name]) => [name, {type: 'string'}]))});
     const options = Object.fromEntries(optionSchemas.map(([name, schema]) => [name, parseValue(`--${name}`, schema, values[name])]));
-    const {databaseUrl} = parseConfig(process.env);
+    const config = parseConfig(process.env);
 
-    await migrateDatabase(databaseUrl);
+    if (!command.skipsMigration) {
+        await migrateDatabase(config.databaseUrl);
+    }
 
-    const database = createDatabase(databaseUrl);
+    const database = createDatabase(config.databaseUrl);
 
-    return command.execute({database, options, readPassword}).finally(() => database.close());
+    return command.execute({config, database, mediaStore: openMediaStore(config), options, readPassword}).finally(() => database.close());
 }
 
 loadEnvironmentFile();
@@ -62,6 +65,6 @@ loadEnvironmentFile();
 try {
     console.log(await runCommand(process.argv.slice(2)));
 } catch (error) {
-    console.error(error.message);
+    console.error(error.cause?.message || error.message);
     process.exitCode = 1;
 }

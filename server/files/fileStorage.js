@@ -1,18 +1,27 @@
 import {randomBytes, randomUUID} from 'node:crypto';
 import fs from 'node:fs/promises';
-import path from 'node:path';
 import {ApiError} from '../http/apiError.js';
 
 const CLEANUP_INTERVAL_MS = 2_000;
 const CLEANUP_BATCH_CLAUSES = 'LIMIT 1000 FOR UPDATE SKIP LOCKED';
+const DELETION_LOCK_SQL = "hashtextextended('fileDeletion', 0)";
+
+/** No server process deletes a file while `operation` runs. Their periodic task catches up afterwards. */
+export function runWithoutFileDeletion(database, operation) {
+    return database.runTransaction(async (transaction) => {
+        await transaction.query(`SET LOCAL idle_in_transaction_session_timeout = 0; SELECT pg_advisory_xact_lock(${DELETION_LOCK_SQL})`);
+
+        return operation();
+    });
+}
 
 /**
- * The media directory. A file's key is "<area>/<random name>"; only the area `public` is served.
+ * The lifecycle of the files in `mediaStore`. A file's key is "<area>/<random name>"; only the area `public` is served.
  *
  * The table `unreferenced_files` lists every file that no record refers to, from before it is written until a transaction retains it, and
  * again after a transaction releases it. So a crash orphans no file, and cleanup never deletes a file that this database did not create.
  */
-export function createFileStorage({config, database, livenessLocks, scheduler, getPublicUrl}) {
+export function createFileStorage({mediaStore, database, livenessLocks, scheduler, getPublicUrl}) {
     const ownerId = randomUUID();
     const unretainedKeys = new Set();
     const keysToRetry = new Set();
@@ -20,10 +29,15 @@ export function createFileStorage({config, database, livenessLocks, scheduler, g
     const listDeadOwnerIds = livenessLocks.createDeadOwnerDetector(
         'SELECT owner_id FROM unreferenced_files WHERE owner_id IS NOT NULL ORDER BY owner_id',
     );
-    const getFilePath = (key) => path.join(config.mediaDirectory, key);
+    const {getFilePath} = mediaStore;
 
+    /** Resolves to false, and deletes nothing, during runWithoutFileDeletion. */
     function deleteUnreferencedFiles(clauses, values) {
         return database.runTransaction(async (transaction) => {
+            if (!(await transaction.queryRow(`SELECT WHERE pg_try_advisory_xact_lock_shared(${DELETION_LOCK_SQL})`))) {
+                return false;
+            }
+
             const rows = await transaction.queryRows(
                 `DELETE FROM unreferenced_files
                  WHERE key IN (SELECT key FROM unreferenced_files WHERE ${clauses})
@@ -31,7 +45,9 @@ export function createFileStorage({config, database, livenessLocks, scheduler, g
                 values,
             );
 
-            await Promise.all(rows.map(({key}) => fs.rm(getFilePath(key), {force: true})));
+            await Promise.all(rows.map(({key}) => mediaStore.deleteFile(key)));
+
+            return true;
         });
     }
 
@@ -39,15 +55,12 @@ export function createFileStorage({config, database, livenessLocks, scheduler, g
     async function discardFiles(keys) {
         if (keys.length > 0) {
             keys.forEach((key) => keysToRetry.delete(key));
+
             // Waits for the outcome of a transaction that retained the files and then lost its connection.
-            await deleteUnreferencedFiles('key = ANY($1) FOR UPDATE', [keys]).catch(() => keys.forEach((key) => keysToRetry.add(key)));
+            if (!(await deleteUnreferencedFiles('key = ANY($1) FOR UPDATE', [keys]).catch(() => false))) {
+                keys.forEach((key) => keysToRetry.add(key));
+            }
         }
-    }
-
-    async function syncPath(filePath) {
-        const handle = await fs.open(filePath, 'r');
-
-        await handle.sync().finally(() => handle.close());
     }
 
     livenessLocks.acquireLock(ownerId);
@@ -94,9 +107,7 @@ export function createFileStorage({config, database, livenessLocks, scheduler, g
         },
 
         /** Flushes the files and their directory entries to disk. Call it before the transaction that retains them. */
-        async syncFiles(keys) {
-            await Promise.all([...new Set([...keys, ...keys.map((key) => path.dirname(key))])].map((key) => syncPath(getFilePath(key))));
-        },
+        syncFiles: mediaStore.syncFiles,
 
         /** Marks reserved files as referenced, in the transaction that stores their keys. */
         async retainFiles(transaction, keys) {
@@ -114,7 +125,7 @@ export function createFileStorage({config, database, livenessLocks, scheduler, g
         },
 
         /** Deletes files `delayMs` after the commit of the transaction that removes their keys. Ignores null keys. */
-        async releaseFiles(transaction, nullableKeys, {delayMs = 0} = {}) {
+        async releaseFiles(transaction, nullableKeys, {delayMs = 0, recordId = null} = {}) {
             const keys = nullableKeys.filter(Boolean);
 
             if (keys.length === 0) {
@@ -122,13 +133,24 @@ export function createFileStorage({config, database, livenessLocks, scheduler, g
             }
 
             await transaction.query(
-                `INSERT INTO unreferenced_files SELECT unnest($1::text[]), NULL, now() + $2 * interval '1 millisecond' ON CONFLICT DO NOTHING`,
-                [keys, delayMs],
+                `INSERT INTO unreferenced_files (key, delete_after, record_id)
+                 SELECT unnest($1::text[]), now() + $2 * interval '1 millisecond', $3 ON CONFLICT DO NOTHING`,
+                [keys, delayMs, recordId],
             );
 
             if (delayMs === 0) {
                 transaction.afterCommit(() => discardFiles(keys));
             }
+        },
+
+        /** Ends the delay of the files that were released with `recordId`: they are deleted at the commit. */
+        async expireReleasedFiles(transaction, recordId) {
+            const rows = await transaction.queryRows(
+                'UPDATE unreferenced_files SET delete_after = now() WHERE record_id = $1 RETURNING key',
+                [recordId],
+            );
+
+            transaction.afterCommit(() => discardFiles(rows.map(({key}) => key)));
         },
     };
 }

@@ -5,7 +5,7 @@ import {createSerialTask} from './serialTask.js';
 const RETRY_INTERVAL_MS = 500;
 const TOKENS = `(SELECT "tokenHash", decode("tokenHash", 'hex') AS token_hash FROM unnest($1::text[]) AS "tokenHash") AS tokens`;
 
-/** Brings connections up to date with the database, in batches: sends each its current config, or `unpaired` when its token is unknown. */
+/** Brings connections up to date with the database, in batches: sends each its current config, or the reason why its token is refused. */
 export function createConfigDelivery({clock, database, files, logger, scheduler}, {registry, presence}) {
     const staleConnections = new Set();
 
@@ -34,6 +34,16 @@ export function createConfigDelivery({clock, database, files, logger, scheduler}
         }
     }
 
+    /** Only a revoked token gets `unpaired`, on which a player erases its content. Any other may belong to a database that will be restored. */
+    async function refuseConnections(connections) {
+        const revokedTokens = await queryRowsByTokenHash(
+            `SELECT "tokenHash" FROM ${TOKENS} JOIN revoked_player_tokens USING (token_hash)`,
+            connections,
+        );
+
+        connections.forEach((connection) => connection.refuseToken(revokedTokens.has(connection.tokenHash) ? 'unpaired' : 'unknownToken'));
+    }
+
     /** Precedes the read of the configs: once a connection is indexed by its screen, every later change of that screen reaches it. */
     async function resolveTokens(connections) {
         const ownersByTokenHash = await queryRowsByTokenHash(
@@ -42,12 +52,13 @@ export function createConfigDelivery({clock, database, files, logger, scheduler}
              WHERE screen_id IS NOT NULL OR pairing_code IS NOT NULL`,
             connections,
         );
+        const refusedConnections = [];
 
         for (const connection of connections) {
             const owner = ownersByTokenHash.get(connection.tokenHash);
 
             if (!owner) {
-                connection.unpair();
+                refusedConnections.push(connection);
             } else if (!owner.screenId) {
                 connection.isRegistered = true;
                 connection.acknowledgeHeartbeats(clock.now());
@@ -62,6 +73,8 @@ export function createConfigDelivery({clock, database, files, logger, scheduler}
                 }
             }
         }
+
+        await refuseConnections(refusedConnections);
     }
 
     async function refreshConfigs(connections) {
@@ -71,12 +84,13 @@ export function createConfigDelivery({clock, database, files, logger, scheduler}
             connections,
         );
         const unsentConfigs = [];
+        const refusedConnections = [];
 
         for (const connection of connections) {
             const {id, name, configVersion, ...settings} = screensByTokenHash.get(connection.tokenHash) ?? {};
 
             if (!id) {
-                connection.unpair();
+                refusedConnections.push(connection);
             } else if (configVersion > connection.sentConfigVersion) {
                 unsentConfigs.push({id, name, configVersion, settings});
             }
@@ -85,6 +99,7 @@ export function createConfigDelivery({clock, database, files, logger, scheduler}
         const serializeConfigs = await loadConfigSerializer(database, files, unsentConfigs);
 
         sendConfigs(serializeConfigs(clock.now()));
+        await refuseConnections(refusedConnections);
     }
 
     const refreshStaleConnections = createSerialTask(async () => {

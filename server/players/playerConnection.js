@@ -84,8 +84,9 @@ export class PlayerConnection {
         }
     }
 
-    unpair() {
-        this.sendMessage({type: 'unpaired'});
+    /** @param {'unpaired' | 'unknownToken'} type */
+    refuseToken(type) {
+        this.sendMessage({type});
         this.#socket.close(UNAUTHORIZED_CLOSE_CODE);
     }
 

@@ -27,8 +27,7 @@ async function assertRegistrationAllowed(executor, {addressHash, now}) {
     }
 }
 
-export async function createRegistration(executor, {playerVersion, resolution, address, now}) {
-    const playerToken = createToken();
+export async function createRegistration(executor, {playerToken = createToken(), playerVersion, resolution, address, now}) {
     const addressHash = hashToken(address);
     const expiresAt = new Date(now.getTime() + PAIRING_CODE_TTL_MS);
 
@@ -51,6 +50,35 @@ export async function createRegistration(executor, {playerVersion, resolution, a
     }
 
     throw new ApiError('service_unavailable', `No unused pairing code was found in ${MAX_CODE_ATTEMPTS} attempts`);
+}
+
+/**
+ * Gives a pairing code to a token that the database does not know as a screen's. The player keeps that token, so a database that is restored
+ * later recognizes it. A repeated call extends the same code.
+ */
+export function registerExistingToken(database, request) {
+    const {playerToken, now} = request;
+    const tokenHash = hashToken(playerToken);
+
+    return database.runTransaction(async (transaction) => {
+        await transaction.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [tokenHash.toString('hex')]);
+
+        // Precedes the check of `players`, because it waits for a transaction that is pairing this registration.
+        const registration = await transaction.queryRow(
+            'UPDATE player_registrations SET expires_at = $2 WHERE token_hash = $1 RETURNING pairing_code AS "pairingCode", expires_at AS "expiresAt"',
+            [tokenHash, new Date(now.getTime() + PAIRING_CODE_TTL_MS)],
+        );
+        const isUsed = await transaction.queryRow(
+            'SELECT FROM players WHERE token_hash = $1 UNION ALL SELECT FROM revoked_player_tokens WHERE token_hash = $1',
+            [tokenHash],
+        );
+
+        if (isUsed) {
+            throw new ApiError('unauthorized', 'playerToken is paired or revoked');
+        }
+
+        return registration ? {playerToken, ...registration} : createRegistration(transaction, request);
+    });
 }
 
 /** Deletes the registration of `code` and resolves to `{tokenHash, playerVersion, resolution}`. A rollback keeps the code valid. */

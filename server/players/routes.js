@@ -1,7 +1,7 @@
 import {BYTES_PER_MEGABYTE, playerRegistrationRequestSchema, playerRegistrationSchema} from '@vitrina/contract';
 import {getClientNetwork} from '../http/clientNetwork.js';
 import {NO_CONTENT_RESPONSE} from '../http/schemas.js';
-import {createRegistration, purgeRegistrations} from './registrations.js';
+import {createRegistration, purgeRegistrations, registerExistingToken} from './registrations.js';
 import {createScreenshotReceiver} from './screenshots.js';
 
 const MAX_SCREENSHOT_BYTES = 5 * BYTES_PER_MEGABYTE;
@@ -22,8 +22,9 @@ export async function registerPlayerRoutes(app, context) {
         },
         async (request, reply) => {
             const address = getClientNetwork(request);
+            const registerPlayer = request.body.playerToken ? registerExistingToken : createRegistration;
 
-            return reply.code(201).send(await createRegistration(database, {...request.body, address, now: clock.now()}));
+            return reply.code(201).send(await registerPlayer(database, {...request.body, address, now: clock.now()}));
         },
     );
 

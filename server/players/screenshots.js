@@ -39,7 +39,7 @@ async function storeScreenshot({clock, database, files}, {accountId, screenId}, 
                 [screenId, clock.now(), ...keys],
             );
             await files.retainFiles(transaction, keys);
-            await files.releaseFiles(transaction, previous.keys, {delayMs: RELEASE_DELAY_MS});
+            await files.releaseFiles(transaction, previous.keys, {delayMs: RELEASE_DELAY_MS, recordId: screenId});
             await publishRecordChanges(transaction, {accountId, collection: 'screens', ids: [screenId]});
         });
     });

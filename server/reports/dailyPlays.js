@@ -30,7 +30,7 @@ export async function addDailyPlays(transaction, batches) {
     const rowsByKey = new Map();
 
     for (const {accountId, screenId, timeZone, plays} of batches) {
-        for (const {mediaId, startedAtMs, durationMs} of plays) {
+        for (const {mediaId, startedAtMs, durationMs, playCount} of plays) {
             const {date} = getZonedTime(startedAtMs, timeZone);
             const key = date + screenId + mediaId;
             const row = rowsByKey.get(key) ?? {
@@ -42,7 +42,7 @@ export async function addDailyPlays(transaction, batches) {
                 duration_ms: 0,
             };
 
-            row.plays += 1;
+            row.plays += playCount;
             row.duration_ms += Math.round(durationMs);
             rowsByKey.set(key, row);
         }

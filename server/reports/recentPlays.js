@@ -13,11 +13,11 @@ export async function addMinutePlays(transaction, batches, now) {
     const rows = batches.flatMap(({accountId, plays}) => {
         const playCountsByMinute = new Map();
 
-        for (const {startedAtMs} of plays) {
+        for (const {startedAtMs, playCount} of plays) {
             const minute = Math.min(getEpochMinute(startedAtMs), currentMinute);
 
-            if (minute > currentMinute - WINDOW_MINUTES) {
-                playCountsByMinute.set(minute, (playCountsByMinute.get(minute) ?? 0) + 1);
+            if (playCount > 0 && minute > currentMinute - WINDOW_MINUTES) {
+                playCountsByMinute.set(minute, (playCountsByMinute.get(minute) ?? 0) + playCount);
             }
         }
 

@@ -6,7 +6,7 @@ import {PLAY_RETENTION_MS} from './retention.js';
 // Covers a TV whose clock was set by hand in the wrong time zone.
 const MAX_CLOCK_SKEW_MS = MS_PER_DAY;
 
-/** Stores the batch ids. Resolves to the batches that are new, each with its screen's `accountId` and `timeZone`. */
+/** Stores the batch ids. Resolves to the batches that are new, each with the `accountId` and `timeZone` of its screen if that exists. */
 async function claimBatches(transaction, batches, now) {
     const rows = await transaction.queryRows(
         `WITH received AS (
@@ -16,12 +16,13 @@ async function claimBatches(transaction, batches, now) {
              INSERT INTO play_batches (screen_id, batch_id, received_at) SELECT screen_id, batch_id, $3 FROM received ORDER BY 1, 2
              ON CONFLICT DO NOTHING RETURNING screen_id, batch_id
          )
-         SELECT batch_index AS "batchIndex", account_id AS "accountId", time_zone AS "timeZone"
-         FROM claimed JOIN received USING (screen_id, batch_id) JOIN screens ON screens.id = screen_id`,
+         SELECT batch_index AS "batchIndex",
+                (SELECT json_build_object('accountId', account_id, 'timeZone', time_zone) FROM screens WHERE id = screen_id) AS screen
+         FROM claimed JOIN received USING (screen_id, batch_id)`,
         [batches.map(({screenId}) => screenId), batches.map(({batchId}) => batchId), now],
     );
 
-    return rows.map(({batchIndex, ...screen}) => ({...batches[batchIndex], ...screen}));
+    return rows.map(({batchIndex, screen}) => ({...batches[batchIndex], ...screen})).filter(({accountId}) => accountId);
 }
 
 /** Includes deleted media, whose plays can arrive after the deletion. */
@@ -41,7 +42,8 @@ async function readAccountIdsByMediaId(transaction, batches) {
  * Adds batches of plays to the reports, in one transaction. It ignores a batch whose `batchId` its screen has already sent, a play of
  * media that the screen's account never had, and a play whose `startedAt` is before the retention period or over a day after `now`.
  *
- * @param {{screenId: string, batchId: string, plays: {mediaId: string, startedAt: string, durationMs: number}[]}[]} batches
+ * @param {{screenId: string, batchId: string, plays: object[], accountId?: string, timeZone?: string}[]} batches `plays` are those of
+ *     playBatchSchema. `accountId` and `timeZone` are needed for a deleted screen.
  * @param {Date} now
  */
 export function recordPlayBatches(database, batches, now) {
@@ -55,7 +57,12 @@ export function recordPlayBatches(database, batches, now) {
             ...batch,
             plays: batch.plays
                 .filter(({mediaId}) => accountIdsByMediaId.get(mediaId) === batch.accountId)
-                .map(({mediaId, startedAt, durationMs}) => ({mediaId, durationMs, startedAtMs: Date.parse(startedAt)}))
+                .map(({mediaId, startedAt, durationMs, isContinuation}) => ({
+                    mediaId,
+                    durationMs,
+                    playCount: isContinuation ? 0 : 1,
+                    startedAtMs: Date.parse(startedAt),
+                }))
                 .filter(({startedAtMs}) => startedAtMs >= minStartedAtMs && startedAtMs <= maxStartedAtMs),
         }));
 

@@ -1,4 +1,5 @@
 import {getZonedTime, MS_PER_DAY, MS_PER_HOUR} from '@vitrina/contract';
+import {deleteExpiredFinalPlayGrants} from './finalPlays.js';
 import {deleteExpiredMinutePlays} from './recentPlays.js';
 
 /** Daily totals are kept for three years. */
@@ -45,6 +46,7 @@ export function deleteExpiredPlays(database, now) {
 
         if (lock.isHeld) {
             await deleteExpiredBatchIds(transaction, now);
+            await deleteExpiredFinalPlayGrants(transaction, now);
             await deleteExpiredTotals(transaction, now);
             await deleteExpiredMinutePlays(transaction, now);
         }

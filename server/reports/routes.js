@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import {
     createPageSchema,
     dateSchema,
+    finalPlayBatchSchema,
     idSchema,
     pageQuerySchema,
     playBatchSchema,
@@ -15,6 +16,7 @@ import {createBatchedOperation} from '../database/batchedOperation.js';
 import {createPage, decodeCursor} from '../http/pagination.js';
 import {NO_CONTENT_RESPONSE} from '../http/schemas.js';
 import {createCsvStream} from './csvExport.js';
+import {resolveFinalBatch} from './finalPlays.js';
 import {recordPlayBatches} from './recordPlays.js';
 import {assertExportSize, getPlayRecordSortKey, readPlayRecords, readReportSummary, resolveReportFilter} from './reportQueries.js';
 import {deleteExpiredPlays} from './retention.js';
@@ -36,6 +38,19 @@ export async function registerReportRoutes(app, {database, maintenanceDatabase, 
         },
         async ({player, body}, reply) => {
             await recordBatch({...body, screenId: player.screenId});
+
+            return reply.code(204).send();
+        },
+    );
+
+    app.post(
+        '/player/final-plays',
+        {
+            config: {access: 'public'},
+            schema: {summary: 'Report the plays that were unsent at unpairing', body: finalPlayBatchSchema, response: NO_CONTENT_RESPONSE},
+        },
+        async ({body}, reply) => {
+            await recordBatch(await resolveFinalBatch(database, body, clock.now()));
 
             return reply.code(204).send();
         },

@@ -3,6 +3,7 @@ import {detachScreenAlerts} from '../alerts/alertWrites.js';
 import {publishRecordChanges} from '../database/changeBus.js';
 import {createLimitError, createNotFoundError} from '../http/apiError.js';
 import {claimRegistration} from '../players/registrations.js';
+import {allowFinalPlays} from '../reports/finalPlays.js';
 import {assertRecordsExist} from './references.js';
 import {updateScreenConfigs} from './screenConfigs.js';
 import {PLAYER_REVISION_STEP, readScreen} from './screenRecords.js';
@@ -28,6 +29,8 @@ async function prepareReplacement(transaction, scope, screenId) {
     if (screenConfigs.length === 0) {
         throw createNotFoundError('screenId', screenId);
     }
+
+    await allowFinalPlays(transaction, scope, screenId);
 }
 
 function upsertPlayer(transaction, {accountId, now}, {screenId, pairingId, tokenHash, playerVersion, resolution}) {
@@ -72,8 +75,10 @@ export function pairScreen({clock, database, files, playerHub}, {accountId, loca
     });
 }
 
-export function unpairScreen({database, files, playerHub}, {accountId, screenId}) {
+export function unpairScreen({clock, database, files, playerHub}, {accountId, screenId}) {
     return database.runAccountTransaction(accountId, async (transaction) => {
+        await allowFinalPlays(transaction, {accountId, now: clock.now()}, screenId);
+
         const player = await transaction.queryRow(
             'DELETE FROM players WHERE account_id = $1 AND screen_id = $2 RETURNING screenshot_key, screenshot_thumbnail_key',
             [accountId, screenId],
@@ -86,6 +91,7 @@ export function unpairScreen({database, files, playerHub}, {accountId, screenId}
         await detachScreenAlerts(transaction, {accountId, screenId});
         await transaction.query('DELETE FROM screens WHERE id = $1', [screenId]);
         await files.releaseFiles(transaction, Object.values(player));
+        await files.expireReleasedFiles(transaction, screenId);
         await publishRecordChanges(transaction, {accountId, collection: 'screens', ids: [screenId]});
         await playerHub.publishPairingChange(transaction, [screenId]);
     });

@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
-import {execFile} from 'node:child_process';
 import {after, test} from 'node:test';
-import {fileURLToPath} from 'node:url';
-import {promisify} from 'node:util';
 import {UNAUTHORIZED_CLOSE_CODE} from '@vitrina/contract';
+import {runAdminProcess} from '../../testing/adminCommand.js';
 import {createSignedInClient} from '../../testing/apiClient.js';
 import {startServerProcess} from '../../testing/serverProcess.js';
 import {openEventSocket} from '../../testing/socketClient.js';
@@ -18,17 +16,7 @@ after(async () => {
 });
 
 function runAdminCommand(commandLine, password = '') {
-    const execution = promisify(execFile)(
-        process.execPath,
-        [fileURLToPath(new URL('../main.js', import.meta.url)), ...commandLine.split(' ')],
-        {
-            env: {...process.env, ...storage.environment},
-        },
-    );
-
-    execution.child.stdin.end(`${password}\n`);
-
-    return execution;
+    return runAdminProcess(storage, commandLine.split(' '), password);
 }
 
 test('create-account, add-user, set-quota and remove-user manage an account', async () => {
