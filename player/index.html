@@ -24,6 +24,10 @@
                     <p id="pairing-message" class="secondary" role="status"></p>
                     <p class="brand"><i class="brand-mark"></i><span>Vitrina</span></p>
                 </section>
+                <aside id="recovery" hidden>
+                    <p id="recovery-title" class="secondary"></p>
+                    <p id="recovery-code"></p>
+                </aside>
                 <section id="identify" class="fill view" data-testid="identify-screen" hidden>
                     <i class="brand-mark"></i>
                     <h1 id="identify-name"></h1>

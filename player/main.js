@@ -1,6 +1,6 @@
 import {BRAND_MARK_PATH} from '@vitrina/contract';
 import {loadClock} from './connection/clock.js';
-import {postPlayBatch, postScreenshot} from './connection/http.js';
+import {postFinalPlayBatch, postPlayBatch, postScreenshot} from './connection/http.js';
 import {createSession} from './connection/session.js';
 import {enterFullScreenOnGesture, holdWakeLock} from './display/kiosk.js';
 import {getResolution} from './display/panel.js';
@@ -12,7 +12,7 @@ import {createScreenshotReporter} from './reporting/screenshotReporter.js';
 import {createStatusReporter} from './reporting/statusReporter.js';
 import {createIcon, setPageTitle} from './views/elements.js';
 import {createIdentifyView} from './views/identifyView.js';
-import {hidePairingView, showPairingView} from './views/pairingView.js';
+import {hidePairingView, renderRecoveryCode, showPairingView} from './views/pairingView.js';
 
 async function startPlayer() {
     const stateStore = openStore('state');
@@ -22,6 +22,8 @@ async function startPlayer() {
         clock,
         getPlayerInfo: () => ({playerVersion: process.env.PLAYER_VERSION, resolution: getResolution()}),
         onPairingChange: showPairingView,
+        onRecoveryCodeChange: renderRecoveryCode,
+        onUnpaired: (playerToken) => playLog.drain((batch) => postFinalPlayBatch(playerToken, batch)),
         onConfig: handleConfig,
         onOnlineChange: handleOnlineChange,
         onCommand: (name) => commandHandlers[name]?.(),
@@ -40,8 +42,14 @@ async function startPlayer() {
         }),
         sendMessage: session.sendMessage,
     });
-    const playback = createPlayback({clock, playLog, onApplied: handleApplied, onSettingsChange: statusReporter.reportChange});
     const offlineSupport = startOfflineSupport({onCapabilityChange: statusReporter.reportChange});
+    const playback = createPlayback({
+        clock,
+        playLog,
+        onApplied: handleApplied,
+        onSettingsChange: statusReporter.reportChange,
+        onFileError: offlineSupport.discardFile,
+    });
     const {requestScreenshot} = createScreenshotReporter({
         isOnline: session.isOnline,
         captureScreenshot: playback.captureScreenshot,
@@ -79,6 +87,8 @@ async function startPlayer() {
         requestScreenshot();
     }
 
+    // Not `click`: any passer-by can tap a touch screen.
+    document.addEventListener('keydown', session.revealRecoveryCode);
     window.addEventListener('resize', requestScreenshot);
     window.addEventListener('pagehide', playLog.saveProgress);
     await session.start();

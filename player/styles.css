@@ -195,6 +195,29 @@ svg {
     }
 }
 
+/* The margins keep it inside a TV's overscan. */
+#recovery {
+    position: absolute;
+    right: 5%;
+    bottom: 5%;
+    padding: 2vmin 3vmin 1.4vmin;
+    border: 0.3vmin solid var(--border);
+    border-radius: 2vmin;
+    background: var(--background);
+    text-align: center;
+}
+
+#recovery-title {
+    font-size: 2.6vmin;
+}
+
+#recovery-code {
+    font-size: 8vmin;
+    letter-spacing: 0.12em;
+    line-height: 1.25;
+    text-indent: 0.12em;
+}
+
 #identify {
     padding: 22vmin;
     font-size: 9vmin;

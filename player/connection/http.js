@@ -30,6 +30,10 @@ export function postPlayBatch(playerToken, batch) {
     return postRequest('/player/plays', {playerToken, body: JSON.stringify(batch)});
 }
 
+export function postFinalPlayBatch(playerToken, batch) {
+    return postRequest('/player/final-plays', {body: JSON.stringify({...batch, playerToken})});
+}
+
 export function postScreenshot(playerToken, jpegBlob) {
     return postRequest('/player/screenshot', {playerToken, contentType: jpegBlob.type, body: jpegBlob});
 }

@@ -1,28 +1,56 @@
 import {computeBackoffMs} from '@vitrina/contract';
 import {postRegistration} from './http.js';
+import {createRecoveryCode} from './recoveryCode.js';
 import {openPlayerSocket} from './socket.js';
 
 const STORE_KEY = 'session';
 // Time for the config of a last-moment pairing to reach the player, also from another server process.
 const EXPIRY_GRACE_MS = 3_000;
+// The server looks a token up once per connection, and a new connection may reach a server that knows it.
+const TOKEN_RETRY_INTERVAL_MS = 15_000;
 
 /**
- * Owns the player's identity: it registers, renews an expired pairing code, stores each config and starts again when unpaired.
+ * Owns the player's identity: it registers, renews an expired pairing code, stores each config and starts again when unpaired. Only
+ * the message `unpaired` erases a config: under an unknown token the player keeps both, so that a restored database recognizes it.
  *
  * @param {object} options
  * @param {() => {playerVersion: string, resolution: string}} options.getPlayerInfo
  * @param {(state: {pairingCode: ?string, isUnreachable: boolean}) => void} options.onPairingChange Called only while unpaired.
+ * @param {(pairingCode: ?string) => void} options.onRecoveryCodeChange The code to show over the content while the token is unknown.
+ * @param {(playerToken: string) => void} options.onUnpaired Gets the revoked token, before `onConfig` gets null.
  * @param {(config: ?object) => void} options.onConfig Gets the stored config, each new one, and null when the player is not paired.
  * @param {(isOnline: boolean) => void} options.onOnlineChange The player is online from the first config of a connection to its end.
  * @param {(name: string) => void} options.onCommand
  */
-export function createSession({store, clock, getPlayerInfo, onPairingChange, onConfig, onOnlineChange, onCommand}) {
+export function createSession({
+    store,
+    clock,
+    getPlayerInfo,
+    onPairingChange,
+    onRecoveryCodeChange,
+    onUnpaired,
+    onConfig,
+    onOnlineChange,
+    onCommand,
+}) {
     // {playerToken, pairingCode, expiresAt}, and `config` once paired.
     let registration = null;
     let socket = null;
     let isOnline = false;
     let isRegistering = false;
     let pairingTimer;
+
+    const recoveryCode = createRecoveryCode({
+        requestCode: async () => (await postRegistration({...getPlayerInfo(), playerToken: registration.playerToken})).pairingCode,
+        onChange(pairingCode) {
+            onRecoveryCodeChange(pairingCode);
+
+            // The server now keeps the connection open, and sends the config on it at pairing.
+            if (pairingCode) {
+                socket.reconnect();
+            }
+        },
+    });
 
     function setOnline(nextIsOnline) {
         if (isOnline !== nextIsOnline) {
@@ -98,6 +126,17 @@ export function createSession({store, clock, getPlayerInfo, onPairingChange, onC
         }
     }
 
+    function discardRegistration() {
+        socket.close();
+        replaceRegistration(null);
+    }
+
+    function retryUnknownToken() {
+        clearTimeout(pairingTimer);
+        pairingTimer = setTimeout(socket.reconnect, TOKEN_RETRY_INTERVAL_MS);
+        recoveryCode.setTokenUnknown(true);
+    }
+
     function handleMessage(message) {
         if (message.serverTime) {
             clock.setServerTime(message.serverTime);
@@ -106,15 +145,20 @@ export function createSession({store, clock, getPlayerInfo, onPairingChange, onC
         if (message.type === 'config') {
             registration = {...registration, config: message};
             store.setEntries([[STORE_KEY, registration]]);
+            clearTimeout(pairingTimer);
+            recoveryCode.setTokenUnknown(false);
             setOnline(true);
             onConfig(message);
-        } else if (message.type === 'heartbeatAck' && !registration.config) {
-            checkCodeExpiry();
+        } else if (message.type === 'heartbeatAck' && !isOnline) {
+            (registration.config ? retryUnknownToken : checkCodeExpiry)();
+        } else if (message.type === 'unknownToken') {
+            (registration.config ? retryUnknownToken : discardRegistration)();
         } else if (message.type === 'command' && isOnline) {
             runCommand(message);
         } else if (message.type === 'unpaired') {
-            socket.close();
-            replaceRegistration(null);
+            recoveryCode.setTokenUnknown(false);
+            onUnpaired(registration.playerToken);
+            discardRegistration();
         }
     }
 
@@ -142,7 +186,12 @@ export function createSession({store, clock, getPlayerInfo, onPairingChange, onC
     }
 
     return {
-        start: async () => activateRegistration(await store.get(STORE_KEY)),
+        async start() {
+            recoveryCode.reveal();
+            activateRegistration(await store.get(STORE_KEY));
+        },
+
+        revealRecoveryCode: recoveryCode.reveal,
         isOnline: () => isOnline,
         getPlayerToken: () => registration.playerToken,
         sendMessage: (message) => isOnline && socket.sendMessage(message),

@@ -52,9 +52,12 @@ export function openPlayerSocket({createHello, onMessage, onDisconnect}) {
     }
 
     function handleMessage({data}) {
-        retryCount = 0;
+        const message = JSON.parse(data);
+
+        // The server closes the connection after `unknownToken`, so that counts as a failed attempt.
+        retryCount = message.type === 'unknownToken' ? retryCount : 0;
         stopResponseTimer();
-        onMessage(JSON.parse(data));
+        onMessage(message);
     }
 
     function disconnectSocket() {
@@ -89,6 +92,7 @@ export function openPlayerSocket({createHello, onMessage, onDisconnect}) {
     return {
         sendMessage,
         sendHeartbeat,
+        reconnect: connectSocket,
 
         close() {
             window.removeEventListener('online', connectSocket);

@@ -7,7 +7,7 @@ import {createElement} from '../views/elements.js';
  *
  * @type {import('./stage.js').RendererFactory}
  */
-export function createImageRenderer(container, {onResize, onLoad, onError}) {
+export function createImageRenderer(container, {onResize, onLoad, onError, onFileError}) {
     let requestedPath = null;
     let visibleImage = null;
     let loadingImage = null;
@@ -30,6 +30,7 @@ export function createImageRenderer(container, {onResize, onLoad, onError}) {
 
     function handleError() {
         loadingImage = null;
+        onFileError(requestedPath);
 
         if (visibleImage) {
             onLoad();

@@ -21,7 +21,8 @@ import {createVideoRenderer} from './videoRenderer.js';
  *
  * @callback RendererFactory
  * @param {Element} container
- * @param {{onResize: Function, onLoad: Function, onEnded: Function, onError: Function, onSoundBlocked: Function}} events
+ * @param {{onResize: Function, onLoad: Function, onEnded: Function, onError: Function, onFileError: Function, onSoundBlocked: Function}} events
+ *     `onFileError` gets the path of a file that failed to load or decode.
  * @returns {Renderer}
  */
 
@@ -42,14 +43,14 @@ function layOutViewport({panelSize, rotation}) {
 }
 
 /** Owns the rotated viewport and its layers: one for the current item, and a transparent one for the preloaded item. */
-export function createStage({onSoundBlocked}) {
+export function createStage({onFileError, onSoundBlocked}) {
     const layers = new Set();
     let currentLayer = null;
     let settings;
 
     function createLayer(initialItem, events) {
         const element = createElement('div', {className: `fill layer layer-${initialItem.type}`});
-        const renderer = selectRendererFactory(initialItem)(element, {...events, onResize: layOutPicture, onSoundBlocked});
+        const renderer = selectRendererFactory(initialItem)(element, {...events, onResize: layOutPicture, onFileError, onSoundBlocked});
 
         function layOutPicture() {
             const picture = renderer.getPicture();

@@ -6,7 +6,7 @@ const PROGRESS_CHECK_INTERVAL_MS = 1_000;
 const MAX_STALLED_CHECK_COUNT = 5;
 
 /** @type {import('./stage.js').RendererFactory} */
-export function createVideoRenderer(container, {onResize, onLoad, onEnded, onError, onSoundBlocked}) {
+export function createVideoRenderer(container, {onResize, onLoad, onEnded, onError, onFileError, onSoundBlocked}) {
     const video = createElement('video', {
         preload: 'auto',
         playsInline: true,
@@ -15,12 +15,22 @@ export function createVideoRenderer(container, {onResize, onLoad, onEnded, onErr
         // The compositor asks for the first frame when it has drawn the element, and has it one paint later.
         onloadeddata: () => waitForPaint().then(waitForPaint).then(onLoad),
         onended: onEnded,
-        onerror: onError,
+        onerror: handleError,
     });
     const progressTimer = setInterval(checkProgress, PROGRESS_CHECK_INTERVAL_MS);
     let isStarted = false;
+    let isOnline = false;
     let lastPositionSec = 0;
     let stalledCheckCount = 0;
+
+    function handleError() {
+        // A busy hardware decoder also fails an intact file, which could not be downloaded again while offline.
+        if (isOnline && video.src) {
+            onFileError(video.getAttribute('src'));
+        }
+
+        onError();
+    }
 
     // Other rejections need no handling: a decoding error fires `error`, and checkProgress resumes an interrupted video.
     function resumePlayback() {
@@ -60,6 +70,7 @@ export function createVideoRenderer(container, {onResize, onLoad, onEnded, onErr
                 video.src = getMediaPath(item, settings);
             }
 
+            isOnline = settings.isOnline;
             // Unmuting without permission pauses the video; resuming it then reports the block.
             video.muted = settings.isMuted;
             resumeIfPaused();

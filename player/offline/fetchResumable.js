@@ -3,14 +3,27 @@ import {computeBackoffMs} from '@vitrina/contract';
 const IDLE_TIMEOUT_MS = 30_000;
 const MAX_RETRY_COUNT = 10;
 
+/** A captive portal or a proxy can answer any request with a page of its own, also with status 200. */
+function assertMediaResponse(path, {status, headers}, expectedStatus) {
+    const contentType = headers.get('Content-Type');
+
+    if (status !== expectedStatus || !/^(image|video)\//.test(contentType)) {
+        const message = `GET ${path} responded with status ${status} and type ${contentType}, expected ${expectedStatus} and an image or video`;
+
+        throw Object.assign(new Error(message), {status});
+    }
+}
+
 /**
- * Fetches an immutable file. When the connection fails or is idle, the body continues with a range request, so a large file arrives over
- * a network that drops often. The body fails after MAX_RETRY_COUNT consecutive retries without a byte.
+ * Fetches an immutable image or video. When the connection fails, is idle or ends before Content-Length, the body continues with a range
+ * request, so a large file arrives over a network that drops often. The body fails after MAX_RETRY_COUNT consecutive retries without a byte.
  */
-export async function fetchResumable(path, signal) {
+export async function fetchResumable(path, signal, requestOptions) {
     let controller;
     let reader = null;
     let receivedBytes = 0;
+    // Null when the response does not state the length of its decoded body.
+    let expectedBytes = null;
 
     function runWithIdleTimeout(promise) {
         const timer = setTimeout(() => controller.abort(), IDLE_TIMEOUT_MS);
@@ -23,13 +36,13 @@ export async function fetchResumable(path, signal) {
 
         controller = new AbortController();
 
-        const response = await runWithIdleTimeout(fetch(path, {headers, signal: controller.signal}));
+        const response = await runWithIdleTimeout(fetch(path, {...requestOptions, headers, signal: controller.signal}));
 
-        if (response.status !== expectedStatus) {
+        try {
+            assertMediaResponse(path, response, expectedStatus);
+        } catch (error) {
             controller.abort();
-            throw Object.assign(new Error(`GET ${path} responded with status ${response.status}, expected ${expectedStatus}`), {
-                status: response.status,
-            });
+            throw error;
         }
 
         reader = response.body.getReader();
@@ -43,7 +56,13 @@ export async function fetchResumable(path, signal) {
                 await sendRequest();
             }
 
-            return await runWithIdleTimeout(reader.read());
+            const chunk = await runWithIdleTimeout(reader.read());
+
+            if (chunk.done && receivedBytes < (expectedBytes ?? 1)) {
+                throw new Error(`GET ${path} ended after ${receivedBytes} bytes`);
+            }
+
+            return chunk;
         } catch (error) {
             if (signal.aborted || error.status < 500 || retryCount === MAX_RETRY_COUNT) {
                 throw error;
@@ -58,12 +77,17 @@ export async function fetchResumable(path, signal) {
     signal.addEventListener('abort', () => controller.abort());
 
     const {headers} = await sendRequest();
+
+    expectedBytes = headers.has('Content-Encoding') ? null : Number(headers.get('Content-Length')) || null;
+
     const body = new ReadableStream({
         async pull(streamController) {
             const {done, value} = await readChunk();
 
             if (done) {
                 streamController.close();
+            } else if (receivedBytes + value.length > (expectedBytes ?? Infinity)) {
+                throw new Error(`GET ${path} sent more than its Content-Length of ${expectedBytes}`);
             } else {
                 receivedBytes += value.length;
                 streamController.enqueue(value);

@@ -5,12 +5,15 @@ import {fetchResumable} from './fetchResumable.js';
 import {MEDIA_CACHE_NAME} from './mediaPaths.js';
 
 const SYNC_INTERVAL_MS = 30_000;
-// A file that exceeds the browser's quota fails only after it has been downloaded, so retries become rare.
+// A file that exceeds the browser's quota, or that it cannot decode, fails only after it has been downloaded, so retries become rare.
 const RETRY_BACKOFF = {baseMs: 10_000, maxMs: 6 * MS_PER_HOUR};
 
 /** Keeps exactly the files of `setPaths` in the cache from which the service worker serves media. */
 export function createMediaCache() {
     const retryTracker = createRetryTracker(RETRY_BACKOFF);
+    // The HTTP cache may hold the faulty response of a path in failedPaths, so its next download bypasses that cache.
+    const failedPaths = new Set();
+    const discardedPaths = new Set();
     let requiredPaths = null;
     let download = null;
 
@@ -18,9 +21,13 @@ export function createMediaCache() {
         download = {path, controller: new AbortController()};
 
         try {
-            await cache.put(path, await fetchResumable(path, download.controller.signal));
+            await cache.put(
+                path,
+                await fetchResumable(path, download.controller.signal, {cache: failedPaths.has(path) ? 'reload' : 'default'}),
+            );
         } catch (error) {
             download.controller.abort();
+            failedPaths.add(path);
 
             // After any other error, the next sync downloads the file again.
             if (error.name === 'QuotaExceededError') {
@@ -46,6 +53,19 @@ export function createMediaCache() {
     setInterval(() => requiredPaths && syncCache(), SYNC_INTERVAL_MS);
 
     return {
+        /** Drops a stored file and downloads it again: at once the first time, and then with backoff. */
+        async discardFile(path) {
+            if (await (await caches.open(MEDIA_CACHE_NAME)).delete(path, {ignoreVary: true})) {
+                if (discardedPaths.has(path)) {
+                    retryTracker.recordFailure(path);
+                }
+
+                discardedPaths.add(path);
+                failedPaths.add(path);
+                syncCache();
+            }
+        },
+
         setPaths(paths) {
             requiredPaths = new Set(paths);
 

@@ -21,6 +21,7 @@ export function startOfflineSupport({onCapabilityChange}) {
 
     return {
         isCapable: () => mediaCache !== null,
+        discardFile: (path) => mediaCache?.discardFile(path).catch(console.warn),
 
         /** A null `config` erases the cached media. */
         setConfig: (config) => mediaCache?.setPaths(config ? listMediaPaths(config, getPanelSize()) : []),

@@ -1,18 +1,25 @@
 /* eslint-env serviceworker */
 import {clientsClaim} from 'workbox-core';
-import {precacheAndRoute, PrecacheFallbackPlugin} from 'workbox-precaching';
+import {addPlugins, precacheAndRoute, PrecacheFallbackPlugin} from 'workbox-precaching';
 import {RangeRequestsPlugin} from 'workbox-range-requests';
 import {NavigationRoute, registerRoute} from 'workbox-routing';
 import {CacheFirst, NetworkOnly} from 'workbox-strategies';
 import {MEDIA_CACHE_NAME} from './mediaPaths.js';
 
 const PAGE_TIMEOUT_SEC = 5;
+const ASSET_PATH = '/player/assets/';
 
-// A reverse proxy responds with an error page while the server is down.
-const rejectErrorStatusPlugin = {
-    async fetchDidSucceed({response}) {
-        if (response.status >= 400) {
-            throw new Error(`${response.url} responded with status ${response.status}`);
+async function isPlayerFile(request, response) {
+    return new URL(request.url).pathname.startsWith(ASSET_PATH)
+        ? !response.headers.get('Content-Type')?.startsWith('text/html')
+        : (await response.clone().text()).includes(ASSET_PATH);
+}
+
+// A captive portal, or a reverse proxy while the server is down, responds with a page of its own. Its status can be 200.
+const rejectForeignPagePlugin = {
+    async fetchDidSucceed({request, response}) {
+        if (!response.ok || !(await isPlayerFile(request, response))) {
+            throw new Error(`${request.url} responded with status ${response.status} and a body that is not the player's`);
         }
 
         return response;
@@ -30,7 +37,7 @@ registerRoute(
     new NavigationRoute(
         new NetworkOnly({
             networkTimeoutSeconds: PAGE_TIMEOUT_SEC,
-            plugins: [rejectErrorStatusPlugin, new PrecacheFallbackPlugin({fallbackURL: '/player'})],
+            plugins: [rejectForeignPagePlugin, new PrecacheFallbackPlugin({fallbackURL: '/player'})],
         }),
     ),
 );
@@ -42,4 +49,5 @@ registerRoute(
         plugins: [new RangeRequestsPlugin(), readOnlyCachePlugin],
     }),
 );
+addPlugins([rejectForeignPagePlugin]);
 precacheAndRoute(process.env.PRECACHE_MANIFEST);

@@ -15,9 +15,10 @@ const SCHEDULE_POLL_INTERVAL_MS = 1_000;
  * @param {object} options
  * @param {(configVersion: number) => void} options.onApplied Called when a config, or a scheduled change of content, is on the panel.
  * @param {() => void} options.onSettingsChange Called when the panel's size or the result of isSoundBlocked may have changed.
+ * @param {(path: string) => void} options.onFileError Called when a file fails to load or decode.
  */
-export function createPlayback({clock, playLog, onApplied, onSettingsChange}) {
-    const stage = createStage({onSoundBlocked: () => setAutoplayBlocked(true)});
+export function createPlayback({clock, playLog, onApplied, onSettingsChange, onFileError}) {
+    const stage = createStage({onFileError, onSoundBlocked: () => setAutoplayBlocked(true)});
     const sequencer = createSequencer({createLayer: stage.createLayer, playLog, onChange: handleStageChange});
     let config = null;
     let content = IDLE_CONTENT;

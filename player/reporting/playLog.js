@@ -1,3 +1,4 @@
+import {computeBackoffMs} from '@vitrina/contract';
 import {createRetryTracker} from '../retryTracker.js';
 import {createSerialTask} from '../serialTask.js';
 
@@ -8,15 +9,35 @@ const MAX_BATCH_SIZE = 200;
 const MAX_TIMER_GAP_MS = 90_000;
 // Statuses that refuse the batch itself, so that sending it again cannot succeed.
 const PERMANENT_FAILURE_STATUSES = [400, 413, 422];
+const MAX_FINAL_ATTEMPT_COUNT = 5;
 
 function createBatch() {
     // crypto.randomUUID needs Chromium 92 and a secure context.
     return {batchId: crypto.getRandomValues(new Uint32Array(4)).join('-'), plays: []};
 }
 
+/** Never rejects. Ends at status 401, which means that the server accepts no more batches from this player. */
+async function deliverFinalBatches(entries, sendBatch) {
+    for (let failureCount = 0; entries.length > 0 && failureCount < MAX_FINAL_ATTEMPT_COUNT;) {
+        const [batchId, plays] = entries[0];
+
+        try {
+            await sendBatch({batchId, plays});
+            entries.shift();
+        } catch (error) {
+            if (error.status === 401) {
+                return;
+            }
+
+            await new Promise((resolve) => setTimeout(resolve, computeBackoffMs(failureCount++)));
+        }
+    }
+}
+
 /**
  * Records plays and delivers each exactly once. A batch is stored under its batchId and never changes after its first request, so the
  * server can ignore a repeat. The play in progress is stored with the open batch, which makes it a finished play after a power cut.
+ * A closing batch takes the part that has been shown so far; the rest follows as a continuation, which adds seconds and no play.
  *
  * @param {object} options
  * @param {() => boolean} options.isOnline
@@ -52,12 +73,22 @@ export async function loadPlayLog({store, clock, isOnline, sendBatch}) {
     }
 
     function closeBatch() {
-        const {batchId, plays} = openBatch;
+        const entries = listOpenEntries();
 
-        closedBatches.set(batchId, plays);
+        entries.forEach(([batchId, plays]) => closedBatches.set(batchId, plays));
+        store.setEntries(entries);
         openBatch = createBatch();
-        // One transaction moves the play in progress to the new batch.
-        store.setEntries([[batchId, plays], ...listOpenEntries()]);
+
+        if (currentPlay?.durationMs > 0) {
+            currentPlay = {...currentPlay, durationMs: 0, isContinuation: true};
+        }
+    }
+
+    function clearPlays() {
+        currentPlay = null;
+        openBatch = createBatch();
+        closedBatches.clear();
+        store.clear();
     }
 
     function endPlay() {
@@ -105,7 +136,7 @@ export async function loadPlayLog({store, clock, isOnline, sendBatch}) {
     const flushBatches = createSerialTask(async () => {
         await deliverClosedBatches();
 
-        if (isOnline() && closedBatches.size === 0 && openBatch.plays.length > 0) {
+        if (isOnline() && closedBatches.size === 0) {
             closeBatch();
             await deliverClosedBatches();
         }
@@ -126,11 +157,13 @@ export async function loadPlayLog({store, clock, isOnline, sendBatch}) {
             currentPlay = {mediaId, startedAt: new Date(clock.getTime()).toISOString(), durationMs: 0};
         },
 
-        clear() {
-            currentPlay = null;
-            openBatch = createBatch();
-            closedBatches.clear();
-            store.clear();
+        clear: clearPlays,
+
+        /** Clears the log, and hands all of its plays to `sendFinalBatch`, including the one in progress. */
+        drain(sendFinalBatch) {
+            measureCurrentPlay();
+            deliverFinalBatches([...closedBatches, ...listOpenEntries()], sendFinalBatch);
+            clearPlays();
         },
     };
 }

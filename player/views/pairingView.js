@@ -29,3 +29,13 @@ export function hidePairingView() {
     renderCode(null);
     view.hidden = true;
 }
+
+/** Shows `pairingCode` in a corner, over the content. Null hides it. */
+export function renderRecoveryCode(pairingCode) {
+    const element = document.getElementById('recovery-code');
+
+    element.textContent = pairingCode;
+    element.dataset.testid = pairingCode ? 'pairing-code' : '';
+    document.getElementById('recovery-title').textContent = MESSAGES[resolveLocale(document.documentElement.lang)].recoveryTitle;
+    document.getElementById('recovery').hidden = !pairingCode;
+}

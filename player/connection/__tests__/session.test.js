@@ -26,7 +26,11 @@ class FakeWebSocket {
     send(data) {
         const message = playerMessageSchema.parse(JSON.parse(data));
 
-        if (message.type === 'heartbeat') {
+        if (message.playerToken === server.unknownToken) {
+            this.readyState = null;
+            this.emitMessage({type: 'unknownToken'});
+            setTimeout(() => this.onclose?.(), 11);
+        } else if (message.type === 'heartbeat') {
             this.emitMessage({type: 'heartbeatAck', serverTime: getServerTime()});
         } else if (message.playerToken === server.pairedToken) {
             this.emitMessage(createConfig());
@@ -36,24 +40,35 @@ class FakeWebSocket {
     close() {}
 }
 
-async function handleRegistration() {
+async function handleRegistration(_path, {body}) {
     if (!server.isReachable) {
         throw new TypeError('Failed to fetch');
     }
 
     const number = ++server.registrationCount;
-    const registration = {playerToken: `token-${number}`, pairingCode: `ABC${number}`, expiresAt: getServerTime(PAIRING_CODE_TTL_MS)};
+    const {playerToken} = JSON.parse(body);
+    const registration = {
+        playerToken: playerToken ?? `token-${number}`,
+        pairingCode: playerToken ? 'WXYZ' : `ABC${number}`,
+        expiresAt: getServerTime(PAIRING_CODE_TTL_MS),
+    };
+
+    if (playerToken) {
+        server.unknownToken = null;
+    }
 
     return {ok: true, text: async () => JSON.stringify(registration)};
 }
 
 async function startPlayer(store = createMemoryStore()) {
-    const player = {store};
+    const player = {store, recoveryCode: null};
     const session = createSession({
         store,
         clock: await loadClock(store),
         getPlayerInfo: () => ({playerVersion: '1.0.0', resolution: '1920x1080'}),
         onPairingChange: (state) => Object.assign(player, state),
+        onRecoveryCodeChange: (recoveryCode) => Object.assign(player, {recoveryCode}),
+        onUnpaired: (revokedToken) => Object.assign(player, {revokedToken}),
         onConfig: (config) => Object.assign(player, {config}),
         onOnlineChange: (isOnline) => Object.assign(player, {isOnline}),
     });
@@ -61,7 +76,7 @@ async function startPlayer(store = createMemoryStore()) {
     await session.start();
     await jest.advanceTimersByTimeAsync(100);
 
-    return player;
+    return Object.assign(player, {pressKey: session.revealRecoveryCode});
 }
 
 function reloadPlayer({store}, downtimeMs = 0) {
@@ -81,7 +96,7 @@ function startPairedPlayer() {
 
 beforeEach(() => {
     jest.useFakeTimers({now: Date.parse('2027-01-04T08:00:00Z')});
-    server = {isReachable: true, clockOffsetMs: 0, registrationCount: 0, pairedToken: null, sockets: []};
+    server = {isReachable: true, clockOffsetMs: 0, registrationCount: 0, pairedToken: null, unknownToken: null, sockets: []};
     Object.assign(global, {
         WebSocket: FakeWebSocket,
         fetch: handleRegistration,
@@ -147,8 +162,58 @@ test('erases the config and gets a new code when unpaired', async () => {
     server.sockets[0].emitMessage({type: 'unpaired'});
     await jest.advanceTimersByTimeAsync(100);
 
-    expect(player).toMatchObject({config: null, pairingCode: 'ABC2', isOnline: false});
+    expect(player).toMatchObject({config: null, pairingCode: 'ABC2', isOnline: false, revokedToken: 'token-1'});
     expect(await reloadPlayer(player)).toMatchObject({config: null, pairingCode: 'ABC2'});
+});
+
+describe('with a token that the server does not know', () => {
+    const loseDatabase = () => Object.assign(server, {pairedToken: null, unknownToken: 'token-1'});
+
+    test('keeps its config, shows no code, retries with backoff and returns when the database is restored', async () => {
+        const player = await startPairedPlayer();
+        const {config} = player;
+
+        await jest.advanceTimersByTimeAsync(120_000);
+        loseDatabase().sockets[0].onclose();
+        await jest.advanceTimersByTimeAsync(600_000);
+        expect(player).toMatchObject({config, recoveryCode: null, isOnline: false});
+        expect(server.registrationCount).toBe(1);
+        expect(server.sockets.length).toBeLessThan(66);
+
+        Object.assign(server, {pairedToken: 'token-1', unknownToken: null});
+        await jest.advanceTimersByTimeAsync(21_000);
+        expect(player.isOnline).toBe(true);
+    });
+
+    test('shows a code for 2 minutes after a page load or a key press, and keeps trying the token', async () => {
+        const pairedPlayer = await startPairedPlayer();
+
+        loseDatabase();
+
+        const player = await reloadPlayer(pairedPlayer);
+
+        for (let revealCount = 0; revealCount < 2; revealCount += 1) {
+            await jest.advanceTimersByTimeAsync(119_000);
+            expect(player).toMatchObject({config: pairedPlayer.config, recoveryCode: 'WXYZ'});
+            await jest.advanceTimersByTimeAsync(1_000);
+            expect(player.recoveryCode).toBeNull();
+            await jest.advanceTimersByTimeAsync(PAIRING_CODE_TTL_MS);
+            expect(player.recoveryCode).toBeNull();
+            player.pressKey();
+        }
+
+        server.pairedToken = 'token-1';
+        await jest.advanceTimersByTimeAsync(16_000);
+        expect(player).toMatchObject({isOnline: true, recoveryCode: null});
+    });
+
+    test('a player that was never paired registers again', async () => {
+        const player = await startPlayer();
+
+        loseDatabase();
+
+        expect(await reloadPlayer(player)).toMatchObject({pairingCode: 'ABC2', recoveryCode: null});
+    });
 });
 
 test('keeps one connection while heartbeats are acknowledged', async () => {

@@ -3,7 +3,7 @@ import {fetchResumable} from '../fetchResumable.js';
 /** Each call of fetch gets the next of `replies`. After its `text`, a reply closes, fails or stays idle until it is aborted. */
 function mockReplies(replies) {
     return jest.spyOn(global, 'fetch').mockImplementation(async (_, {signal}) => {
-        const {status, text = '', ending = 'close'} = replies.shift() ?? {ending: 'fail'};
+        const {status, headers, text = '', ending = 'close'} = replies.shift() ?? {ending: 'fail'};
         const endings = {
             close: async () => {},
             fail: () => Promise.reject(new TypeError('Network error')),
@@ -11,11 +11,14 @@ function mockReplies(replies) {
         };
 
         async function* generateBody() {
-            yield new TextEncoder().encode(text);
+            if (text) {
+                yield new TextEncoder().encode(text);
+            }
+
             await endings[ending]();
         }
 
-        return status ? new Response(generateBody(), {status, headers: {'Content-Type': 'video/mp4'}}) : endings[ending]();
+        return status ? new Response(generateBody(), {status, headers: {'Content-Type': 'video/mp4', ...headers}}) : endings[ending]();
     });
 }
 
@@ -45,8 +48,20 @@ test('continues from the last byte after a failed connection, an idle one and a 
     expect(fetchMock.mock.calls.map(([, {headers}]) => headers.Range)).toEqual([undefined, 'bytes=2-', 'bytes=2-', 'bytes=4-', 'bytes=4-']);
 });
 
+test('continues a body that closes before its Content-Length', async () => {
+    mockReplies([
+        {status: 200, text: 'ab', headers: {'Content-Length': '4'}},
+        {status: 206, text: 'cd'},
+    ]);
+
+    expect(await downloadText()).toBe('video/mp4 abcd');
+});
+
 test.each([
     ['the file is missing', [{status: 404}], /status 404/],
+    ['a portal responds with its page', [{status: 200, text: 'Sign in', headers: {'Content-Type': 'text/html'}}], /and type text\/html/],
+    ['the body is empty', [{status: 200}], /Network error/],
+    ['the body exceeds its Content-Length', [{status: 200, text: 'abc', headers: {'Content-Length': '2'}}], /more than its Content-Length/],
     ['the first request gets no response', [{ending: 'idle'}], /Aborted/],
     [
         'a proxy ignores the range',

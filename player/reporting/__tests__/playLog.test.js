@@ -6,6 +6,17 @@ import {loadPlayLog} from '../playLog.js';
 const MEDIA_ID = '00000000-0000-4000-8000-000000000001';
 const START_TIME_MS = Date.parse('2027-01-04T08:00:00Z');
 
+/** Adds each continuation to the play that it continues. */
+function mergeContinuations(parts) {
+    const plays = parts.filter(({isContinuation}) => !isContinuation).map((play) => ({...play}));
+
+    for (const {startedAt, durationMs} of parts.filter(({isContinuation}) => isContinuation)) {
+        plays.find((play) => play.startedAt === startedAt).durationMs += durationMs;
+    }
+
+    return plays;
+}
+
 /** Its server counts each batchId once. Each request takes one entry of `failures`: an HTTP status, "lostRequest" or "lostResponse". */
 async function createHarness() {
     const receivedBatches = new Map();
@@ -13,7 +24,8 @@ async function createHarness() {
         store: createMemoryStore(),
         isOnline: true,
         failures: [],
-        listReceivedPlays: () => [...receivedBatches.values()].flat(),
+        listReceivedPlays: () => mergeContinuations([...receivedBatches.values()].flat()),
+        sendBatch,
     };
 
     async function sendBatch(batch) {
@@ -29,7 +41,10 @@ async function createHarness() {
     }
 
     harness.reload = async () => {
+        const nowMs = Date.now();
+
         jest.clearAllTimers();
+        jest.setSystemTime(nowMs);
         harness.playLog = await loadPlayLog({
             store: harness.store,
             clock: {getTime: Date.now},
@@ -71,6 +86,29 @@ test('sends each play within 10 s, with the time for which it was shown', async 
     expect(await harness.store.getEntries()).toEqual([]);
 });
 
+test('reports a 3,600 s play while it is in progress, and counts it once', async () => {
+    const harness = await createHarness();
+
+    harness.playLog.startPlay(MEDIA_ID);
+    expect(await harness.receiveDurations(10_000)).toEqual([8_000]);
+    await jest.advanceTimersByTimeAsync(3_590_000);
+    harness.playLog.endPlay();
+
+    expect(await harness.receiveDurations()).toEqual([3_600_000]);
+});
+
+test('drain delivers the unsent plays and the one in progress, through failures', async () => {
+    const harness = Object.assign(await createHarness(), {failures: ['lostResponse', 503]});
+
+    await harness.recordPlays([1_000, 8_000]);
+    harness.playLog.startPlay(MEDIA_ID);
+    await jest.advanceTimersByTimeAsync(2_500);
+    harness.playLog.drain(harness.sendBatch);
+
+    expect(await harness.store.getEntries()).toEqual([]);
+    expect(await harness.receiveDurations()).toEqual([1_000, 8_000, 2_500]);
+});
+
 test('delivers 2,160 plays from 6 hours offline once, with their own times, across a reload', async () => {
     const harness = Object.assign(await createHarness(), {isOnline: false});
     const expectedStartTimes = Array.from({length: 2_160}, (_, index) => new Date(START_TIME_MS + index * 10_000).toISOString());
@@ -109,7 +147,7 @@ test('discards a batch that the server refuses as invalid, and sends the next', 
     const harness = Object.assign(await createHarness(), {failures: [400]});
 
     jest.spyOn(console, 'warn').mockImplementation();
-    await harness.recordPlays([1_000, 10_000]);
+    await harness.recordPlays([8_000, 10_000]);
 
     expect(await harness.receiveDurations()).toEqual([10_000]);
     expect(await harness.store.getEntries()).toEqual([]);
