@@ -3,11 +3,13 @@ import isEqual from 'fast-deep-equal/es6';
 import {useState} from 'react';
 import {Button, Row, Sheet, Stack, Text} from 'app/components';
 import {getFieldErrors, useTranslation} from 'app/i18n';
-import {DEFAULT_SCHEDULE, isUnrestrictedSchedule} from 'core/schedule/weeklySchedule';
+import {ALL_DAY_TIMES, DEFAULT_SCHEDULE, isUnrestrictedSchedule} from 'core/schedule/weeklySchedule';
 import {DatesField, HoursField} from './ScheduleFields';
 import {formatInactiveReason, useInactiveReason, useScheduleSentence} from './useScheduleText';
 import {WeekdayField} from './WeekdayField';
 import {WeekDiagram} from './WeekDiagram';
+
+const NEW_SCHEDULES = {playlist: {...DEFAULT_SCHEDULE, ...ALL_DAY_TIMES}, operatingHours: DEFAULT_SCHEDULE};
 
 function ScheduleSentence({schedule, purpose}) {
     const {t} = useTranslation();
@@ -23,7 +25,7 @@ function ScheduleSentence({schedule, purpose}) {
 
 export function ScheduleEditor({schedule: savedSchedule, purpose, onClose}) {
     const {t} = useTranslation();
-    const initialSchedule = savedSchedule ?? DEFAULT_SCHEDULE;
+    const initialSchedule = savedSchedule ?? NEW_SCHEDULES[purpose];
     const [schedule, setSchedule] = useState(initialSchedule);
     const parseResult = scheduleSchema.safeParse(schedule);
     const errors = getFieldErrors(t, parseResult);

@@ -68,8 +68,17 @@ test('warns when the dates contain none of the days', async () => {
     expect(screen.getByTestId('schedule-sentence')).toHaveTextContent(/^None of the chosen days/);
 });
 
-test('every day, all day returns no schedule', async () => {
+test('a new schedule starts as all day', async () => {
     const onResult = await openEditor();
+
+    await pressControl('schedule-preset-weekend');
+    await pressControl('schedule-done');
+
+    expect(onResult).toHaveBeenCalledWith({startDate: null, endDate: null, days: [6, 7], startTime: '00:00', endTime: '24:00'});
+});
+
+test('every day, all day returns no schedule', async () => {
+    const onResult = await openEditor(DEFAULT_SCHEDULE);
 
     await pressControl('schedule-all-day');
     await pressControl('schedule-done');
