@@ -4,11 +4,32 @@ import {listOverrideMediaIds, listScreenPlaylistIds} from './activeContent.js';
 import {LIMITS} from './limits.js';
 import {hasScheduleEnded} from './schedule.js';
 
-/** Applies the body of `PATCH /screens/{id}`. Setting `playlistId` ends the override, unless `changes` sets one. */
-export function applyScreenChanges(screen, changes) {
-    const endsOverride = changes.playlistId !== undefined && changes.contentOverride === undefined;
+/** Puts the missing ones of `addedIds` first. Beyond the limit, the last playlists that have ended make room; null when too few have. */
+function prependPlaylists(screen, addedIds, {getPlaylist, instant}) {
+    const currentIds = screen.additionalPlaylistIds;
+    const allIds = [...addedIds.filter((id) => !currentIds.includes(id)), ...currentIds];
+    const excessCount = allIds.length - LIMITS.additionalPlaylists;
+    const hasEnded = (id) => hasScheduleEnded(getPlaylist(id)?.schedule, instant, screen.timeZone);
+    const displacedIds = excessCount > 0 ? currentIds.filter(hasEnded).slice(-excessCount) : [];
 
-    return {...screen, ...changes, ...(endsOverride && {contentOverride: null})};
+    return displacedIds.length < excessCount ? null : {...screen, additionalPlaylistIds: allIds.filter((id) => !displacedIds.includes(id))};
+}
+
+/**
+ * Applies the body of `PATCH /screens/{id}`. Setting `playlistId` ends the override, unless `changes` sets one. Returns null when the
+ * screen has no room for `addPlaylistIds`.
+ *
+ * @param {{getPlaylist: Function, instant: Date | number}} [context] As in `assignPlaylist`. Required with `addPlaylistIds`.
+ */
+export function applyScreenChanges(screen, {addPlaylistIds, removePlaylistIds, ...changes}, context) {
+    const endsOverride = changes.playlistId !== undefined && changes.contentOverride === undefined;
+    const nextScreen = {...screen, ...changes, ...(endsOverride && {contentOverride: null})};
+
+    if (removePlaylistIds) {
+        nextScreen.additionalPlaylistIds = nextScreen.additionalPlaylistIds.filter((id) => !removePlaylistIds.includes(id));
+    }
+
+    return addPlaylistIds ? prependPlaylists(nextScreen, addPlaylistIds, context) : nextScreen;
 }
 
 /**
@@ -26,16 +47,7 @@ export function assignPlaylist(screen, {playlistId, keepExisting, getPlaylist, i
         return screen;
     }
 
-    if (!keepExisting) {
-        return applyScreenChanges(screen, {playlistId});
-    }
-
-    const currentIds = screen.additionalPlaylistIds;
-    const hasEnded = (id) => hasScheduleEnded(getPlaylist(id)?.schedule, instant, screen.timeZone);
-    const displacedId = currentIds.length >= LIMITS.additionalPlaylists ? currentIds.filter(hasEnded).pop() : undefined;
-    const additionalPlaylistIds = [playlistId, ...currentIds.filter((id) => id !== displacedId)];
-
-    return additionalPlaylistIds.length > LIMITS.additionalPlaylists ? null : {...screen, additionalPlaylistIds};
+    return keepExisting ? prependPlaylists(screen, [playlistId], {getPlaylist, instant}) : applyScreenChanges(screen, {playlistId});
 }
 
 /** Removes a screen from a playlist's `screenIds`. An override that shows the playlist stays. */

@@ -77,6 +77,8 @@ export const screenChangesSchema = screenConfigSchema
         timeZone: timeZoneSchema,
         playlistId: idSchema.nullable(),
         additionalPlaylistIds: createIdListSchema(LIMITS.additionalPlaylists),
+        addPlaylistIds: createIdListSchema(LIMITS.additionalPlaylists),
+        removePlaylistIds: createIdListSchema(LIMITS.playlistsPerAccount),
         contentOverride: contentOverrideRequestSchema.nullable(),
         operatingHours: scheduleSchema.nullable(),
     })

@@ -2,23 +2,13 @@
 
 import {assignPlaylist, removePlaylistReferences, unassignPlaylist} from '@vitrina/contract';
 import {encodeIdArray} from '../database/idArray.js';
-import {createLimitError} from '../http/apiError.js';
 import {assertScreensFound} from '../screens/references.js';
-import {readScreenBatches, writeScreenBatches} from '../screens/screenBatches.js';
+import {assertPlaylistLimit, loadPlaylistLookup, readScreenBatches, writeScreenBatches} from '../screens/screenBatches.js';
 import {CONFIG_PLAYLIST_IDS, updateScreenConfigs} from '../screens/screenConfigs.js';
 
 /** Raises the configVersion of the screens that have the playlist, also as their override. */
 export function updateAssignedScreens(transaction, scope, playlistId) {
     return updateScreenConfigs(transaction, scope, {condition: `$3 = ANY(${CONFIG_PLAYLIST_IDS})`, values: [playlistId]});
-}
-
-/** Resolves to a `getPlaylist` for the additional playlists of `batches`. */
-async function loadPlaylistLookup(transaction, batches) {
-    const playlistIds = new Set(batches.flatMap(({screen}) => screen.additionalPlaylistIds));
-    const playlists = await transaction.queryRows('SELECT id, schedule FROM playlists WHERE id = ANY($1)', [[...playlistIds]]);
-    const playlistsById = new Map(playlists.map((playlist) => [playlist.id, playlist]));
-
-    return (playlistId) => playlistsById.get(playlistId);
 }
 
 /**
@@ -46,11 +36,8 @@ export async function setPlaylistScreens(transaction, scope, {playlistId, screen
         nextScreen: screen.isListed ? assignPlaylist(screen, assignment) : unassignPlaylist(screen, playlistId),
         isContentChanged,
     }));
-    const fullScreenIds = updates.filter(({nextScreen}) => !nextScreen).flatMap(({ids}) => ids);
 
-    if (fullScreenIds.length > 0) {
-        throw createLimitError('additionalPlaylists', {screenIds: fullScreenIds.sort()});
-    }
+    assertPlaylistLimit(updates);
 
     return writeScreenBatches(transaction, scope, updates);
 }

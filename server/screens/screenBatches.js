@@ -1,5 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
 import {encodeIdArray} from '../database/idArray.js';
+import {createLimitError} from '../http/apiError.js';
 import {COLUMN_BY_SETTING, SCREEN_SETTINGS_COLUMNS, updateScreenConfigs} from './screenConfigs.js';
 
 const COLUMN_BY_FIELD = {name: 'name', ...COLUMN_BY_SETTING};
@@ -28,6 +29,24 @@ export async function readScreenBatches(transaction, accountId, {condition, valu
     );
 
     return rows.map(({ids, ...screen}) => ({ids, screen}));
+}
+
+/** Resolves to a `getPlaylist` for the additional playlists of `batches`. */
+export async function loadPlaylistLookup(transaction, batches) {
+    const playlistIds = new Set(batches.flatMap(({screen}) => screen.additionalPlaylistIds));
+    const playlists = await transaction.queryRows('SELECT id, schedule FROM playlists WHERE id = ANY($1)', [[...playlistIds]]);
+    const playlistsById = new Map(playlists.map((playlist) => [playlist.id, playlist]));
+
+    return (playlistId) => playlistsById.get(playlistId);
+}
+
+/** Throws `limit_exceeded` with the ids of the batches whose `nextScreen` is null. */
+export function assertPlaylistLimit(batches) {
+    const screenIds = batches.filter(({nextScreen}) => !nextScreen).flatMap(({ids}) => ids);
+
+    if (screenIds.length > 0) {
+        throw createLimitError('additionalPlaylists', {screenIds: screenIds.sort()});
+    }
 }
 
 function pickChangedColumns(screen, nextScreen) {

@@ -3,12 +3,17 @@ import {renameScreenAlerts} from '../alerts/alertWrites.js';
 import {publishRecordChanges} from '../database/changeBus.js';
 import {encodeIdArray} from '../database/idArray.js';
 import {assertRecordsExist, assertScreensFound} from './references.js';
-import {readScreenBatches, writeScreenBatches} from './screenBatches.js';
+import {assertPlaylistLimit, loadPlaylistLookup, readScreenBatches, writeScreenBatches} from './screenBatches.js';
 
-async function assertReferencesExist(transaction, accountId, {playlistId, additionalPlaylistIds = [], contentOverride}) {
+async function assertReferencesExist(
+    transaction,
+    accountId,
+    {playlistId, additionalPlaylistIds = [], addPlaylistIds = [], contentOverride},
+) {
     const references = [
         {table: 'playlists', field: 'playlistId', ids: [playlistId]},
         {table: 'playlists', field: 'additionalPlaylistIds', ids: additionalPlaylistIds},
+        {table: 'playlists', field: 'addPlaylistIds', ids: addPlaylistIds},
         {table: 'media', field: 'contentOverride.mediaId', ids: [contentOverride?.mediaId]},
         {table: 'media', field: 'contentOverride.mediaIds', ids: contentOverride?.mediaIds ?? []},
         {table: 'playlists', field: 'contentOverride.playlistId', ids: [contentOverride?.playlistId]},
@@ -42,9 +47,11 @@ async function updateChangedConfigs(transaction, scope, {screenIds, changes}) {
         values: [encodeIdArray(screenIds)],
         extraFields: changes.name && {name: 'name'},
     });
-    const updates = batches.map((batch) => ({...batch, nextScreen: applyScreenChanges(batch.screen, normalizedChanges)}));
+    const context = changes.addPlaylistIds && {getPlaylist: await loadPlaylistLookup(transaction, batches), instant: scope.now};
+    const updates = batches.map((batch) => ({...batch, nextScreen: applyScreenChanges(batch.screen, normalizedChanges, context)}));
 
     assertScreensFound(screenIds, batches);
+    assertPlaylistLimit(updates);
 
     return writeScreenBatches(transaction, scope, updates);
 }

@@ -2,6 +2,7 @@ import {
     applyScreenChanges,
     bulkScreenChangesSchema,
     isFailedFile,
+    LIMITS,
     pairingRequestSchema,
     removeOverrideMedia,
     screenChangesSchema,
@@ -36,6 +37,23 @@ export function transformScreens(database, transformScreen) {
     }
 }
 
+/** Changes nothing when it throws. */
+function updateScreens(database, screenIds, changes) {
+    const context = {getPlaylist: (id) => database.getRecord('playlists', id), instant: Date.now()};
+    const nextScreens = screenIds.map((id) => applyScreenChanges(database.getRecord('screens', id), changes, context));
+    const fullScreenIds = screenIds.filter((_, index) => !nextScreens[index]);
+
+    if (fullScreenIds.length > 0) {
+        throw new HttpError('limit_exceeded', {
+            limitName: 'additionalPlaylists',
+            limit: LIMITS.additionalPlaylists,
+            screenIds: fullScreenIds,
+        });
+    }
+
+    return nextScreens.map((screen) => configureScreen(database, screen.id, screen));
+}
+
 export function createScreenRoutes({database, pairingCodes}) {
     const isOnline = (id) => database.getRecord('screens', id).status === 'online';
     const isConnected = (id) => database.getRecord('screens', id).isConnected;
@@ -68,9 +86,8 @@ export function createScreenRoutes({database, pairingCodes}) {
         },
         'PATCH /screens': ({body}) => {
             const {screenIds, changes} = parseInput(bulkScreenChangesSchema, body);
-            const screens = screenIds.map((id) => database.getRecord('screens', id));
 
-            return {items: screens.map(({id}) => configureScreen(database, id, changes)), nextCursor: null};
+            return {items: updateScreens(database, screenIds, changes), nextCursor: null};
         },
         'POST /screens/restart': ({body, query}) => {
             const {screenIds} = parseInput(screenSelectionSchema, body);
@@ -85,7 +102,7 @@ export function createScreenRoutes({database, pairingCodes}) {
                   }
                 : {restartedScreenIds: onlineIds, offlineScreenIds};
         },
-        'PATCH /screens/:id': ({id, body}) => configureScreen(database, id, parseInput(screenChangesSchema, body)),
+        'PATCH /screens/:id': ({id, body}) => updateScreens(database, [id], parseInput(screenChangesSchema, body))[0],
         'DELETE /screens/:id': ({id}) => {
             const alerts = database.listRecords('alerts').filter((alert) => alert.screenId === id);
 

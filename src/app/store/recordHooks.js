@@ -5,6 +5,7 @@ import isEqual from 'fast-deep-equal/es6';
 import {useCallback, useRef} from 'react';
 import {useRecordSubscription} from 'app/store/BatchedRecordUpdates';
 import {useStoreContext} from 'app/store/StoreProvider';
+import {useObservable} from 'app/store/useObservable';
 import {combineCleanups} from 'core/primitives/observable';
 import {groupScreenIdsByPlaylist} from 'core/sync/selectors';
 
@@ -109,6 +110,11 @@ export function usePlaylistScreenIds(playlistId) {
         'screens',
         useCallback((screens) => groupScreenIdsByPlaylist(screens).get(playlistId) ?? [], [playlistId]),
     );
+}
+
+/** True from a failed write to the screen until the next write, or until its config changes. */
+export function useHasFailedWrite({id, configVersion}) {
+    return useObservable(useStoreContext().actions.failedScreenVersions).get(id) === configVersion;
 }
 
 /** Returns `getRecord(name, id)`, for event handlers. It subscribes to nothing. */

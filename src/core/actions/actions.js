@@ -1,5 +1,6 @@
 import {createRecordWriter, refetchUnlessLive} from 'core/actions/recordWriter';
 import {addIdempotencyKey, resolveIfApplied, shareStateWithRetries, watchFields} from 'core/actions/retryAttempts';
+import {createScreenUpdateActions} from 'core/actions/screenUpdates';
 import {hasAppendedItems} from 'core/playlists/appendedItems';
 import {deduplicateCalls} from 'core/primitives/tasks';
 import {downloadPlaysCsv} from 'core/reports/csvExport';
@@ -17,8 +18,6 @@ function createScreenActions(store) {
     const {api} = store;
     const writer = createRecordWriter(store, 'screens');
     const {screens} = store.collections;
-    // Choosing a playlist ends an override.
-    const predictChanges = (changes) => (changes.playlistId === undefined ? changes : {contentOverride: null, ...changes});
 
     function watchRestart(ids) {
         const onlineScreens = ids.map(screens.getConfirmedRecord).filter((screen) => screen?.status === 'online');
@@ -27,9 +26,7 @@ function createScreenActions(store) {
     }
 
     return {
-        updateScreen: (id, changes) => writer.updateRecord(id, changes, predictChanges(changes)),
-        updateScreens: (ids, changes) =>
-            writer.writeRecords(ids, async () => (await api.updateScreens(ids, changes)).items, predictChanges(changes)),
+        ...createScreenUpdateActions(store, writer),
         ...deduplicateActions({
             pairScreen: (request, idempotencyKey) => writer.writeRecord(request.screenId, () => api.pairScreen(request, idempotencyKey)),
             deleteScreen: (id) => writer.deleteRecord(id),

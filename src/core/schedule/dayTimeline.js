@@ -1,5 +1,5 @@
 import {getZonedDayBounds, getZonedTime, listScreenPlaylistIds, MINUTES_PER_DAY, MS_PER_MINUTE, parseTimeOfDay} from '@vitrina/contract';
-import {getActiveContent} from 'core/screens/screenContent';
+import {getActiveContent, getContentKey} from 'core/screens/screenContent';
 
 // A UTC offset changes only at a multiple of this interval, so wall-clock time is linear within one.
 const INTERVAL_MINUTES = 15;
@@ -25,19 +25,19 @@ function listBoundaryInstants(screen, getRecord, nowMs) {
 /**
  * Splits the screen's local day that contains `nowMs` by what plays. An override has no recorded start, so it starts at `nowMs`.
  *
- * @returns {Array<{type: 'override' | 'playlist' | 'idle', contentId?: string, name?: string, startMs: number, startMinute: number,
- *     endMinute: number}>} The minutes are wall-clock minutes in the screen's time zone.
+ * @returns {Array<{content: object, contentId?: string, startMs: number, startMinute: number, endMinute: number}>} `content` is the
+ *     result of `getActiveContent`. The minutes are wall-clock minutes in the screen's time zone.
  */
 export function buildDayTimeline(screen, getRecord, nowMs) {
     const screenWithoutOverride = {...screen, contentOverride: null};
     const segments = [];
 
     for (const startMs of listBoundaryInstants(screen, getRecord, nowMs)) {
-        const {type, name, playlist, mediaId} = getActiveContent(startMs < nowMs ? screenWithoutOverride : screen, getRecord, startMs);
-        const contentId = playlist?.id ?? mediaId;
+        const content = getActiveContent(startMs < nowMs ? screenWithoutOverride : screen, getRecord, startMs);
+        const contentId = content.playlist?.id ?? content.mediaId;
 
-        if (segments.length === 0 || segments.at(-1).contentId !== contentId) {
-            segments.push({type, contentId, name, startMs, startMinute: getZonedTime(startMs, screen.timeZone).minuteOfDay});
+        if (segments.length === 0 || getContentKey(segments.at(-1).content) !== getContentKey(content)) {
+            segments.push({content, contentId, startMs, startMinute: getZonedTime(startMs, screen.timeZone).minuteOfDay});
         }
     }
 

@@ -1,3 +1,4 @@
+import {isPlayerRestartRequired} from '@vitrina/contract';
 import isEqual from 'fast-deep-equal/es6';
 import {clampValue} from 'core/primitives/clampValue';
 
@@ -17,21 +18,46 @@ export function computeRemainingReportMs(configChangedAt, nowMs) {
     return clampValue(Date.parse(configChangedAt) + REPORT_TIMEOUT_MS - nowMs, 0, REPORT_TIMEOUT_MS);
 }
 
-/** @returns {'applying' | 'applied' | 'unconfirmed' | 'queued' | null} Null for an offline screen with no change to apply. */
-export function getApplyState(screen, {isSaving, isOverdue}) {
-    if (screen.status === 'offline') {
-        return isSaving || hasUnappliedConfig(screen) ? 'queued' : null;
+/**
+ * @param {{isSaving?: boolean, isOverdue?: boolean, hasFailed?: boolean}} [flags] `hasFailed` is true when the latest write was not saved.
+ * @returns {'applying' | 'applied' | 'failed' | 'unconfirmed' | 'queued' | 'restartRequired' | null} Null for an offline screen with no
+ *     change to apply.
+ */
+export function getApplyState(screen, {isSaving, isOverdue, hasFailed} = {}) {
+    if (isSaving) {
+        return screen.status === 'offline' ? 'queued' : 'applying';
     }
 
-    if (isSaving) {
-        return 'applying';
+    if (screen.status === 'offline') {
+        return hasUnappliedConfig(screen) ? 'queued' : null;
+    }
+
+    if (hasFailed) {
+        return 'failed';
     }
 
     if (!hasUnappliedConfig(screen)) {
-        return 'applied';
+        return isPlayerRestartRequired(screen) ? 'restartRequired' : 'applied';
     }
 
-    return isOverdue ? 'unconfirmed' : 'applying';
+    return isOverdue || (screen.status === 'online' && screen.isConnected === false) ? 'unconfirmed' : 'applying';
+}
+
+/** Counts the screens that cannot apply a change now, each under its first reason. */
+export function countBlockedScreens(screens) {
+    const otherScreens = screens.filter(({status}) => status !== 'offline');
+    const connectedScreens = otherScreens.filter(({isConnected}) => isConnected !== false);
+
+    return {
+        offlineCount: screens.length - otherScreens.length,
+        disconnectedCount: otherScreens.length - connectedScreens.length,
+        restartCount: connectedScreens.filter(isPlayerRestartRequired).length,
+    };
+}
+
+/** Returns 'applied' when all of `screens` have applied their configs, and otherwise the state of the first that has not. */
+export function getCombinedApplyState(screens) {
+    return screens.map((screen) => getApplyState(screen) ?? 'unconfirmed').find((state) => state !== 'applied') ?? 'applied';
 }
 
 /** Returns the group of settings in which two copies of a screen differ: 'content', 'sound', 'settings', or null. */

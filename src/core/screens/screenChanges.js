@@ -1,6 +1,7 @@
+import {isOverrideActive} from '@vitrina/contract';
 import isEqual from 'fast-deep-equal/es6';
 
-const BULK_SETTING_FIELDS = ['rotation', 'resizeMode', 'soundEnabled', 'timeZone', 'operatingHours', 'playlistId', 'additionalPlaylistIds'];
+const BULK_SETTING_FIELDS = ['rotation', 'resizeMode', 'soundEnabled', 'timeZone', 'operatingHours', 'playlistId'];
 
 /** Returns the entries of `edits` that differ from `savedValues`. */
 export function pickChangedFields(savedValues, edits) {
@@ -14,19 +15,32 @@ export function getCommonSettings(screens) {
     return Object.fromEntries(commonFields.map((field) => [field, screens[0]?.[field]]));
 }
 
-/** Setting `playlistId` also ends the override and takes that playlist out of the additional ones. */
-function listAffectedFields(screen, changes) {
-    const fields = new Set(Object.keys(changes));
+/** Returns a Map from the id of each additional playlist of `screens` to the number of them that have it. */
+export function countAdditionalPlaylists(screens) {
+    const countById = new Map();
 
-    if (fields.has('playlistId') && screen.contentOverride) {
-        fields.add('contentOverride');
+    for (const playlistId of screens.flatMap(({additionalPlaylistIds}) => additionalPlaylistIds)) {
+        countById.set(playlistId, (countById.get(playlistId) ?? 0) + 1);
     }
 
-    if (screen.additionalPlaylistIds.includes(changes.playlistId)) {
-        fields.add('additionalPlaylistIds');
-    }
+    return countById;
+}
 
-    return [...fields];
+/**
+ * One screen's part of a write that the server accepted.
+ *
+ * @typedef {{changes: object, before: object, after: object}} ScreenWrite
+ */
+
+/** Returns the fields to which a ScreenWrite gave another value. */
+export function listWrittenFields({changes: {addPlaylistIds, removePlaylistIds, ...changes}, before, after}) {
+    const fields = [
+        ...Object.keys(changes),
+        'playlistId' in changes && 'contentOverride',
+        (addPlaylistIds || removePlaylistIds) && 'additionalPlaylistIds',
+    ];
+
+    return fields.filter((field) => field && !isEqual(before[field], after[field]));
 }
 
 /** @returns {Array<{screenIds: string[], changes: object}>} One bulk update per distinct result of `getChanges(screen)`. */
@@ -47,9 +61,58 @@ export function groupScreenUpdates(screens, getChanges) {
     return [...updateByKey.values()];
 }
 
-/** Returns the bulk updates that reverse `changes`. `screens` are as they were before them. */
-export function createUndoUpdates(screens, changes) {
-    return groupScreenUpdates(screens, (screen) =>
-        Object.fromEntries(listAffectedFields(screen, changes).map((field) => [field, screen[field]])),
-    );
+function subtractIds(ids, excludedIds) {
+    return ids.filter((id) => !excludedIds.includes(id));
+}
+
+/** Only a whole list restores an order, and it is sent only while nobody else has changed the list. */
+function revertPlaylistIds(beforeIds, afterIds, currentIds) {
+    const [addPlaylistIds, removePlaylistIds] = [subtractIds(beforeIds, afterIds), subtractIds(afterIds, beforeIds)];
+
+    if (isEqual(currentIds, afterIds) && !isEqual(subtractIds(afterIds, removePlaylistIds), beforeIds)) {
+        return {additionalPlaylistIds: beforeIds};
+    }
+
+    return {...(addPlaylistIds.length > 0 && {addPlaylistIds}), ...(removePlaylistIds.length > 0 && {removePlaylistIds})};
+}
+
+function createUndoChanges(write, current, nowMs) {
+    const {before, after} = write;
+    const changes = {};
+
+    for (const field of listWrittenFields(write)) {
+        if (field === 'additionalPlaylistIds') {
+            Object.assign(changes, revertPlaylistIds(before[field], after[field], current[field]));
+        } else if (isEqual(current[field], after[field])) {
+            changes[field] = field === 'contentOverride' && !isOverrideActive(before[field], nowMs) ? null : before[field];
+        }
+    }
+
+    // Setting playlistId would end an override that was started after the write.
+    return 'playlistId' in changes && current.contentOverride ? {contentOverride: current.contentOverride, ...changes} : changes;
+}
+
+/**
+ * Returns the bulk `updates` that revert `writes`. A field that has changed again since keeps its value, and `skippedCount` is the number
+ * of screens with such a field.
+ *
+ * @param {ScreenWrite[]} writes
+ * @param {(screenId: string) => (object | undefined)} getScreen Returns the current record, or undefined for an unpaired screen.
+ */
+export function planUndo(writes, getScreen, nowMs) {
+    const undos = writes
+        .filter(({after}) => getScreen(after.id))
+        .map((write) => {
+            const current = getScreen(write.after.id);
+            const changes = createUndoChanges(write, current, nowMs);
+            const isSkipped = (field) =>
+                field !== 'additionalPlaylistIds' && !(field in changes) && !isEqual(current[field], write.before[field]);
+
+            return {id: current.id, changes, hasSkippedField: listWrittenFields(write).some(isSkipped)};
+        });
+
+    return {
+        updates: groupScreenUpdates(undos, ({changes}) => changes).filter(({changes}) => Object.keys(changes).length > 0),
+        skippedCount: undos.filter(({hasSkippedField}) => hasSkippedField).length,
+    };
 }

@@ -1,8 +1,8 @@
 import {listScreenPlaylistIds, resolveActiveContent} from '@vitrina/contract';
 
 /**
- * Returns the result of `resolveActiveContent` for the records of `getRecord(collectionName, id)`. An override also has its `media`, and
- * both it and a playlist have a `name`.
+ * Returns the result of `resolveActiveContent` for the records of `getRecord(collectionName, id)`. An override of files also has the first
+ * one as `media`. `name` is that of `media` or of the playlist.
  */
 export function getActiveContent(screen, getRecord, instant) {
     const content = resolveActiveContent({
@@ -17,18 +17,23 @@ export function getActiveContent(screen, getRecord, instant) {
     return {...content, media, name: (media ?? content.playlist)?.name};
 }
 
+/** Two contents of one screen have the same key when they play the same loop. */
+export function getContentKey({playlist, mediaId, basePlaylist}) {
+    return [playlist?.id ?? mediaId, basePlaylist?.id].join();
+}
+
+/** True when the loop of `content` contains the playlist: by its schedule, as an override, or beside an appended override. */
+export function isPlaylistPlaying({playlist, basePlaylist}, playlistId) {
+    return playlist?.id === playlistId || basePlaylist?.id === playlistId;
+}
+
 /** Returns the ids of the ready media that a preview steps through: the override, then the playlist that plays now or else the first one. */
 export function listPreviewMediaIds(screen, getRecord, instant) {
-    const {mediaId: overrideMediaId} = getActiveContent(screen, getRecord, instant);
+    const {mediaIds: overrideMediaIds = []} = getActiveContent(screen, getRecord, instant);
     const playlist =
         getActiveContent({...screen, contentOverride: null}, getRecord, instant).playlist ??
         getRecord('playlists', listScreenPlaylistIds(screen)[0]);
-    const mediaIds = new Set([overrideMediaId, ...(playlist?.items ?? []).map(({mediaId}) => mediaId)]);
+    const mediaIds = new Set([...overrideMediaIds, ...(playlist?.items ?? []).map(({mediaId}) => mediaId)]);
 
     return [...mediaIds].filter((mediaId) => getRecord('media', mediaId)?.status === 'ready');
-}
-
-/** Returns the first of `playlists` that plays at all hours, so that no playlist after it ever does. Entries may be undefined. */
-export function findBlockingPlaylist(playlists) {
-    return playlists.find((playlist) => playlist && !playlist.schedule && playlist.items.length > 0);
 }

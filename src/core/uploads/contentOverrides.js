@@ -1,4 +1,4 @@
-import {getZonedDayBounds, isOverrideActive, MS_PER_HOUR} from '@vitrina/contract';
+import {getZonedDayBounds, isOverrideActive, listOverrideMediaIds, MS_PER_HOUR, removeOverrideMedia} from '@vitrina/contract';
 import {groupScreenUpdates} from 'core/screens/screenChanges';
 
 export const OVERRIDE_DURATIONS = ['today', 'hour', 'indefinite'];
@@ -11,13 +11,10 @@ function computeExpiry(duration, timeZone, nowMs) {
     return new Date(duration === 'hour' ? nowMs + MS_PER_HOUR : getZonedDayBounds(nowMs, timeZone).endMs).toISOString();
 }
 
-/** Returns null when the screen has no override, or an expired one. */
-function getActiveOverride({contentOverride}, nowMs) {
-    return isOverrideActive(contentOverride, nowMs) ? contentOverride : null;
-}
-
 export function selectScreensShowing(screens, mediaId, nowMs) {
-    return screens.filter((screen) => getActiveOverride(screen, nowMs)?.mediaId === mediaId);
+    return screens.filter(
+        ({contentOverride}) => isOverrideActive(contentOverride, nowMs) && listOverrideMediaIds(contentOverride).includes(mediaId),
+    );
 }
 
 /** Returns the one of OVERRIDE_DURATIONS that the override of `screen` was set with. */
@@ -29,26 +26,38 @@ export function inferOverrideDuration({contentOverride: {expiresAt}, timeZone}, 
     return Date.parse(expiresAt) === getZonedDayBounds(nowMs, timeZone).endMs ? 'today' : 'hour';
 }
 
-function groupByOverride(screens, getOverride) {
-    return groupScreenUpdates(screens, (screen) => ({contentOverride: getOverride(screen)}));
-}
-
 /**
- * Returns the bulk `updates` after which exactly the screens of `screenIds` show the item, and the `undoUpdates` that revert them. Today
- * ends in each screen's own time zone.
+ * Returns the bulk `updates` that start the item on the newly selected screens and stop it on the deselected ones. Today ends in each
+ * screen's own time zone.
+ *
+ * @param {object} request
+ * @param {string[]} request.screenIds The selection.
+ * @param {string[]} [request.initialIds] The selection before the edit. Defaults to the screens that show the item.
+ * @param {boolean} [request.isDurationChosen] Also gives `duration` to the screens that already show the item.
+ * @returns {{startedScreens: object[], stoppedScreens: object[], updates: object[]}} `startedScreens` are those that get `duration`.
  */
-export function planOverride(screens, {mediaId, screenIds, duration}, nowMs) {
+export function planOverride(screens, {mediaId, screenIds, initialIds, duration, isDurationChosen}, nowMs) {
     const selectedIds = new Set(screenIds);
-    const selectedScreens = screens.filter(({id}) => selectedIds.has(id));
-    const changedScreens = [...new Set([...selectedScreens, ...selectScreensShowing(screens, mediaId, nowMs)])];
-    const timeZones = [...new Set(selectedScreens.map(({timeZone}) => timeZone))];
+    const showingScreens = new Set(selectScreensShowing(screens, mediaId, nowMs));
+    const initialIdSet = new Set(initialIds ?? [...showingScreens].map(({id}) => id));
+    const startedScreens = screens.filter(
+        (screen) => selectedIds.has(screen.id) && (showingScreens.has(screen) ? isDurationChosen : !initialIdSet.has(screen.id)),
+    );
+    const stoppedScreens = [...showingScreens].filter(({id}) => initialIdSet.has(id) && !selectedIds.has(id));
+    const timeZones = [...new Set(startedScreens.map(({timeZone}) => timeZone))];
     const expiryByTimeZone = new Map(timeZones.map((timeZone) => [timeZone, computeExpiry(duration, timeZone, nowMs)]));
 
+    function getOverride(screen) {
+        if (!selectedIds.has(screen.id)) {
+            return removeOverrideMedia(screen, [mediaId]).contentOverride;
+        }
+
+        return {...(showingScreens.has(screen) ? screen.contentOverride : {mediaId}), expiresAt: expiryByTimeZone.get(screen.timeZone)};
+    }
+
     return {
-        selectedScreens,
-        updates: groupByOverride(changedScreens, ({id, timeZone}) =>
-            selectedIds.has(id) ? {mediaId, expiresAt: expiryByTimeZone.get(timeZone)} : null,
-        ),
-        undoUpdates: groupByOverride(changedScreens, (screen) => getActiveOverride(screen, nowMs)),
+        startedScreens,
+        stoppedScreens,
+        updates: groupScreenUpdates([...startedScreens, ...stoppedScreens], (screen) => ({contentOverride: getOverride(screen)})),
     };
 }

@@ -1,5 +1,5 @@
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {Card, Chip, Grid, Row, Stat, Text, Touchable} from 'app/components';
+import {Card, Chip, Grid, NameText, Row, Stat, Text, Touchable} from 'app/components';
 import {useFormatters, useTranslation} from 'app/i18n';
 import {useRecordsById} from 'app/store';
 import {RADII, SIZES, SPACING, useIsWideLayout} from 'app/theme';
@@ -45,11 +45,7 @@ function ScreenshotGrid({dashboard, onOpenScreens, onOpenScreen}) {
                     testID={`dashboard-screen-${screen.id}`}
                     style={styles.screen}>
                     <ScreenThumbnail screen={screen} size="fill" />
-                    {isWideLayout && (
-                        <Text variant="caption" numberOfLines={1}>
-                            {screen.name}
-                        </Text>
-                    )}
+                    {isWideLayout && <NameText variant="caption">{screen.name}</NameText>}
                 </Touchable>
             ))}
             {remainingCount > 0 && screens.length % columnCount > 0 && (

@@ -5,6 +5,7 @@ import {ListRow, Row, RowGroup, Stack, Text} from 'app/components';
 import {useNow} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
+import {formatLoopName} from 'app/screens/screenManagement/screenText';
 import {useDerivedValue, useRecordGetter} from 'app/store';
 import {SPACING} from 'app/theme';
 import {buildDayTimeline} from 'core/schedule/dayTimeline';
@@ -12,15 +13,15 @@ import {DayTrack, HourAxis} from './DayTrack';
 
 const POSITION_KEYS = ['schedule.timeline.now', 'schedule.timeline.next'];
 
-function SegmentRow({segment: {type, name, startMinute, endMinute}, index}) {
+function SegmentRow({segment: {content, startMinute, endMinute}, index}) {
     const {t} = useTranslation();
     const isAllDay = endMinute - startMinute === MINUTES_PER_DAY;
 
     return (
         <ListRow
             overline={t(POSITION_KEYS[index] ?? 'schedule.timeline.later')}
-            label={type === 'idle' ? t('schedule.timeline.gap') : (name ?? t('common.loading'))}
-            color={type === 'idle' ? 'warningText' : 'textPrimary'}
+            label={content.type === 'idle' ? t('schedule.timeline.gap') : (formatLoopName(t, content) ?? t('common.loading'))}
+            color={content.type === 'idle' ? 'warningText' : 'textPrimary'}
             strong={index === 0}
             numberOfLines={2}
             value={isAllDay ? t('schedule.presets.allDay') : `${formatTimeOfDay(startMinute)}–${formatTimeOfDay(endMinute)}`}
@@ -41,7 +42,9 @@ export function TodayTimeline({screen}) {
     );
     const currentIndex = segments.findLastIndex(({startMs}) => startMs <= nowMs);
     const {minuteOfDay} = getZonedTime(nowMs, screen.timeZone);
-    const ranges = segments.map((segment, index) => ({...segment, isMuted: index !== currentIndex})).filter(({type}) => type !== 'idle');
+    const ranges = segments
+        .map((segment, index) => ({...segment, isMuted: index !== currentIndex}))
+        .filter(({content}) => content.type !== 'idle');
 
     return (
         <RowGroup testID="today-timeline">

@@ -1,3 +1,5 @@
+import {countBlockedScreens} from 'core/screens/applyState';
+
 export const STATUS_TONES = {online: 'success', offline: 'error', pending: 'warning'};
 
 /** A screen stays pending until its player connects, however long that takes. */
@@ -13,4 +15,29 @@ export function formatSize({width, height}) {
 /** "90°" */
 export function formatRotation(rotation) {
     return `${rotation}°`;
+}
+
+/** Names the result of `getActiveContent`: "Lunch", or "Menu and 2 more" for several files. Undefined while it is idle or loading. */
+export function formatContentName(t, {name, media, mediaIds}) {
+    return media && mediaIds.length > 1 ? t('common.moreNames', {names: name, value: mediaIds.length - 1}) : name;
+}
+
+/** Like `formatContentName`, with the playlist to which an override is appended: "Menu + Lunch". */
+export function formatLoopName(t, content) {
+    const name = formatContentName(t, content);
+
+    return name && content.basePlaylist ? `${name} + ${content.basePlaylist.name}` : name;
+}
+
+/** Returns a sentence for each reason why some of `screens` do not apply a change now. `offlineKey` is the text for some offline ones. */
+export function describeBlockedScreens(t, screens, offlineKey = 'screens.bulk.queued') {
+    const {offlineCount, disconnectedCount, restartCount} = countBlockedScreens(screens);
+    const isSingle = screens.length === 1;
+
+    return [
+        offlineCount > 0 && t(offlineCount === screens.length ? 'screens.apply.queuedNote' : offlineKey, {count: offlineCount}),
+        disconnectedCount > 0 && t(isSingle ? 'screens.apply.disconnectedNote' : 'screens.bulk.disconnected', {count: disconnectedCount}),
+        restartCount > 0 &&
+            (isSingle ? `${t('screens.apply.restartRequired')}.` : t('screens.bulk.restartRequired', {count: restartCount})),
+    ].filter(Boolean);
 }

@@ -4,12 +4,9 @@ import {useNow} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useDerivedValue, useRecord, useRecordGetter} from 'app/store';
 import {getActiveContent} from 'core/screens/screenContent';
+import {formatLoopName} from './screenText';
 
-/**
- * Returns what `screen` plays now, and renders again when a schedule, a playlist or a media item changes that.
- *
- * @returns {{type: 'override' | 'playlist' | 'idle', name?: string, playlist?: object, mediaId?: string, media?: object}}
- */
+/** Returns `getActiveContent` for now, and renders again when a schedule, a playlist or a media item changes it. */
 export function useActiveContent(screen) {
     const getRecord = useRecordGetter();
     const nowMs = useNow();
@@ -20,12 +17,21 @@ export function useActiveContent(screen) {
     );
 }
 
-/** Returns one line of text for `useActiveContent(screen)`. An idle screen names its first playlist. */
-export function useActiveContentText(screen) {
+/**
+ * Returns one line of text for `useActiveContent(screen)`. An idle screen names its first playlist. With `includesMain`, the name of the
+ * main playlist follows that of another one.
+ */
+export function useActiveContentText(screen, {includesMain} = {}) {
     const {t} = useTranslation();
-    const {type, name} = useActiveContent(screen);
+    const content = useActiveContent(screen);
+    const {type} = content;
+    const name = formatLoopName(t, content);
     const [firstPlaylistId] = listScreenPlaylistIds(screen);
     const firstPlaylist = useRecord('playlists', firstPlaylistId);
+
+    if (includesMain && type === 'playlist' && firstPlaylist?.id === screen.playlistId && content.playlist.id !== screen.playlistId) {
+        return t('screens.content.withMain', {name, mainName: firstPlaylist.name});
+    }
 
     if (name) {
         return type === 'override' ? t('screens.content.override', {name}) : name;

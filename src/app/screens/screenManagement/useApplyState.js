@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 import {computeRemainingReportMs, getApplyState, isAwaitingReport, REPORT_TIMEOUT_MS} from 'core/screens/applyState';
 
 /** Returns `getApplyState` for `screen`, and renders again when the player's report becomes overdue. */
-export function useApplyState(screen, isSaving = false) {
+export function useApplyState(screen, {isSaving, hasFailed} = {}) {
     const {configChangedAt} = screen;
     const awaitedVersion = isAwaitingReport(screen) ? screen.configVersion : null;
     const [initialVersion] = useState(awaitedVersion);
@@ -23,5 +23,5 @@ export function useApplyState(screen, isSaving = false) {
         };
     }, [awaitedVersion, initialVersion, configChangedAt]);
 
-    return getApplyState(screen, {isSaving, isOverdue: overdueVersion === awaitedVersion});
+    return getApplyState(screen, {isSaving, hasFailed, isOverdue: overdueVersion === awaitedVersion});
 }

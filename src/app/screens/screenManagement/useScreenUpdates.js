@@ -1,40 +1,76 @@
 import {useOverlays, useUndoAction, useWriteAction} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
 import {useActions, useRecordGetter} from 'app/store';
-import {createUndoUpdates} from 'core/screens/screenChanges';
+import {planScreenChanges} from 'core/screens/playlistChoice';
+import {listWrittenFields, planUndo} from 'core/screens/screenChanges';
 
 /**
- * Returns `[saveChanges, isSaving]`. `saveChanges(screenIds, changes, message)` shows the changes at once and resolves to true when the
- * server accepts them. With `message` it then offers Undo in a toast.
+ * @typedef {object} WriteResult
+ * @property {object[]} changedScreens The screens that did not already have the written values.
+ * @property {object | false} undoAction The action of a toast, or false when nothing changed.
  */
-export function useScreenUpdates() {
+
+/** Returns `writeUpdates(updates)`, which sends `{screenIds, changes}` updates in order and resolves to a WriteResult. */
+export function useScreenWriter() {
+    const {t} = useTranslation();
     const {showToast} = useOverlays();
     const {updateScreen, updateScreens} = useActions();
     const getRecord = useRecordGetter();
     const createUndoAction = useUndoAction();
+    const getScreen = (id) => getRecord('screens', id);
 
-    const [sendUpdates, isSaving] = useWriteAction(
-        async (updates) => {
-            for (const {screenIds, changes} of updates) {
-                await (screenIds.length === 1 ? updateScreen(screenIds[0], changes) : updateScreens(screenIds, changes));
+    async function sendUpdates(updates) {
+        const writes = [];
+
+        for (const {screenIds, changes} of updates) {
+            const previousById = new Map(screenIds.map((id) => [id, getScreen(id)]));
+            const screens = screenIds.length === 1 ? [await updateScreen(screenIds[0], changes)] : await updateScreens(screenIds, changes);
+
+            screens.forEach((after) => writes.push({changes, before: previousById.get(after.id) ?? after, after}));
+        }
+
+        return writes.filter((write) => listWrittenFields(write).length > 0);
+    }
+
+    async function undoWrites(writes) {
+        const {updates, skippedCount} = planUndo(writes, getScreen, Date.now());
+
+        await sendUpdates(updates);
+
+        if (skippedCount > 0) {
+            showToast({message: t('screens.apply.undoSkipped', {count: skippedCount})});
+        }
+    }
+
+    return async function writeUpdates(updates) {
+        const writes = await sendUpdates(updates);
+
+        return {
+            changedScreens: writes.map(({after}) => after),
+            undoAction: writes.length > 0 && createUndoAction(() => undoWrites(writes)),
+        };
+    };
+}
+
+/**
+ * Returns `[saveChanges, isSaving]`. `saveChanges(screenIds, changes, report)` shows the changes at once and resolves to true
+ * when the server accepts them. `report` is the message of a toast with Undo, or a function that takes the WriteResult.
+ */
+export function useScreenUpdates() {
+    const {showToast} = useOverlays();
+    const getRecord = useRecordGetter();
+    const writeUpdates = useScreenWriter();
+
+    return useWriteAction(
+        async (screenIds, changes, report) => {
+            const result = await writeUpdates(planScreenChanges(screenIds, changes, getRecord, Date.now()));
+
+            if (typeof report === 'string') {
+                showToast({message: report, action: result.undoAction});
+            } else {
+                report?.(result);
             }
         },
         {allowsOverlap: true},
     );
-
-    async function saveChanges(screenIds, changes, message) {
-        const previousScreens = screenIds.map((id) => getRecord('screens', id)).filter(Boolean);
-        const isSaved = await sendUpdates([{screenIds, changes}]);
-
-        if (isSaved && message) {
-            // The server refuses a whole request for one screen that was unpaired meanwhile.
-            const isPaired = ({id}) => Boolean(getRecord('screens', id));
-            const undoChanges = () => sendUpdates(createUndoUpdates(previousScreens.filter(isPaired), changes));
-
-            showToast({message, action: createUndoAction(undoChanges)});
-        }
-
-        return isSaved;
-    }
-
-    return [saveChanges, isSaving];
 }

@@ -10,6 +10,7 @@ import {useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {useDerivedValue, useRecord, useUploadProgress, useUploadQueue} from 'app/store';
 import {SPACING, useIsCompactLayout} from 'app/theme';
+import {getCombinedApplyState} from 'core/screens/applyState';
 import {selectScreensShowing} from 'core/uploads/contentOverrides';
 import {hasConflict, isAccepted, isFailed, isOutgoing, isReady, isReplacement, isRetryable} from 'core/uploads/upload';
 import {useAddToPlaylist} from '../playlists/useAddToPlaylist';
@@ -44,12 +45,19 @@ function RemoveButton({upload, name, onPress}) {
     return <IconButton icon={faXmark} color="textSecondary" size={18} label={label} onPress={onPress} testID="upload-remove" />;
 }
 
-function useShowingScreenNames(mediaId) {
+function useShowingScreens(mediaId) {
     const nowMs = useNow();
 
     return useDerivedValue(
         'screens',
-        useCallback((screens) => (mediaId ? selectScreensShowing(screens, mediaId, nowMs).map(({name}) => name) : []), [mediaId, nowMs]),
+        useCallback(
+            (allScreens) => {
+                const screens = mediaId ? selectScreensShowing(allScreens, mediaId, nowMs) : [];
+
+                return {screenNames: screens.map(({name}) => name), applyState: getCombinedApplyState(screens)};
+            },
+            [mediaId, nowMs],
+        ),
     );
 }
 
@@ -61,7 +69,7 @@ export const UploadRow = memo(function MemoizedUploadRow({upload, showsVideoFram
     const {mediaId} = upload;
     // The row of a failed replacement is about the new file, not the item that stays.
     const media = useRecord('media', isReplacement(upload) && isFailed(upload) ? null : mediaId);
-    const screenNames = useShowingScreenNames(mediaId);
+    const {screenNames, applyState} = useShowingScreens(mediaId);
     const showOnScreen = useShowOnScreen();
     const addToPlaylist = useAddToPlaylist();
     const discardUploads = useDiscardUploads();
@@ -126,7 +134,7 @@ export const UploadRow = memo(function MemoizedUploadRow({upload, showsVideoFram
             chevron="none"
             {...(isNewItem && {onPress: guardPress(openMenu)})}
             testID="upload-row">
-            <UploadStatus upload={upload} screenNames={screenNames} />
+            <UploadStatus upload={upload} screenNames={screenNames} applyState={applyState} />
             {isFailed(upload) && (
                 <Row wrap gap="sm" style={styles.failureActions}>
                     {isRetryable(upload) && (

@@ -8,6 +8,8 @@ import {isFailed, isOutgoing, isReady, isReplacement} from 'core/uploads/upload'
 import {describeScreens} from './useShowOnScreen';
 import {useUploadText} from './useUploadText';
 
+const APPLY_TONES = {applied: 'success', applying: 'neutral'};
+
 function TransferStatus({upload}) {
     const {t} = useTranslation();
     const {describeProgress} = useUploadText();
@@ -48,8 +50,8 @@ function FailureStatus({upload}) {
     );
 }
 
-/** `screenNames` are those of the screens that show the upload's item. */
-export function UploadStatus({upload, screenNames}) {
+/** `screenNames` are those of the screens that are set to show the upload's item, and `applyState` is their combined state. */
+export function UploadStatus({upload, screenNames, applyState}) {
     const {t} = useTranslation();
 
     if (isOutgoing(upload)) {
@@ -74,7 +76,11 @@ export function UploadStatus({upload, screenNames}) {
         }
 
         return screenNames.length > 0
-            ? {icon: faTv, label: t('uploads.status.showing', {target: describeScreens(t, screenNames)})}
+            ? {
+                  icon: faTv,
+                  tone: APPLY_TONES[applyState] ?? 'warning',
+                  label: t(`uploads.status.showing.${applyState}`, {target: describeScreens(t, screenNames)}),
+              }
             : {label: t('uploads.status.ready')};
     }
 

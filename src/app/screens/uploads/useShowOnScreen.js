@@ -1,12 +1,14 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Chip, ChipGroup} from 'app/components';
-import {useErrorToast, useOverlays, useUndoAction} from 'app/hooks';
+import {useErrorToast, useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
-import {useActions, useRecordGetter, useRecordsGetter} from 'app/store';
+import {useRecordGetter, useRecordsGetter} from 'app/store';
 import {inferOverrideDuration, OVERRIDE_DURATIONS, planOverride, selectScreensShowing} from 'core/uploads/contentOverrides';
+import {describeBlockedScreens} from '../screenManagement/screenText';
 import {useScreenPicker} from '../screenManagement/useScreenPicker';
+import {useScreenWriter} from '../screenManagement/useScreenUpdates';
 
 const [DEFAULT_DURATION] = OVERRIDE_DURATIONS;
 
@@ -39,21 +41,25 @@ export function describeScreens(t, screenNames) {
     return screenNames.length === 1 ? screenNames[0] : t('common.screenCount', {count: screenNames.length});
 }
 
-function describeResult(t, {selectedScreens, duration, media}) {
-    if (selectedScreens.length === 0) {
+function describeResult(t, {startedScreens, stoppedScreens, request: {duration, screenIds}, media}) {
+    if (screenIds.length === 0) {
         return t('uploads.show.stopped');
     }
 
-    const screenNames = selectedScreens.map(({name}) => name);
-    const offlineCount = selectedScreens.filter(({status}) => status === 'offline').length;
+    const describeTarget = (screens) => ({
+        target: describeScreens(
+            t,
+            screens.map(({name}) => name),
+        ),
+    });
     const sentences = [
-        t(`uploads.show.started.${duration}`, {target: describeScreens(t, screenNames)}),
-        media?.status === 'processing' && t('uploads.show.whenReady'),
-        offlineCount > 0 &&
-            t(offlineCount === screenNames.length ? 'screens.apply.queuedNote' : 'uploads.show.someOffline', {count: offlineCount}),
+        startedScreens.length > 0 && t(`uploads.show.started.${duration}`, describeTarget(startedScreens)),
+        startedScreens.length > 0 && media?.status === 'processing' && t('uploads.show.whenReady'),
+        ...describeBlockedScreens(t, startedScreens, 'uploads.show.someOffline'),
+        stoppedScreens.length > 0 && t('uploads.show.removed', describeTarget(stoppedScreens)),
     ];
 
-    return sentences.filter(Boolean).join(' ');
+    return sentences.filter(Boolean).join(' ') || t('screens.bulk.unchanged');
 }
 
 /**
@@ -64,25 +70,30 @@ export function useShowOnScreen() {
     const {t} = useTranslation();
     const {showToast} = useOverlays();
     const {haptics} = useAdapters();
-    const {updateScreens} = useActions();
+    const writeUpdates = useScreenWriter();
     const pickScreens = useScreenPicker();
     const showErrorToast = useErrorToast();
-    const createUndoAction = useUndoAction();
     const getRecord = useRecordGetter();
     const getRecords = useRecordsGetter();
 
-    const sendUpdates = (updates) => Promise.all(updates.map(({screenIds, changes}) => updateScreens(screenIds, changes)));
-
     async function applyOverride(request) {
-        const {mediaId, duration} = request;
-        const {selectedScreens, updates, undoUpdates} = planOverride(getRecords('screens').records, request, Date.now());
+        const {mediaId, screenIds} = request;
+        const {updates, ...affectedScreens} = planOverride(getRecords('screens').records, request, Date.now());
+        const {undoAction} = await writeUpdates(updates);
+        const startedScreens = affectedScreens.startedScreens.map(({id}) => getRecord('screens', id)).filter(Boolean);
 
-        await sendUpdates(updates);
+        // The server leaves a failed file out of an override.
+        if (startedScreens.length > 0 && selectScreensShowing(startedScreens, mediaId, Date.now()).length === 0) {
+            showToast({message: t('uploads.show.failedFile'), isError: true, action: undoAction});
+
+            return;
+        }
+
         haptics.triggerFeedback('success');
         showToast({
-            message: describeResult(t, {selectedScreens, duration, media: getRecord('media', mediaId)}),
-            action: createUndoAction(() => sendUpdates(undoUpdates)),
-            secondaryAction: selectedScreens.length > 0 && {
+            message: describeResult(t, {...affectedScreens, request, media: getRecord('media', mediaId)}),
+            action: undoAction,
+            secondaryAction: screenIds.length > 0 && {
                 label: t('uploads.show.change'),
                 isWrite: true,
                 onPress: () => showOnScreen(mediaId),
@@ -93,8 +104,11 @@ export function useShowOnScreen() {
     async function requestOverride(mediaId) {
         const {records: screens, isLoaded} = getRecords('screens');
         const showingScreens = selectScreensShowing(screens, mediaId, Date.now());
+        const initialIds = showingScreens.map(({id}) => id);
         const isShowing = showingScreens.length > 0;
-        let duration = isShowing ? inferOverrideDuration(showingScreens[0], Date.now()) : DEFAULT_DURATION;
+        const durations = [...new Set(showingScreens.map((screen) => inferOverrideDuration(screen, Date.now())))];
+        const duration = durations.length === 1 ? durations[0] : DEFAULT_DURATION;
+        let chosenDuration = null;
 
         if (isLoaded && screens.length === 1 && !isShowing) {
             return applyOverride({mediaId, screenIds: [screens[0].id], duration});
@@ -103,14 +117,19 @@ export function useShowOnScreen() {
         const screenIds = await pickScreens({
             title: t('uploads.show.title'),
             subtitle: getRecord('media', mediaId)?.name,
-            selectedValues: showingScreens.map(({id}) => id),
+            selectedValues: initialIds,
             confirmLabel: isShowing ? t('common.save') : t('uploads.show.confirm'),
             allowsEmpty: isShowing,
             isWrite: true,
-            footer: <DurationChips initialDuration={duration} onChange={(selectedDuration) => (duration = selectedDuration)} />,
+            footer: (
+                <DurationChips initialDuration={durations.length > 1 ? null : duration} onChange={(value) => (chosenDuration = value)} />
+            ),
         });
 
-        return screenIds && applyOverride({mediaId, screenIds, duration});
+        return (
+            screenIds &&
+            applyOverride({mediaId, screenIds, initialIds, duration: chosenDuration ?? duration, isDurationChosen: chosenDuration !== null})
+        );
     }
 
     function showOnScreen(mediaId) {

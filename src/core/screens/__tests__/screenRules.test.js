@@ -1,9 +1,9 @@
-import {createSearchMatcher, normalizeSearchText} from '@vitrina/contract';
+import {applyScreenChanges, createSearchMatcher, normalizeSearchText} from '@vitrina/contract';
 import fc from 'fast-check';
 import {buildMedia, buildPlaylist, buildScreen} from '../../../../dev/inMemoryServer';
 import {computeRemainingReportMs, findChangedGroup, getApplyState} from '../applyState';
 import {formatPlayerAddress, normalizePairingCode, suggestScreenName} from '../pairing';
-import {createUndoUpdates, getCommonSettings} from '../screenChanges';
+import {getCommonSettings, planUndo} from '../screenChanges';
 import {getActiveContent, listPreviewMediaIds} from '../screenContent';
 import {filterScreens} from '../screenList';
 import {listTimeZoneOptions} from '../timeZones';
@@ -62,6 +62,7 @@ describe('apply state', () => {
     test.each([
         ['online', 2, {}, 'applied'],
         ['online', 2, {isSaving: true}, 'applying'],
+        ['online', 2, {hasFailed: true}, 'failed'],
         ['online', 1, {}, 'applying'],
         ['pending', 1, {isOverdue: true}, 'unconfirmed'],
         ['online', 1, {isOverdue: true, isSaving: true}, 'applying'],
@@ -69,7 +70,7 @@ describe('apply state', () => {
         ['offline', 2, {isSaving: true}, 'queued'],
         ['offline', 2, {}, null],
     ])('%s at version %i of 2 with %j is %s', (status, appliedConfigVersion, flags, expectedState) => {
-        expect(getApplyState({status, appliedConfigVersion, configVersion: 2}, flags)).toBe(expectedState);
+        expect(getApplyState({status, appliedConfigVersion, configVersion: 2, playerVersion: '1.1.0'}, flags)).toBe(expectedState);
     });
 
     test.each([
@@ -99,28 +100,30 @@ describe('changes', () => {
         contentOverride: fc.constantFrom(null, {mediaId: 'm', expiresAt: null}),
     };
 
-    /** The server's rules for PATCH /screens. */
-    function applyChanges(screen, changes) {
-        const result = {...screen, ...('playlistId' in changes && {contentOverride: null}), ...changes};
+    const changesArbitrary = fc.record(
+        {...fieldArbitraries, addPlaylistIds: fc.subarray(playlistIds), removePlaylistIds: fc.subarray(playlistIds)},
+        {requiredKeys: []},
+    );
 
-        return {...result, additionalPlaylistIds: result.additionalPlaylistIds.filter((id) => id !== result.playlistId)};
+    /** Applies `changes`, then another user's `laterChanges`, and then the Undo of the first. */
+    function undoChanges(screens, changes, laterChanges = {}) {
+        const writes = screens.map((before) => ({changes, before, after: applyScreenChanges(before, changes, {})}));
+        const actualScreens = writes.map(({after}) => applyScreenChanges(after, laterChanges, {}));
+        const plan = planUndo(writes, (id) => actualScreens[id], Date.parse('2027-01-01'));
+
+        for (const update of plan.updates) {
+            update.screenIds.forEach((id) => (actualScreens[id] = applyScreenChanges(actualScreens[id], update.changes, {})));
+        }
+
+        return {...plan, actualScreens};
     }
 
     test('Undo restores every screen, including the fields that the server changes as a side effect', () => {
-        const property = fc.property(
-            fc.array(fc.record(fieldArbitraries)),
-            fc.record(fieldArbitraries, {requiredKeys: []}),
-            (records, changes) => {
-                const screens = records.map((fields, id) => applyChanges({id}, fields));
-                const actualScreens = screens.map((screen) => applyChanges(screen, changes));
+        const property = fc.property(fc.array(fc.record(fieldArbitraries)), changesArbitrary, (records, changes) => {
+            const screens = records.map((fields, id) => ({id, ...fields}));
 
-                for (const update of createUndoUpdates(screens, changes)) {
-                    update.screenIds.forEach((id) => (actualScreens[id] = applyChanges(actualScreens[id], update.changes)));
-                }
-
-                expect(actualScreens).toEqual(screens);
-            },
-        );
+            expect(undoChanges(screens, changes)).toMatchObject({actualScreens: screens, skippedCount: 0});
+        });
 
         fc.assert(property, {seed: 1});
     });
@@ -128,17 +131,37 @@ describe('changes', () => {
     test('Undo sends one update per distinct previous value, and no other field', () => {
         const screens = [0, 180, 0].map((rotation, id) => buildScreen({id, rotation}));
 
-        expect(createUndoUpdates(screens, {rotation: 90})).toEqual([
+        expect(undoChanges(screens, {rotation: 90}).updates).toEqual([
             {screenIds: [0, 2], changes: {rotation: 0}},
             {screenIds: [1], changes: {rotation: 180}},
         ]);
+    });
+
+    const contentOverride = {mediaId: 'm', expiresAt: null};
+
+    test.each([
+        [{rotation: 90, soundEnabled: true}, {rotation: 180}, {rotation: 180, soundEnabled: false}, 1],
+        [{playlistId: 'b'}, {contentOverride}, {playlistId: null, contentOverride}, 0],
+        [{addPlaylistIds: ['b']}, {addPlaylistIds: ['c']}, {additionalPlaylistIds: ['c', 'a']}, 0],
+        [{removePlaylistIds: ['a']}, {addPlaylistIds: ['c']}, {additionalPlaylistIds: ['a', 'c']}, 0],
+    ])('Undo of %j keeps the later change %j', (changes, laterChanges, expectedFields, skippedCount) => {
+        expect(undoChanges([buildScreen({id: 0, additionalPlaylistIds: ['a']})], changes, laterChanges)).toMatchObject({
+            actualScreens: [expectedFields],
+            skippedCount,
+        });
+    });
+
+    test('Undo restores no override that has expired', () => {
+        const screen = buildScreen({id: 0, contentOverride: {mediaId: 'old', expiresAt: '2026-01-01T00:00:00Z'}});
+
+        expect(undoChanges([screen], {contentOverride}).actualScreens[0].contentOverride).toBeNull();
     });
 
     test('common settings omit the fields that differ', () => {
         const settings = getCommonSettings([buildScreen({rotation: 90}), buildScreen()]);
 
         expect(settings).not.toHaveProperty('rotation');
-        expect(settings).toMatchObject({resizeMode: 'fit', operatingHours: null, additionalPlaylistIds: []});
+        expect(settings).toMatchObject({resizeMode: 'fit', operatingHours: null});
     });
 });
 

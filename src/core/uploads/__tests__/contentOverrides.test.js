@@ -14,7 +14,7 @@ test("today ends at each screen's own midnight, with one update per expiry", () 
     ]);
 });
 
-test('ends the override on a deselected screen, and the undo restores only overrides that have not expired', () => {
+test('ends the override on a deselected screen', () => {
     const [ownOverride, otherOverride] = ['photo', 'menu'].map((mediaId) => ({mediaId, expiresAt: null}));
     const expiredOverride = {mediaId: 'menu', expiresAt: '2027-03-27T12:00:00Z'};
     const screens = [
@@ -28,11 +28,6 @@ test('ends the override on a deselected screen, and the undo restores only overr
             {screenIds: ['a', 'b'], changes: {contentOverride: {mediaId: 'photo', expiresAt: '2027-03-28T01:10:00.000Z'}}},
             {screenIds: ['c'], changes: {contentOverride: null}},
         ],
-        undoUpdates: [
-            {screenIds: ['a'], changes: {contentOverride: otherOverride}},
-            {screenIds: ['b'], changes: {contentOverride: null}},
-            {screenIds: ['c'], changes: {contentOverride: ownOverride}},
-        ],
     });
 });
 
@@ -44,4 +39,29 @@ test.each(OVERRIDE_DURATIONS)('infers the duration "%s" from its override', (dur
     ] = planOverride([buildScreen('a')], {mediaId: 'photo', screenIds: ['a'], duration}, NOW_MS).updates;
 
     expect(inferOverrideDuration({...buildScreen('a'), contentOverride}, NOW_MS)).toBe(duration);
+});
+
+describe('changing where an item shows', () => {
+    const screens = [
+        buildScreen('a', 'UTC', {mediaId: 'photo', expiresAt: '2027-03-28T00:30:00.000Z'}),
+        buildScreen('b', 'UTC', {mediaIds: ['menu', 'photo'], expiresAt: null}),
+        buildScreen('c', 'UTC'),
+    ];
+    const expiresAt = '2027-03-28T01:10:00.000Z';
+
+    test.each([
+        ['deselecting a screen leaves the others alone', {screenIds: ['b']}, {a: null}],
+        ['selecting a screen leaves the others alone', {screenIds: ['a', 'b', 'c']}, {c: {mediaId: 'photo', expiresAt}}],
+        ['a deselected screen keeps its other files', {screenIds: ['a']}, {b: {mediaIds: ['menu'], expiresAt: null}}],
+        ['screens that were changed elsewhere meanwhile stay so', {initialIds: ['a', 'c'], screenIds: ['a', 'c']}, {}],
+        [
+            'a chosen duration applies to every selected screen',
+            {screenIds: ['a', 'b'], isDurationChosen: true},
+            {a: {mediaId: 'photo', expiresAt}, b: {mediaIds: ['menu', 'photo'], expiresAt}},
+        ],
+    ])('%s', (_, request, expectedOverrides) => {
+        expect(planOverride(screens, {mediaId: 'photo', duration: 'hour', ...request}, NOW_MS).updates).toEqual(
+            Object.entries(expectedOverrides).map(([id, contentOverride]) => ({screenIds: [id], changes: {contentOverride}})),
+        );
+    });
 });

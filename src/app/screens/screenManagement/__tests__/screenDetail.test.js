@@ -70,17 +70,24 @@ test('an offline screen says since when, queues a change, and gets a new 15 s wh
     expect(getApplyStatus()).toHaveTextContent('Applying…');
 });
 
-test('Undo of a playlist change also restores the override and the additional playlists', async () => {
+test('"Now playing" waits for the player, and Undo also restores the override', async () => {
     const initialFields = {playlistId: BREAKFAST.id, additionalPlaylistIds: [LUNCH.id, DINNER.id], contentOverride: CONTENT_OVERRIDE};
-    const {listBodies} = await renderDetail(initialFields);
+    const {listBodies, getLobby, updateLobby} = await renderDetail(initialFields);
 
     await pressControl('screen-playlist');
     await pressControl(`option-${LUNCH.id}`);
+    expect(screen.getByText('Playlist changed to “Lunch”')).toBeOnTheScreen();
+
+    await updateLobby({appliedConfigVersion: getLobby().configVersion});
     expect(screen.getByText('Now playing “Lunch”')).toBeOnTheScreen();
     expect(screen.queryByTestId('content-override')).toBeNull();
 
     await pressControl('toast-action');
-    expect(listBodies('PATCH /screens/:id')).toEqual([{playlistId: LUNCH.id}, initialFields]);
+    expect(listBodies('PATCH /screens/:id')).toEqual([
+        {playlistId: LUNCH.id},
+        {playlistId: BREAKFAST.id, contentOverride: CONTENT_OVERRIDE},
+    ]);
+    expect(getLobby()).toMatchObject(initialFields);
 });
 
 test('"Back to playlist" ends the override, and "No playlist" clears the playlist', async () => {
@@ -96,15 +103,18 @@ test('"Back to playlist" ends the override, and "No playlist" clears the playlis
 });
 
 test.each([
-    [[DINNER.id], /^Main playlist.*Breakfast.*Ended 1 Jan.*“Dinner” plays at this hour\./],
-    [[], /^Playlist.*Breakfast.*Ended 1 Jan.*Not playing now, so the screen shows a clock\./],
-])('a playlist outside its schedule shows that schedule and what replaces it (%#)', async (additionalPlaylistIds, expectedText) => {
-    const schedule = {startDate: null, endDate: '2027-01-01', days: [1, 2, 3, 4, 5, 6, 7], startTime: '06:00', endTime: '11:00'};
+    [[DINNER.id], /^BreakfastEveryday playlistEnded 1 JanApplied$/],
+    [[], /^Breakfast.*Playlist.*Ended 1 Jan.*Not playing now, so the screen shows a clock\./],
+])(
+    'a playlist outside its schedule says so, and mentions the clock only when nothing replaces it (%#)',
+    async (additionalPlaylistIds, expectedText) => {
+        const schedule = {startDate: null, endDate: '2027-01-01', days: [1, 2, 3, 4, 5, 6, 7], startTime: '06:00', endTime: '11:00'};
 
-    await renderDetail({additionalPlaylistIds}, {data: {playlists: [{...BREAKFAST, schedule}, DINNER]}});
+        await renderDetail({additionalPlaylistIds}, {data: {playlists: [{...BREAKFAST, schedule}, DINNER]}});
 
-    expect(screen.getByTestId('screen-playlist')).toHaveTextContent(expectedText);
-});
+        expect(screen.getByTestId('screen-playlist')).toHaveTextContent(expectedText);
+    },
+);
 
 test('Identify can be stopped from its toast', async () => {
     const {server} = await renderDetail();

@@ -98,7 +98,7 @@ test('one request sets the playlist of the selection, and Undo gives each screen
 
     await pressControl('screens-bulk-playlist');
     await pressControl(`option-${LUNCH.id}`);
-    expect(listBodies('PATCH /screens')).toEqual([{screenIds: [CAFE.id, LOBBY.id, TERRACE.id], changes: {playlistId: LUNCH.id}}]);
+    expect(listBodies('PATCH /screens')).toEqual([{screenIds: [TERRACE.id, CAFE.id, LOBBY.id], changes: {playlistId: LUNCH.id}}]);
     expect(screen.getByText('Updated 3 screens. 1 will apply it when online.')).toBeOnTheScreen();
     expect(getRow(TERRACE)).toHaveTextContent(/Lunch.*Will apply when online\./);
 

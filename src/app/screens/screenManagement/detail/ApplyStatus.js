@@ -1,12 +1,17 @@
 import {faArrowsRotate} from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
+import {faCircleExclamation} from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import {faClock} from '@fortawesome/free-solid-svg-icons/faClock';
 import {Notice, Status} from 'app/components';
 import {useTranslation} from 'app/i18n';
 
-const BADGE_PROPS = {applying: {icon: faArrowsRotate, tone: 'info'}, applied: {icon: faCheck, tone: 'success'}};
+const BADGE_PROPS = {
+    applying: {icon: faArrowsRotate, tone: 'info'},
+    applied: {icon: faCheck, tone: 'success'},
+    failed: {icon: faCircleExclamation, tone: 'error'},
+};
 
-/** "Applying…" or "Applied". The states that need an explanation belong to ApplyNotice. */
+/** "Applying…", "Applied" or "Not saved". The states that need an explanation belong to ApplyNotice. */
 export function ApplyBadge({applyState}) {
     const {t} = useTranslation();
 
@@ -22,6 +27,7 @@ export function ApplyNotice({applyState}) {
     const noticeProps = {
         queued: {icon: faClock, message: t('screens.apply.queuedNote')},
         unconfirmed: {title: t('screens.apply.unconfirmedTitle'), message: t('screens.apply.unconfirmedMessage')},
+        restartRequired: {title: t('screens.apply.restartRequired'), message: t('screens.apply.restartMessage')},
     }[applyState];
 
     return noticeProps && <Notice tone="warning" {...noticeProps} testID="apply-status" />;

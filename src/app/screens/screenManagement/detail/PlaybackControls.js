@@ -1,40 +1,43 @@
 import {faArrowRotateLeft} from '@fortawesome/free-solid-svg-icons/faArrowRotateLeft';
 import {faVolumeXmark} from '@fortawesome/free-solid-svg-icons/faVolumeXmark';
-import {listScreenPlaylistIds} from '@vitrina/contract';
+import {getZonedTime, isOverrideActive, listOverrideMediaIds, listScreenPlaylistIds} from '@vitrina/contract';
 import {StyleSheet} from 'react-native';
-import {Button, ListRow, Notice, RowGroup, SwitchRow, Text, Thumbnail} from 'app/components';
+import {Button, ListRow, Notice, RowGroup, SwitchRow, Thumbnail} from 'app/components';
 import {useNow} from 'app/hooks';
-import {useFormatters, useTranslation} from 'app/i18n';
-import {PlaylistThumbnail} from 'app/screens/playlists/PlaylistThumbnail';
-import {usePlaylistPicker} from 'app/screens/playlists/usePlaylistPicker';
-import {useScheduleText} from 'app/screens/schedule/useScheduleText';
-import {useRecord, useRecordGetter} from 'app/store';
+import {useTranslation} from 'app/i18n';
+import {useLocalTimeText} from 'app/screens/schedule/useLocalTimeText';
+import {useRecord, useRecordsById} from 'app/store';
 import {SPACING} from 'app/theme';
-import {getActiveContent} from 'core/screens/screenContent';
-import {useActiveContent} from '../useActiveContent';
+import {getApplyState} from 'core/screens/applyState';
+import {formatContentName} from '../screenText';
+import {MainPlaylistRow} from './MainPlaylistRow';
+import {useForecast} from './PlaylistTiming';
+import {AddScheduledPlaylistRow, ScheduledPlaylistRow} from './ScheduledPlaylistRows';
 
-function OverrideRow({screen, media, onChange}) {
+function OverrideRow({screen, forecast: [{content, startsAt}], onChange}) {
     const {t} = useTranslation();
-    const {formatTimestamp} = useFormatters();
-    const nowMs = useNow();
+    const {formatEnd} = useLocalTimeText();
+    const firstMedia = useRecord('media', content.mediaIds[0]);
+    const name = formatContentName(t, content) ?? t('common.loading');
     const {expiresAt} = screen.contentOverride;
+    const until = expiresAt && formatEnd(getZonedTime(Date.parse(expiresAt), screen.timeZone), startsAt.date);
+    const returnsToPlaylist = listScreenPlaylistIds(screen).length > 0 && !content.basePlaylist;
 
     return (
         <ListRow
             strong
-            overline={
-                expiresAt ? t('screens.override.until', {time: formatTimestamp(expiresAt, nowMs)}) : t('screens.override.untilStopped')
-            }
-            label={media.name}
-            numberOfLines={1}
-            leading={<Thumbnail uri={media.thumbnailUrl} size="small" />}
+            overline={until ? t('screens.override.until', {until}) : t('screens.override.untilStopped')}
+            label={name}
+            description={content.basePlaylist && t('screens.override.appended', {name: content.basePlaylist.name})}
+            numberOfLines={2}
+            leading={<Thumbnail uri={firstMedia?.thumbnailUrl} size="small" />}
             testID="content-override">
             <Button
                 isWrite
                 variant="link"
                 icon={faArrowRotateLeft}
-                label={listScreenPlaylistIds(screen).length > 0 ? t('screens.override.back') : t('screens.override.stop')}
-                onPress={() => onChange({contentOverride: null}, t('screens.override.ended', {name: media.name}))}
+                label={returnsToPlaylist ? t('screens.override.back') : t('screens.override.stop')}
+                onPress={() => onChange({contentOverride: null}, t('screens.override.ended', {name}))}
                 testID="back-to-playlist"
                 style={styles.overrideButton}
             />
@@ -42,76 +45,55 @@ function OverrideRow({screen, media, onChange}) {
     );
 }
 
-function PlaylistRow({screen, activeContent, badge, onChange}) {
+/** An override that is set but has nothing to play yet. */
+function UnplayableOverrideNotice({contentOverride, onChange}) {
     const {t} = useTranslation();
-    const getRecord = useRecordGetter();
-    const pickPlaylist = usePlaylistPicker();
-    const playlist = useRecord('playlists', screen.playlistId);
-    const emptyLabel = screen.playlistId ? t('common.loading') : t('screens.content.noPlaylist');
-    const scheduleText = useScheduleText(playlist?.schedule);
-    const inactiveNote = {
-        playlist: activeContent.playlist?.id !== screen.playlistId && t('screens.playlist.otherPlaying', {name: activeContent.name}),
-        idle: playlist && t('screens.playlist.notPlaying'),
-    }[activeContent.type];
+    const media = useRecord('media', listOverrideMediaIds(contentOverride)[0]);
+    const playlist = useRecord('playlists', contentOverride.playlistId);
+    const name = (media ?? playlist)?.name;
+    const messageKey = media && media.status !== 'failed' ? 'screens.override.processing' : 'screens.override.unplayable';
+    const action = {
+        label: t('screens.override.stop'),
+        onPress: () => onChange({contentOverride: null}, t('screens.override.ended', {name})),
+        isWrite: true,
+        testID: 'stop-override',
+    };
 
-    function describeChoice(playlistId) {
-        if (playlistId === null) {
-            return t('screens.playlist.removed');
-        }
-
-        const name = getRecord('playlists', playlistId)?.name;
-        const nextContent = getActiveContent({...screen, playlistId, contentOverride: null}, getRecord, Date.now());
-        const startsNow = screen.status === 'online' && nextContent.playlist?.id === playlistId;
-
-        return startsNow ? t('screens.playlist.nowPlaying', {name}) : t('screens.playlist.changed', {name});
-    }
-
-    async function changePlaylist() {
-        const playlistId = await pickPlaylist({selectedValue: screen.playlistId, allowsNone: true});
-        const isChanged = playlistId !== screen.playlistId || activeContent.type === 'override';
-
-        // An unchanged playlistId is sent too, so that the server refuses an earlier request that timed out.
-        if (playlistId !== undefined) {
-            onChange({playlistId}, isChanged ? describeChoice(playlistId) : undefined);
-        }
-    }
-
-    return (
-        <ListRow
-            strong
-            isWrite
-            overline={screen.additionalPlaylistIds.length > 0 ? t('screens.playlist.main') : t('screens.fields.playlist')}
-            label={playlist?.name ?? emptyLabel}
-            description={playlist?.schedule && scheduleText}
-            numberOfLines={2}
-            leading={<PlaylistThumbnail playlist={playlist} size="small" />}
-            trailing={badge}
-            chevron="down"
-            onPress={changePlaylist}
-            testID="screen-playlist">
-            {inactiveNote && (
-                <Text variant="caption" numberOfLines={2}>
-                    {inactiveNote}
-                </Text>
-            )}
-        </ListRow>
-    );
+    return name && <Notice tone="warning" message={t(messageKey, {name})} action={action} testID="unplayable-override" />;
 }
 
 /**
- * The content override, the playlist and the sound, each of which changes the screen at once.
+ * The content override, the playlists and the sound, each of which changes the screen at once.
  *
- * @param {{screen: object, badges: {content?: object, sound?: object}, onChange: (changes: object, message?: string) => Promise}} props
+ * @param {object} props
+ * @param {{content?: object, sound?: object}} props.badges
+ * @param {(changes: object, report?: string | Function) => Promise} props.onChange As `saveChanges` of `useScreenUpdates`.
  */
-export function PlaybackControls({screen, badges, onChange}) {
+export function PlaybackControls({screen, applyState, badges, onChange, onEditPlaylist}) {
     const {t} = useTranslation();
-    const activeContent = useActiveContent(screen);
+    const forecast = useForecast(screen);
+    const scheduledPlaylists = useRecordsById('playlists', screen.additionalPlaylistIds);
+    const isConfirmed = applyState !== 'applying' && getApplyState(screen) === 'applied' && screen.isConnected;
+    const isOverridden = forecast[0].content.type === 'override';
+    const hasUnplayableOverride = isOverrideActive(screen.contentOverride, useNow()) && !isOverridden;
+    const rowProps = {timingProps: {forecast, isConfirmed}, onChange};
 
     return (
         <>
             <RowGroup>
-                {activeContent.media && <OverrideRow screen={screen} media={activeContent.media} onChange={onChange} />}
-                <PlaylistRow screen={screen} activeContent={activeContent} badge={badges.content} onChange={onChange} />
+                {isOverridden && <OverrideRow screen={screen} forecast={forecast} onChange={onChange} />}
+                <MainPlaylistRow {...rowProps} screen={screen} applyState={applyState} badge={badges.content} />
+                {scheduledPlaylists.map((playlist, index) => (
+                    <ScheduledPlaylistRow
+                        key={playlist.id}
+                        {...rowProps}
+                        screenId={screen.id}
+                        playlist={playlist}
+                        earlierPlaylists={scheduledPlaylists.slice(0, index)}
+                        onEditPlaylist={onEditPlaylist}
+                    />
+                ))}
+                <AddScheduledPlaylistRow screen={screen} onChange={onChange} />
                 <SwitchRow
                     isWrite
                     label={t('screens.fields.sound')}
@@ -121,6 +103,7 @@ export function PlaybackControls({screen, badges, onChange}) {
                     testID="screen-sound"
                 />
             </RowGroup>
+            {hasUnplayableOverride && <UnplayableOverrideNotice contentOverride={screen.contentOverride} onChange={onChange} />}
             {screen.soundEnabled && screen.soundBlocked && (
                 <Notice
                     tone="warning"

@@ -6,6 +6,7 @@ import {Button, Deferred, Notice, Page, Row, Status} from 'app/components';
 import {useNow} from 'app/hooks';
 import {useFormatters, useTranslation} from 'app/i18n';
 import {TodayTimeline} from 'app/screens/schedule/TodayTimeline';
+import {useHasFailedWrite} from 'app/store';
 import {SPACING, useIsCompactLayout} from 'app/theme';
 import {findChangedGroup} from 'core/screens/applyState';
 import {formatStatus, STATUS_TONES} from '../screenText';
@@ -67,7 +68,7 @@ function OrientationOffer({screen, saveChanges}) {
 export function ScreenDetailScreen({screen, loadState, isNewlyPaired, onOpenSettings, onEditPlaylist, onOpenReports, onBack}) {
     const {t} = useTranslation();
     const [saveChanges, isSaving] = useScreenUpdates();
-    const applyState = useApplyState(screen, isSaving);
+    const applyState = useApplyState(screen, {isSaving, hasFailed: useHasFailedWrite(screen)});
     const lastChangedGroup = useLastChangedGroup(screen);
     const isOverrideChange = lastChangedGroup === 'content' && Boolean(screen.contentOverride);
     // A compact row or an override's has no room for the badge, so it goes to the status line, as for a change made in Screen settings.
@@ -88,7 +89,13 @@ export function ScreenDetailScreen({screen, loadState, isNewlyPaired, onOpenSett
                 {badges.settings}
                 <ScreenshotCaption screen={screen} />
             </Row>
-            <PlaybackControls screen={screen} badges={badges} onChange={(changes, message) => saveChanges([screen.id], changes, message)} />
+            <PlaybackControls
+                screen={screen}
+                applyState={applyState}
+                badges={badges}
+                onChange={(changes, report) => saveChanges([screen.id], changes, report)}
+                onEditPlaylist={onEditPlaylist}
+            />
             <ApplyNotice applyState={applyState} />
             <Button icon={faSliders} label={t('screens.detail.settings')} onPress={onOpenSettings} testID="screen-open-settings" />
             {screen.status === 'offline' && <OfflineNotice lastSeenAt={screen.lastSeenAt} />}

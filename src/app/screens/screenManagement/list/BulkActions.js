@@ -9,6 +9,8 @@ import {usePlaylistPicker} from 'app/screens/playlists/usePlaylistPicker';
 import {useActions, useDerivedValue, useRecordGetter} from 'app/store';
 import {getCommonSettings} from 'core/screens/screenChanges';
 import {filterScreens} from 'core/screens/screenList';
+import {describeBlockedScreens} from '../screenText';
+import {useChoiceToast} from '../usePlaylistChoice';
 import {useScreenUpdates} from '../useScreenUpdates';
 import {BulkSettingsSheet} from './BulkSettingsSheet';
 
@@ -20,6 +22,7 @@ export function BulkActions({screenIds, onDone}) {
     const getRecord = useRecordGetter();
     const pickPlaylist = usePlaylistPicker();
     const [saveChanges] = useScreenUpdates();
+    const showChoiceToast = useChoiceToast();
     const getScreens = useCallback(() => screenIds.map((id) => getRecord('screens', id)).filter(Boolean), [screenIds, getRecord]);
     const counts = useDerivedValue(
         'screens',
@@ -29,9 +32,16 @@ export function BulkActions({screenIds, onDone}) {
     // A screen can be unpaired while a sheet is open, and the server refuses the whole request for one unknown id.
     const listPairedIds = () => getScreens().map(({id}) => id);
 
+    function reportResult(playlistId, {changedScreens, undoAction}) {
+        const sentences = [t('screens.bulk.updated', {count: changedScreens.length}), ...describeBlockedScreens(t, changedScreens)];
+        const message = changedScreens.length > 0 ? sentences.join(' ') : t('screens.bulk.unchanged');
+
+        showChoiceToast({screenIds: listPairedIds(), playlistId, message, undoAction});
+    }
+
     async function saveSelection(changes) {
-        const sentences = [t('screens.bulk.updated', {count}), counts.offline > 0 && t('screens.bulk.queued', {count: counts.offline})];
-        const isSaved = await saveChanges(listPairedIds(), changes, sentences.filter(Boolean).join(' '));
+        const playlistId = changes.addPlaylistIds?.length === 1 ? changes.addPlaylistIds[0] : changes.playlistId;
+        const isSaved = await saveChanges(listPairedIds(), changes, (result) => reportResult(playlistId, result));
 
         if (isSaved) {
             onDone();
@@ -53,7 +63,7 @@ export function BulkActions({screenIds, onDone}) {
     }
 
     function changeSettings() {
-        showOverlay(BulkSettingsSheet, {count, commonSettings: getCommonSettings(getScreens()), onSave: saveSelection});
+        showOverlay(BulkSettingsSheet, {screenIds, getScreens, onSave: saveSelection});
     }
 
     const [restartSelection] = useWriteAction(async () => {

@@ -1,24 +1,56 @@
-import {Button, Field, RowGroup, SegmentedControl, Sheet} from 'app/components';
+import {useCallback, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {Button, RowGroup, SectionHeader, SegmentedControl, Sheet} from 'app/components';
 import {useWriteAction} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
+import {useDerivedValue, useRecordsById} from 'app/store';
+import {SPACING} from 'app/theme';
 import {createPreview} from 'core/screens/previewGeometry';
-import {AdditionalPlaylists} from '../settings/AdditionalPlaylists';
+import {getCommonSettings} from 'core/screens/screenChanges';
+import {ConflictNotice} from '../settings/ConflictNotice';
 import {ResizeModeTiles, RotationTiles} from '../settings/DisplayTiles';
 import {OperatingHoursRow, TimeZoneRow} from '../settings/SettingRows';
 import {useSettingsDraft} from '../settings/useSettingsDraft';
+import {BulkPlaylists} from './BulkPlaylists';
 
 const SAMPLE_PREVIEW = createPreview(null, {panelSize: {width: 16, height: 9}, rotation: 0});
+
+/** Returns the `addPlaylistIds` and `removePlaylistIds` of `playlistEdits`, without empty lists and deleted playlists. */
+function usePlaylistChanges(playlistEdits) {
+    const changes = {};
+
+    for (const {id} of useRecordsById('playlists', Object.keys(playlistEdits))) {
+        changes[playlistEdits[id]] = [id, ...(changes[playlistEdits[id]] ?? [])];
+    }
+
+    return changes;
+}
 
 /**
  * Edits several screens at once. A setting on which they differ starts with no choice.
  *
- * @param {{count: number, commonSettings: object, onSave: (changes: object) => Promise<boolean>}} props
+ * @param {{screenIds: string[], getScreens: () => object[], onSave: (changes: object) => Promise<boolean>}} props
  */
-export function BulkSettingsSheet({count, commonSettings, onSave, onClose}) {
+export function BulkSettingsSheet({screenIds, getScreens, onSave, onClose}) {
     const {t} = useTranslation();
-    const {values, isDirty, editField, saveDraft} = useSettingsDraft(commonSettings);
-    const getFieldProps = (field) => ({value: values[field], onChange: (value) => editField(field, value)});
-    const [saveSettings, isSaving] = useWriteAction(async () => (await saveDraft(onSave)) && onClose());
+    const {count, commonSettings} = useDerivedValue(
+        'screens',
+        useCallback(() => ({count: getScreens().length, commonSettings: getCommonSettings(getScreens())}), [getScreens]),
+    );
+    const draft = useSettingsDraft(commonSettings);
+    const [playlistEdits, setPlaylistEdits] = useState({});
+    const playlistChanges = usePlaylistChanges(playlistEdits);
+    const isDirty = draft.isDirty || Object.keys(playlistChanges).length > 0;
+    const {getFieldProps} = draft;
+    const [saveSettings, isSaving] = useWriteAction(async () => (await draft.saveDraft(onSave, playlistChanges)) && onClose());
+    const getResetAction = (field) =>
+        field in draft.changes && {
+            label: t('screens.bulk.leaveAsIs'),
+            onPress: () => draft.discardEdit(field),
+            testID: `bulk-reset-${field}`,
+        };
+    const renderResetButton = (field) =>
+        getResetAction(field) && <Button variant="link" {...getResetAction(field)} style={styles.resetButton} />;
     const soundOptions = [
         {value: false, label: t('screens.bulk.soundOff')},
         {value: true, label: t('screens.bulk.soundOn')},
@@ -31,35 +63,43 @@ export function BulkSettingsSheet({count, commonSettings, onSave, onClose}) {
             isDirty={isDirty}
             testID="bulk-settings"
             footer={
-                <Button
-                    isWrite
-                    label={t('common.save')}
-                    onPress={saveSettings}
-                    disabled={!isDirty}
-                    busy={isSaving}
-                    testID="bulk-settings-save"
-                />
+                <>
+                    <ConflictNotice draft={draft} />
+                    <Button
+                        isWrite
+                        label={t('common.save')}
+                        onPress={saveSettings}
+                        disabled={!isDirty}
+                        busy={isSaving}
+                        testID="bulk-settings-save"
+                    />
+                </>
             }>
-            <Field label={t('screens.fields.rotation')}>
-                <RotationTiles {...getFieldProps('rotation')} />
-            </Field>
-            <Field label={t('screens.fields.resizeMode')}>
-                <ResizeModeTiles {...getFieldProps('resizeMode')} preview={SAMPLE_PREVIEW} />
-            </Field>
-            <Field label={t('screens.fields.sound')}>
-                <SegmentedControl
-                    {...getFieldProps('soundEnabled')}
-                    isWrite
-                    label={t('screens.fields.sound')}
-                    options={soundOptions}
-                    testID="bulk-sound"
-                />
-            </Field>
+            <SectionHeader title={t('screens.fields.rotation')} action={getResetAction('rotation')} />
+            <RotationTiles {...getFieldProps('rotation')} />
+            <SectionHeader title={t('screens.fields.resizeMode')} action={getResetAction('resizeMode')} />
+            <ResizeModeTiles {...getFieldProps('resizeMode')} preview={SAMPLE_PREVIEW} />
+            <SectionHeader title={t('screens.fields.sound')} action={getResetAction('soundEnabled')} />
+            <SegmentedControl
+                {...getFieldProps('soundEnabled')}
+                isWrite
+                label={t('screens.fields.sound')}
+                options={soundOptions}
+                testID="bulk-sound"
+            />
             <RowGroup>
-                <TimeZoneRow {...getFieldProps('timeZone')} />
-                <OperatingHoursRow {...getFieldProps('operatingHours')} />
+                <>
+                    <TimeZoneRow {...getFieldProps('timeZone')} />
+                    {renderResetButton('timeZone')}
+                </>
+                <>
+                    <OperatingHoursRow {...getFieldProps('operatingHours')} />
+                    {renderResetButton('operatingHours')}
+                </>
             </RowGroup>
-            <AdditionalPlaylists {...getFieldProps('additionalPlaylistIds')} mainPlaylistId={values.playlistId} />
+            <BulkPlaylists screenIds={screenIds} getScreens={getScreens} edits={playlistEdits} onChange={setPlaylistEdits} />
         </Sheet>
     );
 }
+
+const styles = StyleSheet.create({resetButton: {alignSelf: 'flex-end', marginRight: SPACING.sm}});

@@ -21,13 +21,15 @@ function StatusLines({screen, lastUpdatedAt}) {
     const detail = details[applyState] ?? t('screens.list.seen', {time: formatRelativeTime(seenAt, nowMs)});
     const statusText = formatStatus(t, status, applyState);
     const tone = applyState === 'unconfirmed' ? 'warning' : STATUS_TONES[status];
+    const notes = {queued: t('screens.apply.queuedNote'), restartRequired: t('screens.apply.restartRequired')};
+    const note = notes[applyState] ?? (screen.updateAvailable && t('screens.player.updateAvailable'));
 
     return (
         <>
             <Status label={status === 'pending' ? statusText : `${statusText} · ${detail}`} tone={tone} muted={tone === 'success'} />
-            {(applyState === 'queued' || screen.updateAvailable) && (
+            {note && (
                 <Text variant="caption" color="warningText">
-                    {applyState === 'queued' ? t('screens.apply.queuedNote') : t('screens.player.updateAvailable')}
+                    {note}
                 </Text>
             )}
         </>
@@ -40,8 +42,8 @@ function LoadedScreenRow({screen, lastUpdatedAt, isChecked, isHighlighted, onPre
     const rowProps = {
         strong: true,
         label: screen.name,
-        description: useActiveContentText(screen),
-        numberOfLines: 1,
+        description: useActiveContentText(screen, {includesMain: true}),
+        numberOfLines: 2,
         leading: <ScreenThumbnail screen={screen} />,
         // The key resets the apply state when the row is recycled.
         children: <StatusLines key={screen.id} screen={screen} lastUpdatedAt={lastUpdatedAt} />,

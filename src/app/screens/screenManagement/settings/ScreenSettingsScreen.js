@@ -1,11 +1,12 @@
 import {StyleSheet} from 'react-native';
 import {Button, Deferred, Grid, ListRow, Page, RowGroup, SectionHeader, Stack, Text} from 'app/components';
 import {useOverlays, useWriteAction} from 'app/hooks';
+import {useIsDisabled} from 'app/hooks/useIsDisabled';
 import {useTranslation} from 'app/i18n';
-import {useActions} from 'app/store';
+import {useActions, useRecordGetter} from 'app/store';
 import {SPACING, useIsWideLayout} from 'app/theme';
 import {useScreenUpdates} from '../useScreenUpdates';
-import {AdditionalPlaylists} from './AdditionalPlaylists';
+import {ConflictNotice} from './ConflictNotice';
 import {DisplaySettings} from './DisplaySettings';
 import {NameRow, OperatingHoursRow, TimeZoneRow} from './SettingRows';
 
@@ -13,11 +14,13 @@ function PlayerRows({screen: {id, name}, onReplacePlayer, onUnpaired}) {
     const {t} = useTranslation();
     const {confirm, showToast} = useOverlays();
     const {deleteScreen} = useActions();
+    const getRecord = useRecordGetter();
 
     const [unpairScreen] = useWriteAction(async () => {
+        const {status, isConnected} = getRecord('screens', id);
         const isConfirmed = await confirm({
             title: t('screens.unpair.question', {name}),
-            message: t('screens.unpair.message'),
+            message: status === 'online' && isConnected ? t('screens.unpair.message') : t('screens.unpair.offlineMessage'),
             confirmLabel: t('screens.unpair.confirm'),
             destructive: true,
             isWrite: true,
@@ -57,7 +60,8 @@ export function ScreenSettingsScreen({screen, draft, onSaved, onReplacePlayer, o
     const {t} = useTranslation();
     const isWideLayout = useIsWideLayout();
     const [saveChanges, isSaving] = useScreenUpdates();
-    const {values, editField, discardEdit, saveDraft} = draft;
+    const isSaveDisabled = useIsDisabled({isWrite: true});
+    const {values, getFieldProps, editField, discardEdit, saveDraft} = draft;
 
     async function saveSettings() {
         if (await saveDraft((changes) => saveChanges([screen.id], changes, t('screens.settings.saved')))) {
@@ -67,7 +71,8 @@ export function ScreenSettingsScreen({screen, draft, onSaved, onReplacePlayer, o
 
     const footer = (
         <Stack gap="sm" style={isWideLayout && styles.secondColumn}>
-            {screen.status === 'offline' && (
+            <ConflictNotice draft={draft} />
+            {!isSaveDisabled && screen.status === 'offline' && (
                 <Text variant="caption" color="warningText" align="center">
                     {t('screens.apply.queuedNote')}
                 </Text>
@@ -94,19 +99,14 @@ export function ScreenSettingsScreen({screen, draft, onSaved, onReplacePlayer, o
                 />
                 <Stack>
                     <RowGroup>
-                        <NameRow value={values.name} onChange={(value) => editField('name', value)} />
-                        <TimeZoneRow value={values.timeZone} onChange={(value) => editField('timeZone', value)} />
-                        <OperatingHoursRow value={values.operatingHours} onChange={(value) => editField('operatingHours', value)} />
+                        <NameRow screenId={screen.id} {...getFieldProps('name')} />
+                        <TimeZoneRow {...getFieldProps('timeZone')} />
+                        <OperatingHoursRow {...getFieldProps('operatingHours')} />
                     </RowGroup>
                     <Text variant="caption" color="textSecondary">
                         {t('screens.settings.operatingHoursHint')}
                     </Text>
                     <Deferred>
-                        <AdditionalPlaylists
-                            value={values.additionalPlaylistIds}
-                            onChange={(value) => editField('additionalPlaylistIds', value)}
-                            mainPlaylistId={screen.playlistId}
-                        />
                         <SectionHeader title={t('screens.player.title')} />
                         <PlayerRows screen={screen} onReplacePlayer={onReplacePlayer} onUnpaired={onUnpaired} />
                     </Deferred>

@@ -1,12 +1,15 @@
 // Each row takes `value` and `onChange`. An undefined `value` stands for several screens that differ.
 
 import {formatTimeOfDay, getZonedTime, normalizeTimeZone} from '@vitrina/contract';
+import isEqual from 'fast-deep-equal/es6';
 import {ListRow} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {useScheduleEditor} from 'app/screens/schedule/useScheduleEditor';
 import {useScheduleText} from 'app/screens/schedule/useScheduleText';
+import {useRecordsGetter} from 'app/store';
+import {findRecordByName} from 'core/primitives/names';
 import {getTimeZoneCity, listTimeZoneOptions} from 'core/screens/timeZones';
 
 /** `requestValue` opens an overlay and resolves to the new value, or to undefined when it is dismissed. */
@@ -16,7 +19,8 @@ function SettingRow({value, valueText, requestValue, onChange, ...rowProps}) {
     async function editValue() {
         const newValue = await requestValue();
 
-        if (newValue !== undefined) {
+        // An overlay that is confirmed untouched must not revert a value that was saved elsewhere while it was open.
+        if (newValue !== undefined && !isEqual(newValue, value)) {
             onChange(newValue);
         }
     }
@@ -24,9 +28,11 @@ function SettingRow({value, valueText, requestValue, onChange, ...rowProps}) {
     return <ListRow isWrite {...rowProps} value={value === undefined ? t('screens.bulk.mixed') : valueText} onPress={editValue} />;
 }
 
-export function NameRow(fieldProps) {
+export function NameRow({screenId, ...fieldProps}) {
     const {t} = useTranslation();
     const {prompt} = useOverlays();
+    const getRecords = useRecordsGetter();
+    const getWarning = (name) => findRecordByName(getRecords('screens').records, name, screenId) && t('screens.settings.duplicateName');
 
     return (
         <SettingRow
@@ -34,7 +40,7 @@ export function NameRow(fieldProps) {
             label={t('common.name')}
             valueText={fieldProps.value}
             requestValue={() =>
-                prompt({title: t('screens.settings.nameTitle'), initialValue: fieldProps.value, confirmLabel: t('common.done')})
+                prompt({title: t('screens.settings.nameTitle'), initialValue: fieldProps.value, confirmLabel: t('common.done'), getWarning})
             }
             testID="setting-name"
         />

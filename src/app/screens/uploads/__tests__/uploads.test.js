@@ -230,7 +230,14 @@ describe('Show on screen', () => {
         await pressControl('picker-confirm');
         expect(listOverrides(app)).toEqual([{mediaId, expiresAt: null}]);
         await finishProcessing(app);
+        expectStatus('Sending to Window…');
+
+        const [{id, configVersion}] = app.server.listRecords('screens');
+
+        await runAndFlush(() => app.server.updateRecord('screens', id, {appliedConfigVersion: configVersion}));
         expectStatus('On Window');
+        await runAndFlush(() => app.server.updateRecord('screens', id, {playerVersion: '1.0.0'}));
+        expectStatus('Set for Window · Restart the player to apply');
     });
 
     test('an expired override leaves the upload status, and its item becomes unused', async () => {

@@ -1,0 +1,94 @@
+import {faArrowUp} from '@fortawesome/free-solid-svg-icons/faArrowUp';
+import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
+import {faPlay} from '@fortawesome/free-solid-svg-icons/faPlay';
+import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
+import {getScheduleRank} from '@vitrina/contract';
+import {ListRow} from 'app/components';
+import {useOverlays} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
+import {PlaylistThumbnail} from 'app/screens/playlists/PlaylistThumbnail';
+import {usePlaylistPicker} from 'app/screens/playlists/usePlaylistPicker';
+import {useScheduleText} from 'app/screens/schedule/useScheduleText';
+import {useRecordGetter} from 'app/store';
+import {isPlaylistPlaying} from 'core/screens/screenContent';
+import {AddPlaylistRow} from '../AddPlaylistRow';
+import {describeOverlaps} from '../overlapText';
+import {useChoiceToast, useImmediatePlay} from '../usePlaylistChoice';
+import {PlaylistTiming} from './PlaylistTiming';
+
+/** `earlierPlaylists` are the scheduled playlists above this one. */
+export function ScheduledPlaylistRow({screenId, playlist, earlierPlaylists, timingProps, onChange, onEditPlaylist}) {
+    const {t} = useTranslation();
+    const {showActionSheet} = useOverlays();
+    const playImmediately = useImmediatePlay();
+    const {id, name, schedule, items} = playlist;
+    const scheduleText = useScheduleText(schedule);
+    const handlers = {
+        play: () => playImmediately([screenId], playlist),
+        edit: () => onEditPlaylist(id),
+        up: () => onChange({removePlaylistIds: [id], addPlaylistIds: [id]}, t('screens.additional.movedFirst', {name})),
+        remove: () => onChange({removePlaylistIds: [id]}, t('screens.additional.removed', {name})),
+    };
+
+    async function openMenu() {
+        const canPlay = items.length > 0 && !isPlaylistPlaying(timingProps.forecast[0].content, id);
+        // The order decides only between playlists of the same rank.
+        const canMoveFirst = earlierPlaylists.some((other) => getScheduleRank(other.schedule) === getScheduleRank(schedule));
+        const actions = [
+            canPlay && {value: 'play', label: t('screens.choice.playNow'), icon: faPlay, isWrite: true},
+            {value: 'edit', label: t('screens.detail.editPlaylist'), icon: faPen},
+            canMoveFirst && {
+                value: 'up',
+                label: t('screens.additional.moveFirst'),
+                description: t('screens.additional.moveFirstHint'),
+                icon: faArrowUp,
+                isWrite: true,
+            },
+            {value: 'remove', label: t('screens.additional.remove'), icon: faTrashCan, destructive: true, isWrite: true},
+        ];
+
+        handlers[await showActionSheet({title: name, subtitle: scheduleText, actions: actions.filter(Boolean)})]?.();
+    }
+
+    return (
+        <ListRow
+            strong
+            label={name}
+            numberOfLines={2}
+            leading={<PlaylistThumbnail playlist={playlist} size="small" />}
+            onPress={openMenu}
+            testID={`additional-playlist-${id}`}>
+            <PlaylistTiming playlist={playlist} {...timingProps} />
+        </ListRow>
+    );
+}
+
+/** Asks before it adds a playlist that overlaps others or has no schedule. */
+export function AddScheduledPlaylistRow({screen, onChange}) {
+    const {t} = useTranslation();
+    const {confirm} = useOverlays();
+    const getRecord = useRecordGetter();
+    const pickPlaylist = usePlaylistPicker();
+    const showChoiceToast = useChoiceToast();
+
+    async function addPlaylist() {
+        const playlistId = await pickPlaylist({title: t('screens.additional.add'), excludedIds: screen.additionalPlaylistIds});
+        const playlist = getRecord('playlists', playlistId);
+
+        if (!playlist) {
+            return;
+        }
+
+        const {name} = playlist;
+        const overlapText = describeOverlaps(t, {playlist, screenIds: [screen.id], getRecord, nowMs: Date.now()});
+        const question = {title: t('screens.additional.question', {name}), confirmLabel: t('screens.additional.confirm'), isWrite: true};
+
+        if (!overlapText || (await confirm({...question, message: overlapText}))) {
+            onChange({addPlaylistIds: [playlistId]}, ({undoAction}) =>
+                showChoiceToast({screenIds: [screen.id], playlistId, message: t('screens.additional.added', {name}), undoAction}),
+            );
+        }
+    }
+
+    return <AddPlaylistRow onPress={addPlaylist} />;
+}

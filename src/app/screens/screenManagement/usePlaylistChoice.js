@@ -1,0 +1,95 @@
+import {getZonedTime} from '@vitrina/contract';
+import {useErrorToast, useOverlays} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
+import {useLocalTimeText} from 'app/screens/schedule/useLocalTimeText';
+import {useRecordGetter} from 'app/store';
+import {forecastContent} from 'core/schedule/contentForecast';
+import {groupScreensNotPlaying, planImmediatePlay} from 'core/screens/playlistChoice';
+import {describeBlockedScreens, formatLoopName} from './screenText';
+import {useScreenWriter} from './useScreenUpdates';
+
+function listScreens(screenIds, getRecord) {
+    return screenIds.map((id) => getRecord('screens', id)).filter(Boolean);
+}
+
+/** Returns `playImmediately(screenIds, playlist)`, the action "Play it now". It never rejects. */
+export function useImmediatePlay() {
+    const {t} = useTranslation();
+    const {showToast} = useOverlays();
+    const {formatEnd} = useLocalTimeText();
+    const getRecord = useRecordGetter();
+    const writeUpdates = useScreenWriter();
+    const showErrorToast = useErrorToast();
+
+    function describeResult(name, screens, nowMs) {
+        const ends = new Set(
+            screens.map(
+                ({contentOverride, timeZone}) =>
+                    contentOverride?.expiresAt &&
+                    formatEnd(getZonedTime(Date.parse(contentOverride.expiresAt), timeZone), getZonedTime(nowMs, timeZone).date),
+            ),
+        );
+        const [until] = ends;
+
+        return ends.size === 1 && until ? t('screens.choice.setUntil', {name, until}) : t('screens.choice.set', {name});
+    }
+
+    async function startOverrides(screenIds, {id, name}) {
+        const nowMs = Date.now();
+        const {changedScreens, undoAction} = await writeUpdates(planImmediatePlay(listScreens(screenIds, getRecord), id, getRecord, nowMs));
+        const sentences = [describeResult(name, changedScreens, nowMs), ...describeBlockedScreens(t, changedScreens)];
+
+        showToast({message: sentences.join(' '), action: undoAction});
+    }
+
+    return (screenIds, playlist) => startOverrides(screenIds, playlist).catch(showErrorToast);
+}
+
+/**
+ * Returns `showChoiceToast({screenIds, playlistId, message, undoAction})`, for a playlist that was just given to those screens. Where it
+ * does not play now, the toast says what plays until when, and offers "Play it now".
+ */
+export function useChoiceToast() {
+    const {t} = useTranslation();
+    const {showToast} = useOverlays();
+    const {formatEnd} = useLocalTimeText();
+    const getRecord = useRecordGetter();
+    const playImmediately = useImmediatePlay();
+
+    function describeCurrentContent(screen) {
+        const [current, next] = forecastContent(screen, getRecord, Date.now());
+        const name = formatLoopName(t, current.content);
+
+        if (!next) {
+            return name ? t('screens.choice.other', {name}) : t('screens.choice.idle');
+        }
+
+        const until = formatEnd(next.startsAt, current.startsAt.date);
+
+        return name ? t('screens.choice.otherUntil', {name, until}) : t('screens.choice.idleUntil', {until});
+    }
+
+    /** Where the screens differ, the first of them stands as the example. */
+    function describeDelay(groups, screenCount) {
+        const [{screen, screenIds}] = groups;
+        const sentence = describeCurrentContent(screen);
+        const count = groups.flatMap((group) => group.screenIds).length;
+
+        return screenIds.length === screenCount
+            ? sentence
+            : t('screens.choice.delayed', {count, name: getRecord('screens', screenIds[0]).name, sentence});
+    }
+
+    return function showChoiceToast({screenIds, playlistId, message, undoAction}) {
+        const playlist = getRecord('playlists', playlistId);
+        const groups = playlist ? groupScreensNotPlaying(listScreens(screenIds, getRecord), playlistId, getRecord, Date.now()) : [];
+        const isDelayed = groups.length > 0;
+        const playAction = {label: t('screens.choice.playNow'), isWrite: true, onPress: () => playImmediately(screenIds, playlist)};
+
+        showToast({
+            message: isDelayed ? `${message}\n${describeDelay(groups, screenIds.length)}` : message,
+            action: undoAction,
+            secondaryAction: isDelayed && playlist.items.length > 0 && playAction,
+        });
+    };
+}
