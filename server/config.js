@@ -23,6 +23,7 @@ const environmentSchema = z.object({
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
     CHROMIUM_PATH: z.string().optional(),
     WEB_PAGE_ALLOWED_HOSTS: listSchema.default([]),
+    WEB_PAGE_ALLOW_UNSANDBOXED: z.stringbool().default(false),
     APNS_KEY_PATH: z.string().optional(),
     APNS_KEY_ID: z.string().optional(),
     APNS_TEAM_ID: z.string().optional(),
@@ -60,6 +61,7 @@ export function parseConfig(environment) {
         logLevel: variables.LOG_LEVEL,
         chromiumPath: variables.CHROMIUM_PATH,
         webPageAllowedHosts: variables.WEB_PAGE_ALLOWED_HOSTS,
+        isUnsandboxedRenderingAllowed: variables.WEB_PAGE_ALLOW_UNSANDBOXED,
         apns: variables.APNS_KEY_PATH && {
             keyPath: variables.APNS_KEY_PATH,
             keyId: variables.APNS_KEY_ID,

@@ -17,6 +17,7 @@ export function parseDevConfig(environment) {
         // The bundler shares the server's process, and can block it during the seed.
         DATABASE_TIMEOUT_MS: environment.DATABASE_TIMEOUT_MS || '120000',
         SIGNUP_ENABLED: environment.SIGNUP_ENABLED || 'true',
+        WEB_PAGE_ALLOW_UNSANDBOXED: environment.WEB_PAGE_ALLOW_UNSANDBOXED || 'true',
         ...(!environment.DATABASE_URL && {
             DATABASE_URL: DEFAULT_DATABASE_URL,
             MEDIA_DIRECTORY: environment.MEDIA_DIRECTORY || DEFAULT_MEDIA_DIRECTORY,

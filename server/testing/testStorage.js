@@ -33,6 +33,7 @@ export async function createTestStorage() {
             PORT: '0',
             PUBLIC_URL: '',
             TRUSTED_PROXIES: '',
+            WEB_PAGE_ALLOW_UNSANDBOXED: 'true',
             APNS_KEY_PATH: '',
         },
 

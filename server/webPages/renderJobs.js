@@ -1,5 +1,6 @@
 import {ConversionError} from '../media/conversion/conversionError.js';
 import {findMediaRow} from '../media/mediaRows.js';
+import {isRenderingAllowed, SANDBOX_REFUSAL_MESSAGE} from './rendering/sandboxPolicy.js';
 import {enqueueDueRefreshes, enqueueRenderJob} from './renderQueue.js';
 import {storeRender, storeRenderFailure} from './renderResults.js';
 
@@ -27,6 +28,10 @@ export function registerRenderJobs(context) {
     }
 
     async function renderRow(row) {
+        if (!isRenderingAllowed(config)) {
+            throw new ConversionError('renderer_unavailable', SANDBOX_REFUSAL_MESSAGE);
+        }
+
         // Playwright and the rule lists are loaded only by a process that renders a page.
         rendererPromise ??= import('./rendering/pageRenderer.js').then(({createPageRenderer}) => createPageRenderer(config));
 
@@ -53,6 +58,10 @@ export function registerRenderJobs(context) {
         if (isStopped) {
             await enqueueRenderJob(database, scope);
         }
+    }
+
+    if (!isRenderingAllowed(config)) {
+        logger.warn(SANDBOX_REFUSAL_MESSAGE);
     }
 
     context.jobs.addLane({concurrency: RENDER_CONCURRENCY, tasks: {renderWebPage}});

@@ -46,7 +46,7 @@ export function storeRender(context, row, render) {
             status: 'ready',
             update_pending: false,
             failure_code: null,
-            display_mode: render.isFrameable && !row.hide_overlays ? 'live' : 'snapshot',
+            display_mode: render.isFrameable ? 'live' : 'snapshot',
             snapshot_digest: digest,
             ...(digest !== row.snapshot_digest && (await writeSnapshots(context.files, reserveFile, render))),
         }),

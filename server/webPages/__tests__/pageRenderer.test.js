@@ -92,6 +92,25 @@ test('applies the framing headers of the final document', async () => {
     );
 });
 
+test('a page that hides or replaces its content in a frame is not frameable', async () => {
+    const menu = '<h1>Lunch</h1><p>Soup of the day, grilled trout with potatoes, and a slice of plum cake</p>';
+    const cases = [
+        [
+            `<style id="guard">html {display: none}</style>${menu}<script>self === top ? guard.remove() : (top.location = location)</script>`,
+            false,
+        ],
+        [`<main>${menu}</main><script>if (self !== top) document.querySelector('main').style.opacity = 0</script>`, false],
+        [`${menu}<script>if (self !== top) document.body.innerHTML = '<h1>Open in a new window</h1>'</script>`, false],
+        [`<nav>Home</nav>${menu}<script>if (self !== top) document.querySelector('nav').remove()</script>`, true],
+    ];
+
+    await Promise.all(
+        cases.map(async ([body, expected], index) =>
+            assert.equal((await renderPage(serveBody(`/framed-${index}`, body))).isFrameable, expected, body),
+        ),
+    );
+});
+
 test('removes a late dialog that dims the page and locks scrolling, and keeps a section about biscuits', async () => {
     const url = serveBody(
         '/bakery',

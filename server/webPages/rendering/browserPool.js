@@ -1,6 +1,7 @@
 import {chromium} from 'playwright-core';
 import {ConversionError} from '../../media/conversion/conversionError.js';
 import {findChromium} from './findChromium.js';
+import {isSandboxSupported} from './sandboxPolicy.js';
 
 const CHROMIUM_ARGUMENTS = [
     // Chromium itself reaches only the filtering proxy, which resolves every name.
@@ -20,8 +21,7 @@ async function launchBrowser(chromiumPath) {
             executablePath: findChromium(chromiumPath),
             args: CHROMIUM_ARGUMENTS,
             env: Object.fromEntries(Object.entries(process.env).filter(([name]) => INHERITED_VARIABLE_PATTERN.test(name))),
-            // Chromium refuses to start its sandbox as root.
-            chromiumSandbox: process.getuid?.() !== 0,
+            chromiumSandbox: isSandboxSupported(),
             handleSIGHUP: false,
             handleSIGINT: false,
             handleSIGTERM: false,

@@ -1,13 +1,11 @@
 import {ConversionError} from '../../media/conversion/conversionError.js';
 import {blockAds} from './adBlocking.js';
 import {CONSENT_REJECTION_SCRIPT} from './consentRejection.js';
+import {readAppearance} from './framedAppearance.js';
 import {isFramingAllowed} from './framing.js';
 import {forceOpenShadowRoots, hideOverlaysInFrame} from './overlayHiding.js';
+import {waitUntilSettled} from './waitUntilSettled.js';
 
-// A page with a stalled or endless request is captured as it is after these.
-const LOAD_STATE_TIMEOUTS_MS = {load: 10_000, networkidle: 3_000};
-// For content and dialogs that a page adds on a timer.
-const SETTLE_DELAY_MS = 2_000;
 const MAX_CAPTURE_ATTEMPTS = 3;
 
 /** Returns an array that collects the main frame's requests, including those of HTTP redirects and of scripts that navigate. */
@@ -51,25 +49,13 @@ async function isNavigationFrameable(request) {
     return request.url().startsWith('https:') && (!isDocument || isFramingAllowed(await response.allHeaders()));
 }
 
-async function waitUntilSettled(page) {
-    await page.waitForLoadState('domcontentloaded');
-
-    const waitForResources = async () => {
-        for (const [state, timeout] of Object.entries(LOAD_STATE_TIMEOUTS_MS)) {
-            await Promise.allSettled([page.waitForLoadState(state, {timeout})]);
-        }
-    };
-
-    await Promise.all([waitForResources(), page.waitForTimeout(SETTLE_DELAY_MS)]);
-}
-
-/** Loads `url` in the blank `page`, and resolves to `{image, isFrameable}`. `image` is a PNG. */
+/** Loads `url` in the blank `page`, and resolves to its Appearance and `isFrameable`, which is what its headers say. */
 export async function capturePage(page, {url, hideOverlays, blockedHosts}) {
     const navigations = trackNavigations(page);
     const hideBlockedAds = hideOverlays && (await blockAds(page));
 
     async function captureDocument() {
-        await waitUntilSettled(page);
+        await waitUntilSettled(page.mainFrame());
         await assertPageLoaded(navigations.at(-1), blockedHosts);
 
         // This follows the delay, because autoconsent rejects only a dialog that is visible.
@@ -78,7 +64,7 @@ export async function capturePage(page, {url, hideOverlays, blockedHosts}) {
             await hideOverlaysInFrame(page.mainFrame());
         }
 
-        return page.screenshot({animations: 'disabled'});
+        return readAppearance(page.mainFrame());
     }
 
     if (hideOverlays) {
@@ -99,12 +85,12 @@ export async function capturePage(page, {url, hideOverlays, blockedHosts}) {
     // A page can navigate while it is captured, as many do after a rejection.
     for (let attemptCount = 1; ; attemptCount++) {
         const navigationCount = navigations.length;
-        const imagePromise = captureDocument();
+        const appearancePromise = captureDocument();
 
-        await Promise.allSettled([imagePromise]);
+        await Promise.allSettled([appearancePromise]);
 
         if (navigations.length === navigationCount || attemptCount === MAX_CAPTURE_ATTEMPTS) {
-            return {image: await imagePromise, isFrameable: (await Promise.all(navigations.map(isNavigationFrameable))).every(Boolean)};
+            return {...(await appearancePromise), isFrameable: (await Promise.all(navigations.map(isNavigationFrameable))).every(Boolean)};
         }
     }
 }

@@ -5,13 +5,13 @@ import {ConversionError} from '../../media/conversion/conversionError.js';
 import {createBrowserPool} from './browserPool.js';
 import {capturePage} from './capturePage.js';
 import {startFilteringProxy} from './filteringProxy.js';
+import {captureFramedPage, isContentPreserved} from './framedAppearance.js';
 
 // Longer than the refresh interval, so that a page on a screen does not relaunch Chromium each minute.
 const IDLE_TIMEOUT_MS = 90_000;
-const VIEWPORTS = [SNAPSHOT_SIZES.landscape, SNAPSHOT_SIZES.portrait];
 
 /** Each capture has a browser context of its own, so no cookie or cache entry outlives it. Aborting `signal` closes the context. */
-async function captureInNewContext(browser, {proxy, viewport, signal, locale, timeZone, ...page}) {
+async function captureInNewContext(capture, viewport, {browser, proxy, signal, locale, timeZone, ...page}) {
     const browserContext = await browser.newContext({
         // Without this rule, Chromium bypasses a proxy for loopback and link-local addresses.
         proxy: {server: proxy.url, bypass: '<-loopback>'},
@@ -26,7 +26,27 @@ async function captureInNewContext(browser, {proxy, viewport, signal, locale, ti
     addAbortListener(signal, () => Promise.allSettled([browserContext.close()]));
     browserContext.setDefaultTimeout(0);
 
-    return capturePage(await browserContext.newPage(), {...page, blockedHosts: proxy.blockedHosts});
+    return capture(await browserContext.newPage(), {...page, blockedHosts: proxy.blockedHosts});
+}
+
+/** Resolves to null when the frame fails or uses half of `timeoutMs`. Screens then show the pictures, so the render does not fail. */
+function captureInFrame(options) {
+    return Promise.race([
+        captureInNewContext(captureFramedPage, SNAPSHOT_SIZES.landscape, options),
+        delay(options.timeoutMs / 2, null, {signal: options.signal}),
+    ]).catch(() => null);
+}
+
+async function captureAllViews(options) {
+    const [landscape, portrait, framed] = await Promise.all([
+        captureInNewContext(capturePage, SNAPSHOT_SIZES.landscape, options),
+        captureInNewContext(capturePage, SNAPSHOT_SIZES.portrait, options),
+        // A player cannot hide the overlays of a frame.
+        options.hideOverlays ? null : captureInFrame(options),
+    ]);
+    const isFrameable = framed !== null && landscape.isFrameable && portrait.isFrameable && (await isContentPreserved(framed, landscape));
+
+    return {landscape: landscape.image, portrait: portrait.image, isFrameable};
 }
 
 export function createPageRenderer({chromiumPath, webPageAllowedHosts}) {
@@ -39,15 +59,13 @@ export function createPageRenderer({chromiumPath, webPageAllowedHosts}) {
 
         try {
             // Some Playwright calls never settle once their context or browser has closed, so closing it is not enough to end a render.
-            const [landscape, portrait] = await Promise.race([
-                Promise.all(VIEWPORTS.map((viewport) => captureInNewContext(browser, {...page, proxy, viewport, signal}))),
+            return await Promise.race([
+                captureAllViews({...page, browser, proxy, signal, timeoutMs}),
                 delay(timeoutMs, null, {signal}).then(() =>
                     Promise.reject(new ConversionError('page_timeout', `The render exceeded ${timeoutMs} ms`)),
                 ),
                 once(browser, 'disconnected', {signal}).then(() => Promise.reject(new Error('Chromium exited during the render'))),
             ]);
-
-            return {landscape: landscape.image, portrait: portrait.image, isFrameable: landscape.isFrameable && portrait.isFrameable};
         } finally {
             controller.abort();
             proxy.stop();
