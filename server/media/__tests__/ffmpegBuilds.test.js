@@ -94,6 +94,14 @@ function defineBuildTests(testOptions) {
         await assertColor(await server.anonymous.get(item.thumbnailUrl), RED);
     });
 
+    test('interlaced H.264 is encoded again as progressive', testOptions, async ({signal}) => {
+        const original = await createTestVideo({durationSec: 0.3, outputOptions: {vf: 'setfield=tff', flags: '+ildct'}});
+        const item = await uploadTestFile(client, original);
+
+        assert.notDeepEqual(findBox(await server.anonymous.get(item.url), 'mdat'), findBox(original, 'mdat'));
+        assertFields(await probeRendition(item, signal), {isInterlaced: false});
+    });
+
     test('a file that ends in zeros fails as file_corrupt', testOptions, async () => {
         const original = await createTestVideo({outputOptions: {vf: 'noise=alls=60:allf=t', movflags: '+faststart'}});
 

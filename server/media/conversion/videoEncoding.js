@@ -18,7 +18,6 @@ const MAX_RESERVED_INDEX_BYTES = 4_000_000;
 const PLAYABLE_PROFILES = ['Constrained Baseline', 'Baseline', 'Main', 'High'];
 const PLAYABLE_PIXEL_FORMATS = ['yuv420p', 'yuvj420p'];
 const WIDE_GAMUT_PRIMARIES = ['bt2020', 'smpte431', 'smpte432'];
-const INTERLACED_FIELD_ORDERS = ['tt', 'bb', 'tb', 'bt'];
 
 function getMaxFrameRate({width, height}) {
     return (width * height * 2 <= MAX_WIDTH * MAX_HEIGHT ? 60 : 30) * FRAME_RATE_TOLERANCE;
@@ -87,7 +86,7 @@ export function canRemux(video) {
         PLAYABLE_PIXEL_FORMATS.includes(videoStream.pix_fmt) &&
         !HDR_TRANSFERS.includes(videoStream.color_transfer) &&
         !WIDE_GAMUT_PRIMARIES.includes(videoStream.color_primaries) &&
-        !INTERLACED_FIELD_ORDERS.includes(videoStream.field_order) &&
+        !video.isInterlaced &&
         !video.hasDisplayMatrix &&
         outputSize.width === videoStream.width &&
         outputSize.height === videoStream.height &&
@@ -114,7 +113,7 @@ export function createRemuxOptions(video) {
 export function createTranscodeOptions(video) {
     const outputSize = computeOutputSize(video);
     const filters = [
-        INTERLACED_FIELD_ORDERS.includes(video.videoStream.field_order) && 'yadif',
+        video.isInterlaced && 'yadif',
         `fps=${computeOutputFrameRate(video, outputSize)}`,
         ...listColorFilters(video.videoStream, outputSize),
         'setsar=1',

@@ -4,6 +4,7 @@ import {formatInput, formatOptions, runFfmpegCommand} from './ffmpeg.js';
 const MAX_FRAME_PIXELS = 8_192 * 8_192;
 // An audio encoder's padding makes the container slightly longer than the picture.
 const MAX_AUDIO_PADDING_SEC = 0.5;
+const INTERLACED_FIELD_ORDERS = ['tt', 'bb', 'tb', 'bt'];
 const PROBED_ENTRIES = [
     'format=duration',
     'stream=index,codec_type,codec_name,profile,width,height,pix_fmt,field_order,sample_aspect_ratio,r_frame_rate,avg_frame_rate,duration',
@@ -18,6 +19,23 @@ function parseRatio(text = '') {
     const [numerator, denominator] = text.split(/[/:]/).map(Number);
 
     return numerator > 0 && denominator > 0 ? numerator / denominator : undefined;
+}
+
+async function runProbe({sourcePath, signal}, options) {
+    const commandLine = ['ffprobe', ...formatInput(sourcePath), ...formatOptions({...options, of: 'json=compact=1'})];
+
+    return JSON.parse((await runFfmpegCommand(commandLine, signal)).stdout);
+}
+
+/** ffprobe 4.4 reports no field order for an H.264 stream, so its first frame decides. */
+async function detectInterlacing(source, {index, codec_name: codecName, field_order: fieldOrder}) {
+    if (fieldOrder || codecName !== 'h264') {
+        return INTERLACED_FIELD_ORDERS.includes(fieldOrder);
+    }
+
+    const {frames} = await runProbe(source, {select_streams: index, read_intervals: '%+#1', show_entries: 'frame=interlaced_frame'});
+
+    return frames?.[0]?.interlaced_frame === 1;
 }
 
 function findSideData(videoStream, fieldName) {
@@ -47,11 +65,7 @@ function selectDurationSec(format, videoStream) {
  * `durationSec` is undefined for a live recording, whose header has none.
  */
 export async function probeVideo(sourcePath, signal) {
-    const {stdout} = await runFfmpegCommand(
-        ['ffprobe', ...formatInput(sourcePath), ...formatOptions({show_entries: PROBED_ENTRIES, of: 'json=compact=1'})],
-        signal,
-    );
-    const {streams, format} = JSON.parse(stdout);
+    const {streams, format} = await runProbe({sourcePath, signal}, {show_entries: PROBED_ENTRIES});
     const knownStreams = streams.filter((stream) => stream.codec_name && !stream.disposition.attached_pic);
     const videoStream = knownStreams.find((stream) => stream.codec_type === 'video');
 
@@ -77,6 +91,7 @@ export async function probeVideo(sourcePath, signal) {
         width,
         height,
         hasDisplayMatrix: Boolean(displayMatrix),
+        isInterlaced: await detectInterlacing({sourcePath, signal}, videoStream),
         durationSec: selectDurationSec(format, videoStream),
         baseFrameRate: parseRatio(videoStream.r_frame_rate),
         averageFrameRate: parseRatio(videoStream.avg_frame_rate),
