@@ -1,4 +1,5 @@
-import {AD_SELECTOR, ANSWER_PATTERN, NEWSLETTER_PATTERN, STATEMENT_PATTERN, TOPIC_PATTERN} from './overlayPatterns.js';
+import {CONSENT_RULE_SOURCE} from './overlayConsentRule.js';
+import {AD_SELECTOR, NEWSLETTER_PATTERN} from './overlayPatterns.js';
 
 /**
  * JavaScript that hides a page's consent dialogs, newsletter pop-ups and ad slots, now and whenever the page changes. It clicks nothing.
@@ -6,9 +7,7 @@ import {AD_SELECTOR, ANSWER_PATTERN, NEWSLETTER_PATTERN, STATEMENT_PATTERN, TOPI
  * source. Its value is true in a document that is only a consent request; the renderer then sets `data-consent-frame` on that frame.
  */
 export const OVERLAY_HIDING_SCRIPT = String.raw`(() => {
-    const TOPIC_PATTERN = ${TOPIC_PATTERN};
-    const STATEMENT_PATTERN = ${STATEMENT_PATTERN};
-    const ANSWER_PATTERN = ${ANSWER_PATTERN};
+    const {normalizeText, mentionsTopic, classifyNotice} = ${CONSENT_RULE_SOURCE};
     const NEWSLETTER_PATTERN = ${NEWSLETTER_PATTERN};
     const NAME_PATTERN = /cookie|consent|gdpr|suti/i;
     const CONTROL_SELECTOR = 'button, a, [role=button], [onclick], [class*=btn], [class*=button], input[type=button], input[type=submit]';
@@ -20,7 +19,6 @@ export const OVERLAY_HIDING_SCRIPT = String.raw`(() => {
     const THROTTLE_INTERVAL_MS = 250;
     const STATE_KEY = Symbol.for('vitrina.overlayHiding');
 
-    const normalizeText = (text) => (text || '').normalize('NFD').replace(/[\u0300-\u036f]/g, '').toLowerCase().trim();
     const setStyle = (element, name, value) => element.style.setProperty(name, value, 'important');
     const hideElement = (element) => setStyle(element, 'display', 'none');
     const isRendered = (element) => element.getClientRects().length > 0;
@@ -46,20 +44,47 @@ export const OVERLAY_HIDING_SCRIPT = String.raw`(() => {
         return position === 'fixed' || position === 'sticky' || (position === 'absolute' && zIndex > 0) || element.matches(DIALOG_SELECTOR);
     }
 
-    function listControlLabels(element) {
-        return [...element.querySelectorAll(CONTROL_SELECTOR)]
-            .filter(isRendered)
-            .map((control) => normalizeText(control.innerText || control.getAttribute('value')));
+    function readLabel(control) {
+        return ((control.innerText || '').trim() || control.getAttribute('value') || control.getAttribute('aria-label') || control.title || '');
     }
 
-    function hasAnswerControl(element) {
-        return listControlLabels(element).some((label) => label.length <= MAX_LABEL_LENGTH && ANSWER_PATTERN.test(label));
+    // A link that continues or starts a sentence, as in "you agree to our <a>cookie policy</a>".
+    function isInlineLink(control) {
+        const readText = (node) => (node && node.nodeType === Node.TEXT_NODE ? node.data : '');
+
+        return control.matches('a') && (/\p{L}\s*$/u.test(readText(control.previousSibling)) || /^\s*\p{Ll}/u.test(readText(control.nextSibling)));
+    }
+
+    function readMessage(node, excludedControls) {
+        if (node.nodeType !== Node.ELEMENT_NODE) {
+            return node.nodeType === Node.TEXT_NODE && getComputedStyle(node.parentElement).visibility === 'visible' ? node.data : '';
+        }
+
+        const isExcluded = excludedControls.includes(node) || !(isRendered(node) || getComputedStyle(node).display === 'contents');
+
+        return isExcluded ? '' : [...node.childNodes].map((child) => readMessage(child, excludedControls)).join(' ');
+    }
+
+    // Labels are no part of the message. So neither a row of links nor a dialog's floating row of buttons is a notice by itself.
+    function classifyElement(element) {
+        if (!mentionsTopic(element.innerText)) {
+            return {isNotice: false, hasAnswer: false};
+        }
+
+        const controls = [...element.querySelectorAll(CONTROL_SELECTOR)].filter((control) => isRendered(control) && readLabel(control).length <= MAX_LABEL_LENGTH);
+        const standaloneControls = controls.filter((control) => !isInlineLink(control) && !control.querySelector('a, button, input'));
+
+        return classifyNotice(readMessage(element, standaloneControls), controls.map(readLabel));
     }
 
     function isConsentRequest(element) {
-        const text = normalizeText(element.innerText);
+        if (normalizeText(element.innerText).length > MAX_BANNER_LENGTH || element.querySelector('main, nav')) {
+            return false;
+        }
 
-        return text.length <= MAX_BANNER_LENGTH && STATEMENT_PATTERN.test(text) && hasAnswerControl(element) && !element.querySelector('main, nav');
+        const {isNotice, hasAnswer} = classifyElement(element);
+
+        return isNotice && hasAnswer;
     }
 
     function hasContentOutside(element) {
@@ -108,10 +133,7 @@ export const OVERLAY_HIDING_SCRIPT = String.raw`(() => {
             return [element, ...element.querySelectorAll('iframe')].some(isConsentFrame);
         }
 
-        // A dialog's floating row of buttons is not a banner by itself. Hiding it would disguise the dialog.
-        const message = listControlLabels(element).reduce((remainder, label) => remainder.replace(label, ''), text).trim();
-
-        return STATEMENT_PATTERN.test(text) || (message !== '' && TOPIC_PATTERN.test(text) && hasAnswerControl(element));
+        return classifyElement(element).isNotice;
     }
 
     function isNewsletterPopup(element) {

@@ -44,6 +44,11 @@ const OVERLAYS = {
     'a Hungarian dialog without the word cookie': `<div style="${DIALOG}">Az Ön adatainak védelme fontos. <button>ELFOGADOM</button></div>`,
     'an unnamed bar in the page flow':
         '<div style="padding: 9px; background: red"><p>We use some cookies. <button>Essential only</button></p></div>',
+    'a notice of implied consent': `<div style="${BAR}">By continuing to browse this site you agree to our cookie policy. <button>Close</button></div>`,
+    'a notice that names cookies only in a link': `<div style="${BAR}">By using this site you agree to our <a href="#">Cookie Policy</a></div>`,
+    'a notice that starts with a link': `<div style="${BAR}"><a href="#">Sütiket</a> használunk.</div>`,
+    'a notice with an icon for a button': `<div style="${BAR}">Cookies improve your experience. <button aria-label="Close"></button></div>`,
+    'a French bar in the page flow': `<div><p>Ce site utilise des cookies.</p><div class="buttons"><button>J'ai compris</button></div></div>`,
     'a newsletter pop-up': `<div style="${BACKDROP}"></div><div style="${DIALOG}">Abonează-te! <input type="email"></div>`,
     "a site's own ads": `<div class="reclama">Buy</div><img alt="Buy" src="/adserver/1.gif"><div id="sticky-ad" style="${BAR}">Buy</div>`,
     'ad slots': '<ins class="adsbygoogle">Buy</ins><div class="ad-banner">Buy</div><div id="div-gpt-ad-1">Buy</div>',
@@ -57,6 +62,13 @@ const ORDINARY_PAGES = {
     'a floating list of Hungarian cake ingredients': `${CONTENT}<div style="${BAR}">A sütikhez csak vajat használunk.</div>`,
     'a floating menu with biscuits and essential oils': `${CONTENT}<div style="${BAR}">Shop <a href="#">Cookies</a> <a href="#">Essential oils</a></div>`,
     "a clinic's floating bar": `${CONTENT}<div style="${BAR}">Confidențialitate garantată. <a href="#">Acte necesare</a></div>`,
+    'a positioned menu item': `${CONTENT}<div style="position: absolute; z-index: 1">Cheesecake 22 lei. Made using our own oat cookies.</div>`,
+    'a floating offer for a shake': `${CONTENT}<div style="${BAR}">Our shake uses real cookies. 18 lei</div>`,
+    'a footer with an offer and legal links': `${CONTENT}<footer style="${BAR}">Soup and a main course
+        <a href="#">We accept meal vouchers</a> <a href="#">Privacy</a></footer>`,
+    'a closable footer with cookie links': `${CONTENT}<footer style="${BAR}">Welcome to our new website!
+        <a href="#">Cookie policy</a> <a href="#">Cookie settings</a> <button>Close</button></footer>`,
+    'a bar that contains a hidden notice': `${CONTENT}<div style="${BAR}">Try our cookies<p hidden>This site uses cookies. <button>OK</button></p></div>`,
     'an article about cookies': '<article><p>We use cookies. <button>Accept</button></p></article>',
     'a short page with a cookie statement in its footer':
         '<div><h1>Spa</h1><a href="#">Essential oils</a><footer>This site uses cookies.</footer></div>',
