@@ -31,7 +31,11 @@ export function listShowingScreens({screens, playlistIds, mediaIds, getRecord, i
         playlistIdSet.has(override?.playlistId) || listOverrideMediaIds(override).some((id) => mediaIdSet.has(id));
 
     return screens.filter((screen) => {
-        if (screen.status === 'offline' || !(candidateIds.has(screen.id) || isCandidateOverride(screen.contentOverride))) {
+        if (
+            screen.status === 'offline' ||
+            screen.isConnected === false ||
+            !(candidateIds.has(screen.id) || isCandidateOverride(screen.contentOverride))
+        ) {
             return false;
         }
 

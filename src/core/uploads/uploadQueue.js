@@ -22,7 +22,7 @@ import {createUploadStore} from 'core/uploads/uploadStore';
 
 const READY_RETENTION_MS = 10 * MS_PER_MINUTE;
 
-function createUpload(pickedFile, position, {id = createUuid(), userId, isCapture = false, folderId = null, replacedMedia}) {
+function createUpload(pickedFile, position, {id = createUuid(), userId, isCapture = false, folderId = null, replacedMedia, mediaRevision}) {
     const {name, type, sizeBytes, uri} = pickedFile;
 
     return {
@@ -37,7 +37,7 @@ function createUpload(pickedFile, position, {id = createUuid(), userId, isCaptur
         fileId: null,
         folderId,
         mediaId: replacedMedia?.id ?? null,
-        mediaRevision: replacedMedia?.revision ?? null,
+        mediaRevision,
         replacedSizeBytes: replacedMedia?.sizeBytes ?? null,
         idempotencyKey: createUuid(),
         attemptCount: 0,
@@ -111,6 +111,13 @@ export function createUploadQueue({session, connection, serverData, adapters}) {
         return {...upload, ...createFailure({code: 'file_too_large'}), pickedFile: null, localUri: null};
     }
 
+    /** The user's own previous replacement can be accepted while the picker is open. */
+    function getBaseRevision({id, revision}) {
+        const acceptedUploads = userUploads.getValue().filter((upload) => upload.mediaId === id && isAccepted(upload));
+
+        return Math.max(revision, ...acceptedUploads.map(({mediaRevision}) => mediaRevision));
+    }
+
     /**
      * Queues `files` in place of a finished batch. Resolves when they are stored, and never rejects.
      *
@@ -120,8 +127,9 @@ export function createUploadQueue({session, connection, serverData, adapters}) {
      */
     async function enqueueFiles(files, options) {
         const firstPosition = Math.max(Date.now(), lastPosition + 1);
+        const mediaRevision = options.replacedMedia ? getBaseRevision(options.replacedMedia) : null;
         const uploads = files
-            .map((file, index) => createUpload(file, firstPosition + index, options))
+            .map((file, index) => createUpload(file, firstPosition + index, {...options, mediaRevision}))
             .map((upload) => (isOversized(upload) && !upload.isCapture ? refuseOversizedCopy(upload) : upload));
 
         lastPosition = firstPosition + files.length;

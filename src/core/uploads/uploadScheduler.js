@@ -83,7 +83,9 @@ export function createUploadScheduler({uploadStore, progressTracker, session, co
     }
 
     /** The user chose the later replacements of an item in order to overwrite this one. */
-    function rebaseLaterUploads({mediaId, position}, mediaRevision) {
+    function rebaseLaterUploads({mediaId, position, attemptCount, mediaRevision: baseRevision}, media) {
+        // The response to a repeated request can include another user's later file.
+        const mediaRevision = attemptCount === 0 ? media.revision : baseRevision + 1;
         const laterUploads = userUploads.getValue().filter((other) => mediaId && other.mediaId === mediaId && other.position > position);
 
         updateUploads(laterUploads.filter((other) => !isAccepted(other)).map(({id}) => [id, {mediaRevision}]));
@@ -112,7 +114,7 @@ export function createUploadScheduler({uploadStore, progressTracker, session, co
             if (!signal.aborted) {
                 [upload, ...listUploads('checking')].forEach((other) => retryDelays.resetDelay(other.id));
                 serverData.mergeRecord('media', media);
-                rebaseLaterUploads(upload, media.revision);
+                rebaseLaterUploads(upload, media);
                 updateUpload(id, {status: 'processing', mediaId: media.id, mediaRevision: media.revision});
                 stopSupersededUploads(upload);
             }

@@ -21,9 +21,10 @@ export function useDeleteMedia() {
     const getRecord = useRecordGetter();
     const getAffectedScreens = useAffectedScreensGetter();
     const [isDeleting, setIsDeleting] = useState(false);
+    const listRecords = (mediaIds) => mediaIds.map((id) => getRecord('media', id)).filter(Boolean);
 
     function describeDeletion(mediaIds) {
-        const sizeBytes = mediaIds.reduce((sum, id) => sum + (getRecord('media', id)?.sizeBytes ?? 0), 0);
+        const sizeBytes = listRecords(mediaIds).reduce((sum, media) => sum + media.sizeBytes, 0);
 
         return sizeBytes > 0 ? t('media.delete.sizeMessage', {size: formatBytes(sizeBytes)}) : t('media.delete.message');
     }
@@ -32,13 +33,16 @@ export function useDeleteMedia() {
     async function confirmDeletion({mediaIds, name, serverPlaylists}) {
         const playlists = [...serverPlaylists, ...listUsingPlaylists(collections.playlists.getRecords(), mediaIds)];
         const playlistById = new Map(playlists.map((playlist) => [playlist.id, {becomesEmpty: false, ...playlist}]));
-        const mediaItems = mediaIds.map((id) => getRecord('media', id)).filter(Boolean);
 
         const isConfirmed = await confirm({
             title: name ? t('media.delete.titleNamed', {name}) : t('media.delete.title', {count: mediaIds.length}),
             message: serverPlaylists.length > 0 ? t('media.delete.newlyUsed') : describeDeletion(mediaIds),
             children: (
-                <DeletionImpact mediaItems={mediaItems} playlists={[...playlistById.values()]} screens={getAffectedScreens({mediaIds})} />
+                <DeletionImpact
+                    mediaItems={listRecords(mediaIds)}
+                    playlists={[...playlistById.values()]}
+                    screens={getAffectedScreens({mediaIds})}
+                />
             ),
             confirmLabel: t('common.delete'),
             destructive: true,
@@ -49,9 +53,9 @@ export function useDeleteMedia() {
     }
 
     async function deleteItems(mediaIds, serverPlaylists = []) {
-        const count = mediaIds.length;
-        const name = count === 1 && getRecord('media', mediaIds[0])?.name;
+        const name = mediaIds.length === 1 && getRecord('media', mediaIds[0])?.name;
         const playlistIds = await confirmDeletion({mediaIds, name, serverPlaylists});
+        const count = listRecords(mediaIds).length;
 
         if (!playlistIds) {
             return false;

@@ -28,6 +28,7 @@ test('a screen shows an item only through its active content', () => {
         buildScreen({name: 'files', contentOverride: {mediaIds: [otherMedia.id, poster.id], expiresAt: null}}),
         buildScreen({name: 'play now', contentOverride: {playlistId: evening.id, expiresAt: null}}),
         buildScreen({name: 'append', playlistId: mixed.id, contentOverride: {mediaId: otherMedia.id, mode: 'append', expiresAt: null}}),
+        buildScreen({name: 'disconnected', playlistId: mixed.id, isConnected: false}),
         buildScreen({name: 'offline', playlistId: mixed.id, status: 'offline'}),
         buildScreen({name: 'out of schedule', playlistId: evening.id}),
         buildScreen({name: 'lower priority', playlistId: unrelated.id, additionalPlaylistIds: [mixed.id]}),

@@ -34,6 +34,14 @@ test('of two replacements of one item, the later one stays', async () => {
     expect([listStatuses(app), app.server.getRecord('media', media.id).sizeBytes]).toEqual([['processing', 'processing'], 2_000_000]);
 });
 
+test("the user's own accepted replacement causes no conflict", async () => {
+    const app = await launchServices({data: {media: [media]}});
+
+    await enqueueFiles(app, [buildFile('first.jpg', 1)], {replacedMedia: media});
+    await enqueueFiles(app, [buildFile('second.jpg', 2)], {replacedMedia: media});
+    expect(listStatuses(app)).toEqual(['processing', 'processing']);
+});
+
 test('an entry that was stored without a revision is sent', async () => {
     const app = await launchServices({isConnected: false, data: {media: [media]}});
     const {storedEntries} = app.device.state;

@@ -211,6 +211,18 @@ describe('a selection', () => {
         expect(server.listRecords('media')).toEqual([poster]);
     });
 
+    test.each([
+        ['selection-move', [`folder-${emptyFolder.id}`, 'folder-picker-confirm'], 'Moved 1 item to Spa'],
+        ['selection-delete', ['dialog-confirm'], 'Deleted 1 item'],
+    ])('%s does not count an item that is deleted elsewhere meanwhile', async (actionTestID, confirmTestIDs, expectedText) => {
+        const {server} = await renderMediaPath('media');
+
+        await pressControls('media-select', 'media-select-all', actionTestID);
+        await runAndFlush(() => server.deleteRecord('media', video.id));
+        await pressControls(...confirmTestIDs);
+        expectToast(expectedText);
+    });
+
     test('is added to a playlist', async () => {
         const {server} = await renderMediaPath('media');
 

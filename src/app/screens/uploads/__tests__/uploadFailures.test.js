@@ -57,6 +57,8 @@ test('a replacement overwrites a newer file only after "Replace anyway"', async 
 
     await enqueueFiles(app, [buildFile('newer.jpg', 2_000)], {replacedMedia});
     await runAndFlush(() => app.server.updateRecord('media', replacedMedia.id, {updatePending: false}));
+    await pressControls('upload-remove');
+    await advanceTime(1_000);
     await enqueueFiles(app, [buildFile('older.jpg', 1_000)], {replacedMedia});
     expectStatus(/Someone replaced this file after you chose yours/);
     expect(screen.getByTestId('upload-retry')).toHaveTextContent('Replace anyway');
