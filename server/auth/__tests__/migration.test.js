@@ -4,7 +4,6 @@ import {fileURLToPath} from 'node:url';
 import {runner as migrateSchema} from 'node-pg-migrate';
 import {createAccount} from '../../accounts/accounts.js';
 import {readPasswordHash} from '../../accounts/users.js';
-import {registerDevice} from '../../push/devices.js';
 import {assertApiError, createApiClient} from '../../testing/apiClient.js';
 import {startServerProcess} from '../../testing/serverProcess.js';
 import {createTestStorage} from '../../testing/testStorage.js';
@@ -34,12 +33,15 @@ test('a session that version 1.0.0 stored keeps its tokens and its push device, 
     const tokens = await createSession(database, {userId, passwordHash: await readPasswordHash(database, userId), now: new Date()});
     const {id: sessionId} = await database.queryRow('SELECT id FROM sessions');
 
-    await registerDevice(database, {sessionId, installationId: 'installation', platform: 'android', token: 'token'});
+    await database.query(
+        "INSERT INTO push_devices (session_id, installation_id, platform, token) VALUES ($1, 'installation', 'android', 'token')",
+        [sessionId],
+    );
 
-    const [sessionRow, ...otherRows] = await readRows();
+    const [sessionRow, deviceRow, ...otherRows] = await readRows();
 
     server = await startServerProcess(storage, {CHROMIUM_PATH: '/missing/chromium'});
-    assert.deepEqual(await readRows(), [{...sessionRow, write_epoch: 0}, ...otherRows]);
+    assert.deepEqual(await readRows(), [{...sessionRow, write_epoch: 0}, {...deviceRow, locale: null}, ...otherRows]);
 
     const client = createApiClient(server.url, tokens.accessToken);
     const sendWrite = (epoch) => client.request('PATCH', '/me', {locale: 'hu'}, {headers: {'write-epoch': epoch}});

@@ -1,10 +1,21 @@
 import {countBlockedScreens} from 'core/screens/applyState';
 
-export const STATUS_TONES = {online: 'success', offline: 'error', pending: 'warning'};
+const STATUS_TONES = {online: 'success', offline: 'error', pending: 'warning'};
 
-/** A screen stays pending until its player connects, however long that takes. */
-export function formatStatus(t, status, applyState) {
-    return status === 'pending' && applyState === 'unconfirmed' ? t('screens.status.notConnected') : t(`screens.status.${status}`);
+/** Returns the `label` and `tone` of a screen's Status. `detail` follows "Online" or "Offline". */
+export function describeStatus(t, {status, isConnected}, applyState, detail) {
+    const label = t(`screens.status.${status}`);
+    const tone = STATUS_TONES[status];
+
+    if (status === 'pending') {
+        return {label: applyState === 'unconfirmed' ? t('screens.status.notConnected') : label, tone};
+    }
+
+    if (status === 'online' && !isConnected) {
+        return {label: `${label} · ${t('screens.status.disconnected')}`, tone: 'warning'};
+    }
+
+    return {label: detail ? `${label} · ${detail}` : label, tone};
 }
 
 /** "1920 × 1080" */

@@ -8,26 +8,30 @@ import {useOverlays} from 'app/hooks';
 import {getErrorMessage, useTranslation} from 'app/i18n';
 import {useActions} from 'app/store';
 import {createUseStyles, RADII, SPACING} from 'app/theme';
+import {ignoreError} from 'core/primitives/tasks';
 import {formatRotation} from './screenText';
 
 const MARK_SIZE = 44;
 // The command is repeated before the player hides the marks.
 const IDENTIFY_INTERVAL_MS = IDENTIFY_DURATION_MS / 2;
 
-/** Keeps the edge marks on the TV while `isEnabled`. Returns the error of the latest command, and a function that repeats it. */
+/** Keeps the edge marks on the TV while `isEnabled`. Returns the result of the latest command, and a function that repeats it. */
 function useEdgeMarks(screenId, isEnabled) {
     const {identifyScreen, stopIdentifyingScreen} = useActions();
-    const [error, setError] = useState(null);
+    const [result, setResult] = useState({});
     const commandPromiseRef = useRef(null);
 
     const showMarks = useCallback(() => {
         commandPromiseRef.current = identifyScreen(screenId);
-        commandPromiseRef.current.then(() => setError(null), setError);
+        commandPromiseRef.current.then(
+            () => setResult({isConfirmed: true}),
+            (error) => setResult({error}),
+        );
     }, [identifyScreen, screenId]);
 
     // Waits for the previous command, so that the two cannot arrive out of order. After an error the player's own timeout applies.
     const hideMarks = useCallback(
-        () => commandPromiseRef.current.then(() => stopIdentifyingScreen(screenId)).catch(setError),
+        () => commandPromiseRef.current.then(() => stopIdentifyingScreen(screenId)).catch(ignoreError),
         [stopIdentifyingScreen, screenId],
     );
 
@@ -46,13 +50,18 @@ function useEdgeMarks(screenId, isEnabled) {
         };
     }, [isEnabled, showMarks, hideMarks]);
 
-    return {error, showMarks};
+    function retryCommand() {
+        setResult({});
+        showMarks();
+    }
+
+    return {...result, retryCommand};
 }
 
 function OrientationSheet({screenId, onClose}) {
     const styles = useStyles();
     const {t} = useTranslation();
-    const {error, showMarks} = useEdgeMarks(screenId, useContext(OverlayEntryContext).isOpen);
+    const {isConfirmed, error, retryCommand} = useEdgeMarks(screenId, useContext(OverlayEntryContext).isOpen);
 
     return (
         <Sheet title={t('screens.orientation.title')} testID="orientation-sheet">
@@ -60,16 +69,17 @@ function OrientationSheet({screenId, onClose}) {
                 <Notice
                     tone="error"
                     message={getErrorMessage(t, error)}
-                    action={error.code !== 'forbidden' && {label: t('common.retry'), onPress: showMarks}}
+                    action={error.code !== 'forbidden' && {label: t('common.retry'), onPress: retryCommand, testID: 'orientation-retry'}}
                 />
             ) : (
-                <Text color="textSecondary">{t('screens.orientation.instructions')}</Text>
+                <Text color="textSecondary">{isConfirmed ? t('screens.orientation.instructions') : t('screens.orientation.waiting')}</Text>
             )}
             <Grid columnCount={2}>
                 {EDGE_MARKS.map(({rotation, shape, color, path}) => (
                     <Tile
                         key={shape}
                         isWrite
+                        disabled={!isConfirmed}
                         label={t(`screens.orientation.shapes.${shape}`)}
                         onPress={() => onClose(rotation)}
                         testID={`edge-mark-${shape}`}>

@@ -9,7 +9,7 @@ import {TodayTimeline} from 'app/screens/schedule/TodayTimeline';
 import {useHasFailedWrite} from 'app/store';
 import {SPACING, useIsCompactLayout} from 'app/theme';
 import {findChangedGroup} from 'core/screens/applyState';
-import {formatStatus, STATUS_TONES} from '../screenText';
+import {describeStatus} from '../screenText';
 import {useApplyState} from '../useApplyState';
 import {useOrientationSheet} from '../useOrientationSheet';
 import {useScreenUpdates} from '../useScreenUpdates';
@@ -82,8 +82,8 @@ export function ScreenDetailScreen({screen, loadState, isNewlyPaired, onOpenSett
             <Row wrap style={styles.statusLine}>
                 <Status
                     variant="bodyStrong"
-                    label={formatStatus(t, screen.status, applyState)}
-                    tone={STATUS_TONES[screen.status]}
+                    {...describeStatus(t, screen, applyState)}
+
                     testID="screen-status"
                 />
                 {badges.settings}

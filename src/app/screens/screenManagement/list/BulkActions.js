@@ -4,7 +4,7 @@ import {faSliders} from '@fortawesome/free-solid-svg-icons/faSliders';
 import {useCallback} from 'react';
 import {SelectionBar, Text} from 'app/components';
 import {useOverlays, useWriteAction} from 'app/hooks';
-import {useTranslation} from 'app/i18n';
+import {formatNames, useTranslation} from 'app/i18n';
 import {usePlaylistPicker} from 'app/screens/playlists/usePlaylistPicker';
 import {useActions, useDerivedValue, useRecordGetter} from 'app/store';
 import {getCommonSettings} from 'core/screens/screenChanges';
@@ -13,6 +13,8 @@ import {describeBlockedScreens} from '../screenText';
 import {useChoiceToast} from '../usePlaylistChoice';
 import {useScreenUpdates} from '../useScreenUpdates';
 import {BulkSettingsSheet} from './BulkSettingsSheet';
+
+const MAX_NAMED_SCREEN_COUNT = 3;
 
 /** The footer of selection mode. Calls `onDone` after an action on `screenIds` succeeds. */
 export function BulkActions({screenIds, onDone}) {
@@ -66,7 +68,21 @@ export function BulkActions({screenIds, onDone}) {
         showOverlay(BulkSettingsSheet, {screenIds, getScreens, onSave: saveSelection});
     }
 
-    const [restartSelection] = useWriteAction(async () => {
+    const [restartSelection, isRestarting] = useWriteAction(async (onlineScreens) => {
+        const restartedIds = new Set((await restartScreens(listPairedIds())).restartedScreenIds);
+        const failedScreens = onlineScreens.filter(({id}) => !restartedIds.has(id));
+        const names = formatNames(t, failedScreens, MAX_NAMED_SCREEN_COUNT);
+        const sentences = [
+            restartedIds.size > 0 && t('screens.bulk.restarting', {count: restartedIds.size}),
+            failedScreens.length > 0 && t('screens.bulk.restartUnconfirmed', {count: failedScreens.length, names}),
+        ];
+
+        showToast({message: sentences.filter(Boolean).join('. '), isError: failedScreens.length > 0});
+        onDone();
+    });
+
+    async function confirmRestart() {
+        const onlineScreens = getScreens().filter(({status}) => status === 'online');
         const skippedCount = count - counts.online;
         const sentences = [t('screens.restart.message'), skippedCount > 0 && t('screens.bulk.restartSkipped', {count: skippedCount})];
         const isConfirmed = await confirm({
@@ -77,12 +93,9 @@ export function BulkActions({screenIds, onDone}) {
         });
 
         if (isConfirmed) {
-            const {restartedScreenIds} = await restartScreens(listPairedIds());
-
-            showToast({message: t('screens.bulk.restarting', {count: restartedScreenIds.length})});
-            onDone();
+            await restartSelection(onlineScreens);
         }
-    });
+    }
 
     const actions = [
         {testID: 'screens-bulk-playlist', icon: faListUl, label: t('screens.fields.playlist'), onPress: changePlaylist},
@@ -91,7 +104,8 @@ export function BulkActions({screenIds, onDone}) {
             testID: 'screens-bulk-restart',
             icon: faPowerOff,
             label: t('screens.restart.confirm'),
-            onPress: restartSelection,
+            onPress: confirmRestart,
+            busy: isRestarting,
             disabled: counts.online === 0,
         },
     ];

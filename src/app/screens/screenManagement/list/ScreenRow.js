@@ -4,7 +4,7 @@ import {useNow} from 'app/hooks';
 import {useFormatters, useTranslation} from 'app/i18n';
 import {useRecord} from 'app/store';
 import {useIsCompactLayout, useIsWideLayout} from 'app/theme';
-import {formatStatus, STATUS_TONES} from '../screenText';
+import {describeStatus} from '../screenText';
 import {ScreenThumbnail} from '../ScreenThumbnail';
 import {useActiveContentText} from '../useActiveContent';
 import {useApplyState} from '../useApplyState';
@@ -19,14 +19,14 @@ function StatusLines({screen, lastUpdatedAt}) {
     const seenAt = status === 'online' ? (lastUpdatedAt ?? nowMs) : screen.lastSeenAt;
     const details = {applying: t('screens.list.applying'), unconfirmed: t('screens.list.unconfirmed')};
     const detail = details[applyState] ?? t('screens.list.seen', {time: formatRelativeTime(seenAt, nowMs)});
-    const statusText = formatStatus(t, status, applyState);
-    const tone = applyState === 'unconfirmed' ? 'warning' : STATUS_TONES[status];
+    const {label, tone: statusTone} = describeStatus(t, screen, applyState, detail);
+    const tone = applyState === 'unconfirmed' ? 'warning' : statusTone;
     const notes = {queued: t('screens.apply.queuedNote'), restartRequired: t('screens.apply.restartRequired')};
     const note = notes[applyState] ?? (screen.updateAvailable && t('screens.player.updateAvailable'));
 
     return (
         <>
-            <Status label={status === 'pending' ? statusText : `${statusText} · ${detail}`} tone={tone} muted={tone === 'success'} />
+            <Status label={label} tone={tone} muted={tone === 'success'} />
             {note && (
                 <Text variant="caption" color="warningText">
                     {note}
