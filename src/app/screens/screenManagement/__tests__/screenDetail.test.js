@@ -131,6 +131,42 @@ test("a viewer's change is rolled back with the permission message", async () =>
 
     expect(screen.getByText("You don't have permission for this.")).toBeOnTheScreen();
     expect(screen.getByTestId('screen-sound')).not.toBeChecked();
+    expect(getApplyStatus()).toHaveTextContent('Not saved');
+});
+
+test('a save that failed in Settings leaves "Not saved" until the next change', async () => {
+    const {server} = await renderDetail();
+
+    server.failRequest('PATCH /screens/:id', {code: 'internal_error'});
+
+    for (const testID of ['screen-open-settings', 'rotation-90', 'screen-settings-save', 'page-back', 'dialog-confirm']) {
+        await pressControl(testID);
+    }
+
+    expect(getApplyStatus()).toHaveTextContent('Not saved');
+
+    await pressControl('screen-sound');
+    expect(getApplyStatus()).toHaveTextContent('Applying…');
+});
+
+test('a playlist chosen for a TV that has just dropped is unconfirmed at once', async () => {
+    await renderDetail({isConnected: false});
+    await pressControl('screen-playlist');
+    await pressControl(`option-${LUNCH.id}`);
+
+    expect(getApplyStatus()).toHaveTextContent(/hasn't confirmed/);
+    expect(screen.queryByText(/Now playing/)).toBeNull();
+});
+
+test('an override that cannot play is named and can be stopped', async () => {
+    const {getLobby} = await renderDetail(
+        {contentOverride: CONTENT_OVERRIDE},
+        {data: {media: [{...MENU, type: 'webpage', status: 'failed'}]}},
+    );
+
+    expect(screen.getByTestId('unplayable-override')).toHaveTextContent(/“Menu” is set to show here/);
+    await pressControl('stop-override');
+    expect(getLobby().contentOverride).toBeNull();
 });
 
 test('every write is disabled while the phone is offline', async () => {

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {IDENTIFY_DURATION_MS} from '@vitrina/contract';
 import {enterText, pressControl, pressControls, setWindowWidth} from 'app/__tests__/interactions';
+import {buildScreen} from '../../../../../dev/inMemoryServer';
 import {runAndFlush} from '../../../../../dev/testing/renderApp';
 import {advanceTime, LOBBY, LUNCH, renderAtPath} from './screenFixtures';
 
@@ -142,4 +143,43 @@ test('a screen that is unpaired elsewhere says so', async () => {
 
     await pressControl('screen-missing-close');
     expect(screen.getByTestId('dashboard')).toBeOnTheScreen();
+});
+
+test('opening hours saved elsewhere survive an untouched sheet, and an edited one reports the conflict', async () => {
+    const createHours = (endTime) => ({startDate: null, endDate: null, days: [1], startTime: '08:00', endTime});
+    const {updateLobby, listBodies} = await renderSettings({operatingHours: createHours('16:00')});
+
+    await pressControl('setting-operating-hours');
+    await updateLobby({operatingHours: createHours('18:00')});
+    await pressControl('schedule-done');
+    expect(screen.getByTestId('setting-operating-hours')).toHaveTextContent(/18:00/);
+
+    await pressControls('setting-operating-hours', 'schedule-day-2');
+    await updateLobby({operatingHours: createHours('20:00')});
+    await pressControl('schedule-done');
+    expect(screen.getByTestId('settings-conflict')).toHaveTextContent(/Opening hours/);
+
+    await pressControls('settings-keep-theirs', 'screen-settings-save');
+    expect(listBodies('PATCH /screens/:id')).toEqual([]);
+});
+
+test("the name dialog warns of another screen's name", async () => {
+    await renderAtPath(`screens/${LOBBY.id}/settings`, {otherScreens: [buildScreen({name: 'Café'})]});
+    await pressControl('setting-name');
+    expect(screen.queryByTestId('dialog-input-warning')).toBeNull();
+
+    await enterText('dialog-input', ' cafe');
+    expect(screen.getByText('Another screen already has this name.')).toBeOnTheScreen();
+});
+
+test('an offline TV is not said to stop, and an offline phone promises nothing', async () => {
+    const {device} = await renderSettings({status: 'offline', isConnected: false});
+
+    await pressControl('unpair-screen');
+    expect(screen.getByTestId('dialog')).toHaveTextContent(/may keep playing/);
+    await pressControl('dialog-cancel');
+    expect(screen.getByText('Will apply when online.')).toBeOnTheScreen();
+
+    await runAndFlush(() => device.setConnected(false));
+    expect(screen.queryByText('Will apply when online.')).toBeNull();
 });
