@@ -12,6 +12,7 @@ import {createTemporaryPath, removeTemporaryPath} from './temporaryFiles';
 const GENERATED_NAME_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}|^\d+\.\w+$/i;
 
 let recovery;
+let isPickerActive = false;
 
 /** Reads the record once, before any pick of this process replaces it. */
 function recoverCapture() {
@@ -57,7 +58,11 @@ async function createPickResult({didCancel, errorCode, assets}, source) {
         return {status: errorCode === 'camera_unavailable' ? 'unavailable' : 'failed'};
     }
 
-    return {status: 'picked', files: await Promise.all(assets.map((asset) => createPickedFile(asset, source)))};
+    // The patched library reports a file that did not load as null.
+    const results = await Promise.allSettled(assets.filter(Boolean).map((asset) => createPickedFile(asset, source)));
+    const files = results.filter(({status}) => status === 'fulfilled').map(({value}) => value);
+
+    return files.length > 0 ? {status: 'picked', files, failedCount: assets.length - files.length} : {status: 'failed'};
 }
 
 async function captureMedia(type, permissions, context) {
@@ -81,7 +86,13 @@ async function selectMedia({allowsMultiple}) {
     return createPickResult(await launchImageLibrary(options), 'photos');
 }
 
+/** The library keeps one callback, and goes on loading files after its picker has closed. A second picker would take their result. */
 async function runPicker(openPicker) {
+    if (isPickerActive) {
+        return {status: 'busy'};
+    }
+
+    isPickerActive = true;
     await recoverCapture();
 
     try {
@@ -93,6 +104,7 @@ async function runPicker(openPicker) {
         return {status: 'failed'};
     } finally {
         await Promise.allSettled([clearPendingCapture(), removeLeftoverCopies()]);
+        isPickerActive = false;
     }
 }
 

@@ -39,6 +39,7 @@ test('returns the selection in order, with sizes read from disk', async () => {
     expect(launchImageLibrary).toHaveBeenCalledWith({mediaType: 'mixed', selectionLimit: 0, assetRepresentationMode: 'compatible'});
     expect(result).toEqual({
         status: 'picked',
+        failedCount: 0,
         files: [
             {uri: expect.stringMatching(/\.mov$/), name: 'ședință 50%.MOV', type: 'video', sizeBytes: 5},
             {uri: expect.stringMatching(/\.jpg$/), name: 'Menu.heic', type: 'image', sizeBytes: 5},
@@ -65,6 +66,37 @@ test("deletes Android's leftover copies, but not the files of an earlier pick", 
 
 test('fails when the library wrote no file, as for an iCloud photo with no network', async () => {
     expect(await pickAssets({uri: 'file:///tmp/missing.jpg'})).toEqual({status: 'failed'});
+});
+
+test('keeps the files that loaded, and counts those that did not', async () => {
+    const result = await pickAssets(null, createAsset('/tmp/a.jpg', {fileName: 'a.jpg'}), {uri: 'file:///tmp/missing.jpg'}, createAsset('/tmp/b.mov', {fileName: 'b.mov', duration: 3}));
+
+    expect(result).toMatchObject({status: 'picked', files: [{name: 'a.jpg'}, {name: 'b.mov'}], failedCount: 2});
+    expect(listFileUris()).toEqual(result.files.map(({uri}) => uri));
+    expect(await pickAssets(null, null)).toEqual({status: 'failed'});
+});
+
+test("refuses a second picker until the first has finished, and leaves the first one's file alone", async () => {
+    const asset = createAsset('/cache/rn_image_picker_lib_temp_1.jpg');
+    let secondResults;
+
+    launchImageLibrary.mockImplementationOnce(async () => {
+        secondResults = [await mediaPicker.takePhoto(), await mediaPicker.recordVideo(), await mediaPicker.pickFromLibrary({})];
+
+        return {assets: [asset]};
+    });
+
+    expect(await Promise.all([mediaPicker.pickFromLibrary({}), mediaPicker.takePhoto()])).toMatchObject([{status: 'picked', files: [{sizeBytes: 5}]}, {status: 'busy'}]);
+    expect(secondResults).toEqual(Array(3).fill({status: 'busy'}));
+    expect(launchCamera).not.toHaveBeenCalled();
+    expect(launchImageLibrary).toHaveBeenCalledTimes(1);
+});
+
+test('opens a picker again after the library has thrown', async () => {
+    launchImageLibrary.mockRejectedValueOnce(new Error('Activity error'));
+
+    expect(await mediaPicker.pickFromLibrary({})).toEqual({status: 'failed'});
+    expect(await pickAssets(createAsset('/tmp/a.jpg'))).toMatchObject({status: 'picked'});
 });
 
 test.each([
