@@ -90,8 +90,8 @@ export async function startHarness({mode, environment, chromiumArguments, timeou
             return Object.assign(device, driver);
         },
 
-        /** Opens the real player on a new TV. */
-        async openPlayer(options) {
+        /** Opens the real player on a new TV. `preparePage` runs before the player loads. */
+        async openPlayer({preparePage, ...options} = {}) {
             const device = await openDevice({width: 960, height: 540, ...options});
 
             async function readPairingCode() {
@@ -100,6 +100,7 @@ export async function startHarness({mode, environment, chromiumArguments, timeou
                 return text.replace(/\s/g, '');
             }
 
+            await preparePage?.(device.page);
             await device.page.goto(`${server.url}/player`);
 
             return Object.assign(device, {
