@@ -39,15 +39,18 @@ export function applyScreenChanges(screen, {addPlaylistIds, removePlaylistIds, .
  * @param {string} assignment.playlistId
  * @param {boolean} [assignment.keepExisting] Adds the playlist as the first additional one instead of making it the main one. At the
  *     limit, it displaces the last additional playlist whose schedule has ended at `instant`.
+ * @param {string[]} [assignment.replacedPlaylistIds] The screen loses these playlists first.
  * @param {(playlistId: string) => ({schedule: ?object} | undefined)} assignment.getPlaylist
  * @param {Date | number} assignment.instant
  */
-export function assignPlaylist(screen, {playlistId, keepExisting, getPlaylist, instant}) {
+export function assignPlaylist(screen, {playlistId, keepExisting, replacedPlaylistIds = [], getPlaylist, instant}) {
     if (listScreenPlaylistIds(screen).includes(playlistId)) {
         return screen;
     }
 
-    return keepExisting ? prependPlaylists(screen, [playlistId], {getPlaylist, instant}) : applyScreenChanges(screen, {playlistId});
+    const clearedScreen = replacedPlaylistIds.reduce(unassignPlaylist, screen);
+
+    return applyScreenChanges(clearedScreen, keepExisting ? {addPlaylistIds: [playlistId]} : {playlistId}, {getPlaylist, instant});
 }
 
 /** Removes a screen from a playlist's `screenIds`. An override that shows the playlist stays. */

@@ -25,6 +25,7 @@ export const playlistRequestSchema = z.object({
     schedule: scheduleSchema.nullish(),
     screenIds: createIdListSchema(LIMITS.screensPerAccount).optional(),
     keepExisting: z.boolean().optional(),
+    replacedPlaylistIds: createIdListSchema(LIMITS.playlistsPerAccount).optional(),
 });
 
 export const playlistChangesSchema = playlistRequestSchema.extend({updatedAt: instantSchema}).partial();

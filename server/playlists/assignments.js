@@ -18,7 +18,11 @@ export function updateAssignedScreens(transaction, scope, playlistId) {
  * @param {boolean} [assignment.isContentChanged] Also raises the configVersion of the screens that keep the playlist.
  * @param {boolean} [assignment.isNew] No screen has the playlist yet, so the account's other screens are not scanned.
  */
-export async function setPlaylistScreens(transaction, scope, {playlistId, screenIds, keepExisting, isContentChanged, isNew}) {
+export async function setPlaylistScreens(
+    transaction,
+    scope,
+    {playlistId, screenIds, keepExisting, replacedPlaylistIds, isContentChanged, isNew},
+) {
     const isListed = 'id = ANY($2)';
     const batches = await readScreenBatches(transaction, scope.accountId, {
         condition: isNew ? isListed : `${isListed} OR $3 = ANY(${CONFIG_PLAYLIST_IDS})`,
@@ -29,7 +33,7 @@ export async function setPlaylistScreens(transaction, scope, {playlistId, screen
     assertScreensFound(screenIds, batches);
 
     const getPlaylist = keepExisting && (await loadPlaylistLookup(transaction, batches));
-    const assignment = {playlistId, keepExisting, getPlaylist, instant: scope.now};
+    const assignment = {playlistId, keepExisting, replacedPlaylistIds, getPlaylist, instant: scope.now};
     const updates = batches.map(({ids, screen}) => ({
         ids,
         screen,

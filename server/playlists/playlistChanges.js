@@ -14,7 +14,7 @@ function findPlaylist(transaction, {accountId, playlistId}) {
 }
 
 /** Changes nothing when `playlistId` exists, as it does for a retry. */
-export function createPlaylist({clock, playerHub}, {accountId, playlistId}, {name, items, schedule, screenIds, keepExisting}) {
+export function createPlaylist({clock, playerHub}, {accountId, playlistId}, {name, items, schedule, ...assignment}) {
     return playerHub.runConfigTransaction(accountId, async (transaction) => {
         if (await findPlaylist(transaction, {accountId, playlistId})) {
             return [];
@@ -34,7 +34,7 @@ export function createPlaylist({clock, playerHub}, {accountId, playlistId}, {nam
         await replacePlaylistItems(transaction, {accountId, playlistId, items});
         await publishRecordChanges(transaction, {accountId, collection: 'playlists', ids: [playlistId]});
 
-        return screenIds ? setPlaylistScreens(transaction, {accountId, now}, {playlistId, screenIds, keepExisting, isNew: true}) : [];
+        return assignment.screenIds ? setPlaylistScreens(transaction, {accountId, now}, {...assignment, playlistId, isNew: true}) : [];
     });
 }
 
@@ -47,7 +47,7 @@ export function updatePlaylist({clock, playerHub}, {accountId, playlistId}, chan
             throw createNotFoundError('playlistId', playlistId);
         }
 
-        const {name = stored.name, schedule = stored.schedule, items, screenIds, keepExisting, updatedAt} = changes;
+        const {name = stored.name, schedule = stored.schedule, items, updatedAt, ...assignment} = changes;
 
         if (updatedAt && Date.parse(updatedAt) !== stored.updatedAt.getTime()) {
             throw new ApiError('playlist_conflict', `updatedAt is ${stored.updatedAt.toISOString()}, got ${updatedAt}`);
@@ -63,8 +63,8 @@ export function updatePlaylist({clock, playerHub}, {accountId, playlistId}, chan
 
         await markPlaylistsUpdated(transaction, {...scope, playlistIds: [playlistId]});
 
-        if (screenIds) {
-            return setPlaylistScreens(transaction, scope, {playlistId, screenIds, keepExisting, isContentChanged});
+        if (assignment.screenIds) {
+            return setPlaylistScreens(transaction, scope, {...assignment, playlistId, isContentChanged});
         }
 
         return isContentChanged ? updateAssignedScreens(transaction, scope, playlistId) : [];

@@ -28,8 +28,8 @@ export function createPlaylistRoutes({database}) {
     }
 
     /** Changes nothing when it throws. */
-    function assignScreens(playlistId, screenIds, keepExisting) {
-        const assignment = {playlistId, keepExisting, getPlaylist: (id) => database.getRecord('playlists', id), instant: Date.now()};
+    function assignScreens(playlistId, screenIds, options) {
+        const assignment = {...options, playlistId, getPlaylist: (id) => database.getRecord('playlists', id), instant: Date.now()};
         const fullScreenIds = screenIds.filter((id) => !assignPlaylist(database.getRecord('screens', id), assignment));
 
         if (fullScreenIds.length > 0) {
@@ -47,16 +47,23 @@ export function createPlaylistRoutes({database}) {
 
     return {
         'POST /playlists': ({body}) => {
-            const {items, screenIds = [], keepExisting, ...fields} = parseInput(playlistRequestSchema, body);
+            const {items, screenIds = [], keepExisting, replacedPlaylistIds, ...fields} = parseInput(playlistRequestSchema, body);
             const playlist = buildPlaylist({...fields, items: resolveItems(items)});
 
-            assignScreens(playlist.id, screenIds, keepExisting);
+            assignScreens(playlist.id, screenIds, {keepExisting, replacedPlaylistIds});
 
             return database.insertRecord('playlists', playlist);
         },
         'PATCH /playlists/:id': ({id, body}) => {
             const playlist = database.getRecord('playlists', id);
-            const {items, screenIds = playlist.screenIds, keepExisting, updatedAt, ...fields} = parseInput(playlistChangesSchema, body);
+            const {
+                items,
+                screenIds = playlist.screenIds,
+                keepExisting,
+                replacedPlaylistIds,
+                updatedAt,
+                ...fields
+            } = parseInput(playlistChangesSchema, body);
 
             if (updatedAt && updatedAt !== playlist.updatedAt) {
                 throw new HttpError('playlist_conflict');
@@ -68,7 +75,7 @@ export function createPlaylistRoutes({database}) {
                 updatedAt: new Date(Math.max(Date.now(), Date.parse(playlist.updatedAt) + 1)).toISOString(),
             };
 
-            assignScreens(id, screenIds, keepExisting);
+            assignScreens(id, screenIds, {keepExisting, replacedPlaylistIds});
 
             return database.updateRecord('playlists', id, changes);
         },

@@ -26,12 +26,19 @@ export async function captureDeletedRecords({openApp, harness}) {
     await app.captureState('media-deleted', 'media-missing-close');
 }
 
-export async function capturePlaylistConflict({openApp, harness}) {
-    const {user, playlist} = await createPosterAccount(harness);
+export async function capturePlaylistConflict({harness, openApp}) {
+    const {user, mediaItems, playlist} = await createPosterAccount(harness);
     const app = await openApp({user, path: `/playlists?selectedId=${playlist.id}`});
 
+    for (const [index, side] of ['left', 'right'].entries()) {
+        await user.patch(`/media/${mediaItems[index].id}`, {name: `Ground floor restaurant menu board ${side}`});
+    }
+
+    await app.getByText(/right$/).waitFor();
+    await app.captureState('playlist-long-names', 'playlist-editor');
+    await app.getByTestId('playlist-name').fill('Café mornings');
     await app.getByTestId('item-duration').first().fill('20');
-    await user.patch(`/playlists/${playlist.id}`, {items: playlist.items.toReversed()});
+    await user.patch(`/playlists/${playlist.id}`, {name: 'Café specials', items: playlist.items.slice(1)});
     await app.captureState('playlist-conflict');
-    await app.captureOverlay('conflict-choice', 'playlist-conflict-resolve');
+    await app.captureOverlay('conflict-choice', 'playlist-save', 'conflict-name-local');
 }

@@ -12,8 +12,18 @@ export async function capturePlaylists({openApp, users, ids}) {
     await app.pressControls('playlist-menu');
     await app.captureState('playlist-menu', 'action-delete');
     await app.captureOverlay('delete-playlist', 'action-delete');
+    await app.getByTestId('item-duration').first().fill('7200');
+    await app.captureState('invalid-duration', 'playlist-invalid-reason');
     await app.relaunch('/playlists?selectedId=new');
     await app.captureState('new-playlist', 'playlist-editor');
+    await app.getByTestId('playlist-name').fill('Lunch');
+    await app.pressControls('playlist-schedule', 'schedule-day-7', 'schedule-done');
+    await app.pressControls('playlist-assign', 'picker-select-all', 'picker-confirm');
+    await app.captureState('assignment-overlaps', 'playlist-affected');
+    await app.pressControls('playlist-assign', 'assign-mode-replace');
+    await app.captureState('assign-replace', 'picker-confirm');
+    await app.pressControls('picker-confirm');
+    await app.captureState('assignment-replaces', 'playlist-affected');
 }
 
 export async function captureReports({openApp, users}) {

@@ -240,6 +240,24 @@ test('at the limit, keepExisting displaces an ended playlist, or names the full 
     });
 });
 
+test('replacedPlaylistIds leave only the added screens, and make room at the limit', async () => {
+    const screenIds = await insertScreens(database, {accountId, count: 3});
+    const [addedId, retainedId, unlistedId] = screenIds;
+    const [id, playlistId, ...additionalPlaylistIds] = await createTestPlaylists(database, operator, LIMITS.additionalPlaylists + 2);
+    const replacedPlaylistIds = [playlistId, additionalPlaylistIds[3]];
+
+    await operator.patch('/screens', {screenIds, changes: {playlistId, additionalPlaylistIds}});
+    await operator.patch(`/screens/${retainedId}`, {playlistId: id});
+    await operator.patch(`/playlists/${id}`, {screenIds: [addedId, retainedId], keepExisting: true, replacedPlaylistIds});
+
+    assertFields(await operator.get(`/screens/${addedId}`), {
+        playlistId: null,
+        additionalPlaylistIds: [id, ...additionalPlaylistIds.toSpliced(3, 1)],
+    });
+    assertFields(await operator.get(`/screens/${retainedId}`), {playlistId: id, additionalPlaylistIds});
+    assertFields(await operator.get(`/screens/${unlistedId}`), {playlistId, additionalPlaylistIds});
+});
+
 test('deleting a playlist takes it from its screens and tells the apps', async () => {
     const [playlistId, otherId] = await createTestPlaylists(database, operator, 2);
     const player = await pairTestPlayer(operator, {playlistId});

@@ -39,7 +39,7 @@ export {FullScreenOverlay} from './overlays/FullScreenOverlay';
 export {MultiOptionPicker, OptionPicker} from './overlays/OptionPicker';
 export {OptionSheet} from './overlays/OptionSheet';
 export {Sheet} from './overlays/Sheet';
-export {CheckboxRow, CheckMark} from './rows/ChoiceRows';
+export {CheckboxRow, CheckMark, RadioRow} from './rows/ChoiceRows';
 export {DateTimeRow} from './rows/DateTimeRow';
 export {ListRow} from './rows/ListRow';
 export {CardSegment, RowGroup} from './rows/RowGroup';

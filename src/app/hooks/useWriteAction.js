@@ -1,19 +1,31 @@
 import {useCallback, useState} from 'react';
-import {getErrorMessage, useTranslation} from 'app/i18n';
+import {formatNames, getErrorMessage, useTranslation} from 'app/i18n';
+import {useRecordGetter} from 'app/store';
 import {useOverlays} from './useOverlays';
 import {useSingleFlight} from './useSingleFlight';
 
+const MAX_NAMED_SCREEN_COUNT = 5;
+
 /**
- * Returns a function that shows an error's translated text as a toast.
+ * Returns a function that shows an error's translated text as a toast, with the names of the screens of `details.screenIds`.
  * It skips `unauthorized`: Sign-in reports an ended session, and the error can arrive during the next one.
  */
 export function useErrorToast() {
     const {t} = useTranslation();
     const {showToast} = useOverlays();
+    const getRecord = useRecordGetter();
 
     return useCallback(
-        (error) => error.code !== 'unauthorized' && showToast({message: getErrorMessage(t, error), isError: true}),
-        [showToast, t],
+        (error) => {
+            const reason = getErrorMessage(t, error);
+            const screens = (error.details?.screenIds ?? []).map((id) => getRecord('screens', id)).filter(Boolean);
+            const names = formatNames(t, screens, MAX_NAMED_SCREEN_COUNT);
+
+            if (error.code !== 'unauthorized') {
+                showToast({message: names ? t('errors.affectedScreens', {reason, names}) : reason, isError: true});
+            }
+        },
+        [getRecord, showToast, t],
     );
 }
 

@@ -9,7 +9,7 @@ import {useStoreContext} from 'app/store/StoreProvider';
  * - Screens: `pairScreen(request, idempotencyKey)`, `updateScreen(id, changes)`*, `updateScreens(ids, changes)`*, `deleteScreen(id)`,
  *   `restartScreen(id)`, `restartScreens(ids)`, `identifyScreen(id)`, `stopIdentifyingScreen(id)`, `requestScreenshot(id)`
  * - Playlists: `createPlaylist(request, idempotencyKey)`, `updatePlaylist(id, changes)`, `appendPlaylistItems(id, mediaIds)`,
- *   `deletePlaylist(id)`
+ *   `removePlaylistItems(id, itemIds)`, `deletePlaylist(id)`
  * - Folders: `createFolder(request, idempotencyKey)`, `updateFolder(id, changes)`*, `deleteFolder(id)`
  * - Media: `createWebPage(request, idempotencyKey)`, `updateMedia(id, changes)`*, `rotateMedia(id, degrees)`, `retryMedia(id)`,
  *   `moveMedia(ids, folderId)`, `deleteMedia(ids, confirmedPlaylistIds)`

@@ -68,33 +68,46 @@ function createPlaylistActions(store) {
         }
     }
 
-    function appendPlaylistItems(id, mediaIds) {
-        const initialItems = playlists.getRecord(id)?.items ?? [];
-        const isApplied = ({items}) => hasAppendedItems(items, initialItems, mediaIds);
-
-        async function appendToStoredVersion() {
+    /** Saves `computeItems(items)` for the newest version of a playlist, unless `isApplied` is true for that version. */
+    function updatePlaylistItems(id, {computeItems, isApplied}) {
+        async function updateStoredVersion() {
             const playlist = playlists.getRecord(id);
             const {items = [], updatedAt} = playlist ?? {};
-            const requestItems = [
-                ...items.map(({mediaId, durationSec}) => ({mediaId, durationSec})),
-                ...mediaIds.map((mediaId) => ({mediaId})),
-            ];
 
-            return isApplied({items}) ? playlist : updatePlaylist(id, {items: requestItems, updatedAt});
+            return isApplied({items}) ? playlist : updatePlaylist(id, {items: computeItems(items), updatedAt});
         }
 
         // The conflicting version is another user's, or that of an attempt without a response.
-        const pendingWrite = appendToStoredVersion().catch((error) =>
-            error.code === 'playlist_conflict' ? appendToStoredVersion() : Promise.reject(error),
+        const pendingWrite = updateStoredVersion().catch((error) =>
+            error.code === 'playlist_conflict' ? updateStoredVersion() : Promise.reject(error),
         );
 
         return resolveIfApplied(pendingWrite, {collection: playlists, id, isApplied});
+    }
+
+    function appendPlaylistItems(id, mediaIds) {
+        const initialItems = playlists.getRecord(id)?.items ?? [];
+
+        return updatePlaylistItems(id, {
+            computeItems: (items) => [...items, ...mediaIds.map((mediaId) => ({mediaId}))],
+            isApplied: ({items}) => hasAppendedItems(items, initialItems, mediaIds),
+        });
+    }
+
+    function removePlaylistItems(id, itemIds) {
+        const isRetained = (item) => !itemIds.includes(item.id);
+
+        return updatePlaylistItems(id, {
+            computeItems: (items) => items.filter(isRetained),
+            isApplied: ({items}) => items.every(isRetained),
+        });
     }
 
     return deduplicateActions({
         createPlaylist: (request, idempotencyKey) => awaitSave(writer.createRecord(request, idempotencyKey), request),
         updatePlaylist,
         appendPlaylistItems,
+        removePlaylistItems,
         async deletePlaylist(id) {
             await writer.deleteRecord(id);
             refetchUnlessLive(store, 'screens');

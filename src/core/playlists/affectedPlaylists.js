@@ -1,40 +1,165 @@
-import {listScreenPlaylistIds} from '@vitrina/contract';
-import {shouldKeepExisting} from 'core/playlists/playlistDraft';
-import {areSchedulesOverlapping} from 'core/schedule/weeklySchedule';
+import {
+    applyScreenChanges,
+    assignPlaylist,
+    getZonedTime,
+    isOverrideActive,
+    listScreenPlaylistIds,
+    rankScreenPlaylists,
+} from '@vitrina/contract';
+import {findOverlaps} from 'core/playlists/playlistOverlaps';
+import {planScreenChanges} from 'core/screens/playlistChoice';
 
-/** An unscheduled playlist after a scheduled one is a fallback, which is expected to play less than always. */
-function isPreempting(higher, lower) {
-    return !higher.schedule || (Boolean(lower.schedule) && areSchedulesOverlapping(higher.schedule, lower.schedule));
+/**
+ * @typedef {object} AssignmentEffect
+ * @property {'full' | 'replaced' | 'overrideEnded' | 'hidden' | 'higherPriority' | 'lowerPriority' | 'noFallback'} type `full`: the
+ *     screens have no room for the draft. `hidden`: the unscheduled `other` always precedes it. `noFallback`: it was their only
+ *     unscheduled playlist.
+ * @property {{id: string, name: string}} [other] The playlist that is replaced, or has the higher or the lower priority.
+ * @property {Array<{id: string, name: string}>} screens
+ *
+ * @typedef {{playlistId?: string, getRecord: Function, instant: number}} AssignmentContext `playlistId` is undefined for a new playlist.
+ */
+
+const UNSAVED_PLAYLIST_ID = 'unsaved';
+const EFFECT_ORDER = ['full', 'replaced', 'overrideEnded', 'hidden', 'higherPriority', 'lowerPriority', 'noFallback'];
+
+/** Groups the screens on which a save has the same effect, so that it is computed once for each group. */
+function groupEquivalentScreens(screenIds, getRecord) {
+    const groups = new Map();
+
+    for (const screen of screenIds.map((id) => getRecord('screens', id)).filter(Boolean)) {
+        const groupKey = `${screen.timeZone} ${screen.playlistId} ${screen.additionalPlaylistIds} ${screen.contentOverride?.expiresAt}`;
+
+        groups.set(groupKey, groups.get(groupKey) ?? []);
+        groups.get(groupKey).push(screen);
+    }
+
+    return [...groups.values()];
+}
+
+function createRuleOptions({schedule, items}, {playlistId = UNSAVED_PLAYLIST_ID, getRecord, instant}) {
+    const playlist = {id: playlistId, schedule, items};
+
+    return {playlist, instant, getPlaylist: (id) => (id === playlistId ? playlist : getRecord('playlists', id))};
 }
 
 /**
- * Returns the other playlists with which `draft` competes on its screens once it is saved: those that it unassigns, those whose hours it
- * takes, and those that take its hours.
+ * Returns the ids of the playlists that Replace removes from the added screens: those that `draft` overlaps there. A campaign that starts
+ * later and precedes the draft stays, since it only interrupts the draft.
  *
- * @param {{playlistId?: string, getRecord: Function, hasEnded: (schedule: ?object) => boolean}} options
- * @returns {{replaced: object[], lowerPriority: object[], higherPriority: object[]}}
+ * @param {AssignmentContext} context
  */
-export function findAffectedPlaylists(draft, {playlistId, getRecord, hasEnded}) {
-    const [replacedIds, lowerIds, higherIds] = [[], [], []];
-    const listRecords = (name, ids) => [...new Set(ids)].map((id) => getRecord(name, id)).filter(Boolean);
-    const isCompeting = ({items, schedule}) => items.length > 0 && !hasEnded(schedule) && !hasEnded(draft.schedule);
+export function listReplacedPlaylistIds(draft, context) {
+    const options = createRuleOptions(draft, context);
 
-    for (const screen of listRecords('screens', draft.screenIds)) {
-        const ids = listScreenPlaylistIds(screen);
-        const isReplacing = !ids.includes(playlistId) && screen.playlistId && !shouldKeepExisting(draft);
-        const draftIndex = isReplacing ? 0 : ids.indexOf(playlistId);
+    function listReplacedIds([screen]) {
+        const startDates = [getZonedTime(context.instant, screen.timeZone).date, draft.schedule.startDate].filter(Boolean);
+        const isLaterCampaign = ({schedule}) => schedule.endDate && startDates.every((date) => (schedule.startDate ?? date) > date);
+        const additionalPlaylistIds = [options.playlist.id, ...screen.additionalPlaylistIds];
 
-        if (isReplacing) {
-            replacedIds.push(screen.playlistId);
-        }
-
-        higherIds.push(...ids.filter((_, index) => index < draftIndex));
-        lowerIds.push(...ids.filter((_, index) => index > draftIndex));
+        return findOverlaps({...options, screen: {...screen, additionalPlaylistIds}})
+            .filter(({other, isWinning}) => isWinning || !isLaterCampaign(other))
+            .map(({other}) => other.id);
     }
 
-    return {
-        replaced: listRecords('playlists', replacedIds),
-        lowerPriority: listRecords('playlists', lowerIds).filter((other) => isCompeting(other) && isPreempting(draft, other)),
-        higherPriority: listRecords('playlists', higherIds).filter((other) => isCompeting(other) && isPreempting(other, draft)),
+    return draft.schedule && !draft.assignment.keepsOverlapping
+        ? [...new Set(groupEquivalentScreens(draft.addedScreenIds, context.getRecord).flatMap(listReplacedIds))]
+        : [];
+}
+
+/**
+ * Returns the bulk updates that precede the save of an unscheduled draft. They keep a scheduled main playlist of the added screens as an
+ * additional one, which alone changes nothing that plays.
+ *
+ * @param {AssignmentContext} context
+ */
+export function planRetentionUpdates({schedule, addedScreenIds}, {playlistId = UNSAVED_PLAYLIST_ID, getRecord, instant}) {
+    return planScreenChanges(schedule ? [] : addedScreenIds, {playlistId}, getRecord, instant)
+        .filter(({changes}) => changes.addPlaylistIds)
+        .map(({screenIds, changes: {addPlaylistIds}}) => ({screenIds, changes: {addPlaylistIds}}));
+}
+
+/** Returns a function that gives one of the draft's screens as the save leaves it, or null when it has no room. */
+function createScreenPredictor(draft, context) {
+    const options = createRuleOptions(draft, context);
+    const {id: playlistId, schedule} = options.playlist;
+    const assignment = {
+        ...options,
+        playlistId,
+        keepExisting: Boolean(schedule),
+        replacedPlaylistIds: listReplacedPlaylistIds(draft, context),
     };
+
+    return (screen) => {
+        const addedScreenIds = listScreenPlaylistIds(screen).includes(playlistId) ? [] : [screen.id];
+        const [retention] = planRetentionUpdates({schedule, addedScreenIds}, context);
+        const preparedScreen = applyScreenChanges(screen, retention?.changes ?? {}, options);
+
+        return preparedScreen && assignPlaylist(preparedScreen, assignment);
+    };
+}
+
+function listAffectedScreenIds({changes, screenIds, addedScreenIds}) {
+    return 'schedule' in changes ? screenIds : addedScreenIds;
+}
+
+/**
+ * Returns the screens that gained the saved `draft` or its new schedule, in their new state also before their events have arrived.
+ *
+ * @param {AssignmentContext} context
+ */
+export function listSavedScreens(draft, context) {
+    return listAffectedScreenIds(draft)
+        .flatMap((id) => context.getRecord('screens', id) ?? [])
+        .map(createScreenPredictor(draft, context))
+        .filter(Boolean);
+}
+
+function listScreenEffects(screen, savedScreen, {wasUnscheduled, ...options}) {
+    const {playlist, getPlaylist, instant} = options;
+    const previousPlaylists = rankScreenPlaylists(screen, getPlaylist);
+    const isAdded = !previousPlaylists.includes(playlist);
+
+    if (!savedScreen) {
+        return [{type: 'full'}];
+    }
+
+    const savedIds = listScreenPlaylistIds(savedScreen);
+    const playlists = rankScreenPlaylists(savedScreen, getPlaylist);
+    const fallback = playlists.find((other) => !other.schedule && (other === playlist || other.items.length > 0));
+    const overlaps = findOverlaps({...options, screen: savedScreen});
+
+    return [
+        ...previousPlaylists.filter(({id}) => !savedIds.includes(id)).map((other) => ({type: 'replaced', other})),
+        ...overlaps.map(({other, isWinning}) => ({type: isWinning ? 'lowerPriority' : 'higherPriority', other})),
+        isOverrideActive(screen.contentOverride, instant) && !savedScreen.contentOverride && {type: 'overrideEnded'},
+        !playlist.schedule && fallback !== playlist && {type: 'hidden', other: fallback},
+        !isAdded && wasUnscheduled && !fallback && {type: 'noFallback'},
+    ].filter(Boolean);
+}
+
+/**
+ * Returns what saving the schedule and the screens of `draft` does on those screens, the most serious effect first.
+ *
+ * @param {AssignmentContext} context
+ * @returns {AssignmentEffect[]}
+ */
+export function findAssignmentEffects(draft, context) {
+    const predictScreen = createScreenPredictor(draft, context);
+    const options = {...createRuleOptions(draft, context), wasUnscheduled: !draft.storedFields.schedule};
+    const effects = new Map();
+
+    for (const screens of groupEquivalentScreens(listAffectedScreenIds(draft), context.getRecord)) {
+        for (const {type, other} of listScreenEffects(screens[0], predictScreen(screens[0]), options)) {
+            const effectKey = `${type} ${other?.id}`;
+
+            effects.set(effectKey, {
+                type,
+                other: other && {id: other.id, name: other.name},
+                screens: [...(effects.get(effectKey)?.screens ?? []), ...screens.map(({id, name}) => ({id, name}))],
+            });
+        }
+    }
+
+    return EFFECT_ORDER.flatMap((type) => [...effects.values()].filter((effect) => effect.type === type));
 }

@@ -1,18 +1,19 @@
 import {getItemDurationRange} from '@vitrina/contract';
+import {v4 as createUuid} from 'uuid';
 import {clampValue} from 'core/primitives/clampValue';
 
 /**
  * @typedef {object} DraftItem
- * @property {string} key Unique in its draft, also when the same media appears twice.
+ * @property {string} key The item's id, which a save keeps.
  * @property {string} mediaId
  * @property {?number} durationSec Null for the media's default, so that a video keeps its own length when that becomes known or changes.
+ * @property {number} [storedDurationSec] The server's value. Undefined for an unsaved item.
+ * @property {string} [invalidDurationText] Typed text that is no duration in the media's range. It blocks a save.
  */
-
-let createdItemCount = 0;
 
 /** @returns {DraftItem} */
 export function createDraftItem({mediaId, durationSec = null}) {
-    return {key: `draft-${++createdItemCount}`, mediaId, durationSec};
+    return {key: createUuid(), mediaId, durationSec};
 }
 
 /** Returns the `durationSec` of a DraftItem that shows `media`, which is undefined while it is not loaded. */
@@ -37,11 +38,11 @@ export function isDurationPending(media) {
 
 /** Omits a duration that is not known yet, so that the server fills it in. */
 export function buildRequestItems(items, getMedia) {
-    return items.map(({mediaId, durationSec}) => {
+    return items.map(({key: id, mediaId, durationSec}) => {
         const media = getMedia(mediaId);
         const requestDurationSec = isDurationPending(media) ? durationSec : resolveDuration(durationSec, media);
 
-        return requestDurationSec === null ? {mediaId} : {mediaId, durationSec: requestDurationSec};
+        return requestDurationSec === null ? {id, mediaId} : {id, mediaId, durationSec: requestDurationSec};
     });
 }
 
@@ -60,6 +61,6 @@ export function moveItem(items, itemKey, targetIndex) {
     return item ? insertItem(removeItem(items, itemKey), item, targetIndex) : items;
 }
 
-export function setItemDurations(items, isMatch, durationSec) {
-    return items.map((item) => (isMatch(item) ? {...item, durationSec} : item));
+export function setItemDurations(items, isMatch, durationSec, invalidDurationText) {
+    return items.map((item) => (isMatch(item) ? {...item, durationSec, invalidDurationText} : item));
 }

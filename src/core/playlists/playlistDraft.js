@@ -1,18 +1,24 @@
-import {computeTotalDurationSec} from '@vitrina/contract';
+import {computeTotalDurationSec, playlistChangesSchema} from '@vitrina/contract';
 import isEqual from 'fast-deep-equal/es6';
 import {buildRequestItems, normalizeDuration} from 'core/playlists/draftItems';
+import {describeConflict, mergeFields} from 'core/playlists/playlistMerge';
 
 /**
- * A draft is a set of edits over the stored playlist, so a field that was not edited follows the server.
+ * A draft is the merge of `local` with the stored playlist, so whatever the operator did not edit follows the server.
  *
  * @typedef {object} DraftState
- * @property {object} base The playlist as it was at the first edit.
- * @property {{name?: string, schedule?: ?object, items?: DraftItem[], assignment?: Assignment}} edits
+ * @property {DraftFields} base The stored playlist at the last edit.
+ * @property {DraftFields} local The draft after the last edit.
+ * @property {ConflictKey[]} conflictKeys The conflicts that were unresolved at the last edit.
+ * @property {Assignment} assignment
  *
- * @typedef {{addedIds: string[], removedIds: string[], keepExisting: boolean}} Assignment
+ * @typedef {object} Assignment
+ * @property {string[]} addedIds
+ * @property {string[]} removedIds
+ * @property {boolean} keepsOverlapping False removes the scheduled playlists that the draft overlaps from the added screens.
  */
 
-const EMPTY_ASSIGNMENT = {addedIds: [], removedIds: [], keepExisting: true};
+const EMPTY_ASSIGNMENT = {addedIds: [], removedIds: [], keepsOverlapping: true};
 
 function subtractIds(ids, excludedIds) {
     const excludedIdSet = new Set(excludedIds);
@@ -21,8 +27,8 @@ function subtractIds(ids, excludedIds) {
 }
 
 /** @returns {Assignment} */
-export function createAssignment(storedIds, selectedIds, keepExisting) {
-    return {addedIds: subtractIds(selectedIds, storedIds), removedIds: subtractIds(storedIds, selectedIds), keepExisting};
+export function createAssignment(storedIds, selectedIds, keepsOverlapping) {
+    return {addedIds: subtractIds(selectedIds, storedIds), removedIds: subtractIds(storedIds, selectedIds), keepsOverlapping};
 }
 
 /** Skips an added screen that has been unpaired since. */
@@ -34,66 +40,82 @@ export function applyAssignment(storedIds, {addedIds, removedIds}, getRecord) {
     return [...subtractIds(storedIds, removedIds), ...subtractIds(addedIds, storedIds).filter((id) => getRecord('screens', id))];
 }
 
-/** True when an added screen keeps its main playlist as an additional one. */
-export function shouldKeepExisting({schedule, assignment}) {
-    return Boolean(schedule) && assignment.keepExisting;
-}
-
-/** Returns the value of each editable field of `playlist` before any edit. */
-export function getDraftFields({name, schedule, items}, getRecord) {
-    return {
-        name,
-        schedule,
-        items: items.map(({id, mediaId, durationSec}) => ({
-            key: id,
-            mediaId,
-            durationSec: normalizeDuration(durationSec, getRecord('media', mediaId)),
-        })),
-        assignment: EMPTY_ASSIGNMENT,
-    };
+/** @returns {DraftState} */
+export function createDraftState(fields) {
+    return {base: fields, local: fields, conflictKeys: [], assignment: EMPTY_ASSIGNMENT};
 }
 
 /**
- * Returns what the editor shows. `content` is its name, schedule and items as a request, and `changes` those that differ from the stored ones.
+ * An item whose stored values are those in `baseItems` keeps its form there, because a video's new length can arrive before the
+ * playlist's new duration.
+ *
+ * @returns {DraftFields}
+ */
+export function getDraftFields({name, schedule, items}, getRecord, baseItems = []) {
+    const baseItemsByKey = new Map(baseItems.map((item) => [item.key, item]));
+
+    function convertItem({id, mediaId, durationSec: storedDurationSec}) {
+        const baseItem = baseItemsByKey.get(id);
+
+        return baseItem?.mediaId === mediaId && baseItem.storedDurationSec === storedDurationSec
+            ? baseItem
+            : {key: id, mediaId, durationSec: normalizeDuration(storedDurationSec, getRecord('media', mediaId)), storedDurationSec};
+    }
+
+    return {name, schedule, items: items.map(convertItem)};
+}
+
+/** Converts DraftFields to the fields of a request. */
+export function buildContent({name, schedule, items}, getRecord) {
+    return {name: name.trim(), schedule, items: buildRequestItems(items, (mediaId) => getRecord('media', mediaId))};
+}
+
+/**
+ * Returns what the editor shows. `content` is its `fields` as a request, and `changes` those that differ from the stored ones.
  *
  * @param {DraftState} state
- * @param {{playlist?: object, storedScreenIds: string[], getRecord: Function}} sources `playlist` is undefined when it is new or deleted.
+ * @param {object} sources
+ * @param {object} [sources.playlist] Undefined when it is new or deleted.
+ * @param {object[]} sources.sentContents The `content` of each save that the server may have applied without a response.
  */
-export function resolveDraft({base, edits}, {playlist, storedScreenIds, getRecord}) {
-    const getMedia = (mediaId) => getRecord('media', mediaId);
+export function resolveDraft(state, {playlist, storedScreenIds, sentContents, getRecord}) {
     const storedMediaIds = new Set(playlist?.items.map(({mediaId}) => mediaId));
     // The server removes deleted media from the playlist, so unknown media that is still in it has only not loaded yet.
-    const hasMedia = ({mediaId}) => storedMediaIds.has(mediaId) || Boolean(getMedia(mediaId));
-    const buildContent = ({name, schedule, items}) => ({
-        name: name.trim(),
-        schedule,
-        items: buildRequestItems(items.filter(hasMedia), getMedia),
-    });
+    const hasMedia = ({mediaId}) => storedMediaIds.has(mediaId) || Boolean(getRecord('media', mediaId));
+    const [base, local] = [state.base, state.local].map((fields) => ({...fields, items: fields.items.filter(hasMedia)}));
 
-    const storedFields = getDraftFields(playlist ?? base, getRecord);
-    const storedContent = buildContent(storedFields);
-    const fields = {...storedFields, ...edits};
-    const content = buildContent(fields);
+    const storedFields = playlist ? getDraftFields(playlist, getRecord, base.items) : base;
+    const storedContent = buildContent(storedFields, getRecord);
+    const isOwnVersion = sentContents.some((sentContent) => isEqual(sentContent, storedContent));
+    const {fields, conflictKeys} = mergeFields(isOwnVersion ? storedFields : base, local, storedFields);
+    const content = buildContent(fields, getRecord);
     const changedEntries = Object.entries(content).filter(([fieldName, value]) => !isEqual(value, storedContent[fieldName]));
-    const screenIds = applyAssignment(storedScreenIds, fields.assignment, getRecord);
+    const screenIds = applyAssignment(storedScreenIds, state.assignment, getRecord);
     const isAssignmentChanged = !isEqual(screenIds, storedScreenIds);
-    const isDirty = changedEntries.length > 0 || isAssignmentChanged;
 
     return {
         ...fields,
-        items: fields.items.filter(hasMedia),
+        storedFields,
+        assignment: state.assignment,
         totalDurationSec: computeTotalDurationSec(content.items.filter(({durationSec}) => durationSec)),
         screenIds,
         storedScreenIds,
+        addedScreenIds: isAssignmentChanged ? subtractIds(screenIds, storedScreenIds) : [],
         content,
         changes: Object.fromEntries(changedEntries),
         isAssignmentChanged,
-        isDirty,
-        // Deleting media also raises updatedAt, so only a difference in the remaining content is someone else's edit.
-        hasConflict:
-            isDirty &&
-            (playlist ?? base).updatedAt !== base.updatedAt &&
-            !isEqual(storedContent, buildContent(getDraftFields(base, getRecord))),
-        deletedItemCount: (edits.items ?? base.items).filter((item) => !hasMedia(item)).length,
+        isDirty: changedEntries.length > 0 || isAssignmentChanged,
+        conflicts: [...new Set([...state.conflictKeys, ...conflictKeys])]
+            .map((key) => playlist && describeConflict(key, fields, storedFields))
+            .filter(Boolean),
+        invalidItem: fields.items.find(({invalidDurationText}) => invalidDurationText),
+        deletedItemCount: state.local.items.length - local.items.length,
     };
+}
+
+/** Returns the result of `safeParse`. A playlist that the deletion of its media has emptied can still be removed from screens. */
+export function validateDraft({content, changes, isAssignmentChanged, addedScreenIds}) {
+    const isUnassignOnly = isAssignmentChanged && addedScreenIds.length === 0 && Object.keys(changes).length === 0;
+
+    return playlistChangesSchema.safeParse(isUnassignOnly ? {} : content);
 }

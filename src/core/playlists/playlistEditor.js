@@ -1,9 +1,14 @@
 import isEqual from 'fast-deep-equal/es6';
-import {applyAssignment, createAssignment, getDraftFields, resolveDraft, shouldKeepExisting} from 'core/playlists/playlistDraft';
+import {listReplacedPlaylistIds, planRetentionUpdates} from 'core/playlists/affectedPlaylists';
+import {removeItem} from 'core/playlists/draftItems';
+import {applyAssignment, createAssignment, createDraftState, resolveDraft, validateDraft} from 'core/playlists/playlistDraft';
+import {copyPart, mergeFields} from 'core/playlists/playlistMerge';
 import {createObservable} from 'core/primitives/observable';
 import {groupScreenIdsByPlaylist} from 'core/sync/selectors';
 
 const OUTDATED_ERROR_CODES = ['playlist_conflict', 'not_found'];
+
+const getFields = ({name, schedule, items}) => ({name, schedule, items});
 
 /**
  * Holds the draft of one playlist and saves it.
@@ -14,73 +19,100 @@ const OUTDATED_ERROR_CODES = ['playlist_conflict', 'not_found'];
  */
 export function createPlaylistEditor({store, actions, playlistId, suggestedName, idempotencyKey}) {
     const {api, collections} = store;
-    const state = createObservable({base: {name: suggestedName, schedule: null, items: []}, edits: {}});
-    const createRequests = [];
-    let hasUnconfirmedUpdate = false;
+    const state = createObservable(createDraftState({name: suggestedName, schedule: null, items: []}));
+    // The drafts that were sent since the last confirmed save. The server may have applied any of them.
+    let sentDrafts = [];
     const getRecord = (name, id) => collections[name].getRecord(id);
     const getPlaylist = () => getRecord('playlists', playlistId);
 
     function getDraft(draftState = state.getValue()) {
         const storedScreenIds = groupScreenIdsByPlaylist(collections.screens.getRecords()).get(playlistId) ?? [];
+        const sentContents = sentDrafts.map(({content}) => content);
 
-        return resolveDraft(draftState, {playlist: getPlaylist(), storedScreenIds, getRecord});
+        return resolveDraft(draftState, {playlist: getPlaylist(), storedScreenIds, sentContents, getRecord});
     }
 
-    function applyEdits(newEdits) {
-        const currentState = state.getValue();
-        const {base, edits} = getDraft().isDirty ? currentState : {base: getPlaylist() ?? currentState.base, edits: {}};
-        const storedFields = getDraftFields(getPlaylist() ?? base, getRecord);
-        const editedEntries = Object.entries({...edits, ...newEdits}).filter(
-            ([fieldName, value]) => !isEqual(value, storedFields[fieldName]),
-        );
-
-        state.setValue({base, edits: Object.fromEntries(editedEntries)});
-    }
-
-    function discardEdits() {
-        const discardedState = state.getValue();
-
-        state.setValue({base: getPlaylist() ?? discardedState.base, edits: {}});
-
-        return () => state.setValue(discardedState);
-    }
-
-    function buildAssignmentFields(draft, storedScreenIds) {
-        return {screenIds: applyAssignment(storedScreenIds, draft.assignment, getRecord), keepExisting: shouldKeepExisting(draft)};
-    }
-
-    /** Makes `draft` an edit of the created `playlist`. Content that no attempt has sent is another user's, and so a conflict. */
-    function rebaseDraft({name, schedule, items, screenIds, assignment}, playlist) {
-        playlistId = playlist.id;
-
-        const {content} = getDraft({base: playlist, edits: {}});
-        const isOwnContent = createRequests.some((request) => isEqual(request, {...request, ...content}));
-        const sentScreenIds = createRequests.flatMap((request) => request.screenIds);
+    /** An overlay passes the draft that it opened with as `initialDraft`, so that a save made meanwhile is merged. */
+    function applyEdits({assignment, ...edits}, initialDraft) {
+        const draft = getDraft();
+        const base = initialDraft ?? draft;
+        const {fields, conflictKeys} = mergeFields(base, {...base, ...edits}, draft);
 
         state.setValue({
-            base: isOwnContent ? playlist : state.getValue().base,
-            edits: {
-                name,
-                schedule,
-                items,
-                assignment: {...createAssignment(sentScreenIds, screenIds, assignment.keepExisting), addedIds: screenIds},
-            },
+            base: draft.storedFields,
+            local: fields,
+            conflictKeys: [...draft.conflicts.map(({key}) => key), ...conflictKeys],
+            assignment: assignment ?? draft.assignment,
         });
     }
 
+    function updateItems(computeItems) {
+        applyEdits({items: computeItems(getDraft().items)});
+    }
+
+    function removeDraftItem(itemKey) {
+        const [previousState, previousDraft] = [state.getValue(), getDraft()];
+
+        updateItems((items) => removeItem(items, itemKey));
+
+        return function restoreItem() {
+            const source = [getDraft(previousState), previousDraft].find(({items}) => items.some(({key}) => key === itemKey));
+
+            applyEdits(copyPart(itemKey, getDraft(), source ?? previousDraft));
+        };
+    }
+
+    function resolveConflicts(choices) {
+        for (const {conflict, side} of choices) {
+            const draft = getDraft();
+            const isCurrent = draft.conflicts.some((other) => isEqual(other, conflict));
+
+            if (isCurrent) {
+                state.setValue({
+                    base: draft.storedFields,
+                    local: {...getFields(draft), ...(side === 'remote' && copyPart(conflict.key, draft, draft.storedFields))},
+                    conflictKeys: draft.conflicts.map(({key}) => key).filter((key) => key !== conflict.key),
+                    assignment: draft.assignment,
+                });
+            }
+        }
+    }
+
+    /** Resolves to the assignment's fields of the request. */
+    async function prepareAssignment(draft, storedScreenIds) {
+        const context = {playlistId, getRecord, instant: Date.now()};
+        const replacedPlaylistIds = listReplacedPlaylistIds(draft, context);
+
+        for (const {screenIds, changes} of planRetentionUpdates(draft, context)) {
+            await actions.updateScreens(screenIds, changes);
+        }
+
+        return {
+            screenIds: applyAssignment(storedScreenIds, draft.assignment, getRecord),
+            keepExisting: Boolean(draft.schedule),
+            ...(replacedPlaylistIds.length > 0 && {replacedPlaylistIds}),
+        };
+    }
+
     async function createFromDraft(draft) {
-        const request = {...draft.content, ...buildAssignmentFields(draft, [])};
+        sentDrafts.push(draft);
 
-        createRequests.push(request);
+        const playlist = await actions.createPlaylist({...draft.content, ...(await prepareAssignment(draft, []))}, idempotencyKey);
+        const isUnedited = sentDrafts.every(({content, screenIds}) => isEqual([content, screenIds], [draft.content, draft.screenIds]));
 
-        const playlist = await actions.createPlaylist(request, idempotencyKey);
-
-        if (createRequests.every((other) => isEqual(other, request)) || !getRecord('playlists', playlist.id)) {
+        if (isUnedited || !getRecord('playlists', playlist.id)) {
             return playlist;
         }
 
-        // The server ignores the body of a retry when an earlier attempt succeeded without a response.
-        rebaseDraft(draft, playlist);
+        // The server ignores the body of a retry when an earlier attempt succeeded without a response, so an update follows.
+        const sentScreenIds = sentDrafts.flatMap(({screenIds}) => screenIds);
+
+        playlistId = playlist.id;
+        state.setValue({
+            ...createDraftState(getFields(sentDrafts[0])),
+            local: getFields(draft),
+            assignment: {...createAssignment(sentScreenIds, draft.screenIds, draft.assignment.keepsOverlapping), addedIds: draft.screenIds},
+        });
 
         return saveDraft();
     }
@@ -89,26 +121,32 @@ export function createPlaylistEditor({store, actions, playlistId, suggestedName,
         const {updatedAt} = getPlaylist();
         // screenIds replaces the whole set, and an assignment made on a screen does not raise updatedAt, so the current set is read first.
         const assignmentFields =
-            draft.isAssignmentChanged && buildAssignmentFields(draft, (await api.getRecord('playlists', playlistId)).screenIds);
+            draft.isAssignmentChanged && (await prepareAssignment(draft, (await api.getRecord('playlists', playlistId)).screenIds));
+
+        if (draft.isDirty) {
+            sentDrafts.push(draft);
+        }
 
         // A failed update can still reach the server, which refuses it only after another one, so a reverted draft is sent too.
-        hasUnconfirmedUpdate ||= draft.isDirty;
+        const playlist =
+            sentDrafts.length > 0
+                ? await actions.updatePlaylist(playlistId, {...draft.changes, ...assignmentFields, updatedAt})
+                : getPlaylist();
 
-        const playlist = hasUnconfirmedUpdate
-            ? await actions.updatePlaylist(playlistId, {...draft.changes, ...assignmentFields, updatedAt})
-            : getPlaylist();
-
-        hasUnconfirmedUpdate = false;
-        discardEdits();
+        sentDrafts = [];
+        state.setValue(createDraftState(getDraft().storedFields));
 
         return playlist;
     }
 
-    async function saveDraft({overwrites = false, isRetry = false} = {}) {
+    async function saveDraft({isRetry = false} = {}) {
+        // Makes the merged draft `local`, which replaces this save's content if only an event confirms it.
+        applyEdits({});
+
         const draft = getDraft();
         const isStored = Boolean(getPlaylist());
 
-        if (draft.hasConflict && !overwrites) {
+        if (draft.conflicts.length > 0 || draft.invalidItem || !validateDraft(draft).success) {
             return null;
         }
 
@@ -121,9 +159,12 @@ export function createPlaylistEditor({store, actions, playlistId, suggestedName,
 
             await Promise.all(['playlists', 'media', 'screens'].map((name) => collections[name].refresh()));
 
-            const hasNewDeletion = getDraft().deletedItemCount > draft.deletedItemCount || isStored !== Boolean(getPlaylist());
+            const {deletedItemCount, addedScreenIds, schedule} = getDraft();
+            const hasNewDeletion = deletedItemCount > 0 || isStored !== Boolean(getPlaylist());
+            // The schedule decides which playlists an assignment replaces.
+            const hasNewEffect = addedScreenIds.length > 0 && !isEqual(schedule, draft.schedule);
 
-            return hasNewDeletion ? null : saveDraft({isRetry: true});
+            return hasNewDeletion || hasNewEffect ? null : saveDraft({isRetry: true});
         }
     }
 
@@ -131,10 +172,12 @@ export function createPlaylistEditor({store, actions, playlistId, suggestedName,
         state,
         getDraft,
         applyEdits,
-        updateItems: (computeItems) => applyEdits({items: computeItems(getDraft().items)}),
-        /** Returns a function that restores the edits. */
-        discardEdits,
-        /** Resolves to the saved playlist, or to null when the draft has a conflict or a deletion that the operator must see first. */
+        updateItems,
+        /** Returns a function that restores the item, with any duration that another user has saved for it since. */
+        removeItem: removeDraftItem,
+        /** Takes `[{conflict, side: 'local' | 'remote'}]`. A conflict whose values have changed since stays unresolved. */
+        resolveConflicts,
+        /** Resolves to the saved playlist, or to null when the draft is invalid or has a change that the operator must see first. */
         saveDraft,
     };
 }

@@ -48,17 +48,6 @@ export function listWeekdayRanges(schedule, isoWeekday) {
     ].filter((range) => range && range.startMinute < range.endMinute);
 }
 
-/** True when the schedules have a common date range and a common minute of the week. */
-export function areSchedulesOverlapping(first, second) {
-    const isBefore = (earlier, later) => earlier.endDate && later.startDate && earlier.endDate < later.startDate;
-    const hasCommonMinute = (isoWeekday) =>
-        listWeekdayRanges(first, isoWeekday).some(({startMinute, endMinute}) =>
-            listWeekdayRanges(second, isoWeekday).some((range) => startMinute < range.endMinute && range.startMinute < endMinute),
-        );
-
-    return !isBefore(first, second) && !isBefore(second, first) && ISO_WEEKDAYS.some(hasCommonMinute);
-}
-
 /**
  * Returns why `schedule` is never active from `instant` on, or null when it is or will be.
  *

@@ -25,9 +25,10 @@ test("an edited retry overwrites another operator's change only when told to", a
     server.updateRecord('playlists', playlistId, {name: 'Dinner', updatedAt: '2999-01-01T00:00:00.000Z'});
     editor.applyEdits({name: 'Brunch'});
     expect(await editor.saveDraft()).toBeNull();
-    expect(editor.getDraft()).toMatchObject({name: 'Brunch', hasConflict: true});
+    expect(editor.getDraft()).toMatchObject({name: 'Brunch', conflicts: [{local: 'Brunch', remote: 'Dinner'}]});
     expect(server.listRecords('playlists')).toMatchObject([{name: 'Dinner'}]);
-    await editor.saveDraft({overwrites: true});
+    editor.resolveConflicts([{conflict: editor.getDraft().conflicts[0], side: 'local'}]);
+    await editor.saveDraft();
     expect(server.listRecords('playlists')).toMatchObject([{name: 'Brunch'}]);
 });
 

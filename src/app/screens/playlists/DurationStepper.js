@@ -13,24 +13,31 @@ const INPUT_WIDTH = 52;
 const MAX_FULL_SIZE_TEXT_LENGTH = 6;
 
 /**
- * Holds the text of a DurationStepper. Each keystroke reaches `onChange` at once, clamped to the range of `media`, so that a save needs no
- * blur first. Text that is no duration restores the value from before the typing.
+ * Holds the text of a DurationStepper. Each keystroke reaches `onChange(durationSec, invalidText)` at once, so that a save needs no blur
+ * first. Text that is no duration in the range of `media` restores the value from before the typing and, unless it is blank, stays as
+ * `invalidText` until it is corrected.
  */
-export function useDurationInput({media, durationSec: draftDurationSec, onChange}) {
+export function useDurationInput({media, durationSec: draftDurationSec, invalidText, onChange}) {
     const {t} = useTranslation();
     const [typing, setTyping] = useState(null);
     const durationSec = resolveDuration(draftDurationSec, media);
-    const setDuration = (value) => onChange(normalizeDuration(resolveDuration(value, media), media));
+    const setDuration = (value, text) => onChange(normalizeDuration(resolveDuration(value, media), media), text);
 
     return {
         durationSec,
-        text: typing?.text ?? t('common.units.seconds', {value: durationSec}),
-        isInvalid: Boolean(typing?.text) && parseDurationText(typing.text) !== durationSec,
+        text: typing?.text ?? invalidText ?? t('common.units.seconds', {value: durationSec}),
+        isInvalid: Boolean(invalidText),
         changeText(text) {
             const initialSec = typing?.initialSec ?? durationSec;
+            const typedSec = parseDurationText(text);
 
             setTyping({text, initialSec});
-            setDuration(parseDurationText(text) ?? initialSec);
+
+            if (typedSec === resolveDuration(typedSec, media)) {
+                setDuration(typedSec);
+            } else {
+                setDuration(initialSec, text.trim() || undefined);
+            }
         },
         endTyping: () => setTyping(null),
         applyStep(direction) {

@@ -3,12 +3,13 @@ import {faImages} from '@fortawesome/free-solid-svg-icons/faImages';
 import {faPlay} from '@fortawesome/free-solid-svg-icons/faPlay';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {faStopwatch} from '@fortawesome/free-solid-svg-icons/faStopwatch';
-import {playlistRequestSchema} from '@vitrina/contract';
+import {getItemDurationRange} from '@vitrina/contract';
 import {useRef} from 'react';
 import {Button, EmptyState, IconButton, Layer, MissingRecordPage, Page, Row, Text} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {getFieldErrors, useTranslation} from 'app/i18n';
-import {AffectedPlaylistsWarning} from './AffectedPlaylistsWarning';
+import {useRecord} from 'app/store';
+import {validateDraft} from 'core/playlists/playlistDraft';
 import {DraftNotices, LoadErrorNotice, PlaylistFields} from './PlaylistFields';
 import {PlaylistItemList} from './PlaylistItemList';
 import {PlaylistPreview} from './PlaylistPreview';
@@ -30,11 +31,13 @@ export function PlaylistEditorScreen({editor, draft, playlist, isNew, onBack, on
     const listRef = useRef(null);
     const {addItems, setImageDurations, changeSchedule, assignScreens, hasImages} = useDraftActions(editor);
     const openPlaylistMenu = usePlaylistMenu({onOpen, onDeleted});
-    const errors = getFieldErrors(t, playlistRequestSchema.safeParse(draft.content));
-    const invalidReason = errors.name ?? errors.items;
-    const {saveDraft, resolveConflict, isSaving} = useSaveDraft({
+    const errors = getFieldErrors(t, validateDraft(draft));
+    const invalidMedia = useRecord('media', draft.invalidItem?.mediaId);
+    const durationError =
+        invalidMedia && t('playlists.duration.invalidItem', {name: invalidMedia.name, ...getItemDurationRange(invalidMedia)});
+    const invalidReason = errors.name ?? errors.items ?? durationError;
+    const {saveDraft, resolveConflicts, isSaving} = useSaveDraft({
         editor,
-        invalidReason,
         onSaved,
         onInterrupted: () => listRef.current?.scrollToStart(),
     });
@@ -88,9 +91,6 @@ export function PlaylistEditorScreen({editor, draft, playlist, isNew, onBack, on
                     {invalidReason}
                 </Text>
             )}
-            {(draft.isAssignmentChanged || 'schedule' in draft.changes) && (
-                <AffectedPlaylistsWarning draft={draft} playlistId={playlist?.id} />
-            )}
             <Row wrap gap="sm" align="stretch">
                 {!isAddInline && <Button fill {...addAction} label={t('playlists.editor.addItemsShort')} disabled={isSaving} />}
                 <Button
@@ -110,14 +110,16 @@ export function PlaylistEditorScreen({editor, draft, playlist, isNew, onBack, on
         <>
             <LoadErrorNotice />
             <DraftNotices
-                hasConflict={draft.hasConflict && !isSaving}
+                hasConflict={draft.conflicts.length > 0 && !isSaving}
                 isDeleted={!isNew && !playlist}
                 deletedItemCount={draft.deletedItemCount}
-                onResolveConflict={resolveConflict}
+                onResolveConflict={resolveConflicts}
             />
             <PlaylistFields
                 draft={draft}
+                playlistId={playlist?.id}
                 isNew={isNew}
+                isCreating={isSaving && !playlist}
                 nameError={errors.name}
                 onChangeName={(name) => editor.applyEdits({name})}
                 onChangeSchedule={changeSchedule}

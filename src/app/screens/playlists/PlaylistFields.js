@@ -1,7 +1,10 @@
+import {useCallback} from 'react';
 import {ListRow, Notice, RowGroup, SectionHeader, TextField} from 'app/components';
 import {getErrorMessage, useFormatters, useTranslation} from 'app/i18n';
-import {useCollectionStatus, useRecord} from 'app/store';
+import {useCollectionStatus, useDerivedValue, useRecord} from 'app/store';
+import {findRecordByName} from 'core/primitives/names';
 import {formatInactiveReason, useInactiveReason, useScheduleText} from '../schedule/useScheduleText';
+import {AssignmentNotice} from './AssignmentNotice';
 import {formatScreenCount} from './PlaylistCaptions';
 
 /** Offers Retry when the media or the screens that a playlist refers to have never loaded. */
@@ -55,12 +58,18 @@ export function DraftNotices({hasConflict, isDeleted, deletedItemCount, onResolv
     );
 }
 
-export function PlaylistFields({draft, isNew, nameError, onChangeName, onChangeSchedule, onAssign}) {
+/** While `isCreating`, an event can deliver the playlist before its response does, so nothing is compared with other playlists. */
+export function PlaylistFields({draft, playlistId, isNew, isCreating, nameError, onChangeName, onChangeSchedule, onAssign}) {
     const {t} = useTranslation();
     const {formatDuration} = useFormatters();
     const scheduleText = useScheduleText(draft.schedule);
     const inactiveReason = useInactiveReason(draft.schedule);
     const onlyScreen = useRecord('screens', draft.screenIds.length === 1 ? draft.screenIds[0] : undefined);
+    const editedName = isCreating ? undefined : draft.changes.name;
+    const isNameUsed = useDerivedValue(
+        'playlists',
+        useCallback((playlists) => Boolean(editedName && findRecordByName(playlists, editedName, playlistId)), [editedName, playlistId]),
+    );
 
     return (
         <>
@@ -69,6 +78,7 @@ export function PlaylistFields({draft, isNew, nameError, onChangeName, onChangeS
                 value={draft.name}
                 onChangeText={onChangeName}
                 error={nameError}
+                warning={isNameUsed ? t('playlists.duplicateName') : undefined}
                 selectTextOnFocus={isNew}
                 enterKeyHint="done"
                 testID="playlist-name"
@@ -82,6 +92,7 @@ export function PlaylistFields({draft, isNew, nameError, onChangeName, onChangeS
                     testID="playlist-assign"
                 />
             </RowGroup>
+            {!isCreating && <AssignmentNotice draft={draft} playlistId={playlistId} />}
             {inactiveReason && (
                 <Notice tone="warning" message={formatInactiveReason(t, inactiveReason, 'playlist')} testID="playlist-schedule-inactive" />
             )}

@@ -36,7 +36,8 @@ export function PlaylistItemList({ref, editor, items, header, footer}) {
     const [headerHeight, setHeaderHeight] = useState(0);
 
     const changeDuration = useCallback(
-        (itemKey, durationSec) => editor.updateItems((current) => setItemDurations(current, ({key}) => key === itemKey, durationSec)),
+        (itemKey, durationSec, invalidText) =>
+            editor.updateItems((current) => setItemDurations(current, ({key}) => key === itemKey, durationSec, invalidText)),
         [editor],
     );
 
@@ -46,6 +47,7 @@ export function PlaylistItemList({ref, editor, items, header, footer}) {
                 itemKey={item.key}
                 mediaId={item.mediaId}
                 durationSec={item.durationSec}
+                invalidDurationText={item.invalidDurationText}
                 layout={layout}
                 isDragged={isActive}
                 onDrag={drag}

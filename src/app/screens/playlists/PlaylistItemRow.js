@@ -2,7 +2,7 @@ import {faGripLines} from '@fortawesome/free-solid-svg-icons/faGripLines';
 import {getItemDurationRange} from '@vitrina/contract';
 import {memo, useMemo} from 'react';
 import {useWindowDimensions, View} from 'react-native';
-import {Icon, Stack, Text, Touchable} from 'app/components';
+import {Icon, NameText, Row, Stack, Text, Touchable} from 'app/components';
 import {MAX_FONT_SCALE} from 'app/components/basics/Text';
 import {useTranslation} from 'app/i18n';
 import {useRecord} from 'app/store';
@@ -15,7 +15,7 @@ import {DurationStepper, useDurationInput} from './DurationStepper';
 // The window width, divided by the font scale, below which the stepper moves under the name.
 const SINGLE_LINE_MIN_WIDTH = 350;
 const LONG_PRESS_DELAY_MS = 350;
-const TEXT_HEIGHT = TYPOGRAPHY.bodyStrong.lineHeight + TYPOGRAPHY.caption.lineHeight;
+const NAME_HEIGHT = 2 * TYPOGRAPHY.bodyStrong.lineHeight;
 
 /** Every row has the same `height`, its gap included, so that the list can scroll to any row without measuring those before it. */
 export function useItemRowLayout() {
@@ -27,7 +27,9 @@ export function useItemRowLayout() {
         () => ({
             fontScale,
             isStacked,
-            height: Math.ceil(TEXT_HEIGHT * fontScale) + SPACING.xxl + (isStacked ? SIZES.touchTarget - SPACING.sm : 0),
+            height:
+                Math.ceil(NAME_HEIGHT * fontScale + (isStacked ? SIZES.touchTarget : TYPOGRAPHY.caption.lineHeight * fontScale)) +
+                SPACING.xl,
         }),
         [fontScale, isStacked],
     );
@@ -49,6 +51,7 @@ export const PlaylistItemRow = memo(function ItemRow({
     itemKey,
     mediaId,
     durationSec,
+    invalidDurationText,
     layout,
     isDragged,
     onDrag,
@@ -58,7 +61,15 @@ export const PlaylistItemRow = memo(function ItemRow({
     const styles = useStyles();
     const {t} = useTranslation();
     const media = useRecord('media', mediaId);
-    const durationInput = useDurationInput({media, durationSec, onChange: (value) => onChangeDuration(itemKey, value)});
+    const durationInput = useDurationInput({
+        media,
+        durationSec,
+        invalidText: invalidDurationText,
+        onChange: (value, invalidText) => onChangeDuration(itemKey, value, invalidText),
+    });
+    const caption = media && (
+        <Text variant="caption" numberOfLines={layout.isStacked ? 2 : 1} {...getCaption(t, media, durationInput.isInvalid)} />
+    );
 
     return (
         <View style={[styles.cell, {height: layout.height}]} testID="playlist-item">
@@ -82,19 +93,22 @@ export const PlaylistItemRow = memo(function ItemRow({
                         style={styles.summary}>
                         <MediaThumbnail media={media} size="small" badge={null} />
                         <Stack fill gap="none">
-                            <Text variant="bodyStrong" numberOfLines={1} testID="item-name">
+                            <NameText variant="bodyStrong" testID="item-name">
                                 {media?.name ?? t('common.loading')}
-                            </Text>
-                            {media && <Text variant="caption" numberOfLines={1} {...getCaption(t, media, durationInput.isInvalid)} />}
+                            </NameText>
+                            {!layout.isStacked && caption}
                         </Stack>
                     </Touchable>
-                    {isDurationPending(media) ? (
-                        <Text variant="captionStrong" color="textSecondary" style={styles.pendingDuration}>
-                            {t('playlists.item.fullLength')}
-                        </Text>
-                    ) : (
-                        media && <DurationStepper media={media} input={durationInput} fontScale={layout.fontScale} />
-                    )}
+                    <Row gap="none">
+                        {layout.isStacked && <Stack fill>{caption}</Stack>}
+                        {isDurationPending(media) ? (
+                            <Text variant="captionStrong" color="textSecondary" style={styles.pendingDuration}>
+                                {t('playlists.item.fullLength')}
+                            </Text>
+                        ) : (
+                            media && <DurationStepper media={media} input={durationInput} fontScale={layout.fontScale} />
+                        )}
+                    </Row>
                 </View>
             </View>
         </View>
@@ -122,7 +136,7 @@ const useStyles = createUseStyles((colors) => ({
         touchAction: 'none',
     },
     content: {flex: 1, flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs},
-    stackedContent: {flexDirection: 'column', alignItems: 'flex-end', paddingVertical: SPACING.xs},
+    stackedContent: {flexDirection: 'column', alignItems: 'stretch', paddingVertical: SPACING.xs},
     summary: {flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: 10},
     pendingDuration: {padding: SPACING.sm},
 }));

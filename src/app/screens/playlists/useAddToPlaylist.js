@@ -11,8 +11,8 @@ import {NEW_PLAYLIST_ID, usePlaylistPicker} from './usePlaylistPicker';
 export function useAddToPlaylist() {
     const {t} = useTranslation();
     const {prompt, showToast} = useOverlays();
-    const {createPlaylist, appendPlaylistItems, updatePlaylist, deletePlaylist} = useActions();
-    const {suggestNewName} = usePlaylistNames();
+    const {createPlaylist, appendPlaylistItems, removePlaylistItems, deletePlaylist} = useActions();
+    const {suggestNewName, getNameWarning} = usePlaylistNames();
     const showErrorToast = useErrorToast();
     const createUndoAction = useUndoAction();
     const pickPlaylist = usePlaylistPicker();
@@ -45,6 +45,7 @@ export function useAddToPlaylist() {
             await prompt({
                 title: t('playlists.new'),
                 initialValue: suggestNewName(),
+                getWarning: getNameWarning,
                 confirmLabel: t('common.create'),
                 onSubmit: async (name) => (playlist = await createPlaylist({name, items}, idempotencyKey)),
             });
@@ -65,7 +66,8 @@ export function useAddToPlaylist() {
         const mediaIds = addedItems.map(({mediaId}) => mediaId);
         const playlist = await appendPlaylistItems(playlistId, mediaIds);
         const previousItems = removeAppendedItems(playlist.items, mediaIds);
-        const restoreItems = () => updatePlaylist(playlistId, {items: parseItems(previousItems), updatedAt: playlist.updatedAt});
+        const addedIds = playlist.items.filter((item) => !previousItems.includes(item)).map(({id}) => id);
+        const restoreItems = () => removePlaylistItems(playlistId, addedIds);
 
         // An empty playlist cannot be saved, so it cannot be restored.
         showAddedToast(playlist, addedItems.length, previousItems.length > 0 ? restoreItems : undefined);

@@ -69,10 +69,11 @@ export function useDraftActions(editor) {
     }
 
     async function setImageDurations() {
+        const initialDraft = editor.getDraft();
         const durationSec = await prompt({
             title: t('playlists.duration.setAll'),
             label: t('playlists.duration.seconds'),
-            initialValue: String(editor.getDraft().items.find(isImageItem)?.durationSec ?? IMAGE_DURATION_RANGE.defaultSec),
+            initialValue: String(initialDraft.items.find(isImageItem)?.durationSec ?? IMAGE_DURATION_RANGE.defaultSec),
             schema: imageDurationSchema,
             invalidMessage: t('playlists.duration.invalid', IMAGE_DURATION_RANGE),
             confirmLabel: t('common.done'),
@@ -80,21 +81,22 @@ export function useDraftActions(editor) {
         });
 
         if (durationSec) {
-            editor.updateItems((items) => setItemDurations(items, isImageItem, durationSec));
+            editor.applyEdits({items: setItemDurations(initialDraft.items, isImageItem, durationSec)}, initialDraft);
         }
     }
 
     async function changeSchedule() {
-        const schedule = await editSchedule({schedule: editor.getDraft().schedule, purpose: 'playlist'});
+        const initialDraft = editor.getDraft();
+        const schedule = await editSchedule({schedule: initialDraft.schedule, purpose: 'playlist'});
 
         if (schedule !== undefined) {
-            editor.applyEdits({schedule});
+            editor.applyEdits({schedule}, initialDraft);
         }
     }
 
     async function assignScreens() {
         const {schedule, screenIds, storedScreenIds, assignment} = editor.getDraft();
-        let mode = assignment.keepExisting ? 'add' : 'replace';
+        let mode = assignment.keepsOverlapping ? 'add' : 'replace';
 
         const selectedIds = await pickScreens({
             title: t('playlists.assign.title'),

@@ -11,7 +11,7 @@ import {z} from 'zod';
 import {useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useRecordGetter} from 'app/store';
-import {createDraftItem, insertItem, moveItem, removeItem} from 'core/playlists/draftItems';
+import {createDraftItem, insertItem, moveItem} from 'core/playlists/draftItems';
 
 const MIN_ITEM_COUNT_FOR_POSITION = 8;
 
@@ -44,13 +44,19 @@ export function useItemMenu(editor) {
 
     return useCallback(
         async (itemKey) => {
-            const {items} = editor.getDraft();
+            const initialDraft = editor.getDraft();
+            const {items} = initialDraft;
             const total = items.length;
             const itemIndex = items.findIndex(({key}) => key === itemKey);
             const item = items[itemIndex];
+
+            // The row of an item that was removed elsewhere stays until the next batch of events.
+            if (!item) {
+                return;
+            }
+
             const name = getRecord('media', item.mediaId)?.name ?? '';
             const moveToIndex = (targetIndex) => editor.updateItems((current) => moveItem(current, itemKey, targetIndex));
-            const restoreItem = () => editor.updateItems((current) => insertItem(removeItem(current, itemKey), item, itemIndex));
 
             const handlers = {
                 moveToStart: () => moveToIndex(0),
@@ -72,9 +78,10 @@ export function useItemMenu(editor) {
                         moveToIndex(position - 1);
                     }
                 },
-                duplicate: () => editor.updateItems((current) => insertItem(current, createDraftItem(item), itemIndex + 1)),
+                duplicate: () => editor.applyEdits({items: insertItem(items, createDraftItem(item), itemIndex + 1)}, initialDraft),
                 remove() {
-                    editor.updateItems((current) => removeItem(current, itemKey));
+                    const restoreItem = editor.removeItem(itemKey);
+
                     showToast({message: t('playlists.item.removed', {name}), action: {label: t('common.undo'), onPress: restoreItem}});
                 },
             };

@@ -5,7 +5,7 @@ import {useOverlays, useWriteAction} from 'app/hooks';
 import {formatNames, useTranslation} from 'app/i18n';
 import {useActions, useRecordGetter} from 'app/store';
 import {createKeyDeriver} from 'core/actions/createKeyDeriver';
-import {resolveDraft} from 'core/playlists/playlistDraft';
+import {buildContent, getDraftFields} from 'core/playlists/playlistDraft';
 import {MAX_NAMED_SCREEN_COUNT, ScreenImpact, useAffectedScreensGetter} from '../media/ScreenImpact';
 import {usePlaylistNames} from './usePlaylistNames';
 
@@ -23,11 +23,7 @@ export function usePlaylistMenu({onOpen, onDeleted}) {
     const [deriveKey, renewKeys] = useReducer(createKeyDeriver, null, createKeyDeriver);
 
     const [duplicatePlaylist] = useWriteAction(async (playlist) => {
-        const {content} = resolveDraft(
-            {base: playlist, edits: {name: suggestCopyName(playlist.name)}},
-            {playlist, storedScreenIds: [], getRecord},
-        );
-
+        const content = buildContent({...getDraftFields(playlist, getRecord), name: suggestCopyName(playlist.name)}, getRecord);
         const copy = await createPlaylist(content, deriveKey(playlist.id));
 
         renewKeys();

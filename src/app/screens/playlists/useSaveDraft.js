@@ -1,66 +1,74 @@
-import {faFloppyDisk} from '@fortawesome/free-solid-svg-icons/faFloppyDisk';
-import {faRotate} from '@fortawesome/free-solid-svg-icons/faRotate';
 import {Keyboard} from 'react-native';
 import {useOverlays, useWriteAction} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
+import {useRecordGetter} from 'app/store';
+import {listSavedScreens} from 'core/playlists/affectedPlaylists';
+import {describeBlockedScreens} from '../screenManagement/screenText';
+import {useChoiceToast} from '../screenManagement/usePlaylistChoice';
+import {ConflictSheet} from './ConflictSheet';
 
 /**
  * @param {object} options
- * @param {?string} options.invalidReason Why the draft cannot be saved.
  * @param {(playlist: object) => void} options.onSaved
- * @param {() => void} options.onInterrupted Called when a notice explains why nothing was saved.
+ * @param {() => void} options.onInterrupted Called when a change made elsewhere has prevented the save.
  */
-export function useSaveDraft({editor, invalidReason, onSaved, onInterrupted}) {
+export function useSaveDraft({editor, onSaved, onInterrupted}) {
     const {t} = useTranslation();
     const {haptics} = useAdapters();
-    const {showActionSheet, showToast} = useOverlays();
+    const {showOverlay, showToast} = useOverlays();
+    const getRecord = useRecordGetter();
+    const showChoiceToast = useChoiceToast();
+    const hasConflicts = () => editor.getDraft().conflicts.length > 0;
 
-    const [sendDraft, isSaving] = useWriteAction(async (options) => {
-        const isAssigned = editor.getDraft().screenIds.length > 0;
-        const playlist = await editor.saveDraft(options);
+    function showSavedToast(draft, playlistId) {
+        if (draft.screenIds.length === 0) {
+            showToast({message: draft.isAssignmentChanged ? t('playlists.editor.savedRemoved') : t('playlists.editor.savedUnassigned')});
+
+            return;
+        }
+
+        const screens = listSavedScreens(draft, {playlistId, getRecord, instant: Date.now()});
+        const message = [t('playlists.editor.saved'), ...describeBlockedScreens(t, screens)].join('\n');
+
+        showChoiceToast({screenIds: screens.map(({id}) => id), screens, playlistId, message});
+    }
+
+    const [sendDraft, isSaving] = useWriteAction(async () => {
+        const draft = editor.getDraft();
+        const playlist = await editor.saveDraft();
 
         if (playlist) {
             haptics.triggerFeedback('success');
-            showToast({message: isAssigned ? t('playlists.editor.saved') : t('playlists.editor.savedUnassigned')});
+            showSavedToast(draft, playlist.id);
             onSaved(playlist);
-        } else {
-            onInterrupted();
+
+            return;
         }
+
+        if (!hasConflicts()) {
+            showToast({message: t('playlists.editor.interrupted'), isError: true});
+        }
+
+        onInterrupted();
     });
 
-    async function resolveConflict() {
-        const choice = await showActionSheet({
-            title: t('playlists.conflict.title'),
-            actions: [
-                {
-                    value: 'overwrite',
-                    icon: faFloppyDisk,
-                    label: t('playlists.conflict.overwrite'),
-                    description: invalidReason ?? t('playlists.conflict.overwriteHint'),
-                    disabled: Boolean(invalidReason),
-                    isWrite: true,
-                },
-                {value: 'reload', icon: faRotate, label: t('playlists.conflict.reload'), description: t('playlists.conflict.reloadHint')},
-            ],
-        });
+    /** Resolves to false when the sheet is dismissed. */
+    async function resolveConflicts({isSave}) {
+        const choices = await showOverlay(ConflictSheet, {conflicts: editor.getDraft().conflicts, isSave});
 
-        if (choice === 'overwrite') {
-            await sendDraft({overwrites: true});
-        } else if (choice === 'reload') {
-            const restoreEdits = editor.discardEdits();
+        editor.resolveConflicts(choices ?? []);
 
-            showToast({message: t('playlists.conflict.reloaded'), action: {label: t('common.undo'), onPress: restoreEdits}});
-        }
+        return Boolean(choices);
     }
 
     async function saveDraft() {
         Keyboard.dismiss();
 
-        if ((await sendDraft()) && editor.getDraft().hasConflict) {
-            await resolveConflict();
+        if ((await sendDraft()) && hasConflicts() && (await resolveConflicts({isSave: true}))) {
+            await saveDraft();
         }
     }
 
-    return {saveDraft, resolveConflict, isSaving};
+    return {saveDraft, resolveConflicts: () => resolveConflicts({isSave: false}), isSaving};
 }

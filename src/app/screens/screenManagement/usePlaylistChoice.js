@@ -47,7 +47,7 @@ export function useImmediatePlay() {
 
 /**
  * Returns `showChoiceToast({screenIds, playlistId, message, undoAction})`, for a playlist that was just given to those screens. Where it
- * does not play now, the toast says what plays until when, and offers "Play it now".
+ * does not play now, the toast says what plays until when, and offers "Play it now". `screens` replaces the store's records.
  */
 export function useChoiceToast() {
     const {t} = useTranslation();
@@ -80,9 +80,11 @@ export function useChoiceToast() {
             : t('screens.choice.delayed', {count, name: getRecord('screens', screenIds[0]).name, sentence});
     }
 
-    return function showChoiceToast({screenIds, playlistId, message, undoAction}) {
+    return function showChoiceToast({screenIds, screens, playlistId, message, undoAction}) {
         const playlist = getRecord('playlists', playlistId);
-        const groups = playlist ? groupScreensNotPlaying(listScreens(screenIds, getRecord), playlistId, getRecord, Date.now()) : [];
+        const groups = playlist
+            ? groupScreensNotPlaying(screens ?? listScreens(screenIds, getRecord), playlistId, getRecord, Date.now())
+            : [];
         const isDelayed = groups.length > 0;
         const playAction = {label: t('screens.choice.playNow'), isWrite: true, onPress: () => playImmediately(screenIds, playlist)};
 

@@ -39,12 +39,12 @@ test('a video keeps its own length when it finishes processing and when it is re
     const {server, editor} = await openEditor();
 
     moveLastItemToStart(editor);
-    expect(editor.getDraft().content.items[0]).toEqual({mediaId: video.id});
+    expect(editor.getDraft().content.items[0]).toEqual({id: playlist.items[2].id, mediaId: video.id});
 
     for (const durationSec of [24, 40]) {
         server.updateRecord('media', video.id, {status: 'ready', durationSec});
         await advanceTime();
-        expect(editor.getDraft().content.items[0]).toEqual({mediaId: video.id, durationSec});
+        expect(editor.getDraft().content.items[0]).toMatchObject({mediaId: video.id, durationSec});
     }
 });
 
@@ -58,7 +58,7 @@ test('keeps a screen that was assigned elsewhere, also when its event was missed
     expect((await editor.saveDraft()).screenIds).toEqual(screens.map(({id}) => id));
 });
 
-test('a missed edit by someone else is a conflict that only an overwrite saves', async () => {
+test('a missed edit by someone else is a conflict that is saved only after a choice', async () => {
     const {server, editor} = await openEditor();
 
     editor.applyEdits({name: 'Mine'});
@@ -66,8 +66,9 @@ test('a missed edit by someone else is a conflict that only an overwrite saves',
     server.updateRecord('playlists', playlist.id, {name: 'Theirs', updatedAt: LATER_INSTANT});
 
     expect(await editor.saveDraft()).toBeNull();
-    expect(editor.getDraft()).toMatchObject({name: 'Mine', hasConflict: true});
-    expect(await editor.saveDraft({overwrites: true})).toMatchObject({name: 'Mine'});
+    expect(editor.getDraft()).toMatchObject({name: 'Mine', conflicts: [{local: 'Mine', remote: 'Theirs'}]});
+    editor.resolveConflicts([{conflict: editor.getDraft().conflicts[0], side: 'local'}]);
+    expect(await editor.saveDraft()).toMatchObject({name: 'Mine'});
 });
 
 test('a newer updatedAt with the same content is no conflict', async () => {
@@ -89,8 +90,35 @@ test('a missed media deletion interrupts one save, and the next saves the remain
     server.deleteRecord('media', poster.id);
 
     expect(await editor.saveDraft()).toBeNull();
-    expect(editor.getDraft()).toMatchObject({deletedItemCount: 1, hasConflict: false});
+    expect(editor.getDraft()).toMatchObject({deletedItemCount: 1, conflicts: []});
     expect((await editor.saveDraft()).items.map(({mediaId}) => mediaId)).toEqual([video.id, menu.id]);
+});
+
+test('an update whose response was lost is no conflict with the edits made since, and keeps what it had merged', async () => {
+    const {server, editor} = await openEditor();
+    const addedItem = createDraftItem({mediaId: poster.id});
+
+    editor.applyEdits({name: 'First', items: [...editor.getDraft().items, addedItem]});
+    server.updateRecord('playlists', playlist.id, {items: playlist.items.slice(1), updatedAt: LATER_INSTANT});
+    await advanceTime();
+    server.dropSockets();
+    server.dropResponse('PATCH /playlists/:id');
+    await expect(editor.saveDraft()).rejects.toMatchObject({code: 'network_unavailable'});
+    editor.applyEdits({name: 'Second'});
+    editor.removeItem(addedItem.key);
+
+    expect(await editor.saveDraft()).toMatchObject({name: 'Second', items: [{mediaId: menu.id}, {mediaId: video.id}]});
+});
+
+test('removals that together empty the playlist are not saved', async () => {
+    const {server, editor} = await openEditor();
+
+    editor.removeItem(playlist.items[0].id);
+    server.dropSockets();
+    server.updateRecord('playlists', playlist.id, {items: playlist.items.slice(0, 1), updatedAt: LATER_INSTANT});
+
+    expect(await editor.saveDraft()).toBeNull();
+    expect(editor.getDraft().items).toEqual([]);
 });
 
 test('a create whose response was lost makes one playlist, with the edits made since', async () => {

@@ -1,34 +1,11 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
 import {Dimensions, Image} from 'react-native';
 import {enterText, pressControl, pressControls, pullToRefresh} from 'app/__tests__/interactions';
-import {buildMedia, buildPlaylist, buildScreen, buildUser, createInMemoryServer} from '../../../../../dev/inMemoryServer';
+import {buildMedia, buildUser, createInMemoryServer} from '../../../../../dev/inMemoryServer';
 import {renderApp, runAndFlush, setLaunchPath} from '../../../../../dev/testing/renderApp';
+import {chooseItemAction, listDurations, listItemNames, lobby, lunch, media, openEditor, openPath, welcome} from './playlistFixtures';
 
-const media = [buildMedia({name: 'Soup'}), buildMedia({name: 'Cake'}), buildMedia({name: 'Promo', type: 'video', durationSec: 23.5})];
-const lunch = buildPlaylist({
-    name: 'Prânz',
-    items: media.map(({id, type}) => ({mediaId: id, durationSec: type === 'video' ? 24 : 10})),
-    schedule: {startDate: null, endDate: null, days: [1, 2, 3, 4, 5], startTime: '11:30', endTime: '15:00'},
-});
-const welcome = buildPlaylist({name: 'Welcome', items: [{mediaId: media[0].id}]});
-const counter = buildScreen({name: 'Counter', playlistId: lunch.id});
-const lobby = buildScreen({name: 'Lobby', playlistId: welcome.id});
 const phoneWindow = Dimensions.get('window');
-
-function openPath(path, data) {
-    return renderApp({path, data: {media, playlists: [lunch, welcome], screens: [counter, lobby], ...data}});
-}
-
-const openEditor = (data) => openPath(`playlists/${lunch.id}`, data);
-const listItemNames = () => screen.getAllByTestId('item-name').map(({props}) => props.children);
-const listDurations = () => screen.getAllByTestId('item-duration').map(({props}) => props.value);
-
-async function chooseItemAction(itemIndex, actionName) {
-    await runAndFlush(() => {
-        fireEvent.press(screen.getAllByTestId('item-menu')[itemIndex]);
-    });
-    await pressControl(`action-${actionName}`);
-}
 
 // VirtualizedList renders further rows on a timer.
 jest.useFakeTimers();
@@ -111,15 +88,38 @@ describe('editor', () => {
         expect(listItemNames()).toEqual(['Promo', 'Soup', 'Soup', 'Cake']);
     });
 
-    test('saves typed durations without a blur, within the range of the media', async () => {
+    test.each([
+        ['Soup', '7200', '1–3600', [20, 10, 24]],
+        ['Soup', '0', '1–3600', [20, 10, 24]],
+        ['Cake', '1h', '1–3600', [10, 20, 24]],
+        ['Promo', '45', '1–24', [10, 10, 20]],
+    ])('for %s, the duration %j blocks Save until it is corrected, which needs no blur', async (name, text, range, expectedDurations) => {
         const {server} = await openEditor();
+        const getInput = () => screen.getByLabelText(`Duration of ${name}`);
 
-        await runAndFlush(() => fireEvent.changeText(screen.getByLabelText('Duration of Soup'), '45'));
-        await runAndFlush(() => fireEvent.changeText(screen.getByLabelText('Duration of Promo'), '45'));
-        expect(screen.getByText('Only 1–24 s')).toBeOnTheScreen();
+        for (let length = 1; length <= text.length; length++) {
+            await runAndFlush(() => fireEvent.changeText(getInput(), text.slice(0, length)));
+        }
 
+        await runAndFlush(() => fireEvent(getInput(), 'blur'));
+        expect(getInput()).toHaveDisplayValue(text);
+        expect(screen.getByText(`Only ${range} s`)).toBeOnTheScreen();
+        expect(screen.getByTestId('playlist-invalid-reason')).toHaveTextContent(`The duration of “${name}” must be ${range} s.`);
+        expect(screen.getByTestId('playlist-save')).toBeDisabled();
+
+        await runAndFlush(() => fireEvent.changeText(getInput(), '20'));
         await pressControl('playlist-save');
-        expect(server.getRecord('playlists', lunch.id).items.map(({durationSec}) => durationSec)).toEqual([45, 10, 24]);
+        expect(server.getRecord('playlists', lunch.id).items.map(({durationSec}) => durationSec)).toEqual(expectedDurations);
+    });
+
+    test("warns of another playlist's name without blocking Save", async () => {
+        await openEditor();
+        await enterText('playlist-name', ' welcome ');
+        expect(screen.getByTestId('playlist-name-warning')).toHaveTextContent('Another playlist already has this name.');
+        expect(screen.getByTestId('playlist-save')).toBeEnabled();
+
+        await enterText('playlist-name', 'Pranz');
+        expect(screen.queryByTestId('playlist-name-warning')).toBeNull();
     });
 
     test('one action sets the duration of all images', async () => {
@@ -129,28 +129,6 @@ describe('editor', () => {
         await pressControl('dialog-confirm');
 
         expect(listDurations()).toEqual(['7 s', '7 s', '24 s']);
-    });
-
-    test.each([
-        [[], [welcome.id]],
-        [['assign-mode-replace'], []],
-    ])('assigning a scheduled playlist after pressing %j', async (modeTestIDs, expectedAdditionalIds) => {
-        const {server} = await openEditor();
-
-        await pressControls('playlist-assign', 'picker-select-all', ...modeTestIDs, 'picker-confirm', 'playlist-save');
-
-        expect(server.getRecord('screens', lobby.id)).toMatchObject({playlistId: lunch.id, additionalPlaylistIds: expectedAdditionalIds});
-    });
-
-    test('names the playlist that an assignment replaces before it is saved', async () => {
-        await openEditor();
-        expect(screen.getByTestId('playlist-assign')).toHaveTextContent(/Counter/);
-
-        await pressControls('playlist-assign', 'picker-select-all', 'picker-confirm');
-        expect(screen.queryByTestId('playlist-affected')).toBeNull();
-
-        await pressControls('playlist-schedule', 'schedule-remove');
-        expect(screen.getByTestId('playlist-affected')).toHaveTextContent('Saving replaces Welcome on the screens you chose.');
     });
 
     test('says that a saved playlist has no screen', async () => {
@@ -190,30 +168,6 @@ describe('editor', () => {
         await pressControl('playlist-retry');
 
         expect(listItemNames()).toEqual(['Soup', 'Cake', 'Promo']);
-    });
-
-    test('a conflict offers the other version or an overwrite', async () => {
-        const {server} = await openEditor();
-
-        await enterText('playlist-name', 'Mine');
-        await runAndFlush(() => server.updateRecord('playlists', lunch.id, {name: 'Theirs', updatedAt: '2999-01-01T00:00:00.000Z'}));
-        // Events reach the draft in batches.
-        await runAndFlush(() => jest.advanceTimersByTimeAsync(250));
-        await pressControls('playlist-conflict-resolve', 'action-reload');
-        expect(screen.getByTestId('playlist-name')).toHaveDisplayValue('Theirs');
-
-        await pressControls('toast-action', 'playlist-save', 'action-overwrite');
-        expect(server.getRecord('playlists', lunch.id).name).toBe('Mine');
-    });
-
-    test('a save reports a conflict whose notice has not appeared yet', async () => {
-        const {server} = await openEditor();
-
-        await enterText('playlist-name', 'Mine');
-        await runAndFlush(() => server.updateRecord('playlists', lunch.id, {name: 'Theirs', updatedAt: '2999-01-01T00:00:00.000Z'}));
-        await pressControl('playlist-save');
-        expect(screen.getByTestId('action-overwrite')).toBeOnTheScreen();
-        expect(server.getRecord('playlists', lunch.id).name).toBe('Theirs');
     });
 
     test('a draft of a playlist that was deleted elsewhere is saved as a new one', async () => {

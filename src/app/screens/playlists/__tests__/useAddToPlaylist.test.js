@@ -38,6 +38,21 @@ test('appends to the newest version of a playlist, and Undo restores it', async 
     expect(listDurations()).toEqual([[5]]);
 });
 
+test("Undo removes only the added item after another user's save", async () => {
+    const {server, playlist, listDurations} = await openPicker();
+    const [otherItem] = buildPlaylist({items: [{mediaId: video.id, durationSec: 7}]}).items;
+
+    await pressControl(`option-${playlist.id}`);
+
+    const [firstItem, addedItem] = server.getRecord('playlists', playlist.id).items;
+
+    server.dropSockets();
+    server.updateRecord('playlists', playlist.id, {items: [addedItem, firstItem, otherItem], updatedAt: '2999-01-01T00:00:00.000Z'});
+    await pressControl('toast-action');
+
+    expect(listDurations()).toEqual([[10, 7]]);
+});
+
 test('creates a playlist with a suggested name, and Undo deletes it', async () => {
     const {listDurations} = await openPicker();
 
