@@ -3,6 +3,7 @@ import {captureDeletedRecords, capturePlaylistConflict} from './concurrentEditFl
 import {captureMedia, captureMediaWarnings, captureReplacement, captureUploads, captureWebPages} from './mediaFlows.js';
 import {capturePlayback} from './playerFlows.js';
 import {capturePlaylists, captureReports} from './playlistFlows.js';
+import {captureScheduledPlaylists} from './scheduledPlaylistFlows.js';
 import {capturePairing, captureScreenDetail, captureScreens} from './screenFlows.js';
 import {captureEmptyStates, captureErrorStates, captureLoadingStates, captureOfflineStates} from './stateFlows.js';
 
@@ -14,6 +15,7 @@ export const FLOWS = {
     settings: captureSettings,
     screens: captureScreens,
     screen: captureScreenDetail,
+    scheduled: captureScheduledPlaylists,
     pairing: capturePairing,
     playback: capturePlayback,
     media: captureMedia,
