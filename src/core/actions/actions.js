@@ -1,5 +1,5 @@
 import {createRecordWriter, refetchUnlessLive} from 'core/actions/recordWriter';
-import {addIdempotencyKey, resolveIfApplied, shareStateWithRetries, watchFields} from 'core/actions/retryAttempts';
+import {addIdempotencyKey, applyEditsOnRetry, resolveIfApplied, shareStateWithRetries, watchFields} from 'core/actions/retryAttempts';
 import {createScreenUpdateActions} from 'core/actions/screenUpdates';
 import {hasAppendedItems} from 'core/playlists/appendedItems';
 import {deduplicateCalls} from 'core/primitives/tasks';
@@ -28,7 +28,10 @@ function createScreenActions(store) {
     return {
         ...createScreenUpdateActions(store, writer),
         ...deduplicateActions({
-            pairScreen: (request, idempotencyKey) => writer.writeRecord(request.screenId, () => api.pairScreen(request, idempotencyKey)),
+            pairScreen: applyEditsOnRetry((request, key) => writer.writeRecord(request.screenId, () => api.pairScreen(request, key)), {
+                updateRecord: writer.updateRecord,
+                fields: ['name', 'playlistId'],
+            }),
             deleteScreen: (id) => writer.deleteRecord(id),
             restartScreen: addIdempotencyKey((key, id) => api.sendScreenCommand(id, 'restart', key), {
                 watchEffect: (id) => watchRestart([id]),
@@ -137,9 +140,12 @@ function createMediaActions(store) {
         },
         updateMedia: (id, changes) => mediaWriter.updateRecord(id, changes),
         ...deduplicateActions({
-            createFolder: folderWriter.createRecord,
+            createFolder: applyEditsOnRetry(folderWriter.createRecord, {updateRecord: folderWriter.updateRecord, fields: ['name']}),
             deleteFolder: (id) => folderWriter.deleteRecord(id),
-            createWebPage: (request, idempotencyKey) => mediaWriter.createRecord({...request, type: 'webpage'}, idempotencyKey),
+            createWebPage: applyEditsOnRetry((request, key) => mediaWriter.createRecord({...request, type: 'webpage'}, key), {
+                updateRecord: mediaWriter.updateRecord,
+                fields: ['name', 'url', 'hideOverlays'],
+            }),
             moveMedia: (ids, folderId) => mediaWriter.writeRecords(ids, async () => (await api.moveMedia(ids, folderId)).items),
             rotateMedia: addIdempotencyKey(rotateMedia, {watchEffect: watchRotation, retryWindowMs: Infinity}),
             retryMedia: (id) => mediaWriter.writeRecord(id, () => api.retryMedia(id)),

@@ -72,3 +72,28 @@ export async function resolveIfApplied(pendingWrite, {collection, id, isApplied}
         return record;
     }
 }
+
+/**
+ * Wraps `createRecord(request, idempotencyKey)`. The server answers a repeated key with the record of an earlier attempt, so each of
+ * `fields` that the user edited between the attempts is then sent with `updateRecord(id, changes)`.
+ */
+export function applyEditsOnRetry(createRecord, {updateRecord, fields}) {
+    const requestsByKey = new Map();
+
+    return async (request, idempotencyKey = createUuid()) => {
+        const earlierRequests = requestsByKey.get(idempotencyKey) ?? [];
+        const differsFromRequest = (other, field) => (other[field] ?? null) !== (request[field] ?? null);
+
+        requestsByKey.set(idempotencyKey, [...earlierRequests, request]);
+
+        const record = await createRecord(request, idempotencyKey);
+        const edits = fields
+            .filter((field) => differsFromRequest(record, field) && earlierRequests.some((other) => differsFromRequest(other, field)))
+            .map((field) => [field, request[field] ?? null]);
+        const editedRecord = edits.length > 0 ? await updateRecord(record.id, Object.fromEntries(edits)) : record;
+
+        requestsByKey.delete(idempotencyKey);
+
+        return editedRecord;
+    };
+}

@@ -1,7 +1,7 @@
+import {v4 as createUuid} from 'uuid';
 import {useErrorToast, useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useActions} from 'app/store';
-import {createKeyDeriver} from 'core/actions/createKeyDeriver';
 import {findParentError} from 'core/media/folderTree';
 import {useFolderTree} from './browser/useFolderTree';
 import {useFolderNameWarning} from './useFolderNameWarning';
@@ -17,7 +17,7 @@ export function useCreateFolder() {
 
     return async function promptNewFolder(parentId) {
         const parentError = findParentError(tree, parentId);
-        const deriveKey = createKeyDeriver();
+        const idempotencyKey = createUuid();
         let folder;
 
         if (parentError) {
@@ -27,7 +27,7 @@ export function useCreateFolder() {
                 title: t('media.folders.new'),
                 confirmLabel: t('common.create'),
                 getWarning: (name) => getNameWarning({name, parentId}),
-                onSubmit: async (name) => (folder = await createFolder({name, parentId}, deriveKey(name))),
+                onSubmit: async (name) => (folder = await createFolder({name, parentId}, idempotencyKey)),
             });
         }
 

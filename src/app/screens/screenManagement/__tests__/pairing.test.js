@@ -35,6 +35,17 @@ test('an expired code shows its error inline until it is edited, and the typed n
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
+test('a duplicate name shows a warning, and still pairs', async () => {
+    const {server} = await renderAtPath('screens/pair');
+
+    server.addPairingCode('K7M4');
+    await enterText('pair-name', ' lobby ');
+    expect(screen.getByTestId('pair-name-warning')).toBeOnTheScreen();
+
+    await submitCode('K7M4');
+    expect(screen.getByTestId('page-title')).toHaveTextContent('lobby');
+});
+
 test('a retry repeats the idempotency key, and another code gets a new one', async () => {
     const {server} = await renderAtPath('screens/pair');
 

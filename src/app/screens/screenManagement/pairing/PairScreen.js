@@ -59,6 +59,7 @@ function NewScreenFields({form}) {
                 label={t('common.name')}
                 value={form.values.name ?? form.suggestedName}
                 placeholder={form.suggestedName}
+                warning={form.nameWarning}
                 selectTextOnFocus
                 autoComplete="off"
                 enterKeyHint="done"
