@@ -198,8 +198,8 @@ svg {
 /* The margins keep it inside a TV's overscan. */
 #recovery {
     position: absolute;
+    top: 5%;
     right: 5%;
-    bottom: 5%;
     padding: 2vmin 3vmin 1.4vmin;
     border: 0.3vmin solid var(--border);
     border-radius: 2vmin;
