@@ -13,6 +13,8 @@ export async function captureSignIn({openApp, users, harness}) {
     const lockedApp = await openApp({user: users.operator, biometricEnabled: true, controls: {biometricResult: 'pending'}});
 
     await lockedApp.captureState('lock');
+    await lockedApp.pressControls('lock-use-password');
+    await lockedApp.captureState('lock-sign-in', 'sign-in-unlock');
 }
 
 export async function captureSignUp({openApp, harness}) {

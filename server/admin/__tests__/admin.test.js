@@ -67,6 +67,8 @@ test('each refusal names its cause', async () => {
     for (const [commandLine, password, expectedMessage] of [
         ['help', '', /^Usage:/],
         ['create-account --name Ana', '', /^--email: is required/],
+        ['create-account --email new@example,com --name Ana', 'long enough', /^--email: must be an email address/],
+        [`add-user --account-email ${email} --email new@example --name Ana --role viewer`, 'long enough', /^--email: must be an email/],
         ['create-account --email new@example.com --name Ana', 'short', /at least 8 characters/],
         [`create-account --email ${email} --name Ana`, 'long enough', /already exists/],
         [`set-quota --email ${email} --quota-bytes 5GB`, '', /whole number of bytes/],
