@@ -7,11 +7,13 @@
  */
 
 /**
- * @typedef {{status: 'picked', files: PickedFile[]}
+ * @typedef {{status: 'picked', files: PickedFile[], failedCount?: number}
  *     | {status: 'cancelled'}
  *     | {status: 'denied', permission: 'camera' | 'microphone' | 'photos'}
  *     | {status: 'unavailable'}
- *     | {status: 'failed'}} PickResult `unavailable` means that the device has no camera.
+ *     | {status: 'busy'}
+ *     | {status: 'failed'}} PickResult `failedCount` counts the selected files that did not load. `unavailable` means that the device has no
+ *     camera, and `busy` that an earlier pick has not finished.
  */
 
 /**

@@ -46,7 +46,7 @@ function usePickFailureNotice() {
 function useSourceSheet() {
     const {t} = useTranslation();
     const {formatBytes, formatDateTime} = useFormatters();
-    const {showActionSheet} = useOverlays();
+    const {confirm, showActionSheet} = useOverlays();
     const {mediaPicker} = useAdapters();
     const {captureFile, enqueueFiles} = useUploadQueue();
     const getUploadAccess = useUploadAccessGetter();
@@ -67,7 +67,17 @@ function useSourceSheet() {
                 enqueueFiles(nameFiles(pickResult.files, generateName), destination);
             }
 
-            return pickResult;
+            const count = pickResult.failedCount;
+            const choosesAgain =
+                count > 0 &&
+                (await confirm({
+                    title: t('uploads.picker.skippedTitle', {count}),
+                    message: t('uploads.picker.skippedMessage'),
+                    confirmLabel: t('uploads.picker.chooseAgain'),
+                    cancelLabel: t('common.close'),
+                }));
+
+            return choosesAgain ? openLibrary() : pickResult;
         }
 
         const pickers = {photo: () => openCamera('image'), video: () => openCamera('video'), library: openLibrary};

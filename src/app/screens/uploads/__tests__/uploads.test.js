@@ -53,6 +53,24 @@ test.each([
     expect(app.device.systemLinks.openAppSettings).toHaveBeenCalledTimes(1);
 });
 
+test('uploads the files that loaded, and offers to choose the others again', async () => {
+    const app = await renderApp();
+
+    await openPicker(app, 'library', {status: 'picked', files: [{...PHOTO, name: 'a.jpg'}], failedCount: 2});
+    expect(screen.getByText("2 files couldn't be opened")).toBeOnTheScreen();
+    expect(app.server.listRecords('media')).toHaveLength(1);
+
+    app.device.mediaPicker.pickFromLibrary.mockResolvedValueOnce({status: 'picked', files: [{...PHOTO, name: 'b.jpg'}], failedCount: 0});
+    await pressControl('dialog-confirm');
+    expect(app.server.listRecords('media')).toHaveLength(2);
+    expect(screen.queryByText(/couldn't be opened/)).toBeNull();
+});
+
+test('says why no picker opens while an earlier selection loads', async () => {
+    await openPicker(await renderApp(), 'photo', {status: 'busy'});
+    expectToast('The phone is still preparing what you chose earlier. Try again when it starts uploading.');
+});
+
 test('a viewer is refused before the camera opens', async () => {
     await renderApp({data: {users: [buildUser({role: 'viewer'})]}});
     await pressControl('dashboard-upload');
