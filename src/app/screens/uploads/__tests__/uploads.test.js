@@ -253,8 +253,10 @@ describe('Show on screen', () => {
         const [{id, configVersion}] = app.server.listRecords('screens');
 
         await runAndFlush(() => app.server.updateRecord('screens', id, {appliedConfigVersion: configVersion}));
+        await runAndFlush(() => jest.advanceTimersByTimeAsync(250));
         expectStatus('On Window');
         await runAndFlush(() => app.server.updateRecord('screens', id, {playerVersion: '1.0.0'}));
+        await runAndFlush(() => jest.advanceTimersByTimeAsync(250));
         expectStatus('Set for Window · Restart the player to apply');
     });
 
