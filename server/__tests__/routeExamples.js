@@ -206,7 +206,7 @@ export function sendRequest(client, {routeName, params, query, headers, body, fo
 /** Returns `{path, value}` for every field of a request, at every depth. `path` starts with the request's part, such as "body". */
 export function listFields({params, query, body, form, upload}) {
     const listDescendants = (value, path) =>
-        Object.entries(typeof value === 'object' ? value : {}).flatMap(([key, child]) => [
+        Object.entries(value instanceof Object ? value : {}).flatMap(([key, child]) => [
             {path: [...path, key], value: child},
             ...listDescendants(child, [...path, key]),
         ]);
