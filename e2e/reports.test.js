@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
 import {test} from 'node:test';
 import {addCalendarDays, listRangeDates} from '@vitrina/contract';
-import {recordPlayBatches} from '../server/reports/recordPlays.js';
+import {recordPlayBatches} from '../server/features/reports/recordPlays.js';
 import {uploadTestImage} from '../server/testing/testMedia.js';
 import {insertMediaRow, insertScreen} from '../server/testing/testRecords.js';
 import {waitUntil} from '../server/testing/waitUntil.js';

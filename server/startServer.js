@@ -1,15 +1,15 @@
-import {createChangeBus} from './database/changeBus.js';
-import {createDatabase} from './database/database.js';
-import {createLivenessLocks} from './database/livenessLocks.js';
-import {migrateDatabase} from './database/migrate.js';
-import {createPersistentConnection} from './database/persistentConnection.js';
-import {createFileStorage} from './files/fileStorage.js';
-import {openMediaStore} from './files/fileStore.js';
-import {logMissingMedia} from './files/referencedFiles.js';
-import {createApp, registerFeatures} from './http/app.js';
-import {createJobRunner} from './jobs/jobRunner.js';
-import {createScheduler} from './jobs/scheduler.js';
-import {createPlayerHub} from './players/playerHub.js';
+import {createChangeBus} from './platform/database/changeBus.js';
+import {createDatabase} from './platform/database/database.js';
+import {createLivenessLocks} from './platform/database/livenessLocks.js';
+import {migrateDatabase} from './platform/database/migrate.js';
+import {createPersistentConnection} from './platform/database/persistentConnection.js';
+import {createFileStorage} from './platform/storage/fileStorage.js';
+import {openMediaStore} from './platform/storage/fileStore.js';
+import {logMissingMedia} from './platform/storage/referencedFiles.js';
+import {createApp, registerFeatures} from './platform/http/app.js';
+import {createJobRunner} from './platform/jobs/jobRunner.js';
+import {createScheduler} from './platform/jobs/scheduler.js';
+import {createPlayerHub} from './features/players/playerHub.js';
 
 const SYSTEM_CLOCK = {now: () => new Date()};
 

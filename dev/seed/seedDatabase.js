@@ -1,5 +1,5 @@
 import {BYTES_PER_MEGABYTE} from '@vitrina/contract';
-import {addAccountUser} from '../../server/accounts/accounts.js';
+import {addAccountUser} from '../../server/features/accounts/accounts.js';
 import {createAccountFactory} from '../../server/testing/testAccounts.js';
 import {HAS_FFMPEG} from '../../server/testing/testMedia.js';
 import {saveSimulatedPlayers} from '../simulatedPlayers/simulatedPlayers.js';

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import pMap from 'p-map';
-import {adjustStorageUsed, readStorage} from '../../server/accounts/storage.js';
+import {adjustStorageUsed, readStorage} from '../../server/features/accounts/storage.js';
 import {createUploadForm} from '../../server/testing/testMedia.js';
 import {waitUntil} from '../../server/testing/waitUntil.js';
 import {renderPoster, renderVideo} from './artwork/renderArtwork.js';

@@ -1,5 +1,5 @@
 import {computeTotalDurationSec, getIsoWeekday, getZonedDayBounds, getZonedTime, isScheduleActive, MS_PER_MINUTE} from '@vitrina/contract';
-import {recordPlayBatches} from '../../server/reports/recordPlays.js';
+import {recordPlayBatches} from '../../server/features/reports/recordPlays.js';
 import {createRandom} from './createRandom.js';
 import {createDailySchedule, TIME_ZONE} from './hotel.js';
 

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import {createConnectionOptions} from '../../server/database/database.js';
+import {createConnectionOptions} from '../../server/platform/database/database.js';
 
 const MISSING_DATABASE_CODE = '3D000';
 

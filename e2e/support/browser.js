@@ -1,5 +1,5 @@
 import {chromium} from 'playwright-core';
-import {findChromium} from '../../server/webPages/rendering/findChromium.js';
+import {findChromium} from '../../server/features/webPages/rendering/findChromium.js';
 
 const CHROMIUM_ARGUMENTS = [
     '--disable-background-networking',

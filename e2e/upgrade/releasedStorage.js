@@ -2,7 +2,7 @@
 // player, and the API's responses at that instant. It stands for what users have stored, so it must never be edited.
 
 import fs from 'node:fs/promises';
-import {createDatabase} from '../../server/database/database.js';
+import {createDatabase} from '../../server/platform/database/database.js';
 
 const RECORDING_DIRECTORY = new URL('release1/', import.meta.url);
 const RECORDED_SERVER_URL = 'http://server.invalid';

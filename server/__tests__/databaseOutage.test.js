@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {TRY_AGAIN_CLOSE_CODE} from '../events/accountChannel.js';
+import {TRY_AGAIN_CLOSE_CODE} from '../platform/events/accountChannel.js';
 import {assertApiError, createApiClient} from '../testing/apiClient.js';
 import {assertFields} from '../testing/assertFields.js';
 import {startServerProcess} from '../testing/serverProcess.js';

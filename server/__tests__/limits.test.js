@@ -3,7 +3,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {MS_PER_DAY} from '@vitrina/contract';
-import {createPaddedJpeg} from '../media/__tests__/fixtures.js';
+import {createPaddedJpeg} from '../features/media/__tests__/fixtures.js';
 import {assertApiError} from '../testing/apiClient.js';
 import {pairTestPlayer} from '../testing/testPlayer.js';
 import {createTestPlaylists, insertScreens} from '../testing/testRecords.js';

@@ -1,7 +1,7 @@
 // A valid request for every route of the server. The access and bad-input tests derive their requests from these.
 
 import {randomUUID} from 'node:crypto';
-import {setStorageQuota} from '../accounts/storage.js';
+import {setStorageQuota} from '../features/accounts/storage.js';
 import {createTestImage, createUploadForm, uploadTestFile} from '../testing/testMedia.js';
 import {registerTestPlayer} from '../testing/testPlayer.js';
 import {insertScreen} from '../testing/testRecords.js';

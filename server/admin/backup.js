@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import fs from 'node:fs/promises';
-import {runWithoutFileDeletion} from '../files/fileStorage.js';
-import {listReferencedKeys} from '../files/referencedFiles.js';
+import {runWithoutFileDeletion} from '../platform/storage/fileStorage.js';
+import {listReferencedKeys} from '../platform/storage/referencedFiles.js';
 import {mapKeys, openBackupDirectory} from './backupDirectory.js';
 import {runPostgresTool} from './postgresTools.js';
 

@@ -2,7 +2,7 @@ import path from 'node:path';
 import {json} from 'node:stream/consumers';
 import pLimit from 'p-limit';
 import {z} from 'zod';
-import {openDirectoryStore} from '../files/fileStore.js';
+import {openDirectoryStore} from '../platform/storage/fileStore.js';
 
 const MANIFEST_NAME = 'vitrina-backup.json';
 const CONCURRENCY = 4;

@@ -1,11 +1,11 @@
 import path from 'node:path';
 import {emailSchema, idSchema, nameSchema, newEmailSchema, roleSchema} from '@vitrina/contract';
 import {z} from 'zod';
-import {addAccountUser, createAccount} from '../accounts/accounts.js';
-import {setStorageQuota} from '../accounts/storage.js';
-import {deleteUser, findUserByEmail, replacePassword} from '../accounts/users.js';
-import {hashPassword} from '../auth/passwords.js';
-import {checkMediaFiles} from '../files/referencedFiles.js';
+import {addAccountUser, createAccount} from '../features/accounts/accounts.js';
+import {setStorageQuota} from '../features/accounts/storage.js';
+import {deleteUser, findUserByEmail, replacePassword} from '../features/accounts/users.js';
+import {hashPassword} from '../features/auth/passwords.js';
+import {checkMediaFiles} from '../platform/storage/referencedFiles.js';
 import {createBackup} from './backup.js';
 import {restoreBackup} from './restore.js';
 

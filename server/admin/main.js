@@ -2,9 +2,9 @@ import readline from 'node:readline';
 import {parseArgs} from 'node:util';
 import {newPasswordSchema} from '@vitrina/contract';
 import {loadEnvironmentFile, parseConfig} from '../config.js';
-import {createDatabase} from '../database/database.js';
-import {migrateDatabase} from '../database/migrate.js';
-import {openMediaStore} from '../files/fileStore.js';
+import {createDatabase} from '../platform/database/database.js';
+import {migrateDatabase} from '../platform/database/migrate.js';
+import {openMediaStore} from '../platform/storage/fileStore.js';
 import {COMMANDS} from './commands.js';
 
 function formatUsage() {

@@ -1,4 +1,4 @@
-import {adjustStorageUsed} from '../accounts/storage.js';
+import {adjustStorageUsed} from '../features/accounts/storage.js';
 import {insertScreen} from './testRecords.js';
 
 /** Fixes the test server's clock at `startTime`, and resolves to a new account with a 1,000-byte quota and functions that act on it. */

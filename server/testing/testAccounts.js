@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {addAccountUser, createAccount} from '../accounts/accounts.js';
+import {addAccountUser, createAccount} from '../features/accounts/accounts.js';
 import {createSignedInClient} from './apiClient.js';
 
 function createCredentials() {

@@ -1,6 +1,6 @@
 import {randomBytes} from 'node:crypto';
 import {loadEnvironmentFile} from '../config.js';
-import {createDatabase} from '../database/database.js';
+import {createDatabase} from '../platform/database/database.js';
 
 loadEnvironmentFile();
 

@@ -4,7 +4,7 @@ import fs from 'node:fs/promises';
 import {promisify} from 'node:util';
 import sharp from 'sharp';
 import which from 'which';
-import {formatOptions} from '../media/conversion/ffmpeg.js';
+import {formatOptions} from '../features/media/conversion/videos/ffmpeg.js';
 import {runWithTemporaryPath} from './temporaryPath.js';
 import {waitUntil} from './waitUntil.js';
 

@@ -1,6 +1,6 @@
 // Inserts rows directly, for tests that need many records, or exact settings and heartbeat times, and no socket or file.
 
-import {LATEST_PLAYER_VERSION} from '../players/latestVersion.js';
+import {LATEST_PLAYER_VERSION} from '../features/players/latestVersion.js';
 import {createApiClient} from './apiClient.js';
 
 /** Inserts `count` screens, by default online and named "Till 1" and so on. Resolves to their ids, which are also their players' tokens. */

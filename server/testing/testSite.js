@@ -5,7 +5,7 @@ import https from 'node:https';
 import os from 'node:os';
 import path from 'node:path';
 import selfsigned from 'selfsigned';
-import {findChromium} from '../webPages/rendering/findChromium.js';
+import {findChromium} from '../features/webPages/rendering/findChromium.js';
 
 /** Returns an HTML document with a lime background, or a blue one when it is laid out in portrait. */
 export function createTestPage(body = '') {

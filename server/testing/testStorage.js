@@ -1,7 +1,7 @@
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-import {createDatabase} from '../database/database.js';
+import {createDatabase} from '../platform/database/database.js';
 import {createTestDatabase, queryMaintenanceDatabase} from './testDatabase.js';
 import {waitUntil} from './waitUntil.js';
 

@@ -1,0 +1,16 @@
+import {createBatchedOperation} from '../../platform/database/batchedOperation.js';
+import {hashToken} from './tokens.js';
+
+/** Returns `findPairedPlayer(playerToken)`, which resolves to `{screenId, accountId}`, or to null unless the token is a paired player's. */
+export function createPlayerFinder(database) {
+    return createBatchedOperation(async (playerTokens) => {
+        const rows = await database.queryRows({
+            name: 'findPairedPlayers',
+            text: `SELECT (SELECT json_build_object('screenId', screen_id, 'accountId', account_id) FROM players WHERE token_hash = hash) AS player
+                   FROM unnest($1::bytea[]) WITH ORDINALITY AS tokens (hash) ORDER BY ordinality`,
+            values: [playerTokens.map(hashToken)],
+        });
+
+        return rows.map(({player}) => player);
+    });
+}

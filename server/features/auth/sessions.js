@@ -1,0 +1,89 @@
+import {MS_PER_DAY, MS_PER_HOUR} from '@vitrina/contract';
+import {publishIds} from '../../platform/database/changeBus.js';
+import {createToken, hashToken} from './tokens.js';
+
+const ACCESS_TOKEN_TTL_MS = MS_PER_HOUR;
+const REFRESH_TOKEN_TTL_MS = 90 * MS_PER_DAY;
+
+/** `columnValues` are access_token_hash, access_expires_at, refresh_token_hash and refresh_expires_at. */
+function createTokenPair(now) {
+    const tokens = {accessToken: createToken(), refreshToken: createToken(), expiresAt: new Date(now.getTime() + ACCESS_TOKEN_TTL_MS)};
+    const refreshExpiresAt = new Date(now.getTime() + REFRESH_TOKEN_TTL_MS);
+
+    return {tokens, columnValues: [hashToken(tokens.accessToken), tokens.expiresAt, hashToken(tokens.refreshToken), refreshExpiresAt]};
+}
+
+/** Resolves to undefined when the user was removed, or `passwordHash` replaced, after the password was verified. */
+export async function createSession(executor, {userId, passwordHash, now}) {
+    const {tokens, columnValues} = createTokenPair(now);
+    const row = await executor.queryRow(
+        `INSERT INTO sessions (access_token_hash, access_expires_at, refresh_token_hash, refresh_expires_at, user_id)
+         SELECT $1, $2, $3, $4, id FROM users WHERE id = $5 AND password_hash = $6 FOR SHARE
+         RETURNING user_id`,
+        [...columnValues, userId, passwordHash],
+    );
+
+    return row && {...tokens, userId};
+}
+
+/**
+ * Replaces the session's token pair, or resolves to undefined. A used `refreshToken` is accepted again only with the `idempotencyKey` of its
+ * first use, until the next refresh.
+ */
+export async function refreshSession(executor, {refreshToken, idempotencyKey, now}) {
+    const {tokens, columnValues} = createTokenPair(now);
+    const retryHash = idempotencyKey ? hashToken(JSON.stringify([refreshToken, idempotencyKey])) : null;
+    const row = await executor.queryRow(
+        `UPDATE sessions SET access_token_hash = $1, access_expires_at = $2, refresh_token_hash = $3, refresh_expires_at = $4,
+             retry_hash = $5, previous_refresh_token_hash = $6
+         WHERE (refresh_token_hash = $6 OR retry_hash = $5) AND refresh_expires_at > $7
+         RETURNING user_id`,
+        [...columnValues, retryHash, hashToken(refreshToken), now],
+    );
+
+    return row && {...tokens, userId: row.user_id};
+}
+
+/** Resolves to `{id, userId, accountId, role, locale, expiresAt}`, or undefined for an unknown or expired `accessToken`. */
+export function findSession(executor, accessToken, now) {
+    return executor.queryRow({
+        name: 'findSession',
+        text: `SELECT sessions.id, user_id AS "userId", account_id AS "accountId", role, locale, access_expires_at AS "expiresAt"
+               FROM sessions JOIN users ON users.id = user_id
+               WHERE access_token_hash = $1 AND access_expires_at > $2`,
+        values: [hashToken(accessToken), now],
+    });
+}
+
+/** Raises the session's write epoch to at least `epoch`. Resolves to the result, or to undefined for a revoked session. */
+export async function raiseWriteEpoch(transaction, sessionId, epoch) {
+    const row = await transaction.queryRow({
+        name: 'raiseWriteEpoch',
+        text: 'UPDATE sessions SET write_epoch = greatest(write_epoch, $2) WHERE id = $1 RETURNING write_epoch',
+        values: [sessionId, epoch],
+    });
+
+    return row?.write_epoch;
+}
+
+async function revokeSessions(transaction, condition, values) {
+    const rows = await transaction.queryRows(`DELETE FROM sessions WHERE ${condition} RETURNING id`, values);
+
+    await publishIds(transaction, 'sessionsRevoked', {ids: rows.map(({id}) => id)});
+}
+
+/** Revokes the session of either token, expired or not, also when the response to its last refresh was lost. */
+export function revokeSessionByToken(transaction, {accessToken, refreshToken = ''}) {
+    return revokeSessions(transaction, 'access_token_hash = $1 OR refresh_token_hash = $2 OR previous_refresh_token_hash = $2', [
+        hashToken(accessToken),
+        hashToken(refreshToken),
+    ]);
+}
+
+export function revokeUserSessions(transaction, userId, exceptSessionId = null) {
+    return revokeSessions(transaction, 'user_id = $1 AND id IS DISTINCT FROM $2', [userId, exceptSessionId]);
+}
+
+export async function deleteExpiredSessions(executor, now) {
+    await executor.query('DELETE FROM sessions WHERE refresh_expires_at <= $1', [now]);
+}

@@ -1,0 +1,38 @@
+import {registerAccountRoutes} from './accounts/routes.js';
+import {registerAlertRoutes} from './alerts/routes.js';
+import {registerAuthRoutes} from './auth/routes.js';
+import {registerDashboardRoutes} from './dashboard/routes.js';
+import {registerEventRoutes} from '../platform/events/routes.js';
+import {registerFileRoutes} from '../platform/storage/routes.js';
+import {registerFolderRoutes} from './folders/routes.js';
+import {registerMediaRoutes} from './media/routes.js';
+import {registerPlayerPageRoutes} from './players/pageRoutes.js';
+import {registerPlayerRoutes} from './players/routes.js';
+import {registerPlaylistRoutes} from './playlists/routes.js';
+import {registerPushRoutes} from './push/routes.js';
+import {registerReportRoutes} from './reports/routes.js';
+import {registerScreenRoutes} from './screens/routes.js';
+import {registerSignupRoutes} from './signup/routes.js';
+import {registerSystemRoutes} from './system/routes.js';
+import {registerWebPageRoutes} from './webPages/routes.js';
+
+/** Fastify plugins. Each receives the server's context as its options. */
+export const FEATURES = [
+    registerAccountRoutes,
+    registerAlertRoutes,
+    registerAuthRoutes,
+    registerDashboardRoutes,
+    registerEventRoutes,
+    registerFileRoutes,
+    registerFolderRoutes,
+    registerMediaRoutes,
+    registerPlayerPageRoutes,
+    registerPlayerRoutes,
+    registerPlaylistRoutes,
+    registerPushRoutes,
+    registerReportRoutes,
+    registerScreenRoutes,
+    registerSignupRoutes,
+    registerSystemRoutes,
+    registerWebPageRoutes,
+];

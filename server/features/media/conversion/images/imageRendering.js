@@ -1,0 +1,76 @@
+import sharp from 'sharp';
+import {syncWhileWriting} from '../../../../platform/storage/syncWhileWriting.js';
+import {ConversionError} from '../conversionError.js';
+import {isDarkArtwork} from './darkArtwork.js';
+
+export const RENDITION_SIZE = 4_096;
+export const THUMBNAIL_SIZE = 480;
+const SYNC_THRESHOLD_BYTES = 500_000;
+
+export const ENCODER_OPTIONS = {
+    // Chroma subsampling would smear coloured text.
+    jpg: {quality: 90, chromaSubsampling: '4:4:4', optimiseCoding: false},
+    png: {adaptiveFiltering: true},
+    gif: {effort: 3, keepDuplicateFrames: true},
+    // Only animations are WebP. smartSubsample would double their encoding time.
+    webp: {quality: 90, effort: 2},
+};
+
+// Each file is read once, so the operation cache would only keep memory and deleted files.
+sharp.cache(false);
+
+export function throwCorruptImageError(error) {
+    throw new ConversionError('file_corrupt', error.message);
+}
+
+/** Tolerates decoder warnings, which the JPEG files of many phones cause. The caller checks the pixel count. */
+export function openImage(source, options) {
+    return sharp(source, {failOn: 'error', limitInputPixels: false, autoOrient: true, ...options});
+}
+
+export function limitSize(pipeline, maxSize) {
+    return pipeline.resize(maxSize, maxSize, {fit: 'inside', withoutEnlargement: true});
+}
+
+export function decodePixels(pipeline) {
+    return pipeline.raw().toBuffer({resolveWithObject: true}).catch(throwCorruptImageError);
+}
+
+async function writeOutput(pipeline, {format, path}, encoderOptions) {
+    pipeline.toFormat(format, encoderOptions);
+
+    try {
+        await syncWhileWriting(path, () => pipeline.toFile(path), {thresholdBytes: SYNC_THRESHOLD_BYTES});
+    } catch (error) {
+        // sharp's errors have no code. An image that encodes to memory is not corrupt, so the disk was at fault.
+        await pipeline.toBuffer().catch(throwCorruptImageError);
+        throw error;
+    }
+}
+
+/** Encodes two pipelines to the outputs of `plan`. Waits for both also after a failure, so that neither recreates a discarded file. */
+export async function encodeOutputs({rendition, thumbnail}, {renditionPipeline, thumbnailPipeline, animationOptions}) {
+    const writes = [
+        writeOutput(renditionPipeline, rendition, {...ENCODER_OPTIONS[rendition.format], ...animationOptions}),
+        writeOutput(thumbnailPipeline, thumbnail),
+    ];
+
+    await Promise.all(writes).finally(() => Promise.allSettled(writes));
+}
+
+/** Writes the rendition and the thumbnail of a still image: upright, 8-bit sRGB and without metadata. `source` is a path or a buffer. */
+export async function renderImage(source, plan) {
+    const openSource = (maxSize) => limitSize(openImage(source), maxSize).rotate(plan.rotation);
+
+    // The JPEG decoder can shrink by 8, which is faster than resizing. Any other format is decoded once for both outputs.
+    if (plan.image.format === 'jpeg') {
+        return encodeOutputs(plan, {renditionPipeline: openSource(RENDITION_SIZE), thumbnailPipeline: openSource(THUMBNAIL_SIZE)});
+    }
+
+    const {data, info} = await decodePixels(openSource(RENDITION_SIZE));
+    const flattenOptions = isDarkArtwork({data, info}) && {background: 'white'};
+    const openPixels = () =>
+        openImage(data, {raw: {width: info.width, height: info.height, channels: info.channels}}).flatten(flattenOptions);
+
+    return encodeOutputs(plan, {renditionPipeline: openPixels(), thumbnailPipeline: limitSize(openPixels(), THUMBNAIL_SIZE)});
+}

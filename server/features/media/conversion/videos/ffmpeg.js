@@ -1,0 +1,46 @@
+import {getFileFormat} from '../../fileFormats.js';
+import {COMMAND_NOT_FOUND_EXIT_CODE, runChildProcess} from '../childProcess.js';
+import {ConversionError} from '../conversionError.js';
+
+const SIGNAL_EXIT_CODE = 255;
+const MAX_MESSAGE_LENGTH = 2_000;
+const SYSTEM_ERROR =
+    /No space left|Disk quota exceeded|Permission denied|Read-only file system|No such file|Not a directory|Cannot allocate memory|Too many open files|Resource temporarily unavailable/;
+const MISSING_COMPONENT_ERROR = /Unknown encoder|No such filter/;
+const MISSING_DECODER_ERROR = /Decoder \(.*\) not found|no decoder found/;
+
+function createExitError({exitCode, stderr}) {
+    const message = `ffmpeg exited with code ${exitCode}: ${stderr.slice(-MAX_MESSAGE_LENGTH)}`;
+
+    if (exitCode === COMMAND_NOT_FOUND_EXIT_CODE || MISSING_COMPONENT_ERROR.test(stderr)) {
+        return new ConversionError('video_unavailable', message);
+    }
+
+    if (exitCode === SIGNAL_EXIT_CODE || SYSTEM_ERROR.test(stderr)) {
+        return new Error(message);
+    }
+
+    return new ConversionError(MISSING_DECODER_ERROR.test(stderr) ? 'unsupported_codec' : 'file_corrupt', message);
+}
+
+/** Converts `{crf: 20, map: ['0:0', '0:1']}` to `-crf 20 -map 0:0 -map 0:1`. */
+export function formatOptions(options) {
+    return Object.entries(options).flatMap(([name, values]) => [values].flat().flatMap((value) => [`-${name}`, String(value)]));
+}
+
+/** The arguments that open an original. With a fixed demuxer and protocol, its content cannot make ffmpeg open another file or a URL. */
+export function formatInput(sourcePath, options) {
+    return formatOptions({loglevel: 'error', protocol_whitelist: 'file', f: getFileFormat(sourcePath).demuxer, ...options, i: sourcePath});
+}
+
+/** Runs ffmpeg or ffprobe, and resolves to `{stdout, stderr}`. */
+export async function runFfmpegCommand(commandLine, signal) {
+    const result = await runChildProcess(commandLine, signal);
+
+    // ffmpeg 5 exits with code 0 after some write errors.
+    if (result.exitCode !== 0 || SYSTEM_ERROR.test(result.stderr) || result.stderr.includes('Error writing trailer')) {
+        throw createExitError(result);
+    }
+
+    return result;
+}

@@ -1,0 +1,89 @@
+import {syncWhileWriting} from '../../../../platform/storage/syncWhileWriting.js';
+import {getFileFormat} from '../../fileFormats.js';
+import {ConversionError} from '../conversionError.js';
+import {formatInput, formatOptions, runFfmpegCommand} from './ffmpeg.js';
+import {isMediaDataTruncated} from './quickTimeBoxes.js';
+import {canRemux, createRemuxOptions, createTranscodeOptions} from './videoEncoding.js';
+import {probeVideo} from './videoProbe.js';
+import {writeVideoThumbnail} from './videoThumbnail.js';
+
+// The messages of the MP4 and Matroska demuxers. ffmpeg converts a truncated file as far as it goes, and exits with code 0.
+const TRUNCATION_ERROR = /partial file|File ended prematurely/;
+
+function assertNotTruncated({durationSec}, isTruncated) {
+    // A live recording declares no length, and ends wherever it was stopped.
+    if (durationSec && isTruncated) {
+        throw new ConversionError('file_corrupt', `The video ends before its declared duration of ${durationSec} s`);
+    }
+}
+
+async function probeSource({sourcePath, signal}) {
+    const video = await probeVideo(sourcePath, signal);
+
+    assertNotTruncated(video, getFileFormat(sourcePath).demuxer === 'mov' && (await isMediaDataTruncated(sourcePath)));
+
+    return video;
+}
+
+async function writeRendition({sourcePath, signal}, {command, video, options, outputPath}) {
+    const commandLine = [...command, '-y', ...formatInput(sourcePath), ...formatOptions(options), outputPath];
+    const {stderr} = await syncWhileWriting(outputPath, () => runFfmpegCommand(commandLine, signal));
+
+    assertNotTruncated(video, TRUNCATION_ERROR.test(stderr));
+}
+
+/** An interrupted download can have its full size and end in zeros, which a remux would copy unnoticed. Parses the last packets only. */
+async function assertIntactEnd({sourcePath, signal}) {
+    const input = formatInput(sourcePath, {sseof: -1, 'skip_frame:v': 'nokey'});
+    const {stderr} = await runFfmpegCommand(['ffmpeg', ...input, ...formatOptions({map: '0:V:0', f: 'null'}), '-'], signal);
+
+    if (stderr.includes('Invalid NAL unit size')) {
+        throw new ConversionError('file_corrupt', 'The last packets of the video are not H.264');
+    }
+}
+
+/** The Converter for a video whose picture needs no encoding. */
+export async function remuxVideo(input) {
+    const {sourcePath, signal, reserveOutputs} = input;
+    const video = await probeSource(input);
+    const {width, height, durationSec} = video;
+
+    if (!canRemux(video)) {
+        return null;
+    }
+
+    const [rendition, thumbnail] = await reserveOutputs(['mp4', 'jpg']);
+    // Every command must have ended before a failure deletes the outputs.
+    const results = await Promise.allSettled([
+        writeRendition(input, {command: ['ffmpeg'], video, options: createRemuxOptions(video), outputPath: rendition.path}),
+        writeVideoThumbnail({sourcePath, outputPath: thumbnail.path, durationSec, signal}),
+        assertIntactEnd(input),
+    ]);
+    const error = results.find(({status}) => status === 'rejected')?.reason;
+
+    // The header understated the frame rate.
+    if (error?.message.includes('reserved_moov_size is too small')) {
+        return null;
+    }
+
+    if (error) {
+        throw error;
+    }
+
+    return {renditionKey: rendition.key, thumbnailKey: thumbnail.key, width, height, durationSec};
+}
+
+/** The Converter for any video. It runs at a low CPU priority, so requests and other conversions go first. */
+export async function transcodeVideo(input) {
+    const {signal, reserveOutputs} = input;
+    const video = await probeSource(input);
+    const [rendition, thumbnail] = await reserveOutputs(['mp4', 'jpg']);
+
+    await writeRendition(input, {command: ['nice', 'ffmpeg'], video, options: createTranscodeOptions(video), outputPath: rendition.path});
+
+    const {durationSec} = await probeVideo(rendition.path, signal);
+
+    await writeVideoThumbnail({sourcePath: rendition.path, outputPath: thumbnail.path, durationSec, signal});
+
+    return {renditionKey: rendition.key, thumbnailKey: thumbnail.key, width: video.width, height: video.height, durationSec};
+}

@@ -1,0 +1,99 @@
+import {ConversionError} from '../conversionError.js';
+import {formatInput, formatOptions, runFfmpegCommand} from './ffmpeg.js';
+
+const MAX_FRAME_PIXELS = 8_192 * 8_192;
+// An audio encoder's padding makes the container slightly longer than the picture.
+const MAX_AUDIO_PADDING_SEC = 0.5;
+const INTERLACED_FIELD_ORDERS = ['tt', 'bb', 'tb', 'bt'];
+const PROBED_ENTRIES = [
+    'format=duration',
+    'stream=index,codec_type,codec_name,profile,width,height,pix_fmt,field_order,sample_aspect_ratio,r_frame_rate,avg_frame_rate,duration',
+    'stream=color_space,color_transfer,color_primaries,channels,sample_rate',
+    'stream_disposition=attached_pic',
+    // ffmpeg 4.4 has a section name only for the whole list.
+    'stream_side_data_list',
+].join(':');
+
+/** Parses "30000/1001" or "4:3". Returns undefined for an unknown ratio. */
+function parseRatio(text = '') {
+    const [numerator, denominator] = text.split(/[/:]/).map(Number);
+
+    return numerator > 0 && denominator > 0 ? numerator / denominator : undefined;
+}
+
+async function runProbe({sourcePath, signal}, options) {
+    const commandLine = ['ffprobe', ...formatInput(sourcePath), ...formatOptions({...options, of: 'json=compact=1'})];
+
+    return JSON.parse((await runFfmpegCommand(commandLine, signal)).stdout);
+}
+
+/** ffprobe 4.4 reports no field order for an H.264 stream, so its first frame decides. */
+async function detectInterlacing(source, {index, codec_name: codecName, field_order: fieldOrder}) {
+    if (fieldOrder || codecName !== 'h264') {
+        return INTERLACED_FIELD_ORDERS.includes(fieldOrder);
+    }
+
+    const {frames} = await runProbe(source, {select_streams: index, read_intervals: '%+#1', show_entries: 'frame=interlaced_frame'});
+
+    return frames?.[0]?.interlaced_frame === 1;
+}
+
+function findSideData(videoStream, fieldName) {
+    return videoStream.side_data_list?.find((sideData) => fieldName in sideData);
+}
+
+/** From version 7.1, ffmpeg reports and applies a container's cropping. Earlier versions do neither. */
+function computeCroppedSize(videoStream) {
+    const {
+        crop_left: left = 0,
+        crop_right: right = 0,
+        crop_top: top = 0,
+        crop_bottom: bottom = 0,
+    } = findSideData(videoStream, 'crop_top') ?? {};
+
+    return {width: videoStream.width - left - right, height: videoStream.height - top - bottom};
+}
+
+function selectDurationSec(format, videoStream) {
+    const isAudioPadding = format.duration - videoStream.duration < MAX_AUDIO_PADDING_SEC;
+
+    return Math.round((isAudioPadding ? videoStream.duration : format.duration) * 1_000) / 1_000 || undefined;
+}
+
+/**
+ * Describes a file's first video and audio streams. `width` and `height` are as displayed, after the pixel aspect ratio and the rotation.
+ * `durationSec` is undefined for a live recording, whose header has none.
+ */
+export async function probeVideo(sourcePath, signal) {
+    const {streams, format} = await runProbe({sourcePath, signal}, {show_entries: PROBED_ENTRIES});
+    const knownStreams = streams.filter((stream) => stream.codec_name && !stream.disposition.attached_pic);
+    const videoStream = knownStreams.find((stream) => stream.codec_type === 'video');
+
+    if (streams.length === 0 || videoStream?.width === 0) {
+        throw new ConversionError('file_corrupt', 'The file has no readable stream header');
+    }
+
+    if (!videoStream || videoStream.width * videoStream.height > MAX_FRAME_PIXELS) {
+        throw new ConversionError(
+            'unsupported_codec',
+            `The file has no video stream of a known codec and at most ${MAX_FRAME_PIXELS} pixels`,
+        );
+    }
+
+    const displayMatrix = findSideData(videoStream, 'rotation');
+    const croppedSize = computeCroppedSize(videoStream);
+    const sides = [Math.round(croppedSize.width * (parseRatio(videoStream.sample_aspect_ratio) ?? 1)), croppedSize.height];
+    const [width, height] = Math.abs(displayMatrix?.rotation) % 180 === 90 ? sides.reverse() : sides;
+
+    return {
+        videoStream,
+        audioStream: knownStreams.find((stream) => stream.codec_type === 'audio'),
+        width,
+        height,
+        hasDisplayMatrix: Boolean(displayMatrix),
+        isInterlaced: await detectInterlacing({sourcePath, signal}, videoStream),
+        durationSec: selectDurationSec(format, videoStream),
+        baseFrameRate: parseRatio(videoStream.r_frame_rate),
+        averageFrameRate: parseRatio(videoStream.avg_frame_rate),
+    };
+}

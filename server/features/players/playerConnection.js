@@ -1,0 +1,96 @@
+import {UNAUTHORIZED_CLOSE_CODE} from '@vitrina/contract';
+import {sendFrame, sendText} from '../../platform/http/sockets.js';
+
+/** How long a player may take to answer a ping or to confirm a command. */
+export const RESPONSE_TIMEOUT_MS = 4_000;
+
+/** One player's socket. A class, so that thousands of instances share their methods. */
+export class PlayerConnection {
+    /** Hexadecimal; null until the hello. */
+    tokenHash = null;
+    /** Both are null until the token is known to belong to a screen. */
+    screenId = null;
+    accountId = null;
+    /** True once the token has been found among the unpaired registrations. */
+    isRegistered = false;
+    /** From the hello. */
+    confirmsCommands = false;
+    /** 0 until the first config. */
+    sentConfigVersion = 0;
+    /** When the latest message arrived; null when there is none to report. */
+    seenAtMs = null;
+    /** The `seenAtMs` of the latest report. */
+    reportedAtMs = -Infinity;
+    /** Values from the player's messages that have not been reported yet. */
+    unreportedFields = null;
+    unacknowledgedCount = 0;
+    idleCheckCount = 0;
+
+    #socket;
+    #tcpSocket;
+    #configByteCount = 0;
+    #pingCount = 0;
+    #pendingProbes = [];
+
+    constructor(socket, tcpSocket) {
+        this.#socket = socket;
+        this.#tcpSocket = tcpSocket;
+    }
+
+    /** A large config that is still in transit does not count as a backlog. */
+    sendMessage(message) {
+        sendText(this.#socket, JSON.stringify(message), {extraBufferedBytes: this.#configByteCount});
+    }
+
+    sendConfig(configVersion, frame) {
+        sendFrame(this.#socket, this.#tcpSocket, frame, {extraBufferedBytes: this.#configByteCount});
+        this.sentConfigVersion = configVersion;
+        this.#configByteCount = frame.at(-1).length;
+    }
+
+    /** Waits for the token's lookup: a player takes an acknowledgement that no config precedes to mean that it is not paired yet. */
+    acknowledgeHeartbeats(now) {
+        while (this.unacknowledgedCount > 0 && (this.isRegistered || this.sentConfigVersion > 0)) {
+            this.unacknowledgedCount -= 1;
+            this.sendMessage({type: 'heartbeatAck', serverTime: now.toISOString()});
+        }
+    }
+
+    /**
+     * Sends a ping, whose pong proves that every earlier message has arrived. Terminates the socket after RESPONSE_TIMEOUT_MS without one.
+     *
+     * @returns {Promise<'pong' | 'close' | 'timeout'>}
+     */
+    probeSocket() {
+        return new Promise((resolve) => {
+            const timeoutTimer = setTimeout(() => {
+                resolve('timeout');
+                this.terminate();
+            }, RESPONSE_TIMEOUT_MS);
+
+            this.#pingCount += 1;
+            this.#pendingProbes.push({pingNumber: this.#pingCount, timeoutTimer, resolve});
+            this.#socket.ping(this.#pingCount);
+        });
+    }
+
+    /** Resolves the probes up to `lastPingNumber`, since a peer may answer only the latest of several pings. */
+    resolveProbes(result, lastPingNumber = Infinity) {
+        while (this.#pendingProbes[0]?.pingNumber <= lastPingNumber) {
+            const {timeoutTimer, resolve} = this.#pendingProbes.shift();
+
+            clearTimeout(timeoutTimer);
+            resolve(result);
+        }
+    }
+
+    /** @param {'unpaired' | 'unknownToken'} type */
+    refuseToken(type) {
+        this.sendMessage({type});
+        this.#socket.close(UNAUTHORIZED_CLOSE_CODE);
+    }
+
+    terminate() {
+        this.#socket.terminate();
+    }
+}

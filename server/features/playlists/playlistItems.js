@@ -1,0 +1,72 @@
+import {randomUUID} from 'node:crypto';
+import {isDeepStrictEqual} from 'node:util';
+import {assignItemIds, getItemDurationRange} from '@vitrina/contract';
+import {createNotFoundError, createValidationError} from '../../platform/http/apiError.js';
+
+/** Checks each requested item against its media, and fills in its id and its default duration. */
+async function resolveItems(transaction, {accountId, items, storedItems}) {
+    const mediaRows = await transaction.queryRows(
+        'SELECT id, type, duration_sec AS "durationSec" FROM media WHERE account_id = $1 AND id = ANY($2)',
+        [accountId, items.map(({mediaId}) => mediaId)],
+    );
+    const mediaById = new Map(mediaRows.map((media) => [media.id, media]));
+    const storedItemById = new Map(storedItems.map((item) => [item.id, item]));
+    const pendingMediaIds = new Set(storedItems.filter((item) => item.isDurationPending).map((item) => item.mediaId));
+
+    return assignItemIds(items, storedItems, randomUUID).map(({id, mediaId, durationSec}, itemIndex) => {
+        const media = mediaById.get(mediaId);
+
+        if (!media) {
+            throw createNotFoundError(`items.${itemIndex}.mediaId`, mediaId);
+        }
+
+        const {minSec, maxSec, defaultSec} = getItemDurationRange(media);
+
+        if (durationSec > maxSec) {
+            throw createValidationError([
+                {field: `items.${itemIndex}.durationSec`, message: `must be between ${minSec} and ${maxSec}, got ${durationSec}`},
+            ]);
+        }
+
+        // A client that saves the playlist again sends back the provisional duration that it was given.
+        const isDefault = durationSec === undefined || (durationSec === defaultSec && pendingMediaIds.has(mediaId));
+        const storedItem = storedItemById.get(id);
+        const isUntouched = storedItem?.mediaId === mediaId && storedItem.durationSec === (durationSec ?? defaultSec);
+
+        return {
+            id,
+            mediaId,
+            durationSec: durationSec ?? defaultSec,
+            isDurationPending: isDefault && media.type === 'video' && !media.durationSec,
+            stillDurationSec: isUntouched ? storedItem.stillDurationSec : null,
+            trimmedDurationSec: isUntouched ? storedItem.trimmedDurationSec : null,
+        };
+    });
+}
+
+/** Resolves to false, and keeps the stored items, when they equal `items`. */
+export async function replacePlaylistItems(transaction, {accountId, playlistId, items}) {
+    const storedItems = await transaction.queryRows(
+        `SELECT id, media_id AS "mediaId", duration_sec AS "durationSec", is_duration_pending AS "isDurationPending",
+                still_duration_sec AS "stillDurationSec", trimmed_duration_sec AS "trimmedDurationSec"
+         FROM playlist_items WHERE playlist_id = $1 ORDER BY position`,
+        [playlistId],
+    );
+    const resolvedItems = await resolveItems(transaction, {accountId, items, storedItems});
+
+    if (isDeepStrictEqual(resolvedItems, storedItems)) {
+        return false;
+    }
+
+    await transaction.query('DELETE FROM playlist_items WHERE playlist_id = $1', [playlistId]);
+    await transaction.query(
+        `INSERT INTO playlist_items
+             (playlist_id, position, id, media_id, duration_sec, is_duration_pending, still_duration_sec, trimmed_duration_sec)
+         SELECT $1, * FROM json_to_recordset($2)
+             AS item(position integer, id uuid, "mediaId" uuid, "durationSec" integer, "isDurationPending" boolean,
+                     "stillDurationSec" integer, "trimmedDurationSec" integer)`,
+        [playlistId, JSON.stringify(resolvedItems.map((item, position) => ({...item, position})))],
+    );
+
+    return true;
+}

@@ -1,0 +1,107 @@
+import compress from '@fastify/compress';
+import {
+    createPageSchema,
+    dateSchema,
+    finalPlayBatchSchema,
+    idSchema,
+    pageQuerySchema,
+    playBatchSchema,
+    playRecordSchema,
+    reportExportQuerySchema,
+    reportQuerySchema,
+    reportSummarySchema,
+} from '@vitrina/contract';
+import {z} from 'zod';
+import {createBatchedOperation} from '../../platform/database/batchedOperation.js';
+import {createPage, decodeCursor} from '../../platform/http/pagination.js';
+import {NO_CONTENT_RESPONSE} from '../../platform/http/schemas.js';
+import {createCsvStream} from './csvExport.js';
+import {resolveFinalBatch} from './finalPlays.js';
+import {recordPlayBatches} from './recordPlays.js';
+import {assertExportSize, getPlayRecordSortKey, readPlayRecords, readReportSummary, resolveReportFilter} from './reportQueries.js';
+import {deleteExpiredPlays} from './retention.js';
+
+const sortKeySchema = z.tuple([dateSchema, idSchema, idSchema]);
+
+export async function registerReportRoutes(app, {database, maintenanceDatabase, clock, scheduler}) {
+    // All screens of an account update the same totals, so separate transactions would only wait for each other.
+    const recordBatch = createBatchedOperation((batches) => recordPlayBatches(database, batches, clock.now()));
+
+    await app.register(compress, {global: false});
+    scheduler.addTask('deleteExpiredPlays', 900_000, () => deleteExpiredPlays(maintenanceDatabase, clock.now()));
+
+    app.post(
+        '/player/plays',
+        {
+            config: {access: 'player'},
+            schema: {summary: 'Report plays; a repeated batchId counts once', body: playBatchSchema, response: NO_CONTENT_RESPONSE},
+        },
+        async ({player, body}, reply) => {
+            await recordBatch({...body, screenId: player.screenId});
+
+            return reply.code(204).send();
+        },
+    );
+
+    app.post(
+        '/player/final-plays',
+        {
+            config: {access: 'public'},
+            schema: {summary: 'Report the plays that were unsent at unpairing', body: finalPlayBatchSchema, response: NO_CONTENT_RESPONSE},
+        },
+        async ({body}, reply) => {
+            await recordBatch(await resolveFinalBatch(database, body, clock.now()));
+
+            return reply.code(204).send();
+        },
+    );
+
+    app.get(
+        '/reports/summary',
+        {
+            schema: {
+                summary: 'Plays per day, per media item and per screen',
+                querystring: reportQuerySchema,
+                response: {200: reportSummarySchema},
+            },
+        },
+        async (request) => readReportSummary(database, await resolveReportFilter(database, request)),
+    );
+
+    app.get(
+        '/reports/plays',
+        {
+            schema: {
+                summary: 'One row per date, screen and media item, oldest first',
+                querystring: reportQuerySchema.safeExtend(pageQuerySchema.shape),
+                response: {200: createPageSchema(playRecordSchema)},
+            },
+        },
+        async (request) => {
+            const {cursor, limit} = request.query;
+            const filter = await resolveReportFilter(database, request);
+            const records = await readPlayRecords(database, filter, {afterKey: decodeCursor(cursor, sortKeySchema), rowCount: limit + 1});
+
+            return createPage(records, limit, getPlayRecordSortKey);
+        },
+    );
+
+    app.get(
+        '/reports/plays.csv',
+        {schema: {summary: 'All rows of /reports/plays as a CSV file', querystring: reportExportQuerySchema}},
+        async (request, reply) => {
+            const filter = await resolveReportFilter(database, request);
+
+            if (request.query.bounded) {
+                await assertExportSize(database, filter);
+            }
+
+            reply
+                .type('text/csv; charset=utf-8')
+                .header('content-disposition', `attachment; filename="vitrina-plays-${filter.from}-${filter.to}.csv"`)
+                .compress(createCsvStream(database, filter, request.query.locale));
+
+            return reply;
+        },
+    );
+}
