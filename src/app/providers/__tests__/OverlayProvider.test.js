@@ -93,7 +93,7 @@ test('pickOptions mounts few of 10,000 rows, and "Select all" adds the enabled m
     await enterText('picker-search', 'KIJELZO 991 9 19');
     await pressControl('picker-select-all');
     await enterText('picker-search', '9991');
-    expect(screen.queryByTestId('picker-select-all')).toBeNull();
+    expect(screen.getByTestId('picker-select-all')).toHaveTextContent('Deselect all');
     await pressControl('picker-confirm');
 
     expect(onResult).toHaveBeenCalledWith([1, 1_991, 9_919]);
