@@ -9,6 +9,7 @@ import {startTestServer} from '../testing/testServer.js';
 
 const JPEG = await createTestImage({format: 'jpeg'});
 const PAGE_URL = 'https://127.0.0.1/menu';
+const UNKNOWN_PLAYER_TOKEN = 'A'.repeat(43);
 const PAGE_QUERY = {limit: 5, cursor: ''};
 const SCHEDULE = {startDate: '2025-01-01', endDate: '2025-12-31', days: [1], startTime: '08:00', endTime: '20:00'};
 const PAGE_PATHS = ['/', '/signup', '/signup/complete', '/player', '/player/', '/Player', '/Player/', '/PLAYER', '/PLAYER/'];
@@ -39,7 +40,7 @@ export async function createRecordFixture(database, operator, now) {
         webPageId: (await operator.post('/media', {type: 'webpage', name: 'Menu', url: PAGE_URL})).id,
         playlistId: (await operator.post('/playlists', {name: 'Lunch', items: [{mediaId: image.id}]})).id,
     };
-    const plays = [{mediaId: image.id, startedAt: now.toISOString(), durationMs: 1_000}];
+    const plays = [{mediaId: image.id, startedAt: now.toISOString(), durationMs: 1_000, isContinuation: false}];
 
     await operator.put(`/push/devices/${ids.installationId}`, {platform: 'android', token: randomUUID()});
     await screen.player.post('/player/plays', {batchId: 'first', plays});
@@ -103,8 +104,8 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
             'POST /auth/login': {body: credentials},
             'POST /auth/refresh': {body: {refreshToken}},
             'POST /auth/logout': {body: {refreshToken}},
-            'POST /player/register': {body: {playerVersion: '1.0.0', resolution: '1920x1080'}},
-            'POST /player/final-plays': {body: {playerToken: 'A'.repeat(43), batchId: 'last', plays: []}, expectedStatus: 401},
+            'POST /player/register': {body: {playerVersion: '1.0.0', resolution: '1920x1080', playerToken: UNKNOWN_PLAYER_TOKEN}},
+            'POST /player/final-plays': {body: {playerToken: UNKNOWN_PLAYER_TOKEN, batchId: 'last', plays}, expectedStatus: 401},
         },
         player: {
             'POST /player/plays': {body: {batchId: 'second', plays}, ignoresUnknownIds: true},
