@@ -162,12 +162,12 @@ test('a save of a playlist that arrives after the next one is refused', async ()
     await app.getByText('1 item · 30 s').waitFor();
 });
 
-test('a save of a playlist that arrives during the next edit keeps that edit, and asks which version stays', async () => {
+test('a save of a playlist that arrives during the next edit keeps that edit, and is no conflict', async () => {
     const {app, forwardRequest, readDurationSec} = await saveWithHeldRequest();
 
     await app.getByTestId('item-duration').fill('30');
     assert.equal(await forwardRequest(), 200);
-    await clickControls(app, 'playlist-conflict-resolve', 'action-overwrite');
+    await clickControls(app, 'playlist-save');
     await app.page.getByTestId('playlist-editor').waitFor({state: 'detached'});
     assert.equal(await readDurationSec(), 30);
     await app.getByText('1 item · 30 s').waitFor();

@@ -254,3 +254,18 @@ test('the preview plays the unsaved draft', async () => {
     await waitForText(app, 'preview-item-name', 'Cake');
     await app.checkScreen();
 });
+
+test('a long name keeps its end in the list, and within its row in the editor', async () => {
+    const operator = await harness.server.createOperator();
+    const name = 'Ground floor restaurant and terrace, weekday lunch menu board left';
+    const {id} = await operator.post('/playlists', {name, items: [{mediaId: (await uploadTestImage(operator, {name})).id}]});
+    const app = await harness.openApp({user: operator, path: '/playlists'});
+    const truncatedName = /^Ground.+….+ left$/;
+
+    await app.getByTestId(`playlist-row-${id}`).getByText(truncatedName).click();
+    await app.getByTestId('item-name').filter({hasText: truncatedName}).waitFor();
+
+    const [nameBox, rowBox] = await Promise.all(['item-name', 'item-menu'].map((testId) => app.getByTestId(testId).boundingBox()));
+
+    assert.ok(nameBox.y >= rowBox.y && nameBox.y + nameBox.height <= rowBox.y + rowBox.height);
+});

@@ -2,7 +2,7 @@ import {captureDashboard, captureSettings, captureSignIn, captureSignUp} from '.
 import {captureDeletedRecords, capturePlaylistConflict} from './concurrentEditFlows.js';
 import {captureMedia, captureMediaWarnings, captureReplacement, captureUploads, captureWebPages} from './mediaFlows.js';
 import {capturePlayback} from './playerFlows.js';
-import {capturePlaylists, captureReports} from './playlistFlows.js';
+import {captureAssignment, capturePlaylists, captureReports} from './playlistFlows.js';
 import {captureScheduledPlaylists} from './scheduledPlaylistFlows.js';
 import {capturePairing, captureScreenDetail, captureScreens} from './screenFlows.js';
 import {captureEmptyStates, captureErrorStates, captureLoadingStates, captureOfflineStates} from './stateFlows.js';
@@ -24,6 +24,7 @@ export const FLOWS = {
     'media-warnings': captureMediaWarnings,
     'web-pages': captureWebPages,
     playlists: capturePlaylists,
+    assignment: captureAssignment,
     conflict: capturePlaylistConflict,
     deleted: captureDeletedRecords,
     reports: captureReports,

@@ -1,3 +1,6 @@
+import {pairTestPlayer} from '../../../server/testing/testPlayer.js';
+import {createPosterAccount} from '../posterAccount.js';
+
 export async function capturePlaylists({openApp, users, ids}) {
     const app = await openApp({user: users.operator, path: '/playlists'});
 
@@ -24,6 +27,19 @@ export async function capturePlaylists({openApp, users, ids}) {
     await app.captureState('assign-replace', 'picker-confirm');
     await app.pressControls('picker-confirm');
     await app.captureState('assignment-replaces', 'playlist-affected');
+}
+
+export async function captureAssignment({openApp, harness}) {
+    const {user, playlist} = await createPosterAccount(harness);
+    const {screen} = await pairTestPlayer(user, {name: 'Café counter', playlistId: playlist.id});
+    const schedule = {startDate: '2999-01-01', days: [6], startTime: '10:00', endTime: '14:00'};
+    const brunch = await user.post('/playlists', {name: 'Brunch', items: playlist.items, schedule});
+    const app = await openApp({user, path: `/playlists?selectedId=${brunch.id}`});
+
+    await app.pressControls('playlist-assign', `option-${screen.id}`, 'picker-confirm', 'playlist-save');
+    await app.captureState('assigned-for-later', 'toast-secondary-action');
+    await app.pressControls('toast-secondary-action');
+    await app.captureState('assigned-and-started', 'toast-action');
 }
 
 export async function captureReports({openApp, users}) {
