@@ -79,7 +79,8 @@ test('names the cause of a failure', async () => {
 
 test('applies the framing headers of the final document', async () => {
     const refusal = {'x-frame-options': 'DENY'};
-    const httpRedirectUrl = site.servePage('/to-frameable', {status: 302, headers: {...refusal, location: site.servePage('/frameable')}});
+    const frameableUrl = serveBody('/frameable', '<script>window.eval = () => { throw new Error("eval is disabled") }</script>');
+    const httpRedirectUrl = site.servePage('/to-frameable', {status: 302, headers: {...refusal, location: frameableUrl}});
     const scriptRedirectUrl = serveBody(
         '/to-refusing',
         `<script>location.replace('${site.servePage('/refusing', {headers: refusal})}')</script>`,

@@ -15,11 +15,14 @@ const MIN_TEXT_RATIO = 0.5;
  * @property {number} textLength The length of the document's visible text.
  */
 
+function measureVisibleText() {
+    return document.body?.checkVisibility({checkOpacity: true}) ? document.body.innerText.trim().length : 0;
+}
+
 /** Resolves to the Appearance of a frame that fills its page. */
 export async function readAppearance(frame) {
-    const textLength = await frame.evaluate(() =>
-        document.body?.checkVisibility({checkOpacity: true}) ? document.body.innerText.trim().length : 0,
-    );
+    // `evaluate` rejects in a page that disables `eval`, and such a page still needs its picture.
+    const textLength = await frame.evaluate(measureVisibleText).catch(() => 0);
 
     return {textLength, image: await frame.page().screenshot({animations: 'disabled'})};
 }
