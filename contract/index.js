@@ -7,6 +7,7 @@ export * from './geometry.js';
 export * from './itemDuration.js';
 export * from './limits.js';
 export * from './locales.js';
+export * from './mediaTypes.js';
 export * from './overlayHidingScript.js';
 export * from './playerVersion.js';
 export * from './playlistItemIds.js';

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {LIMITS} from '../limits.js';
+import {MEDIA_TYPE_NAMES} from '../mediaTypes.js';
 import {normalizeWebUrl} from '../webUrl.js';
 import {createIdListSchema, describeIssue, idSchema, nameSchema, recordSchema, textSchema} from './fields.js';
 
@@ -23,7 +24,7 @@ export const folderSchema = recordSchema.extend({parentId: z.string().nullable()
 export const folderRequestSchema = z.object({name: nameSchema, parentId: idSchema.nullish()});
 export const folderChangesSchema = folderRequestSchema.partial();
 
-export const mediaTypeSchema = z.enum(['image', 'video', 'webpage']);
+export const mediaTypeSchema = z.enum(MEDIA_TYPE_NAMES);
 
 /** The fields that a MediaItem and an item of the player's config message share. */
 export const mediaSourceSchema = z.object({

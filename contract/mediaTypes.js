@@ -1,0 +1,37 @@
+/**
+ * What the items of one media type can do.
+ *
+ * @typedef {object} MediaType
+ * @property {boolean} isFile The item is an uploaded file: it can be replaced, and a failure is final.
+ * @property {boolean} isPicture `url` is a picture.
+ * @property {boolean} isRotatable `POST /media/{id}/rotate` accepts the item.
+ * @property {boolean} hasOwnDuration `url` is a video, whose `durationSec` is the default and the maximum in a playlist.
+ * @property {boolean} hasSnapshots `snapshotUrls` has a picture for each orientation.
+ * @property {string[]} editableFields The fields of `PATCH /media/{id}` that it has beside those of every item.
+ */
+
+/** @type {MediaType} */
+const DEFAULT_MEDIA_TYPE = {
+    isFile: false,
+    isPicture: false,
+    isRotatable: false,
+    hasOwnDuration: false,
+    hasSnapshots: false,
+    editableFields: [],
+};
+
+const MEDIA_TYPES = {
+    image: {...DEFAULT_MEDIA_TYPE, isFile: true, isPicture: true, isRotatable: true},
+    video: {...DEFAULT_MEDIA_TYPE, isFile: true, hasOwnDuration: true},
+    webpage: {...DEFAULT_MEDIA_TYPE, hasSnapshots: true, editableFields: ['url', 'hideOverlays']},
+};
+
+export const MEDIA_TYPE_NAMES = Object.keys(MEDIA_TYPES);
+
+/**
+ * @param {{type: string}} [media] A media item, a config item or a row.
+ * @returns {MediaType} One that can do nothing when `media` is undefined or its `type` is unknown.
+ */
+export function getMediaType(media) {
+    return MEDIA_TYPE_NAMES.includes(media?.type) ? MEDIA_TYPES[media.type] : DEFAULT_MEDIA_TYPE;
+}
