@@ -24,7 +24,7 @@ export async function registerPushRoutes(app, context) {
         const {createApnsSender} = await import('./apnsSender.js');
         const apnsSender = createApnsSender(context);
 
-        jobs.addLane({concurrency: 4, tasks: {sendApnsNotification: apnsSender.sendNotification}});
+        jobs.addQueue({concurrency: 4, tasks: {sendApnsNotification: apnsSender.sendNotification}});
         app.addHook('onClose', apnsSender.close);
     }
 

@@ -64,7 +64,7 @@ export function registerRenderJobs(context) {
         logger.warn(SANDBOX_REFUSAL_MESSAGE);
     }
 
-    context.jobs.addLane({concurrency: RENDER_CONCURRENCY, tasks: {renderWebPage}});
+    context.jobs.addQueue({concurrency: RENDER_CONCURRENCY, tasks: {renderWebPage}});
     context.scheduler.addTask('refreshWebPages', REFRESH_CHECK_INTERVAL_MS, () => enqueueDueRefreshes(context));
 
     return stopRendering;

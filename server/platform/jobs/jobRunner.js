@@ -3,31 +3,31 @@ import {Logger, run as startWorkers} from 'graphile-worker';
 import {createPool} from '../database/database.js';
 
 const SUPERVISION_INTERVAL_MS = 2_000;
-// Each lane also holds one connection for LISTEN.
+// Each queue also holds one connection for LISTEN.
 const SHARED_CONNECTION_COUNT = 2;
-// Without batching, a job result that cannot be recorded is an unhandled rejection, which ends the process. With it, only the lane exits.
+// Without batching, a job result that cannot be recorded is an unhandled rejection, which ends the process. With it, only the pool exits.
 const WORKER_PRESET = {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}};
 
-/** A fetch whose response was lost can have locked a job that no worker runs. `takeSuspectWorkerIds` reports the lane once it is idle. */
-function trackFailedFetches(lane, events) {
-    let suspectWorkerIds = [];
+/** A fetch whose response was lost can have locked a job that no worker runs. Such locks are released once `queue` runs no job. */
+function trackFailedFetches(queue, events) {
+    let workerIdsToUnlock = [];
     let runningJobCount = 0;
 
-    events.on('worker:getJob:error', ({worker}) => (suspectWorkerIds = [worker.workerPool.id]));
+    events.on('worker:getJob:error', ({worker}) => (workerIdsToUnlock = [worker.workerPool.id]));
     events.on('job:start', () => (runningJobCount += 1));
     events.on('job:complete', () => (runningJobCount -= 1));
-    lane.takeSuspectWorkerIds = () => (runningJobCount === 0 ? suspectWorkerIds.splice(0) : []);
+    queue.drainWorkerIdsToUnlock = () => (runningJobCount === 0 ? workerIdsToUnlock.splice(0) : []);
 }
 
-/** Runs queued jobs in lanes. Each lane has its own workers, so a long job delays only jobs of the same lane. */
+/** Runs jobs. Each queue has its own worker pool, so a long job delays only jobs of the same queue. */
 export function createJobRunner({config, database, livenessLocks, logger, scheduler}) {
-    const lanes = [];
+    const queues = [];
     const workerLogger = new Logger(() => (level, message) => (level === 'error' ? logger.warn(message) : logger.debug(message)));
     const listDeadWorkerIds = livenessLocks.createDeadOwnerDetector('SELECT locked_by AS owner_id FROM graphile_worker.jobs');
     let pgPool;
     let isStopped = false;
 
-    async function startLane(lane) {
+    async function startQueue(queue) {
         const events = new EventEmitter();
         let workerPoolId;
 
@@ -35,21 +35,21 @@ export function createJobRunner({config, database, livenessLocks, logger, schedu
             workerPoolId = workerPool.id;
             livenessLocks.acquireLock(workerPoolId);
         });
-        trackFailedFetches(lane, events);
+        trackFailedFetches(queue, events);
 
         const runner = await startWorkers({
             pgPool,
             events,
             preset: WORKER_PRESET,
             logger: workerLogger,
-            taskList: lane.tasks,
-            concurrency: lane.concurrency,
+            taskList: queue.tasks,
+            concurrency: queue.concurrency,
             parsedCronItems: [],
             noHandleSignals: true,
             gracefulShutdownAbortTimeout: 0,
         });
         const handleExit = () => {
-            lane.runnerPromise = null;
+            queue.runnerPromise = null;
             livenessLocks.releaseLock(workerPoolId);
         };
 
@@ -59,41 +59,41 @@ export function createJobRunner({config, database, livenessLocks, logger, schedu
     }
 
     /** graphile-worker exits when it cannot record a job's result, as during a database outage. */
-    async function startExitedLanes() {
-        for (const lane of lanes.filter(({runnerPromise}) => !runnerPromise && !isStopped)) {
-            lane.runnerPromise = startLane(lane);
-            lane.runnerPromise.catch(() => (lane.runnerPromise = null));
+    async function startExitedQueues() {
+        for (const queue of queues.filter(({runnerPromise}) => !runnerPromise && !isStopped)) {
+            queue.runnerPromise = startQueue(queue);
+            queue.runnerPromise.catch(() => (queue.runnerPromise = null));
         }
 
-        await Promise.all(lanes.map((lane) => lane.runnerPromise));
+        await Promise.all(queues.map((queue) => queue.runnerPromise));
     }
 
     scheduler.addTask('superviseJobs', SUPERVISION_INTERVAL_MS, async () => {
-        const workerIds = [...(await listDeadWorkerIds()), ...lanes.flatMap((lane) => lane.takeSuspectWorkerIds())];
+        const workerIds = [...(await listDeadWorkerIds()), ...queues.flatMap((queue) => queue.drainWorkerIdsToUnlock())];
 
         // graphile-worker itself keeps a dead process's jobs locked for 4 hours.
         if (workerIds.length > 0) {
             await database.query('SELECT graphile_worker.force_unlock_workers($1)', [workerIds]);
         }
 
-        await startExitedLanes();
+        await startExitedQueues();
     });
 
     return {
         /** `tasks` is a graphile-worker task list. `helpers.abortSignal` fires at shutdown; a task that then throws runs again later. */
-        addLane: ({concurrency, tasks}) => lanes.push({concurrency, tasks}),
+        addQueue: ({concurrency, tasks}) => queues.push({concurrency, tasks}),
 
         async start() {
             pgPool = createPool(config.databaseUrl, {
-                maxConnectionCount: lanes.length + SHARED_CONNECTION_COUNT,
+                maxConnectionCount: queues.length + SHARED_CONNECTION_COUNT,
                 timeoutMs: config.databaseTimeoutMs,
             });
-            await startExitedLanes();
+            await startExitedQueues();
         },
 
         async stop() {
             isStopped = true;
-            await Promise.allSettled(lanes.map(async (lane) => (await lane.runnerPromise)?.stop()));
+            await Promise.allSettled(queues.map(async (queue) => (await queue.runnerPromise)?.stop()));
             await pgPool?.end();
         },
     };

@@ -6,7 +6,7 @@ export function createScheduler(logger) {
     /** Runs the task after its current run, if any, and rejects when it fails. */
     function runTask(name) {
         const task = tasks.get(name);
-        const execution = task.lastExecution.then(() => task.execute());
+        const execution = task.lastExecution.then(() => task.executeTask());
 
         task.lastExecution = execution.catch((error) => logger.warn({err: error}, `Periodic task ${name} failed`));
 
@@ -23,8 +23,8 @@ export function createScheduler(logger) {
     return {
         runTask,
 
-        /** `execute` runs at start, and then `intervalMs` after each run ends. */
-        addTask: (name, intervalMs, execute) => tasks.set(name, {intervalMs, execute, lastExecution: Promise.resolve()}),
+        /** `executeTask` runs at start, and then `intervalMs` after each run ends. */
+        addTask: (name, intervalMs, executeTask) => tasks.set(name, {intervalMs, executeTask, lastExecution: Promise.resolve()}),
 
         start() {
             isRunning = true;

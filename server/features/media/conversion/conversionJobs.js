@@ -98,7 +98,7 @@ export function registerConversionJobs(context) {
             }
         };
 
-        context.jobs.addLane({concurrency, tasks: {[taskName]: executeTask}});
+        context.jobs.addQueue({concurrency, tasks: {[taskName]: executeTask}});
     }
 
     context.bus.subscribe('conversionEnded', ({conversionId}) =>

@@ -62,7 +62,7 @@ test('logs the refusal at start, and only when it applies', (context) => {
         registerRenderJobs({
             config: {isUnsandboxedRenderingAllowed},
             logger: {warn: (message) => warnings.push(message)},
-            jobs: {addLane() {}},
+            jobs: {addQueue() {}},
             scheduler: {addTask() {}},
         });
         mock.restore();
