@@ -7,7 +7,8 @@ const NAME_PREFIX = 'Ground floor restaurant, main entrance menu board';
 export async function captureScheduledPlaylists({openApp, openPlayer, harness}) {
     const {user, mediaItems, playlist} = await createPosterAccount(harness);
     const getDate = (dayOffset) => addCalendarDays(getZonedTime(Date.now(), 'UTC').date, dayOffset);
-    const createPlaylist = (name, fields) => user.post('/playlists', {name, items: [{mediaId: mediaItems[1].id}], schedule: {...ALL_DAY, ...fields}});
+    const createPlaylist = (name, fields) =>
+        user.post('/playlists', {name, items: [{mediaId: mediaItems[1].id}], schedule: {...ALL_DAY, ...fields}});
     const sale = await createPlaylist('Weekend sale', {endDate: getDate(2)});
     const lunch = await createPlaylist('Lunch', {startTime: '11:30', endTime: '15:00'});
     const opening = await createPlaylist('Grand opening', {endDate: getDate(-3)});
@@ -27,6 +28,7 @@ export async function captureScheduledPlaylists({openApp, openPlayer, harness}) 
 
     await app.captureState('screens-long-names', `screen-row-${screen.id}`);
     await app.pressControls('screens-select', 'screens-select-all', 'screens-bulk-settings', 'rotation-90');
+    await app.getByTestId('bulk-reset-rotation').scrollIntoViewIfNeeded();
     await app.captureState('bulk-leave-as-is', 'bulk-reset-rotation');
     await app.pressControls('setting-operating-hours', 'schedule-done', `additional-playlist-${opening.id}`, 'action-remove');
     await app.pressControls('additional-playlists-add', `option-${lunch.id}`);

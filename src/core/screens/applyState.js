@@ -36,8 +36,12 @@ export function getApplyState(screen, {isSaving, isOverdue, hasFailed} = {}) {
         return 'failed';
     }
 
+    if (isPlayerRestartRequired(screen)) {
+        return 'restartRequired';
+    }
+
     if (!hasUnappliedConfig(screen)) {
-        return isPlayerRestartRequired(screen) ? 'restartRequired' : 'applied';
+        return 'applied';
     }
 
     return isOverdue || (screen.status === 'online' && screen.isConnected === false) ? 'unconfirmed' : 'applying';

@@ -16,11 +16,12 @@ function createPlaylist(name, startTime, endTime, dates) {
 const [WELCOME, OFFERS] = ['Welcome', 'Offers'].map((name) => createPlaylist(name));
 const BREAKFAST = createPlaylist('Breakfast', '07:00', '11:00');
 const LUNCH = createPlaylist('Lunch', '11:00', '15:00');
+const BRUNCH = createPlaylist('Brunch', '10:00', '13:00');
 const DINNER = createPlaylist('Dinner', '18:00', '22:00');
 const SALE = createPlaylist('Sale', '00:00', '24:00', {endDate: '2027-01-10'});
 const EASTER = createPlaylist('Easter', '00:00', '24:00', {startDate: '2027-03-26', endDate: '2027-03-29'});
 const ADVENT = createPlaylist('Advent', '00:00', '24:00', {endDate: '2026-12-24'});
-const playlists = [WELCOME, OFFERS, BREAKFAST, LUNCH, DINNER, SALE, EASTER, ADVENT];
+const playlists = [WELCOME, OFFERS, BREAKFAST, BRUNCH, LUNCH, DINNER, SALE, EASTER, ADVENT];
 
 const listIds = (...records) => records.map(({id}) => id);
 const getRow = ({id}) => screen.getByTestId(`additional-playlist-${id}`);
@@ -75,8 +76,17 @@ describe('Screen detail', () => {
         await pressControls('dialog-confirm', `additional-playlist-${LUNCH.id}`, 'action-remove');
         expect(getLobby()).toMatchObject({...createFields(WELCOME, SALE, EASTER), contentOverride});
 
-        await pressControls('toast-action', `additional-playlist-${EASTER.id}`, 'action-up');
-        expect(getLobby()).toMatchObject(createFields(WELCOME, EASTER, SALE, LUNCH));
+        await pressControls('toast-action');
+        expect(getLobby()).toMatchObject(createFields(WELCOME, SALE, LUNCH, EASTER));
+    });
+
+    test('"Put it first" is offered only where the order decides', async () => {
+        const {getLobby} = await renderDetail(createFields(WELCOME, LUNCH, DINNER, BRUNCH));
+
+        await pressControls(`additional-playlist-${BRUNCH.id}`, 'action-up', `additional-playlist-${DINNER.id}`);
+
+        expect(getLobby()).toMatchObject(createFields(WELCOME, BRUNCH, LUNCH, DINNER));
+        expect(screen.queryByTestId('action-up')).toBeNull();
     });
 
     test('an appended override of several files shows with each playlist that it joins', async () => {

@@ -83,13 +83,12 @@ export function PlaybackControls({screen, applyState, badges, onChange, onEditPl
             <RowGroup>
                 {isOverridden && <OverrideRow screen={screen} forecast={forecast} onChange={onChange} />}
                 <MainPlaylistRow {...rowProps} screen={screen} applyState={applyState} badge={badges.content} />
-                {scheduledPlaylists.map((playlist, index) => (
+                {scheduledPlaylists.map((playlist) => (
                     <ScheduledPlaylistRow
                         key={playlist.id}
                         {...rowProps}
-                        screenId={screen.id}
+                        screen={screen}
                         playlist={playlist}
-                        earlierPlaylists={scheduledPlaylists.slice(0, index)}
                         onEditPlaylist={onEditPlaylist}
                     />
                 ))}

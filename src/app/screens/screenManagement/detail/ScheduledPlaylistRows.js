@@ -10,21 +10,22 @@ import {PlaylistThumbnail} from 'app/screens/playlists/PlaylistThumbnail';
 import {usePlaylistPicker} from 'app/screens/playlists/usePlaylistPicker';
 import {useScheduleText} from 'app/screens/schedule/useScheduleText';
 import {useRecordGetter} from 'app/store';
+import {listAdditionOverlaps} from 'core/screens/playlistChoice';
 import {isPlaylistPlaying} from 'core/screens/screenContent';
 import {AddPlaylistRow} from '../AddPlaylistRow';
 import {describeOverlaps} from '../overlapText';
 import {useChoiceToast, useImmediatePlay} from '../usePlaylistChoice';
 import {PlaylistTiming} from './PlaylistTiming';
 
-/** `earlierPlaylists` are the scheduled playlists above this one. */
-export function ScheduledPlaylistRow({screenId, playlist, earlierPlaylists, timingProps, onChange, onEditPlaylist}) {
+export function ScheduledPlaylistRow({screen, playlist, timingProps, onChange, onEditPlaylist}) {
     const {t} = useTranslation();
     const {showActionSheet} = useOverlays();
+    const getRecord = useRecordGetter();
     const playImmediately = useImmediatePlay();
     const {id, name, schedule, items} = playlist;
     const scheduleText = useScheduleText(schedule);
     const handlers = {
-        play: () => playImmediately([screenId], playlist),
+        play: () => playImmediately([screen.id], playlist),
         edit: () => onEditPlaylist(id),
         up: () => onChange({removePlaylistIds: [id], addPlaylistIds: [id]}, t('screens.additional.movedFirst', {name})),
         remove: () => onChange({removePlaylistIds: [id]}, t('screens.additional.removed', {name})),
@@ -32,8 +33,10 @@ export function ScheduledPlaylistRow({screenId, playlist, earlierPlaylists, timi
 
     async function openMenu() {
         const canPlay = items.length > 0 && !isPlaylistPlaying(timingProps.forecast[0].content, id);
-        // The order decides only between playlists of the same rank.
-        const canMoveFirst = earlierPlaylists.some((other) => getScheduleRank(other.schedule) === getScheduleRank(schedule));
+        // The order decides only between additional playlists of the same rank.
+        const canMoveFirst = listAdditionOverlaps([screen], playlist, getRecord, Date.now()).higherPriority.some(
+            (other) => other.id !== screen.playlistId && getScheduleRank(other.schedule) === getScheduleRank(schedule),
+        );
         const actions = [
             canPlay && {value: 'play', label: t('screens.choice.playNow'), icon: faPlay, isWrite: true},
             {value: 'edit', label: t('screens.detail.editPlaylist'), icon: faPen},

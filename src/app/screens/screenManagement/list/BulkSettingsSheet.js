@@ -1,6 +1,6 @@
 import {useCallback, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button, RowGroup, SectionHeader, SegmentedControl, Sheet} from 'app/components';
+import {Button, RowGroup, SectionHeader, SegmentedControl, Sheet, Stack} from 'app/components';
 import {useWriteAction} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useDerivedValue, useRecordsById} from 'app/store';
@@ -75,18 +75,20 @@ export function BulkSettingsSheet({screenIds, getScreens, onSave, onClose}) {
                     />
                 </>
             }>
-            <SectionHeader title={t('screens.fields.rotation')} action={getResetAction('rotation')} />
-            <RotationTiles {...getFieldProps('rotation')} />
-            <SectionHeader title={t('screens.fields.resizeMode')} action={getResetAction('resizeMode')} />
-            <ResizeModeTiles {...getFieldProps('resizeMode')} preview={SAMPLE_PREVIEW} />
-            <SectionHeader title={t('screens.fields.sound')} action={getResetAction('soundEnabled')} />
-            <SegmentedControl
-                {...getFieldProps('soundEnabled')}
-                isWrite
-                label={t('screens.fields.sound')}
-                options={soundOptions}
-                testID="bulk-sound"
-            />
+            <Stack>
+                <SectionHeader title={t('screens.fields.rotation')} action={getResetAction('rotation')} />
+                <RotationTiles {...getFieldProps('rotation')} />
+                <SectionHeader title={t('screens.fields.resizeMode')} action={getResetAction('resizeMode')} />
+                <ResizeModeTiles {...getFieldProps('resizeMode')} preview={SAMPLE_PREVIEW} />
+                <SectionHeader title={t('screens.fields.sound')} action={getResetAction('soundEnabled')} />
+                <SegmentedControl
+                    {...getFieldProps('soundEnabled')}
+                    isWrite
+                    label={t('screens.fields.sound')}
+                    options={soundOptions}
+                    testID="bulk-sound"
+                />
+            </Stack>
             <RowGroup>
                 <>
                     <TimeZoneRow {...getFieldProps('timeZone')} />
