@@ -12,7 +12,7 @@ import {buildScreen, getCurrentInstant} from '../factories.js';
 import {HttpError, parseInput} from '../httpError.js';
 
 /** Raises `configVersion`. No player runs here, so a test sets `appliedConfigVersion` itself. */
-export function configureScreen(database, id, changes) {
+function configureScreen(database, id, changes) {
     const screen = database.getRecord('screens', id);
     const failedMediaIds = database
         .listRecords('media')
