@@ -9,6 +9,7 @@ export * from './limits.js';
 export * from './locales.js';
 export * from './mediaTypes.js';
 export * from './overlayHidingScript.js';
+export * from './permissions.js';
 export * from './playerVersion.js';
 export * from './playlistItemIds.js';
 export * from './protocol.js';

@@ -9,6 +9,7 @@ import {logMissingMedia} from './platform/storage/referencedFiles.js';
 import {createApp, registerFeatures} from './platform/http/app.js';
 import {createJobRunner} from './platform/jobs/jobRunner.js';
 import {createScheduler} from './platform/jobs/scheduler.js';
+import {REACTIONS} from './features/index.js';
 import {createPlayerHub} from './features/players/playerHub.js';
 
 const SYSTEM_CLOCK = {now: () => new Date()};
@@ -55,6 +56,7 @@ export async function startServer({config, clock = SYSTEM_CLOCK, configureApp}) 
         files: createFileStorage({mediaStore, database, livenessLocks, scheduler, getPublicUrl}),
         // Collection name to RecordSource: how `/events` reads changed records.
         recordSources: new Map(),
+        reactions: REACTIONS,
     };
 
     context.playerHub = createPlayerHub(context);

@@ -8,6 +8,7 @@ import {registerFolderRoutes} from './folders/routes.js';
 import {registerMediaRoutes} from './media/routes.js';
 import {registerPlayerPageRoutes} from './players/pageRoutes.js';
 import {registerPlayerRoutes} from './players/routes.js';
+import {reactToMediaChanges} from './playlists/mediaUsage.js';
 import {registerPlaylistRoutes} from './playlists/routes.js';
 import {registerPushRoutes} from './push/routes.js';
 import {registerReportRoutes} from './reports/routes.js';
@@ -36,3 +37,5 @@ export const FEATURES = [
     registerSystemRoutes,
     registerWebPageRoutes,
 ];
+
+export const REACTIONS = [reactToMediaChanges];

@@ -49,3 +49,8 @@ export async function setStorageQuota(transaction, {accountId, quotaBytes, now})
         storage: {...(await readStorage(transaction, accountId)), storageQuotaBytes: quotaBytes},
     });
 }
+
+/** Adds `deltaBytes`, which may be negative, to the storage used. */
+export function changeStorageUsed({transaction, accountId, now}, deltaBytes) {
+    return adjustStorageUsed(transaction, {accountId, deltaBytes, now});
+}

@@ -1,3 +1,4 @@
+import {assertActionAllowed} from '../../platform/commands/actors.js';
 import {ApiError} from '../../platform/http/apiError.js';
 import {createPlayerFinder} from './playerTokens.js';
 import {findSession} from './sessions.js';
@@ -27,7 +28,7 @@ export function registerAccessControl(app, {database, clock}) {
     app.decorateRequest('player', null);
 
     app.addHook('onRequest', async (request) => {
-        const {access = 'account'} = request.routeOptions.config;
+        const {access = 'account', action} = request.routeOptions.config;
 
         if (access === 'public' || request.is404) {
             return;
@@ -40,7 +41,9 @@ export function registerAccessControl(app, {database, clock}) {
 
         request.session = (await findSession(database, getBearerToken(request), clock.now())) ?? throwUnauthorizedError('accessToken');
 
-        if (access !== 'user' && request.session.role !== 'operator' && WRITE_METHODS.has(request.method)) {
+        if (action) {
+            assertActionAllowed(request.session, action);
+        } else if (access !== 'user' && request.session.role !== 'operator' && WRITE_METHODS.has(request.method)) {
             throw new ApiError('forbidden', "You don't have permission for this.");
         }
     });

@@ -48,7 +48,7 @@ export async function refreshSession(executor, {refreshToken, idempotencyKey, no
 export function findSession(executor, accessToken, now) {
     return executor.queryRow({
         name: 'findSession',
-        text: `SELECT sessions.id, user_id AS "userId", account_id AS "accountId", role, locale, access_expires_at AS "expiresAt"
+        text: `SELECT 'user' AS type, sessions.id, user_id AS "userId", account_id AS "accountId", role, locale, access_expires_at AS "expiresAt"
                FROM sessions JOIN users ON users.id = user_id
                WHERE access_token_hash = $1 AND access_expires_at > $2`,
         values: [hashToken(accessToken), now],

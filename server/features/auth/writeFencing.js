@@ -39,7 +39,7 @@ export function registerWriteFencing(app) {
             const epoch = request.headers['write-epoch'];
 
             // An upload outlasts later writes, and a refusal would discard the whole transfer.
-            if (epoch === undefined || request.isMultipart?.()) {
+            if (route.config?.action || epoch === undefined || request.isMultipart?.()) {
                 return handler(request, reply);
             }
 

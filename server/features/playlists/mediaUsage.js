@@ -1,4 +1,4 @@
-import {getItemDurationRange, removeOverrideMedia} from '@vitrina/contract';
+import {getItemDurationRange, isFailedFile, removeOverrideMedia} from '@vitrina/contract';
 import {publishRecordChanges} from '../../platform/database/changeBus.js';
 import {readScreenBatches, writeScreenBatches} from '../screens/screenBatches.js';
 import {CONFIG_PLAYLIST_IDS, formatOverrideHasMediaSql, publishScreenConfigs} from '../screens/screenConfigs.js';
@@ -111,5 +111,24 @@ export async function propagateMediaChange(transaction, {accountId, mediaId, now
         const playlistIds = await listUsingPlaylistIds(transaction, {accountId, mediaIds: [mediaId]});
 
         await updateScreensUsingMedia(transaction, {accountId, now}, {mediaIds: [mediaId], playlistIds});
+    }
+}
+
+export async function reactToMediaChanges({transaction, accountId, now, listChanges}) {
+    const changes = listChanges('media').filter(({before}) => before);
+    const deletedIds = changes.filter(({after}) => !after).flatMap(({ids}) => ids);
+
+    if (deletedIds.length > 0) {
+        await removeMediaUsage(transaction, {accountId, mediaIds: deletedIds, now});
+    }
+
+    for (const {ids, before, after, affectsPlayers} of changes.filter((change) => change.after)) {
+        if (affectsPlayers) {
+            await propagateMediaChange(transaction, {accountId, mediaId: ids[0], now, previousMedia: before});
+        }
+
+        if (isFailedFile(after) && !isFailedFile(before)) {
+            await removeFailedFileFromOverrides(transaction, {accountId, mediaId: ids[0], now});
+        }
     }
 }

@@ -1,0 +1,22 @@
+import {isActionAllowed} from '@vitrina/contract';
+import {ApiError} from '../http/apiError.js';
+
+/**
+ * Who makes a write. `request.session` is the actor of type `user`.
+ *
+ * @typedef {object} Actor
+ * @property {'user' | 'player' | 'system' | 'admin'} type `system` is a job or a periodic task, and `admin` the admin command.
+ * @property {string} accountId
+ * @property {string} [id] A user's session id.
+ * @property {string} [userId]
+ * @property {string} [role]
+ */
+
+export const createSystemActor = (accountId) => ({type: 'system', accountId});
+
+/** Throws `forbidden` when `actor` is a user whose role lacks `action`. */
+export function assertActionAllowed(actor, action) {
+    if (actor.type === 'user' && !isActionAllowed(actor, action)) {
+        throw new ApiError('forbidden', "You don't have permission for this.");
+    }
+}
