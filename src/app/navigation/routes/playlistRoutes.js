@@ -1,8 +1,8 @@
 import {useEffect, useRef} from 'react';
-import {MissingPlaylistScreen, PlaylistEditorScreen} from 'app/screens/playlists/PlaylistEditorScreen';
-import {NoPlaylistSelected, PlaylistsScreen} from 'app/screens/playlists/PlaylistsScreen';
-import {usePlaylistEditor} from 'app/screens/playlists/usePlaylistEditor';
-import {NEW_PLAYLIST_ID} from 'app/screens/playlists/usePlaylistPicker';
+import {MissingPlaylistScreen, PlaylistEditorScreen} from 'app/screens/playlists/editor/PlaylistEditorScreen';
+import {NoPlaylistSelected, PlaylistsScreen} from 'app/screens/playlists/list/PlaylistsScreen';
+import {usePlaylistEditor} from 'app/screens/playlists/editor/usePlaylistEditor';
+import {NEW_PLAYLIST_ID} from 'app/screens/playlists/picker/usePlaylistPicker';
 import {useCollectionStatus, useRecord} from 'app/store';
 import {ListDetailRoute} from '../ListDetailRoute';
 import {useUnsavedChangesGuard} from '../useUnsavedChangesGuard';

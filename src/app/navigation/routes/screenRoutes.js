@@ -68,7 +68,7 @@ function ScreensRoute({navigation, route}) {
             detailRouteName="ScreenDetail"
             idParamName="screenId"
             placeholder={
-                <EmptyState icon={faTv} tone="neutral" title={t('screens.picker.single')} message={t('screens.list.placeholder')} />
+                <EmptyState icon={faTv} tone="neutral" title={t('screenContent.picker.single')} message={t('screens.list.placeholder')} />
             }
             renderDetail={(detailProps) => <ScreenDetailPane {...detailProps} />}
             renderList={({selectedId, openDetail}) => (
@@ -102,7 +102,7 @@ function PairScreenRoute({navigation, route}) {
 
     function handlePaired(screen) {
         if (screenId) {
-            showToast({message: t('screens.replace.done', {name: screen.name})});
+            showToast({message: t('screenPairing.replace.done', {name: screen.name})});
         }
 
         // The operator can leave while the request is in flight.

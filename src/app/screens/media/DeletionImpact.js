@@ -24,24 +24,24 @@ export function DeletionImpact({mediaItems, playlists, screens}) {
             {screens.length > 0 && (
                 <Notice
                     icon={faTv}
-                    title={t('media.delete.screens', {count: screens.length})}
+                    title={t('mediaActions.delete.screens', {count: screens.length})}
                     message={formatNames(t, screens, MAX_NAMED_SCREEN_COUNT)}
                     testID="deletion-screens"
                 />
             )}
             {playlists.length > 0 && (
                 <>
-                    <Text variant="bodyStrong">{t('media.delete.playlists', {count: playlists.length})}</Text>
+                    <Text variant="bodyStrong">{t('mediaActions.delete.playlists', {count: playlists.length})}</Text>
                     <RowGroup testID="deletion-playlists">
                         {sortedPlaylists.slice(0, MAX_LISTED_PLAYLISTS).map(({id, name, becomesEmpty}) => (
                             <ListRow key={id} label={name} numberOfLines={2}>
-                                {becomesEmpty && <Status tone="warning" label={t('media.delete.becomesEmpty')} />}
+                                {becomesEmpty && <Status tone="warning" label={t('mediaActions.delete.becomesEmpty')} />}
                             </ListRow>
                         ))}
                         {omittedPlaylists.length > 0 && (
-                            <ListRow color="textSecondary" label={t('media.delete.morePlaylists', {count: omittedPlaylists.length})}>
+                            <ListRow color="textSecondary" label={t('mediaActions.delete.morePlaylists', {count: omittedPlaylists.length})}>
                                 {omittedEmptyCount > 0 && (
-                                    <Status tone="warning" label={t('media.delete.moreEmpty', {count: omittedEmptyCount})} />
+                                    <Status tone="warning" label={t('mediaActions.delete.moreEmpty', {count: omittedEmptyCount})} />
                                 )}
                             </ListRow>
                         )}

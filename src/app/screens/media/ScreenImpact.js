@@ -36,7 +36,7 @@ export function ScreenImpact({screens}) {
                 <Notice
                     key={remainingContent}
                     tone={tone}
-                    title={t(`media.delete.remaining.${remainingContent}`, {count: matches.length})}
+                    title={t(`mediaActions.delete.remaining.${remainingContent}`, {count: matches.length})}
                     message={formatNames(t, matches, MAX_NAMED_SCREEN_COUNT)}
                     testID={`deletion-remaining-${remainingContent}`}
                 />

@@ -24,7 +24,7 @@ export function useCreateFolder() {
             showErrorToast(parentError);
         } else {
             await prompt({
-                title: t('media.folders.new'),
+                title: t('mediaActions.folders.new'),
                 confirmLabel: t('common.create'),
                 getWarning: (name) => getNameWarning({name, parentId}),
                 onSubmit: async (name) => (folder = await createFolder({name, parentId}, idempotencyKey)),

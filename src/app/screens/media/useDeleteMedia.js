@@ -26,7 +26,7 @@ export function useDeleteMedia() {
     function describeDeletion(mediaIds) {
         const sizeBytes = listRecords(mediaIds).reduce((sum, media) => sum + media.sizeBytes, 0);
 
-        return sizeBytes > 0 ? t('media.delete.sizeMessage', {size: formatBytes(sizeBytes)}) : t('media.delete.message');
+        return sizeBytes > 0 ? t('mediaActions.delete.sizeMessage', {size: formatBytes(sizeBytes)}) : t('mediaActions.delete.message');
     }
 
     /** Resolves to the ids of the playlists that the user accepted, or to null. `serverPlaylists` come from a `media_in_use` error. */
@@ -35,8 +35,8 @@ export function useDeleteMedia() {
         const playlistById = new Map(playlists.map((playlist) => [playlist.id, {becomesEmpty: false, ...playlist}]));
 
         const isConfirmed = await confirm({
-            title: name ? t('media.delete.titleNamed', {name}) : t('media.delete.title', {count: mediaIds.length}),
-            message: serverPlaylists.length > 0 ? t('media.delete.newlyUsed') : describeDeletion(mediaIds),
+            title: name ? t('mediaActions.delete.titleNamed', {name}) : t('mediaActions.delete.title', {count: mediaIds.length}),
+            message: serverPlaylists.length > 0 ? t('mediaActions.delete.newlyUsed') : describeDeletion(mediaIds),
             children: (
                 <DeletionImpact
                     mediaItems={listRecords(mediaIds)}
@@ -64,7 +64,7 @@ export function useDeleteMedia() {
         try {
             setIsDeleting(true);
             await deleteMedia(mediaIds, playlistIds);
-            showToast({message: name ? t('media.delete.doneNamed', {name}) : t('media.delete.done', {count})});
+            showToast({message: name ? t('mediaActions.delete.doneNamed', {name}) : t('mediaActions.delete.done', {count})});
 
             return true;
         } catch (error) {

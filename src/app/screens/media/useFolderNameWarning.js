@@ -7,5 +7,5 @@ export function useFolderNameWarning() {
     const {t} = useTranslation();
     const tree = useFolderTree();
 
-    return ({id, name, parentId}) => findRecordByName(tree.listChildren(parentId), name, id) && t('media.folders.duplicateName');
+    return ({id, name, parentId}) => findRecordByName(tree.listChildren(parentId), name, id) && t('mediaActions.folders.duplicateName');
 }

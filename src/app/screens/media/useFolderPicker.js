@@ -21,7 +21,8 @@ function FolderPicker({title, sourceFolderId, movedFolderId, onClose}) {
     const folderId = tree.hasFolder(openedFolderId) ? openedFolderId : null;
     const folderProps = {folderId, onOpenFolder: setOpenedFolderId};
     const parentError = movedFolderId && findParentError(tree, folderId, movedFolderId);
-    const disabledReason = folderId === sourceFolderId ? t('media.move.alreadyHere') : parentError && getErrorMessage(t, parentError);
+    const disabledReason =
+        folderId === sourceFolderId ? t('mediaActions.move.alreadyHere') : parentError && getErrorMessage(t, parentError);
 
     const footer = (
         <>
@@ -36,14 +37,14 @@ function FolderPicker({title, sourceFolderId, movedFolderId, onClose}) {
                     isWrite
                     variant="subtle"
                     icon={faFolderPlus}
-                    label={t('media.folders.new')}
+                    label={t('mediaActions.folders.new')}
                     onPress={async () => setOpenedFolderId((await promptNewFolder(folderId))?.id ?? folderId)}
                     testID="folder-picker-new"
                 />
                 <Button
                     fill
                     isWrite
-                    label={t('media.move.confirm')}
+                    label={t('mediaActions.move.confirm')}
                     disabled={disabledReason}
                     onPress={() => onClose(folderId)}
                     testID="folder-picker-confirm"
@@ -58,7 +59,7 @@ function FolderPicker({title, sourceFolderId, movedFolderId, onClose}) {
                 variant="edgeToEdge"
                 data={tree.listChildren(folderId).filter(({id}) => id !== movedFolderId)}
                 renderItem={({item: {id}}) => <FolderCell folderId={id} itemCount={itemCounts.get(id)} onOpen={setOpenedFolderId} />}
-                emptyState={<EmptyState icon={faFolderOpen} tone="neutral" title={t('media.folders.noSubfolders')} />}
+                emptyState={<EmptyState icon={faFolderOpen} tone="neutral" title={t('mediaActions.folders.noSubfolders')} />}
                 scrollResetKey={folderId}
             />
         </FolderSheet>

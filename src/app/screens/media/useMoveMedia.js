@@ -32,7 +32,7 @@ export function useMoveMedia() {
         const idsBySourceFolder = groupIdsByFolder(listRecords(mediaIds));
         const sourceFolderIds = [...idsBySourceFolder.keys()];
         const folderId = await pickFolder({
-            title: name ? t('media.move.titleNamed', {name}) : t('media.move.title', {count}),
+            title: name ? t('mediaActions.move.titleNamed', {name}) : t('mediaActions.move.title', {count}),
             sourceFolderId: sourceFolderIds.length === 1 ? sourceFolderIds[0] : undefined,
         });
 
@@ -41,10 +41,12 @@ export function useMoveMedia() {
         }
 
         const folder = getRecord('folders', folderId)?.name ?? t('media.rootFolder');
-        const undoMove = () => applyMoves([...idsBySourceFolder], {message: t('media.move.undone')});
+        const undoMove = () => applyMoves([...idsBySourceFolder], {message: t('mediaActions.move.undone')});
 
         return applyMoves([[folderId, mediaIds]], {
-            message: name ? t('media.move.doneNamed', {name, folder}) : t('media.move.done', {count: listRecords(mediaIds).length, folder}),
+            message: name
+                ? t('mediaActions.move.doneNamed', {name, folder})
+                : t('mediaActions.move.done', {count: listRecords(mediaIds).length, folder}),
             action: createUndoAction(undoMove),
         });
     }

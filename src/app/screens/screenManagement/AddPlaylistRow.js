@@ -12,7 +12,7 @@ export function AddPlaylistRow({onPress}) {
             strong
             isWrite
             color="accent"
-            label={t('screens.additional.add')}
+            label={t('screenContent.additional.add')}
             leading={<Icon icon={faPlus} size={16} color={isDisabled ? 'textDisabled' : 'accent'} />}
             chevron="none"
             onPress={onPress}

@@ -6,13 +6,13 @@ const MAX_NAME_COUNT = 3;
 /** Says with which playlists `playlist` competes once it is added to the screens. Returns an empty string when there are none. */
 export function describeOverlaps(t, {playlist, screenIds, getRecord, nowMs}) {
     if (!playlist.schedule) {
-        return t('screens.additional.unscheduled');
+        return t('screenContent.additional.unscheduled');
     }
 
     const screens = screenIds.map((id) => getRecord('screens', id)).filter(Boolean);
 
     return Object.entries(listAdditionOverlaps(screens, playlist, getRecord, nowMs))
         .filter(([, others]) => others.length > 0)
-        .map(([priority, others]) => t(`screens.additional.overlaps.${priority}`, {names: formatNames(t, others, MAX_NAME_COUNT)}))
+        .map(([priority, others]) => t(`screenContent.additional.overlaps.${priority}`, {names: formatNames(t, others, MAX_NAME_COUNT)}))
         .join('\n');
 }

@@ -46,9 +46,10 @@ export function describeBlockedScreens(t, screens, offlineKey = 'screens.bulk.qu
     const isSingle = screens.length === 1;
 
     return [
-        offlineCount > 0 && t(offlineCount === screens.length ? 'screens.apply.queuedNote' : offlineKey, {count: offlineCount}),
-        disconnectedCount > 0 && t(isSingle ? 'screens.apply.disconnectedNote' : 'screens.bulk.disconnected', {count: disconnectedCount}),
+        offlineCount > 0 && t(offlineCount === screens.length ? 'screenSettings.apply.queuedNote' : offlineKey, {count: offlineCount}),
+        disconnectedCount > 0 &&
+            t(isSingle ? 'screenSettings.apply.disconnectedNote' : 'screens.bulk.disconnected', {count: disconnectedCount}),
         restartCount > 0 &&
-            (isSingle ? `${t('screens.apply.restartRequired')}.` : t('screens.bulk.restartRequired', {count: restartCount})),
+            (isSingle ? `${t('screenSettings.apply.restartRequired')}.` : t('screens.bulk.restartRequired', {count: restartCount})),
     ].filter(Boolean);
 }

@@ -64,7 +64,7 @@ function OrientationSheet({screenId, onClose}) {
     const {isConfirmed, error, retryCommand} = useEdgeMarks(screenId, useContext(OverlayEntryContext).isOpen);
 
     return (
-        <Sheet title={t('screens.orientation.title')} testID="orientation-sheet">
+        <Sheet title={t('screenSettings.orientation.title')} testID="orientation-sheet">
             {error ? (
                 <Notice
                     tone="error"
@@ -72,7 +72,9 @@ function OrientationSheet({screenId, onClose}) {
                     action={error.code !== 'forbidden' && {label: t('common.retry'), onPress: retryCommand, testID: 'orientation-retry'}}
                 />
             ) : (
-                <Text color="textSecondary">{isConfirmed ? t('screens.orientation.instructions') : t('screens.orientation.waiting')}</Text>
+                <Text color="textSecondary">
+                    {isConfirmed ? t('screenSettings.orientation.instructions') : t('screenSettings.orientation.waiting')}
+                </Text>
             )}
             <Grid columnCount={2}>
                 {EDGE_MARKS.map(({rotation, shape, color, path}) => (
@@ -80,7 +82,7 @@ function OrientationSheet({screenId, onClose}) {
                         key={shape}
                         isWrite
                         disabled={!isConfirmed}
-                        label={t(`screens.orientation.shapes.${shape}`)}
+                        label={t(`screenSettings.orientation.shapes.${shape}`)}
                         onPress={() => onClose(rotation)}
                         testID={`edge-mark-${shape}`}>
                         <View aria-hidden style={styles.mark}>
@@ -109,7 +111,7 @@ export function useOrientationSheet(screenId, saveChanges) {
 
         return (
             rotation !== undefined &&
-            saveChanges([screenId], {rotation}, t('screens.orientation.saved', {rotation: formatRotation(rotation)}))
+            saveChanges([screenId], {rotation}, t('screenSettings.orientation.saved', {rotation: formatRotation(rotation)}))
         );
     };
 }

@@ -31,7 +31,7 @@ export function useImmediatePlay() {
         );
         const [until] = ends;
 
-        return ends.size === 1 && until ? t('screens.choice.setUntil', {name, until}) : t('screens.choice.set', {name});
+        return ends.size === 1 && until ? t('screenContent.choice.setUntil', {name, until}) : t('screenContent.choice.set', {name});
     }
 
     async function startOverrides(screenIds, {id, name}) {
@@ -61,12 +61,12 @@ export function useChoiceToast() {
         const name = formatLoopName(t, current.content);
 
         if (!next) {
-            return name ? t('screens.choice.other', {name}) : t('screens.choice.idle');
+            return name ? t('screenContent.choice.other', {name}) : t('screenContent.choice.idle');
         }
 
         const until = formatEnd(next.startsAt, current.startsAt.date);
 
-        return name ? t('screens.choice.otherUntil', {name, until}) : t('screens.choice.idleUntil', {until});
+        return name ? t('screenContent.choice.otherUntil', {name, until}) : t('screenContent.choice.idleUntil', {until});
     }
 
     /** Where the screens differ, the first of them stands as the example. */
@@ -77,7 +77,7 @@ export function useChoiceToast() {
 
         return screenIds.length === screenCount
             ? sentence
-            : t('screens.choice.delayed', {count, name: getRecord('screens', screenIds[0]).name, sentence});
+            : t('screenContent.choice.delayed', {count, name: getRecord('screens', screenIds[0]).name, sentence});
     }
 
     return function showChoiceToast({screenIds, screens, playlistId, message, undoAction}) {
@@ -86,7 +86,7 @@ export function useChoiceToast() {
             ? groupScreensNotPlaying(screens ?? listScreens(screenIds, getRecord), playlistId, getRecord, Date.now())
             : [];
         const isDelayed = groups.length > 0;
-        const playAction = {label: t('screens.choice.playNow'), isWrite: true, onPress: () => playImmediately(screenIds, playlist)};
+        const playAction = {label: t('screenContent.choice.playNow'), isWrite: true, onPress: () => playImmediately(screenIds, playlist)};
 
         showToast({
             message: isDelayed ? `${message}\n${describeDelay(groups, screenIds.length)}` : message,

@@ -38,7 +38,7 @@ export function useScreenWriter() {
         await sendUpdates(updates);
 
         if (skippedCount > 0) {
-            showToast({message: t('screens.apply.undoSkipped', {count: skippedCount})});
+            showToast({message: t('screenSettings.apply.undoSkipped', {count: skippedCount})});
         }
     }
 

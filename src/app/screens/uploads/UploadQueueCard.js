@@ -9,7 +9,7 @@ import {useTranslation} from 'app/i18n';
 import {useCancelledUploads, useConnection, useUploadQueue, useUploads} from 'app/store';
 import {SPACING} from 'app/theme';
 import {isAccepted, isFailed, isOutgoing, isReady, isReplacement, isSettled, sortFailedFirst} from 'core/uploads/upload';
-import {useAddToPlaylist} from '../playlists/useAddToPlaylist';
+import {useAddToPlaylist} from 'app/screens/playlists/picker/useAddToPlaylist';
 import {UploadListSheet} from './UploadListSheet';
 import {UploadRow} from './UploadRow';
 import {useRowShiftGuard} from './useRowShiftGuard';

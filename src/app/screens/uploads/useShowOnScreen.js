@@ -5,7 +5,7 @@ import {useErrorToast, useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {useRecordGetter, useRecordsGetter} from 'app/store';
-import {inferOverrideDuration, OVERRIDE_DURATIONS, planOverride, selectScreensShowing} from 'core/uploads/contentOverrides';
+import {inferOverrideDuration, OVERRIDE_DURATIONS, planOverride, selectScreensShowing} from 'core/screens/contentOverrides';
 import {describeBlockedScreens} from '../screenManagement/screenText';
 import {useScreenPicker} from '../screenManagement/useScreenPicker';
 import {useScreenWriter} from '../screenManagement/useScreenUpdates';

@@ -18,7 +18,7 @@ export function Breadcrumb({folderId, onOpenFolder, children}) {
                 horizontal
                 ref={scrollViewRef}
                 role="navigation"
-                aria-label={t('media.folders.path')}
+                aria-label={t('mediaActions.folders.path')}
                 showsHorizontalScrollIndicator={false}
                 keyboardShouldPersistTaps="handled"
                 onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({animated: false})}

@@ -15,7 +15,7 @@ export function FolderOptionsButton({folder, onShowOptions, style}) {
             icon={faEllipsisVertical}
             size={16}
             color="textSecondary"
-            label={t('media.folders.options', {name: folder.name})}
+            label={t('mediaActions.folders.options', {name: folder.name})}
             onPress={() => onShowOptions(folder)}
             style={style}
             testID={`folder-options-${folder.id}`}
@@ -33,7 +33,7 @@ export function FolderCell({folderId, itemCount, isGrid, showsLocation, onOpen, 
         return null;
     }
 
-    const countText = itemCount ? t('common.itemCount', {count: itemCount}) : t('media.folders.empty');
+    const countText = itemCount ? t('common.itemCount', {count: itemCount}) : t('mediaActions.folders.empty');
     const location = showsLocation && <FolderLocation folderId={folder.parentId} />;
     const optionsButton = onShowOptions && (
         <FolderOptionsButton folder={folder} onShowOptions={onShowOptions} style={isGrid ? styles.cardOptions : styles.rowOptions} />

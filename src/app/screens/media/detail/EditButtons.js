@@ -45,12 +45,12 @@ export function EditButtons({media, onReplace}) {
 
     async function promptRotation() {
         const degrees = await showActionSheet({
-            title: t('media.rotate.action'),
-            subtitle: t('media.rotate.hint'),
+            title: t('mediaDetail.rotate.action'),
+            subtitle: t('mediaDetail.rotate.hint'),
             actions: [
-                {value: 90, icon: faRotateRight, label: t('media.rotate.right'), isWrite: true},
-                {value: 270, icon: faRotateLeft, label: t('media.rotate.left'), isWrite: true},
-                {value: 180, icon: faArrowsRotate, label: t('media.rotate.halfTurn'), isWrite: true},
+                {value: 90, icon: faRotateRight, label: t('mediaDetail.rotate.right'), isWrite: true},
+                {value: 270, icon: faRotateLeft, label: t('mediaDetail.rotate.left'), isWrite: true},
+                {value: 180, icon: faArrowsRotate, label: t('mediaDetail.rotate.halfTurn'), isWrite: true},
             ],
         });
 
@@ -58,7 +58,7 @@ export function EditButtons({media, onReplace}) {
             const undoRotation = () => rotateMedia(media.id, FULL_TURN_DEGREES - degrees);
 
             await rotateMedia(media.id, degrees);
-            showToast({message: t('media.rotate.done'), action: createUndoAction(undoRotation)});
+            showToast({message: t('mediaDetail.rotate.done'), action: createUndoAction(undoRotation)});
         }
     }
 
@@ -67,7 +67,7 @@ export function EditButtons({media, onReplace}) {
             <EditButton icon={faPen} label={t('common.rename')} onPress={promptRename} testID="media-rename" />
             <EditButton
                 icon={faFolderOpen}
-                label={t('media.move.action')}
+                label={t('mediaActions.move.action')}
                 busy={isMoving}
                 onPress={() => moveItems([media.id])}
                 testID="media-move"
@@ -75,13 +75,13 @@ export function EditButtons({media, onReplace}) {
             {media.type === 'image' && media.status === 'ready' && (
                 <EditButton
                     icon={faRotateRight}
-                    label={t('media.rotate.action')}
+                    label={t('mediaDetail.rotate.action')}
                     onPress={() => promptRotation().catch(showErrorToast)}
                     testID="media-rotate"
                 />
             )}
             {media.type !== 'webpage' && (
-                <EditButton icon={faFileArrowUp} label={t('media.detail.replace')} onPress={onReplace} testID="media-replace" />
+                <EditButton icon={faFileArrowUp} label={t('mediaDetail.detail.replace')} onPress={onReplace} testID="media-replace" />
             )}
         </Row>
     );

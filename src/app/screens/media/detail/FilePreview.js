@@ -19,7 +19,7 @@ function VideoPlayer({media, onFailure, ...videoProps}) {
     const {showToast} = useOverlays();
 
     function handleError() {
-        showToast({message: t('media.detail.playbackFailed'), isError: true});
+        showToast({message: t('mediaDetail.detail.playbackFailed'), isError: true});
         onFailure();
     }
 
@@ -76,7 +76,7 @@ export function FilePreview({media, children}) {
                     <VideoPlayer media={media} onEnd={stopPlayback} onFailure={stopPlayback} />
                 ) : (
                     <Touchable
-                        aria-label={isVideo ? t('media.detail.play') : t('media.detail.preview', {name: media.name})}
+                        aria-label={isVideo ? t('mediaDetail.detail.play') : t('mediaDetail.detail.preview', {name: media.name})}
                         onPress={isVideo ? () => setPlayingUrl(media.url) : openFullScreen}
                         style={[StyleSheet.absoluteFill, styles.centered]}
                         testID="media-preview-button">
@@ -93,7 +93,7 @@ export function FilePreview({media, children}) {
                 <IconButton
                     icon={faExpand}
                     size={18}
-                    label={t('media.detail.fullScreen')}
+                    label={t('mediaDetail.detail.fullScreen')}
                     onPress={openFullScreen}
                     style={styles.fullScreenButton}
                     testID="media-full-screen"

@@ -22,15 +22,15 @@ export function FileStateNotice({media, onReplace}) {
         const message = getMediaFailureMessage(t, media.failureCode);
         const updateFailureProps = {
             tone: 'warning',
-            title: t('media.detail.updateFailed'),
-            message: t(`media.detail.replacementFailures.${media.failureCode}`, {defaultValue: message}),
+            title: t('mediaDetail.detail.updateFailed'),
+            message: t(`mediaDetail.detail.replacementFailures.${media.failureCode}`, {defaultValue: message}),
             dismissAction: {isWrite: true, label: t('uploads.dismiss'), onPress: dismissFailure, testID: 'media-failure-dismiss'},
         };
 
         return (
             <Notice
-                {...(state === 'failed' ? {tone: 'error', title: t('media.detail.failed'), message} : updateFailureProps)}
-                action={{isWrite: true, label: t('media.detail.chooseAnother'), onPress: onReplace, testID: 'media-choose-another'}}
+                {...(state === 'failed' ? {tone: 'error', title: t('mediaDetail.detail.failed'), message} : updateFailureProps)}
+                action={{isWrite: true, label: t('mediaDetail.detail.chooseAnother'), onPress: onReplace, testID: 'media-choose-another'}}
                 testID="media-failure"
             />
         );
@@ -40,8 +40,8 @@ export function FileStateNotice({media, onReplace}) {
         state !== 'ready' && (
             <Notice
                 icon={faArrowsRotate}
-                title={t('media.detail.processing.title')}
-                message={state === 'updating' ? t('media.detail.updating') : t('media.detail.processing.message')}
+                title={t('mediaDetail.detail.processing.title')}
+                message={state === 'updating' ? t('mediaDetail.detail.updating') : t('mediaDetail.detail.processing.message')}
                 testID="media-processing"
             />
         )

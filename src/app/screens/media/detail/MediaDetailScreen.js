@@ -2,7 +2,7 @@ import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import {useState} from 'react';
 import {Button, Deferred, IconButton, MissingRecordPage, Page, Row} from 'app/components';
 import {useTranslation} from 'app/i18n';
-import {useAddToPlaylist} from '../../playlists/useAddToPlaylist';
+import {useAddToPlaylist} from 'app/screens/playlists/picker/useAddToPlaylist';
 import {UploadQueueCard} from '../../uploads/UploadQueueCard';
 import {useShowOnScreen} from '../../uploads/useShowOnScreen';
 import {useReplaceFile} from '../../uploads/useUploadSheet';
@@ -83,9 +83,9 @@ export function MediaDetailScreen({media: storedMedia, loadState, onBack, onClos
     if (!media) {
         return (
             <MissingRecordPage
-                pageTitle={t('media.detail.deleted.pageTitle')}
-                title={t('media.detail.deleted.title')}
-                message={t('media.detail.deleted.message')}
+                pageTitle={t('mediaDetail.detail.deleted.pageTitle')}
+                title={t('mediaDetail.detail.deleted.title')}
+                message={t('mediaDetail.detail.deleted.message')}
                 loadState={loadState}
                 onBack={onBack}
                 onClose={onClose}

@@ -21,7 +21,7 @@ export function MediaFacts({media}) {
             {Object.entries(facts)
                 .filter(([, value]) => value)
                 .map(([name, value]) => (
-                    <ListRow key={name} label={t(`media.detail.${name}`)} value={value} testID={`media-fact-${name}`} />
+                    <ListRow key={name} label={t(`mediaDetail.detail.${name}`)} value={value} testID={`media-fact-${name}`} />
                 ))}
         </RowGroup>
     );

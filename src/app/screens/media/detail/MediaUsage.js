@@ -33,7 +33,7 @@ export function ShowingStatus({mediaId, playlistIds}) {
         <Status
             variant="bodyStrong"
             tone={count > 0 ? 'success' : 'neutral'}
-            label={count > 0 ? t('media.detail.onScreens', {count}) : t('media.detail.onNoScreen')}
+            label={count > 0 ? t('mediaDetail.detail.onScreens', {count}) : t('mediaDetail.detail.onNoScreen')}
             testID="media-showing"
         />
     );
@@ -47,7 +47,7 @@ export function UsageSection({playlistIds, onOpenPlaylist, onOpenReport}) {
 
     async function showAllPlaylists() {
         const options = playlistIds.map((id) => ({value: id, label: getRecord('playlists', id)?.name}));
-        const playlistId = await pickOption({title: t('media.detail.playlists'), options});
+        const playlistId = await pickOption({title: t('mediaDetail.detail.playlists'), options});
 
         if (playlistId) {
             onOpenPlaylist(playlistId);
@@ -55,16 +55,16 @@ export function UsageSection({playlistIds, onOpenPlaylist, onOpenReport}) {
     }
 
     const showAllAction = playlistIds.length > MAX_INLINE_PLAYLISTS && {
-        label: t('media.detail.allPlaylists', {totalCount: playlistIds.length}),
+        label: t('mediaDetail.detail.allPlaylists', {totalCount: playlistIds.length}),
         onPress: showAllPlaylists,
         testID: 'media-all-playlists',
     };
 
     return (
         <>
-            <SectionHeader title={t('media.detail.playlists')} action={showAllAction} />
+            <SectionHeader title={t('mediaDetail.detail.playlists')} action={showAllAction} />
             <RowGroup testID="media-playlists">
-                {playlists.length === 0 && <ListRow color="textSecondary" label={t('media.detail.noPlaylists')} />}
+                {playlists.length === 0 && <ListRow color="textSecondary" label={t('mediaDetail.detail.noPlaylists')} />}
                 {playlists.map((playlist) => (
                     <ListRow
                         strong
@@ -80,7 +80,7 @@ export function UsageSection({playlistIds, onOpenPlaylist, onOpenReport}) {
             </RowGroup>
             <RowGroup>
                 <ListRow
-                    label={t('media.detail.report')}
+                    label={t('mediaDetail.detail.report')}
                     leading={<Icon icon={faChartColumn} size={16} color="accent" />}
                     onPress={onOpenReport}
                     testID="media-report"

@@ -116,7 +116,7 @@ export function MediaLibraryScreen({query, onChangeQuery, width, selectedId, onO
                     <IconButton
                         isWrite
                         icon={faFolderPlus}
-                        label={t('media.folders.new')}
+                        label={t('mediaActions.folders.new')}
                         onPress={() => promptNewFolder(folderId)}
                         testID="media-new-folder"
                     />

@@ -5,7 +5,7 @@ import {SelectionBar} from 'app/components';
 import {useOverlays, useSingleFlight} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useRecordGetter} from 'app/store';
-import {useAddToPlaylist} from '../../playlists/useAddToPlaylist';
+import {useAddToPlaylist} from 'app/screens/playlists/picker/useAddToPlaylist';
 import {useDeleteMedia} from '../useDeleteMedia';
 import {useMoveMedia} from '../useMoveMedia';
 
@@ -35,7 +35,7 @@ export function SelectionActions({selectedIds, onDone}) {
         {icon: faListUl, label: t('media.addToPlaylist'), onPress: () => applyAction(addItems), testID: 'selection-add-to-playlist'},
         {
             icon: faFolderOpen,
-            label: t('media.move.action'),
+            label: t('mediaActions.move.action'),
             busy: isMoving,
             onPress: () => applyAction(moveItems),
             testID: 'selection-move',

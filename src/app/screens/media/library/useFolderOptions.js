@@ -20,7 +20,7 @@ export function useFolderOptions({itemCounts, onDeleted}) {
 
     function promptRename({id, name, parentId}) {
         return prompt({
-            title: t('media.folders.rename'),
+            title: t('mediaActions.folders.rename'),
             initialValue: name,
             getWarning: (newName) => getNameWarning({id, name: newName, parentId}),
             onSubmit: (newName) => updateFolder(id, {name: newName}),
@@ -28,12 +28,12 @@ export function useFolderOptions({itemCounts, onDeleted}) {
     }
 
     async function promptMove({id, name, parentId: sourceFolderId}) {
-        const parentId = await pickFolder({title: t('media.move.titleNamed', {name}), sourceFolderId, movedFolderId: id});
+        const parentId = await pickFolder({title: t('mediaActions.move.titleNamed', {name}), sourceFolderId, movedFolderId: id});
 
         if (parentId !== undefined) {
             await updateFolder(id, {parentId});
             showToast({
-                message: t('media.move.doneNamed', {name, folder: getRecord('folders', parentId)?.name ?? t('media.rootFolder')}),
+                message: t('mediaActions.move.doneNamed', {name, folder: getRecord('folders', parentId)?.name ?? t('media.rootFolder')}),
                 action: createUndoAction(() => updateFolder(id, {parentId: sourceFolderId})),
             });
         }
@@ -42,15 +42,15 @@ export function useFolderOptions({itemCounts, onDeleted}) {
     async function promptDeletion(folder) {
         const {id, name} = folder;
         const texts = {
-            title: t('media.delete.titleNamed', {name}),
-            message: t('media.folders.deleteMessage'),
+            title: t('mediaActions.delete.titleNamed', {name}),
+            message: t('mediaActions.folders.deleteMessage'),
             confirmLabel: t('common.delete'),
         };
 
         if (await confirm({...texts, destructive: true, isWrite: true})) {
             await deleteFolder(id);
             onDeleted(folder);
-            showToast({message: t('media.delete.doneNamed', {name})});
+            showToast({message: t('mediaActions.delete.doneNamed', {name})});
         }
     }
 
@@ -59,12 +59,12 @@ export function useFolderOptions({itemCounts, onDeleted}) {
         const actionName = await showActionSheet({
             title: folder.name,
             actions: [
-                {value: 'rename', icon: faPen, label: t('media.folders.rename'), isWrite: true},
-                {value: 'move', icon: faFolderOpen, label: t('media.folders.move'), isWrite: true},
+                {value: 'rename', icon: faPen, label: t('mediaActions.folders.rename'), isWrite: true},
+                {value: 'move', icon: faFolderOpen, label: t('mediaActions.folders.move'), isWrite: true},
                 {
                     value: 'delete',
                     icon: faTrashCan,
-                    label: t('media.folders.delete'),
+                    label: t('mediaActions.folders.delete'),
                     description: hasItems && t('errors.codes.folder_not_empty'),
                     disabled: hasItems,
                     destructive: true,

@@ -4,7 +4,7 @@ import {pressControl} from 'app/__tests__/interactions';
 import {renderWithProviders} from 'app/__tests__/renderWithProviders';
 import {Button} from 'app/components';
 import {buildMedia, buildPlaylist, createInMemoryServer} from '../../../../../dev/inMemoryServer';
-import {useAddToPlaylist} from '../useAddToPlaylist';
+import {useAddToPlaylist} from 'app/screens/playlists/picker/useAddToPlaylist';
 
 const poster = buildMedia();
 const video = buildMedia({type: 'video', durationSec: 30});

@@ -17,7 +17,12 @@ export function ApplyBadge({applyState}) {
 
     return (
         applyState in BADGE_PROPS && (
-            <Status {...BADGE_PROPS[applyState]} variant="captionStrong" label={t(`screens.apply.${applyState}`)} testID="apply-status" />
+            <Status
+                {...BADGE_PROPS[applyState]}
+                variant="captionStrong"
+                label={t(`screenSettings.apply.${applyState}`)}
+                testID="apply-status"
+            />
         )
     );
 }
@@ -25,9 +30,9 @@ export function ApplyBadge({applyState}) {
 export function ApplyNotice({applyState}) {
     const {t} = useTranslation();
     const noticeProps = {
-        queued: {icon: faClock, message: t('screens.apply.queuedNote')},
-        unconfirmed: {title: t('screens.apply.unconfirmedTitle'), message: t('screens.apply.unconfirmedMessage')},
-        restartRequired: {title: t('screens.apply.restartRequired'), message: t('screens.apply.restartMessage')},
+        queued: {icon: faClock, message: t('screenSettings.apply.queuedNote')},
+        unconfirmed: {title: t('screenSettings.apply.unconfirmedTitle'), message: t('screenSettings.apply.unconfirmedMessage')},
+        restartRequired: {title: t('screenSettings.apply.restartRequired'), message: t('screenSettings.apply.restartMessage')},
     }[applyState];
 
     return noticeProps && <Notice tone="warning" {...noticeProps} testID="apply-status" />;

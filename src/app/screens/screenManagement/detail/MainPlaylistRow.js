@@ -3,7 +3,7 @@ import {ListRow, Text} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {PlaylistThumbnail} from 'app/screens/playlists/PlaylistThumbnail';
-import {usePlaylistPicker} from 'app/screens/playlists/usePlaylistPicker';
+import {usePlaylistPicker} from 'app/screens/playlists/picker/usePlaylistPicker';
 import {useRecord, useRecordGetter} from 'app/store';
 import {isPlaylistPlaying} from 'core/screens/screenContent';
 import {useChoiceToast} from '../usePlaylistChoice';
@@ -20,7 +20,7 @@ function usePlaybackConfirmation(applyState, content) {
         setChoice(null);
 
         if (applyState === 'applied' && isPlaylistPlaying(content, choice.playlist.id)) {
-            setConfirmedChoice({message: t('screens.playlist.nowPlaying', {name: choice.playlist.name}), action: choice.undoAction});
+            setConfirmedChoice({message: t('screenContent.playlist.nowPlaying', {name: choice.playlist.name}), action: choice.undoAction});
         }
     }
 
@@ -49,8 +49,8 @@ export function MainPlaylistRow({screen, timingProps, applyState, badge, onChang
 
     function reportChoice(playlistId, {undoAction}) {
         const chosenPlaylist = getRecord('playlists', playlistId);
-        const messageKey = undoAction ? 'screens.playlist.changed' : 'screens.playlist.unchanged';
-        const message = chosenPlaylist ? t(messageKey, {name: chosenPlaylist.name}) : t('screens.playlist.removed');
+        const messageKey = undoAction ? 'screenContent.playlist.changed' : 'screenContent.playlist.unchanged';
+        const message = chosenPlaylist ? t(messageKey, {name: chosenPlaylist.name}) : t('screenContent.playlist.removed');
 
         if (undoAction || (chosenPlaylist && !isPlaylistPlaying(content, playlistId))) {
             showChoiceToast({screenIds: [screen.id], playlistId, message, undoAction});
@@ -72,7 +72,7 @@ export function MainPlaylistRow({screen, timingProps, applyState, badge, onChang
             strong
             isWrite
             label={playlist?.name ?? emptyLabel}
-            description={hasOtherPlaylists ? t('screens.playlist.main') : t('screens.fields.playlist')}
+            description={hasOtherPlaylists ? t('screenContent.playlist.main') : t('screenSettings.fields.playlist')}
             numberOfLines={2}
             leading={<PlaylistThumbnail playlist={playlist} size="small" />}
             trailing={badge}
@@ -81,7 +81,9 @@ export function MainPlaylistRow({screen, timingProps, applyState, badge, onChang
             testID="screen-playlist">
             {showsTiming && <PlaylistTiming playlist={playlist} {...timingProps} />}
             {playlist && hasIdleTime && (
-                <Text variant="caption">{content.type === 'idle' ? t('screens.playlist.notPlaying') : t('screens.playlist.gaps')}</Text>
+                <Text variant="caption">
+                    {content.type === 'idle' ? t('screenContent.playlist.notPlaying') : t('screenContent.playlist.gaps')}
+                </Text>
             )}
         </ListRow>
     );

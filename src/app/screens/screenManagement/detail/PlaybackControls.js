@@ -26,9 +26,9 @@ function OverrideRow({screen, forecast: [{content, startsAt}], onChange}) {
     return (
         <ListRow
             strong
-            overline={until ? t('screens.override.until', {until}) : t('screens.override.untilStopped')}
+            overline={until ? t('screenContent.override.until', {until}) : t('screenContent.override.untilStopped')}
             label={name}
-            description={content.basePlaylist && t('screens.override.appended', {name: content.basePlaylist.name})}
+            description={content.basePlaylist && t('screenContent.override.appended', {name: content.basePlaylist.name})}
             numberOfLines={2}
             leading={<Thumbnail uri={firstMedia?.thumbnailUrl} size="small" />}
             testID="content-override">
@@ -36,8 +36,8 @@ function OverrideRow({screen, forecast: [{content, startsAt}], onChange}) {
                 isWrite
                 variant="link"
                 icon={faArrowRotateLeft}
-                label={returnsToPlaylist ? t('screens.override.back') : t('screens.override.stop')}
-                onPress={() => onChange({contentOverride: null}, t('screens.override.ended', {name}))}
+                label={returnsToPlaylist ? t('screenContent.override.back') : t('screenContent.override.stop')}
+                onPress={() => onChange({contentOverride: null}, t('screenContent.override.ended', {name}))}
                 testID="back-to-playlist"
                 style={styles.overrideButton}
             />
@@ -51,10 +51,10 @@ function UnplayableOverrideNotice({contentOverride, onChange}) {
     const media = useRecord('media', listOverrideMediaIds(contentOverride)[0]);
     const playlist = useRecord('playlists', contentOverride.playlistId);
     const name = (media ?? playlist)?.name;
-    const messageKey = media && media.status !== 'failed' ? 'screens.override.processing' : 'screens.override.unplayable';
+    const messageKey = media && media.status !== 'failed' ? 'screenContent.override.processing' : 'screenContent.override.unplayable';
     const action = {
-        label: t('screens.override.stop'),
-        onPress: () => onChange({contentOverride: null}, t('screens.override.ended', {name})),
+        label: t('screenContent.override.stop'),
+        onPress: () => onChange({contentOverride: null}, t('screenContent.override.ended', {name})),
         isWrite: true,
         testID: 'stop-override',
     };
@@ -95,7 +95,7 @@ export function PlaybackControls({screen, applyState, badges, onChange, onEditPl
                 <AddScheduledPlaylistRow screen={screen} onChange={onChange} />
                 <SwitchRow
                     isWrite
-                    label={t('screens.fields.sound')}
+                    label={t('screenSettings.fields.sound')}
                     checked={screen.soundEnabled}
                     onChange={(soundEnabled) => onChange({soundEnabled})}
                     trailing={badges.sound}

@@ -30,7 +30,7 @@ export function PlaylistTiming({playlist, forecast, isConfirmed}) {
     if (state === 'playing') {
         const label = (
             <>
-                {isConfirmed ? t('schedule.timeline.now') : t('screens.timing.due')}
+                {isConfirmed ? t('schedule.timeline.now') : t('screenContent.timing.due')}
                 {changesAt && <Text variant="caption" color="textSecondary">{` · ${formatEnd(changesAt, today)}`}</Text>}
             </>
         );
@@ -42,7 +42,7 @@ export function PlaylistTiming({playlist, forecast, isConfirmed}) {
 
     return (
         <Text variant="caption" color={state === 'empty' || state === 'outranked' ? 'warningText' : 'textSecondary'}>
-            {text ?? t(`screens.timing.${state}`)}
+            {text ?? t(`screenContent.timing.${state}`)}
         </Text>
     );
 }

@@ -7,7 +7,7 @@ import {ListRow} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {PlaylistThumbnail} from 'app/screens/playlists/PlaylistThumbnail';
-import {usePlaylistPicker} from 'app/screens/playlists/usePlaylistPicker';
+import {usePlaylistPicker} from 'app/screens/playlists/picker/usePlaylistPicker';
 import {useScheduleText} from 'app/screens/schedule/useScheduleText';
 import {useRecordGetter} from 'app/store';
 import {listAdditionOverlaps} from 'core/screens/playlistChoice';
@@ -27,8 +27,8 @@ export function ScheduledPlaylistRow({screen, playlist, timingProps, onChange, o
     const handlers = {
         play: () => playImmediately([screen.id], playlist),
         edit: () => onEditPlaylist(id),
-        up: () => onChange({removePlaylistIds: [id], addPlaylistIds: [id]}, t('screens.additional.movedFirst', {name})),
-        remove: () => onChange({removePlaylistIds: [id]}, t('screens.additional.removed', {name})),
+        up: () => onChange({removePlaylistIds: [id], addPlaylistIds: [id]}, t('screenContent.additional.movedFirst', {name})),
+        remove: () => onChange({removePlaylistIds: [id]}, t('screenContent.additional.removed', {name})),
     };
 
     async function openMenu() {
@@ -38,16 +38,16 @@ export function ScheduledPlaylistRow({screen, playlist, timingProps, onChange, o
             (other) => other.id !== screen.playlistId && getScheduleRank(other.schedule) === getScheduleRank(schedule),
         );
         const actions = [
-            canPlay && {value: 'play', label: t('screens.choice.playNow'), icon: faPlay, isWrite: true},
+            canPlay && {value: 'play', label: t('screenContent.choice.playNow'), icon: faPlay, isWrite: true},
             {value: 'edit', label: t('screens.detail.editPlaylist'), icon: faPen},
             canMoveFirst && {
                 value: 'up',
-                label: t('screens.additional.moveFirst'),
-                description: t('screens.additional.moveFirstHint'),
+                label: t('screenContent.additional.moveFirst'),
+                description: t('screenContent.additional.moveFirstHint'),
                 icon: faArrowUp,
                 isWrite: true,
             },
-            {value: 'remove', label: t('screens.additional.remove'), icon: faTrashCan, destructive: true, isWrite: true},
+            {value: 'remove', label: t('screenContent.additional.remove'), icon: faTrashCan, destructive: true, isWrite: true},
         ];
 
         handlers[await showActionSheet({title: name, subtitle: scheduleText, actions: actions.filter(Boolean)})]?.();
@@ -75,7 +75,7 @@ export function AddScheduledPlaylistRow({screen, onChange}) {
     const showChoiceToast = useChoiceToast();
 
     async function addPlaylist() {
-        const playlistId = await pickPlaylist({title: t('screens.additional.add'), excludedIds: screen.additionalPlaylistIds});
+        const playlistId = await pickPlaylist({title: t('screenContent.additional.add'), excludedIds: screen.additionalPlaylistIds});
         const playlist = getRecord('playlists', playlistId);
 
         if (!playlist) {
@@ -84,11 +84,15 @@ export function AddScheduledPlaylistRow({screen, onChange}) {
 
         const {name} = playlist;
         const overlapText = describeOverlaps(t, {playlist, screenIds: [screen.id], getRecord, nowMs: Date.now()});
-        const question = {title: t('screens.additional.question', {name}), confirmLabel: t('screens.additional.confirm'), isWrite: true};
+        const question = {
+            title: t('screenContent.additional.question', {name}),
+            confirmLabel: t('screenContent.additional.confirm'),
+            isWrite: true,
+        };
 
         if (!overlapText || (await confirm({...question, message: overlapText}))) {
             onChange({addPlaylistIds: [playlistId]}, ({undoAction}) =>
-                showChoiceToast({screenIds: [screen.id], playlistId, message: t('screens.additional.added', {name}), undoAction}),
+                showChoiceToast({screenIds: [screen.id], playlistId, message: t('screenContent.additional.added', {name}), undoAction}),
             );
         }
     }

@@ -54,14 +54,16 @@ function OrientationOffer({screen, saveChanges}) {
     const [isAnswered, setIsAnswered] = useState(false);
 
     const action = {
-        label: t('screens.orientation.title'),
+        label: t('screenSettings.orientation.title'),
         onPress: async () => setIsAnswered(await askOrientation()),
         disabled: screen.status !== 'online',
         isWrite: true,
         testID: 'orientation-offer',
     };
 
-    return !isAnswered && screen.rotation === 0 && <Notice tone="success" message={t('screens.orientation.offer')} action={action} />;
+    return (
+        !isAnswered && screen.rotation === 0 && <Notice tone="success" message={t('screenSettings.orientation.offer')} action={action} />
+    );
 }
 
 /** @param {{screen: object, isNewlyPaired?: boolean}} props A newly paired screen offers "Which side is up?". */

@@ -12,11 +12,19 @@ export function ScreenFacts({screen: {rotation, resizeMode, resolution, playerVe
 
     return (
         <RowGroup>
-            <ListRow label={t('screens.fields.rotation')} value={formatRotation(rotation)} testID="screen-rotation" />
-            <ListRow label={t('screens.fields.resizeMode')} value={t(`screens.resizeModes.${resizeMode}`)} testID="screen-resize-mode" />
-            <ListRow label={t('screens.fields.resolution')} value={formatSize(parseResolution(resolution))} testID="screen-resolution" />
+            <ListRow label={t('screenSettings.fields.rotation')} value={formatRotation(rotation)} testID="screen-rotation" />
             <ListRow
-                label={t('screens.fields.playerVersion')}
+                label={t('screenSettings.fields.resizeMode')}
+                value={t(`screenSettings.resizeModes.${resizeMode}`)}
+                testID="screen-resize-mode"
+            />
+            <ListRow
+                label={t('screenSettings.fields.resolution')}
+                value={formatSize(parseResolution(resolution))}
+                testID="screen-resolution"
+            />
+            <ListRow
+                label={t('screenSettings.fields.playerVersion')}
                 value={updateAvailable ? t('screens.player.outdated', {version: playerVersion}) : playerVersion}
                 testID="screen-player-version"
             />

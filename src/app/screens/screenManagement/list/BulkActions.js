@@ -5,7 +5,7 @@ import {useCallback} from 'react';
 import {SelectionBar, Text} from 'app/components';
 import {useOverlays, useWriteAction} from 'app/hooks';
 import {formatNames, useTranslation} from 'app/i18n';
-import {usePlaylistPicker} from 'app/screens/playlists/usePlaylistPicker';
+import {usePlaylistPicker} from 'app/screens/playlists/picker/usePlaylistPicker';
 import {useActions, useDerivedValue, useRecordGetter} from 'app/store';
 import {getCommonSettings} from 'core/screens/screenChanges';
 import {filterScreens} from 'core/screens/screenList';
@@ -98,7 +98,7 @@ export function BulkActions({screenIds, onDone}) {
     }
 
     const actions = [
-        {testID: 'screens-bulk-playlist', icon: faListUl, label: t('screens.fields.playlist'), onPress: changePlaylist},
+        {testID: 'screens-bulk-playlist', icon: faListUl, label: t('screenSettings.fields.playlist'), onPress: changePlaylist},
         {testID: 'screens-bulk-settings', icon: faSliders, label: t('screens.detail.settings'), onPress: changeSettings},
         {
             testID: 'screens-bulk-restart',

@@ -7,7 +7,7 @@ import {Icon, ListRow, RowGroup, SectionHeader, Stack, Text} from 'app/component
 import {useNow, useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {PlaylistThumbnail} from 'app/screens/playlists/PlaylistThumbnail';
-import {usePlaylistPicker} from 'app/screens/playlists/usePlaylistPicker';
+import {usePlaylistPicker} from 'app/screens/playlists/picker/usePlaylistPicker';
 import {useScheduleText} from 'app/screens/schedule/useScheduleText';
 import {useDerivedValue, useRecordGetter, useRecordsById} from 'app/store';
 import {countAdditionalPlaylists} from 'core/screens/screenChanges';
@@ -99,7 +99,7 @@ export function BulkPlaylists({screenIds, getScreens, edits, onChange}) {
     async function addPlaylist() {
         const isOnAllScreens = (id) => (edits[id] ? edits[id] === 'addPlaylistIds' : countById.get(id) === screenCount);
         const excludedIds = [...usedIds, ...Object.keys(edits)].filter(isOnAllScreens);
-        const playlistId = await pickPlaylist({title: t('screens.additional.add'), excludedIds});
+        const playlistId = await pickPlaylist({title: t('screenContent.additional.add'), excludedIds});
 
         if (playlistId) {
             editPlaylist(playlistId, countById.get(playlistId) === screenCount ? null : 'addPlaylistIds');
@@ -108,7 +108,7 @@ export function BulkPlaylists({screenIds, getScreens, edits, onChange}) {
 
     return (
         <Stack>
-            <SectionHeader title={t('screens.additional.title')} />
+            <SectionHeader title={t('screenContent.additional.title')} />
             <RowGroup>
                 {playlists.map((playlist) => (
                     <PlaylistRow
@@ -127,7 +127,7 @@ export function BulkPlaylists({screenIds, getScreens, edits, onChange}) {
                 <AddPlaylistRow onPress={addPlaylist} />
             </RowGroup>
             <Text variant="caption" color="textSecondary">
-                {t('screens.additional.hint')}
+                {t('screenContent.additional.hint')}
             </Text>
         </Stack>
     );

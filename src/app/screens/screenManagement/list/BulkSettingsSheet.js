@@ -76,15 +76,15 @@ export function BulkSettingsSheet({screenIds, getScreens, onSave, onClose}) {
                 </>
             }>
             <Stack>
-                <SectionHeader title={t('screens.fields.rotation')} action={getResetAction('rotation')} />
+                <SectionHeader title={t('screenSettings.fields.rotation')} action={getResetAction('rotation')} />
                 <RotationTiles {...getFieldProps('rotation')} />
-                <SectionHeader title={t('screens.fields.resizeMode')} action={getResetAction('resizeMode')} />
+                <SectionHeader title={t('screenSettings.fields.resizeMode')} action={getResetAction('resizeMode')} />
                 <ResizeModeTiles {...getFieldProps('resizeMode')} preview={SAMPLE_PREVIEW} />
-                <SectionHeader title={t('screens.fields.sound')} action={getResetAction('soundEnabled')} />
+                <SectionHeader title={t('screenSettings.fields.sound')} action={getResetAction('soundEnabled')} />
                 <SegmentedControl
                     {...getFieldProps('soundEnabled')}
                     isWrite
-                    label={t('screens.fields.sound')}
+                    label={t('screenSettings.fields.sound')}
                     options={soundOptions}
                     testID="bulk-sound"
                 />

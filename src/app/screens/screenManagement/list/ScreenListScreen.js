@@ -21,7 +21,7 @@ function ListEmptyState({totalCount, hasQuery, filter, onShowAll, onPair}) {
                 icon={faTv}
                 title={t('screens.list.empty.title')}
                 message={t('screens.list.empty.message')}
-                action={{label: t('screens.pair.title'), icon: faPlus, onPress: onPair, isWrite: true, testID: 'screens-empty-pair'}}
+                action={{label: t('screenPairing.pair.title'), icon: faPlus, onPress: onPair, isWrite: true, testID: 'screens-empty-pair'}}
             />
         );
     }
@@ -83,7 +83,7 @@ export function ScreenListScreen({loadState, filter, selectedId, onFilterChange,
                       {totalCount > 1 && (
                           <Button variant="link" label={t('common.select')} onPress={selection.startSelecting} testID="screens-select" />
                       )}
-                      <IconButton isWrite icon={faPlus} label={t('screens.pair.title')} onPress={onPair} testID="screens-pair" />
+                      <IconButton isWrite icon={faPlus} label={t('screenPairing.pair.title')} onPress={onPair} testID="screens-pair" />
                   </>
               ),
           };

@@ -21,7 +21,7 @@ function StatusLines({screen, lastUpdatedAt}) {
     const detail = details[applyState] ?? t('screens.list.seen', {time: formatRelativeTime(seenAt, nowMs)});
     const {label, tone: statusTone} = describeStatus(t, screen, applyState, detail);
     const tone = applyState === 'unconfirmed' ? 'warning' : statusTone;
-    const notes = {queued: t('screens.apply.queuedNote'), restartRequired: t('screens.apply.restartRequired')};
+    const notes = {queued: t('screenSettings.apply.queuedNote'), restartRequired: t('screenSettings.apply.restartRequired')};
     const note = notes[applyState] ?? (screen.updateAvailable && t('screens.player.updateAvailable'));
 
     return (

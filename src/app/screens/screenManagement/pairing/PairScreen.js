@@ -4,7 +4,7 @@ import {Button, Card, Dot, Notice, Page, Row, SelectField, Text, TextField} from
 import {useIsDisabled} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {PlaylistThumbnail} from 'app/screens/playlists/PlaylistThumbnail';
-import {usePlaylistPicker} from 'app/screens/playlists/usePlaylistPicker';
+import {usePlaylistPicker} from 'app/screens/playlists/picker/usePlaylistPicker';
 import {useRecord} from 'app/store';
 import {createUseStyles, RADII, SPACING} from 'app/theme';
 import {TvFrame} from '../TvFrame';
@@ -29,7 +29,7 @@ function Instructions({playerAddress}) {
                     </Row>
                 </TvFrame>
             )}
-            <Text align="center">{t('screens.pair.instructions', {length: PAIRING_CODE_LENGTH})}</Text>
+            <Text align="center">{t('screenPairing.pair.instructions', {length: PAIRING_CODE_LENGTH})}</Text>
             <View style={styles.address}>
                 <Text selectable variant="captionStrong" align="center" testID="player-address">
                     {playerAddress}
@@ -67,7 +67,7 @@ function NewScreenFields({form}) {
             />
             <SelectField
                 optional
-                label={t('screens.fields.playlist')}
+                label={t('screenSettings.fields.playlist')}
                 value={playlist?.name ?? t('screens.content.noPlaylist')}
                 leading={playlist && <PlaylistThumbnail playlist={playlist} size="small" />}
                 onPress={choosePlaylist}
@@ -80,7 +80,7 @@ function NewScreenFields({form}) {
 /** @param {{form: object, playerAddress: string, isReplacement: boolean}} props `form` is the result of `usePairingForm`. */
 export function PairScreen({form, playerAddress, isReplacement, onBack}) {
     const {t} = useTranslation();
-    const title = isReplacement ? t('screens.replace.title') : t('screens.pair.title');
+    const title = isReplacement ? t('screenPairing.replace.title') : t('screenPairing.pair.title');
     const isSubmitDisabled = useIsDisabled({isWrite: true, disabled: !pairingCodeSchema.safeParse(form.values.code).success});
 
     const footer = (
@@ -96,13 +96,13 @@ export function PairScreen({form, playerAddress, isReplacement, onBack}) {
             <CodeField
                 {...form.getFieldProps('code')}
                 autoFocus
-                label={t('screens.pair.code')}
+                label={t('screenPairing.pair.code')}
                 hint={t('errors.validation.pairing_code_format', {pairingCodeLength: PAIRING_CODE_LENGTH})}
                 enterKeyHint="go"
                 onSubmitEditing={isSubmitDisabled ? undefined : form.submit}
                 testID="pair-code"
             />
-            {isReplacement ? <Notice message={t('screens.replace.note')} /> : <NewScreenFields form={form} />}
+            {isReplacement ? <Notice message={t('screenPairing.replace.note')} /> : <NewScreenFields form={form} />}
         </Page>
     );
 }

@@ -23,7 +23,7 @@ export function usePairingForm({screenId, onPaired}) {
     const [submittedName, setSubmittedName] = useState(null);
     const suggestedName = useDerivedValue(
         'screens',
-        useCallback((screens) => suggestScreenName(screens, (number) => t('screens.pair.suggestedName', {number})), [t]),
+        useCallback((screens) => suggestScreenName(screens, (number) => t('screenPairing.pair.suggestedName', {number})), [t]),
     );
 
     const schema = useMemo(() => {
@@ -56,5 +56,9 @@ export function usePairingForm({screenId, onPaired}) {
         onPaired(screen);
     }
 
-    return {...form, suggestedName, nameWarning: isNameUsed && typedName !== submittedName ? t('screens.settings.duplicateName') : null};
+    return {
+        ...form,
+        suggestedName,
+        nameWarning: isNameUsed && typedName !== submittedName ? t('screenSettings.settings.duplicateName') : null,
+    };
 }

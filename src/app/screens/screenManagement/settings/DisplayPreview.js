@@ -18,8 +18,8 @@ export function DisplayPreview({preview, media, itemIndex, itemCount, onIndexCha
     const [width, measurementProps] = useMeasuredWidth();
     const height = Math.round(useWindowDimensions().height * HEIGHT_RATIOS[useIsWideLayout() ? 'wide' : 'narrow']);
     const {layout} = preview;
-    const name = media?.name ?? t('screens.preview.testPattern');
-    const caption = t(`screens.preview.${getOrientation(layout)}`, {
+    const name = media?.name ?? t('screenSettings.preview.testPattern');
+    const caption = t(`screenSettings.preview.${getOrientation(layout)}`, {
         size: formatSize(computeViewportSize(layout.panelSize, layout.rotation)),
     });
 
@@ -34,15 +34,15 @@ export function DisplayPreview({preview, media, itemIndex, itemCount, onIndexCha
     return (
         <Card inset style={itemCount > 1 && styles.cardWithButtons} testID="display-preview">
             <Row gap="none">
-                {renderStepButton(-1, {icon: faChevronLeft, label: t('screens.preview.previous'), testID: 'preview-previous'})}
+                {renderStepButton(-1, {icon: faChevronLeft, label: t('screenSettings.preview.previous'), testID: 'preview-previous'})}
                 <View accessible role="img" aria-label={`${caption}, ${name}`} {...measurementProps} style={[styles.tvArea, {height}]}>
                     {width > 0 && <AnimatedTv preview={preview} bounds={{width, height}} contentKey={media?.id} />}
                 </View>
-                {renderStepButton(1, {icon: faChevronRight, label: t('screens.preview.next'), testID: 'preview-next'})}
+                {renderStepButton(1, {icon: faChevronRight, label: t('screenSettings.preview.next'), testID: 'preview-next'})}
             </Row>
             <View style={styles.captions}>
                 <Text variant="captionStrong" align="center" numberOfLines={1} testID="preview-item">
-                    {itemCount > 1 ? t('screens.preview.position', {position: itemIndex + 1, total: itemCount, name}) : name}
+                    {itemCount > 1 ? t('screenSettings.preview.position', {position: itemIndex + 1, total: itemCount, name}) : name}
                 </Text>
                 <Text variant="caption" color="textSecondary" align="center" testID="preview-caption">
                     {caption}

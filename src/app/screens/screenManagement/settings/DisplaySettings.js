@@ -41,7 +41,7 @@ export function DisplaySettings({screen, rotation, resizeMode, onEdit, onDiscard
     const isOnline = screen.status === 'online';
 
     const orientationAction = {
-        label: t('screens.orientation.title'),
+        label: t('screenSettings.orientation.title'),
         onPress: async () => (await askOrientation()) && onDiscardEdit('rotation'),
         disabled: !isOnline,
         isWrite: true,
@@ -51,17 +51,17 @@ export function DisplaySettings({screen, rotation, resizeMode, onEdit, onDiscard
     return (
         <Stack>
             <DisplayPreview preview={preview} {...previewItem} />
-            <SectionHeader title={t('screens.fields.rotation')} action={orientationAction} />
+            <SectionHeader title={t('screenSettings.fields.rotation')} action={orientationAction} />
             {!isOnline && (
                 <Text variant="caption" color="textSecondary">
-                    {t('screens.orientation.unavailable')}
+                    {t('screenSettings.orientation.unavailable')}
                 </Text>
             )}
             <RotationTiles value={rotation} onChange={(value) => onEdit('rotation', value)} />
-            <SectionHeader title={t('screens.fields.resizeMode')} />
+            <SectionHeader title={t('screenSettings.fields.resizeMode')} />
             <ResizeModeTiles value={resizeMode} onChange={(value) => onEdit('resizeMode', value)} preview={preview} />
             <Text variant="caption" color="textSecondary" aria-live="polite" testID="resize-effect">
-                {t(`screens.effects.${effect.type}`, {percent: formatPercent(effect.ratio)})}
+                {t(`screenSettings.effects.${effect.type}`, {percent: formatPercent(effect.ratio)})}
             </Text>
         </Stack>
     );

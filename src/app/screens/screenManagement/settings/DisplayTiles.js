@@ -79,7 +79,7 @@ export function RotationTiles(fieldProps) {
     return (
         <ChoiceTiles
             {...fieldProps}
-            label={t('screens.fields.rotation')}
+            label={t('screenSettings.fields.rotation')}
             choices={ROTATIONS}
             formatChoice={formatRotation}
             renderPicture={(rotation) => <RotationDiagram rotation={rotation} isSelected={rotation === fieldProps.value} />}
@@ -95,9 +95,9 @@ export function ResizeModeTiles({preview, ...fieldProps}) {
     return (
         <ChoiceTiles
             {...fieldProps}
-            label={t('screens.fields.resizeMode')}
+            label={t('screenSettings.fields.resizeMode')}
             choices={RESIZE_MODES}
-            formatChoice={(resizeMode) => t(`screens.resizeModes.${resizeMode}`)}
+            formatChoice={(resizeMode) => t(`screenSettings.resizeModes.${resizeMode}`)}
             renderPicture={(resizeMode) => <PanelMiniature preview={preview} resizeMode={resizeMode} />}
             testID="resize-mode"
         />

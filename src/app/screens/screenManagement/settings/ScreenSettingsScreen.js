@@ -19,9 +19,9 @@ function PlayerRows({screen: {id, name}, onReplacePlayer, onUnpaired}) {
     const [unpairScreen] = useWriteAction(async () => {
         const {status, isConnected} = getRecord('screens', id);
         const isConfirmed = await confirm({
-            title: t('screens.unpair.question', {name}),
-            message: status === 'online' && isConnected ? t('screens.unpair.message') : t('screens.unpair.offlineMessage'),
-            confirmLabel: t('screens.unpair.confirm'),
+            title: t('screenPairing.unpair.question', {name}),
+            message: status === 'online' && isConnected ? t('screenPairing.unpair.message') : t('screenPairing.unpair.offlineMessage'),
+            confirmLabel: t('screenPairing.unpair.confirm'),
             destructive: true,
             isWrite: true,
         });
@@ -29,7 +29,7 @@ function PlayerRows({screen: {id, name}, onReplacePlayer, onUnpaired}) {
         if (isConfirmed) {
             await deleteScreen(id);
             onUnpaired();
-            showToast({message: t('screens.unpair.done', {name})});
+            showToast({message: t('screenPairing.unpair.done', {name})});
         }
     });
 
@@ -37,8 +37,8 @@ function PlayerRows({screen: {id, name}, onReplacePlayer, onUnpaired}) {
         <RowGroup>
             <ListRow
                 isWrite
-                label={t('screens.replace.title')}
-                description={t('screens.replace.hint')}
+                label={t('screenPairing.replace.title')}
+                description={t('screenPairing.replace.hint')}
                 onPress={onReplacePlayer}
                 testID="replace-player"
             />
@@ -46,7 +46,7 @@ function PlayerRows({screen: {id, name}, onReplacePlayer, onUnpaired}) {
                 strong
                 isWrite
                 color="error"
-                label={t('screens.unpair.title')}
+                label={t('screenPairing.unpair.title')}
                 chevron="none"
                 onPress={unpairScreen}
                 testID="unpair-screen"
@@ -64,7 +64,7 @@ export function ScreenSettingsScreen({screen, draft, onSaved, onReplacePlayer, o
     const {values, getFieldProps, editField, discardEdit, saveDraft} = draft;
 
     async function saveSettings() {
-        if (await saveDraft((changes) => saveChanges([screen.id], changes, t('screens.settings.saved')))) {
+        if (await saveDraft((changes) => saveChanges([screen.id], changes, t('screenSettings.settings.saved')))) {
             onSaved();
         }
     }
@@ -74,7 +74,7 @@ export function ScreenSettingsScreen({screen, draft, onSaved, onReplacePlayer, o
             <ConflictNotice draft={draft} />
             {!isSaveDisabled && screen.status === 'offline' && (
                 <Text variant="caption" color="warningText" align="center">
-                    {t('screens.apply.queuedNote')}
+                    {t('screenSettings.apply.queuedNote')}
                 </Text>
             )}
             <Button isWrite label={t('common.save')} onPress={saveSettings} busy={isSaving} testID="screen-settings-save" />
@@ -85,7 +85,7 @@ export function ScreenSettingsScreen({screen, draft, onSaved, onReplacePlayer, o
         <Page
             wide={isWideLayout}
             wideFooter={isWideLayout}
-            title={t('screens.settings.title')}
+            title={t('screenSettings.settings.title')}
             onBack={onBack}
             footer={footer}
             testID="screen-settings">
@@ -104,7 +104,7 @@ export function ScreenSettingsScreen({screen, draft, onSaved, onReplacePlayer, o
                         <OperatingHoursRow {...getFieldProps('operatingHours')} />
                     </RowGroup>
                     <Text variant="caption" color="textSecondary">
-                        {t('screens.settings.operatingHoursHint')}
+                        {t('screenSettings.settings.operatingHoursHint')}
                     </Text>
                     <Deferred>
                         <SectionHeader title={t('screens.player.title')} />

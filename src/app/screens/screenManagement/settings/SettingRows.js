@@ -32,7 +32,8 @@ export function NameRow({screenId, ...fieldProps}) {
     const {t} = useTranslation();
     const {prompt} = useOverlays();
     const getRecords = useRecordsGetter();
-    const getWarning = (name) => findRecordByName(getRecords('screens').records, name, screenId) && t('screens.settings.duplicateName');
+    const getWarning = (name) =>
+        findRecordByName(getRecords('screens').records, name, screenId) && t('screenSettings.settings.duplicateName');
 
     return (
         <SettingRow
@@ -40,7 +41,12 @@ export function NameRow({screenId, ...fieldProps}) {
             label={t('common.name')}
             valueText={fieldProps.value}
             requestValue={() =>
-                prompt({title: t('screens.settings.nameTitle'), initialValue: fieldProps.value, confirmLabel: t('common.done'), getWarning})
+                prompt({
+                    title: t('screenSettings.settings.nameTitle'),
+                    initialValue: fieldProps.value,
+                    confirmLabel: t('common.done'),
+                    getWarning,
+                })
             }
             testID="setting-name"
         />
@@ -59,9 +65,9 @@ export function TimeZoneRow(fieldProps) {
 
     function pickTimeZone() {
         return pickOption({
-            title: t('screens.fields.timeZone'),
-            subtitle: t('screens.settings.timeZoneHint'),
-            searchPlaceholder: t('screens.settings.timeZoneSearch'),
+            title: t('screenSettings.fields.timeZone'),
+            subtitle: t('screenSettings.settings.timeZoneHint'),
+            searchPlaceholder: t('screenSettings.settings.timeZoneSearch'),
             options: listTimeZoneOptions([fieldProps.value, deviceInfo.getTimeZone()].filter(Boolean), locale),
             selectedValue: fieldProps.value,
             getRowProps: getTimeZoneRowProps,
@@ -71,7 +77,7 @@ export function TimeZoneRow(fieldProps) {
     return (
         <SettingRow
             {...fieldProps}
-            label={t('screens.fields.timeZone')}
+            label={t('screenSettings.fields.timeZone')}
             valueText={fieldProps.value && getTimeZoneCity(fieldProps.value, locale)}
             requestValue={pickTimeZone}
             testID="setting-time-zone"
@@ -86,7 +92,7 @@ export function OperatingHoursRow(fieldProps) {
     return (
         <SettingRow
             {...fieldProps}
-            label={t('screens.fields.operatingHours')}
+            label={t('screenSettings.fields.operatingHours')}
             valueText={useScheduleText(fieldProps.value)}
             requestValue={() => editSchedule({schedule: fieldProps.value ?? null, purpose: 'operatingHours'})}
             testID="setting-operating-hours"

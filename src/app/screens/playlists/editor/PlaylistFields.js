@@ -1,0 +1,108 @@
+import {useCallback} from 'react';
+import {ListRow, Notice, RowGroup, SectionHeader, TextField} from 'app/components';
+import {getErrorMessage, useFormatters, useTranslation} from 'app/i18n';
+import {useCollectionStatus, useDerivedValue, useRecord} from 'app/store';
+import {findRecordByName} from 'core/primitives/names';
+import {formatInactiveReason, useInactiveReason, useScheduleText} from 'app/screens/schedule/useScheduleText';
+import {AssignmentNotice} from './AssignmentNotice';
+import {formatScreenCount} from 'app/screens/playlists/PlaylistCaptions';
+
+/** Offers Retry when the media or the screens that a playlist refers to have never loaded. */
+export function LoadErrorNotice() {
+    const {t} = useTranslation();
+    const failedStates = [useCollectionStatus('media'), useCollectionStatus('screens')].filter(({hasData, error}) => error && !hasData);
+
+    return (
+        failedStates.length > 0 && (
+            <Notice
+                tone="warning"
+                title={t('playlists.editor.partlyLoaded')}
+                message={getErrorMessage(t, failedStates[0].error)}
+                action={{label: t('common.retry'), onPress: () => failedStates.forEach(({refresh}) => refresh()), testID: 'playlist-retry'}}
+            />
+        )
+    );
+}
+
+/** What changed on the server while the draft was open. */
+export function DraftNotices({hasConflict, isDeleted, deletedItemCount, onResolveConflict}) {
+    const {t} = useTranslation();
+
+    return (
+        <>
+            {isDeleted && (
+                <Notice
+                    tone="warning"
+                    title={t('playlists.editor.deleted.title')}
+                    message={t('playlists.editor.deleted.draftKept')}
+                    testID="playlist-deleted-notice"
+                />
+            )}
+            {hasConflict && (
+                <Notice
+                    tone="warning"
+                    title={t('playlists.conflict.title')}
+                    message={t('playlists.conflict.message')}
+                    action={{label: t('playlists.conflict.resolve'), onPress: onResolveConflict, testID: 'playlist-conflict-resolve'}}
+                    testID="playlist-conflict"
+                />
+            )}
+            {deletedItemCount > 0 && (
+                <Notice
+                    tone="warning"
+                    message={t('playlists.editor.mediaDeleted', {count: deletedItemCount})}
+                    testID="playlist-media-deleted"
+                />
+            )}
+        </>
+    );
+}
+
+/** While `isCreating`, an event can deliver the playlist before its response does, so nothing is compared with other playlists. */
+export function PlaylistFields({draft, playlistId, isNew, isCreating, nameError, onChangeName, onChangeSchedule, onAssign}) {
+    const {t} = useTranslation();
+    const {formatDuration} = useFormatters();
+    const scheduleText = useScheduleText(draft.schedule);
+    const inactiveReason = useInactiveReason(draft.schedule);
+    const onlyScreen = useRecord('screens', draft.screenIds.length === 1 ? draft.screenIds[0] : undefined);
+    const editedName = isCreating ? undefined : draft.changes.name;
+    const isNameUsed = useDerivedValue(
+        'playlists',
+        useCallback((playlists) => Boolean(editedName && findRecordByName(playlists, editedName, playlistId)), [editedName, playlistId]),
+    );
+
+    return (
+        <>
+            <TextField
+                label={t('common.name')}
+                value={draft.name}
+                onChangeText={onChangeName}
+                error={nameError}
+                warning={isNameUsed ? t('playlists.duplicateName') : undefined}
+                selectTextOnFocus={isNew}
+                enterKeyHint="done"
+                testID="playlist-name"
+            />
+            <RowGroup>
+                <ListRow label={t('schedule.playlist.title')} value={scheduleText} onPress={onChangeSchedule} testID="playlist-schedule" />
+                <ListRow
+                    label={t('playlists.assign.label')}
+                    value={onlyScreen?.name ?? formatScreenCount(t, draft.screenIds.length)}
+                    onPress={onAssign}
+                    testID="playlist-assign"
+                />
+            </RowGroup>
+            {!isCreating && <AssignmentNotice draft={draft} playlistId={playlistId} />}
+            {inactiveReason && (
+                <Notice tone="warning" message={formatInactiveReason(t, inactiveReason, 'playlist')} testID="playlist-schedule-inactive" />
+            )}
+            {draft.items.length > 0 && (
+                <SectionHeader
+                    title={t('common.itemCount', {count: draft.items.length})}
+                    detail={t('playlists.editor.total', {duration: formatDuration(draft.totalDurationSec)})}
+                    testID="playlist-total"
+                />
+            )}
+        </>
+    );
+}

@@ -1,0 +1,44 @@
+import {deduplicateActions} from 'core/actions/deduplicateActions';
+import {createRecordWriter, refetchUnlessLive} from 'core/actions/recordWriter';
+import {addIdempotencyKey, applyEditsOnRetry, resolveIfApplied, watchFields} from 'core/actions/retryAttempts';
+
+const ROTATION_EFFECT_FIELDS = ['url', 'updatePending', 'failureCode'];
+
+export function createMediaActions(store) {
+    const {api} = store;
+    const folderWriter = createRecordWriter(store, 'folders');
+    const mediaWriter = createRecordWriter(store, 'media');
+    const {media} = store.collections;
+    const watchRotation = (id) => watchFields(media, [media.getConfirmedRecord(id) ?? {id}], ROTATION_EFFECT_FIELDS);
+
+    function rotateMedia(idempotencyKey, id, degrees) {
+        // The end of an earlier update changes the same fields.
+        const isApplied = media.getConfirmedRecord(id)?.updatePending ? () => false : watchRotation(id);
+        const pendingWrite = mediaWriter.writeRecord(id, () => api.rotateMedia(id, degrees, idempotencyKey));
+
+        return resolveIfApplied(pendingWrite, {collection: media, id, isApplied});
+    }
+
+    return {
+        updateFolder: (id, changes) => {
+            // An optimistic move could show a cycle of folders that the server is about to refuse.
+            return folderWriter.updateRecord(id, changes, {name: changes.name});
+        },
+        updateMedia: (id, changes) => mediaWriter.updateRecord(id, changes),
+        ...deduplicateActions({
+            createFolder: applyEditsOnRetry(folderWriter.createRecord, {updateRecord: folderWriter.updateRecord, fields: ['name']}),
+            deleteFolder: (id) => folderWriter.deleteRecord(id),
+            createWebPage: applyEditsOnRetry((request, key) => mediaWriter.createRecord({...request, type: 'webpage'}, key), {
+                updateRecord: mediaWriter.updateRecord,
+                fields: ['name', 'url', 'hideOverlays'],
+            }),
+            moveMedia: (ids, folderId) => mediaWriter.writeRecords(ids, async () => (await api.moveMedia(ids, folderId)).items),
+            rotateMedia: addIdempotencyKey(rotateMedia, {watchEffect: watchRotation, retryWindowMs: Infinity}),
+            retryMedia: (id) => mediaWriter.writeRecord(id, () => api.retryMedia(id)),
+            async deleteMedia(ids, confirmedPlaylistIds) {
+                await mediaWriter.deleteRecords(ids, () => api.deleteMedia(ids, confirmedPlaylistIds));
+                refetchUnlessLive(store, 'playlists', 'screens');
+            },
+        }),
+    };
+}
