@@ -226,7 +226,8 @@ test('a double tap and a retry add a photo to a playlist once', async () => {
 test('a double tap and a retry rotate a photo once, and a rotation after a visible one is new', async () => {
     const user = await server.createOperator();
     const {id} = await uploadTestImage(user, {width: 64, height: 48});
-    const countRotations = async () => (await server.database.query('SELECT FROM media_operations WHERE media_id = $1', [id])).rowCount;
+    const countRotations = async () =>
+        (await server.database.query("SELECT FROM command_results WHERE record_id = $1 AND action = 'media.rotate'", [id])).rowCount;
     const app = await harness.openApp({user, path: `/media/${id}`});
 
     await app.getByTestId('media-rotate').waitFor();

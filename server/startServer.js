@@ -5,7 +5,6 @@ import {migrateDatabase} from './platform/database/migrate.js';
 import {createPersistentConnection} from './platform/database/persistentConnection.js';
 import {createFileStorage} from './platform/storage/fileStorage.js';
 import {openMediaStore} from './platform/storage/fileStore.js';
-import {logMissingMedia} from './platform/storage/referencedFiles.js';
 import {createApp, registerFeatures} from './platform/http/app.js';
 import {createJobRunner} from './platform/jobs/jobRunner.js';
 import {createScheduler} from './platform/jobs/scheduler.js';
@@ -53,6 +52,7 @@ export async function startServer({config, clock = SYSTEM_CLOCK, configureApp}) 
         jobs,
         getPublicUrl,
         bus: createChangeBus({connection, logger}),
+        mediaStore,
         files: createFileStorage({mediaStore, database, livenessLocks, scheduler, getPublicUrl}),
         // Collection name to RecordSource: how `/events` reads changed records.
         recordSources: new Map(),
@@ -70,7 +70,6 @@ export async function startServer({config, clock = SYSTEM_CLOCK, configureApp}) 
         configureApp?.(app);
         registerFeatures(app, context);
         await connection.open();
-        await logMissingMedia(context, mediaStore);
         await app.listen({host: config.host, port: config.port, backlog: 4096});
         await jobs.start();
         scheduler.start();

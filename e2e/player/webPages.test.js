@@ -22,10 +22,11 @@ async function setSnapshots(mediaId, [landscapeColor, portraitColor]) {
     const landscape = await uploadTestImage(operator, {color: landscapeColor, width: 160, height: 90});
     const portrait = await uploadTestImage(operator, {color: portraitColor, width: 90, height: 160});
 
+    await database.query('DELETE FROM renditions WHERE media_id = $1', [mediaId]);
     await database.query(
-        `UPDATE media SET landscape_snapshot_key = (SELECT rendition_key FROM media WHERE id = $2),
-                          portrait_snapshot_key = (SELECT rendition_key FROM media WHERE id = $3)
-         WHERE id = $1`,
+        `UPDATE renditions SET media_id = $1, version = (SELECT version FROM media WHERE id = $1),
+                               kind = CASE media_id WHEN $2 THEN 'landscape_snapshot' ELSE 'portrait_snapshot' END
+         WHERE media_id IN ($2, $3) AND kind = 'primary'`,
         [mediaId, landscape.id, portrait.id],
     );
 }

@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import fs from 'node:fs/promises';
 import {runWithoutFileDeletion} from '../platform/storage/fileStorage.js';
-import {listReferencedKeys} from '../platform/storage/referencedFiles.js';
-import {mapKeys, openBackupDirectory} from './backupDirectory.js';
+import {mapKeys, openBackupDirectory, readFileSize} from './backupDirectory.js';
 import {runPostgresTool} from './postgresTools.js';
+import {listReferencedKeys} from './referencedKeys.js';
 
 /** The time of the first migration identifies a database. */
 async function readDatabaseId(database) {
@@ -31,9 +31,7 @@ async function prepareDirectory(backup, {directory, databaseId}) {
         throw new Error(`--directory (${directory}) holds the backup of another database. Restore it, or choose another directory.`);
     }
 
-    await Promise.all(
-        [backup.dumpStore, backup.mediaStore].map((store) => fs.mkdir(store.getFilePath(''), {recursive: true, mode: 0o700})),
-    );
+    await backup.createSubdirectories();
 
     return manifest;
 }
@@ -44,19 +42,17 @@ async function prepareDirectory(backup, {directory, databaseId}) {
  */
 async function copyFiles(keys, {source, target, knownSizes}) {
     async function copyFile(key) {
-        const expectedSize = knownSizes[key] ?? (await source.readFileSize(key));
+        const expectedSize = knownSizes[key] ?? (await readFileSize(source, key));
 
-        if ((await target.readFileSize(key)) === expectedSize) {
+        if ((await readFileSize(target, key)) === expectedSize) {
             return expectedSize;
         }
 
         try {
-            await target.writeFile(key, source.readFile(key));
+            return (await target.writeStream(key, source.readStream(key))).sizeBytes;
         } catch (error) {
-            return (await source.readFileSize(key)) === null ? null : Promise.reject(error);
+            return (await readFileSize(source, key)) === null ? null : Promise.reject(error);
         }
-
-        return target.readFileSize(key);
     }
 
     const entries = await mapKeys(keys, async (key) => [key, await copyFile(key)]);
@@ -67,10 +63,7 @@ async function copyFiles(keys, {source, target, knownSizes}) {
 async function deleteOtherFiles(store, keys) {
     const retainedKeys = new Set(keys);
 
-    await mapKeys(
-        (await store.listKeys()).filter((key) => !retainedKeys.has(key)),
-        store.deleteFile,
-    );
+    await store.deleteFiles((await store.listKeys()).filter((key) => !retainedKeys.has(key)));
 }
 
 /** Writes a dump and exactly the files that it refers to. Resolves to the manifest's `snapshot`. */
@@ -89,15 +82,11 @@ async function writeSnapshot({config, database, mediaStore}, backup, previousSiz
         );
         const missingFileCount = (await listReferencedKeys(transaction)).length - Object.keys(fileSizes).length;
         const {id, now} = await transaction.queryRow('SELECT pg_export_snapshot() AS id, now()');
+        const [dump] = await backup.dumpStore.writeLocalFiles([dumpKey], ([dumpPath]) =>
+            runPostgresTool('pg_dump', config.databaseUrl, ['--format=custom', `--snapshot=${id}`, `--file=${dumpPath}`]),
+        );
 
-        await runPostgresTool('pg_dump', config.databaseUrl, [
-            '--format=custom',
-            `--snapshot=${id}`,
-            `--file=${backup.dumpStore.getFilePath(dumpKey)}`,
-        ]);
-        await backup.dumpStore.syncFiles([dumpKey]);
-
-        return {createdAt: now.toISOString(), dumpKey, dumpSize: await backup.dumpStore.readFileSize(dumpKey), fileSizes, missingFileCount};
+        return {createdAt: now.toISOString(), dumpKey, dumpSize: dump.sizeBytes, fileSizes, missingFileCount};
     });
 }
 

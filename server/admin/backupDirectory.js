@@ -1,8 +1,9 @@
+import fs from 'node:fs/promises';
 import path from 'node:path';
 import {json} from 'node:stream/consumers';
 import pLimit from 'p-limit';
 import {z} from 'zod';
-import {openDirectoryStore} from '../platform/storage/fileStore.js';
+import {openDirectoryStore} from '../platform/storage/directoryStore.js';
 
 const MANIFEST_NAME = 'vitrina-backup.json';
 const CONCURRENCY = 4;
@@ -33,27 +34,36 @@ function isWithinDirectory(childPath, parentPath) {
  */
 export function openBackupDirectory(directory, {mediaDirectory}) {
     const rootStore = openDirectoryStore(directory);
+    const subdirectories = ['database', 'media'].map((name) => path.join(directory, name));
+    const [dumpStore, mediaStore] = subdirectories.map((subdirectory) => openDirectoryStore(subdirectory));
 
     if (isWithinDirectory(directory, mediaDirectory) || isWithinDirectory(mediaDirectory, directory)) {
         throw new Error(`--directory (${directory}) must not overlap MEDIA_DIRECTORY (${mediaDirectory})`);
     }
 
     return {
-        dumpStore: openDirectoryStore(path.join(directory, 'database')),
-        mediaStore: openDirectoryStore(path.join(directory, 'media')),
-        writeManifest: (manifest) => rootStore.writeFile(MANIFEST_NAME, JSON.stringify(manifestSchema.parse(manifest))),
+        dumpStore,
+        mediaStore,
+        createSubdirectories: () =>
+            Promise.all(subdirectories.map((subdirectory) => fs.mkdir(subdirectory, {recursive: true, mode: 0o700}))),
+        writeManifest: (manifest) => rootStore.writeStream(MANIFEST_NAME, [Buffer.from(JSON.stringify(manifestSchema.parse(manifest)))]),
 
         /** Resolves to null when the directory has no manifest. */
         async readManifest() {
-            if ((await rootStore.readFileSize(MANIFEST_NAME)) === null) {
+            if (!(await rootStore.readMetadata(MANIFEST_NAME))) {
                 return null;
             }
 
-            return json(rootStore.readFile(MANIFEST_NAME))
+            return json(rootStore.readStream(MANIFEST_NAME))
                 .then(manifestSchema.parse)
-                .catch(() => Promise.reject(new Error(`${rootStore.getFilePath(MANIFEST_NAME)} is damaged or unreadable`)));
+                .catch(() => Promise.reject(new Error(`${path.join(directory, MANIFEST_NAME)} is damaged or unreadable`)));
         },
     };
+}
+
+/** Resolves to null when `store` lacks the file. */
+export async function readFileSize(store, key) {
+    return (await store.readMetadata(key))?.sizeBytes ?? null;
 }
 
 /** Resolves to the results of `operation(key)`, of which a few run at a time. */

@@ -5,7 +5,7 @@ import {addAccountUser, createAccount} from '../features/accounts/accounts.js';
 import {setStorageQuota} from '../features/accounts/storage.js';
 import {deleteUser, findUserByEmail, replacePassword} from '../features/accounts/users.js';
 import {hashPassword} from '../features/auth/passwords.js';
-import {checkMediaFiles} from '../platform/storage/referencedFiles.js';
+import {checkMediaFiles} from '../features/media/index.js';
 import {createBackup} from './backup.js';
 import {restoreBackup} from './restore.js';
 

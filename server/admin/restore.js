@@ -1,14 +1,14 @@
-import {mapKeys, openBackupDirectory} from './backupDirectory.js';
+import {mapKeys, openBackupDirectory, readFileSize} from './backupDirectory.js';
 import {runPostgresTool} from './postgresTools.js';
 
 async function assertFileSizes(store, fileSizes) {
     await mapKeys(Object.keys(fileSizes), async (key) => {
-        const size = await store.readFileSize(key);
+        const size = await readFileSize(store, key);
 
         if (size !== fileSizes[key]) {
             const fault = size === null ? 'is missing' : `has ${size} bytes, expected ${fileSizes[key]}`;
 
-            throw new Error(`The backup is damaged: ${store.getFilePath(key)} ${fault}`);
+            throw new Error(`The backup is damaged: ${store.location}/${key} ${fault}`);
         }
     });
 }
@@ -53,8 +53,8 @@ export async function restoreBackup({config, database, mediaStore}, directory) {
     await assertFileSizes(backup.dumpStore, {[dumpKey]: dumpSize});
     await assertFileSizes(backup.mediaStore, fileSizes);
     await mapKeys(keys, async (key) => {
-        if ((await mediaStore.readFileSize(key)) !== fileSizes[key]) {
-            await mediaStore.writeFile(key, backup.mediaStore.readFile(key));
+        if ((await readFileSize(mediaStore, key)) !== fileSizes[key]) {
+            await mediaStore.writeStream(key, backup.mediaStore.readStream(key));
         }
     });
 
@@ -63,12 +63,9 @@ export async function restoreBackup({config, database, mediaStore}, directory) {
         await database.query('DROP SCHEMA public, graphile_worker CASCADE; CREATE SCHEMA public');
     }
 
-    await runPostgresTool('pg_restore', config.databaseUrl, [
-        '--single-transaction',
-        '--no-owner',
-        '--no-privileges',
-        backup.dumpStore.getFilePath(dumpKey),
-    ]);
+    await backup.dumpStore.withLocalFile(dumpKey, (dumpPath) =>
+        runPostgresTool('pg_restore', config.databaseUrl, ['--single-transaction', '--no-owner', '--no-privileges', dumpPath]),
+    );
     // A session that was revoked after the backup must not work again.
     await database.query('DELETE FROM sessions');
 

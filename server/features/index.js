@@ -4,8 +4,8 @@ import {registerAuthRoutes} from './auth/routes.js';
 import {registerDashboardRoutes} from './dashboard/routes.js';
 import {registerEventRoutes} from '../platform/events/routes.js';
 import {registerFileRoutes} from '../platform/storage/routes.js';
-import {registerFolderRoutes} from './folders/routes.js';
-import {registerMediaRoutes} from './media/routes.js';
+import {foldersFeature} from './folders/index.js';
+import {mediaFeature} from './media/index.js';
 import {registerPlayerPageRoutes} from './players/pageRoutes.js';
 import {registerPlayerRoutes} from './players/routes.js';
 import {reactToMediaChanges} from './playlists/mediaUsage.js';
@@ -15,7 +15,7 @@ import {registerReportRoutes} from './reports/routes.js';
 import {registerScreenRoutes} from './screens/routes.js';
 import {registerSignupRoutes} from './signup/routes.js';
 import {registerSystemRoutes} from './system/routes.js';
-import {registerWebPageRoutes} from './webPages/routes.js';
+import {webPagesFeature} from './webPages/index.js';
 
 /** Fastify plugins. Each receives the server's context as its options. */
 export const FEATURES = [
@@ -25,8 +25,8 @@ export const FEATURES = [
     registerDashboardRoutes,
     registerEventRoutes,
     registerFileRoutes,
-    registerFolderRoutes,
-    registerMediaRoutes,
+    foldersFeature.register,
+    mediaFeature.register,
     registerPlayerPageRoutes,
     registerPlayerRoutes,
     registerPlaylistRoutes,
@@ -35,7 +35,7 @@ export const FEATURES = [
     registerScreenRoutes,
     registerSignupRoutes,
     registerSystemRoutes,
-    registerWebPageRoutes,
+    webPagesFeature.register,
 ];
 
 export const REACTIONS = [reactToMediaChanges];

@@ -35,9 +35,13 @@ export async function insertScreen(database, {accountId, baseUrl}, {name = 'Lobb
 /** Inserts a media item that has no file on disk, and resolves to its id. */
 export async function insertMediaRow(database, {accountId, name = 'Menu', type = 'image', status = 'ready', durationSec = null}) {
     const {id} = await database.queryRow(
-        `INSERT INTO media (account_id, name, type, status, duration_sec, width, height, uploaded_at, rendition_key)
-         VALUES ($1, $2, $3, $4, $5, 1920, 1080, now(), 'public/' || md5(random()::text) || '.jpg')
-         RETURNING id`,
+        `WITH inserted AS (
+             INSERT INTO media (account_id, name, type, status, duration_sec, width, height, uploaded_at, version)
+             VALUES ($1, $2, $3, $4, $5, 1920, 1080, now(), 1) RETURNING id
+         )
+         INSERT INTO renditions (media_id, version, kind, key)
+         SELECT id, 1, 'primary', 'public/' || md5(random()::text) || '.jpg' FROM inserted
+         RETURNING media_id AS id`,
         [accountId, name, type, status, durationSec],
     );
 

@@ -43,8 +43,7 @@ export async function createTestStorage() {
         waitUntilFilesMatchRows: () =>
             waitUntil(async () => {
                 const rows = await database.queryRows(
-                    `SELECT key FROM media, unnest(ARRAY[original_key, rendition_key, thumbnail_key]) AS key WHERE key IS NOT NULL
-                     UNION SELECT key FROM unreferenced_files WHERE owner_id IS NULL`,
+                    'SELECT key FROM renditions UNION SELECT key FROM unreferenced_files WHERE owner_id IS NULL',
                 );
 
                 return String(rows.map(({key}) => key).sort()) === String(await listFileKeys());

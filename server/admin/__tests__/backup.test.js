@@ -4,9 +4,10 @@ import os from 'node:os';
 import path from 'node:path';
 import {after, test} from 'node:test';
 import {parseConfig} from '../../config.js';
+import {checkMediaFiles} from '../../features/media/index.js';
 import {migrateDatabase} from '../../platform/database/migrate.js';
-import {openDirectoryStore, openMediaStore} from '../../platform/storage/fileStore.js';
-import {checkMediaFiles, listReferencedKeys} from '../../platform/storage/referencedFiles.js';
+import {openDirectoryStore} from '../../platform/storage/directoryStore.js';
+import {openMediaStore} from '../../platform/storage/fileStore.js';
 import {runAdminProcess} from '../../testing/adminCommand.js';
 import {createApiClient, createSignedInClient} from '../../testing/apiClient.js';
 import {startServerProcess} from '../../testing/serverProcess.js';
@@ -15,6 +16,7 @@ import {pairTestPlayer} from '../../testing/testPlayer.js';
 import {startTestServer} from '../../testing/testServer.js';
 import {createTestStorage} from '../../testing/testStorage.js';
 import {createBackup} from '../backup.js';
+import {listReferencedKeys} from '../referencedKeys.js';
 import {restoreBackup} from '../restore.js';
 
 const server = await startTestServer();
@@ -46,12 +48,12 @@ async function createTarget(context) {
 
 /** Returns `source` with a media store that awaits `onRead(key)` before it reads a file. */
 function interceptReads(onRead) {
-    async function* readFile(key) {
+    async function* readStream(key) {
         await onRead(key);
-        yield* source.mediaStore.readFile(key);
+        yield* source.mediaStore.readStream(key);
     }
 
-    return {...source, mediaStore: {...source.mediaStore, readFile}};
+    return {...source, mediaStore: {...source.mediaStore, readStream}};
 }
 
 test('a restore brings back records, files and pairings, but no session and no deleted file', async (context) => {
@@ -148,8 +150,8 @@ test('a truncated copy stops a restore and is replaced by the next backup, and a
     assert.deepEqual(await target.listFileKeys(), []);
     await createBackup(source, directory);
 
-    context.after(() => source.mediaStore.writeFile(key, [keptBytes]));
-    await source.mediaStore.deleteFile(key);
+    context.after(() => source.mediaStore.writeStream(key, [keptBytes]));
+    await source.mediaStore.deleteFiles([key]);
     assert.equal((await createBackup(source, directory)).missingFileCount, 0);
     assert.deepEqual(await fs.readFile(copyPath), keptBytes);
     assert.equal((await createBackup(source, await createDirectory())).missingFileCount, 1);
@@ -192,11 +194,12 @@ test('on an empty media directory, the server logs an error and check-media list
 
 test('only the tables that listReferencedKeys reads have file keys', async () => {
     const rows = await source.database.queryRows(
-        "SELECT DISTINCT table_name::text FROM information_schema.columns WHERE table_schema = 'public' AND column_name ~ '_key$' ORDER BY 1",
+        "SELECT DISTINCT table_name::text FROM information_schema.columns WHERE table_schema = 'public' AND column_name ~ '(^|_)key$' ORDER BY 1",
     );
 
     assert.deepEqual(
         rows.map((row) => row.table_name),
-        ['media', 'players'],
+        // `rate_limits` names no files, and a backup omits `unreferenced_files`' files.
+        ['players', 'rate_limits', 'renditions', 'unreferenced_files'],
     );
 });

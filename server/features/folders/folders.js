@@ -1,26 +1,33 @@
 import {LIMITS} from '@vitrina/contract';
-import {publishRecordChanges} from '../../platform/database/changeBus.js';
+import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {ApiError, createLimitError, createNotFoundError} from '../../platform/http/apiError.js';
 import {formatLimitSql, readPageByName} from '../../platform/http/pagination.js';
 
 const FOLDER_COLUMNS = 'id, revision, parent_id AS "parentId", name';
 
-export function readFolders(executor, {accountId, ids}) {
-    return executor.queryRows(`SELECT ${FOLDER_COLUMNS} FROM folders WHERE account_id = $1 AND id = ANY($2)`, [accountId, ids]);
+function queryFolders(executor, scope, {clauses, values}) {
+    return queryInScope(executor, scope, {
+        text: (formatScopeSql) => `SELECT ${FOLDER_COLUMNS} FROM folders WHERE ${formatScopeSql('folders')} AND ${clauses}`,
+        values,
+    });
 }
 
-export function readFolderPage(executor, accountId, query) {
+export function readFolders(executor, scope, ids) {
+    return queryFolders(executor, scope, {clauses: 'id = ANY($2)', values: [ids]});
+}
+
+export function readFolderPage(executor, scope, query) {
     return readPageByName(query, ({afterName, afterId, rowCount}) =>
-        executor.queryRows(
-            `SELECT ${FOLDER_COLUMNS} FROM folders WHERE account_id = $1 AND (name, id) > ($2, $3) ORDER BY name, id ${formatLimitSql('$4')}`,
-            [accountId, afterName, afterId, rowCount],
-        ),
+        queryFolders(executor, scope, {
+            clauses: `(name, id) > ($2, $3) ORDER BY name, id ${formatLimitSql('$4')}`,
+            values: [afterName, afterId, rowCount],
+        }),
     );
 }
 
-/** Throws `not_found`, naming the parameter `field`, unless the account has the folder. */
-async function readFolder(executor, {accountId, id}, field = 'id') {
-    const [folder] = await readFolders(executor, {accountId, ids: [id]});
+/** Throws `not_found`, naming the parameter `field`, unless the folder is in `scope`. */
+async function readFolder(executor, scope, id, field = 'id') {
+    const [folder] = await readFolders(executor, scope, [id]);
 
     if (!folder) {
         throw createNotFoundError(field, id);
@@ -29,20 +36,20 @@ async function readFolder(executor, {accountId, id}, field = 'id') {
     return folder;
 }
 
-/** Throws `not_found` unless `folderId` is absent or a folder of the account. */
-export async function assertFolderExists(executor, accountId, folderId) {
+/** Throws `not_found` unless `folderId` is absent or a folder in `scope`. */
+export async function assertFolderExists(executor, scope, folderId) {
     if (folderId) {
-        await readFolder(executor, {accountId, id: folderId}, 'folderId');
+        await readFolder(executor, scope, folderId, 'folderId');
     }
 }
 
 /** Throws unless the folder `id`, with its descendants if it has any, can be a child of `parentId`. */
-async function assertValidParent(transaction, {accountId, id}, parentId) {
+async function assertValidParent({transaction, actor}, id, parentId) {
     if (parentId === null) {
         return;
     }
 
-    await readFolder(transaction, {accountId, id: parentId}, 'parentId');
+    await readFolder(transaction, actor, parentId, 'parentId');
 
     const {ancestorIds, subtreeHeight} = await transaction.queryRow(
         `WITH RECURSIVE ancestors AS (
@@ -65,50 +72,50 @@ async function assertValidParent(transaction, {accountId, id}, parentId) {
     }
 }
 
-function publishFolderChange(transaction, {accountId, id}) {
-    return publishRecordChanges(transaction, {accountId, collection: 'folders', ids: [id]});
+/** Resolves to the folder that `command` created. */
+export function readCreatedFolder({transaction, actor, id}) {
+    return readFolder(transaction, actor, id);
 }
 
-/** Resolves to the existing folder when `scope.id` is taken. */
-export async function createFolder(transaction, scope, {name, parentId = null}) {
-    const [existingFolder] = await readFolders(transaction, {accountId: scope.accountId, ids: [scope.id]});
+export async function createFolder(command, {name, parentId = null}) {
+    const {transaction, accountId, id} = command;
 
-    if (existingFolder) {
-        return existingFolder;
-    }
-
-    await assertValidParent(transaction, scope, parentId);
-    await publishFolderChange(transaction, scope);
-
-    return transaction.queryRow(
-        `INSERT INTO folders (id, account_id, parent_id, name) VALUES ($1, $2, $3, $4) RETURNING ${FOLDER_COLUMNS}`,
-        [scope.id, scope.accountId, parentId, name],
-    );
+    await assertValidParent(command, id, parentId);
+    await transaction.query('INSERT INTO folders (id, account_id, parent_id, name) VALUES ($1, $2, $3, $4)', [
+        id,
+        accountId,
+        parentId,
+        name,
+    ]);
+    command.recordChange({resource: 'folders', ids: [id], before: null, after: {name, parentId}});
 }
 
-export async function updateFolder(transaction, scope, changes) {
-    const {name, parentId} = {...(await readFolder(transaction, scope)), ...changes};
+export async function updateFolder(command, id, changes) {
+    const folder = await readFolder(command.transaction, command.actor, id);
+    const {name, parentId} = {...folder, ...changes};
+    const before = Object.fromEntries(Object.keys(changes).map((field) => [field, folder[field]]));
 
-    await assertValidParent(transaction, scope, parentId);
-    await publishFolderChange(transaction, scope);
+    await assertValidParent(command, id, parentId);
+    command.recordChange({resource: 'folders', ids: [id], before, after: changes});
 
-    return transaction.queryRow(
+    return command.transaction.queryRow(
         `UPDATE folders SET name = $2, parent_id = $3, revision = revision + 1 WHERE id = $1 RETURNING ${FOLDER_COLUMNS}`,
-        [scope.id, name, parentId],
+        [id, name, parentId],
     );
 }
 
-export async function deleteFolder(transaction, scope) {
-    const {id} = await readFolder(transaction, scope);
+export async function deleteFolder(command, id) {
+    const {transaction, actor} = command;
+    const {name, parentId} = await readFolder(transaction, actor, id);
+    const childRow = await transaction.queryRow(
+        'SELECT FROM folders WHERE parent_id = $1 UNION ALL SELECT FROM media WHERE folder_id = $1 LIMIT 1',
+        [id],
+    );
 
-    if (
-        await transaction.queryRow('SELECT FROM folders WHERE parent_id = $1 UNION ALL SELECT FROM media WHERE folder_id = $1 LIMIT 1', [
-            id,
-        ])
-    ) {
+    if (childRow) {
         throw new ApiError('folder_not_empty', `Folder ${id} contains media or folders`);
     }
 
     await transaction.query('DELETE FROM folders WHERE id = $1', [id]);
-    await publishFolderChange(transaction, scope);
+    command.recordChange({resource: 'folders', ids: [id], before: {name, parentId}, after: null});
 }

@@ -1,14 +1,10 @@
 import {createPageSchema, folderChangesSchema, folderRequestSchema, folderSchema, idParamsSchema, pageQuerySchema} from '@vitrina/contract';
-import {createRecordId} from '../../platform/http/idempotency.js';
+import {createCommandOptions} from '../../platform/commands/requestCommands.js';
+import {runCommand} from '../../platform/commands/runCommand.js';
 import {idempotencyHeadersSchema, NO_CONTENT_RESPONSE} from '../../platform/http/schemas.js';
-import {createFolder, deleteFolder, readFolderPage, readFolders, updateFolder} from './folders.js';
+import {createFolder, deleteFolder, readCreatedFolder, readFolderPage, updateFolder} from './folders.js';
 
-export async function registerFolderRoutes(app, {database, recordSources}) {
-    const runFolderWrite = (writeFolder, {session: {accountId}, body}, id) =>
-        database.runAccountTransaction(accountId, (transaction) => writeFolder(transaction, {accountId, id}, body));
-
-    recordSources.set('folders', {readRecords: (scope) => readFolders(database, scope)});
-
+export function registerFolderRoutes(app, context) {
     app.get(
         '/folders',
         {
@@ -18,26 +14,45 @@ export async function registerFolderRoutes(app, {database, recordSources}) {
                 response: {200: createPageSchema(folderSchema)},
             },
         },
-        ({session, query}) => readFolderPage(database, session.accountId, query),
+        ({session, query}) => readFolderPage(context.database, session, query),
     );
 
     app.post(
         '/folders',
-        {schema: {summary: 'Create a folder', headers: idempotencyHeadersSchema, body: folderRequestSchema, response: {201: folderSchema}}},
-        async (request, reply) => reply.code(201).send(await runFolderWrite(createFolder, request, createRecordId(request))),
+        {
+            config: {action: 'folders.create'},
+            schema: {
+                summary: 'Create a folder',
+                headers: idempotencyHeadersSchema,
+                body: folderRequestSchema,
+                response: {201: folderSchema},
+            },
+        },
+        async (request, reply) => {
+            const options = createCommandOptions(request, {readResult: readCreatedFolder});
+
+            return reply.code(201).send(await runCommand(context, options, (command) => createFolder(command, request.body)));
+        },
     );
 
     app.patch(
         '/folders/:id',
-        {schema: {summary: 'Rename or move a folder', params: idParamsSchema, body: folderChangesSchema, response: {200: folderSchema}}},
-        (request) => runFolderWrite(updateFolder, request, request.params.id),
+        {
+            config: {action: 'folders.update'},
+            schema: {summary: 'Rename or move a folder', params: idParamsSchema, body: folderChangesSchema, response: {200: folderSchema}},
+        },
+        (request) =>
+            runCommand(context, createCommandOptions(request), (command) => updateFolder(command, request.params.id, request.body)),
     );
 
     app.delete(
         '/folders/:id',
-        {schema: {summary: 'Delete an empty folder', params: idParamsSchema, response: NO_CONTENT_RESPONSE}},
+        {
+            config: {action: 'folders.delete'},
+            schema: {summary: 'Delete an empty folder', params: idParamsSchema, response: NO_CONTENT_RESPONSE},
+        },
         async (request, reply) => {
-            await runFolderWrite(deleteFolder, request, request.params.id);
+            await runCommand(context, createCommandOptions(request), (command) => deleteFolder(command, request.params.id));
 
             return reply.code(204).send();
         },

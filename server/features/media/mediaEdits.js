@@ -1,87 +1,111 @@
 import {setTimeout as delay} from 'node:timers/promises';
-import {assertFolderExists} from '../folders/folders.js';
+import {getMediaType, MEDIA_TYPE_NAMES} from '@vitrina/contract';
 import {ApiError, createNotFoundError, createValidationError} from '../../platform/http/apiError.js';
-import {listPlaylistsUsingMedia} from '../playlists/mediaUsage.js';
-import {prepareWebPageChanges} from '../webPages/webPageEdits.js';
-import {enqueueConversion} from './conversion/conversionState.js';
-import {applyOperationOnce} from './mediaOperations.js';
-import {deleteMediaRows, findMediaRows, readMediaRow, updateMediaRow, updateMediaRows} from './mediaRows.js';
+import {assertFolderExists} from '../folders/index.js';
+import {enqueueConversion, hasPendingOriginal} from './conversion/conversionState.js';
+import {
+    deleteMediaRows,
+    findMediaRows,
+    insertMediaRow,
+    readCommandMediaRow,
+    readMediaRow,
+    updateMediaRow,
+    updateMediaRows,
+} from './mediaRows.js';
+import {TYPE_MODULES} from './types/index.js';
 
-const WEB_PAGE_FIELDS = ['url', 'hideOverlays'];
-const ROTATION_WAIT_MS = 5_000;
-const ROTATION_POLL_INTERVAL_MS = 20;
+const UPDATE_TIMEOUT_MS = 5_000;
+const UPDATE_POLL_INTERVAL_MS = 20;
+
+/** Creates an item of a type without `isFile` from the JSON body of `POST /media`. */
+export async function createMedia(command, request) {
+    const {type, name, folderId} = request;
+
+    await assertFolderExists(command.transaction, command.actor, folderId);
+    await insertMediaRow(command, {type, name, folder_id: folderId, ...(await TYPE_MODULES[type].prepareCreation(command, request))});
+}
+
+function assertFieldsEditable(row, changes) {
+    const issues = MEDIA_TYPE_NAMES.flatMap((type) =>
+        getMediaType({type})
+            .editableFields.filter((field) => changes[field] && !getMediaType(row).editableFields.includes(field))
+            .map((field) => ({field, message: `applies only to type ${type}, got ${row.type}`})),
+    );
+
+    if (issues.length > 0) {
+        throw createValidationError(issues);
+    }
+}
 
 /** Applies `mediaChangesSchema` fields, and resolves to the row. */
-export function updateMedia(context, scope, changes) {
-    return context.database.runAccountTransaction(scope.accountId, async (transaction) => {
-        const row = await readMediaRow(transaction, scope);
-        const webPageFields = WEB_PAGE_FIELDS.filter((field) => changes[field]);
+export async function updateMedia(command, id, changes) {
+    const row = await readCommandMediaRow(command, id);
 
-        if (row.type !== 'webpage' && webPageFields.length > 0) {
-            throw createValidationError(webPageFields.map((field) => ({field, message: `applies only to type webpage, got ${row.type}`})));
-        }
+    assertFieldsEditable(row, changes);
+    await assertFolderExists(command.transaction, command.actor, changes.folderId);
 
-        await assertFolderExists(transaction, scope.accountId, changes.folderId);
-
-        return updateMediaRow(transaction, context, row, {
-            name: changes.name,
-            folder_id: changes.folderId,
-            ...(row.status === 'ready' && row.type !== 'webpage' && {failure_code: changes.failureCode}),
-            ...(await prepareWebPageChanges(transaction, context, row, changes)),
-        });
+    return updateMediaRow(command, row, {
+        name: changes.name,
+        folder_id: changes.folderId,
+        ...(row.status === 'ready' && getMediaType(row).isFile && {failure_code: changes.failureCode}),
+        ...(await TYPE_MODULES[row.type].prepareChanges?.(command, row, changes)),
     });
 }
 
 /** Moves every item or none, and resolves to their rows. */
-export function moveMediaItems(context, accountId, {mediaIds, folderId}) {
-    return context.database.runAccountTransaction(accountId, async (transaction) => {
-        const rows = await findMediaRows(transaction, {accountId, ids: mediaIds});
-        const foundIds = new Set(rows.map(({id}) => id));
-        const missingId = mediaIds.find((id) => !foundIds.has(id));
+export async function moveMediaItems(command, {mediaIds, folderId}) {
+    const rows = await findMediaRows(command.transaction, command.actor, mediaIds);
+    const foundIds = new Set(rows.map(({id}) => id));
+    const missingId = mediaIds.find((id) => !foundIds.has(id));
 
-        if (missingId) {
-            throw createNotFoundError('mediaIds', missingId);
-        }
+    if (missingId) {
+        throw createNotFoundError('mediaIds', missingId);
+    }
 
-        await assertFolderExists(transaction, accountId, folderId);
+    await assertFolderExists(command.transaction, command.actor, folderId);
 
-        return updateMediaRows(transaction, context, rows, {folder_id: folderId});
-    });
+    return updateMediaRows(command, rows, {folder_id: folderId});
 }
 
-/** Adds `degrees` to the image's rotation, including one that is still being rendered. */
-function enqueueRotation(context, operation, degrees) {
-    return applyOperationOnce(context, operation, (transaction, row) => {
-        if (row.type !== 'image') {
-            throw createValidationError([{field: 'id', message: `must refer to an image, got a ${row.type}`}]);
-        }
+/** Adds `degrees` to the item's rotation, including one that is still being rendered. */
+export async function rotateMedia(command, id, degrees) {
+    const row = await readCommandMediaRow(command, id);
+    const rotation = ((row.pending_rotation ?? row.original_rotation) + degrees) % 360;
 
-        if (row.status !== 'ready' || row.pending_original_key) {
-            throw new ApiError('media_not_ready', `Media ${row.id} must be ready, with no replacement in progress`);
-        }
+    if (!getMediaType(row).isRotatable) {
+        throw createValidationError([{field: 'id', message: `must refer to an image, got a ${row.type}`}]);
+    }
 
-        return enqueueConversion(transaction, {type: 'image', rotation: ((row.pending_rotation ?? row.original_rotation) + degrees) % 360});
-    });
+    if (row.status !== 'ready' || hasPendingOriginal(row)) {
+        throw new ApiError('media_not_ready', `Media ${row.id} must be ready, with no replacement in progress`);
+    }
+
+    await updateMediaRow(command, row, await enqueueConversion(command.transaction, {type: row.type, rotation}));
 }
 
-/** Resolves to the row of the rotated image or, when rendering takes longer than ROTATION_WAIT_MS, to the row with `update_pending`. */
-export async function rotateMedia(context, operation, degrees) {
-    const timeoutSignal = AbortSignal.timeout(ROTATION_WAIT_MS);
-    let row = await enqueueRotation(context, operation, degrees);
+/** Resolves to the row of the updated item or, when that takes longer than UPDATE_TIMEOUT_MS, to the row with `update_pending`. */
+export async function waitForPendingUpdate(database, scope, initialRow) {
+    const timeoutSignal = AbortSignal.timeout(UPDATE_TIMEOUT_MS);
+    let row = initialRow;
 
     while (row.update_pending && !timeoutSignal.aborted) {
-        await delay(ROTATION_POLL_INTERVAL_MS);
-        row = await readMediaRow(context.database, operation);
+        await delay(UPDATE_POLL_INTERVAL_MS);
+        row = await readMediaRow(database, scope, row.id);
     }
 
     return row;
 }
 
-async function deleteUnlessInUse(transaction, context, rows, {force, confirmedPlaylistIds}) {
+function listPlaylistsUsingMedia(executor, rows) {
+    return executor.queryRows(
+        'SELECT id, name FROM playlists WHERE id IN (SELECT playlist_id FROM playlist_items WHERE media_id = ANY($1)) ORDER BY name, id',
+        [rows.map(({id}) => id)],
+    );
+}
+
+async function deleteUnlessInUse(command, rows, {force, confirmedPlaylistIds}) {
     const confirmedIds = new Set(confirmedPlaylistIds);
-    const playlists = force
-        ? []
-        : await listPlaylistsUsingMedia(transaction, {accountId: rows[0].account_id, mediaIds: rows.map(({id}) => id)});
+    const playlists = force ? [] : await listPlaylistsUsingMedia(command.transaction, rows);
 
     if (playlists.some(({id}) => !confirmedIds.has(id))) {
         const parameter = confirmedPlaylistIds ? 'listing them in confirmedPlaylistIds' : 'force=true';
@@ -89,22 +113,18 @@ async function deleteUnlessInUse(transaction, context, rows, {force, confirmedPl
         throw new ApiError('media_in_use', `The media is in details.playlists; ${parameter} removes it from them`, {playlists});
     }
 
-    await deleteMediaRows(transaction, context, rows);
+    await deleteMediaRows(command, rows);
 }
 
-export function deleteMedia(context, scope, {force} = {}) {
-    return context.database.runAccountTransaction(scope.accountId, async (transaction) =>
-        deleteUnlessInUse(transaction, context, [await readMediaRow(transaction, scope)], {force}),
-    );
+export async function deleteMedia(command, id, {force} = {}) {
+    await deleteUnlessInUse(command, [await readCommandMediaRow(command, id)], {force});
 }
 
 /** Deletes every item or none. Skips an id that the account does not have, so that a repeated request succeeds. */
-export function deleteMediaItems(context, accountId, {mediaIds, confirmedPlaylistIds}) {
-    return context.database.runAccountTransaction(accountId, async (transaction) => {
-        const rows = await findMediaRows(transaction, {accountId, ids: mediaIds});
+export async function deleteMediaItems(command, {mediaIds, confirmedPlaylistIds}) {
+    const rows = await findMediaRows(command.transaction, command.actor, mediaIds);
 
-        if (rows.length > 0) {
-            await deleteUnlessInUse(transaction, context, rows, {confirmedPlaylistIds});
-        }
-    });
+    if (rows.length > 0) {
+        await deleteUnlessInUse(command, rows, {confirmedPlaylistIds});
+    }
 }

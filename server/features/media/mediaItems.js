@@ -1,8 +1,9 @@
 import {formatInstantSql} from '../../platform/database/instantSql.js';
+import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {formatLimitSql, readPageByName} from '../../platform/http/pagination.js';
-import {formatMediaSource, MEDIA_SOURCE_COLUMNS} from './mediaSource.js';
+import {formatMediaSource, getThumbnailUrl, MEDIA_SOURCE_COLUMNS} from './mediaSource.js';
 
-const MEDIA_ITEM_COLUMNS = `${MEDIA_SOURCE_COLUMNS}, id, revision, folder_id, name, thumbnail_key, size_bytes, duration_sec, hide_overlays,
+const MEDIA_ITEM_COLUMNS = `${MEDIA_SOURCE_COLUMNS}, id, revision, folder_id, name, size_bytes, duration_sec, hide_overlays,
     ${formatInstantSql('uploaded_at')} AS uploaded_at, status, update_pending, failure_code`;
 
 /** Converts a `media` row to a MediaItem. */
@@ -12,7 +13,7 @@ export function formatMediaItem(row, files) {
         revision: row.revision,
         folderId: row.folder_id,
         name: row.name,
-        thumbnailUrl: files.getFileUrl(row.thumbnail_key),
+        thumbnailUrl: getThumbnailUrl(row, files),
         sizeBytes: row.size_bytes,
         durationSec: row.duration_sec,
         hideOverlays: row.hide_overlays,
@@ -24,23 +25,25 @@ export function formatMediaItem(row, files) {
     };
 }
 
-async function queryMediaItems({database, files}, clauses, values) {
-    const rows = await database.queryRows(`SELECT ${MEDIA_ITEM_COLUMNS} FROM media WHERE account_id = $1 AND ${clauses}`, values);
+async function queryMediaItems({database, files}, scope, {clauses, values}) {
+    const rows = await queryInScope(database, scope, {
+        text: (formatScopeSql) => `SELECT ${MEDIA_ITEM_COLUMNS} FROM media WHERE ${formatScopeSql('media')} AND ${clauses}`,
+        values,
+    });
 
     return rows.map((row) => formatMediaItem(row, files));
 }
 
-export function readMediaItems(context, {accountId, ids}) {
-    return queryMediaItems(context, 'id = ANY($2)', [accountId, ids]);
+export function readMediaItems(context, scope, ids) {
+    return queryMediaItems(context, scope, {clauses: 'id = ANY($2)', values: [ids]});
 }
 
-export function readMediaPage(context, accountId, query) {
+export function readMediaPage(context, scope, query) {
     return readPageByName(query, ({afterName, afterId, rowCount}) =>
-        queryMediaItems(
-            context,
-            `(name, id) > ($2, $3) AND ($5::uuid IS NULL OR folder_id = $5) AND ($6::text IS NULL OR type = $6)
-             ORDER BY name, id ${formatLimitSql('$4')}`,
-            [accountId, afterName, afterId, rowCount, query.folderId, query.type],
-        ),
+        queryMediaItems(context, scope, {
+            clauses: `(name, id) > ($2, $3) AND ($5::uuid IS NULL OR folder_id = $5) AND ($6::text IS NULL OR type = $6)
+                      ORDER BY name, id ${formatLimitSql('$4')}`,
+            values: [afterName, afterId, rowCount, query.folderId, query.type],
+        }),
     );
 }

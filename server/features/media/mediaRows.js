@@ -1,38 +1,38 @@
-import {isFailedFile, LIMITS} from '@vitrina/contract';
-import {adjustStorageUsed} from '../accounts/storage.js';
-import {publishMessages, publishRecordChanges} from '../../platform/database/changeBus.js';
+import {LIMITS} from '@vitrina/contract';
+import {publishMessages} from '../../platform/database/changeBus.js';
+import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {createLimitError, createNotFoundError} from '../../platform/http/apiError.js';
-import {propagateMediaChange, removeFailedFileFromOverrides, removeMediaUsage} from '../playlists/mediaUsage.js';
-import {formatMediaSource} from './mediaSource.js';
+import {changeStorageUsed} from '../accounts/storage.js';
+import {recordMediaChanges} from './mediaChanges.js';
+import {deleteMediaRenditions, KEYS_BY_KIND_COLUMN} from './renditions.js';
 
-const FILE_COLUMNS = [
-    'original_key',
-    'pending_original_key',
-    'rendition_key',
-    'thumbnail_key',
-    'landscape_snapshot_key',
-    'portrait_snapshot_key',
-];
-// Players and apps keep loading a superseded URL until they receive the new one.
-const SUPERSEDED_FILE_DELAY_MS = 10_000;
+export const MEDIA_ROW_COLUMNS = `media.*, ${KEYS_BY_KIND_COLUMN}`;
 
-export function findMediaRows(executor, {accountId, ids}) {
-    return executor.queryRows('SELECT * FROM media WHERE account_id = $1 AND id = ANY($2)', [accountId, ids]);
+export function findMediaRows(executor, scope, ids) {
+    return queryInScope(executor, scope, {
+        text: (formatScopeSql) => `SELECT ${MEDIA_ROW_COLUMNS} FROM media WHERE ${formatScopeSql('media')} AND id = ANY($2)`,
+        values: [ids],
+    });
 }
 
-export function findMediaRow(executor, {accountId, id}) {
-    return executor.queryRow('SELECT * FROM media WHERE account_id = $1 AND id = $2', [accountId, id]);
+export async function findMediaRow(executor, scope, id) {
+    return (await findMediaRows(executor, scope, [id]))[0];
 }
 
-/** Throws `not_found` unless the account has the item. */
-export async function readMediaRow(executor, scope) {
-    const row = await findMediaRow(executor, scope);
+/** Throws `not_found` unless the item is in `scope`. */
+export async function readMediaRow(executor, scope, id) {
+    const row = await findMediaRow(executor, scope, id);
 
     if (!row) {
-        throw createNotFoundError('id', scope.id);
+        throw createNotFoundError('id', id);
     }
 
     return row;
+}
+
+/** Like readMediaRow, in a command. By default it reads the item that the command creates. */
+export function readCommandMediaRow(command, id = command.id) {
+    return readMediaRow(command.transaction, command.actor, id);
 }
 
 export async function readMediaCount(executor, accountId) {
@@ -50,92 +50,68 @@ export function countQuotaBytes(row) {
     return row ? Math.max(row.size_bytes, row.pending_size_bytes) : 0;
 }
 
-/** Returns the file keys that `row` has and `otherRow` lacks. */
-function subtractFileKeys(row, otherRow) {
-    return FILE_COLUMNS.map((column) => row?.[column]).filter((key) => key && !FILE_COLUMNS.some((column) => otherRow?.[column] === key));
-}
-
-/** Derives every consequence of `writes`, each a `{previousRow, row}` of one account. An insert or a delete has only one of the two. */
-async function applyWriteEffects(transaction, {clock, files}, writes) {
-    const rows = writes.map(({previousRow, row}) => row ?? previousRow);
-    const accountId = rows[0].account_id;
-    const now = clock.now();
+/** `writes` are `{previousRow, row}` pairs. An insert or a delete has only one of the two. */
+async function applyWriteEffects(command, writes) {
     const deltaBytes = writes.reduce((sum, {previousRow, row}) => sum + countQuotaBytes(row) - countQuotaBytes(previousRow), 0);
-    const serializePlayback = (state) => state.status === 'ready' && JSON.stringify(formatMediaSource(state, files));
-    const playbackWrites = writes.filter(
-        ({previousRow, row}) => previousRow && row && serializePlayback(previousRow) !== serializePlayback(row),
-    );
-    const failureWrites = writes.filter(({previousRow, row}) => previousRow && row && isFailedFile(row) && !isFailedFile(previousRow));
     const endedConversions = writes
         .filter(({previousRow, row}) => previousRow?.conversion_id && previousRow.conversion_id !== row?.conversion_id)
         .map(({previousRow}) => ({conversionId: previousRow.conversion_id}));
-    const addedKeys = writes.flatMap(({previousRow, row}) => subtractFileKeys(row, previousRow));
-    const removedKeys = writes.flatMap(({previousRow, row}) => subtractFileKeys(previousRow, row));
 
     if (deltaBytes !== 0) {
-        await adjustStorageUsed(transaction, {accountId, deltaBytes, now});
+        await changeStorageUsed(command, deltaBytes);
     }
 
-    for (const {previousRow} of playbackWrites) {
-        const previousMedia = {type: previousRow.type, durationSec: previousRow.duration_sec};
-
-        await propagateMediaChange(transaction, {accountId, mediaId: previousRow.id, now, previousMedia});
-    }
-
-    for (const {row} of failureWrites) {
-        await removeFailedFileFromOverrides(transaction, {accountId, mediaId: row.id, now});
-    }
-
-    await publishMessages(transaction, 'conversionEnded', endedConversions);
-    await files.retainFiles(transaction, addedKeys);
-    await files.releaseFiles(transaction, removedKeys, {delayMs: playbackWrites.length > 0 ? SUPERSEDED_FILE_DELAY_MS : 0});
-    await publishRecordChanges(transaction, {accountId, collection: 'media', ids: rows.map(({id}) => id)});
+    await publishMessages(command.transaction, 'conversionEnded', endedConversions);
+    recordMediaChanges(command, writes);
 }
 
-// The writes below need an account transaction. They keep the quota, the files, playlists, screens and apps in step with the row.
-// `columns` maps column names to values; a new file key in it must be reserved and synced.
+// The writes below update the storage used and record their changes. `columns` maps column names to values.
 
-export async function insertMediaRow(transaction, context, columns) {
-    await assertBelowMediaLimit(transaction, columns.account_id);
+/** Inserts the item with the id of `command`. */
+export async function insertMediaRow(command, columns) {
+    const {transaction, id, accountId, now} = command;
+    const entries = Object.entries({id, account_id: accountId, uploaded_at: now, ...columns});
 
-    const names = Object.keys(columns);
+    await assertBelowMediaLimit(transaction, accountId);
+
     const row = await transaction.queryRow(
-        `INSERT INTO media (uploaded_at, ${names}) VALUES ($1, ${names.map((_, index) => `$${index + 2}`)}) RETURNING *`,
-        [context.clock.now(), ...Object.values(columns)],
+        `INSERT INTO media (${entries.map(([name]) => name)}) VALUES (${entries.map((_, index) => `$${index + 1}`)})
+         RETURNING ${MEDIA_ROW_COLUMNS}`,
+        entries.map(([, value]) => value),
     );
 
-    await applyWriteEffects(transaction, context, [{row}]);
+    await applyWriteEffects(command, [{row}]);
 
     return row;
 }
 
 /** Ignores a column whose value is undefined. */
-export async function updateMediaRows(transaction, context, previousRows, columns) {
+export async function updateMediaRows(command, previousRows, columns) {
     const previousRowById = new Map(previousRows.map((row) => [row.id, row]));
     const entries = Object.entries(columns).filter(([, value]) => value !== undefined);
     const assignments = ['revision = revision + 1', ...entries.map(([name], index) => `${name} = $${index + 2}`)];
-    const rows = await transaction.queryRows(`UPDATE media SET ${assignments} WHERE id = ANY($1) RETURNING *`, [
+    const rows = await command.transaction.queryRows(`UPDATE media SET ${assignments} WHERE id = ANY($1) RETURNING ${MEDIA_ROW_COLUMNS}`, [
         [...previousRowById.keys()],
         ...entries.map(([, value]) => value),
     ]);
     const writes = rows.map((row) => ({previousRow: previousRowById.get(row.id), row}));
 
-    await applyWriteEffects(transaction, context, writes);
+    await applyWriteEffects(command, writes);
 
     return rows;
 }
 
-export async function updateMediaRow(transaction, context, previousRow, columns) {
-    const [row] = await updateMediaRows(transaction, context, [previousRow], columns);
+export async function updateMediaRow(command, previousRow, columns) {
+    const [row] = await updateMediaRows(command, [previousRow], columns);
 
     return row;
 }
 
-export async function deleteMediaRows(transaction, context, previousRows) {
+export async function deleteMediaRows(command, previousRows) {
     const mediaIds = previousRows.map(({id}) => id);
     const writes = previousRows.map((previousRow) => ({previousRow}));
 
-    await removeMediaUsage(transaction, {accountId: previousRows[0].account_id, mediaIds, now: context.clock.now()});
-    await transaction.query('DELETE FROM media WHERE id = ANY($1)', [mediaIds]);
-    await applyWriteEffects(transaction, context, writes);
+    await deleteMediaRenditions(command, mediaIds);
+    await command.transaction.query('DELETE FROM media WHERE id = ANY($1)', [mediaIds]);
+    await applyWriteEffects(command, writes);
 }

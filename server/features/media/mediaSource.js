@@ -1,24 +1,22 @@
-/** The columns that formatMediaSource reads. */
-export const MEDIA_SOURCE_COLUMNS = `media.type, media.width, media.height, media.rendition_key, media.page_url, media.display_mode,
-    media.landscape_snapshot_key, media.portrait_snapshot_key`;
+import {getMediaType} from '@vitrina/contract';
+import {KEYS_BY_KIND_COLUMN} from './renditions.js';
+import {TYPE_MODULES} from './types/index.js';
+
+/** The columns that the functions below read. */
+export const MEDIA_SOURCE_COLUMNS = `media.type, media.width, media.height, media.page_url, media.display_mode, ${KEYS_BY_KIND_COLUMN}`;
 
 /** Returns the `mediaSourceSchema` fields of a row that has MEDIA_SOURCE_COLUMNS. */
 export function formatMediaSource(row, files) {
     const {type, width, height} = row;
 
-    if (type !== 'webpage') {
-        return {type, url: files.getFileUrl(row.rendition_key), width, height};
-    }
+    return {type, url: files.getFileUrl(row.keys_by_kind?.primary), width, height, ...TYPE_MODULES[type].formatSource?.(row, files)};
+}
 
-    return {
-        type,
-        url: row.page_url,
-        width,
-        height,
-        displayMode: row.display_mode,
-        snapshotUrls: row.landscape_snapshot_key && {
-            landscape: files.getFileUrl(row.landscape_snapshot_key),
-            portrait: files.getFileUrl(row.portrait_snapshot_key),
-        },
-    };
+export function getThumbnailUrl(row, files) {
+    return files.getFileUrl(row.keys_by_kind?.thumbnail);
+}
+
+/** Like formatMediaSource, for an item of a player's config. A video also has its thumbnail. */
+export function formatPlayerSource(row, files) {
+    return {...formatMediaSource(row, files), thumbnailUrl: getMediaType(row).hasOwnDuration ? getThumbnailUrl(row, files) : undefined};
 }

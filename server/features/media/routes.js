@@ -14,15 +14,13 @@ import {
     webPageRequestSchema,
 } from '@vitrina/contract';
 import {z} from 'zod';
-import {assertFolderExists} from '../folders/folders.js';
-import {createRecordId, deriveRecordId} from '../../platform/http/idempotency.js';
+import {createCommandOptions, deriveCommandId} from '../../platform/commands/requestCommands.js';
+import {runCommand} from '../../platform/commands/runCommand.js';
 import {idempotencyHeadersSchema, NO_CONTENT_RESPONSE} from '../../platform/http/schemas.js';
-import {createWebPage} from '../webPages/webPageEdits.js';
-import {registerConversionJobs} from './conversion/conversionJobs.js';
-import {createEagerConverter} from './conversion/eagerConversion.js';
-import {deleteMedia, deleteMediaItems, moveMediaItems, rotateMedia, updateMedia} from './mediaEdits.js';
-import {formatMediaItem, readMediaPage, readMediaItems} from './mediaItems.js';
-import {readMediaRow} from './mediaRows.js';
+import {assertFolderExists} from '../folders/index.js';
+import {createMedia, deleteMedia, deleteMediaItems, moveMediaItems, rotateMedia, updateMedia, waitForPendingUpdate} from './mediaEdits.js';
+import {formatMediaItem, readMediaPage} from './mediaItems.js';
+import {readCommandMediaRow, readMediaRow} from './mediaRows.js';
 import {drainRequest} from './upload/drainRequest.js';
 import {MULTIPART_OPTIONS} from './upload/receiveUpload.js';
 import {replaceMediaFile, uploadMedia} from './upload/uploads.js';
@@ -30,16 +28,11 @@ import {replaceMediaFile, uploadMedia} from './upload/uploads.js';
 const PAGE_RESPONSE = {200: createPageSchema(mediaItemSchema)};
 const ITEM_ROUTE_SCHEMA = {params: idParamsSchema, response: {200: mediaItemSchema}};
 
-const getScope = ({session, params}) => ({accountId: session.accountId, id: params.id});
-
 export async function registerMediaRoutes(app, context) {
-    const {database, files, recordSources} = context;
-    const eagerConverter = createEagerConverter(context, registerConversionJobs(context));
-    const uploadContext = {...context, eagerConverter};
+    const {database, files} = context;
+    const runRequestCommand = (request, operation, overrides) => runCommand(context, createCommandOptions(request, overrides), operation);
 
     await app.register(multipart, MULTIPART_OPTIONS);
-    app.addHook('onClose', eagerConverter.waitUntilIdle);
-    recordSources.set('media', {readRecords: (scope) => readMediaItems(context, scope)});
 
     app.get(
         '/media',
@@ -50,16 +43,17 @@ export async function registerMediaRoutes(app, context) {
                 response: PAGE_RESPONSE,
             },
         },
-        async ({session: {accountId}, query}) => {
-            await assertFolderExists(database, accountId, query.folderId);
+        async ({session, query}) => {
+            await assertFolderExists(database, session, query.folderId);
 
-            return readMediaPage(context, accountId, query);
+            return readMediaPage(context, session, query);
         },
     );
 
     app.post(
         '/media',
         {
+            config: {action: 'media.create'},
             onSend: drainRequest,
             schema: {
                 summary: 'Upload an image or a video, or add a web page',
@@ -72,23 +66,28 @@ export async function registerMediaRoutes(app, context) {
             },
         },
         async (request, reply) => {
-            const createMedia = request.body ? createWebPage : uploadMedia;
+            const row = request.body
+                ? await runRequestCommand(request, (command) => createMedia(command, request.body), {readResult: readCommandMediaRow})
+                : await uploadMedia(context, request);
 
-            return reply.code(201).send(formatMediaItem(await createMedia(uploadContext, request), files));
+            return reply.code(201).send(formatMediaItem(row, files));
         },
     );
 
     app.delete(
         '/media/uploads/:idempotencyKey',
         {
+            config: {action: 'media.delete'},
             schema: {
                 summary: 'Delete the item that an upload with this Idempotency-Key created, unless it is in a playlist',
                 params: z.object({idempotencyKey: idempotencyHeadersSchema.shape['idempotency-key'].unwrap()}),
                 response: NO_CONTENT_RESPONSE,
             },
         },
-        async ({session: {accountId}, params}, reply) => {
-            await deleteMedia(context, {accountId, id: deriveRecordId(accountId, '/media', params.idempotencyKey)});
+        async (request, reply) => {
+            const id = deriveCommandId(request.session.accountId, '/media', request.params.idempotencyKey);
+
+            await runRequestCommand(request, (command) => deleteMedia(command, id));
 
             return reply.code(204).send();
         },
@@ -96,9 +95,12 @@ export async function registerMediaRoutes(app, context) {
 
     app.post(
         '/media/move',
-        {schema: {summary: 'Move several items, all or none', body: bulkMediaMoveSchema, response: PAGE_RESPONSE}},
-        async ({session, body}) => {
-            const rows = await moveMediaItems(context, session.accountId, body);
+        {
+            config: {action: 'media.move'},
+            schema: {summary: 'Move several items, all or none', body: bulkMediaMoveSchema, response: PAGE_RESPONSE},
+        },
+        async (request) => {
+            const rows = await runRequestCommand(request, (command) => moveMediaItems(command, request.body));
 
             return {items: rows.map((row) => formatMediaItem(row, files)), nextCursor: null};
         },
@@ -106,27 +108,35 @@ export async function registerMediaRoutes(app, context) {
 
     app.post(
         '/media/delete',
-        {schema: {summary: 'Delete several items, all or none', body: bulkMediaDeletionSchema, response: NO_CONTENT_RESPONSE}},
-        async ({session, body}, reply) => {
-            await deleteMediaItems(context, session.accountId, body);
+        {
+            config: {action: 'media.delete'},
+            schema: {summary: 'Delete several items, all or none', body: bulkMediaDeletionSchema, response: NO_CONTENT_RESPONSE},
+        },
+        async (request, reply) => {
+            await runRequestCommand(request, (command) => deleteMediaItems(command, request.body));
 
             return reply.code(204).send();
         },
     );
 
     app.get('/media/:id', {schema: {...ITEM_ROUTE_SCHEMA, summary: 'One media item'}}, async (request) =>
-        formatMediaItem(await readMediaRow(database, getScope(request)), files),
+        formatMediaItem(await readMediaRow(database, request.session, request.params.id), files),
     );
 
     app.patch(
         '/media/:id',
-        {schema: {...ITEM_ROUTE_SCHEMA, summary: 'Rename, move or change an item', body: mediaChangesSchema}},
-        async (request) => formatMediaItem(await updateMedia(context, getScope(request), request.body), files),
+        {
+            config: {action: 'media.update'},
+            schema: {...ITEM_ROUTE_SCHEMA, summary: 'Rename, move or change an item', body: mediaChangesSchema},
+        },
+        async (request) =>
+            formatMediaItem(await runRequestCommand(request, (command) => updateMedia(command, request.params.id, request.body)), files),
     );
 
     app.put(
         '/media/:id/file',
         {
+            config: {action: 'media.replaceFile'},
             onSend: drainRequest,
             schema: {
                 ...ITEM_ROUTE_SCHEMA,
@@ -136,22 +146,35 @@ export async function registerMediaRoutes(app, context) {
                 headers: idempotencyHeadersSchema,
             },
         },
-        async (request) => formatMediaItem(await replaceMediaFile(uploadContext, request), files),
+        async (request) => formatMediaItem(await replaceMediaFile(context, request), files),
     );
 
     app.post(
         '/media/:id/rotate',
-        {schema: {...ITEM_ROUTE_SCHEMA, summary: 'Turn an image clockwise', headers: idempotencyHeadersSchema, body: mediaRotationSchema}},
+        {
+            config: {action: 'media.rotate'},
+            schema: {
+                ...ITEM_ROUTE_SCHEMA,
+                summary: 'Turn an image clockwise',
+                headers: idempotencyHeadersSchema,
+                body: mediaRotationSchema,
+            },
+        },
         async (request) => {
-            const operation = {...getScope(request), operationId: createRecordId(request)};
+            const {id} = request.params;
+            const row = await runRequestCommand(request, (command) => rotateMedia(command, id, request.body.degrees), {
+                targetIds: [id],
+                readResult: (command) => readCommandMediaRow(command, id),
+            });
 
-            return formatMediaItem(await rotateMedia(context, operation, request.body.degrees), files);
+            return formatMediaItem(await waitForPendingUpdate(database, request.session, row), files);
         },
     );
 
     app.delete(
         '/media/:id',
         {
+            config: {action: 'media.delete'},
             schema: {
                 summary: 'Delete an item; with force, also from its playlists',
                 params: idParamsSchema,
@@ -160,7 +183,7 @@ export async function registerMediaRoutes(app, context) {
             },
         },
         async (request, reply) => {
-            await deleteMedia(context, getScope(request), request.query);
+            await runRequestCommand(request, (command) => deleteMedia(command, request.params.id, request.query));
 
             return reply.code(204).send();
         },

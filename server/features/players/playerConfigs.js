@@ -1,12 +1,6 @@
 import {getItemDurationRange, listOverrideMediaIds, listScreenPlaylistIds} from '@vitrina/contract';
 import {createTextFrame} from '../../platform/http/sockets.js';
-import {formatMediaSource, MEDIA_SOURCE_COLUMNS} from '../media/mediaSource.js';
-
-const ITEM_SOURCE_COLUMNS = `${MEDIA_SOURCE_COLUMNS}, media.thumbnail_key`;
-
-function formatItemSource(row, files) {
-    return {...formatMediaSource(row, files), thumbnailUrl: row.type === 'video' ? files.getFileUrl(row.thumbnail_key) : undefined};
-}
+import {formatPlayerSource, MEDIA_SOURCE_COLUMNS} from '../media/index.js';
 
 function listConfigPlaylistIds(settings) {
     return [...new Set(listScreenPlaylistIds(settings).concat(settings.contentOverride?.playlistId ?? []))];
@@ -15,7 +9,7 @@ function listConfigPlaylistIds(settings) {
 async function readPlaylistJsonById(executor, files, playlistIds) {
     const rows = await executor.queryRows({
         name: 'readPlayerPlaylists',
-        text: `SELECT playlists.id, schedule, media.id AS media_id, playlist_items.duration_sec, ${ITEM_SOURCE_COLUMNS}
+        text: `SELECT playlists.id, schedule, media.id AS media_id, playlist_items.duration_sec, ${MEDIA_SOURCE_COLUMNS}
                FROM playlists
                LEFT JOIN (playlist_items JOIN media ON media.id = media_id AND status = 'ready') ON playlist_id = playlists.id
                WHERE playlists.id = ANY($1)
@@ -25,7 +19,7 @@ async function readPlaylistJsonById(executor, files, playlistIds) {
     const playlistsById = new Map(rows.map(({id, schedule}) => [id, {id, schedule, items: []}]));
 
     for (const row of rows.filter(({media_id: mediaId}) => mediaId)) {
-        playlistsById.get(row.id).items.push({mediaId: row.media_id, durationSec: row.duration_sec, ...formatItemSource(row, files)});
+        playlistsById.get(row.id).items.push({mediaId: row.media_id, durationSec: row.duration_sec, ...formatPlayerSource(row, files)});
     }
 
     return new Map([...playlistsById].map(([id, playlist]) => [id, JSON.stringify(playlist)]));
@@ -33,10 +27,10 @@ async function readPlaylistJsonById(executor, files, playlistIds) {
 
 async function readOverrideJsonById(executor, files, mediaIds) {
     const rows = await executor.queryRows(
-        `SELECT id, duration_sec AS "durationSec", ${ITEM_SOURCE_COLUMNS} FROM media WHERE id = ANY($1) AND status = 'ready'`,
+        `SELECT id, duration_sec AS "durationSec", ${MEDIA_SOURCE_COLUMNS} FROM media WHERE id = ANY($1) AND status = 'ready'`,
         [mediaIds],
     );
-    const formatItem = (row) => ({mediaId: row.id, durationSec: getItemDurationRange(row).defaultSec, ...formatItemSource(row, files)});
+    const formatItem = (row) => ({mediaId: row.id, durationSec: getItemDurationRange(row).defaultSec, ...formatPlayerSource(row, files)});
 
     return new Map(rows.map((row) => [row.id, JSON.stringify(formatItem(row))]));
 }

@@ -1,4 +1,3 @@
-import fs from 'node:fs/promises';
 import pLimit from 'p-limit';
 import {publishRecordChanges} from '../../platform/database/changeBus.js';
 import {ApiError} from '../../platform/http/apiError.js';
@@ -14,15 +13,13 @@ const MAX_QUEUE_LENGTH = 200;
 async function storeScreenshot({clock, database, files}, {accountId, screenId}, body) {
     const images = await encodeScreenshot(body);
 
-    await files.runWithFiles(async (reserveFile) => {
+    await files.runWithFiles(async (fileWriter) => {
         const keys = [];
 
         for (const image of images) {
-            keys.push(await reserveFile('public', 'jpg'));
-            await fs.writeFile(files.getFilePath(keys.at(-1)), image);
+            keys.push((await fileWriter.writeStream('public', 'jpg', [image])).key);
         }
 
-        await files.syncFiles(keys);
         await database.runTransaction(async (transaction) => {
             const previous = await transaction.queryRow(
                 'SELECT ARRAY[screenshot_key, screenshot_thumbnail_key] AS keys FROM players WHERE screen_id = $1 FOR NO KEY UPDATE',

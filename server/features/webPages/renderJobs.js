@@ -1,7 +1,6 @@
-import {ConversionError} from '../media/conversion/conversionError.js';
-import {findMediaRow} from '../media/mediaRows.js';
+import {ConversionError, enqueueRenderJob, findMediaRow} from '../media/index.js';
 import {isRenderingAllowed, SANDBOX_REFUSAL_MESSAGE} from './rendering/sandboxPolicy.js';
-import {enqueueDueRefreshes, enqueueRenderJob} from './renderQueue.js';
+import {enqueueDueRefreshes} from './renderQueue.js';
 import {storeRender, storeRenderFailure} from './renderResults.js';
 
 const RENDER_CONCURRENCY = 2;
@@ -41,7 +40,7 @@ export function registerRenderJobs(context) {
     }
 
     async function renderWebPage(scope) {
-        const row = await findMediaRow(database, scope);
+        const row = await findMediaRow(database, scope, scope.id);
 
         try {
             if (row && !isStopped) {

@@ -1,5 +1,4 @@
-import {randomUUID} from 'node:crypto';
-import {enqueueJob} from '../../platform/jobs/enqueueJob.js';
+import {enqueueRenderJob, RENDER_JOB_KEY_PREFIX} from '../media/index.js';
 import {CONFIG_PLAYLIST_IDS, OVERRIDE_MEDIA_IDS} from '../screens/screenConfigs.js';
 import {getOfflineCutoff} from '../screens/screenRecords.js';
 
@@ -7,7 +6,6 @@ const REFRESH_INTERVAL_MS = 60_000;
 const REFRESH_BATCH_SIZE = 200;
 // A render that an operator waits for has the default priority 0, and runs first.
 const REFRESH_PRIORITY = 1;
-const JOB_KEY_PREFIX = 'renderWebPage:';
 
 // $1 is the current time, and $2 the offline cutoff.
 const MEDIA_ON_ONLINE_SCREENS = `
@@ -18,23 +16,6 @@ const MEDIA_ON_ONLINE_SCREENS = `
     )
     SELECT jsonb_array_elements_text(${OVERRIDE_MEDIA_IDS})::uuid FROM online_screens WHERE content_override IS NOT NULL
     UNION SELECT media_id FROM playlist_items WHERE playlist_id IN (SELECT unnest(${CONFIG_PLAYLIST_IDS}) FROM online_screens)`;
-
-export function enqueueRenderJob(executor, {accountId, id}, priority) {
-    return enqueueJob(executor, 'renderWebPage', {accountId, id}, {jobKey: `${JOB_KEY_PREFIX}${id}`, priority});
-}
-
-/** Queues a render that an operator asked for, and resolves to the columns that the transaction must store in the item. */
-export async function enqueueRender(transaction, {clock}, {accountId, id, isReady}) {
-    await enqueueRenderJob(transaction, {accountId, id});
-
-    return {
-        status: isReady ? 'ready' : 'processing',
-        update_pending: isReady,
-        failure_code: null,
-        render_id: randomUUID(),
-        render_queued_at: clock.now(),
-    };
-}
 
 /** Queues a render of each page that an online screen uses, once per interval however many processes call it. */
 export async function enqueueDueRefreshes({database, clock}) {
@@ -55,7 +36,7 @@ export async function enqueueDueRefreshes({database, clock}) {
                  ORDER BY render_queued_at LIMIT ${REFRESH_BATCH_SIZE} FOR NO KEY UPDATE SKIP LOCKED
              )
              RETURNING account_id AS "accountId", id`,
-            [now, getOfflineCutoff(now), dueCutoff, JOB_KEY_PREFIX],
+            [now, getOfflineCutoff(now), dueCutoff, RENDER_JOB_KEY_PREFIX],
         );
 
         for (const scope of scopes) {

@@ -1,55 +1,51 @@
 import {createHash} from 'node:crypto';
-import {ENCODER_OPTIONS, limitSize, openImage, THUMBNAIL_SIZE} from '../media/conversion/images/imageRendering.js';
-import {findMediaRow, updateMediaRow} from '../media/mediaRows.js';
+import {createSystemActor} from '../../platform/commands/actors.js';
+import {runCommand} from '../../platform/commands/runCommand.js';
+import {ENCODER_OPTIONS, findMediaRow, limitSize, openImage, storeNextVersion, THUMBNAIL_SIZE, updateMediaRow} from '../media/index.js';
 
-/** Writes `columns`, unless they change nothing, the item is deleted, or another render was queued after the one of `renderedRow`. */
-function storeColumns(context, renderedRow, columns) {
-    const {account_id: accountId, id} = renderedRow;
-
-    return context.database.runAccountTransaction(accountId, async (transaction) => {
-        const row = await findMediaRow(transaction, {accountId, id});
+/**
+ * Stores `columns` and the optional `renditions`, unless they change nothing, the item is deleted, or another render was queued after the
+ * one of `renderedRow`.
+ */
+function storeResult(context, renderedRow, columns, renditions) {
+    return runCommand(context, {actor: createSystemActor(renderedRow.account_id), action: 'media.render'}, async (command) => {
+        const row = await findMediaRow(command.transaction, command.actor, renderedRow.id);
         const isCurrent = row?.render_id === renderedRow.render_id;
 
         if (isCurrent && Object.entries(columns).some(([name, value]) => row[name] !== value)) {
-            await updateMediaRow(transaction, context, row, columns);
+            await updateMediaRow(command, row, {...columns, version: renditions && (await storeNextVersion(command, row, renditions))});
         }
     });
 }
 
-/** Encodes the images, and resolves to the columns that hold their keys. */
-async function writeSnapshots(files, reserveFile, {landscape, portrait}) {
-    async function writeImage(pipeline) {
-        const key = await reserveFile('public', 'jpg');
+/** Encodes the images, and resolves to their renditions. */
+async function writeSnapshots(fileWriter, {landscape, portrait}) {
+    async function writeImage(kind, pipeline) {
+        const {data, info} = await pipeline.jpeg(ENCODER_OPTIONS.jpg).toBuffer({resolveWithObject: true});
 
-        await pipeline.jpeg(ENCODER_OPTIONS.jpg).toFile(files.getFilePath(key));
-
-        return key;
+        return {...(await fileWriter.writeStream('public', 'jpg', [data])), kind, width: info.width, height: info.height};
     }
 
-    const columns = {
-        landscape_snapshot_key: await writeImage(openImage(landscape)),
-        portrait_snapshot_key: await writeImage(openImage(portrait)),
-        thumbnail_key: await writeImage(limitSize(openImage(landscape), THUMBNAIL_SIZE)),
-    };
-
-    await files.syncFiles(Object.values(columns));
-
-    return columns;
+    return [
+        await writeImage('landscape_snapshot', openImage(landscape)),
+        await writeImage('portrait_snapshot', openImage(portrait)),
+        await writeImage('thumbnail', limitSize(openImage(landscape), THUMBNAIL_SIZE)),
+    ];
 }
 
 /** Stores the result of `renderPage`. Unchanged images keep their files, so players download nothing. */
 export function storeRender(context, row, render) {
     const digest = createHash('sha256').update(render.landscape).update(render.portrait).digest('base64');
+    const columns = {
+        status: 'ready',
+        update_pending: false,
+        failure_code: null,
+        display_mode: render.isFrameable ? 'live' : 'snapshot',
+        snapshot_digest: digest,
+    };
 
-    return context.files.runWithFiles(async (reserveFile) =>
-        storeColumns(context, row, {
-            status: 'ready',
-            update_pending: false,
-            failure_code: null,
-            display_mode: render.isFrameable ? 'live' : 'snapshot',
-            snapshot_digest: digest,
-            ...(digest !== row.snapshot_digest && (await writeSnapshots(context.files, reserveFile, render))),
-        }),
+    return context.files.runWithFiles(async (fileWriter) =>
+        storeResult(context, row, columns, digest === row.snapshot_digest ? undefined : await writeSnapshots(fileWriter, render)),
     );
 }
 
@@ -57,7 +53,7 @@ export function storeRender(context, row, render) {
 export function storeRenderFailure(context, row, failureCode) {
     const isReady = row.status === 'ready';
 
-    return storeColumns(context, row, {
+    return storeResult(context, row, {
         status: isReady ? 'ready' : 'failed',
         update_pending: false,
         failure_code: failureCode,

@@ -1,10 +1,18 @@
 import {randomBytes, randomUUID} from 'node:crypto';
-import fs from 'node:fs/promises';
 import {ApiError} from '../http/apiError.js';
 
 const CLEANUP_INTERVAL_MS = 2_000;
 const CLEANUP_BATCH_CLAUSES = 'LIMIT 1000 FOR UPDATE SKIP LOCKED';
 const DELETION_LOCK_SQL = "hashtextextended('fileDeletion', 0)";
+
+/**
+ * The write methods of a FileStore, for new files with random keys.
+ *
+ * @typedef {import('./fileStore.js').StoredFile} StoredFile
+ * @typedef {object} FileWriter
+ * @property {(area: string, extension: string, content: Iterable<Buffer> | AsyncIterable<Buffer>) => Promise<StoredFile>} writeStream
+ * @property {(area: string, extensions: string[], writeFiles: (paths: string[]) => Promise<unknown>) => Promise<StoredFile[]>} writeLocalFiles
+ */
 
 /** No server process deletes a file while `operation` runs. Their periodic task catches up afterwards. */
 export function runWithoutFileDeletion(database, operation) {
@@ -29,7 +37,6 @@ export function createFileStorage({mediaStore, database, livenessLocks, schedule
     const listDeadOwnerIds = livenessLocks.createDeadOwnerDetector(
         'SELECT owner_id FROM unreferenced_files WHERE owner_id IS NOT NULL ORDER BY owner_id',
     );
-    const {getFilePath} = mediaStore;
 
     /** Resolves to false, and deletes nothing, during runWithoutFileDeletion. */
     function deleteUnreferencedFiles(clauses, values) {
@@ -45,7 +52,7 @@ export function createFileStorage({mediaStore, database, livenessLocks, schedule
                 values,
             );
 
-            await Promise.all(rows.map(({key}) => mediaStore.deleteFile(key)));
+            await mediaStore.deleteFiles(rows.map(({key}) => key));
 
             return true;
         });
@@ -76,40 +83,43 @@ export function createFileStorage({mediaStore, database, livenessLocks, schedule
     });
 
     return {
-        getFilePath,
-
-        /** Returns null for a null `key`. */
-        getFileUrl: (key) => key && `${getPublicUrl()}/files/${key.slice('public/'.length)}`,
+        /** Returns null for a null or undefined `key`. */
+        getFileUrl: (key) => (key ? `${getPublicUrl()}/files/${key.slice('public/'.length)}` : null),
 
         /**
-         * Calls `operation(reserveFile)`, then deletes each reserved file that no committed transaction retained.
-         * `reserveFile(area, extension)` resolves to the key of a file that the caller may then write.
+         * Calls `operation`, then deletes each file that it wrote and that no committed transaction retained.
+         *
+         * @param {(fileWriter: FileWriter) => Promise<unknown>} operation
          */
         async runWithFiles(operation) {
-            const keys = [];
+            const reservedKeys = [];
 
-            async function reserveFile(area, extension) {
-                const key = `${area}/${randomBytes(16).toString('hex')}.${extension}`;
+            async function reserveKeys(area, extensions) {
+                const keys = extensions.map((extension) => `${area}/${randomBytes(16).toString('hex')}.${extension}`);
 
-                await fs.mkdir(getFilePath(area), {recursive: true});
-                keys.push(key);
-                unretainedKeys.add(key);
-                await database.query("INSERT INTO unreferenced_files VALUES ($1, $2, now() + interval '1 day')", [key, ownerId]);
+                reservedKeys.push(...keys);
+                keys.forEach((key) => unretainedKeys.add(key));
+                await database.query("INSERT INTO unreferenced_files SELECT unnest($1::text[]), $2, now() + interval '1 day'", [
+                    keys,
+                    ownerId,
+                ]);
 
-                return key;
+                return keys;
             }
 
             try {
-                return await operation(reserveFile);
+                return await operation({
+                    writeStream: async (area, extension, content) =>
+                        mediaStore.writeStream((await reserveKeys(area, [extension]))[0], content),
+                    writeLocalFiles: async (area, extensions, writeFiles) =>
+                        mediaStore.writeLocalFiles(await reserveKeys(area, extensions), writeFiles),
+                });
             } finally {
-                await discardFiles(keys.filter((key) => unretainedKeys.delete(key)));
+                await discardFiles(reservedKeys.filter((key) => unretainedKeys.delete(key)));
             }
         },
 
-        /** Flushes the files and their directory entries to disk. Call it before the transaction that retains them. */
-        syncFiles: mediaStore.syncFiles,
-
-        /** Marks reserved files as referenced, in the transaction that stores their keys. */
+        /** Marks files of a FileWriter as referenced, in the transaction that stores their keys. */
         async retainFiles(transaction, keys) {
             if (keys.length === 0) {
                 return;

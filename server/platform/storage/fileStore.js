@@ -1,76 +1,27 @@
-import {createReadStream} from 'node:fs';
-import fs from 'node:fs/promises';
-import path from 'node:path';
+import {openDirectoryStore} from './directoryStore.js';
 
 /**
- * Holds files under keys, which are relative paths.
+ * Holds files under keys such as "public/1f3a.jpg". A write is atomic, and durable once it resolves. A store that cannot be reached rejects
+ * with a file system error or with the ApiError `storage_unavailable`. Each implementation must pass `testing/fileStoreSuite.js`.
  *
  * @typedef {object} FileStore
- * @property {(key: string) => string} getFilePath
- * @property {(key: string) => Promise<?number>} readFileSize Resolves to null for a missing file.
- * @property {(key: string) => AsyncIterable<Buffer>} readFile
- * @property {(key: string, content: string | AsyncIterable<Buffer>) => Promise<void>} writeFile Atomic and durable.
- * @property {(keys: string[]) => Promise<void>} syncFiles Flushes files that were written through getFilePath, and their directory entries.
- * @property {(key: string) => Promise<void>} deleteFile Ignores a missing file.
+ * @property {string} location Names the store in a message for the administrator.
+ * @property {(key: string, content: Iterable<Buffer> | AsyncIterable<Buffer>) => Promise<StoredFile>} writeStream
+ *     Rejects with the error that `content` throws.
+ * @property {(keys: string[], writeFiles: (paths: string[]) => Promise<unknown>) => Promise<StoredFile[]>} writeLocalFiles
+ *     For tools that write to a path. Each path has the extension of its key. Stores nothing when `writeFiles` rejects.
+ * @property {(key: string, range?: {start: number, end: number}) => import('node:stream').Readable} readStream
+ *     `end` is inclusive. The file is opened at the first read, which fails when it is missing.
+ * @property {<T>(key: string, readFile: (path: string) => Promise<T>) => Promise<T>} withLocalFile
+ *     For tools that read a path. The path has the extension of `key`, and is valid until `readFile` settles.
+ * @property {(key: string) => Promise<?{sizeBytes: number, modifiedAt: Date}>} readMetadata Resolves to null for a missing file.
+ * @property {(keys: string[]) => Promise<void>} deleteFiles Ignores a missing file. Also deletes the data of an interrupted write.
  * @property {() => Promise<string[]>} listKeys
  */
 
-/** @returns {FileStore} */
-export function openDirectoryStore(directory) {
-    const getFilePath = (key) => path.join(directory, key);
-    const deleteFile = (key) => fs.rm(getFilePath(key), {force: true});
+/** @typedef {{key: string, sizeBytes: number}} StoredFile */
 
-    async function syncPath(key) {
-        const handle = await fs.open(getFilePath(key), 'r');
-
-        await handle.sync().finally(() => handle.close());
-    }
-
-    return {
-        getFilePath,
-        deleteFile,
-
-        readFileSize: (key) =>
-            fs.stat(getFilePath(key)).then(
-                ({size}) => size,
-                (error) => (error.code === 'ENOENT' ? null : Promise.reject(error)),
-            ),
-
-        async *readFile(key) {
-            yield* createReadStream(getFilePath(key));
-        },
-
-        async writeFile(key, content) {
-            const partialKey = `${key}.partial`;
-
-            await fs.mkdir(getFilePath(path.dirname(key)), {recursive: true});
-
-            try {
-                await fs.writeFile(getFilePath(partialKey), content);
-                await syncPath(partialKey);
-                await fs.rename(getFilePath(partialKey), getFilePath(key));
-            } finally {
-                await deleteFile(partialKey);
-            }
-
-            await syncPath(path.dirname(key));
-        },
-
-        async syncFiles(keys) {
-            await Promise.all([...new Set([...keys, ...keys.map((key) => path.dirname(key))])].map(syncPath));
-        },
-
-        async listKeys() {
-            const entries = await fs.readdir(directory, {recursive: true, withFileTypes: true});
-
-            return entries
-                .filter((entry) => entry.isFile())
-                .map((entry) => path.relative(directory, path.join(entry.parentPath, entry.name)));
-        },
-    };
-}
-
-/** Returns the FileStore of originals, renditions and screenshots. */
-export function openMediaStore(config) {
-    return openDirectoryStore(config.mediaDirectory);
+/** @returns {FileStore} The store of originals, renditions and screenshots. */
+export function openMediaStore({mediaDirectory}) {
+    return openDirectoryStore(mediaDirectory, {location: `MEDIA_DIRECTORY (${mediaDirectory})`});
 }

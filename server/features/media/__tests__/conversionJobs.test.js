@@ -102,7 +102,7 @@ for (const [signalName, isLastAttempt, expectedFields] of [
     });
 }
 
-test('SIGKILL during the eager conversion of an acknowledged JPEG leaves it to the queued job', async () => {
+test('SIGKILL before the conversion of an acknowledged JPEG commits leaves it to the next process', async () => {
     const form = createUploadForm(await createTestImage({format: 'jpeg'}));
     const item = await storage.database.runTransaction(async (transaction) => {
         // The transaction that completes a conversion reads this table, and that of an upload does not.

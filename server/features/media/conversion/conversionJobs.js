@@ -1,58 +1,64 @@
 import {addAbortListener} from 'node:events';
-import {MS_PER_MINUTE} from '@vitrina/contract';
+import {TYPE_MODULES} from '../types/index.js';
 import {ConversionError} from './conversionError.js';
 import {completeConversion, enqueueConversionJob, failConversion, failExhaustedConversions, findConversionRow} from './conversionState.js';
-import {convertImage, convertLargeImage} from './images/imageConverters.js';
-import {remuxVideo, transcodeVideo} from './videos/videoConverters.js';
 
 const SWEEP_INTERVAL_MS = 2_000;
 
 /**
+ * @typedef {import('../renditions.js').Rendition} Rendition
+ *
  * @callback Converter
- * @param {{sourcePath: string, rotation: number, signal?: AbortSignal, reserveOutputs: (formats) => Promise<{key, format, path}[]>}} input
- * @returns {Promise<?{renditionKey, thumbnailKey, width, height, durationSec?}>} null leaves the file to the lane `nextTaskName`.
+ * @param {object} input
+ * @param {string} input.sourcePath The original, as a local file.
+ * @param {number} input.rotation Clockwise degrees from the original to the item's upright picture.
+ * @param {AbortSignal} input.signal
+ * @param {(outputs: object[], writeFiles: Function) => Promise<Rendition[]>} input.writeRenditions See writeRenditions.
+ * @returns {Promise<?{renditions: Rendition[], width: number, height: number, durationSec?: number}>} Null defers to the type's next task.
+ *
+ * @typedef {object} ConversionTask Each has its own queue, so slow files delay only each other.
+ * @property {string} name Queued jobs store it, so it must not change.
+ * @property {Converter} convertFile
+ * @property {number} concurrency
+ * @property {number} timeoutMs
  */
 
-/** Each task has its own lane, so slow files delay only each other. */
-const CONVERSION_TASKS = {
-    convertImage: {convertFile: convertImage, concurrency: 2, timeoutMs: 10 * MS_PER_MINUTE, nextTaskName: 'convertLargeImage'},
-    convertLargeImage: {convertFile: convertLargeImage, concurrency: 1, timeoutMs: 15 * MS_PER_MINUTE},
-    remuxVideo: {convertFile: remuxVideo, concurrency: 2, timeoutMs: 30 * MS_PER_MINUTE, nextTaskName: 'transcodeVideo'},
-    transcodeVideo: {convertFile: transcodeVideo, concurrency: 1, timeoutMs: 240 * MS_PER_MINUTE},
-};
+/**
+ * @param {{kind: string, format: string, page?: number, bakedRotation?: number}[]} outputs `format` is a file extension.
+ * @param {(outputs: object[]) => Promise<{width: number, height: number}[]>} writeFiles
+ *     Receives `outputs`, each with the `path` to write, and resolves to their sizes in pixels.
+ * @returns {Promise<Rendition[]>}
+ */
+async function writeRenditions(fileWriter, outputs, writeFiles) {
+    const formats = outputs.map(({format}) => format);
+    let sizes;
 
-/** With `commitPromise`, `row` is not stored yet, and the result waits for the transaction that stores it. */
-export function runConversion(context, {taskName, row, signal, commitPromise}) {
-    const {database, files} = context;
-    const {convertFile, nextTaskName} = CONVERSION_TASKS[taskName];
+    const storedFiles = await fileWriter.writeLocalFiles('public', formats, async (paths) => {
+        sizes = await writeFiles(outputs.map((output, index) => ({...output, path: paths[index]})));
+    });
 
-    return files.runWithFiles(async (reserveFile) => {
-        async function reserveOutput(format) {
-            const key = await reserveFile('public', format);
+    return sizes.map(({width, height}, index) => ({...outputs[index], ...storedFiles[index], width, height}));
+}
 
-            return {key, format, path: files.getFilePath(key)};
-        }
+function runConversion(context, {task, row, signal}) {
+    const {database, files, mediaStore} = context;
 
-        const result = await convertFile({
-            sourcePath: files.getFilePath(row.pending_original_key ?? row.original_key),
-            rotation: row.pending_rotation,
-            signal,
-            reserveOutputs: (formats) => Promise.all(formats.map(reserveOutput)),
-        });
+    return files.runWithFiles(async (fileWriter) => {
+        const result = await mediaStore.withLocalFile(row.source_key, (sourcePath) =>
+            task.convertFile({
+                sourcePath,
+                rotation: row.pending_rotation,
+                signal,
+                writeRenditions: (outputs, writeFiles) => writeRenditions(fileWriter, outputs, writeFiles),
+            }),
+        );
 
-        await commitPromise;
-
-        if (result) {
-            await files.syncFiles([result.renditionKey, result.thumbnailKey]);
-            await completeConversion(context, row, result);
-        } else {
-            await enqueueConversionJob(database, nextTaskName, row.conversion_id);
-        }
+        await (result ? completeConversion(context, row, result) : enqueueConversionJob(database, task.nextTaskName, row.conversion_id));
     });
 }
 
 /** An error other than a ConversionError is rethrown, so that the queue retries the job. */
-async function attemptConversion(context, {taskName, conversionId, signal}) {
+async function attemptConversion(context, {task, conversionId, signal}) {
     const row = await findConversionRow(context.database, conversionId);
 
     if (!row) {
@@ -60,14 +66,14 @@ async function attemptConversion(context, {taskName, conversionId, signal}) {
     }
 
     try {
-        await runConversion(context, {taskName, row, signal});
+        await runConversion(context, {task, row, signal});
     } catch (error) {
         if (error instanceof ConversionError) {
             context.logger.warn({err: error, mediaId: row.id}, 'Media conversion failed');
             await failConversion(context, row, error.code);
         } else if (signal.aborted) {
             // A new job, so that a shutdown uses up no attempt. After a cancellation it finds no row.
-            await enqueueConversionJob(context.database, taskName, conversionId);
+            await enqueueConversionJob(context.database, task.name, conversionId);
         } else {
             throw error;
         }
@@ -75,9 +81,13 @@ async function attemptConversion(context, {taskName, conversionId, signal}) {
 }
 
 export function registerConversionJobs(context) {
+    const tasks = Object.values(TYPE_MODULES).flatMap(({conversionTasks = []}) =>
+        conversionTasks.map((task, index) => ({...task, nextTaskName: conversionTasks[index + 1]?.name})),
+    );
     const runningJobs = new Set();
 
-    for (const [taskName, {concurrency, timeoutMs}] of Object.entries(CONVERSION_TASKS)) {
+    for (const task of tasks) {
+        const {name: taskName, concurrency, timeoutMs} = task;
         const executeTask = async ({conversionId}, {abortSignal: shutdownSignal}) => {
             const controller = new AbortController();
             const job = {conversionId, controller};
@@ -90,7 +100,7 @@ export function registerConversionJobs(context) {
             runningJobs.add(job);
 
             try {
-                await attemptConversion(context, {taskName, conversionId, signal: controller.signal});
+                await attemptConversion(context, {task, conversionId, signal: controller.signal});
             } finally {
                 runningJobs.delete(job);
                 clearTimeout(timer);
@@ -105,6 +115,4 @@ export function registerConversionJobs(context) {
         runningJobs.forEach((job) => job.conversionId === conversionId && job.controller.abort()),
     );
     context.scheduler.addTask('failExhaustedConversions', SWEEP_INTERVAL_MS, () => failExhaustedConversions(context));
-
-    return {hasRunningJobs: () => runningJobs.size > 0};
 }

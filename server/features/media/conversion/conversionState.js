@@ -1,83 +1,99 @@
 import {randomUUID} from 'node:crypto';
+import path from 'node:path';
+import {createSystemActor} from '../../../platform/commands/actors.js';
+import {runCommand} from '../../../platform/commands/runCommand.js';
 import {enqueueJob} from '../../../platform/jobs/enqueueJob.js';
-import {getFileFormat} from '../fileFormats.js';
-import {updateMediaRow} from '../mediaRows.js';
+import {MEDIA_ROW_COLUMNS, updateMediaRow} from '../mediaRows.js';
+import {deletePendingOriginal, storeNextVersion} from '../renditions.js';
+import {findTypeByExtension, TYPE_MODULES} from '../types/index.js';
 
 const MAX_ATTEMPTS = 4;
 const SWEEP_BATCH_SIZE = 100;
-const FIRST_TASK_NAMES = {image: 'convertImage', video: 'remuxVideo'};
 const IDLE_COLUMNS = {
     conversion_id: null,
-    pending_original_key: null,
     pending_size_bytes: 0,
     pending_file_revision: 0,
     pending_rotation: null,
     update_pending: false,
 };
 
-/** The new job takes over from the conversion's current job, if it has one. */
-export function enqueueConversionJob(executor, taskName, conversionId, {delayMs} = {}) {
-    return enqueueJob(executor, taskName, {conversionId}, {jobKey: conversionId, maxAttempts: MAX_ATTEMPTS, delayMs});
+const getOriginalType = (key) => findTypeByExtension(path.extname(key).slice(1));
+
+/** True while the item `row` has an uploaded file that is not converted yet. An empty file is never accepted. */
+export const hasPendingOriginal = (row) => row.pending_size_bytes > 0;
+
+/** The new job replaces the conversion's current job, if it has one. */
+export function enqueueConversionJob(executor, taskName, conversionId) {
+    return enqueueJob(executor, taskName, {conversionId}, {jobKey: conversionId, maxAttempts: MAX_ATTEMPTS});
 }
 
 /** Queues a conversion, and resolves to the columns that the transaction must store in the item. They supersede any earlier conversion. */
-export async function enqueueConversion(transaction, {type, rotation, conversionId = randomUUID(), delayMs}) {
-    await enqueueConversionJob(transaction, FIRST_TASK_NAMES[type], conversionId, {delayMs});
+export async function enqueueConversion(transaction, {type, rotation}) {
+    const conversionId = randomUUID();
+
+    await enqueueConversionJob(transaction, TYPE_MODULES[type].conversionTasks[0].name, conversionId);
 
     return {conversion_id: conversionId, pending_rotation: rotation, update_pending: true, failure_code: null};
 }
 
 /** Like enqueueConversion, for a new original. An item that `isReady` keeps its current file until the conversion completes. */
-export async function enqueueUploadConversion(transaction, {key, sizeBytes, conversionId, delayMs}, {isReady}) {
-    const {type} = getFileFormat(key);
+export async function enqueueUploadConversion(transaction, {key, sizeBytes}, {isReady}) {
+    const type = getOriginalType(key);
 
     return {
-        ...(await enqueueConversion(transaction, {type, rotation: 0, conversionId, delayMs})),
-        pending_original_key: key,
+        ...(await enqueueConversion(transaction, {type, rotation: 0})),
         pending_size_bytes: sizeBytes,
         ...(!isReady && {type, status: 'processing', update_pending: false, size_bytes: sizeBytes}),
     };
 }
 
-/** Resolves to undefined once the conversion has ended or been superseded, or its item is deleted. */
+/**
+ * Resolves to the item's row, with the key of its newest original as `source_key`. Resolves to undefined once the conversion has ended or
+ * been superseded, or its item is deleted.
+ */
 export function findConversionRow(executor, conversionId) {
-    return executor.queryRow('SELECT * FROM media WHERE conversion_id = $1', [conversionId]);
+    return executor.queryRow(
+        `SELECT ${MEDIA_ROW_COLUMNS},
+                (SELECT key FROM renditions WHERE media_id = media.id AND kind = 'original' ORDER BY version DESC LIMIT 1) AS source_key
+         FROM media WHERE conversion_id = $1`,
+        [conversionId],
+    );
 }
 
-function endConversion(context, {account_id: accountId, conversion_id: conversionId}, getColumns) {
-    return context.database.runAccountTransaction(accountId, async (transaction) => {
-        const row = await findConversionRow(transaction, conversionId);
+/** Stores the columns that `prepareColumns(command, row)` resolves to, unless the conversion has already ended. */
+function endConversion(context, {account_id: accountId, conversion_id: conversionId}, prepareColumns) {
+    return runCommand(context, {actor: createSystemActor(accountId), action: 'media.convert'}, async (command) => {
+        const row = await findConversionRow(command.transaction, conversionId);
 
         if (row) {
-            await updateMediaRow(transaction, context, row, {...IDLE_COLUMNS, ...getColumns(row)});
+            await updateMediaRow(command, row, {...IDLE_COLUMNS, ...(await prepareColumns(command, row))});
         }
     });
 }
 
-export function completeConversion(context, conversion, {renditionKey, thumbnailKey, width, height, durationSec = null}) {
-    return endConversion(context, conversion, (row) => ({
+export function completeConversion(context, conversion, {renditions, width, height, durationSec = null}) {
+    return endConversion(context, conversion, async (command, row) => ({
         status: 'ready',
-        rendition_key: renditionKey,
-        thumbnail_key: thumbnailKey,
+        version: await storeNextVersion(command, row, renditions),
         width,
         height,
         duration_sec: durationSec,
         original_rotation: row.pending_rotation,
-        ...(row.pending_original_key && {
-            type: getFileFormat(row.pending_original_key).type,
-            original_key: row.pending_original_key,
+        ...(hasPendingOriginal(row) && {
+            type: getOriginalType(row.source_key),
             size_bytes: row.pending_size_bytes,
             file_revision: row.pending_file_revision,
-            uploaded_at: row.update_pending ? context.clock.now() : row.uploaded_at,
+            uploaded_at: row.update_pending ? command.now : row.uploaded_at,
         }),
     }));
 }
 
 export function failConversion(context, conversion, failureCode) {
-    return endConversion(context, conversion, (row) => ({
-        failure_code: failureCode,
-        ...(!row.update_pending && {status: 'failed', size_bytes: 0}),
-    }));
+    return endConversion(context, conversion, async (command, row) => {
+        await deletePendingOriginal(command, row);
+
+        return {failure_code: failureCode, ...(!row.update_pending && {status: 'failed', size_bytes: 0})};
+    });
 }
 
 /** Fails each conversion whose job has no attempt left, whether the last one threw or died with its process. */

@@ -1,14 +1,11 @@
-import {createWriteStream} from 'node:fs';
-import {pipeline} from 'node:stream/promises';
 import {composeText, idSchema, LIMITS, nameSchema, truncateText} from '@vitrina/contract';
 import {fileTypeFromBuffer} from 'file-type';
 import {z} from 'zod';
-import {syncWhileWriting} from '../../../platform/storage/syncWhileWriting.js';
 import {ApiError, createValidationError} from '../../../platform/http/apiError.js';
-import {FILE_FORMATS} from '../fileFormats.js';
+import {findTypeByExtension} from '../types/index.js';
 
 const SIGNATURE_BYTES = 512;
-const WRITE_BUFFER_BYTES = 1_048_576;
+const BUFFER_BYTES = 1_048_576;
 // The allowance for boundaries, part headers and fields in a Content-Length.
 const MAX_ENVELOPE_BYTES = 65_536;
 
@@ -17,7 +14,7 @@ export const MULTIPART_OPTIONS = {
     preservePath: true,
     isPartAFile: (fieldName) => fieldName === 'file',
     // The default is smaller than one network read, so each read would pause the socket.
-    highWaterMark: WRITE_BUFFER_BYTES,
+    highWaterMark: BUFFER_BYTES,
     // The parser's own fileSize limit reports only at the end of the body, so writeOriginal counts the bytes instead.
     limits: {fileSize: Infinity, files: 1, fields: 10, fieldSize: 4_096},
 };
@@ -61,7 +58,7 @@ async function readSignature(chunkIterator) {
 async function detectExtension(signature) {
     const fileType = await fileTypeFromBuffer(signature);
 
-    if (!FILE_FORMATS[fileType?.ext]) {
+    if (!findTypeByExtension(fileType?.ext)) {
         const actualType = signature.length === 0 ? 'an empty file' : (fileType?.mime ?? 'unrecognized content');
 
         throw new ApiError('unsupported_media_type', `file must be JPEG, PNG, GIF, WebP, AVIF, HEIC, MP4, MOV or WebM, got ${actualType}`);
@@ -70,12 +67,10 @@ async function detectExtension(signature) {
     return fileType.ext;
 }
 
-async function writeOriginal(stream, {files, reserveFile, assertSizeAllowed}) {
+async function writeOriginal(stream, {fileWriter, assertSizeAllowed}) {
     const chunkIterator = stream[Symbol.asyncIterator]();
     const signature = await readSignature(chunkIterator);
     const extension = await detectExtension(signature);
-    const key = await reserveFile('originals', extension);
-    const filePath = files.getFilePath(key);
     let sizeBytes = signature.length;
 
     async function* readChunks() {
@@ -88,26 +83,22 @@ async function writeOriginal(stream, {files, reserveFile, assertSizeAllowed}) {
         }
     }
 
-    // A pipeline can fail before its output opens. With `r+`, that late open cannot recreate the deleted file.
-    await syncWhileWriting(filePath, () =>
-        pipeline(readChunks, createWriteStream(filePath, {flags: 'r+', highWaterMark: WRITE_BUFFER_BYTES})),
-    );
-
-    return {key, sizeBytes, name: `upload.${extension}`};
+    return {original: await fileWriter.writeStream('originals', extension, readChunks()), defaultName: `upload.${extension}`};
 }
 
 /**
- * Streams the part `file` of a multipart request to a reserved original. The caller must flush it to disk.
+ * Streams the part `file` of a multipart request to a new original.
  *
  * @param {object} options
+ * @param {import('../../../platform/storage/fileStorage.js').FileWriter} options.fileWriter
  * @param {(sizeBytes: number) => void} options.assertQuota Called with a growing lower bound of the file's size.
  * @param {(fields: object) => Promise<unknown>} [options.checkFields] Called with the fields that precede the file, before it is read.
- * @returns {Promise<{key: string, sizeBytes: number, name: string, folderId?: string}>}
+ * @returns {Promise<{original: {key: string, sizeBytes: number}, name: string, folderId?: string}>}
  */
-export async function receiveUpload(request, {files, reserveFile, assertQuota, checkFields}) {
+export async function receiveUpload(request, {fileWriter, assertQuota, checkFields}) {
     const values = {};
     let fileName;
-    let original;
+    let file;
 
     function assertSizeAllowed(sizeBytes) {
         if (sizeBytes > LIMITS.fileBytes) {
@@ -131,7 +122,7 @@ export async function receiveUpload(request, {files, reserveFile, assertQuota, c
                 // Browsers and curl percent-encode a quotation mark in a file name.
                 fileName = part.filename?.replaceAll('%22', '"').trim();
                 await checkFields?.(parseFields({...values, fileName}));
-                original = await writeOriginal(part.file, {files, reserveFile, assertSizeAllowed});
+                file = await writeOriginal(part.file, {fileWriter, assertSizeAllowed});
             }
         }
     } catch (error) {
@@ -139,11 +130,11 @@ export async function receiveUpload(request, {files, reserveFile, assertQuota, c
         throw error instanceof ApiError || error.syscall ? error : createValidationError([{field: 'body', message: error.message}]);
     }
 
-    if (!original) {
+    if (!file) {
         throw createValidationError([{field: 'file', message: 'is required'}]);
     }
 
-    const {name = original.name, folderId} = parseFields({...values, fileName});
+    const {name = file.defaultName, folderId} = parseFields({...values, fileName});
 
-    return {...original, name, folderId};
+    return {original: file.original, name, folderId};
 }

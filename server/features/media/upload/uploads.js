@@ -1,13 +1,16 @@
-import {assertWithinQuota, readStorage} from '../../accounts/storage.js';
+import {getMediaType} from '@vitrina/contract';
+import {listPendingTargetIds} from '../../../platform/commands/commandResults.js';
+import {createCommandOptions} from '../../../platform/commands/requestCommands.js';
+import {runCommand} from '../../../platform/commands/runCommand.js';
 import {ApiError, createNotFoundError, createValidationError} from '../../../platform/http/apiError.js';
-import {createRecordId} from '../../../platform/http/idempotency.js';
+import {assertWithinQuota, readStorage} from '../../accounts/storage.js';
 import {enqueueUploadConversion} from '../conversion/conversionState.js';
-import {applyOperationOnce, isOperationApplied} from '../mediaOperations.js';
-import {assertBelowMediaLimit, countQuotaBytes, findMediaRow, insertMediaRow, readMediaRow} from '../mediaRows.js';
+import {assertBelowMediaLimit, countQuotaBytes, insertMediaRow, readCommandMediaRow, readMediaRow, updateMediaRow} from '../mediaRows.js';
+import {deletePendingOriginal, insertPendingOriginal} from '../renditions.js';
 import {receiveUpload} from './receiveUpload.js';
 
 /** Resolves to null, the top level, for a folder that no longer exists: it can be deleted while a phone still queues files for it. */
-async function resolveFolderId(executor, accountId, {folderId}) {
+async function resolveFolderId(executor, accountId, folderId) {
     const folder = folderId && (await executor.queryRow('SELECT account_id FROM folders WHERE id = $1', [folderId]));
 
     if (folder && folder.account_id !== accountId) {
@@ -15,48 +18,6 @@ async function resolveFolderId(executor, accountId, {folderId}) {
     }
 
     return folder ? folderId : null;
-}
-
-/** Creates an item from a multipart request, and resolves to its row. */
-export async function uploadMedia(context, request) {
-    const {database, eagerConverter, files} = context;
-    const {accountId} = request.session;
-    const scope = {accountId, id: createRecordId(request)};
-    // Read before the search for an earlier attempt, so that it never includes the bytes of a concurrent one.
-    const storage = await readStorage(database, accountId);
-    const existingRow = await findMediaRow(database, scope);
-
-    async function insertUpload(transaction, upload) {
-        return insertMediaRow(transaction, context, {
-            id: scope.id,
-            account_id: accountId,
-            folder_id: await resolveFolderId(transaction, accountId, upload),
-            name: upload.name,
-            ...(await enqueueUploadConversion(transaction, upload, {isReady: false})),
-        });
-    }
-
-    if (existingRow) {
-        return existingRow;
-    }
-
-    await assertBelowMediaLimit(database, accountId);
-
-    return files.runWithFiles(async (reserveFile) => {
-        const receivedUpload = await receiveUpload(request, {
-            files,
-            reserveFile,
-            assertQuota: (sizeBytes) => assertWithinQuota(storage, sizeBytes),
-            checkFields: (fields) => resolveFolderId(database, accountId, fields),
-        });
-
-        return eagerConverter.commitUpload(accountId, receivedUpload, (upload) =>
-            database.runAccountTransaction(
-                accountId,
-                async (transaction) => (await findMediaRow(transaction, scope)) ?? insertUpload(transaction, upload),
-            ),
-        );
-    });
 }
 
 function assertNoNewerFile(row, {baseRevision = row.revision}) {
@@ -69,40 +30,85 @@ function assertNoNewerFile(row, {baseRevision = row.revision}) {
     }
 }
 
+/** Creates an item from the StoredFile `original`. */
+async function insertUpload(command, {original, name, folderId}) {
+    const row = await insertMediaRow(command, {
+        folder_id: await resolveFolderId(command.transaction, command.accountId, folderId),
+        name,
+        ...(await enqueueUploadConversion(command.transaction, original, {isReady: false})),
+    });
+
+    await insertPendingOriginal(command, row, original);
+}
+
+/** Makes the StoredFile `original` the next file of the item `id`. */
+async function storeReplacement(command, {id, original, baseRevision}) {
+    const row = await readCommandMediaRow(command, id);
+
+    assertNoNewerFile(row, {baseRevision});
+    await deletePendingOriginal(command, row);
+    await insertPendingOriginal(command, row, original);
+    await updateMediaRow(command, row, {
+        ...(await enqueueUploadConversion(command.transaction, original, {isReady: row.status === 'ready'})),
+        pending_file_revision: row.revision + 1,
+    });
+}
+
+async function isCommandApplied(database, options) {
+    return (await listPendingTargetIds(database, options)).length === 0;
+}
+
+/** Creates an item from a multipart request, and resolves to its row. */
+export async function uploadMedia(context, request) {
+    const {database, files} = context;
+    const {session} = request;
+    const options = createCommandOptions(request, {readResult: readCommandMediaRow});
+    // Read before the search for an earlier attempt, so that it never includes the bytes of a concurrent one.
+    const storage = await readStorage(database, session.accountId);
+
+    if (await isCommandApplied(database, options)) {
+        return readMediaRow(database, session, options.id);
+    }
+
+    await assertBelowMediaLimit(database, session.accountId);
+
+    return files.runWithFiles(async (fileWriter) => {
+        const upload = await receiveUpload(request, {
+            fileWriter,
+            assertQuota: (sizeBytes) => assertWithinQuota(storage, sizeBytes),
+            checkFields: ({folderId}) => resolveFolderId(database, session.accountId, folderId),
+        });
+
+        return runCommand(context, options, (command) => insertUpload(command, upload));
+    });
+}
+
 /** Replaces the file of the item in the path, and resolves to its row. Only the growth in size counts against the quota. */
 export async function replaceMediaFile(context, request) {
-    const {database, eagerConverter, files} = context;
-    const operation = {accountId: request.session.accountId, id: request.params.id, operationId: createRecordId(request)};
-    const storage = await readStorage(database, operation.accountId);
-    const row = await readMediaRow(database, operation);
+    const {database, files} = context;
+    const {session, query} = request;
+    const {id} = request.params;
+    const options = createCommandOptions(request, {targetIds: [id], readResult: (command) => readCommandMediaRow(command, id)});
+    const storage = await readStorage(database, session.accountId);
+    const row = await readMediaRow(database, session, id);
 
-    if (row.type === 'webpage') {
-        throw createValidationError([{field: 'id', message: 'must refer to an image or a video, got a webpage'}]);
+    if (!getMediaType(row).isFile) {
+        throw createValidationError([{field: 'id', message: `must refer to an image or a video, got a ${row.type}`}]);
     }
 
-    if (await isOperationApplied(database, operation)) {
-        return readMediaRow(database, operation);
+    if (await isCommandApplied(database, options)) {
+        return readMediaRow(database, session, id);
     }
 
-    assertNoNewerFile(row, request.query);
+    // Checked again after the transfer, during which another file can arrive.
+    assertNoNewerFile(row, query);
 
-    return files.runWithFiles(async (reserveFile) => {
-        const receivedUpload = await receiveUpload(request, {
-            files,
-            reserveFile,
+    return files.runWithFiles(async (fileWriter) => {
+        const {original} = await receiveUpload(request, {
+            fileWriter,
             assertQuota: (sizeBytes) => assertWithinQuota(storage, sizeBytes - countQuotaBytes(row)),
         });
 
-        return eagerConverter.commitUpload(operation.accountId, receivedUpload, (upload) =>
-            applyOperationOnce(context, operation, async (transaction, currentRow) => {
-                // Another file can arrive during the transfer.
-                assertNoNewerFile(currentRow, request.query);
-
-                return {
-                    ...(await enqueueUploadConversion(transaction, upload, {isReady: currentRow.status === 'ready'})),
-                    pending_file_revision: currentRow.revision + 1,
-                };
-            }),
-        );
+        return runCommand(context, options, (command) => storeReplacement(command, {id, original, baseRevision: query.baseRevision}));
     });
 }

@@ -3,7 +3,6 @@ import {after, test} from 'node:test';
 import {fileURLToPath} from 'node:url';
 import {runner as migrateSchema} from 'node-pg-migrate';
 import {migrateDatabase} from '../../../platform/database/migrate.js';
-import {insertMediaRow} from '../../../testing/testRecords.js';
 import {createTestStorage} from '../../../testing/testStorage.js';
 
 const createSchedule = (startTime, endTime, fields) => ({
@@ -53,8 +52,11 @@ await migrateSchema({
 });
 
 const {id: accountId} = await database.queryRow('INSERT INTO accounts (storage_quota_bytes) VALUES (1) RETURNING id');
-const mediaId = await insertMediaRow(database, {accountId});
-const failedMediaId = await insertMediaRow(database, {accountId, status: 'failed'});
+const [{id: mediaId}, {id: failedMediaId}] = await database.queryRows(
+    `INSERT INTO media (account_id, name, type, status, uploaded_at)
+     VALUES ($1, 'Menu', 'image', 'ready', now()), ($1, 'Menu', 'image', 'failed', now()) RETURNING id`,
+    [accountId],
+);
 const playlists = await database.queryRows(
     `INSERT INTO playlists (account_id, name, schedule, updated_at)
      SELECT $1, key, nullif(value, 'null'), now() FROM jsonb_each($2) RETURNING id, name`,

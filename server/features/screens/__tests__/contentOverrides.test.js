@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
 import {LIMITS} from '@vitrina/contract';
-import {updateMediaRow} from '../../media/mediaRows.js';
+import {createSystemActor} from '../../../platform/commands/actors.js';
+import {runCommand} from '../../../platform/commands/runCommand.js';
+import {readCommandMediaRow, updateMediaRow} from '../../media/index.js';
 import {assertApiError} from '../../../testing/apiClient.js';
 import {assertFields} from '../../../testing/assertFields.js';
 import {pairTestPlayer} from '../../../testing/testPlayer.js';
@@ -20,8 +22,8 @@ const insertMedia = (...statuses) => Promise.all(statuses.map((status) => insert
 const listMediaIds = (items) => items.map(({mediaId}) => mediaId);
 
 function setMediaStatus(mediaId, status) {
-    return database.runAccountTransaction(accountId, async (transaction) =>
-        updateMediaRow(transaction, server.context, await transaction.queryRow('SELECT * FROM media WHERE id = $1', [mediaId]), {status}),
+    return runCommand(server.context, {actor: createSystemActor(accountId), action: 'media.convert'}, async (command) =>
+        updateMediaRow(command, await readCommandMediaRow(command, mediaId), {status}),
     );
 }
 

@@ -1,5 +1,5 @@
 import {chromium} from 'playwright-core';
-import {ConversionError} from '../../media/conversion/conversionError.js';
+import {ConversionError} from '../../media/index.js';
 import {findChromium} from './findChromium.js';
 import {isSandboxSupported} from './sandboxPolicy.js';
 

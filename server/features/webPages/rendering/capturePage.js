@@ -1,4 +1,4 @@
-import {ConversionError} from '../../media/conversion/conversionError.js';
+import {ConversionError} from '../../media/index.js';
 import {blockAds} from './adBlocking.js';
 import {CONSENT_REJECTION_SCRIPT} from './consentRejection.js';
 import {readAppearance} from './framedAppearance.js';

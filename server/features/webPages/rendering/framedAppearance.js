@@ -1,6 +1,6 @@
 /* eslint-env browser */
 // A page can permit framing in its headers and still hide or replace its content, with a script or by the request's Sec-Fetch-Dest.
-import {openImage} from '../../media/conversion/images/imageRendering.js';
+import {openImage} from '../../media/index.js';
 import {waitUntilSettled} from './waitUntilSettled.js';
 
 // Fulfilled inside the browser. The reserved top-level domain makes every page cross-site, as it is in a player.

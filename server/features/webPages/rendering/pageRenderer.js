@@ -1,7 +1,7 @@
 import {addAbortListener, once} from 'node:events';
 import {setTimeout as delay} from 'node:timers/promises';
 import {SNAPSHOT_SIZES} from '@vitrina/contract';
-import {ConversionError} from '../../media/conversion/conversionError.js';
+import {ConversionError} from '../../media/index.js';
 import {createBrowserPool} from './browserPool.js';
 import {capturePage} from './capturePage.js';
 import {startFilteringProxy} from './filteringProxy.js';

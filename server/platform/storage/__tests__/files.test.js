@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import fs from 'node:fs/promises';
 import {after, test} from 'node:test';
 import {assertApiError} from '../../../testing/apiClient.js';
 import {startTestServer} from '../../../testing/testServer.js';
@@ -13,11 +12,9 @@ after(() => server.stop());
 const hasFile = async (key) => (await server.storage.listFileKeys()).includes(key);
 
 function storeFile(area, beforeCommit) {
-    return files.runWithFiles(async (reserveFile) => {
-        const key = await reserveFile(area, 'mp4');
+    return files.runWithFiles(async (fileWriter) => {
+        const {key} = await fileWriter.writeStream(area, 'mp4', [Buffer.from('0123456789')]);
 
-        await fs.writeFile(files.getFilePath(key), '0123456789');
-        await files.syncFiles([key]);
         await database.runTransaction(async (transaction) => {
             await files.retainFiles(transaction, [key]);
             beforeCommit?.();
@@ -46,6 +43,43 @@ test('a public file is immutable and serves byte ranges until it is released', a
 
     await database.runTransaction((transaction) => files.releaseFiles(transaction, [key, null]));
     assertApiError(await requestRange('bytes=2-4'), 404, 'not_found');
+});
+
+test('a file has validators, which conditional and range requests are checked against', async () => {
+    const url = files.getFileUrl(await storeFile('public'));
+    const {headers: fileHeaders} = await fetch(url, {method: 'HEAD'});
+    const [etag, lastModified] = ['etag', 'last-modified'].map((name) => fileHeaders.get(name));
+    const earlierDate = new Date(0).toUTCString();
+
+    assert.deepEqual(
+        ['content-type', 'content-length', 'accept-ranges'].map((name) => fileHeaders.get(name)),
+        ['video/mp4', '10', 'bytes'],
+    );
+
+    for (const [headers, expectedStatus, expectedRange = null] of [
+        [{'if-none-match': etag}, 304],
+        [{'if-none-match': '"other"'}, 200],
+        [{'if-modified-since': lastModified}, 304],
+        [{'if-modified-since': earlierDate}, 200],
+        [{'if-match': etag}, 200],
+        [{'if-match': '"other"'}, 412],
+        [{'if-unmodified-since': earlierDate}, 412],
+        [{range: 'bytes=-3'}, 206, 'bytes 7-9/10'],
+        [{range: 'bytes=5-99', 'if-range': etag}, 206, 'bytes 5-9/10'],
+        [{range: 'bytes=5-', 'if-range': lastModified}, 206, 'bytes 5-9/10'],
+        [{range: 'bytes=5-', 'if-range': '"2999"'}, 200],
+        [{range: 'bytes=0-1,5-6'}, 200],
+    ]) {
+        // Without a Cache-Control header, fetch adds `no-cache` to a conditional request.
+        const response = await fetch(url, {headers: {...headers, 'cache-control': 'max-age=0'}});
+
+        await response.arrayBuffer();
+        assert.deepEqual(
+            [response.status, response.headers.get('content-range')],
+            [expectedStatus, expectedRange],
+            JSON.stringify(headers),
+        );
+    }
 });
 
 test('an original is not served', async () => {

@@ -3,7 +3,7 @@ import {computeViewportSize} from '@vitrina/contract';
 import {runChildProcess} from '../childProcess.js';
 import {ConversionError} from '../conversionError.js';
 import {probeImage} from './imageProbe.js';
-import {renderImage} from './imageRendering.js';
+import {readImageSize, renderImage} from './imageRendering.js';
 
 // Above the 64-megapixel mode of phone cameras.
 const LARGE_IMAGE_PIXELS = 65_000_000;
@@ -33,12 +33,18 @@ function selectRenditionFormat({format, isAnimated, hasAlpha}) {
     return hasAlpha || format === 'png' || format === 'gif' ? 'png' : 'jpg';
 }
 
-async function writeOutputs({sourcePath, rotation, signal, reserveOutputs}, image, renderPlan) {
-    const [rendition, thumbnail] = await reserveOutputs([selectRenditionFormat(image), image.hasAlpha ? 'png' : 'jpg']);
+async function writeOutputs({sourcePath, rotation, signal, writeRenditions}, image, renderPlan) {
+    const outputs = [
+        {kind: 'primary', format: selectRenditionFormat(image)},
+        {kind: 'thumbnail', format: image.hasAlpha ? 'png' : 'jpg'},
+    ];
+    const renditions = await writeRenditions(outputs, async ([rendition, thumbnail]) => {
+        await renderPlan({sourcePath, image, rotation, rendition, thumbnail}, signal);
 
-    await renderPlan({sourcePath, image, rotation, rendition, thumbnail}, signal);
+        return Promise.all([readImageSize(rendition.path), readImageSize(thumbnail.path)]);
+    });
 
-    return {renditionKey: rendition.key, thumbnailKey: thumbnail.key, ...computeViewportSize(image, rotation)};
+    return {renditions, ...computeViewportSize(image, rotation)};
 }
 
 /** The Converter for still images of an ordinary size. */

@@ -1,13 +1,9 @@
-import fs from 'node:fs/promises';
 import {LIMITS} from '@vitrina/contract';
 import {ConversionError} from '../conversionError.js';
 import {openImage, throwCorruptImageError} from './imageRendering.js';
 
 /** Reads an image's header. `width` and `height` are as displayed, after its orientation. */
 export async function probeImage({sourcePath, rotation}) {
-    // An unreadable media directory says nothing about the file, and is worth another attempt.
-    await fs.access(sourcePath, fs.constants.R_OK);
-
     const {format, autoOrient, hasAlpha, pages} = await openImage(sourcePath).metadata().catch(throwCorruptImageError);
     const isAnimated = pages > 1 && format !== 'heif';
     // Only a rotation holds every frame of an animation in memory.

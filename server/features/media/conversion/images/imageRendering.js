@@ -1,11 +1,9 @@
 import sharp from 'sharp';
-import {syncWhileWriting} from '../../../../platform/storage/syncWhileWriting.js';
 import {ConversionError} from '../conversionError.js';
 import {isDarkArtwork} from './darkArtwork.js';
 
 export const RENDITION_SIZE = 4_096;
 export const THUMBNAIL_SIZE = 480;
-const SYNC_THRESHOLD_BYTES = 500_000;
 
 export const ENCODER_OPTIONS = {
     // Chroma subsampling would smear coloured text.
@@ -28,6 +26,13 @@ export function openImage(source, options) {
     return sharp(source, {failOn: 'error', limitInputPixels: false, autoOrient: true, ...options});
 }
 
+/** Resolves to the size of one frame. */
+export async function readImageSize(source) {
+    const {width, height} = await openImage(source).metadata();
+
+    return {width, height};
+}
+
 export function limitSize(pipeline, maxSize) {
     return pipeline.resize(maxSize, maxSize, {fit: 'inside', withoutEnlargement: true});
 }
@@ -40,7 +45,7 @@ async function writeOutput(pipeline, {format, path}, encoderOptions) {
     pipeline.toFormat(format, encoderOptions);
 
     try {
-        await syncWhileWriting(path, () => pipeline.toFile(path), {thresholdBytes: SYNC_THRESHOLD_BYTES});
+        await pipeline.toFile(path);
     } catch (error) {
         // sharp's errors have no code. An image that encodes to memory is not corrupt, so the disk was at fault.
         await pipeline.toBuffer().catch(throwCorruptImageError);

@@ -1,6 +1,6 @@
-import {getFileFormat} from '../../fileFormats.js';
 import {COMMAND_NOT_FOUND_EXIT_CODE, runChildProcess} from '../childProcess.js';
 import {ConversionError} from '../conversionError.js';
+import {getDemuxer} from './demuxers.js';
 
 const SIGNAL_EXIT_CODE = 255;
 const MAX_MESSAGE_LENGTH = 2_000;
@@ -30,7 +30,7 @@ export function formatOptions(options) {
 
 /** The arguments that open an original. With a fixed demuxer and protocol, its content cannot make ffmpeg open another file or a URL. */
 export function formatInput(sourcePath, options) {
-    return formatOptions({loglevel: 'error', protocol_whitelist: 'file', f: getFileFormat(sourcePath).demuxer, ...options, i: sourcePath});
+    return formatOptions({loglevel: 'error', protocol_whitelist: 'file', f: getDemuxer(sourcePath), ...options, i: sourcePath});
 }
 
 /** Runs ffmpeg or ffprobe, and resolves to `{stdout, stderr}`. */

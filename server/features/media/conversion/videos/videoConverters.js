@@ -1,6 +1,6 @@
-import {syncWhileWriting} from '../../../../platform/storage/syncWhileWriting.js';
-import {getFileFormat} from '../../fileFormats.js';
 import {ConversionError} from '../conversionError.js';
+import {readImageSize} from '../images/imageRendering.js';
+import {getDemuxer} from './demuxers.js';
 import {formatInput, formatOptions, runFfmpegCommand} from './ffmpeg.js';
 import {isMediaDataTruncated} from './quickTimeBoxes.js';
 import {canRemux, createRemuxOptions, createTranscodeOptions} from './videoEncoding.js';
@@ -9,6 +9,10 @@ import {writeVideoThumbnail} from './videoThumbnail.js';
 
 // The messages of the MP4 and Matroska demuxers. ffmpeg converts a truncated file as far as it goes, and exits with code 0.
 const TRUNCATION_ERROR = /partial file|File ended prematurely/;
+const OUTPUTS = [
+    {kind: 'primary', format: 'mp4'},
+    {kind: 'thumbnail', format: 'jpg'},
+];
 
 function assertNotTruncated({durationSec}, isTruncated) {
     // A live recording declares no length, and ends wherever it was stopped.
@@ -20,14 +24,14 @@ function assertNotTruncated({durationSec}, isTruncated) {
 async function probeSource({sourcePath, signal}) {
     const video = await probeVideo(sourcePath, signal);
 
-    assertNotTruncated(video, getFileFormat(sourcePath).demuxer === 'mov' && (await isMediaDataTruncated(sourcePath)));
+    assertNotTruncated(video, getDemuxer(sourcePath) === 'mov' && (await isMediaDataTruncated(sourcePath)));
 
     return video;
 }
 
-async function writeRendition({sourcePath, signal}, {command, video, options, outputPath}) {
+async function writeVideo({sourcePath, signal}, {command, video, options, outputPath}) {
     const commandLine = [...command, '-y', ...formatInput(sourcePath), ...formatOptions(options), outputPath];
-    const {stderr} = await syncWhileWriting(outputPath, () => runFfmpegCommand(commandLine, signal));
+    const {stderr} = await runFfmpegCommand(commandLine, signal);
 
     assertNotTruncated(video, TRUNCATION_ERROR.test(stderr));
 }
@@ -44,46 +48,55 @@ async function assertIntactEnd({sourcePath, signal}) {
 
 /** The Converter for a video whose picture needs no encoding. */
 export async function remuxVideo(input) {
-    const {sourcePath, signal, reserveOutputs} = input;
+    const {sourcePath, signal, writeRenditions} = input;
     const video = await probeSource(input);
     const {width, height, durationSec} = video;
+
+    async function writeFiles([rendition, thumbnail]) {
+        // Every command must have ended before a failure deletes the outputs.
+        const results = await Promise.allSettled([
+            writeVideo(input, {command: ['ffmpeg'], video, options: createRemuxOptions(video), outputPath: rendition.path}),
+            writeVideoThumbnail({sourcePath, outputPath: thumbnail.path, durationSec, signal}),
+            assertIntactEnd(input),
+        ]);
+        const failure = results.find(({status}) => status === 'rejected');
+
+        if (failure) {
+            throw failure.reason;
+        }
+
+        return [{width, height}, await readImageSize(thumbnail.path)];
+    }
 
     if (!canRemux(video)) {
         return null;
     }
 
-    const [rendition, thumbnail] = await reserveOutputs(['mp4', 'jpg']);
-    // Every command must have ended before a failure deletes the outputs.
-    const results = await Promise.allSettled([
-        writeRendition(input, {command: ['ffmpeg'], video, options: createRemuxOptions(video), outputPath: rendition.path}),
-        writeVideoThumbnail({sourcePath, outputPath: thumbnail.path, durationSec, signal}),
-        assertIntactEnd(input),
-    ]);
-    const error = results.find(({status}) => status === 'rejected')?.reason;
+    try {
+        return {renditions: await writeRenditions(OUTPUTS, writeFiles), width, height, durationSec};
+    } catch (error) {
+        // The header understated the frame rate.
+        if (error.message.includes('reserved_moov_size is too small')) {
+            return null;
+        }
 
-    // The header understated the frame rate.
-    if (error?.message.includes('reserved_moov_size is too small')) {
-        return null;
-    }
-
-    if (error) {
         throw error;
     }
-
-    return {renditionKey: rendition.key, thumbnailKey: thumbnail.key, width, height, durationSec};
 }
 
 /** The Converter for any video. It runs at a low CPU priority, so requests and other conversions go first. */
 export async function transcodeVideo(input) {
-    const {signal, reserveOutputs} = input;
+    const {signal, writeRenditions} = input;
     const video = await probeSource(input);
-    const [rendition, thumbnail] = await reserveOutputs(['mp4', 'jpg']);
+    let encodedVideo;
 
-    await writeRendition(input, {command: ['nice', 'ffmpeg'], video, options: createTranscodeOptions(video), outputPath: rendition.path});
+    const renditions = await writeRenditions(OUTPUTS, async ([rendition, thumbnail]) => {
+        await writeVideo(input, {command: ['nice', 'ffmpeg'], video, options: createTranscodeOptions(video), outputPath: rendition.path});
+        encodedVideo = await probeVideo(rendition.path, signal);
+        await writeVideoThumbnail({sourcePath: rendition.path, outputPath: thumbnail.path, durationSec: encodedVideo.durationSec, signal});
 
-    const {durationSec} = await probeVideo(rendition.path, signal);
+        return [encodedVideo, await readImageSize(thumbnail.path)];
+    });
 
-    await writeVideoThumbnail({sourcePath: rendition.path, outputPath: thumbnail.path, durationSec, signal});
-
-    return {renditionKey: rendition.key, thumbnailKey: thumbnail.key, width: video.width, height: video.height, durationSec};
+    return {renditions, width: video.width, height: video.height, durationSec: encodedVideo.durationSec};
 }

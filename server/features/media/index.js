@@ -1,0 +1,24 @@
+import {registerConversionJobs} from './conversion/conversionJobs.js';
+import {readMediaItems} from './mediaItems.js';
+import {logMissingMedia} from './missingFiles.js';
+import {registerMediaRoutes} from './routes.js';
+
+export {ConversionError} from './conversion/conversionError.js';
+export {ENCODER_OPTIONS, limitSize, openImage, THUMBNAIL_SIZE} from './conversion/images/imageRendering.js';
+export {formatMediaItem} from './mediaItems.js';
+export {findMediaRow, readCommandMediaRow, updateMediaRow} from './mediaRows.js';
+export {formatPlayerSource, MEDIA_SOURCE_COLUMNS} from './mediaSource.js';
+export {checkMediaFiles} from './missingFiles.js';
+export {storeNextVersion} from './renditions.js';
+export {enqueueRender, enqueueRenderJob, RENDER_JOB_KEY_PREFIX} from './types/webPage.js';
+
+export const mediaFeature = {
+    async register(app, context) {
+        const startupCheck = logMissingMedia(context);
+
+        app.addHook('onClose', () => startupCheck);
+        context.recordSources.set('media', {readRecords: (scope) => readMediaItems(context, scope, scope.ids)});
+        registerConversionJobs(context);
+        await registerMediaRoutes(app, context);
+    },
+};
