@@ -8,6 +8,7 @@ const MAX_NAMED_SCREEN_COUNT = 5;
 
 /**
  * Returns a function that shows an error's translated text as a toast, with the names of the screens of `details.screenIds`.
+ * An error's `partialResult`, `{message, undoAction}`, reports the part of the write that was saved.
  * It skips `unauthorized`: Sign-in reports an ended session, and the error can arrive during the next one.
  */
 export function useErrorToast() {
@@ -20,9 +21,10 @@ export function useErrorToast() {
             const reason = getErrorMessage(t, error);
             const screens = (error.details?.screenIds ?? []).map((id) => getRecord('screens', id)).filter(Boolean);
             const names = formatNames(t, screens, MAX_NAMED_SCREEN_COUNT);
+            const lines = [error.partialResult?.message, names ? t('errors.affectedScreens', {reason, names}) : reason];
 
             if (error.code !== 'unauthorized') {
-                showToast({message: names ? t('errors.affectedScreens', {reason, names}) : reason, isError: true});
+                showToast({message: lines.filter(Boolean).join('\n'), isError: true, action: error.partialResult?.undoAction});
             }
         },
         [getRecord, showToast, t],

@@ -42,8 +42,8 @@ export function forecastContent(screen, getRecord, nowMs) {
     const {timeZone, contentOverride} = screen;
     const now = getZonedTime(nowMs, timeZone);
     const override = isOverrideActive(contentOverride, nowMs) ? contentOverride : null;
-    // Rounded up, so that an override that expires within the current minute ends after `now`.
-    const expiry = override?.expiresAt && getZonedTime(Date.parse(override.expiresAt) + MS_PER_MINUTE - 1, timeZone);
+    // An override that expires within the current minute must still end after `now`.
+    const expiry = override?.expiresAt && getZonedTime(Math.max(Date.parse(override.expiresAt), nowMs + MS_PER_MINUTE), timeZone);
     const schedules = rankScreenPlaylists(screen, (id) => getRecord('playlists', id)).flatMap(({schedule}) => schedule ?? []);
     // Schedules are in wall-clock time, so evaluating them in UTC needs no conversion from a local time to an instant.
     const wallClockScreen = {

@@ -42,10 +42,6 @@ export function describeScreens(t, screenNames) {
 }
 
 function describeResult(t, {startedScreens, stoppedScreens, request: {duration, screenIds}, media}) {
-    if (screenIds.length === 0) {
-        return t('uploads.show.stopped');
-    }
-
     const describeTarget = (screens) => ({
         target: describeScreens(
             t,
@@ -56,7 +52,9 @@ function describeResult(t, {startedScreens, stoppedScreens, request: {duration, 
         startedScreens.length > 0 && t(`uploads.show.started.${duration}`, describeTarget(startedScreens)),
         startedScreens.length > 0 && media?.status === 'processing' && t('uploads.show.whenReady'),
         ...describeBlockedScreens(t, startedScreens, 'uploads.show.someOffline'),
-        stoppedScreens.length > 0 && t('uploads.show.removed', describeTarget(stoppedScreens)),
+        stoppedScreens.length > 0 &&
+            t(screenIds.length > 0 ? 'uploads.show.removed' : 'uploads.show.stopped', describeTarget(stoppedScreens)),
+        ...describeBlockedScreens(t, stoppedScreens),
     ];
 
     return sentences.filter(Boolean).join(' ') || t('screens.bulk.unchanged');

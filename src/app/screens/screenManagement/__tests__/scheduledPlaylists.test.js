@@ -22,6 +22,7 @@ const SALE = createPlaylist('Sale', '00:00', '24:00', {endDate: '2027-01-10'});
 const EASTER = createPlaylist('Easter', '00:00', '24:00', {startDate: '2027-03-26', endDate: '2027-03-29'});
 const ADVENT = createPlaylist('Advent', '00:00', '24:00', {endDate: '2026-12-24'});
 const playlists = [WELCOME, OFFERS, BREAKFAST, BRUNCH, LUNCH, DINNER, SALE, EASTER, ADVENT];
+const MENU_OVERRIDE = {mediaId: MENU.id, expiresAt: null};
 
 const listIds = (...records) => records.map(({id}) => id);
 const getRow = ({id}) => screen.getByTestId(`additional-playlist-${id}`);
@@ -51,6 +52,7 @@ describe('Screen detail', () => {
 
         await pressControls('screen-playlist', `option-${LUNCH.id}`, 'screen-playlist', `option-${BREAKFAST.id}`);
         expect(getLobby()).toMatchObject(createFields(BREAKFAST, BREAKFAST, LUNCH, DINNER));
+        expect(screen.getAllByTestId(/^additional-playlist-/)).toEqual([LUNCH, DINNER].map(getRow));
         expect(screen.getByTestId('toast')).toHaveTextContent(/“Lunch” plays until 15:00\.Play it now/);
 
         await pressControls('toast-secondary-action');
@@ -89,6 +91,21 @@ describe('Screen detail', () => {
         expect(screen.queryByTestId('action-up')).toBeNull();
     });
 
+    test('the toast and the override row give the same end', async () => {
+        await renderDetail({...createFields(WELCOME), contentOverride: {mediaId: MENU.id, expiresAt: '2027-01-04T12:33:16.000Z'}});
+        await pressControls('additional-playlists-add', `option-${DINNER.id}`);
+
+        expect(screen.getByTestId('content-override')).toHaveTextContent(/until 12:33/);
+        expect(screen.getByTestId('toast')).toHaveTextContent(/until 12:33/);
+    });
+
+    test('ending an override says that a disconnected TV has not applied it', async () => {
+        await renderDetail({...createFields(WELCOME), isConnected: false, contentOverride: MENU_OVERRIDE});
+        await pressControls('back-to-playlist');
+
+        expect(screen.getByTestId('toast')).toHaveTextContent(/The TV isn't connected/);
+    });
+
     test('an appended override of several files shows with each playlist that it joins', async () => {
         await renderDetail({
             ...createFields(WELCOME, LUNCH),
@@ -124,6 +141,27 @@ describe('several screens', () => {
         expect(screen.getByTestId(`screen-row-${cafe.id}`)).toHaveTextContent(/Restart the player to apply/);
     });
 
+    test('a new everyday playlist names the screens whose override it ends', async () => {
+        await renderSelection({...createFields(WELCOME), contentOverride: MENU_OVERRIDE}, createFields(WELCOME));
+        await pressControls('screens-bulk-playlist', `option-${OFFERS.id}`);
+
+        expect(screen.getByText('Updated 2 screens. Lobby: what is shown temporarily ends.')).toBeOnTheScreen();
+    });
+
+    test('a change that fails after its first request reports the saved part, with Undo', async () => {
+        const {server, cafe} = await renderSelection(createFields(WELCOME), createFields(EASTER));
+        const releaseRequest = server.holdRequest('PATCH /screens/:id');
+
+        await pressControls('screens-bulk-playlist', `option-${OFFERS.id}`);
+        server.failRequest('PATCH /screens/:id', {code: 'internal_error'});
+        await runAndFlush(releaseRequest);
+        expect(server.listRecords('screens').filter(({playlistId}) => playlistId === OFFERS.id)).toHaveLength(1);
+        expect(screen.getByTestId('toast')).toHaveTextContent(/^Updated only 1 of 2 screens\./);
+
+        await pressControls('toast-action');
+        expect(server.listRecords('screens')).toMatchObject([createFields(WELCOME), {...createFields(EASTER), id: cafe.id}]);
+    });
+
     test('the toast counts only the screens that changed', async () => {
         await renderSelection(createFields(WELCOME), createFields(OFFERS));
         await pressControls('screens-bulk-playlist', `option-${OFFERS.id}`);
@@ -157,4 +195,11 @@ describe('several screens', () => {
         await pressControls('bulk-reset-rotation', 'bulk-reset-soundEnabled', 'bulk-reset-operatingHours');
         expect(screen.getByTestId('bulk-settings-save')).toBeDisabled();
     });
+});
+
+test('taking an item off an offline screen says that it applies later', async () => {
+    await renderAtPath(`media/${MENU.id}`, {lobbyFields: {status: 'offline', contentOverride: MENU_OVERRIDE}});
+    await pressControls('media-show-on-screen', `option-${LOBBY.id}`, 'picker-confirm');
+
+    expect(screen.getByText('Back to the playlist. Will apply when online.')).toBeOnTheScreen();
 });

@@ -72,7 +72,7 @@ function UnplayableOverrideNotice({contentOverride, onChange}) {
 export function PlaybackControls({screen, applyState, badges, onChange, onEditPlaylist}) {
     const {t} = useTranslation();
     const forecast = useForecast(screen);
-    const scheduledPlaylists = useRecordsById('playlists', screen.additionalPlaylistIds);
+    const scheduledPlaylists = useRecordsById('playlists', screen.additionalPlaylistIds).filter(({id}) => id !== screen.playlistId);
     const isConfirmed = applyState !== 'applying' && getApplyState(screen) === 'applied' && screen.isConnected;
     const isOverridden = forecast[0].content.type === 'override';
     const hasUnplayableOverride = isOverrideActive(screen.contentOverride, useNow()) && !isOverridden;

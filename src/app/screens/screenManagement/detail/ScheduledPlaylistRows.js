@@ -2,7 +2,7 @@ import {faArrowUp} from '@fortawesome/free-solid-svg-icons/faArrowUp';
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {faPlay} from '@fortawesome/free-solid-svg-icons/faPlay';
 import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
-import {getScheduleRank} from '@vitrina/contract';
+import {getScheduleRank, listScreenPlaylistIds} from '@vitrina/contract';
 import {ListRow} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
@@ -75,7 +75,7 @@ export function AddScheduledPlaylistRow({screen, onChange}) {
     const showChoiceToast = useChoiceToast();
 
     async function addPlaylist() {
-        const playlistId = await pickPlaylist({title: t('screenContent.additional.add'), excludedIds: screen.additionalPlaylistIds});
+        const playlistId = await pickPlaylist({title: t('screenContent.additional.add'), excludedIds: listScreenPlaylistIds(screen)});
         const playlist = getRecord('playlists', playlistId);
 
         if (!playlist) {

@@ -34,9 +34,14 @@ export function BulkActions({screenIds, onDone}) {
     // A screen can be unpaired while a sheet is open, and the server refuses the whole request for one unknown id.
     const listPairedIds = () => getScreens().map(({id}) => id);
 
-    function reportResult(playlistId, {changedScreens, undoAction}) {
-        const sentences = [t('screens.bulk.updated', {count: changedScreens.length}), ...describeBlockedScreens(t, changedScreens)];
-        const message = changedScreens.length > 0 ? sentences.join(' ') : t('screens.bulk.unchanged');
+    function reportResult(playlistId, {changedScreens, endedOverrideScreens, undoAction}) {
+        const endedOverrideNames = formatNames(t, endedOverrideScreens, MAX_NAMED_SCREEN_COUNT);
+        const sentences = [
+            t('screens.bulk.updated', {count: changedScreens.length}),
+            ...describeBlockedScreens(t, changedScreens),
+            endedOverrideNames && t('playlists.affected.overrideEnded', {screens: endedOverrideNames}),
+        ];
+        const message = changedScreens.length > 0 ? sentences.filter(Boolean).join(' ') : t('screens.bulk.unchanged');
 
         showChoiceToast({screenIds: listPairedIds(), playlistId, message, undoAction});
     }
