@@ -9,13 +9,16 @@ export function fetchWithTimeout(url, options) {
     return fetch(url, {...options, signal: controller.signal});
 }
 
-/** Resolves to the response text. Rejects with an error that has `status` when the server refuses the request. */
-async function postRequest(path, {playerToken, contentType = 'application/json', body}) {
+/**
+ * Resolves to the response text. Rejects with an error that has `status` at any status but `expectedStatus`, because a captive portal
+ * responds with 200 to a request that never reached the server.
+ */
+async function postRequest(path, {playerToken, contentType = 'application/json', body, expectedStatus = 204}) {
     const headers = {'Content-Type': contentType, ...(playerToken && {Authorization: `Bearer ${playerToken}`})};
     const response = await fetchWithTimeout(path, {method: 'POST', headers, body});
     const text = await response.text();
 
-    if (!response.ok) {
+    if (response.status !== expectedStatus) {
         throw Object.assign(new Error(`POST ${path} responded with status ${response.status}: ${text}`), {status: response.status});
     }
 
@@ -23,7 +26,7 @@ async function postRequest(path, {playerToken, contentType = 'application/json',
 }
 
 export async function postRegistration(playerInfo) {
-    return JSON.parse(await postRequest('/player/register', {body: JSON.stringify(playerInfo)}));
+    return JSON.parse(await postRequest('/player/register', {body: JSON.stringify(playerInfo), expectedStatus: 201}));
 }
 
 export function postPlayBatch(playerToken, batch) {
