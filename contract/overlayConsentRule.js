@@ -1,4 +1,11 @@
-import {ANSWER_SIGNALS, COOKIE_PATTERN, DETAILS_LABEL_PATTERN, MESSAGE_SIGNALS, TOPIC_PATTERN} from './overlayConsentVocabulary.js';
+import {
+    ANSWER_SIGNALS,
+    COOKIE_PATTERN,
+    DETAILS_LABEL_PATTERN,
+    MESSAGE_SIGNALS,
+    TOPIC_PATTERN,
+    WEB_CONTEXT_PATTERN,
+} from './overlayConsentVocabulary.js';
 
 const serializeSignals = (signals) => JSON.stringify(signals.map((signal) => ({...signal, pattern: signal.pattern.source})));
 
@@ -7,7 +14,8 @@ const serializeSignals = (signals) => JSON.stringify(signals.map((signal) => ({.
  *
  * No phrase makes a consent notice. Its message must mention cookies or privacy, and the evidence for the web's sense of those words
  * (browsing, purposes, agreement, a control that answers) must outweigh that for a shop's content (prices, food, offers) by MIN_SCORE.
- * `classifyNotice(message, labels)` takes the text outside the controls and the controls' labels, and returns `{isNotice, hasAnswer}`.
+ * `classifyNotice(message, labels)` takes the text outside the controls and the controls' labels, and returns
+ * `{isNotice, hasAnswer, isOffer}`.
  */
 export const CONSENT_RULE_SOURCE = String.raw`(() => {
     const MESSAGE_SIGNALS = ${serializeSignals(MESSAGE_SIGNALS)};
@@ -30,10 +38,11 @@ export const CONSENT_RULE_SOURCE = String.raw`(() => {
         const hasLabel = (pattern) => labels.some((label) => normalizeLabel(label).match(pattern));
         const answer = ANSWER_SIGNALS.find(({pattern}) => hasLabel(pattern));
         const score = scoreMessage(text) + (answer ? answer.weight : 0) + (hasLabel(${DETAILS_LABEL_PATTERN}) ? DETAILS_WEIGHT : 0);
-        // A statement about privacy that asks for no answer is content, as in a clinic.
-        const hasTopic = answer ? mentionsTopic(text) : ${COOKIE_PATTERN}.test(text);
+        // A clinic or a spa also speaks of privacy and consent, but neither asks for a decision nor means its website.
+        const isWebRequest = answer && (answer.isDecision || ${WEB_CONTEXT_PATTERN}.test(text));
+        const hasTopic = isWebRequest ? mentionsTopic(text) : ${COOKIE_PATTERN}.test(text);
 
-        return {isNotice: hasTopic && score >= MIN_SCORE, hasAnswer: Boolean(answer)};
+        return {isNotice: hasTopic && score >= MIN_SCORE, hasAnswer: Boolean(answer), isOffer: score < 0};
     }
 
     return {normalizeText, mentionsTopic, classifyNotice};

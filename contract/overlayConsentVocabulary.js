@@ -29,11 +29,6 @@ const USE_PATTERN = matchWordStarts(
     /us(a|an|amos|o)\b|almacen|emplea|guarda/,
 );
 
-// Cookies are the verb's whole object: "uses cookies", but neither "uses real cookies" nor "uses cookie dough".
-const STATEMENT_PATTERN = new RegExp(
-    `(?:${USE_PATTERN.source})\\w* (?:(?:of|des?|les|las|wir|von|module|fisiere) )?cookie(?:s|-?uri|[.,])|(?:suti|cookie)-?(?:ket|kat|k)\\W+(?:is )?(?:hasznal|alkalmaz)`,
-);
-
 const WEBSITE_PATTERN = matchWordStarts(
     /(web ?)?sites?\b|web\b|pages?\b|portal/,
     /(web)?siteu|pagin[ai]/,
@@ -41,6 +36,30 @@ const WEBSITE_PATTERN = matchWordStarts(
     /internet/,
     /(web)?seite/,
     /sitio/,
+);
+
+/** Tells a website's request about privacy from that of a clinic or a spa. */
+export const WEB_CONTEXT_PATTERN = new RegExp(
+    joinSources([WEBSITE_PATTERN, /brows|track|navig|naveg|bongesz|parte?n[ae]|socios|device|dispo[sz]itiv|eszkoz|appareil|gerat/]),
+);
+
+// What follows "uses cookies" in a notice: the end of the clause, a purpose, the site, or other technology.
+const STATEMENT_END = joinSources([
+    / ?(?:[^\w ,&-]|$)| -|,? (?:to|for|so|in order|on|which|that|but|because|as|(?:and|or) (?:similar|other))\b/,
+    /,? (?:pentru|ca|spre|pe|in scop\w*|proprii|si (?:alte|tehnologii))\b/,
+    /,? (?:pour|afin|sur|de mesure|et (?:d.)?autres)\b/,
+    /,? (?:um|damit|fur|zur?|auf|ein|und (?:ahnliche|andere))\b/,
+    /,? (?:para|con (?:el )?fin\w*|propias|y (?:otras|tecnologias))\b/,
+]);
+
+// Cookies are the verb's whole object: "uses cookies", but not "uses real cookies", "uses cookie dough" or "uses cookies and caramel".
+const USES_COOKIES = `(?:${USE_PATTERN.source})\\w* (?:(?:of|des?|les|las|wir|von|module|fisiere|i) )?cookie(?:s|-?uri\\w*)?`;
+const STATEMENT_PATTERN = new RegExp(
+    [
+        `${USES_COOKIES}(?=${STATEMENT_END})`,
+        `${WEBSITE_PATTERN.source}\\S* (?:nostru )?${USES_COOKIES}`,
+        '(?:suti|cookie)-?(?:ket|kat|k)\\W+(?:is )?(?:hasznal|alkalmaz)',
+    ].join('|'),
 );
 
 // A notice speaks of the page that shows it, whereas an offer points to "our website".
@@ -59,7 +78,7 @@ const TECHNOLOGY_PATTERN = matchWordStarts(
 );
 
 const PURPOSE_PATTERN = matchWordStarts(
-    /experien|improv|enhanc|optim[ai]|remember|helps? us|your (visit|choices)|preferen|necess|essen[tz]i|func[ct]ion|works?\b|running|servic(es|ii|ios)|notice|settings|policy|content/,
+    /experien|improv|enhanc|optim[ai]|remember|helps? us|your (visit|choices|basket|cart)|so (that )?you can|preferen|necess|essen[tz]i|func[ct]ion|works?\b|running|servic(es|ii|ios)|notice|settings|policy|content/,
     /imbunatat|retine|ne ajuta|necesar|esen[ct]ial|setari|politic|continut/,
     /(felhasznaloi )?elmeny|javit|megjegyez|szukseges|mukod|szolgaltatas|beallitas|szabalyzat|tajekoztato|tartalom/,
     /amelior|votre visite|memoris|nous aident|fonctionn|parametr|politique|contenu/,
@@ -69,7 +88,7 @@ const PURPOSE_PATTERN = matchWordStarts(
 
 // The visitor agrees. "We accept" is how a shop lists its means of payment.
 const AGREEMENT_PATTERN = matchWordStarts(
-    /agree|consent|continu[aei]|you (\w+ )?(accept|allow)|assume|opt.out|disable/,
+    /agree|consent|continu[aei]|by staying|you (\w+ )?(accept|allow)|assume|opt.out|disable/,
     /de acord|acordul|accepti\b|acceptati|acceptarea|consimt|dezactiv/,
     /elfogad(ja|od)\b|hozzajarul|beleegyez|tudomasul|letilt/,
     /acceptez|poursuiv|accord\b|desactiv/,
@@ -77,21 +96,22 @@ const AGREEMENT_PATTERN = matchWordStarts(
     /aceptas?\b|aceptacion|de acuerdo/,
 );
 
-const PRICE_PATTERN = /\d ?(?:(?:lei|ron|ft|huf|forint|eur|euros?|chf|usd)\b|[€$£%])|[€$£] ?\d/;
+// A menu may omit the currency, as in "12.50" and "1200,-". "25.05.2018" is a date.
+const PRICE_PATTERN = /\d ?(?:(?:lei|ron|ft|huf|forint|eur|euros?|chf|usd)\b|[€$£%]|,-)|[€$£] ?\d|(?:^| )\d+[.,]\d\d(?!\.?\d)/;
 
 const FOOD_PATTERN = matchWordStarts(
-    /bak(e|ing)|oven|fresh|homemade|butter|dough|flour|sugar|cream|milk|(milk)?shake|cho[ck]ol|vanil|oats?\b|oatmeal|\w*cakes?\b|coffee|tea\b|recipe|flavou?r|ingredien|gluten|vegan|all?erg|nuts\b|dess?ert|crumb|crust|tast[ey]/,
-    /copt|coapte|coacem|cuptor|proasp|unt\b|aluat|faina|zahar|crema|lapte|inghetat|ciocolat|ovaz|prajitur|tort|cafea|retet|gust/,
-    /sut(unk|ott|juk|o\b|emeny)|friss(en)?\b|hazi\b|vaj(at|jal|as)?\b|liszt|cuk(or|r)|tej|fagyi|csok[io]|kave|recept|finom|desszert/,
+    /bak(e|ing)|oven|fresh|homemade|butter|dough|flour|sugar|cream|milk|(milk)?shake|cho[ck]ol|vanil|oats?\b|oatmeal|\w*cakes?\b|coffee|tea\b|recipe|flavou?r|ingredien|gluten|vegan|all?erg|nuts\b|dess?ert|crumb|crust|tast[ey]|salt(ed)?\b|oils?\b/,
+    /copt|coapte|coacem|cuptor|proasp|unt\b|aluat|faina|zahar|crema|lapte|inghetat|ciocolat|ovaz|prajitur|tort|cafea|retet|gust|sare\b/,
+    /sut(unk|ott|juk|o\b|emeny)|friss(en)?\b|hazi\b|vaj(at|jal|as)?\b|liszt|cuk(or|r)|tej|fagyi|csok[io]|kave|recept|finom|desszert|alapanyag|huto/,
     /patiss|boulang|frais\b|maison|beurre|farine|sucre|creme|lait\b|glace|gateau|recette|gourmand|noisette/,
     /back(en|erei|stube)|geback|frisch|hausgemacht|teig|mehl|zucker|sahne|milch|schoko|\w*kuchen|kaffee|rezept|lecker|zutaten/,
     /horn[eo]|caser[ao]|mantequilla|harina|azucar|leche|helado|tarta|receta|batido|sabor/,
 );
 
 const COMMERCE_PATTERN = matchWordStarts(
-    /(pre-?)?order(?! to)|buy\b|delivery|discount|sale\b|box(es)?\b|dozen|gift|voucher|today|daily|(mon|tues|wednes|thurs|fri|satur|sun)day|weekend/,
+    /(pre-?)?order(?! to)|free cookie|happy hour|buy\b|delivery|discount|sale\b|box(es)?\b|dozen|gift|voucher|today|daily|(mon|tues|wednes|thurs|fri|satur|sun)day|weekend/,
     /comand|comenzi|cumpara\b|livra[rm]|reducer|cuti[ei]|cadou|tichet|azi\b|astazi|zilnic|zilei/,
-    /(meg|elo)?rendel(?!kez|et)|kiszallit|kedvezmeny|akcio|doboz|ajandek|utalvany|napi\b/,
+    /(meg|elo)?rendel(?!kez|et)|elfogy|kiszallit|kedvezmeny|akcio|doboz|ajandek|utalvany|napi\b/,
     /command|achetez|livraison|boite|cadeau|aujourd|du jour/,
     /bestell|kaufen|lieferung|rabatt|geschenk|gutschein|heute|taglich/,
     /pid[ae]\b|pedido|envio|descuento|caja|regalo|hoy\b|del dia/,
@@ -167,7 +187,7 @@ export const MESSAGE_SIGNALS = [
 
 /** The first of these that a control's label matches adds its `weight`. */
 export const ANSWER_SIGNALS = [
-    {pattern: DECISION_PATTERN, weight: 3},
+    {pattern: DECISION_PATTERN, weight: 3, isDecision: true},
     {pattern: ACKNOWLEDGEMENT_PATTERN, weight: 1.5},
     {pattern: DISMISSAL_PATTERN, weight: 0.5},
 ];

@@ -55,14 +55,14 @@ export const OVERLAY_HIDING_SCRIPT = String.raw`(() => {
         return control.matches('a') && (/\p{L}\s*$/u.test(readText(control.previousSibling)) || /^\s*\p{Ll}/u.test(readText(control.nextSibling)));
     }
 
-    function readMessage(node, excludedControls) {
+    function readMessage(node, excludedElements) {
         if (node.nodeType !== Node.ELEMENT_NODE) {
             return node.nodeType === Node.TEXT_NODE && getComputedStyle(node.parentElement).visibility === 'visible' ? node.data : '';
         }
 
-        const isExcluded = excludedControls.includes(node) || !(isRendered(node) || getComputedStyle(node).display === 'contents');
+        const isExcluded = excludedElements.includes(node) || !(isRendered(node) || getComputedStyle(node).display === 'contents');
 
-        return isExcluded ? '' : [...node.childNodes].map((child) => readMessage(child, excludedControls)).join(' ');
+        return isExcluded ? '' : [...node.childNodes].map((child) => readMessage(child, excludedElements)).join(' ');
     }
 
     // Labels are no part of the message. So neither a row of links nor a dialog's floating row of buttons is a notice by itself.
@@ -162,6 +162,15 @@ export const OVERLAY_HIDING_SCRIPT = String.raw`(() => {
         );
     }
 
+    // A bar can hold an offer beside its notice. In a notice that asks for an answer, a price is that of a subscription without ads.
+    function listNoticeParts(banner) {
+        const parts = [...banner.querySelectorAll('*')].filter((part) => classifyElement(part).isNotice);
+        const innermostParts = parts.filter((part) => !parts.some((other) => other !== part && part.contains(other)));
+        const hasOffer = parts.length > 0 && classifyNotice(readMessage(banner, innermostParts), []).isOffer;
+
+        return hasOffer && !classifyElement(banner).hasAnswer ? innermostParts : [banner];
+    }
+
     function hideBanner(banner) {
         hideElement(banner);
 
@@ -222,7 +231,7 @@ export const OVERLAY_HIDING_SCRIPT = String.raw`(() => {
             }
 
             if (isConsentBanner(element) || isNewsletterPopup(element)) {
-                hideBanner(element);
+                listNoticeParts(element).forEach(hideBanner);
                 window[STATE_KEY].hasFoundBanner = true;
             } else if (element.matches(AD_SELECTOR) && !element.querySelector('main, h1')) {
                 hideElement(element);

@@ -125,6 +125,12 @@ test('keeps a fixed container that holds the whole page', () => {
     return assertAppearance(wrapInContainer(CONTENT + OVERLAYS['an accept-only bar']), wrapInContainer(CONTENT));
 });
 
+test('hides only the notice of a bar that also holds an offer', () => {
+    const createPage = (notice) => `${CONTENT}<footer style="${BAR}"><b>Soup and schnitzel 35 lei</b> ${notice}</footer>`;
+
+    return assertAppearance(createPage('<small>This website uses cookies to improve your experience.</small>'), createPage(''));
+});
+
 test('hides the banner of an embedded page, and keeps that page', () => {
     const embedPage = (body) => createFrame(body, 'position: fixed; inset: 0; width: 100%; height: 100%');
 
