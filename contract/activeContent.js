@@ -107,3 +107,8 @@ export function resolveActiveContent(options) {
 
     return playlist ? {type: 'playlist', playlist} : {type: 'idle'};
 }
+
+/** Returns the ids of the playlists in the screen's config: its own and its override's. */
+export function listConfigPlaylistIds(screen) {
+    return [...new Set(listScreenPlaylistIds(screen).concat(screen.contentOverride?.playlistId ?? []))];
+}

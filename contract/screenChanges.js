@@ -1,8 +1,30 @@
-// Each function returns the screen as a write leaves it, and changes no version or revision.
+// A function that returns a screen returns it as a write leaves it, and changes no version or revision.
 
+import isEqual from 'fast-deep-equal';
 import {listOverrideMediaIds, listScreenPlaylistIds} from './activeContent.js';
 import {LIMITS} from './limits.js';
 import {hasScheduleEnded} from './schedule.js';
+import {SCREEN_SETTINGS} from './screenSettings.js';
+
+const WRITABLE_FIELDS = ['name', 'playlistId', 'additionalPlaylistIds', 'contentOverride', ...Object.keys(SCREEN_SETTINGS)];
+
+/**
+ * Compares a screen before and after a write. `before` and `after` have only the fields that differ. The write raises the configVersion
+ * exactly when `affectsPlayers` is true, and stores nothing unless `isChanged` is.
+ *
+ * @param {{isContentChanged?: boolean}} [options] True when a playlist or media item in the screen's config has changed.
+ */
+export function diffScreens(screen, nextScreen, {isContentChanged = false} = {}) {
+    const fields = WRITABLE_FIELDS.filter((field) => !isEqual(screen[field], nextScreen[field]));
+    const pickFields = (source) => Object.fromEntries(fields.map((field) => [field, source[field]]));
+
+    return {
+        before: pickFields(screen),
+        after: pickFields(nextScreen),
+        isChanged: isContentChanged || fields.length > 0,
+        affectsPlayers: isContentChanged || fields.some((field) => SCREEN_SETTINGS[field]?.isSentToPlayers ?? true),
+    };
+}
 
 /** Puts the missing ones of `addedIds` first. Beyond the limit, the last playlists that have ended make room; null when too few have. */
 function prependPlaylists(screen, addedIds, {getPlaylist, instant}) {
@@ -84,4 +106,16 @@ export function removeOverrideMedia(screen, removedMediaIds) {
     }
 
     return {...screen, contentOverride: mediaIds.length > 0 ? {...screen.contentOverride, mediaIds} : null};
+}
+
+/** Returns `changes` with its override as it is stored. `failedMediaIds` are left out, as if those files had failed after the write. */
+export function normalizeOverride(changes, failedMediaIds) {
+    if (!changes.contentOverride) {
+        return changes;
+    }
+
+    const {expiresAt} = changes.contentOverride;
+    const contentOverride = {...changes.contentOverride, expiresAt: expiresAt && new Date(expiresAt).toISOString()};
+
+    return removeOverrideMedia({...changes, contentOverride}, failedMediaIds);
 }

@@ -2,6 +2,7 @@ import {createHash, randomUUID} from 'node:crypto';
 import {mkdir, readdir, readFile, rename, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {fileURLToPath} from 'node:url';
+import {mapScreenSettings, PLAYER_SETTING_NAMES} from '@vitrina/contract';
 import {build} from 'esbuild';
 
 // esbuild lowers syntax to this target but adds no polyfill, so the player uses no newer API or CSS property.
@@ -44,7 +45,8 @@ const assets = await bundleFiles(
         publicPath: ASSET_BASE_URL,
         loader: {'.ttf': 'file'},
     },
-    {PLAYER_VERSION: version},
+    // The defaults are inlined, because importing their module would add zod to the bundle.
+    {PLAYER_VERSION: version, DEFAULT_SETTINGS: mapScreenSettings(({defaultValue}) => defaultValue, PLAYER_SETTING_NAMES)},
 );
 const assetNames = assets.map((asset) => path.basename(asset.path));
 const assetUrls = assetNames.map((name) => `${ASSET_BASE_URL}/${name}`);

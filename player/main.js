@@ -24,7 +24,8 @@ async function startPlayer() {
         onPairingChange: showPairingView,
         onRecoveryCodeChange: renderRecoveryCode,
         onUnpaired: (playerToken) => playLog.drain((batch) => postFinalPlayBatch(playerToken, batch)),
-        onConfig: handleConfig,
+        // A stored config can be older than a setting.
+        onConfig: (config) => handleConfig(config && {...process.env.DEFAULT_SETTINGS, ...config}),
         onOnlineChange: handleOnlineChange,
         onCommand: (name) => commandHandlers[name]?.(),
     });

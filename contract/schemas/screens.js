@@ -1,9 +1,8 @@
 import {z} from 'zod';
-import {RESIZE_MODES, ROTATIONS} from '../geometry.js';
 import {LIMITS} from '../limits.js';
 import {PAIRING_CODE_LENGTH} from '../protocol.js';
+import {mapScreenSettings, PLAYER_SETTING_NAMES} from '../screenSettings.js';
 import {createIdListSchema, describeIssue, idSchema, instantSchema, nameSchema, recordSchema, timeZoneSchema} from './fields.js';
-import {scheduleSchema} from './schedule.js';
 
 const screenStatusSchema = z.enum(['online', 'offline', 'pending']);
 
@@ -35,13 +34,13 @@ const contentOverrideRequestSchema = contentOverrideSchema
         message: 'must have exactly one of mediaId, mediaIds and playlistId',
     });
 
+// The default applies to a record that was stored before the setting existed.
+const createSettingSchema = ({schema, defaultValue}) => schema.default(defaultValue);
+
 /** The fields that a Screen and the player's config message share. */
 export const screenConfigSchema = z.object({
     name: z.string(),
-    rotation: z.literal(ROTATIONS),
-    resizeMode: z.enum(RESIZE_MODES),
-    soundEnabled: z.boolean(),
-    timeZone: z.string(),
+    ...mapScreenSettings(createSettingSchema, PLAYER_SETTING_NAMES),
     playlistId: z.string().nullable(),
     additionalPlaylistIds: z.array(z.string()),
     contentOverride: contentOverrideSchema.nullable(),
@@ -50,12 +49,12 @@ export const screenConfigSchema = z.object({
 
 export const screenSchema = recordSchema.extend({
     ...screenConfigSchema.shape,
+    ...mapScreenSettings(createSettingSchema),
     status: screenStatusSchema,
     // The player has a live socket. The default is for records that a 1.0 app cached.
     isConnected: z.boolean().default(true),
     // A heartbeat changes lastSeenAt without raising the revision or sending an event.
     lastSeenAt: z.string(),
-    operatingHours: scheduleSchema.nullable(),
     playerVersion: z.string(),
     updateAvailable: z.boolean(),
     // The panel's own size, such as "1920x1080", whatever the rotation.
@@ -70,17 +69,15 @@ export const screenSchema = recordSchema.extend({
     appliedConfigVersion: z.number(),
 });
 
-export const screenChangesSchema = screenConfigSchema
-    .pick({rotation: true, resizeMode: true, soundEnabled: true})
-    .extend({
+export const screenChangesSchema = z
+    .object({
         name: nameSchema,
-        timeZone: timeZoneSchema,
+        ...mapScreenSettings(({schema, requestSchema = schema}) => requestSchema),
         playlistId: idSchema.nullable(),
         additionalPlaylistIds: createIdListSchema(LIMITS.additionalPlaylists),
         addPlaylistIds: createIdListSchema(LIMITS.additionalPlaylists),
         removePlaylistIds: createIdListSchema(LIMITS.playlistsPerAccount),
         contentOverride: contentOverrideRequestSchema.nullable(),
-        operatingHours: scheduleSchema.nullable(),
     })
     .partial();
 

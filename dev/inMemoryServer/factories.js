@@ -1,5 +1,7 @@
 // Each factory returns a complete record that matches its contract schema. `fields` overrides the defaults.
 
+import {DEFAULT_SCREEN_SETTINGS} from '@vitrina/contract';
+
 let idCount = 0;
 
 /** Returns a new UUID. Later ids sort after earlier ones. */
@@ -34,14 +36,11 @@ export function buildScreen(fields) {
         status: 'online',
         isConnected: (fields?.status ?? 'online') === 'online',
         lastSeenAt: getCurrentInstant(),
-        rotation: 0,
-        resizeMode: 'fit',
-        soundEnabled: false,
+        ...DEFAULT_SCREEN_SETTINGS,
         timeZone: 'Europe/Bucharest',
         playlistId: null,
         additionalPlaylistIds: [],
         contentOverride: null,
-        operatingHours: null,
         configVersion: 1,
         appliedConfigVersion: 1,
         configChangedAt: getCurrentInstant(),

@@ -1,5 +1,7 @@
 import {createHash} from 'node:crypto';
+import {isActionAllowed} from '@vitrina/contract';
 import {HttpError} from './httpError.js';
+import {ACTION_BY_ROUTE} from './routeActions.js';
 import {createAuthRoutes} from './routes/auth.js';
 import {createCollectionRoutes} from './routes/collections.js';
 import {createMediaRoutes} from './routes/media.js';
@@ -9,7 +11,6 @@ import {createScreenRoutes} from './routes/screens.js';
 
 const ID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
 const PUBLIC_PATH_PATTERN = /^\/(auth|health)/;
-const ACCOUNT_DATA_PATH_PATTERN = /^\/(screens|playlists|folders|media)/;
 const CREATE_ROUTES = ['POST /screens/pair', 'POST /playlists', 'POST /folders', 'POST /media'];
 
 /** Returns a request's route, such as "PATCH /screens/:id". */
@@ -32,7 +33,7 @@ export function createRouter(context) {
     const createdRecordByKey = new Map();
 
     function dispatchRequest({query = {}, headers = {}, ...request}, session) {
-        const {method, path} = request;
+        const {path} = request;
         const route = getRoute(request);
 
         if (!handlers[route]) {
@@ -43,7 +44,7 @@ export function createRouter(context) {
             throw new HttpError('unauthorized');
         }
 
-        if (session?.user.role === 'viewer' && method !== 'GET' && ACCOUNT_DATA_PATH_PATTERN.test(path)) {
+        if (ACTION_BY_ROUTE[route] && !isActionAllowed(session.user, ACTION_BY_ROUTE[route])) {
             throw new HttpError('forbidden');
         }
 

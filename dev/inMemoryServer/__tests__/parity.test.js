@@ -2,8 +2,16 @@
 
 import assert from 'node:assert/strict';
 import {after, before, describe, test} from 'node:test';
-import {COLLECTION_SCHEMAS, dashboardSchema, reportSummarySchema, sessionSchema, userSchema} from '@vitrina/contract';
+import {
+    COLLECTION_SCHEMAS,
+    dashboardSchema,
+    DEFAULT_SCREEN_SETTINGS,
+    reportSummarySchema,
+    sessionSchema,
+    userSchema,
+} from '@vitrina/contract';
 import sharp from 'sharp';
+import {waitUntilProcessed} from '../../../server/testing/testMedia.js';
 import {startTestServer} from '../../../server/testing/testServer.js';
 import {buildUser, createId, createInMemoryServer} from '../index.js';
 
@@ -49,7 +57,13 @@ async function startRealTarget() {
         return (await server.anonymous.post('/player/register', {playerVersion: '1.1.0', resolution: '1920x1080'})).pairingCode;
     }
 
-    return {users: [operator.credentials, viewer.credentials], sendRequest, createPairingCode, stop: () => server.stop()};
+    return {
+        users: [operator.credentials, viewer.credentials],
+        sendRequest,
+        createPairingCode,
+        waitUntilProcessed: (media) => waitUntilProcessed(operator, media),
+        stop: () => server.stop(),
+    };
 }
 
 for (const [targetName, startTarget] of Object.entries({'in-memory server': startInMemoryTarget, 'real server': startRealTarget})) {
@@ -118,6 +132,61 @@ for (const [targetName, startTarget] of Object.entries({'in-memory server': star
             await expectResponse('pairing_code_invalid', 'POST /screens/pair', {body: {code: '0000', name: 'Bar'}});
             await expectResponse('screen_offline', `POST /screens/${screen.id}/restart`);
             await expectResponse(204, `DELETE /screens/${screen.id}`);
+        });
+
+        test('raises configVersion only for a change that the player gets, and the revision only for a change', async () => {
+            let screen = await pairScreen();
+            const operatingHours = {days: [1], startTime: '08:00', endTime: '20:00'};
+
+            for (const [body, expectedVersionStep, isRevisionRaised] of [
+                [{name: screen.name, rotation: 0, playlistId: null, additionalPlaylistIds: []}, 0, false],
+                [{operatingHours}, 0, true],
+                [{operatingHours}, 0, false],
+                [{name: 'Terrace', soundEnabled: true, operatingHours: null}, 1, true],
+            ]) {
+                const nextScreen = await expectBody(200, `PATCH /screens/${screen.id}`, {body});
+
+                assert.deepEqual(
+                    [body, nextScreen.configVersion - screen.configVersion, nextScreen.revision > screen.revision],
+                    [body, expectedVersionStep, isRevisionRaised],
+                );
+                screen = nextScreen;
+            }
+        });
+
+        test('keeps additional playlists in order, and raises configVersion once for an edit of their content', async () => {
+            const {id} = await pairScreen();
+            const items = [{mediaId: (await expectBody(201, 'POST /media', {file: FILE})).id}];
+            const createPlaylist = async () => (await expectBody(201, 'POST /playlists', {body: {name: 'Lunch', items}})).id;
+            const [firstId, secondId] = [await createPlaylist(), await createPlaylist()];
+
+            await target.waitUntilProcessed?.({id: items[0].mediaId});
+
+            for (const [route, body, expectedIds, expectedVersion] of [
+                [`PATCH /screens/${id}`, {addPlaylistIds: [firstId]}, [firstId], 2],
+                [`PATCH /screens/${id}`, {addPlaylistIds: [firstId, secondId]}, [secondId, firstId], 3],
+                [`PATCH /screens/${id}`, {playlistId: firstId}, [secondId, firstId], 4],
+                [`PATCH /playlists/${secondId}`, {name: 'Dinner', items}, [secondId, firstId], 4],
+                [`PATCH /playlists/${secondId}`, {items: [...items, ...items]}, [secondId, firstId], 5],
+                [`PATCH /playlists/${secondId}`, {items, screenIds: []}, [firstId], 6],
+            ]) {
+                await expectResponse(200, route, {body});
+
+                const {additionalPlaylistIds, configVersion} = await expectBody(200, `GET /screens/${id}`);
+
+                assert.deepEqual([body, additionalPlaylistIds, configVersion], [body, expectedIds, expectedVersion]);
+            }
+
+            await expectResponse(204, `DELETE /media/${items[0].mediaId}`, {query: {force: 'true'}});
+        });
+
+        test('gives a new screen the default settings, accepts Identify while it is pending, and versions a replaced player', async () => {
+            const screen = await pairScreen();
+            const body = {code: await target.createPairingCode(), screenId: screen.id};
+
+            assert.deepEqual(screen, {...screen, ...DEFAULT_SCREEN_SETTINGS, status: 'pending'});
+            await expectResponse(204, `POST /screens/${screen.id}/identify`);
+            assert.equal((await expectBody(201, 'POST /screens/pair', {body})).configVersion, screen.configVersion + 1);
         });
 
         test('creates a folder once per key, pages the list with an ETag, and protects the tree', async () => {

@@ -1,8 +1,9 @@
+import {isDeepStrictEqual} from 'node:util';
 import {
     assignItemIds,
     assignPlaylist,
     getItemDurationRange,
-    LIMITS,
+    listConfigPlaylistIds,
     playlistChangesSchema,
     playlistRequestSchema,
     removePlaylistReferences,
@@ -28,20 +29,14 @@ export function createPlaylistRoutes({database}) {
     }
 
     /** Changes nothing when it throws. */
-    function assignScreens(playlistId, screenIds, options) {
+    function assignScreens(playlistId, screenIds, {isContentChanged, ...options}) {
         const assignment = {...options, playlistId, getPlaylist: (id) => database.getRecord('playlists', id), instant: Date.now()};
-        const fullScreenIds = screenIds.filter((id) => !assignPlaylist(database.getRecord('screens', id), assignment));
+        const listedScreens = new Set(screenIds.map((id) => database.getRecord('screens', id)));
 
-        if (fullScreenIds.length > 0) {
-            throw new HttpError('limit_exceeded', {
-                limitName: 'additionalPlaylists',
-                limit: LIMITS.additionalPlaylists,
-                screenIds: fullScreenIds,
-            });
-        }
-
-        transformScreens(database, (screen) =>
-            screenIds.includes(screen.id) ? assignPlaylist(screen, assignment) : unassignPlaylist(screen, playlistId),
+        transformScreens(
+            database,
+            (screen) => (listedScreens.has(screen) ? assignPlaylist(screen, assignment) : unassignPlaylist(screen, playlistId)),
+            (screen) => isContentChanged && listConfigPlaylistIds(screen).includes(playlistId),
         );
     }
 
@@ -74,8 +69,11 @@ export function createPlaylistRoutes({database}) {
                 items: items ? resolveItems(items, playlist.items) : playlist.items,
                 updatedAt: new Date(Math.max(Date.now(), Date.parse(playlist.updatedAt) + 1)).toISOString(),
             };
+            const isContentChanged = ['items', 'schedule'].some(
+                (field) => field in changes && !isDeepStrictEqual(changes[field], playlist[field]),
+            );
 
-            assignScreens(id, screenIds, {keepExisting, replacedPlaylistIds});
+            assignScreens(id, screenIds, {keepExisting, replacedPlaylistIds, isContentChanged});
 
             return database.updateRecord('playlists', id, changes);
         },

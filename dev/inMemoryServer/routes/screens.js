@@ -1,65 +1,65 @@
 import {
     applyScreenChanges,
     bulkScreenChangesSchema,
+    canReceiveCommand,
+    DEFAULT_SCREEN_SETTINGS,
+    diffScreens,
     isFailedFile,
     LIMITS,
+    normalizeOverride,
     pairingRequestSchema,
-    removeOverrideMedia,
     screenChangesSchema,
     screenSelectionSchema,
 } from '@vitrina/contract';
 import {buildScreen, getCurrentInstant} from '../factories.js';
 import {HttpError, parseInput} from '../httpError.js';
 
-/** Raises `configVersion`. No player runs here, so a test sets `appliedConfigVersion` itself. */
-function configureScreen(database, id, changes) {
-    const screen = database.getRecord('screens', id);
-    const failedMediaIds = database
-        .listRecords('media')
-        .filter(isFailedFile)
-        .map((media) => media.id);
+/** No player runs here, so a test sets `appliedConfigVersion` itself. */
+const createNextVersion = ({configVersion}) => ({configVersion: configVersion + 1, configChangedAt: getCurrentInstant()});
 
-    return database.updateRecord('screens', id, {
-        ...applyScreenChanges(screen, removeOverrideMedia(changes, failedMediaIds)),
-        configVersion: screen.configVersion + 1,
-        configChangedAt: getCurrentInstant(),
-    });
-}
+/**
+ * Stores `transformScreen(screen)` for each screen that it changes. Changes nothing when it returns null for any, for lack of room.
+ *
+ * @param {(screen: object) => boolean} [hasChangedContent] True when a playlist or media item in the screen's config has changed.
+ */
+export function transformScreens(database, transformScreen, hasChangedContent) {
+    const updates = database.listRecords('screens').map((screen) => ({screen, nextScreen: transformScreen(screen)}));
+    const screenIds = updates.filter(({nextScreen}) => !nextScreen).map(({screen}) => screen.id);
 
-/** Stores `transformScreen(screen)` for each screen that it changes. */
-export function transformScreens(database, transformScreen) {
-    for (const screen of database.listRecords('screens')) {
-        const nextScreen = transformScreen(screen);
+    if (screenIds.length > 0) {
+        throw new HttpError('limit_exceeded', {limitName: 'additionalPlaylists', limit: LIMITS.additionalPlaylists, screenIds});
+    }
 
-        if (JSON.stringify(nextScreen) !== JSON.stringify(screen)) {
-            configureScreen(database, screen.id, nextScreen);
+    for (const {screen, nextScreen} of updates) {
+        const {after, isChanged, affectsPlayers} = diffScreens(screen, nextScreen, {isContentChanged: hasChangedContent?.(screen)});
+
+        if (isChanged) {
+            database.updateRecord('screens', screen.id, {...after, ...(affectsPlayers && createNextVersion(screen))});
         }
     }
 }
 
-/** Changes nothing when it throws. */
-function updateScreens(database, screenIds, changes) {
-    const context = {getPlaylist: (id) => database.getRecord('playlists', id), instant: Date.now()};
-    const nextScreens = screenIds.map((id) => applyScreenChanges(database.getRecord('screens', id), changes, context));
-    const fullScreenIds = screenIds.filter((_, index) => !nextScreens[index]);
+export function createScreenRoutes({database, pairingCodes}) {
+    const getScreen = (id) => database.getRecord('screens', id);
+    const canRestart = (id) => canReceiveCommand(getScreen(id), 'restart');
+    const isConnected = (id) => getScreen(id).isConnected;
 
-    if (fullScreenIds.length > 0) {
-        throw new HttpError('limit_exceeded', {
-            limitName: 'additionalPlaylists',
-            limit: LIMITS.additionalPlaylists,
-            screenIds: fullScreenIds,
-        });
+    function updateScreens(screenIds, requestedChanges) {
+        const selectedScreens = new Set(screenIds.map(getScreen));
+        const failedMedia = database.listRecords('media').filter(isFailedFile);
+        const changes = normalizeOverride(
+            requestedChanges,
+            failedMedia.map(({id}) => id),
+        );
+        const context = {getPlaylist: (id) => database.getRecord('playlists', id), instant: Date.now()};
+
+        transformScreens(database, (screen) => (selectedScreens.has(screen) ? applyScreenChanges(screen, changes, context) : screen));
+
+        return screenIds.map(getScreen);
     }
 
-    return nextScreens.map((screen) => configureScreen(database, screen.id, screen));
-}
-
-export function createScreenRoutes({database, pairingCodes}) {
-    const isOnline = (id) => database.getRecord('screens', id).status === 'online';
-    const isConnected = (id) => database.getRecord('screens', id).isConnected;
-
-    function runCommand({id, query}) {
-        if (!isOnline(id)) {
+    function sendPlayerCommand({id, path, query}) {
+        if (!canReceiveCommand(getScreen(id), path.split('/').at(-1))) {
             throw new HttpError('screen_offline');
         }
 
@@ -81,18 +81,18 @@ export function createScreenRoutes({database, pairingCodes}) {
             pairingCodes.delete(code);
 
             return screenId
-                ? database.updateRecord('screens', screenId, playerFields)
-                : database.insertRecord('screens', buildScreen({...fields, ...playerFields}));
+                ? database.updateRecord('screens', screenId, {...playerFields, ...createNextVersion(getScreen(screenId))})
+                : database.insertRecord('screens', buildScreen({...DEFAULT_SCREEN_SETTINGS, ...fields, ...playerFields}));
         },
         'PATCH /screens': ({body}) => {
             const {screenIds, changes} = parseInput(bulkScreenChangesSchema, body);
 
-            return {items: updateScreens(database, screenIds, changes), nextCursor: null};
+            return {items: updateScreens(screenIds, changes), nextCursor: null};
         },
         'POST /screens/restart': ({body, query}) => {
             const {screenIds} = parseInput(screenSelectionSchema, body);
-            const onlineIds = screenIds.filter(isOnline);
-            const offlineScreenIds = screenIds.filter((id) => !isOnline(id));
+            const onlineIds = screenIds.filter(canRestart);
+            const offlineScreenIds = screenIds.filter((id) => !canRestart(id));
 
             return query.confirm
                 ? {
@@ -102,16 +102,16 @@ export function createScreenRoutes({database, pairingCodes}) {
                   }
                 : {restartedScreenIds: onlineIds, offlineScreenIds};
         },
-        'PATCH /screens/:id': ({id, body}) => updateScreens(database, [id], parseInput(screenChangesSchema, body))[0],
+        'PATCH /screens/:id': ({id, body}) => updateScreens([id], parseInput(screenChangesSchema, body))[0],
         'DELETE /screens/:id': ({id}) => {
             const alerts = database.listRecords('alerts').filter((alert) => alert.screenId === id);
 
             database.deleteRecord('screens', id);
             alerts.forEach((alert) => database.updateRecord('alerts', alert.id, {screenId: null}));
         },
-        'POST /screens/:id/restart': runCommand,
-        'POST /screens/:id/identify': runCommand,
-        'POST /screens/:id/stop-identify': runCommand,
-        'POST /screens/:id/screenshot': runCommand,
+        'POST /screens/:id/restart': sendPlayerCommand,
+        'POST /screens/:id/identify': sendPlayerCommand,
+        'POST /screens/:id/stop-identify': sendPlayerCommand,
+        'POST /screens/:id/screenshot': sendPlayerCommand,
     };
 }
