@@ -1,6 +1,7 @@
 const NATIVE_MODULES = [
     '@react-native-async-storage/*',
     '@react-native-community/*',
+    '@react-native-documents/*',
     '@sayem314/react-native-keep-awake',
     'react-native-background-fetch',
     'react-native-biometrics',
