@@ -1,4 +1,12 @@
-import {computeContentRect, computeViewportSize, formatTimeOfDay, getOrientation, getZonedTime, parseResolution} from '@vitrina/contract';
+import {
+    computeContentRect,
+    computeViewportSize,
+    formatTimeOfDay,
+    getMediaType,
+    getOrientation,
+    getZonedTime,
+    parseResolution,
+} from '@vitrina/contract';
 import sharp from 'sharp';
 import {runCommand} from '../../server/testing/testMedia.js';
 import {drawBody, drawTitle} from '../seed/artwork/typography.js';
@@ -6,13 +14,13 @@ import {drawBody, drawTitle} from '../seed/artwork/typography.js';
 const PANEL_WIDTH = 1_280;
 
 async function loadPicture(item, orientation, convertToLocalUrl) {
-    if (item.type === 'video') {
+    if (getMediaType(item).hasOwnDuration) {
         const ffmpegArguments = ['-v', 'error', '-i', convertToLocalUrl(item.url), '-frames:v', '1', '-q:v', '2', '-f', 'mjpeg', '-'];
 
         return (await runCommand('ffmpeg', ffmpegArguments, {encoding: 'buffer', maxBuffer: Infinity})).stdout;
     }
 
-    const url = item.type === 'image' ? item.url : item.snapshotUrls?.[orientation];
+    const url = getMediaType(item).isPicture ? item.url : item.snapshotUrls?.[orientation];
 
     return url && (await fetch(convertToLocalUrl(url))).arrayBuffer();
 }

@@ -8,7 +8,7 @@ import {createNameMatcher, getNameSortKey} from 'core/sync/recordKeys';
  * @typedef {object} LibraryQuery
  * @property {?string} folderId
  * @property {string} searchText
- * @property {'all' | 'image' | 'video' | 'webpage' | 'unused'} type
+ * @property {string} type One of TYPE_FILTERS.
  * @property {'newest' | 'oldest' | 'name' | 'size'} sort
  * @property {boolean} [isReadyOnly]
  */

@@ -1,4 +1,4 @@
-import {getItemDurationRange} from '@vitrina/contract';
+import {getItemDurationRange, getMediaType} from '@vitrina/contract';
 import {v4 as createUuid} from 'uuid';
 import {clampValue} from 'core/primitives/clampValue';
 
@@ -18,7 +18,7 @@ export function createDraftItem({mediaId, durationSec = null}) {
 
 /** Returns the `durationSec` of a DraftItem that shows `media`, which is undefined while it is not loaded. */
 export function normalizeDuration(durationSec, media) {
-    return media?.type === 'video' && durationSec === getItemDurationRange(media).defaultSec ? null : durationSec;
+    return getMediaType(media).hasOwnDuration && durationSec === getItemDurationRange(media).defaultSec ? null : durationSec;
 }
 
 /** Converts the `durationSec` of a DraftItem to a number in the range of `media`. */
@@ -33,7 +33,7 @@ export function resolveDuration(durationSec, media) {
 }
 
 export function isDurationPending(media) {
-    return media?.type === 'video' && !media.durationSec;
+    return getMediaType(media).hasOwnDuration && !media.durationSec;
 }
 
 /** Omits a duration that is not known yet, so that the server fills it in. */

@@ -1,4 +1,11 @@
-import {computeContentRect, computeResizeEffect, computeViewportSize, getOrientation, SNAPSHOT_SIZES} from '@vitrina/contract';
+import {
+    computeContentRect,
+    computeResizeEffect,
+    computeViewportSize,
+    getMediaType,
+    getOrientation,
+    SNAPSHOT_SIZES,
+} from '@vitrina/contract';
 
 /** 4:3, so that the three resize modes differ on a 16:9 panel. */
 export const TEST_PATTERN_SIZE = {width: 400, height: 300};
@@ -29,7 +36,7 @@ export function createPreview(media, settings) {
         return {picture: null, layout: {...settings, contentSize: TEST_PATTERN_SIZE}};
     }
 
-    if (media.type === 'webpage') {
+    if (getMediaType(media).hasSnapshots) {
         const orientation = getOrientation(settings);
         const uri = media.snapshotUrls?.[orientation] ?? media.thumbnailUrl;
         // A live frame covers the viewport in every resize mode.
@@ -40,7 +47,7 @@ export function createPreview(media, settings) {
     }
 
     return {
-        picture: {uri: media.type === 'image' ? media.url : media.thumbnailUrl, thumbnailUri: media.thumbnailUrl},
+        picture: {uri: getMediaType(media).isPicture ? media.url : media.thumbnailUrl, thumbnailUri: media.thumbnailUrl},
         layout: {...settings, contentSize: {width: media.width, height: media.height}},
     };
 }

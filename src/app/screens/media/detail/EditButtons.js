@@ -4,6 +4,7 @@ import {faFolderOpen} from '@fortawesome/free-solid-svg-icons/faFolderOpen';
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {faRotateLeft} from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import {faRotateRight} from '@fortawesome/free-solid-svg-icons/faRotateRight';
+import {getMediaType} from '@vitrina/contract';
 import {Button, Row} from 'app/components';
 import {useErrorToast, useOverlays, useUndoAction} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
@@ -72,7 +73,7 @@ export function EditButtons({media, onReplace}) {
                 onPress={() => moveItems([media.id])}
                 testID="media-move"
             />
-            {media.type === 'image' && media.status === 'ready' && (
+            {getMediaType(media).isRotatable && media.status === 'ready' && (
                 <EditButton
                     icon={faRotateRight}
                     label={t('mediaDetail.rotate.action')}
@@ -80,7 +81,7 @@ export function EditButtons({media, onReplace}) {
                     testID="media-rotate"
                 />
             )}
-            {media.type !== 'webpage' && (
+            {getMediaType(media).isFile && (
                 <EditButton icon={faFileArrowUp} label={t('mediaDetail.detail.replace')} onPress={onReplace} testID="media-replace" />
             )}
         </Row>

@@ -1,5 +1,6 @@
 import {faExpand} from '@fortawesome/free-solid-svg-icons/faExpand';
 import {faPlay} from '@fortawesome/free-solid-svg-icons/faPlay';
+import {getMediaType} from '@vitrina/contract';
 import {useContext, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {FullScreenOverlay, Icon, IconButton, IsPageFocusedContext, Picture, Row, Thumbnail, Touchable} from 'app/components';
@@ -8,7 +9,6 @@ import {useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {createUseStyles, RADII, SPACING} from 'app/theme';
 import {clampValue} from 'core/primitives/clampValue';
-import {MediaThumbnail} from '../MediaThumbnail';
 
 const MIN_ASPECT_RATIO = 1;
 const MAX_ASPECT_RATIO = 16 / 9;
@@ -29,7 +29,7 @@ function VideoPlayer({media, onFailure, ...videoProps}) {
 function FullScreenPreview({media, onClose}) {
     return (
         <FullScreenOverlay title={media.name}>
-            {media.type === 'video' ? (
+            {getMediaType(media).hasOwnDuration ? (
                 <VideoPlayer media={media} onFailure={onClose} />
             ) : (
                 <Picture uri={media.url} placeholderUri={media.thumbnailUrl} />
@@ -39,7 +39,7 @@ function FullScreenPreview({media, onClose}) {
 }
 
 /** An image, or a video that loads when it is played. The thumbnail shows first. `children` go below a ready file. */
-export function FilePreview({media, children}) {
+export function FilePreview({media, placeholder, children}) {
     const {t} = useTranslation();
     const styles = useStyles();
     const {showOverlay} = useOverlays();
@@ -52,7 +52,7 @@ export function FilePreview({media, children}) {
     }
 
     if (media.status !== 'ready') {
-        return <MediaThumbnail media={media} size="fill" style={styles.frame} testID="media-preview" />;
+        return placeholder;
     }
 
     function openFullScreen() {
@@ -61,7 +61,7 @@ export function FilePreview({media, children}) {
         return showOverlay(FullScreenPreview, {media});
     }
 
-    const isVideo = media.type === 'video';
+    const isVideo = getMediaType(media).hasOwnDuration;
     const aspectRatio = clampValue(media.width / media.height, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
 
     return (

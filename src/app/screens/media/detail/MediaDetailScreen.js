@@ -1,15 +1,18 @@
 import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
+import {getMediaType} from '@vitrina/contract';
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {Button, Deferred, IconButton, MissingRecordPage, Page, Row} from 'app/components';
 import {useTranslation} from 'app/i18n';
+import {RADII} from 'app/theme';
 import {useAddToPlaylist} from 'app/screens/playlists/picker/useAddToPlaylist';
 import {UploadQueueCard} from '../../uploads/UploadQueueCard';
 import {useShowOnScreen} from '../../uploads/useShowOnScreen';
 import {useReplaceFile} from '../../uploads/useUploadSheet';
+import {MediaThumbnail} from '../MediaThumbnail';
+import {getTypeView} from '../types';
 import {useDeleteMedia} from '../useDeleteMedia';
-import {WebPagePreview, WebPageSettings} from '../webPages';
 import {EditButtons} from './EditButtons';
-import {FilePreview} from './FilePreview';
 import {FileStateNotice} from './FileStateNotice';
 import {MediaFacts} from './MediaFacts';
 import {ShowingStatus, UsageSection, useUsingPlaylistIds} from './MediaUsage';
@@ -19,18 +22,20 @@ function DetailContent({media, ...usageProps}) {
     const replaceFile = useReplaceFile();
     const handleReplace = () => replaceFile(media);
     const status = media.status === 'ready' && <ShowingStatus mediaId={media.id} playlistIds={playlistIds} />;
+    const placeholder = <MediaThumbnail media={media} size="fill" style={styles.placeholder} testID="media-preview" />;
+    const {Preview} = getTypeView(media);
 
     return (
         <>
-            {media.type === 'webpage' ? (
-                <>
-                    <WebPagePreview media={media} />
+            {Preview ? (
+                <Preview media={media} placeholder={placeholder}>
                     {status}
-                    <WebPageSettings media={media} />
-                </>
+                </Preview>
             ) : (
+                placeholder
+            )}
+            {getMediaType(media).isFile && (
                 <>
-                    <FilePreview media={media}>{status}</FilePreview>
                     <UploadQueueCard mediaId={media.id} />
                     <FileStateNotice media={media} onReplace={handleReplace} />
                 </>
@@ -117,3 +122,5 @@ export function MediaDetailScreen({media: storedMedia, loadState, onBack, onClos
         </Page>
     );
 }
+
+const styles = StyleSheet.create({placeholder: {borderRadius: RADII.card}});

@@ -2,6 +2,7 @@ import {faBackwardStep} from '@fortawesome/free-solid-svg-icons/faBackwardStep';
 import {faForwardStep} from '@fortawesome/free-solid-svg-icons/faForwardStep';
 import {faPause} from '@fortawesome/free-solid-svg-icons/faPause';
 import {faPlay} from '@fortawesome/free-solid-svg-icons/faPlay';
+import {getMediaType} from '@vitrina/contract';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {cancelAnimation, Easing, ReduceMotion, useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
@@ -61,7 +62,7 @@ function PreviewMedia({media, isPaused}) {
     const [hasVideoFailed, setHasVideoFailed] = useState(false);
     const fallback = <PreviewMessage text={t('playlists.preview.loadFailed')} />;
 
-    if (media.type !== 'video') {
+    if (!getMediaType(media).hasOwnDuration) {
         return <Picture uri={media.snapshotUrls?.landscape ?? media.url} placeholderUri={media.thumbnailUrl} fallback={fallback} />;
     }
 

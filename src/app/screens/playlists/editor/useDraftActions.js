@@ -1,4 +1,4 @@
-import {getItemDurationRange, LIMITS} from '@vitrina/contract';
+import {getItemDurationRange, getMediaType, LIMITS} from '@vitrina/contract';
 import {useState} from 'react';
 import {z} from 'zod';
 import {Field, SegmentedControl, Text} from 'app/components';
@@ -49,7 +49,7 @@ export function useDraftActions(editor) {
     const pickScreens = useScreenPicker();
     const editSchedule = useScheduleEditor();
     const getRecord = useRecordGetter();
-    const isImageItem = ({mediaId}) => getRecord('media', mediaId)?.type === 'image';
+    const isImageItem = ({mediaId}) => getMediaType(getRecord('media', mediaId)).isPicture;
 
     /** Resolves to the number of items added. */
     async function addItems() {
