@@ -1,3 +1,6 @@
+import {registerAccessControl} from './features/auth/accessControl.js';
+import {FEATURES, REACTIONS} from './features/index.js';
+import {SYSTEM_CLOCK} from './platform/clock.js';
 import {createChangeBus} from './platform/database/changeBus.js';
 import {createDatabase} from './platform/database/database.js';
 import {createLivenessLocks} from './platform/database/livenessLocks.js';
@@ -5,13 +8,11 @@ import {migrateDatabase} from './platform/database/migrate.js';
 import {createPersistentConnection} from './platform/database/persistentConnection.js';
 import {createFileStorage} from './platform/storage/fileStorage.js';
 import {openMediaStore} from './platform/storage/fileStore.js';
-import {createApp, registerFeatures} from './platform/http/app.js';
+import {createLocalEvents} from './platform/events/localEvents.js';
+import {createApp, registerSharedPlugins} from './platform/http/app.js';
 import {createJobRunner} from './platform/jobs/jobRunner.js';
 import {createScheduler} from './platform/jobs/scheduler.js';
-import {REACTIONS} from './features/index.js';
-import {createPlayerHub} from './features/players/playerHub.js';
-
-const SYSTEM_CLOCK = {now: () => new Date()};
+import {registerFileRoutes} from './platform/storage/routes.js';
 
 /**
  * Migrates the database, then starts the HTTP server, the job workers and the periodic tasks.
@@ -39,7 +40,7 @@ export async function startServer({config, clock = SYSTEM_CLOCK, configureApp}) 
 
     const getPublicUrl = () => (publicUrl ??= app.listeningOrigin.replace(/\/\/(0\.0\.0\.0|\[::\])/, '//localhost'));
 
-    /** What each feature's `routes.js` receives. */
+    /** What each feature's `register` receives. */
     const context = {
         config,
         clock,
@@ -52,14 +53,13 @@ export async function startServer({config, clock = SYSTEM_CLOCK, configureApp}) 
         jobs,
         getPublicUrl,
         bus: createChangeBus({connection, logger}),
+        localEvents: createLocalEvents(),
         mediaStore,
         files: createFileStorage({mediaStore, database, livenessLocks, scheduler, getPublicUrl}),
         // Collection name to RecordSource: how `/events` reads changed records.
         recordSources: new Map(),
         reactions: REACTIONS,
     };
-
-    context.playerHub = createPlayerHub(context);
 
     async function stopServer() {
         await Promise.all([scheduler.stop(), jobs.stop(), app.close()]);
@@ -68,7 +68,10 @@ export async function startServer({config, clock = SYSTEM_CLOCK, configureApp}) 
 
     try {
         configureApp?.(app);
-        registerFeatures(app, context);
+        registerSharedPlugins(app);
+        registerAccessControl(app, context);
+        app.register(registerFileRoutes, context);
+        FEATURES.forEach((feature) => app.register(feature.register, context));
         await connection.open();
         await app.listen({host: config.host, port: config.port, backlog: 4096});
         await jobs.start();

@@ -1,5 +1,5 @@
 import {MINUTES_PER_DAY, MS_PER_DAY, MS_PER_MINUTE, OFFLINE_THRESHOLD_MS} from '@vitrina/contract';
-import {LATEST_PLAYER_VERSION} from '../../server/features/players/latestVersion.js';
+import {LATEST_PLAYER_VERSION} from '../../server/features/screens/latestPlayerVersion.js';
 
 function listAlertRows(screens, now) {
     const subtractMinutes = (minuteCount) => new Date(now - minuteCount * MS_PER_MINUTE);

@@ -1,4 +1,5 @@
 import {BYTES_PER_MEGABYTE} from '@vitrina/contract';
+import {runAdminCommand} from '../../server/admin/runAdminCommand.js';
 import {addAccountUser} from '../../server/features/accounts/accounts.js';
 import {createAccountFactory} from '../../server/testing/testAccounts.js';
 import {HAS_FFMPEG} from '../../server/testing/testMedia.js';
@@ -24,7 +25,9 @@ async function seedHotel(server, onProgress) {
     const client = await createOperator(server, TEST_LOGINS.operator, 1_000);
     const {accountId} = client;
 
-    await addAccountUser(database, {...TEST_LOGINS.viewer, accountId, role: 'viewer'});
+    await runAdminCommand({database}, {accountId, action: 'users.create'}, (command) =>
+        addAccountUser(command, {...TEST_LOGINS.viewer, role: 'viewer'}),
+    );
     onProgress('drawing and uploading the media');
 
     const media = await seedLibrary({database, client, library: LIBRARY, usedBytes: 486 * BYTES_PER_MEGABYTE, includesVideo: HAS_FFMPEG});

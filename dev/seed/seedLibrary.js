@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import pMap from 'p-map';
-import {adjustStorageUsed, readStorage} from '../../server/features/accounts/storage.js';
+import {runAdminCommand} from '../../server/admin/runAdminCommand.js';
+import {changeStorageUsed, readStorage} from '../../server/features/accounts/storage.js';
 import {createUploadForm} from '../../server/testing/testMedia.js';
 import {waitUntil} from '../../server/testing/waitUntil.js';
 import {renderPoster, renderVideo} from './artwork/renderArtwork.js';
@@ -29,7 +30,8 @@ async function uploadArtwork(client, artwork) {
 
 /** Spreads the uploads over past weeks, and scales their sizes to a total of `usedBytes`, as if the originals had been camera files. */
 function writeUploadHistory(database, accountId, usedBytes) {
-    return database.runAccountTransaction(accountId, async (transaction) => {
+    return runAdminCommand({database}, {accountId, action: 'media.update'}, async (command) => {
+        const {transaction} = command;
         const {storageUsedBytes} = await readStorage(transaction, accountId);
 
         // Each size is a difference of rounded running totals, so the sizes sum to usedBytes exactly.
@@ -43,7 +45,7 @@ function writeUploadHistory(database, accountId, usedBytes) {
              FROM totals WHERE media.id = totals.id`,
             [accountId, usedBytes],
         );
-        await adjustStorageUsed(transaction, {accountId, deltaBytes: usedBytes - storageUsedBytes, now: new Date()});
+        await changeStorageUsed(command, usedBytes - storageUsedBytes);
     });
 }
 

@@ -1,5 +1,5 @@
 import pMap from 'p-map';
-import {LATEST_PLAYER_VERSION} from '../../server/features/players/latestVersion.js';
+import {LATEST_PLAYER_VERSION} from '../../server/features/screens/latestPlayerVersion.js';
 import {waitUntil} from '../../server/testing/waitUntil.js';
 import {startSimulatedPlayer} from '../simulatedPlayers/simulatedPlayer.js';
 import {createDailySchedule, DURATIONS_SEC_BY_MEDIA_NAME, PLAYLISTS, SCREENS, TIME_ZONE} from './hotel.js';

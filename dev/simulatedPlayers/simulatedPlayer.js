@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {HEARTBEAT_INTERVAL_MS} from '@vitrina/contract';
 import WebSocket from 'ws';
-import {LATEST_PLAYER_VERSION} from '../../server/features/players/latestVersion.js';
+import {LATEST_PLAYER_VERSION} from '../../server/features/screens/latestPlayerVersion.js';
 import {createApiClient} from '../../server/testing/apiClient.js';
 import {renderScreenshot} from './renderScreenshot.js';
 import {createSimulatedPlayback} from './simulatedPlayback.js';

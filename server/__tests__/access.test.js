@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {UNAUTHORIZED_CLOSE_CODE} from '@vitrina/contract';
 import {z} from 'zod';
-import {hashToken} from '../features/auth/tokens.js';
+import {hashToken} from '../platform/http/tokens.js';
 import {assertApiError, createApiClient, createSignedInClient} from '../testing/apiClient.js';
 import {openSocket} from '../testing/socketClient.js';
 import {waitUntilProcessed} from '../testing/testMedia.js';

@@ -1,6 +1,8 @@
 // A valid request for every route of the server. The access and bad-input tests derive their requests from these.
 
 import {randomUUID} from 'node:crypto';
+import {DEFAULT_SCREEN_SETTINGS} from '@vitrina/contract';
+import {runAdminCommand} from '../admin/runAdminCommand.js';
 import {setStorageQuota} from '../features/accounts/storage.js';
 import {createTestImage, createUploadForm, uploadTestFile} from '../testing/testMedia.js';
 import {registerTestPlayer} from '../testing/testPlayer.js';
@@ -55,9 +57,7 @@ export async function createAccountFixture({clock, database, createOperator}) {
     const {accountId} = operator;
     const fixture = await createRecordFixture(database, operator, clock.now());
 
-    await database.runAccountTransaction(accountId, (transaction) =>
-        setStorageQuota(transaction, {accountId, quotaBytes: 1_000_000, now: clock.now()}),
-    );
+    await runAdminCommand({database, clock}, {accountId, action: 'account.setQuota'}, (command) => setStorageQuota(command, 1_000_000));
 
     return fixture;
 }
@@ -76,6 +76,7 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
     const reportQuery = {from: date, to: date, screenId, mediaId};
     const playlist = {name, items: [{mediaId, durationSec: 5}], schedule: SCHEDULE, screenIds, keepExisting: true};
     const screenChanges = {
+        ...DEFAULT_SCREEN_SETTINGS,
         name,
         playlistId,
         rotation: 90,

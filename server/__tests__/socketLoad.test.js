@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {LIMITS, ROTATIONS} from '@vitrina/contract';
-import {LATEST_PLAYER_VERSION} from '../features/players/latestVersion.js';
+import {LATEST_PLAYER_VERSION} from '../features/screens/latestPlayerVersion.js';
 import {assertFields} from '../testing/assertFields.js';
 import {startServerProcess} from '../testing/serverProcess.js';
 import {openEventSocket, openSocket} from '../testing/socketClient.js';

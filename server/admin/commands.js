@@ -3,11 +3,13 @@ import {emailSchema, idSchema, nameSchema, newEmailSchema, roleSchema} from '@vi
 import {z} from 'zod';
 import {addAccountUser, createAccount} from '../features/accounts/accounts.js';
 import {setStorageQuota} from '../features/accounts/storage.js';
-import {deleteUser, findUserByEmail, replacePassword} from '../features/accounts/users.js';
+import {deleteUser, replacePassword} from '../features/accounts/users.js';
+import {findUserByEmail} from '../features/auth/credentials.js';
 import {hashPassword} from '../features/auth/passwords.js';
 import {checkMediaFiles} from '../features/media/index.js';
 import {createBackup} from './backup.js';
 import {restoreBackup} from './restore.js';
+import {runAdminCommand} from './runAdminCommand.js';
 
 const byteCountSchema = z.string().trim().regex(/^\d+$/, 'must be a whole number of bytes').transform(Number).pipe(z.int().min(1));
 // npm runs a script in the package's root, and passes the caller's working directory as INIT_CWD.
@@ -44,11 +46,11 @@ function describeMissingFiles(missingFileCount) {
     return missingFileCount > 0 ? `\nFiles missing from the backup: ${missingFileCount}. check-media lists the affected items.` : '';
 }
 
-/** Each `execute` resolves to the text that the command prints. The database is migrated first, unless `skipsMigration` is set. */
+/** Each `executeCommand` resolves to the text that the command prints. The database is migrated first, unless `skipsMigration` is set. */
 export const COMMANDS = {
     'create-account': {
         options: {email: newEmailSchema, name: nameSchema, 'quota-bytes': byteCountSchema.optional()},
-        async execute({database, options, readPassword}) {
+        async executeCommand({database, options, readPassword}) {
             await createAccount(database, {
                 email: options.email,
                 displayName: options.name,
@@ -67,36 +69,35 @@ export const COMMANDS = {
             name: nameSchema,
             role: z.string().trim().toLowerCase().pipe(roleSchema),
         },
-        async execute({database, options, readPassword}) {
+        async executeCommand({database, options, readPassword}) {
             const accountId = await requireAccountId(database, options);
+            const user = {email: options.email, displayName: options.name, role: options.role, password: await readPassword()};
 
-            await addAccountUser(database, {
-                accountId,
-                email: options.email,
-                displayName: options.name,
-                role: options.role,
-                password: await readPassword(),
-            });
+            await runAdminCommand({database}, {accountId, action: 'users.create'}, (command) => addAccountUser(command, user));
 
             return `Added ${options.role} ${options.email}`;
         },
     },
     'reset-password': {
         options: {email: emailSchema},
-        async execute({database, options, readPassword}) {
+        async executeCommand({database, options, readPassword}) {
             const user = await requireUser(database, options.email);
             const passwordHash = await hashPassword(await readPassword());
 
-            await database.runTransaction((transaction) => replacePassword(transaction, {userId: user.id, passwordHash}));
+            await runAdminCommand({database}, {accountId: user.accountId, action: 'users.resetPassword'}, (command) =>
+                replacePassword(command, {userId: user.id, passwordHash}),
+            );
 
             return `Reset the password of ${options.email} and revoked its sessions`;
         },
     },
     'remove-user': {
         options: {email: emailSchema},
-        async execute({database, options}) {
+        async executeCommand({database, options}) {
             const user = await requireUser(database, options.email);
-            const remainingCount = await database.runAccountTransaction(user.accountId, (transaction) => deleteUser(transaction, user));
+            const remainingCount = await runAdminCommand({database}, {accountId: user.accountId, action: 'users.delete'}, (command) =>
+                deleteUser(command, user.id),
+            );
 
             return remainingCount > 0
                 ? `Removed ${options.email}`
@@ -105,12 +106,10 @@ export const COMMANDS = {
     },
     'set-quota': {
         options: {email: emailSchema, 'quota-bytes': byteCountSchema},
-        async execute({database, options: {email, 'quota-bytes': quotaBytes}}) {
+        async executeCommand({database, options: {email, 'quota-bytes': quotaBytes}}) {
             const {accountId} = await requireUser(database, email);
 
-            await database.runAccountTransaction(accountId, (transaction) =>
-                setStorageQuota(transaction, {accountId, quotaBytes, now: new Date()}),
-            );
+            await runAdminCommand({database}, {accountId, action: 'account.setQuota'}, (command) => setStorageQuota(command, quotaBytes));
 
             return `Set the quota of the account of ${email} to ${quotaBytes} bytes`;
         },
@@ -118,7 +117,7 @@ export const COMMANDS = {
     backup: {
         options: {directory: directorySchema},
         skipsMigration: true,
-        async execute({options: {directory}, ...context}) {
+        async executeCommand({options: {directory}, ...context}) {
             const {fileCount, missingFileCount} = await createBackup(context, directory);
 
             return `Backed up the database and ${fileCount} files to ${directory}${describeMissingFiles(missingFileCount)}`;
@@ -127,7 +126,7 @@ export const COMMANDS = {
     restore: {
         options: {directory: directorySchema},
         skipsMigration: true,
-        async execute({options: {directory}, ...context}) {
+        async executeCommand({options: {directory}, ...context}) {
             const {createdAt, fileCount, missingFileCount} = await restoreBackup(context, directory);
 
             return (
@@ -138,7 +137,7 @@ export const COMMANDS = {
     },
     'check-media': {
         options: {},
-        async execute({database, mediaStore}) {
+        async executeCommand({database, mediaStore}) {
             const {itemCount, incompleteItems} = await checkMediaFiles(database, mediaStore);
             const lines = incompleteItems.map(
                 ({id, name, accountId, missingKeys}) =>

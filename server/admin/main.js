@@ -40,7 +40,7 @@ async function readPassword() {
     return parseValue('password on standard input', newPasswordSchema, line);
 }
 
-async function runCommand([commandName, ...args]) {
+async function runCommandLine([commandName, ...args]) {
     if (!Object.hasOwn(COMMANDS, commandName)) {
         throw new Error(formatUsage());
     }
@@ -57,13 +57,15 @@ async function runCommand([commandName, ...args]) {
 
     const database = createDatabase(config.databaseUrl);
 
-    return command.execute({config, database, mediaStore: openMediaStore(config), options, readPassword}).finally(() => database.close());
+    return command
+        .executeCommand({config, database, mediaStore: openMediaStore(config), options, readPassword})
+        .finally(() => database.close());
 }
 
 loadEnvironmentFile();
 
 try {
-    console.log(await runCommand(process.argv.slice(2)));
+    console.log(await runCommandLine(process.argv.slice(2)));
 } catch (error) {
     console.error(error.cause?.message || error.message);
     process.exitCode = 1;

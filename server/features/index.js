@@ -1,41 +1,46 @@
-import {registerAccountRoutes} from './accounts/routes.js';
-import {registerAlertRoutes} from './alerts/routes.js';
-import {registerAuthRoutes} from './auth/routes.js';
-import {registerDashboardRoutes} from './dashboard/routes.js';
-import {registerEventRoutes} from '../platform/events/routes.js';
-import {registerFileRoutes} from '../platform/storage/routes.js';
+import {accountsFeature} from './accounts/index.js';
+import {alertsFeature} from './alerts/index.js';
+import {authFeature} from './auth/index.js';
+import {dashboardFeature} from './dashboard/index.js';
 import {foldersFeature} from './folders/index.js';
 import {mediaFeature} from './media/index.js';
-import {registerPlayerPageRoutes} from './players/pageRoutes.js';
-import {registerPlayerRoutes} from './players/routes.js';
-import {reactToMediaChanges} from './playlists/mediaUsage.js';
-import {registerPlaylistRoutes} from './playlists/routes.js';
-import {registerPushRoutes} from './push/routes.js';
-import {registerReportRoutes} from './reports/routes.js';
-import {registerScreenRoutes} from './screens/routes.js';
-import {registerSignupRoutes} from './signup/routes.js';
-import {registerSystemRoutes} from './system/routes.js';
+import {playersFeature} from './players/index.js';
+import {playlistsFeature} from './playlists/index.js';
+import {pushFeature} from './push/index.js';
+import {reportsFeature} from './reports/index.js';
+import {screensFeature} from './screens/index.js';
+import {signupFeature} from './signup/index.js';
+import {systemFeature} from './system/index.js';
 import {webPagesFeature} from './webPages/index.js';
 
-/** Fastify plugins. Each receives the server's context as its options. */
+/**
+ * @typedef {object} Feature
+ * @property {(app: import('fastify').FastifyInstance, context: object) => Promise<void>} register A Fastify plugin that adds the feature's
+ *     routes, jobs and periodic tasks.
+ * @property {(command: import('../platform/commands/runCommand.js').Command) => Promise<void>} [reactToChanges] Runs in the transaction of
+ *     every command, after the lower features' reactions.
+ */
+
+/**
+ * From the lowest to the highest, as in SERVER_FEATURES of .eslintrc.js. A feature imports, and reacts to, only those before it.
+ *
+ * @type {Feature[]}
+ */
 export const FEATURES = [
-    registerAccountRoutes,
-    registerAlertRoutes,
-    registerAuthRoutes,
-    registerDashboardRoutes,
-    registerEventRoutes,
-    registerFileRoutes,
-    foldersFeature.register,
-    mediaFeature.register,
-    registerPlayerPageRoutes,
-    registerPlayerRoutes,
-    registerPlaylistRoutes,
-    registerPushRoutes,
-    registerReportRoutes,
-    registerScreenRoutes,
-    registerSignupRoutes,
-    registerSystemRoutes,
-    webPagesFeature.register,
+    authFeature,
+    accountsFeature,
+    foldersFeature,
+    mediaFeature,
+    screensFeature,
+    playlistsFeature,
+    webPagesFeature,
+    playersFeature,
+    reportsFeature,
+    alertsFeature,
+    pushFeature,
+    dashboardFeature,
+    signupFeature,
+    systemFeature,
 ];
 
-export const REACTIONS = [reactToMediaChanges];
+export const REACTIONS = FEATURES.flatMap(({reactToChanges}) => reactToChanges ?? []);

@@ -1,4 +1,5 @@
-import {adjustStorageUsed} from '../features/accounts/storage.js';
+import {runAdminCommand} from '../admin/runAdminCommand.js';
+import {changeStorageUsed} from '../features/accounts/storage.js';
 import {insertScreen} from './testRecords.js';
 
 /** Fixes the test server's clock at `startTime`, and resolves to a new account with a 1,000-byte quota and functions that act on it. */
@@ -29,8 +30,6 @@ export async function createAlertScenario(server, {startTime = '2025-06-02T09:00
         checkAlerts,
         addScreen: (options) => insertScreen(database, operator, {lastSeenAt: clock.now(), ...options}),
         adjustStorage: (deltaBytes) =>
-            database.runAccountTransaction(accountId, (transaction) =>
-                adjustStorageUsed(transaction, {accountId, deltaBytes, now: clock.now()}),
-            ),
+            runAdminCommand(server, {accountId, action: 'media.update'}, (command) => changeStorageUsed(command, deltaBytes)),
     };
 }

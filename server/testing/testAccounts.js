@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {runAdminCommand} from '../admin/runAdminCommand.js';
 import {addAccountUser, createAccount} from '../features/accounts/accounts.js';
 import {createSignedInClient} from './apiClient.js';
 
@@ -20,7 +21,9 @@ export function createAccountFactory(database, baseUrl) {
         async addUser({accountId}, role) {
             const credentials = createCredentials();
 
-            await addAccountUser(database, {...credentials, accountId, displayName: 'Kovács Béla', role});
+            await runAdminCommand({database}, {accountId, action: 'users.create'}, (command) =>
+                addAccountUser(command, {...credentials, displayName: 'Kovács Béla', role}),
+            );
 
             return Object.assign(await createSignedInClient(baseUrl, credentials), {accountId});
         },

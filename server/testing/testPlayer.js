@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {playerServerMessageSchema} from '@vitrina/contract';
-import {LATEST_PLAYER_VERSION} from '../features/players/latestVersion.js';
+import {LATEST_PLAYER_VERSION} from '../features/screens/latestPlayerVersion.js';
 import {createApiClient} from './apiClient.js';
 import {openSocket} from './socketClient.js';
 import {waitUntil} from './waitUntil.js';

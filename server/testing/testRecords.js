@@ -1,21 +1,21 @@
 // Inserts rows directly, for tests that need many records, or exact settings and heartbeat times, and no socket or file.
 
-import {LATEST_PLAYER_VERSION} from '../features/players/latestVersion.js';
+import {LATEST_PLAYER_VERSION} from '../features/screens/latestPlayerVersion.js';
 import {createApiClient} from './apiClient.js';
 
 /** Inserts `count` screens, by default online and named "Till 1" and so on. Resolves to their ids, which are also their players' tokens. */
 export async function insertScreens(database, options) {
-    const {accountId, count, name, timeZone = 'UTC', operatingHours, playerVersion = LATEST_PLAYER_VERSION, now = new Date()} = options;
+    const {accountId, count, name, timeZone, operatingHours, playerVersion = LATEST_PLAYER_VERSION, now = new Date()} = options;
     const rows = await database.queryRows(
         `WITH inserted AS (
-             INSERT INTO screens (account_id, config_changed_at, name, time_zone, operating_hours)
-             SELECT $1, $3, coalesce($4, 'Till ' || index), $5, $6 FROM generate_series(1, $2) AS index
+             INSERT INTO screens (account_id, config_changed_at, name, settings)
+             SELECT $1, $3, coalesce($4, 'Till ' || index), $5 FROM generate_series(1, $2) AS index
              RETURNING id
          )
          INSERT INTO players (screen_id, account_id, token_hash, player_version, resolution, is_pending, last_seen_at)
-         SELECT id, $1, sha256(id::text::bytea), $7, '1920x1080', false, $3 FROM inserted
+         SELECT id, $1, sha256(id::text::bytea), $6, '1920x1080', false, $3 FROM inserted
          RETURNING screen_id AS id`,
-        [accountId, count, now, name, timeZone, operatingHours, playerVersion],
+        [accountId, count, now, name, {timeZone, operatingHours}, playerVersion],
     );
 
     return rows.map(({id}) => id);

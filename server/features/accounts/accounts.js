@@ -17,7 +17,12 @@ export async function createAccount(database, {email, displayName, password, loc
     });
 }
 
-/** Resolves to the new user's id. */
-export async function addAccountUser(database, {password, ...user}) {
-    return insertUser(database, {...user, passwordHash: await hashPassword(password)});
+export async function addAccountUser(command, {password, ...user}) {
+    const userId = await insertUser(command.transaction, {
+        ...user,
+        accountId: command.accountId,
+        passwordHash: await hashPassword(password),
+    });
+
+    command.recordChange({resource: 'users', ids: [userId], before: null, after: user});
 }

@@ -1,6 +1,4 @@
 import {computeFreeBytes} from '@vitrina/contract';
-import {updateStorageAlert} from '../alerts/storageAlerts.js';
-import {publishInvalidation} from '../../platform/database/changeBus.js';
 import {ApiError} from '../../platform/http/apiError.js';
 
 /** Resolves to `{storageUsedBytes, storageQuotaBytes}`. */
@@ -24,33 +22,26 @@ export function assertWithinQuota(storage, additionalBytes) {
     }
 }
 
-async function writeStorage(transaction, {accountId, storage, now}) {
-    await transaction.query(
+async function writeStorage(command, storage, changes) {
+    const nextStorage = {...storage, ...changes};
+
+    await command.transaction.query(
         'UPDATE accounts SET storage_used_bytes = $2, storage_quota_bytes = $3, revision = revision + 1 WHERE id = $1',
-        [accountId, storage.storageUsedBytes, storage.storageQuotaBytes],
+        [command.accountId, nextStorage.storageUsedBytes, nextStorage.storageQuotaBytes],
     );
-    await publishInvalidation(transaction, {accountId, resource: 'me'});
-    await updateStorageAlert(transaction, {accountId, storage, now});
-}
-
-/** Adds `deltaBytes`, which may be negative, to the storage used. `transaction` must be an account transaction. */
-export async function adjustStorageUsed(transaction, {accountId, deltaBytes, now}) {
-    const storage = await readStorage(transaction, accountId);
-
-    assertWithinQuota(storage, deltaBytes);
-    await writeStorage(transaction, {accountId, now, storage: {...storage, storageUsedBytes: storage.storageUsedBytes + deltaBytes}});
-}
-
-/** `transaction` must be an account transaction. */
-export async function setStorageQuota(transaction, {accountId, quotaBytes, now}) {
-    await writeStorage(transaction, {
-        accountId,
-        now,
-        storage: {...(await readStorage(transaction, accountId)), storageQuotaBytes: quotaBytes},
-    });
+    command.recordChange({resource: 'storage', before: storage, after: nextStorage});
+    // Every User record of the account has these values.
+    command.recordChange({resource: 'me'});
 }
 
 /** Adds `deltaBytes`, which may be negative, to the storage used. */
-export function changeStorageUsed({transaction, accountId, now}, deltaBytes) {
-    return adjustStorageUsed(transaction, {accountId, deltaBytes, now});
+export async function changeStorageUsed(command, deltaBytes) {
+    const storage = await readStorage(command.transaction, command.accountId);
+
+    assertWithinQuota(storage, deltaBytes);
+    await writeStorage(command, storage, {storageUsedBytes: storage.storageUsedBytes + deltaBytes});
+}
+
+export async function setStorageQuota(command, storageQuotaBytes) {
+    await writeStorage(command, await readStorage(command.transaction, command.accountId), {storageQuotaBytes});
 }

@@ -1,11 +1,6 @@
-import {revokeUserSessions} from '../auth/sessions.js';
-import {publishInvalidation} from '../../platform/database/changeBus.js';
+import {diffValues} from '../../platform/commands/changes.js';
 import {ApiError} from '../../platform/http/apiError.js';
-
-/** Resolves to `{id, accountId, passwordHash}`, or undefined. */
-export function findUserByEmail(executor, email) {
-    return executor.queryRow('SELECT id, account_id AS "accountId", password_hash AS "passwordHash" FROM users WHERE email = $1', [email]);
-}
+import {revokeUserSessions} from '../auth/sessions.js';
 
 export async function readPasswordHash(executor, userId) {
     return (await executor.queryRow('SELECT password_hash FROM users WHERE id = $1', [userId]))?.password_hash;
@@ -36,26 +31,42 @@ export async function insertUser(executor, {accountId, email, displayName, role,
     return row.id;
 }
 
-export async function updateUser(transaction, {accountId, userId}, {displayName, locale}) {
-    await transaction.query(
-        'UPDATE users SET display_name = coalesce($2, display_name), locale = coalesce($3, locale), revision = revision + 1 WHERE id = $1',
-        [userId, displayName, locale],
-    );
-    await publishInvalidation(transaction, {accountId, userId, resource: 'me'});
+/** Changes the actor's own user, and resolves to the User record. */
+export async function updateUser(command, changes) {
+    const {transaction} = command;
+    const {userId} = command.actor;
+    const stored = await transaction.queryRow('SELECT display_name AS "displayName", locale FROM users WHERE id = $1 FOR NO KEY UPDATE', [
+        userId,
+    ]);
+    const {displayName, locale} = {...stored, ...changes};
+
+    await transaction.query('UPDATE users SET display_name = $2, locale = $3, revision = revision + 1 WHERE id = $1', [
+        userId,
+        displayName,
+        locale,
+    ]);
+    command.recordChange({resource: 'me', userId, ...diffValues({...stored}, changes)});
 
     return readUser(transaction, userId);
 }
 
-/** Also revokes every session of the user but `currentSessionId`. */
-export async function replacePassword(transaction, {userId, passwordHash, currentSessionId}) {
+/** Also revokes every session of the user but the actor's. */
+export async function replacePassword({transaction, actor}, {userId, passwordHash}) {
     await transaction.query('UPDATE users SET password_hash = $2 WHERE id = $1', [userId, passwordHash]);
-    await revokeUserSessions(transaction, userId, currentSessionId);
+    await revokeUserSessions(transaction, userId, actor.id);
 }
 
 /** Resolves to the number of users that the account has left. */
-export async function deleteUser(transaction, {id, accountId}) {
-    await revokeUserSessions(transaction, id);
-    await transaction.query('DELETE FROM users WHERE id = $1', [id]);
+export async function deleteUser(command, userId) {
+    const {transaction, accountId} = command;
+
+    await revokeUserSessions(transaction, userId);
+
+    const user = await transaction.queryRow('DELETE FROM users WHERE id = $1 RETURNING email, display_name AS "displayName", role', [
+        userId,
+    ]);
+
+    command.recordChange({resource: 'users', ids: [userId], before: user, after: null});
 
     return (await transaction.queryRow('SELECT count(*) FROM users WHERE account_id = $1', [accountId])).count;
 }

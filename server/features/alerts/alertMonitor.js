@@ -1,16 +1,16 @@
 import {HEARTBEAT_INTERVAL_MS, OFFLINE_THRESHOLD_MS} from '@vitrina/contract';
-import {createNotifications} from '../push/createNotifications.js';
 import {raiseOfflineAlerts, raiseUpdateAlerts, resolveOfflineAlerts, resolveUpdateAlerts} from './screenAlerts.js';
 
 const MAX_CHECK_GAP_MS = 2 * HEARTBEAT_INTERVAL_MS;
 
 /**
- * Returns the periodic task that raises and resolves screen alerts and creates the notifications of all alerts.
+ * Returns the periodic task that raises and resolves screen alerts, and then emits the local event `alertsChecked`.
  *
- * No heartbeat is stored while the server or its database is down. So after each downtime, players get one OFFLINE_THRESHOLD_MS to be
- * heard from again before this process treats their silence as an outage.
+ * No heartbeat is stored while the server or its database is down. So after each downtime, players get one OFFLINE_THRESHOLD_MS to send
+ * a heartbeat before this process raises an offline alert.
  */
-export function createAlertMonitor({bus, clock, config, database}) {
+export function createAlertMonitor(context) {
+    const {bus, clock, localEvents} = context;
     let recoveredAt = clock.now();
     let lastSuccessMs = Date.now();
 
@@ -31,17 +31,17 @@ export function createAlertMonitor({bus, clock, config, database}) {
     async function checkAlerts() {
         const now = clock.now();
 
-        await resolveOfflineAlerts(database);
-        await resolveUpdateAlerts(database, now);
-        await raiseUpdateAlerts(database, now);
+        await resolveOfflineAlerts(context);
+        await resolveUpdateAlerts(context, now);
+        await raiseUpdateAlerts(context, now);
 
         const includesOutages = !isRecovering(now);
 
         if (includesOutages) {
-            await raiseOfflineAlerts(database, now);
+            await raiseOfflineAlerts(context, now);
         }
 
-        await createNotifications(database, {now, includesOutages, isApnsEnabled: Boolean(config.apns)});
+        await localEvents.emitEvent('alertsChecked', {now, includesOutages});
     }
 
     return () =>

@@ -1,5 +1,6 @@
 import {instantSchema} from '@vitrina/contract';
 import {z} from 'zod';
+import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {createPage, decodeCursor, formatLimitSql} from '../../platform/http/pagination.js';
 import {formatAlertMessage} from './messages.js';
 
@@ -7,27 +8,27 @@ const OPEN_OUTAGE = `is_open AND type = 'screen_offline'`;
 const sortKeySchema = z.tuple([instantSchema.transform((instant) => new Date(instant)), z.int()]);
 
 // A user's flags are newer than the watermark and take their revisions from the same sequence, so the sum rises with every change.
-function selectAlerts(executor, {accountId, userId}, clauses, values) {
-    return executor.queryRows(
+function selectAlerts(executor, user, clauses, values) {
+    const text = (formatScopeSql) =>
         `SELECT alerts.id, alerts.revision + coalesce(flags.revision, watermarks.revision, 0) AS revision, type, screen_id AS "screenId",
                 screen_name AS "screenName", offline_since AS "offlineSince", storage_percent AS "storagePercent", created_at AS "createdAt",
                 resolved_at AS "resolvedAt", coalesce(is_read, alerts.sequence_number <= watermarks.sequence_number, false) AS read,
                 alerts.sequence_number AS "sequenceNumber", locale
-         FROM (SELECT * FROM alerts WHERE account_id = $1 AND ${clauses}) AS alerts
+         FROM (SELECT * FROM alerts WHERE ${formatScopeSql('alerts')} AND ${clauses}) AS alerts
          JOIN users ON users.id = $2
          LEFT JOIN alert_read_watermarks AS watermarks ON watermarks.user_id = $2
          LEFT JOIN alert_read_flags AS flags ON flags.user_id = $2 AND alert_id = alerts.id
-         ORDER BY created_at DESC, alerts.sequence_number DESC`,
-        [accountId, userId, ...values],
-    );
+         ORDER BY created_at DESC, alerts.sequence_number DESC`;
+
+    return queryInScope(executor, user, {text, values: [user.userId, ...values]});
 }
 
 function convertRow({locale, sequenceNumber: _sequenceNumber, ...alert}) {
     return {...alert, message: formatAlertMessage(alert, locale)};
 }
 
-/** Resolves to the API's Alert records for `ids`, as `userId` sees them. */
-export async function readAlerts(executor, {ids, ...user}) {
+/** Resolves to the API's Alert records for `ids`, as `user` sees them. */
+export async function readAlerts(executor, user, ids) {
     return (await selectAlerts(executor, user, 'id = ANY($3)', [ids])).map(convertRow);
 }
 

@@ -1,27 +1,27 @@
-import {publishInvalidation, publishRecordChanges} from '../../platform/database/changeBus.js';
+import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {createNotFoundError} from '../../platform/http/apiError.js';
 import {readAlerts} from './alertRecords.js';
 
-/** Resolves to the updated Alert record. `transaction` must be an account transaction. */
-export async function setAlertRead(transaction, {accountId, userId}, {id, isRead}) {
+/** Resolves to the updated Alert record. */
+export async function setAlertRead({transaction, actor, recordChange}, {id, isRead}) {
     const {rowCount} = await transaction.query(
         `INSERT INTO alert_read_flags (user_id, alert_id, is_read)
          SELECT users.id, alerts.id, $3 FROM users JOIN alerts USING (account_id) WHERE users.id = $1 AND alerts.id = $2
          ON CONFLICT (user_id, alert_id) DO UPDATE SET is_read = excluded.is_read, revision = excluded.revision`,
-        [userId, id, isRead],
+        [actor.userId, id, isRead],
     );
 
     if (rowCount === 0) {
         throw createNotFoundError('id', id);
     }
 
-    await publishRecordChanges(transaction, {accountId, collection: 'alerts', ids: [id]});
+    recordChange({resource: 'alerts', ids: [id]});
 
-    return (await readAlerts(transaction, {accountId, userId, ids: [id]}))[0];
+    return (await readAlerts(transaction, actor, [id]))[0];
 }
 
-/** Writes one row, however many alerts are unread. `transaction` must be an account transaction. */
-export async function markAllAlertsRead(transaction, {accountId, userId}) {
+/** Writes one row, however many alerts are unread. */
+export async function markAllAlertsRead({transaction, actor: {accountId, userId}, recordChange}) {
     await transaction.query(
         `WITH deleted_flags AS (DELETE FROM alert_read_flags WHERE user_id = $2)
          INSERT INTO alert_read_watermarks (user_id, sequence_number)
@@ -29,17 +29,17 @@ export async function markAllAlertsRead(transaction, {accountId, userId}) {
          ON CONFLICT (user_id) DO UPDATE SET sequence_number = excluded.sequence_number, revision = excluded.revision`,
         [accountId, userId],
     );
-    await publishInvalidation(transaction, {accountId, userId, resource: 'alerts'});
+    recordChange({resource: 'alerts', userId});
 }
 
-export async function countUnreadAlerts(executor, {accountId, userId}) {
-    const {count} = await executor.queryRow(
+export async function countUnreadAlerts(executor, user) {
+    const text = (formatScopeSql) =>
         `SELECT count(*) + (SELECT count(*) FROM alert_read_flags WHERE user_id = $2 AND NOT is_read) AS count
          FROM alerts
-         WHERE account_id = $1 AND sequence_number > coalesce((SELECT sequence_number FROM alert_read_watermarks WHERE user_id = $2), 0)
-             AND NOT EXISTS (SELECT FROM alert_read_flags WHERE user_id = $2 AND alert_id = alerts.id)`,
-        [accountId, userId],
-    );
+         WHERE ${formatScopeSql('alerts')}
+             AND sequence_number > coalesce((SELECT sequence_number FROM alert_read_watermarks WHERE user_id = $2), 0)
+             AND NOT EXISTS (SELECT FROM alert_read_flags WHERE user_id = $2 AND alert_id = alerts.id)`;
+    const [{count}] = await queryInScope(executor, user, {text, values: [user.userId]});
 
     return count;
 }

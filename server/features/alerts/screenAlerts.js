@@ -1,8 +1,9 @@
-// Each check first finds the affected accounts without a lock, then evaluates its condition again in an account transaction. So a check
+// Each check first finds the affected accounts without a lock, then evaluates its condition again in a command. So a check
 // with nothing to do is one query, and processes that find the same change write it once.
 
 import {isPlayerOutdated, isScheduleActive} from '@vitrina/contract';
-import {LATEST_PLAYER_VERSION} from '../players/latestVersion.js';
+import {LATEST_PLAYER_VERSION} from '../screens/latestPlayerVersion.js';
+import {formatSettingSql} from '../screens/screenConfigs.js';
 import {getOfflineCutoff} from '../screens/screenRecords.js';
 import {writeAlertsPerAccount} from './alertWrites.js';
 
@@ -11,7 +12,10 @@ const OPENING_GRACE_MS = 120_000;
 
 // PostgreSQL runs each of these subqueries as one index lookup per row. A plain join takes quadratic time just after a mass outage, when the
 // planner's statistics still show no offline player and no open alert.
-const PLAYERS_WITH_SCREENS = 'players CROSS JOIN LATERAL (SELECT * FROM screens WHERE id = screen_id LIMIT 1) AS screens';
+const PLAYERS_WITH_SCREENS = `players CROSS JOIN LATERAL (
+    SELECT id, account_id, name, ${formatSettingSql('timeZone')} AS time_zone, ${formatSettingSql('operatingHours')} AS operating_hours
+    FROM screens WHERE id = screen_id LIMIT 1
+) AS screens`;
 const OFFLINE_CONDITION = `last_seen_at < $1
     AND (SELECT id FROM alerts WHERE alerts.screen_id = players.screen_id AND is_open AND type = 'screen_offline') IS NULL`;
 const OTHER_VERSION_CONDITION = `player_version <> $1
@@ -23,31 +27,31 @@ function isWithinOpeningHours({operating_hours: operatingHours, time_zone: timeZ
     return [now, now - OPENING_GRACE_MS].every((instant) => isScheduleActive(operatingHours, instant, timeZone));
 }
 
-/** Screens with equal settings are judged as one group, so thousands of TVs that are off for the night cost a few rows. */
-async function raiseAlerts(database, {type, now, condition, conditionValue, detailColumn, detailExpression, matchesGroup = () => true}) {
-    const groups = await database.queryRows(
+/** Screens with equal settings are evaluated as one group, so thousands of TVs that are off for the night cost a few rows. */
+async function raiseAlerts(context, {type, now, condition, conditionValue, detailColumn, detailExpression, matchesGroup = () => true}) {
+    const groups = await context.database.queryRows(
         `SELECT DISTINCT screens.account_id, time_zone, operating_hours, player_version
          FROM ${PLAYERS_WITH_SCREENS} WHERE ${condition}`,
         [conditionValue],
     );
 
     await writeAlertsPerAccount(
-        database,
+        context,
         groups.filter((group) => matchesGroup(group) && isWithinOpeningHours(group, now)),
         `INSERT INTO alerts (account_id, type, created_at, screen_id, screen_name, ${detailColumn})
          SELECT screens.account_id, $2, $3, screens.id, name, ${detailExpression}
          FROM ${PLAYERS_WITH_SCREENS}
-         JOIN jsonb_to_recordset($4) AS groups (time_zone text, operating_hours jsonb, player_version text)
+         JOIN jsonb_to_recordset($4) AS groups (time_zone jsonb, operating_hours jsonb, player_version text)
              USING (time_zone, player_version)
          WHERE screens.account_id = $5 AND ${condition}
-             AND coalesce(screens.operating_hours, 'null') = coalesce(groups.operating_hours, 'null')
+             AND screens.operating_hours = coalesce(groups.operating_hours, 'null')
          ORDER BY name DESC`,
         (accountId, accountGroups) => [conditionValue, type, now, JSON.stringify(accountGroups), accountId],
     );
 }
 
-export function raiseOfflineAlerts(database, now) {
-    return raiseAlerts(database, {
+export function raiseOfflineAlerts(context, now) {
+    return raiseAlerts(context, {
         type: 'screen_offline',
         now,
         condition: OFFLINE_CONDITION,
@@ -57,8 +61,8 @@ export function raiseOfflineAlerts(database, now) {
     });
 }
 
-export function raiseUpdateAlerts(database, now) {
-    return raiseAlerts(database, {
+export function raiseUpdateAlerts(context, now) {
+    return raiseAlerts(context, {
         type: 'player_update',
         now,
         condition: OTHER_VERSION_CONDITION,
@@ -69,25 +73,25 @@ export function raiseUpdateAlerts(database, now) {
     });
 }
 
-export async function resolveOfflineAlerts(database) {
+export async function resolveOfflineAlerts(context) {
     const condition = `is_open AND type = 'screen_offline' AND ${PLAYER_LAST_SEEN_AT} > offline_since`;
 
     await writeAlertsPerAccount(
-        database,
-        await database.queryRows(`SELECT DISTINCT account_id FROM alerts WHERE ${condition}`),
+        context,
+        await context.database.queryRows(`SELECT DISTINCT account_id FROM alerts WHERE ${condition}`),
         `UPDATE alerts SET resolved_at = greatest(created_at, ${PLAYER_LAST_SEEN_AT}), revision = revision + 1
          WHERE account_id = $1 AND ${condition}`,
         (accountId) => [accountId],
     );
 }
 
-export async function resolveUpdateAlerts(database, now) {
-    const groups = await database.queryRows(
+export async function resolveUpdateAlerts(context, now) {
+    const groups = await context.database.queryRows(
         `SELECT DISTINCT account_id, available_version, ${PLAYER_VERSION} FROM alerts WHERE is_open AND type = 'player_update'`,
     );
 
     await writeAlertsPerAccount(
-        database,
+        context,
         groups.filter((group) => !isPlayerOutdated(group.player_version, group.available_version)),
         `UPDATE alerts SET resolved_at = $2, revision = revision + 1
          WHERE account_id = $1 AND is_open AND type = 'player_update' AND (available_version, ${PLAYER_VERSION}) IN (

@@ -1,8 +1,11 @@
+import {ROLES_BY_ACTION} from '@vitrina/contract';
+import {z} from 'zod';
 import {assertActionAllowed} from '../../platform/commands/actors.js';
+import {writeEpochSchema} from '../../platform/commands/writeEpoch.js';
 import {ApiError} from '../../platform/http/apiError.js';
+import {getBearerToken} from '../../platform/http/tokens.js';
 import {createPlayerFinder} from './playerTokens.js';
 import {findSession} from './sessions.js';
-import {getBearerToken} from './tokens.js';
 
 const WRITE_METHODS = new Set(['POST', 'PUT', 'PATCH', 'DELETE']);
 
@@ -10,14 +13,20 @@ function throwUnauthorizedError(tokenName) {
     throw new ApiError('unauthorized', `Authorization must carry a valid ${tokenName}`);
 }
 
-/** True for a route that writes on behalf of `request.session`. */
-export const isSessionWrite = ({method, config}) => WRITE_METHODS.has(method) && !['public', 'player'].includes(config?.access);
+function prepareSessionWrite(route) {
+    const {method, url, config, schema} = route;
+
+    if (!ROLES_BY_ACTION[config?.action]) {
+        throw new Error(`config.action of ${method} ${url} must be a key of ROLES_BY_ACTION, got ${config?.action}`);
+    }
+
+    route.schema = {...schema, headers: (schema.headers ?? z.looseObject({})).extend({'write-epoch': writeEpochSchema})};
+}
 
 /**
  * Authenticates each request by its route's `config.access`:
  *
- * - `account` (the default): an access token; only an operator may write. Sets `request.session`.
- * - `user`: an access token; the route writes only the caller's own data, so a viewer may too. Sets `request.session`.
+ * - absent: an access token. Sets `request.session`. A write names its `config.action`, which is authorized before the body is read.
  * - `player`: a paired player's token. Sets `request.player`.
  * - `public`: none.
  */
@@ -27,8 +36,14 @@ export function registerAccessControl(app, {database, clock}) {
     app.decorateRequest('session', null);
     app.decorateRequest('player', null);
 
+    app.addHook('onRoute', (route) => {
+        if (WRITE_METHODS.has(route.method) && !['public', 'player'].includes(route.config?.access)) {
+            prepareSessionWrite(route);
+        }
+    });
+
     app.addHook('onRequest', async (request) => {
-        const {access = 'account', action} = request.routeOptions.config;
+        const {access, action} = request.routeOptions.config;
 
         if (access === 'public' || request.is404) {
             return;
@@ -43,8 +58,6 @@ export function registerAccessControl(app, {database, clock}) {
 
         if (action) {
             assertActionAllowed(request.session, action);
-        } else if (access !== 'user' && request.session.role !== 'operator' && WRITE_METHODS.has(request.method)) {
-            throw new ApiError('forbidden', "You don't have permission for this.");
         }
     });
 }

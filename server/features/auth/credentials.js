@@ -1,16 +1,20 @@
-import {findUserByEmail} from '../accounts/users.js';
 import {getClientNetwork} from '../../platform/http/clientNetwork.js';
 import {createRateLimiter} from '../../platform/http/rateLimiter.js';
 import {verifyPassword} from './passwords.js';
 
 const LOGIN_WINDOW_SEC = 900;
 
-// The lowest limit is per email and address together, so that failures elsewhere or for a colleague do not lock a user out.
+// The lowest limit is per email and address together, so that failures from another address or for another email do not lock a user out.
 const LOGIN_FAILURE_LIMITS = [
     {name: 'loginFailures', limit: 10, getKey: ({network, email}) => `${network} ${email}`},
     {name: 'loginFailuresPerEmail', limit: 100, getKey: ({email}) => email},
     {name: 'loginFailuresPerAddress', limit: 500, getKey: ({network}) => network},
 ];
+
+/** Resolves to `{id, accountId, passwordHash}`, or undefined. */
+export function findUserByEmail(executor, email) {
+    return executor.queryRow('SELECT id, account_id AS "accountId", password_hash AS "passwordHash" FROM users WHERE email = $1', [email]);
+}
 
 /**
  * Returns `authenticateUser(request, {email, password})`, which resolves to the result of `findUserByEmail`, or to null for incorrect

@@ -1,5 +1,5 @@
 import {createBatchedOperation} from '../../platform/database/batchedOperation.js';
-import {hashToken} from './tokens.js';
+import {hashToken} from '../../platform/http/tokens.js';
 
 /** Returns `findPairedPlayer(playerToken)`, which resolves to `{screenId, accountId}`, or to null unless the token is a paired player's. */
 export function createPlayerFinder(database) {

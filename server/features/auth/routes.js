@@ -1,15 +1,13 @@
-import {loginRequestSchema, MS_PER_HOUR, refreshRequestSchema, sessionSchema} from '@vitrina/contract';
+import {loginRequestSchema, refreshRequestSchema, sessionSchema} from '@vitrina/contract';
 import {ApiError} from '../../platform/http/apiError.js';
 import {idempotencyHeadersSchema, NO_CONTENT_RESPONSE} from '../../platform/http/schemas.js';
 import {createAuthenticator} from './credentials.js';
-import {createSession, deleteExpiredSessions, refreshSession, revokeSessionByToken} from './sessions.js';
-import {getBearerToken} from './tokens.js';
+import {createSession, refreshSession, revokeSessionByToken} from './sessions.js';
+import {getBearerToken} from '../../platform/http/tokens.js';
 
-export async function registerAuthRoutes(app, {database, clock, scheduler}) {
+export async function registerAuthRoutes(app, {database, clock}) {
     const config = {access: 'public'};
     const authenticateUser = createAuthenticator(database);
-
-    scheduler.addTask('deleteExpiredSessions', MS_PER_HOUR, () => deleteExpiredSessions(database, clock.now()));
 
     app.post(
         '/auth/login',

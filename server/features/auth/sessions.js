@@ -1,6 +1,6 @@
 import {MS_PER_DAY, MS_PER_HOUR} from '@vitrina/contract';
 import {publishIds} from '../../platform/database/changeBus.js';
-import {createToken, hashToken} from './tokens.js';
+import {createToken, hashToken} from '../../platform/http/tokens.js';
 
 const ACCESS_TOKEN_TTL_MS = MS_PER_HOUR;
 const REFRESH_TOKEN_TTL_MS = 90 * MS_PER_DAY;
@@ -44,7 +44,7 @@ export async function refreshSession(executor, {refreshToken, idempotencyKey, no
     return row && {...tokens, userId: row.user_id};
 }
 
-/** Resolves to `{id, userId, accountId, role, locale, expiresAt}`, or undefined for an unknown or expired `accessToken`. */
+/** Resolves to the Actor `{type, id, userId, accountId, role, locale, expiresAt}`, or undefined for an unknown or expired `accessToken`. */
 export function findSession(executor, accessToken, now) {
     return executor.queryRow({
         name: 'findSession',
@@ -53,17 +53,6 @@ export function findSession(executor, accessToken, now) {
                WHERE access_token_hash = $1 AND access_expires_at > $2`,
         values: [hashToken(accessToken), now],
     });
-}
-
-/** Raises the session's write epoch to at least `epoch`. Resolves to the result, or to undefined for a revoked session. */
-export async function raiseWriteEpoch(transaction, sessionId, epoch) {
-    const row = await transaction.queryRow({
-        name: 'raiseWriteEpoch',
-        text: 'UPDATE sessions SET write_epoch = greatest(write_epoch, $2) WHERE id = $1 RETURNING write_epoch',
-        values: [sessionId, epoch],
-    });
-
-    return row?.write_epoch;
 }
 
 async function revokeSessions(transaction, condition, values) {

@@ -1,37 +1,20 @@
-import {SCREEN_SETTINGS_COLUMNS} from '../screens/screenConfigs.js';
-import {loadConfigSerializer} from './playerConfigs.js';
+import {PLAYER_SETTING_NAMES} from '@vitrina/contract';
+import {formatScreenFieldsSql} from '../screens/screenConfigs.js';
+import {loadConfigBuilder} from './playerConfigs.js';
 import {createSerialTask} from './serialTask.js';
 
 const RETRY_INTERVAL_MS = 500;
 const TOKENS = `(SELECT "tokenHash", decode("tokenHash", 'hex') AS token_hash FROM unnest($1::text[]) AS "tokenHash") AS tokens`;
 
 /** Brings connections up to date with the database, in batches: sends each its current config, or the reason why its token is refused. */
-export function createConfigDelivery({clock, database, files, logger, scheduler}, {registry, presence}) {
+export function createConfigDelivery(context, {registry, presence}) {
+    const {clock, database, logger, scheduler} = context;
     const staleConnections = new Set();
 
     async function queryRowsByTokenHash(statement, connections) {
         const rows = connections.length > 0 ? await database.queryRows(statement, [connections.map(({tokenHash}) => tokenHash)]) : [];
 
         return new Map(rows.map(({tokenHash, ...row}) => [tokenHash, row]));
-    }
-
-    function sendConfigs(configMessages) {
-        const now = clock.now();
-
-        for (const {id, configVersion, frame} of configMessages) {
-            for (const connection of registry.findConnections(id)) {
-                const previousVersion = connection.sentConfigVersion;
-
-                if (configVersion > previousVersion) {
-                    connection.sendConfig(configVersion, frame);
-                }
-
-                if (previousVersion === 0) {
-                    connection.acknowledgeHeartbeats(now);
-                    presence.reportConnection(connection);
-                }
-            }
-        }
     }
 
     /** Only a revoked token gets `unpaired`, on which a player erases its content. Any other may belong to a database that will be restored. */
@@ -79,27 +62,27 @@ export function createConfigDelivery({clock, database, files, logger, scheduler}
 
     async function refreshConfigs(connections) {
         const screensByTokenHash = await queryRowsByTokenHash(
-            `SELECT "tokenHash", id, name, config_version AS "configVersion", locale, ${SCREEN_SETTINGS_COLUMNS}
+            `SELECT "tokenHash", name, config_version AS "configVersion", locale, ${formatScreenFieldsSql(PLAYER_SETTING_NAMES)}
              FROM ${TOKENS} JOIN players USING (token_hash) JOIN screens ON id = screen_id`,
             connections,
         );
-        const unsentConfigs = [];
-        const refusedConnections = [];
+        const getScreen = ({tokenHash}) => screensByTokenHash.get(tokenHash);
+        const outdatedConnections = connections.filter((connection) => getScreen(connection)?.configVersion > connection.sentConfigVersion);
+        const buildConfig = await loadConfigBuilder(context, outdatedConnections.map(getScreen));
 
-        for (const connection of connections) {
-            const {id, name, configVersion, ...settings} = screensByTokenHash.get(connection.tokenHash) ?? {};
+        for (const connection of outdatedConnections.filter((other) => registry.connections.has(other))) {
+            const now = clock.now();
+            const isFirstConfig = connection.sentConfigVersion === 0;
 
-            if (!id) {
-                refusedConnections.push(connection);
-            } else if (configVersion > connection.sentConfigVersion) {
-                unsentConfigs.push({id, name, configVersion, settings});
+            connection.sendConfig(buildConfig(getScreen(connection), now));
+
+            if (isFirstConfig) {
+                connection.acknowledgeHeartbeats(now);
+                presence.reportConnection(connection);
             }
         }
 
-        const serializeConfigs = await loadConfigSerializer(database, files, unsentConfigs);
-
-        sendConfigs(serializeConfigs(clock.now()));
-        await refuseConnections(refusedConnections);
+        await refuseConnections(connections.filter((connection) => !getScreen(connection)));
     }
 
     const refreshStaleConnections = createSerialTask(async () => {
@@ -119,8 +102,6 @@ export function createConfigDelivery({clock, database, files, logger, scheduler}
     scheduler.addTask('retryPlayerConfigs', RETRY_INTERVAL_MS, refreshStaleConnections);
 
     return {
-        sendConfigs,
-
         /** Resolves after the first attempt. A failed attempt is repeated until it succeeds. */
         refreshConnections(connections) {
             connections.forEach((connection) => staleConnections.add(connection));

@@ -1,8 +1,6 @@
 import {UNAUTHORIZED_CLOSE_CODE} from '@vitrina/contract';
-import {sendFrame, sendText} from '../../platform/http/sockets.js';
-
-/** How long a player may take to answer a ping or to confirm a command. */
-export const RESPONSE_TIMEOUT_MS = 4_000;
+import {sendText} from '../../platform/http/sockets.js';
+import {RESPONSE_TIMEOUT_MS} from '../screens/playerCommands.js';
 
 /** One player's socket. A class, so that thousands of instances share their methods. */
 export class PlayerConnection {
@@ -27,14 +25,12 @@ export class PlayerConnection {
     idleCheckCount = 0;
 
     #socket;
-    #tcpSocket;
     #configByteCount = 0;
     #pingCount = 0;
     #pendingProbes = [];
 
-    constructor(socket, tcpSocket) {
+    constructor(socket) {
         this.#socket = socket;
-        this.#tcpSocket = tcpSocket;
     }
 
     /** A large config that is still in transit does not count as a backlog. */
@@ -42,10 +38,12 @@ export class PlayerConnection {
         sendText(this.#socket, JSON.stringify(message), {extraBufferedBytes: this.#configByteCount});
     }
 
-    sendConfig(configVersion, frame) {
-        sendFrame(this.#socket, this.#tcpSocket, frame, {extraBufferedBytes: this.#configByteCount});
-        this.sentConfigVersion = configVersion;
-        this.#configByteCount = frame.at(-1).length;
+    sendConfig(config) {
+        const bytes = Buffer.from(JSON.stringify(config));
+
+        sendText(this.#socket, bytes, {extraBufferedBytes: this.#configByteCount});
+        this.sentConfigVersion = config.configVersion;
+        this.#configByteCount = bytes.length;
     }
 
     /** Waits for the token's lookup: a player takes an acknowledgement that no config precedes to mean that it is not paired yet. */

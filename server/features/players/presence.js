@@ -6,8 +6,8 @@ import {createSerialTask} from './serialTask.js';
 
 const FLUSH_INTERVAL_MS = 1_000;
 const OFFLINE_CHECK_INTERVAL_MS = 2_000;
-// After this much silence the screen is offline, or could be before the next periodic flush.
-const URGENT_SILENCE_MS = OFFLINE_THRESHOLD_MS - 5 * FLUSH_INTERVAL_MS;
+// After this long without a report the screen is offline, or could be before the next periodic flush.
+const IMMEDIATE_FLUSH_THRESHOLD_MS = OFFLINE_THRESHOLD_MS - 5 * FLUSH_INTERVAL_MS;
 
 // Reports are matched by token, so that a replaced player cannot change its former screen. A delayed report never lowers last_seen_at.
 // A report without seenAtMs states only whether the process $4 has a socket of the player.
@@ -64,7 +64,10 @@ function updatePlayers(database, statement, values) {
     });
 }
 
-/** Stores what this process's players report, one statement per batch, and publishes each change of `status` and `isConnected`. */
+/**
+ * Stores what this process's players report, and publishes each change of `status` and `isConnected`. A batch is one statement across
+ * accounts, so it is not a command.
+ */
 export function createPresenceTracker({bus, clock, database, livenessLocks, logger, scheduler}, {registry}) {
     const ownerId = randomUUID();
     const listDeadOwnerIds = livenessLocks.createDeadOwnerDetector(
@@ -146,7 +149,7 @@ export function createPresenceTracker({bus, clock, database, livenessLocks, logg
             connection.reportedAtMs = seenAtMs;
             connection.unreportedFields = null;
 
-            if (seenAtMs - reportedAtMs > URGENT_SILENCE_MS) {
+            if (seenAtMs - reportedAtMs > IMMEDIATE_FLUSH_THRESHOLD_MS) {
                 lastStatusFlush = flushReports();
             } else if (unreportedFields) {
                 flushReports();

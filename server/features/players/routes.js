@@ -1,17 +1,15 @@
 import {BYTES_PER_MEGABYTE, playerRegistrationRequestSchema, playerRegistrationSchema} from '@vitrina/contract';
 import {getClientNetwork} from '../../platform/http/clientNetwork.js';
 import {NO_CONTENT_RESPONSE} from '../../platform/http/schemas.js';
-import {createRegistration, purgeRegistrations, registerExistingToken} from './registrations.js';
+import {createRegistration, registerExistingToken} from '../screens/registrations.js';
 import {createScreenshotReceiver} from './screenshots.js';
 
 const MAX_SCREENSHOT_BYTES = 5 * BYTES_PER_MEGABYTE;
 
-export async function registerPlayerRoutes(app, context) {
-    const {clock, database, playerHub, scheduler} = context;
+export async function registerPlayerRoutes(app, context, playerHub) {
+    const {clock, database} = context;
     const receiveScreenshot = createScreenshotReceiver(context);
 
-    scheduler.addTask('purgePlayerRegistrations', 600_000, () => purgeRegistrations(database, clock.now()));
-    app.addHook('onClose', async () => playerHub.flushReports());
     app.addContentTypeParser(['image/jpeg', 'application/octet-stream'], {parseAs: 'buffer'}, async (_request, body) => body);
 
     app.post(
@@ -28,9 +26,7 @@ export async function registerPlayerRoutes(app, context) {
         },
     );
 
-    app.get('/player/socket', {websocket: true, config: {access: 'public'}}, (socket, request) =>
-        playerHub.acceptSocket(socket, request.socket),
-    );
+    app.get('/player/socket', {websocket: true, config: {access: 'public'}}, (socket) => playerHub.acceptSocket(socket));
 
     app.post(
         '/player/screenshot',

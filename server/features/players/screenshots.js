@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import {publishRecordChanges} from '../../platform/database/changeBus.js';
+import {runCommand} from '../../platform/commands/runCommand.js';
 import {ApiError} from '../../platform/http/apiError.js';
 import {createRateLimiter} from '../../platform/http/rateLimiter.js';
 import {encodeScreenshot} from './screenshotEncoding.js';
@@ -10,7 +10,9 @@ const RELEASE_DELAY_MS = 600_000;
 const CONCURRENCY = 2;
 const MAX_QUEUE_LENGTH = 200;
 
-async function storeScreenshot({clock, database, files}, {accountId, screenId}, body) {
+async function storeScreenshot(context, {accountId, screenId}, body) {
+    const {files} = context;
+    const commandOptions = {actor: {type: 'player', accountId}, action: 'screens.storeScreenshot', locksAccount: false};
     const images = await encodeScreenshot(body);
 
     await files.runWithFiles(async (fileWriter) => {
@@ -20,7 +22,7 @@ async function storeScreenshot({clock, database, files}, {accountId, screenId}, 
             keys.push((await fileWriter.writeStream('public', 'jpg', [image])).key);
         }
 
-        await database.runTransaction(async (transaction) => {
+        await runCommand(context, commandOptions, async ({transaction, now, recordChange}) => {
             const previous = await transaction.queryRow(
                 'SELECT ARRAY[screenshot_key, screenshot_thumbnail_key] AS keys FROM players WHERE screen_id = $1 FOR NO KEY UPDATE',
                 [screenId],
@@ -33,11 +35,11 @@ async function storeScreenshot({clock, database, files}, {accountId, screenId}, 
             await transaction.query(
                 `UPDATE players SET revision = revision + 1, screenshot_at = $2, screenshot_key = $3, screenshot_thumbnail_key = $4
                  WHERE screen_id = $1`,
-                [screenId, clock.now(), ...keys],
+                [screenId, now, ...keys],
             );
             await files.retainFiles(transaction, keys);
             await files.releaseFiles(transaction, previous.keys, {delayMs: RELEASE_DELAY_MS, recordId: screenId});
-            await publishRecordChanges(transaction, {accountId, collection: 'screens', ids: [screenId]});
+            recordChange({resource: 'screens', ids: [screenId]});
         });
     });
 }

@@ -1,86 +1,85 @@
-import {isDeepStrictEqual} from 'node:util';
 import {LIMITS} from '@vitrina/contract';
-import {publishRecordChanges} from '../../platform/database/changeBus.js';
+import {diffValues} from '../../platform/commands/changes.js';
+import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {ApiError, createLimitError, createNotFoundError} from '../../platform/http/apiError.js';
 import {removePlaylistUsage, setPlaylistScreens, updateAssignedScreens} from './assignments.js';
-import {replacePlaylistItems} from './playlistItems.js';
+import {readStoredItems, resolveItems, storeItems} from './playlistItems.js';
 import {markPlaylistsUpdated} from './playlistRecords.js';
 
-function findPlaylist(transaction, {accountId, playlistId}) {
-    return transaction.queryRow('SELECT name, schedule, updated_at AS "updatedAt" FROM playlists WHERE account_id = $1 AND id = $2', [
-        accountId,
-        playlistId,
-    ]);
+async function readStoredPlaylist({transaction, actor}, playlistId) {
+    const [playlist] = await queryInScope(transaction, actor, {
+        text: (formatScopeSql) =>
+            `SELECT name, schedule, updated_at AS "updatedAt" FROM playlists WHERE ${formatScopeSql('playlists')} AND id = $2`,
+        values: [playlistId],
+    });
+
+    if (!playlist) {
+        throw createNotFoundError('playlistId', playlistId);
+    }
+
+    return playlist;
 }
 
-/** Changes nothing when `playlistId` exists, as it does for a retry. */
-export function createPlaylist({clock, playerHub}, {accountId, playlistId}, {name, items, schedule, ...assignment}) {
-    return playerHub.runConfigTransaction(accountId, async (transaction) => {
-        if (await findPlaylist(transaction, {accountId, playlistId})) {
-            return [];
-        }
+/** Creates the playlist `command.id`. */
+export async function createPlaylist(command, {name, items: requestedItems, schedule = null, ...assignment}) {
+    const {id: playlistId, transaction, accountId, now} = command;
+    const {rowCount} = await transaction.query(
+        `INSERT INTO playlists (account_id, id, name, schedule, updated_at)
+         SELECT $1, $2, $3, $4, $5 WHERE (SELECT count(*) FROM playlists WHERE account_id = $1) < $6`,
+        [accountId, playlistId, name, schedule, now, LIMITS.playlistsPerAccount],
+    );
 
-        const now = clock.now();
-        const {rowCount} = await transaction.query(
-            `INSERT INTO playlists (account_id, id, name, schedule, updated_at)
-             SELECT $1, $2, $3, $4, $5 WHERE (SELECT count(*) FROM playlists WHERE account_id = $1) < $6`,
-            [accountId, playlistId, name, schedule, now, LIMITS.playlistsPerAccount],
-        );
+    if (rowCount === 0) {
+        throw createLimitError('playlistsPerAccount');
+    }
 
-        if (rowCount === 0) {
-            throw createLimitError('playlistsPerAccount');
-        }
+    const items = await resolveItems(command, requestedItems, []);
 
-        await replacePlaylistItems(transaction, {accountId, playlistId, items});
-        await publishRecordChanges(transaction, {accountId, collection: 'playlists', ids: [playlistId]});
+    await storeItems(transaction, playlistId, items);
+    command.recordChange({resource: 'playlists', ids: [playlistId], before: null, after: {name, schedule, items}});
 
-        return assignment.screenIds ? setPlaylistScreens(transaction, {accountId, now}, {...assignment, playlistId, isNew: true}) : [];
-    });
+    if (assignment.screenIds) {
+        await setPlaylistScreens(command, {...assignment, playlistId, isNew: true});
+    }
 }
 
-export function updatePlaylist({clock, playerHub}, {accountId, playlistId}, changes) {
-    return playerHub.runConfigTransaction(accountId, async (transaction) => {
-        const scope = {accountId, now: clock.now()};
-        const stored = await findPlaylist(transaction, {accountId, playlistId});
+export async function updatePlaylist(command, playlistId, changes) {
+    const {transaction} = command;
+    const stored = await readStoredPlaylist(command, playlistId);
+    const {name = stored.name, schedule = stored.schedule, items: requestedItems, updatedAt, ...assignment} = changes;
 
-        if (!stored) {
-            throw createNotFoundError('playlistId', playlistId);
-        }
+    if (updatedAt && Date.parse(updatedAt) !== stored.updatedAt.getTime()) {
+        throw new ApiError('playlist_conflict', `updatedAt is ${stored.updatedAt.toISOString()}, got ${updatedAt}`);
+    }
 
-        const {name = stored.name, schedule = stored.schedule, items, updatedAt, ...assignment} = changes;
+    const storedItems = requestedItems && (await readStoredItems(transaction, playlistId));
+    const items = requestedItems && (await resolveItems(command, requestedItems, storedItems));
+    const {before, after} = diffValues({...stored, items: storedItems}, {name, schedule, items});
+    const isContentChanged = 'items' in after || 'schedule' in after;
 
-        if (updatedAt && Date.parse(updatedAt) !== stored.updatedAt.getTime()) {
-            throw new ApiError('playlist_conflict', `updatedAt is ${stored.updatedAt.toISOString()}, got ${updatedAt}`);
-        }
+    if ('items' in after) {
+        await storeItems(transaction, playlistId, items);
+    }
 
-        const areItemsChanged = items && (await replacePlaylistItems(transaction, {accountId, playlistId, items}));
-        const isScheduleChanged = !isDeepStrictEqual(schedule, stored.schedule);
-        const isContentChanged = areItemsChanged || isScheduleChanged;
+    if ('name' in after || 'schedule' in after) {
+        await transaction.query('UPDATE playlists SET name = $2, schedule = $3 WHERE id = $1', [playlistId, name, schedule]);
+    }
 
-        if (isScheduleChanged || name !== stored.name) {
-            await transaction.query('UPDATE playlists SET name = $2, schedule = $3 WHERE id = $1', [playlistId, name, schedule]);
-        }
+    await markPlaylistsUpdated(command, [playlistId]);
+    command.recordChange({resource: 'playlists', ids: [playlistId], before, after, affectsPlayers: isContentChanged});
 
-        await markPlaylistsUpdated(transaction, {...scope, playlistIds: [playlistId]});
-
-        if (assignment.screenIds) {
-            return setPlaylistScreens(transaction, scope, {...assignment, playlistId, isContentChanged});
-        }
-
-        return isContentChanged ? updateAssignedScreens(transaction, scope, playlistId) : [];
-    });
+    if (assignment.screenIds) {
+        await setPlaylistScreens(command, {...assignment, playlistId, isContentChanged});
+    } else if (isContentChanged) {
+        await updateAssignedScreens(command, [playlistId]);
+    }
 }
 
-export function deletePlaylist({clock, playerHub}, {accountId, playlistId}) {
-    return playerHub.runConfigTransaction(accountId, async (transaction) => {
-        const {rowCount} = await transaction.query('DELETE FROM playlists WHERE account_id = $1 AND id = $2', [accountId, playlistId]);
+export async function deletePlaylist(command, playlistId) {
+    const {name, schedule} = await readStoredPlaylist(command, playlistId);
+    const items = await readStoredItems(command.transaction, playlistId);
 
-        if (rowCount === 0) {
-            throw createNotFoundError('playlistId', playlistId);
-        }
-
-        await publishRecordChanges(transaction, {accountId, collection: 'playlists', ids: [playlistId]});
-
-        return removePlaylistUsage(transaction, {accountId, now: clock.now()}, playlistId);
-    });
+    await command.transaction.query('DELETE FROM playlists WHERE id = $1', [playlistId]);
+    command.recordChange({resource: 'playlists', ids: [playlistId], before: {name, schedule, items}, after: null});
+    await removePlaylistUsage(command, playlistId);
 }

@@ -1,14 +1,15 @@
 import {randomUUID} from 'node:crypto';
-import {isDeepStrictEqual} from 'node:util';
 import {assignItemIds, getItemDurationRange} from '@vitrina/contract';
+import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {createNotFoundError, createValidationError} from '../../platform/http/apiError.js';
 
 /** Checks each requested item against its media, and fills in its id and its default duration. */
-async function resolveItems(transaction, {accountId, items, storedItems}) {
-    const mediaRows = await transaction.queryRows(
-        'SELECT id, type, duration_sec AS "durationSec" FROM media WHERE account_id = $1 AND id = ANY($2)',
-        [accountId, items.map(({mediaId}) => mediaId)],
-    );
+export async function resolveItems({transaction, actor}, items, storedItems) {
+    const mediaRows = await queryInScope(transaction, actor, {
+        text: (formatScopeSql) =>
+            `SELECT id, type, duration_sec AS "durationSec" FROM media WHERE ${formatScopeSql('media')} AND id = ANY($2)`,
+        values: [items.map(({mediaId}) => mediaId)],
+    });
     const mediaById = new Map(mediaRows.map((media) => [media.id, media]));
     const storedItemById = new Map(storedItems.map((item) => [item.id, item]));
     const pendingMediaIds = new Set(storedItems.filter((item) => item.isDurationPending).map((item) => item.mediaId));
@@ -44,20 +45,17 @@ async function resolveItems(transaction, {accountId, items, storedItems}) {
     });
 }
 
-/** Resolves to false, and keeps the stored items, when they equal `items`. */
-export async function replacePlaylistItems(transaction, {accountId, playlistId, items}) {
-    const storedItems = await transaction.queryRows(
+export function readStoredItems(transaction, playlistId) {
+    return transaction.queryRows(
         `SELECT id, media_id AS "mediaId", duration_sec AS "durationSec", is_duration_pending AS "isDurationPending",
                 still_duration_sec AS "stillDurationSec", trimmed_duration_sec AS "trimmedDurationSec"
          FROM playlist_items WHERE playlist_id = $1 ORDER BY position`,
         [playlistId],
     );
-    const resolvedItems = await resolveItems(transaction, {accountId, items, storedItems});
+}
 
-    if (isDeepStrictEqual(resolvedItems, storedItems)) {
-        return false;
-    }
-
+/** Replaces the playlist's items with a result of resolveItems. */
+export async function storeItems(transaction, playlistId, items) {
     await transaction.query('DELETE FROM playlist_items WHERE playlist_id = $1', [playlistId]);
     await transaction.query(
         `INSERT INTO playlist_items
@@ -65,8 +63,6 @@ export async function replacePlaylistItems(transaction, {accountId, playlistId, 
          SELECT $1, * FROM json_to_recordset($2)
              AS item(position integer, id uuid, "mediaId" uuid, "durationSec" integer, "isDurationPending" boolean,
                      "stillDurationSec" integer, "trimmedDurationSec" integer)`,
-        [playlistId, JSON.stringify(resolvedItems.map((item, position) => ({...item, position})))],
+        [playlistId, JSON.stringify(items.map((item, position) => ({...item, position})))],
     );
-
-    return true;
 }

@@ -1,4 +1,4 @@
-import {publishRecordChanges} from '../../platform/database/changeBus.js';
+import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {createNotFoundError} from '../../platform/http/apiError.js';
 import {formatLimitSql, readPageByName} from '../../platform/http/pagination.js';
 
@@ -8,29 +8,30 @@ const PLAYLIST_COLUMNS = `
      FROM (SELECT id, media_id AS "mediaId", position, duration_sec AS "durationSec"
            FROM playlist_items WHERE playlist_id = playlists.id) AS items) AS items`;
 
-function queryPlaylists(executor, {accountId, clauses, values}) {
-    return executor.queryRows(
-        `WITH selected AS (SELECT ${PLAYLIST_COLUMNS} FROM playlists WHERE account_id = $1 ${clauses}),
+function queryPlaylists(executor, scope, {clauses, values}) {
+    const text = (formatScopeSql) =>
+        `WITH selected AS (SELECT ${PLAYLIST_COLUMNS} FROM playlists WHERE ${formatScopeSql('playlists')} ${clauses}),
          assignments AS MATERIALIZED (
              SELECT assigned_id, json_agg(screens.id ORDER BY screens.id) AS screen_ids
              FROM (SELECT id, unnest(array_remove(additional_playlist_ids, playlist_id) || playlist_id) AS assigned_id FROM screens
-                   WHERE account_id = $1 AND (playlist_id IN (SELECT id FROM selected) OR cardinality(additional_playlist_ids) > 0)) AS screens
+                   WHERE ${formatScopeSql('screens')}
+                       AND (playlist_id IN (SELECT id FROM selected) OR cardinality(additional_playlist_ids) > 0)) AS screens
              WHERE assigned_id IN (SELECT id FROM selected)
              GROUP BY assigned_id
          )
          SELECT selected.*, coalesce(screen_ids, '[]') AS "screenIds"
          FROM selected LEFT JOIN assignments ON assigned_id = selected.id
-         ORDER BY name, id`,
-        [accountId, ...values],
-    );
+         ORDER BY name, id`;
+
+    return queryInScope(executor, scope, {text, values});
 }
 
-export function readPlaylists(executor, {accountId, ids}) {
-    return queryPlaylists(executor, {accountId, clauses: 'AND id = ANY($2)', values: [ids]});
+export function readPlaylists(executor, scope, ids) {
+    return queryPlaylists(executor, scope, {clauses: 'AND id = ANY($2)', values: [ids]});
 }
 
-export async function readPlaylist(executor, {accountId, playlistId}) {
-    const [playlist] = await readPlaylists(executor, {accountId, ids: [playlistId]});
+export async function readPlaylist(executor, scope, playlistId) {
+    const [playlist] = await readPlaylists(executor, scope, [playlistId]);
 
     if (!playlist) {
         throw createNotFoundError('playlistId', playlistId);
@@ -39,22 +40,19 @@ export async function readPlaylist(executor, {accountId, playlistId}) {
     return playlist;
 }
 
-export function readPlaylistPage(executor, {accountId, pageQuery}) {
+export function readPlaylistPage(executor, scope, pageQuery) {
     return readPageByName(pageQuery, ({afterName, afterId, rowCount}) =>
-        queryPlaylists(executor, {
-            accountId,
+        queryPlaylists(executor, scope, {
             clauses: `AND (name, id) > ($2, $3) ORDER BY name, id ${formatLimitSql('$4')}`,
             values: [afterName, afterId, rowCount],
         }),
     );
 }
 
-/** Raises and publishes the playlists' `revision` and `updatedAt`. The latter detects conflicts, so it rises even when the clock does not. */
-export async function markPlaylistsUpdated(transaction, {accountId, playlistIds, now}) {
-    await transaction.query(
-        `UPDATE playlists SET revision = revision + 1, updated_at = greatest($3, updated_at + interval '1 millisecond')
-         WHERE account_id = $1 AND id = ANY($2)`,
-        [accountId, playlistIds, now],
+/** Raises the playlists' `revision` and `updatedAt`. The latter detects conflicts, so it rises even when the clock does not. */
+export function markPlaylistsUpdated({transaction, now}, playlistIds) {
+    return transaction.query(
+        `UPDATE playlists SET revision = revision + 1, updated_at = greatest($2, updated_at + interval '1 millisecond') WHERE id = ANY($1)`,
+        [playlistIds, now],
     );
-    await publishRecordChanges(transaction, {accountId, collection: 'playlists', ids: playlistIds});
 }

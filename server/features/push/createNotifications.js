@@ -1,4 +1,6 @@
 import {OUTAGE_SPREAD_MS} from '@vitrina/contract';
+import {createSystemActor} from '../../platform/commands/actors.js';
+import {runCommand} from '../../platform/commands/runCommand.js';
 import {enqueueJob} from '../../platform/jobs/enqueueJob.js';
 import {getOfflineCutoff} from '../screens/screenRecords.js';
 
@@ -6,19 +8,19 @@ const MAX_GROUPING_DELAY_MS = 2 * OUTAGE_SPREAD_MS;
 // With the queue's exponential backoff, the last attempt is about half an hour after the first.
 const MAX_APNS_ATTEMPTS = 8;
 
-/** True while a screen that fell silent together with the alerted ones has yet to pass the offline threshold. */
+/** True while a screen whose last heartbeat is about as old as the alerted screens' has yet to pass the offline threshold. */
 async function isOutageIncomplete(database, {accountId, firstCreatedAt, lastOfflineSince}, now) {
     if (now - firstCreatedAt >= MAX_GROUPING_DELAY_MS) {
         return false;
     }
 
-    const silentPlayer = await database.queryRow('SELECT FROM players WHERE account_id = $1 AND last_seen_at BETWEEN $2 AND $3 LIMIT 1', [
+    const inactivePlayer = await database.queryRow('SELECT FROM players WHERE account_id = $1 AND last_seen_at BETWEEN $2 AND $3 LIMIT 1', [
         accountId,
         getOfflineCutoff(now),
         new Date(lastOfflineSince.getTime() + OUTAGE_SPREAD_MS),
     ]);
 
-    return Boolean(silentPlayer);
+    return Boolean(inactivePlayer);
 }
 
 async function notifyDevices(transaction, {accountId, type}, {now, isApnsEnabled}) {
@@ -47,7 +49,8 @@ async function notifyDevices(transaction, {accountId, type}, {now, isApnsEnabled
  * Turns each account's new alerts of one type into one notification for each device whose user has that type switched on.
  * `includesOutages` states that every offline alert due at `now` has been raised; without it, offline alerts wait.
  */
-export async function createNotifications(database, {now, includesOutages, isApnsEnabled}) {
+export async function createNotifications(context, {now, includesOutages}) {
+    const {config, database} = context;
     const groups = await database.queryRows(
         `SELECT account_id AS "accountId", type, min(created_at) AS "firstCreatedAt", max(offline_since) AS "lastOfflineSince"
          FROM alerts WHERE is_open AND NOT is_notified GROUP BY 1, 2 ORDER BY 3`,
@@ -55,7 +58,9 @@ export async function createNotifications(database, {now, includesOutages, isApn
 
     for (const group of groups) {
         if (group.type !== 'screen_offline' || (includesOutages && !(await isOutageIncomplete(database, group, now)))) {
-            await database.runAccountTransaction(group.accountId, (transaction) => notifyDevices(transaction, group, {now, isApnsEnabled}));
+            await runCommand(context, {actor: createSystemActor(group.accountId), action: 'notifications.create'}, ({transaction}) =>
+                notifyDevices(transaction, group, {now, isApnsEnabled: Boolean(config.apns)}),
+            );
         }
     }
 }

@@ -1,5 +1,5 @@
 import {MS_PER_DAY} from '@vitrina/contract';
-import {hashToken} from '../auth/tokens.js';
+import {hashToken} from '../../platform/http/tokens.js';
 import {ApiError} from '../../platform/http/apiError.js';
 
 // Covers a TV that was switched off for the night when it was unpaired.
@@ -7,13 +7,14 @@ const GRANT_LIFETIME_MS = MS_PER_DAY;
 // A connected player starts items until the message `unpaired` reaches it.
 const DELIVERY_GRACE_MS = 5_000;
 
-/** Lets the screen's current player report its unsent plays after its token is revoked. Call it before the revocation. */
-export function allowFinalPlays(transaction, {accountId, now}, screenId) {
-    return transaction.query(
-        `INSERT INTO final_play_grants (token_hash, account_id, screen_id, time_zone, revoked_at)
-         SELECT token_hash, $1, id, time_zone, $3 FROM screens JOIN players ON screen_id = id WHERE screens.account_id = $1 AND id = $2`,
-        [accountId, screenId, now],
-    );
+/** Lets each player that `command` has unpaired or replaced report its unsent plays. */
+export async function allowFinalPlays({transaction, accountId, now, listChanges}) {
+    for (const {ids, before} of listChanges('players').filter((change) => change.before)) {
+        await transaction.query(
+            'INSERT INTO final_play_grants (token_hash, account_id, screen_id, time_zone, revoked_at) VALUES ($1, $2, $3, $4, $5)',
+            [before.tokenHash, accountId, ids[0], before.timeZone, now],
+        );
+    }
 }
 
 /** Resolves to a batch for recordPlayBatches, with the plays that started before `playerToken` was revoked. */

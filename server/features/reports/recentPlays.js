@@ -1,4 +1,5 @@
 import {MS_PER_MINUTE} from '@vitrina/contract';
+import {queryInScope} from '../../platform/database/scopedQuery.js';
 
 const WINDOW_HOURS = 24;
 const WINDOW_MINUTES = WINDOW_HOURS * 60;
@@ -34,14 +35,15 @@ export async function addMinutePlays(transaction, batches, now) {
 }
 
 /** Resolves to the play counts of the 24 hours that end with the current minute, oldest first. */
-export async function readPlaysPerHour(executor, accountId, now) {
+export async function readPlaysPerHour(executor, scope, now) {
     const playsPerHour = Array(WINDOW_HOURS).fill(0);
     const currentMinute = getEpochMinute(now);
-    const rows = await executor.queryRows(
-        `SELECT (epoch_minute - $2) / 60 AS "hourIndex", sum(plays) AS plays
-         FROM minute_plays WHERE account_id = $1 AND epoch_minute BETWEEN $2 AND $3 GROUP BY 1`,
-        [accountId, currentMinute - WINDOW_MINUTES + 1, currentMinute],
-    );
+    const rows = await queryInScope(executor, scope, {
+        text: (formatScopeSql) =>
+            `SELECT (epoch_minute - $2) / 60 AS "hourIndex", sum(plays) AS plays
+             FROM minute_plays WHERE ${formatScopeSql('minute_plays')} AND epoch_minute BETWEEN $2 AND $3 GROUP BY 1`,
+        values: [currentMinute - WINDOW_MINUTES + 1, currentMinute],
+    });
 
     rows.forEach(({hourIndex, plays}) => (playsPerHour[hourIndex] = plays));
 

@@ -1,4 +1,5 @@
 import {MS_PER_DAY} from '@vitrina/contract';
+import {formatSettingSql} from '../screens/screenConfigs.js';
 import {addDailyPlays} from './dailyPlays.js';
 import {addMinutePlays} from './recentPlays.js';
 import {PLAY_RETENTION_MS} from './retention.js';
@@ -17,7 +18,8 @@ async function claimBatches(transaction, batches, now) {
              ON CONFLICT DO NOTHING RETURNING screen_id, batch_id
          )
          SELECT batch_index AS "batchIndex",
-                (SELECT json_build_object('accountId', account_id, 'timeZone', time_zone) FROM screens WHERE id = screen_id) AS screen
+                (SELECT json_build_object('accountId', account_id, 'timeZone', ${formatSettingSql('timeZone')})
+                 FROM screens WHERE id = screen_id) AS screen
          FROM claimed JOIN received USING (screen_id, batch_id)`,
         [batches.map(({screenId}) => screenId), batches.map(({batchId}) => batchId), now],
     );

@@ -1,46 +1,55 @@
 import {LIMITS, listRangeDates} from '@vitrina/contract';
 import {NIL as NIL_ID} from 'uuid';
+import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {createLimitError, createNotFoundError} from '../../platform/http/apiError.js';
 
-/** @typedef {{accountId: string, from: string, to: string, screenId?: string, mediaId?: string}} ReportFilter */
+/** @typedef {{scope: object, from: string, to: string, screenId?: string, mediaId?: string}} ReportFilter */
 
 const COLLECTION_BY_FILTER_FIELD = {screenId: 'screens', mediaId: 'media'};
-const RANGE_CONDITION = 'account_id = $1 AND date BETWEEN $2 AND $3';
-const FILTER_CONDITION = `${RANGE_CONDITION} AND ($4::uuid IS NULL OR screen_id = $4) AND ($5::uuid IS NULL OR media_id = $5)`;
 const SUM_COLUMNS = 'sum(plays) AS plays, sum(seconds_played) AS seconds_played';
 
-// Both select one row per date, per screen and per media item. A single statement has one snapshot, so the three lists agree.
-const FILTERED_TOTALS_QUERY = `
-    SELECT date, screen_id, media_id, ${SUM_COLUMNS} FROM daily_plays WHERE ${FILTER_CONDITION}
-    GROUP BY GROUPING SETS (date, screen_id, media_id)`;
-const UNFILTERED_TOTALS_QUERY = `
-    SELECT date, NULL AS screen_id, media_id, ${SUM_COLUMNS} FROM daily_media_plays WHERE ${RANGE_CONDITION}
-    GROUP BY GROUPING SETS (date, media_id)
-    UNION ALL SELECT NULL, screen_id, NULL, ${SUM_COLUMNS} FROM daily_screen_plays WHERE ${RANGE_CONDITION} GROUP BY screen_id`;
+const formatRangeSql = (formatScopeSql, table) => `${table} WHERE ${formatScopeSql(table)} AND date BETWEEN $2 AND $3`;
+const formatFilterSql = (formatScopeSql) =>
+    `${formatRangeSql(formatScopeSql, 'daily_plays')} AND ($4::uuid IS NULL OR screen_id = $4) AND ($5::uuid IS NULL OR media_id = $5)`;
+
+/** Selects one row per date, per screen and per media item. A single statement has one snapshot, so the three lists agree. */
+function formatTotalsSql(formatScopeSql, isFiltered) {
+    return isFiltered
+        ? `SELECT date, screen_id, media_id, ${SUM_COLUMNS} FROM ${formatFilterSql(formatScopeSql)}
+           GROUP BY GROUPING SETS (date, screen_id, media_id)`
+        : `SELECT date, NULL AS screen_id, media_id, ${SUM_COLUMNS} FROM ${formatRangeSql(formatScopeSql, 'daily_media_plays')}
+           GROUP BY GROUPING SETS (date, media_id)
+           UNION ALL SELECT NULL, screen_id, NULL, ${SUM_COLUMNS} FROM ${formatRangeSql(formatScopeSql, 'daily_screen_plays')}
+           GROUP BY screen_id`;
+}
 
 /** Resolves to the ReportFilter of a request. Throws `not_found` for a `screenId` or `mediaId` that the account never had. */
-export async function resolveReportFilter(executor, {session: {accountId}, query}) {
+export async function resolveReportFilter(executor, {session: scope, query}) {
+    const text = (formatScopeSql) =>
+        `SELECT FROM report_subjects WHERE ${formatScopeSql('report_subjects')} AND id = $2 AND collection = $3`;
+
     for (const [field, collection] of Object.entries(COLLECTION_BY_FILTER_FIELD)) {
         const id = query[field];
-        const statement = 'SELECT FROM report_subjects WHERE id = $1 AND account_id = $2 AND collection = $3';
 
-        if (id && !(await executor.queryRow(statement, [id, accountId, collection]))) {
+        if (id && (await queryInScope(executor, scope, {text, values: [id, collection]})).length === 0) {
             throw createNotFoundError(field, id);
         }
     }
 
-    return {...query, accountId};
+    return {...query, scope};
 }
 
 /** @param {ReportFilter} filter */
-export async function readReportSummary(executor, {accountId, from, to, screenId, mediaId}) {
+export async function readReportSummary(executor, {scope, from, to, screenId, mediaId}) {
     const isFiltered = Boolean(screenId ?? mediaId);
-    const rows = await executor.queryRows(
-        `SELECT totals.*, name, is_deleted FROM (${isFiltered ? FILTERED_TOTALS_QUERY : UNFILTERED_TOTALS_QUERY}) AS totals
-         LEFT JOIN LATERAL (SELECT name, is_deleted FROM report_subjects WHERE id = coalesce(screen_id, media_id) LIMIT 1) AS subject ON true
-         ORDER BY plays DESC, name, screen_id, media_id`,
-        [accountId, from, to, ...(isFiltered ? [screenId, mediaId] : [])],
-    );
+    const rows = await queryInScope(executor, scope, {
+        text: (formatScopeSql) =>
+            `SELECT totals.*, name, is_deleted FROM (${formatTotalsSql(formatScopeSql, isFiltered)}) AS totals
+             LEFT JOIN LATERAL (SELECT name, is_deleted FROM report_subjects WHERE id = coalesce(screen_id, media_id) LIMIT 1) AS subject
+                 ON true
+             ORDER BY plays DESC, name, screen_id, media_id`,
+        values: [from, to, ...(isFiltered ? [screenId, mediaId] : [])],
+    });
     const daysByDate = new Map(listRangeDates(from, to).map((date) => [date, {date, plays: 0, secondsPlayed: 0}]));
     const summary = {topMedia: [], screens: [], totals: {plays: 0, secondsPlayed: 0}};
 
@@ -62,10 +71,13 @@ export async function readReportSummary(executor, {accountId, from, to, screenId
 }
 
 /** Throws `limit_exceeded` when the ReportFilter has more than LIMITS.reportExportRows PlayRecords. */
-export async function assertExportSize(executor, {accountId, from, to, screenId, mediaId}) {
-    const values = [accountId, from, to, screenId, mediaId, LIMITS.reportExportRows];
+export async function assertExportSize(executor, {scope, from, to, screenId, mediaId}) {
+    const excessRows = await queryInScope(executor, scope, {
+        text: (formatScopeSql) => `SELECT FROM ${formatFilterSql(formatScopeSql)} OFFSET $6 LIMIT 1`,
+        values: [from, to, screenId, mediaId, LIMITS.reportExportRows],
+    });
 
-    if (await executor.queryRow(`SELECT FROM daily_plays WHERE ${FILTER_CONDITION} OFFSET $6 LIMIT 1`, values)) {
+    if (excessRows.length > 0) {
         throw createLimitError('reportExportRows');
     }
 }
@@ -79,18 +91,20 @@ export function getPlayRecordSortKey({date, screenId, mediaId}) {
  *
  * @param {ReportFilter} filter
  */
-export function readPlayRecords(executor, {accountId, from, to, screenId, mediaId}, {afterKey = [from, NIL_ID, NIL_ID], rowCount}) {
+export function readPlayRecords(executor, {scope, from, to, screenId, mediaId}, {afterKey = [from, NIL_ID, NIL_ID], rowCount}) {
     // The rest of the cursor's date and the later dates are separate index ranges, so a page's cost does not depend on its offset.
-    const createPageQuery = (condition) =>
-        `(SELECT * FROM daily_plays WHERE ${FILTER_CONDITION} AND ${condition} ORDER BY date, screen_id, media_id LIMIT $9)`;
+    const formatPageSql = (formatScopeSql) =>
+        ['date = $6 AND (screen_id, media_id) > ($7, $8)', 'date > $6']
+            .map((range) => `(SELECT * FROM ${formatFilterSql(formatScopeSql)} AND ${range} ORDER BY date, screen_id, media_id LIMIT $9)`)
+            .join(' UNION ALL ');
 
-    return executor.queryRows(
-        `SELECT date, screen_id AS "screenId", (SELECT name FROM report_subjects WHERE id = screen_id LIMIT 1) AS "screenName",
-                media_id AS "mediaId", (SELECT name FROM report_subjects WHERE id = media_id AND collection = 'media' LIMIT 1) AS "mediaName",
-                plays, seconds_played AS "secondsPlayed"
-         FROM (${createPageQuery('date = $6 AND (screen_id, media_id) > ($7, $8)')} UNION ALL ${createPageQuery('date > $6')}
-               ORDER BY date, screen_id, media_id LIMIT $9) AS page
-         ORDER BY date, screen_id, media_id`,
-        [accountId, from, to, screenId, mediaId, ...afterKey, rowCount],
-    );
+    return queryInScope(executor, scope, {
+        text: (formatScopeSql) =>
+            `SELECT date, screen_id AS "screenId", (SELECT name FROM report_subjects WHERE id = screen_id LIMIT 1) AS "screenName",
+                 media_id AS "mediaId", (SELECT name FROM report_subjects WHERE id = media_id AND collection = 'media' LIMIT 1) AS "mediaName",
+                 plays, seconds_played AS "secondsPlayed"
+             FROM (${formatPageSql(formatScopeSql)} ORDER BY date, screen_id, media_id LIMIT $9) AS page
+             ORDER BY date, screen_id, media_id`,
+        values: [from, to, screenId, mediaId, ...afterKey, rowCount],
+    });
 }

@@ -19,16 +19,14 @@ import {createCsvStream} from './csvExport.js';
 import {resolveFinalBatch} from './finalPlays.js';
 import {recordPlayBatches} from './recordPlays.js';
 import {assertExportSize, getPlayRecordSortKey, readPlayRecords, readReportSummary, resolveReportFilter} from './reportQueries.js';
-import {deleteExpiredPlays} from './retention.js';
 
 const sortKeySchema = z.tuple([dateSchema, idSchema, idSchema]);
 
-export async function registerReportRoutes(app, {database, maintenanceDatabase, clock, scheduler}) {
+export async function registerReportRoutes(app, {database, clock}) {
     // All screens of an account update the same totals, so separate transactions would only wait for each other.
     const recordBatch = createBatchedOperation((batches) => recordPlayBatches(database, batches, clock.now()));
 
     await app.register(compress, {global: false});
-    scheduler.addTask('deleteExpiredPlays', 900_000, () => deleteExpiredPlays(maintenanceDatabase, clock.now()));
 
     app.post(
         '/player/plays',

@@ -1,98 +1,92 @@
-import {LIMITS} from '@vitrina/contract';
-import {detachScreenAlerts} from '../alerts/alertWrites.js';
-import {publishRecordChanges} from '../../platform/database/changeBus.js';
+import {LIMITS, mapScreenSettings} from '@vitrina/contract';
+import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {createLimitError, createNotFoundError} from '../../platform/http/apiError.js';
-import {claimRegistration} from '../players/registrations.js';
-import {allowFinalPlays} from '../reports/finalPlays.js';
 import {assertRecordsExist} from './references.js';
-import {updateScreenConfigs} from './screenConfigs.js';
-import {PLAYER_REVISION_STEP, readScreen} from './screenRecords.js';
+import {claimRegistration} from './registrations.js';
+import {formatScreenFieldsSql, raiseConfigVersions} from './screenConfigs.js';
+import {PLAYER_REVISION_STEP} from './screenRecords.js';
 
-async function insertScreen(transaction, {accountId, locale, now}, {screenId, name, playlistId, timeZone = 'UTC'}) {
-    await assertRecordsExist(transaction, {accountId, table: 'playlists', field: 'playlistId', ids: playlistId ? [playlistId] : []});
+// A Change of the resource `players` has the screen's id. Its `after` is `{tokenHash}`, and its `before` also has the screen's `timeZone`.
+
+async function readPairedScreen({transaction, actor}, screenId) {
+    const [row] = await queryInScope(transaction, actor, {
+        text: (formatScopeSql) =>
+            `SELECT token_hash AS "tokenHash", name, ${formatScreenFieldsSql()}
+             FROM screens JOIN players ON screen_id = id WHERE ${formatScopeSql('screens')} AND id = $2`,
+        values: [screenId],
+    });
+
+    if (!row) {
+        throw createNotFoundError('screenId', screenId);
+    }
+
+    const {tokenHash, ...screen} = row;
+
+    return {screen, player: {tokenHash, timeZone: screen.timeZone}};
+}
+
+async function attachPlayer(command, {screenId, code, previousPlayer}) {
+    const {transaction, accountId, now} = command;
+    const {tokenHash, playerVersion, resolution} = await claimRegistration(transaction, {code, now});
+
+    await transaction.query(
+        `INSERT INTO players (account_id, screen_id, token_hash, player_version, resolution, last_seen_at) VALUES ($1, $2, $3, $4, $5, $6)
+         ON CONFLICT (screen_id) DO UPDATE SET
+             (token_hash, player_version, resolution, last_seen_at) = ($3, $4, $5, $6),
+             revision = players.revision + ${PLAYER_REVISION_STEP}, applied_config_version = DEFAULT, sound_blocked = DEFAULT,
+             offline_capable = DEFAULT, is_pending = DEFAULT, is_offline_published = DEFAULT, connection_owner_ids = DEFAULT`,
+        [accountId, screenId, tokenHash, playerVersion, resolution, now],
+    );
+    command.recordChange({resource: 'players', ids: [screenId], before: previousPlayer, after: {tokenHash}});
+}
+
+/** Creates the screen `command.id` for the player that shows `pairing.code`. */
+export async function pairScreen(command, pairing) {
+    const {id: screenId, transaction, actor, accountId, now} = command;
+    const {code, name, playlistId = null} = pairing;
+    const settings = mapScreenSettings(({defaultValue}, settingName) => pairing[settingName] ?? defaultValue);
+
+    await assertRecordsExist(command, {table: 'playlists', field: 'playlistId', ids: playlistId ? [playlistId] : []});
 
     const {rowCount} = await transaction.query(
-        `INSERT INTO screens (account_id, id, name, playlist_id, time_zone, locale, config_changed_at)
+        `INSERT INTO screens (account_id, id, name, playlist_id, settings, locale, config_changed_at)
          SELECT $1, $2, $3, $4, $5, $6, $7 WHERE (SELECT screen_count FROM accounts WHERE id = $1) < $8`,
-        [accountId, screenId, name, playlistId, timeZone, locale, now, LIMITS.screensPerAccount],
+        [accountId, screenId, name, playlistId, settings, actor.locale, now, LIMITS.screensPerAccount],
     );
 
     if (rowCount === 0) {
         throw createLimitError('screensPerAccount');
     }
+
+    command.recordChange({
+        resource: 'screens',
+        ids: [screenId],
+        before: null,
+        after: {name, playlistId, ...settings},
+        affectsPlayers: true,
+    });
+    await attachPlayer(command, {screenId, code, previousPlayer: null});
 }
 
-/** Raises the configVersion, since the new player has not applied the current one. */
-async function prepareReplacement(transaction, scope, screenId) {
-    const screenConfigs = await updateScreenConfigs(transaction, scope, {condition: 'id = $3', values: [screenId]});
+/** Gives the screen to the player that shows `code`. Raises the configVersion, since that player has not applied the current one. */
+export async function replacePlayer(command, {screenId, code}) {
+    const {player} = await readPairedScreen(command, screenId);
 
-    if (screenConfigs.length === 0) {
-        throw createNotFoundError('screenId', screenId);
-    }
-
-    await allowFinalPlays(transaction, scope, screenId);
+    await raiseConfigVersions(command, {condition: 'id = $4', values: [screenId]});
+    await attachPlayer(command, {screenId, code, previousPlayer: player});
 }
 
-function upsertPlayer(transaction, {accountId, now}, {screenId, pairingId, tokenHash, playerVersion, resolution}) {
-    return transaction.query(
-        `INSERT INTO players (account_id, screen_id, pairing_id, token_hash, player_version, resolution, last_seen_at)
-         VALUES ($1, $2, $3, $4, $5, $6, $7)
-         ON CONFLICT (screen_id) DO UPDATE SET
-             (pairing_id, token_hash, player_version, resolution, last_seen_at) = ($3, $4, $5, $6, $7),
-             revision = players.revision + ${PLAYER_REVISION_STEP}, applied_config_version = DEFAULT, sound_blocked = DEFAULT,
-             offline_capable = DEFAULT, is_pending = DEFAULT, is_offline_published = DEFAULT, connection_owner_ids = DEFAULT`,
-        [accountId, screenId, pairingId, tokenHash, playerVersion, resolution, now],
+export async function unpairScreen(command, screenId) {
+    const {transaction, context} = command;
+    const {screen, player} = await readPairedScreen(command, screenId);
+    const {screenshotKeys} = await transaction.queryRow(
+        'DELETE FROM players WHERE screen_id = $1 RETURNING ARRAY[screenshot_key, screenshot_thumbnail_key] AS "screenshotKeys"',
+        [screenId],
     );
-}
 
-/**
- * Pairs the player that shows `pairing.code` with the screen `pairing.screenId`, or else with a new screen whose id is `pairingId`.
- * A repeated `pairingId` changes nothing. Resolves to the Screen.
- */
-export function pairScreen({clock, database, files, playerHub}, {accountId, locale, pairingId, pairing}) {
-    const {screenId = pairingId} = pairing;
-
-    return database.runAccountTransaction(accountId, async (transaction) => {
-        const scope = {accountId, locale, now: clock.now()};
-        const isRetry = await transaction.queryRow(
-            'SELECT FROM players WHERE account_id = $1 AND screen_id = $2 AND $3 IN (pairing_id, screen_id)',
-            [accountId, screenId, pairingId],
-        );
-
-        if (!isRetry) {
-            await (pairing.screenId
-                ? prepareReplacement(transaction, scope, screenId)
-                : insertScreen(transaction, scope, {...pairing, screenId}));
-
-            const registration = await claimRegistration(transaction, {code: pairing.code, now: scope.now});
-
-            await upsertPlayer(transaction, scope, {...registration, screenId, pairingId});
-            await publishRecordChanges(transaction, {accountId, collection: 'screens', ids: [screenId]});
-            await playerHub.publishPairingChange(transaction, [screenId, registration.tokenHash.toString('hex')]);
-        }
-
-        return readScreen({database: transaction, clock, files}, {accountId, screenId});
-    });
-}
-
-export function unpairScreen({clock, database, files, playerHub}, {accountId, screenId}) {
-    return database.runAccountTransaction(accountId, async (transaction) => {
-        await allowFinalPlays(transaction, {accountId, now: clock.now()}, screenId);
-
-        const player = await transaction.queryRow(
-            'DELETE FROM players WHERE account_id = $1 AND screen_id = $2 RETURNING screenshot_key, screenshot_thumbnail_key',
-            [accountId, screenId],
-        );
-
-        if (!player) {
-            throw createNotFoundError('screenId', screenId);
-        }
-
-        await detachScreenAlerts(transaction, {accountId, screenId});
-        await transaction.query('DELETE FROM screens WHERE id = $1', [screenId]);
-        await files.releaseFiles(transaction, Object.values(player));
-        await files.expireReleasedFiles(transaction, screenId);
-        await publishRecordChanges(transaction, {accountId, collection: 'screens', ids: [screenId]});
-        await playerHub.publishPairingChange(transaction, [screenId]);
-    });
+    await transaction.query('DELETE FROM screens WHERE id = $1', [screenId]);
+    await context.files.releaseFiles(transaction, screenshotKeys);
+    await context.files.expireReleasedFiles(transaction, screenId);
+    command.recordChange({resource: 'screens', ids: [screenId], before: screen, after: null, affectsPlayers: true});
+    command.recordChange({resource: 'players', ids: [screenId], before: player, after: null});
 }

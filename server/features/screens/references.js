@@ -1,12 +1,14 @@
+import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {createNotFoundError} from '../../platform/http/apiError.js';
 
-/** Throws `not_found` for the first of `ids` that is not a row of `table` in the account. `field` names the parameter that holds them. */
-export async function assertRecordsExist(executor, {accountId, table, field, ids}) {
+/** Throws `not_found` for the first of `ids` that is not a row of `table` in the actor's scope. `field` is the parameter that holds them. */
+export async function assertRecordsExist({transaction, actor}, {table, field, ids}) {
     if (ids.length > 0) {
-        const missingRecord = await executor.queryRow(
-            `SELECT unnest($2::uuid[]) AS id EXCEPT SELECT id FROM ${table} WHERE account_id = $1 AND id = ANY($2) LIMIT 1`,
-            [accountId, ids],
-        );
+        const [missingRecord] = await queryInScope(transaction, actor, {
+            text: (formatScopeSql) =>
+                `SELECT unnest($2::uuid[]) AS id EXCEPT SELECT id FROM ${table} WHERE ${formatScopeSql(table)} AND id = ANY($2) LIMIT 1`,
+            values: [ids],
+        });
 
         if (missingRecord) {
             throw createNotFoundError(field, missingRecord.id);

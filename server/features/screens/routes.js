@@ -3,7 +3,6 @@ import {
     bulkScreenChangesSchema,
     createPageSchema,
     idParamsSchema,
-    MS_PER_HOUR,
     pageQuerySchema,
     pairingRequestSchema,
     screenChangesSchema,
@@ -11,59 +10,69 @@ import {
     screenSelectionSchema,
 } from '@vitrina/contract';
 import {z} from 'zod';
+import {createCommandOptions} from '../../platform/commands/requestCommands.js';
+import {runCommand} from '../../platform/commands/runCommand.js';
 import {ApiError} from '../../platform/http/apiError.js';
-import {createRecordId} from '../../platform/http/idempotency.js';
 import {idempotencyHeadersSchema, NO_CONTENT_RESPONSE} from '../../platform/http/schemas.js';
-import {deleteExpiredCommands, sendCommand} from './commands.js';
-import {pairScreen, unpairScreen} from './pairing.js';
+import {pairScreen, replacePlayer, unpairScreen} from './pairing.js';
 import {createPairingLimiter} from './pairingLimiter.js';
+import {sendPlayerCommand} from './playerCommands.js';
 import {updateScreens} from './screenChanges.js';
 import {readScreen, readScreenPage, readScreens} from './screenRecords.js';
 
 const PAGE_RESPONSE = {200: createPageSchema(screenSchema)};
 const commandQuerySchema = z.object({confirm: z.stringbool().default(false).describe('Waits until the player confirms the command.')});
-const COMMAND_SUMMARIES = {
-    restart: 'Restart the player',
-    identify: "Show the screen's name and edge marks on its panel",
-    'stop-identify': 'Remove the name and the edge marks before their timeout',
-    screenshot: 'Request a new screenshot',
+const PLAYER_COMMANDS = {
+    restart: {action: 'screens.restart', summary: 'Restart the player'},
+    identify: {action: 'screens.identify', summary: "Show the screen's name and edge marks on its panel"},
+    'stop-identify': {action: 'screens.identify', summary: 'Remove the name and the edge marks before their timeout'},
+    screenshot: {action: 'screens.requestScreenshot', summary: 'Request a new screenshot'},
 };
+
+/** Resolves to the Screen as it is before its player responds. */
+function runPairing(context, request) {
+    const {body, session} = request;
+    const options = createCommandOptions(request, {
+        targetIds: body.screenId && [body.screenId],
+        readResult: ({id, transaction}) => readScreen({...context, database: transaction}, session, body.screenId ?? id),
+    });
+
+    return runCommand(context, options, (command) => (body.screenId ? replacePlayer : pairScreen)(command, body));
+}
 
 export async function registerScreenRoutes(app, context) {
     const limitPairingAttempt = createPairingLimiter(context.database);
+    const runUpdate = (request, update) => runCommand(context, createCommandOptions(request), (command) => updateScreens(command, update));
     const sendRequestedCommand = (request, name, screenIds) =>
-        sendCommand(context, {
-            accountId: request.session.accountId,
-            screenIds,
-            name,
-            commandId: createRecordId(request),
-            needsConfirmation: request.query.confirm,
-        });
+        sendPlayerCommand(context, createCommandOptions(request), {screenIds, name, needsConfirmation: request.query.confirm});
 
-    context.scheduler.addTask('deleteExpiredCommands', MS_PER_HOUR, () => deleteExpiredCommands(context.database, context.clock.now()));
-    context.recordSources.set('screens', {readRecords: (scope) => readScreens(context, scope)});
-    // A screen whose player has had this process's reply must already be online, and accept commands.
-    app.addHook('preHandler', async () => context.playerHub.waitForStatusChanges());
+    app.addHook('preHandler', async () => {
+        await context.localEvents.emitEvent('screensRequested');
+    });
 
     app.get(
         '/screens',
         {schema: {summary: 'List screens by name', querystring: pageQuerySchema, response: PAGE_RESPONSE}},
-        ({session, query}) => readScreenPage(context, {accountId: session.accountId, pageQuery: query}),
+        ({session, query}) => readScreenPage(context, session, query),
     );
 
     app.patch(
         '/screens',
-        {schema: {summary: 'Change several screens, all or none', body: bulkScreenChangesSchema, response: PAGE_RESPONSE}},
-        async ({session: {accountId}, body}) => {
-            await updateScreens(context, {accountId, ...body});
+        {
+            config: {action: 'screens.update'},
+            schema: {summary: 'Change several screens, all or none', body: bulkScreenChangesSchema, response: PAGE_RESPONSE},
+        },
+        async (request) => {
+            await runUpdate(request, request.body);
 
-            return {items: await readScreens(context, {accountId, ids: body.screenIds}), nextCursor: null};
+            return {items: await readScreens(context, request.session, request.body.screenIds), nextCursor: null};
         },
     );
 
     app.post(
         '/screens/pair',
         {
+            config: {action: 'screens.pair'},
             schema: {
                 summary: "Pair a player with a new screen, or replace a screen's player",
                 headers: idempotencyHeadersSchema,
@@ -72,10 +81,7 @@ export async function registerScreenRoutes(app, context) {
             },
         },
         async (request, reply) => {
-            const {accountId, userId, locale} = request.session;
-            const screen = await limitPairingAttempt(userId, () =>
-                pairScreen(context, {accountId, locale, pairingId: createRecordId(request), pairing: request.body}),
-            );
+            const screen = await limitPairingAttempt(request.session.userId, () => runPairing(context, request));
 
             return reply.code(201).send(screen);
         },
@@ -84,6 +90,7 @@ export async function registerScreenRoutes(app, context) {
     app.post(
         '/screens/restart',
         {
+            config: {action: 'screens.restart'},
             schema: {
                 summary: 'Restart the online players of several screens',
                 headers: idempotencyHeadersSchema,
@@ -104,33 +111,40 @@ export async function registerScreenRoutes(app, context) {
     );
 
     app.get('/screens/:id', {schema: {summary: 'A screen', params: idParamsSchema, response: {200: screenSchema}}}, ({session, params}) =>
-        readScreen(context, {accountId: session.accountId, screenId: params.id}),
+        readScreen(context, session, params.id),
     );
 
     app.patch(
         '/screens/:id',
-        {schema: {summary: 'Change a screen', params: idParamsSchema, body: screenChangesSchema, response: {200: screenSchema}}},
-        async ({session: {accountId}, params, body}) => {
-            await updateScreens(context, {accountId, screenIds: [params.id], changes: body});
+        {
+            config: {action: 'screens.update'},
+            schema: {summary: 'Change a screen', params: idParamsSchema, body: screenChangesSchema, response: {200: screenSchema}},
+        },
+        async (request) => {
+            await runUpdate(request, {screenIds: [request.params.id], changes: request.body});
 
-            return readScreen(context, {accountId, screenId: params.id});
+            return readScreen(context, request.session, request.params.id);
         },
     );
 
     app.delete(
         '/screens/:id',
-        {schema: {summary: 'Unpair and delete a screen', params: idParamsSchema, response: NO_CONTENT_RESPONSE}},
-        async ({session, params}, reply) => {
-            await unpairScreen(context, {accountId: session.accountId, screenId: params.id});
+        {
+            config: {action: 'screens.unpair'},
+            schema: {summary: 'Unpair and delete a screen', params: idParamsSchema, response: NO_CONTENT_RESPONSE},
+        },
+        async (request, reply) => {
+            await runCommand(context, createCommandOptions(request), (command) => unpairScreen(command, request.params.id));
 
             return reply.code(204).send();
         },
     );
 
-    for (const [name, summary] of Object.entries(COMMAND_SUMMARIES)) {
+    for (const [name, {action, summary}] of Object.entries(PLAYER_COMMANDS)) {
         app.post(
             `/screens/:id/${name}`,
             {
+                config: {action},
                 schema: {
                     summary,
                     headers: idempotencyHeadersSchema,

@@ -1,30 +1,41 @@
-import {isDeepStrictEqual} from 'node:util';
-import {encodeIdArray} from '../../platform/database/idArray.js';
+import {diffScreens, mapScreenSettings} from '@vitrina/contract';
 import {createLimitError} from '../../platform/http/apiError.js';
-import {COLUMN_BY_SETTING, SCREEN_SETTINGS_COLUMNS, updateScreenConfigs} from './screenConfigs.js';
+import {formatScreenFieldsSql} from './screenConfigs.js';
 
-const COLUMN_BY_FIELD = {name: 'name', ...COLUMN_BY_SETTING};
+// $3 maps a screen's id to its index in $2, and omits index 0, which is the only one in most writes. A lookup, unlike a join, has no slow
+// plan when the statistics are stale.
+const UPDATE_SCREENS = `
+    UPDATE screens SET revision = revision + 1,
+        (name, playlist_id, additional_playlist_ids, content_override, config_changed_at, settings, config_version) = (
+            SELECT name, playlist_id, additional_playlist_ids, content_override, config_changed_at,
+                screens.settings || (patch -> 'settings'), screens.config_version + (patch -> 'versionStep')::integer
+            FROM (SELECT $2::jsonb -> coalesce(($3::jsonb ->> screens.id::text)::integer, 0) AS patch) AS patches,
+                jsonb_populate_record(screens, patch -> 'columns')
+        )
+    WHERE id = ANY($1)`;
 
 /**
  * Screens with equal settings, to which a rule of the contract is applied once, however many they are.
  *
  * @typedef {object} ScreenBatch
  * @property {string[]} ids
- * @property {object} screen The settings, and the `extraFields` of readScreenBatches.
+ * @property {object} screen The settings, the playlists, the override and the `extraFields` of readScreenBatches.
  */
 
 /**
+ * Reads all matching screens of the account, whatever the actor's scope, since a playlist or a media item can be on any of them.
+ *
  * @param {object} query
  * @param {string} query.condition SQL, in which `values` are numbered from $2.
  * @param {Object<string, string>} [query.extraFields] The SQL expression of each further field on which a batch's screens agree.
  * @returns {Promise<ScreenBatch[]>}
  */
-export async function readScreenBatches(transaction, accountId, {condition, values, extraFields = {}}) {
+export async function readScreenBatches({transaction, accountId}, {condition, values, extraFields = {}}) {
     const extraColumns = Object.entries(extraFields).map(([field, expression]) => `${expression} AS "${field}"`);
     const rows = await transaction.queryRows(
-        `SELECT json_agg(id) AS ids, ${[SCREEN_SETTINGS_COLUMNS, ...extraColumns]}
+        `SELECT json_agg(id) AS ids, ${[formatScreenFieldsSql(), ...extraColumns]}
          FROM screens WHERE account_id = $1 AND (${condition})
-         GROUP BY ${[...Object.values(COLUMN_BY_SETTING), ...Object.keys(extraFields).map((field) => `"${field}"`)]}`,
+         GROUP BY ${['settings, playlist_id, additional_playlist_ids, content_override', ...Object.values(extraFields)]}`,
         [accountId, ...values],
     );
 
@@ -49,35 +60,39 @@ export function assertPlaylistLimit(batches) {
     }
 }
 
-function pickChangedColumns(screen, nextScreen) {
-    const changedFields = Object.keys(COLUMN_BY_FIELD).filter((field) => !isDeepStrictEqual(screen[field], nextScreen[field]));
-
-    return Object.fromEntries(changedFields.map((field) => [COLUMN_BY_FIELD[field], nextScreen[field]]));
+/** Returns an element of UPDATE_SCREENS's $2. JSON omits the undefined values, so their columns and settings stay. */
+function createPatch({after, affectsPlayers}, now) {
+    return {
+        columns: {
+            name: after.name,
+            playlist_id: after.playlistId,
+            additional_playlist_ids: after.additionalPlaylistIds,
+            content_override: after.contentOverride,
+            config_changed_at: affectsPlayers ? now : undefined,
+        },
+        settings: mapScreenSettings((_setting, name) => after[name]),
+        versionStep: Number(affectsPlayers),
+    };
 }
 
 /**
- * Stores the `nextScreen` of each batch in one statement, and resolves like updateScreenConfigs. A batch whose fields stay the same keeps
- * its configVersion, unless `isContentChanged` says that a playlist or media item in its config has changed.
+ * Stores the `nextScreen` of each batch in one statement, and records one Change for each batch that differs.
  *
- * @param {Array<ScreenBatch & {nextScreen: object, isContentChanged?: boolean}>} batches
+ * @param {Array<ScreenBatch & {nextScreen: object, isContentChanged?: boolean}>} batches `isContentChanged` is as in diffScreens.
  */
-export async function writeScreenBatches(transaction, scope, batches) {
-    const updates = batches
-        .map((batch) => ({...batch, row: pickChangedColumns(batch.screen, batch.nextScreen)}))
-        .filter(({row, isContentChanged}) => isContentChanged || Object.keys(row).length > 0);
+export async function writeScreenBatches(command, batches) {
+    const changes = batches.flatMap(({ids, screen, nextScreen, isContentChanged}) => {
+        const {isChanged, ...difference} = diffScreens(screen, nextScreen, {isContentChanged});
 
-    if (updates.length === 0) {
-        return [];
-    }
-
-    const columns = Object.values(COLUMN_BY_FIELD);
-    // Omits index 0, which is the only one in most writes. A lookup, unlike a join, has no slow plan when the statistics are stale.
-    const rowIndexById = Object.fromEntries(updates.slice(1).flatMap(({ids}, index) => ids.map((id) => [id, index + 1])));
-    const changedRow = '$4::jsonb -> coalesce(($5::jsonb ->> screens.id::text)::integer, 0)';
-
-    return updateScreenConfigs(transaction, scope, {
-        assignments: [`(${columns}) = (SELECT ${columns} FROM jsonb_populate_record(screens, ${changedRow}))`],
-        condition: 'id = ANY($3)',
-        values: [encodeIdArray(updates.flatMap(({ids}) => ids)), JSON.stringify(updates.map(({row}) => row)), rowIndexById],
+        return isChanged ? {resource: 'screens', ids, ...difference} : [];
     });
+
+    if (changes.length > 0) {
+        await command.transaction.query(UPDATE_SCREENS, [
+            changes.flatMap(({ids}) => ids),
+            JSON.stringify(changes.map((change) => createPatch(change, command.now))),
+            Object.fromEntries(changes.slice(1).flatMap(({ids}, index) => ids.map((id) => [id, index + 1]))),
+        ]);
+        changes.forEach(command.recordChange);
+    }
 }

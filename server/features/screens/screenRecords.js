@@ -1,9 +1,10 @@
 import {isPlayerOutdated, OFFLINE_THRESHOLD_MS} from '@vitrina/contract';
 import {formatInstantSql} from '../../platform/database/instantSql.js';
+import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {createNotFoundError} from '../../platform/http/apiError.js';
 import {formatLimitSql, readPageByName} from '../../platform/http/pagination.js';
-import {LATEST_PLAYER_VERSION} from '../players/latestVersion.js';
-import {SCREEN_SETTINGS_COLUMNS} from './screenConfigs.js';
+import {LATEST_PLAYER_VERSION} from './latestPlayerVersion.js';
+import {formatScreenFieldsSql} from './screenConfigs.js';
 
 /** A screen is offline when its `last_seen_at`, which starts as the time of pairing, precedes the result. */
 export function getOfflineCutoff(now) {
@@ -18,8 +19,8 @@ export const PLAYER_REVISION_STEP = 2;
 
 const SCREEN_COLUMNS = `
     screens.id, screens.revision + players.revision + (${SCREEN_STATUS} = 'offline')::integer AS revision,
-    name, ${SCREEN_SETTINGS_COLUMNS}, config_version AS "configVersion",
-    ${SCREEN_STATUS} AS status, ${formatInstantSql('last_seen_at')} AS "lastSeenAt", operating_hours AS "operatingHours",
+    name, ${formatScreenFieldsSql()}, config_version AS "configVersion",
+    ${SCREEN_STATUS} AS status, ${formatInstantSql('last_seen_at')} AS "lastSeenAt",
     connection_owner_ids <> '{}' AND last_seen_at >= $2 AS "isConnected",
     player_version AS "playerVersion", resolution, sound_blocked AS "soundBlocked", offline_capable AS "offlineCapable",
     screenshot_key AS "screenshotUrl", screenshot_thumbnail_key AS "screenshotThumbnailUrl",
@@ -27,19 +28,20 @@ const SCREEN_COLUMNS = `
     applied_config_version AS "appliedConfigVersion"`;
 
 /**
- * Resolves to Screens of one account.
+ * Resolves to the Screens in `scope`.
  *
  * @param {{database: object, clock: object, files: object}} context `database` may be any executor.
  * @param {object} query
- * @param {string} query.clauses SQL that follows the condition on the account, such as "AND … ORDER BY … LIMIT …". It may use SCREEN_STATUS.
+ * @param {string} query.clauses SQL that follows the scope's condition, such as "AND … ORDER BY … LIMIT …". It may use SCREEN_STATUS.
  * @param {Array} [query.values] Numbered from $3.
  * @param {string} [query.statementName] Makes it a prepared statement.
  */
-async function queryScreens({database, clock, files}, {accountId, clauses, values = [], statementName}) {
-    const screens = await database.queryRows({
+async function queryScreens({database, clock, files}, scope, {clauses, values = [], statementName}) {
+    const screens = await queryInScope(database, scope, {
         name: statementName,
-        text: `SELECT ${SCREEN_COLUMNS} FROM screens JOIN players ON players.screen_id = screens.id WHERE screens.account_id = $1 ${clauses}`,
-        values: [accountId, getOfflineCutoff(clock.now()), ...values],
+        text: (formatScopeSql) =>
+            `SELECT ${SCREEN_COLUMNS} FROM screens JOIN players ON players.screen_id = screens.id WHERE ${formatScopeSql('screens')} ${clauses}`,
+        values: [getOfflineCutoff(clock.now()), ...values],
     });
     const versions = [...new Set(screens.map((screen) => screen.playerVersion))];
     const outdatedVersions = new Set(versions.filter((version) => isPlayerOutdated(version, LATEST_PLAYER_VERSION)));
@@ -53,12 +55,12 @@ async function queryScreens({database, clock, files}, {accountId, clauses, value
     return screens;
 }
 
-export function readScreens(context, {accountId, ids}) {
-    return queryScreens(context, {accountId, clauses: 'AND id = ANY($3) ORDER BY name, id', values: [ids]});
+export function readScreens(context, scope, ids) {
+    return queryScreens(context, scope, {clauses: 'AND id = ANY($3) ORDER BY name, id', values: [ids]});
 }
 
-export async function readScreen(context, {accountId, screenId}) {
-    const [screen] = await queryScreens(context, {accountId, clauses: 'AND id = $3', values: [screenId], statementName: 'readScreen'});
+export async function readScreen(context, scope, screenId) {
+    const [screen] = await queryScreens(context, scope, {clauses: 'AND id = $3', values: [screenId], statementName: 'readScreen'});
 
     if (!screen) {
         throw createNotFoundError('screenId', screenId);
@@ -67,10 +69,9 @@ export async function readScreen(context, {accountId, screenId}) {
     return screen;
 }
 
-export function readScreenPage(context, {accountId, pageQuery}) {
+export function readScreenPage(context, scope, pageQuery) {
     return readPageByName(pageQuery, ({afterName, afterId, rowCount}) =>
-        queryScreens(context, {
-            accountId,
+        queryScreens(context, scope, {
             clauses: `AND (name, id) > ($3, $4) ORDER BY name, id ${formatLimitSql('$5')}`,
             values: [afterName, afterId, rowCount],
             statementName: 'readScreenPage',

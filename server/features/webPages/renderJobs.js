@@ -1,4 +1,5 @@
 import {ConversionError, enqueueRenderJob, findMediaRow} from '../media/index.js';
+import {formatSettingSql} from '../screens/screenConfigs.js';
 import {isRenderingAllowed, SANDBOX_REFUSAL_MESSAGE} from './rendering/sandboxPolicy.js';
 import {enqueueDueRefreshes} from './renderQueue.js';
 import {storeRender, storeRenderFailure} from './renderResults.js';
@@ -10,7 +11,8 @@ const REFRESH_CHECK_INTERVAL_MS = 5_000;
 /** Resolves to the most common `{timeZone, locale}` of the account's screens, so that a page's clock and language suit them. */
 function findRegionalSettings(database, accountId) {
     return database.queryRow(
-        'SELECT time_zone AS "timeZone", locale FROM screens WHERE account_id = $1 GROUP BY 1, 2 ORDER BY count(*) DESC, 1, 2 LIMIT 1',
+        `SELECT ${formatSettingSql('timeZone')} AS "timeZone", locale FROM screens WHERE account_id = $1
+         GROUP BY 1, 2 ORDER BY count(*) DESC, 1, 2 LIMIT 1`,
         [accountId],
     );
 }

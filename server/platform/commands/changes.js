@@ -1,3 +1,4 @@
+import {isDeepStrictEqual} from 'node:util';
 import {COLLECTION_SCHEMAS} from '@vitrina/contract';
 import {publishInvalidation, publishRecordChanges} from '../database/changeBus.js';
 import {MAX_RECORDS_PER_EVENT} from '../events/accountChannel.js';
@@ -10,11 +11,20 @@ const APP_RESOURCES = new Set([...Object.keys(COLLECTION_SCHEMAS), 'me', 'notifi
  * @typedef {object} Change
  * @property {string} resource A collection, such as "screens", or a single resource, such as "me".
  * @property {string[]} [ids] Absent when the resource changed as a whole.
- * @property {?object} [before] The previous values, under the API's field names. Null for created records.
+ * @property {?object} [before] The previous values, under the API's field names. Null for created records. Absent, like `after`,
+ *     for derived data such as alerts.
  * @property {?object} [after] The new values of the same fields. Null for deleted records.
  * @property {boolean} [affectsPlayers] True when the records' part of a player's config has changed.
  * @property {string} [userId] Limits a change without `ids` to this user's apps.
  */
+
+/** Returns the `before` and `after` of a Change: those fields of `nextValues` that differ from `values`. */
+export function diffValues(values, nextValues) {
+    const fields = Object.keys(nextValues).filter((field) => !isDeepStrictEqual(values[field], nextValues[field]));
+    const pickFields = (source) => Object.fromEntries(fields.map((field) => [field, source[field]]));
+
+    return {before: pickFields(values), after: pickFields(nextValues)};
+}
 
 /** Announces `changes` to the account's apps at the commit. Changes of a resource that the API does not have are not announced. */
 export async function publishChanges(transaction, accountId, changes) {

@@ -13,15 +13,17 @@ export async function listPendingTargetIds(executor, {id, isIdempotent, targetId
     return targetIds.filter((targetId) => !appliedIds.has(targetId));
 }
 
-export async function storeCommandResult({transaction, accountId, id, action, targetIds}, {keepsLatestKeyOnly}) {
+export async function storeCommandResult({transaction, accountId, id, action, targetIds}, {isIdempotent, keepsLatestKeyOnly}) {
     if (keepsLatestKeyOnly) {
         await transaction.query('DELETE FROM command_results WHERE record_id = ANY($1) AND action = $2', [targetIds, action]);
     }
 
-    await transaction.query(
-        'INSERT INTO command_results (record_id, command_id, account_id, action) SELECT unnest($1::uuid[]), $2, $3, $4',
-        [targetIds, id, accountId, action],
-    );
+    if (isIdempotent) {
+        await transaction.query(
+            'INSERT INTO command_results (record_id, command_id, account_id, action) SELECT unnest($1::uuid[]), $2, $3, $4',
+            [targetIds, id, accountId, action],
+        );
+    }
 }
 
 /** A result lasts as long as its record, so a request that is repeated after the deletion creates the record again. */

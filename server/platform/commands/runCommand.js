@@ -71,10 +71,7 @@ export async function runCommand(context, options, operation) {
             await reactToChanges(command);
         }
 
-        if (isIdempotent) {
-            await storeCommandResult(command, options);
-        }
-
+        await storeCommandResult(command, options);
         await deleteObsoleteResults(command);
         await publishChanges(command.transaction, actor.accountId, command.changes);
 

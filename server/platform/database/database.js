@@ -2,7 +2,6 @@ import os from 'node:os';
 import {MS_PER_HOUR} from '@vitrina/contract';
 import pg from 'pg';
 import {ApiError} from '../http/apiError.js';
-import {getCommitGuard, runWithoutCommitGuard} from './commitGuard.js';
 
 // pg takes its default role from USER, which services and containers often leave unset.
 pg.defaults.user ??= os.userInfo().username;
@@ -75,13 +74,10 @@ export function createDatabase(databaseUrl, poolOptions) {
     async function executeTransaction(beginStatement, operation) {
         const client = await pool.connect().catch(throwUnavailableError);
         const commitCallbacks = [];
-        const overlappingTasks = [];
         const deferredStatements = [];
         const transaction = {
             ...createExecutor(client.query.bind(client)),
             queryAtCommit: (statement) => deferredStatements.push(statement),
-            /** Runs the synchronous `task` while PostgreSQL commits. The commit can still fail. */
-            duringCommit: (task) => overlappingTasks.push(task),
             afterCommit: (callback) => commitCallbacks.push(callback),
         };
         let result;
@@ -89,11 +85,7 @@ export function createDatabase(databaseUrl, poolOptions) {
         try {
             await transaction.query(beginStatement);
             result = await operation(transaction);
-            await getCommitGuard()?.(transaction);
-            await Promise.all([
-                transaction.query([...deferredStatements, 'COMMIT'].join(';')),
-                ...overlappingTasks.map(async (task) => task()),
-            ]);
+            await transaction.query([...deferredStatements, 'COMMIT'].join(';'));
             client.release();
         } catch (error) {
             if (error.code === 'service_unavailable') {
@@ -106,7 +98,7 @@ export function createDatabase(databaseUrl, poolOptions) {
             throw error;
         }
 
-        await Promise.all(commitCallbacks.map(runWithoutCommitGuard));
+        await Promise.all(commitCallbacks.map((callback) => callback()));
 
         return result;
     }
@@ -114,16 +106,10 @@ export function createDatabase(databaseUrl, poolOptions) {
     return {
         ...poolExecutor,
 
-        /** For a request's write of one statement, which needs a transaction only under a commit guard. */
-        runSingleWrite: (operation) => (getCommitGuard() ? executeTransaction('BEGIN', operation) : operation(poolExecutor)),
-
         /** `operation` must query only through its transaction: waiting for a second connection can exhaust the pool. */
         runTransaction: (operation) => executeTransaction('BEGIN', operation),
 
-        /**
-         * A transaction that first locks the account. Every write to an account's screens, playlists, folders and media runs in one, so
-         * limits and references are checked atomically and multi-row updates cannot deadlock.
-         */
+        /** First locks the account, so that limits and references are checked atomically and multi-row updates cannot deadlock. */
         runAccountTransaction: (accountId, operation) =>
             executeTransaction(`BEGIN; SELECT FROM accounts WHERE id = ${pg.escapeLiteral(accountId)} FOR NO KEY UPDATE`, operation),
 

@@ -1,11 +1,10 @@
 import {EVENT_PING_INTERVAL_MS, UNAUTHORIZED_CLOSE_CODE} from '@vitrina/contract';
-import {findSession} from '../../features/auth/sessions.js';
 import {sendText} from '../http/sockets.js';
 import {createAccountChannel, TRY_AGAIN_CLOSE_CODE} from './accountChannel.js';
 
 /** Tracks this process's authenticated `/events` sockets by account. */
-export function createEventHub(context) {
-    const {bus, clock, database, scheduler} = context;
+export function createEventHub(context, findSession) {
+    const {bus, clock, scheduler} = context;
     const channelsByAccountId = new Map();
     let revocationCount = 0;
 
@@ -34,7 +33,7 @@ export function createEventHub(context) {
     /** Repeats the lookup when a revocation arrived meanwhile, since that could not yet close this socket. */
     async function findCurrentSession(accessToken) {
         const initialRevocationCount = revocationCount;
-        const session = await findSession(database, accessToken, clock.now());
+        const session = await findSession(accessToken);
 
         return revocationCount === initialRevocationCount ? session : findCurrentSession(accessToken);
     }

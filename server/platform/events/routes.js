@@ -12,8 +12,9 @@ const accessTokenSchema = z.union([
     z.string().trim(),
 ]);
 
-export async function registerEventRoutes(app, context) {
-    const hub = createEventHub(context);
+/** `findSession(accessToken)` resolves to `{id, accountId, userId, expiresAt}`, or to undefined. */
+export async function registerEventRoutes(app, context, findSession) {
+    const hub = createEventHub(context, findSession);
 
     // The first message carries the token: a browser cannot set a header on a WebSocket, and proxies log URLs.
     app.get('/events', {websocket: true, config: {access: 'public'}}, (socket) => {

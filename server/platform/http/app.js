@@ -5,9 +5,6 @@ import helmet from '@fastify/helmet';
 import websocket from '@fastify/websocket';
 import Fastify, {LogController} from 'fastify';
 import {validatorCompiler} from 'fastify-type-provider-zod';
-import {registerAccessControl} from '../../features/auth/accessControl.js';
-import {registerWriteFencing} from '../../features/auth/writeFencing.js';
-import {FEATURES} from '../../features/index.js';
 import {ApiError} from './apiError.js';
 import {handleError, handleParserError} from './errorHandler.js';
 import {registerOpenApi} from './openApi.js';
@@ -58,8 +55,8 @@ function drainConnections(server) {
     });
 }
 
-/** Registers the shared plugins and hooks, then each feature. */
-export function registerFeatures(app, context) {
+/** Registers the plugins and hooks that apply to every route. */
+export function registerSharedPlugins(app) {
     app.setValidatorCompiler(validatorCompiler);
     // Response schemas document the API. Tests check each response against them; checking here would double the cost of a list.
     // A string would be encoded three times: for the ETag, for Content-Length and for the socket.
@@ -100,8 +97,4 @@ export function registerFeatures(app, context) {
             delete request.headers['content-type'];
         }
     });
-    registerAccessControl(app, context);
-    registerWriteFencing(app);
-
-    FEATURES.forEach((registerRoutes) => app.register(registerRoutes, context));
 }

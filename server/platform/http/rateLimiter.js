@@ -1,5 +1,5 @@
 import {RateLimiterPostgres} from 'rate-limiter-flexible';
-import {hashToken} from '../../features/auth/tokens.js';
+import {hashToken} from './tokens.js';
 import {ApiError} from './apiError.js';
 
 /** Allows `limit` counted events per key in each window. The counters are in PostgreSQL, so they hold across processes. */

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {LATEST_PLAYER_VERSION} from '../../players/latestVersion.js';
+import {LATEST_PLAYER_VERSION} from '../../screens/latestPlayerVersion.js';
 import {createAlertScenario} from '../../../testing/alertScenario.js';
 import {assertApiError} from '../../../testing/apiClient.js';
 import {openEventSocket} from '../../../testing/socketClient.js';
@@ -74,7 +74,7 @@ test('reading the list as a real player passes 2 minutes still alerts, and its r
 test('concurrent checks raise and resolve each alert once', async () => {
     const {addScreen, checkAlerts} = await createAlertScenario(server);
     const screen = await addScreen({playerVersion: '0.1.0', lastSeenAt: '2025-06-02T08:00:00Z'});
-    const runConcurrently = (check) => Promise.all(Array.from({length: 4}, () => check(database, clock.now())));
+    const runConcurrently = (check) => Promise.all(Array.from({length: 4}, () => check(server.context, clock.now())));
 
     await runConcurrently(raiseOfflineAlerts);
     await runConcurrently(raiseUpdateAlerts);

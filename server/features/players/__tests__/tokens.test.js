@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, afterEach, test} from 'node:test';
 import {MS_PER_DAY, PAIRING_CODE_TTL_MS, UNAUTHORIZED_CLOSE_CODE} from '@vitrina/contract';
-import {createToken} from '../../auth/tokens.js';
+import {createToken} from '../../../platform/http/tokens.js';
 import {assertApiError} from '../../../testing/apiClient.js';
 import {createTestImage} from '../../../testing/testMedia.js';
 import {pairTestPlayer, registerTestPlayer} from '../../../testing/testPlayer.js';

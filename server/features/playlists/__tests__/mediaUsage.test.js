@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {createSystemActor} from '../../../platform/commands/actors.js';
+import {runCommand} from '../../../platform/commands/runCommand.js';
 import {assertFields} from '../../../testing/assertFields.js';
 import {pairTestPlayer} from '../../../testing/testPlayer.js';
 import {insertMediaRow} from '../../../testing/testRecords.js';
 import {startTestServer} from '../../../testing/testServer.js';
-import {listPlaylistsUsingMedia, propagateMediaChange, removeMediaUsage} from '../mediaUsage.js';
 
 const server = await startTestServer();
 const {database} = server;
@@ -14,12 +15,17 @@ const {accountId} = operator;
 after(() => server.stop());
 
 function finishVideoProcessing(mediaId, {durationSec, previousDurationSec}) {
-    const previousMedia = {type: 'video', durationSec: previousDurationSec};
+    const media = {type: 'video', status: 'ready', durationSec};
+    const before = {...media, durationSec: previousDurationSec};
 
-    return database.runAccountTransaction(accountId, async (transaction) => {
-        await transaction.query("UPDATE media SET status = 'ready', duration_sec = $2 WHERE id = $1", [mediaId, durationSec]);
-        await propagateMediaChange(transaction, {accountId, mediaId, now: server.clock.now(), previousMedia});
-    });
+    return runCommand(
+        server.context,
+        {actor: createSystemActor(accountId), action: 'media.convert'},
+        async ({transaction, recordChange}) => {
+            await transaction.query("UPDATE media SET status = 'ready', duration_sec = $2 WHERE id = $1", [mediaId, durationSec]);
+            recordChange({resource: 'media', ids: [mediaId], before, after: media, affectsPlayers: true});
+        },
+    );
 }
 
 function listDurations({items}) {
@@ -77,13 +83,11 @@ test('removing media renumbers or empties its playlists, and clears only its own
     await operator.patch(`/screens/${playlistPlayer.screen.id}`, {contentOverride: keptOverride});
     await operator.patch(`/screens/${overridePlayer.screen.id}`, {contentOverride: {mediaId}});
     assert.deepEqual(
-        await listPlaylistsUsingMedia(database, {accountId, mediaIds: [mediaId]}),
+        (await operator.request('DELETE', `/media/${mediaId}`)).body.error.details.playlists,
         [single, mixed].map(({id, name}) => ({id, name})),
     );
 
-    await database.runAccountTransaction(accountId, (transaction) =>
-        removeMediaUsage(transaction, {accountId, mediaIds: [mediaId], now: server.clock.now()}),
-    );
+    await operator.delete(`/media/${mediaId}?force=true`);
 
     const {items, updatedAt} = await operator.get(`/playlists/${mixed.id}`);
 

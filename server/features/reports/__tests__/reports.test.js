@@ -104,7 +104,7 @@ test('plays follow a rename, stay under the last name after deletion, and still 
 
     await database.query('DELETE FROM media WHERE id = $1', [mediaId]);
     await sendPlays(screen, [createPlay(mediaId)]);
-    await database.query('DELETE FROM screens WHERE id = $1', [screen.id]);
+    await operator.delete(`/screens/${screen.id}`);
 
     const {topMedia, screens} = await readSummary(operator, `${RANGE}&screenId=${screen.id}&mediaId=${mediaId}`);
 
@@ -283,7 +283,7 @@ test('cleanup keeps three years of totals, and the newest batch ids of a screen 
 
     assert.deepEqual([(await readSummary(operator)).totals.plays, await countRows('play_batches')], [1, 100]);
 
-    await database.query('DELETE FROM screens WHERE id = $1', [screen.id]);
+    await operator.delete(`/screens/${screen.id}`);
     await runCleanupAfter(1_100);
 
     assert.deepEqual(await Promise.all(['daily_plays', 'daily_screen_plays', 'play_batches'].map(countRows)), [0, 0, 0]);

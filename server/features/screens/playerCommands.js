@@ -1,38 +1,20 @@
 import {setTimeout as sleep} from 'node:timers/promises';
-import {MS_PER_HOUR} from '@vitrina/contract';
+import {canReceiveCommand, MS_PER_HOUR} from '@vitrina/contract';
+import {runCommand} from '../../platform/commands/runCommand.js';
 import {publishIds} from '../../platform/database/changeBus.js';
+import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {createNotFoundError} from '../../platform/http/apiError.js';
-import {RESPONSE_TIMEOUT_MS} from '../players/playerConnection.js';
-import {getOfflineCutoff} from './screenRecords.js';
+import {getOfflineCutoff, SCREEN_STATUS} from './screenRecords.js';
 
+/** How long a player may take to answer a ping or to confirm a command. */
+export const RESPONSE_TIMEOUT_MS = 4_000;
 // For a player that has received a restart. Shorter than the app's request timeout of 15 s.
 const RECONNECTION_TIMEOUT_MS = 12_000;
 const POLL_INTERVAL_MS = 50;
 // For this long, a retry of a restart gets the result of the first request.
 const COMMAND_RETENTION_MS = MS_PER_HOUR;
 
-/**
- * @typedef {object} Command
- * @property {string} accountId
- * @property {string[]} screenIds
- * @property {'restart' | 'identify' | 'stop-identify' | 'screenshot'} name
- * @property {string} commandId
- * @property {boolean} needsConfirmation
- */
-
-/** Resolves to those of `screenIds` whose latest restart was not `commandId`, and records it for them. */
-async function claimRestart(transaction, screenIds, commandId) {
-    const rows = await transaction.queryRows(
-        'UPDATE screens SET restart_id = $2 WHERE id = ANY($1) AND restart_id IS DISTINCT FROM $2 RETURNING id',
-        [screenIds, commandId],
-    );
-
-    return rows.map(({id}) => id);
-}
-
-async function publishCommand(transaction, {screenIds, name, commandId, needsConfirmation}, now) {
-    const ids = name === 'restart' ? await claimRestart(transaction, screenIds, commandId) : screenIds;
-
+async function publishPlayerCommand({id: commandId, targetIds: ids, transaction, now}, {name, needsConfirmation}) {
     if (needsConfirmation) {
         await transaction.query(
             `INSERT INTO awaited_commands (screen_id, command_id, name, sent_at) SELECT id, $2, $3, $4 FROM screens WHERE id = ANY($1)
@@ -66,34 +48,38 @@ async function waitForConfirmations(database, commandId) {
 }
 
 /**
- * Sends `command` to those of its screens that are online or, except for a restart, just paired. It is not queued, so a player that
- * reconnects cannot run it again. A restart with the `commandId` of the previous one is not sent.
+ * Sends a command to the players of those of `screenIds` that can receive it. It is not queued, so a player that reconnects cannot run it
+ * again. A restart with the Idempotency-Key of the screen's previous one is not sent.
  *
- * @param {Command} command
+ * @param {import('../../platform/commands/runCommand.js').CommandOptions} options
+ * @param {{screenIds: string[], name: 'restart' | 'identify' | 'stop-identify' | 'screenshot', needsConfirmation: boolean}} playerCommand
  * @returns {Promise<{succeededIds: string[], unconfirmedIds: string[], offlineIds: string[]}>} Without `needsConfirmation`, sending counts
  *     as success.
  */
-export async function sendCommand({clock, database}, command) {
-    const {accountId, screenIds, name, commandId, needsConfirmation} = command;
-    const now = clock.now();
-    const rows = await database.queryRows(
-        `SELECT screen_id AS id, last_seen_at >= $2 AND NOT (is_pending AND $4) AS "isReachable"
-         FROM players WHERE account_id = $1 AND screen_id = ANY($3)`,
-        [accountId, getOfflineCutoff(now), screenIds, name === 'restart'],
-    );
+export async function sendPlayerCommand(context, options, playerCommand) {
+    const {clock, database} = context;
+    const {screenIds, name, needsConfirmation} = playerCommand;
+    const rows = await queryInScope(database, options.actor, {
+        text: (formatScopeSql) =>
+            `SELECT screen_id AS id, ${SCREEN_STATUS} AS status FROM players WHERE ${formatScopeSql('players')} AND screen_id = ANY($3)`,
+        values: [getOfflineCutoff(clock.now()), screenIds],
+    });
     const rowsById = new Map(rows.map((row) => [row.id, row]));
     const missingId = screenIds.find((id) => !rowsById.has(id));
-    const isReachable = (id) => rowsById.get(id).isReachable;
+    const isReachable = (id) => canReceiveCommand(rowsById.get(id), name);
 
     if (missingId) {
         throw createNotFoundError('screenId', missingId);
     }
 
     const sentIds = screenIds.filter(isReachable);
+    const idempotencyOptions = name === 'restart' ? {keepsLatestKeyOnly: true} : {isIdempotent: false};
 
-    await database.runAccountTransaction(accountId, (transaction) => publishCommand(transaction, {...command, screenIds: sentIds}, now));
+    await runCommand(context, {...options, ...idempotencyOptions, targetIds: sentIds}, (command) =>
+        publishPlayerCommand(command, playerCommand),
+    );
 
-    const succeededIds = new Set(needsConfirmation ? await waitForConfirmations(database, commandId) : sentIds);
+    const succeededIds = new Set(needsConfirmation ? await waitForConfirmations(database, options.id) : sentIds);
 
     return {
         succeededIds: sentIds.filter((id) => succeededIds.has(id)),

@@ -1,6 +1,6 @@
 import {randomInt} from 'node:crypto';
 import {MS_PER_DAY, PAIRING_CODE_LENGTH, PAIRING_CODE_TTL_MS} from '@vitrina/contract';
-import {createToken, hashToken} from '../auth/tokens.js';
+import {createToken, hashToken} from '../../platform/http/tokens.js';
 import {ApiError} from '../../platform/http/apiError.js';
 
 // Without 0, O, 1 and I.

@@ -1,0 +1,3 @@
+import {registerAccountRoutes} from './routes.js';
+
+export const accountsFeature = {register: registerAccountRoutes};

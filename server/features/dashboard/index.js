@@ -1,0 +1,3 @@
+import {registerDashboardRoutes} from './routes.js';
+
+export const dashboardFeature = {register: registerDashboardRoutes};

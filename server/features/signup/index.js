@@ -1,0 +1,3 @@
+import {registerSignupRoutes} from './routes.js';
+
+export const signupFeature = {register: registerSignupRoutes};

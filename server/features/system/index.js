@@ -1,0 +1,3 @@
+import {registerSystemRoutes} from './routes.js';
+
+export const systemFeature = {register: registerSystemRoutes};
