@@ -17,6 +17,24 @@ const NATIVE_MODULES = [
     'react-native-video',
     'react-native-webview',
 ];
+// From the lowest to the highest. A directory imports only from those before it.
+const SERVER_PLATFORM = ['http', 'database', 'jobs', 'storage', 'events', 'commands'];
+const SERVER_FEATURES = [
+    'auth',
+    'accounts',
+    'folders',
+    'media',
+    'screens',
+    'playlists',
+    'webPages',
+    'players',
+    'reports',
+    'alerts',
+    'push',
+    'dashboard',
+    'signup',
+    'system',
+];
 const TEST_FILES = ['**/__tests__/**'];
 
 /** Matches a directory by its import prefix, its workspace name or a relative path. */
@@ -25,6 +43,7 @@ function restrictDirectory(name) {
 }
 
 const NO_TOOLING = ['dev', 'e2e', 'bench'].map(restrictDirectory);
+const NOT_FOR_SERVER = ['src', 'app', 'core', 'infra', 'player'];
 const NO_REACT = {group: ['/react', '/react-*', '@react-*/*'], message: 'This layer must not depend on React or React Native.'};
 const NO_ADAPTER_LIBRARIES = {group: [...NATIVE_MODULES, '/axios'], message: 'Only src/infra imports this library. Use a port.'};
 const NO_NAVIGATION = {group: ['@react-navigation/*'], message: 'Only src/app/navigation imports react-navigation.'};
@@ -74,6 +93,21 @@ function defineAppLayer(files, exemptRestriction) {
     return defineLayer(files, ['infra', 'server', 'player'], restrictedLibraries);
 }
 
+function defineServerLayers(parentDirectory, names, otherPatterns) {
+    return names.map((name, index) =>
+        defineLayer(
+            [`server/${parentDirectory}/${name}/**`],
+            [...NOT_FOR_SERVER, 'admin'],
+            [
+                ...otherPatterns,
+                ...names
+                    .slice(index + 1)
+                    .map((higherName) => ({group: [`**/../${higherName}/*`], message: `${name}/ is below ${higherName}/.`})),
+            ],
+        ),
+    );
+}
+
 module.exports = {
     root: true,
     extends: '@react-native',
@@ -82,7 +116,10 @@ module.exports = {
     overrides: [
         defineLayer(['./index.js'], ['server', 'player']),
         defineLayer(['contract/**'], ['src', 'app', 'core', 'infra', 'server', 'player'], [NO_REACT]),
-        defineLayer(['server/**'], ['src', 'app', 'core', 'infra', 'player']),
+        defineLayer(['server/**'], NOT_FOR_SERVER),
+        defineLayer(['server/platform/**'], [...NOT_FOR_SERVER, 'admin', 'features']),
+        ...defineServerLayers('platform', SERVER_PLATFORM, [restrictDirectory('features')]),
+        ...defineServerLayers('features', SERVER_FEATURES, []),
         defineLayer(['player/**'], ['src', 'app', 'core', 'infra', 'server'], [NO_REACT]),
         defineLayer(['src/core/**'], ['app', 'infra', 'server', 'player'], [NO_REACT, NO_ADAPTER_LIBRARIES, NO_RECOIL]),
         defineLayer(['src/infra/**'], ['app', 'server', 'player'], [NO_NAVIGATION, NO_RECOIL]),

@@ -14,6 +14,7 @@ import sharp from 'sharp';
 import {waitUntilProcessed} from '../../../server/testing/testMedia.js';
 import {startTestServer} from '../../../server/testing/testServer.js';
 import {buildUser, createId, createInMemoryServer} from '../index.js';
+import {ACTION_BY_ROUTE} from '../routeActions.js';
 
 const image = await sharp({create: {width: 16, height: 9, channels: 3, background: 'teal'}})
     .png()
@@ -272,3 +273,11 @@ for (const [targetName, startTarget] of Object.entries({'in-memory server': star
         });
     });
 }
+
+test('both servers authorize each route by the same action', async (context) => {
+    const server = await startTestServer();
+    const entries = server.routes.map(({method, url, config}) => [`${method} ${url.replace(/:\w+/, ':id')}`, config?.action]);
+
+    context.after(() => server.stop());
+    assert.deepEqual(ACTION_BY_ROUTE, Object.fromEntries(entries.filter(([, action]) => action)));
+});
