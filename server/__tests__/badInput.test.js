@@ -9,7 +9,7 @@ import {createAccountFixture, createRouteExamples, listFields, replaceField, sen
 
 const SEED = 8;
 const POLICY_VIOLATION_CLOSE_CODE = 1008;
-const HUGE_NUMBERS = [2 ** 31, 2 ** 63, 1e308, -1e308];
+const OUT_OF_RANGE_NUMBERS = [2 ** 31, 2 ** 63, 1e308, -1e308];
 const IMPOSSIBLE_DATES = ['2025-02-29', '2025-13-01', '0000-01-01', '275761-01-01'];
 // Compared or hashed, never stored, so any string is well-formed.
 const OPAQUE_FIELDS = new Set(['password', 'currentPassword', 'newPassword', 'refreshToken', 'after']);
@@ -24,7 +24,7 @@ const textArbitrary = fc.oneof(
 const valueArbitrary = fc.oneof(
     textArbitrary,
     fc.jsonValue({maxDepth: 2}),
-    fc.constantFrom(undefined, null, 0, -1, 0.5, [], {}, ...HUGE_NUMBERS),
+    fc.constantFrom(undefined, null, 0, -1, 0.5, [], {}, ...OUT_OF_RANGE_NUMBERS),
 );
 // A cursor is base64url JSON.
 const cursorArbitrary = fc
@@ -52,7 +52,7 @@ function listInvalidValues({path, value}) {
     return [
         ...(path[0] === 'body' ? wrongTypeValues : []),
         ...(OPAQUE_FIELDS.has(fieldName) ? [] : [`${value}\0`, ...(FREE_TEXT_FIELDS.has(fieldName) ? [] : ['😀'])]),
-        ...(typeof value === 'number' ? HUGE_NUMBERS : []),
+        ...(typeof value === 'number' ? OUT_OF_RANGE_NUMBERS : []),
         ...(/^\d{4}-\d\d-\d\d/.test(value) ? IMPOSSIBLE_DATES.map((date) => date + value.slice(10)) : []),
     ];
 }

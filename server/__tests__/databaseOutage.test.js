@@ -21,7 +21,7 @@ after(async () => {
     await storage.destroy();
 });
 
-test('without its database connections a process returns 503, signs nobody out, and recovers by itself', async () => {
+test('without its database connections a process returns 503, revokes no session, and recovers by itself', async () => {
     const player = await pairTestPlayer(operator);
     const returningPlayer = await pairTestPlayer(operator);
     const events = await openEventSocket(operator);
@@ -76,7 +76,7 @@ test('when its database stops responding in a transaction, a process returns 503
     proxy.stallAfter('UPDATE screens');
     assertApiError(await isolatedClient.request('PATCH', screenPath, {soundEnabled: true}), 503, 'service_unavailable');
     assertApiError(await isolatedClient.request('GET', '/health'), 503, 'service_unavailable');
-    // The abandoned transaction held the account's lock.
+    // The timed-out transaction held the account's lock.
     await operator.patch(screenPath, {rotation: 270});
     assert.equal(await server.stop(), 0);
 

@@ -41,7 +41,7 @@ export async function startDatabaseProxy(databaseUrl) {
         /** Once a statement that contains `text` has been forwarded, neither data nor a close crosses the proxy. */
         stallAfter: (text) => (stallTrigger = text),
 
-        /** Lets new connections work. The stalled ones stay open and silent at both ends. */
+        /** Lets new connections work. The stalled ones stay open and forward no data. */
         acceptConnections: () => (isStalled = false),
 
         stop() {

@@ -57,7 +57,7 @@ test('200 players that reconnect at once each get their config, and are then onl
     assertFields(await operator.get('/dashboard'), {screensOnline: screenIds.length});
 });
 
-test('a player that stops reading is disconnected, and catches up when it returns', async () => {
+test('a player that stops reading is disconnected, and gets the current config when it reconnects', async () => {
     const operator = await server.createOperator();
     const player = await pairTestPlayer(operator);
     const screenIds = [player.screen.id];

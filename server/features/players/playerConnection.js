@@ -46,7 +46,7 @@ export class PlayerConnection {
         this.#configByteCount = bytes.length;
     }
 
-    /** Waits for the token's lookup: a player takes an acknowledgement that no config precedes to mean that it is not paired yet. */
+    /** Waits for the token's lookup: a heartbeatAck before the first config signals to the player that it is not paired. */
     acknowledgeHeartbeats(now) {
         while (this.unacknowledgedCount > 0 && (this.isRegistered || this.sentConfigVersion > 0)) {
             this.unacknowledgedCount -= 1;
@@ -72,7 +72,7 @@ export class PlayerConnection {
         });
     }
 
-    /** Resolves the probes up to `lastPingNumber`, since a peer may answer only the latest of several pings. */
+    /** Resolves the probes up to `lastPingNumber`, since a peer may respond only to the latest of several pings. */
     resolveProbes(result, lastPingNumber = Infinity) {
         while (this.#pendingProbes[0]?.pingNumber <= lastPingNumber) {
             const {timeoutTimer, resolve} = this.#pendingProbes.shift();

@@ -48,6 +48,6 @@ export function createApnsSender({config, clock, database}) {
             }
         },
 
-        close: () => new Promise((resolve) => provider.shutdown(resolve)),
+        closeProvider: () => new Promise((resolve) => provider.shutdown(resolve)),
     };
 }

@@ -13,7 +13,7 @@ export const pushFeature = {
             const apnsSender = createApnsSender(context);
 
             jobs.addQueue({concurrency: 4, tasks: {sendApnsNotification: apnsSender.sendNotification}});
-            app.addHook('onClose', apnsSender.close);
+            app.addHook('onClose', apnsSender.closeProvider);
         }
 
         localEvents.addListener('alertsChecked', (check) => createNotifications(context, check));

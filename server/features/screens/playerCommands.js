@@ -6,7 +6,7 @@ import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {createNotFoundError} from '../../platform/http/apiError.js';
 import {getOfflineCutoff, SCREEN_STATUS} from './screenRecords.js';
 
-/** How long a player may take to answer a ping or to confirm a command. */
+/** How long a player may take to respond to a ping or to confirm a command. */
 export const RESPONSE_TIMEOUT_MS = 4_000;
 // For a player that has received a restart. Shorter than the app's request timeout of 15 s.
 const RECONNECTION_TIMEOUT_MS = 12_000;

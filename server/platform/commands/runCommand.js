@@ -55,7 +55,7 @@ function createCommand(fields) {
 
 /**
  * Runs a write to an account in one transaction. `operation` records what it changes; it is skipped when an idempotent command has been
- * applied to all of its targets. Each of `context.reactions` then sees the changes so far, and the apps are told of all of them.
+ * applied to all of its targets. Each of `context.reactions` then sees the changes so far, and all of them are published to the apps.
  *
  * @param {{database: object, clock: object, reactions: Array<(command: Command) => Promise<void>>}} context
  * @param {CommandOptions} options

@@ -17,7 +17,7 @@ const TRANSIENT_ERROR_CODE = /^(08|40|53|57)/;
 // JIT compilation takes longer than any query here. The default page cost is a spinning disk's, and turns batched lookups into table scans.
 const PLANNER_OPTIONS = '-c jit=off -c random_page_cost=1.1';
 
-/** Both ends enforce `timeoutMs`: this one against a silent database, and PostgreSQL against a silent process that holds row locks. */
+/** Both ends enforce `timeoutMs`: this one against a stalled database, and PostgreSQL against a stalled process that holds row locks. */
 export function createConnectionOptions(databaseUrl, timeoutMs = MAINTENANCE_TIMEOUT_MS) {
     return {
         connectionString: databaseUrl,

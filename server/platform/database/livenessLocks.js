@@ -1,8 +1,8 @@
-// Longer than the persistent connection's reconnect delay, so that a dropped connection is not taken for a dead process.
+// Longer than the persistent connection's reconnect delay, so that a dropped connection is not classified as a dead process.
 const GRACE_PERIOD_MS = 3_000;
 
 /**
- * Tells live owners from dead ones by session advisory locks, which PostgreSQL releases when their process dies. An owner's lock is shared,
+ * Detects dead owners by session advisory locks, which PostgreSQL releases when their process dies. An owner's lock is shared,
  * so that after a reconnection it never waits for its own previous session, whose end PostgreSQL may not have noticed yet.
  */
 export function createLivenessLocks({connection, database}) {

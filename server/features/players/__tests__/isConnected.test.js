@@ -87,8 +87,8 @@ test('after Replace player only the new socket counts, also while the screen is 
 });
 
 // One test for both faults, since each waits for a timeout.
-test('a socket that died silently and a killed process disconnect their screens, and no other', async () => {
-    const [deadPlayer, quietPlayer, orphanedPlayer] = await Promise.all(
+test('a half-open socket and a killed process disconnect their screens, and no other', async () => {
+    const [deadPlayer, idlePlayer, orphanedPlayer] = await Promise.all(
         [server, server, otherServer].map(({url}) => pairTestPlayer(operator, {url})),
     );
     const events = await openEventSocket(operator);
@@ -103,6 +103,6 @@ test('a socket that died silently and a killed process disconnect their screens,
     }
 
     await waitUntil(() => [deadPlayer, orphanedPlayer].every(hasDisconnectionEvent));
-    assertFields(await readScreen(quietPlayer), {isConnected: true});
+    assertFields(await readScreen(idlePlayer), {isConnected: true});
     deadPlayer.socket.terminate();
 });

@@ -48,7 +48,7 @@ test('a screen is online 119 s after its last message and offline after 121 s, a
     assert.deepEqual(await operator.get(path), onlineScreen);
 });
 
-test('a screen whose player never connects turns offline after 2 minutes, and is counted and alerted until it is heard from', async () => {
+test('a screen whose player never connects turns offline after 2 minutes, and is counted and alerted until it sends a message', async () => {
     const operator = await server.createOperator();
     const player = await registerTestPlayer(server.url);
     const screen = await operator.post('/screens/pair', {code: player.pairingCode, name: 'Window'});
@@ -128,17 +128,17 @@ test('configApplied reaches the app, and ignores an older or unsent version and 
 
 test('a socket is dropped after 10 s without a hello, or 5 minutes without a message', async () => {
     const anonymousSocket = await openSocket(server.url, '/player/socket');
-    const [{player: silentPlayer}, {player: activePlayer}] = await Promise.all([createOnlineScreen(), createOnlineScreen()]);
+    const [{player: unresponsivePlayer}, {player: activePlayer}] = await Promise.all([createOnlineScreen(), createOnlineScreen()]);
 
     await runTask('closeIdlePlayerSockets');
     await runTask('closeIdlePlayerSockets');
     await anonymousSocket.waitForClose();
-    await silentPlayer.sendHeartbeat();
+    await unresponsivePlayer.sendHeartbeat();
 
     for (let checkIndex = 0; checkIndex <= 30; checkIndex += 1) {
         await runTask('closeIdlePlayerSockets');
         await activePlayer.sendHeartbeat();
     }
 
-    await silentPlayer.waitForClose();
+    await unresponsivePlayer.waitForClose();
 });

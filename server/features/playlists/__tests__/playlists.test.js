@@ -258,7 +258,7 @@ test('replacedPlaylistIds leave only the added screens, and make room at the lim
     assertFields(await operator.get(`/screens/${unlistedId}`), {playlistId, additionalPlaylistIds});
 });
 
-test('deleting a playlist takes it from its screens and tells the apps', async () => {
+test('deleting a playlist unassigns it and notifies the apps', async () => {
     const [playlistId, otherId] = await createTestPlaylists(database, operator, 2);
     const player = await pairTestPlayer(operator, {playlistId});
     const [screenId] = await insertScreens(database, {accountId, count: 1});

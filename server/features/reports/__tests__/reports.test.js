@@ -79,7 +79,7 @@ test('a batchId is scoped to its screen', async () => {
     assert.equal((await readSummary(operator)).totals.plays, 2);
 });
 
-test("unknown media, another account's media and absurd times are ignored, and the rest of the batch counts", async () => {
+test("unknown media, another account's media and out-of-range times are ignored, and the rest of the batch counts", async () => {
     const [{operator, screen, mediaId}, other] = await Promise.all([createFixture(), createFixture()]);
 
     await sendPlays(screen, []);

@@ -81,8 +81,8 @@ test('a closed socket, a dead socket and a frozen page leave a command unconfirm
         [true, true, true, false, false].map((confirmsCommands) => pairPlayer({confirmsCommands})),
     );
     const offlineScreen = await insertScreen(server.database, operator, {lastSeenAt: new Date(0)});
-    const silentPlayers = [closedPlayer, frozenPlayer, deadPlayer];
-    const unconfirmedScreenIds = [...silentPlayers, reconnectingPlayer].map(({screen}) => screen.id);
+    const unresponsivePlayers = [closedPlayer, frozenPlayer, deadPlayer];
+    const unconfirmedScreenIds = [...unresponsivePlayers, reconnectingPlayer].map(({screen}) => screen.id);
     const deadSockets = [deadPlayer.socket, reconnectingPlayer.socket];
 
     await closedPlayer.disconnect();
@@ -90,7 +90,7 @@ test('a closed socket, a dead socket and a frozen page leave a command unconfirm
 
     const pendingResponses = Promise.all([
         operator.post('/screens/restart?confirm=true', {screenIds: [activePlayer.screen.id, offlineScreen.id, ...unconfirmedScreenIds]}),
-        ...silentPlayers.map((player) => requestCommand(player, 'identify')),
+        ...unresponsivePlayers.map((player) => requestCommand(player, 'identify')),
     ]);
 
     await confirmCommand(activePlayer);

@@ -169,7 +169,7 @@ test('replacing a player keeps the settings and unpairs the previous player', as
     assertFields(await player.takeConfig(), {name: 'Lobby', rotation: 270, configVersion: screen.configVersion});
 });
 
-test('unpairing tells the player and the apps, and a later hello is refused', async () => {
+test('unpairing notifies the player and the apps, and a later hello is refused', async () => {
     const operator = await server.createOperator();
     const player = await pairTestPlayer(operator);
     const events = await openEventSocket(operator);
