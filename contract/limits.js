@@ -14,6 +14,8 @@ export const LIMITS = Object.freeze({
     urlLength: 2_048,
     reportRangeDays: 366,
     reportExportRows: 100_000,
+    playbackFailures: 20,
+    userAgentLength: 512,
     playsPerBatch: 1_000,
     defaultPageSize: 200,
     maxPageSize: 1_000,

@@ -1,8 +1,10 @@
 import {z} from 'zod';
+import {ROTATIONS} from '../geometry.js';
 import {LIMITS} from '../limits.js';
 import {MS_PER_DAY} from '../timeUnits.js';
 import {idSchema, instantSchema, localeSchema, textSchema} from './fields.js';
 import {mediaSourceSchema} from './media.js';
+import {playbackSchema, playerDeviceSchema} from './playback.js';
 import {scheduleSchema} from './schedule.js';
 import {screenConfigSchema} from './screens.js';
 
@@ -31,14 +33,32 @@ export const playerMessageSchema = z.discriminatedUnion('type', [
     z.object({type: z.literal('heartbeat')}),
     z.object({type: z.literal('configApplied'), configVersion: z.int32().min(0)}),
     // Sent after the first config of each connection, and whenever a value changes.
-    z.object({type: z.literal('status'), resolution: resolutionSchema, soundBlocked: z.boolean(), offlineCapable: z.boolean()}),
+    z.object({
+        type: z.literal('status'),
+        resolution: resolutionSchema,
+        soundBlocked: z.boolean(),
+        offlineCapable: z.boolean(),
+        playback: playbackSchema.optional(),
+        device: playerDeviceSchema.optional(),
+    }),
 ]);
+
+const renditionSchema = z.object({
+    url: z.string(),
+    width: z.number(),
+    height: z.number(),
+    rotation: z.literal(ROTATIONS),
+    sizeBytes: z.number(),
+});
 
 const playerItemSchema = mediaSourceSchema.extend({
     mediaId: z.string(),
     durationSec: z.number(),
-    // Videos only.
+    // Pictures and videos: every ready rendition, including the one of `url`.
+    renditions: z.array(renditionSchema).optional(),
+    // Videos only. `frameUrl` is an upright picture of the first frame.
     thumbnailUrl: z.string().nullish(),
+    frameUrl: z.string().nullish(),
 });
 
 /** The messages that the server sends on `/player/socket`. */
