@@ -1,7 +1,6 @@
-import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
-import {ListRow, Notice, RowGroup, Status, Text} from 'app/components';
+import {ListRow, RowGroup, Status, Text} from 'app/components';
 import {formatNames, useTranslation} from 'app/i18n';
-import {MAX_NAMED_SCREEN_COUNT, ScreenImpact} from './ScreenImpact';
+import {ScreenImpact} from './ScreenImpact';
 
 const MAX_LISTED_PLAYLISTS = 20;
 const MAX_NAMED_ITEM_COUNT = 10;
@@ -21,14 +20,6 @@ export function DeletionImpact({mediaItems, playlists, screens}) {
                 </Text>
             )}
             <ScreenImpact screens={screens} />
-            {screens.length > 0 && (
-                <Notice
-                    icon={faTv}
-                    title={t('mediaActions.delete.screens', {count: screens.length})}
-                    message={formatNames(t, screens, MAX_NAMED_SCREEN_COUNT)}
-                    testID="deletion-screens"
-                />
-            )}
             {playlists.length > 0 && (
                 <>
                     <Text variant="bodyStrong">{t('mediaActions.delete.playlists', {count: playlists.length})}</Text>

@@ -1,10 +1,10 @@
-import {Notice} from 'app/components';
+import {Notice, Stack} from 'app/components';
 import {formatNames, useTranslation} from 'app/i18n';
 import {useRecordGetter, useRecordsGetter} from 'app/store';
 import {listAffectedScreens} from 'core/media/deletionImpact';
 
-export const MAX_NAMED_SCREEN_COUNT = 50;
-const TONE_BY_REMAINING_CONTENT = {none: 'error', scheduled: 'warning'};
+const MAX_NAMED_SCREEN_COUNT = 50;
+const TONE_BY_REMAINING_CONTENT = {none: 'error', scheduled: 'warning', other: 'info'};
 
 /** Returns `getAffectedScreens({mediaIds} | {playlistId})` for event handlers. */
 export function useAffectedScreensGetter() {
@@ -21,26 +21,30 @@ export function useAffectedScreensGetter() {
 }
 
 /**
- * Names the screens that a deletion leaves with nothing to play, at all hours or at some.
+ * Names each screen that a deletion affects once. Those that it leaves with nothing to play, at all hours or at some, come first.
  *
  * @param {{screens: AffectedScreen[]}} props
  */
 export function ScreenImpact({screens}) {
     const {t} = useTranslation();
 
-    return Object.entries(TONE_BY_REMAINING_CONTENT).map(([remainingContent, tone]) => {
+    function renderGroup([remainingContent, tone]) {
         const matches = screens.filter((screen) => screen.remainingContent === remainingContent);
+        const count = matches.length;
+        const hasNoWarning = remainingContent === 'other' && count === screens.length;
 
         return (
-            matches.length > 0 && (
+            count > 0 && (
                 <Notice
                     key={remainingContent}
                     tone={tone}
-                    title={t(`mediaActions.delete.remaining.${remainingContent}`, {count: matches.length})}
+                    title={t(hasNoWarning ? 'mediaActions.delete.screens' : `mediaActions.delete.remaining.${remainingContent}`, {count})}
                     message={formatNames(t, matches, MAX_NAMED_SCREEN_COUNT)}
                     testID={`deletion-remaining-${remainingContent}`}
                 />
             )
         );
-    });
+    }
+
+    return screens.length > 0 && <Stack testID="deletion-screens">{Object.entries(TONE_BY_REMAINING_CONTENT).map(renderGroup)}</Stack>;
 }

@@ -2,11 +2,11 @@ import {faClone} from '@fortawesome/free-solid-svg-icons/faClone';
 import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import {useReducer} from 'react';
 import {useOverlays, useWriteAction} from 'app/hooks';
-import {formatNames, useTranslation} from 'app/i18n';
+import {useTranslation} from 'app/i18n';
 import {useActions, useRecordGetter} from 'app/store';
 import {createKeyDeriver} from 'core/actions/createKeyDeriver';
 import {buildContent, getDraftFields} from 'core/playlists/playlistDraft';
-import {MAX_NAMED_SCREEN_COUNT, ScreenImpact, useAffectedScreensGetter} from '../media/ScreenImpact';
+import {ScreenImpact, useAffectedScreensGetter} from '../media/ScreenImpact';
 import {usePlaylistNames} from './usePlaylistNames';
 
 /**
@@ -32,9 +32,7 @@ export function usePlaylistMenu({onOpen, onDeleted}) {
     });
 
     function describeScreens(screens) {
-        return screens.length > 0
-            ? t('playlists.delete.assigned', {count: screens.length, names: formatNames(t, screens, MAX_NAMED_SCREEN_COUNT)})
-            : t('playlists.delete.unassigned');
+        return screens.length > 0 ? t('playlists.delete.assigned', {count: screens.length}) : t('playlists.delete.unassigned');
     }
 
     const [confirmAndDelete] = useWriteAction(

@@ -53,8 +53,10 @@ export function useScheduleText(schedule) {
     }
 
     const hours = isAllDaySchedule(schedule) ? t('schedule.text.allDay') : `${schedule.startTime}–${schedule.endTime}`;
+    const dates = formatDates(schedule, t, formatters);
+    const isDateRangeOnly = dates && isDailySchedule(schedule) && isAllDaySchedule(schedule);
 
-    return capitalizeText([formatDays(schedule, t, formatters), hours, formatDates(schedule, t, formatters)].filter(Boolean).join(', '));
+    return capitalizeText([!isDateRangeOnly && formatDays(schedule, t, formatters), hours, dates].filter(Boolean).join(', '));
 }
 
 function getWindowType(schedule) {

@@ -12,6 +12,8 @@ test.each([
 test.each([
     ['Menu board', 10, 'Menu board'],
     ['Menu board left', 10, 'Menu…left'],
+    ['Winter breakfast menu for the counter board left', 42, 'Winter breakfast menu…counter board left'],
+    ['A winter_breakfast_menu_counter_board_left 2', 24, 'A winter_bre…board_left 2'],
     ['🍰🍩🍪🥐', 3, '🍰…🍪🥐'],
 ])('%j truncated to %i code points is %j', (name, maxLength, expectedText) => {
     expect(truncateMiddle(name, maxLength)).toBe(expectedText);

@@ -85,7 +85,7 @@ test('deleting an item in use names its playlists and screens first', async () =
 
     await pressControls('media-delete');
     expect(screen.getByTestId('deletion-playlists')).toHaveTextContent('BreakfastWill be left empty');
-    expect(screen.getByTestId('deletion-screens')).toHaveTextContent('Used on 1 screenWindow');
+    expect(screen.getByTestId('deletion-screens')).toHaveTextContent('1 screen will have nothing to playWindow');
     expect(screen.getByTestId('deletion-remaining-none')).toHaveTextContent('1 screen will have nothing to playWindow');
     expect(server.listRequests('POST /media/delete')).toEqual([]);
 

@@ -122,3 +122,14 @@ test("Remove and Undo follow their item through another user's saves", async () 
     expect(listDurations()).toEqual(['10 s', '45 s', '24 s']);
     expect(screen.queryByTestId('playlist-conflict')).toBeNull();
 });
+
+test('an order conflict lists only the items whose index differs', async () => {
+    const {server} = await openEditor();
+
+    await chooseItemAction(0, 'moveDown');
+    await saveElsewhere(server, {items: [soup, promo, cake, secondSoup]});
+    await pressControl('playlist-save');
+
+    expect(screen.getByTestId('conflict-order-local')).toHaveTextContent('Your change1. Cake 2. Soup 3. Promo');
+    expect(screen.getByTestId('conflict-order-remote')).toHaveTextContent('Their change1. Soup 2. Promo 3. Cake');
+});

@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {Button, RadioRow, RowGroup, Sheet, Stack, Text} from 'app/components';
-import {formatNames, useFormatters, useTranslation} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {useRecord, useRecordGetter} from 'app/store';
 import {resolveDuration} from 'core/playlists/draftItems';
 import {useScheduleText} from 'app/screens/schedule/useScheduleText';
 
 const SIDES = ['local', 'remote'];
-const MAX_ORDER_NAME_COUNT = 6;
+const MAX_ORDER_NAME_COUNT = 5;
 
 function NameOption({conflict, side, ...rowProps}) {
     return <RadioRow {...rowProps} label={conflict[side]} />;
@@ -16,14 +16,15 @@ function ScheduleOption({conflict, side, ...rowProps}) {
     return <RadioRow {...rowProps} label={useScheduleText(conflict[side])} />;
 }
 
-/** Lists the items from the first index at which the two orders differ. */
+/** Lists the items at the indexes where the two orders differ, one per line. */
 function OrderOption({conflict, side, ...rowProps}) {
-    const {t} = useTranslation();
     const getRecord = useRecordGetter();
-    const startIndex = conflict.local.findIndex(({key}, index) => key !== conflict.remote[index].key);
-    const entries = conflict[side].map(({mediaId}, index) => ({name: `${index + 1}.\u00a0${getRecord('media', mediaId)?.name ?? '…'}`}));
+    const lines = conflict[side]
+        .map(({mediaId}, index) => `${index + 1}. ${getRecord('media', mediaId)?.name ?? '…'}`)
+        .filter((_, index) => conflict.local[index].key !== conflict.remote[index].key);
+    const visibleLines = lines.length > MAX_ORDER_NAME_COUNT ? [...lines.slice(0, MAX_ORDER_NAME_COUNT), '…'] : lines;
 
-    return <RadioRow {...rowProps} label={formatNames(t, entries.slice(startIndex), MAX_ORDER_NAME_COUNT)} />;
+    return <RadioRow {...rowProps} label={visibleLines.join('\n')} />;
 }
 
 function ItemOption({conflict, side, ...rowProps}) {

@@ -187,6 +187,7 @@ describe('several screens', () => {
     test('every edit can go back to "Leave as is"', async () => {
         await renderSelection(createFields(WELCOME, LUNCH), {...createFields(WELCOME), rotation: 90, soundEnabled: true});
         await pressControls('screens-bulk-settings', 'additional-playlists-add', `option-${SALE.id}`);
+        expect(getRow(SALE)).toHaveTextContent(/^SaleAll day, until 10 Jan/);
         await pressControls(`additional-playlist-${LUNCH.id}`, 'action-remove', 'rotation-180', 'bulk-sound-true');
         await pressControls('setting-operating-hours', 'schedule-done');
         expect(screen.getByTestId('bulk-settings-save')).toBeEnabled();
