@@ -35,7 +35,7 @@ export function getOrientation({panelSize, rotation}) {
     return height > width ? 'portrait' : 'landscape';
 }
 
-/** Returns the content's rectangle in viewport coordinates, before the viewport is rotated onto the panel. */
+/** Returns the content's rectangle in viewport coordinates, before the viewport is rotated onto the panel. An unknown `resizeMode` is `fit`. */
 export function computeContentRect({contentSize, panelSize, rotation, resizeMode}) {
     const viewport = computeViewportSize(panelSize, rotation);
 
@@ -43,7 +43,7 @@ export function computeContentRect({contentSize, panelSize, rotation, resizeMode
         return {x: 0, y: 0, width: viewport.width, height: viewport.height};
     }
 
-    const selectScale = resizeMode === 'fit' ? Math.min : Math.max;
+    const selectScale = resizeMode === 'fill' ? Math.max : Math.min;
     const scale = selectScale(viewport.width / contentSize.width, viewport.height / contentSize.height);
     const width = contentSize.width * scale;
     const height = contentSize.height * scale;

@@ -1,5 +1,5 @@
 import {
-    ANSWER_SIGNALS,
+    RESPONSE_LABEL_SIGNALS,
     COOKIE_PATTERN,
     DETAILS_LABEL_PATTERN,
     MESSAGE_SIGNALS,
@@ -13,13 +13,13 @@ const serializeSignals = (signals) => JSON.stringify(signals.map((signal) => ({.
  * The source text of an expression whose value is `{normalizeText, mentionsTopic, classifyNotice}`. It needs no DOM.
  *
  * No phrase makes a consent notice. Its message must mention cookies or privacy, and the evidence for the web's sense of those words
- * (browsing, purposes, agreement, a control that answers) must outweigh that for a shop's content (prices, food, offers) by MIN_SCORE.
+ * (browsing, purposes, agreement, a response control) must outweigh that for a shop's content (prices, food, offers) by MIN_SCORE.
  * `classifyNotice(message, labels)` takes the text outside the controls and the controls' labels, and returns
- * `{isNotice, hasAnswer, isOffer}`.
+ * `{isNotice, hasResponseControl, isOffer}`.
  */
 export const CONSENT_RULE_SOURCE = String.raw`(() => {
     const MESSAGE_SIGNALS = ${serializeSignals(MESSAGE_SIGNALS)};
-    const ANSWER_SIGNALS = ${serializeSignals(ANSWER_SIGNALS)};
+    const RESPONSE_LABEL_SIGNALS = ${serializeSignals(RESPONSE_LABEL_SIGNALS)};
     const DETAILS_WEIGHT = 0.5;
     const MIN_SCORE = 3;
 
@@ -36,13 +36,13 @@ export const CONSENT_RULE_SOURCE = String.raw`(() => {
     function classifyNotice(message, labels) {
         const text = normalizeText(message);
         const hasLabel = (pattern) => labels.some((label) => normalizeLabel(label).match(pattern));
-        const answer = ANSWER_SIGNALS.find(({pattern}) => hasLabel(pattern));
-        const score = scoreMessage(text) + (answer ? answer.weight : 0) + (hasLabel(${DETAILS_LABEL_PATTERN}) ? DETAILS_WEIGHT : 0);
+        const labelSignal = RESPONSE_LABEL_SIGNALS.find(({pattern}) => hasLabel(pattern));
+        const score = scoreMessage(text) + (labelSignal ? labelSignal.weight : 0) + (hasLabel(${DETAILS_LABEL_PATTERN}) ? DETAILS_WEIGHT : 0);
         // A clinic or a spa also speaks of privacy and consent, but neither asks for a decision nor means its website.
-        const isWebRequest = answer && (answer.isDecision || ${WEB_CONTEXT_PATTERN}.test(text));
+        const isWebRequest = labelSignal && (labelSignal.isDecision || ${WEB_CONTEXT_PATTERN}.test(text));
         const hasTopic = isWebRequest ? mentionsTopic(text) : ${COOKIE_PATTERN}.test(text);
 
-        return {isNotice: hasTopic && score >= MIN_SCORE, hasAnswer: Boolean(answer), isOffer: score < 0};
+        return {isNotice: hasTopic && score >= MIN_SCORE, hasResponseControl: Boolean(labelSignal), isOffer: score < 0};
     }
 
     return {normalizeText, mentionsTopic, classifyNotice};

@@ -117,7 +117,7 @@ const COMMERCE_PATTERN = matchWordStarts(
     /pid[ae]\b|pedido|envio|descuento|caja|regalo|hoy\b|del dia/,
 );
 
-// Words that can accompany an answer in a control's label.
+// Words that can accompany a response in a control's label.
 const LABEL_FILLER = joinSources([
     /i|yes|no|thanks|all|and|the|only|this|that|s|use|cookies?|selected|selection|optional|additional|recommended|settings|continue|close|proceed|without|strictly|message|notice|banner/,
     /da|nu|sunt|am|de|tot|toate|si|doar|numai|cele|uri(le)?|continua|inchide/,
@@ -127,11 +127,11 @@ const LABEL_FILLER = joinSources([
     /estoy|tod[ao]s?|las|solo|y|continuar|cerrar/,
 ]);
 
-/** Matches a label that is an answer as a whole, so "We accept meal vouchers" is none. Single spaces separate the label's words. */
+/** Matches a label that is a response as a whole, so "We accept meal vouchers" is none. Single spaces separate the label's words. */
 function matchWholeLabel(...patterns) {
-    const answer = joinSources(patterns);
+    const responseSource = joinSources(patterns);
 
-    return new RegExp(`^(?:(?:${LABEL_FILLER}) )*(?:${answer})(?: (?:${LABEL_FILLER}|${answer}))*$`);
+    return new RegExp(`^(?:(?:${LABEL_FILLER}) )*(?:${responseSource})(?: (?:${LABEL_FILLER}|${responseSource}))*$`);
 }
 
 const DECISION_PATTERN = matchWholeLabel(
@@ -186,7 +186,7 @@ export const MESSAGE_SIGNALS = [
 ];
 
 /** The first of these that a control's label matches adds its `weight`. */
-export const ANSWER_SIGNALS = [
+export const RESPONSE_LABEL_SIGNALS = [
     {pattern: DECISION_PATTERN, weight: 3, isDecision: true},
     {pattern: ACKNOWLEDGEMENT_PATTERN, weight: 1.5},
     {pattern: DISMISSAL_PATTERN, weight: 0.5},

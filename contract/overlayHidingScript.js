@@ -68,7 +68,7 @@ export const OVERLAY_HIDING_SCRIPT = String.raw`(() => {
     // Labels are no part of the message. So neither a row of links nor a dialog's floating row of buttons is a notice by itself.
     function classifyElement(element) {
         if (!mentionsTopic(element.innerText)) {
-            return {isNotice: false, hasAnswer: false};
+            return {isNotice: false, hasResponseControl: false};
         }
 
         const controls = [...element.querySelectorAll(CONTROL_SELECTOR)].filter((control) => isRendered(control) && readLabel(control).length <= MAX_LABEL_LENGTH);
@@ -82,9 +82,9 @@ export const OVERLAY_HIDING_SCRIPT = String.raw`(() => {
             return false;
         }
 
-        const {isNotice, hasAnswer} = classifyElement(element);
+        const {isNotice, hasResponseControl} = classifyElement(element);
 
-        return isNotice && hasAnswer;
+        return isNotice && hasResponseControl;
     }
 
     function hasContentOutside(element) {
@@ -168,7 +168,7 @@ export const OVERLAY_HIDING_SCRIPT = String.raw`(() => {
         const innermostParts = parts.filter((part) => !parts.some((other) => other !== part && part.contains(other)));
         const hasOffer = parts.length > 0 && classifyNotice(readMessage(banner, innermostParts), []).isOffer;
 
-        return hasOffer && !classifyElement(banner).hasAnswer ? innermostParts : [banner];
+        return hasOffer && !classifyElement(banner).hasResponseControl ? innermostParts : [banner];
     }
 
     function hideBanner(banner) {

@@ -9,3 +9,5 @@ export const EVENT_PING_INTERVAL_MS = 20_000;
 
 /** The WebSocket close code for a missing, expired or revoked token. */
 export const UNAUTHORIZED_CLOSE_CODE = 4401;
+
+export const PLAYER_COMMAND_NAMES = Object.freeze(['restart', 'identify', 'stop-identify', 'screenshot']);

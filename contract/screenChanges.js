@@ -32,9 +32,9 @@ function prependPlaylists(screen, addedIds, {getPlaylist, instant}) {
     const allIds = [...addedIds.filter((id) => !currentIds.includes(id)), ...currentIds];
     const excessCount = allIds.length - LIMITS.additionalPlaylists;
     const hasEnded = (id) => hasScheduleEnded(getPlaylist(id)?.schedule, instant, screen.timeZone);
-    const displacedIds = excessCount > 0 ? currentIds.filter(hasEnded).slice(-excessCount) : [];
+    const evictedIds = excessCount > 0 ? currentIds.filter(hasEnded).slice(-excessCount) : [];
 
-    return displacedIds.length < excessCount ? null : {...screen, additionalPlaylistIds: allIds.filter((id) => !displacedIds.includes(id))};
+    return evictedIds.length < excessCount ? null : {...screen, additionalPlaylistIds: allIds.filter((id) => !evictedIds.includes(id))};
 }
 
 /**

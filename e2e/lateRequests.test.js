@@ -49,11 +49,11 @@ async function listReceivedPlaylistIds(player) {
 }
 
 for (const isAfterTimeout of [false, true]) {
-    test(`of two choices for a screen, the last stays when the first arrives ${isAfterTimeout ? 'after' : 'before'} its timeout, until a colleague repeats the first`, async () => {
+    test(`of two choices for a screen, the last stays when the first arrives ${isAfterTimeout ? 'after' : 'before'} its timeout, until another operator repeats the first`, async () => {
         const {user, playlists} = await createAccount(['Lunch', 'Dinner']);
         const [lunch, dinner] = playlists;
         const player = await pairTestPlayer(user);
-        const colleague = await server.addUser(user, 'operator');
+        const otherOperator = await server.addUser(user, 'operator');
         const screenPath = `/screens/${player.screen.id}`;
         const waitForDinner = () => waitUntil(async () => (await user.get(screenPath)).playlistId === dinner.id);
         const app = await openApp(user, screenPath);
@@ -80,8 +80,8 @@ for (const isAfterTimeout of [false, true]) {
         assert.deepEqual(await namesHandle.jsonValue(), ['Lunch', 'Dinner']);
         assert.deepEqual(await listReceivedPlaylistIds(player), isAfterTimeout ? [dinner.id] : [lunch.id, dinner.id]);
 
-        await colleague.patch(screenPath, {playlistId: lunch.id});
-        await colleague.patch(screenPath, {name: 'Garden'});
+        await otherOperator.patch(screenPath, {playlistId: lunch.id});
+        await otherOperator.patch(screenPath, {name: 'Garden'});
         await app.getByText('Garden').first().waitFor();
         assert.deepEqual(await namesHandle.jsonValue(), ['Lunch', 'Dinner', 'Lunch']);
         assert.equal((await user.get(screenPath)).playlistId, lunch.id);
@@ -175,7 +175,7 @@ test('a save of a playlist that arrives during the next edit keeps that edit, an
 
 test('a write that is refused after a sign-out shows no error to the next user', async () => {
     const user = await server.createOperator();
-    const colleague = await server.addUser(user, 'operator');
+    const otherOperator = await server.addUser(user, 'operator');
     const player = await pairTestPlayer(user);
     const screenPath = `/screens/${player.screen.id}`;
     const app = await openApp(user, screenPath);
@@ -187,10 +187,10 @@ test('a write that is refused after a sign-out shows no error to the next user',
 
     await app.openPath('/settings');
     await clickControls(app, 'sign-out', 'dialog-confirm');
-    await app.signIn(colleague.credentials);
+    await app.signIn(otherOperator.credentials);
     await app.openPath(screenPath);
     assert.equal(await forwardRequest(), 401);
-    await colleague.patch(screenPath, {name: 'Terrace'});
+    await otherOperator.patch(screenPath, {name: 'Terrace'});
     await app.getByText('Terrace').first().waitFor();
     assert.equal(await app.getByText('Your session has ended.').count(), 0);
     await player.disconnect();

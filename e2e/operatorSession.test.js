@@ -39,7 +39,7 @@ test('acceptance check 2: Biometric unlock', async () => {
     const app = await harness.openApp({controls: {biometricResult: 'pending'}});
 
     await app.signIn(operator.credentials, {biometricOffer: 'accept'});
-    await app.relaunch();
+    await app.relaunchApp();
     await app.getByTestId('lock').waitFor();
     assert.equal(await app.page.getByTestId('dashboard').count(), 0);
 
@@ -54,7 +54,7 @@ test('acceptance check 12: Offline launch', async () => {
 
     await waitForCachedDashboard(app);
     await app.setControls({isAirplaneMode: true});
-    await app.relaunch();
+    await app.relaunchApp();
     await waitForText(app, 'dashboard-screens-value', '1 / 1');
     await waitForText(app, 'connection-banner', /^You're offline\.Last updated .*\d\d:\d\d$/);
     assert.deepEqual(await readDisabledStates(), [true, true]);
@@ -71,7 +71,7 @@ test('after 5 minutes away, the lock hides the app from screen readers and keeps
     await app.getByTestId('settings-account').click();
     await app.getByTestId('dialog-input').fill('Ana Marin');
     await app.setControls({biometricResult: 'pending'});
-    await app.leaveAndReturn(5 * 60_000);
+    await app.cycleAppState(5 * 60_000);
     await app.getByTestId('lock').waitFor();
 
     const {nodes} = await cdpSession.send('Accessibility.getFullAXTree');
@@ -96,7 +96,7 @@ test("a second user on the phone revokes the first one's tokens and push registr
     const {session} = await app.page.evaluate(() => window.standIns.adapters.secureStore.readValue());
 
     await app.setControls({biometricResult: 'failure'});
-    await app.relaunch();
+    await app.relaunchApp();
     await app.signIn(secondUser.credentials);
     await app.getByTestId('setup').waitFor();
 

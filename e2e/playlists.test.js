@@ -41,14 +41,14 @@ async function createTouchPointer({context, page}) {
 }
 
 /** A lifted row is scaled up. */
-function waitForLiftedRowCount(app, expectedCount) {
+function waitForDraggedRowCount(app, expectedCount) {
     const countScaled = (handles) => handles.filter((handle) => handle.getBoundingClientRect().width > handle.offsetWidth * 1.01).length;
 
     return waitUntil(async () => (await app.getByTestId('item-drag-handle').evaluateAll(countScaled)) === expectedCount);
 }
 
 /** Presses the part `testId` of the row at `itemIndex` until the row is lifted. Resolves to the pointer's x coordinate. */
-async function liftRow(app, itemIndex, {pointer = app.page.mouse, testId = 'item-drag-handle'} = {}) {
+async function startRowDrag(app, itemIndex, {pointer = app.page.mouse, testId = 'item-drag-handle'} = {}) {
     const target = app.getByTestId(testId).nth(itemIndex);
 
     await target.hover();
@@ -57,14 +57,14 @@ async function liftRow(app, itemIndex, {pointer = app.page.mouse, testId = 'item
 
     await pointer.move(x + width / 2, y + height / 2);
     await pointer.down();
-    await waitForLiftedRowCount(app, 1);
+    await waitForDraggedRowCount(app, 1);
 
     return x + width / 2;
 }
 
-/** Lifts a row and moves the pointer to `targetY` without releasing it. Takes the options of liftRow. */
+/** Lifts a row and moves the pointer to `targetY` without releasing it. Takes the options of startRowDrag. */
 async function startDrag(app, itemIndex, targetY, {pointer = app.page.mouse, testId} = {}) {
-    await pointer.move(await liftRow(app, itemIndex, {pointer, testId}), targetY, {steps: 20});
+    await pointer.move(await startRowDrag(app, itemIndex, {pointer, testId}), targetY, {steps: 20});
 }
 
 /** Opens a playlist whose first item is Soup, followed by Cakes, with the durations 1, 2, 3 and so on. */
@@ -119,7 +119,7 @@ test('acceptance check 9: Playlist editing', async () => {
     await dropAndWaitForFirstItem(app, 'Coffee');
     await app.getByTestId('item-duration').first().fill('20');
     await savePlaylist(app);
-    await app.relaunch('/playlists');
+    await app.relaunchApp('/playlists');
     await app.getByText('3 items · 40 s').waitFor();
     await app.checkScreen();
     await app.getByText('Playlist 1').click();
@@ -146,7 +146,7 @@ test('acceptance check 10: Multi-assign', async () => {
 
     await app.getByTestId('picker-confirm').click();
     await savePlaylist(app);
-    await app.relaunch('/screens');
+    await app.relaunchApp('/screens');
 
     for (const [index, {id}] of screens.entries()) {
         await app.getByTestId(`screen-row-${id}`).getByText('Lunch').waitFor();
@@ -200,9 +200,9 @@ test('after a press and a swipe that moved nothing, a drag in the scrolled list 
     const {mouse} = app.page;
 
     async function pressHandle(itemIndex) {
-        await liftRow(app, itemIndex);
+        await startRowDrag(app, itemIndex);
         await mouse.up();
-        await waitForLiftedRowCount(app, 0);
+        await waitForDraggedRowCount(app, 0);
     }
 
     await pressHandle(1);
@@ -219,7 +219,7 @@ test('after a press and a swipe that moved nothing, a drag in the scrolled list 
     await startDrag(app, 8, targetTop + 44);
     await waitUntil(async () => (await getItemTop(app, 10)) < targetTop);
     await mouse.up();
-    await waitForLiftedRowCount(app, 0);
+    await waitForDraggedRowCount(app, 0);
     await savePlaylist(app);
 
     assert.deepEqual(await readSavedDurations(), durations.toSpliced(8, 3, 10, 11, 9));

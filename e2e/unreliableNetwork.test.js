@@ -68,7 +68,7 @@ test(`with requests and replies reordered, and replies cut, by seed ${SEED}, a s
     for (let version = 1; version <= RENAME_COUNT; version += 1) {
         await saveVersion(version);
         // A return to the foreground reconnects the socket and refetches every list.
-        await (version % 10 === 5 ? app.leaveAndReturn() : app.pullToRefresh());
+        await (version % 10 === 5 ? app.cycleAppState() : app.pullToRefresh());
     }
 
     proxy.clearFaults();

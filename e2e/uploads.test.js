@@ -123,7 +123,7 @@ test('an upload that loses its response and its connection finishes by itself af
     await app.setControls({isAirplaneMode: true});
     await waitForStatus(app, 'Waiting for a connection');
     await devTools.detach();
-    await app.relaunch('/media');
+    await app.relaunchApp('/media');
     await waitForStatus(app, 'Waiting for a connection');
     await app.setControls({isAirplaneMode: false});
     await waitForStatus(app, 'Ready');

@@ -13,14 +13,14 @@ function isNotice(sample) {
 }
 
 /** A sample as styles and editors alter it. */
-function listSpellings(sample) {
+function listTextVariants(sample) {
     return [sample, sample.toUpperCase(), sample.normalize('NFD'), sample.replaceAll(' ', '\u00a0'), sample.replaceAll(' ', '\n    ')];
 }
 
 test.each(Object.keys(NOTICES))('recognizes the consent notices in %s', (language) => {
-    expect(NOTICES[language].flatMap(listSpellings).filter((sample) => !isNotice(sample))).toEqual([]);
+    expect(NOTICES[language].flatMap(listTextVariants).filter((sample) => !isNotice(sample))).toEqual([]);
 });
 
 test.each(Object.keys(CONTENT))('takes no content in %s for a notice', (language) => {
-    expect(CONTENT[language].flatMap(listSpellings).filter(isNotice)).toEqual([]);
+    expect(CONTENT[language].flatMap(listTextVariants).filter(isNotice)).toEqual([]);
 });

@@ -12,7 +12,7 @@ const CHOICES = [
         ],
     },
     {
-        name: 'timeAwayMs',
+        name: 'backgroundDurationMs',
         label: 'Time away',
         description: 'Added to the next background stay',
         options: [

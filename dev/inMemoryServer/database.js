@@ -49,8 +49,9 @@ export function createDatabase({users = [buildUser()], plays = [], ...collection
         },
         serializeUser(user) {
             const mediaBytes = listRecords('media').reduce((sum, media) => sum + (media.status === 'failed' ? 0 : media.sizeBytes), 0);
+            const fields = Object.fromEntries(Object.keys(userSchema.shape).map((field) => [field, user[field]]));
 
-            return userSchema.parse({...user, storageUsedBytes: user.storageUsedBytes + mediaBytes});
+            return {...fields, storageUsedBytes: user.storageUsedBytes + mediaBytes};
         },
     };
 }

@@ -5,7 +5,7 @@ function isForeground() {
 }
 
 /**
- * Follows the tab's visibility and the `isForeground` control. To simulate `timeAwayMs`, Date.now runs behind by that much while the move
+ * Follows the tab's visibility and the `isForeground` control. To simulate `backgroundDurationMs`, Date.now runs behind by that much while the move
  * to the background is reported, so the clock agrees with the server's at all other times.
  */
 export function createAppLifecycle() {
@@ -22,7 +22,7 @@ export function createAppLifecycle() {
             function reportChange(value) {
                 const controls = getControls();
 
-                clockLagMs = controls.isForeground ? 0 : controls.timeAwayMs;
+                clockLagMs = controls.isForeground ? 0 : controls.backgroundDurationMs;
 
                 try {
                     listener(value);

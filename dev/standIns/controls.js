@@ -4,7 +4,7 @@ const DEFAULT_CONTROLS = {
     isAirplaneMode: false,
     isForeground: true,
     // Added to the time that the app measures for its next stay in the background.
-    timeAwayMs: 0,
+    backgroundDurationMs: 0,
     // 'success', 'failure', 'pending' (the prompt stays open until this changes) or 'unavailable' (no sensor).
     biometricResult: 'success',
     // Any of 'camera', 'microphone', 'photos' and 'notifications'.

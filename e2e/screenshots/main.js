@@ -17,13 +17,13 @@ async function captureVariant({flowNames, ...options}) {
     await rm(outputDirectory, {recursive: true, force: true});
 
     for (const flowName of flowNames) {
-        const {pictures, problems} = await runFlow(FLOWS[flowName], {...options, outputDirectory: path.join(outputDirectory, flowName)});
+        const {pictures, failures} = await runFlow(FLOWS[flowName], {...options, outputDirectory: path.join(outputDirectory, flowName)});
 
         variantPictures.push(...pictures);
-        console.log(`screenshots/${variantName}/${flowName}: ${pictures.length} pictures, ${problems.length} problems`);
+        console.log(`screenshots/${variantName}/${flowName}: ${pictures.length} pictures, ${failures.length} failures`);
 
-        if (problems.length > 0) {
-            console.error(problems.join('\n\n'));
+        if (failures.length > 0) {
+            console.error(failures.join('\n\n'));
             process.exitCode = 1;
         }
     }

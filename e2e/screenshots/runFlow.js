@@ -7,20 +7,20 @@ import {HEIGHT_BY_WIDTH} from './options.js';
  * Runs `flow` in one language and at one width. Each state is reached once, and the colour scheme is switched in place.
  *
  * @param {(context: object) => Promise} flow Gets the fixture, `openApp` and `openPlayer`. Both add `captureState(name)` to the harness's.
- * @returns {Promise<{pictures: Array<{name: string, group: string, filePath: string}>, problems: string[]}>} `group` is a colour scheme or
+ * @returns {Promise<{pictures: Array<{name: string, group: string, filePath: string}>, failures: string[]}>} `group` is a colour scheme or
  *     "player".
  */
 export async function runFlow(flow, {fixture, locale, width, colorSchemes, skipsChecks, outputDirectory}) {
     const {harness} = fixture;
     const pictures = [];
-    const problems = [];
+    const failures = [];
 
     async function savePicture(device, name, group) {
         const filePath = path.join(outputDirectory, `${name}-${group}.png`);
 
         await takeScreenshot(device.page, filePath);
         pictures.push({name, group, filePath});
-        problems.push(...device.takeErrors().map((message) => `${name}: ${message}`));
+        failures.push(...device.takeErrors().map((message) => `${name}: ${message}`));
     }
 
     async function openApp(options) {
@@ -32,7 +32,7 @@ export async function runFlow(flow, {fixture, locale, width, colorSchemes, skips
                 await savePicture(app, name, colorScheme);
 
                 if (!skipsChecks) {
-                    await checkScreen(app.page).catch((error) => problems.push(`${name}, ${colorScheme}: ${error.message}`));
+                    await checkScreen(app.page).catch((error) => failures.push(`${name}, ${colorScheme}: ${error.message}`));
                 }
             }
         }
@@ -90,10 +90,10 @@ export async function runFlow(flow, {fixture, locale, width, colorSchemes, skips
         await flow({...fixture, openApp, openPlayer});
         harness.assertNoPageErrors();
     } catch (error) {
-        problems.push(`Failed after ${pictures.at(-1)?.name ?? 'the start'}: ${error.message}`);
+        failures.push(`Failed after ${pictures.at(-1)?.name ?? 'the start'}: ${error.message}`);
     }
 
     await harness.closeDevices([...harness.devices]);
 
-    return {pictures, problems};
+    return {pictures, failures};
 }

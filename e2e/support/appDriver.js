@@ -68,10 +68,10 @@ export async function launchApp(page, {path, controls, session}) {
             }
         },
 
-        /** Moves the app to the background and back, as if `timeAwayMs` had passed. */
-        async leaveAndReturn(timeAwayMs = 0) {
-            await setControls({isForeground: false, timeAwayMs});
-            await setControls({isForeground: true, timeAwayMs: 0});
+        /** Moves the app to the background and back, as if `backgroundDurationMs` had passed. */
+        async cycleAppState(backgroundDurationMs = 0) {
+            await setControls({isForeground: false, backgroundDurationMs});
+            await setControls({isForeground: true, backgroundDurationMs: 0});
         },
 
         /** Clicks the `trigger` locator and answers the file chooser with paths or `{name, mimeType, buffer}` objects. */

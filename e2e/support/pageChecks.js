@@ -62,12 +62,12 @@ async function findAccessibilityViolations(page) {
  */
 export async function checkScreen(page) {
     const MAX_ATTEMPT_COUNT = 9;
-    let problems;
+    let failures;
 
-    for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT && problems?.length !== 0; attemptIndex += 1) {
+    for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT && failures?.length !== 0; attemptIndex += 1) {
         await page.waitForTimeout(attemptIndex * 400);
-        problems = [...(await page.evaluate(findOverflowingElements)), ...(await findAccessibilityViolations(page))];
+        failures = [...(await page.evaluate(findOverflowingElements)), ...(await findAccessibilityViolations(page))];
     }
 
-    assert.ok(problems.length === 0, `${page.url()} has layout or accessibility problems:\n\n${problems.join('\n\n')}`);
+    assert.ok(failures.length === 0, `${page.url()} has layout or accessibility failures:\n\n${failures.join('\n\n')}`);
 }

@@ -1,5 +1,6 @@
-import {computeBackoffMs} from '@vitrina/contract';
+import {computeBackoffMs, PLAYER_COMMAND_NAMES} from '@vitrina/contract';
 import {postRegistration} from './http.js';
+import {omitUnknownItems} from './omitUnknownItems.js';
 import {createRecoveryCode} from './recoveryCode.js';
 import {openPlayerSocket} from './socket.js';
 
@@ -20,7 +21,7 @@ const TOKEN_RETRY_INTERVAL_MS = 15_000;
  * @param {(playerToken: string) => void} options.onUnpaired Gets the revoked token, before `onConfig` gets null.
  * @param {(config: ?object) => void} options.onConfig Gets the stored config, each new one, and null when the player is not paired.
  * @param {(isOnline: boolean) => void} options.onOnlineChange The player is online from the first config of a connection to its end.
- * @param {(name: string) => void} options.onCommand
+ * @param {(name: string) => void} options.onCommand A command outside PLAYER_COMMAND_NAMES is neither run nor confirmed.
  */
 export function createSession({
     store,
@@ -148,12 +149,12 @@ export function createSession({
             clearTimeout(pairingTimer);
             recoveryCode.setTokenUnknown(false);
             setOnline(true);
-            onConfig(message);
+            onConfig(omitUnknownItems(message));
         } else if (message.type === 'heartbeatAck' && !isOnline) {
             (registration.config ? retryUnknownToken : checkCodeExpiry)();
         } else if (message.type === 'unknownToken') {
             (registration.config ? retryUnknownToken : discardRegistration)();
-        } else if (message.type === 'command' && isOnline) {
+        } else if (message.type === 'command' && isOnline && PLAYER_COMMAND_NAMES.includes(message.name)) {
             runCommand(message);
         } else if (message.type === 'unpaired') {
             recoveryCode.setTokenUnknown(false);
@@ -172,7 +173,7 @@ export function createSession({
         socket?.close();
         registration = nextRegistration;
         resetConnectionState({isUnreachable: false});
-        onConfig(registration?.config ?? null);
+        onConfig(registration?.config ? omitUnknownItems(registration.config) : null);
 
         if (registration) {
             socket = openPlayerSocket({

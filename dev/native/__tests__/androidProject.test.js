@@ -5,7 +5,7 @@ import {test} from 'node:test';
 import {BRAND_MARK_PATH, LOCALES} from '@vitrina/contract';
 import {XMLParser} from 'fast-xml-parser';
 import {ANDROID_MAIN_DIRECTORY, readProjectFile, resolveProjectPath} from '../projectPaths.js';
-import {APP_NAME, PACKAGE_MANIFEST} from './projectFacts.js';
+import {APP_NAME, PACKAGE_MANIFEST} from './projectMetadata.js';
 
 const MANIFEST_PATH = `${ANDROID_MAIN_DIRECTORY}/AndroidManifest.xml`;
 const RESOURCE_DIRECTORY = `${ANDROID_MAIN_DIRECTORY}/res`;

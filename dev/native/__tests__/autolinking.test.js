@@ -3,7 +3,7 @@ import {readdirSync} from 'node:fs';
 import {test} from 'node:test';
 import {resolveProjectPath} from '../projectPaths.js';
 import {runReactNativeCli} from '../reactNativeCli.js';
-import {PACKAGE_MANIFEST} from './projectFacts.js';
+import {PACKAGE_MANIFEST} from './projectMetadata.js';
 
 const UNLINKED_PACKAGE_NAMES = {
     ios: ['react-native-background-fetch', 'react-native-notify-kit'],

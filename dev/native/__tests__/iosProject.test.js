@@ -8,7 +8,7 @@ import {openSync as openFont} from 'fontkit';
 import plist from 'plist';
 import sharp from 'sharp';
 import {IOS_ASSET_CATALOG, readProjectFile, resolveProjectPath} from '../projectPaths.js';
-import {APP_NAME, FONT_FILE_NAMES, PACKAGE_MANIFEST} from './projectFacts.js';
+import {APP_NAME, FONT_FILE_NAMES, PACKAGE_MANIFEST} from './projectMetadata.js';
 
 const USAGE_KEYS = ['Camera', 'FaceID', 'LocalNetwork', 'Microphone', 'PhotoLibrary'].map((name) => `NS${name}UsageDescription`);
 

@@ -4,7 +4,7 @@ import {trackPullGesture} from './trackPullGesture.js';
 
 const REFRESH_DISTANCE = 90;
 const INDICATOR_SIZE = 40;
-const INDICATOR_TRAVEL = 56;
+const INDICATOR_MAX_OFFSET = 56;
 const MAX_PULL_RATIO = 1.6;
 
 /** Pull-to-refresh in Android's style. react-native-web passes the scroll view as `children`, and a copy of its style as `style`. */
@@ -47,7 +47,11 @@ export function RefreshControl({
                 <View
                     style={[
                         styles.indicator,
-                        {backgroundColor: progressBackgroundColor, opacity: pullRatio, top: pullRatio * INDICATOR_TRAVEL - INDICATOR_SIZE},
+                        {
+                            backgroundColor: progressBackgroundColor,
+                            opacity: pullRatio,
+                            top: pullRatio * INDICATOR_MAX_OFFSET - INDICATOR_SIZE,
+                        },
                     ]}
                     testID="refresh-indicator">
                     <ActivityIndicator

@@ -7,20 +7,20 @@ export async function captureDeletedRecords({openApp, harness}) {
     const app = await openApp({user});
 
     async function deleteOpenRecord(collectionName, {id}, testId) {
-        await app.relaunch(`/${collectionName}?selectedId=${id}`);
+        await app.relaunchApp(`/${collectionName}?selectedId=${id}`);
         await app.getByTestId(testId).waitFor();
         await user.delete(`/${collectionName}/${id}`);
     }
 
     await deleteOpenRecord('screens', screen, 'screen-playlist');
     await app.captureState('screen-deleted', 'screen-missing');
-    await app.relaunch(`/playlists?selectedId=${playlist.id}`);
+    await app.relaunchApp(`/playlists?selectedId=${playlist.id}`);
     await app.getByTestId('item-duration').first().fill('20');
     await user.delete(`/media/${mediaItems[1].id}?force=true`);
     await app.captureState('playlist-media-deleted');
     await user.delete(`/playlists/${playlist.id}`);
     await app.captureState('edited-playlist-deleted', 'playlist-deleted-notice');
-    await app.relaunch(`/playlists?selectedId=${playlist.id}`);
+    await app.relaunchApp(`/playlists?selectedId=${playlist.id}`);
     await app.captureState('playlist-deleted', 'playlist-missing-close');
     await deleteOpenRecord('media', mediaItems[0], 'media-rename');
     await app.captureState('media-deleted', 'media-missing-close');

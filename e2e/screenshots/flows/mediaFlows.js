@@ -108,6 +108,6 @@ export async function captureWebPages({openApp, getWebPage}) {
     const app = await openApp({user, path: '/add-web-page'});
 
     await app.captureState('add-web-page');
-    await app.relaunch(`/media?selectedId=${media.id}`);
+    await app.relaunchApp(`/media?selectedId=${media.id}`);
     await app.captureState('web-page-settings');
 }

@@ -17,7 +17,7 @@ export async function capturePlaylists({openApp, users, ids}) {
     await app.captureOverlay('delete-playlist', 'action-delete');
     await app.getByTestId('item-duration').first().fill('7200');
     await app.captureState('invalid-duration', 'playlist-invalid-reason');
-    await app.relaunch('/playlists?selectedId=new');
+    await app.relaunchApp('/playlists?selectedId=new');
     await app.captureState('new-playlist', 'playlist-editor');
     await app.getByTestId('playlist-name').fill('Lunch');
     await app.pressControls('playlist-schedule', 'schedule-day-7', 'schedule-done');

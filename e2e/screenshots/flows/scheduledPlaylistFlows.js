@@ -34,7 +34,7 @@ export async function captureScheduledPlaylists({openApp, openPlayer, harness}) 
     await app.pressControls('additional-playlists-add', `option-${lunch.id}`);
     await app.getByTestId(`additional-playlist-${lunch.id}`).evaluate((element) => element.scrollIntoView({block: 'end'}));
     await app.captureState('bulk-playlists', `additional-playlist-${lunch.id}`);
-    await app.relaunch(`/screens?selectedId=${screen.id}`);
+    await app.relaunchApp(`/screens?selectedId=${screen.id}`);
     await app.captureState('scheduled-playlists', `additional-playlist-${sale.id}`);
     await app.captureOverlay('scheduled-playlist-menu', `additional-playlist-${opening.id}`);
     await app.pressControls('additional-playlists-add', `option-${lunch.id}`);

@@ -29,7 +29,7 @@ test('opens the app already signed in', async () => {
 
 test('airplane mode cuts requests and sockets, also after a relaunch', async () => {
     await app.setControls({isAirplaneMode: true});
-    await app.relaunch();
+    await app.relaunchApp();
     assert.deepEqual(await probeTransports(), ['error', 'error']);
     await app.setControls({isAirplaneMode: false});
     assert.deepEqual(await probeTransports(), ['load', 'open']);

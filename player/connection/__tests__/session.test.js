@@ -8,7 +8,7 @@ const ONE_YEAR_MS = 365 * 86_400_000;
 let server;
 
 const getServerTime = (delayMs = 0) => new Date(Date.now() + server.clockOffsetMs + delayMs).toISOString();
-const createConfig = () => ({type: 'config', configVersion: 1, serverTime: getServerTime()});
+const createConfig = () => ({type: 'config', configVersion: 1, playlists: [], overrideItem: null, serverTime: getServerTime()});
 
 /** While `server.isReachable` is false, packets are lost and no event fires. */
 class FakeWebSocket {
@@ -57,11 +57,11 @@ async function handleRegistration(_path, {body}) {
         server.unknownToken = null;
     }
 
-    return {ok: true, text: async () => JSON.stringify(registration)};
+    return {status: 201, text: async () => JSON.stringify(registration)};
 }
 
 async function startPlayer(store = createMemoryStore()) {
-    const player = {store, recoveryCode: null};
+    const player = {store, recoveryCode: null, commandNames: []};
     const session = createSession({
         store,
         clock: await loadClock(store),
@@ -71,6 +71,7 @@ async function startPlayer(store = createMemoryStore()) {
         onUnpaired: (revokedToken) => Object.assign(player, {revokedToken}),
         onConfig: (config) => Object.assign(player, {config}),
         onOnlineChange: (isOnline) => Object.assign(player, {isOnline}),
+        onCommand: (name) => player.commandNames.push(name),
     });
 
     await session.start();
@@ -234,4 +235,20 @@ test('detects a connection that died without a close frame, and reconnects with 
     server.isReachable = true;
     await jest.advanceTimersByTimeAsync(31_000);
     expect(player.isOnline).toBe(true);
+});
+
+test('ignores an unknown message, and confirms only the commands that it knows', async () => {
+    const player = await startPairedPlayer();
+    const socket = server.sockets.at(-1);
+    const sendSpy = jest.spyOn(socket, 'send');
+    const commandId = '00000000-0000-4000-8000-000000000001';
+
+    socket.emitMessage({type: 'futureMessage'});
+    socket.emitMessage({type: 'command', name: 'future-command', commandId: '00000000-0000-4000-8000-000000000002'});
+    socket.emitMessage({type: 'command', name: 'identify', commandId});
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(sendSpy.mock.calls.map(([text]) => JSON.parse(text))).toEqual([{type: 'commandConfirmed', commandId}]);
+    expect(player.commandNames).toEqual(['identify']);
+    expect(player).toMatchObject({isOnline: true, config: {configVersion: 1}});
 });

@@ -5,20 +5,20 @@ import {useObservable} from 'app/store/useObservable';
 
 /**
  * @typedef {object} Refresh
- * @property {() => Promise<?ApiError>} refresh Always ends and never rejects: resolves to the error, or to null.
- * @property {boolean} isRefreshing True during this hook's own `refresh`, and not during a background fetch.
+ * @property {() => Promise<?ApiError>} refreshData Always ends and never rejects: resolves to the error, or to null.
+ * @property {boolean} isRefreshing True during this hook's own `refreshData`, and not during a background fetch.
  */
 
 function useRefreshState(fetchSources) {
     const [pendingCount, setPendingCount] = useState(0);
 
-    const refresh = useCallback(() => {
+    const refreshData = useCallback(() => {
         setPendingCount((count) => count + 1);
 
         return fetchSources().finally(() => setPendingCount((count) => count - 1));
     }, [fetchSources]);
 
-    return {refresh, isRefreshing: pendingCount > 0};
+    return {refreshData, isRefreshing: pendingCount > 0};
 }
 
 /**
@@ -33,7 +33,7 @@ export function useRefresh(names) {
 
     return useRefreshState(
         useCallback(async () => {
-            const errors = await Promise.all(joinedNames.split(',').map((name) => store.getSource(name).refresh()));
+            const errors = await Promise.all(joinedNames.split(',').map((name) => store.getSource(name).loader.refreshData()));
 
             return errors.find(Boolean) ?? null;
         }, [store, joinedNames]),
@@ -42,9 +42,9 @@ export function useRefresh(names) {
 
 /** @returns {LoadState & Refresh & {hasMore: boolean, loadMore: () => Promise<?ApiError>}} Only alerts can have more. */
 export function useCollectionStatus(name) {
-    const {state, refresh, loadMore} = useStoreContext().store.collections[name];
+    const {loader, loadMore} = useStoreContext().store.collections[name];
 
-    return {...useObservable(state), ...useRefreshState(refresh), loadMore};
+    return {...useObservable(loader.state), ...useRefreshState(loader.refreshData), loadMore};
 }
 
 /**
@@ -52,9 +52,9 @@ export function useCollectionStatus(name) {
  * @returns {LoadState & Refresh & {data: ?object}}
  */
 export function useResource(name) {
-    const {state, refresh} = useStoreContext().store.resources[name];
+    const {loader} = useStoreContext().store.resources[name];
 
-    return {...useObservable(state), ...useRefreshState(refresh)};
+    return {...useObservable(loader.state), ...useRefreshState(loader.refreshData)};
 }
 
 const countUnreadAlerts = (alerts) => alerts.filter(({read}) => !read).length;
@@ -82,16 +82,20 @@ export function useDashboard() {
  * Fetches the summary of `query`, and shows a cached one meanwhile.
  *
  * @param {{from: string, to: string, screenId?: ?string, mediaId?: ?string}} query
- * @returns {LoadState & Refresh & {data: ?object, invalidate: () => void}}
+ * @returns {LoadState & Refresh & {data: ?object, invalidateData: () => void}}
  */
 export function useReportSummary(query) {
-    const {state, refresh, invalidate, watchReport} = useStoreContext().store.getReport(query);
+    const {loader, watchReport} = useStoreContext().store.getReport(query);
 
     // The default report is one resource on every date, so `query.to` triggers its fetch at midnight.
     useEffect(() => watchReport(), [watchReport, query.to]);
 
     // An atom per query would never be released.
-    return {...useSyncExternalStore(state.subscribe, state.getValue), ...useRefreshState(refresh), invalidate};
+    return {
+        ...useSyncExternalStore(loader.state.subscribe, loader.state.getValue),
+        ...useRefreshState(loader.refreshData),
+        invalidateData: loader.invalidateData,
+    };
 }
 
 /**
@@ -102,7 +106,7 @@ export function useLastUpdatedAt() {
     const {services, store} = useStoreContext();
     const connectionStatus = useObservable(services.connection.status);
     // The dashboard is fetched each minute while events keep the rest current, so its time stands for all data.
-    const {updatedAt, isFromCache} = useObservable(store.resources.dashboard.state);
+    const {updatedAt, isFromCache} = useObservable(store.resources.dashboard.loader.state);
 
     return isFromCache || connectionStatus !== 'online' ? updatedAt : null;
 }

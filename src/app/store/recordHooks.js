@@ -9,8 +9,8 @@ import {useObservable} from 'app/store/useObservable';
 import {combineCleanups} from 'core/primitives/observable';
 import {groupScreenIdsByPlaylist} from 'core/sync/selectors';
 
-function useCollection(name) {
-    return useStoreContext().store.collections[name];
+function useRecordSet(name) {
+    return useStoreContext().store.collections[name].recordSet;
 }
 
 /** Returns a function that returns its previous result in place of an equal value. */
@@ -27,10 +27,10 @@ function useStabilizer() {
 }
 
 function useSelectedRecord(name, id, selectValue) {
-    const collection = useCollection(name);
-    const subscribe = useCallback((listener) => collection.subscribeToRecords(id ? [id] : [], listener), [collection, id]);
+    const recordSet = useRecordSet(name);
+    const subscribe = useCallback((listener) => recordSet.subscribeToRecords(id ? [id] : [], listener), [recordSet, id]);
 
-    return useRecordSubscription(subscribe, () => selectValue(collection.getRecord(id)));
+    return useRecordSubscription(subscribe, () => selectValue(recordSet.getRecord(id)));
 }
 
 /** Returns one record with its optimistic changes, or undefined. `id` may be null. Renders only when that record changes. */
@@ -51,24 +51,24 @@ export function useRecordFields(name, id, fields) {
 
 /** Returns the records of `ids` that exist, in that order. Renders only when one of them changes. */
 export function useRecordsById(name, ids) {
-    const collection = useCollection(name);
+    const recordSet = useRecordSet(name);
     const stableIds = useStabilizer()(ids);
     const stabilizeRecords = useStabilizer();
-    const subscribe = useCallback((listener) => collection.subscribeToRecords(stableIds, listener), [collection, stableIds]);
+    const subscribe = useCallback((listener) => recordSet.subscribeToRecords(stableIds, listener), [recordSet, stableIds]);
 
-    return useRecordSubscription(subscribe, () => stabilizeRecords(stableIds.map(collection.getRecord).filter(Boolean)));
+    return useRecordSubscription(subscribe, () => stabilizeRecords(stableIds.map(recordSet.getRecord).filter(Boolean)));
 }
 
 /** Returns every record, sorted. Renders on any change, so a long list uses `useRecordIds` or `useDerivedValue`. */
 export function useRecords(name) {
-    const {subscribeToList, getRecords} = useCollection(name);
+    const {subscribeToList, getRecords} = useRecordSet(name);
 
     return useRecordSubscription(subscribeToList, getRecords);
 }
 
 /** Returns every id, sorted. Renders only when a record is added or removed, or its sort key changes. */
 export function useRecordIds(name) {
-    const {subscribeToList, getIds} = useCollection(name);
+    const {subscribeToList, getIds} = useRecordSet(name);
 
     return useRecordSubscription(subscribeToList, getIds);
 }
@@ -87,15 +87,15 @@ export function useDerivedValue(names, computeValue) {
     const memoRef = useRef({inputs: []});
 
     const subscribe = useCallback(
-        (listener) => combineCleanups(...stableNames.map((name) => collections[name].subscribeToList(listener))),
+        (listener) => combineCleanups(...stableNames.map((name) => collections[name].recordSet.subscribeToList(listener))),
         [collections, stableNames],
     );
 
     return useRecordSubscription(subscribe, () => {
-        const inputs = [computeValue, subscribe, ...stableNames.map((name) => collections[name].getListVersion())];
+        const inputs = [computeValue, subscribe, ...stableNames.map((name) => collections[name].recordSet.getListVersion())];
 
         if (inputs.some((input, index) => input !== memoRef.current.inputs[index])) {
-            const lists = stableNames.map((name) => collections[name].getRecords());
+            const lists = stableNames.map((name) => collections[name].recordSet.getRecords());
 
             memoRef.current = {inputs, value: stabilizeValue(computeValue(...lists))};
         }
@@ -121,7 +121,7 @@ export function useHasFailedWrite({id, configVersion}) {
 export function useRecordGetter() {
     const {collections} = useStoreContext().store;
 
-    return useCallback((name, id) => collections[name].getRecord(id), [collections]);
+    return useCallback((name, id) => collections[name].recordSet.getRecord(id), [collections]);
 }
 
 /** Returns `getRecords(name)`, for event handlers, which returns `{records, isLoaded}`. Until `isLoaded`, records can be missing. */
@@ -129,7 +129,7 @@ export function useRecordsGetter() {
     const {collections} = useStoreContext().store;
 
     return useCallback(
-        (name) => ({records: collections[name].getRecords(), isLoaded: collections[name].state.getValue().hasData}),
+        (name) => ({records: collections[name].recordSet.getRecords(), isLoaded: collections[name].loader.state.getValue().hasData}),
         [collections],
     );
 }

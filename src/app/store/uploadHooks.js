@@ -41,7 +41,7 @@ export function useUploadSettlementListener(listener) {
 
 /** Returns the storage that is left once the queued files have arrived, or undefined until the user has loaded. */
 export function useAvailableBytes() {
-    const {data: user} = useObservable(useStoreContext().store.resources.me.state);
+    const {data: user} = useObservable(useStoreContext().store.resources.me.loader.state);
     const uploads = useUploads();
 
     return user ? computeAvailableBytes(user, uploads.filter(isOutgoing)) : undefined;
@@ -56,7 +56,7 @@ export function useUploadAccessGetter() {
     const {userUploads} = useUploadQueue();
 
     return useCallback(() => {
-        const user = store.resources.me.state.getValue().data;
+        const user = store.resources.me.loader.state.getValue().data;
         const availableBytes = user && computeAvailableBytes(user, userUploads.getValue().filter(isOutgoing));
 
         return {userId: store.userId, isViewer: user?.role === 'viewer', availableBytes};

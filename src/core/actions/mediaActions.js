@@ -9,11 +9,11 @@ export function createMediaActions(store) {
     const folderWriter = createRecordWriter(store, 'folders');
     const mediaWriter = createRecordWriter(store, 'media');
     const {media} = store.collections;
-    const watchRotation = (id) => watchFields(media, [media.getConfirmedRecord(id) ?? {id}], ROTATION_EFFECT_FIELDS);
+    const watchRotation = (id) => watchFields(media, [media.recordSet.getConfirmedRecord(id) ?? {id}], ROTATION_EFFECT_FIELDS);
 
     function rotateMedia(idempotencyKey, id, degrees) {
         // The end of an earlier update changes the same fields.
-        const isApplied = media.getConfirmedRecord(id)?.updatePending ? () => false : watchRotation(id);
+        const isApplied = media.recordSet.getConfirmedRecord(id)?.updatePending ? () => false : watchRotation(id);
         const pendingWrite = mediaWriter.writeRecord(id, () => api.rotateMedia(id, degrees, idempotencyKey));
 
         return resolveIfApplied(pendingWrite, {collection: media, id, isApplied});

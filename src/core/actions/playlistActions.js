@@ -33,7 +33,7 @@ export function createPlaylistActions(store) {
     /** Saves `computeItems(items)` for the newest version of a playlist, unless `isApplied` is true for that version. */
     function updatePlaylistItems(id, {computeItems, isApplied}) {
         async function updateStoredVersion() {
-            const playlist = playlists.getRecord(id);
+            const playlist = playlists.recordSet.getRecord(id);
             const {items = [], updatedAt} = playlist ?? {};
 
             return isApplied({items}) ? playlist : updatePlaylist(id, {items: computeItems(items), updatedAt});
@@ -48,7 +48,7 @@ export function createPlaylistActions(store) {
     }
 
     function appendPlaylistItems(id, mediaIds) {
-        const initialItems = playlists.getRecord(id)?.items ?? [];
+        const initialItems = playlists.recordSet.getRecord(id)?.items ?? [];
 
         return updatePlaylistItems(id, {
             computeItems: (items) => [...items, ...mediaIds.map((mediaId) => ({mediaId}))],

@@ -7,12 +7,12 @@ export function createRecordWriter(store, name) {
 
     /** Merges the records that `sendRequest` resolves to. The records of `ids` show `optimisticChanges` meanwhile. */
     async function writeRecords(ids, sendRequest, optimisticChanges) {
-        const revertChanges = optimisticChanges && collection.applyOptimisticChanges(ids, optimisticChanges);
+        const revertChanges = optimisticChanges && collection.recordSet.applyOptimisticChanges(ids, optimisticChanges);
 
         try {
             const records = await enqueueWrite(sendRequest, ids);
 
-            collection.mergeWritten(records);
+            collection.recordSet.mergeWritten(records);
 
             return records;
         } catch (error) {
@@ -47,7 +47,7 @@ export function createRecordWriter(store, name) {
             }
         }
 
-        collection.removeRecords(ids);
+        collection.recordSet.removeRecords(ids);
     }
 
     return {
@@ -63,6 +63,6 @@ export function createRecordWriter(store, name) {
 /** Refetches the collections of `names`, unless events deliver their changes. */
 export function refetchUnlessLive(store, ...names) {
     if (!store.isLive.getValue()) {
-        names.forEach((name) => store.collections[name].invalidate());
+        names.forEach((name) => store.collections[name].loader.invalidateData());
     }
 }

@@ -43,7 +43,8 @@ export function addIdempotencyKey(sendWrite, {watchEffect, ...options}) {
 
 /** Returns a function that is true when each of `records` differs from its confirmed version in one of `fields`. */
 export function watchFields(collection, records, fields) {
-    return () => records.every((record) => fields.some((field) => collection.getConfirmedRecord(record.id)?.[field] !== record[field]));
+    return () =>
+        records.every((record) => fields.some((field) => collection.recordSet.getConfirmedRecord(record.id)?.[field] !== record[field]));
 }
 
 /**
@@ -63,7 +64,7 @@ export async function resolveIfApplied(pendingWrite, {collection, id, isApplied}
             await collection.refreshRecord(id);
         }
 
-        const record = collection.getConfirmedRecord(id);
+        const record = collection.recordSet.getConfirmedRecord(id);
 
         if (!record || !isApplied(record)) {
             throw error;

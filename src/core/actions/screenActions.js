@@ -12,7 +12,7 @@ export function createScreenActions(store) {
     const {screens} = store.collections;
 
     function watchRestart(ids) {
-        const onlineScreens = ids.map(screens.getConfirmedRecord).filter((screen) => screen?.status === 'online');
+        const onlineScreens = ids.map(screens.recordSet.getConfirmedRecord).filter((screen) => screen?.status === 'online');
 
         return watchFields(screens, onlineScreens, RESTART_EFFECT_FIELDS);
     }

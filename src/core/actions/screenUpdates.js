@@ -9,7 +9,7 @@ export function createScreenUpdateActions({api, collections: {screens}}, writer)
     const failedScreenVersions = createObservable(new Map());
 
     async function trackFailure(ids, sendRequest) {
-        const versionById = new Map(ids.map((id) => [id, screens.getRecord(id)?.configVersion]));
+        const versionById = new Map(ids.map((id) => [id, screens.recordSet.getRecord(id)?.configVersion]));
 
         failedScreenVersions.setValue(new Map([...failedScreenVersions.getValue()].filter(([id]) => !versionById.has(id))));
 

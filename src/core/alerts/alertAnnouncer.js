@@ -36,13 +36,14 @@ export function startAlertAnnouncer({store, appLifecycle, onAnnounce}) {
 
     function isKnown({type, alertId}) {
         // A combined notification lists no ids. While the socket is live, the newest alert of its type is among its alerts.
-        const findNewestAlertId = () => store.isLive.getValue() && alerts.getRecords().find((alert) => alert.type === type)?.id;
+        const findNewestAlertId = () => store.isLive.getValue() && alerts.recordSet.getRecords().find((alert) => alert.type === type)?.id;
 
         return knownAlertIds.has(alertId ?? findNewestAlertId());
     }
 
-    const isEnabled = ({type}) => store.resources.notificationPrefs.state.getValue().data?.[PREFERENCE_BY_ALERT_TYPE[type]] !== false;
-    const isRelevant = ({alertId}) => !alerts.getRecord(alertId) || isUnreadAndOpen(alerts.getRecord(alertId));
+    const isEnabled = ({type}) =>
+        store.resources.notificationPrefs.loader.state.getValue().data?.[PREFERENCE_BY_ALERT_TYPE[type]] !== false;
+    const isRelevant = ({alertId}) => !alerts.recordSet.getRecord(alertId) || isUnreadAndOpen(alerts.recordSet.getRecord(alertId));
 
     function takePendingAnnouncements() {
         clearTimeout(flushTimer);
@@ -64,7 +65,7 @@ export function startAlertAnnouncer({store, appLifecycle, onAnnounce}) {
     function flushIfComplete() {
         const outageAlerts = pendingAnnouncements.flatMap(({alert}) => (alert?.offlineSince ? alert : []));
 
-        if (outageAlerts.length > 0 && isOutageIncomplete(outageAlerts, screens.getRecords())) {
+        if (outageAlerts.length > 0 && isOutageIncomplete(outageAlerts, screens.recordSet.getRecords())) {
             flushTimer ??= setTimeout(flushAnnouncements, GROUPING_WINDOW_MS);
         } else {
             flushAnnouncements();
@@ -103,8 +104,8 @@ export function startAlertAnnouncer({store, appLifecycle, onAnnounce}) {
             flushAnnouncements();
         },
         stopAnnouncer: combineCleanups(
-            alerts.subscribeToConfirmedChanges(handleAlertChanges),
-            screens.subscribeToConfirmedChanges(flushIfComplete),
+            alerts.recordSet.subscribeToConfirmedChanges(handleAlertChanges),
+            screens.recordSet.subscribeToConfirmedChanges(flushIfComplete),
             appLifecycle.subscribe(handleLifecycleChange),
             takePendingAnnouncements,
         ),

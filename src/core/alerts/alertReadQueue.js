@@ -11,14 +11,14 @@ export function createAlertReadQueue({alerts, api, cache}) {
 
     function enqueueRead(id) {
         if (!revertById.has(id)) {
-            revertById.set(id, alerts.applyOptimisticChanges([id], {read: true}));
+            revertById.set(id, alerts.recordSet.applyOptimisticChanges([id], {read: true}));
             cache.scheduleWrite(serializeEntry);
         }
     }
 
     const sendRead = deduplicateCalls(async (id) => {
         try {
-            alerts.mergeWritten([await api.updateRecord('alerts', id, {read: true})]);
+            alerts.recordSet.mergeWritten([await api.updateRecord('alerts', id, {read: true})]);
         } catch (error) {
             if (isTransientError(error)) {
                 return;

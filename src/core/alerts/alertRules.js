@@ -1,7 +1,7 @@
 import {OUTAGE_SPREAD_MS} from '@vitrina/contract';
 
-export function isScreenUnpaired({type, screenId}) {
-    return type !== 'storage_low' && screenId === null;
+export function isScreenUnpaired({screenId, screenName}) {
+    return screenId === null && screenName !== null;
 }
 
 export function isAlertOpen(alert) {

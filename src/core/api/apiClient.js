@@ -1,3 +1,4 @@
+import {getTolerantSchema} from 'core/api/tolerantSchema';
 import {
     bulkRestartResponseSchema,
     COLLECTION_SCHEMAS,
@@ -17,7 +18,7 @@ import {ApiError} from 'core/api/ApiError';
 const PAGE_SCHEMAS = Object.fromEntries(Object.entries(COLLECTION_SCHEMAS).map(([name, schema]) => [name, createPageSchema(schema)]));
 
 function parseResponse({status, body}, schema, path) {
-    const {success, data, error} = schema.safeParse(body);
+    const {success, data, error} = getTolerantSchema(schema).safeParse(body);
 
     if (!success) {
         const [issue] = error.issues;
@@ -27,6 +28,21 @@ function parseResponse({status, body}, schema, path) {
     }
 
     return data;
+}
+
+function parsePage(response, schema, {path, cursor}) {
+    const page = parseResponse(response, schema, path);
+    const skippedCount = response.body.items.length - page.items.length;
+
+    // An empty first page would be shown as an account without records.
+    if (!cursor && skippedCount > 0 && page.items.length === 0) {
+        const message = `None of the ${skippedCount} records of ${path} is valid`;
+
+        throw new ApiError({code: 'invalid_response', status: response.status, message});
+    }
+
+    // With the ETag, a later version of the app would get 304 and never receive the skipped records.
+    return {...page, etag: skippedCount === 0 ? response.etag : undefined};
 }
 
 /**
@@ -65,7 +81,7 @@ export function createApiClient({sendRequest}) {
             const path = `/${name}`;
             const response = await sendRequest({method: 'GET', path, query: {limit, cursor}, headers: {'If-None-Match': etag}});
 
-            return response.status === 304 ? null : {...parseResponse(response, PAGE_SCHEMAS[name], path), etag: response.etag};
+            return response.status === 304 ? null : parsePage(response, PAGE_SCHEMAS[name], {path, cursor});
         },
         getRecord: (name, id) => callApi('GET', `/${name}/${id}`, {schema: COLLECTION_SCHEMAS[name]}),
         createRecord: (name, body, idempotencyKey) => callApi('POST', `/${name}`, {body, idempotencyKey, schema: COLLECTION_SCHEMAS[name]}),

@@ -1,3 +1,4 @@
+import {getTolerantSchema} from 'core/api/tolerantSchema';
 import {createWriteScheduler} from 'core/cache/writeScheduler';
 import {parseJson} from 'core/primitives/parseJson';
 import {createTaskQueue, ignoreError} from 'core/primitives/tasks';
@@ -86,7 +87,7 @@ export function createCacheStorage(keyValueStore) {
                 await lastWrite;
 
                 const [text] = await keyValueStore.readValues([prefix + name]).catch(() => [null]);
-                const value = parseJson(text, schema);
+                const value = parseJson(text, getTolerantSchema(schema));
 
                 if (text !== null && value === undefined) {
                     enqueueWrite(() => removeKeys([prefix + name]));

@@ -1,3 +1,4 @@
+import {getTolerantSchema} from 'core/api/tolerantSchema';
 import {COLLECTION_SCHEMAS} from '@vitrina/contract';
 import {z} from 'zod';
 
@@ -12,6 +13,13 @@ const responseSchema = z.object({
     etag: z.string().optional(),
     ids: z.array(z.string()),
 });
+
+/** Skips each invalid record. A page that has only invalid records is damaged. */
+function createCachedPageSchema(name) {
+    const listSchema = getTolerantSchema(z.array(COLLECTION_SCHEMAS[name]));
+
+    return z.union([z.tuple([]), listSchema.refine((records) => records.length > 0)]);
+}
 
 /** Stores a collection as a manifest and small pages. A record stays in its page, so one change rewrites one page. */
 export function createCollectionCache({name, cache, getRecord}) {
@@ -125,7 +133,7 @@ export function createCollectionCache({name, cache, getRecord}) {
         /** Resolves to `{records, responses, updatedAt}`, or to null when a part is absent or damaged. Yields to the UI between pages. */
         async readCollection() {
             const manifest = await cache.readEntry(manifestName, manifestSchema);
-            const pageSchema = z.array(COLLECTION_SCHEMAS[name]);
+            const pageSchema = createCachedPageSchema(name);
             const pages = [];
             let isComplete = manifest !== undefined;
 

@@ -79,7 +79,7 @@ export function createNotificationService({pushService, session, currentStore, p
             isSignedIn() &&
             !session.state.getValue().isBiometricOfferPending &&
             appLifecycle.isForeground() &&
-            currentStore.getValue().resources.dashboard.state.getValue().data?.screensTotal > 0
+            currentStore.getValue().resources.dashboard.loader.state.getValue().data?.screensTotal > 0
         );
     }
 
@@ -110,7 +110,7 @@ export function createNotificationService({pushService, session, currentStore, p
 
         return {
             announceNotification,
-            stopWatching: combineCleanups(stopAnnouncer, store.resources.dashboard.state.subscribe(syncNotifications)),
+            stopWatching: combineCleanups(stopAnnouncer, store.resources.dashboard.loader.state.subscribe(syncNotifications)),
         };
     }
 

@@ -22,11 +22,11 @@ export function createPlaylistEditor({store, actions, playlistId, suggestedName,
     const state = createObservable(createDraftState({name: suggestedName, schedule: null, items: []}));
     // The drafts that were sent since the last confirmed save. The server may have applied any of them.
     let sentDrafts = [];
-    const getRecord = (name, id) => collections[name].getRecord(id);
+    const getRecord = (name, id) => collections[name].recordSet.getRecord(id);
     const getPlaylist = () => getRecord('playlists', playlistId);
 
     function getDraft(draftState = state.getValue()) {
-        const storedScreenIds = groupScreenIdsByPlaylist(collections.screens.getRecords()).get(playlistId) ?? [];
+        const storedScreenIds = groupScreenIdsByPlaylist(collections.screens.recordSet.getRecords()).get(playlistId) ?? [];
         const sentContents = sentDrafts.map(({content}) => content);
 
         return resolveDraft(draftState, {playlist: getPlaylist(), storedScreenIds, sentContents, getRecord});
@@ -157,7 +157,7 @@ export function createPlaylistEditor({store, actions, playlistId, suggestedName,
                 throw error;
             }
 
-            await Promise.all(['playlists', 'media', 'screens'].map((name) => collections[name].refresh()));
+            await Promise.all(['playlists', 'media', 'screens'].map((name) => collections[name].loader.refreshData()));
 
             const {deletedItemCount, addedScreenIds, schedule} = getDraft();
             const hasNewDeletion = deletedItemCount > 0 || isStored !== Boolean(getPlaylist());

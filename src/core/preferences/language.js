@@ -22,7 +22,7 @@ export function startLocaleSync({language, userResource, api}) {
     let syncedLocale = null;
 
     async function syncLocale() {
-        const {data: user, isFromCache} = userResource.state.getValue();
+        const {data: user, isFromCache} = userResource.loader.state.getValue();
         const locale = language.getValue();
 
         if (!user || isFromCache || locale === syncedLocale) {
@@ -45,5 +45,5 @@ export function startLocaleSync({language, userResource, api}) {
         }
     }
 
-    return combineCleanups(language.subscribe(syncLocale), userResource.state.subscribe(syncLocale));
+    return combineCleanups(language.subscribe(syncLocale), userResource.loader.state.subscribe(syncLocale));
 }

@@ -14,7 +14,7 @@ export function filterScreens(screens, {filter, query}) {
     const otherIds = [];
 
     for (const {id, status} of matchingScreens) {
-        counts[status] += 1;
+        counts[status] = (counts[status] ?? 0) + 1;
 
         if (filter === 'all' || filter === status) {
             (status === 'offline' ? offlineIds : otherIds).push(id);

@@ -137,8 +137,8 @@ export function createCollection({name, api, cache}) {
 
         pageLimit = loadedPageByCursor.size + 1;
 
-        return loader.refresh();
+        return loader.refreshData();
     });
 
-    return {...recordSet, ...loader, hydrateFromCache, refreshRecord, loadMore: () => loadMore()};
+    return {recordSet, loader, hydrateFromCache, refreshRecord, loadMore: () => loadMore()};
 }

@@ -1,3 +1,4 @@
+import {getTolerantSchema} from 'core/api/tolerantSchema';
 import {computeBackoffMs, EVENT_PING_INTERVAL_MS, eventMessageSchema, UNAUTHORIZED_CLOSE_CODE} from '@vitrina/contract';
 import {parseJson} from 'core/primitives/parseJson';
 import {ignoreError} from 'core/primitives/tasks';
@@ -45,7 +46,7 @@ export function startEventStream({openSocket, credentialSource, onMessage, onDis
         }
 
         function handleMessage(text) {
-            const message = parseJson(text, eventMessageSchema);
+            const message = parseJson(text, getTolerantSchema(eventMessageSchema));
 
             restartTimer(handleClose, IDLE_TIMEOUT_MS);
 

@@ -57,7 +57,7 @@ export function createLoader(fetchData, initialFields) {
         state,
         isFetching: () => currentRun !== null,
         /** Fetches now, superseding a request in flight. Never rejects: resolves to the ApiError, or to null. */
-        refresh() {
+        refreshData() {
             if (!state.getValue().hasData) {
                 state.patchValue({isLoading: true, error: null});
             }
@@ -65,7 +65,7 @@ export function createLoader(fetchData, initialFields) {
             return runFetch();
         },
         /** Fetches now, or once more after the request in flight. */
-        invalidate() {
+        invalidateData() {
             if (currentRun) {
                 isRerunQueued = true;
             } else {

@@ -13,7 +13,7 @@ export function createRecordReplica() {
     const removalTimeById = new Map();
     let clock = 0;
 
-    function mergeRecords(records, {requestTime, canLiftTombstone}) {
+    function mergeRecords(records, {requestTime, canRestoreDeleted}) {
         const receiptTime = ++clock;
         const changes = [];
 
@@ -22,7 +22,7 @@ export function createRecordReplica() {
             const entry = entryById.get(id);
 
             if (!entry) {
-                if (!removalTimeById.has(id) || (canLiftTombstone && requestTime > removalTimeById.get(id))) {
+                if (!removalTimeById.has(id) || (canRestoreDeleted && requestTime > removalTimeById.get(id))) {
                     removalTimeById.delete(id);
                     entryById.set(id, {record, requestTime, receiptTime});
                     changes.push({id, record});
@@ -65,10 +65,10 @@ export function createRecordReplica() {
         getRecord: (id) => entryById.get(id)?.record,
         /** Returns the `requestTime` of a read that is about to be sent. */
         beginRead: () => ++clock,
-        mergeRead: (records, requestTime) => mergeRecords(records, {requestTime, canLiftTombstone: true}),
+        mergeRead: (records, requestTime) => mergeRecords(records, {requestTime, canRestoreDeleted: true}),
         /** For an event or a write's response. It counts from its arrival, since a read sent meanwhile may have been served before it. */
-        mergeUpdate: (records) => mergeRecords(records, {requestTime: ++clock, canLiftTombstone: false}),
-        mergeCached: (records) => mergeRecords(records, {requestTime: 0, canLiftTombstone: false}),
+        mergeUpdate: (records) => mergeRecords(records, {requestTime: ++clock, canRestoreDeleted: false}),
+        mergeCached: (records) => mergeRecords(records, {requestTime: 0, canRestoreDeleted: false}),
         removeRecords,
         /** Returns the ids that a complete list, requested at `requestTime`, should have held and did not. */
         findUnlistedIds: (listedIds, requestTime) =>

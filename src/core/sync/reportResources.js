@@ -15,7 +15,7 @@ const getEntryName = ({from, to, screenId, mediaId}) => ['report', from, to, scr
  * retained, under a name without dates so that it also opens offline on a later date. Its data can therefore be of an earlier range.
  */
 export function createReportResources({api, cache, screens}) {
-    const getDefaultQuery = () => resolveRange(DEFAULT_RANGE_SELECTION, Date.now(), screens.getRecords());
+    const getDefaultQuery = () => resolveRange(DEFAULT_RANGE_SELECTION, Date.now(), screens.recordSet.getRecords());
     const reportByName = new Map();
     const defaultReport = createReport(DEFAULT_ENTRY_NAME, getDefaultQuery);
     let recentNames = null;
@@ -28,7 +28,7 @@ export function createReportResources({api, cache, screens}) {
         recentNames = names.filter((other) => !evictedNames.includes(other));
 
         for (const evictedName of evictedNames) {
-            reportByName.get(evictedName)?.cancelFetch();
+            reportByName.get(evictedName)?.loader.cancelFetch();
             reportByName.delete(evictedName);
         }
 
@@ -40,14 +40,14 @@ export function createReportResources({api, cache, screens}) {
         let watcherCount = 0;
 
         return {
-            ...resource,
+            loader: resource.loader,
             // Plays cause no event.
             isAlwaysPolled: true,
             isWatched: () => watcherCount > 0,
             /** Loads the report, and includes it in each refetch until the returned function is called. */
             watchReport() {
                 watcherCount += 1;
-                resource.hydrateFromCache().then(resource.invalidate);
+                resource.hydrateFromCache().then(resource.loader.invalidateData);
 
                 if (name !== DEFAULT_ENTRY_NAME) {
                     markRecent(name);
@@ -79,10 +79,10 @@ export function createReportResources({api, cache, screens}) {
         },
         prefetchDefaultReport() {
             if (
-                !defaultReport.isFetching() &&
-                Math.abs(Date.now() - defaultReport.state.getValue().updatedAt) >= MIN_PREFETCH_INTERVAL_MS
+                !defaultReport.loader.isFetching() &&
+                Math.abs(Date.now() - defaultReport.loader.state.getValue().updatedAt) >= MIN_PREFETCH_INTERVAL_MS
             ) {
-                defaultReport.invalidate();
+                defaultReport.loader.invalidateData();
             }
         },
         listWatchedReports: () => [defaultReport, ...reportByName.values()].filter((report) => report.isWatched()),

@@ -66,7 +66,7 @@ export function createResource({name, schema, fetchValue, cache, enqueueWrite}) 
 
         // The server may have handled the two requests in either order, so a new read supersedes both.
         if (hasOverlappingRead) {
-            loader.refresh();
+            loader.refreshData();
         }
 
         return data;
@@ -87,5 +87,5 @@ export function createResource({name, schema, fetchValue, cache, enqueueWrite}) 
         }
     }
 
-    return {...loader, hydrateFromCache, saveChanges};
+    return {loader, hydrateFromCache, saveChanges};
 }

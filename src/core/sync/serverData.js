@@ -59,9 +59,11 @@ export function createServerData({api, session, connection, language, openSocket
 
         if (store.userId && !connection.isOnline()) {
             store.hydrateStore().then(() => {
-                const pendingSources = store.listSources().filter((source) => source.state.getValue().isLoading && !source.isFetching());
+                const pendingSources = store
+                    .listSources()
+                    .filter((source) => source.loader.state.getValue().isLoading && !source.loader.isFetching());
 
-                pendingSources.forEach((source) => source.invalidate());
+                pendingSources.forEach((source) => source.loader.invalidateData());
             });
         }
     }
@@ -80,7 +82,7 @@ export function createServerData({api, session, connection, language, openSocket
     return {
         currentStore,
         /** Merges a record from a response that did not pass through the actions, such as an upload's. */
-        mergeRecord: (name, record) => currentStore.getValue().collections[name].mergeWritten([record]),
+        mergeRecord: (name, record) => currentStore.getValue().collections[name].recordSet.mergeWritten([record]),
         /** Returns a function that stops it and closes the store. */
         startSync() {
             updateSync();

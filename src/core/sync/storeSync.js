@@ -1,3 +1,4 @@
+import {isMediaPending} from 'core/media/mediaState';
 import {MS_PER_MINUTE} from '@vitrina/contract';
 import {isTransientError} from 'core/api/ApiError';
 import {combineCleanups} from 'core/primitives/observable';
@@ -17,19 +18,15 @@ function startInterval(callback, intervalMs) {
     return () => clearInterval(timer);
 }
 
-function isMediaPending({status, updatePending}) {
-    return status === 'uploading' || status === 'processing' || updatePending;
-}
-
 /** Polls the media that is being processed, a few items at a time in rotation. */
 function startMediaPolling(media) {
     let queuedIds = [];
 
     return startInterval(() => {
-        queuedIds = queuedIds.filter((id) => isMediaPending(media.getRecord(id) ?? {}));
+        queuedIds = queuedIds.filter((id) => isMediaPending(media.recordSet.getRecord(id) ?? {}));
 
         if (queuedIds.length === 0) {
-            queuedIds = media
+            queuedIds = media.recordSet
                 .getRecords()
                 .filter(isMediaPending)
                 .map(({id}) => id);
@@ -47,28 +44,28 @@ export function startStoreSync({store, openSocket, credentialSource}) {
     function refetchAll() {
         clearTimeout(socketWaitTimer);
         socketWaitTimer = null;
-        store.listSources().forEach((source) => source.invalidate());
+        store.listSources().forEach((source) => source.loader.invalidateData());
         store.prefetchDefaultReport();
         store.alertReadQueue.flushReads();
     }
 
     function pollSources() {
         for (const source of store.listSources()) {
-            const {error} = source.state.getValue();
+            const {error} = source.loader.state.getValue();
 
-            if (!source.isFetching() && (source.isAlwaysPolled || !isLive.getValue() || (error && isTransientError(error)))) {
-                source.invalidate();
+            if (!source.loader.isFetching() && (source.isAlwaysPolled || !isLive.getValue() || (error && isTransientError(error)))) {
+                source.loader.invalidateData();
             }
         }
     }
 
     function retryLostResponses() {
-        const hasLostResponse = (source) => source.state.getValue().error?.status === null && !source.isFetching();
+        const hasLostResponse = (source) => source.loader.state.getValue().error?.status === null && !source.loader.isFetching();
 
         store
             .listSources()
             .filter(hasLostResponse)
-            .forEach((source) => source.invalidate());
+            .forEach((source) => source.loader.invalidateData());
     }
 
     function handleMessage(message) {
@@ -76,11 +73,11 @@ export function startStoreSync({store, openSocket, credentialSource}) {
             isLive.setValue(true);
             refetchAll();
         } else if (message.type === 'changed') {
-            collections[message.collection].mergeEvent(message.records);
+            collections[message.collection].recordSet.mergeEvent(message.records);
         } else if (message.type === 'deleted') {
-            collections[message.collection].removeRecords(message.ids);
+            collections[message.collection]?.recordSet.removeRecords(message.ids);
         } else {
-            store.getSource(message.resource)?.invalidate();
+            store.getSource(message.resource)?.loader.invalidateData();
         }
     }
 
@@ -92,7 +89,7 @@ export function startStoreSync({store, openSocket, credentialSource}) {
         }
     }
 
-    resources.dashboard.invalidate();
+    resources.dashboard.loader.invalidateData();
 
     return combineCleanups(
         startEventStream({openSocket, credentialSource, onMessage: handleMessage, onDisconnect: handleDisconnect}),
@@ -101,11 +98,11 @@ export function startStoreSync({store, openSocket, credentialSource}) {
         startInterval(pollSources, POLL_INTERVAL_MS),
         startInterval(retryLostResponses, LOST_RESPONSE_RETRY_INTERVAL_MS),
         startInterval(store.alertReadQueue.flushReads, POLL_INTERVAL_MS),
-        startInterval(resources.dashboard.invalidate, MS_PER_MINUTE),
+        startInterval(resources.dashboard.loader.invalidateData, MS_PER_MINUTE),
         () => {
             clearTimeout(socketWaitTimer);
             isLive.setValue(false);
-            Object.values(collections).forEach((collection) => collection.flushBatch());
+            Object.values(collections).forEach((collection) => collection.recordSet.flushBatch());
             store.flushCache();
         },
     );

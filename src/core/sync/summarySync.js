@@ -17,14 +17,14 @@ const DEPENDENCIES = {
 /** Refetches the dashboard and the user's storage figures when a record that they count changes. Returns a function that stops it. */
 export function startSummarySync({collections, resources}) {
     const cleanups = Object.entries(DEPENDENCIES).flatMap(([resourceName, fieldsByCollection]) => {
-        const throttle = createThrottle(resources[resourceName].invalidate, REFETCH_INTERVAL_MS);
+        const throttle = createThrottle(resources[resourceName].loader.invalidateData, REFETCH_INTERVAL_MS);
 
         const subscriptions = Object.entries(fieldsByCollection).map(([collectionName, fields]) => {
             const collection = collections[collectionName];
             const isRelevant = ({previous, record}) => fields.some((field) => !isEqual(previous?.[field], record?.[field]));
 
-            return collection.subscribeToConfirmedChanges(({changes, source}) => {
-                const isInitialLoad = source === 'cache' || (source === 'response' && !collection.state.getValue().hasData);
+            return collection.recordSet.subscribeToConfirmedChanges(({changes, source}) => {
+                const isInitialLoad = source === 'cache' || (source === 'response' && !collection.loader.state.getValue().hasData);
 
                 if (!isInitialLoad && changes.some(isRelevant)) {
                     throttle.requestCall();

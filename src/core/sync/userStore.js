@@ -33,20 +33,20 @@ export function createUserStore({userId, api: sharedApi, cache}) {
 
     // The dashboard's records join their collections, where newer copies replace them and from where their detail screens open.
     async function fetchDashboard() {
-        const screensRequestTime = screens.beginRead();
-        const alertsRequestTime = alerts.beginRead();
+        const screensRequestTime = screens.recordSet.beginRead();
+        const alertsRequestTime = alerts.recordSet.beginRead();
         const dashboard = await api.getDashboard();
 
-        screens.mergeRead(dashboard.screens, screensRequestTime);
-        alerts.mergeRead(dashboard.latestAlerts, alertsRequestTime);
+        screens.recordSet.mergeRead(dashboard.screens, screensRequestTime);
+        alerts.recordSet.mergeRead(dashboard.latestAlerts, alertsRequestTime);
 
         return dashboard;
     }
 
-    resources.dashboard.state.subscribe(({data, isFromCache}) => {
-        if (isFromCache && !screens.state.getValue().hasData) {
-            screens.mergeCached(data.screens);
-            alerts.mergeCached(data.latestAlerts);
+    resources.dashboard.loader.state.subscribe(({data, isFromCache}) => {
+        if (isFromCache && !screens.loader.state.getValue().hasData) {
+            screens.recordSet.mergeCached(data.screens);
+            alerts.recordSet.mergeCached(data.latestAlerts);
         }
     });
 
@@ -73,7 +73,7 @@ export function createUserStore({userId, api: sharedApi, cache}) {
         },
         closeStore() {
             isClosed = true;
-            listSources().forEach((source) => source.cancelFetch());
+            listSources().forEach((source) => source.loader.cancelFetch());
             cache.closeCache();
         },
     };

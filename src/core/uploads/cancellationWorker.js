@@ -65,7 +65,7 @@ export function startCancellationWorker({uploadStore, currentStore, connection})
         retryDelays.resetDelay(id);
 
         if (media) {
-            collections.media.mergeWritten([media]);
+            collections.media.recordSet.mergeWritten([media]);
             addUploads([{...upload, ...createLateCancellation(), mediaRevision: media.revision}]);
         } else {
             removeUploads([upload]);

@@ -5,8 +5,8 @@ import {createFailure, isAccepted} from 'core/uploads/upload';
 
 /** Returns the changes of an accepted upload, null when its item was deleted, or undefined when there are none. */
 function resolveProcessing({status, mediaId, mediaRevision, isCancelledLate}, mediaCollection) {
-    const media = mediaCollection.getConfirmedRecord(mediaId);
-    const {hasData, isFromCache} = mediaCollection.state.getValue();
+    const media = mediaCollection.recordSet.getConfirmedRecord(mediaId);
+    const {hasData, isFromCache} = mediaCollection.loader.state.getValue();
 
     if (!media) {
         return hasData && !isFromCache ? null : undefined;
@@ -40,7 +40,7 @@ export function startProcessingWatcher({uploadStore, currentStore}) {
     }
 
     function updateTargetScreens() {
-        const {getRecords} = currentStore.getValue().collections.screens;
+        const {getRecords} = currentStore.getValue().collections.screens.recordSet;
 
         uploadStore.updateUploads(collectTargetScreens(uploadStore.userUploads.getValue(), getRecords, Date.now()));
     }
@@ -50,9 +50,9 @@ export function startProcessingWatcher({uploadStore, currentStore}) {
 
         unsubscribeFromStore?.();
         unsubscribeFromStore = combineCleanups(
-            media.subscribeToConfirmedChanges(updateAcceptedUploads),
-            media.state.subscribe(updateAcceptedUploads),
-            screens.subscribeToConfirmedChanges(updateTargetScreens),
+            media.recordSet.subscribeToConfirmedChanges(updateAcceptedUploads),
+            media.loader.state.subscribe(updateAcceptedUploads),
+            screens.recordSet.subscribeToConfirmedChanges(updateTargetScreens),
         );
     }
 

@@ -28,7 +28,7 @@ export function createUploadScheduler({uploadStore, progressTracker, session, co
     const listDueUploads = (status) => listUploads(status).filter(({id}) => !retryDelays.isDelayed(id) && !transferById.has(id));
 
     /** False when the server may already hold the file, as after a lost response. A small file can arrive between two progress reports. */
-    function isCertainlyUnsent(upload) {
+    function isKnownUnsent(upload) {
         const attemptCount = uploadStore.getUpload(upload.id)?.attemptCount;
         const isMidTransfer = getSizeClass(upload) === 'large' && transferById.get(upload.id)?.isBodySent === false;
 
@@ -48,8 +48,8 @@ export function createUploadScheduler({uploadStore, progressTracker, session, co
                   candidates.filter(({id}) => uploadStore.getUpload(id)),
                   {
                       user,
-                      uncountedUploads: queuedUploads.filter(isCertainlyUnsent),
-                      ambiguousUploads: queuedUploads.filter((upload) => !isCertainlyUnsent(upload)),
+                      uncountedUploads: queuedUploads.filter(isKnownUnsent),
+                      ambiguousUploads: queuedUploads.filter((upload) => !isKnownUnsent(upload)),
                   },
               )
             : [];

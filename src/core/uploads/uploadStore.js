@@ -4,10 +4,10 @@ import {createFailure, isCancelled, isFailed, isReady, isRetryable, isSettled} f
 import {createUploadStorage} from 'core/uploads/uploadStorage';
 
 /** Drops the copy of a file that will never be sent, unless it is the only one. */
-function releaseUnneededFile(upload) {
-    const isUnneeded = isCancelled(upload) || (isFailed(upload) && !isRetryable(upload) && !upload.isCapture);
+function releaseUnusedFile(upload) {
+    const isFileUnused = isCancelled(upload) || (isFailed(upload) && !isRetryable(upload) && !upload.isCapture);
 
-    return isUnneeded ? {...upload, fileId: null, localUri: null} : upload;
+    return isFileUnused ? {...upload, fileId: null, localUri: null} : upload;
 }
 
 /** Holds every user's uploads, and keeps their stored entries and files in step with them. */
@@ -87,9 +87,7 @@ export function createUploadStore({keyValueStore, fileStore, currentStore}) {
         const existingEntries = entries.filter(([id, changes]) => (changes ? getUpload(id) : uploadById.has(id)));
 
         if (existingEntries.length > 0) {
-            await commitUploads(
-                existingEntries.map(([id, changes]) => [id, changes && releaseUnneededFile({...getUpload(id), ...changes})]),
-            );
+            await commitUploads(existingEntries.map(([id, changes]) => [id, changes && releaseUnusedFile({...getUpload(id), ...changes})]));
         }
     }
 

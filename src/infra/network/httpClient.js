@@ -1,3 +1,4 @@
+import {retryUnauthorized} from 'core/api/retryUnauthorized';
 import axios from 'axios';
 import {ApiError, createResponseError} from 'core/api/ApiError';
 
@@ -8,12 +9,8 @@ function convertError(error, {method, path}) {
         return new ApiError({code: 'timeout', message: `${method} ${path} timed out after ${REQUEST_TIMEOUT_MS} ms`});
     }
 
-    if (error instanceof ApiError) {
-        return error;
-    }
-
-    return error.response?.status
-        ? createResponseError(error.response.status, error.response.data)
+    return error instanceof ApiError
+        ? error
         : new ApiError({code: 'network_unavailable', message: `${method} ${path} received no response: ${error.message}`});
 }
 
@@ -25,7 +22,7 @@ function convertError(error, {method, path}) {
  * @returns {HttpClient}
  */
 export function createHttpClient({baseUrl, credentialSource, adapter}) {
-    const client = axios.create({baseURL: baseUrl, adapter, validateStatus: (status) => (status >= 200 && status < 300) || status === 304});
+    const client = axios.create({baseURL: baseUrl, adapter, validateStatus: () => true});
 
     client.interceptors.request.use((config) => {
         if (config.sessionCredentials) {
@@ -35,17 +32,13 @@ export function createHttpClient({baseUrl, credentialSource, adapter}) {
         return config;
     });
 
-    client.interceptors.response.use(undefined, async (error) => {
-        const {config, response} = error;
-
-        if (response?.status !== 401 || !config.sessionCredentials || config.isRetry) {
-            throw error;
-        }
-
-        const sessionCredentials = await credentialSource.refreshCredentials(config.sessionCredentials);
-
-        return client.request({...config, sessionCredentials, isRetry: true});
-    });
+    client.interceptors.response.use((response) =>
+        retryUnauthorized(response, {
+            credentials: response.config.isRetry ? null : response.config.sessionCredentials,
+            credentialSource,
+            resendRequest: (sessionCredentials) => client.request({...response.config, sessionCredentials, isRetry: true}),
+        }),
+    );
 
     async function sendRequest(request) {
         // The `timeout` option of axios is indistinguishable from a network error on Android.
@@ -63,6 +56,10 @@ export function createHttpClient({baseUrl, credentialSource, adapter}) {
                 signal: abortController.signal,
                 sessionCredentials: request.isAnonymous ? null : credentialSource.getCredentials(),
             });
+
+            if (status >= 300 && status !== 304) {
+                throw createResponseError(status, data);
+            }
 
             return {status, body: data, etag: headers.etag};
         } catch (error) {

@@ -1,3 +1,4 @@
+import {getTolerantSchema} from 'core/api/tolerantSchema';
 import {notificationSchema} from '@vitrina/contract';
 
 // The native listeners are registered once per process, before any PushService exists, so this state is per process too.
@@ -7,7 +8,11 @@ let pendingOpenEvent = null;
 
 /** Returns undefined when `payload` is not one of the server's notifications. The native modules can omit null fields. */
 function parseNotification(payload) {
-    return notificationSchema.safeParse({...payload, alertId: payload.alertId ?? null, screenId: payload.screenId ?? null}).data;
+    return getTolerantSchema(notificationSchema).safeParse({
+        ...payload,
+        alertId: payload.alertId ?? null,
+        screenId: payload.screenId ?? null,
+    }).data;
 }
 
 function notifyListeners(event) {

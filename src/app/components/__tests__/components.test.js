@@ -92,12 +92,12 @@ test('a picture and its placeholder that both fail are not requested again', asy
 
 test('List shows a skeleton, an error with Retry, its empty state, and keeps its rows when a refresh fails', async () => {
     const error = {code: 'timeout'};
-    const refresh = jest.fn(async () => error);
+    const refreshData = jest.fn(async () => error);
     const buildList = (data, loadState) => (
         <List
             data={data}
             renderItem={({item}) => <Text>{item}</Text>}
-            loadState={{refresh, isRefreshing: false, ...loadState}}
+            loadState={{refreshData, isRefreshing: false, ...loadState}}
             emptyState={<Text>No screens</Text>}
         />
     );
@@ -107,7 +107,7 @@ test('List shows a skeleton, an error with Retry, its empty state, and keeps its
 
     screen.rerender(buildList([], {hasData: false, error}));
     await pressControl('retry');
-    expect(refresh).toHaveBeenCalledTimes(1);
+    expect(refreshData).toHaveBeenCalledTimes(1);
 
     screen.rerender(buildList([], {hasData: true}));
     expect(screen.getByText('No screens')).toBeOnTheScreen();

@@ -14,7 +14,7 @@ export function PullToRefresh({loadState, ...controlProps}) {
     async function handleRefresh() {
         setIsPending(true);
 
-        const error = await loadState.refresh();
+        const error = await loadState.refreshData();
 
         setIsPending(false);
 

@@ -4,7 +4,7 @@ import {memo} from 'react';
 import {Dot, Icon, ListRow, Status} from 'app/components';
 import {useFormatters, useTranslation} from 'app/i18n';
 import {computeOutageDurationSec, isScreenUnpaired} from 'core/alerts/alertRules';
-import {ALERT_STYLES} from './alertStyles';
+import {ALERT_STYLES, UNKNOWN_ALERT_STYLE} from './alertStyles';
 import {getAlertTitle} from './alertTexts';
 
 /** Returns the props of the Status that says how `alert` ended, or null while it applies. */
@@ -20,7 +20,9 @@ function useOutcome(alert) {
         alert.resolvedAt && {
             icon: faCheck,
             tone: 'success',
-            label: t(`alerts.types.${alert.type}.resolved`, {duration: formatRoundedDuration(computeOutageDurationSec(alert))}),
+            label: t([`alerts.types.${alert.type}.resolved`, 'alerts.resolved'], {
+                duration: formatRoundedDuration(computeOutageDurationSec(alert)),
+            }),
         }
     );
 }
@@ -28,7 +30,7 @@ function useOutcome(alert) {
 /** @param {{alert: object, timeText: string, onOpen: (alert: object) => void}} props */
 export const AlertRow = memo(function AlertListRow({alert, timeText, onOpen}) {
     const {t} = useTranslation();
-    const {icon, color} = ALERT_STYLES[alert.type];
+    const {icon, color} = ALERT_STYLES[alert.type] ?? UNKNOWN_ALERT_STYLE;
     const title = getAlertTitle(t, alert);
     const outcome = useOutcome(alert);
 

@@ -1,3 +1,4 @@
+import {faBell} from '@fortawesome/free-solid-svg-icons/faBell';
 import {faCircleArrowUp} from '@fortawesome/free-solid-svg-icons/faCircleArrowUp';
 import {faHardDrive} from '@fortawesome/free-solid-svg-icons/faHardDrive';
 import {faPlugCircleXmark} from '@fortawesome/free-solid-svg-icons/faPlugCircleXmark';
@@ -7,3 +8,5 @@ export const ALERT_STYLES = {
     player_update: {icon: faCircleArrowUp, color: 'accent'},
     storage_low: {icon: faHardDrive, color: 'warningText'},
 };
+
+export const UNKNOWN_ALERT_STYLE = {icon: faBell, color: 'textSecondary'};

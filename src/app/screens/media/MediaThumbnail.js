@@ -21,7 +21,7 @@ export function MediaThumbnail({media, size = 'medium', ...thumbnailProps}) {
         if (state !== 'ready') {
             return {
                 icon: state === 'failed' ? faTriangleExclamation : faArrowsRotate,
-                label: size === 'fill' && t(`media.states.${state}`),
+                label: size === 'fill' && t([`media.states.${state}`, 'common.unknownValue']),
             };
         }
 

@@ -31,7 +31,7 @@ export function useDeleteMedia() {
 
     /** Resolves to the ids of the playlists that the user accepted, or to null. `serverPlaylists` come from a `media_in_use` error. */
     async function confirmDeletion({mediaIds, name, serverPlaylists}) {
-        const playlists = [...serverPlaylists, ...listUsingPlaylists(collections.playlists.getRecords(), mediaIds)];
+        const playlists = [...serverPlaylists, ...listUsingPlaylists(collections.playlists.recordSet.getRecords(), mediaIds)];
         const playlistById = new Map(playlists.map((playlist) => [playlist.id, {becomesEmpty: false, ...playlist}]));
 
         const isConfirmed = await confirm({
@@ -69,7 +69,7 @@ export function useDeleteMedia() {
             return true;
         } catch (error) {
             if (error.code === 'media_in_use') {
-                await Promise.all([collections.playlists.refresh(), collections.screens.refresh()]);
+                await Promise.all([collections.playlists.loader.refreshData(), collections.screens.loader.refreshData()]);
 
                 return deleteItems(mediaIds, error.details.playlists);
             }

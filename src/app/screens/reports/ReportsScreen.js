@@ -32,7 +32,7 @@ export function ReportsScreen({query, preset, report, onChangeRange, onChangeFil
     const mediaFilter = useReportFilter(MEDIA_DIMENSION, {query, summary, onChangeFilters});
     const filters = [screenFilter, mediaFilter];
     const filterNames = filters.map(({selectedName}) => selectedName).filter(Boolean);
-    const [exportCsv, isExporting] = useCsvExport({query, filterNames, refreshReport: report.invalidate, onPickRange: pickRange});
+    const [exportCsv, isExporting] = useCsvExport({query, filterNames, refreshReport: report.invalidateData, onPickRange: pickRange});
     const rangeName = preset ? t(`reports.range.presets.${preset}`) : t('reports.range.custom');
 
     async function pickRange() {

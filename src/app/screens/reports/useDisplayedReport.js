@@ -9,12 +9,12 @@ import {getSummaryRange} from 'core/reports/reportRange';
  * @property {boolean} isPending True while `summary` is that of an earlier query.
  * @property {?{from: string, to: string}} cachedRange The range of a default report that was cached on an earlier date and cannot be updated.
  * @property {LoadState & Refresh} loadState
- * @property {() => void} invalidate Fetches the summary again in the background.
+ * @property {() => void} invalidateData Fetches the summary again in the background.
  */
 
 /** @returns {DisplayedReport} */
 export function useDisplayedReport(query) {
-    const {data, invalidate, ...loadState} = useReportSummary(query);
+    const {data, invalidateData, ...loadState} = useReportSummary(query);
     const [previousSummary, setPreviousSummary] = useState(data);
     const summary = data ?? (loadState.error ? null : previousSummary);
     const dataRange = data && getSummaryRange(data);
@@ -29,6 +29,6 @@ export function useDisplayedReport(query) {
         isPending: !isCurrent && !loadState.error,
         cachedRange: !isCurrent && loadState.error ? dataRange : null,
         loadState,
-        invalidate,
+        invalidateData,
     };
 }

@@ -4,7 +4,7 @@ import {Row, Text} from 'app/components';
 import {createUseStyles} from 'app/theme';
 
 const AXIS_HOURS = [0, 6, 12, 18, 24];
-const AXIS_OVERHANG = 7;
+const AXIS_OUTSET = 7;
 
 function formatDayPercent(minuteCount) {
     return `${(Math.max(minuteCount, 0) / MINUTES_PER_DAY) * 100}%`;
@@ -46,7 +46,7 @@ export function HourAxis() {
 
 const useStyles = createUseStyles((colors) => ({
     // Half a label's width, so that each label is centred on its hour.
-    axis: {marginHorizontal: -AXIS_OVERHANG},
+    axis: {marginHorizontal: -AXIS_OUTSET},
     track: {flexGrow: 1, borderRadius: 4, backgroundColor: colors.surfaceInset},
     range: {position: 'absolute', top: 0, bottom: 0, minWidth: 3, paddingHorizontal: 0.5},
     fill: {flex: 1, borderRadius: 4, backgroundColor: colors.accent},

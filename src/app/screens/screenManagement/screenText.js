@@ -4,8 +4,8 @@ const STATUS_TONES = {online: 'success', offline: 'error', pending: 'warning'};
 
 /** Returns the `label` and `tone` of a screen's Status. `detail` follows "Online" or "Offline". */
 export function describeStatus(t, {status, isConnected}, applyState, detail) {
-    const label = t(`screens.status.${status}`);
-    const tone = STATUS_TONES[status];
+    const label = t([`screens.status.${status}`, 'common.unknownValue']);
+    const tone = STATUS_TONES[status] ?? 'neutral';
 
     if (status === 'pending') {
         return {label: applyState === 'unconfirmed' ? t('screens.status.notConnected') : label, tone};

@@ -28,7 +28,7 @@ export function AccountCard({user, onUpdateUser}) {
                 onPress={editName}
                 testID="settings-account">
                 <Text variant="caption" color="textSecondary">
-                    {t(`settings.roles.${user.role}`)}
+                    {t([`settings.roles.${user.role}`, 'common.unknownValue'])}
                 </Text>
             </ListRow>
         </RowGroup>

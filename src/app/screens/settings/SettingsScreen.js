@@ -57,7 +57,7 @@ export function SettingsScreen({
                 <Notice
                     tone="warning"
                     message={getErrorMessage(t, loadError)}
-                    action={{label: t('common.retry'), onPress: refreshState.refresh, testID: 'retry'}}
+                    action={{label: t('common.retry'), onPress: refreshState.refreshData, testID: 'retry'}}
                 />
             )}
             {account.user && <AccountCard {...account} />}

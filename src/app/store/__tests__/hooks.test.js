@@ -112,7 +112,7 @@ test('a refresh that gets no response ends after 15 s, with one timeout report',
 
     server.holdRequest('GET /screens');
     server.holdRequest('GET /dashboard');
-    await runAndAdvance(result.current.refresh, 14_999);
+    await runAndAdvance(result.current.refreshData, 14_999);
     expect(result.current.isRefreshing).toBe(true);
     await runAndAdvance(null, 1);
     expect(result.current.isRefreshing).toBe(false);

@@ -28,7 +28,7 @@ async function launchWithoutEvents(users) {
         server,
         actions: getActions(),
         resources,
-        listValues: (name, field) => collections[name].getRecords().map((record) => record[field]),
+        listValues: (name, field) => collections[name].recordSet.getRecords().map((record) => record[field]),
     };
 }
 
@@ -171,7 +171,7 @@ describe('playlists and media', () => {
 describe('alerts and user', () => {
     test('reading alerts updates the unread count', async () => {
         const {actions, resources, listValues} = await launchWithoutEvents();
-        const getUnreadCount = () => resources.dashboard.state.getValue().data.unreadAlertCount;
+        const getUnreadCount = () => resources.dashboard.loader.state.getValue().data.unreadAlertCount;
 
         await actions.markAlertRead(listValues('alerts', 'id')[0]);
         await advanceTime();
@@ -187,7 +187,7 @@ describe('alerts and user', () => {
 
         server.failRequest('PUT /me/notification-prefs', {code: 'internal_error'});
         await Promise.allSettled(Object.keys(expectedPrefs).map((key) => actions.updateNotificationPrefs({[key]: false})));
-        expect([resources.notificationPrefs.state.getValue().data, server.users[0].notificationPrefs]).toEqual([
+        expect([resources.notificationPrefs.loader.state.getValue().data, server.users[0].notificationPrefs]).toEqual([
             expectedPrefs,
             expectedPrefs,
         ]);
@@ -197,7 +197,7 @@ describe('alerts and user', () => {
         const {server, actions, resources} = await launchWithoutEvents();
 
         await actions.changePassword({currentPassword: server.users[0].password, newPassword: 'another-password'});
-        expect([server.users[0].password, await resources.me.refresh()]).toEqual(['another-password', null]);
+        expect([server.users[0].password, await resources.me.loader.refreshData()]).toEqual(['another-password', null]);
     });
 });
 

@@ -19,7 +19,7 @@ async function launchApp() {
     return {
         server,
         actions: getActions(),
-        refreshCollection: (name) => getStore().collections[name].refresh(),
+        refreshCollection: (name) => getStore().collections[name].loader.refreshData(),
         /** Returns, for each request of `route`, the index of the first one with its key. */
         listKeyIndexes(route) {
             const keys = server.listRequests(route).map(({headers}) => headers['idempotency-key']);
@@ -159,7 +159,10 @@ test('an alert whose request is lost stays read, and is sent again', async () =>
 
     server.failRequest('PATCH /alerts/:id');
     await getActions().markAlertRead(alert.id);
-    expect([getStore().collections.alerts.getRecord(alert.id).read, server.getRecord('alerts', alert.id).read]).toEqual([true, false]);
+    expect([getStore().collections.alerts.recordSet.getRecord(alert.id).read, server.getRecord('alerts', alert.id).read]).toEqual([
+        true,
+        false,
+    ]);
     await advanceTime(60_000);
     expect([server.getRecord('alerts', alert.id).read, server.listRequests('PATCH /alerts/:id').length]).toEqual([true, 2]);
 });

@@ -39,7 +39,7 @@ async function launchApp() {
             };
         },
         expectRecord: (name, id, fields) =>
-            expect([server.getRecord(name, id), collections[name].getRecord(id)]).toMatchObject([fields, fields]),
+            expect([server.getRecord(name, id), collections[name].recordSet.getRecord(id)]).toMatchObject([fields, fields]),
     };
 }
 

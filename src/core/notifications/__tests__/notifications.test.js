@@ -137,7 +137,7 @@ describe('locale', () => {
 
         expect(server.listRequests('PATCH /me')).toHaveLength(1);
         await advanceTime(1_000);
-        await getStore().resources.me.refresh();
+        await getStore().resources.me.loader.refreshData();
         await advanceTime();
         expect(server.users[0].locale).toBe('ro');
     });

@@ -168,11 +168,11 @@ describe('lock', () => {
         const app = await relaunchServices(() => device.setConnected(false));
 
         expect(getStatus(app)).toBe('locked');
-        expect(app.getStore().collections.screens.getRecords()).toEqual([]);
-        expect(app.getStore().resources.dashboard.state.getValue().data).toBeNull();
+        expect(app.getStore().collections.screens.recordSet.getRecords()).toEqual([]);
+        expect(app.getStore().resources.dashboard.loader.state.getValue().data).toBeNull();
         await app.session.unlockSession(LABELS);
         await advanceTime();
-        expect(app.getStore().collections.screens.getRecords()).toEqual([screen]);
+        expect(app.getStore().collections.screens.recordSet.getRecords()).toEqual([screen]);
     });
 
     test('a failed prompt leaves the session locked, also at the next launch', async () => {

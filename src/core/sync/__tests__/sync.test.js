@@ -5,19 +5,19 @@ import {advanceTime, launchServices} from '../../../../dev/testing/launchService
 const screen = buildScreen();
 const data = {screens: [screen], playlists: [buildPlaylist()], folders: [buildFolder()], media: [buildMedia()], alerts: [buildAlert()]};
 
-const getRotation = ({getStore}) => getStore().collections.screens.getRecord(screen.id).rotation;
-const getLoadState = ({getStore}, name) => getStore().getSource(name).state.getValue();
+const getRotation = ({getStore}) => getStore().collections.screens.recordSet.getRecord(screen.id).rotation;
+const getLoadState = ({getStore}, name) => getStore().getSource(name).loader.state.getValue();
 const rotateScreen = ({server}) => server.updateRecord('screens', screen.id, {rotation: 90});
 
 describe('live updates', () => {
     test('a launch fetches each collection once, in pages, and a refresh sends their ETags', async () => {
         const {server, getStore} = await launchServices({data: {folders: Array.from({length: 1_001}, () => buildFolder())}});
         const {folders} = getStore().collections;
-        const records = folders.getRecords();
+        const records = folders.recordSet.getRecords();
 
-        await folders.refresh();
+        await folders.loader.refreshData();
         expect(records).toHaveLength(1_001);
-        expect(folders.getRecords()).toBe(records);
+        expect(folders.recordSet.getRecords()).toBe(records);
         expect(server.listRequests('GET /folders').map(({headers}) => 'if-none-match' in headers)).toEqual([false, false, true, true]);
     });
 
@@ -25,13 +25,13 @@ describe('live updates', () => {
         const folders = Array.from({length: 1_002}, () => buildFolder());
         const {server, getStore} = await launchServices({data: {folders}});
         const releaseResponse = server.holdResponse('GET /folders');
-        const pendingRefresh = getStore().collections.folders.refresh();
+        const pendingRefresh = getStore().collections.folders.loader.refreshData();
 
         await advanceTime();
         server.deleteRecord('folders', folders[0].id);
         releaseResponse();
         await pendingRefresh;
-        expect(getStore().collections.folders.getIds()).toEqual(folders.slice(1).map(({id}) => id));
+        expect(getStore().collections.folders.recordSet.getIds()).toEqual(folders.slice(1).map(({id}) => id));
     });
 
     test.each([
@@ -68,7 +68,7 @@ describe('live updates', () => {
         expect([app.server.listRequests().length, app.server.countSockets()]).toEqual([requestCount, 0]);
         app.device.setForeground(true);
         await advanceTime();
-        expect([getRotation(app), app.getStore().collections.folders.getIds()]).toEqual([90, []]);
+        expect([getRotation(app), app.getStore().collections.folders.recordSet.getIds()]).toEqual([90, []]);
     });
 
     test.each([{status: 'processing'}, {updatePending: true}])('media with %o is polled until it is done', async (fields) => {
@@ -78,7 +78,7 @@ describe('live updates', () => {
         server.dropSockets();
         server.updateRecord('media', item.id, {status: 'ready', updatePending: false});
         await advanceTime(10_000);
-        expect(getStore().collections.media.getRecord(item.id).revision).toBe(2);
+        expect(getStore().collections.media.recordSet.getRecord(item.id).revision).toBe(2);
         expect(server.listRequests('GET /media/:id')).toHaveLength(1);
     });
 
@@ -123,10 +123,10 @@ describe('live updates', () => {
         const newestFirst = Array.from({length: 250}, (_, index) => buildAlert({createdAt: new Date(1e12 - index * 1_000).toISOString()}));
         const {alerts} = (await launchServices({data: {alerts: newestFirst}})).getStore().collections;
 
-        expect([alerts.getRecords(), alerts.state.getValue().hasMore]).toEqual([newestFirst.slice(0, 200), true]);
+        expect([alerts.recordSet.getRecords(), alerts.loader.state.getValue().hasMore]).toEqual([newestFirst.slice(0, 200), true]);
         await alerts.loadMore();
-        await alerts.refresh();
-        expect([alerts.getRecords(), alerts.state.getValue().hasMore]).toEqual([newestFirst, false]);
+        await alerts.loader.refreshData();
+        expect([alerts.recordSet.getRecords(), alerts.loader.state.getValue().hasMore]).toEqual([newestFirst, false]);
     });
 });
 
@@ -160,7 +160,7 @@ describe('connection', () => {
         const {getStore} = await launchServices({data, isConnected: false});
 
         for (const source of getStore().listSources()) {
-            expect(source.state.getValue()).toMatchObject({isLoading: false, error: {code: 'network_unavailable'}});
+            expect(source.loader.state.getValue()).toMatchObject({isLoading: false, error: {code: 'network_unavailable'}});
         }
     });
 
@@ -168,7 +168,7 @@ describe('connection', () => {
         const app = await launchServices({data});
 
         app.server.updateRecord('screens', screen.id, {rotation: 45});
-        expect(await app.getStore().collections.screens.refresh()).toMatchObject({code: 'invalid_response'});
+        expect(await app.getStore().collections.screens.loader.refreshData()).toMatchObject({code: 'invalid_response'});
         expect(getRotation(app)).toBe(0);
     });
 });
@@ -184,11 +184,11 @@ describe('cache', () => {
         const app = await relaunchOffline(await launchServices({data}));
 
         for (const [name, records] of Object.entries(data)) {
-            expect(app.getStore().collections[name].getRecords()).toEqual(records);
+            expect(app.getStore().collections[name].recordSet.getRecords()).toEqual(records);
         }
 
         for (const source of app.getStore().listSources()) {
-            expect(source.state.getValue()).toMatchObject({hasData: true, isFromCache: true, error: null, updatedAt: Date.now()});
+            expect(source.loader.state.getValue()).toMatchObject({hasData: true, isFromCache: true, error: null, updatedAt: Date.now()});
         }
     });
 
@@ -197,7 +197,7 @@ describe('cache', () => {
         const app = await relaunchOffline(await launchServices({data: {folders}}));
 
         await advanceTime(100);
-        expect(app.getStore().collections.folders.getIds()).toEqual(folders.map(({id}) => id).reverse());
+        expect(app.getStore().collections.folders.recordSet.getIds()).toEqual(folders.map(({id}) => id).reverse());
     });
 
     test('the dashboard waits for no request and no collection', async () => {
@@ -236,7 +236,7 @@ describe('cache', () => {
                 .slice(2)
                 .map(({headers}) => 'if-none-match' in headers),
         ).toEqual(expectedEtagFlags);
-        expect(app.getStore().collections.folders.getIds()).toHaveLength(1_999);
+        expect(app.getStore().collections.folders.recordSet.getIds()).toHaveLength(1_999);
     });
 
     test('a record that an event added is removed when the list returns to its cached ETag', async () => {
@@ -248,14 +248,14 @@ describe('cache', () => {
 
         const app = await relaunchServices(() => server.deleteRecord('folders', folder.id));
 
-        expect(app.getStore().collections.folders.getRecords()).toEqual(data.folders);
+        expect(app.getStore().collections.folders.recordSet.getRecords()).toEqual(data.folders);
     });
 
     test('a record deleted while the app was closed leaves the store and the cache', async () => {
         const {server, relaunchServices} = await launchServices({data});
         const app = await relaunchOffline(await relaunchServices(() => server.deleteRecord('screens', screen.id)));
 
-        expect(app.getStore().collections.screens.getRecords()).toEqual([]);
+        expect(app.getStore().collections.screens.recordSet.getRecords()).toEqual([]);
     });
 
     test.each(['{"cut', 'null', '[{"id":1}]', ''])('an entry that holds %p is dropped', async (text) => {
@@ -288,7 +288,7 @@ describe('cache', () => {
                 const stopWatching = report.watchReport();
 
                 await advanceTime();
-                dayCounts.push(report.state.getValue().data?.days.length);
+                dayCounts.push(report.loader.state.getValue().data?.days.length);
                 stopWatching();
             }
 

@@ -14,7 +14,12 @@ const resolvedAlert = buildTerraceAlert({
     resolvedAt: getLocalInstant('2020-03-05T08:14'),
     read: true,
 });
-const storageAlert = buildAlert({type: 'storage_low', storagePercent: 92, createdAt: getLocalInstant('2020-03-04T23:59')});
+const storageAlert = buildAlert({
+    type: 'storage_low',
+    screenName: null,
+    storagePercent: 92,
+    createdAt: getLocalInstant('2020-03-04T23:59'),
+});
 const unpairedAlert = buildAlert({screenName: 'Cellar', createdAt: getLocalInstant('2020-03-04T07:00')});
 const alerts = [offlineAlert, resolvedAlert, storageAlert, unpairedAlert];
 

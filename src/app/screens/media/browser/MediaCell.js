@@ -35,19 +35,25 @@ function MediaRow({media, checked, children, ...rowProps}) {
     const {t} = useTranslation();
     const {formatBytes, formatDate} = useFormatters();
     const state = getMediaState(media);
-    const facts = [t(`media.types.${media.type}`), media.sizeBytes > 0 && formatBytes(media.sizeBytes), formatDate(media.uploadedAt)];
+    const properties = [
+        t([`media.types.${media.type}`, 'common.unknownValue']),
+        media.sizeBytes > 0 && formatBytes(media.sizeBytes),
+        formatDate(media.uploadedAt),
+    ];
 
     return (
         <ListRow
             strong
             {...rowProps}
             label={media.name}
-            description={facts.filter(Boolean).join(' · ')}
+            description={properties.filter(Boolean).join(' · ')}
             numberOfLines={2}
             leading={<MediaThumbnail media={media} />}
             trailing={checked !== undefined && <CheckMark checked={checked} />}
             chevron="none">
-            {state !== 'ready' && <Status label={t(`media.states.${state}`)} tone={state === 'failed' ? 'error' : 'info'} />}
+            {state !== 'ready' && (
+                <Status label={t([`media.states.${state}`, 'common.unknownValue'])} tone={state === 'failed' ? 'error' : 'info'} />
+            )}
             {children}
         </ListRow>
     );

@@ -3,7 +3,7 @@ import {Notice} from 'app/components';
 import {useWriteAction} from 'app/hooks';
 import {getMediaFailureMessage, useTranslation} from 'app/i18n';
 import {useActions, useUploads} from 'app/store';
-import {getMediaState} from 'core/media/mediaState';
+import {getMediaState, isMediaPending} from 'core/media/mediaState';
 import {isReady, isReplacement} from 'core/uploads/upload';
 
 /** Says why a file is not ready or why its latest update failed, unless the upload queue's row for a replacement does. */
@@ -37,7 +37,7 @@ export function FileStateNotice({media, onReplace}) {
     }
 
     return (
-        state !== 'ready' && (
+        isMediaPending(media) && (
             <Notice
                 icon={faArrowsRotate}
                 title={t('mediaDetail.detail.processing.title')}

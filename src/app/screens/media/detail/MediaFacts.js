@@ -7,8 +7,8 @@ export function MediaFacts({media}) {
     const {formatBytes, formatDateTime, formatDuration} = useFormatters();
     const formatFolderPath = useFolderPathFormatter();
 
-    const facts = {
-        type: t(`media.types.${media.type}`),
+    const properties = {
+        type: t([`media.types.${media.type}`, 'common.unknownValue']),
         size: media.sizeBytes && formatBytes(media.sizeBytes),
         dimensions: media.width && `${media.width} × ${media.height}`,
         duration: media.durationSec && formatDuration(Math.ceil(media.durationSec)),
@@ -18,7 +18,7 @@ export function MediaFacts({media}) {
 
     return (
         <RowGroup>
-            {Object.entries(facts)
+            {Object.entries(properties)
                 .filter(([, value]) => value)
                 .map(([name, value]) => (
                     <ListRow key={name} label={t(`mediaDetail.detail.${name}`)} value={value} testID={`media-fact-${name}`} />

@@ -18,7 +18,11 @@ export function LoadErrorNotice() {
                 tone="warning"
                 title={t('playlists.editor.partlyLoaded')}
                 message={getErrorMessage(t, failedStates[0].error)}
-                action={{label: t('common.retry'), onPress: () => failedStates.forEach(({refresh}) => refresh()), testID: 'playlist-retry'}}
+                action={{
+                    label: t('common.retry'),
+                    onPress: () => failedStates.forEach(({refreshData}) => refreshData()),
+                    testID: 'playlist-retry',
+                }}
             />
         )
     );

@@ -1,3 +1,4 @@
+import {isMediaPending} from 'core/media/mediaState';
 import {faGripLines} from '@fortawesome/free-solid-svg-icons/faGripLines';
 import {getItemDurationRange} from '@vitrina/contract';
 import {memo, useMemo} from 'react';
@@ -44,7 +45,12 @@ function getCaption(t, media, isDurationInvalid) {
         return {color: 'error', children: t('playlists.item.failed')};
     }
 
-    return {color: 'textSecondary', children: media.status === 'ready' ? t(`media.types.${media.type}`) : t('playlists.item.processing')};
+    const isProcessing = media.status !== 'ready' && isMediaPending(media);
+
+    return {
+        color: 'textSecondary',
+        children: isProcessing ? t('playlists.item.processing') : t([`media.types.${media.type}`, 'common.unknownValue']),
+    };
 }
 
 export const PlaylistItemRow = memo(function ItemRow({

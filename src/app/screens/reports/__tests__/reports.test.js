@@ -132,15 +132,15 @@ test.each([
 });
 
 test("presets include today on a screen whose date is ahead of the phone's", async () => {
-    const aheadScreen = buildScreen({timeZone: 'Pacific/Kiritimati'});
-    const aheadPlay = buildPlayRecord({date: '2027-03-13', screen: aheadScreen, media: menu, plays: 100});
+    const nextDateScreen = buildScreen({timeZone: 'Pacific/Kiritimati'});
+    const nextDatePlay = buildPlayRecord({date: '2027-03-13', screen: nextDateScreen, media: menu, plays: 100});
 
-    await renderApp({data: {screens: [...screens, aheadScreen], media: [menu], plays: [...plays, aheadPlay]}});
+    await renderApp({data: {screens: [...screens, nextDateScreen], media: [menu], plays: [...plays, nextDatePlay]}});
     await navigateToReports();
     expectText('report-range', 'Last 7 days7–13 Mar');
     await choosePreset('today');
     expectPlays('155');
-    await pressControl(`report-row-${aheadScreen.id}`);
+    await pressControl(`report-row-${nextDateScreen.id}`);
     expectText('report-range', 'Today13 Mar');
     expectPlays('100');
 });

@@ -4,7 +4,7 @@ import {buildScreen} from '../../../../../dev/inMemoryServer';
 import {runAndFlush} from '../../../../../dev/testing/renderApp';
 import {LOBBY, renderAtPath} from './screenFixtures';
 
-const NO_ANSWER_MESSAGE = 'The TV did not answer. Check its power and internet connection.';
+const NO_RESPONSE_MESSAGE = 'The TV did not answer. Check its power and internet connection.';
 const lobbyFields = {isConnected: false};
 
 test.each([[['screen-identify']], [['screen-restart', 'dialog-confirm']], [['screenshot-refresh']]])(
@@ -14,7 +14,7 @@ test.each([[['screen-identify']], [['screen-restart', 'dialog-confirm']], [['scr
         expect(screen.getByTestId('screen-status')).toHaveTextContent('Online · not answering');
 
         await pressControls(...testIDs);
-        expectToast(NO_ANSWER_MESSAGE);
+        expectToast(NO_RESPONSE_MESSAGE);
     },
 );
 
@@ -26,7 +26,7 @@ test('"Which side is up?" offers the shapes only once the TV shows them', async 
     expect(screen.getByText('Waiting for the TV…')).toBeOnTheScreen();
 
     await runAndFlush(releaseRequest);
-    expect(screen.getByText(NO_ANSWER_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByText(NO_RESPONSE_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByTestId('edge-mark-star')).toBeDisabled();
 
     await updateLobby({isConnected: true});

@@ -32,7 +32,14 @@ export function PlayerCommands({screen: {id, name, status, updateAvailable}}) {
     async function confirmRestart() {
         const title = t('screens.restart.question', {name});
 
-        if (await confirm({title, message: t('screens.restart.message'), confirmLabel: t('screens.restart.confirm'), isWrite: true})) {
+        if (
+            await confirm({
+                title,
+                message: t('screens.restart.message'),
+                confirmLabel: t('screens.restart.confirm'),
+                isWrite: true,
+            })
+        ) {
             await restartPlayer();
         }
     }

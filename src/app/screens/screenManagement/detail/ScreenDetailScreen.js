@@ -16,7 +16,7 @@ import {useScreenUpdates} from '../useScreenUpdates';
 import {ApplyBadge, ApplyNotice} from './ApplyStatus';
 import {PlaybackControls} from './PlaybackControls';
 import {PlayerCommands} from './PlayerCommands';
-import {ScreenFacts, ScreenLinks} from './ScreenFacts';
+import {ScreenProperties, ScreenLinks} from './ScreenProperties';
 import {Screenshot} from './Screenshot';
 import {ScreenshotCaption} from './ScreenshotCaption';
 
@@ -50,19 +50,20 @@ function OfflineNotice({lastSeenAt}) {
 
 function OrientationOffer({screen, saveChanges}) {
     const {t} = useTranslation();
-    const askOrientation = useOrientationSheet(screen.id, saveChanges);
-    const [isAnswered, setIsAnswered] = useState(false);
+    const showOrientationSheet = useOrientationSheet(screen.id, saveChanges);
+    const [isOrientationSet, setIsOrientationSet] = useState(false);
 
     const action = {
         label: t('screenSettings.orientation.title'),
-        onPress: async () => setIsAnswered(await askOrientation()),
+        onPress: async () => setIsOrientationSet(await showOrientationSheet()),
         disabled: screen.status !== 'online',
         isWrite: true,
         testID: 'orientation-offer',
     };
 
     return (
-        !isAnswered && screen.rotation === 0 && <Notice tone="success" message={t('screenSettings.orientation.offer')} action={action} />
+        !isOrientationSet &&
+        screen.rotation === 0 && <Notice tone="success" message={t('screenSettings.orientation.offer')} action={action} />
     );
 }
 
@@ -102,7 +103,7 @@ export function ScreenDetailScreen({screen, loadState, isNewlyPaired, onOpenSett
             <Button icon={faSliders} label={t('screens.detail.settings')} onPress={onOpenSettings} testID="screen-open-settings" />
             {screen.status === 'offline' && <OfflineNotice lastSeenAt={screen.lastSeenAt} />}
             <PlayerCommands screen={screen} />
-            <ScreenFacts screen={screen} />
+            <ScreenProperties screen={screen} />
             {screen.offlineCapable === false && (
                 <Notice
                     title={t('screens.player.noOfflineTitle')}

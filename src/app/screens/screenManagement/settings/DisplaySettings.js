@@ -34,7 +34,7 @@ export function DisplaySettings({screen, rotation, resizeMode, onEdit, onDiscard
     const {t} = useTranslation();
     const {formatPercent} = useFormatters();
     const [saveChanges] = useScreenUpdates();
-    const askOrientation = useOrientationSheet(screen.id, saveChanges);
+    const showOrientationSheet = useOrientationSheet(screen.id, saveChanges);
     const previewItem = usePreviewItem(screen);
     const preview = createPreview(previewItem.media, {panelSize: parseResolution(screen.resolution), rotation, resizeMode});
     const effect = classifyResizeEffect(preview.layout);
@@ -42,7 +42,7 @@ export function DisplaySettings({screen, rotation, resizeMode, onEdit, onDiscard
 
     const orientationAction = {
         label: t('screenSettings.orientation.title'),
-        onPress: async () => (await askOrientation()) && onDiscardEdit('rotation'),
+        onPress: async () => (await showOrientationSheet()) && onDiscardEdit('rotation'),
         disabled: !isOnline,
         isWrite: true,
         testID: 'which-side-is-up',

@@ -7,7 +7,7 @@ import {useRecord} from 'app/store';
 import {formatRotation, formatSize} from '../screenText';
 import {useActiveContent} from '../useActiveContent';
 
-export function ScreenFacts({screen: {rotation, resizeMode, resolution, playerVersion, updateAvailable}}) {
+export function ScreenProperties({screen: {rotation, resizeMode, resolution, playerVersion, updateAvailable}}) {
     const {t} = useTranslation();
 
     return (
@@ -15,7 +15,7 @@ export function ScreenFacts({screen: {rotation, resizeMode, resolution, playerVe
             <ListRow label={t('screenSettings.fields.rotation')} value={formatRotation(rotation)} testID="screen-rotation" />
             <ListRow
                 label={t('screenSettings.fields.resizeMode')}
-                value={t(`screenSettings.resizeModes.${resizeMode}`)}
+                value={t([`screenSettings.resizeModes.${resizeMode}`, 'common.unknownValue'])}
                 testID="screen-resize-mode"
             />
             <ListRow
