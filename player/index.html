@@ -10,8 +10,8 @@
     </head>
     <body>
         <main id="panel" class="fill">
+            <div id="stage" class="fill"></div>
             <div id="viewport">
-                <div id="stage" class="fill"></div>
                 <section id="idle" class="fill view" data-testid="idle-screen" hidden>
                     <p id="idle-time"></p>
                     <p id="idle-date" class="secondary"></p>

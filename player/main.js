@@ -3,10 +3,15 @@ import {loadClock} from './connection/clock.js';
 import {postFinalPlayBatch, postPlayBatch, postScreenshot} from './connection/http.js';
 import {createSession} from './connection/session.js';
 import {enterFullScreenOnGesture, holdWakeLock} from './display/kiosk.js';
-import {getResolution} from './display/panel.js';
+import {getResolution, hasVideoPlane} from './display/panel.js';
+import {fetchResumable} from './offline/fetchResumable.js';
+import {openFileStore} from './offline/fileStore.js';
+import {loadMediaLibrary} from './offline/mediaLibrary.js';
 import {startOfflineSupport} from './offline/offlineSupport.js';
+import {createStorageQuota, estimateStorage} from './offline/storageQuota.js';
 import {openStore} from './offline/store.js';
 import {createPlayback} from './playback/playback.js';
+import {createDeviceReporter} from './reporting/deviceReport.js';
 import {loadPlayLog} from './reporting/playLog.js';
 import {createScreenshotReporter} from './reporting/screenshotReporter.js';
 import {createStatusReporter} from './reporting/statusReporter.js';
@@ -16,7 +21,17 @@ import {hidePairingView, renderRecoveryCode, showPairingView} from './views/pair
 
 async function startPlayer() {
     const stateStore = openStore('state');
-    const clock = await loadClock(stateStore);
+    const quota = createStorageQuota(estimateStorage);
+    const [clock, library] = await Promise.all([
+        loadClock(stateStore),
+        loadMediaLibrary({
+            fileStore: openFileStore(),
+            quota,
+            fetchFile: fetchResumable,
+            needsVideoFrames: hasVideoPlane(),
+            onChange: () => playback.applyFiles(),
+        }),
+    ]);
     const session = createSession({
         store: stateStore,
         clock,
@@ -35,11 +50,15 @@ async function startPlayer() {
         isOnline: session.isOnline,
         sendBatch: (batch) => postPlayBatch(session.getPlayerToken(), batch),
     });
+    const getDeviceReport = createDeviceReporter({clock, quota});
     const statusReporter = createStatusReporter({
+        isOnline: session.isOnline,
         getStatus: () => ({
             resolution: getResolution(),
             soundBlocked: playback.isSoundBlocked(),
-            offlineCapable: offlineSupport.isCapable(),
+            offlineCapable: offlineSupport.isCapable() && library.canStoreAll(),
+            playback: playback.getReport(),
+            device: getDeviceReport(),
         }),
         sendMessage: session.sendMessage,
     });
@@ -47,9 +66,9 @@ async function startPlayer() {
     const playback = createPlayback({
         clock,
         playLog,
+        library,
         onApplied: handleApplied,
-        onSettingsChange: statusReporter.reportChange,
-        onFileError: offlineSupport.discardFile,
+        onStatusChange: statusReporter.reportChange,
     });
     const {requestScreenshot} = createScreenshotReporter({
         isOnline: session.isOnline,
@@ -67,7 +86,6 @@ async function startPlayer() {
     function handleConfig(config) {
         playback.setConfig(config);
         identifyView.setConfig(config);
-        offlineSupport.setConfig(config);
 
         if (config) {
             document.documentElement.lang = config.locale;

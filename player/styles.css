@@ -87,14 +87,26 @@ svg {
     opacity: 0.001;
 }
 
+.layer > * {
+    transform-origin: 0 0;
+}
+
 .layer > video {
     object-fit: fill;
+}
+
+/* The first frame covers a video plane, which is black until the video plays. */
+.layer-video > img {
+    z-index: 1;
+}
+
+.layer-frame-hidden > img {
+    visibility: hidden;
 }
 
 .layer > iframe {
     border: 0;
     background: #fff;
-    transform-origin: 0 0;
 }
 
 .view {

@@ -107,7 +107,7 @@ test('the screenshot shows a video that a background tab does not load', VIDEO_T
     const video = await uploadTestVideo(operator, {color: 'blue'});
     const player = await openPlayer(createItems([red]), {serviceWorkers: 'block'});
 
-    await player.page.route(video.url, () => {});
+    await player.page.evaluate(() => Boolean(Object.defineProperty(HTMLMediaElement.prototype, 'src', {set() {}})));
     await player.page.evaluate(() => Object.defineProperty(document, 'hidden', {value: true}).hidden);
     await player.updateScreen({contentOverride: {mediaId: video.id}});
 

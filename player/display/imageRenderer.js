@@ -1,63 +1,80 @@
-import {getMediaPath} from '../offline/mediaPaths.js';
 import {createElement} from '../views/elements.js';
+import {attachSource} from './fileSource.js';
+import {layOutPicture} from './layout.js';
+
+function disposeImage(image) {
+    if (image) {
+        Object.assign(image.element, {onload: null, onerror: null}).remove();
+        image.detachSource();
+    }
+}
 
 /**
  * Shows an image, or the server's picture of a web page. When the path changes, the previous picture stays until the new one has loaded,
  * and also if it fails to load.
  *
- * @type {import('./stage.js').RendererFactory}
+ * @type {import('./renderers.js').RendererFactory}
  */
-export function createImageRenderer(container, {onResize, onLoad, onError, onFileError}) {
+export function createImageRenderer(container, {createFileUrl, onLoad, onError, onFileError}) {
+    let settings;
     let requestedPath = null;
+    // Each is `{path, element, detachSource}`.
     let visibleImage = null;
     let loadingImage = null;
 
-    function cancelLoading() {
-        if (loadingImage) {
-            Object.assign(loadingImage, {onload: null, onerror: null}).removeAttribute('src');
-            loadingImage = null;
-        }
+    function getPicture() {
+        const element = visibleImage?.element;
+
+        return element ? {element, width: element.naturalWidth, height: element.naturalHeight, rotation: 0} : null;
     }
 
     function handleLoad() {
-        visibleImage?.remove();
+        disposeImage(visibleImage);
         visibleImage = loadingImage;
         loadingImage = null;
-        container.prepend(visibleImage);
-        onResize();
+        container.prepend(visibleImage.element);
+        layOutPicture(getPicture(), settings);
         onLoad();
     }
 
     function handleError() {
+        disposeImage(loadingImage);
         loadingImage = null;
         onFileError(requestedPath);
 
         if (visibleImage) {
             onLoad();
         } else {
-            onError();
+            onError('decode_failed');
         }
     }
 
-    return {
-        update(item, settings) {
-            const path = getMediaPath(item, settings);
+    function loadImage(path) {
+        // With synchronous decoding the browser presents no frame in which the image is still blank.
+        const element = createElement('img', {alt: '', decoding: 'sync', onload: handleLoad, onerror: handleError});
 
-            if (path !== requestedPath) {
-                requestedPath = path;
-                cancelLoading();
-                // With synchronous decoding the browser presents no frame in which the image is still blank.
-                loadingImage = createElement('img', {alt: '', decoding: 'sync', onload: handleLoad, onerror: handleError, src: path});
+        disposeImage(loadingImage);
+        requestedPath = path;
+        loadingImage = {path, element, detachSource: attachSource(element, createFileUrl(path))};
+    }
+
+    return {
+        update({file}, nextSettings) {
+            settings = nextSettings;
+            layOutPicture(getPicture(), settings);
+
+            if (file.path !== requestedPath) {
+                loadImage(file.path);
             }
         },
 
         // Lets the next update request a picture again that failed to load.
         play() {
-            requestedPath = (loadingImage ?? visibleImage).getAttribute('src');
+            requestedPath = (loadingImage ?? visibleImage).path;
         },
 
         isLoading: () => loadingImage !== null,
-        getPicture: () => visibleImage && {element: visibleImage, width: visibleImage.naturalWidth, height: visibleImage.naturalHeight},
-        dispose: cancelLoading,
+        getPicture,
+        dispose: () => [visibleImage, loadingImage].forEach(disposeImage),
     };
 }

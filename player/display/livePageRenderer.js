@@ -1,7 +1,8 @@
 import {computeViewportSize} from '@vitrina/contract';
 import {fetchWithTimeout} from '../connection/http.js';
-import {createElement, setElementRect} from '../views/elements.js';
+import {createElement} from '../views/elements.js';
 import {createImageRenderer} from './imageRenderer.js';
+import {layOutElement} from './layout.js';
 
 // TV browsers report viewports from 540 to 2160 CSS pixels high. A fixed layout size makes a page look the same on all of them.
 const LAYOUT_SHORT_SIDE = 1_080;
@@ -32,21 +33,19 @@ function createFrame(url, {isMuted}) {
     return frame;
 }
 
-function layOutFrame(frame, {panelSize, rotation}) {
-    const {width, height} = computeViewportSize(panelSize, rotation);
-    const scale = Math.min(width, height) / LAYOUT_SHORT_SIDE;
+function layOutFrame(frame, settings) {
+    const {width, height} = computeViewportSize(settings.panelSize, settings.rotation);
 
-    setElementRect(frame, {x: 0, y: 0, width: width / scale, height: height / scale});
-    frame.style.transform = `scale(${scale})`;
+    layOutElement(frame, {x: 0, y: 0, width, height}, settings, {scale: Math.min(width, height) / LAYOUT_SHORT_SIDE});
 }
 
 /**
  * Shows a web page in a sandboxed frame above the server's picture, which is visible until the frame has loaded and while offline.
  *
- * @type {import('./stage.js').RendererFactory}
+ * @type {import('./renderers.js').RendererFactory}
  */
-export function createLivePageRenderer(container, events) {
-    const imageRenderer = createImageRenderer(container, events);
+export function createLivePageRenderer(container, context) {
+    const imageRenderer = createImageRenderer(container, context);
     let url;
     let settings;
     let visibleFrame = null;
@@ -67,6 +66,7 @@ export function createLivePageRenderer(container, events) {
         loadingFrame = null;
         visibleFrame.style.opacity = 1;
         nextLoadAtMs = performance.now() + RELOAD_INTERVAL_MS;
+        context.onPageResult(url, true);
     }
 
     async function loadFrameIfDue() {
@@ -76,12 +76,19 @@ export function createLivePageRenderer(container, events) {
 
         const frame = createFrame(url, settings);
 
-        loadingFrame?.remove();
+        // The previous frame did not load within RETRY_INTERVAL_MS.
+        if (loadingFrame?.isConnected) {
+            loadingFrame.remove();
+            context.onPageResult(url, false);
+        }
+
         loadingFrame = frame;
         nextLoadAtMs = performance.now() + RETRY_INTERVAL_MS;
         layOutFrame(frame, settings);
 
-        if ((await isPageReachable(url)) && loadingFrame === frame) {
+        if (!(await isPageReachable(url))) {
+            context.onPageResult(url, false);
+        } else if (loadingFrame === frame) {
             frame.addEventListener('load', showLoadedFrame, {once: true});
             container.append(frame);
         }

@@ -1,19 +1,29 @@
-import {computeContentRect, computeViewportSize} from '@vitrina/contract';
+import {computeViewportSize} from '@vitrina/contract';
+import {getFramePath} from '../offline/mediaPaths.js';
 import {createElement} from '../views/elements.js';
 import {drawIdleView} from '../views/idleView.js';
+import {computePictureRect} from './layout.js';
 
 const MAX_LONG_SIDE = 1_920;
 const JPEG_QUALITY = 0.85;
 
 /** Resolves to the picture that replaces a video's frame, which a browser does not load in a background tab, or to null on an error. */
-function loadThumbnailPicture({thumbnailUrl, width, height}) {
+function loadFramePicture(item) {
     return new Promise((resolve) => {
         const element = createElement('img', {
-            onload: () => resolve({element, width, height}),
+            onload: () => resolve({element, width: item.width, height: item.height, rotation: 0}),
             onerror: () => resolve(null),
-            src: new URL(thumbnailUrl).pathname,
+            src: getFramePath(item),
         });
     });
+}
+
+function drawUprightPicture(context, picture, rect) {
+    const {width, height} = computeViewportSize(rect, picture.rotation);
+
+    context.translate(rect.x + rect.width / 2, rect.y + rect.height / 2);
+    context.rotate((-picture.rotation * Math.PI) / 180);
+    context.drawImage(picture.element, -width / 2, -height / 2, width, height);
 }
 
 /** Avoids toBlob, which Chromium runs only in idle time and can delay by several seconds. */
@@ -25,7 +35,7 @@ function encodeJpeg(canvas) {
 
 /** Returns an upright JPEG of `layer`, or of the idle view when `layer` is null. Returns null for a layer that has no picture yet. */
 export async function captureScreenshot(layer, settings) {
-    const picture = layer?.getPicture() ?? (layer?.item.thumbnailUrl && (await loadThumbnailPicture(layer.item)));
+    const picture = layer?.getPicture() ?? (layer && getFramePath(layer.item) && (await loadFramePicture(layer.item)));
 
     if (layer && !picture) {
         return null;
@@ -40,9 +50,7 @@ export async function captureScreenshot(layer, settings) {
     context.imageSmoothingQuality = 'medium';
 
     if (picture) {
-        const {x, y, width, height} = computeContentRect({...settings, contentSize: picture});
-
-        context.drawImage(picture.element, x, y, width, height);
+        drawUprightPicture(context, picture, computePictureRect(picture, settings));
     } else {
         drawIdleView(context);
     }

@@ -1,38 +1,15 @@
-import {computeContentRect, computeViewportSize} from '@vitrina/contract';
+import {computeViewportSize} from '@vitrina/contract';
 import {createElement, setElementRect} from '../views/elements.js';
-import {createImageRenderer} from './imageRenderer.js';
-import {createLivePageRenderer} from './livePageRenderer.js';
-import {createVideoRenderer} from './videoRenderer.js';
+import {selectRendererFactory} from './renderers.js';
 
 /**
  * @typedef {object} DisplaySettings
- * @property {{width: number, height: number}} panelSize
+ * @property {{width: number, height: number}} panelSize In CSS pixels.
  * @property {number} rotation
  * @property {string} resizeMode
  * @property {boolean} isMuted
  * @property {boolean} isOnline
- *
- * @typedef {object} Renderer
- * @property {(item: object, settings: DisplaySettings) => void} update Loads the item, or applies a change without restarting it.
- * @property {() => void} play Starts the item from its beginning.
- * @property {() => boolean} isLoading True while a change is not visible yet.
- * @property {() => ?{element: Element, width: number, height: number}} getPicture The drawable element and its intrinsic size.
- * @property {() => void} dispose
- *
- * @callback RendererFactory
- * @param {Element} container
- * @param {{onResize: Function, onLoad: Function, onEnded: Function, onError: Function, onFileError: Function, onSoundBlocked: Function}} events
- *     `onFileError` gets the path of a file that failed to load or decode.
- * @returns {Renderer}
  */
-
-function selectRendererFactory({type, displayMode}) {
-    if (type === 'video') {
-        return createVideoRenderer;
-    }
-
-    return displayMode === 'live' ? createLivePageRenderer : createImageRenderer;
-}
 
 function layOutViewport({panelSize, rotation}) {
     const viewport = document.getElementById('viewport');
@@ -42,23 +19,20 @@ function layOutViewport({panelSize, rotation}) {
     viewport.style.transform = `rotate(${rotation}deg)`;
 }
 
-/** Owns the rotated viewport and its layers: one for the current item, and a transparent one for the preloaded item. */
-export function createStage({onFileError, onSoundBlocked}) {
+/**
+ * Owns the layers: one for the current item, and a transparent one for the preloaded item. They are outside the rotated viewport, which
+ * holds the views, so that no ancestor of a video has a transform.
+ *
+ * @param {Partial<import('./renderers.js').RendererContext>} sharedContext The members that are the same for every layer.
+ */
+export function createStage(sharedContext) {
     const layers = new Set();
     let currentLayer = null;
     let settings;
 
     function createLayer(initialItem, events) {
         const element = createElement('div', {className: `fill layer layer-${initialItem.type}`});
-        const renderer = selectRendererFactory(initialItem)(element, {...events, onResize: layOutPicture, onFileError, onSoundBlocked});
-
-        function layOutPicture() {
-            const picture = renderer.getPicture();
-
-            if (picture) {
-                setElementRect(picture.element, computeContentRect({...settings, contentSize: picture}));
-            }
-        }
+        const renderer = selectRendererFactory(initialItem)(element, {...sharedContext, ...events});
 
         const layer = {
             item: initialItem,
@@ -68,7 +42,6 @@ export function createStage({onFileError, onSoundBlocked}) {
             update(item) {
                 layer.item = item;
                 renderer.update(item, settings);
-                layOutPicture();
             },
 
             play() {

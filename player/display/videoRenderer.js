@@ -1,99 +1,173 @@
-import {getMediaPath} from '../offline/mediaPaths.js';
 import {createElement} from '../views/elements.js';
-import {waitForPaint} from './panel.js';
+import {attachSource} from './fileSource.js';
+import {layOutPicture} from './layout.js';
+import {hasVideoPlane, waitForPaint} from './panel.js';
+import {startStallMonitor} from './stallMonitor.js';
 
-const PROGRESS_CHECK_INTERVAL_MS = 1_000;
-const MAX_STALLED_CHECK_COUNT = 5;
+const RESUME_INTERVAL_MS = 1_000;
 
-/** @type {import('./stage.js').RendererFactory} */
-export function createVideoRenderer(container, {onResize, onLoad, onEnded, onError, onFileError, onSoundBlocked}) {
+function copyPicture(picture) {
+    const canvas = createElement('canvas', {width: picture.width, height: picture.height});
+
+    canvas.getContext('2d').drawImage(picture.element, 0, 0);
+
+    return {...picture, element: canvas};
+}
+
+/**
+ * Plays a video. When its file changes to another rendition, it continues from the same position.
+ *
+ * @type {import('./renderers.js').RendererFactory}
+ */
+export function createVideoRenderer(container, {createFileUrl, onLoad, onEnded, onError, onStallChange, onFileError, onSoundBlocked}) {
     const video = createElement('video', {
         preload: 'auto',
         playsInline: true,
         disableRemotePlayback: true,
-        onloadedmetadata: onResize,
-        // The compositor asks for the first frame when it has drawn the element, and has it one paint later.
-        onloadeddata: () => waitForPaint().then(waitForPaint).then(onLoad),
+        onloadedmetadata: handleMetadata,
+        onloadeddata: () => !isStarted() && finishLoadingAfterPaint(),
         onended: onEnded,
         onerror: handleError,
     });
-    const progressTimer = setInterval(checkProgress, PROGRESS_CHECK_INTERVAL_MS);
-    let isStarted = false;
-    let isOnline = false;
-    let lastPositionSec = 0;
-    let stalledCheckCount = 0;
+    const resumeTimer = setInterval(handleResumeTimer, RESUME_INTERVAL_MS);
+    let file = null;
+    let settings;
+    let detachSource;
+    let stopStallMonitor = null;
+    let startPositionSec = 0;
+    let isLoading = true;
+    // The last frame of the previous rendition, which is shown while the next one loads.
+    let frozenPicture = null;
+
+    function isStarted() {
+        return stopStallMonitor !== null;
+    }
+
+    function getVideoPicture() {
+        return video.videoWidth > 0 ? {element: video, width: video.videoWidth, height: video.videoHeight, rotation: file.rotation} : null;
+    }
+
+    function handleMetadata() {
+        if (startPositionSec > 0) {
+            video.currentTime = startPositionSec;
+        }
+
+        layOutPicture(getVideoPicture(), settings);
+        resumeIfPaused();
+    }
+
+    function finishLoading() {
+        if (isLoading) {
+            isLoading = false;
+            frozenPicture?.element.remove();
+            frozenPicture = null;
+            onLoad();
+        }
+    }
+
+    // The compositor asks for the first frame when it has drawn the element, and has it one paint later.
+    async function finishLoadingAfterPaint() {
+        const loadedFile = file;
+
+        await waitForPaint().then(waitForPaint);
+
+        if (file === loadedFile) {
+            finishLoading();
+        }
+    }
 
     function handleError() {
         // A busy hardware decoder also fails an intact file, which could not be downloaded again while offline.
-        if (isOnline && video.src) {
-            onFileError(video.getAttribute('src'));
+        if (settings.isOnline && video.src) {
+            onFileError(file.path);
         }
 
-        onError();
+        onError('decode_failed');
     }
 
-    // Other rejections need no handling: a decoding error fires `error`, and checkProgress resumes an interrupted video.
+    // Other rejections need no handling: a decoding error fires `error`, and resumeTimer resumes an interrupted video.
     function resumePlayback() {
-        video.play().catch((error) => error.name === 'NotAllowedError' && !video.muted && onSoundBlocked());
+        if (video.src) {
+            video.play().catch((error) => error.name === 'NotAllowedError' && !video.muted && onSoundBlocked());
+        }
     }
 
     function resumeIfPaused() {
-        if (isStarted && video.paused && !video.ended) {
+        if (isStarted() && video.paused && !video.ended) {
             resumePlayback();
         }
     }
 
-    function checkProgress() {
-        // Chromium defers loading and pauses silent video in a background tab. Neither is a fault of the item.
-        if (document.hidden) {
-            if (!isStarted) {
-                onLoad();
-            }
-
-            return;
-        }
-
-        stalledCheckCount = isStarted && !video.ended && video.currentTime === lastPositionSec ? stalledCheckCount + 1 : 0;
-        lastPositionSec = video.currentTime;
-        resumeIfPaused();
-
-        if (stalledCheckCount === MAX_STALLED_CHECK_COUNT) {
-            onError();
-        }
+    // Chromium defers loading in a background tab, which is no fault of the item.
+    function handleResumeTimer() {
+        (document.hidden ? finishLoading : resumeIfPaused)();
     }
 
+    /** Releases the decoder now, not at garbage collection. */
+    function unloadFile() {
+        detachSource();
+        video.load();
+    }
+
+    function loadFile(nextFile) {
+        if (getVideoPicture()) {
+            startPositionSec = video.currentTime;
+
+            if (!frozenPicture && !hasVideoPlane()) {
+                frozenPicture = copyPicture(getVideoPicture());
+                container.append(frozenPicture.element);
+            }
+        }
+
+        if (file) {
+            unloadFile();
+        }
+
+        const urlPromise = createFileUrl(nextFile.path);
+
+        file = nextFile;
+        isLoading = true;
+        detachSource = attachSource(video, urlPromise);
+        urlPromise.then(resumeIfPaused);
+    }
+
+    video.addEventListener('playing', () => isLoading && finishLoadingAfterPaint());
     container.append(video);
 
     return {
-        update(item, settings) {
-            if (!video.src) {
-                video.src = getMediaPath(item, settings);
+        update(item, nextSettings) {
+            settings = nextSettings;
+
+            if (item.file.path !== file?.path) {
+                loadFile(item.file);
             }
 
-            isOnline = settings.isOnline;
+            [getVideoPicture(), frozenPicture].forEach((picture) => layOutPicture(picture, settings));
             // Unmuting without permission pauses the video; resuming it then reports the block.
             video.muted = settings.isMuted;
             resumeIfPaused();
         },
 
         play() {
+            startPositionSec = 0;
+
             if (video.currentTime > 0) {
                 video.currentTime = 0;
-                stalledCheckCount = 0;
             }
 
-            isStarted = true;
+            stopStallMonitor ??= startStallMonitor(video, {onStallChange, onTimeout: () => onError('stalled')});
             resumePlayback();
         },
 
-        isLoading: () => false,
-        getPicture: () => (video.videoWidth > 0 ? {element: video, width: video.videoWidth, height: video.videoHeight} : null),
+        isLoading: () => isLoading,
+        getPicture: () => frozenPicture ?? (isLoading ? null : getVideoPicture()),
 
         dispose() {
-            clearInterval(progressTimer);
-            // Releases the decoder and the connection now, not at garbage collection.
-            video.removeAttribute('src');
-            video.load();
+            isLoading = false;
+            clearInterval(resumeTimer);
+            stopStallMonitor?.();
+            video.remove();
+            unloadFile();
         },
     };
 }

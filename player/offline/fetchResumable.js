@@ -15,15 +15,20 @@ function assertMediaResponse(path, {status, headers}, expectedStatus) {
 }
 
 /**
- * Fetches an immutable image or video. When the connection fails, is idle or ends before Content-Length, the body continues with a range
- * request, so a large file arrives over a network that drops often. The body fails after MAX_RETRY_COUNT consecutive retries without a byte.
+ * Downloads an immutable image or video. When the connection fails, is idle or ends before Content-Length, it continues with a range
+ * request, so a large file arrives over a network that drops often. It fails after MAX_RETRY_COUNT consecutive retries without a byte.
+ *
+ * @param {string} path
+ * @param {{signal: AbortSignal, cache?: string, onProgress?: () => void}} options `cache` is the option of fetch.
+ * @returns {Promise<Blob>} Rejects with a QuotaExceededError when the browser has no room for the Blob.
  */
-export async function fetchResumable(path, signal, requestOptions) {
+export async function fetchResumable(path, {signal, cache, onProgress}) {
     let controller;
     let reader = null;
     let receivedBytes = 0;
     // Null when the response does not state the length of its decoded body.
     let expectedBytes = null;
+    let transferError = null;
 
     function runWithIdleTimeout(promise) {
         const timer = setTimeout(() => controller.abort(), IDLE_TIMEOUT_MS);
@@ -36,7 +41,7 @@ export async function fetchResumable(path, signal, requestOptions) {
 
         controller = new AbortController();
 
-        const response = await runWithIdleTimeout(fetch(path, {...requestOptions, headers, signal: controller.signal}));
+        const response = await runWithIdleTimeout(fetch(path, {cache, headers, signal: controller.signal}));
 
         try {
             assertMediaResponse(path, response, expectedStatus);
@@ -74,26 +79,35 @@ export async function fetchResumable(path, signal, requestOptions) {
         }
     }
 
+    async function forwardChunk(streamController) {
+        const {done, value} = await readChunk();
+
+        if (done) {
+            streamController.close();
+        } else if (receivedBytes + value.length > (expectedBytes ?? Infinity)) {
+            throw new Error(`GET ${path} sent more than its Content-Length of ${expectedBytes}`);
+        } else {
+            receivedBytes += value.length;
+            streamController.enqueue(value);
+            onProgress?.();
+        }
+    }
+
+    function recordTransferError(error) {
+        transferError = error;
+        throw error;
+    }
+
     signal.addEventListener('abort', () => controller.abort());
 
     const {headers} = await sendRequest();
 
     expectedBytes = headers.has('Content-Encoding') ? null : Number(headers.get('Content-Length')) || null;
 
-    const body = new ReadableStream({
-        async pull(streamController) {
-            const {done, value} = await readChunk();
+    const body = new ReadableStream({pull: (streamController) => forwardChunk(streamController).catch(recordTransferError)});
 
-            if (done) {
-                streamController.close();
-            } else if (receivedBytes + value.length > (expectedBytes ?? Infinity)) {
-                throw new Error(`GET ${path} sent more than its Content-Length of ${expectedBytes}`);
-            } else {
-                receivedBytes += value.length;
-                streamController.enqueue(value);
-            }
-        },
+    // The browser streams a large body to disk. It rejects with the same TypeError when the body fails and when it has no room.
+    return new Response(body, {headers}).blob().catch(() => {
+        throw transferError ?? new DOMException(`No room for a Blob of ${path} after ${receivedBytes} bytes`, 'QuotaExceededError');
     });
-
-    return new Response(body, {headers});
 }

@@ -1,79 +1,140 @@
 import {MS_PER_HOUR} from '@vitrina/contract';
 import {createRetryTracker} from '../retryTracker.js';
 import {createSerialTask} from '../serialTask.js';
-import {fetchResumable} from './fetchResumable.js';
-import {MEDIA_CACHE_NAME} from './mediaPaths.js';
+import {createDownloadQueue} from './downloadQueue.js';
 
-const SYNC_INTERVAL_MS = 30_000;
-// A file that exceeds the browser's quota, or that it cannot decode, fails only after it has been downloaded, so retries become rare.
-const RETRY_BACKOFF = {baseMs: 10_000, maxMs: 6 * MS_PER_HOUR};
+// The browser or another tab can delete files, so the store is listed again at this interval.
+const LIST_INTERVAL_MS = 30_000;
+const WRITE_BACKOFF = {baseMs: LIST_INTERVAL_MS, maxMs: 6 * MS_PER_HOUR};
 
-/** Keeps exactly the files of `setPaths` in the cache from which the service worker serves media. */
-export function createMediaCache() {
-    const retryTracker = createRetryTracker(RETRY_BACKOFF);
-    // The HTTP cache may hold the faulty response of a path in failedPaths, so its next download bypasses that cache.
-    const failedPaths = new Set();
-    const discardedPaths = new Set();
-    let requiredPaths = null;
-    let download = null;
+/**
+ * Downloads each file once and stores it. One that the store refuses stays a Blob, which is outside the quota and lasts until a restart.
+ *
+ * @param {object} options
+ * @param {import('./fileStore.js').FileStore} options.fileStore
+ * @param {ReturnType<import('./storageQuota.js').createStorageQuota>} options.quota
+ * @param {typeof import('./fetchResumable.js').fetchResumable} options.fetchFile
+ * @param {() => void} options.onChange Called asynchronously when a file, a failure or the quota may have changed.
+ */
+export async function loadMediaCache({fileStore, quota, fetchFile, onChange}) {
+    const writeRetryTracker = createRetryTracker(WRITE_BACKOFF);
+    // The values are `{blob, isRefused}`.
+    const unstoredFiles = new Map();
+    const corruptPaths = new Set();
+    let storedPaths = new Set();
+    let retainedPaths = null;
+    let isListingStale = false;
 
-    async function downloadFile(cache, path) {
-        download = {path, controller: new AbortController()};
+    async function listStoredPaths() {
+        isListingStale = false;
+        storedPaths = new Set(await fileStore.listPaths().catch(() => storedPaths));
+    }
 
-        try {
-            await cache.put(
-                path,
-                await fetchResumable(path, download.controller.signal, {cache: failedPaths.has(path) ? 'reload' : 'default'}),
-            );
-        } catch (error) {
-            download.controller.abort();
-            failedPaths.add(path);
-
-            // After any other error, the next sync downloads the file again.
-            if (error.name === 'QuotaExceededError') {
-                retryTracker.recordFailure(path);
+    async function deleteObsoleteFiles() {
+        for (const path of [...storedPaths, ...unstoredFiles.keys()]) {
+            if (corruptPaths.delete(path) || !retainedPaths.has(path)) {
+                storedPaths.delete(path);
+                unstoredFiles.delete(path);
+                writeRetryTracker.clear();
+                await fileStore.deleteFile(path).catch(console.warn);
             }
         }
     }
 
-    const syncCache = createSerialTask(async () => {
-        const paths = requiredPaths;
-        const cache = await caches.open(MEDIA_CACHE_NAME);
-        const cachedPaths = new Set((await cache.keys()).map(({url}) => new URL(url).pathname));
+    async function storeFile(path, file) {
+        await quota.refresh();
 
-        await Promise.all([...cachedPaths].filter((path) => !paths.has(path)).map((path) => cache.delete(path, {ignoreVary: true})));
+        try {
+            if (quota.hasRoom(file.blob.size) && writeRetryTracker.isAllowed(path)) {
+                await fileStore.writeFile(path, file.blob);
+                storedPaths.add(path);
+                unstoredFiles.delete(path);
 
-        for (const path of paths) {
-            if (paths === requiredPaths && !cachedPaths.has(path) && retryTracker.isAllowed(path)) {
-                await downloadFile(cache, path);
+                return;
+            }
+        } catch (error) {
+            writeRetryTracker.recordFailure(path);
+
+            if (error.name === 'QuotaExceededError') {
+                quota.recordRefusal(file.blob.size);
             }
         }
+
+        file.isRefused = true;
+    }
+
+    const syncStore = createSerialTask(async () => {
+        if (isListingStale) {
+            await listStoredPaths();
+        }
+
+        await deleteObsoleteFiles();
+
+        for (const [path, file] of [...unstoredFiles]) {
+            await storeFile(path, file);
+        }
+
+        await quota.refresh();
+        onChange();
     });
 
-    setInterval(() => requiredPaths && syncCache(), SYNC_INTERVAL_MS);
+    const downloadQueue = createDownloadQueue({
+        fetchFile,
+        isDownloaded: (path) => storedPaths.has(path) || unstoredFiles.has(path),
+        onFailure: onChange,
+
+        onDownload(path, blob) {
+            unstoredFiles.set(path, {blob, isRefused: false});
+            syncStore();
+        },
+    });
+
+    const hasFile = (path) => storedPaths.has(path) || Boolean(unstoredFiles.get(path)?.isRefused);
+
+    await Promise.all([listStoredPaths(), quota.refresh()]);
+    setInterval(() => {
+        isListingStale = true;
+
+        if (retainedPaths) {
+            syncStore();
+        }
+    }, LIST_INTERVAL_MS);
 
     return {
-        /** Drops a stored file and downloads it again: at once the first time, and then with backoff. */
-        async discardFile(path) {
-            if (await (await caches.open(MEDIA_CACHE_NAME)).delete(path, {ignoreVary: true})) {
-                if (discardedPaths.has(path)) {
-                    retryTracker.recordFailure(path);
-                }
+        /** True when the file plays without the network, whether or not it outlasts a restart. */
+        hasFile,
+        isStored: (path) => storedPaths.has(path),
+        getFailureReason: downloadQueue.getFailureReason,
+        resetBackoff: downloadQueue.resetBackoff,
 
-                discardedPaths.add(path);
-                failedPaths.add(path);
-                syncCache();
+        /** Resolves to a URL for an element's `src`, which the caller passes to URL.revokeObjectURL after use. */
+        async createFileUrl(path) {
+            if (storedPaths.has(path) && navigator.serviceWorker?.controller) {
+                return path;
+            }
+
+            const blob = unstoredFiles.get(path)?.blob ?? (await fileStore.readFile(path).catch(console.warn));
+
+            return blob ? URL.createObjectURL(blob) : path;
+        },
+
+        /** Deletes a file and downloads it again. */
+        replaceFile(path) {
+            if (hasFile(path)) {
+                corruptPaths.add(path);
+                downloadQueue.bypassHttpCache(path);
+                syncStore();
             }
         },
 
-        setPaths(paths) {
-            requiredPaths = new Set(paths);
+        /** Downloads `downloadPaths` in order, and deletes each file that is in neither list. */
+        setPaths(downloadPaths, keptPaths) {
+            retainedPaths = new Set([...downloadPaths, ...keptPaths]);
+            downloadQueue.setPaths(downloadPaths);
 
-            if (download && !requiredPaths.has(download.path)) {
-                download.controller.abort();
+            if ([...storedPaths, ...unstoredFiles.keys()].some((path) => !retainedPaths.has(path))) {
+                syncStore();
             }
-
-            syncCache();
         },
     };
 }

@@ -1,21 +1,35 @@
-import {getOrientation} from '@vitrina/contract';
-import {listOverrideItems} from '../playback/content.js';
+import {getMediaType, getOrientation, rankRenditions} from '@vitrina/contract';
+
+/**
+ * @typedef {object} MediaFile
+ * @property {string} path
+ * @property {number} rotation The rotation that is baked in.
+ * @property {number} sizeBytes 0 when the config does not state it.
+ * @property {number} [width]
+ * @property {number} [height]
+ */
 
 export const MEDIA_CACHE_NAME = 'vitrina-media';
 
-/**
- * Returns the path of the file that shows `item`. It is loaded from the page's own origin, not from the server's PUBLIC_URL, so that
- * caching and canvas capture work under any host name.
- */
-export function getMediaPath(item, settings) {
-    return new URL(item.type === 'webpage' ? item.snapshotUrls[getOrientation(settings)] : item.url).pathname;
+/** Files are loaded from the page's own origin, not from PUBLIC_URL, so that storage and canvas capture work under any host name. */
+function getFilePath(url) {
+    return new URL(url).pathname;
 }
 
-/** Returns the paths of all files that `config` can play, with videos last so that they delay no picture. */
-export function listMediaPaths(config, panelSize) {
-    const {playlists, rotation} = config;
-    const items = listOverrideItems(config).concat(...playlists.map((playlist) => playlist.items));
-    const orderedItems = [...items.filter(({type}) => type !== 'video'), ...items.filter(({type}) => type === 'video')];
+/** @returns {MediaFile[]} The files that can show the config item, the best for the RenditionTarget `target` first. */
+export function listItemFiles(item, target) {
+    const {hasSnapshots} = getMediaType(item);
 
-    return [...new Set(orderedItems.map((item) => getMediaPath(item, {panelSize, rotation})))];
+    if (hasSnapshots || !item.renditions?.length) {
+        return [{path: getFilePath(hasSnapshots ? item.snapshotUrls[getOrientation(target)] : item.url), rotation: 0, sizeBytes: 0}];
+    }
+
+    return rankRenditions(item, target).map(({url, ...format}) => ({...format, path: getFilePath(url)}));
+}
+
+/** Returns the path of the server's upright picture of a video, or null for another item. */
+export function getFramePath({frameUrl, thumbnailUrl}) {
+    const url = frameUrl ?? thumbnailUrl;
+
+    return url ? getFilePath(url) : null;
 }

@@ -3,8 +3,13 @@ import {resolveActiveContent} from '@vitrina/contract';
 export const IDLE_CONTENT = {id: 'idle', items: []};
 
 /** Returns the ready items of the override's `mediaId` or `mediaIds`. */
-export function listOverrideItems({overrideItem, overrideItems = []}) {
+function listOverrideItems({overrideItem, overrideItems = []}) {
     return overrideItem ? [overrideItem] : overrideItems;
+}
+
+/** Returns every item that `config` can play. */
+export function listConfigItems(config) {
+    return listOverrideItems(config).concat(...config.playlists.map(({items}) => items));
 }
 
 /** Returns the items that `config` plays at `instant`, with an id that stays the same when their playlist is edited or appended to. */

@@ -1,10 +1,13 @@
+import {parseResolution} from '@vitrina/contract';
 import {addGestureListener} from '../display/kiosk.js';
-import {getPanelSize, waitForPaint} from '../display/panel.js';
+import {getPanelSize, getResolution, waitForPaint} from '../display/panel.js';
 import {captureScreenshot} from '../display/screenshot.js';
 import {createStage} from '../display/stage.js';
 import {hideIdleView, showIdleView} from '../views/idleView.js';
-import {IDLE_CONTENT, selectContent} from './content.js';
+import {IDLE_CONTENT, listConfigItems, selectContent} from './content.js';
+import {createPlaybackReport} from './playbackReport.js';
 import {createSequencer} from './sequencer.js';
+import {listContentPaths, resolvePlayableContent} from './takeover.js';
 
 // Polling, unlike one long timer, stays correct when the clock is corrected or the TV resumes from standby.
 const SCHEDULE_POLL_INTERVAL_MS = 1_000;
@@ -13,15 +16,24 @@ const SCHEDULE_POLL_INTERVAL_MS = 1_000;
  * Shows what a config asks for at each moment.
  *
  * @param {object} options
+ * @param {Awaited<ReturnType<import('../offline/mediaLibrary.js').loadMediaLibrary>>} options.library
  * @param {(configVersion: number) => void} options.onApplied Called when a config, or a scheduled change of content, is on the panel.
- * @param {() => void} options.onSettingsChange Called when the panel's size or the result of isSoundBlocked may have changed.
- * @param {(path: string) => void} options.onFileError Called when a file fails to load or decode.
+ * @param {() => void} options.onStatusChange Called when the panel's size, or the result of isSoundBlocked or getReport, may have changed.
  */
-export function createPlayback({clock, playLog, onApplied, onSettingsChange, onFileError}) {
-    const stage = createStage({onFileError, onSoundBlocked: () => setAutoplayBlocked(true)});
+export function createPlayback({clock, playLog, library, onApplied, onStatusChange}) {
+    const unreachableUrls = new Set();
+    const stage = createStage({
+        createFileUrl: library.createFileUrl,
+        onFileError: library.reportDecodeError,
+        onPageResult: handlePageResult,
+        onSoundBlocked: () => setAutoplayBlocked(true),
+    });
     const sequencer = createSequencer({createLayer: stage.createLayer, playLog, onChange: handleStageChange});
     let config = null;
-    let content = IDLE_CONTENT;
+    let dueContent = IDLE_CONTENT;
+    // What the sequencer has. It lags dueContent while isTakeoverPending.
+    let playingContent = IDLE_CONTENT;
+    let isTakeoverPending = false;
     let isOnline = false;
     let isAutoplayBlocked = false;
     let isApplying = false;
@@ -34,7 +46,7 @@ export function createPlayback({clock, playLog, onApplied, onSettingsChange, onF
 
     function applySettings() {
         stage.setSettings(getSettings());
-        onSettingsChange();
+        onStatusChange();
     }
 
     function setAutoplayBlocked(isBlocked) {
@@ -42,14 +54,38 @@ export function createPlayback({clock, playLog, onApplied, onSettingsChange, onF
         applySettings();
     }
 
-    function selectCurrentContent() {
+    function handlePageResult(url, isReachable) {
+        unreachableUrls[isReachable ? 'delete' : 'add'](url);
+        onStatusChange();
+    }
+
+    function selectDueContent() {
         return config ? selectContent(config, clock.getTime()) : IDLE_CONTENT;
+    }
+
+    function applyFiles() {
+        const content = resolvePlayableContent(dueContent, playingContent, library);
+
+        if (content && (isTakeoverPending || String(listContentPaths(content)) !== String(listContentPaths(playingContent)))) {
+            playingContent = content;
+            isTakeoverPending = false;
+            sequencer.setContent(content);
+            library.pinPaths(listContentPaths(content));
+        }
+
+        handleStageChange();
+    }
+
+    function requestFiles() {
+        library.setItems(dueContent.items, config ? listConfigItems(config) : [], {...config, panelSize: parseResolution(getResolution())});
+        applyFiles();
     }
 
     function applyContent() {
         isApplying = config !== null;
-        content = selectCurrentContent();
-        sequencer.setContent(content);
+        isTakeoverPending = true;
+        dueContent = selectDueContent();
+        requestFiles();
     }
 
     function renderIdleView() {
@@ -60,10 +96,20 @@ export function createPlayback({clock, playLog, onApplied, onSettingsChange, onF
         }
     }
 
-    function handleStageChange() {
-        renderIdleView();
+    /** False while the layer shows a previous version of its media, unless the download of the new one has failed. */
+    function isLayerUpToDate(layer) {
+        const {file, failureReason} = library.getState(layer.item.mediaId);
 
-        if (isApplying && sequencer.isContentVisible() && !stage.getCurrentLayer()?.isLoading()) {
+        return !layer.isLoading() && Boolean(file ? file.path === layer.item.file.path : failureReason);
+    }
+
+    function handleStageChange() {
+        const layer = stage.getCurrentLayer();
+
+        renderIdleView();
+        onStatusChange();
+
+        if (isApplying && !isTakeoverPending && sequencer.isContentVisible() && (!layer || isLayerUpToDate(layer))) {
             const {configVersion} = config;
 
             isApplying = false;
@@ -72,25 +118,44 @@ export function createPlayback({clock, playLog, onApplied, onSettingsChange, onF
     }
 
     function pollSchedule() {
-        const {id, items} = selectCurrentContent();
+        const {id, items} = selectDueContent();
 
         // The expiry of an appended override changes only the items.
-        if (id !== content.id || items.length !== content.items.length) {
+        if (id !== dueContent.id || items.length !== dueContent.items.length) {
             applyContent();
         }
 
-        renderIdleView();
+        handleStageChange();
+    }
+
+    function handleResize() {
+        applySettings();
+
+        if (config) {
+            requestFiles();
+        }
     }
 
     setInterval(pollSchedule, SCHEDULE_POLL_INTERVAL_MS);
-    window.addEventListener('resize', applySettings);
+    window.addEventListener('resize', handleResize);
     addGestureListener(() => setAutoplayBlocked(false));
 
     return {
+        /** To be called when a MediaState of `library` has changed. */
+        applyFiles,
         isSoundBlocked: () => Boolean(config?.soundEnabled) && isAutoplayBlocked,
         captureScreenshot: () => captureScreenshot(stage.getCurrentLayer(), getSettings()),
 
-        /** A null `nextConfig` stops playback. */
+        getReport: () =>
+            createPlaybackReport({
+                dueItems: dueContent.items,
+                mediaStates: library.listStates(),
+                playFailureReasons: sequencer.getFailureReasons(),
+                unreachableUrls,
+                isStorageFull: library.isStorageFull(),
+            }),
+
+        /** A null `nextConfig` stops playback and erases the stored media. */
         setConfig(nextConfig) {
             config = nextConfig;
             applySettings();

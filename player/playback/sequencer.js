@@ -1,11 +1,14 @@
 import {createRetryTracker} from '../retryTracker.js';
 import {IDLE_CONTENT} from './content.js';
 import {findResumeIndex} from './resumeIndex.js';
+import {createStopwatch} from './stopwatch.js';
 
 // Counted from the moment at which the item is due, so a preloaded item also has the whole duration of its predecessor.
 const LOAD_TIMEOUT_MS = 8_000;
 // How long a removed or failed item may stay visible while its successor loads.
 const REMOVAL_TIMEOUT_MS = 1_500;
+// An item that has failed counts as recovered when it has played this long, or to its end.
+const RECOVERY_DURATION_MS = 2_000;
 const RETRY_POLL_INTERVAL_MS = 1_000;
 const RETRY_BACKOFF = {baseMs: 5_000, maxMs: 120_000};
 
@@ -15,15 +18,16 @@ function getSourceKey({mediaId, url, displayMode}) {
 }
 
 /**
- * Plays a list of items in a loop. An item stays visible until its successor has loaded.
+ * Plays a list of PlayableItems in a loop. An item stays visible until its successor has loaded. Stalled time is not part of its duration.
  *
  * @param {object} options
  * @param {(item: object, events: object) => {play: Function, update: Function, dispose: Function}} options.createLayer
- * @param {{startPlay: (mediaId: string) => void, endPlay: () => void}} options.playLog
+ * @param {{startPlay: (mediaId: string) => void, setPaused: (isPaused: boolean) => void, endPlay: () => void}} options.playLog
  * @param {() => void} options.onChange Called whenever what is visible may have changed.
  */
 export function createSequencer({createLayer, playLog, onChange}) {
     const retryTracker = createRetryTracker(RETRY_BACKOFF);
+    const failureReasonsByKey = new Map();
     let content = IDLE_CONTENT;
     // The index of the current item while it is playing, and otherwise of the item that is due.
     let itemIndex = 0;
@@ -48,9 +52,14 @@ export function createSequencer({createLayer, playLog, onChange}) {
     }
 
     function createSlot(item) {
-        const slot = {key: getSourceKey(item), status: 'loading'};
+        const slot = {key: getSourceKey(item), status: 'loading', stopwatch: createStopwatch()};
 
-        slot.layer = createLayer(item, {onLoad: () => handleLoad(slot), onEnded: () => handleEnd(slot), onError: () => handleError(slot)});
+        slot.layer = createLayer(item, {
+            onLoad: () => handleLoad(slot),
+            onEnded: () => handleEnd(slot),
+            onError: (reason) => handleError(slot, reason),
+            onStallChange: (isStalled) => handleStallChange(slot, isStalled),
+        });
 
         return slot;
     }
@@ -82,7 +91,7 @@ export function createSequencer({createLayer, playLog, onChange}) {
     }
 
     function isCurrentSource(item) {
-        return currentSlot?.key === getSourceKey(item) && currentSlot.status !== 'removed';
+        return Boolean(item.file) && currentSlot?.key === getSourceKey(item) && currentSlot.status !== 'removed';
     }
 
     function handleLoad(slot) {
@@ -96,13 +105,24 @@ export function createSequencer({createLayer, playLog, onChange}) {
     function handleEnd(slot) {
         if (slot === currentSlot && isPlaying()) {
             slot.status = 'ended';
+            failureReasonsByKey.delete(slot.key);
             incrementItemIndex();
             reconcileSlots();
         }
     }
 
-    function handleError(slot) {
+    function handleStallChange(slot, isStalled) {
+        slot.stopwatch.setPaused(isStalled);
+
         if (slot === currentSlot) {
+            playLog.setPaused(isStalled);
+            scheduleEnd();
+        }
+    }
+
+    function handleError(slot, reason = 'decode_failed') {
+        if (slot === currentSlot) {
+            playLog.endPlay();
             markCurrentSlotRemoved();
         } else if (slot === preloadedSlot) {
             setPreloadedSlot(null);
@@ -110,12 +130,17 @@ export function createSequencer({createLayer, playLog, onChange}) {
             return;
         }
 
+        failureReasonsByKey.set(slot.key, reason);
         retryTracker.recordFailure(slot.key);
         reconcileSlots();
     }
 
     function scheduleEnd() {
-        setSlotTimer(currentSlot, handleEnd, currentSlot.startedAtMs + content.items[itemIndex].durationSec * 1_000 - performance.now());
+        if (isPlaying() && currentSlot.stopwatch.isPaused()) {
+            clearTimeout(currentSlot.timer);
+        } else if (isPlaying()) {
+            setSlotTimer(currentSlot, handleEnd, content.items[itemIndex].durationSec * 1_000 - currentSlot.stopwatch.getElapsedMs());
+        }
     }
 
     function playSlot(slot) {
@@ -126,15 +151,18 @@ export function createSequencer({createLayer, playLog, onChange}) {
             preloadedSlot = null;
         }
 
-        currentSlot = Object.assign(slot, {status: 'playing', startedAtMs: performance.now()});
+        currentSlot = Object.assign(slot, {status: 'playing'});
+        slot.stopwatch.restart();
+        playLog.setPaused(slot.stopwatch.isPaused());
         playLog.startPlay(content.items[itemIndex].mediaId);
         scheduleEnd();
     }
 
-    /** Returns the first index from `startIndex`, wrapping around, whose item is not waiting for a retry, or -1. */
+    /** Returns the first index from `startIndex`, wrapping around, whose item has a file and is not waiting for a retry, or -1. */
     function findPlayableIndex(startIndex) {
         const {items} = content;
-        const offset = items.findIndex((_, step) => retryTracker.isAllowed(getSourceKey(items[(startIndex + step) % items.length])));
+        const isPlayable = (item) => item.file && retryTracker.isAllowed(getSourceKey(item));
+        const offset = items.findIndex((_, step) => isPlayable(items[(startIndex + step) % items.length]));
 
         return offset === -1 ? -1 : (startIndex + offset) % items.length;
     }
@@ -194,6 +222,15 @@ export function createSequencer({createLayer, playLog, onChange}) {
     return {
         /** True when the panel shows an item of the content, or the content has no items. */
         isContentVisible: () => (currentSlot ? currentSlot.status !== 'removed' : content.items.length === 0),
+
+        /** Returns, by mediaId, why each item of the content that has not recovered since has failed. */
+        getFailureReasons() {
+            if (isPlaying() && currentSlot.stopwatch.getElapsedMs() >= RECOVERY_DURATION_MS) {
+                failureReasonsByKey.delete(currentSlot.key);
+            }
+
+            return new Map(content.items.map((item) => [item.mediaId, failureReasonsByKey.get(getSourceKey(item))]));
+        },
 
         /** Content with the same id continues from its position. Other content starts from its first item. */
         setContent(nextContent) {

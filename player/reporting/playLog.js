@@ -48,12 +48,13 @@ export async function loadPlayLog({store, clock, isOnline, sendBatch}) {
     const retryTracker = createRetryTracker({maxMs: 120_000});
     let openBatch = createBatch();
     let currentPlay = null;
+    let isPaused = false;
     let measuredAtMs;
 
     function measureCurrentPlay() {
         const nowMs = Math.round(performance.now());
 
-        if (currentPlay && nowMs - measuredAtMs <= MAX_TIMER_GAP_MS) {
+        if (currentPlay && !isPaused && nowMs - measuredAtMs <= MAX_TIMER_GAP_MS) {
             currentPlay = {...currentPlay, durationMs: currentPlay.durationMs + nowMs - measuredAtMs};
         }
 
@@ -155,6 +156,12 @@ export async function loadPlayLog({store, clock, isOnline, sendBatch}) {
         startPlay(mediaId) {
             endPlay();
             currentPlay = {mediaId, startedAt: new Date(clock.getTime()).toISOString(), durationMs: 0};
+        },
+
+        /** While paused, such as for a stalled video, no time is added to the current play. */
+        setPaused(nextIsPaused) {
+            measureCurrentPlay();
+            isPaused = nextIsPaused;
         },
 
         clear: clearPlays,

@@ -1,10 +1,10 @@
-// Resizing a window fires an event for every frame.
-const DEBOUNCE_MS = 200;
+// Merges a burst of changes, such as a resized window or many small downloads, into one message.
+const THROTTLE_MS = 500;
 
 /** Sends the `status` message whenever the result of `getStatus` has changed. */
-export function createStatusReporter({getStatus, sendMessage}) {
+export function createStatusReporter({isOnline, getStatus, sendMessage}) {
     let reportedJson = null;
-    let debounceTimer;
+    let throttleTimer = null;
 
     function sendChangedStatus() {
         const status = getStatus();
@@ -16,8 +16,13 @@ export function createStatusReporter({getStatus, sendMessage}) {
     }
 
     function reportChange() {
-        clearTimeout(debounceTimer);
-        debounceTimer = setTimeout(sendChangedStatus, DEBOUNCE_MS);
+        throttleTimer ??= setTimeout(() => {
+            throttleTimer = null;
+
+            if (isOnline()) {
+                sendChangedStatus();
+            }
+        }, THROTTLE_MS);
     }
 
     return {

@@ -23,8 +23,8 @@ function mockReplies(replies) {
 }
 
 async function downloadText({signal} = new AbortController()) {
-    const resultPromise = fetchResumable('/files/a.mp4', signal)
-        .then(async (response) => `${response.headers.get('Content-Type')} ${await response.text()}`)
+    const resultPromise = fetchResumable('/files/a.mp4', {signal})
+        .then(async (blob) => `${blob.type} ${await blob.text()}`)
         .catch(({message}) => message);
 
     await jest.runAllTimersAsync();

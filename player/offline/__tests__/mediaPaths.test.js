@@ -1,9 +1,7 @@
-import {listMediaPaths} from '../mediaPaths.js';
+import {listItemFiles} from '../mediaPaths.js';
 
 const createFileUrl = (name) => `https://signs.example.com/files/${name}`;
 
-const VIDEO = {type: 'video', url: createFileUrl('clip.mp4')};
-const IMAGE = {type: 'image', url: createFileUrl('poster.jpg')};
 const WEB_PAGE = {
     type: 'webpage',
     url: 'https://example.com/menu',
@@ -15,8 +13,12 @@ test.each([
     [1920, 1080, 90, '/files/tall.jpg'],
     [1080, 1920, 180, '/files/tall.jpg'],
     [1080, 1920, 270, '/files/wide.jpg'],
-])('lists each file once, videos last, for a %d × %d panel at rotation %d', (width, height, rotation, expectedSnapshotPath) => {
-    const config = {rotation, overrideItem: IMAGE, playlists: [{items: [VIDEO, WEB_PAGE]}, {items: [VIDEO]}]};
+])('a web page on a %d × %d panel at rotation %d has the file %s', (width, height, rotation, expectedPath) => {
+    expect(listItemFiles(WEB_PAGE, {panelSize: {width, height}, rotation}).map(({path}) => path)).toEqual([expectedPath]);
+});
 
-    expect(listMediaPaths(config, {width, height})).toEqual(['/files/poster.jpg', expectedSnapshotPath, '/files/clip.mp4']);
+test('an item of a stored 1.0 config, which has no renditions, has the file of its url', () => {
+    expect(listItemFiles({type: 'video', url: createFileUrl('clip.mp4')}, {})).toEqual([
+        {path: '/files/clip.mp4', rotation: 0, sizeBytes: 0},
+    ]);
 });

@@ -4,7 +4,16 @@ import {createSequencer} from '../sequencer.js';
 const LOAD_DELAY_MS = 100;
 
 function createContent(mediaIds, {id = 'playlist', ...itemFields} = {}) {
-    return {id, items: [...mediaIds].map((mediaId) => ({mediaId, url: `/files/${mediaId}`, durationSec: 10, ...itemFields}))};
+    return {
+        id,
+        items: [...mediaIds].map((mediaId) => ({
+            mediaId,
+            url: `/files/${mediaId}`,
+            file: {path: `/files/${mediaId}`},
+            durationSec: 10,
+            ...itemFields,
+        })),
+    };
 }
 
 /** `outcomes` maps a mediaId to "error" or "stall". Other media load after LOAD_DELAY_MS. */
@@ -42,7 +51,11 @@ function createHarness(outcomes = {}) {
         }
     }
 
-    const playLog = {startPlay: (mediaId) => harness.playedIds.push(mediaId), endPlay() {}};
+    const playLog = {
+        startPlay: (mediaId) => harness.playedIds.push(mediaId),
+        setPaused: (isPaused) => Object.assign(harness, {isPaused}),
+        endPlay() {},
+    };
 
     return Object.assign(harness, createSequencer({createLayer, playLog, onChange: recordVisibleId}));
 }
@@ -148,6 +161,41 @@ test('skips an item that fails while it plays', () => {
     harness.visibleLayer.events.onError();
 
     expect(harness.visibleIds.join('')).toBe('-AB');
+});
+
+test('adds stalled time to the end of an item, and pauses its play meanwhile', () => {
+    const harness = playFor(createHarness(), createContent('AB'), LOAD_DELAY_MS + 4_000);
+
+    harness.visibleLayer.events.onStallChange(true);
+    expect(playFor(harness, createContent('AB'), 20_000).isPaused).toBe(true);
+    harness.visibleLayer.events.onStallChange(false);
+    jest.advanceTimersByTime(5_999);
+    expect([harness.playedIds.join(''), harness.isPaused]).toEqual(['A', false]);
+    jest.advanceTimersByTime(1);
+    expect(harness.playedIds.join('')).toBe('AB');
+});
+
+test('skips an item without a file, and plays it in its turn once it has one', () => {
+    const content = createContent('ABC');
+
+    delete content.items[1].file;
+
+    const harness = playFor(createHarness(), content, 25_000);
+
+    expect(playFor(harness, createContent('ABC'), 20_000).playedIds.join('')).toBe('ACABC');
+});
+
+test('reports a failure until the item has played for 2 s', () => {
+    const harness = playFor(createHarness(), createContent('A'), 1_000);
+
+    harness.visibleLayer.events.onError('stalled');
+    expect(
+        playFor(harness, createContent('A'), LOAD_DELAY_MS + 1_999)
+            .getFailureReasons()
+            .get('A'),
+    ).toBe('stalled');
+    jest.advanceTimersByTime(1);
+    expect(harness.getFailureReasons().get('A')).toBeUndefined();
 });
 
 test('backs off when every item fails, and recovers', () => {

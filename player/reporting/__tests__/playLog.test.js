@@ -184,3 +184,19 @@ test('delivers every play exactly once through any failures and reloads', async 
         {seed: 1, numRuns: 40},
     );
 });
+
+test('adds no time while paused, and records no play that never advanced', async () => {
+    const {playLog, listReceivedPlays} = await createHarness();
+
+    playLog.startPlay(MEDIA_ID);
+
+    for (const isPaused of [true, false, true]) {
+        await jest.advanceTimersByTimeAsync(5_000);
+        playLog.setPaused(isPaused);
+    }
+
+    playLog.startPlay(MEDIA_ID);
+    await jest.advanceTimersByTimeAsync(3_600_000);
+
+    expect(listReceivedPlays().map(({durationMs}) => durationMs)).toEqual([10_000]);
+});
