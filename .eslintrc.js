@@ -1,3 +1,5 @@
+const {configs: ecmaScriptConfigs} = require('eslint-plugin-es-x');
+
 const NATIVE_MODULES = [
     '@react-native-async-storage/*',
     '@react-native-community/*',
@@ -73,6 +75,27 @@ const PHONE_RUNTIME_RULES = {
     ],
 };
 
+// eslint-plugin-compat checks globals and most static members, but no method of an instance. esbuild lowers newer syntax.
+const NEWER_METHOD_RULE_NAMES = [2019, 2020, 2021, 2022, 2023, 2024]
+    .flatMap((year) => [`no-new-in-es${year}`, `no-new-in-es${year}-intl-api`])
+    .flatMap((configName) => Object.keys(ecmaScriptConfigs[configName].rules))
+    .filter((ruleName) => /-prototype-|global-this/.test(ruleName));
+const NEWER_DOM_METHODS = [
+    ...['getAnimations', 'replaceChildren', 'requestVideoFrameCallback', 'roundRect', 'throwIfAborted', 'toggleAttribute'].map(
+        (property) => ({property}),
+    ),
+    ...['abort', 'any', 'timeout'].map((property) => ({object: 'AbortSignal', property})),
+];
+const TV_RUNTIME_CONFIG = {
+    plugins: ['compat', 'es-x'],
+    settings: {browsers: ['chrome 68'], lintAllEsApis: true, 'es-x': {aggressive: true}},
+    rules: {
+        'compat/compat': 'error',
+        'no-restricted-properties': ['error', ...NEWER_DOM_METHODS.map((method) => ({...method, message: 'Chromium 68 lacks this API.'}))],
+        ...Object.fromEntries(NEWER_METHOD_RULE_NAMES.map((ruleName) => [ruleName, 'error'])),
+    },
+};
+
 // React Compiler skips or miscompiles code that breaks these rules.
 const REACT_COMPILER_RULES = Object.fromEntries(
     ['globals', 'immutability', 'preserve-manual-memoization', 'set-state-in-render', 'static-components'].map((name) => [
@@ -128,6 +151,7 @@ module.exports = {
         defineAppLayer(['src/app/navigation/**'], NO_NAVIGATION),
         defineAppLayer(['src/app/store/**'], NO_RECOIL),
         {files: ['./index.js', 'src/**', 'contract/**'], excludedFiles: TEST_FILES, rules: PHONE_RUNTIME_RULES},
+        {files: ['player/**'], excludedFiles: [...TEST_FILES, 'player/build.js'], ...TV_RUNTIME_CONFIG},
         {files: ['src/app/**'], excludedFiles: TEST_FILES, rules: REACT_COMPILER_RULES},
         {files: ['server/**', 'dev/**', 'e2e/**', 'bench/**', './*.config.js', 'player/build.js', ...TEST_FILES], env: {node: true}},
         {files: ['player/**', 'dev/**', 'e2e/**', 'bench/**'], env: {browser: true}},
