@@ -10,7 +10,7 @@
     </head>
     <body>
         <main id="panel" class="fill">
-            <div id="stage" class="fill"></div>
+            <div id="layers" class="fill"></div>
             <div id="viewport">
                 <section id="idle" class="fill view" data-testid="idle-screen" hidden>
                     <p id="idle-time"></p>

@@ -69,7 +69,7 @@ svg {
     position: absolute;
 }
 
-#stage {
+#layers {
     z-index: 0;
     pointer-events: none;
 }

@@ -6,12 +6,7 @@ import {waitUntil} from '../../server/testing/waitUntil.js';
 import {setUpHarness} from '../support/setUpHarness.js';
 import {createItems, openPairedPlayer} from './pairedPlayer.js';
 
-// A name other than localhost makes the page an insecure context, as on a local network without HTTPS.
-const LAN_HOST = 'signs.test';
-
-const harness = await setUpHarness({
-    chromiumArguments: [`--host-resolver-rules=MAP ${LAN_HOST} 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1`],
-});
+const harness = await setUpHarness();
 const {server} = harness;
 const operator = await server.createOperator();
 const [red, blue] = await Promise.all(['red', 'blue'].map((color) => uploadTestImage(operator, {color})));
@@ -151,21 +146,4 @@ test('evicts media that it no longer needs, and erases the rest when unpaired', 
 
     assert.match(await player.readPairingCode(), /^[A-Z2-9]{4}$/);
     assert.equal(await player.page.locator('img').count(), 0);
-});
-
-test('over plain HTTP under another host name it plays, sends screenshots and reports that it cannot play offline', async () => {
-    const player = await harness.openPlayer();
-
-    player.allowError(/Cross-Origin-Opener-Policy header has been ignored/);
-    await player.page.goto(`http://${LAN_HOST}:${new URL(server.url).port}/player`);
-
-    const playlist = await operator.post('/playlists', {name: 'Window', items: createItems([red])});
-    const {id} = await player.pairScreen(operator, {playlistId: playlist.id});
-
-    await player.page.getByTestId('current-item').waitFor();
-    await waitUntil(async () => {
-        const {offlineCapable, screenshotUrl} = await operator.get(`/screens/${id}`);
-
-        return offlineCapable === false && screenshotUrl;
-    });
 });

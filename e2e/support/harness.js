@@ -90,8 +90,8 @@ export async function startHarness({mode, environment, chromiumArguments, timeou
             return Object.assign(device, driver);
         },
 
-        /** Opens the real player on a new TV. `preparePage` runs before the player loads. */
-        async openPlayer({preparePage, ...options} = {}) {
+        /** Opens the real player on a new TV. `preparePage` runs before the player loads from `serverUrl`. */
+        async openPlayer({preparePage, serverUrl = server.url, ...options} = {}) {
             const device = await openDevice({width: 960, height: 540, ...options});
 
             async function readPairingCode() {
@@ -101,7 +101,7 @@ export async function startHarness({mode, environment, chromiumArguments, timeou
             }
 
             await preparePage?.(device.page);
-            await device.page.goto(`${server.url}/player`);
+            await device.page.goto(`${serverUrl}/player`);
 
             return Object.assign(device, {
                 readPairingCode,

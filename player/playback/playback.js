@@ -2,7 +2,7 @@ import {parseResolution} from '@vitrina/contract';
 import {addGestureListener} from '../display/kiosk.js';
 import {getPanelSize, getResolution, waitForPaint} from '../display/panel.js';
 import {captureScreenshot} from '../display/screenshot.js';
-import {createStage} from '../display/stage.js';
+import {createLayerStack} from '../display/layerStack.js';
 import {hideIdleView, showIdleView} from '../views/idleView.js';
 import {IDLE_CONTENT, listConfigItems, selectContent} from './content.js';
 import {createPlaybackReport} from './playbackReport.js';
@@ -22,13 +22,13 @@ const SCHEDULE_POLL_INTERVAL_MS = 1_000;
  */
 export function createPlayback({clock, playLog, library, onApplied, onStatusChange}) {
     const unreachableUrls = new Set();
-    const stage = createStage({
+    const layerStack = createLayerStack({
         createFileUrl: library.createFileUrl,
         onFileError: library.reportDecodeError,
         onPageResult: handlePageResult,
         onSoundBlocked: () => setAutoplayBlocked(true),
     });
-    const sequencer = createSequencer({createLayer: stage.createLayer, playLog, onChange: handleStageChange});
+    const sequencer = createSequencer({createLayer: layerStack.createLayer, playLog, onChange: handleLayerChange});
     let config = null;
     let dueContent = IDLE_CONTENT;
     // What the sequencer has. It lags dueContent while isTakeoverPending.
@@ -45,7 +45,7 @@ export function createPlayback({clock, playLog, library, onApplied, onStatusChan
     }
 
     function applySettings() {
-        stage.setSettings(getSettings());
+        layerStack.setSettings(getSettings());
         onStatusChange();
     }
 
@@ -73,7 +73,7 @@ export function createPlayback({clock, playLog, library, onApplied, onStatusChan
             library.pinPaths(listContentPaths(content));
         }
 
-        handleStageChange();
+        handleLayerChange();
     }
 
     function requestFiles() {
@@ -89,7 +89,7 @@ export function createPlayback({clock, playLog, library, onApplied, onStatusChan
     }
 
     function renderIdleView() {
-        if (config && !stage.getCurrentLayer()) {
+        if (config && !layerStack.getCurrentLayer()) {
             showIdleView(config, clock.getTime());
         } else {
             hideIdleView();
@@ -103,8 +103,8 @@ export function createPlayback({clock, playLog, library, onApplied, onStatusChan
         return !layer.isLoading() && Boolean(file ? file.path === layer.item.file.path : failureReason);
     }
 
-    function handleStageChange() {
-        const layer = stage.getCurrentLayer();
+    function handleLayerChange() {
+        const layer = layerStack.getCurrentLayer();
 
         renderIdleView();
         onStatusChange();
@@ -125,7 +125,7 @@ export function createPlayback({clock, playLog, library, onApplied, onStatusChan
             applyContent();
         }
 
-        handleStageChange();
+        handleLayerChange();
     }
 
     function handleResize() {
@@ -144,7 +144,7 @@ export function createPlayback({clock, playLog, library, onApplied, onStatusChan
         /** To be called when a MediaState of `library` has changed. */
         applyFiles,
         isSoundBlocked: () => Boolean(config?.soundEnabled) && isAutoplayBlocked,
-        captureScreenshot: () => captureScreenshot(stage.getCurrentLayer(), getSettings()),
+        captureScreenshot: () => captureScreenshot(layerStack.getCurrentLayer(), getSettings()),
 
         getReport: () =>
             createPlaybackReport({

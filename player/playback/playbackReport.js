@@ -6,7 +6,7 @@ import {LIMITS} from '@vitrina/contract';
  * @param {object} options
  * @param {object[]} options.dueItems The config items that should play now.
  * @param {import('../offline/mediaLibrary.js').MediaState[]} options.mediaStates Of all media in the config.
- * @param {Map<string, string>} options.playFailureReasons By mediaId, for media that failed on the stage.
+ * @param {Map<string, string>} options.playFailureReasons By mediaId, for media that failed in the sequencer.
  * @param {Set<string>} options.unreachableUrls The live pages whose last load failed.
  * @param {boolean} options.isStorageFull
  */

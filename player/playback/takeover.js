@@ -22,7 +22,7 @@ export function resolvePlayableContent(dueContent, playingContent, library) {
     });
 
     const firstItem = items.find((item) => item.file || !getFailureReason(item));
-    // A network failure is temporary, so it does not justify an empty stage.
+    // A network failure is temporary, so it does not justify an empty panel.
     const canStart = firstItem ? Boolean(firstItem.file) : !items.some((item) => getFailureReason(item) === 'download_failed');
     const canContinue = dueContent.id === playingContent.id && items.some(({mediaId}) => playingItemsById.has(mediaId));
 

@@ -42,7 +42,7 @@ function createHarness(outcomes = {}) {
         return layer;
     }
 
-    // "-" stands for an empty stage.
+    // "-" stands for an empty panel.
     function recordVisibleId() {
         const visibleId = harness.visibleLayer?.item.mediaId ?? '-';
 
@@ -70,7 +70,7 @@ function playFor(harness, content, durationMs) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
-test('loops through the items without an empty stage between them', () => {
+test('loops through the items without an empty panel between them', () => {
     const harness = playFor(createHarness(), createContent('ABC'), LOAD_DELAY_MS + 40_000);
 
     expect(harness.visibleIds.join('')).toBe('-ABCAB');
@@ -128,7 +128,7 @@ test('starts another playlist from its first item, and reports it visible only o
     expect(harness.visibleIds.join('')).toBe('-ABC');
 });
 
-test('swaps in a replaced file without an empty stage', () => {
+test('swaps in a replaced file without an empty panel', () => {
     const harness = playFor(createHarness(), createContent('A'), 1_000);
 
     playFor(harness, createContent('A', {url: '/files/new'}), LOAD_DELAY_MS);

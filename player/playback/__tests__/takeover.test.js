@@ -15,7 +15,7 @@ test.each([
     ['a first item that failed is not awaited', 'A', 'other', 'NB', ['B']],
     ['an edit that keeps an item applies at once', 'AB', 'playing', 'XB', ['B']],
     ['an edit that replaces every item waits', 'A', 'playing', 'XB', null],
-    ['an empty stage takes whatever is stored', '', 'other', 'XB', ['B']],
+    ['an empty panel takes whatever is stored', '', 'other', 'XB', ['B']],
     ['a network failure leaves the old content', 'A', 'other', 'NM', null],
     ['files that the server lacks do not leave it', 'A', 'other', 'M', []],
     ['content without items applies at once', 'A', 'idle', '', []],

@@ -25,7 +25,7 @@ function layOutViewport({panelSize, rotation}) {
  *
  * @param {Partial<import('./renderers.js').RendererContext>} sharedContext The members that are the same for every layer.
  */
-export function createStage(sharedContext) {
+export function createLayerStack(sharedContext) {
     const layers = new Set();
     let currentLayer = null;
     let settings;
@@ -60,7 +60,7 @@ export function createStage(sharedContext) {
         };
 
         layers.add(layer);
-        document.getElementById('stage').append(element);
+        document.getElementById('layers').append(element);
         layer.update(initialItem);
 
         return layer;
