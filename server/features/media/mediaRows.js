@@ -4,9 +4,9 @@ import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {createLimitError, createNotFoundError} from '../../platform/http/apiError.js';
 import {changeStorageUsed} from '../accounts/storage.js';
 import {recordMediaChanges} from './mediaChanges.js';
-import {deleteMediaRenditions, KEYS_BY_KIND_COLUMN} from './renditions.js';
+import {deleteMediaRenditions} from './renditions.js';
 
-export const MEDIA_ROW_COLUMNS = `media.*, ${KEYS_BY_KIND_COLUMN}`;
+export const MEDIA_ROW_COLUMNS = 'media.*';
 
 export function findMediaRows(executor, scope, ids) {
     return queryInScope(executor, scope, {

@@ -14,11 +14,8 @@
 // Players and apps keep loading a superseded URL until they receive the new one.
 const SUPERSEDED_FILE_DELAY_MS = 10_000;
 
-/** For a query on `media`: maps each kind to the key of the current version's first page. Null while the item has no such file. */
-export const KEYS_BY_KIND_COLUMN = `(
-    SELECT json_object_agg(kind, key) FROM renditions
-    WHERE renditions.media_id = media.id AND renditions.version = media.version AND page = 1 AND kind <> 'original'
-) AS keys_by_kind`;
+/** Maps each kind to the key of the current version's first page, or is null. Triggers copy it from `renditions`. */
+export const KEYS_BY_KIND_COLUMN = 'media.keys_by_kind';
 
 /** @param {Rendition[]} renditions Files that were written in `files.runWithFiles`. */
 async function insertRenditions({transaction, context}, {mediaId, version}, renditions) {

@@ -10,6 +10,10 @@ import {createTestImage, createUploadForm, uploadTestImage, waitUntilProcessed} 
 import {startTestServer} from '../../../testing/testServer.js';
 import {createTestStorage} from '../../../testing/testStorage.js';
 
+async function readKeysByKind(database, mediaName) {
+    return (await database.queryRow('SELECT keys_by_kind FROM media WHERE name = $1', [mediaName])).keys_by_kind;
+}
+
 test('the migration moves every key of `media` to `renditions`, and a backup lists the same keys before and after it', async (context) => {
     const {database, environment, destroy} = await createTestStorage();
 
@@ -53,6 +57,12 @@ test('the migration moves every key of `media` to `renditions`, and a backup lis
         ['replacing', 0, 'thumbnail', 'h', null],
     ]);
     assert.deepEqual((await listReferencedKeys(database)).sort(), [...'abcdefgh']);
+    assert.deepEqual(await readKeysByKind(database, 'replacing'), {primary: 'g', thumbnail: 'h'});
+
+    await database.query("UPDATE renditions SET key = 'i' WHERE key = 'g'");
+    assert.deepEqual(await readKeysByKind(database, 'replacing'), {primary: 'i', thumbnail: 'h'});
+    await database.query("DELETE FROM renditions WHERE key = 'h'");
+    assert.deepEqual(await readKeysByKind(database, 'replacing'), {primary: 'i'});
 });
 
 test('an upload, a rotation and a replacement each make a version whose rows describe its files', async (context) => {
@@ -72,6 +82,7 @@ test('an upload, a rotation and a replacement each make a version whose rows des
             ['original', 'primary', 'thumbnail'].map((kind) => [kind, expectedVersion]),
         );
         assert.deepEqual([rows[1].width, rows[1].height], expectedSize);
+        assert.deepEqual(await readKeysByKind(server.database, item.name), {primary: rows[1].key, thumbnail: rows[2].key});
 
         for (const row of rows) {
             const bytes = await buffer(server.context.mediaStore.readStream(row.key));
