@@ -16,7 +16,7 @@ module.exports = {
             paths: {...createLayerPaths('./src'), 'infra/push/pushService': ['./src/infra/push/pushService.ios.js']},
             ignoreUnresolved: ['./capturePermissions', './push/pushService', './views/DateTimePicker'],
         },
-        contract: {entry: [TEST_FILES], includeEntryExports: true},
+        contract: {entry: ['records.js', TEST_FILES], includeEntryExports: true},
         server: {entry: [TEST_FILES]},
         player: {entry: ['main.js', 'offline/serviceWorker.js', TEST_FILES]},
         dev: {

@@ -14,10 +14,10 @@ import {isScheduleActive, isScheduleLimitedToDaysOrHours} from './schedule.js';
 /**
  * @typedef {object} ActiveContent
  * @property {'override' | 'playlist' | 'idle'} type
- * @property {object} [playlist] The playlist that plays, which for an override is the one of its `playlistId`.
+ * @property {Playlist} [playlist] The playlist that plays, which for an override is the one of its `playlistId`.
  * @property {string[]} [mediaIds] The playable media of an override of any shape, in order.
  * @property {string} [mediaId] The first of `mediaIds`, unless the override is a playlist.
- * @property {object} [basePlaylist] The playlist to whose loop an `append` override is added.
+ * @property {Playlist} [basePlaylist] The playlist to whose loop an `append` override is added.
  */
 
 /** Returns the ids of the playlists that are assigned to a screen, each once, in the order that breaks ties between equal ranks. */
@@ -90,8 +90,8 @@ function resolveOverride(options) {
  * Decides what a screen plays at `instant`.
  *
  * @param {object} options
- * @param {object} options.screen A Screen, or the player's config message.
- * @param {(playlistId: string) => ({schedule: ?object, items: {mediaId: string}[]} | undefined)} options.getPlaylist
+ * @param {Screen} options.screen A Screen, or the player's config message.
+ * @param {(playlistId: string) => ({schedule: ?Schedule, items: {mediaId: string}[]} | undefined)} options.getPlaylist
  * @param {(mediaId: string) => boolean} options.isMediaPlayable
  * @param {Date | number} options.instant
  * @returns {ActiveContent}

@@ -19,7 +19,7 @@ export function useOpenRouteFromRoot() {
 
             container.reset({index: 1, routes: [dashboardRoute, {name, params}]});
 
-            // An unchanged state means that a guard is asking, in an overlay of its own.
+            // An unchanged navigation state means that a guard has prevented the action and opened its own dialog.
             if (container.getState() !== previousState && !isBiometricOfferPending) {
                 closeAllOverlays();
             }

@@ -105,7 +105,7 @@ export function useReportSummary(query) {
 export function useLastUpdatedAt() {
     const {services, store} = useStoreContext();
     const connectionStatus = useObservable(services.connection.status);
-    // The dashboard is fetched each minute while events keep the rest current, so its time stands for all data.
+    // The dashboard's `updatedAt` is used for all data: it is fetched each minute, and events update the collections.
     const {updatedAt, isFromCache} = useObservable(store.resources.dashboard.loader.state);
 
     return isFromCache || connectionStatus !== 'online' ? updatedAt : null;

@@ -12,7 +12,7 @@ export function createMediaActions(store) {
     const watchRotation = (id) => watchFields(media, [media.recordSet.getConfirmedRecord(id) ?? {id}], ROTATION_EFFECT_FIELDS);
 
     function rotateMedia(idempotencyKey, id, degrees) {
-        // The end of an earlier update changes the same fields.
+        // With `updatePending`, an earlier update also changes ROTATION_EFFECT_FIELDS, so they cannot confirm this rotation.
         const isApplied = media.recordSet.getConfirmedRecord(id)?.updatePending ? () => false : watchRotation(id);
         const pendingWrite = mediaWriter.writeRecord(id, () => api.rotateMedia(id, degrees, idempotencyKey));
 

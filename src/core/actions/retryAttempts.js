@@ -59,7 +59,7 @@ export async function resolveIfApplied(pendingWrite, {collection, id, isApplied}
             throw error;
         }
 
-        // After a timeout, the event has had time to arrive, and a read could double the wait.
+        // After a timeout, the write's event has had time to arrive, and `refreshRecord` could time out too.
         if (error.code !== 'timeout') {
             await collection.refreshRecord(id);
         }

@@ -10,7 +10,7 @@ const GROUPING_WINDOW_MS = OUTAGE_SPREAD_MS + 5_000;
  * @property {string} type
  * @property {?string} alertId Null for a notification that stands for several alerts.
  * @property {?string} screenId
- * @property {object} [alert] Present when it came as a record.
+ * @property {Alert} [alert] Present when it came as a record.
  * @property {string} [title] Present when it came as a push notification.
  */
 
@@ -91,7 +91,7 @@ export function startAlertAnnouncer({store, appLifecycle, onAnnounce}) {
     function handleLifecycleChange(isForeground) {
         foregroundedAt = isForeground ? Date.now() : Infinity;
 
-        // Nobody would see their toast, and announcing them would suppress their system notification.
+        // In the background, pending announcements are discarded: `onAnnounce` would suppress their system notification.
         if (!isForeground) {
             takePendingAnnouncements();
         }

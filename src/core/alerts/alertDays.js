@@ -3,7 +3,7 @@ import {startOfDay} from 'date-fns/startOfDay';
 /**
  * Returns the rows of the Alerts list: a `day` row before the `alert` rows of each date in the device's time zone.
  *
- * @param {object[]} alerts Newest first.
+ * @param {Alert[]} alerts Newest first.
  * @returns {Array<{type: 'day', id: string, dayMs: number} | {type: 'alert', id: string, isFirst: boolean, isLast: boolean}>}
  */
 export function groupAlertsByDay(alerts) {

@@ -13,7 +13,7 @@ export function computeOutageDurationSec({offlineSince, createdAt, resolvedAt}) 
     return (Date.parse(resolvedAt) - Date.parse(offlineSince ?? createdAt)) / 1000;
 }
 
-/** True while one of `screens` fell silent together with those of `outageAlerts` and its own alert can still follow. */
+/** True while one of `screens` disconnected together with those of `outageAlerts` and its own alert can still follow. */
 export function isOutageIncomplete(outageAlerts, screens) {
     const alertedIds = new Set(outageAlerts.map(({screenId}) => screenId));
     const startMs = Math.min(...outageAlerts.map(({offlineSince}) => Date.parse(offlineSince)));

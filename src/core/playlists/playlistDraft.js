@@ -75,7 +75,7 @@ export function buildContent({name, schedule, items}, getRecord) {
  *
  * @param {DraftState} state
  * @param {object} sources
- * @param {object} [sources.playlist] Undefined when it is new or deleted.
+ * @param {Playlist} [sources.playlist] Undefined when it is new or deleted.
  * @param {object[]} sources.sentContents The `content` of each save that the server may have applied without a response.
  */
 export function resolveDraft(state, {playlist, storedScreenIds, sentContents, getRecord}) {

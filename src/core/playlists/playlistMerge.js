@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal/es6';
 
 /**
- * @typedef {{name: string, schedule: ?object, items: DraftItem[]}} DraftFields
+ * @typedef {{name: string, schedule: ?Schedule, items: DraftItem[]}} DraftFields
  *
  * @typedef {string} ConflictKey The part that both sides changed: 'name', 'schedule', 'order' or the key of an item.
  */

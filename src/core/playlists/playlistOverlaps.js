@@ -22,7 +22,7 @@ function hasCommonTime(schedules, instant, timeZone) {
  * Returns the other scheduled playlists of `screen` that have items and share time with `playlist` from `instant` on, in order of
  * precedence. `screen` must have `playlist`. An unscheduled playlist only fills the remaining time, so it overlaps nothing.
  *
- * @returns {Array<{other: object, isWinning: boolean}>} `isWinning` is true when `playlist` precedes `other`.
+ * @returns {Array<{other: Playlist, isWinning: boolean}>} `isWinning` is true when `playlist` precedes `other`.
  */
 export function findOverlaps({playlist, screen, getPlaylist, instant}) {
     const rankedPlaylists = rankScreenPlaylists(screen, (id) => (id === playlist.id ? playlist : getPlaylist(id)));

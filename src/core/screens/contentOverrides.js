@@ -34,7 +34,7 @@ export function inferOverrideDuration({contentOverride: {expiresAt}, timeZone}, 
  * @param {string[]} request.screenIds The selection.
  * @param {string[]} [request.initialIds] The selection before the edit. Defaults to the screens that show the item.
  * @param {boolean} [request.isDurationChosen] Also gives `duration` to the screens that already show the item.
- * @returns {{startedScreens: object[], stoppedScreens: object[], updates: object[]}} `startedScreens` are those that get `duration`.
+ * @returns {{startedScreens: Screen[], stoppedScreens: Screen[], updates: object[]}} `startedScreens` are those that get `duration`.
  */
 export function planOverride(screens, {mediaId, screenIds, initialIds, duration, isDurationChosen}, nowMs) {
     const selectedIds = new Set(screenIds);

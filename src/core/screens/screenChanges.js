@@ -29,7 +29,7 @@ export function countAdditionalPlaylists(screens) {
 /**
  * One screen's part of a write that the server accepted.
  *
- * @typedef {{changes: object, before: object, after: object}} ScreenWrite
+ * @typedef {{changes: object, before: Screen, after: Screen}} ScreenWrite
  */
 
 /** Returns the fields to which a ScreenWrite gave another value. */
@@ -97,7 +97,7 @@ function createUndoChanges(write, current, nowMs) {
  * of screens with such a field.
  *
  * @param {ScreenWrite[]} writes
- * @param {(screenId: string) => (object | undefined)} getScreen Returns the current record, or undefined for an unpaired screen.
+ * @param {(screenId: string) => (Screen | undefined)} getScreen Returns the current record, or undefined for an unpaired screen.
  */
 export function planUndo(writes, getScreen, nowMs) {
     const undos = writes

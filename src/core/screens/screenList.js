@@ -3,7 +3,7 @@ import {createNameMatcher} from 'core/sync/recordKeys';
 export const SCREEN_FILTERS = ['all', 'online', 'offline'];
 
 /**
- * @param {object[]} screens In name order.
+ * @param {Screen[]} screens In name order.
  * @returns {{screenIds: string[], counts: object, totalCount: number}} The matches with the offline ones first, the number of matches of
  *     `query` under each filter, and the number of all screens. A pending screen counts only under `all`.
  */

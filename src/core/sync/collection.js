@@ -45,11 +45,11 @@ export function createCollection({name, api, cache}) {
             }
 
             recordSet.mergeCached(cached.records.slice(startIndex, startIndex + HYDRATION_CHUNK_SIZE));
-            // Sorting as the records arrive spares the first screen that lists them one long sort.
+            // The index is updated per chunk, so that the first render does not sort all records at once.
             recordSet.updateIndex();
         }
 
-        // These were deleted while the pages were read.
+        // Removes from the cache the records that were deleted during `readCollection`.
         collectionCache.markDirty(cached.records.map(({id}) => id).filter((id) => !recordSet.getConfirmedRecord(id)));
         collectionCache.markLoaded(cached.updatedAt);
         loadedPageByCursor = new Map(cached.responses.map((page) => [page.cursor, page]));

@@ -50,7 +50,7 @@ export function startEventStream({openSocket, credentialSource, onMessage, onDis
 
             restartTimer(handleClose, IDLE_TIMEOUT_MS);
 
-            // The backoff resets only for a connection that lasted, since each new one causes a refetch.
+            // `retryCount` resets at the first ping and not at `ready`, because each new connection causes a full refetch.
             if (message?.type === 'ping') {
                 retryCount = 0;
             } else if (message) {

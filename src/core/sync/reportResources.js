@@ -41,7 +41,7 @@ export function createReportResources({api, cache, screens}) {
 
         return {
             loader: resource.loader,
-            // Plays cause no event.
+            // The server sends no event for new plays.
             isAlwaysPolled: true,
             isWatched: () => watcherCount > 0,
             /** Loads the report, and includes it in each refetch until the returned function is called. */

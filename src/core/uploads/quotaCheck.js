@@ -18,7 +18,7 @@ export function computeAvailableBytes(user, uploads) {
  *
  * @param {object[]} candidates
  * @param {object} context
- * @param {object} context.user
+ * @param {User} context.user
  * @param {object[]} context.uncountedUploads Queued uploads that `user.storageUsedBytes` does not include.
  * @param {object[]} context.ambiguousUploads Those that it may include. A candidate whose result depends on that is left out.
  */

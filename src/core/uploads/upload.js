@@ -13,7 +13,7 @@ export const uploadSchema = z.object({
     name: z.string(),
     type: z.enum(['image', 'video']),
     sizeBytes: z.number(),
-    // A capture exists nowhere else on the phone.
+    // When `isCapture` is true, the queue holds the only copy of the file.
     isCapture: z.boolean(),
     fileId: z.string().nullable(),
     folderId: z.string().nullable(),

@@ -122,7 +122,7 @@ export function createUploadQueue({session, connection, serverData, adapters}) {
      * Queues `files` in place of a finished batch. Resolves when they are stored, and never rejects.
      *
      * @param {PickedFile[]} files Each must have a name.
-     * @param {{userId: string, isCapture?: boolean, folderId?: ?string, replacedMedia?: object}} options `userId` is the user who opened the
+     * @param {{userId: string, isCapture?: boolean, folderId?: ?string, replacedMedia?: MediaItem}} options `userId` is the user who opened the
      *     picker, whose session may have ended since.
      */
     async function enqueueFiles(files, options) {
@@ -142,7 +142,7 @@ export function createUploadQueue({session, connection, serverData, adapters}) {
      * Opens the camera and queues its file: at the next launch, if the process is killed meanwhile. Resolves to the PickResult.
      *
      * @param {'image' | 'video'} type
-     * @param {{name: string, userId: string, folderId?: ?string, replacedMedia?: object}} options
+     * @param {{name: string, userId: string, folderId?: ?string, replacedMedia?: MediaItem}} options
      */
     async function captureFile(type, options) {
         // With a fixed id, a repeated recovery overwrites the upload that an interrupted one stored.

@@ -17,7 +17,7 @@ export function createUploadStore({keyValueStore, fileStore, currentStore}) {
     const userUploads = createObservable([]);
     const cancelledUploads = createObservable([]);
     const settlements = createEmitter();
-    // A load must not take a file that is being imported for an orphan.
+    // Loading the queue must not delete a file as an orphan while it is being imported.
     const enqueueFileTask = createTaskQueue();
     let isLoaded = false;
 

@@ -6,7 +6,7 @@ import {TONES, useTheme} from 'app/theme';
 /**
  * Decorative: the control or text beside it carries the label.
  *
- * @param {{icon: object, size?: number, color?: string}} props `color` is a colour name of the theme.
+ * @param {{icon: IconDefinition, size?: number, color?: string}} props `color` is a colour name of the theme.
  */
 export const Icon = memo(function ThemedIcon({icon, size = 18, color = 'textSecondary', style}) {
     const {colors} = useTheme();
@@ -17,7 +17,7 @@ export const Icon = memo(function ThemedIcon({icon, size = 18, color = 'textSeco
 /**
  * An icon on a tinted square.
  *
- * @param {{icon: object, size?: number, tone?: 'neutral' | 'info' | 'success' | 'warning' | 'error'}} props
+ * @param {{icon: IconDefinition, size?: number, tone?: 'neutral' | 'info' | 'success' | 'warning' | 'error'}} props
  */
 export function IconTile({icon, size = 40, tone = 'info'}) {
     const {colors} = useTheme();

@@ -45,7 +45,7 @@ function ImageLayers({uri, placeholderUri, resizeMode = 'contain', fallback = nu
  * @param {?string} props.uri
  * @param {?string} [props.placeholderUri] A smaller version that shows first.
  * @param {'contain' | 'cover' | 'stretch'} [props.resizeMode]
- * @param {object} [props.fallback] Rendered when `uri` is null or fails to load.
+ * @param {ReactNode} [props.fallback] Rendered when `uri` is null or fails to load.
  */
 export function Picture(props) {
     return <ImageLayers key={useContext(RecyclingKeyContext)} {...props} />;

@@ -16,11 +16,11 @@ const ICON_SIZES = {small: 14, medium: 20, fill: 24};
  * @param {?string} props.uri
  * @param {?string} [props.placeholderUri] A smaller version that shows first.
  * @param {'small' | 'medium' | 'fill'} [props.size] 56 wide, 96 wide (less on a narrow phone or with large text), or the parent's width.
- * @param {object} [props.fallbackIcon]
+ * @param {IconDefinition} [props.fallbackIcon]
  * @param {boolean} [props.dimmed] For a picture that is out of date, such as an offline screen's.
- * @param {{icon?: object, label?: string}} [props.badge] Shown in the lower right corner.
+ * @param {{icon?: IconDefinition, label?: string}} [props.badge] Shown in the lower right corner.
  * @param {string} [props.label] Without it, screen readers skip the picture.
- * @param {object} [props.children] Drawn over the picture.
+ * @param {ReactNode} [props.children] Drawn over the picture.
  */
 export function Thumbnail({uri, placeholderUri, size = 'medium', fallbackIcon = faImage, dimmed, badge, label, style, testID, children}) {
     const styles = useStyles();

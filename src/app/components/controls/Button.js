@@ -23,7 +23,7 @@ const DISABLED_VARIANT = {content: 'textDisabled', fill: 'surfaceInset'};
  * @param {() => (void | Promise)} props.onPress Further presses are ignored until a returned promise settles.
  * @param {'primary' | 'subtle' | 'outline' | 'destructive' | 'link'} [props.variant]
  * @param {string} [props.color] A colour name that replaces the variant's text colour, such as `error` on an outline button.
- * @param {object} [props.icon]
+ * @param {IconDefinition} [props.icon]
  * @param {boolean} [props.busy] Shows a spinner and ignores presses.
  * @param {boolean} [props.small] Caption-sized text, for use inside a row.
  * @param {boolean} [props.fill] Shares a `<Row wrap>` equally with its siblings, and takes a whole line when the row is narrow.

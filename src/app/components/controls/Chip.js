@@ -13,8 +13,8 @@ import {getChoiceProps, Touchable} from './Touchable';
  * @param {string} props.label
  * @param {boolean} [props.selected] Makes it a radio button. Add `role="checkbox"` where several can be selected.
  * @param {'success' | 'warning' | 'error' | 'info'} [props.tone] Colours the label and puts a dot before it.
- * @param {object} [props.icon]
- * @param {object} [props.trailingIcon]
+ * @param {IconDefinition} [props.icon]
+ * @param {IconDefinition} [props.trailingIcon]
  */
 export function Chip({label, selected, tone, icon, trailingIcon, disabled, isWrite, style, ...touchableProps}) {
     const styles = useStyles();

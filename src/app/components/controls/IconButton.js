@@ -12,7 +12,7 @@ const MAX_BADGE_COUNT = 99;
  * Also takes Touchable's props.
  *
  * @param {object} props
- * @param {object} props.icon
+ * @param {IconDefinition} props.icon
  * @param {string} props.label Read by screen readers, followed by the badge.
  * @param {() => (void | Promise)} props.onPress Further presses are ignored until a returned promise settles.
  * @param {string} [props.color] A colour name of the theme.

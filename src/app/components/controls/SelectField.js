@@ -14,7 +14,7 @@ import {Touchable} from './Touchable';
  * @param {string} props.value
  * @param {boolean} [props.strong] A bold value.
  * @param {string} [props.detail] Secondary text at the end.
- * @param {object} [props.leading] A small Thumbnail or an Icon.
+ * @param {ReactNode} [props.leading] A small Thumbnail or an Icon.
  * @param {() => void} props.onPress
  */
 export function SelectField({value, strong, detail, leading, onPress, disabled, isWrite, ...fieldProps}) {

@@ -11,7 +11,7 @@ import {IconButton} from './IconButton';
  *
  * @param {object} props
  * @param {object} [props.action] The props of a trailing IconButton.
- * @param {object} [props.insetIcon] Gives the grey look of a search field, with this icon in front.
+ * @param {IconDefinition} [props.insetIcon] Gives the grey look of a search field, with this icon in front.
  */
 export function TextField({label, optional, error, warning, hint, action, insetIcon, onFocus, onBlur, style, testID, ref, ...inputProps}) {
     const styles = useFieldStyles();

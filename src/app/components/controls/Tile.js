@@ -11,10 +11,10 @@ import {getChoiceProps} from './Touchable';
  *
  * @param {object} props
  * @param {string} props.label
- * @param {object} [props.icon]
+ * @param {IconDefinition} [props.icon]
  * @param {string} [props.color] A colour name for the icon and the label, such as `error`.
  * @param {boolean} [props.busy] Shows a spinner in place of `icon`.
- * @param {object} [props.children] A drawing in place of `icon`.
+ * @param {ReactNode} [props.children] A drawing in place of `icon`.
  * @param {boolean} [props.selected] Makes it a radio button.
  */
 export function Tile({label, icon, color, busy, selected, disabled, isWrite, style, children, ...touchableProps}) {

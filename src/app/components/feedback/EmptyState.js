@@ -10,7 +10,7 @@ import {Button} from '../controls/Button';
 
 /**
  * @param {object} props
- * @param {object} props.icon
+ * @param {IconDefinition} props.icon
  * @param {'neutral' | 'info' | 'success' | 'warning' | 'error'} [props.tone]
  * @param {string} props.title
  * @param {string} [props.message]

@@ -19,7 +19,7 @@ const ICONS = {info: faCircleInfo, success: faCircleCheck, warning: faTriangleEx
  * @param {'info' | 'success' | 'warning' | 'error'} [props.tone]
  * @param {string} [props.title]
  * @param {string} props.message
- * @param {object} [props.icon] Replaces the tone's icon.
+ * @param {IconDefinition} [props.icon] Replaces the tone's icon.
  * @param {object} [props.action] The props of a link Button.
  * @param {object} [props.dismissAction] The props of an IconButton that closes the notice.
  */

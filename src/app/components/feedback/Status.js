@@ -19,7 +19,7 @@ export function Dot({color = 'accent', style}) {
  * @param {object} props
  * @param {string} props.label
  * @param {'neutral' | 'info' | 'success' | 'warning' | 'error'} props.tone
- * @param {object} [props.icon] Replaces the dot.
+ * @param {IconDefinition} [props.icon] Replaces the dot.
  * @param {boolean} [props.muted] Grey words, for a status that needs no attention.
  * @param {string} [props.variant] A Text variant.
  */

@@ -45,7 +45,7 @@ function SynchronousUpdates({children}) {
  * @param {LoadState & Refresh} [props.loadState] Gives pull-to-refresh, and a skeleton or an error until there is data.
  * @param {string} [props.skeleton] A Skeleton variant, unless the list is a grid.
  * @param {object} [props.emptyState]
- * @param {object} [props.header] Scrolls with the rows.
+ * @param {ReactNode} [props.header] Scrolls with the rows.
  * @param {*} [props.scrollResetKey] A change, such as a new search or filter, scrolls to the top.
  */
 export function List({

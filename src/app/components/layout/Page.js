@@ -68,9 +68,9 @@ function PageFooter({children}) {
  * @param {boolean} [props.largeTitle]
  * @param {() => void} [props.onBack] Shows the back button, `page-back`.
  * @param {() => void} [props.onCancel] Replaces it, and Android's back action, with `page-cancel`. For a mode such as selection.
- * @param {object} [props.actions] IconButtons and link Buttons at the end of the header.
- * @param {object} [props.toolbar] Stays above the body, such as a SearchField and a ChipGroup.
- * @param {object} [props.footer] Stays above the keyboard and the home indicator.
+ * @param {ReactNode} [props.actions] IconButtons and link Buttons at the end of the header.
+ * @param {ReactNode} [props.toolbar] Stays above the body, such as a SearchField and a ChipGroup.
+ * @param {ReactNode} [props.footer] Stays above the keyboard and the home indicator.
  * @param {boolean} [props.wide] Raises the maximum content width, for grids.
  * @param {boolean} [props.wideFooter] Raises that of the footer.
  * @param {boolean} [props.scrollable] True scrolls the children, 12 apart. Pass false when the child is a List.

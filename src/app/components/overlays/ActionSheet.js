@@ -24,7 +24,7 @@ function ActionRow({value, icon, destructive, onSelect, ...rowProps}) {
  * Also takes Sheet's props. An action's testID defaults to `action-<value>`. Give a disabled action its reason as `description`.
  *
  * @param {object} props
- * @param {Array<{value: string, label: string, icon?: object, description?: string, destructive?: boolean, disabled?: boolean, isWrite?: boolean}>} props.actions
+ * @param {Array<{value: string, label: string, icon?: IconDefinition, description?: string, destructive?: boolean, disabled?: boolean, isWrite?: boolean}>} props.actions
  */
 export function ActionSheet({actions, onClose, ...sheetProps}) {
     return (

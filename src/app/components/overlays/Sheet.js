@@ -21,8 +21,8 @@ const MAX_CENTERED_HEIGHT = 720;
  * @param {boolean} [props.tall] Takes the full height, and its children scroll by themselves, as a List does. Otherwise it is as high as
  *     its children and scrolls them.
  * @param {boolean} [props.padded] False for rows that run from edge to edge. A tall sheet has no padding.
- * @param {object} [props.toolbar] Stays below the title, such as a SearchField.
- * @param {object} [props.footer] Stays above the keyboard and the home indicator.
+ * @param {ReactNode} [props.toolbar] Stays below the title, such as a SearchField.
+ * @param {ReactNode} [props.footer] Stays above the keyboard and the home indicator.
  * @param {boolean} [props.isDirty] Dismissing asks first.
  */
 export function Sheet({title, subtitle, tall, padded = true, toolbar, footer, isDirty, testID = 'sheet', children}) {

@@ -12,7 +12,7 @@ import {ListRow} from './ListRow';
  * @param {string} props.label
  * @param {'date' | 'time'} props.mode
  * @param {string} props.value "YYYY-MM-DD" or "HH:mm".
- * @param {object} [props.actions] Controls after the value, such as a button that clears it.
+ * @param {ReactNode} [props.actions] Controls after the value, such as a button that clears it.
  */
 export function DateTimeRow({label, mode, value, actions, ...pickerProps}) {
     const styles = useStyles();

@@ -28,11 +28,11 @@ function renderCaption(text, numberOfLines) {
  * @param {string} [props.overline] A caption above the label.
  * @param {string} [props.description] A caption below the label.
  * @param {number} [props.numberOfLines] Truncates the description, and makes the label a two-line NameText. Both otherwise wrap.
- * @param {object} [props.children] Further lines below the description, such as a Status or a ProgressBar.
+ * @param {ReactNode} [props.children] Further lines below the description, such as a Status or a ProgressBar.
  * @param {string} [props.value] At the end of the row, or below the label when both do not fit.
- * @param {object} [props.leading] A Thumbnail, Icon or IconTile.
- * @param {object} [props.trailing] Content before the chevron that is not a control.
- * @param {object} [props.actions] Controls at the end, outside the row's own touch target.
+ * @param {ReactNode} [props.leading] A Thumbnail, Icon or IconTile.
+ * @param {ReactNode} [props.trailing] Content before the chevron that is not a control.
+ * @param {ReactNode} [props.actions] Controls at the end, outside the row's own touch target.
  * @param {'right' | 'down' | 'none'} [props.chevron] Shown only with `onPress`.
  * @param {boolean} [props.highlighted] Marks the row whose detail is open beside the list.
  */

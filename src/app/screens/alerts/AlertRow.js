@@ -27,7 +27,7 @@ function useOutcome(alert) {
     );
 }
 
-/** @param {{alert: object, timeText: string, onOpen: (alert: object) => void}} props */
+/** @param {{alert: Alert, timeText: string, onOpen: (alert: Alert) => void}} props */
 export const AlertRow = memo(function AlertListRow({alert, timeText, onOpen}) {
     const {t} = useTranslation();
     const {icon, color} = ALERT_STYLES[alert.type] ?? UNKNOWN_ALERT_STYLE;

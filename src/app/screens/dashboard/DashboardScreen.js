@@ -54,7 +54,7 @@ function DashboardContent({dashboard, actions}) {
 
 /**
  * @param {object} props
- * @param {?object} props.dashboard
+ * @param {?Dashboard} props.dashboard
  * @param {LoadState & Refresh} props.loadState
  * @param {object} props.actions `openArea(area)`, `openScreens(filter)`, `openScreen(screenId)`, `openLargestMedia()`, `openAlert(alert)`,
  *     `pairScreen()`, `uploadMedia()` and `showMedia()`.

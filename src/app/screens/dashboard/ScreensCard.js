@@ -59,7 +59,7 @@ function ScreenshotGrid({dashboard, onOpenScreens, onOpenScreen}) {
     );
 }
 
-/** @param {{dashboard: object, onOpenScreens: (filter?: 'offline') => void, onOpenScreen: (screenId: string) => void}} props */
+/** @param {{dashboard: Dashboard, onOpenScreens: (filter?: 'offline') => void, onOpenScreen: (screenId: string) => void}} props */
 export function ScreensCard({dashboard, onOpenScreens, onOpenScreen}) {
     const {t} = useTranslation();
     const {formatNumber} = useFormatters();

@@ -8,7 +8,7 @@ import {describeBlockedScreens} from './screenText';
 
 /**
  * @typedef {object} WriteResult
- * @property {object[]} changedScreens The screens that did not already have the written values.
+ * @property {Screen[]} changedScreens The screens that did not already have the written values.
  * @property {object[]} endedOverrideScreens The screens whose running override the write ended.
  * @property {object | false} undoAction The action of a toast, or false when nothing changed.
  */

@@ -4,7 +4,7 @@ import {Icon, ListRow, RowGroup, SectionHeader, SwitchRow} from 'app/components'
 import {useTranslation} from 'app/i18n';
 import {ALERT_STYLES} from '../alerts/alertStyles';
 
-/** @param {{permission: ?string, prefs: ?object, onAllow: () => void, onChangePrefs: (changes: object) => void}} props */
+/** @param {{permission: ?string, prefs: ?NotificationPrefs, onAllow: () => void, onChangePrefs: (changes: object) => void}} props */
 export function NotificationsSection({permission, prefs, onAllow, onChangePrefs}) {
     const {t} = useTranslation();
 

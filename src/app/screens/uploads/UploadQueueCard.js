@@ -27,7 +27,7 @@ function BatchRow({uploads}) {
     const isFinished = uploads.every(isSettled);
     const finishedTile = failedCount > 0 ? {icon: faTriangleExclamation, tone: 'error'} : {icon: faCheck, tone: 'success'};
     const label = readyCount === count ? t('uploads.batch.ready', {count}) : t('uploads.batch.partial', {readyCount, total: count});
-    // A file counts half when the server has it, and in full when it is ready.
+    // An upload adds 0.5 to the progress once the server has accepted it, and 1 once it is ready.
     const ratio = (uploads.filter(isAccepted).length + readyCount) / 2 / (count - failedCount);
 
     return (

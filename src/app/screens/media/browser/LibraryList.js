@@ -22,7 +22,7 @@ function useGridColumnCount(width) {
  * @param {number} props.width The width of the list, which sets the grid's column count.
  * @param {(changes: Partial<LibraryQuery>) => void} props.onChangeQuery
  * @param {(mediaId: string) => object} props.getMediaProps Further props of a MediaCell. Its callbacks should be stable.
- * @param {(folder: object) => void} [props.onShowFolderOptions]
+ * @param {(folder: Folder) => void} [props.onShowFolderOptions]
  */
 export function LibraryList({library, width, onChangeQuery, onOpenFolder, getMediaProps, onShowFolderOptions, ...listProps}) {
     const {query, scope, folderIds, mediaIds, itemCounts, loadState} = library;

@@ -23,7 +23,7 @@ const MAX_ITEM_COUNT_FOR_INLINE_ADD = 4;
 /**
  * @param {object} props
  * @param {object} props.editor With `draft`, the result of `usePlaylistEditor`.
- * @param {object} [props.playlist] The stored version. Undefined when it is new or was deleted.
+ * @param {Playlist} [props.playlist] The stored version. Undefined when it is new or was deleted.
  */
 export function PlaylistEditorScreen({editor, draft, playlist, isNew, onBack, onSaved, onOpen, onDeleted}) {
     const {t} = useTranslation();

@@ -10,7 +10,7 @@ import {ConflictSheet} from './ConflictSheet';
 
 /**
  * @param {object} options
- * @param {(playlist: object) => void} options.onSaved
+ * @param {(playlist: Playlist) => void} options.onSaved
  * @param {() => void} options.onInterrupted Called when a change made elsewhere has prevented the save.
  */
 export function useSaveDraft({editor, onSaved, onInterrupted}) {

@@ -47,7 +47,7 @@ export function useDurationInput({media, durationSec: draftDurationSec, invalidT
     };
 }
 
-/** @param {{media: object, input: object, fontScale: number}} props `input` is the result of `useDurationInput`. */
+/** @param {{media: MediaItem, input: object, fontScale: number}} props `input` is the result of `useDurationInput`. */
 export function DurationStepper({media, input, fontScale}) {
     const styles = useStyles();
     const {t} = useTranslation();

@@ -67,7 +67,7 @@ function OrientationOffer({screen, saveChanges}) {
     );
 }
 
-/** @param {{screen: object, isNewlyPaired?: boolean}} props A newly paired screen offers "Which side is up?". */
+/** @param {{screen: Screen, isNewlyPaired?: boolean}} props A newly paired screen offers "Which side is up?". */
 export function ScreenDetailScreen({screen, loadState, isNewlyPaired, onOpenSettings, onEditPlaylist, onOpenReports, onBack}) {
     const {t} = useTranslation();
     const [saveChanges, isSaving] = useScreenUpdates();

@@ -29,7 +29,7 @@ function usePlaylistChanges(playlistEdits) {
 /**
  * Edits several screens at once. A setting on which they differ starts with no choice.
  *
- * @param {{screenIds: string[], getScreens: () => object[], onSave: (changes: object) => Promise<boolean>}} props
+ * @param {{screenIds: string[], getScreens: () => Screen[], onSave: (changes: object) => Promise<boolean>}} props
  */
 export function BulkSettingsSheet({screenIds, getScreens, onSave, onClose}) {
     const {t} = useTranslation();

@@ -12,7 +12,7 @@ import {AnimatedTv} from './AnimatedTv';
 // On a phone, this share of the window's height leaves the rotation tiles on view without scrolling.
 const HEIGHT_RATIOS = {narrow: 0.21, wide: 0.28};
 
-/** @param {{preview: object, media?: object, itemIndex: number, itemCount: number, onIndexChange: (index: number) => void}} props */
+/** @param {{preview: object, media?: MediaItem, itemIndex: number, itemCount: number, onIndexChange: (index: number) => void}} props */
 export function DisplayPreview({preview, media, itemIndex, itemCount, onIndexChange}) {
     const {t} = useTranslation();
     const [width, measurementProps] = useMeasuredWidth();

@@ -55,7 +55,7 @@ function PlayerRows({screen: {id, name}, onReplacePlayer, onUnpaired}) {
     );
 }
 
-/** @param {{screen: object, draft: object}} props `draft` is the result of `useSettingsDraft(screen)`. */
+/** @param {{screen: Screen, draft: object}} props `draft` is the result of `useSettingsDraft(screen)`. */
 export function ScreenSettingsScreen({screen, draft, onSaved, onReplacePlayer, onUnpaired, onBack}) {
     const {t} = useTranslation();
     const isWideLayout = useIsWideLayout();
