@@ -11,7 +11,7 @@ export function createPickedFile(blob, type) {
 
     pickedBlobsByUri.set(uri, blob);
 
-    return {uri, name: blob.name ?? null, type, sizeBytes: blob.size};
+    return {uri, name: blob.name ?? null, type, mimeType: blob.type, sizeBytes: blob.size};
 }
 
 export const fileStore = {
@@ -44,31 +44,44 @@ export const fileStore = {
     removeFile: (fileId) => del(fileId, store),
 };
 
+/** `createBody(blob)` returns the request body for the stored file. */
+async function sendStoredFile({url, method, headers, fileId, onProgress, signal}, createBody) {
+    const blob = await get(fileId, store);
+
+    signal.throwIfAborted();
+
+    if (!blob) {
+        throw new Error(`No stored file has fileId ${fileId}`);
+    }
+
+    const body = createBody(blob);
+    const request = new XMLHttpRequest();
+    const readHeaders = () =>
+        Object.fromEntries(Array.from(request.getAllResponseHeaders().matchAll(/^(.+?): (.*)$/gm), (match) => match.slice(1)));
+
+    request.open(method, url);
+    Object.entries(headers).forEach(([name, value]) => request.setRequestHeader(name, value));
+    request.upload.onprogress = (event) => onProgress({sentBytes: event.loaded, totalBytes: event.total});
+    signal.addEventListener('abort', () => request.abort());
+
+    return new Promise((resolve, reject) => {
+        request.onload = () => resolve({status: request.status, headers: readHeaders(), bodyText: request.responseText});
+        request.onerror = request.onabort = (event) => reject(new Error(`${method} ${url} ended with the event "${event.type}"`));
+        request.send(body);
+        onProgress({sentBytes: 0, totalBytes: body.size ?? blob.size});
+    });
+}
+
+function createMultipartBody(fields, blob) {
+    const body = new FormData();
+
+    Object.entries(fields).forEach(([name, value]) => body.append(name, value));
+    body.append('file', blob, 'upload');
+
+    return body;
+}
+
 export const fileUploader = {
-    async uploadFile({url, method, headers, fields, fileId, onProgress, signal}) {
-        const blob = await get(fileId, store);
-
-        signal.throwIfAborted();
-
-        if (!blob) {
-            throw new Error(`No stored file has fileId ${fileId}`);
-        }
-
-        const body = new FormData();
-        const request = new XMLHttpRequest();
-
-        Object.entries(fields).forEach(([name, value]) => body.append(name, value));
-        body.append('file', blob, 'upload');
-        request.open(method, url);
-        Object.entries(headers).forEach(([name, value]) => request.setRequestHeader(name, value));
-        request.upload.onprogress = (event) => onProgress({sentBytes: event.loaded, totalBytes: event.total});
-        signal.addEventListener('abort', () => request.abort());
-
-        return new Promise((resolve, reject) => {
-            request.onload = () => resolve({status: request.status, bodyText: request.responseText});
-            request.onerror = request.onabort = (event) => reject(new Error(`${method} ${url} ended with the event "${event.type}"`));
-            request.send(body);
-            onProgress({sentBytes: 0, totalBytes: blob.size});
-        });
-    },
+    uploadFile: (request) => sendStoredFile(request, (blob) => createMultipartBody(request.fields, blob)),
+    uploadChunk: (request) => sendStoredFile(request, (blob) => blob.slice(request.startOffset, request.endOffset)),
 };

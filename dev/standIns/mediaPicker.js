@@ -1,4 +1,5 @@
 import {createRoot} from 'react-dom/client';
+import {detectFileType} from 'core/uploads/fileTypes';
 import {isPermissionDenied} from './controls.js';
 import {createPickedFile} from './files.js';
 import {CameraView} from './views/CameraView.js';
@@ -42,8 +43,16 @@ async function captureMedia(type, permissions) {
     }
 }
 
-function getMediaType(file) {
-    return file.type.startsWith('video/') || /\.mov$/i.test(file.name) ? 'video' : 'image';
+async function chooseFiles({allowsMultiple}, accept = '') {
+    const input = document.body.appendChild(document.createElement('input'));
+
+    Object.assign(input, {type: 'file', accept, multiple: allowsMultiple, hidden: true});
+    await new Promise((resolve) => Object.assign(input, {onchange: resolve, oncancel: resolve}).click());
+    input.remove();
+
+    const files = Array.from(input.files, (file) => createPickedFile(file, detectFileType({name: file.name, mimeType: file.type})));
+
+    return files.length > 0 ? {status: 'picked', files} : {status: 'cancelled'};
 }
 
 export const mediaPicker = {
@@ -51,20 +60,7 @@ export const mediaPicker = {
     recordVideo: () => captureMedia('video', ['camera', 'microphone']),
     // The camera is part of the page, so no capture outlasts it.
     recoverCapture: async () => null,
-
-    async pickFromLibrary({allowsMultiple}) {
-        if (isPermissionDenied('photos')) {
-            return {status: 'denied', permission: 'photos'};
-        }
-
-        const input = document.body.appendChild(document.createElement('input'));
-
-        Object.assign(input, {type: 'file', accept: 'image/*,video/*,.heic,.heif,.mov', multiple: allowsMultiple, hidden: true});
-        await new Promise((resolve) => Object.assign(input, {onchange: resolve, oncancel: resolve}).click());
-        input.remove();
-
-        const files = Array.from(input.files, (file) => createPickedFile(file, getMediaType(file)));
-
-        return files.length > 0 ? {status: 'picked', files} : {status: 'cancelled'};
-    },
+    pickFromLibrary: async (options) =>
+        isPermissionDenied('photos') ? {status: 'denied', permission: 'photos'} : chooseFiles(options, 'image/*,video/*,.heic,.heif,.mov'),
+    pickFiles: chooseFiles,
 };

@@ -1,13 +1,15 @@
 import {useEffect, useRef, useState} from 'react';
+import {CAPTURE_LIMITS} from 'core/uploads/fileTypes';
 
-const JPEG_QUALITY = 0.92;
 const VIDEO_MIME_TYPES = ['video/mp4;codecs=avc1,opus', 'video/mp4', 'video/webm'];
 
 function capturePhoto(video, onFinish) {
-    const canvas = Object.assign(document.createElement('canvas'), {width: video.videoWidth, height: video.videoHeight});
+    const scale = Math.min(1, CAPTURE_LIMITS.maxSidePixels / Math.max(video.videoWidth, video.videoHeight));
+    const [width, height] = [video.videoWidth, video.videoHeight].map((side) => Math.round(side * scale));
+    const canvas = Object.assign(document.createElement('canvas'), {width, height});
 
-    canvas.getContext('2d').drawImage(video, 0, 0);
-    canvas.toBlob(onFinish, 'image/jpeg', JPEG_QUALITY);
+    canvas.getContext('2d').drawImage(video, 0, 0, width, height);
+    canvas.toBlob(onFinish, 'image/jpeg', CAPTURE_LIMITS.jpegQuality);
 }
 
 function startRecording(stream, onFinish) {

@@ -2,7 +2,8 @@
  * @typedef {object} PickedFile
  * @property {string} uri A temporary location that the system may purge.
  * @property {?string} name The original file name; null when the system generated one.
- * @property {'image' | 'video'} type
+ * @property {'image' | 'video' | 'document'} type `document` is any other file.
+ * @property {?string} [mimeType] As the system's file picker reports it.
  * @property {number} sizeBytes
  */
 
@@ -18,11 +19,12 @@
 
 /**
  * @typedef {object} MediaPicker
- * @property {(context: object) => Promise<PickResult>} takePhoto `context` is JSON that `recoverCapture` returns.
+ * @property {(context: object) => Promise<PickResult>} takePhoto Applies CAPTURE_LIMITS. `context` is JSON that `recoverCapture` returns.
  * @property {(context: object) => Promise<PickResult>} recordVideo
  * @property {() => Promise<?{file: PickedFile, context: object}>} recoverCapture The capture that the camera finished after an earlier process
  *     was killed, unless an earlier process has imported its file. Never rejects.
- * @property {(options: {allowsMultiple: boolean}) => Promise<PickResult>} pickFromLibrary
+ * @property {(options: {allowsMultiple: boolean}) => Promise<PickResult>} pickFromLibrary Leaves the files unchanged.
+ * @property {(options: {allowsMultiple: boolean}) => Promise<PickResult>} pickFiles Opens the system's file picker, for files of any type.
  */
 
 /**
@@ -39,19 +41,24 @@
 /**
  * @typedef {object} UploadRequest
  * @property {string} url
- * @property {'POST' | 'PUT'} method
+ * @property {'POST' | 'PUT' | 'PATCH'} method
  * @property {Object<string, string>} headers
- * @property {Object<string, string>} fields Multipart fields, sent before the part `file`.
  * @property {string} fileId A FileStore id.
  * @property {(progress: {sentBytes: number, totalBytes: number}) => void} onProgress First called when the body is prepared and sending starts.
  * @property {AbortSignal} signal
  */
 
+/** @typedef {{status: number, headers: Object<string, string>, bodyText: string}} UploadResponse Header names are in lower case. */
+
 /**
+ * Each function resolves for every HTTP status, and rejects on a network failure, an abort or a missing file. The error has `isStorageFull`
+ * when the request body, a temporary file, could not be written. Neither has a timeout of its own.
+ *
  * @typedef {object} FileUploader
- * @property {(request: UploadRequest) => Promise<{status: number, bodyText: string}>} uploadFile Resolves for every HTTP status. Rejects on a
- *     network failure, an abort or a missing file. The error has `isStorageFull` when the request body, a second copy of the file,
- *     could not be written. Has no timeout of its own.
+ * @property {(request: UploadRequest & {fields: Object<string, string>}) => Promise<UploadResponse>} uploadFile Sends multipart/form-data:
+ *     `fields`, then the part `file`.
+ * @property {(request: UploadRequest & {startOffset: number, endOffset: number}) => Promise<UploadResponse>} uploadChunk Sends the file's
+ *     bytes from `startOffset` up to, but not including, `endOffset` as the body.
  */
 
 /**

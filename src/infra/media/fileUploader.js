@@ -2,65 +2,71 @@ import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import {v4 as createUuid} from 'uuid';
 import {getQueuedFilePath} from './fileStore';
-import {writeMultipartBody} from './multipartBody';
+import {writeChunkBody, writeMultipartBody} from './requestBodies';
 import {createTemporaryPath, removeTemporaryPath} from './temporaryFiles';
 
-async function sendBody({url, method, headers, onProgress, signal}, {bodyPath, boundary, totalBytes}) {
+async function sendBody({url, method, headers, onProgress, signal}, bodyPath, totalBytes) {
     if (signal.aborted) {
         throw new Error(`${method} ${url} was aborted before it was sent`);
     }
 
-    const requestHeaders = {
-        ...headers,
-        'Content-Type': `multipart/form-data; boundary=${boundary}`,
-        // Without this header iOS reads the whole body into memory. Android always streams it.
-        ...(Platform.OS === 'ios' && {'Transfer-Encoding': 'chunked'}),
-    };
     // A streamed body cannot be sent again to a redirect's target.
-    const task = BlobUtil.config({followRedirect: false}).fetch(method, url, requestHeaders, BlobUtil.wrap(bodyPath));
+    const task = BlobUtil.config({followRedirect: false}).fetch(method, url, headers, BlobUtil.wrap(bodyPath));
     const cancelTask = () => task.cancel();
 
     signal.addEventListener('abort', cancelTask);
-    // The library's own total is -1 for a chunked request.
+    // The library's own total is -1 for a request with Transfer-Encoding.
     task.uploadProgress((sentBytes) => onProgress({sentBytes: Math.min(sentBytes, totalBytes), totalBytes}));
     onProgress({sentBytes: 0, totalBytes});
 
     try {
         const response = await task;
-        const {status} = response.info();
+        const {status, headers: responseHeaders} = response.info();
 
         // On Android the task resolves after an IOException that has no message.
         if (!status) {
             throw new Error(`${method} ${url} ended without a response`);
         }
 
-        return {status, bodyText: await response.text()};
+        return {
+            status,
+            headers: Object.fromEntries(Object.entries(responseHeaders).map(([name, value]) => [name.toLowerCase(), value])),
+            bodyText: await response.text(),
+        };
     } finally {
         signal.removeEventListener('abort', cancelTask);
     }
 }
 
+/** `writeBody({bodyPath, filePath})` resolves to the body's size in bytes. */
+async function sendTemporaryBody(request, writeBody) {
+    const bodyPath = await createTemporaryPath(`${createUuid()}.body`);
+
+    try {
+        return await sendBody(request, bodyPath, await writeBody({bodyPath, filePath: getQueuedFilePath(request.fileId)}));
+    } finally {
+        await removeTemporaryPath(bodyPath);
+    }
+}
+
 /**
- * The body is assembled on disk, because on iOS the library builds its own multipart bodies in memory.
+ * Each body is a temporary file, because the library sends only whole files. No file data passes through JavaScript.
  *
  * @type {FileUploader}
  */
 export const fileUploader = {
-    async uploadFile(request) {
+    uploadFile({fields, ...request}) {
         const boundary = `vitrina-${createUuid()}`;
-        const bodyPath = await createTemporaryPath(`${boundary}.multipart`);
+        const headers = {
+            ...request.headers,
+            'Content-Type': `multipart/form-data; boundary=${boundary}`,
+            // Without this header iOS reads the whole body into memory. Android always streams it.
+            ...(Platform.OS === 'ios' && {'Transfer-Encoding': 'chunked'}),
+        };
 
-        try {
-            const totalBytes = await writeMultipartBody({
-                bodyPath,
-                boundary,
-                fields: request.fields,
-                filePath: getQueuedFilePath(request.fileId),
-            });
-
-            return await sendBody(request, {bodyPath, boundary, totalBytes});
-        } finally {
-            await removeTemporaryPath(bodyPath);
-        }
+        return sendTemporaryBody({...request, headers}, (paths) => writeMultipartBody({...paths, boundary, fields}));
     },
+
+    uploadChunk: ({startOffset, endOffset, ...request}) =>
+        sendTemporaryBody(request, (paths) => writeChunkBody({...paths, startOffset, endOffset})),
 };

@@ -1,15 +1,23 @@
-import BlobUtil from 'react-native-blob-util';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
-import {v4 as createUuid} from 'uuid';
 import {ignoreError} from 'core/primitives/tasks';
+import {CAPTURE_LIMITS} from 'core/uploads/fileTypes';
 import {requestCapturePermissions} from './capturePermissions';
-import {convertPathToUri, convertUriToPath, getFileExtension, getFileSize} from './fileSystem';
+import {selectDocuments} from './documentPicker';
+import {convertPathToUri} from './fileSystem';
 import {clearPendingCapture, findPendingCapture, recordPendingCapture} from './pendingCapture';
+import {loadSelection, movePickedFile} from './pickedFiles';
 import {listPickerPaths} from './pickerFiles';
-import {createTemporaryPath, removeTemporaryPath} from './temporaryFiles';
+import {removeTemporaryPath} from './temporaryFiles';
 
 // The library names files with a UUID, and Android's photo picker with a numeric media id.
 const GENERATED_NAME_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}|^\d+\.\w+$/i;
+// iOS draws a scaled photo upright, and Android copies its EXIF orientation. Equal bounds give the same size in every orientation.
+const PHOTO_OPTIONS = {
+    mediaType: 'photo',
+    maxWidth: CAPTURE_LIMITS.maxSidePixels,
+    maxHeight: CAPTURE_LIMITS.maxSidePixels,
+    quality: CAPTURE_LIMITS.jpegQuality,
+};
 
 let recovery;
 let isPickerActive = false;
@@ -19,29 +27,19 @@ function recoverCapture() {
     return (recovery ??= findPendingCapture().catch(() => null));
 }
 
-/** Moves the asset to a unique path, where a later pick can neither overwrite it nor delete it as a leftover. */
-async function createPickedFile({uri, fileName, duration}, source) {
-    const sourcePath = convertUriToPath(uri);
-    const path = await createTemporaryPath(createUuid() + getFileExtension(sourcePath));
+async function loadAsset({uri, fileName, duration}, source) {
     const hasOriginalName = source === 'photos' && fileName && !GENERATED_NAME_PATTERN.test(fileName);
 
-    await BlobUtil.fs.mv(sourcePath, path);
-
-    // The asset's `type` and `fileSize` can be missing. Both platforms set `duration` on every video and on no image.
-    return {
-        uri: convertPathToUri(path),
-        name: hasOriginalName ? fileName : null,
-        type: duration === undefined ? 'image' : 'video',
-        sizeBytes: await getFileSize(path),
-    };
+    // The asset's `type` can be missing. Both platforms set `duration` on every video and on no image.
+    return {...(await movePickedFile(uri)), name: hasOriginalName ? fileName : null, type: duration === undefined ? 'image' : 'video'};
 }
 
-/** On Android the library leaves one extra copy of each picked photo in the cache, and two of each video. */
-async function removeLeftoverCopies() {
+/** On Android the library leaves the copy of a file that failed to load in the cache. */
+async function removeOrphanedCopies() {
     const recoveredUri = (await recoverCapture())?.file.uri;
-    const leftoverPaths = (await listPickerPaths()).filter((path) => convertPathToUri(path) !== recoveredUri);
+    const orphanedPaths = (await listPickerPaths()).filter((path) => convertPathToUri(path) !== recoveredUri);
 
-    await Promise.all(leftoverPaths.map(removeTemporaryPath));
+    await Promise.all(orphanedPaths.map(removeTemporaryPath));
 }
 
 /** @param {'camera' | 'photos'} source */
@@ -58,11 +56,7 @@ async function createPickResult({didCancel, errorCode, assets}, source) {
         return {status: errorCode === 'camera_unavailable' ? 'unavailable' : 'failed'};
     }
 
-    // The patched library reports a file that did not load as null.
-    const results = await Promise.allSettled(assets.filter(Boolean).map((asset) => createPickedFile(asset, source)));
-    const files = results.filter(({status}) => status === 'fulfilled').map(({value}) => value);
-
-    return files.length > 0 ? {status: 'picked', files, failedCount: assets.length - files.length} : {status: 'failed'};
+    return loadSelection(assets, (asset) => loadAsset(asset, source));
 }
 
 async function captureMedia(type, permissions, context) {
@@ -74,14 +68,14 @@ async function captureMedia(type, permissions, context) {
 
     await recordPendingCapture(type, context).catch(ignoreError);
 
-    return createPickResult(
-        await launchCamera({mediaType: type === 'image' ? 'photo' : 'video', presentationStyle: 'fullScreen'}),
-        'camera',
-    );
+    const options = type === 'image' ? PHOTO_OPTIONS : {mediaType: 'video'};
+
+    return createPickResult(await launchCamera({...options, presentationStyle: 'fullScreen'}), 'camera');
 }
 
 async function selectMedia({allowsMultiple}) {
-    const options = {mediaType: 'mixed', selectionLimit: allowsMultiple ? 0 : 1, assetRepresentationMode: 'compatible'};
+    // In any other mode iOS can transcode a video, and Android converts HEIC to JPEG.
+    const options = {mediaType: 'mixed', selectionLimit: allowsMultiple ? 0 : 1, assetRepresentationMode: 'current'};
 
     return createPickResult(await launchImageLibrary(options), 'photos');
 }
@@ -103,7 +97,7 @@ async function runPicker(openPicker) {
     } catch {
         return {status: 'failed'};
     } finally {
-        await Promise.allSettled([clearPendingCapture(), removeLeftoverCopies()]);
+        await Promise.allSettled([clearPendingCapture(), removeOrphanedCopies()]);
         isPickerActive = false;
     }
 }
@@ -113,5 +107,6 @@ export const mediaPicker = {
     takePhoto: (context) => runPicker(() => captureMedia('image', ['camera'], context)),
     recordVideo: (context) => runPicker(() => captureMedia('video', ['camera', 'microphone'], context)),
     pickFromLibrary: (options) => runPicker(() => selectMedia(options)),
+    pickFiles: (options) => runPicker(() => selectDocuments(options)),
     recoverCapture,
 };

@@ -25,9 +25,11 @@ export async function findPendingCapture() {
     }
 
     const {type, context, existingPaths} = JSON.parse(await BlobUtil.fs.readFile(RECORD_PATH, 'utf8'));
-    const path = (await listPickerPaths()).find((pickerPath) => !existingPaths.includes(pickerPath));
-    // The library creates the file empty before it opens the camera.
-    const sizeBytes = path ? await getFileSize(path) : 0;
+    const newPaths = (await listPickerPaths()).filter((pickerPath) => !existingPaths.includes(pickerPath));
+    const sizes = await Promise.all(newPaths.map(getFileSize));
+    // The library creates the file empty before it opens the camera. A kill while it scales a photo also leaves a partial, smaller copy.
+    const sizeBytes = Math.max(0, ...sizes);
+    const path = newPaths[sizes.indexOf(sizeBytes)];
 
     return sizeBytes > 0 ? {file: {uri: convertPathToUri(path), name: null, type, sizeBytes}, context} : null;
 }

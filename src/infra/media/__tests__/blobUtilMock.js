@@ -68,6 +68,10 @@ const fs = {
         files.set(filePath, Buffer.from(text, encoding));
     },
 
+    async slice(sourcePath, targetPath, startOffset, endOffset) {
+        files.set(targetPath, readFile(sourcePath).subarray(startOffset, endOffset));
+    },
+
     async appendFile(filePath, data, encoding) {
         files.set(filePath, Buffer.concat([readFile(filePath), encoding === 'uri' ? readFile(data) : Buffer.from(data, encoding)]));
     },

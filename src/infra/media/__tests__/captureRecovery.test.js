@@ -4,6 +4,7 @@ import {blobUtilMock as mockBlobUtil, files, resetFileSystem} from './blobUtilMo
 
 const mockLaunchPicker = jest.fn();
 
+jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-blob-util', () => mockBlobUtil);
 jest.mock('react-native-image-picker', () => ({launchCamera: mockLaunchPicker, launchImageLibrary: mockLaunchPicker}));
 // Jest resolves platform-specific imports for iOS.
@@ -53,6 +54,14 @@ test.each([
     expect(await startProcess().recoverCapture()).toEqual(expectedCapture);
     files.delete(path);
     expect(await startProcess().recoverCapture()).toBeNull();
+});
+
+test('recovers the original, not the partial copy, of a photo that was being scaled', async () => {
+    const originalPath = createPickerPath('jpg');
+
+    await interruptPick('takePhoto', createPickerPath('jpg'), '12');
+    files.set(originalPath, Buffer.from('12345'));
+    expect(await startProcess().recoverCapture()).toMatchObject({file: {uri: `file://${originalPath}`, sizeBytes: 5}});
 });
 
 test('ignores the empty file of a cancelled capture, and the copy of a later library pick', async () => {

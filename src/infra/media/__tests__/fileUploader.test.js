@@ -22,7 +22,8 @@ function interceptRequest() {
                 url,
                 headers,
                 body: files.get(wrappedPath.replace(blobUtilMock.wrap(''), '')),
-                sendResponse: (status, text) => taskState.resolve({info: () => ({status}), text: () => text}),
+                sendResponse: (status, text) =>
+                    taskState.resolve({info: () => ({status, headers: {'Upload-Offset': '6'}}), text: () => text}),
                 reportProgress: (sentBytes) => taskState.onProgress(sentBytes, -1),
                 reportError: taskState.reject,
             });
@@ -32,11 +33,11 @@ function interceptRequest() {
     });
 }
 
-function startUpload(overrides) {
+function startUpload(overrides, functionName = 'uploadFile') {
     const controller = new AbortController();
     const onProgress = jest.fn();
     const pendingRequest = interceptRequest();
-    const pendingResult = fileUploader.uploadFile({
+    const pendingResult = fileUploader[functionName]({
         url: 'https://server.test/media',
         method: 'POST',
         headers: {'Idempotency-Key': 'key'},
@@ -114,7 +115,7 @@ test.each([
 });
 
 test.each([201, 401, 503])('resolves for status %i', async (status) => {
-    expect((await completeUpload({}, status)).result).toEqual({status, bodyText: '{"name":"ședință"}'});
+    expect((await completeUpload({}, status)).result).toEqual({status, headers: {'upload-offset': '6'}, bodyText: '{"name":"ședință"}'});
 });
 
 test("reports progress against the body's size, then rejects on a network failure", async () => {
@@ -127,6 +128,21 @@ test("reports progress against the body's size, then rejects on a network failur
 
     await expect(pendingResult).rejects.toThrow('connection was lost');
     expect(onProgress.mock.calls.flat()).toEqual([0, 10, body.length].map((sentBytes) => ({sentBytes, totalBytes: body.length})));
+});
+
+test('sends only the bytes of a chunk, with the given headers', async () => {
+    const headers = {'Content-Type': 'application/offset+octet-stream'};
+    const {onProgress, pendingRequest, pendingResult} = startUpload(
+        {method: 'PATCH', headers, startOffset: 2, endOffset: 6},
+        'uploadChunk',
+    );
+    const request = await pendingRequest;
+
+    request.sendResponse(204, '');
+
+    expect([request.method, request.headers, request.body]).toEqual(['PATCH', headers, FILE_BYTES.subarray(2, 6)]);
+    expect(onProgress).toHaveBeenCalledWith({sentBytes: 0, totalBytes: 4});
+    expect(await pendingResult).toEqual({status: 204, headers: {'upload-offset': '6'}, bodyText: ''});
 });
 
 test('rejects when the task resolves without a status', () => expect(completeUpload({}, null)).rejects.toThrow('without a response'));
@@ -152,6 +168,12 @@ describe('sends no request', () => {
     });
 
     test('for a missing file', () => expect(startUpload({fileId: 'missing.jpg'}).pendingResult).rejects.toThrow('does not exist'));
+
+    test('for a chunk that a full disk truncated', async () => {
+        jest.spyOn(blobUtilMock.fs, 'slice').mockImplementationOnce(async (_, targetPath) => files.set(targetPath, Buffer.alloc(1)));
+
+        await expect(startUpload({startOffset: 0, endOffset: 4}, 'uploadChunk').pendingResult).rejects.toMatchObject({isStorageFull: true});
+    });
 
     test('for a body that a full disk truncated', async () => {
         jest.spyOn(blobUtilMock.fs, 'appendFile').mockResolvedValueOnce(FILE_BYTES.length);

@@ -3,6 +3,7 @@ import {request} from 'react-native-permissions';
 import {mediaPicker} from '../mediaPicker';
 import {files, resetFileSystem} from './blobUtilMock';
 
+jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-blob-util', () => require('./blobUtilMock').blobUtilMock);
 jest.mock('react-native-image-picker', () => ({launchCamera: jest.fn(), launchImageLibrary: jest.fn()}));
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
@@ -36,7 +37,7 @@ test('returns the selection in order, with sizes read from disk', async () => {
         createAsset('/tmp/a.jpg', {fileName: 'Menu.heic', type: 'image/jpg'}),
     );
 
-    expect(launchImageLibrary).toHaveBeenCalledWith({mediaType: 'mixed', selectionLimit: 0, assetRepresentationMode: 'compatible'});
+    expect(launchImageLibrary).toHaveBeenCalledWith({mediaType: 'mixed', selectionLimit: 0, assetRepresentationMode: 'current'});
     expect(result).toEqual({
         status: 'picked',
         failedCount: 0,
@@ -55,7 +56,7 @@ test.each([`${UUID}.jpg`, `trim.${UUID}.MOV`, `rn_image_picker_lib_temp_${UUID.t
     },
 );
 
-test("deletes Android's leftover copies, but not the files of an earlier pick", async () => {
+test("deletes Android's orphaned copies, but not the files of an earlier pick", async () => {
     resetFileSystem({'/cache/unrelated': 'data', '/cache/rn_image_picker_lib_temp_copy.jpg': 'copy'});
 
     const firstResult = await pickAssets(createAsset('/cache/rn_image_picker_lib_temp_1.jpg'));
@@ -69,7 +70,12 @@ test('fails when the library wrote no file, as for an iCloud photo with no netwo
 });
 
 test('keeps the files that loaded, and counts those that did not', async () => {
-    const result = await pickAssets(null, createAsset('/tmp/a.jpg', {fileName: 'a.jpg'}), {uri: 'file:///tmp/missing.jpg'}, createAsset('/tmp/b.mov', {fileName: 'b.mov', duration: 3}));
+    const result = await pickAssets(
+        null,
+        createAsset('/tmp/a.jpg', {fileName: 'a.jpg'}),
+        {uri: 'file:///tmp/missing.jpg'},
+        createAsset('/tmp/b.mov', {fileName: 'b.mov', duration: 3}),
+    );
 
     expect(result).toMatchObject({status: 'picked', files: [{name: 'a.jpg'}, {name: 'b.mov'}], failedCount: 2});
     expect(listFileUris()).toEqual(result.files.map(({uri}) => uri));
@@ -86,7 +92,10 @@ test("refuses a second picker until the first has finished, and leaves the first
         return {assets: [asset]};
     });
 
-    expect(await Promise.all([mediaPicker.pickFromLibrary({}), mediaPicker.takePhoto()])).toMatchObject([{status: 'picked', files: [{sizeBytes: 5}]}, {status: 'busy'}]);
+    expect(await Promise.all([mediaPicker.pickFromLibrary({}), mediaPicker.takePhoto()])).toMatchObject([
+        {status: 'picked', files: [{sizeBytes: 5}]},
+        {status: 'busy'},
+    ]);
     expect(secondResults).toEqual(Array(3).fill({status: 'busy'}));
     expect(launchCamera).not.toHaveBeenCalled();
     expect(launchImageLibrary).toHaveBeenCalledTimes(1);
@@ -113,12 +122,18 @@ test.each([
 });
 
 describe('on iOS', () => {
-    test('a photo needs only the camera permission', async () => {
+    test('a photo needs only the camera permission, and is limited to what a 4K panel shows', async () => {
         launchCamera.mockResolvedValue({assets: [createAsset('/tmp/a.jpg', {fileName: 'capture.jpg'})]});
 
         expect(await mediaPicker.takePhoto()).toMatchObject({status: 'picked', files: [{name: null, type: 'image'}]});
         expect(request.mock.calls).toEqual([['ios.permission.CAMERA']]);
-        expect(launchCamera).toHaveBeenCalledWith({mediaType: 'photo', presentationStyle: 'fullScreen'});
+        expect(launchCamera).toHaveBeenCalledWith({
+            mediaType: 'photo',
+            maxWidth: 3_840,
+            maxHeight: 3_840,
+            quality: 0.85,
+            presentationStyle: 'fullScreen',
+        });
     });
 
     test.each([

@@ -21,17 +21,23 @@ function formatPreamble({boundary, fields, filePath}) {
     return `${fieldParts.join('')}${fileHeader}Content-Type: application/octet-stream${CRLF}${CRLF}`.replace(LONE_SURROGATES, '\ufffd');
 }
 
-async function writeParts(bodyPath, {preamble, filePath, closingDelimiter, expectedBytes}) {
-    await BlobUtil.fs.writeFile(bodyPath, preamble, 'utf8');
-    await BlobUtil.fs.appendFile(bodyPath, filePath, 'uri');
-    await BlobUtil.fs.appendFile(bodyPath, closingDelimiter, 'utf8');
+/** Calls `writeBody()`, and resolves to `expectedBytes` when the file at `bodyPath` then has that size. */
+async function writeCheckedBody(bodyPath, expectedBytes, writeBody) {
+    try {
+        await writeBody();
 
-    // On iOS appendFile ignores write errors, so a full disk truncates the body without a rejection.
-    const actualBytes = await getFileSize(bodyPath);
+        // On iOS appendFile and slice ignore write errors, so a full disk truncates the body without a rejection.
+        const actualBytes = await getFileSize(bodyPath);
 
-    if (actualBytes !== expectedBytes) {
-        throw new Error(`Multipart body ${bodyPath} must have ${expectedBytes} bytes, got ${actualBytes}`);
+        if (actualBytes !== expectedBytes) {
+            throw new Error(`Request body ${bodyPath} must have ${expectedBytes} bytes, got ${actualBytes}`);
+        }
+    } catch (error) {
+        // The library has no error code for a full disk, which is the usual cause of a failed write to the app's own directory.
+        throw Object.assign(error, {isStorageFull: true});
     }
+
+    return expectedBytes;
 }
 
 /** Writes a multipart/form-data body to `bodyPath` in constant memory, and resolves to its size in bytes. */
@@ -40,10 +46,14 @@ export async function writeMultipartBody({bodyPath, boundary, fields, filePath})
     const closingDelimiter = `${CRLF}--${boundary}--${CRLF}`;
     const expectedBytes = new TextEncoder().encode(preamble + closingDelimiter).length + (await getFileSize(filePath));
 
-    await writeParts(bodyPath, {preamble, filePath, closingDelimiter, expectedBytes}).catch((error) => {
-        // The library has no error code for a full disk, which is the usual cause of a failed write to the app's own directory.
-        throw Object.assign(error, {isStorageFull: true});
+    return writeCheckedBody(bodyPath, expectedBytes, async () => {
+        await BlobUtil.fs.writeFile(bodyPath, preamble, 'utf8');
+        await BlobUtil.fs.appendFile(bodyPath, filePath, 'uri');
+        await BlobUtil.fs.appendFile(bodyPath, closingDelimiter, 'utf8');
     });
+}
 
-    return expectedBytes;
+/** Writes the bytes of `filePath` from `startOffset` up to `endOffset` to `bodyPath`, and resolves to their count. */
+export function writeChunkBody({bodyPath, filePath, startOffset, endOffset}) {
+    return writeCheckedBody(bodyPath, endOffset - startOffset, () => BlobUtil.fs.slice(filePath, bodyPath, startOffset, endOffset));
 }
