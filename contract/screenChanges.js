@@ -2,6 +2,7 @@
 
 import isEqual from 'fast-deep-equal';
 import {listOverrideMediaIds, listScreenPlaylistIds} from './activeContent.js';
+import {getMediaType} from './mediaTypes.js';
 import {LIMITS} from './limits.js';
 import {hasScheduleEnded} from './schedule.js';
 import {SCREEN_SETTINGS} from './screenSettings.js';
@@ -92,8 +93,8 @@ export function removePlaylistReferences(screen, playlistId) {
 }
 
 /** A failed file leaves every override. A failed web page stays, because the server renders it again while a screen uses it. */
-export function isFailedFile({type, status}) {
-    return status === 'failed' && type !== 'webpage';
+export function isFailedFile(media) {
+    return media.status === 'failed' && getMediaType(media).isFile;
 }
 
 /** Removes deleted or failed media from the override, which ends with its last item. */

@@ -4,6 +4,7 @@ import {
     computeFreeBytes,
     folderChangesSchema,
     folderRequestSchema,
+    getMediaType,
     LIMITS,
     mediaChangesSchema,
     mediaRotationSchema,
@@ -19,6 +20,17 @@ export function createMediaRoutes({database}) {
     const mediaIdByUploadKey = new Map();
     const replacementKeys = new Set();
     const fileRevisionByMediaId = new Map();
+
+    /** Throws `validation_failed` unless the property `capability` of the item's MediaType is true. */
+    function getMediaWithCapability(id, capability) {
+        const media = database.getRecord('media', id);
+
+        if (!getMediaType(media)[capability]) {
+            throw new HttpError('validation_failed');
+        }
+
+        return media;
+    }
 
     function checkFileSize({user, file}, replacedBytes = 0) {
         const freeBytes = computeFreeBytes(database.serializeUser(user));
@@ -89,7 +101,7 @@ export function createMediaRoutes({database}) {
         'POST /media': (request) =>
             database.insertRecord('media', request.file ? uploadFile(request) : buildMedia(parseInput(webPageRequestSchema, request.body))),
         'PUT /media/:id/file': (request) => {
-            const media = database.getRecord('media', request.id);
+            const media = getMediaWithCapability(request.id, 'isFile');
             const key = request.headers['idempotency-key'] ?? Symbol();
             const {baseRevision} = parseInput(replacementQuerySchema, request.query);
 
@@ -114,6 +126,7 @@ export function createMediaRoutes({database}) {
         'PATCH /media/:id': ({id, body}) => database.updateRecord('media', id, parseInput(mediaChangesSchema, body)),
         'POST /media/:id/rotate': ({id, body}) => {
             parseInput(mediaRotationSchema, body);
+            getMediaWithCapability(id, 'isRotatable');
 
             return database.updateRecord('media', id, {updatePending: true});
         },

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {assignItemIds, getItemDurationRange} from '@vitrina/contract';
+import {assignItemIds, getItemDurationRange, getMediaType} from '@vitrina/contract';
 import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {createNotFoundError, createValidationError} from '../../platform/http/apiError.js';
 
@@ -38,7 +38,7 @@ export async function resolveItems({transaction, actor}, items, storedItems) {
             id,
             mediaId,
             durationSec: durationSec ?? defaultSec,
-            isDurationPending: isDefault && media.type === 'video' && !media.durationSec,
+            isDurationPending: isDefault && getMediaType(media).hasOwnDuration && !media.durationSec,
             stillDurationSec: isUntouched ? storedItem.stillDurationSec : null,
             trimmedDurationSec: isUntouched ? storedItem.trimmedDurationSec : null,
         };

@@ -1,3 +1,4 @@
+import {getMediaType} from '@vitrina/contract';
 import {ListRow, RowGroup} from 'app/components';
 import {useFormatters, useTranslation} from 'app/i18n';
 import {useFolderPathFormatter} from '../browser/useFolderTree';
@@ -12,7 +13,7 @@ export function MediaFacts({media}) {
         size: media.sizeBytes && formatBytes(media.sizeBytes),
         dimensions: media.width && `${media.width} × ${media.height}`,
         duration: media.durationSec && formatDuration(Math.ceil(media.durationSec)),
-        [media.type === 'webpage' ? 'addedAt' : 'uploadedAt']: formatDateTime(media.uploadedAt),
+        [getMediaType(media).isFile ? 'uploadedAt' : 'addedAt']: formatDateTime(media.uploadedAt),
         folder: formatFolderPath(media.folderId),
     };
 
