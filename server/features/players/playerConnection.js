@@ -39,11 +39,11 @@ export class PlayerConnection {
     }
 
     sendConfig(config) {
-        const bytes = Buffer.from(JSON.stringify(config));
+        const text = JSON.stringify(config);
 
-        sendText(this.#socket, bytes, {extraBufferedBytes: this.#configByteCount});
+        sendText(this.#socket, text, {extraBufferedBytes: this.#configByteCount});
         this.sentConfigVersion = config.configVersion;
-        this.#configByteCount = bytes.length;
+        this.#configByteCount = Buffer.byteLength(text);
     }
 
     /** Waits for the token's lookup: a heartbeatAck before the first config signals to the player that it is not paired. */
