@@ -31,12 +31,21 @@ export function useErrorToast() {
     );
 }
 
-/** Returns `createUndoAction(undoWrite)`, which gives the action of a toast. A failure of `undoWrite` shows another toast. */
+/**
+ * Returns `createUndoAction(undoWrite, isOutdated?)`, which gives the action of a toast. A failure of `undoWrite` shows another toast.
+ * `undoWrite` is not called when `isOutdated()` is true, meaning that it would overwrite a newer change.
+ */
 export function useUndoAction() {
     const {t} = useTranslation();
+    const {showToast} = useOverlays();
     const showErrorToast = useErrorToast();
 
-    return (undoWrite) => ({label: t('common.undo'), isWrite: true, onPress: () => undoWrite()?.catch(showErrorToast)});
+    return (undoWrite, isOutdated) => ({
+        label: t('common.undo'),
+        isWrite: true,
+        onPress: () =>
+            isOutdated?.() ? showToast({message: t('errors.undoOutdated'), isError: true}) : undoWrite()?.catch(showErrorToast),
+    });
 }
 
 async function runWrite(write, onError) {

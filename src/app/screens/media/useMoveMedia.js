@@ -47,7 +47,7 @@ export function useMoveMedia() {
             message: name
                 ? t('mediaActions.move.doneNamed', {name, folder})
                 : t('mediaActions.move.done', {count: listRecords(mediaIds).length, folder}),
-            action: createUndoAction(undoMove),
+            action: createUndoAction(undoMove, () => listRecords(mediaIds).some((media) => media.folderId !== folderId)),
         });
     }
 
