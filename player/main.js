@@ -38,7 +38,7 @@ async function startPlayer() {
         getPlayerInfo: () => ({playerVersion: process.env.PLAYER_VERSION, resolution: getResolution()}),
         onPairingChange: showPairingView,
         onRecoveryCodeChange: renderRecoveryCode,
-        onUnpaired: (playerToken) => playLog.drain((batch) => postFinalPlayBatch(playerToken, batch)),
+        onUnpaired: (playerToken) => playLog.drainPlays((batch) => postFinalPlayBatch(playerToken, batch)),
         // A stored config can be older than a setting.
         onConfig: (config) => handleConfig(config && {...process.env.DEFAULT_SETTINGS, ...config}),
         onOnlineChange: handleOnlineChange,
@@ -78,8 +78,8 @@ async function startPlayer() {
     const identifyView = createIdentifyView();
     const commandHandlers = {
         restart: () => playLog.saveProgress().then(() => location.reload()),
-        identify: identifyView.show,
-        'stop-identify': identifyView.hide,
+        identify: identifyView.showView,
+        'stop-identify': identifyView.hideView,
         screenshot: requestScreenshot,
     };
 
@@ -92,12 +92,12 @@ async function startPlayer() {
             setPageTitle(config.name);
             hidePairingView();
         } else {
-            playLog.clear();
+            playLog.clearPlays();
         }
     }
 
     function handleOnlineChange(isOnline) {
-        statusReporter.reset();
+        statusReporter.resetStatus();
         playback.setOnline(isOnline);
     }
 
@@ -110,7 +110,7 @@ async function startPlayer() {
     document.addEventListener('keydown', session.revealRecoveryCode);
     window.addEventListener('resize', requestScreenshot);
     window.addEventListener('pagehide', playLog.saveProgress);
-    await session.start();
+    await session.startSession();
 }
 
 document.querySelectorAll('.brand-mark').forEach((element) => element.append(createIcon(BRAND_MARK_PATH)));

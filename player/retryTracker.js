@@ -13,6 +13,6 @@ export function createRetryTracker(backoffOptions) {
             failures.set(key, {retryCount: retryCount + 1, retryAtMs: performance.now() + computeBackoffMs(retryCount, backoffOptions)});
         },
 
-        clear: () => failures.clear(),
+        clearFailures: () => failures.clear(),
     };
 }

@@ -1,3 +1,4 @@
+import {PLAYER_COMMAND_NAMES} from '../protocol.js';
 import {z} from 'zod';
 import {ROTATIONS} from '../geometry.js';
 import {LIMITS} from '../limits.js';
@@ -80,7 +81,7 @@ export const playerServerMessageSchema = z.discriminatedUnion('type', [
     // It has a commandId when its sender waits for `commandConfirmed`.
     z.object({
         type: z.literal('command'),
-        name: z.enum(['restart', 'identify', 'stop-identify', 'screenshot']),
+        name: z.enum(PLAYER_COMMAND_NAMES),
         commandId: z.string().optional(),
     }),
     // The token was revoked: the screen was unpaired, its player was replaced, or its account was deleted.

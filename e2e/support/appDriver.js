@@ -46,7 +46,7 @@ export async function launchApp(page, {path, controls, session}) {
         setControls,
         checkScreen: () => checkScreen(page),
         /** A cold start that keeps the phone's storage and controls. */
-        relaunch: (appPath = '/') => loadPath(appPath),
+        relaunchApp: (appPath = '/') => loadPath(appPath),
         /** Follows a link to `appPath` without a relaunch. */
         openPath: (appPath) => page.evaluate(pushHistoryEntry, appPath),
         /** Like page.getByTestId, without the matches on covered screens. */

@@ -4,11 +4,11 @@ export function createMemoryStore() {
     const setValue = (key, value) => values.set(key, JSON.parse(JSON.stringify(value)));
 
     return {
-        get: async (key) => values.get(key),
+        getValue: async (key) => values.get(key),
         getEntries: async () => [...values],
         setEntries: async (keyValuePairs) => keyValuePairs.forEach(([key, value]) => setValue(key, value)),
-        update: async (key, updater) => setValue(key, updater(values.get(key))),
-        delete: async (key) => values.delete(key),
-        clear: async () => values.clear(),
+        updateValue: async (key, updater) => setValue(key, updater(values.get(key))),
+        deleteValue: async (key) => values.delete(key),
+        clearValues: async () => values.clear(),
     };
 }

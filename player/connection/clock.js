@@ -4,7 +4,7 @@ const CORRECTED_ERROR_RATIO = 0.01;
 
 /** Returns a clock that follows the server's time, also offline and after a reload. */
 export async function loadClock(store) {
-    let lastSync = (await store.get(STORE_KEY)) ?? {serverTimeMs: 0, offsetMs: 0};
+    let lastSync = (await store.getValue(STORE_KEY)) ?? {serverTimeMs: 0, offsetMs: 0};
     let syncedAtMs = performance.now();
 
     return {

@@ -34,7 +34,7 @@ export function createRecoveryCode({requestCode, onChange}) {
     }
 
     return {
-        reveal() {
+        revealCode() {
             isRevealed = true;
             clearTimeout(revealTimer);
             revealTimer = setTimeout(concealCode, REVEAL_DURATION_MS);

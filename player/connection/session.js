@@ -48,7 +48,7 @@ export function createSession({
 
             // The server now keeps the connection open, and sends the config on it at pairing.
             if (pairingCode) {
-                socket.reconnect();
+                socket.reconnectSocket();
             }
         },
     });
@@ -75,7 +75,7 @@ export function createSession({
         const previous = registration;
         let selected = replacement;
 
-        await store.update(STORE_KEY, (stored) => {
+        await store.updateValue(STORE_KEY, (stored) => {
             selected = stored && stored.playerToken !== previous?.playerToken ? stored : replacement;
 
             return selected;
@@ -134,7 +134,7 @@ export function createSession({
 
     function retryUnknownToken() {
         clearTimeout(pairingTimer);
-        pairingTimer = setTimeout(socket.reconnect, TOKEN_RETRY_INTERVAL_MS);
+        pairingTimer = setTimeout(socket.reconnectSocket, TOKEN_RETRY_INTERVAL_MS);
         recoveryCode.setTokenUnknown(true);
     }
 
@@ -187,12 +187,12 @@ export function createSession({
     }
 
     return {
-        async start() {
-            recoveryCode.reveal();
-            activateRegistration(await store.get(STORE_KEY));
+        async startSession() {
+            recoveryCode.revealCode();
+            activateRegistration(await store.getValue(STORE_KEY));
         },
 
-        revealRecoveryCode: recoveryCode.reveal,
+        revealRecoveryCode: recoveryCode.revealCode,
         isOnline: () => isOnline,
         getPlayerToken: () => registration.playerToken,
         sendMessage: (message) => isOnline && socket.sendMessage(message),

@@ -92,7 +92,7 @@ export function openPlayerSocket({createHello, onMessage, onDisconnect}) {
     return {
         sendMessage,
         sendHeartbeat,
-        reconnect: connectSocket,
+        reconnectSocket: connectSocket,
 
         close() {
             window.removeEventListener('online', connectSocket);

@@ -59,7 +59,7 @@ export function createImageRenderer(container, {createFileUrl, onLoad, onError, 
     }
 
     return {
-        update({file}, nextSettings) {
+        updateItem({file}, nextSettings) {
             settings = nextSettings;
             layOutPicture(getPicture(), settings);
 
@@ -69,7 +69,7 @@ export function createImageRenderer(container, {createFileUrl, onLoad, onError, 
         },
 
         // Lets the next update request a picture again that failed to load.
-        play() {
+        playItem() {
             requestedPath = (loadingImage ?? visibleImage).path;
         },
 

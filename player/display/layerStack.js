@@ -39,16 +39,16 @@ export function createLayerStack(sharedContext) {
             isLoading: renderer.isLoading,
             getPicture: renderer.getPicture,
 
-            update(item) {
+            updateItem(item) {
                 layer.item = item;
-                renderer.update(item, settings);
+                renderer.updateItem(item, settings);
             },
 
-            play() {
+            playItem() {
                 currentLayer = layer;
                 element.classList.add('layer-current');
                 Object.assign(element.dataset, {testid: 'current-item', mediaId: layer.item.mediaId});
-                renderer.play();
+                renderer.playItem();
             },
 
             dispose() {
@@ -61,7 +61,7 @@ export function createLayerStack(sharedContext) {
 
         layers.add(layer);
         document.getElementById('layers').append(element);
-        layer.update(initialItem);
+        layer.updateItem(initialItem);
 
         return layer;
     }
@@ -74,7 +74,7 @@ export function createLayerStack(sharedContext) {
         setSettings(nextSettings) {
             settings = nextSettings;
             layOutViewport(settings);
-            layers.forEach((layer) => layer.update(layer.item));
+            layers.forEach((layer) => layer.updateItem(layer.item));
         },
     };
 }

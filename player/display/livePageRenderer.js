@@ -95,9 +95,10 @@ export function createLivePageRenderer(container, context) {
     }
 
     return {
-        ...imageRenderer,
+        isLoading: imageRenderer.isLoading,
+        getPicture: imageRenderer.getPicture,
 
-        update(item, nextSettings) {
+        updateItem(item, nextSettings) {
             // A frame's autoplay permission is fixed when it loads.
             if (!nextSettings.isOnline || nextSettings.isMuted !== settings?.isMuted) {
                 removeFrames();
@@ -105,12 +106,12 @@ export function createLivePageRenderer(container, context) {
 
             url = item.url;
             settings = nextSettings;
-            imageRenderer.update(item, settings);
+            imageRenderer.updateItem(item, settings);
             [visibleFrame, loadingFrame].filter(Boolean).forEach((frame) => layOutFrame(frame, settings));
             loadFrameIfDue();
         },
 
-        play: loadFrameIfDue,
+        playItem: loadFrameIfDue,
 
         dispose() {
             imageRenderer.dispose();

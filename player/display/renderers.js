@@ -8,7 +8,7 @@ import {createVideoRenderer} from './videoRenderer.js';
  * @typedef {object} Renderer
  * @property {(item: import('../playback/takeover.js').PlayableItem, settings: import('./layerStack.js').DisplaySettings) => void} update
  *     Loads the item, or applies a change without restarting it.
- * @property {() => void} play Starts the item from its beginning.
+ * @property {() => void} playItem Starts the item from its beginning.
  * @property {() => boolean} isLoading True while a change is not visible yet.
  * @property {() => ?import('./layout.js').Picture} getPicture What a screenshot draws.
  * @property {() => void} dispose

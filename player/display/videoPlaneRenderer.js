@@ -33,28 +33,28 @@ export function createVideoPlaneRenderer(container, context) {
     }
 
     return {
-        update(nextItem, nextSettings) {
+        updateItem(nextItem, nextSettings) {
             if (nextItem.framePath) {
-                frameRenderer.update({file: {path: nextItem.framePath}}, nextSettings);
+                frameRenderer.updateItem({file: {path: nextItem.framePath}}, nextSettings);
             } else if (!item) {
                 Promise.resolve().then(context.onLoad);
             }
 
             item = nextItem;
             settings = nextSettings;
-            videoRenderer?.update(item, settings);
+            videoRenderer?.updateItem(item, settings);
             renderFrameVisibility();
         },
 
-        play() {
+        playItem() {
             if (!videoRenderer) {
                 releaseDecoder?.();
                 releaseDecoder = disposeVideo;
                 videoRenderer = createVideoRenderer(container, {...context, onLoad: handleVideoLoad});
-                videoRenderer.update(item, settings);
+                videoRenderer.updateItem(item, settings);
             }
 
-            videoRenderer.play();
+            videoRenderer.playItem();
         },
 
         isLoading: () => Boolean(videoRenderer?.isLoading()),

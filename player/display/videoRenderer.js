@@ -135,7 +135,7 @@ export function createVideoRenderer(container, {createFileUrl, onLoad, onEnded, 
     container.append(video);
 
     return {
-        update(item, nextSettings) {
+        updateItem(item, nextSettings) {
             settings = nextSettings;
 
             if (item.file.path !== file?.path) {
@@ -148,7 +148,7 @@ export function createVideoRenderer(container, {createFileUrl, onLoad, onEnded, 
             resumeIfPaused();
         },
 
-        play() {
+        playItem() {
             startPositionSec = 0;
 
             if (video.currentTime > 0) {

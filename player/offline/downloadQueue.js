@@ -79,7 +79,7 @@ export function createDownloadQueue({fetchFile, isDownloaded, onDownload, onFail
     return {
         getFailureReason: (path) => failureReasonsByPath.get(path),
         bypassHttpCache: (path) => uncachedPaths.add(path),
-        resetBackoff: retryTracker.clear,
+        resetBackoff: retryTracker.clearFailures,
 
         setPaths(nextPaths) {
             paths = new Set(nextPaths);

@@ -35,14 +35,14 @@ export async function loadMediaCache({fileStore, quota, fetchFile, onChange}) {
             if (corruptPaths.delete(path) || !retainedPaths.has(path)) {
                 storedPaths.delete(path);
                 unstoredFiles.delete(path);
-                writeRetryTracker.clear();
+                writeRetryTracker.clearFailures();
                 await fileStore.deleteFile(path).catch(console.warn);
             }
         }
     }
 
     async function storeFile(path, file) {
-        await quota.refresh();
+        await quota.refreshEstimate();
 
         try {
             if (quota.hasRoom(file.blob.size) && writeRetryTracker.isAllowed(path)) {
@@ -74,7 +74,7 @@ export async function loadMediaCache({fileStore, quota, fetchFile, onChange}) {
             await storeFile(path, file);
         }
 
-        await quota.refresh();
+        await quota.refreshEstimate();
         onChange();
     });
 
@@ -91,7 +91,7 @@ export async function loadMediaCache({fileStore, quota, fetchFile, onChange}) {
 
     const hasFile = (path) => storedPaths.has(path) || Boolean(unstoredFiles.get(path)?.isRefused);
 
-    await Promise.all([listStoredPaths(), quota.refresh()]);
+    await Promise.all([listStoredPaths(), quota.refreshEstimate()]);
     setInterval(() => {
         isListingStale = true;
 

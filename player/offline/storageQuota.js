@@ -28,7 +28,7 @@ export function createStorageQuota(readEstimate) {
         /** Both values are null when the browser reports none. */
         getUsage: () => ({usedBytes, quotaBytes: usedBytes === null ? null : getQuotaBytes()}),
 
-        async refresh() {
+        async refreshEstimate() {
             const {usage = null, quota = Infinity} = await readEstimate().catch(() => ({}));
 
             usedBytes = usage;

@@ -18,11 +18,11 @@ export function openStore(name) {
     const store = createStore(`vitrina-${name}`, name);
 
     return {
-        get: (key) => get(key, store).catch(logStorageError),
+        getValue: (key) => get(key, store).catch(logStorageError),
         getEntries: () => entries(store).catch(logStorageError),
         setEntries: (keyValuePairs) => store('readwrite', (objectStore) => putEntries(objectStore, keyValuePairs)).catch(logStorageError),
-        update: (key, updater) => update(key, updater, store).catch(logStorageError),
-        delete: (key) => del(key, store).catch(logStorageError),
-        clear: () => clear(store).catch(logStorageError),
+        updateValue: (key, updater) => update(key, updater, store).catch(logStorageError),
+        deleteValue: (key) => del(key, store).catch(logStorageError),
+        clearValues: () => clear(store).catch(logStorageError),
     };
 }

@@ -21,7 +21,7 @@ function getSourceKey({mediaId, url, displayMode}) {
  * Plays a list of PlayableItems in a loop. An item stays visible until its successor has loaded. Stalled time is not part of its duration.
  *
  * @param {object} options
- * @param {(item: object, events: object) => {play: Function, update: Function, dispose: Function}} options.createLayer
+ * @param {(item: object, events: object) => {playItem: Function, updateItem: Function, dispose: Function}} options.createLayer
  * @param {{startPlay: (mediaId: string) => void, setPaused: (isPaused: boolean) => void, endPlay: () => void}} options.playLog
  * @param {() => void} options.onChange Called whenever what is visible may have changed.
  */
@@ -144,7 +144,7 @@ export function createSequencer({createLayer, playLog, onChange}) {
     }
 
     function playSlot(slot) {
-        slot.layer.play();
+        slot.layer.playItem();
 
         if (slot === preloadedSlot) {
             clearCurrentSlot();
@@ -177,7 +177,7 @@ export function createSequencer({createLayer, playLog, onChange}) {
 
         const slot = preloadedSlot ?? currentSlot;
 
-        slot.layer.update(item);
+        slot.layer.updateItem(item);
 
         return slot;
     }
@@ -238,10 +238,10 @@ export function createSequencer({createLayer, playLog, onChange}) {
 
             itemIndex = id === content.id ? findResumeIndex(content.items, itemIndex, items) : 0;
             content = nextContent;
-            retryTracker.clear();
+            retryTracker.clearFailures();
 
             if (isPlaying() && items.length > 0 && isCurrentSource(items[itemIndex])) {
-                currentSlot.layer.update(items[itemIndex]);
+                currentSlot.layer.updateItem(items[itemIndex]);
                 scheduleEnd();
             } else if (isPlaying() || !items.some(isCurrentSource)) {
                 markCurrentSlotRemoved();

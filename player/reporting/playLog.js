@@ -89,7 +89,7 @@ export async function loadPlayLog({store, clock, isOnline, sendBatch}) {
         currentPlay = null;
         openBatch = createBatch();
         closedBatches.clear();
-        store.clear();
+        store.clearValues();
     }
 
     function endPlay() {
@@ -120,8 +120,8 @@ export async function loadPlayLog({store, clock, isOnline, sendBatch}) {
         }
 
         closedBatches.delete(batchId);
-        store.delete(batchId);
-        retryTracker.clear();
+        store.deleteValue(batchId);
+        retryTracker.clearFailures();
 
         return true;
     }
@@ -164,10 +164,10 @@ export async function loadPlayLog({store, clock, isOnline, sendBatch}) {
             isPaused = nextIsPaused;
         },
 
-        clear: clearPlays,
+        clearPlays,
 
         /** Clears the log, and hands all of its plays to `sendFinalBatch`, including the one in progress. */
-        drain(sendFinalBatch) {
+        drainPlays(sendFinalBatch) {
             measureCurrentPlay();
             deliverFinalBatches([...closedBatches, ...listOpenEntries()], sendFinalBatch);
             clearPlays();

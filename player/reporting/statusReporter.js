@@ -29,7 +29,7 @@ export function createStatusReporter({isOnline, getStatus, sendMessage}) {
         reportChange,
 
         /** Sends the status again, as each new connection requires. */
-        reset() {
+        resetStatus() {
             reportedJson = null;
             reportChange();
         },

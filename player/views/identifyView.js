@@ -28,13 +28,13 @@ export function createIdentifyView() {
     setChildren(edgeMarks, EDGE_MARKS.map(createEdgeMark));
 
     return {
-        show() {
+        showView() {
             clearTimeout(hideTimer);
             hideTimer = setTimeout(() => setVisible(false), IDENTIFY_DURATION_MS);
             setVisible(true);
         },
 
-        hide: () => setVisible(false),
+        hideView: () => setVisible(false),
 
         setConfig(nextConfig) {
             config = nextConfig;

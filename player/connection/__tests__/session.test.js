@@ -74,7 +74,7 @@ async function startPlayer(store = createMemoryStore()) {
         onCommand: (name) => player.commandNames.push(name),
     });
 
-    await session.start();
+    await session.startSession();
     await jest.advanceTimersByTimeAsync(100);
 
     return Object.assign(player, {pressKey: session.revealRecoveryCode});

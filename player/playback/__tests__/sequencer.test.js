@@ -24,8 +24,8 @@ function createHarness(outcomes = {}) {
         const layer = {
             item,
             events,
-            update: (nextItem) => Object.assign(layer, {item: nextItem}),
-            play: () => Object.assign(harness, {visibleLayer: layer}),
+            updateItem: (nextItem) => Object.assign(layer, {item: nextItem}),
+            playItem: () => Object.assign(harness, {visibleLayer: layer}),
             dispose() {
                 harness.layers.delete(layer);
                 harness.visibleLayer = harness.visibleLayer === layer ? null : harness.visibleLayer;

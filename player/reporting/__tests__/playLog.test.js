@@ -103,7 +103,7 @@ test('drain delivers the unsent plays and the one in progress, through failures'
     await harness.recordPlays([1_000, 8_000]);
     harness.playLog.startPlay(MEDIA_ID);
     await jest.advanceTimersByTimeAsync(2_500);
-    harness.playLog.drain(harness.sendBatch);
+    harness.playLog.drainPlays(harness.sendBatch);
 
     expect(await harness.store.getEntries()).toEqual([]);
     expect(await harness.receiveDurations()).toEqual([1_000, 8_000, 2_500]);
@@ -157,7 +157,7 @@ test('clear erases pending plays', async () => {
     const harness = await createHarness();
 
     await harness.recordPlays([1_000]);
-    harness.playLog.clear();
+    harness.playLog.clearPlays();
 
     expect(await harness.store.getEntries()).toEqual([]);
     expect(await harness.receiveDurations()).toEqual([]);

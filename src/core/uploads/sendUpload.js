@@ -1,3 +1,5 @@
+import {retryUnauthorized} from 'core/api/retryUnauthorized';
+import {getTolerantSchema} from 'core/api/tolerantSchema';
 import {mediaItemSchema, MS_PER_MINUTE} from '@vitrina/contract';
 import {ApiError, createResponseError, createSessionEndedError} from 'core/api/ApiError';
 import {parseJson} from 'core/primitives/parseJson';
@@ -86,13 +88,9 @@ export async function sendUpload(upload, options) {
         throw createSessionEndedError();
     }
 
-    let response = await sendRequest(upload, credentials, options);
-
-    if (response.status === 401) {
-        response = await sendRequest(upload, await credentialSource.refreshCredentials(credentials), options);
-    }
-
-    const media = response.status < 300 && parseJson(response.bodyText, mediaItemSchema);
+    const sendFile = (requestCredentials) => sendRequest(upload, requestCredentials, options);
+    const response = await retryUnauthorized(await sendFile(credentials), {credentials, credentialSource, resendRequest: sendFile});
+    const media = response.status < 300 && parseJson(response.bodyText, getTolerantSchema(mediaItemSchema));
 
     if (!media) {
         throw createResponseError(response.status, response.bodyText);

@@ -109,7 +109,7 @@ test.each([
     ['no known playlist', 'dialog-confirm', video, [poster, lunchMenu]],
     ['another known playlist', 'dialog-confirm', poster, [video, lunchMenu]],
     ['another known playlist', 'dialog-cancel', poster, [poster, video, lunchMenu]],
-])('a playlist that only the server knows asks again, with %s and then %s', async (_, answerTestID, media, expectedMedia) => {
+])('a playlist that only the server knows asks again, with %s and then %s', async (_, buttonTestID, media, expectedMedia) => {
     const {server} = await renderMediaPath(`media/${media.id}`);
 
     server.dropSockets();
@@ -118,7 +118,7 @@ test.each([
     expect(screen.getByTestId('deletion-playlists')).toHaveTextContent(/DinnerWill be left empty/);
     expect(server.listRecords('media')).toHaveLength(3);
 
-    await pressControls(answerTestID);
+    await pressControls(buttonTestID);
     expect(server.listRecords('media')).toEqual(expectedMedia);
 });
 

@@ -10,7 +10,7 @@ const weekendSchedule = {...lunch.schedule, days: [6, 7]};
 
 jest.useFakeTimers();
 
-function saveElsewhere(server, changes) {
+function saveRemoteChanges(server, changes) {
     const updatedAt = new Date(Date.parse(server.getRecord('playlists', lunch.id).updatedAt) + 1).toISOString();
 
     return runAndFlush(() => server.updateRecord('playlists', lunch.id, {...changes, updatedAt}));
@@ -24,7 +24,7 @@ test("a save keeps another user's added item and name", async () => {
 
     await chooseItemAction(2, 'moveToStart');
     server.dropSockets();
-    await saveElsewhere(server, {name: 'Theirs', items: [...lunch.items, secondSoup]});
+    await saveRemoteChanges(server, {name: 'Theirs', items: [...lunch.items, secondSoup]});
     await pressControl('playlist-save');
 
     expect(server.getRecord('playlists', lunch.id)).toMatchObject({
@@ -38,7 +38,7 @@ test('a save shows both values of each conflict, and saves the chosen ones with 
 
     await enterText('playlist-name', 'Mine');
     await chooseItemAction(1, 'remove');
-    await saveElsewhere(server, {name: 'Theirs', items: [soup, {...cake, durationSec: 45}, promo, secondSoup]});
+    await saveRemoteChanges(server, {name: 'Theirs', items: [soup, {...cake, durationSec: 45}, promo, secondSoup]});
     await pressControls('playlist-save', 'conflict-name-local');
     expect(screen.getByTestId('conflict-sheet')).toHaveTextContent(
         /NameYour changeMineTheir changeTheirsItem: CakeYour changeRemoved from the playlistTheir change45 s/,
@@ -56,10 +56,10 @@ test('a conflict outlasts further edits, and a choice does not apply to a value 
     const {server} = await openEditor();
 
     await enterText('playlist-name', 'Mine');
-    await saveElsewhere(server, {name: 'Theirs'});
+    await saveRemoteChanges(server, {name: 'Theirs'});
     await chooseItemAction(0, 'moveDown');
     await pressControls('playlist-conflict-resolve', 'conflict-name-local');
-    await saveElsewhere(server, {name: 'Newest'});
+    await saveRemoteChanges(server, {name: 'Newest'});
     await pressControls('conflict-confirm', 'playlist-conflict-resolve', 'conflict-name-remote', 'conflict-confirm');
 
     expect(screen.getByTestId('playlist-name')).toHaveDisplayValue('Newest');
@@ -70,7 +70,7 @@ test('Done in an unedited Schedule sheet keeps a schedule that was saved while i
     const {server} = await openEditor();
 
     await pressControl('playlist-schedule');
-    await saveElsewhere(server, {schedule: weekendSchedule});
+    await saveRemoteChanges(server, {schedule: weekendSchedule});
     await pressControls('schedule-done', 'playlist-save');
 
     expect(server.getRecord('playlists', lunch.id).schedule).toEqual(weekendSchedule);
@@ -81,7 +81,7 @@ test('an edit in the Schedule sheet conflicts with a schedule that was saved whi
     const {server} = await openEditor();
 
     await pressControl('playlist-schedule');
-    await saveElsewhere(server, {schedule: weekendSchedule});
+    await saveRemoteChanges(server, {schedule: weekendSchedule});
     await pressControls('schedule-remove', 'playlist-save');
 
     expect(screen.getByTestId('conflict-schedule-remote')).toHaveTextContent(/Sat, Sun, 11:30–15:00/);
@@ -93,7 +93,7 @@ test('the duration of all images conflicts with one that was saved while its dia
 
     await pressControls('playlist-menu', 'action-setImageDurations');
     await enterText('dialog-input', '7');
-    await saveElsewhere(server, {items: [soup, {...cake, durationSec: 45}, promo]});
+    await saveRemoteChanges(server, {items: [soup, {...cake, durationSec: 45}, promo]});
     await pressControls('dialog-confirm', 'playlist-conflict-resolve', `conflict-${cake.id}-remote`, 'conflict-confirm');
 
     expect(listDurations()).toEqual(['7 s', '45 s', '24 s']);
@@ -113,10 +113,10 @@ test('the Assign sheet keeps a screen that was assigned while it was open', asyn
 test("Remove and Undo follow their item through another user's saves", async () => {
     const {server} = await openEditor();
 
-    await chooseItemAction(1, 'remove', () => saveElsewhere(server, {items: [secondSoup, ...lunch.items]}));
+    await chooseItemAction(1, 'remove', () => saveRemoteChanges(server, {items: [secondSoup, ...lunch.items]}));
     expect(listItemNames()).toEqual(['Soup', 'Soup', 'Promo']);
 
-    await saveElsewhere(server, {items: [soup, {...cake, durationSec: 45}, promo]});
+    await saveRemoteChanges(server, {items: [soup, {...cake, durationSec: 45}, promo]});
     await pressControl('toast-action');
     await waitForEventBatch();
     expect(listDurations()).toEqual(['10 s', '45 s', '24 s']);
@@ -127,7 +127,7 @@ test('an order conflict lists only the items whose index differs', async () => {
     const {server} = await openEditor();
 
     await chooseItemAction(0, 'moveDown');
-    await saveElsewhere(server, {items: [soup, promo, cake, secondSoup]});
+    await saveRemoteChanges(server, {items: [soup, promo, cake, secondSoup]});
     await pressControl('playlist-save');
 
     expect(screen.getByTestId('conflict-order-local')).toHaveTextContent('Your change1. Cake 2. Soup 3. Promo');
