@@ -14,7 +14,7 @@ import {getTypeView} from '../types';
 import {useDeleteMedia} from '../useDeleteMedia';
 import {EditButtons} from './EditButtons';
 import {FileStateNotice} from './FileStateNotice';
-import {MediaFacts} from './MediaFacts';
+import {MediaProperties} from './MediaProperties';
 import {ShowingStatus, UsageSection, useUsingPlaylistIds} from './MediaUsage';
 
 function DetailContent({media, ...usageProps}) {
@@ -41,7 +41,7 @@ function DetailContent({media, ...usageProps}) {
                 </>
             )}
             <EditButtons media={media} onReplace={handleReplace} />
-            <MediaFacts media={media} />
+            <MediaProperties media={media} />
             <Deferred>
                 <UsageSection {...usageProps} playlistIds={playlistIds} />
             </Deferred>

@@ -3,7 +3,7 @@ import {ListRow, RowGroup} from 'app/components';
 import {useFormatters, useTranslation} from 'app/i18n';
 import {useFolderPathFormatter} from '../browser/useFolderTree';
 
-export function MediaFacts({media}) {
+export function MediaProperties({media}) {
     const {t} = useTranslation();
     const {formatBytes, formatDateTime, formatDuration} = useFormatters();
     const formatFolderPath = useFolderPathFormatter();
