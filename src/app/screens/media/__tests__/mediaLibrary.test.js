@@ -162,6 +162,21 @@ describe('a selection', () => {
         expect(listFolderIds(server)).toEqual([null, null]);
     });
 
+    test.each([
+        ['media', video.id, 'folderId', ['media-select', 'media-select-all', 'selection-move']],
+        ['folders', cafeFolder.id, 'parentId', [`folder-options-${cafeFolder.id}`, 'action-move']],
+    ])("Undo of a move of %s keeps another user's later move", async (collectionName, id, field, testIds) => {
+        const otherFolder = buildFolder();
+        const {server} = await renderMediaPath('media', {data: {folders: [cafeFolder, menusFolder, emptyFolder, otherFolder]}});
+
+        await pressControls(...testIds, `folder-${emptyFolder.id}`, 'folder-picker-confirm');
+        await runAndFlush(() => server.updateRecord(collectionName, id, {[field]: otherFolder.id}));
+        await pressControls('toast-action');
+
+        expectToast('Not undone, because it has changed since.');
+        expect(server.getRecord(collectionName, id)[field]).toBe(otherFolder.id);
+    });
+
     test('Undo returns each item to its own folder, also when one has been deleted since', async () => {
         const {server} = await renderMediaPath('media?sort=size');
 

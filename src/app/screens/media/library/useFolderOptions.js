@@ -34,7 +34,10 @@ export function useFolderOptions({itemCounts, onDeleted}) {
             await updateFolder(id, {parentId});
             showToast({
                 message: t('mediaActions.move.doneNamed', {name, folder: getRecord('folders', parentId)?.name ?? t('media.rootFolder')}),
-                action: createUndoAction(() => updateFolder(id, {parentId: sourceFolderId})),
+                action: createUndoAction(
+                    () => updateFolder(id, {parentId: sourceFolderId}),
+                    () => getRecord('folders', id)?.parentId !== parentId,
+                ),
             });
         }
     }
