@@ -29,6 +29,7 @@ const SERVER_FEATURES = [
     'screens',
     'playlists',
     'webPages',
+    'signs',
     'players',
     'reports',
     'alerts',

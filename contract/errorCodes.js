@@ -16,13 +16,15 @@ export const ERROR_STATUSES = Object.freeze({
     limit_exceeded: 409,
     // details: {revision}
     media_conflict: 409,
-    // details: {playlists: [{id, name}]}
+    // details: {playlists: [{id, name}], signs?: [{id, name}]}
     media_in_use: 409,
     media_not_ready: 409,
     playlist_conflict: 409,
     // details: {freeBytes}
     quota_exceeded: 409,
     screen_offline: 409,
+    // details: {sign}
+    sign_conflict: 409,
     // details: {currentEpoch}
     write_epoch_stale: 409,
     file_too_large: 413,

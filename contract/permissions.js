@@ -29,6 +29,7 @@ export const ROLES_BY_ACTION = Object.freeze({
     'screens.restart': OPERATORS,
     'screens.unpair': OPERATORS,
     'screens.update': OPERATORS,
+    'signs.preview': ALL_ROLES,
 });
 
 export function isActionAllowed({role}, action) {

@@ -23,6 +23,7 @@ const UHD_SIZE = {width: 3_840, height: 2_160};
 const STANDARD_PANEL_SIZES = [HD_SIZE, FULL_HD_SIZE, {width: 2_560, height: 1_440}, UHD_SIZE];
 // Above 1,920, because a fractional devicePixelRatio makes a Full HD panel report a few pixels more.
 const MAX_FULL_HD_LONG_SIDE = 2_048;
+const ASPECT_RATIO_TOLERANCE = 0.01;
 
 /** The target for which computeRequiredRendition returns the format of a video's `url`. */
 export const UPRIGHT_FULL_HD_TARGET = Object.freeze({panelSize: FULL_HD_SIZE, rotation: 0, resizeMode: 'fit'});
@@ -64,7 +65,18 @@ function computeVideoFormat(media, {panelSize, rotation}, maxSize) {
     return {...scaleSize(rotatedSize, computeDecoderScale(rotatedSize, maxSize, panelSize), 2), rotation};
 }
 
+/** Returns the size of the viewport, reduced to at most the pixel count of `maxSize`. */
+function computeLayoutFormat({panelSize, rotation}, maxSize = UHD_SIZE) {
+    const viewport = computeViewportSize(panelSize, rotation);
+
+    return {...scaleSize(viewport, Math.sqrt((maxSize.width * maxSize.height) / (viewport.width * viewport.height)), 1), rotation: 0};
+}
+
 function computePictureFormat(media, target, standardSize) {
+    if (getMediaType(media).isLaidOutPerScreen) {
+        return computeLayoutFormat(target, standardSize);
+    }
+
     const panelSize = standardSize ? orientToPanel(standardSize, target.panelSize) : target.panelSize;
     const rect = computeContentRect({contentSize: media, panelSize, rotation: target.rotation, resizeMode: target.resizeMode});
 
@@ -72,7 +84,7 @@ function computePictureFormat(media, target, standardSize) {
 }
 
 /**
- * Returns the format in which `target` needs `media`. It keeps the aspect ratio, and is never cropped or enlarged.
+ * Returns the format in which `target` needs `media`. Unless its type `isLaidOutPerScreen`, it is never cropped or enlarged.
  *
  * @param {{type: string, width: number, height: number}} media With the largest upright size from which a rendition can be made.
  * @param {RenditionTarget} target
@@ -98,7 +110,11 @@ function computeSortKey(item, rendition, target) {
     const pixelCount = rendition.width * rendition.height;
 
     if (!isVideo(item)) {
-        return isWithinSize(computeRequiredRendition(item, target), rendition) ? [0, pixelCount] : [1, -pixelCount];
+        const required = computeRequiredRendition(item, target);
+        const aspectRatioError = Math.abs(Math.log((rendition.width * required.height) / (rendition.height * required.width)));
+        const shapeRank = getMediaType(item).isLaidOutPerScreen ? Math.round(aspectRatioError / ASPECT_RATIO_TOLERANCE) : 0;
+
+        return isWithinSize(required, rendition) ? [shapeRank, 0, pixelCount] : [shapeRank, 1, -pixelCount];
     }
 
     const isDecodable = computeDecoderScale(rendition, getMaxVideoSize(target), target.panelSize) >= 1;

@@ -3,6 +3,7 @@ import {LIMITS} from '../limits.js';
 import {MEDIA_TYPE_NAMES} from '../mediaTypes.js';
 import {normalizeWebUrl} from '../webUrl.js';
 import {createIdListSchema, describeIssue, idSchema, nameSchema, recordSchema, textSchema} from './fields.js';
+import {signRequestSchema, signSchema, storedSignSchema} from './signs.js';
 
 const URL_MESSAGES = {
     url_not_https: 'must use the https scheme',
@@ -52,6 +53,8 @@ export const mediaItemSchema = recordSchema.extend({
     updatePending: z.boolean(),
     // Why the item failed or, on a ready item, why its latest update did.
     failureCode: z.string().nullable(),
+    // Signs only.
+    sign: storedSignSchema.optional(),
 });
 
 export const webPageRequestSchema = z.object({
@@ -62,9 +65,23 @@ export const webPageRequestSchema = z.object({
     hideOverlays: z.boolean().default(false),
 });
 
-/** `url` and `hideOverlays` apply to web pages only. A null `failureCode` dismisses the failed update of a ready file. */
+/** The JSON body of `POST /media`. */
+export const mediaRequestSchema = z.discriminatedUnion('type', [webPageRequestSchema, signRequestSchema]);
+
+/**
+ * `url` and `hideOverlays` apply to web pages only. A null `failureCode` dismisses the failed update of a ready file. With `baseSign`, `sign`
+ * is refused when the item has another one by now.
+ */
 export const mediaChangesSchema = z
-    .object({name: nameSchema, folderId: idSchema.nullable(), url: webUrlSchema, hideOverlays: z.boolean(), failureCode: z.null()})
+    .object({
+        name: nameSchema,
+        folderId: idSchema.nullable(),
+        url: webUrlSchema,
+        hideOverlays: z.boolean(),
+        failureCode: z.null(),
+        sign: signSchema,
+        baseSign: signSchema,
+    })
     .partial();
 
 /** With `baseRevision`, a replacement is refused when the item received another file after that revision. */
@@ -75,9 +92,10 @@ const mediaSelectionSchema = z.object({mediaIds: createIdListSchema(LIMITS.media
 /** The body of `POST /media/move`, whose response is one page with every moved item. */
 export const bulkMediaMoveSchema = mediaSelectionSchema.extend({folderId: idSchema.nullable()});
 
-/** The body of `POST /media/delete`. The items may be removed from the playlists of `confirmedPlaylistIds`, and from no other. */
+/** The body of `POST /media/delete`. The items may be removed from the confirmed playlists and signs, and from no other. */
 export const bulkMediaDeletionSchema = mediaSelectionSchema.extend({
     confirmedPlaylistIds: createIdListSchema(LIMITS.playlistsPerAccount).default([]),
+    confirmedSignIds: createIdListSchema(LIMITS.mediaPerAccount).default([]),
 });
 
 export const mediaRotationSchema = z.object({degrees: z.literal([90, 180, 270])});

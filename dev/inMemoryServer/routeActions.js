@@ -31,4 +31,5 @@ export const ACTION_BY_ROUTE = {
     'POST /screens/:id/restart': 'screens.restart',
     'POST /screens/:id/screenshot': 'screens.requestScreenshot',
     'POST /screens/:id/stop-identify': 'screens.identify',
+    'POST /signs/preview': 'signs.preview',
 };

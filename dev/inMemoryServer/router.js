@@ -8,6 +8,7 @@ import {createMediaRoutes} from './routes/media.js';
 import {createPlaylistRoutes} from './routes/playlists.js';
 import {createReportRoutes} from './routes/reports.js';
 import {createScreenRoutes} from './routes/screens.js';
+import {createSignRoutes} from './routes/signs.js';
 
 const ID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
 const PUBLIC_PATH_PATTERN = /^\/(auth|health)/;
@@ -27,6 +28,7 @@ export function createRouter(context) {
         createScreenRoutes,
         createPlaylistRoutes,
         createMediaRoutes,
+        createSignRoutes,
         createReportRoutes,
     ];
     const handlers = Object.assign({'GET /health': () => ({status: 'ok'})}, ...routeFactories.map((createRoutes) => createRoutes(context)));

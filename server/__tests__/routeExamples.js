@@ -14,6 +14,7 @@ const PAGE_URL = 'https://127.0.0.1/menu';
 const UNKNOWN_PLAYER_TOKEN = 'A'.repeat(43);
 const PAGE_QUERY = {limit: 5, cursor: ''};
 const SCHEDULE = {startDate: '2025-01-01', endDate: '2025-12-31', days: [1], startTime: '08:00', endTime: '20:00'};
+const NOTICE = {template: 'notice', headline: 'Closed'};
 const PAGE_PATHS = ['/', '/signup', '/signup/complete', '/player', '/player/', '/Player', '/Player/', '/PLAYER', '/PLAYER/'];
 
 /** Without Chromium, no generated URL is ever opened. */
@@ -40,6 +41,7 @@ export async function createRecordFixture(database, operator, now) {
         folderId: (await operator.post('/folders', {name: 'Menus'})).id,
         parentId: (await operator.post('/folders', {name: 'Archive'})).id,
         webPageId: (await operator.post('/media', {type: 'webpage', name: 'Menu', url: PAGE_URL})).id,
+        signId: (await operator.post('/media', {type: 'sign', sign: NOTICE})).id,
         playlistId: (await operator.post('/playlists', {name: 'Lunch', items: [{mediaId: image.id}]})).id,
     };
     const plays = [{mediaId: image.id, startedAt: now.toISOString(), durationMs: 1_000, isContinuation: false}];
@@ -75,6 +77,8 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
     const date = plays[0].startedAt.slice(0, 10);
     const reportQuery = {from: date, to: date, screenId, mediaId};
     const playlist = {name, items: [{mediaId, durationSec: 5}], schedule: SCHEDULE, screenIds, keepExisting: true};
+    const rows = [{label: name, price: '9 lei', isSoldOut: true}];
+    const sign = {...NOTICE, body: name, price: '9 lei', rows, soldOutLabel: 'Sold out', photoMediaId: mediaId, palette: 'ink'};
     const screenChanges = {
         ...DEFAULT_SCREEN_SETTINGS,
         name,
@@ -136,6 +140,7 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
             'GET /folders': {query: PAGE_QUERY},
             'GET /media': [{query: PAGE_QUERY}, {query: {folderId, type: 'image'}}],
             'GET /media/:id': {params: {id: mediaId}},
+            'POST /signs/preview': {body: {sign, sizes: [{width: 32, height: 18}]}},
             'GET /playlists': {query: PAGE_QUERY},
             'GET /playlists/:id': {params: {id: playlistId}},
             'GET /reports/plays': [{query: reportQuery}, {query: {from: date, to: date, ...PAGE_QUERY}}],
@@ -162,11 +167,22 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
             'POST /folders': {body: {name, parentId}},
             'PATCH /folders/:id': {params: {id: folderId}, body: {name, parentId}},
             'DELETE /folders/:id': {params: {id: folderId}},
-            'POST /media': [{body: {type: 'webpage', url: PAGE_URL, name, folderId, hideOverlays: true}}, {upload: {name, folderId}}],
+            'POST /media': [
+                {body: {type: 'webpage', url: PAGE_URL, name, folderId, hideOverlays: true}},
+                {body: {type: 'sign', name, folderId, sign}},
+                {upload: {name, folderId}},
+            ],
             'DELETE /media/uploads/:idempotencyKey': {params: {idempotencyKey: randomUUID()}, expectedStatus: 404},
             'POST /media/move': {body: {mediaIds: [mediaId, webPageId], folderId}},
-            'POST /media/delete': {body: {mediaIds: [webPageId], confirmedPlaylistIds: [playlistId]}, ignoresUnknownIds: true},
-            'PATCH /media/:id': {params: {id: webPageId}, body: {url: PAGE_URL, name, folderId, hideOverlays: true, failureCode: null}},
+            'POST /media/delete': {
+                body: {mediaIds: [webPageId], confirmedPlaylistIds: [playlistId], confirmedSignIds: [ids.signId]},
+                ignoresUnknownIds: true,
+            },
+            'PATCH /media/:id': [
+                {params: {id: webPageId}, body: {url: PAGE_URL, name, folderId, hideOverlays: true, failureCode: null}},
+                {params: {id: ids.signId}, body: {sign}},
+                {params: {id: ids.signId}, body: {baseSign: {...sign, photoMediaId: null}}},
+            ],
             'PUT /media/:id/file': {params: {id: mediaId}, upload: {}},
             'POST /media/:id/rotate': {params: {id: mediaId}, body: {degrees: 90}},
             'POST /media/:id/retry': {params: {id: webPageId}},

@@ -9,6 +9,7 @@ import {playlistsFeature} from './playlists/index.js';
 import {pushFeature} from './push/index.js';
 import {reportsFeature} from './reports/index.js';
 import {screensFeature} from './screens/index.js';
+import {signsFeature} from './signs/index.js';
 import {signupFeature} from './signup/index.js';
 import {systemFeature} from './system/index.js';
 import {webPagesFeature} from './webPages/index.js';
@@ -34,6 +35,7 @@ export const FEATURES = [
     screensFeature,
     playlistsFeature,
     webPagesFeature,
+    signsFeature,
     playersFeature,
     reportsFeature,
     alertsFeature,

@@ -7,14 +7,15 @@ import {
     getMediaType,
     LIMITS,
     mediaChangesSchema,
+    mediaRequestSchema,
     mediaRotationSchema,
     removeOverrideMedia,
     replacementQuerySchema,
-    webPageRequestSchema,
 } from '@vitrina/contract';
 import {buildFolder, buildMedia} from '../factories.js';
 import {HttpError, parseInput} from '../httpError.js';
 import {transformScreens} from './screens.js';
+import {prepareSignFields} from './signs.js';
 
 export function createMediaRoutes({database}) {
     const mediaIdByUploadKey = new Map();
@@ -56,14 +57,28 @@ export function createMediaRoutes({database}) {
         return media;
     }
 
-    function deleteMediaItems({mediaIds, confirmedPlaylistIds = []}) {
+    function createMedia(request) {
+        return buildMedia({...request, ...(request.sign && prepareSignFields(request))});
+    }
+
+    function updateMedia(id, {baseSign, ...changes}) {
+        const signFields = changes.sign && prepareSignFields({...changes, baseSign}, database.getRecord('media', id));
+
+        return database.updateRecord('media', id, {...changes, ...signFields});
+    }
+
+    function deleteMediaItems({mediaIds, confirmedPlaylistIds = [], confirmedSignIds = [], force}) {
         const isDeleted = (item) => mediaIds.includes(item.mediaId);
         const playlists = database.listRecords('playlists').filter(({items}) => items.some(isDeleted));
         const mediaItems = database.listRecords('media').filter(({id}) => mediaIds.includes(id));
+        const signs = database.listRecords('media').filter(({id, sign}) => mediaIds.includes(sign?.photoMediaId) && !mediaIds.includes(id));
+        const listNames = (records) => records.map(({id, name}) => ({id, name}));
 
-        if (playlists.some(({id}) => !confirmedPlaylistIds.includes(id))) {
-            throw new HttpError('media_in_use', {playlists: playlists.map(({id, name}) => ({id, name}))});
+        if (!force && [...playlists, ...signs].some(({id}) => ![...confirmedPlaylistIds, ...confirmedSignIds].includes(id))) {
+            throw new HttpError('media_in_use', {playlists: listNames(playlists), ...(signs.length > 0 && {signs: listNames(signs)})});
         }
+
+        signs.forEach(({id, sign}) => database.updateRecord('media', id, {sign: {...sign, photoMediaId: null}}));
 
         for (const playlist of playlists) {
             const items = playlist.items.filter((item) => !isDeleted(item)).map((item, position) => ({...item, position}));
@@ -99,7 +114,7 @@ export function createMediaRoutes({database}) {
             database.deleteRecord('folders', id);
         },
         'POST /media': (request) =>
-            database.insertRecord('media', request.file ? uploadFile(request) : buildMedia(parseInput(webPageRequestSchema, request.body))),
+            database.insertRecord('media', request.file ? uploadFile(request) : createMedia(parseInput(mediaRequestSchema, request.body))),
         'PUT /media/:id/file': (request) => {
             const media = getMediaWithCapability(request.id, 'isFile');
             const key = request.headers['idempotency-key'] ?? Symbol();
@@ -123,7 +138,7 @@ export function createMediaRoutes({database}) {
 
             return database.updateRecord('media', request.id, {sizeBytes: request.file.sizeBytes, updatePending: true});
         },
-        'PATCH /media/:id': ({id, body}) => database.updateRecord('media', id, parseInput(mediaChangesSchema, body)),
+        'PATCH /media/:id': ({id, body}) => updateMedia(id, parseInput(mediaChangesSchema, body)),
         'POST /media/:id/rotate': ({id, body}) => {
             parseInput(mediaRotationSchema, body);
             getMediaWithCapability(id, 'isRotatable');
@@ -141,8 +156,7 @@ export function createMediaRoutes({database}) {
         'DELETE /media/:id': ({id, query}) =>
             deleteMediaItems({
                 mediaIds: [database.getRecord('media', id).id],
-                confirmedPlaylistIds:
-                    String(query.force) === 'true' ? database.listRecords('playlists').map((playlist) => playlist.id) : [],
+                force: String(query.force) === 'true',
             }),
         'DELETE /media/uploads/:id': ({id}) => deleteMediaItems({mediaIds: [database.getRecord('media', mediaIdByUploadKey.get(id)).id]}),
     };

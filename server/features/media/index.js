@@ -4,12 +4,14 @@ import {logMissingMedia} from './missingFiles.js';
 import {registerMediaRoutes} from './routes.js';
 
 export {ConversionError} from './conversion/conversionError.js';
+export {completeConversion, findConversionRow} from './conversion/conversionState.js';
 export {ENCODER_OPTIONS, limitSize, openImage, THUMBNAIL_SIZE} from './conversion/images/imageRendering.js';
 export {formatMediaItem} from './mediaItems.js';
-export {findMediaRow, readCommandMediaRow, updateMediaRow} from './mediaRows.js';
+export {findMediaRow, listSignsUsingPhotos, readCommandMediaRow, updateMediaRow} from './mediaRows.js';
 export {formatPlayerSource, MEDIA_SOURCE_COLUMNS} from './mediaSource.js';
 export {checkMediaFiles} from './missingFiles.js';
 export {storeNextVersion} from './renditions.js';
+export {enqueueSignRender} from './types/sign.js';
 export {enqueueRender, enqueueRenderJob, RENDER_JOB_KEY_PREFIX} from './types/webPage.js';
 
 export const mediaFeature = {

@@ -7,6 +7,7 @@ import {
     deleteMediaRows,
     findMediaRows,
     insertMediaRow,
+    listSignsUsingPhotos,
     readCommandMediaRow,
     readMediaRow,
     updateMediaRow,
@@ -83,12 +84,12 @@ export async function rotateMedia(command, id, degrees) {
     await updateMediaRow(command, row, await enqueueConversion(command.transaction, {type: row.type, rotation}));
 }
 
-/** Resolves to the row of the updated item or, when that takes longer than UPDATE_TIMEOUT_MS, to the row with `update_pending`. */
+/** Resolves to the row of the item once its conversion has ended, or as it is after UPDATE_TIMEOUT_MS. */
 export async function waitForPendingUpdate(database, scope, initialRow) {
     const timeoutSignal = AbortSignal.timeout(UPDATE_TIMEOUT_MS);
     let row = initialRow;
 
-    while (row.update_pending && !timeoutSignal.aborted) {
+    while (row.conversion_id && !timeoutSignal.aborted) {
         await delay(UPDATE_POLL_INTERVAL_MS);
         row = await readMediaRow(database, scope, row.id);
     }
@@ -103,14 +104,17 @@ function listPlaylistsUsingMedia(executor, rows) {
     );
 }
 
-async function deleteUnlessInUse(command, rows, {force, confirmedPlaylistIds}) {
-    const confirmedIds = new Set(confirmedPlaylistIds);
+async function deleteUnlessInUse(command, rows, {force, confirmedIds}) {
+    const deletedIds = new Set(rows.map(({id}) => id));
     const playlists = force ? [] : await listPlaylistsUsingMedia(command.transaction, rows);
+    const signRows = force ? [] : await listSignsUsingPhotos(command.transaction, [...deletedIds]);
+    const signs = signRows.filter(({id}) => !deletedIds.has(id)).map(({id, name}) => ({id, name}));
 
-    if (playlists.some(({id}) => !confirmedIds.has(id))) {
-        const parameter = confirmedPlaylistIds ? 'listing them in confirmedPlaylistIds' : 'force=true';
+    if ([...playlists, ...signs].some(({id}) => !confirmedIds?.has(id))) {
+        const parameter = confirmedIds ? 'listing them in confirmedPlaylistIds and confirmedSignIds' : 'force=true';
+        const message = `The media is in details.playlists or details.signs; ${parameter} removes it from them`;
 
-        throw new ApiError('media_in_use', `The media is in details.playlists; ${parameter} removes it from them`, {playlists});
+        throw new ApiError('media_in_use', message, {playlists, ...(signs.length > 0 && {signs})});
     }
 
     await deleteMediaRows(command, rows);
@@ -121,10 +125,10 @@ export async function deleteMedia(command, id, {force} = {}) {
 }
 
 /** Deletes every item or none. Skips an id that the account does not have, so that a repeated request succeeds. */
-export async function deleteMediaItems(command, {mediaIds, confirmedPlaylistIds}) {
+export async function deleteMediaItems(command, {mediaIds, confirmedPlaylistIds, confirmedSignIds}) {
     const rows = await findMediaRows(command.transaction, command.actor, mediaIds);
 
     if (rows.length > 0) {
-        await deleteUnlessInUse(command, rows, {confirmedPlaylistIds});
+        await deleteUnlessInUse(command, rows, {confirmedIds: new Set([...confirmedPlaylistIds, ...confirmedSignIds])});
     }
 }

@@ -35,6 +35,13 @@ export function readCommandMediaRow(command, id = command.id) {
     return readMediaRow(command.transaction, command.actor, id);
 }
 
+export function listSignsUsingPhotos(executor, photoIds) {
+    return executor.queryRows(
+        `SELECT ${MEDIA_ROW_COLUMNS} FROM media WHERE sign IS NOT NULL AND sign ->> 'photoMediaId' = ANY($1) ORDER BY name, id`,
+        [photoIds],
+    );
+}
+
 export async function readMediaCount(executor, accountId) {
     return (await executor.queryRow('SELECT media_count FROM accounts WHERE id = $1', [accountId])).media_count;
 }

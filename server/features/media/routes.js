@@ -7,11 +7,11 @@ import {
     idSchema,
     mediaChangesSchema,
     mediaItemSchema,
+    mediaRequestSchema,
     mediaRotationSchema,
     mediaTypeSchema,
     pageQuerySchema,
     replacementQuerySchema,
-    webPageRequestSchema,
 } from '@vitrina/contract';
 import {z} from 'zod';
 import {createCommandOptions, deriveCommandId} from '../../platform/commands/requestCommands.js';
@@ -31,6 +31,9 @@ const ITEM_ROUTE_SCHEMA = {params: idParamsSchema, response: {200: mediaItemSche
 export async function registerMediaRoutes(app, context) {
     const {database, files} = context;
     const runRequestCommand = (request, operation, overrides) => runCommand(context, createCommandOptions(request, overrides), operation);
+    // A sign is drawn in a fraction of a second, so the response to a request with one has its new picture.
+    const formatWrittenItem = async ({session, body}, row) =>
+        formatMediaItem(body?.sign ? await waitForPendingUpdate(database, session, row) : row, files);
 
     await app.register(multipart, MULTIPART_OPTIONS);
 
@@ -56,11 +59,11 @@ export async function registerMediaRoutes(app, context) {
             config: {action: 'media.create'},
             onSend: drainRequest,
             schema: {
-                summary: 'Upload an image or a video, or add a web page',
+                summary: 'Upload an image or a video, or add a web page or a sign',
                 description:
-                    'A web page is JSON. A file is multipart/form-data: the optional fields `name` and `folderId`, then the part `file`.',
+                    'A web page or a sign is JSON. A file is multipart/form-data: the optional fields `name` and `folderId`, then the part `file`.',
                 // A multipart request has no parsed body.
-                body: webPageRequestSchema.nullable(),
+                body: mediaRequestSchema.nullable(),
                 headers: idempotencyHeadersSchema,
                 response: {201: mediaItemSchema},
             },
@@ -70,7 +73,7 @@ export async function registerMediaRoutes(app, context) {
                 ? await runRequestCommand(request, (command) => createMedia(command, request.body), {readResult: readCommandMediaRow})
                 : await uploadMedia(context, request);
 
-            return reply.code(201).send(formatMediaItem(row, files));
+            return reply.code(201).send(await formatWrittenItem(request, row));
         },
     );
 
@@ -130,7 +133,10 @@ export async function registerMediaRoutes(app, context) {
             schema: {...ITEM_ROUTE_SCHEMA, summary: 'Rename, move or change an item', body: mediaChangesSchema},
         },
         async (request) =>
-            formatMediaItem(await runRequestCommand(request, (command) => updateMedia(command, request.params.id, request.body)), files),
+            formatWrittenItem(
+                request,
+                await runRequestCommand(request, (command) => updateMedia(command, request.params.id, request.body)),
+            ),
     );
 
     app.put(

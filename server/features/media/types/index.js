@@ -1,4 +1,5 @@
 import {imageModule} from './image.js';
+import {signModule} from './sign.js';
 import {videoModule} from './video.js';
 import {webPageModule} from './webPage.js';
 
@@ -16,7 +17,7 @@ import {webPageModule} from './webPage.js';
  */
 
 /** @type {Object<string, TypeModule>} */
-export const TYPE_MODULES = {image: imageModule, video: videoModule, webpage: webPageModule};
+export const TYPE_MODULES = {image: imageModule, video: videoModule, webpage: webPageModule, sign: signModule};
 
 /** Returns the name of the type that accepts uploads with `extension`, or undefined. */
 export function findTypeByExtension(extension) {
