@@ -181,7 +181,7 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
             'PATCH /media/:id': [
                 {params: {id: webPageId}, body: {url: PAGE_URL, name, folderId, hideOverlays: true, failureCode: null}},
                 {params: {id: ids.signId}, body: {sign}},
-                {params: {id: ids.signId}, body: {baseSign: {...sign, photoMediaId: null}}},
+                {params: {id: ids.signId}, body: {baseSign: {...sign, photoMediaId: randomUUID()}}},
             ],
             'PUT /media/:id/file': {params: {id: mediaId}, upload: {}},
             'POST /media/:id/rotate': {params: {id: mediaId}, body: {degrees: 90}},

@@ -3,6 +3,7 @@ export {useCheckedIds} from './useCheckedIds';
 export {useForm} from './useForm';
 export {useIsDisabled} from './useIsDisabled';
 export {useMeasuredWidth} from './useMeasuredWidth';
+export {useMoveActions} from './useMoveActions';
 export {useNow} from './useNow';
 export {useOverlays} from './useOverlays';
 export {useSelectionMode} from './useSelectionMode';

@@ -12,7 +12,8 @@ import {useStoreContext} from 'app/store/StoreProvider';
  *   `removePlaylistItems(id, itemIds)`, `deletePlaylist(id)`
  * - Folders: `createFolder(request, idempotencyKey)`, `updateFolder(id, changes)`*, `deleteFolder(id)`
  * - Media: `createWebPage(request, idempotencyKey)`, `updateMedia(id, changes)`*, `rotateMedia(id, degrees)`, `retryMedia(id)`,
- *   `moveMedia(ids, folderId)`, `deleteMedia(ids, confirmedPlaylistIds)`
+ *   `moveMedia(ids, folderId)`, `deleteMedia(ids, confirmedPlaylistIds, confirmedSignIds)`
+ * - Signs: `createSign(request, idempotencyKey)`, `updateSign(id, {base, local, chooseSide})`; `previewSign(request)`, which writes nothing
  * - Reports: `downloadPlaysCsv(query)`, which writes nothing
  * - Alerts: `markAlertRead(id)`*, which waits for a connection and never rejects; `markAllAlertsRead()`*
  * - User: `updateUser(changes)`*, `changePassword({currentPassword, newPassword})`, `updateNotificationPrefs(changes)`*

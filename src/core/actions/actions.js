@@ -2,6 +2,7 @@ import {createAlertActions} from 'core/actions/alertActions';
 import {createMediaActions} from 'core/actions/mediaActions';
 import {createPlaylistActions} from 'core/actions/playlistActions';
 import {createScreenActions} from 'core/actions/screenActions';
+import {createSignActions} from 'core/actions/signActions';
 import {createUserActions} from 'core/actions/userActions';
 import {downloadPlaysCsv} from 'core/reports/csvExport';
 
@@ -11,6 +12,7 @@ export function createActions({store, pushService}) {
         ...createScreenActions(store),
         ...createPlaylistActions(store),
         ...createMediaActions(store),
+        ...createSignActions(store),
         ...createAlertActions(store),
         ...createUserActions(store, pushService),
         downloadPlaysCsv: (query) => downloadPlaysCsv(store.api, query),

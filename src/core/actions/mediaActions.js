@@ -35,8 +35,8 @@ export function createMediaActions(store) {
             moveMedia: (ids, folderId) => mediaWriter.writeRecords(ids, async () => (await api.moveMedia(ids, folderId)).items),
             rotateMedia: addIdempotencyKey(rotateMedia, {watchEffect: watchRotation, retryWindowMs: Infinity}),
             retryMedia: (id) => mediaWriter.writeRecord(id, () => api.retryMedia(id)),
-            async deleteMedia(ids, confirmedPlaylistIds) {
-                await mediaWriter.deleteRecords(ids, () => api.deleteMedia(ids, confirmedPlaylistIds));
+            async deleteMedia(ids, confirmedPlaylistIds, confirmedSignIds) {
+                await mediaWriter.deleteRecords(ids, () => api.deleteMedia(ids, confirmedPlaylistIds, confirmedSignIds));
                 refetchUnlessLive(store, 'playlists', 'screens');
             },
         }),

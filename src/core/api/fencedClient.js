@@ -68,7 +68,7 @@ export function createFencedClient({httpClient, credentialSource, keyValueStore}
 
     return {
         sendRequest: (request) =>
-            request.method === 'GET' || request.isAnonymous
+            request.method === 'GET' || request.isReadOnly || request.isAnonymous
                 ? httpClient.sendRequest(request)
                 : sendWrite(request, getUserId()).finally(raiseEpoch),
     };

@@ -11,6 +11,7 @@ import {createNameMatcher, getNameSortKey} from 'core/sync/recordKeys';
  * @property {string} type One of TYPE_FILTERS.
  * @property {'newest' | 'oldest' | 'name' | 'size'} sort
  * @property {boolean} [isReadyOnly]
+ * @property {boolean} [isTypeFixed] The operator cannot change `type`.
  */
 
 // The store's list is already newest first.

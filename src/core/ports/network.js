@@ -19,6 +19,7 @@
  * @property {object} [body]
  * @property {Object<string, string | undefined>} [headers]
  * @property {boolean} [isAnonymous] Adds no access token, and a 401 triggers no refresh.
+ * @property {boolean} [isReadOnly] A POST that changes nothing, and so has no Write-Epoch.
  * @property {'json' | 'text'} [responseType]
  */
 

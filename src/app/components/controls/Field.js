@@ -70,4 +70,5 @@ export const useFieldStyles = createUseStyles((colors) => ({
         outlineStyle: 'solid',
         outlineWidth: 0,
     },
+    multilineInput: {minHeight: 72, maxHeight: 144, paddingTop: SPACING.md, textAlignVertical: 'top'},
 }));

@@ -10,10 +10,26 @@ import {IconButton} from './IconButton';
  * Also takes Field's and TextInput's props, `ref` included.
  *
  * @param {object} props
+ * @param {boolean} [props.isInvalid] Marks an input whose error an enclosing Field shows.
  * @param {object} [props.action] The props of a trailing IconButton.
  * @param {IconDefinition} [props.insetIcon] Gives the grey look of a search field, with this icon in front.
  */
-export function TextField({label, optional, error, warning, hint, action, insetIcon, onFocus, onBlur, style, testID, ref, ...inputProps}) {
+export function TextField({
+    label,
+    optional,
+    error,
+    isInvalid = Boolean(error),
+    warning,
+    hint,
+    action,
+    insetIcon,
+    onFocus,
+    onBlur,
+    style,
+    testID,
+    ref,
+    ...inputProps
+}) {
     const styles = useFieldStyles();
     const {colors, colorScheme} = useTheme();
     const [isFocused, setIsFocused] = useState(false);
@@ -40,11 +56,11 @@ export function TextField({label, optional, error, warning, hint, action, insetI
 
     return (
         <Field label={label} optional={optional} error={error} warning={warning} hint={hint} style={style} testID={testID}>
-            <View style={[styles.box, insetIcon && styles.inset, isFocused && styles.focused, error && styles.invalid]}>
+            <View style={[styles.box, insetIcon && styles.inset, isFocused && styles.focused, isInvalid && styles.invalid]}>
                 {insetIcon && <Icon icon={insetIcon} size={16} />}
                 <TextInput
                     aria-label={label}
-                    aria-invalid={Boolean(error)}
+                    aria-invalid={isInvalid}
                     placeholderTextColor={colors.textSecondary}
                     cursorColor={colors.accent}
                     keyboardAppearance={colorScheme}
@@ -54,7 +70,7 @@ export function TextField({label, optional, error, warning, hint, action, insetI
                     testID={testID}
                     onFocus={handleFocus}
                     onBlur={handleBlur}
-                    style={styles.input}
+                    style={[styles.input, inputProps.multiline && styles.multilineInput]}
                 />
                 {action && <IconButton color="textSecondary" size={18} {...action} />}
             </View>

@@ -20,6 +20,7 @@ export const TRANSLATIONS = {
         hu: require('./screenSettings/hu.json'),
     },
     settings: {en: require('./settings/en.json'), ro: require('./settings/ro.json'), hu: require('./settings/hu.json')},
+    signs: {en: require('./signs/en.json'), ro: require('./signs/ro.json'), hu: require('./signs/hu.json')},
     uploads: {en: require('./uploads/en.json'), ro: require('./uploads/ro.json'), hu: require('./uploads/hu.json')},
     webPages: {en: require('./webPages/en.json'), ro: require('./webPages/ro.json'), hu: require('./webPages/hu.json')},
 };

@@ -27,7 +27,8 @@ function DashboardRoute({navigation}) {
         openLargestMedia: () => navigation.navigate('Media', {sort: 'size'}),
         openAlert: useOpenAlert(),
         pairScreen: () => navigation.navigate('PairScreen'),
-        uploadMedia: () => openUploadSheet({onAddWebPage: () => navigation.navigate('AddWebPage')}),
+        uploadMedia: () =>
+            openUploadSheet({onWriteSign: () => navigation.navigate('WriteSign'), onAddWebPage: () => navigation.navigate('AddWebPage')}),
         async showMedia() {
             const mediaId = await pickMediaItem();
 

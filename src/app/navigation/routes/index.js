@@ -6,6 +6,7 @@ import {playlistRoutes} from './playlistRoutes';
 import {reportRoutes} from './reportRoutes';
 import {screenRoutes} from './screenRoutes';
 import {settingsRoutes} from './settingsRoutes';
+import {signRoutes} from './signRoutes';
 import {webPageRoutes} from './webPageRoutes';
 
 /**
@@ -25,6 +26,7 @@ export const SIGNED_IN_ROUTES = [
     ...screenRoutes,
     ...mediaRoutes,
     ...webPageRoutes,
+    ...signRoutes,
     ...playlistRoutes,
     ...reportRoutes,
     ...settingsRoutes,

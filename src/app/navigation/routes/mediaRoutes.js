@@ -21,6 +21,8 @@ function MediaDetailPane({id: mediaId, onBack, onClose}) {
             onBack={onBack}
             onClose={onClose}
             onDeleted={() => navigation.isFocused() && onClose()}
+            onEditSign={() => navigation.navigate('EditSign', {mediaId})}
+            onAddText={({folderId}) => navigation.navigate('WriteSign', {photoMediaId: mediaId, folderId: folderId ?? undefined})}
             onOpenPlaylist={(playlistId) => navigation.navigate('PlaylistEditor', {playlistId})}
             onOpenReport={() => navigation.navigate('Reports', {mediaId})}
         />
@@ -56,6 +58,7 @@ function MediaRoute({navigation, route}) {
                     onUpload={() =>
                         openUploadSheet({
                             folderId,
+                            onWriteSign: () => navigation.navigate('WriteSign', {folderId: folderId ?? undefined}),
                             onAddWebPage: () => navigation.navigate('AddWebPage', {folderId: folderId ?? undefined}),
                         })
                     }

@@ -1,12 +1,12 @@
-import {ListRow, RowGroup, Status, Text} from 'app/components';
+import {ListRow, Notice, RowGroup, Status, Text} from 'app/components';
 import {formatNames, useTranslation} from 'app/i18n';
 import {ScreenImpact} from './ScreenImpact';
 
 const MAX_LISTED_PLAYLISTS = 20;
 const MAX_NAMED_ITEM_COUNT = 10;
 
-/** The `mediaItems` to be deleted, and the screens and playlists that use them. Playlists that would become empty come first. */
-export function DeletionImpact({mediaItems, playlists, screens}) {
+/** The `mediaItems` to be deleted, and the screens, signs and playlists that use them. Playlists that would become empty come first. */
+export function DeletionImpact({mediaItems, playlists, screens, signs}) {
     const {t} = useTranslation();
     const sortedPlaylists = [...playlists].sort((left, right) => right.becomesEmpty - left.becomesEmpty);
     const omittedPlaylists = sortedPlaylists.slice(MAX_LISTED_PLAYLISTS);
@@ -20,6 +20,14 @@ export function DeletionImpact({mediaItems, playlists, screens}) {
                 </Text>
             )}
             <ScreenImpact screens={screens} />
+            {signs.length > 0 && (
+                <Notice
+                    tone="warning"
+                    title={t('signs.photo.usedBy', {count: signs.length})}
+                    message={formatNames(t, signs, MAX_NAMED_ITEM_COUNT)}
+                    testID="deletion-signs"
+                />
+            )}
             {playlists.length > 0 && (
                 <>
                     <Text variant="bodyStrong">{t('mediaActions.delete.playlists', {count: playlists.length})}</Text>

@@ -9,7 +9,7 @@ import {useAffectedScreensGetter} from './ScreenImpact';
 
 /**
  * Returns `[deleteItems, isDeleting]`. `deleteItems(mediaIds)` asks first, and resolves to true when it has deleted them. It never removes
- * an item from a playlist that the user has not been shown.
+ * an item from a playlist or a sign that the user has not been shown.
  */
 export function useDeleteMedia() {
     const {t} = useTranslation();
@@ -29,18 +29,26 @@ export function useDeleteMedia() {
         return sizeBytes > 0 ? t('mediaActions.delete.sizeMessage', {size: formatBytes(sizeBytes)}) : t('mediaActions.delete.message');
     }
 
-    /** Resolves to the ids of the playlists that the user accepted, or to null. `serverPlaylists` come from a `media_in_use` error. */
-    async function confirmDeletion({mediaIds, name, serverPlaylists}) {
-        const playlists = [...serverPlaylists, ...listUsingPlaylists(collections.playlists.recordSet.getRecords(), mediaIds)];
+    /** Resolves to the `playlistIds` and `signIds` that the user accepted, or to null. `serverUsage` is the `details` of `media_in_use`. */
+    async function confirmDeletion({mediaIds, name, serverUsage}) {
+        const playlists = [
+            ...(serverUsage?.playlists ?? []),
+            ...listUsingPlaylists(collections.playlists.recordSet.getRecords(), mediaIds),
+        ];
         const playlistById = new Map(playlists.map((playlist) => [playlist.id, {becomesEmpty: false, ...playlist}]));
+        const signs = collections.media.recordSet
+            .getRecords()
+            .filter(({id, sign}) => sign && mediaIds.includes(sign.photoMediaId) && !mediaIds.includes(id));
+        const signById = new Map([...(serverUsage?.signs ?? []), ...signs].map((sign) => [sign.id, sign]));
 
         const isConfirmed = await confirm({
             title: name ? t('mediaActions.delete.titleNamed', {name}) : t('mediaActions.delete.title', {count: mediaIds.length}),
-            message: serverPlaylists.length > 0 ? t('mediaActions.delete.newlyUsed') : describeDeletion(mediaIds),
+            message: serverUsage ? t('mediaActions.delete.newlyUsed') : describeDeletion(mediaIds),
             children: (
                 <DeletionImpact
                     mediaItems={listRecords(mediaIds)}
                     playlists={[...playlistById.values()]}
+                    signs={[...signById.values()]}
                     screens={getAffectedScreens({mediaIds})}
                 />
             ),
@@ -49,21 +57,21 @@ export function useDeleteMedia() {
             isWrite: true,
         });
 
-        return isConfirmed ? [...playlistById.keys()] : null;
+        return isConfirmed ? {playlistIds: [...playlistById.keys()], signIds: [...signById.keys()]} : null;
     }
 
-    async function deleteItems(mediaIds, serverPlaylists = []) {
+    async function deleteItems(mediaIds, serverUsage) {
         const name = mediaIds.length === 1 && getRecord('media', mediaIds[0])?.name;
-        const playlistIds = await confirmDeletion({mediaIds, name, serverPlaylists});
+        const confirmation = await confirmDeletion({mediaIds, name, serverUsage});
         const count = listRecords(mediaIds).length;
 
-        if (!playlistIds) {
+        if (!confirmation) {
             return false;
         }
 
         try {
             setIsDeleting(true);
-            await deleteMedia(mediaIds, playlistIds);
+            await deleteMedia(mediaIds, confirmation.playlistIds, confirmation.signIds);
             showToast({message: name ? t('mediaActions.delete.doneNamed', {name}) : t('mediaActions.delete.done', {count})});
 
             return true;
@@ -71,7 +79,7 @@ export function useDeleteMedia() {
             if (error.code === 'media_in_use') {
                 await Promise.all([collections.playlists.loader.refreshData(), collections.screens.loader.refreshData()]);
 
-                return deleteItems(mediaIds, error.details.playlists);
+                return deleteItems(mediaIds, error.details);
             }
 
             showErrorToast(error);

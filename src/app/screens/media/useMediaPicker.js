@@ -16,8 +16,8 @@ import {LibraryList} from './browser/LibraryList';
 import {QueryChips} from './browser/QueryChips';
 import {useLibrary} from './browser/useLibrary';
 
-function useLibraryBrowser() {
-    const [query, setQuery] = useState({...DEFAULT_QUERY, isReadyOnly: true});
+function useLibraryBrowser(type) {
+    const [query, setQuery] = useState({...DEFAULT_QUERY, isReadyOnly: true, ...(type && {type, isTypeFixed: true})});
 
     return {query, library: useLibrary(query), changeQuery: (changes) => setQuery((currentQuery) => ({...currentQuery, ...changes}))};
 }
@@ -58,8 +58,35 @@ function LibrarySheet({browser: {query, library, changeQuery}, getMediaProps, ch
     );
 }
 
-function SingleMediaPicker({onClose, ...sheetProps}) {
-    return <LibrarySheet {...sheetProps} browser={useLibraryBrowser()} getMediaProps={() => ({onPress: onClose})} />;
+function UploadButton({folderId}) {
+    const {t} = useTranslation();
+    const openUploadSheet = useUploadSheet();
+
+    return (
+        <Button
+            fill
+            isWrite
+            variant="subtle"
+            icon={faCamera}
+            label={t('media.upload')}
+            onPress={() => openUploadSheet({folderId})}
+            testID="picker-upload"
+        />
+    );
+}
+
+function SingleMediaPicker({type, allowsUpload, onClose, ...sheetProps}) {
+    const browser = useLibraryBrowser(type);
+    const uploadProps = allowsUpload && {
+        header: <UploadQueueCard hidesReady />,
+        footer: (
+            <Row>
+                <UploadButton folderId={browser.query.folderId} />
+            </Row>
+        ),
+    };
+
+    return <LibrarySheet {...sheetProps} {...uploadProps} browser={browser} getMediaProps={() => ({onPress: onClose})} />;
 }
 
 /**
@@ -95,7 +122,6 @@ function MultiMediaPicker({onClose, ...sheetProps}) {
     const browser = useLibraryBrowser();
     const {checkedIds, setCheckedIds, toggleId, getSelectAllAction} = useCheckedIds();
     const {mediaIds} = browser.library;
-    const openUploadSheet = useUploadSheet();
     const getRecord = useRecordGetter();
     const existingIds = useDerivedValue(
         'media',
@@ -106,15 +132,7 @@ function MultiMediaPicker({onClose, ...sheetProps}) {
 
     const footer = (
         <Row wrap gap="sm">
-            <Button
-                fill
-                isWrite
-                variant="subtle"
-                icon={faCamera}
-                label={t('media.upload')}
-                onPress={() => openUploadSheet({folderId: browser.query.folderId})}
-                testID="picker-upload"
-            />
+            <UploadButton folderId={browser.query.folderId} />
             <Button
                 fill
                 label={existingIds.length > 0 ? t('media.picker.addCount', {count: existingIds.length}) : t('media.picker.add')}
@@ -139,7 +157,7 @@ function MultiMediaPicker({onClose, ...sheetProps}) {
 
 /**
  * Both pickers list the ready items, as `media-item-<id>`, take Sheet's `title`, and resolve to undefined when they are dismissed.
- * - `pickMediaItem()` resolves to an id.
+ * - `pickMediaItem({type, allowsUpload})` resolves to an id. With `type`, it lists only items of that type.
  * - `pickMediaItems()` resolves to the ids in the order in which they were checked. Its button is `picker-confirm`.
  */
 export function useMediaPicker() {

@@ -24,7 +24,7 @@ export function LibraryEmptyState({library: {query, scope}, onChangeQuery}) {
         return renderResetState('deletedFolder', faFolderOpen, {folderId: null});
     }
 
-    if (query.type !== 'all') {
+    if (query.type !== 'all' && !query.isTypeFixed) {
         return renderResetState(query.type === 'unused' ? 'unused' : 'filtered', faFilter, {type: 'all'});
     }
 

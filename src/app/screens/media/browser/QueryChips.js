@@ -33,14 +33,16 @@ function OptionChip({name, values, value, onChange, ...chipProps}) {
 export function QueryChips({query, onChangeQuery, action}) {
     return (
         <Row wrap gap="sm" style={styles.row}>
-            <OptionChip
-                name="typeFilter"
-                values={TYPE_FILTERS}
-                value={query.type}
-                tone={query.type === 'all' ? undefined : 'info'}
-                onChange={(type) => onChangeQuery({type})}
-                testID="media-type-filter"
-            />
+            {!query.isTypeFixed && (
+                <OptionChip
+                    name="typeFilter"
+                    values={TYPE_FILTERS}
+                    value={query.type}
+                    tone={query.type === 'all' ? undefined : 'info'}
+                    onChange={(type) => onChangeQuery({type})}
+                    testID="media-type-filter"
+                />
+            )}
             <OptionChip name="sort" values={SORT_NAMES} value={query.sort} onChange={(sort) => onChangeQuery({sort})} testID="media-sort" />
             {action && <Button variant="link" {...action} style={styles.action} />}
         </Row>

@@ -1,6 +1,7 @@
 import {faArrowsRotate} from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
 import {faFileArrowUp} from '@fortawesome/free-solid-svg-icons/faFileArrowUp';
 import {faFolderOpen} from '@fortawesome/free-solid-svg-icons/faFolderOpen';
+import {faFont} from '@fortawesome/free-solid-svg-icons/faFont';
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {faRotateLeft} from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import {faRotateRight} from '@fortawesome/free-solid-svg-icons/faRotateRight';
@@ -32,7 +33,7 @@ function EditButton({icon, ...buttonProps}) {
     );
 }
 
-export function EditButtons({media, onReplace}) {
+export function EditButtons({media, onAddText, onReplace}) {
     const {t} = useTranslation();
     const {prompt, showActionSheet, showToast} = useOverlays();
     const {rotateMedia, updateMedia} = useActions();
@@ -83,6 +84,9 @@ export function EditButtons({media, onReplace}) {
             )}
             {getMediaType(media).isFile && (
                 <EditButton icon={faFileArrowUp} label={t('mediaDetail.detail.replace')} onPress={onReplace} testID="media-replace" />
+            )}
+            {media.type === 'image' && media.status === 'ready' && (
+                <EditButton icon={faFont} label={t('signs.addText')} onPress={onAddText} testID="media-add-text" />
             )}
         </Row>
     );

@@ -17,7 +17,7 @@ import {FileStateNotice} from './FileStateNotice';
 import {MediaProperties} from './MediaProperties';
 import {ShowingStatus, UsageSection, useUsingPlaylistIds} from './MediaUsage';
 
-function DetailContent({media, ...usageProps}) {
+function DetailContent({media, onEditSign, onAddText, ...usageProps}) {
     const playlistIds = useUsingPlaylistIds(media.id);
     const replaceFile = useReplaceFile();
     const handleReplace = () => replaceFile(media);
@@ -28,7 +28,7 @@ function DetailContent({media, ...usageProps}) {
     return (
         <>
             {Preview ? (
-                <Preview media={media} placeholder={placeholder}>
+                <Preview media={media} placeholder={placeholder} onEditSign={onEditSign}>
                     {status}
                 </Preview>
             ) : (
@@ -40,7 +40,7 @@ function DetailContent({media, ...usageProps}) {
                     <FileStateNotice media={media} onReplace={handleReplace} />
                 </>
             )}
-            <EditButtons media={media} onReplace={handleReplace} />
+            <EditButtons media={media} onAddText={() => onAddText(media)} onReplace={handleReplace} />
             <MediaProperties media={media} />
             <Deferred>
                 <UsageSection {...usageProps} playlistIds={playlistIds} />

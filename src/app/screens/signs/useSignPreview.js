@@ -1,0 +1,44 @@
+import {useEffect, useState} from 'react';
+import {useActions, useConnection} from 'app/store';
+import {computePreviewSize} from 'core/signs/previewSizes';
+
+const DEBOUNCE_MS = 200;
+const EMPTY_PREVIEW = {pictureUrls: [], unsupportedCharacters: []};
+
+/**
+ * Asks the server for a picture of `sign` in each of `aspectRatios`. The previous pictures stay until the next ones arrive, and while `sign`
+ * is null. `isOutdated` is true when no newer ones are expected.
+ */
+export function useSignPreview(sign, aspectRatios) {
+    const {previewSign} = useActions();
+    const {status} = useConnection();
+    const [preview, setPreview] = useState(EMPTY_PREVIEW);
+    const [error, setError] = useState(null);
+    const [retryCount, setRetryCount] = useState(0);
+    const requestJson = sign && JSON.stringify({sign, sizes: aspectRatios.map(computePreviewSize)});
+
+    useEffect(() => {
+        let isCurrent = true;
+
+        function loadPreview() {
+            previewSign(JSON.parse(requestJson)).then(
+                (response) => {
+                    if (isCurrent) {
+                        setPreview(response);
+                        setError(null);
+                    }
+                },
+                (previewError) => isCurrent && setError(previewError),
+            );
+        }
+
+        const timer = requestJson && setTimeout(loadPreview, DEBOUNCE_MS);
+
+        return () => {
+            isCurrent = false;
+            clearTimeout(timer);
+        };
+    }, [previewSign, requestJson, status, retryCount]);
+
+    return {...preview, error, isOutdated: !sign || error !== null, retryPreview: () => setRetryCount(retryCount + 1)};
+}

@@ -1,0 +1,61 @@
+const CURRENCY = '(?:[€$£¥₺₴₽₹]|(?:lei|leu|ron|euró|euro|eur|forint|ft|huf|usd|gbp|chf|mdl|zł|kč|kr|лв)\\.?)';
+const AMOUNT = "(?:\\d{1,3}(?:[ .,']\\d{3})+|\\d+)(?:[.,](?:\\d{1,2}|[-–]))?";
+const AMOUNT_WITH_CURRENCY = `(?:${CURRENCY} ?)?${AMOUNT}(?: ?${CURRENCY})?`;
+const PREFIX = '(?:(?:from|de la) )?';
+const SECOND_AMOUNT = `(?:(?: ?/ ?|[-–])${AMOUNT_WITH_CURRENCY})?`;
+const UNIT = '(?: ?/ ?(?:\\d+ ?)?[^\\d\\s]+|-t[óő]l)?';
+const PRICE = `${PREFIX}${AMOUNT_WITH_CURRENCY}${SECOND_AMOUNT}${UNIT}`;
+
+const CURRENCY_CELL = new RegExp(`^${CURRENCY}$`, 'i');
+const PRICE_CELL = new RegExp(`^${PRICE}$`, 'i');
+// A comma or a single dot separates only after a non-digit, since it is otherwise a decimal mark.
+const TRAILING_PRICE = new RegExp(`^(.*?(?:[-–—:=_… ]|\\D[.,]|(?=[€$£])))(${PRICE})\\.?$`, 'i');
+const TRAILING_TEXT_PRICE = /^(.+)(?:\.{2,}|…| [-–—] )(.+)$/;
+const LEADING_BULLET = /^(?:[-–—*] |[•·◦▪] ?)/;
+const TRAILING_SEPARATORS = /(?:[-–—:=_…, ]|\.{2}| \.)[-–—:=_…,. ]*$/;
+// A longer line is no row. It is left whole for the operator to see, and the patterns never run on it.
+const MAX_PARSED_LINE_LENGTH = 300;
+
+function normalizeCell(cell) {
+    const text = cell.replace(/\s+/g, ' ').trim();
+
+    return /^".*"$/.test(text) && !text.slice(1, -1).replace(/""/g, '').includes('"') ? text.slice(1, -1).replace(/""/g, '"').trim() : text;
+}
+
+/** The price is the last cell that looks like one, with a currency from a neighbouring cell, or else the last cell. */
+function parseCells(cells) {
+    const amountIndex = cells.map((cell, index) => index > 0 && PRICE_CELL.test(cell)).lastIndexOf(true);
+    const priceIndex = amountIndex < 0 ? cells.length - 1 : amountIndex;
+    const isPriceCell = (cell, index) =>
+        index === priceIndex || (index > 0 && Math.abs(index - priceIndex) === 1 && CURRENCY_CELL.test(cell));
+
+    return {label: cells.filter((cell, index) => !isPriceCell(cell, index)).join(' '), price: cells.filter(isPriceCell).join(' ')};
+}
+
+function parseText(text) {
+    const match = text.length > MAX_PARSED_LINE_LENGTH ? null : (TRAILING_PRICE.exec(text) ?? TRAILING_TEXT_PRICE.exec(text));
+    const label = match?.[1].replace(TRAILING_SEPARATORS, '');
+    const price = match?.[2].replace(/^[. ]+/, '');
+
+    return label && price ? {label, price} : {label: text.replace(/:$/, ''), price: ''};
+}
+
+/**
+ * Splits text from a note or a spreadsheet into one row for each line that has a letter or a digit. Prices stay as they were written.
+ *
+ * @returns {import('@vitrina/contract').SignRow[]} A line without a price has an empty `price`.
+ */
+export function parsePastedRows(text) {
+    return text
+        .split(/[\r\n\u2028\u2029]+/)
+        .filter((line) => /[^\s;|"*•=_.:…–—-]/.test(line))
+        .map((line) => {
+            const cells = line
+                .split(line.includes('\t') ? '\t' : /[;|]/)
+                .map(normalizeCell)
+                .filter(Boolean);
+            const {label, price} = cells.length > 1 ? parseCells(cells) : parseText(cells[0]);
+
+            return {label: label.replace(LEADING_BULLET, ''), price};
+        });
+}
