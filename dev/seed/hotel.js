@@ -2,6 +2,7 @@ import {CAFE_POSTERS} from './artwork/cafePosters.js';
 import {EVENT_POSTERS} from './artwork/eventPosters.js';
 import {LOBBY_POSTERS} from './artwork/lobbyPosters.js';
 import {MENU_POSTERS} from './artwork/menuPosters.js';
+import {PIE_PHOTO} from './artwork/photos.js';
 import {SHOP_POSTERS} from './artwork/shopPosters.js';
 import {SPA_POSTERS} from './artwork/spaPosters.js';
 import {VIDEOS} from './artwork/videos.js';
@@ -18,6 +19,7 @@ export const LIBRARY = {
         {name: 'Café', artwork: CAFE_POSTERS, folders: [{name: 'Menus', artwork: MENU_POSTERS}]},
         {name: 'Events', artwork: EVENT_POSTERS},
         {name: 'Shop', artwork: SHOP_POSTERS},
+        {name: 'Signs', artwork: [PIE_PHOTO]},
         {name: 'Spa', artwork: SPA_POSTERS},
     ],
 };

@@ -6,11 +6,13 @@ import {HAS_FFMPEG} from '../../server/testing/testMedia.js';
 import {saveSimulatedPlayers} from '../simulatedPlayers/simulatedPlayers.js';
 import {TEST_LOGINS} from '../testLogins.js';
 import {CAFE_POSTERS} from './artwork/cafePosters.js';
+import {PIE_PHOTO} from './artwork/photos.js';
 import {LIBRARY} from './hotel.js';
 import {seedAlerts} from './seedAlerts.js';
 import {seedLibrary} from './seedLibrary.js';
 import {seedPlays} from './seedPlays.js';
 import {seedPlaylists, seedScreens} from './seedScreens.js';
+import {seedSigns} from './seedSigns.js';
 
 function createOperator({database, url}, {email, password, displayName}, quotaMegabytes) {
     return createAccountFactory(database, url).createOperator({
@@ -32,6 +34,10 @@ async function seedHotel(server, onProgress) {
 
     const media = await seedLibrary({database, client, library: LIBRARY, usedBytes: 486 * BYTES_PER_MEGABYTE, includesVideo: HAS_FFMPEG});
 
+    await seedSigns(
+        client,
+        media.find(({name}) => name === PIE_PHOTO.name),
+    );
     onProgress('pairing the screens');
 
     const screens = await seedScreens(server, client, await seedPlaylists(client, media));

@@ -5,6 +5,7 @@ import {capturePlayback} from './playerFlows.js';
 import {captureAssignment, capturePlaylists, captureReports} from './playlistFlows.js';
 import {captureScheduledPlaylists} from './scheduledPlaylistFlows.js';
 import {capturePairing, captureScreenDetail, captureScreens} from './screenFlows.js';
+import {captureSigns} from './signFlows.js';
 import {captureEmptyStates, captureErrorStates, captureLoadingStates, captureOfflineStates} from './stateFlows.js';
 
 /** A flow leaves the seed unchanged, so that every variant shows the same data. One that writes creates an account of its own. */
@@ -23,6 +24,7 @@ export const FLOWS = {
     replacement: captureReplacement,
     'media-warnings': captureMediaWarnings,
     'web-pages': captureWebPages,
+    signs: captureSigns,
     playlists: capturePlaylists,
     assignment: captureAssignment,
     conflict: capturePlaylistConflict,
