@@ -30,6 +30,7 @@ const SERVER_FEATURES = [
     'playlists',
     'webPages',
     'signs',
+    'renditions',
     'players',
     'reports',
     'alerts',

@@ -16,6 +16,7 @@ export const SCREEN_SETTINGS = Object.freeze({
     rotation: {schema: z.literal(ROTATIONS), defaultValue: 0, isSentToPlayers: true},
     resizeMode: {schema: z.enum(RESIZE_MODES), defaultValue: 'fit', isSentToPlayers: true},
     soundEnabled: {schema: z.boolean(), defaultValue: false, isSentToPlayers: true},
+    uhdVideoEnabled: {schema: z.boolean(), defaultValue: false, isSentToPlayers: true},
     timeZone: {schema: z.string(), requestSchema: timeZoneSchema, defaultValue: 'UTC', isSentToPlayers: true},
     operatingHours: {schema: scheduleSchema.nullable(), defaultValue: null, isSentToPlayers: false},
 });

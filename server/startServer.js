@@ -58,6 +58,8 @@ export async function startServer({config, clock = SYSTEM_CLOCK, configureApp}) 
         files: createFileStorage({mediaStore, database, livenessLocks, scheduler, getPublicUrl}),
         // Collection name to RecordSource: how `/events` reads changed records.
         recordSources: new Map(),
+        // Media type name to RenditionRenderer: how the files for screens are made.
+        renditionRenderers: new Map(),
         reactions: REACTIONS,
     };
 

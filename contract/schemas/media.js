@@ -34,6 +34,8 @@ export const mediaSourceSchema = z.object({
     url: z.string().nullable(),
     width: z.number().nullable(),
     height: z.number().nullable(),
+    // What covers a screen's empty edges around the item: the colour of its edges as "#rrggbb", or a small, dim, blurred copy.
+    backdrop: z.union([z.object({color: z.string()}), z.object({url: z.string()})]).nullish(),
     // Web pages only, null until the first render: a sandboxed frame, or the server's picture.
     displayMode: z.enum(['live', 'snapshot']).nullish(),
     snapshotUrls: z.object({landscape: z.string(), portrait: z.string()}).nullish(),

@@ -7,6 +7,7 @@ import {mediaFeature} from './media/index.js';
 import {playersFeature} from './players/index.js';
 import {playlistsFeature} from './playlists/index.js';
 import {pushFeature} from './push/index.js';
+import {renditionsFeature} from './renditions/index.js';
 import {reportsFeature} from './reports/index.js';
 import {screensFeature} from './screens/index.js';
 import {signsFeature} from './signs/index.js';
@@ -36,6 +37,7 @@ export const FEATURES = [
     playlistsFeature,
     webPagesFeature,
     signsFeature,
+    renditionsFeature,
     playersFeature,
     reportsFeature,
     alertsFeature,

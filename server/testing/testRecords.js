@@ -39,8 +39,8 @@ export async function insertMediaRow(database, {accountId, name = 'Menu', type =
              INSERT INTO media (account_id, name, type, status, duration_sec, width, height, uploaded_at, version)
              VALUES ($1, $2, $3, $4, $5, 1920, 1080, now(), 1) RETURNING id
          )
-         INSERT INTO renditions (media_id, version, kind, key)
-         SELECT id, 1, 'primary', 'public/' || md5(random()::text) || '.jpg' FROM inserted
+         INSERT INTO renditions (media_id, version, kind, key, width, height, size_bytes)
+         SELECT id, 1, 'primary', 'public/' || md5(random()::text) || '.jpg', 1920, 1080, 1000 FROM inserted
          RETURNING media_id AS id`,
         [accountId, name, type, status, durationSec],
     );

@@ -8,7 +8,7 @@ export {completeConversion, findConversionRow} from './conversion/conversionStat
 export {ENCODER_OPTIONS, limitSize, openImage, THUMBNAIL_SIZE} from './conversion/images/imageRendering.js';
 export {formatMediaItem} from './mediaItems.js';
 export {findMediaRow, listSignsUsingPhotos, readCommandMediaRow, updateMediaRow} from './mediaRows.js';
-export {formatPlayerSource, MEDIA_SOURCE_COLUMNS} from './mediaSource.js';
+export {formatPlayerSource, PLAYER_SOURCE_COLUMNS} from './mediaSource.js';
 export {checkMediaFiles} from './missingFiles.js';
 export {storeNextVersion} from './renditions.js';
 export {enqueueSignRender} from './types/sign.js';

@@ -1,22 +1,64 @@
 import {getMediaType} from '@vitrina/contract';
-import {KEYS_BY_KIND_COLUMN} from './renditions.js';
+import {getSourceSize, KEYS_BY_KIND_COLUMN, PLAYABLE_RENDITIONS_COLUMN} from './renditions.js';
 import {TYPE_MODULES} from './types/index.js';
 
-/** The columns that the functions below read. */
-export const MEDIA_SOURCE_COLUMNS = `media.type, media.width, media.height, media.page_url, media.display_mode, ${KEYS_BY_KIND_COLUMN}`;
+/** The columns that formatMediaSource reads. */
+export const MEDIA_SOURCE_COLUMNS = `media.type, media.width, media.height, media.page_url, media.display_mode, media.backdrop_color,
+    ${KEYS_BY_KIND_COLUMN}`;
+
+/** The columns that formatPlayerSource reads. */
+export const PLAYER_SOURCE_COLUMNS = `${MEDIA_SOURCE_COLUMNS}, ${PLAYABLE_RENDITIONS_COLUMN}`;
+
+function formatBackdrop({backdrop_color: color, keys_by_kind: keys}, files) {
+    if (keys?.backdrop) {
+        return {url: files.getFileUrl(keys.backdrop)};
+    }
+
+    return color ? {color} : null;
+}
 
 /** Returns the `mediaSourceSchema` fields of a row that has MEDIA_SOURCE_COLUMNS. */
 export function formatMediaSource(row, files) {
     const {type, width, height} = row;
 
-    return {type, url: files.getFileUrl(row.keys_by_kind?.primary), width, height, ...TYPE_MODULES[type].formatSource?.(row, files)};
+    return {
+        type,
+        url: files.getFileUrl(row.keys_by_kind?.primary),
+        width,
+        height,
+        backdrop: formatBackdrop(row, files),
+        ...TYPE_MODULES[type].formatSource?.(row, files),
+    };
 }
 
 export function getThumbnailUrl(row, files) {
     return files.getFileUrl(row.keys_by_kind?.thumbnail);
 }
 
-/** Like formatMediaSource, for an item of a player's config. A video also has its thumbnail. */
+/** Returns the `renditions` of a config item. A file whose size is not recorded has not been checked for screens. */
+function formatRenditions(renditions, files) {
+    return renditions
+        .filter(({sizeBytes}) => sizeBytes !== null)
+        .map(({key, width, height, bakedRotation: rotation, sizeBytes}) => ({
+            url: files.getFileUrl(key),
+            width,
+            height,
+            rotation,
+            sizeBytes,
+        }));
+}
+
+/** Like formatMediaSource, for an item of a player's config. */
 export function formatPlayerSource(row, files) {
-    return {...formatMediaSource(row, files), thumbnailUrl: getMediaType(row).hasOwnDuration ? getThumbnailUrl(row, files) : undefined};
+    const renditions = row.renditions.filter(({page}) => page === 1);
+    const primary = renditions.find(({kind}) => kind === 'primary');
+
+    return {
+        ...formatMediaSource(row, files),
+        ...(primary && {...getSourceSize(row, primary), renditions: formatRenditions(renditions, files)}),
+        ...(getMediaType(row).hasOwnDuration && {
+            thumbnailUrl: getThumbnailUrl(row, files),
+            frameUrl: files.getFileUrl(row.keys_by_kind?.frame),
+        }),
+    };
 }

@@ -1,8 +1,11 @@
+import {getMediaType} from '@vitrina/contract';
+
 /**
  * One file of a media item.
  *
  * @typedef {object} Rendition
- * @property {'original' | 'primary' | 'thumbnail' | 'landscape_snapshot' | 'portrait_snapshot'} kind `primary` is the item's `url`.
+ * @property {string} kind `original`; `primary`, the item's `url`; `variant`, made on demand; `superseded`, a former `url`; `thumbnail`;
+ *     `frame`, the first of a video; `backdrop`; `landscape_snapshot` or `portrait_snapshot`.
  * @property {string} key
  * @property {number} sizeBytes
  * @property {number} [width] Of the stored pixels. Absent for an original.
@@ -11,14 +14,47 @@
  * @property {number} [bakedRotation=0] Clockwise degrees from the item's upright picture to the stored pixels.
  */
 
+/**
+ * How a media type makes the files that screens need. `context.renditionRenderers` has one for each such type.
+ *
+ * @typedef {object} RenditionRenderer
+ * @property {(input: RenderInput) => Promise<Rendition[]>} renderRendition Resolves to one `variant` rendition, or to none.
+ * @property {(input: RenderInput) => Promise<Rendition[]>} [upgradePrimary]
+ *     For a primary whose width is not recorded. Resolves to that primary with its size, or to a new one, and to any missing files.
+ *
+ * @typedef {object} RenderInput
+ * @property {object} row Of `media`.
+ * @property {Rendition} primary Of the page to render.
+ * @property {?string} originalKey
+ * @property {?import('@vitrina/contract').RenditionFormat} format Null for upgradePrimary.
+ * @property {AbortSignal} signal
+ * @property {import('../../platform/storage/fileStore.js').FileStore['withLocalFile']} withLocalFile
+ * @property {import('./conversion/renditionWriter.js').RenditionWriter} writeRenditions
+ */
+
 // Players and apps keep loading a superseded URL until they receive the new one.
 const SUPERSEDED_FILE_DELAY_MS = 10_000;
 
 /** Maps each kind to the key of the current version's first page, or is null. Triggers copy it from `renditions`. */
 export const KEYS_BY_KIND_COLUMN = 'media.keys_by_kind';
 
+/** The `primary` and `variant` Renditions of every page of a `media` row. */
+export const PLAYABLE_RENDITIONS_COLUMN = `(
+    SELECT coalesce(json_agg(files ORDER BY page, kind, width, "bakedRotation"), '[]') FROM (
+        SELECT key, kind, page, width, height, baked_rotation AS "bakedRotation", size_bytes AS "sizeBytes" FROM renditions
+        WHERE renditions.media_id = media.id AND version = media.version AND kind IN ('primary', 'variant')
+    ) AS files
+) AS renditions`;
+
+/** Returns the size from which the renditions of a page are computed: a video's original, and otherwise the page's `primary`. */
+export function getSourceSize(row, primary) {
+    const {width, height} = getMediaType(row).hasOwnDuration || !primary.width ? row : primary;
+
+    return {width, height};
+}
+
 /** @param {Rendition[]} renditions Files that were written in `files.runWithFiles`. */
-async function insertRenditions({transaction, context}, {mediaId, version}, renditions) {
+export async function insertRenditions({transaction, context}, {mediaId, version}, renditions) {
     await transaction.query(
         `INSERT INTO renditions (media_id, version, key, kind, page, width, height, baked_rotation, size_bytes)
          SELECT $1, $2, key, kind, coalesce(page, 1), width, height, coalesce("bakedRotation", 0), "sizeBytes"
@@ -71,6 +107,38 @@ export async function storeNextVersion(command, row, renditions) {
     });
 
     return version;
+}
+
+/**
+ * Stores the result of upgradePrimary in the item's current version. Resolves to the key of the former primary if another replaces it, so
+ * that the caller deletes it later. Sends no config.
+ */
+export async function storeUpgradedRenditions(command, row, {renditions, backdropColor}) {
+    const {transaction} = command;
+    const formerKey = row.keys_by_kind.primary;
+    const retained = renditions.find(({key}) => key === formerKey);
+    const {kind = 'superseded', width, height, sizeBytes} = retained ?? {};
+
+    await transaction.query('UPDATE renditions SET (kind, width, height, size_bytes) = ($2, $3, $4, $5) WHERE key = $1', [
+        formerKey,
+        kind,
+        width,
+        height,
+        sizeBytes,
+    ]);
+    await insertRenditions(
+        command,
+        {mediaId: row.id, version: row.version},
+        renditions.filter((rendition) => rendition !== retained),
+    );
+    await transaction.query('UPDATE media SET revision = revision + 1, backdrop_color = $2 WHERE id = $1', [row.id, backdropColor]);
+    command.recordChange({resource: 'media', ids: [row.id]});
+
+    return retained ? null : formerKey;
+}
+
+export function deleteRenditionsByKey(command, keys) {
+    return deleteRenditions(command, {condition: 'key = ANY($1)', values: [keys]});
 }
 
 export function deleteMediaRenditions(command, mediaIds) {

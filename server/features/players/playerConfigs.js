@@ -1,10 +1,10 @@
 import {getItemDurationRange, listConfigPlaylistIds, listOverrideMediaIds} from '@vitrina/contract';
-import {formatPlayerSource, MEDIA_SOURCE_COLUMNS} from '../media/index.js';
+import {formatPlayerSource, PLAYER_SOURCE_COLUMNS} from '../media/index.js';
 
 async function readPlaylistsById({database, files}, playlistIds) {
     const rows = await database.queryRows({
         name: 'readPlayerPlaylists',
-        text: `SELECT playlists.id, schedule, media.id AS media_id, playlist_items.duration_sec, ${MEDIA_SOURCE_COLUMNS}
+        text: `SELECT playlists.id, schedule, media.id AS media_id, playlist_items.duration_sec, ${PLAYER_SOURCE_COLUMNS}
                FROM playlists
                LEFT JOIN (playlist_items JOIN media ON media.id = media_id AND status = 'ready') ON playlist_id = playlists.id
                WHERE playlists.id = ANY($1)
@@ -22,7 +22,7 @@ async function readPlaylistsById({database, files}, playlistIds) {
 
 async function readOverrideItemsById({database, files}, mediaIds) {
     const rows = await database.queryRows(
-        `SELECT id, duration_sec AS "durationSec", ${MEDIA_SOURCE_COLUMNS} FROM media WHERE id = ANY($1) AND status = 'ready'`,
+        `SELECT id, duration_sec AS "durationSec", ${PLAYER_SOURCE_COLUMNS} FROM media WHERE id = ANY($1) AND status = 'ready'`,
         [mediaIds],
     );
     const formatItem = (row) => ({mediaId: row.id, durationSec: getItemDurationRange(row).defaultSec, ...formatPlayerSource(row, files)});

@@ -17,15 +17,16 @@ const STORE_REPORTS = `
         is_pending = is_pending AND reports.seen_at IS NULL, is_offline_published = is_offline_published AND reports.seen_at IS NULL,
         player_version = reports.player_version, resolution = reports.resolution, sound_blocked = reports.sound_blocked,
         offline_capable = reports.offline_capable, applied_config_version = reports.applied_config_version,
+        playback = coalesce(reports.playback, players.playback),
         revision = revision + ${PLAYER_REVISION_STEP} * is_changed::integer
     FROM (
-        SELECT screen_id, to_timestamp("seenAtMs" / 1000) AS seen_at, merged.*, owner_ids,
+        SELECT screen_id, to_timestamp("seenAtMs" / 1000) AS seen_at, merged.*, owner_ids, report.playback,
             ("seenAtMs" IS NOT NULL AND (is_pending OR is_offline_published OR last_seen_at < $2))
             OR (owner_ids = '{}') <> (connection_owner_ids = '{}') OR ROW(merged.*) IS DISTINCT FROM
                 (stored.player_version, stored.resolution, stored.sound_blocked, stored.offline_capable, stored.applied_config_version)
             AS is_changed
         FROM json_to_recordset($1) AS report("tokenHash" text, "seenAtMs" double precision, "playerVersion" text, resolution text,
-            "soundBlocked" boolean, "offlineCapable" boolean, "configVersion" integer, "isConnected" boolean)
+            "soundBlocked" boolean, "offlineCapable" boolean, "configVersion" integer, "isConnected" boolean, playback jsonb)
         JOIN players AS stored ON token_hash = decode("tokenHash", 'hex'),
         LATERAL (
             SELECT coalesce("playerVersion", player_version) AS player_version, coalesce(report.resolution, stored.resolution) AS resolution,

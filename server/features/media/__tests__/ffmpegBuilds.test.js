@@ -1,18 +1,15 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
-import path from 'node:path';
-import {after, before, describe, test} from 'node:test';
-import which from 'which';
+import {after, test} from 'node:test';
 import {assertFields} from '../../../testing/assertFields.js';
+import {describeFfmpegBuilds} from '../../../testing/ffmpegBuilds.js';
 import {runWithTemporaryPath} from '../../../testing/temporaryPath.js';
-import {createTestVideo, uploadTestFile, VIDEO_TEST_OPTIONS} from '../../../testing/testMedia.js';
+import {createTestVideo, uploadTestFile} from '../../../testing/testMedia.js';
 import {startTestServer} from '../../../testing/testServer.js';
 import {probeVideo} from '../conversion/videos/videoProbe.js';
 import {assertColor, assertConversionFails} from './assertions.js';
 import {findBox, RED, setPortraitMatrix, truncateToHalf} from './fixtures.js';
 
-// Neither of these conda-forge builds has the `zscale` filter.
-const BUILD_VERSIONS = ['4.4', '7.1'];
 // 10-bit Y'CbCr codes of a grey card, reference white, a 1,000-nit highlight (ITU-R BT.2408), and of the last SDR colour as zimg encodes it.
 const HDR_STRIPES = {
     smpte2084: [
@@ -109,16 +106,4 @@ function defineBuildTests(testOptions) {
     });
 }
 
-describe('the ffmpeg on PATH', () => defineBuildTests(VIDEO_TEST_OPTIONS));
-
-for (const version of BUILD_VERSIONS) {
-    const {PATH: initialPath, FFMPEG_BUILDS_DIRECTORY: buildsDirectory = ''} = process.env;
-    const binaryDirectory = path.resolve(buildsDirectory, `ffmpeg-${version}`, 'bin');
-    const isInstalled = which.sync('ffmpeg', {path: binaryDirectory, nothrow: true}) !== null;
-
-    describe(`ffmpeg ${version}`, () => {
-        before(() => (process.env.PATH = binaryDirectory + path.delimiter + initialPath));
-        after(() => (process.env.PATH = initialPath));
-        defineBuildTests({skip: !isInstalled && `FFMPEG_BUILDS_DIRECTORY has no ffmpeg-${version}; .ci/run installs it`});
-    });
-}
+describeFfmpegBuilds(defineBuildTests);

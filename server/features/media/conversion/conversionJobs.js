@@ -2,6 +2,8 @@ import {addAbortListener} from 'node:events';
 import {TYPE_MODULES} from '../types/index.js';
 import {ConversionError} from './conversionError.js';
 import {completeConversion, enqueueConversionJob, failConversion, failExhaustedConversions, findConversionRow} from './conversionState.js';
+import {createBackdrop} from './images/backdrop.js';
+import {createRenditionWriter} from './renditionWriter.js';
 
 const SWEEP_INTERVAL_MS = 2_000;
 
@@ -13,7 +15,7 @@ const SWEEP_INTERVAL_MS = 2_000;
  * @param {string} input.sourcePath The original, as a local file.
  * @param {number} input.rotation Clockwise degrees from the original to the item's upright picture.
  * @param {AbortSignal} input.signal
- * @param {(outputs: object[], writeFiles: Function) => Promise<Rendition[]>} input.writeRenditions See writeRenditions.
+ * @param {import('./renditionWriter.js').RenditionWriter} input.writeRenditions
  * @returns {Promise<?{renditions: Rendition[], width: number, height: number, durationSec?: number}>} Null defers to the type's next task.
  *
  * @typedef {object} ConversionTask Each has its own queue, so slow files delay only each other.
@@ -23,37 +25,30 @@ const SWEEP_INTERVAL_MS = 2_000;
  * @property {number} timeoutMs
  */
 
-/**
- * @param {{kind: string, format: string, page?: number, bakedRotation?: number}[]} outputs `format` is a file extension.
- * @param {(outputs: object[]) => Promise<{width: number, height: number}[]>} writeFiles
- *     Receives `outputs`, each with the `path` to write, and resolves to their sizes in pixels.
- * @returns {Promise<Rendition[]>}
- */
-async function writeRenditions(fileWriter, outputs, writeFiles) {
-    const formats = outputs.map(({format}) => format);
-    let sizes;
+async function addBackdrop({mediaStore}, result, writeRenditions) {
+    const thumbnail = result.renditions.find(({kind}) => kind === 'thumbnail');
+    const {color, renditions} = await mediaStore.withLocalFile(thumbnail.key, (path) => createBackdrop(path, writeRenditions));
 
-    const storedFiles = await fileWriter.writeLocalFiles('public', formats, async (paths) => {
-        sizes = await writeFiles(outputs.map((output, index) => ({...output, path: paths[index]})));
-    });
-
-    return sizes.map(({width, height}, index) => ({...outputs[index], ...storedFiles[index], width, height}));
+    return {...result, renditions: [...result.renditions, ...renditions], backdropColor: color};
 }
 
 function runConversion(context, {task, row, signal}) {
     const {database, files, mediaStore} = context;
 
     return files.runWithFiles(async (fileWriter) => {
+        const writeRenditions = createRenditionWriter(fileWriter);
         const result = await mediaStore.withLocalFile(row.source_key, (sourcePath) =>
             task.convertFile({
                 sourcePath,
                 rotation: row.pending_rotation,
                 signal,
-                writeRenditions: (outputs, writeFiles) => writeRenditions(fileWriter, outputs, writeFiles),
+                writeRenditions,
             }),
         );
 
-        await (result ? completeConversion(context, row, result) : enqueueConversionJob(database, task.nextTaskName, row.conversion_id));
+        await (result
+            ? completeConversion(context, row, await addBackdrop(context, result, writeRenditions))
+            : enqueueConversionJob(database, task.nextTaskName, row.conversion_id));
     });
 }
 
@@ -85,6 +80,12 @@ export function registerConversionJobs(context) {
         conversionTasks.map((task, index) => ({...task, nextTaskName: conversionTasks[index + 1]?.name})),
     );
     const runningJobs = new Set();
+
+    for (const [type, {renditionRenderer}] of Object.entries(TYPE_MODULES)) {
+        if (renditionRenderer) {
+            context.renditionRenderers.set(type, renditionRenderer);
+        }
+    }
 
     for (const task of tasks) {
         const {name: taskName, concurrency, timeoutMs} = task;

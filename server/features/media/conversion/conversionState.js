@@ -71,13 +71,14 @@ function endConversion(context, {account_id: accountId, conversion_id: conversio
     });
 }
 
-export function completeConversion(context, conversion, {renditions, width, height, durationSec = null}) {
+export function completeConversion(context, conversion, {renditions, width, height, durationSec = null, backdropColor = null}) {
     return endConversion(context, conversion, async (command, row) => ({
         status: 'ready',
         version: await storeNextVersion(command, row, renditions),
         width,
         height,
         duration_sec: durationSec,
+        backdrop_color: backdropColor,
         original_rotation: row.pending_rotation,
         ...(hasPendingOriginal(row) && {
             type: getOriginalType(row.source_key),

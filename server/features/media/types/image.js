@@ -1,5 +1,6 @@
 import {MS_PER_MINUTE} from '@vitrina/contract';
 import {convertImage, convertLargeImage} from '../conversion/images/imageConverters.js';
+import {pictureRenderer} from '../conversion/images/pictureRenditions.js';
 
 /** @type {import('./index.js').TypeModule} */
 export const imageModule = {
@@ -8,4 +9,5 @@ export const imageModule = {
         {name: 'convertImage', convertFile: convertImage, concurrency: 2, timeoutMs: 10 * MS_PER_MINUTE},
         {name: 'convertLargeImage', convertFile: convertLargeImage, concurrency: 1, timeoutMs: 15 * MS_PER_MINUTE},
     ],
+    renditionRenderer: pictureRenderer,
 };

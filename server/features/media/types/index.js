@@ -14,6 +14,7 @@ import {webPageModule} from './webPage.js';
  * @property {(command: object, row: object, changes: object) => Promise<object>} [prepareChanges]
  *     Resolves to the columns that store the type's `editableFields`.
  * @property {(row: object, files: object) => object} [formatSource] The `mediaSourceSchema` fields that differ from those of a file.
+ * @property {import('../renditions.js').RenditionRenderer} [renditionRenderer] Makes the files that screens need.
  */
 
 /** @type {Object<string, TypeModule>} */

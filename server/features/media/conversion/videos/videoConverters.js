@@ -1,18 +1,25 @@
+import {computeRequiredRendition, UPRIGHT_FULL_HD_TARGET} from '@vitrina/contract';
 import {ConversionError} from '../conversionError.js';
-import {readImageSize} from '../images/imageRendering.js';
 import {getDemuxer} from './demuxers.js';
 import {formatInput, formatOptions, runFfmpegCommand} from './ffmpeg.js';
+import {createAudioOptions, measureGainDb} from './loudness.js';
 import {isMediaDataTruncated} from './quickTimeBoxes.js';
 import {canRemux, createRemuxOptions, createTranscodeOptions} from './videoEncoding.js';
 import {probeVideo} from './videoProbe.js';
-import {writeVideoThumbnail} from './videoThumbnail.js';
+import {writeFirstFrame, writeVideoThumbnail} from './videoThumbnail.js';
 
 // The messages of the MP4 and Matroska demuxers. ffmpeg converts a truncated file as far as it goes, and exits with code 0.
 const TRUNCATION_ERROR = /partial file|File ended prematurely/;
 const OUTPUTS = [
     {kind: 'primary', format: 'mp4'},
     {kind: 'thumbnail', format: 'jpg'},
+    {kind: 'frame', format: 'jpg'},
 ];
+
+/** Returns the RenditionFormat of a video's `url`. */
+export function computePrimaryFormat({width, height}) {
+    return computeRequiredRendition({type: 'video', width, height}, UPRIGHT_FULL_HD_TARGET);
+}
 
 function assertNotTruncated({durationSec}, isTruncated) {
     // A live recording declares no length, and ends wherever it was stopped.
@@ -29,8 +36,10 @@ async function probeSource({sourcePath, signal}) {
     return video;
 }
 
-async function writeVideo({sourcePath, signal}, {command, video, options, outputPath}) {
-    const commandLine = [...command, '-y', ...formatInput(sourcePath), ...formatOptions(options), outputPath];
+/** Runs `command` with the output `options`, and levels the sound. */
+export async function writeVideo({sourcePath, signal}, {command, video, options, outputPath}) {
+    const audioOptions = createAudioOptions(await measureGainDb({sourcePath, signal}, video));
+    const commandLine = [...command, '-y', ...formatInput(sourcePath), ...formatOptions({...options, ...audioOptions}), outputPath];
     const {stderr} = await runFfmpegCommand(commandLine, signal);
 
     assertNotTruncated(video, TRUNCATION_ERROR.test(stderr));
@@ -52,11 +61,13 @@ export async function remuxVideo(input) {
     const video = await probeSource(input);
     const {width, height, durationSec} = video;
 
-    async function writeFiles([rendition, thumbnail]) {
+    async function writeFiles([rendition, thumbnail, frame]) {
+        const options = createRemuxOptions(video, {reservesIndex: true});
         // Every command must have ended before a failure deletes the outputs.
         const results = await Promise.allSettled([
-            writeVideo(input, {command: ['ffmpeg'], video, options: createRemuxOptions(video), outputPath: rendition.path}),
-            writeVideoThumbnail({sourcePath, outputPath: thumbnail.path, durationSec, signal}),
+            writeVideo(input, {command: ['ffmpeg'], video, options, outputPath: rendition.path}),
+            writeVideoThumbnail({sourcePath, video, outputPath: thumbnail.path, signal}),
+            writeFirstFrame({sourcePath, video, outputPath: frame.path, signal}),
             assertIntactEnd(input),
         ]);
         const failure = results.find(({status}) => status === 'rejected');
@@ -65,10 +76,12 @@ export async function remuxVideo(input) {
             throw failure.reason;
         }
 
-        return [{width, height}, await readImageSize(thumbnail.path)];
+        const [, thumbnailSize, frameSize] = results.map(({value}) => value);
+
+        return [{width, height}, thumbnailSize, frameSize];
     }
 
-    if (!canRemux(video)) {
+    if (!canRemux(video, computePrimaryFormat(video))) {
         return null;
     }
 
@@ -88,14 +101,20 @@ export async function remuxVideo(input) {
 export async function transcodeVideo(input) {
     const {signal, writeRenditions} = input;
     const video = await probeSource(input);
+    const options = createTranscodeOptions(video, computePrimaryFormat(video));
     let encodedVideo;
 
-    const renditions = await writeRenditions(OUTPUTS, async ([rendition, thumbnail]) => {
-        await writeVideo(input, {command: ['nice', 'ffmpeg'], video, options: createTranscodeOptions(video), outputPath: rendition.path});
+    const renditions = await writeRenditions(OUTPUTS, async ([rendition, thumbnail, frame]) => {
+        await writeVideo(input, {command: ['nice', 'ffmpeg'], video, options, outputPath: rendition.path});
         encodedVideo = await probeVideo(rendition.path, signal);
-        await writeVideoThumbnail({sourcePath: rendition.path, outputPath: thumbnail.path, durationSec: encodedVideo.durationSec, signal});
 
-        return [encodedVideo, await readImageSize(thumbnail.path)];
+        const source = {sourcePath: rendition.path, video: encodedVideo, signal};
+
+        return [
+            encodedVideo,
+            await writeVideoThumbnail({...source, outputPath: thumbnail.path}),
+            await writeFirstFrame({...source, outputPath: frame.path}),
+        ];
     });
 
     return {renditions, width: video.width, height: video.height, durationSec: encodedVideo.durationSec};

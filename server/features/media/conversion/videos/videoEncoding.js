@@ -1,14 +1,11 @@
+import {computeViewportSize} from '@vitrina/contract';
+import {createRateOptions, getDecoderLimits, getMaxFrameRate} from './decoderLimits.js';
+import {SAMPLE_RATE} from './loudness.js';
 import {HDR_TRANSFERS, listToneMappingFilters} from './toneMapping.js';
 
-// What the hardware decoders of 4K TVs accept: H.264 level 5.1 in a landscape frame.
-const MAX_WIDTH = 3_840;
-const MAX_HEIGHT = 2_160;
-// A phone's "30 fps" averages slightly more at times.
-const FRAME_RATE_TOLERANCE = 1.02;
 const DEFAULT_FRAME_RATE = 30;
 // ffprobe reports a stream's time base when it finds no frame rate.
 const MIN_TIME_BASE_RATE = 1_000;
-const MAX_SAMPLE_RATE = 48_000;
 const AAC_FRAME_SAMPLES = 1_024;
 // The most that one packet adds to the sample tables of an MP4 index, and an allowance for the rest of the index.
 const INDEX_BYTES_PER_PACKET = 44;
@@ -18,18 +15,7 @@ const MAX_RESERVED_INDEX_BYTES = 4_000_000;
 const PLAYABLE_PROFILES = ['Constrained Baseline', 'Baseline', 'Main', 'High'];
 const PLAYABLE_PIXEL_FORMATS = ['yuv420p', 'yuvj420p'];
 const WIDE_GAMUT_PRIMARIES = ['bt2020', 'smpte431', 'smpte432'];
-
-function getMaxFrameRate({width, height}) {
-    return (width * height * 2 <= MAX_WIDTH * MAX_HEIGHT ? 60 : 30) * FRAME_RATE_TOLERANCE;
-}
-
-/** 4:2:0 chroma needs even sides. */
-function computeOutputSize({width, height}) {
-    const scale = Math.min(1, MAX_WIDTH / width, MAX_HEIGHT / height);
-    const scaleSide = (side) => Math.max(2, Math.floor(Math.round(side * scale) / 2) * 2);
-
-    return {width: scaleSide(width), height: scaleSide(height)};
-}
+const ROTATION_FILTERS = {90: 'transpose=clock', 180: 'hflip,vflip', 270: 'transpose=cclock'};
 
 /** The base rate keeps every frame of a variable-rate video. A rate that is too high is divided by an integer, so motion stays even. */
 function computeOutputFrameRate({baseFrameRate, averageFrameRate}, outputSize) {
@@ -42,43 +28,38 @@ function computeOutputFrameRate({baseFrameRate, averageFrameRate}, outputSize) {
     return averageFrameRate < MIN_TIME_BASE_RATE ? averageFrameRate / Math.ceil(averageFrameRate / maxFrameRate) : DEFAULT_FRAME_RATE;
 }
 
+/** Players assume BT.709 for untagged HD video, whereas the scaler assumes BT.601. */
+export function selectInputMatrix({color_space: matrix, height}) {
+    return !matrix && height >= 720 ? 'bt709' : 'auto';
+}
+
 /** Scales to `width` × `height`, and converts to 8-bit BT.709. */
 function listColorFilters(videoStream, {width, height}) {
-    const {color_space: matrix, color_transfer: transfer, color_primaries: primaries} = videoStream;
+    const {color_transfer: transfer, color_primaries: primaries} = videoStream;
 
     if (HDR_TRANSFERS.includes(transfer)) {
         return listToneMappingFilters(videoStream, {width, height});
     }
 
-    // Players assume BT.709 for untagged HD video, whereas the scaler assumes BT.601.
-    const inputMatrix = !matrix && videoStream.height >= 720 ? 'bt709' : 'auto';
-
     return [
-        `scale=${width}:${height}:in_color_matrix=${inputMatrix}:out_color_matrix=bt709:out_range=tv,format=yuv420p`,
+        `scale=${width}:${height}:in_color_matrix=${selectInputMatrix(videoStream)}:out_color_matrix=bt709:out_range=tv,format=yuv420p`,
         WIDE_GAMUT_PRIMARIES.includes(primaries) && `colorspace=all=bt709:iall=bt709:iprimaries=${primaries}:irange=tv:range=tv`,
     ];
 }
 
 function createCommonOptions({videoStream, audioStream}) {
-    const isAudioPlayable =
-        audioStream?.codec_name === 'aac' &&
-        /^(LC|HE-AAC)/.test(audioStream.profile) &&
-        audioStream.channels <= 6 &&
-        audioStream.sample_rate <= MAX_SAMPLE_RATE;
-
     return {
         map: [videoStream, audioStream].filter(Boolean).map((stream) => `0:${stream.index}`),
         map_metadata: -1,
         map_chapters: -1,
-        ...(isAudioPlayable ? {'c:a': 'copy'} : {'c:a': 'aac', 'b:a': '160k', ac: 2, ar: MAX_SAMPLE_RATE}),
         f: 'mp4',
     };
 }
 
-/** True when a player can show the video stream as it is. `video` is the result of probeVideo. */
-export function canRemux(video) {
+/** True when the video stream, as it is, has the RenditionFormat `format` within its decoder's limits. `video` is the result of probeVideo. */
+export function canRemux(video, format) {
     const {videoStream} = video;
-    const outputSize = computeOutputSize(video);
+    const {level, bitsPerSec} = getDecoderLimits(format);
 
     return (
         videoStream.codec_name === 'h264' &&
@@ -88,17 +69,20 @@ export function canRemux(video) {
         !WIDE_GAMUT_PRIMARIES.includes(videoStream.color_primaries) &&
         !video.isInterlaced &&
         !video.hasDisplayMatrix &&
-        outputSize.width === videoStream.width &&
-        outputSize.height === videoStream.height &&
-        video.averageFrameRate <= getMaxFrameRate(outputSize) &&
+        format.rotation === 0 &&
+        format.width === videoStream.width &&
+        format.height === videoStream.height &&
+        videoStream.level > 0 &&
+        videoStream.level <= level &&
+        video.bitsPerSec <= bitsPerSec &&
+        video.averageFrameRate <= getMaxFrameRate(format) &&
         video.durationSec > 0
     );
 }
 
-export function createRemuxOptions(video) {
-    const packetCount = Math.ceil(
-        video.durationSec * (video.averageFrameRate + (video.audioStream ? MAX_SAMPLE_RATE / AAC_FRAME_SAMPLES : 0)),
-    );
+/** With `reservesIndex`, ffmpeg is faster, but fails when the header understates the frame rate. */
+export function createRemuxOptions(video, {reservesIndex} = {}) {
+    const packetCount = Math.ceil(video.durationSec * (video.averageFrameRate + (video.audioStream ? SAMPLE_RATE / AAC_FRAME_SAMPLES : 0)));
     const indexBytes = INDEX_HEADER_BYTES + packetCount * INDEX_BYTES_PER_PACKET;
 
     return {
@@ -106,16 +90,16 @@ export function createRemuxOptions(video) {
         'c:v': 'copy',
         flush_packets: 0,
         // Space reserved for the index saves the second pass over the file that `faststart` makes.
-        ...(indexBytes <= MAX_RESERVED_INDEX_BYTES ? {moov_size: indexBytes} : {movflags: '+faststart'}),
+        ...(reservesIndex && indexBytes <= MAX_RESERVED_INDEX_BYTES ? {moov_size: indexBytes} : {movflags: '+faststart'}),
     };
 }
 
-export function createTranscodeOptions(video) {
-    const outputSize = computeOutputSize(video);
+export function createTranscodeOptions(video, format) {
     const filters = [
         video.isInterlaced && 'yadif',
-        `fps=${computeOutputFrameRate(video, outputSize)}`,
-        ...listColorFilters(video.videoStream, outputSize),
+        `fps=${computeOutputFrameRate(video, format)}`,
+        ...listColorFilters(video.videoStream, computeViewportSize(format, format.rotation)),
+        ROTATION_FILTERS[format.rotation],
         'setsar=1',
         // ffmpeg 7 tags the output with the frames' values, and ffmpeg 4 with the options below.
         'setparams=colorspace=bt709:color_primaries=bt709:color_trc=bt709:range=tv',
@@ -127,8 +111,7 @@ export function createTranscodeOptions(video) {
         'c:v': 'libx264',
         preset: 'veryfast',
         crf: 20,
-        maxrate: '30M',
-        bufsize: '60M',
+        ...createRateOptions(format, video.durationSec),
         colorspace: 'bt709',
         color_primaries: 'bt709',
         color_trc: 'bt709',

@@ -6,9 +6,9 @@ const MAX_FRAME_PIXELS = 8_192 * 8_192;
 const MAX_AUDIO_PADDING_SEC = 0.5;
 const INTERLACED_FIELD_ORDERS = ['tt', 'bb', 'tb', 'bt'];
 const PROBED_ENTRIES = [
-    'format=duration',
+    'format=duration,bit_rate',
     'stream=index,codec_type,codec_name,profile,width,height,pix_fmt,field_order,sample_aspect_ratio,r_frame_rate,avg_frame_rate,duration',
-    'stream=color_space,color_transfer,color_primaries,channels,sample_rate',
+    'stream=color_space,color_transfer,color_primaries,level,bit_rate',
     'stream_disposition=attached_pic',
     // ffmpeg 4.4 has a section name only for the whole list.
     'stream_side_data_list',
@@ -60,6 +60,14 @@ function selectDurationSec(format, videoStream) {
     return Math.round((isAudioPadding ? videoStream.duration : format.duration) * 1_000) / 1_000 || undefined;
 }
 
+/** Matroska states no bitrate of a stream, and a fragmented MP4 can understate it, so the rest of the file's bitrate counts too. */
+function estimateBitsPerSec({format, streams}, videoStream) {
+    const getBitsPerSec = (stream) => Number(stream.bit_rate ?? 0);
+    const statedBitsPerSec = streams.reduce((sum, stream) => sum + getBitsPerSec(stream), 0);
+
+    return getBitsPerSec(videoStream) + Math.max(0, format.bit_rate - statedBitsPerSec);
+}
+
 /**
  * Describes a file's first video and audio streams. `width` and `height` are as displayed, after the pixel aspect ratio and the rotation.
  * `durationSec` is undefined for a live recording, whose header has none.
@@ -93,6 +101,7 @@ export async function probeVideo(sourcePath, signal) {
         hasDisplayMatrix: Boolean(displayMatrix),
         isInterlaced: await detectInterlacing({sourcePath, signal}, videoStream),
         durationSec: selectDurationSec(format, videoStream),
+        bitsPerSec: estimateBitsPerSec({format, streams}, videoStream),
         baseFrameRate: parseRatio(videoStream.r_frame_rate),
         averageFrameRate: parseRatio(videoStream.avg_frame_rate),
     };

@@ -1,0 +1,35 @@
+import {getMediaType} from '@vitrina/contract';
+import {enqueueJob} from '../../platform/jobs/enqueueJob.js';
+
+const MAX_ATTEMPTS = 4;
+// A plan precedes every render, and a sweep follows those of online screens.
+const PLAN_PRIORITY = -1;
+const SWEEP_PRIORITY = 1_000;
+
+// Queued jobs store these names, so they must not change.
+export const TASK_NAMES = Object.freeze({
+    plan: 'planRenditions',
+    sweep: 'sweepRenditions',
+    picture: 'renderPictureRendition',
+    video: 'renderVideoRendition',
+});
+
+export function selectRenderTaskName(media) {
+    return getMediaType(media).hasOwnDuration ? TASK_NAMES.video : TASK_NAMES.picture;
+}
+
+/** @param {import('./screenUsage.js').UsageFilter} filter */
+export function enqueuePlan(executor, filter) {
+    return enqueueJob(executor, TASK_NAMES.plan, filter, {priority: PLAN_PRIORITY});
+}
+
+export function enqueueSweep(executor, accountId) {
+    return enqueueJob(executor, TASK_NAMES.sweep, {accountId}, {jobKey: `${TASK_NAMES.sweep}:${accountId}`, priority: SWEEP_PRIORITY});
+}
+
+/** Replaces the waiting job of the Demand, if it has one. */
+export function enqueueRender(executor, accountId, {id, media, priority}) {
+    const payload = {accountId, mediaId: media.id, requestId: id};
+
+    return enqueueJob(executor, selectRenderTaskName(media), payload, {jobKey: id, maxAttempts: MAX_ATTEMPTS, priority});
+}
