@@ -23,6 +23,7 @@ export const ERROR_STATUSES = Object.freeze({
     // details: {freeBytes}
     quota_exceeded: 409,
     screen_offline: 409,
+    upload_offset_mismatch: 409,
     // details: {sign}
     sign_conflict: 409,
     // details: {currentEpoch}

@@ -17,6 +17,7 @@ export const ROLES_BY_ACTION = Object.freeze({
     'media.retry': OPERATORS,
     'media.rotate': OPERATORS,
     'media.update': OPERATORS,
+    'media.upload': OPERATORS,
     'notificationPrefs.update': ALL_ROLES,
     'playlists.create': OPERATORS,
     'playlists.delete': OPERATORS,

@@ -102,6 +102,7 @@ test('acceptance check 8: Quota check', async () => {
     const heldRoutes = [];
 
     await interceptUploads(app, (route) => heldRoutes.push(route));
+    await app.page.route(`${harness.server.url}/uploads`, (route) => heldRoutes.push(route));
     await runWithTemporaryPath('tour.mp4', async (filePath) => {
         await fs.writeFile(filePath, Buffer.alloc(50_000_000));
         await chooseFromLibrary(app, [filePath]);

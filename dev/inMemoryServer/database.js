@@ -7,6 +7,7 @@ export function createDatabase({users = [buildUser()], plays = [], ...collection
     const tables = Object.fromEntries(
         Object.keys(COLLECTION_SCHEMAS).map((name) => [name, new Map(collections[name]?.map((record) => [record.id, record]))]),
     );
+    const unfinishedUploadByKey = new Map();
 
     function listPlaylistScreens(playlistId) {
         return [...tables.screens.values()].filter((screen) => listScreenPlaylistIds(screen).includes(playlistId));
@@ -34,6 +35,8 @@ export function createDatabase({users = [buildUser()], plays = [], ...collection
     return {
         users: users.map((user) => ({...user})),
         plays: [...plays],
+        /** Each has `offset`, which a test may change, and `reservedBytes`. */
+        unfinishedUploadByKey,
         getRecord,
         listRecords,
         listPlaylistScreens,
@@ -49,9 +52,10 @@ export function createDatabase({users = [buildUser()], plays = [], ...collection
         },
         serializeUser(user) {
             const mediaBytes = listRecords('media').reduce((sum, media) => sum + (media.status === 'failed' ? 0 : media.sizeBytes), 0);
+            const reservedBytes = [...unfinishedUploadByKey.values()].reduce((sum, upload) => sum + upload.reservedBytes, 0);
             const fields = Object.fromEntries(Object.keys(userSchema.shape).map((field) => [field, user[field]]));
 
-            return {...fields, storageUsedBytes: user.storageUsedBytes + mediaBytes};
+            return {...fields, storageUsedBytes: user.storageUsedBytes + mediaBytes + reservedBytes};
         },
     };
 }

@@ -1,5 +1,12 @@
 import {ERROR_STATUSES} from '@vitrina/contract';
 
+/** A handler's result that has its own status or headers. */
+export class HttpResponse {
+    constructor({status, headers = {}, body}) {
+        Object.assign(this, {status, headers, body});
+    }
+}
+
 export class HttpError extends Error {
     constructor(code, details, message = `Request failed with ${code}`) {
         super(message);

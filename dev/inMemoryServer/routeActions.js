@@ -32,4 +32,8 @@ export const ACTION_BY_ROUTE = {
     'POST /screens/:id/screenshot': 'screens.requestScreenshot',
     'POST /screens/:id/stop-identify': 'screens.identify',
     'POST /signs/preview': 'signs.preview',
+    'POST /uploads': 'media.upload',
+    'HEAD /uploads/:id': 'media.upload',
+    'PATCH /uploads/:id': 'media.upload',
+    'DELETE /uploads/:id': 'media.upload',
 };

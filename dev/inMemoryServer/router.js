@@ -1,6 +1,6 @@
 import {createHash} from 'node:crypto';
 import {isActionAllowed} from '@vitrina/contract';
-import {HttpError} from './httpError.js';
+import {HttpError, HttpResponse} from './httpError.js';
 import {ACTION_BY_ROUTE} from './routeActions.js';
 import {createAuthRoutes} from './routes/auth.js';
 import {createCollectionRoutes} from './routes/collections.js';
@@ -66,6 +66,10 @@ export function createRouter(context) {
         }
 
         const body = runHandler();
+
+        if (body instanceof HttpResponse) {
+            return body;
+        }
 
         if (body === undefined) {
             return {status: 204, headers: {}};

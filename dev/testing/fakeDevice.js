@@ -42,19 +42,20 @@ function createMediaPorts(state, server) {
         return fileId;
     }
 
-    // Reports half of the file as sent until the server responds, so that `server.holdRequest` shows an upload in progress.
-    async function uploadFile({url, method, headers, fields, fileId, onProgress, signal}) {
+    // Reports half of the body as sent until the server responds, so that `server.holdRequest` shows an upload in progress.
+    async function sendFile({url, method, headers, fields, fileId, startOffset = 0, endOffset, onProgress, signal}) {
         const file = files.get(fileId);
+        const totalBytes = (endOffset ?? file.sizeBytes) - startOffset;
         const {pathname, searchParams} = new URL(url);
-        const request = {method, path: pathname, query: Object.fromEntries(searchParams), headers, body: fields, file};
+        const request = {method, path: pathname, query: Object.fromEntries(searchParams), headers, body: fields ?? {endOffset}, file};
 
-        onProgress({sentBytes: Math.floor(file.sizeBytes / 2), totalBytes: file.sizeBytes});
+        onProgress({sentBytes: Math.floor(totalBytes / 2), totalBytes});
 
-        const {status, body} = await server.sendRequest(request, signal);
+        const response = await server.sendRequest(request, signal);
 
-        onProgress({sentBytes: file.sizeBytes, totalBytes: file.sizeBytes});
+        onProgress({sentBytes: totalBytes, totalBytes});
 
-        return {status, bodyText: JSON.stringify(body)};
+        return {status: response.status, headers: response.headers, bodyText: JSON.stringify(response.body) ?? ''};
     }
 
     return {
@@ -62,6 +63,7 @@ function createMediaPorts(state, server) {
             takePhoto: createPicker(),
             recordVideo: createPicker(),
             pickFromLibrary: createPicker(),
+            pickFiles: createPicker(),
             recoverCapture: jest.fn(async () => state.pendingCapture ?? null),
         },
         fileStore: {
@@ -73,7 +75,7 @@ function createMediaPorts(state, server) {
                 files.delete(fileId);
             }),
         },
-        fileUploader: {uploadFile: jest.fn(uploadFile)},
+        fileUploader: {uploadFile: jest.fn(sendFile), uploadChunk: jest.fn(sendFile)},
         fileSharer: {shareTextFile: jest.fn(async () => {})},
     };
 }

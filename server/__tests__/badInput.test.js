@@ -99,7 +99,7 @@ for (const [routeName, {client, requests}] of createRouteExamples(sharedFixture)
 
                 assert.ok(status < 500, JSON.stringify(body));
 
-                if (status >= 400 && !request.form) {
+                if (status >= 400 && !request.form && !routeName.startsWith('HEAD ')) {
                     errorResponseSchema.parse(body);
                 }
             });
@@ -109,7 +109,8 @@ for (const [routeName, {client, requests}] of createRouteExamples(sharedFixture)
     if (server.routesByName.get(routeName).schema?.headers?.shape['idempotency-key']) {
         test(`${routeName} names an invalid Idempotency-Key, and has no server error for any other`, async () => {
             const example = createRouteExamples(await createAccountFixture(server)).get(routeName);
-            const sendWithKey = (key) => sendRequest(example.client, {...example.requests[0], headers: {'idempotency-key': key}});
+            const [request] = example.requests;
+            const sendWithKey = (key) => sendRequest(example.client, {...request, headers: {...request.headers, 'idempotency-key': key}});
             // A header value can hold only Latin-1 characters, and no NUL.
             const keyArbitrary = fc.string({unit: fc.constantFrom("'", '"', '\\', '%', '$1', '../', '\x80', '\xff'), minLength: 1});
 
@@ -122,7 +123,7 @@ for (const [routeName, {client, requests}] of createRouteExamples(sharedFixture)
         });
     }
 
-    if (!/^(GET|OPTIONS) /.test(routeName)) {
+    if (!/^(GET|HEAD|OPTIONS) /.test(routeName)) {
         test(`${routeName} refuses an oversize body and names the limit`, async () => {
             const {bodyLimit = 1_000_000} = server.routesByName.get(routeName);
             const [{params, form}] = requests;

@@ -1,6 +1,7 @@
 // A valid request for every route of the server. The access and bad-input tests derive their requests from these.
 
 import {randomUUID} from 'node:crypto';
+import {TUS_HEADERS} from '@vitrina/contract';
 import {DEFAULT_SCREEN_SETTINGS} from '@vitrina/contract';
 import {runAdminCommand} from '../admin/runAdminCommand.js';
 import {setStorageQuota} from '../features/accounts/storage.js';
@@ -10,6 +11,8 @@ import {insertScreen} from '../testing/testRecords.js';
 import {startTestServer} from '../testing/testServer.js';
 
 const JPEG = await createTestImage({format: 'jpeg'});
+const CREATION_HEADERS = {...TUS_HEADERS, 'upload-length': JPEG.length};
+const CHUNK_HEADERS = {...TUS_HEADERS, 'upload-offset': 0, 'content-type': 'application/offset+octet-stream'};
 const PAGE_URL = 'https://127.0.0.1/menu';
 const UNKNOWN_PLAYER_TOKEN = 'A'.repeat(43);
 const PAGE_QUERY = {limit: 5, cursor: ''};
@@ -25,8 +28,10 @@ export async function startRouteServer() {
     const server = await startTestServer(ROUTE_SERVER_ENVIRONMENT);
     const entries = server.routes.flatMap((route) => [route.method].flat().map((method) => [`${method} ${route.url}`, route]));
 
-    // Fastify derives each HEAD route from a GET route.
-    return Object.assign(server, {routesByName: new Map(entries.filter(([name]) => !name.startsWith('HEAD ')))});
+    // Fastify derives a HEAD route from each GET route.
+    const isDerived = (name) => name.startsWith('HEAD ') && entries.some(([otherName]) => otherName === name.replace('HEAD', 'GET'));
+
+    return Object.assign(server, {routesByName: new Map(entries.filter(([name]) => !isDerived(name)))});
 }
 
 /** Adds one record of each kind to the account of `operator`, which must have an alert after the upload. */
@@ -52,6 +57,13 @@ export async function createRecordFixture(database, operator, now) {
     return {operator, ids, image, plays, player: screen.player, pairingCode: (await registerTestPlayer(operator.baseUrl)).pairingCode};
 }
 
+/** Adds an unfinished upload, which needs free storage, to the result of createRecordFixture. */
+export async function addUploadFixture(fixture) {
+    const {id: uploadId} = await fixture.operator.post('/uploads', undefined, {headers: CREATION_HEADERS});
+
+    return {...fixture, ids: {...fixture.ids, uploadId}};
+}
+
 /** Resolves to a new account with one record of each kind. */
 export async function createAccountFixture({clock, database, createOperator}) {
     // The upload fills the quota, which raises an alert.
@@ -61,7 +73,7 @@ export async function createAccountFixture({clock, database, createOperator}) {
 
     await runAdminCommand({database, clock}, {accountId, action: 'account.setQuota'}, (command) => setStorageQuota(command, 1_000_000));
 
-    return fixture;
+    return addUploadFixture(fixture);
 }
 
 /**
@@ -104,6 +116,7 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
             // Both sockets authenticate by their first message.
             'GET /events': {expectedStatus: 404},
             'GET /player/socket': {expectedStatus: 404},
+            'OPTIONS /uploads': {},
             'OPTIONS *': {headers: {origin: 'http://localhost', 'access-control-request-method': 'GET'}},
             'POST /signup': {form: {displayName: name, email: `new-${credentials.email}`, password: credentials.password}},
             'POST /auth/login': {body: credentials},
@@ -183,10 +196,14 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
                 {params: {id: ids.signId}, body: {sign}},
                 {params: {id: ids.signId}, body: {baseSign: {...sign, photoMediaId: randomUUID()}}},
             ],
-            'PUT /media/:id/file': {params: {id: mediaId}, upload: {}},
+            'PUT /media/:id/file': {params: {id: mediaId}, query: {baseRevision: '1000000'}, upload: {}},
             'POST /media/:id/rotate': {params: {id: mediaId}, body: {degrees: 90}},
             'POST /media/:id/retry': {params: {id: webPageId}},
             'DELETE /media/:id': {params: {id: mediaId}, query: {force: true}},
+            'POST /uploads': {headers: CREATION_HEADERS},
+            'HEAD /uploads/:id': {params: {id: ids.uploadId}, headers: TUS_HEADERS},
+            'PATCH /uploads/:id': {params: {id: ids.uploadId}, headers: CHUNK_HEADERS},
+            'DELETE /uploads/:id': {params: {id: ids.uploadId}, headers: TUS_HEADERS},
             'POST /playlists': {body: playlist},
             'PATCH /playlists/:id': [
                 {params: {id: playlistId}, body: playlist},

@@ -42,8 +42,9 @@ test('every write of a session refuses a stale epoch, except a file upload', asy
     const requests = [...createRouteExamples(fixture).values()]
         .flatMap((example) => (['user', 'operator'].includes(example.access) ? example.requests : []))
         .filter(({expectedStatus}) => !expectedStatus);
-    const isExempt = ({routeName, upload}) => routeName.startsWith('GET ') || upload;
-    const sendStaleRequest = (request) => sendRequest(fixture.operator, {...request, ...createOptions(9)});
+    const isExempt = ({routeName, upload}) => routeName.startsWith('GET ') || routeName.includes(' /uploads') || upload;
+    const sendStaleRequest = (request) =>
+        sendRequest(fixture.operator, {...request, headers: {...request.headers, ...createOptions(9).headers}});
 
     await commitEpoch(fixture.operator, 10);
 

@@ -6,7 +6,8 @@ export async function listReferencedKeys(executor) {
     const queries = await executor.queryRows(
         `SELECT format('SELECT %1$I AS key FROM %2$I WHERE %1$I IS NOT NULL', column_name, table_name) AS text
          FROM information_schema.columns
-         WHERE table_schema = current_schema() AND table_name IN ('media', 'players', 'renditions') AND column_name ~ '(^|_)key$'`,
+         WHERE table_schema = current_schema() AND table_name IN ('media', 'players', 'renditions', 'upload_parts')
+           AND column_name ~ '(^|_)key$'`,
     );
 
     return (await executor.queryRows(queries.map(({text}) => text).join(' UNION '))).map(({key}) => key);

@@ -39,11 +39,12 @@ export async function createTestStorage() {
 
         listFileKeys,
 
-        /** Waits until the media directory holds exactly the files that items refer to, and those whose delayed deletion is scheduled. */
+        /** Waits until the media directory holds exactly the files that rows refer to, and those whose delayed deletion is scheduled. */
         waitUntilFilesMatchRows: () =>
             waitUntil(async () => {
                 const rows = await database.queryRows(
-                    'SELECT key FROM renditions UNION SELECT key FROM unreferenced_files WHERE owner_id IS NULL',
+                    `SELECT key FROM renditions UNION SELECT key FROM upload_parts
+                     UNION SELECT key FROM unreferenced_files WHERE owner_id IS NULL`,
                 );
 
                 return String(rows.map(({key}) => key).sort()) === String(await listFileKeys());

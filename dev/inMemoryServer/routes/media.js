@@ -1,26 +1,22 @@
 import {
     bulkMediaDeletionSchema,
     bulkMediaMoveSchema,
-    computeFreeBytes,
     folderChangesSchema,
     folderRequestSchema,
     getMediaType,
-    LIMITS,
     mediaChangesSchema,
     mediaRequestSchema,
     mediaRotationSchema,
     removeOverrideMedia,
-    replacementQuerySchema,
 } from '@vitrina/contract';
 import {buildFolder, buildMedia} from '../factories.js';
-import {HttpError, parseInput} from '../httpError.js';
+import {HttpError, HttpResponse, parseInput} from '../httpError.js';
 import {transformScreens} from './screens.js';
+import {createUploadHandlers} from './uploads.js';
 import {prepareSignFields} from './signs.js';
 
 export function createMediaRoutes({database}) {
-    const mediaIdByUploadKey = new Map();
-    const replacementKeys = new Set();
-    const fileRevisionByMediaId = new Map();
+    const uploads = createUploadHandlers(database);
 
     /** Throws `validation_failed` unless the property `capability` of the item's MediaType is true. */
     function getMediaWithCapability(id, capability) {
@@ -29,30 +25,6 @@ export function createMediaRoutes({database}) {
         if (!getMediaType(media)[capability]) {
             throw new HttpError('validation_failed');
         }
-
-        return media;
-    }
-
-    function checkFileSize({user, file}, replacedBytes = 0) {
-        const freeBytes = computeFreeBytes(database.serializeUser(user));
-
-        if (file.sizeBytes > LIMITS.fileBytes) {
-            throw new HttpError('file_too_large');
-        }
-
-        if (file.sizeBytes - replacedBytes > freeBytes) {
-            throw new HttpError('quota_exceeded', {freeBytes});
-        }
-    }
-
-    // The item stays `processing` until a test updates it.
-    function uploadFile({user, headers, body, file}) {
-        const folderId = database.listRecords('folders').find(({id}) => id === body?.folderId)?.id ?? null;
-        const fields = {type: file.type, sizeBytes: file.sizeBytes, name: body?.name ?? file.name, folderId};
-        const media = buildMedia({...fields, status: 'processing', url: null, thumbnailUrl: null});
-
-        checkFileSize({user, file});
-        mediaIdByUploadKey.set(headers['idempotency-key'], media.id);
 
         return media;
     }
@@ -114,30 +86,13 @@ export function createMediaRoutes({database}) {
             database.deleteRecord('folders', id);
         },
         'POST /media': (request) =>
-            database.insertRecord('media', request.file ? uploadFile(request) : createMedia(parseInput(mediaRequestSchema, request.body))),
-        'PUT /media/:id/file': (request) => {
-            const media = getMediaWithCapability(request.id, 'isFile');
-            const key = request.headers['idempotency-key'] ?? Symbol();
-            const {baseRevision} = parseInput(replacementQuerySchema, request.query);
-
-            if (replacementKeys.has(key)) {
-                return media;
-            }
-
-            if (fileRevisionByMediaId.get(media.id) > baseRevision) {
-                throw new HttpError('media_conflict', {revision: media.revision});
-            }
-
-            if (!request.file) {
-                throw new HttpError('unsupported_media_type');
-            }
-
-            checkFileSize(request, media.sizeBytes);
-            replacementKeys.add(key);
-            fileRevisionByMediaId.set(media.id, media.revision + 1);
-
-            return database.updateRecord('media', request.id, {sizeBytes: request.file.sizeBytes, updatePending: true});
-        },
+            request.file
+                ? uploads.acceptMultipart(request, {...request.body})
+                : database.insertRecord('media', createMedia(parseInput(mediaRequestSchema, request.body))),
+        'PUT /media/:id/file': (request) =>
+            uploads.acceptMultipart(request, {...request.query, mediaId: getMediaWithCapability(request.id, 'isFile').id}),
+        'POST /uploads': (request) => new HttpResponse({status: 201, body: uploads.createUpload(request)}),
+        'PATCH /uploads/:id': (request) => new HttpResponse({status: 204, headers: uploads.appendChunk(request)}),
         'PATCH /media/:id': ({id, body}) => updateMedia(id, parseInput(mediaChangesSchema, body)),
         'POST /media/:id/rotate': ({id, body}) => {
             parseInput(mediaRotationSchema, body);
@@ -158,6 +113,10 @@ export function createMediaRoutes({database}) {
                 mediaIds: [database.getRecord('media', id).id],
                 force: String(query.force) === 'true',
             }),
-        'DELETE /media/uploads/:id': ({id}) => deleteMediaItems({mediaIds: [database.getRecord('media', mediaIdByUploadKey.get(id)).id]}),
+        'DELETE /media/uploads/:id': ({id: key}) => {
+            if (!database.unfinishedUploadByKey.delete(key)) {
+                deleteMediaItems({mediaIds: [database.getRecord('media', uploads.findCreatedMediaId(key)).id]});
+            }
+        },
     };
 }

@@ -20,7 +20,8 @@ export const alertsFeature = {
             await updateScreenAlerts(command, change);
         }
 
-        for (const {after} of command.listChanges('storage')) {
+        // Only the final value counts: a finished upload releases its reservation before it adds its file.
+        for (const {after} of command.listChanges('storage').slice(-1)) {
             await updateStorageAlert(command, after);
         }
     },

@@ -14,7 +14,7 @@ import {
     replacementQuerySchema,
 } from '@vitrina/contract';
 import {z} from 'zod';
-import {createCommandOptions, deriveCommandId} from '../../platform/commands/requestCommands.js';
+import {createCommandOptions} from '../../platform/commands/requestCommands.js';
 import {runCommand} from '../../platform/commands/runCommand.js';
 import {idempotencyHeadersSchema, NO_CONTENT_RESPONSE} from '../../platform/http/schemas.js';
 import {assertFolderExists} from '../folders/index.js';
@@ -23,7 +23,9 @@ import {formatMediaItem, readMediaPage} from './mediaItems.js';
 import {readCommandMediaRow, readMediaRow} from './mediaRows.js';
 import {drainRequest} from './upload/drainRequest.js';
 import {MULTIPART_OPTIONS} from './upload/receiveUpload.js';
-import {replaceMediaFile, uploadMedia} from './upload/uploads.js';
+import {registerResumableUploads} from './upload/resumable/routes.js';
+import {deleteUploadByKey} from './upload/resumable/uploadRows.js';
+import {deriveUploadCommandId, storeMultipartUpload} from './upload/uploads.js';
 
 const PAGE_RESPONSE = {200: createPageSchema(mediaItemSchema)};
 const ITEM_ROUTE_SCHEMA = {params: idParamsSchema, response: {200: mediaItemSchema}};
@@ -36,6 +38,7 @@ export async function registerMediaRoutes(app, context) {
         formatMediaItem(body?.sign ? await waitForPendingUpdate(database, session, row) : row, files);
 
     await app.register(multipart, MULTIPART_OPTIONS);
+    await app.register(registerResumableUploads, {context});
 
     app.get(
         '/media',
@@ -71,7 +74,7 @@ export async function registerMediaRoutes(app, context) {
         async (request, reply) => {
             const row = request.body
                 ? await runRequestCommand(request, (command) => createMedia(command, request.body), {readResult: readCommandMediaRow})
-                : await uploadMedia(context, request);
+                : await storeMultipartUpload(context, request);
 
             return reply.code(201).send(await formatWrittenItem(request, row));
         },
@@ -82,15 +85,19 @@ export async function registerMediaRoutes(app, context) {
         {
             config: {action: 'media.delete'},
             schema: {
-                summary: 'Delete the item that an upload with this Idempotency-Key created, unless it is in a playlist',
+                summary: 'Cancel the unfinished upload with this Idempotency-Key, or delete its new item unless that is in a playlist',
                 params: z.object({idempotencyKey: idempotencyHeadersSchema.shape['idempotency-key'].unwrap()}),
                 response: NO_CONTENT_RESPONSE,
             },
         },
         async (request, reply) => {
-            const id = deriveCommandId(request.session.accountId, '/media', request.params.idempotencyKey);
+            const {idempotencyKey} = request.params;
 
-            await runRequestCommand(request, (command) => deleteMedia(command, id));
+            await runRequestCommand(request, async (command) => {
+                if (!(await deleteUploadByKey(command, idempotencyKey))) {
+                    await deleteMedia(command, deriveUploadCommandId(command.actor, idempotencyKey, {isReplacement: false}));
+                }
+            });
 
             return reply.code(204).send();
         },
@@ -152,7 +159,8 @@ export async function registerMediaRoutes(app, context) {
                 headers: idempotencyHeadersSchema,
             },
         },
-        async (request) => formatMediaItem(await replaceMediaFile(context, request), files),
+        async (request) =>
+            formatMediaItem(await storeMultipartUpload(context, request, {...request.query, mediaId: request.params.id}), files),
     );
 
     app.post(

@@ -20,6 +20,11 @@ export function useCancelledUploads() {
     return useObservable(useUploadQueue().cancelledUploads);
 }
 
+/** Returns the destinations of the pickers that have not handed their files over yet. */
+export function usePendingPicks() {
+    return useObservable(useUploadQueue().pendingPicks);
+}
+
 /** Returns `{ratio, remainingSec}`, or undefined unless the upload is being sent. Renders only on that upload's progress. */
 export function useUploadProgress(id) {
     const {subscribeToProgress, getProgress} = useUploadQueue();

@@ -11,8 +11,11 @@ import {
     reportSummarySchema,
     screenSchema,
     sessionSchema,
+    TUS_HEADERS,
+    uploadStateSchema,
     userSchema,
 } from '@vitrina/contract';
+import {encode as encodeBase64} from 'js-base64';
 import {ApiError} from 'core/api/ApiError';
 
 const PAGE_SCHEMAS = Object.fromEntries(Object.entries(COLLECTION_SCHEMAS).map(([name, schema]) => [name, createPageSchema(schema)]));
@@ -92,6 +95,18 @@ export function createApiClient({sendRequest}) {
         updateScreens: (screenIds, changes) => callApi('PATCH', '/screens', {body: {screenIds, changes}, schema: PAGE_SCHEMAS.screens}),
         moveMedia: (mediaIds, folderId) => callApi('POST', '/media/move', {body: {mediaIds, folderId}, schema: PAGE_SCHEMAS.media}),
         deleteMedia: (mediaIds, confirmedPlaylistIds) => callApi('POST', '/media/delete', {body: {mediaIds, confirmedPlaylistIds}}),
+        /** Creates a resumable upload, or resolves to the current state of the one with `idempotencyKey`. */
+        createUpload({sizeBytes, metadata}, idempotencyKey) {
+            const pairs = Object.entries(metadata).map(([name, value]) => `${name} ${encodeBase64(value)}`);
+            const headers = {
+                ...TUS_HEADERS,
+                'Idempotency-Key': idempotencyKey,
+                'Upload-Length': String(sizeBytes),
+                'Upload-Metadata': pairs.join(','),
+            };
+
+            return callApi('POST', '/uploads', {headers, schema: uploadStateSchema});
+        },
         deleteUpload: (idempotencyKey) => callApi('DELETE', `/media/uploads/${idempotencyKey}`),
         /** A repeat without a file changes nothing, and succeeds only if the server has accepted `idempotencyKey`. */
         confirmReplacement: (id, idempotencyKey) =>

@@ -1,7 +1,7 @@
 import {isTransientError} from 'core/api/ApiError';
 import {combineCleanups} from 'core/primitives/observable';
 import {createRetryDelays} from 'core/uploads/retryDelays';
-import {createLateCancellation, isReplacement} from 'core/uploads/upload';
+import {createLateCancellation, isReplacement, isResumable} from 'core/uploads/upload';
 
 // With these codes the server reports that it has no file for an Idempotency-Key: of a new item, and of a replacement.
 const ABSENT_FILE_CODES = {newItem: 'not_found', replacement: 'unsupported_media_type'};
@@ -11,8 +11,8 @@ const MAX_ABSENT_FILE_RETRY_COUNT = 6;
 const isFileAbsent = (upload, {code}) => code === ABSENT_FILE_CODES[isReplacement(upload) ? 'replacement' : 'newItem'];
 
 /**
- * Deletes the item that each cancelled upload may have created, and then removes the upload. A replacement that the server has accepted
- * cannot be reverted, and returns to the queue as accepted. Returns a function that stops it.
+ * Deletes the reservation or the item that each cancelled upload may have created, and then removes the upload. A replacement that the
+ * server has accepted cannot be reverted, and returns to the queue as accepted. Returns a function that stops it.
  */
 export function startCancellationWorker({uploadStore, currentStore, connection}) {
     const {cancelledUploads, addUploads, removeUploads} = uploadStore;
@@ -26,9 +26,14 @@ export function startCancellationWorker({uploadStore, currentStore, connection})
             : error.code !== 'unauthorized' && !isTransientError(error);
     }
 
-    /** Resolves to the MediaItem of an accepted replacement, and to undefined once a new item is deleted. */
+    /** Resolves to the MediaItem of an accepted replacement, and otherwise to undefined. */
     async function sendCancellation(api, upload) {
         const {mediaId, idempotencyKey} = upload;
+
+        // With the key of a replacement, this call deletes no item.
+        if (mediaId && isResumable(upload)) {
+            await api.deleteUpload(idempotencyKey).catch((error) => error.code === 'not_found' || Promise.reject(error));
+        }
 
         if (isReplacement(upload)) {
             return api.confirmReplacement(mediaId, idempotencyKey);

@@ -7,7 +7,7 @@ const OFFICE_MIME_TYPE_PATTERN = /ms-?word|ms-powerpoint|wordprocessingml|presen
 /** The limits of a captured photo: the long side of a 4K panel, and a JPEG quality from 0 to 1 that looks the same on it. */
 export const CAPTURE_LIMITS = Object.freeze({maxSidePixels: 3_840, jpegQuality: 0.85});
 
-/** Returns a PickedFile's `type`, which selects its lane and its thumbnail in the queue. The server detects the format from the content. */
+/** Returns a PickedFile's `type`, which selects its concurrency limit and its thumbnail in the queue. The server detects the format from the content. */
 export function detectFileType({name, mimeType}) {
     if (mimeType?.startsWith('video/') || VIDEO_NAME_PATTERN.test(name)) {
         return 'video';

@@ -24,17 +24,17 @@ export function createProgressTracker() {
     const progressById = new Map();
     const changes = createEmitter();
 
-    function trackTransfer(id) {
+    function trackTransfer(id, initialRatio) {
         let samples = [];
-        let ratio = 0;
+        let ratio = initialRatio;
 
         const throttle = createThrottle(() => {
             const timeMs = Date.now();
 
-            // A request that is repeated after a token refresh starts again from 0.
+            // A request that is repeated after a token refresh lowers the ratio.
             samples = [...samples.filter((sample) => timeMs - sample.timeMs <= RATE_WINDOW_MS && sample.ratio <= ratio), {timeMs, ratio}];
             progressById.set(id, {ratio, remainingSec: estimateRemainingSec(samples)});
-            samples = ratio > 0 ? samples : [];
+            samples = ratio > initialRatio ? samples : [];
             changes.emit();
         }, PUBLISH_INTERVAL_MS);
 

@@ -1,5 +1,5 @@
 import {computeFreeBytes, LIMITS} from '@vitrina/contract';
-import {createFailure} from 'core/uploads/upload';
+import {createFailure, hasReservation} from 'core/uploads/upload';
 
 export const isOversized = ({sizeBytes}) => sizeBytes > LIMITS.fileBytes;
 
@@ -10,7 +10,7 @@ function sumRequiredBytes(uploads) {
 
 /** Returns the storage of `user` that is left once `uploads` have arrived. */
 export function computeAvailableBytes(user, uploads) {
-    return Math.max(0, computeFreeBytes(user) - sumRequiredBytes(uploads));
+    return Math.max(0, computeFreeBytes(user) - sumRequiredBytes(uploads.filter((upload) => !hasReservation(upload))));
 }
 
 /**

@@ -1,4 +1,8 @@
+import {BYTES_PER_MEGABYTE} from '@vitrina/contract';
 import {z} from 'zod';
+
+/** The most that one request carries. A larger file is sent in chunks through `/uploads`. */
+export const CHUNK_BYTES = 4 * BYTES_PER_MEGABYTE;
 
 /**
  * One file in the queue. Its status moves through importing, checking (the quota), queued (which includes sending), processing and ready,
@@ -11,7 +15,7 @@ export const uploadSchema = z.object({
     position: z.number(),
     status: z.enum(['importing', 'checking', 'queued', 'processing', 'ready', 'failed', 'cancelled']),
     name: z.string(),
-    type: z.enum(['image', 'video']),
+    type: z.enum(['image', 'video', 'document']),
     sizeBytes: z.number(),
     // When `isCapture` is true, the queue holds the only copy of the file.
     isCapture: z.boolean(),
@@ -25,19 +29,25 @@ export const uploadSchema = z.object({
     replacedSizeBytes: z.number().nullable(),
     idempotencyKey: z.string(),
     attemptCount: z.number(),
+    // The bytes that the server has of a resumable upload. Absent until it has reserved the file's storage.
+    confirmedOffset: z.number().optional(),
     // True for a replacement that the server accepted although it was cancelled.
     isCancelledLate: z.boolean().optional(),
     // The screens whose override waited for the file while it was processed.
     targetScreenIds: z.array(z.string()).optional(),
-    // The fields of an ApiError. The queue's own codes are `import_failed`, `file_missing`, `device_storage_full`, `transfer_failed`
-    // and `conversion_failed`.
+    // The fields of an ApiError. The queue's own codes are `import_failed`, `file_missing`, `office_file`, `device_storage_full`,
+    // `transfer_failed` and `conversion_failed`.
     error: z.looseObject({code: z.string()}).nullable(),
 });
 
-const PERMANENT_ERROR_CODES = ['file_missing', 'file_too_large', 'unsupported_media_type'];
+const PERMANENT_ERROR_CODES = ['file_missing', 'file_too_large', 'office_file', 'unsupported_media_type'];
 const PERMANENT_FAILURE_CODES = ['file_corrupt', 'unsupported_codec', 'image_too_large'];
 
 export const isReplacement = ({replacedSizeBytes}) => replacedSizeBytes !== null;
+export const isResumable = ({sizeBytes}) => sizeBytes > CHUNK_BYTES;
+/** True when the user's `storageUsedBytes` includes the file, although it has not arrived. */
+export const hasReservation = ({confirmedOffset}) => confirmedOffset !== undefined;
+export const computeConfirmedRatio = ({confirmedOffset, sizeBytes}) => (confirmedOffset ? confirmedOffset / sizeBytes : 0);
 export const isReady = ({status}) => status === 'ready';
 export const isFailed = ({status}) => status === 'failed';
 export const isCancelled = ({status}) => status === 'cancelled';

@@ -1,78 +1,18 @@
 import {MS_PER_MINUTE} from '@vitrina/contract';
 import {v4 as createUuid} from 'uuid';
-import {combineCleanups} from 'core/primitives/observable';
+import {combineCleanups, createObservable} from 'core/primitives/observable';
 import {ignoreError} from 'core/primitives/tasks';
 import {startCancellationWorker} from 'core/uploads/cancellationWorker';
+import {isOfficeFile} from 'core/uploads/fileTypes';
 import {startProcessingWatcher} from 'core/uploads/processingWatcher';
 import {createProgressTracker} from 'core/uploads/progressTracker';
 import {isOversized} from 'core/uploads/quotaCheck';
-import {
-    createFailure,
-    createLateCancellation,
-    hasConflict,
-    isAccepted,
-    isFailed,
-    isReady,
-    isReplacement,
-    isRetryable,
-    isSettled,
-} from 'core/uploads/upload';
+import {createFailure, isAccepted, isReady, isRetryable, isSettled} from 'core/uploads/upload';
+import {createUpload, getCancellationChanges, getRetryChanges} from 'core/uploads/uploadChanges';
 import {createUploadScheduler} from 'core/uploads/uploadScheduler';
 import {createUploadStore} from 'core/uploads/uploadStore';
 
 const READY_RETENTION_MS = 10 * MS_PER_MINUTE;
-
-function createUpload(pickedFile, position, {id = createUuid(), userId, isCapture = false, folderId = null, replacedMedia, mediaRevision}) {
-    const {name, type, sizeBytes, uri} = pickedFile;
-
-    return {
-        id,
-        userId,
-        position,
-        status: 'importing',
-        name,
-        type,
-        sizeBytes,
-        isCapture,
-        fileId: null,
-        folderId,
-        mediaId: replacedMedia?.id ?? null,
-        mediaRevision,
-        replacedSizeBytes: replacedMedia?.sizeBytes ?? null,
-        idempotencyKey: createUuid(),
-        attemptCount: 0,
-        error: null,
-        pickedFile,
-        localUri: uri,
-    };
-}
-
-function getRetryChanges({pickedFile, error}) {
-    if (pickedFile) {
-        return {status: 'importing'};
-    }
-
-    // The item to replace was deleted, so the file becomes a new one.
-    if (error.code === 'not_found') {
-        return {status: 'checking', mediaId: null, replacedSizeBytes: null, folderId: null};
-    }
-
-    if (hasConflict({error})) {
-        return {status: 'checking', mediaRevision: error.details.revision};
-    }
-
-    // After a lost response the server's figures already include the file, so a second quota check could count it twice.
-    return {status: error.isTransient ? 'queued' : 'checking'};
-}
-
-/** Returns null when no request was sent, or when the server refused the last one. */
-function getCancellationChanges(upload) {
-    if (isReplacement(upload) && isAccepted(upload)) {
-        return createLateCancellation();
-    }
-
-    return upload.attemptCount > 0 && (!isFailed(upload) || upload.error.isTransient) ? {status: 'cancelled'} : null;
-}
 
 /** The upload queue. Uploads belong to the user who picked them, and outlast a sign-out and a restart. */
 export function createUploadQueue({session, connection, serverData, adapters}) {
@@ -82,12 +22,27 @@ export function createUploadQueue({session, connection, serverData, adapters}) {
     const progressTracker = createProgressTracker();
     const startScheduler = createUploadScheduler({uploadStore, progressTracker, session, connection, serverData, adapters});
     const {userUploads, removeUploads} = uploadStore;
+    const pendingPicks = createObservable([]);
     let lastPosition = 0;
     let retentionTimer;
     let captureRecovery;
 
     const listCurrentVersions = (uploads) => uploads.map(({id}) => uploadStore.getUpload(id)).filter(Boolean);
-    const importPickedFiles = (uploads) => uploadStore.importFiles(uploads.filter(({pickedFile}) => pickedFile));
+
+    /** Photos do not wait for the import of other files. */
+    function importPickedFiles(uploads) {
+        const pickedUploads = uploads.filter(({pickedFile}) => pickedFile);
+        const groups = [pickedUploads.filter(({type}) => type === 'image'), pickedUploads.filter(({type}) => type !== 'image')];
+
+        return Promise.all(groups.map(uploadStore.importFiles));
+    }
+
+    /** Lists `destination` in `pendingPicks` until the picker has handed its files over. Resolves to the PickResult. */
+    async function trackPick(destination, pendingResult) {
+        pendingPicks.setValue([...pendingPicks.getValue(), destination]);
+
+        return pendingResult.finally(() => pendingPicks.setValue(pendingPicks.getValue().filter((other) => other !== destination)));
+    }
 
     /** Keeps the ready uploads of an unfinished batch, whose count includes them. */
     function removeFinishedBatch() {
@@ -104,11 +59,17 @@ export function createUploadQueue({session, connection, serverData, adapters}) {
         }
     }
 
-    /** The library still has the original, so the copy is deleted at once. */
-    function refuseOversizedCopy(upload) {
+    /** Fails a file that the server would refuse. The phone still has the original of any but a capture, so the copy is deleted at once. */
+    function refuseUnusableCopy(upload) {
+        const code = (isOfficeFile(upload.pickedFile) && 'office_file') || (isOversized(upload) && 'file_too_large');
+
+        if (!code || upload.isCapture) {
+            return upload;
+        }
+
         fileStore.discardPickedFile(upload.pickedFile).catch(ignoreError);
 
-        return {...upload, ...createFailure({code: 'file_too_large'}), pickedFile: null, localUri: null};
+        return {...upload, ...createFailure({code}), pickedFile: null, localUri: null};
     }
 
     /** The user's own previous replacement can be accepted while the picker is open. */
@@ -130,7 +91,7 @@ export function createUploadQueue({session, connection, serverData, adapters}) {
         const mediaRevision = options.replacedMedia ? getBaseRevision(options.replacedMedia) : null;
         const uploads = files
             .map((file, index) => createUpload(file, firstPosition + index, {...options, mediaRevision}))
-            .map((upload) => (isOversized(upload) && !upload.isCapture ? refuseOversizedCopy(upload) : upload));
+            .map(refuseUnusableCopy);
 
         lastPosition = firstPosition + files.length;
         await Promise.all([removeFinishedBatch(), uploadStore.addUploads(uploads), importPickedFiles(uploads)]);
@@ -147,7 +108,7 @@ export function createUploadQueue({session, connection, serverData, adapters}) {
     async function captureFile(type, options) {
         // With a fixed id, a repeated recovery overwrites the upload that an interrupted one stored.
         const context = {...options, id: createUuid()};
-        const result = await (type === 'image' ? mediaPicker.takePhoto(context) : mediaPicker.recordVideo(context));
+        const result = await trackPick(context, type === 'image' ? mediaPicker.takePhoto(context) : mediaPicker.recordVideo(context));
 
         if (result.status === 'picked') {
             enqueueCapture(result.files[0], context);
@@ -185,6 +146,9 @@ export function createUploadQueue({session, connection, serverData, adapters}) {
         subscribeToSettlements: uploadStore.subscribeToSettlements,
         getProgress: progressTracker.getProgress,
         subscribeToProgress: progressTracker.subscribeToProgress,
+        /** The destinations of the pickers that are open or still loading their files. */
+        pendingPicks,
+        trackPick,
         enqueueFiles,
         captureFile,
         retryUploads,

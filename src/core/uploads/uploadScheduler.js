@@ -1,18 +1,19 @@
 import {BYTES_PER_MEGABYTE} from '@vitrina/contract';
 import {isTransientError} from 'core/api/ApiError';
 import {combineCleanups, createObservable} from 'core/primitives/observable';
+import {ignoreError} from 'core/primitives/tasks';
 import {checkQuota, isOversized} from 'core/uploads/quotaCheck';
 import {createRetryDelays} from 'core/uploads/retryDelays';
-import {isFinalProgress, sendUpload} from 'core/uploads/sendUpload';
-import {createFailure, isAccepted, isOutgoing} from 'core/uploads/upload';
+import {sendUpload} from 'core/uploads/sendUpload';
+import {computeConfirmedRatio, createFailure, hasReservation, isAccepted, isOutgoing} from 'core/uploads/upload';
 
-const LARGE_FILE_BYTES = 25 * BYTES_PER_MEGABYTE;
-// Each size class has its own limit, so a long video never delays a photo.
-const CONCURRENCY_LIMITS = {small: 2, large: 1};
-// Counts consecutive failures while the server is reachable. Without a limit, one fault could resend 500 MB indefinitely.
+const LARGE_IMAGE_BYTES = 25 * BYTES_PER_MEGABYTE;
+// Each class has its own limit, so a photo never waits for a video.
+const CONCURRENCY_LIMITS = {image: 2, largeImage: 1, video: 1, document: 1};
+// Counts consecutive attempts without progress while the server is reachable.
 const MAX_RETRY_COUNT = 7;
 
-const getSizeClass = ({type, sizeBytes}) => (type === 'video' || sizeBytes > LARGE_FILE_BYTES ? 'large' : 'small');
+const getTransferClass = ({type, sizeBytes}) => (type === 'image' && sizeBytes > LARGE_IMAGE_BYTES ? 'largeImage' : type);
 
 /** Checks and sends the current user's uploads while the session is unlocked, the app is in the foreground and the server is reachable. */
 export function createUploadScheduler({uploadStore, progressTracker, session, connection, serverData, adapters}) {
@@ -27,17 +28,11 @@ export function createUploadScheduler({uploadStore, progressTracker, session, co
     const listUploads = (status) => userUploads.getValue().filter((upload) => upload.status === status);
     const listDueUploads = (status) => listUploads(status).filter(({id}) => !retryDelays.isDelayed(id) && !transferById.has(id));
 
-    /** False when the server may already hold the file, as after a lost response. A small file can arrive between two progress reports. */
-    function isKnownUnsent(upload) {
-        const attemptCount = uploadStore.getUpload(upload.id)?.attemptCount;
-        const isMidTransfer = getSizeClass(upload) === 'large' && transferById.get(upload.id)?.isBodySent === false;
-
-        return attemptCount === 0 || (attemptCount === 1 && isMidTransfer);
-    }
-
     async function runQuotaCheck(candidates) {
         const {api} = serverData.currentStore.getValue();
-        const queuedUploads = listUploads('queued');
+        const unreservedUploads = listUploads('queued').filter((upload) => !hasReservation(upload));
+        // After any attempt the server may count the file, although no response has said so.
+        const isUnsent = ({id}) => uploadStore.getUpload(id)?.attemptCount === 0;
 
         isCheckingQuota = true;
 
@@ -48,8 +43,8 @@ export function createUploadScheduler({uploadStore, progressTracker, session, co
                   candidates.filter(({id}) => uploadStore.getUpload(id)),
                   {
                       user,
-                      uncountedUploads: queuedUploads.filter(isKnownUnsent),
-                      ambiguousUploads: queuedUploads.filter((upload) => !isKnownUnsent(upload)),
+                      uncountedUploads: unreservedUploads.filter(isUnsent),
+                      ambiguousUploads: unreservedUploads.filter((upload) => !isUnsent(upload)),
                   },
               )
             : [];
@@ -74,11 +69,12 @@ export function createUploadScheduler({uploadStore, progressTracker, session, co
     }
 
     /** An interrupted replacement must not resume by itself once a later one has been accepted, because it would overwrite that one. */
-    function stopSupersededUploads({mediaId, position}) {
+    function stopSupersededUploads({mediaId, position}, api) {
         const supersededUploads = listUploads('failed').filter(
             (other) => mediaId && other.mediaId === mediaId && other.position < position,
         );
 
+        supersededUploads.filter(hasReservation).forEach(({idempotencyKey}) => api.deleteUpload(idempotencyKey).catch(ignoreError));
         updateUploads(supersededUploads.map(({id, isCapture, error}) => [id, isCapture ? createFailure(error) : null]));
     }
 
@@ -93,30 +89,34 @@ export function createUploadScheduler({uploadStore, progressTracker, session, co
 
     async function runTransfer(upload) {
         const {id} = upload;
-        const transfer = {upload, controller: new AbortController(), isBodySent: false};
+        const {api} = serverData.currentStore.getValue();
+        const transfer = {upload, controller: new AbortController()};
         const {signal} = transfer.controller;
 
         transferById.set(id, transfer);
 
-        const {reportProgress, stopTracking} = progressTracker.trackTransfer(id);
+        const {reportProgress: onProgress, stopTracking} = progressTracker.trackTransfer(id, computeConfirmedRatio(upload));
 
-        function onProgress(progress) {
-            transfer.isBodySent ||= isFinalProgress(progress);
-            reportProgress(progress);
+        function onOffsetConfirmed(confirmedOffset) {
+            if (confirmedOffset > uploadStore.getUpload(id)?.confirmedOffset) {
+                retryDelays.resetDelay(id);
+            }
+
+            updateUpload(id, {confirmedOffset});
         }
 
         try {
             await updateUpload(id, {attemptCount: upload.attemptCount + 1});
 
-            const media = await sendUpload(upload, {adapters, credentialSource: session, signal, onProgress});
+            const media = await sendUpload(upload, {adapters, api, credentialSource: session, signal, onProgress, onOffsetConfirmed});
 
             // After an abort the store can be another user's. The idempotency key returns this item to the next attempt.
             if (!signal.aborted) {
                 [upload, ...listUploads('checking')].forEach((other) => retryDelays.resetDelay(other.id));
                 serverData.mergeRecord('media', media);
                 rebaseLaterUploads(upload, media);
-                updateUpload(id, {status: 'processing', mediaId: media.id, mediaRevision: media.revision});
-                stopSupersededUploads(upload);
+                updateUpload(id, {status: 'processing', mediaId: media.id, mediaRevision: media.revision, confirmedOffset: undefined});
+                stopSupersededUploads(upload, api);
             }
         } catch (error) {
             if (!signal.aborted) {
@@ -142,10 +142,10 @@ export function createUploadScheduler({uploadStore, progressTracker, session, co
     }
 
     function hasCapacity(upload) {
-        const sizeClass = getSizeClass(upload);
-        const transfers = [...transferById.values()].filter((transfer) => getSizeClass(transfer.upload) === sizeClass);
+        const transferClass = getTransferClass(upload);
+        const transfers = [...transferById.values()].filter((transfer) => getTransferClass(transfer.upload) === transferClass);
 
-        return transfers.length < CONCURRENCY_LIMITS[sizeClass];
+        return transfers.length < CONCURRENCY_LIMITS[transferClass];
     }
 
     /** Replacements of one item are sent in order, so that the latest one stays. */

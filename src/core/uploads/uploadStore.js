@@ -17,8 +17,7 @@ export function createUploadStore({keyValueStore, fileStore, currentStore}) {
     const userUploads = createObservable([]);
     const cancelledUploads = createObservable([]);
     const settlements = createEmitter();
-    // Loading the queue must not delete a file as an orphan while it is being imported.
-    const enqueueFileTask = createTaskQueue();
+    const enqueueSync = createTaskQueue();
     let isLoaded = false;
 
     const removeFiles = (fileIds) => Promise.allSettled(fileIds.map((fileId) => fileStore.removeFile(fileId)));
@@ -99,6 +98,17 @@ export function createUploadStore({keyValueStore, fileStore, currentStore}) {
         return {...upload, ...failure, localUri: await findLocalUri(upload.fileId)};
     }
 
+    async function removeOrphanFiles() {
+        const fileIds = await fileStore.listFileIds();
+        const uploads = [...uploadById.values()];
+        const usedFileIds = new Set(uploads.map(({fileId}) => fileId));
+
+        // The file of an upload that is being imported exists before its id is known.
+        if (uploads.every(({status}) => status !== 'importing')) {
+            await removeFiles(fileIds.filter((fileId) => !usedFileIds.has(fileId)));
+        }
+    }
+
     async function loadStoredUploads() {
         const {uploads, isComplete} = await storage.readUploads();
         const restoredUploads = await Promise.all(uploads.filter(({id}) => !uploadById.has(id)).map(restoreUpload));
@@ -108,9 +118,7 @@ export function createUploadStore({keyValueStore, fileStore, currentStore}) {
         publishUploads();
 
         if (isComplete) {
-            const usedFileIds = new Set([...uploadById.values()].map(({fileId}) => fileId));
-
-            await removeFiles((await fileStore.listFileIds()).filter((fileId) => !usedFileIds.has(fileId)));
+            await removeOrphanFiles();
         }
     }
 
@@ -145,8 +153,8 @@ export function createUploadStore({keyValueStore, fileStore, currentStore}) {
         updateUpload: (id, changes) => updateUploads([[id, changes]]),
         removeUploads: (uploads) => updateUploads(uploads.map(({id}) => [id, null])),
         /** Moves the picked file of each of `uploads` to durable storage. */
-        importFiles: (uploads) => enqueueFileTask(() => importFiles(uploads)),
+        importFiles,
         /** Reads the stored uploads, unless an earlier call has, and repeats the writes that failed. Never rejects. */
-        syncStorage: () => enqueueFileTask(() => (isLoaded ? storage.flushWrites() : loadStoredUploads())).catch(ignoreError),
+        syncStorage: () => enqueueSync(() => (isLoaded ? storage.flushWrites() : loadStoredUploads())).catch(ignoreError),
     };
 }

@@ -7,7 +7,7 @@ import {finished} from 'node:stream/promises';
  * stalled or reset connection instead of the response.
  */
 export async function drainRequest({raw: requestStream}, reply, payload) {
-    if (requestStream.readableEnded || requestStream.destroyed) {
+    if (!payload || requestStream.readableEnded || requestStream.destroyed) {
         return payload;
     }
 

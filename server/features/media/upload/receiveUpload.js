@@ -1,10 +1,9 @@
-import {composeText, idSchema, LIMITS, nameSchema, truncateText} from '@vitrina/contract';
 import {fileTypeFromBuffer} from 'file-type';
-import {z} from 'zod';
 import {ApiError, createValidationError} from '../../../platform/http/apiError.js';
 import {findTypeByExtension} from '../types/index.js';
+import {assertFileSize, parseMultipartFields} from './uploadFields.js';
 
-const SIGNATURE_BYTES = 512;
+export const SIGNATURE_BYTES = 512;
 const BUFFER_BYTES = 1_048_576;
 // The allowance for boundaries, part headers and fields in a Content-Length.
 const MAX_ENVELOPE_BYTES = 65_536;
@@ -18,26 +17,6 @@ export const MULTIPART_OPTIONS = {
     // The parser's own fileSize limit reports only at the end of the body, so writeOriginal counts the bytes instead.
     limits: {fileSize: Infinity, files: 1, fields: 10, fieldSize: 4_096},
 };
-
-const fieldsSchema = z.object({
-    name: z
-        .string()
-        .transform((name) => truncateText(composeText(name), LIMITS.nameLength))
-        .pipe(nameSchema)
-        .optional(),
-    folderId: idSchema.optional(),
-});
-
-/** A blank field counts as absent. */
-function parseFields({name, folderId, fileName}) {
-    const {data, error} = fieldsSchema.safeParse({name: name || fileName || undefined, folderId: folderId || undefined});
-
-    if (error) {
-        throw createValidationError(error.issues.map(({path, message, params}) => ({field: path[0], message, reason: params?.reason})));
-    }
-
-    return data;
-}
 
 async function readSignature(chunkIterator) {
     let signature = Buffer.alloc(0);
@@ -67,10 +46,16 @@ async function detectExtension(signature) {
     return fileType.ext;
 }
 
-async function writeOriginal(stream, {fileWriter, assertSizeAllowed}) {
-    const chunkIterator = stream[Symbol.asyncIterator]();
+/** Reads the start of a file, and throws `unsupported_media_type` unless it has an accepted format. */
+export async function readFileFormat(chunkIterator) {
     const signature = await readSignature(chunkIterator);
-    const extension = await detectExtension(signature);
+
+    return {signature, extension: await detectExtension(signature)};
+}
+
+export async function writeOriginal(stream, {fileWriter, assertSizeAllowed}) {
+    const chunkIterator = stream[Symbol.asyncIterator]();
+    const {signature, extension} = await readFileFormat(chunkIterator);
     let sizeBytes = signature.length;
 
     async function* readChunks() {
@@ -78,7 +63,7 @@ async function writeOriginal(stream, {fileWriter, assertSizeAllowed}) {
 
         for await (const chunk of chunkIterator) {
             sizeBytes += chunk.length;
-            assertSizeAllowed(sizeBytes);
+            assertSizeAllowed?.(sizeBytes);
             yield chunk;
         }
     }
@@ -97,14 +82,10 @@ async function writeOriginal(stream, {fileWriter, assertSizeAllowed}) {
  */
 export async function receiveUpload(request, {fileWriter, assertQuota, checkFields}) {
     const values = {};
-    let fileName;
     let file;
 
     function assertSizeAllowed(sizeBytes) {
-        if (sizeBytes > LIMITS.fileBytes) {
-            throw new ApiError('file_too_large', `file must have at most ${LIMITS.fileBytes} bytes`);
-        }
-
+        assertFileSize(sizeBytes);
         assertQuota(sizeBytes);
     }
 
@@ -117,11 +98,11 @@ export async function receiveUpload(request, {fileWriter, assertQuota, checkFiel
     try {
         for await (const part of request.parts()) {
             if (part.type === 'field') {
-                values[part.fieldname] = String(part.value).trim();
+                values[part.fieldname] = String(part.value);
             } else {
                 // Browsers and curl percent-encode a quotation mark in a file name.
-                fileName = part.filename?.replaceAll('%22', '"').trim();
-                await checkFields?.(parseFields({...values, fileName}));
+                values.filename = part.filename?.replaceAll('%22', '"');
+                await checkFields?.(parseMultipartFields(values));
                 file = await writeOriginal(part.file, {fileWriter, assertSizeAllowed});
             }
         }
@@ -134,7 +115,7 @@ export async function receiveUpload(request, {fileWriter, assertQuota, checkFiel
         throw createValidationError([{field: 'file', message: 'is required'}]);
     }
 
-    const {name = file.defaultName, folderId} = parseFields({...values, fileName});
+    const {name = file.defaultName, folderId} = parseMultipartFields(values);
 
     return {original: file.original, name, folderId};
 }

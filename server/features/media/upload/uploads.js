@@ -1,6 +1,7 @@
+import {randomUUID} from 'node:crypto';
 import {getMediaType} from '@vitrina/contract';
 import {listPendingTargetIds} from '../../../platform/commands/commandResults.js';
-import {createCommandOptions} from '../../../platform/commands/requestCommands.js';
+import {deriveCommandId} from '../../../platform/commands/requestCommands.js';
 import {runCommand} from '../../../platform/commands/runCommand.js';
 import {ApiError, createNotFoundError, createValidationError} from '../../../platform/http/apiError.js';
 import {assertWithinQuota, readStorage} from '../../accounts/storage.js';
@@ -8,6 +9,12 @@ import {enqueueUploadConversion} from '../conversion/conversionState.js';
 import {assertBelowMediaLimit, countQuotaBytes, insertMediaRow, readCommandMediaRow, readMediaRow, updateMediaRow} from '../mediaRows.js';
 import {deletePendingOriginal, insertPendingOriginal} from '../renditions.js';
 import {receiveUpload} from './receiveUpload.js';
+
+/**
+ * Where an uploaded file goes: in place of the file of `mediaId`, or else into a new item.
+ *
+ * @typedef {{name?: string, folderId?: string, mediaId?: string, baseRevision?: number}} Destination
+ */
 
 /** Resolves to null, the top level, for a folder that no longer exists: it can be deleted while a phone still queues files for it. */
 async function resolveFolderId(executor, accountId, folderId) {
@@ -54,61 +61,83 @@ async function storeReplacement(command, {id, original, baseRevision}) {
     });
 }
 
-async function isCommandApplied(database, options) {
-    return (await listPendingTargetIds(database, options)).length === 0;
+/** @param {Destination & {original: import('../../../platform/storage/fileStore.js').StoredFile}} upload */
+export function storeUpload(command, {mediaId, ...upload}) {
+    return mediaId ? storeReplacement(command, {...upload, id: mediaId}) : insertUpload(command, upload);
 }
 
-/** Creates an item from a multipart request, and resolves to its row. */
-export async function uploadMedia(context, request) {
+/** Multipart and resumable uploads derive the same id from an Idempotency-Key, so a file that is sent both ways is stored once. */
+export function deriveUploadCommandId({accountId}, idempotencyKey, {isReplacement}) {
+    return idempotencyKey ? deriveCommandId(accountId, isReplacement ? '/media/:id/file' : '/media', idempotencyKey) : randomUUID();
+}
+
+/** Returns the CommandOptions for storeUpload. They have no write epoch, because a transfer outlasts later writes. */
+export function createUploadOptions(actor, commandId, {mediaId}) {
+    return {
+        actor,
+        action: mediaId ? 'media.replaceFile' : 'media.create',
+        id: commandId,
+        isIdempotent: true,
+        targetIds: [mediaId ?? commandId],
+    };
+}
+
+export async function isCommandApplied(executor, options) {
+    return (await listPendingTargetIds(executor, options)).length === 0;
+}
+
+/**
+ * Refuses a destination before the transfer; storeUpload checks it again. Resolves to the bytes of quota that the replaced file uses.
+ *
+ * @param {Destination} destination
+ */
+export async function checkDestination(executor, session, {mediaId, baseRevision, folderId}) {
+    if (!mediaId) {
+        await assertBelowMediaLimit(executor, session.accountId);
+        await resolveFolderId(executor, session.accountId, folderId);
+
+        return 0;
+    }
+
+    const row = await readMediaRow(executor, session, mediaId);
+
+    if (!getMediaType(row).isFile) {
+        throw createValidationError([{field: 'id', message: `must refer to an uploaded file, got a ${row.type}`}]);
+    }
+
+    assertNoNewerFile(row, {baseRevision});
+
+    return countQuotaBytes(row);
+}
+
+/**
+ * Stores the file of a multipart request, and resolves to the item's row.
+ *
+ * @param {Destination} [destination] For a replacement. The request's fields describe a new item.
+ */
+export async function storeMultipartUpload(context, request, destination = {}) {
     const {database, files} = context;
-    const {session} = request;
-    const options = createCommandOptions(request, {readResult: readCommandMediaRow});
+    const {session, headers} = request;
+    const isReplacement = Boolean(destination.mediaId);
+    const options = createUploadOptions(session, deriveUploadCommandId(session, headers['idempotency-key'], {isReplacement}), destination);
+    const [mediaId] = options.targetIds;
     // Read before the search for an earlier attempt, so that it never includes the bytes of a concurrent one.
     const storage = await readStorage(database, session.accountId);
 
     if (await isCommandApplied(database, options)) {
-        return readMediaRow(database, session, options.id);
+        return readMediaRow(database, session, mediaId);
     }
 
-    await assertBelowMediaLimit(database, session.accountId);
+    const replacedBytes = await checkDestination(database, session, destination);
 
     return files.runWithFiles(async (fileWriter) => {
         const upload = await receiveUpload(request, {
             fileWriter,
-            assertQuota: (sizeBytes) => assertWithinQuota(storage, sizeBytes),
-            checkFields: ({folderId}) => resolveFolderId(database, session.accountId, folderId),
+            assertQuota: (sizeBytes) => assertWithinQuota(storage, sizeBytes - replacedBytes),
+            checkFields: ({folderId}) => isReplacement || resolveFolderId(database, session.accountId, folderId),
         });
+        const readResult = (command) => readCommandMediaRow(command, mediaId);
 
-        return runCommand(context, options, (command) => insertUpload(command, upload));
-    });
-}
-
-/** Replaces the file of the item in the path, and resolves to its row. Only the growth in size counts against the quota. */
-export async function replaceMediaFile(context, request) {
-    const {database, files} = context;
-    const {session, query} = request;
-    const {id} = request.params;
-    const options = createCommandOptions(request, {targetIds: [id], readResult: (command) => readCommandMediaRow(command, id)});
-    const storage = await readStorage(database, session.accountId);
-    const row = await readMediaRow(database, session, id);
-
-    if (!getMediaType(row).isFile) {
-        throw createValidationError([{field: 'id', message: `must refer to an image or a video, got a ${row.type}`}]);
-    }
-
-    if (await isCommandApplied(database, options)) {
-        return readMediaRow(database, session, id);
-    }
-
-    // Checked again after the transfer, during which another file can arrive.
-    assertNoNewerFile(row, query);
-
-    return files.runWithFiles(async (fileWriter) => {
-        const {original} = await receiveUpload(request, {
-            fileWriter,
-            assertQuota: (sizeBytes) => assertWithinQuota(storage, sizeBytes - countQuotaBytes(row)),
-        });
-
-        return runCommand(context, options, (command) => storeReplacement(command, {id, original, baseRevision: query.baseRevision}));
+        return runCommand(context, {...options, readResult}, (command) => storeUpload(command, {...upload, ...destination}));
     });
 }

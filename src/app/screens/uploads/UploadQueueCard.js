@@ -2,12 +2,12 @@ import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import {faCloudArrowUp} from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import {useContext, useEffect, useRef} from 'react';
-import {StyleSheet} from 'react-native';
+import {ActivityIndicator, StyleSheet} from 'react-native';
 import {Button, IconTile, ListRow, ProgressBar, Row, RowGroup, ScrollToTopContext, Status} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
-import {useCancelledUploads, useConnection, useUploadQueue, useUploads} from 'app/store';
-import {SPACING} from 'app/theme';
+import {useCancelledUploads, useConnection, usePendingPicks, useUploadQueue, useUploads} from 'app/store';
+import {SPACING, useTheme} from 'app/theme';
 import {isAccepted, isFailed, isOutgoing, isReady, isReplacement, isSettled, sortFailedFirst} from 'core/uploads/upload';
 import {useAddToPlaylist} from 'app/screens/playlists/picker/useAddToPlaylist';
 import {UploadListSheet} from './UploadListSheet';
@@ -52,6 +52,28 @@ function CancellingRow({upload}) {
         <ListRow strong label={upload.name} numberOfLines={1} leading={<IconTile icon={faCloudArrowUp} />} testID="upload-cancelling">
             <Status tone="neutral" label={t('uploads.status.cancelling')} />
         </ListRow>
+    );
+}
+
+/** The pickers report nothing when they close, so this row is already behind an open one. */
+function PreparingRow() {
+    const {t} = useTranslation();
+    const {colors} = useTheme();
+    const scrollToTop = useContext(ScrollToTopContext);
+
+    useEffect(() => {
+        scrollToTop?.();
+    }, [scrollToTop]);
+
+    return (
+        <ListRow
+            strong
+            label={t('uploads.status.preparing')}
+            description={t('uploads.status.preparingHint')}
+            leading={<IconTile icon={faCloudArrowUp} />}
+            trailing={<ActivityIndicator aria-hidden color={colors.textSecondary} />}
+            testID="upload-preparing"
+        />
     );
 }
 
@@ -109,6 +131,7 @@ export function UploadQueueCard({mediaId, hidesReady}) {
     const cancellingUploads = useCancelledUploads().filter(
         (upload) => isReplacement(upload) && !upload.isAbsentFromServer && (!mediaId || upload.mediaId === mediaId),
     );
+    const isPreparing = usePendingPicks().some(({replacedMedia}) => !mediaId || replacedMedia?.id === mediaId);
     const shiftGuard = useRowShiftGuard();
     const readyUploads = uploads.filter((upload) => isReady(upload) && !isReplacement(upload));
     const isBatch = uploads.length > MAX_ROW_COUNT;
@@ -120,12 +143,13 @@ export function UploadQueueCard({mediaId, hidesReady}) {
     useVisibleUploads(mediaId);
     useScrollToNewUploads(uploads);
 
-    if (!uploads.some(isShown) && cancellingUploads.length === 0) {
+    if (!isPreparing && !uploads.some(isShown) && cancellingUploads.length === 0) {
         return null;
     }
 
     return (
         <RowGroup testID="upload-queue">
+            {isPreparing && <PreparingRow />}
             {isBatch && <BatchRow uploads={uploads} />}
             {listedUploads.filter(isShown).map((upload) => (
                 <UploadRow key={upload.id} upload={upload} shiftGuard={shiftGuard} showsVideoFrame />

@@ -1,3 +1,4 @@
+import {faFileLines} from '@fortawesome/free-solid-svg-icons/faFileLines';
 import {faFilm} from '@fortawesome/free-solid-svg-icons/faFilm';
 import {faListUl} from '@fortawesome/free-solid-svg-icons/faListUl';
 import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
@@ -23,6 +24,10 @@ function UploadThumbnail({upload: {type, localUri}, thumbnailUrl, showsVideoFram
 
     if (type === 'image') {
         return <Thumbnail size="small" uri={localUri ?? thumbnailUrl} />;
+    }
+
+    if (type === 'document') {
+        return <Thumbnail size="small" uri={thumbnailUrl} fallbackIcon={faFileLines} />;
     }
 
     return (

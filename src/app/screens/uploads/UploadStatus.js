@@ -4,7 +4,7 @@ import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
 import {ProgressBar, Status, Text} from 'app/components';
 import {useTranslation} from 'app/i18n';
 import {useAvailableBytes, useConnection, useRecordsById, useUploadProgress} from 'app/store';
-import {isFailed, isOutgoing, isReady, isReplacement} from 'core/uploads/upload';
+import {computeConfirmedRatio, isFailed, isOutgoing, isReady, isReplacement} from 'core/uploads/upload';
 import {describeScreens} from './useShowOnScreen';
 import {useUploadText} from './useUploadText';
 
@@ -21,6 +21,10 @@ function TransferStatus({upload}) {
             return describeProgress(upload, progress);
         }
 
+        if (upload.status === 'importing') {
+            return t('uploads.status.preparing');
+        }
+
         if (!isOnline) {
             return t('uploads.status.offline');
         }
@@ -30,7 +34,11 @@ function TransferStatus({upload}) {
 
     return (
         <>
-            <ProgressBar ratio={progress?.ratio} label={t('uploads.status.uploading', {name: upload.name})} testID="upload-progress" />
+            <ProgressBar
+                ratio={progress?.ratio ?? computeConfirmedRatio(upload)}
+                label={t('uploads.status.uploading', {name: upload.name})}
+                testID="upload-progress"
+            />
             <Text variant="caption" color="textSecondary" testID="upload-status">
                 {getCaption()}
             </Text>

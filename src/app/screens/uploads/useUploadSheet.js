@@ -1,4 +1,5 @@
 import {faCamera} from '@fortawesome/free-solid-svg-icons/faCamera';
+import {faFolderOpen} from '@fortawesome/free-solid-svg-icons/faFolderOpen';
 import {faGlobe} from '@fortawesome/free-solid-svg-icons/faGlobe';
 import {faImages} from '@fortawesome/free-solid-svg-icons/faImages';
 import {faVideo} from '@fortawesome/free-solid-svg-icons/faVideo';
@@ -7,7 +8,7 @@ import {useFormatters, useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {useRecordGetter, useUploadAccessGetter, useUploadQueue} from 'app/store';
 
-const SOURCE_ICONS = {photo: faCamera, video: faVideo, library: faImages, webPage: faGlobe};
+const SOURCE_ICONS = {photo: faCamera, video: faVideo, library: faImages, file: faFolderOpen, webPage: faGlobe};
 
 /** Gives each file without a name that of `generateName(type)`, numbered when there are several. */
 function nameFiles(files, generateName) {
@@ -48,7 +49,7 @@ function useSourceSheet() {
     const {formatBytes, formatDateTime} = useFormatters();
     const {confirm, showActionSheet} = useOverlays();
     const {mediaPicker} = useAdapters();
-    const {captureFile, enqueueFiles} = useUploadQueue();
+    const {captureFile, enqueueFiles, trackPick} = useUploadQueue();
     const getUploadAccess = useUploadAccessGetter();
     const showErrorToast = useErrorToast();
     const showPickFailure = usePickFailureNotice();
@@ -60,8 +61,8 @@ function useSourceSheet() {
         const generateName = (type) => t(`uploads.names.${type}`, {time: formatDateTime(Date.now())});
         const openCamera = (type) => captureFile(type, {...destination, name: generateName(type)});
 
-        async function openLibrary() {
-            const pickResult = await mediaPicker.pickFromLibrary({allowsMultiple: !replacedMedia});
+        async function chooseFiles(openPicker) {
+            const pickResult = await trackPick(destination, openPicker({allowsMultiple: !replacedMedia}));
 
             if (pickResult.status === 'picked') {
                 enqueueFiles(nameFiles(pickResult.files, generateName), destination);
@@ -77,10 +78,15 @@ function useSourceSheet() {
                     cancelLabel: t('common.close'),
                 }));
 
-            return choosesAgain ? openLibrary() : pickResult;
+            return choosesAgain ? chooseFiles(openPicker) : pickResult;
         }
 
-        const pickers = {photo: () => openCamera('image'), video: () => openCamera('video'), library: openLibrary};
+        const pickers = {
+            photo: () => openCamera('image'),
+            video: () => openCamera('video'),
+            library: () => chooseFiles(mediaPicker.pickFromLibrary),
+            file: () => chooseFiles(mediaPicker.pickFiles),
+        };
 
         if (isViewer) {
             showErrorToast({code: 'forbidden'});

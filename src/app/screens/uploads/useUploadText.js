@@ -1,9 +1,9 @@
 import {BYTES_PER_MEGABYTE, LIMITS} from '@vitrina/contract';
 import {formatNames, getErrorMessage, getMediaFailureMessage, useFormatters, useTranslation} from 'app/i18n';
-import {isReplacement, isRetryable} from 'core/uploads/upload';
+import {CHUNK_BYTES, isReplacement, isRetryable} from 'core/uploads/upload';
 
 const MAX_NAMED_SCREEN_COUNT = 3;
-const UPLOAD_ERROR_CODES = ['import_failed', 'file_missing', 'transfer_failed', 'not_found'];
+const UPLOAD_ERROR_CODES = ['import_failed', 'file_missing', 'office_file', 'transfer_failed', 'not_found'];
 const REMAINING_TIME_STEP_SEC = 5;
 
 const roundUp = (value, step) => Math.max(1, Math.ceil(value / step)) * step;
@@ -32,7 +32,7 @@ export function useUploadText() {
         }
 
         if (error.code === 'device_storage_full') {
-            return t('uploads.errors.deviceFull', {size: formatBytes(sizeBytes, Math.ceil)});
+            return t('uploads.errors.deviceFull', {size: formatBytes(Math.min(sizeBytes, CHUNK_BYTES), Math.ceil)});
         }
 
         if (error.code === 'conversion_failed') {

@@ -1,6 +1,7 @@
 import {advanceTime, launchServices} from '../../../../dev/testing/launchServices';
 import {
     buildFile,
+    CHUNK_ROUTE,
     countAttempts,
     enqueueFiles,
     launchWithQuota,
@@ -20,7 +21,7 @@ test('of three 4 MB photos with 10 MB left, the third is refused before it start
 });
 
 test.each([
-    ['is being sent', (server) => server.holdRequest(UPLOAD_ROUTE)],
+    ['is being sent', (server) => server.holdRequest(CHUNK_ROUTE)],
     ['has just arrived', () => {}],
 ])('counts a file that %s exactly once', async (_, prepareServer) => {
     const app = await launchWithQuota(10);
@@ -35,8 +36,8 @@ test('does not count a file twice after its response was lost', async () => {
     const app = await launchWithQuota(10);
 
     app.server.dropResponse(UPLOAD_ROUTE);
-    await enqueueFiles(app, [buildFile('a.jpg', 6)]);
-    await enqueueFiles(app, [buildFile('b.jpg', 4)]);
+    await enqueueFiles(app, [buildFile('a.jpg', 4)]);
+    await enqueueFiles(app, [buildFile('b.jpg', 6)]);
     await advanceTime(5_000);
     expect([listStatuses(app), listMediaNames(app)]).toEqual([
         ['processing', 'processing'],

@@ -3,6 +3,7 @@ import {buildUser} from '../../../../dev/inMemoryServer';
 import {advanceTime, launchServices} from '../../../../dev/testing/launchServices';
 
 export const UPLOAD_ROUTE = 'POST /media';
+export const CHUNK_ROUTE = 'PATCH /uploads/:id';
 
 export function buildFile(name, sizeMegabytes = 1) {
     return {uri: `file:///${name}`, name, type: name.endsWith('.mp4') ? 'video' : 'image', sizeBytes: sizeMegabytes * BYTES_PER_MEGABYTE};
@@ -13,7 +14,8 @@ export const launchWithQuota = (megabytes, data) =>
 export const listUploads = (app) => app.uploadQueue.userUploads.getValue();
 export const listStatuses = (app) => listUploads(app).map(({status, error}) => error?.code ?? status);
 export const listMediaNames = (app) => app.server.listRecords('media').map(({name}) => name);
-export const countAttempts = (app) => app.device.fileUploader.uploadFile.mock.calls.length;
+export const countAttempts = (app) =>
+    app.device.fileUploader.uploadFile.mock.calls.length + app.server.listRequests('POST /uploads').length;
 export const listStoredKeys = (app) => [...app.device.state.storedEntries.keys()].filter((key) => key.startsWith('uploads:'));
 
 export async function enqueueFiles(app, files, options) {
@@ -38,10 +40,10 @@ export async function signIn(app, userIndex = 0) {
     await advanceTime();
 }
 
-/** Starts a 100 MB upload that gets no response, and resolves to its UploadRequest with `reportPercent`. */
+/** Starts the multipart upload of a video that gets no response, and resolves to its UploadRequest with `reportPercent`. */
 export async function startManualTransfer(app) {
     app.device.fileUploader.uploadFile.mockImplementationOnce(() => new Promise(() => {}));
-    await enqueueFiles(app, [buildFile('long.mp4', 100)]);
+    await enqueueFiles(app, [buildFile('long.mp4')]);
 
     const [request] = app.device.fileUploader.uploadFile.mock.lastCall;
 

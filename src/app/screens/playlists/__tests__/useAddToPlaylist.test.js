@@ -3,7 +3,7 @@ import {LIMITS} from '@vitrina/contract';
 import {pressControl} from 'app/__tests__/interactions';
 import {renderWithProviders} from 'app/__tests__/renderWithProviders';
 import {Button} from 'app/components';
-import {buildMedia, buildPlaylist, createInMemoryServer} from '../../../../../dev/inMemoryServer';
+import {buildMedia, buildPlaylist, buildScreen, createInMemoryServer} from '../../../../../dev/inMemoryServer';
 import {useAddToPlaylist} from 'app/screens/playlists/picker/useAddToPlaylist';
 
 const poster = buildMedia();
@@ -15,9 +15,9 @@ function AddButton() {
     return <Button label="Add" onPress={() => addToPlaylist([video.id])} testID="add" />;
 }
 
-async function openPicker(itemCount = 1) {
+async function openPicker(itemCount = 1, screens = []) {
     const playlist = buildPlaylist({items: Array(itemCount).fill({mediaId: poster.id})});
-    const server = createInMemoryServer({media: [poster, video], playlists: [playlist]});
+    const server = createInMemoryServer({media: [poster, video], playlists: [playlist], screens});
     const listDurations = () => server.listRecords('playlists').map(({items}) => items.map(({durationSec}) => durationSec));
 
     await renderWithProviders(<AddButton />, server);
@@ -59,10 +59,23 @@ test('creates a playlist with a suggested name, and Undo deletes it', async () =
     await pressControl('picker-new-playlist');
     await pressControl('dialog-confirm');
     expect(screen.getByText('Added 1 item to “Playlist 1”')).toBeOnTheScreen();
+    expect(screen.queryByText('Put on a screen')).toBeNull();
     expect(listDurations()).toEqual([[10], [30]]);
 
     await pressControl('toast-action');
     expect(listDurations()).toEqual([[10]]);
+});
+
+test('offers to put a new playlist on a screen', async () => {
+    const {server} = await openPicker(1, [buildScreen()]);
+
+    await pressControl('picker-new-playlist');
+    await pressControl('dialog-confirm');
+    expect(screen.getByTestId('toast-secondary-action')).toHaveTextContent('Put on a screen');
+
+    await pressControl('toast-secondary-action');
+    await pressControl('picker-confirm');
+    expect(server.listRecords('screens')[0].playlistId).toBe(server.listRecords('playlists')[1].id);
 });
 
 test('names the limit of a full playlist', async () => {

@@ -5,6 +5,7 @@ import {getFieldErrors, useTranslation} from 'app/i18n';
 import {useActions, useRecordGetter} from 'app/store';
 import {removeAppendedItems} from 'core/playlists/appendedItems';
 import {usePlaylistNames} from 'app/screens/playlists/usePlaylistNames';
+import {useAssignNewPlaylist} from './useAssignNewPlaylist';
 import {NEW_PLAYLIST_ID, usePlaylistPicker} from './usePlaylistPicker';
 
 /** Returns `addToPlaylist(mediaIds)`, which asks for a playlist, resolves to true when the items were added, and never rejects. */
@@ -16,12 +17,14 @@ export function useAddToPlaylist() {
     const showErrorToast = useErrorToast();
     const createUndoAction = useUndoAction();
     const pickPlaylist = usePlaylistPicker();
+    const createAssignAction = useAssignNewPlaylist();
     const getRecord = useRecordGetter();
 
-    function showAddedToast({name}, count, undoWrite) {
+    function showAddedToast({name}, count, undoWrite, secondaryAction) {
         showToast({
             message: t('playlists.addTo.added', {count, name}),
             action: undoWrite && createUndoAction(undoWrite),
+            secondaryAction,
         });
     }
 
@@ -52,7 +55,7 @@ export function useAddToPlaylist() {
         }
 
         if (playlist) {
-            showAddedToast(playlist, items.length, () => deletePlaylist(playlist.id));
+            showAddedToast(playlist, items.length, () => deletePlaylist(playlist.id), createAssignAction(playlist));
         }
 
         return Boolean(playlist);
