@@ -11,6 +11,7 @@ import {
     reportSummarySchema,
     screenSchema,
     sessionSchema,
+    signPreviewSchema,
     TUS_HEADERS,
     uploadStateSchema,
     userSchema,
@@ -94,7 +95,8 @@ export function createApiClient({sendRequest}) {
         pairScreen: (body, idempotencyKey) => callApi('POST', '/screens/pair', {body, idempotencyKey, schema: screenSchema}),
         updateScreens: (screenIds, changes) => callApi('PATCH', '/screens', {body: {screenIds, changes}, schema: PAGE_SCHEMAS.screens}),
         moveMedia: (mediaIds, folderId) => callApi('POST', '/media/move', {body: {mediaIds, folderId}, schema: PAGE_SCHEMAS.media}),
-        deleteMedia: (mediaIds, confirmedPlaylistIds) => callApi('POST', '/media/delete', {body: {mediaIds, confirmedPlaylistIds}}),
+        deleteMedia: (mediaIds, confirmedPlaylistIds, confirmedSignIds) =>
+            callApi('POST', '/media/delete', {body: {mediaIds, confirmedPlaylistIds, confirmedSignIds}}),
         /** Creates a resumable upload, or resolves to the current state of the one with `idempotencyKey`. */
         createUpload({sizeBytes, metadata}, idempotencyKey) {
             const pairs = Object.entries(metadata).map(([name, value]) => `${name} ${encodeBase64(value)}`);
@@ -124,6 +126,7 @@ export function createApiClient({sendRequest}) {
         rotateMedia: (id, degrees, idempotencyKey) =>
             callApi('POST', `/media/${id}/rotate`, {body: {degrees}, idempotencyKey, schema: mediaItemSchema}),
         retryMedia: (id) => callApi('POST', `/media/${id}/retry`, {body: {}, schema: mediaItemSchema}),
+        previewSign: (body) => callApi('POST', '/signs/preview', {body, isReadOnly: true, schema: signPreviewSchema}),
         markAllAlertsRead: () => callApi('POST', '/alerts/read-all', {body: {}}),
 
         getDashboard: () => callApi('GET', '/dashboard', {schema: dashboardSchema}),

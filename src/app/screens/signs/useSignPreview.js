@@ -7,7 +7,7 @@ const EMPTY_PREVIEW = {pictureUrls: [], unsupportedCharacters: []};
 
 /**
  * Asks the server for a picture of `sign` in each of `aspectRatios`. The previous pictures stay until the next ones arrive, and while `sign`
- * is null. `isOutdated` is true when no newer ones are expected.
+ * is null. `isCurrent` is true when they are those of the arguments, and `isOutdated` when no newer ones are expected.
  */
 export function useSignPreview(sign, aspectRatios) {
     const {previewSign} = useActions();
@@ -18,27 +18,33 @@ export function useSignPreview(sign, aspectRatios) {
     const requestJson = sign && JSON.stringify({sign, sizes: aspectRatios.map(computePreviewSize)});
 
     useEffect(() => {
-        let isCurrent = true;
+        let isLatest = true;
 
         function loadPreview() {
             previewSign(JSON.parse(requestJson)).then(
                 (response) => {
-                    if (isCurrent) {
-                        setPreview(response);
+                    if (isLatest) {
+                        setPreview({...response, requestJson});
                         setError(null);
                     }
                 },
-                (previewError) => isCurrent && setError(previewError),
+                (previewError) => isLatest && setError(previewError),
             );
         }
 
         const timer = requestJson && setTimeout(loadPreview, DEBOUNCE_MS);
 
         return () => {
-            isCurrent = false;
+            isLatest = false;
             clearTimeout(timer);
         };
     }, [previewSign, requestJson, status, retryCount]);
 
-    return {...preview, error, isOutdated: !sign || error !== null, retryPreview: () => setRetryCount(retryCount + 1)};
+    return {
+        ...preview,
+        error,
+        isCurrent: preview.requestJson === requestJson,
+        isOutdated: !sign || error !== null,
+        retryPreview: () => setRetryCount(retryCount + 1),
+    };
 }

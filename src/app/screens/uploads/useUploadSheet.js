@@ -1,5 +1,6 @@
 import {faCamera} from '@fortawesome/free-solid-svg-icons/faCamera';
 import {faFolderOpen} from '@fortawesome/free-solid-svg-icons/faFolderOpen';
+import {faFont} from '@fortawesome/free-solid-svg-icons/faFont';
 import {faGlobe} from '@fortawesome/free-solid-svg-icons/faGlobe';
 import {faImages} from '@fortawesome/free-solid-svg-icons/faImages';
 import {faVideo} from '@fortawesome/free-solid-svg-icons/faVideo';
@@ -8,7 +9,7 @@ import {useFormatters, useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {useRecordGetter, useUploadAccessGetter, useUploadQueue} from 'app/store';
 
-const SOURCE_ICONS = {photo: faCamera, video: faVideo, library: faImages, file: faFolderOpen, webPage: faGlobe};
+const SOURCE_ICONS = {photo: faCamera, video: faVideo, library: faImages, file: faFolderOpen, sign: faFont, webPage: faGlobe};
 
 /** Gives each file without a name that of `generateName(type)`, numbered when there are several. */
 function nameFiles(files, generateName) {
@@ -54,7 +55,7 @@ function useSourceSheet() {
     const showErrorToast = useErrorToast();
     const showPickFailure = usePickFailureNotice();
 
-    return async function openSourceSheet({title, subtitle, folderId, replacedMedia, onAddWebPage}) {
+    return async function openSourceSheet({title, subtitle, folderId, replacedMedia, forms = {}}) {
         // Read before the camera opens, because the session can end while it is open.
         const {userId, isViewer, availableBytes} = getUploadAccess();
         const destination = {userId, folderId, replacedMedia};
@@ -98,31 +99,31 @@ function useSourceSheet() {
             title,
             subtitle: subtitle ?? (availableBytes !== null && t('uploads.sheet.free', {size: formatBytes(availableBytes, Math.floor)})),
             actions: Object.entries(SOURCE_ICONS)
-                .filter(([value]) => pickers[value] || onAddWebPage)
+                .filter(([value]) => pickers[value] || forms[value])
                 .map(([value, icon]) => ({value, icon, label: t(`uploads.sheet.${value}`), isWrite: true})),
             testID: 'upload-sheet',
         });
         const result = await pickers[source]?.();
 
-        if (source === 'webPage') {
-            onAddWebPage();
+        if (forms[source]) {
+            forms[source]();
         } else if (result && result.status !== 'picked' && result.status !== 'cancelled') {
             await showPickFailure(result);
         }
     };
 }
 
-/** Returns `openUploadSheet({folderId, onAddWebPage})`. Without `onAddWebPage`, the sheet offers files only. */
+/** Returns `openUploadSheet({folderId, onWriteSign, onAddWebPage})`. Without the callbacks, the sheet offers files only. */
 export function useUploadSheet() {
     const {t} = useTranslation();
     const openSourceSheet = useSourceSheet();
     const getRecord = useRecordGetter();
 
-    return ({folderId = null, onAddWebPage} = {}) => {
+    return ({folderId = null, onWriteSign, onAddWebPage} = {}) => {
         const folder = getRecord('folders', folderId);
         const title = folder ? t('uploads.sheet.folderTitle', {name: folder.name}) : t('uploads.sheet.title');
 
-        return openSourceSheet({title, folderId, onAddWebPage});
+        return openSourceSheet({title, folderId, forms: {sign: onWriteSign, webPage: onAddWebPage}});
     };
 }
 
