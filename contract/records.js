@@ -5,6 +5,15 @@
 /** @typedef {{startDate: ?string, endDate: ?string, days: number[], startTime: string, endTime: string}} Schedule */
 
 /**
+ * @typedef {{
+ *     state: 'playing' | 'downloading' | 'idle' | 'closed' | 'failing', storedFileCount: number, fileCount: number,
+ *     failedMediaIds: string[], failures: {mediaId: string, reason: string}[], isStorageFull: boolean,
+ * }} Playback
+ */
+
+/** @typedef {{browser: ?string, startedAt: string, storageUsedBytes: ?number, storageQuotaBytes: ?number}} ScreenDevice */
+
+/**
  * Also has each setting of screenSettings.js.
  *
  * @typedef {ApiRecord & {
@@ -12,6 +21,7 @@
  *     playlistId: ?string, additionalPlaylistIds: string[], contentOverride: ?ContentOverride,
  *     configVersion: number, appliedConfigVersion: number, configChangedAt: string,
  *     playerVersion: string, updateAvailable: boolean, resolution: string, soundBlocked: boolean, offlineCapable: ?boolean,
+ *     playback: ?Playback, device: ?ScreenDevice, cloneCodes: string[],
  *     screenshotUrl: ?string, screenshotThumbnailUrl: ?string, screenshotAt: ?string,
  * }} Screen
  */
@@ -57,6 +67,6 @@
  * @typedef {{
  *     screensTotal: number, screensOnline: number, screensOffline: number, screens: Screen[], assignedScreenCount: number,
  *     mediaCount: number, playsLast24h: number, playsPerHour: number[], storageUsedBytes: number, storageQuotaBytes: number,
- *     unreadAlertCount: number, latestAlerts: Alert[],
+ *     screensFailing: number, unreadAlertCount: number, latestAlerts: Alert[],
  * }} Dashboard
  */

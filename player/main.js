@@ -17,7 +17,7 @@ import {createScreenshotReporter} from './reporting/screenshotReporter.js';
 import {createStatusReporter} from './reporting/statusReporter.js';
 import {createIcon, setPageTitle} from './views/elements.js';
 import {createIdentifyView} from './views/identifyView.js';
-import {hidePairingView, renderRecoveryCode, showPairingView} from './views/pairingView.js';
+import {hidePairingView, renderCornerCode, showPairingView} from './views/pairingView.js';
 
 async function startPlayer() {
     const stateStore = openStore('state');
@@ -37,7 +37,8 @@ async function startPlayer() {
         clock,
         getPlayerInfo: () => ({playerVersion: process.env.PLAYER_VERSION, resolution: getResolution()}),
         onPairingChange: showPairingView,
-        onRecoveryCodeChange: renderRecoveryCode,
+        onRecoveryCodeChange: (pairingCode) => renderCornerCode(pairingCode, 'recoveryTitle'),
+        onCloneCodeChange: (pairingCode) => renderCornerCode(pairingCode, 'pairingTitle'),
         onUnpaired: (playerToken) => playLog.drainPlays((batch) => postFinalPlayBatch(playerToken, batch)),
         // A stored config can be older than a setting.
         onConfig: (config) => handleConfig(config && {...process.env.DEFAULT_SETTINGS, ...config}),

@@ -4,6 +4,7 @@ import {localeSchema, recordSchema, textSchema} from './fields.js';
 /** The NotificationPrefs field that controls each alert type. */
 export const PREFERENCE_BY_ALERT_TYPE = Object.freeze({
     screen_offline: 'offline',
+    playback_failed: 'offline',
     player_update: 'playerUpdate',
     storage_low: 'storageLow',
 });

@@ -10,7 +10,9 @@ export const dashboardSchema = z.object({
     screensTotal: z.number(),
     screensOnline: z.number(),
     screensOffline: z.number(),
-    // The first DASHBOARD_SCREEN_COUNT screens, online ones first and then by name.
+    // The online screens whose playback is `failing`. The default is for a dashboard that a 1.0 app cached.
+    screensFailing: z.number().default(0),
+    // The first DASHBOARD_SCREEN_COUNT screens: failing, other online and the remaining ones, each by name.
     screens: z.array(screenSchema),
     assignedScreenCount: z.number(),
     mediaCount: z.number(),
@@ -20,6 +22,6 @@ export const dashboardSchema = z.object({
     storageUsedBytes: z.number(),
     storageQuotaBytes: z.number(),
     unreadAlertCount: z.number(),
-    // Open outages first, and otherwise newest first.
+    // Open outages and playback failures first, and otherwise newest first.
     latestAlerts: z.array(alertSchema),
 });

@@ -43,3 +43,8 @@ export const playerDeviceSchema = z.object({
     storageUsedBytes: countSchema.nullable(),
     storageQuotaBytes: countSchema.nullable(),
 });
+
+/** A Screen's `device`. `browser` is null when the server does not know the user agent. */
+export const screenDeviceSchema = playerDeviceSchema
+    .omit({userAgent: true})
+    .extend({browser: z.string().nullable(), startedAt: z.string()});

@@ -17,6 +17,7 @@ const resolutionSchema = z
     .regex(/^[1-9]\d{0,4}x[1-9]\d{0,4}$/, 'must be WIDTHxHEIGHT, such as 1920x1080');
 
 const playerInfoSchema = z.object({playerVersion: textSchema.min(1).max(64), resolution: resolutionSchema});
+const markerIdSchema = z.string().regex(/^[\w-]{1,36}$/);
 const issuedTokenSchema = z.string().regex(/^[\w-]{43}$/, 'must be a token from an earlier registration');
 
 /** With `playerToken`, the code is for that token instead of a new one. */
@@ -32,6 +33,9 @@ export const playerMessageSchema = z.discriminatedUnion('type', [
     }),
     z.object({type: z.literal('commandConfirmed'), commandId: idSchema}),
     z.object({type: z.literal('heartbeat')}),
+    // Sent after the first config of each connection, once the random markerId is in the player's storage. uptimeMs is the page's age.
+    z.object({type: z.literal('storageMarked'), markerId: markerIdSchema, uptimeMs: z.int().min(0)}),
+    z.object({type: z.literal('markerChecked'), markerId: markerIdSchema, isFound: z.boolean()}),
     z.object({type: z.literal('configApplied'), configVersion: z.int32().min(0)}),
     // Sent after the first config of each connection, and whenever a value changes.
     z.object({
@@ -75,6 +79,8 @@ export const playerServerMessageSchema = z.discriminatedUnion('type', [
         overrideItem: playerItemSchema.nullable(),
         // The items of `contentOverride.mediaIds`, and absent without it.
         overrideItems: z.array(playerItemSchema).optional(),
+        // Only for a clone, which shows this pairing code over the content, reports nothing and runs no command.
+        cloneCode: z.string().optional(),
     }),
     // The reply to each heartbeat, also before pairing.
     z.object({type: z.literal('heartbeatAck'), serverTime: z.string()}),
@@ -84,6 +90,10 @@ export const playerServerMessageSchema = z.discriminatedUnion('type', [
         name: z.enum(PLAYER_COMMAND_NAMES),
         commandId: z.string().optional(),
     }),
+    // Asks whether the marker of another connection with the same token is in the player's storage. The reply is `markerChecked`.
+    z.object({type: z.literal('checkMarker'), markerId: z.string()}),
+    // Precedes the end of the connection. A clone gets the playerToken to use from now on.
+    z.object({type: z.literal('reconnect'), playerToken: z.string().optional()}),
     // The token was revoked: the screen was unpaired, its player was replaced, or its account was deleted.
     z.object({type: z.literal('unpaired')}),
     // The database has no record of the token: it is empty or older than the pairing, or an unused registration was purged.

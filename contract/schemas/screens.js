@@ -3,6 +3,7 @@ import {LIMITS} from '../limits.js';
 import {PAIRING_CODE_LENGTH} from '../protocol.js';
 import {mapScreenSettings, PLAYER_SETTING_NAMES} from '../screenSettings.js';
 import {createIdListSchema, describeIssue, idSchema, instantSchema, nameSchema, recordSchema, timeZoneSchema} from './fields.js';
+import {playbackSchema, screenDeviceSchema} from './playback.js';
 
 const screenStatusSchema = z.enum(['online', 'offline', 'pending']);
 
@@ -60,8 +61,13 @@ export const screenSchema = recordSchema.extend({
     // The panel's own size, such as "1920x1080", whatever the rotation.
     resolution: z.string(),
     soundBlocked: z.boolean(),
-    // Null until the player reports it.
+    // Both are null until the player reports them.
     offlineCapable: z.boolean().nullable(),
+    device: screenDeviceSchema.nullable().default(null),
+    // Null until the player reports it, and while the screen is offline.
+    playback: playbackSchema.nullable().default(null),
+    // The pairing codes of the connected devices whose storage is a copy of the player's.
+    cloneCodes: z.array(z.string()).default([]),
     screenshotUrl: z.string().nullable(),
     screenshotThumbnailUrl: z.string().nullable(),
     screenshotAt: z.string().nullable(),

@@ -3,6 +3,7 @@ import {postRegistration} from './http.js';
 import {omitUnknownItems} from './omitUnknownItems.js';
 import {createRecoveryCode} from './recoveryCode.js';
 import {openPlayerSocket} from './socket.js';
+import {createStorageMarkers} from './storageMarkers.js';
 
 const STORE_KEY = 'session';
 // Time for the config of a last-moment pairing to reach the player, also from another server process.
@@ -14,10 +15,13 @@ const TOKEN_RETRY_INTERVAL_MS = 15_000;
  * Owns the player's identity: it registers, renews an expired pairing code, stores each config and starts again when unpaired. Only
  * the message `unpaired` erases a config: under an unknown token the player keeps both, so that a restored database recognizes it.
  *
+ * A clone, whose config has a `cloneCode`, plays another device's screen. It runs no command, and `isOnline` is false so that it reports nothing.
+ *
  * @param {object} options
  * @param {() => {playerVersion: string, resolution: string}} options.getPlayerInfo
  * @param {(state: {pairingCode: ?string, isUnreachable: boolean}) => void} options.onPairingChange Called only while unpaired.
  * @param {(pairingCode: ?string) => void} options.onRecoveryCodeChange The code to show over the content while the token is unknown.
+ * @param {(pairingCode: ?string) => void} options.onCloneCodeChange The code to show over the content of a connected clone.
  * @param {(playerToken: string) => void} options.onUnpaired Gets the revoked token, before `onConfig` gets null.
  * @param {(config: ?object) => void} options.onConfig Gets the stored config, each new one, and null when the player is not paired.
  * @param {(isOnline: boolean) => void} options.onOnlineChange The player is online from the first config of a connection to its end.
@@ -29,6 +33,7 @@ export function createSession({
     getPlayerInfo,
     onPairingChange,
     onRecoveryCodeChange,
+    onCloneCodeChange,
     onUnpaired,
     onConfig,
     onOnlineChange,
@@ -39,8 +44,12 @@ export function createSession({
     let socket = null;
     let isOnline = false;
     let isRegistering = false;
+    let cloneCode = null;
     let pairingTimer;
 
+    const canReport = () => isOnline && !registration.config?.cloneCode;
+    const sendMessage = (message) => canReport() && socket.sendMessage(message);
+    const storageMarkers = createStorageMarkers({store, sendMessage});
     const recoveryCode = createRecoveryCode({
         requestCode: async () => (await postRegistration({...getPlayerInfo(), playerToken: registration.playerToken})).pairingCode,
         onChange(pairingCode) {
@@ -57,6 +66,17 @@ export function createSession({
         if (isOnline !== nextIsOnline) {
             isOnline = nextIsOnline;
             onOnlineChange(isOnline);
+
+            if (canReport()) {
+                storageMarkers.markStorage();
+            }
+        }
+    }
+
+    function setCloneCode(nextCloneCode) {
+        if (cloneCode !== nextCloneCode) {
+            cloneCode = nextCloneCode;
+            onCloneCodeChange(cloneCode);
         }
     }
 
@@ -132,6 +152,18 @@ export function createSession({
         replaceRegistration(null);
     }
 
+    /** A clone gets its own `playerToken`, and keeps its config. */
+    function reconnectPlayer({playerToken}) {
+        setOnline(false);
+
+        if (playerToken) {
+            socket.close();
+            replaceRegistration({...registration, playerToken});
+        } else {
+            socket.reconnectSocket();
+        }
+    }
+
     function retryUnknownToken() {
         clearTimeout(pairingTimer);
         pairingTimer = setTimeout(socket.reconnectSocket, TOKEN_RETRY_INTERVAL_MS);
@@ -150,12 +182,17 @@ export function createSession({
             recoveryCode.setTokenUnknown(false);
             setOnline(true);
             onConfig(omitUnknownItems(message));
+            setCloneCode(message.cloneCode ?? null);
         } else if (message.type === 'heartbeatAck' && !isOnline) {
             (registration.config ? retryUnknownToken : checkCodeExpiry)();
         } else if (message.type === 'unknownToken') {
             (registration.config ? retryUnknownToken : discardRegistration)();
-        } else if (message.type === 'command' && isOnline && PLAYER_COMMAND_NAMES.includes(message.name)) {
+        } else if (message.type === 'command' && canReport() && PLAYER_COMMAND_NAMES.includes(message.name)) {
             runCommand(message);
+        } else if (message.type === 'checkMarker') {
+            storageMarkers.checkMarker(message.markerId);
+        } else if (message.type === 'reconnect') {
+            reconnectPlayer(message);
         } else if (message.type === 'unpaired') {
             recoveryCode.setTokenUnknown(false);
             onUnpaired(registration.playerToken);
@@ -166,6 +203,7 @@ export function createSession({
     function resetConnectionState({isUnreachable}) {
         clearTimeout(pairingTimer);
         setOnline(false);
+        setCloneCode(null);
         reportPairingState({isUnreachable});
     }
 
@@ -193,8 +231,8 @@ export function createSession({
         },
 
         revealRecoveryCode: recoveryCode.revealCode,
-        isOnline: () => isOnline,
+        isOnline: canReport,
         getPlayerToken: () => registration.playerToken,
-        sendMessage: (message) => isOnline && socket.sendMessage(message),
+        sendMessage,
     };
 }

@@ -30,12 +30,12 @@ export function hidePairingView() {
     view.hidden = true;
 }
 
-/** Shows `pairingCode` in a corner, over the content. Null hides it. */
-export function renderRecoveryCode(pairingCode) {
+/** Shows `pairingCode` in a corner, over the content. Null hides it. `titleKey` is a key of a locale's MESSAGES. */
+export function renderCornerCode(pairingCode, titleKey) {
     const element = document.getElementById('recovery-code');
 
     element.textContent = pairingCode;
     element.dataset.testid = pairingCode ? 'pairing-code' : '';
-    document.getElementById('recovery-title').textContent = MESSAGES[resolveLocale(document.documentElement.lang)].recoveryTitle;
+    document.getElementById('recovery-title').textContent = MESSAGES[resolveLocale(document.documentElement.lang)][titleKey];
     document.getElementById('recovery').hidden = !pairingCode;
 }

@@ -16,9 +16,13 @@ const sumPlays = (rows) => ({
     plays: sumValues(rows.map((row) => row.plays)),
     secondsPlayed: sumValues(rows.map((row) => row.secondsPlayed)),
 });
-const getDashboardSortKey = (screen) => `${screen.status === 'online' ? 0 : 1}${createNameSortKey(screen.name)}`;
+const isFailing = ({playback}) => playback?.state === 'failing';
 
-const isOpenOutage = ({type, screenId, resolvedAt}) => type === 'screen_offline' && screenId !== null && resolvedAt === null;
+const getDashboardSortKey = (screen) =>
+    `${isFailing(screen) ? 0 : 1}${screen.status === 'online' ? 0 : 1}${createNameSortKey(screen.name)}`;
+
+const isOpenOutage = ({type, screenId, resolvedAt}) =>
+    ['screen_offline', 'playback_failed'].includes(type) && screenId !== null && resolvedAt === null;
 
 export function createReportRoutes({database, playsPerHour}) {
     function selectPlays(query) {
@@ -74,6 +78,7 @@ export function createReportRoutes({database, playsPerHour}) {
                 screensTotal: screens.length,
                 screensOnline: screens.filter(({status}) => status === 'online').length,
                 screensOffline: screens.filter(({status}) => status === 'offline').length,
+                screensFailing: screens.filter(isFailing).length,
                 screens: screens.slice(0, DASHBOARD_SCREEN_COUNT),
                 assignedScreenCount: screens.filter((screen) => screen.contentOverride || listScreenPlaylistIds(screen).length > 0).length,
                 mediaCount: database.listRecords('media').length,

@@ -71,12 +71,15 @@ export function createScreenRoutes({database, pairingCodes}) {
     return {
         'POST /screens/pair': ({body}) => {
             const {code, screenId, ...fields} = parseInput(pairingRequestSchema, body);
+            const clonedScreen = database.listRecords('screens').find(({cloneCodes}) => cloneCodes.includes(code));
 
-            if (pairingCodes.get(code)?.isExpired !== false) {
+            if (clonedScreen) {
+                database.updateRecord('screens', clonedScreen.id, {cloneCodes: clonedScreen.cloneCodes.filter((other) => other !== code)});
+            } else if (pairingCodes.get(code)?.isExpired !== false) {
                 throw new HttpError(pairingCodes.has(code) ? 'pairing_code_expired' : 'pairing_code_invalid');
             }
 
-            const playerFields = {status: 'pending', isConnected: false, appliedConfigVersion: 0};
+            const playerFields = {status: 'pending', isConnected: false, appliedConfigVersion: 0, playback: null, device: null};
 
             pairingCodes.delete(code);
 

@@ -1,5 +1,12 @@
 import {HEARTBEAT_INTERVAL_MS, OFFLINE_THRESHOLD_MS} from '@vitrina/contract';
-import {raiseOfflineAlerts, raiseUpdateAlerts, resolveOfflineAlerts, resolveUpdateAlerts} from './screenAlerts.js';
+import {
+    raiseOfflineAlerts,
+    raisePlaybackAlerts,
+    raiseUpdateAlerts,
+    resolveOfflineAlerts,
+    resolvePlaybackAlerts,
+    resolveUpdateAlerts,
+} from './screenAlerts.js';
 
 const MAX_CHECK_GAP_MS = 2 * HEARTBEAT_INTERVAL_MS;
 
@@ -32,7 +39,9 @@ export function createAlertMonitor(context) {
         const now = clock.now();
 
         await resolveOfflineAlerts(context);
+        await resolvePlaybackAlerts(context, now);
         await resolveUpdateAlerts(context, now);
+        await raisePlaybackAlerts(context, now);
         await raiseUpdateAlerts(context, now);
 
         const includesOutages = !isRecovering(now);

@@ -4,7 +4,7 @@ import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {createPage, decodeCursor, formatLimitSql} from '../../platform/http/pagination.js';
 import {formatAlertMessage} from './messages.js';
 
-const OPEN_OUTAGE = `is_open AND type = 'screen_offline'`;
+const OPEN_OUTAGE = `is_open AND type IN ('screen_offline', 'playback_failed')`;
 const sortKeySchema = z.tuple([instantSchema.transform((instant) => new Date(instant)), z.int()]);
 
 // A user's flags are newer than the watermark and take their revisions from the same sequence, so the sum rises with every change.
@@ -32,7 +32,7 @@ export async function readAlerts(executor, user, ids) {
     return (await selectAlerts(executor, user, 'id = ANY($3)', [ids])).map(convertRow);
 }
 
-/** Resolves to `limit` Alert records: the open outages, then the other alerts, each newest first. */
+/** Resolves to `limit` Alert records: the open outages and playback failures, then the other alerts, each newest first. */
 export async function readLatestAlerts(executor, user, limit) {
     const selectNewest = (condition) =>
         selectAlerts(executor, user, `${condition} ORDER BY created_at DESC, sequence_number DESC LIMIT $3`, [limit]);

@@ -14,6 +14,11 @@ const MESSAGES = {
             formatGroupTitle: (count) => `${count} screens are offline`,
             body: 'Check its power and internet connection.',
         },
+        playback_failed: {
+            formatTitle: ({screenName}) => `${screenName} is not playing`,
+            formatGroupTitle: (count) => `${count} screens are not playing`,
+            body: 'The TV is on, but cannot play its files. Tap to see why.',
+        },
         player_update: {
             formatTitle: ({screenName}) => `Player update for ${screenName}`,
             formatGroupTitle: (count) => `Player update for ${count} screens`,
@@ -31,6 +36,11 @@ const MESSAGES = {
             formatGroupTitle: (count) => `${formatRomanianScreenCount(count)} sunt offline`,
             body: 'Verifică alimentarea și conexiunea la internet.',
         },
+        playback_failed: {
+            formatTitle: ({screenName}) => `Ecranul „${screenName}” nu redă`,
+            formatGroupTitle: (count) => `${formatRomanianScreenCount(count)} nu redau`,
+            body: 'Televizorul e pornit, dar nu poate reda fișierele. Atinge ca să vezi de ce.',
+        },
         player_update: {
             formatTitle: ({screenName}) => `Actualizare de player pentru „${screenName}”`,
             formatGroupTitle: (count) => `Actualizare de player pentru ${formatRomanianScreenCount(count)}`,
@@ -47,6 +57,11 @@ const MESSAGES = {
             formatTitle: ({screenName}) => `${screenName}: a kijelző offline`,
             formatGroupTitle: (count) => `${count} kijelző offline`,
             body: 'Ellenőrizd az áramellátást és az internetkapcsolatot.',
+        },
+        playback_failed: {
+            formatTitle: ({screenName}) => `${screenName}: leállt a lejátszás`,
+            formatGroupTitle: (count) => `${count} kijelzőn leállt a lejátszás`,
+            body: 'A tévé be van kapcsolva, de nem tudja lejátszani a fájlokat. Koppints a részletekért.',
         },
         player_update: {
             formatTitle: ({screenName}) => `${screenName}: frissíthető a lejátszó`,

@@ -12,12 +12,14 @@ async function readScreenOverview(context, scope, now) {
     const text = (formatScopeSql) =>
         `WITH states AS (
              SELECT id, name, ${SCREEN_STATUS} AS status, playlist_id IS NOT NULL OR additional_playlist_ids <> '{}'
-                 OR (content_override IS NOT NULL AND coalesce(content_override ->> 'expiresAt', 'infinity')::timestamptz > $3) AS is_assigned
+                 OR (content_override IS NOT NULL AND coalesce(content_override ->> 'expiresAt', 'infinity')::timestamptz > $3) AS is_assigned,
+                 failing_since IS NOT NULL AND ${SCREEN_STATUS} = 'online' AS is_failing
              FROM screens JOIN players ON screen_id = id WHERE ${formatScopeSql('screens')}
          )
          SELECT count(*) AS "screensTotal", count(*) FILTER (WHERE status = 'online') AS "screensOnline",
                 count(*) FILTER (WHERE status = 'offline') AS "screensOffline", count(*) FILTER (WHERE is_assigned) AS "assignedScreenCount",
-                ARRAY(SELECT id FROM states ORDER BY status <> 'online', name, id LIMIT ${DASHBOARD_SCREEN_COUNT}) AS "screenIds"
+                count(*) FILTER (WHERE is_failing) AS "screensFailing",
+                ARRAY(SELECT id FROM states ORDER BY NOT is_failing, status <> 'online', name, id LIMIT ${DASHBOARD_SCREEN_COUNT}) AS "screenIds"
          FROM states`;
     const [{screenIds, ...counts}] = await queryInScope(context.database, scope, {text, values: [getOfflineCutoff(now), now]});
     const screens = await readScreens(context, scope, screenIds);

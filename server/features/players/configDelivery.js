@@ -5,6 +5,13 @@ import {createSerialTask} from './serialTask.js';
 
 const RETRY_INTERVAL_MS = 500;
 const TOKENS = `(SELECT "tokenHash", decode("tokenHash", 'hex') AS token_hash FROM unnest($1::text[]) AS "tokenHash") AS tokens`;
+// The tokens that the database knows. A clone's has the screen that it was copied from, and an unpaired player's has none.
+const KNOWN_TOKENS = `(
+    SELECT "tokenHash", coalesce(screen_id, cloned_screen_id) AS screen_id, CASE WHEN is_pending THEN last_seen_at END AS "pairedAt",
+        CASE WHEN cloned_screen_id IS NOT NULL THEN pairing_code END AS "cloneCode"
+    FROM ${TOKENS} LEFT JOIN players USING (token_hash) LEFT JOIN player_registrations USING (token_hash)
+    WHERE screen_id IS NOT NULL OR pairing_code IS NOT NULL
+) AS known_tokens`;
 
 /** Brings connections up to date with the database, in batches: sends each its current config, or the reason why its token is refused. */
 export function createConfigDelivery(context, {registry, presence}) {
@@ -30,9 +37,8 @@ export function createConfigDelivery(context, {registry, presence}) {
     /** Precedes the read of the configs: once a connection is indexed by its screen, every later change of that screen reaches it. */
     async function resolveTokens(connections) {
         const ownersByTokenHash = await queryRowsByTokenHash(
-            `SELECT "tokenHash", screen_id AS "screenId", account_id AS "accountId", CASE WHEN is_pending THEN last_seen_at END AS "pairedAt"
-             FROM ${TOKENS} LEFT JOIN players USING (token_hash) LEFT JOIN player_registrations USING (token_hash)
-             WHERE screen_id IS NOT NULL OR pairing_code IS NOT NULL`,
+            `SELECT "tokenHash", screen_id AS "screenId", account_id AS "accountId", "pairedAt", "cloneCode"
+             FROM ${KNOWN_TOKENS} LEFT JOIN screens ON id = screen_id`,
             connections,
         );
         const refusedConnections = [];
@@ -48,6 +54,7 @@ export function createConfigDelivery(context, {registry, presence}) {
             } else {
                 connection.screenId = owner.screenId;
                 connection.accountId = owner.accountId;
+                connection.cloneCode = owner.cloneCode;
                 registry.indexConnection(connection, owner.screenId);
 
                 // A message from before the pairing does not end the status `pending`.
@@ -62,19 +69,23 @@ export function createConfigDelivery(context, {registry, presence}) {
 
     async function refreshConfigs(connections) {
         const screensByTokenHash = await queryRowsByTokenHash(
-            `SELECT "tokenHash", name, config_version AS "configVersion", locale, ${formatScreenFieldsSql(PLAYER_SETTING_NAMES)}
-             FROM ${TOKENS} JOIN players USING (token_hash) JOIN screens ON id = screen_id`,
+            `SELECT "tokenHash", "cloneCode", name, config_version AS "configVersion", locale, ${formatScreenFieldsSql(PLAYER_SETTING_NAMES)}
+             FROM ${KNOWN_TOKENS} JOIN screens ON id = screen_id`,
             connections,
         );
         const getScreen = ({tokenHash}) => screensByTokenHash.get(tokenHash);
-        const outdatedConnections = connections.filter((connection) => getScreen(connection)?.configVersion > connection.sentConfigVersion);
+        // A clone has been paired, or a player has become a clone.
+        const hasChangedRole = (connection) => getScreen(connection) && getScreen(connection).cloneCode !== connection.cloneCode;
+        const outdatedConnections = connections.filter(
+            (connection) => getScreen(connection)?.configVersion > connection.sentConfigVersion && !hasChangedRole(connection),
+        );
         const buildConfig = await loadConfigBuilder(context, outdatedConnections.map(getScreen));
 
         for (const connection of outdatedConnections.filter((other) => registry.connections.has(other))) {
             const now = clock.now();
             const isFirstConfig = connection.sentConfigVersion === 0;
 
-            connection.sendConfig(buildConfig(getScreen(connection), now));
+            connection.sendConfig({...buildConfig(getScreen(connection), now), cloneCode: connection.cloneCode ?? undefined});
 
             if (isFirstConfig) {
                 connection.acknowledgeHeartbeats(now);
@@ -82,6 +93,7 @@ export function createConfigDelivery(context, {registry, presence}) {
             }
         }
 
+        connections.filter(hasChangedRole).forEach((connection) => connection.requestReconnect());
         await refuseConnections(connections.filter((connection) => !getScreen(connection)));
     }
 

@@ -9,6 +9,11 @@ export class PlayerConnection {
     /** Both are null until the token is known to belong to a screen. */
     screenId = null;
     accountId = null;
+    /** The pairing code of a clone, whose screenId is that of the screen that it was copied from. */
+    cloneCode = null;
+    /** The player's own StorageMarker, and a Map of those that it has been asked to look for. */
+    marker = null;
+    uncheckedMarkersById = null;
     /** True once the token has been found among the unpaired registrations. */
     isRegistered = false;
     /** From the hello. */
@@ -80,6 +85,13 @@ export class PlayerConnection {
             clearTimeout(timeoutTimer);
             resolve(result);
         }
+    }
+
+    /** Ends the connection and ignores its further messages. The player connects again at once, with `playerToken` if one is given. */
+    requestReconnect(playerToken) {
+        this.sendMessage({type: 'reconnect', playerToken});
+        this.#socket.removeAllListeners('message');
+        this.#socket.close();
     }
 
     /** @param {'unpaired' | 'unknownToken'} type */

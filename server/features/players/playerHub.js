@@ -1,6 +1,9 @@
 import {HEARTBEAT_INTERVAL_MS, playerMessageSchema} from '@vitrina/contract';
 import {hashToken} from '../../platform/http/tokens.js';
 import {parseMessage} from '../../platform/http/sockets.js';
+import {getBrowserName} from './browserName.js';
+import {createCloneDetector} from './cloneDetection.js';
+import {trackClonePresence} from './clonePresence.js';
 import {createCommandDelivery} from './commandDelivery.js';
 import {createConfigDelivery} from './configDelivery.js';
 import {createConnectionRegistry} from './connectionRegistry.js';
@@ -12,12 +15,15 @@ const HELLO_TIMEOUT_MS = 10_000;
 const IDLE_TIMEOUT_MS = 300_000;
 const POLICY_VIOLATION_CLOSE_CODE = 1008;
 
+const convertDevice = ({userAgent, ...device}) => ({...device, browser: getBrowserName(userAgent)});
+
 /** Holds this process's player sockets, and delivers configs and commands to them. */
 export function createPlayerHub(context) {
     const {bus, clock, localEvents, scheduler} = context;
     const registry = createConnectionRegistry();
     const presence = createPresenceTracker(context, {registry});
     const commandDelivery = createCommandDelivery(context, {registry});
+    const cloneDetector = createCloneDetector(context, {registry, presence});
     const {refreshConnections} = createConfigDelivery(context, {registry, presence});
 
     /** `ids` are screen ids and token hashes. Without them, every player of `accountId` is refreshed. */
@@ -30,7 +36,7 @@ export function createPlayerHub(context) {
         }
     }
 
-    function handleMessage(connection, {type, playerToken, confirmsCommands = false, ...fields}) {
+    function handleMessage(connection, {type, playerToken, confirmsCommands = false, device, ...fields}) {
         const now = clock.now();
 
         if (type === 'hello' && !connection.tokenHash) {
@@ -48,8 +54,12 @@ export function createPlayerHub(context) {
             connection.acknowledgeHeartbeats(now);
         } else if (type === 'commandConfirmed') {
             commandDelivery.reportConfirmation(connection, fields.commandId);
+        } else if (type === 'storageMarked') {
+            cloneDetector.reportMarker(connection, fields);
+        } else if (type === 'markerChecked') {
+            cloneDetector.reportMarkerCheck(connection, fields);
         } else {
-            connection.unreportedFields = {...connection.unreportedFields, ...fields};
+            connection.unreportedFields = {...connection.unreportedFields, ...fields, ...(device && {device: convertDevice(device)})};
         }
 
         connection.seenAtMs = now.getTime();
@@ -57,6 +67,7 @@ export function createPlayerHub(context) {
         presence.reportConnection(connection);
     }
 
+    trackClonePresence(context, {registry});
     // A screen whose player has had this process's reply must already be online, and accept commands.
     localEvents.addListener('screensRequested', presence.waitForStatusChanges);
     localEvents.addListener('playersChanged', refreshPlayers);

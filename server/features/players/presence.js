@@ -10,28 +10,35 @@ const OFFLINE_CHECK_INTERVAL_MS = 2_000;
 const IMMEDIATE_FLUSH_THRESHOLD_MS = OFFLINE_THRESHOLD_MS - 5 * FLUSH_INTERVAL_MS;
 
 // Reports are matched by token, so that a replaced player cannot change its former screen. A delayed report never lowers last_seen_at.
-// A report without seenAtMs states only whether the process $4 has a socket of the player.
+// A report without seenAtMs states only whether the process $4 has a socket of the player. A hello, which has a playerVersion, discards the
+// playback from before an outage.
 const STORE_REPORTS = `
     UPDATE players SET
         last_seen_at = least(greatest(last_seen_at, reports.seen_at), $3), connection_owner_ids = reports.owner_ids,
         is_pending = is_pending AND reports.seen_at IS NULL, is_offline_published = is_offline_published AND reports.seen_at IS NULL,
         player_version = reports.player_version, resolution = reports.resolution, sound_blocked = reports.sound_blocked,
         offline_capable = reports.offline_capable, applied_config_version = reports.applied_config_version,
-        playback = coalesce(reports.playback, players.playback),
+        playback = reports.playback, device = reports.device,
+        failing_since = CASE WHEN reports.playback ->> 'state' = 'failing'
+            THEN coalesce(CASE WHEN last_seen_at >= $2 THEN failing_since END, $3) END,
         revision = revision + ${PLAYER_REVISION_STEP} * is_changed::integer
     FROM (
-        SELECT screen_id, to_timestamp("seenAtMs" / 1000) AS seen_at, merged.*, owner_ids, report.playback,
+        SELECT screen_id, to_timestamp("seenAtMs" / 1000) AS seen_at, merged.*, owner_ids,
             ("seenAtMs" IS NOT NULL AND (is_pending OR is_offline_published OR last_seen_at < $2))
             OR (owner_ids = '{}') <> (connection_owner_ids = '{}') OR ROW(merged.*) IS DISTINCT FROM
-                (stored.player_version, stored.resolution, stored.sound_blocked, stored.offline_capable, stored.applied_config_version)
+                (stored.player_version, stored.resolution, stored.sound_blocked, stored.offline_capable, stored.applied_config_version,
+                    stored.playback, stored.device)
             AS is_changed
         FROM json_to_recordset($1) AS report("tokenHash" text, "seenAtMs" double precision, "playerVersion" text, resolution text,
-            "soundBlocked" boolean, "offlineCapable" boolean, "configVersion" integer, "isConnected" boolean, playback jsonb)
+            "soundBlocked" boolean, "offlineCapable" boolean, "configVersion" integer, "isConnected" boolean,
+            playback jsonb, device jsonb)
         JOIN players AS stored ON token_hash = decode("tokenHash", 'hex'),
         LATERAL (
             SELECT coalesce("playerVersion", player_version) AS player_version, coalesce(report.resolution, stored.resolution) AS resolution,
                 coalesce("soundBlocked", sound_blocked) AS sound_blocked, coalesce("offlineCapable", offline_capable) AS offline_capable,
-                greatest("configVersion", applied_config_version) AS applied_config_version
+                greatest("configVersion", applied_config_version) AS applied_config_version,
+                coalesce(report.playback, CASE WHEN "playerVersion" IS NULL OR last_seen_at >= $2 THEN stored.playback END) AS playback,
+                coalesce(report.device, stored.device) AS device
         ) AS merged,
         LATERAL (SELECT array_remove(connection_owner_ids, $4) || CASE WHEN "isConnected" THEN ARRAY[$4] END AS owner_ids) AS owners
         ORDER BY screen_id FOR NO KEY UPDATE OF stored
@@ -51,7 +58,8 @@ const REMOVE_OWNER = `
     WHERE screen_id IN (SELECT screen_id FROM players WHERE $1 = ANY(connection_owner_ids) FOR NO KEY UPDATE SKIP LOCKED)
     RETURNING account_id, screen_id, true AS is_changed`;
 
-function updatePlayers(database, statement, values) {
+/** Runs an UPDATE of `players` that returns `account_id`, `screen_id` and `is_changed`, and publishes the changed Screens. */
+export function updatePlayers(database, statement, values) {
     return database.runTransaction(async (transaction) => {
         const changes = await transaction.queryRows(
             `WITH updated AS (${statement})
@@ -98,8 +106,8 @@ export function createPresenceTracker({bus, clock, database, livenessLocks, logg
         }
     });
 
-    function queueReport({tokenHash, screenId}, fields) {
-        if (screenId) {
+    function queueReport({tokenHash, screenId, cloneCode}, fields) {
+        if (screenId && !cloneCode) {
             reportsByTokenHash.set(tokenHash, {...reportsByTokenHash.get(tokenHash), ...fields, tokenHash});
         }
     }

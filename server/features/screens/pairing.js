@@ -2,7 +2,7 @@ import {LIMITS, mapScreenSettings} from '@vitrina/contract';
 import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {createLimitError, createNotFoundError} from '../../platform/http/apiError.js';
 import {assertRecordsExist} from './references.js';
-import {claimRegistration} from './registrations.js';
+import {claimRegistration, registerClone} from './registrations.js';
 import {formatScreenFieldsSql, raiseConfigVersions} from './screenConfigs.js';
 import {PLAYER_REVISION_STEP} from './screenRecords.js';
 
@@ -25,16 +25,34 @@ async function readPairedScreen({transaction, actor}, screenId) {
     return {screen, player: {tokenHash, timeZone: screen.timeZone}};
 }
 
+async function removeCloneCode(command, {screenId, code}) {
+    await command.transaction.query(
+        'UPDATE players SET clone_codes = array_remove(clone_codes, $2), revision = revision + 1 WHERE screen_id = $1',
+        [screenId, code],
+    );
+    command.recordChange({resource: 'screens', ids: [screenId], before: {}, after: {}});
+}
+
 async function attachPlayer(command, {screenId, code, previousPlayer}) {
     const {transaction, accountId, now} = command;
-    const {tokenHash, playerVersion, resolution} = await claimRegistration(transaction, {code, now});
+    const {tokenHash, playerVersion, resolution, clonedScreenId} = await claimRegistration(transaction, {code, accountId, now});
+
+    if (clonedScreenId) {
+        await removeCloneCode(command, {screenId: clonedScreenId, code});
+    }
+
+    // The two devices exchange their roles, so both go on playing.
+    if (clonedScreenId === screenId) {
+        await registerClone(transaction, {screenId, copiedTokenHash: previousPlayer.tokenHash, tokenHash: previousPlayer.tokenHash, now});
+    }
 
     await transaction.query(
         `INSERT INTO players (account_id, screen_id, token_hash, player_version, resolution, last_seen_at) VALUES ($1, $2, $3, $4, $5, $6)
          ON CONFLICT (screen_id) DO UPDATE SET
              (token_hash, player_version, resolution, last_seen_at) = ($3, $4, $5, $6),
              revision = players.revision + ${PLAYER_REVISION_STEP}, applied_config_version = DEFAULT, sound_blocked = DEFAULT,
-             offline_capable = DEFAULT, is_pending = DEFAULT, is_offline_published = DEFAULT, connection_owner_ids = DEFAULT`,
+             offline_capable = DEFAULT, is_pending = DEFAULT, is_offline_published = DEFAULT, connection_owner_ids = DEFAULT,
+             playback = DEFAULT, device = DEFAULT, failing_since = DEFAULT`,
         [accountId, screenId, tokenHash, playerVersion, resolution, now],
     );
     command.recordChange({resource: 'players', ids: [screenId], before: previousPlayer, after: {tokenHash}});

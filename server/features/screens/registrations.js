@@ -9,6 +9,9 @@ const MAX_CODE_ATTEMPTS = 20;
 const MAX_UNPAIRED_PER_ADDRESS = 1_000;
 const EXPIRED_RETENTION_MS = MS_PER_DAY;
 
+/** How long a clone's token and code outlast its connection. Only one account can pair the code, so it need not expire sooner. */
+export const CLONE_TTL_MS = 90 * MS_PER_DAY;
+
 function createPairingCode() {
     return Array.from({length: PAIRING_CODE_LENGTH}, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
 }
@@ -27,9 +30,10 @@ async function assertRegistrationAllowed(executor, {addressHash, now}) {
     }
 }
 
-export async function createRegistration(executor, {playerToken = createToken(), playerVersion, resolution, address, now}) {
+/** Resolves to `{pairingCode, expiresAt}`. */
+async function insertRegistration(executor, {tokenHash, playerVersion, resolution, address, clonedScreenId = null, now}) {
     const addressHash = hashToken(address);
-    const expiresAt = new Date(now.getTime() + PAIRING_CODE_TTL_MS);
+    const expiresAt = new Date(now.getTime() + (clonedScreenId ? CLONE_TTL_MS : PAIRING_CODE_TTL_MS));
 
     await assertRegistrationAllowed(executor, {addressHash, now});
 
@@ -37,19 +41,42 @@ export async function createRegistration(executor, {playerToken = createToken(),
         const pairingCode = createPairingCode();
         // An expired code can be issued again, so that retained registrations cannot exhaust the codes.
         const {rowCount} = await executor.query(
-            `INSERT INTO player_registrations (pairing_code, token_hash, address_hash, player_version, resolution, expires_at)
-             VALUES ($1, $2, $3, $4, $5, $6)
-             ON CONFLICT (pairing_code) DO UPDATE SET (token_hash, address_hash, player_version, resolution, expires_at) = ($2, $3, $4, $5, $6)
+            `INSERT INTO player_registrations (pairing_code, token_hash, address_hash, player_version, resolution, expires_at, cloned_screen_id)
+             VALUES ($1, $2, $3, $4, $5, $6, $8)
+             ON CONFLICT (pairing_code) DO UPDATE
+             SET (token_hash, address_hash, player_version, resolution, expires_at, cloned_screen_id) = ($2, $3, $4, $5, $6, $8)
              WHERE player_registrations.expires_at <= $7`,
-            [pairingCode, hashToken(playerToken), addressHash, playerVersion, resolution, expiresAt, now],
+            [pairingCode, tokenHash, addressHash, playerVersion, resolution, expiresAt, now, clonedScreenId],
         );
 
         if (rowCount > 0) {
-            return {playerToken, pairingCode, expiresAt};
+            return {pairingCode, expiresAt};
         }
     }
 
     throw new ApiError('service_unavailable', `No unused pairing code was found in ${MAX_CODE_ATTEMPTS} attempts`);
+}
+
+export async function createRegistration(executor, {playerToken = createToken(), ...request}) {
+    return {playerToken, ...(await insertRegistration(executor, {...request, tokenHash: hashToken(playerToken)}))};
+}
+
+/**
+ * Registers `tokenHash` as a clone of the screen. Resolves to false when `copiedTokenHash` is no longer that screen's. The row lock makes a
+ * concurrent revocation of that token wait, so that it includes this clone.
+ */
+export async function registerClone(transaction, {screenId, copiedTokenHash, tokenHash, now}) {
+    const player = await transaction.queryRow(
+        'SELECT player_version AS "playerVersion", resolution FROM players WHERE screen_id = $1 AND token_hash = $2 FOR KEY SHARE',
+        [screenId, copiedTokenHash],
+    );
+
+    if (player) {
+        // As the address, screenId limits the clones of one screen.
+        await insertRegistration(transaction, {...player, tokenHash, address: screenId, clonedScreenId: screenId, now});
+    }
+
+    return Boolean(player);
 }
 
 /**
@@ -65,7 +92,8 @@ export function registerExistingToken(database, request) {
 
         // Precedes the check of `players`, because it waits for a transaction that is pairing this registration.
         const registration = await transaction.queryRow(
-            'UPDATE player_registrations SET expires_at = $2 WHERE token_hash = $1 RETURNING pairing_code AS "pairingCode", expires_at AS "expiresAt"',
+            `UPDATE player_registrations SET expires_at = greatest(expires_at, $2) WHERE token_hash = $1
+             RETURNING pairing_code AS "pairingCode", expires_at AS "expiresAt"`,
             [tokenHash, new Date(now.getTime() + PAIRING_CODE_TTL_MS)],
         );
         const isUsed = await transaction.queryRow(
@@ -81,12 +109,17 @@ export function registerExistingToken(database, request) {
     });
 }
 
-/** Deletes the registration of `code` and resolves to `{tokenHash, playerVersion, resolution}`. A rollback keeps the code valid. */
-export async function claimRegistration(transaction, {code, now}) {
+/**
+ * Deletes the registration of `code` and resolves to `{tokenHash, playerVersion, resolution, clonedScreenId}`. A rollback keeps the code valid.
+ * A clone's code is valid only for the account of the screen that it was copied from.
+ */
+export async function claimRegistration(transaction, {code, accountId, now}) {
     const registration = await transaction.queryRow(
         `DELETE FROM player_registrations WHERE pairing_code = $1
-         RETURNING token_hash AS "tokenHash", player_version AS "playerVersion", resolution, expires_at AS "expiresAt"`,
-        [code],
+             AND (cloned_screen_id IS NULL OR EXISTS (SELECT FROM screens WHERE id = cloned_screen_id AND account_id = $2))
+         RETURNING token_hash AS "tokenHash", player_version AS "playerVersion", resolution, expires_at AS "expiresAt",
+             cloned_screen_id AS "clonedScreenId"`,
+        [code, accountId],
     );
 
     if (!registration) {

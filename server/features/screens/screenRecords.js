@@ -23,6 +23,7 @@ const SCREEN_COLUMNS = `
     ${SCREEN_STATUS} AS status, ${formatInstantSql('last_seen_at')} AS "lastSeenAt",
     connection_owner_ids <> '{}' AND last_seen_at >= $2 AS "isConnected",
     player_version AS "playerVersion", resolution, sound_blocked AS "soundBlocked", offline_capable AS "offlineCapable",
+    CASE WHEN last_seen_at >= $2 THEN playback END AS playback, device, to_json(clone_codes) AS "cloneCodes",
     screenshot_key AS "screenshotUrl", screenshot_thumbnail_key AS "screenshotThumbnailUrl",
     ${formatInstantSql('screenshot_at')} AS "screenshotAt", ${formatInstantSql('config_changed_at')} AS "configChangedAt",
     applied_config_version AS "appliedConfigVersion"`;
