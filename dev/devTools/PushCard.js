@@ -5,7 +5,12 @@ import {createNotification} from '../standIns/createNotification.js';
 import {secureStore} from '../standIns/storage.js';
 import {Card, Choice, Row} from './parts.js';
 
-const TYPE_LABELS = {screen_offline: 'Screen offline', player_update: 'Player update', storage_low: 'Storage low'};
+const TYPE_LABELS = {
+    screen_offline: 'Screen offline',
+    playback_failed: 'Not playing',
+    player_update: 'Player update',
+    storage_low: 'Storage low',
+};
 const DELIVERY_OPTIONS = [
     ['foreground', 'Arrives'],
     ['tap', 'Is tapped'],

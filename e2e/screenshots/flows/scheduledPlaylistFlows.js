@@ -45,7 +45,7 @@ export async function captureScheduledPlaylists({openApp, openPlayer, harness}) 
     await app.captureState('playlist-override', 'content-override');
     await harness.server.database.query("UPDATE players SET player_version = '1.0.0' WHERE screen_id = $1", [screen.id]);
     await user.patch(`/screens/${screen.id}`, {contentOverride: {mediaIds: mediaItems.map(({id}) => id), mode: 'append'}});
-    await app.getByTestId('player-update').waitFor();
+    await app.getByTestId('screen-player-version').filter({hasText: '1.0.0'}).waitFor();
     await app.getByTestId('screen-open-settings').scrollIntoViewIfNeeded();
     await app.captureState('restart-to-apply', 'apply-status');
 }

@@ -1,6 +1,7 @@
 import {isPlayerRestartRequired} from '@vitrina/contract';
 import isEqual from 'fast-deep-equal/es6';
 import {clampValue} from 'core/primitives/clampValue';
+import {getLivePlayback} from 'core/screens/playback';
 
 /** How long a player may take to report a change or to respond to a command. */
 export const REPORT_TIMEOUT_MS = 15_000;
@@ -9,8 +10,9 @@ function hasUnappliedConfig(screen) {
     return screen.appliedConfigVersion < screen.configVersion;
 }
 
+/** False during a download, which has no timeout. */
 export function isAwaitingReport(screen) {
-    return hasUnappliedConfig(screen) && screen.status !== 'offline';
+    return hasUnappliedConfig(screen) && screen.status !== 'offline' && getLivePlayback(screen)?.state !== 'downloading';
 }
 
 /** Returns the time left for the report of the latest change. It is clamped, because the device's clock can differ from the server's. */
@@ -20,8 +22,8 @@ export function computeRemainingReportMs(configChangedAt, nowMs) {
 
 /**
  * @param {{isSaving?: boolean, isOverdue?: boolean, hasFailed?: boolean}} [flags] `hasFailed` is true when the latest write was not saved.
- * @returns {'applying' | 'applied' | 'failed' | 'unconfirmed' | 'queued' | 'restartRequired' | null} Null for an offline screen with no
- *     change to apply.
+ * @returns {'applying' | 'downloading' | 'applied' | 'failed' | 'unconfirmed' | 'queued' | 'restartRequired' | null} Null for a screen
+ *     that is failing, or that is not connected and has no change to apply.
  */
 export function getApplyState(screen, {isSaving, isOverdue, hasFailed} = {}) {
     if (isSaving) {
@@ -40,8 +42,18 @@ export function getApplyState(screen, {isSaving, isOverdue, hasFailed} = {}) {
         return 'restartRequired';
     }
 
+    const playbackState = getLivePlayback(screen)?.state;
+
+    if (playbackState === 'failing') {
+        return null;
+    }
+
     if (!hasUnappliedConfig(screen)) {
-        return 'applied';
+        return screen.isConnected === false ? null : 'applied';
+    }
+
+    if (playbackState === 'downloading') {
+        return 'downloading';
     }
 
     return isOverdue || (screen.status === 'online' && screen.isConnected === false) ? 'unconfirmed' : 'applying';
@@ -59,9 +71,11 @@ export function countBlockedScreens(screens) {
     };
 }
 
-/** Returns 'applied' when all of `screens` have applied their configs, and otherwise the state of the first that has not. */
+/** Returns the state of the first of `screens` that has not applied its config, or else 'applied'. A download counts as 'applying'. */
 export function getCombinedApplyState(screens) {
-    return screens.map((screen) => getApplyState(screen) ?? 'unconfirmed').find((state) => state !== 'applied') ?? 'applied';
+    const firstState = screens.map((screen) => getApplyState(screen) ?? 'unconfirmed').find((state) => state !== 'applied') ?? 'applied';
+
+    return firstState === 'downloading' ? 'applying' : firstState;
 }
 
 /** Returns the group of settings in which two copies of a screen differ: 'content', 'sound', 'settings', or null. */

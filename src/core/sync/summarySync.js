@@ -4,10 +4,13 @@ import {createThrottle} from 'core/primitives/tasks';
 
 const REFETCH_INTERVAL_MS = 1_000;
 
-/** For each resource that summarizes collections, the record fields that it depends on. */
+const isFailing = (screen) => screen?.playback?.state === 'failing';
+const readValue = (record, field) => (typeof field === 'function' ? field(record) : record?.[field]);
+
+/** For each resource that summarizes collections, the record fields that it depends on, as names or as functions of the record. */
 const DEPENDENCIES = {
     dashboard: {
-        screens: ['status', 'name', 'playlistId', 'additionalPlaylistIds', 'contentOverride'],
+        screens: ['status', 'name', 'playlistId', 'additionalPlaylistIds', 'contentOverride', isFailing],
         media: ['status', 'sizeBytes'],
         alerts: ['read'],
     },
@@ -21,7 +24,8 @@ export function startSummarySync({collections, resources}) {
 
         const subscriptions = Object.entries(fieldsByCollection).map(([collectionName, fields]) => {
             const collection = collections[collectionName];
-            const isRelevant = ({previous, record}) => fields.some((field) => !isEqual(previous?.[field], record?.[field]));
+            const isRelevant = ({previous, record}) =>
+                fields.some((field) => !isEqual(readValue(previous, field), readValue(record, field)));
 
             return collection.recordSet.subscribeToConfirmedChanges(({changes, source}) => {
                 const isInitialLoad = source === 'cache' || (source === 'response' && !collection.loader.state.getValue().hasData);

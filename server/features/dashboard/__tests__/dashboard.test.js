@@ -31,6 +31,7 @@ test('it counts screens by status, lists online ones first, and has the latest 5
         screensTotal: 9,
         screensOnline: 2,
         screensOffline: 6,
+        screensFailing: 0,
         assignedScreenCount: 1,
         mediaCount: 1,
         playsLast24h: 0,

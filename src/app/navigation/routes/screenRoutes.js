@@ -53,6 +53,7 @@ function ScreenDetailPane({id: screenId, isNewlyPaired, onBack, onClose}) {
             onOpenSettings={() => navigation.navigate('ScreenSettings', {screenId})}
             onEditPlaylist={(playlistId) => navigation.navigate('PlaylistEditor', {playlistId})}
             onOpenReports={() => navigation.navigate('Reports', {screenId})}
+            onPairClone={(code) => navigation.navigate('PairScreen', {code})}
             onBack={onBack}
         />
     );
@@ -97,7 +98,7 @@ function PairScreenRoute({navigation, route}) {
     const {showToast} = useOverlays();
     const {apiUrl} = useAdapters();
     const screenId = route.params?.screenId;
-    const form = usePairingForm({screenId, onPaired: handlePaired});
+    const form = usePairingForm({screenId, initialCode: route.params?.code, onPaired: handlePaired});
     const leaveWithoutPrompt = useUnsavedChangesGuard(Boolean(form.values.name));
 
     function handlePaired(screen) {

@@ -8,21 +8,32 @@ import {ScreenThumbnail} from '../screenManagement/ScreenThumbnail';
 const PHONE_COLUMN_COUNT = 4;
 const THREE_COLUMN_MIN_WIDTH = 960;
 
-function HealthChip({dashboard: {screensTotal, screensOnline, screensOffline}, onOpenScreens}) {
+function HealthChips({dashboard: {screensTotal, screensOnline, screensOffline, screensFailing}, onOpenScreens}) {
     const {t} = useTranslation();
 
-    if (screensOffline > 0) {
-        return (
-            <Chip
-                tone="error"
-                label={t('dashboard.offlineCount', {value: screensOffline})}
-                onPress={() => onOpenScreens('offline')}
-                testID="dashboard-offline"
-            />
-        );
-    }
-
-    return screensOnline === screensTotal && <Chip tone="success" label={t('dashboard.allOnline')} onPress={onOpenScreens} />;
+    return (
+        <Row wrap gap="sm" style={styles.chips}>
+            {screensFailing > 0 && (
+                <Chip
+                    tone="warning"
+                    label={t('dashboard.failingCount', {count: screensFailing})}
+                    onPress={onOpenScreens}
+                    testID="dashboard-failing"
+                />
+            )}
+            {screensOffline > 0 && (
+                <Chip
+                    tone="error"
+                    label={t('dashboard.offlineCount', {value: screensOffline})}
+                    onPress={() => onOpenScreens('offline')}
+                    testID="dashboard-offline"
+                />
+            )}
+            {screensOnline === screensTotal && screensFailing === 0 && (
+                <Chip tone="success" label={t('dashboard.allOnline')} onPress={onOpenScreens} />
+            )}
+        </Row>
+    );
 }
 
 /** One row of screenshots on a phone, and all of the summary's screenshots with their names on a tablet. */
@@ -76,7 +87,7 @@ export function ScreensCard({dashboard, onOpenScreens, onOpenScreen}) {
                         testID="dashboard-screens-value"
                     />
                 </Touchable>
-                <HealthChip dashboard={dashboard} onOpenScreens={onOpenScreens} />
+                <HealthChips dashboard={dashboard} onOpenScreens={onOpenScreens} />
             </Row>
             <ScreenshotGrid dashboard={dashboard} onOpenScreens={onOpenScreens} onOpenScreen={onOpenScreen} />
         </Card>
@@ -84,6 +95,7 @@ export function ScreensCard({dashboard, onOpenScreens, onOpenScreen}) {
 }
 
 const styles = StyleSheet.create({
+    chips: {maxWidth: '100%'},
     figure: {flexGrow: 1, maxWidth: '100%'},
     remainder: {aspectRatio: 16 / 9, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.thumbnail},
     screen: {minHeight: SIZES.touchTarget, justifyContent: 'center', gap: SPACING.xs},

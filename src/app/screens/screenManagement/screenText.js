@@ -1,9 +1,11 @@
 import {countBlockedScreens} from 'core/screens/applyState';
+import {getLivePlayback} from 'core/screens/playback';
 
-const STATUS_TONES = {online: 'success', offline: 'error', pending: 'warning'};
+const STATUS_TONES = {online: 'success', offline: 'error', pending: 'warning', failing: 'warning'};
 
-/** Returns the `label` and `tone` of a screen's Status. `detail` follows "Online" or "Offline". */
-export function describeStatus(t, {status, isConnected}, applyState, detail) {
+/** Returns the `label` and `tone` of a screen's Status. `detail` follows "Online", "Offline" or "Not playing". */
+export function describeStatus(t, screen, applyState, detail) {
+    const status = getLivePlayback(screen)?.state === 'failing' ? 'failing' : screen.status;
     const label = t([`screens.status.${status}`, 'common.unknownValue']);
     const tone = STATUS_TONES[status] ?? 'neutral';
 
@@ -11,7 +13,7 @@ export function describeStatus(t, {status, isConnected}, applyState, detail) {
         return {label: applyState === 'unconfirmed' ? t('screens.status.notConnected') : label, tone};
     }
 
-    if (status === 'online' && !isConnected) {
+    if (status === 'online' && !screen.isConnected) {
         return {label: `${label} · ${t('screens.status.disconnected')}`, tone: 'warning'};
     }
 

@@ -4,6 +4,9 @@ import {Icon, ListRow, RowGroup, SectionHeader, SwitchRow} from 'app/components'
 import {useTranslation} from 'app/i18n';
 import {ALERT_STYLES} from '../alerts/alertStyles';
 
+// playback_failed shares the preference of screen_offline.
+const PREFERENCE_ENTRIES = Object.entries(PREFERENCE_BY_ALERT_TYPE).filter(([type]) => type !== 'playback_failed');
+
 /** @param {{permission: ?string, prefs: ?NotificationPrefs, onAllow: () => void, onChangePrefs: (changes: object) => void}} props */
 export function NotificationsSection({permission, prefs, onAllow, onChangePrefs}) {
     const {t} = useTranslation();
@@ -23,7 +26,7 @@ export function NotificationsSection({permission, prefs, onAllow, onChangePrefs}
                         testID="settings-notifications-off"
                     />
                 )}
-                {Object.entries(PREFERENCE_BY_ALERT_TYPE).map(([type, preferenceName]) => (
+                {PREFERENCE_ENTRIES.map(([type, preferenceName]) => (
                     <SwitchRow
                         key={type}
                         isWrite

@@ -197,7 +197,7 @@ test("the player's limitations are explained, and Restart asks first", async () 
 
     expect(screen.getByText('0.9.2 · outdated')).toBeOnTheScreen();
     expect(screen.getByText(/browser is blocking sound/)).toBeOnTheScreen();
-    expect(screen.getByText("This screen can't play offline")).toBeOnTheScreen();
+    expect(screen.getByText("This screen can't start offline")).toBeOnTheScreen();
 
     for (const testID of ['screen-restart', 'dialog-cancel', 'screen-restart', 'dialog-confirm']) {
         await pressControl(testID);

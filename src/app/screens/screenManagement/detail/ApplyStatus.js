@@ -1,3 +1,4 @@
+import {faArrowDown} from '@fortawesome/free-solid-svg-icons/faArrowDown';
 import {faArrowsRotate} from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import {faCircleExclamation} from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
@@ -7,11 +8,12 @@ import {useTranslation} from 'app/i18n';
 
 const BADGE_PROPS = {
     applying: {icon: faArrowsRotate, tone: 'info'},
+    downloading: {icon: faArrowDown, tone: 'info'},
     applied: {icon: faCheck, tone: 'success'},
     failed: {icon: faCircleExclamation, tone: 'error'},
 };
 
-/** "Applying…", "Applied" or "Not saved". The states that need an explanation belong to ApplyNotice. */
+/** "Applying…", "Downloading…", "Applied" or "Not saved". The states that need an explanation belong to ApplyNotice. */
 export function ApplyBadge({applyState}) {
     const {t} = useTranslation();
 

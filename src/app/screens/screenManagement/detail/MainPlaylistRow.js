@@ -16,7 +16,7 @@ function usePlaybackConfirmation(applyState, content) {
     const [choice, setChoice] = useState(null);
     const [confirmedChoice, setConfirmedChoice] = useState(null);
 
-    if (choice && applyState !== 'applying') {
+    if (choice && applyState !== 'applying' && applyState !== 'downloading') {
         setChoice(null);
 
         if (applyState === 'applied' && isPlaylistPlaying(content, choice.playlist.id)) {

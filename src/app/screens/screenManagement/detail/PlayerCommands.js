@@ -8,7 +8,7 @@ import {useFormatters, useTranslation} from 'app/i18n';
 import {useActions} from 'app/store';
 
 /** Identify and Restart, with the reason when they are disabled and the note that a restart updates an outdated player. */
-export function PlayerCommands({screen: {id, name, status, updateAvailable}}) {
+export function PlayerCommands({screen: {id, name, status, updateAvailable}, applyState}) {
     const {t} = useTranslation();
     const {formatDuration} = useFormatters();
     const {confirm, showToast} = useOverlays();
@@ -71,7 +71,7 @@ export function PlayerCommands({screen: {id, name, status, updateAvailable}}) {
                     {t('screens.detail.commandsUnavailable')}
                 </Text>
             )}
-            {updateAvailable && (
+            {updateAvailable && applyState !== 'restartRequired' && (
                 <Notice
                     icon={faCircleArrowUp}
                     title={t('screens.player.updateAvailable')}

@@ -1,24 +1,22 @@
-import {faPlugCircleXmark} from '@fortawesome/free-solid-svg-icons/faPlugCircleXmark';
 import {faSliders} from '@fortawesome/free-solid-svg-icons/faSliders';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
-import {Button, Deferred, Notice, Page, Row, Status} from 'app/components';
-import {useNow} from 'app/hooks';
-import {useFormatters, useTranslation} from 'app/i18n';
+import {Button, Deferred, Notice, Page} from 'app/components';
+import {useTranslation} from 'app/i18n';
 import {TodayTimeline} from 'app/screens/schedule/TodayTimeline';
 import {useHasFailedWrite} from 'app/store';
-import {SPACING, useIsCompactLayout} from 'app/theme';
+import {useIsCompactLayout} from 'app/theme';
 import {findChangedGroup} from 'core/screens/applyState';
-import {describeStatus} from '../screenText';
 import {useApplyState} from '../useApplyState';
 import {useOrientationSheet} from '../useOrientationSheet';
 import {useScreenUpdates} from '../useScreenUpdates';
 import {ApplyBadge, ApplyNotice} from './ApplyStatus';
+import {CloneNotice} from './CloneNotice';
 import {PlaybackControls} from './PlaybackControls';
 import {PlayerCommands} from './PlayerCommands';
 import {ScreenProperties, ScreenLinks} from './ScreenProperties';
 import {Screenshot} from './Screenshot';
-import {ScreenshotCaption} from './ScreenshotCaption';
+import {StatusNotice} from './StatusNotice';
+import {StatusSummary} from './StatusSummary';
 
 /** Returns the group of settings that changed last, beside which the apply state shows. */
 function useLastChangedGroup(screen) {
@@ -30,22 +28,6 @@ function useLastChangedGroup(screen) {
     }
 
     return group ?? previous.group;
-}
-
-function OfflineNotice({lastSeenAt}) {
-    const {t} = useTranslation();
-    const {formatTimestamp} = useFormatters();
-    const time = formatTimestamp(lastSeenAt, useNow());
-
-    return (
-        <Notice
-            tone="warning"
-            icon={faPlugCircleXmark}
-            title={t('screens.offline.since', {time})}
-            message={t('screens.offline.checklist')}
-            testID="screen-offline"
-        />
-    );
 }
 
 function OrientationOffer({screen, saveChanges}) {
@@ -68,7 +50,7 @@ function OrientationOffer({screen, saveChanges}) {
 }
 
 /** @param {{screen: Screen, isNewlyPaired?: boolean}} props A newly paired screen offers "Which side is up?". */
-export function ScreenDetailScreen({screen, loadState, isNewlyPaired, onOpenSettings, onEditPlaylist, onOpenReports, onBack}) {
+export function ScreenDetailScreen({screen, loadState, isNewlyPaired, onOpenSettings, onEditPlaylist, onOpenReports, onPairClone, onBack}) {
     const {t} = useTranslation();
     const [saveChanges, isSaving] = useScreenUpdates();
     const applyState = useApplyState(screen, {isSaving, hasFailed: useHasFailedWrite(screen)});
@@ -82,16 +64,9 @@ export function ScreenDetailScreen({screen, loadState, isNewlyPaired, onOpenSett
         <Page title={screen.name} onBack={onBack} loadState={{...loadState, hasData: true}} testID="screen-detail">
             {isNewlyPaired && <OrientationOffer screen={screen} saveChanges={saveChanges} />}
             <Screenshot screen={screen} />
-            <Row wrap style={styles.statusLine}>
-                <Status
-                    variant="bodyStrong"
-                    {...describeStatus(t, screen, applyState)}
-
-                    testID="screen-status"
-                />
-                {badges.settings}
-                <ScreenshotCaption screen={screen} />
-            </Row>
+            <StatusSummary screen={screen} applyState={applyState} badge={badges.settings} />
+            <StatusNotice screen={screen} />
+            {screen.cloneCodes.length > 0 && <CloneNotice screen={screen} onPairClone={onPairClone} />}
             <PlaybackControls
                 screen={screen}
                 applyState={applyState}
@@ -101,10 +76,9 @@ export function ScreenDetailScreen({screen, loadState, isNewlyPaired, onOpenSett
             />
             <ApplyNotice applyState={applyState} />
             <Button icon={faSliders} label={t('screens.detail.settings')} onPress={onOpenSettings} testID="screen-open-settings" />
-            {screen.status === 'offline' && <OfflineNotice lastSeenAt={screen.lastSeenAt} />}
-            <PlayerCommands screen={screen} />
+            <PlayerCommands screen={screen} applyState={applyState} />
             <ScreenProperties screen={screen} />
-            {screen.offlineCapable === false && (
+            {screen.offlineCapable === false && !screen.playback?.isStorageFull && (
                 <Notice
                     title={t('screens.player.noOfflineTitle')}
                     message={t('screens.player.noOfflineMessage')}
@@ -118,5 +92,3 @@ export function ScreenDetailScreen({screen, loadState, isNewlyPaired, onOpenSett
         </Page>
     );
 }
-
-const styles = StyleSheet.create({statusLine: {marginVertical: -SPACING.sm}});

@@ -2,13 +2,17 @@ import {faChartColumn} from '@fortawesome/free-solid-svg-icons/faChartColumn';
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {parseResolution} from '@vitrina/contract';
 import {Icon, ListRow, RowGroup} from 'app/components';
-import {useTranslation} from 'app/i18n';
+import {useNow} from 'app/hooks';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {useRecord} from 'app/store';
 import {formatRotation, formatSize} from '../screenText';
 import {useActiveContent} from '../useActiveContent';
 
-export function ScreenProperties({screen: {rotation, resizeMode, resolution, playerVersion, updateAvailable}}) {
+export function ScreenProperties({screen: {rotation, resizeMode, resolution, playerVersion, updateAvailable, device}}) {
     const {t} = useTranslation();
+    const {formatBytes, formatTimestamp} = useFormatters();
+    const nowMs = useNow();
+    const {browser, startedAt, storageUsedBytes = null, storageQuotaBytes = null} = device ?? {};
 
     return (
         <RowGroup>
@@ -28,6 +32,17 @@ export function ScreenProperties({screen: {rotation, resizeMode, resolution, pla
                 value={updateAvailable ? t('screens.player.outdated', {version: playerVersion}) : playerVersion}
                 testID="screen-player-version"
             />
+            {browser && <ListRow label={t('screens.device.browser')} value={browser} testID="screen-browser" />}
+            {startedAt && (
+                <ListRow label={t('screens.device.startedAt')} value={formatTimestamp(startedAt, nowMs)} testID="screen-started-at" />
+            )}
+            {storageUsedBytes !== null && storageQuotaBytes !== null && (
+                <ListRow
+                    label={t('screens.device.storage')}
+                    value={t('screens.device.storageUse', {used: formatBytes(storageUsedBytes), total: formatBytes(storageQuotaBytes)})}
+                    testID="screen-storage"
+                />
+            )}
         </RowGroup>
     );
 }

@@ -4,10 +4,33 @@ import {useNow} from 'app/hooks';
 import {useFormatters, useTranslation} from 'app/i18n';
 import {useRecord} from 'app/store';
 import {useIsCompactLayout, useIsWideLayout} from 'app/theme';
+import {getDownloadProgress, getLivePlayback, getPlaybackProblem, groupFailures} from 'core/screens/playback';
 import {describeStatus} from '../screenText';
 import {ScreenThumbnail} from '../ScreenThumbnail';
 import {useActiveContentText} from '../useActiveContent';
 import {useApplyState} from '../useApplyState';
+
+/** Returns the words that follow the status of a screen that is failing or downloading, and otherwise null. */
+function describePlayback(t, playback) {
+    if (playback?.state === 'failing') {
+        return t([`screens.playback.reasons.${groupFailures(playback)[0]?.reason}.summary`, 'screens.playback.reasons.unknown.summary']);
+    }
+
+    return playback?.state === 'downloading' ? t('screens.list.downloading', getDownloadProgress(playback)) : null;
+}
+
+/** Returns the most urgent note that the status does not already give. */
+function selectNote(t, screen, applyState) {
+    const problem = getPlaybackProblem(screen);
+
+    return [
+        applyState === 'queued' && t('screenSettings.apply.queuedNote'),
+        applyState === 'restartRequired' && t('screenSettings.apply.restartRequired'),
+        problem && problem !== 'failing' && t(`screens.playback.problems.${problem}`),
+        screen.cloneCodes.length > 0 && t('screens.clones.title', {count: screen.cloneCodes.length}),
+        screen.updateAvailable && t('screens.player.updateAvailable'),
+    ].find(Boolean);
+}
 
 function StatusLines({screen, lastUpdatedAt}) {
     const {t} = useTranslation();
@@ -18,11 +41,13 @@ function StatusLines({screen, lastUpdatedAt}) {
     // Heartbeats send no event, so an online screen's lastSeenAt is older than the latest knowledge of it.
     const seenAt = status === 'online' ? (lastUpdatedAt ?? nowMs) : screen.lastSeenAt;
     const details = {applying: t('screens.list.applying'), unconfirmed: t('screens.list.unconfirmed')};
-    const detail = details[applyState] ?? t('screens.list.seen', {time: formatRelativeTime(seenAt, nowMs)});
+    const detail =
+        details[applyState] ??
+        describePlayback(t, getLivePlayback(screen)) ??
+        t('screens.list.seen', {time: formatRelativeTime(seenAt, nowMs)});
     const {label, tone: statusTone} = describeStatus(t, screen, applyState, detail);
     const tone = applyState === 'unconfirmed' ? 'warning' : statusTone;
-    const notes = {queued: t('screenSettings.apply.queuedNote'), restartRequired: t('screenSettings.apply.restartRequired')};
-    const note = notes[applyState] ?? (screen.updateAvailable && t('screens.player.updateAvailable'));
+    const note = selectNote(t, screen, applyState);
 
     return (
         <>

@@ -9,17 +9,17 @@ import {createKeyDeriver} from 'core/actions/createKeyDeriver';
 import {findRecordByName} from 'core/primitives/names';
 import {suggestScreenName} from 'core/screens/pairing';
 
-// A null name has not been edited, and follows the suggestion.
-const INITIAL_VALUES = {code: '', name: null, playlistId: null};
 const FIELD_BY_ERROR_CODE = {pairing_code_invalid: 'code', pairing_code_expired: 'code', rate_limited: 'code'};
 
 /** Returns `useForm`'s result with `suggestedName` and `nameWarning`. With `screenId`, the code's player replaces that screen's. */
-export function usePairingForm({screenId, onPaired}) {
+export function usePairingForm({screenId, initialCode = '', onPaired}) {
     const {t} = useTranslation();
     const {deviceInfo, haptics} = useAdapters();
     const {pairScreen} = useActions();
     const getRecord = useRecordGetter();
     const [deriveKey] = useState(createKeyDeriver);
+    // A null name has not been edited, and follows the suggestion.
+    const [initialValues] = useState({code: initialCode, name: null, playlistId: null});
     const [submittedName, setSubmittedName] = useState(null);
     const suggestedName = useDerivedValue(
         'screens',
@@ -36,7 +36,7 @@ export function usePairingForm({screenId, onPaired}) {
         return z.preprocess(createRequest, pairingRequestSchema);
     }, [deviceInfo, getRecord, screenId, suggestedName]);
 
-    const form = useForm({schema, initialValues: INITIAL_VALUES, onSubmit: submitRequest, fieldByErrorCode: FIELD_BY_ERROR_CODE});
+    const form = useForm({schema, initialValues, onSubmit: submitRequest, fieldByErrorCode: FIELD_BY_ERROR_CODE});
     const typedName = form.values.name ?? '';
     const isNameUsed = useDerivedValue(
         'screens',
