@@ -4,10 +4,12 @@ import {pressControl} from 'app/__tests__/interactions';
 import {renderWithProviders} from 'app/__tests__/renderWithProviders';
 import {Button} from 'app/components';
 import {buildMedia, buildPlaylist, buildScreen, createInMemoryServer} from '../../../../../dev/inMemoryServer';
+import {runAndFlush} from '../../../../../dev/testing/renderApp';
 import {useAddToPlaylist} from 'app/screens/playlists/picker/useAddToPlaylist';
 
 const poster = buildMedia();
 const video = buildMedia({type: 'video', durationSec: 30});
+const lobby = buildScreen();
 
 function AddButton() {
     const addToPlaylist = useAddToPlaylist();
@@ -76,6 +78,21 @@ test('offers to put a new playlist on a screen', async () => {
     await pressControl('toast-secondary-action');
     await pressControl('picker-confirm');
     expect(server.listRecords('screens')[0].playlistId).toBe(server.listRecords('playlists')[1].id);
+});
+
+test.each([
+    ['assigned', (playlistId) => ['screens', lobby.id, {playlistId}]],
+    ['edited', (playlistId) => ['playlists', playlistId, {name: 'Offers', updatedAt: '2999-01-01T00:00:00.000Z'}]],
+])('Undo keeps a new playlist that has been %s since', async (_, getUpdateArguments) => {
+    const {server, listDurations} = await openPicker(1, [lobby]);
+
+    await pressControl('picker-new-playlist');
+    await pressControl('dialog-confirm');
+    await runAndFlush(() => server.updateRecord(...getUpdateArguments(server.listRecords('playlists').at(-1).id)));
+    await pressControl('toast-action');
+
+    expect(screen.getByText('Not undone, because it has changed since.')).toBeOnTheScreen();
+    expect(listDurations()).toEqual([[10], [30]]);
 });
 
 test('names the limit of a full playlist', async () => {

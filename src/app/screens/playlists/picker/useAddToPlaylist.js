@@ -2,6 +2,7 @@ import {playlistChangesSchema} from '@vitrina/contract';
 import {v4 as createUuid} from 'uuid';
 import {useErrorToast, useOverlays, useUndoAction} from 'app/hooks';
 import {getFieldErrors, useTranslation} from 'app/i18n';
+import {useAffectedScreensGetter} from 'app/screens/media/ScreenImpact';
 import {useActions, useRecordGetter} from 'app/store';
 import {removeAppendedItems} from 'core/playlists/appendedItems';
 import {usePlaylistNames} from 'app/screens/playlists/usePlaylistNames';
@@ -19,11 +20,12 @@ export function useAddToPlaylist() {
     const pickPlaylist = usePlaylistPicker();
     const createAssignAction = useAssignNewPlaylist();
     const getRecord = useRecordGetter();
+    const getAffectedScreens = useAffectedScreensGetter();
 
-    function showAddedToast({name}, count, undoWrite, secondaryAction) {
+    function showAddedToast({name}, count, undoWrite, secondaryAction, isUndoOutdated) {
         showToast({
             message: t('playlists.addTo.added', {count, name}),
-            action: undoWrite && createUndoAction(undoWrite),
+            action: undoWrite && createUndoAction(undoWrite, isUndoOutdated),
             secondaryAction,
         });
     }
@@ -55,7 +57,11 @@ export function useAddToPlaylist() {
         }
 
         if (playlist) {
-            showAddedToast(playlist, items.length, () => deletePlaylist(playlist.id), createAssignAction(playlist));
+            const {id, updatedAt} = playlist;
+            const isEditedOrAssigned = () =>
+                getRecord('playlists', id)?.updatedAt !== updatedAt || getAffectedScreens({playlistId: id}).length > 0;
+
+            showAddedToast(playlist, items.length, () => deletePlaylist(id), createAssignAction(playlist), isEditedOrAssigned);
         }
 
         return Boolean(playlist);
