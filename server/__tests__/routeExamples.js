@@ -88,9 +88,20 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
     const screenIds = [screenId];
     const date = plays[0].startedAt.slice(0, 10);
     const reportQuery = {from: date, to: date, screenId, mediaId};
-    const playlist = {name, items: [{mediaId, durationSec: 5}], schedule: SCHEDULE, screenIds, keepExisting: true};
+    const playlist = {
+        name,
+        items: [{id: randomUUID(), mediaId, durationSec: 5}],
+        schedule: SCHEDULE,
+        screenIds,
+        keepExisting: true,
+        replacedPlaylistIds: [randomUUID()],
+    };
     const rows = [{label: name, price: '9 lei', isSoldOut: true}];
     const sign = {...NOTICE, body: name, price: '9 lei', rows, soldOutLabel: 'Sold out', photoMediaId: mediaId, palette: 'ink'};
+    const contentChanges = [
+        {addPlaylistIds: [playlistId], removePlaylistIds: [randomUUID()], contentOverride: {mediaIds: [mediaId], mode: 'append'}},
+        {contentOverride: {playlistId}},
+    ];
     const screenChanges = {
         ...DEFAULT_SCREEN_SETTINGS,
         name,
@@ -163,6 +174,7 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
         operator: {
             'PATCH /screens': [
                 {body: {screenIds, changes: {...screenChanges, name: undefined}}},
+                ...contentChanges.map((changes) => ({body: {screenIds, changes}})),
                 {body: {changes: {name}}, expectedStatus: 400},
             ],
             'POST /screens/pair': [
@@ -171,7 +183,7 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
                 {body: {code, screenId}, expectedStatus: 400},
             ],
             'POST /screens/restart': {query: {confirm: false}, body: {screenIds}},
-            'PATCH /screens/:id': {params: {id: screenId}, body: screenChanges},
+            'PATCH /screens/:id': [screenChanges, ...contentChanges].map((body) => ({params: {id: screenId}, body})),
             'DELETE /screens/:id': {params: {id: screenId}},
             'POST /screens/:id/restart': {params: {id: screenId}, query: {confirm: false}},
             'POST /screens/:id/identify': {params: {id: screenId}, query: {confirm: false}},
