@@ -13,6 +13,7 @@ const PANEL_SIZES = {
     '4:3': {width: 400, height: 300},
     ultrawide: {width: 630, height: 270},
 };
+const START_POSITION_SEC = 300;
 
 const harness = await setUpHarness();
 const operator = await harness.server.createOperator();
@@ -25,7 +26,8 @@ async function checkEveryLayout(mediaItem, panelName) {
     const player = await openPairedPlayer(harness, operator, {items: createItems([mediaItem]), ...PANEL_SIZES[panelName]});
     const element = await player.page.getByTestId('current-item').locator('img, video').elementHandle();
 
-    await element.evaluate((node) => node.addEventListener('seeking', () => (node.dataset.restarted = 'true')));
+    // A video changes to a baked rendition at each rotation, and has to keep this position through that.
+    await element.evaluate((node, positionSec) => (node.currentTime = positionSec), START_POSITION_SEC);
 
     for (const rotation of ROTATIONS) {
         for (const resizeMode of RESIZE_MODES) {
@@ -44,7 +46,11 @@ async function checkEveryLayout(mediaItem, panelName) {
         }
     }
 
-    assert.ok(await element.evaluate((node) => node.isConnected && !node.dataset.restarted), 'The item was restarted');
+    await player.page.waitForFunction((node) => !node.isConnected || node.readyState !== 0, element);
+    assert.ok(
+        await element.evaluate((node, positionSec) => node.isConnected && node.currentTime >= positionSec, START_POSITION_SEC),
+        'The item was restarted',
+    );
 }
 
 async function checkEveryPanel(bytes) {

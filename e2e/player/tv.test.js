@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {uploadTestVideo, VIDEO_TEST_OPTIONS} from '../../server/testing/testMedia.js';
+import {uploadTestFile, uploadTestVideo, VIDEO_TEST_OPTIONS} from '../../server/testing/testMedia.js';
 import {waitUntil} from '../../server/testing/waitUntil.js';
 import {setUpHarness} from '../support/setUpHarness.js';
 import {createItems, openPairedPlayer} from './pairedPlayer.js';
-import {readPixels, recordCenterColors} from './pixels.js';
+import {assertPatternLayout, createPatternVideo, recordCenterColors, rotateUpright} from './pixels.js';
 import {installTvLimits, TV_USER_AGENTS} from './tvStandIn.js';
 
 const harness = await setUpHarness();
@@ -38,8 +38,33 @@ test('each brand of TV plays consecutive videos with one decoder and no black fr
     await Promise.all(Object.entries(TV_USER_AGENTS).map(checkTransitions));
 });
 
-test('the screenshot of a video shows the server’s frame', VIDEO_TEST_OPTIONS, async () => {
-    const player = await openTv([await uploadTestVideo(operator, {color: 'blue', durationSec: 600, frameRate: 1})]);
+test(
+    'a video follows each rotation through a baked rendition, and its screenshot shows the server’s frame',
+    VIDEO_TEST_OPTIONS,
+    async () => {
+        const {page, updateScreen, waitForScreenshot} = await openTv([await uploadTestFile(operator, await createPatternVideo())]);
 
-    await player.waitForScreenshot(async (screenshot) => assert.equal((await readPixels(screenshot)).getColor(0.5, 0.5), 'blue'));
+        for (const settings of [
+            {rotation: 90, resizeMode: 'fit'},
+            {rotation: 180, resizeMode: 'stretch'},
+            {rotation: 270, resizeMode: 'fill'},
+        ]) {
+            await updateScreen(settings);
+            await page.waitForFunction(() => document.querySelector('video').style.transform === '');
+            await page.waitForFunction(isVideoUncovered);
+            await assertPatternLayout(await rotateUpright(await page.screenshot(), settings.rotation), settings, 'Panel');
+            await waitForScreenshot((screenshot) => assertPatternLayout(screenshot, settings, 'Screenshot'));
+        }
+    },
+);
+
+test('another browser presents no black frame when a video changes to its baked rendition', VIDEO_TEST_OPTIONS, async () => {
+    const video = await uploadTestVideo(operator, {durationSec: 600, frameRate: 1});
+    const {page, updateScreen} = await openPairedPlayer(harness, operator, {items: createItems([video]), width: 320, height: 180});
+    const colors = await recordCenterColors(page);
+
+    await updateScreen({rotation: 90});
+    await page.waitForFunction(() => document.querySelector('video').style.transform === '' && !document.querySelector('.layer canvas'));
+
+    assert.deepEqual(colors, ['red']);
 });
