@@ -98,13 +98,14 @@ export const SCREENS = [
         poweredHours: ['06:30', '22:30'],
         firstItemIndex: 1,
     },
-    {name: 'Conference foyer', playlistNames: ['Hotel welcome'], poweredHours: ['08:00', '15:00'], firstItemIndex: 4},
+    {name: 'Conference foyer', playlistNames: ['Hotel welcome'], poweredHours: ['08:00', '15:00'], fault: 'blockedDownloads'},
     {
         name: 'Lift lobby',
         playlistNames: ['Shop and offers'],
         poweredHours: ['05:30', '23:30'],
         firstItemIndex: 1,
         settings: {rotation: 270},
+        hasClone: true,
     },
     {name: 'Lobby', playlistNames: ['Hotel welcome'], poweredHours: ALL_DAY, firstItemIndex: 5, resolution: '3840x2160'},
     {
@@ -114,7 +115,7 @@ export const SCREENS = [
         settings: {resizeMode: 'fill', operatingHours: createDailySchedule(['07:00', '22:00'])},
     },
     {name: 'Reception', playlistNames: ['Hotel welcome'], poweredHours: ALL_DAY, firstItemIndex: 6, playerVersion: '0.9.2'},
-    {name: 'Restaurant', playlistNames: ['Hotel welcome', 'Lunch', 'Dinner'], poweredHours: ['11:30', '23:00']},
+    {name: 'Restaurant', playlistNames: ['Hotel welcome', 'Lunch', 'Dinner'], poweredHours: ['11:30', '23:00'], fault: 'slowNetwork'},
     {
         name: 'Shop window',
         playlistNames: ['Shop and offers'],
@@ -136,5 +137,6 @@ export const SCREENS = [
         poweredHours: ['17:00', '02:00'],
         firstItemIndex: 3,
         settings: {soundEnabled: true},
+        fault: 'fullStorage',
     },
 ];

@@ -35,6 +35,7 @@ function listAlertRows(screens, now) {
         createOutageRow('Café counter', 2.5 * MINUTES_PER_DAY, 14),
         ...screens.filter((screen) => screen.playerVersion).map(createUpdateRow),
         ...screens.filter((screen) => screen.offlineMinutes).map((screen) => createOutageRow(screen.name, screen.offlineMinutes)),
+        {...getScreenColumns('Conference foyer'), type: 'playback_failed', created_at: subtractMinutes(7)},
     ];
 }
 

@@ -92,7 +92,7 @@ export async function seedDatabase(server, onProgress = () => {}) {
 
         await saveSimulatedPlayers(
             database,
-            onlineScreens.map((screen) => screen.player),
+            onlineScreens.flatMap((screen) => screen.players),
         );
     }
 

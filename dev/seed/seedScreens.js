@@ -1,5 +1,7 @@
 import pMap from 'p-map';
 import {LATEST_PLAYER_VERSION} from '../../server/features/screens/latestPlayerVersion.js';
+import {registerClone} from '../../server/features/screens/registrations.js';
+import {createToken, hashToken} from '../../server/platform/http/tokens.js';
 import {waitUntil} from '../../server/testing/waitUntil.js';
 import {startSimulatedPlayer} from '../simulatedPlayers/simulatedPlayer.js';
 import {createDailySchedule, DURATIONS_SEC_BY_MEDIA_NAME, PLAYLISTS, SCREENS, TIME_ZONE} from './hotel.js';
@@ -21,7 +23,21 @@ export function seedPlaylists(client, media) {
     );
 }
 
-/** Pairs and configures each of SCREENS. Resolves to them with their `id`, `playlists` and simulated `player`. */
+/** Resolves to a simulated player whose storage was copied from `player`. */
+async function seedClone({database}, screenId, player) {
+    const playerToken = createToken();
+
+    await registerClone(database, {
+        screenId,
+        copiedTokenHash: hashToken(player.playerToken),
+        tokenHash: hashToken(playerToken),
+        now: new Date(),
+    });
+
+    return {...player, playerToken};
+}
+
+/** Pairs and configures each of SCREENS. Resolves to them with their `id`, `playlists` and simulated `players`. */
 export function seedScreens(server, client, allPlaylists) {
     async function seedScreen(screen) {
         const {name, resolution = '1920x1080', playerVersion = LATEST_PLAYER_VERSION, firstItemIndex = 0} = screen;
@@ -29,7 +45,7 @@ export function seedScreens(server, client, allPlaylists) {
         const [playlistId, ...additionalPlaylistIds] = playlists.map((playlist) => playlist.id);
         const {playerToken, pairingCode} = await client.post('/player/register', {playerVersion, resolution});
         const {id} = await client.post('/screens/pair', {code: pairingCode, name, playlistId, timeZone: TIME_ZONE});
-        const player = {playerToken, playerVersion, resolution, firstItemIndex};
+        const player = {playerToken, playerVersion, resolution, firstItemIndex, fault: screen.fault};
 
         await client.patch(`/screens/${id}`, {additionalPlaylistIds, ...screen.settings});
 
@@ -41,7 +57,7 @@ export function seedScreens(server, client, allPlaylists) {
             await waitUntil(async () => (await client.get(`/screens/${id}`)).offlineCapable).finally(simulatedPlayer.stop);
         }
 
-        return {...screen, id, playlists, player};
+        return {...screen, id, playlists, players: screen.hasClone ? [player, await seedClone(server, id, player)] : [player]};
     }
 
     return pMap(SCREENS, seedScreen, {concurrency: 3});

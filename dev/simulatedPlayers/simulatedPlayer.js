@@ -6,6 +6,7 @@ import {LATEST_PLAYER_VERSION} from '../../server/features/screens/latestPlayerV
 import {createApiClient} from '../../server/testing/apiClient.js';
 import {renderScreenshot} from './renderScreenshot.js';
 import {createSimulatedPlayback} from './simulatedPlayback.js';
+import {createSimulatedStatus} from './simulatedStatus.js';
 
 const RECONNECT_DELAY_MS = 2_000;
 const SCREENSHOT_INTERVAL_MS = 240_000;
@@ -14,13 +15,17 @@ const SCREENSHOT_INTERVAL_MS = 240_000;
  * Runs a paired player over the real protocol, with no browser. Resolves when it has handled the server's first message.
  *
  * @param {{url: string, publicUrl?: string}} server
- * @param {object} player `onUpdate` is called with the new `playerVersion` after a restart.
+ * @param {object} player `onUpdate` is called with the new `playerVersion` after a restart, which also ends the `fault`.
  */
-export async function startSimulatedPlayer({url, publicUrl = url}, {playerToken, playerVersion, resolution, firstItemIndex, onUpdate}) {
+export async function startSimulatedPlayer(
+    {url, publicUrl = url},
+    {playerToken, playerVersion, resolution, firstItemIndex, fault, onUpdate},
+) {
     const client = createApiClient(url, playerToken);
     const playback = createSimulatedPlayback(firstItemIndex);
     let taskQueue = Promise.resolve();
     let isStopped = false;
+    let startedAt = new Date();
     let config;
     let socket;
     let reconnectTimeoutId;
@@ -36,6 +41,10 @@ export async function startSimulatedPlayer({url, publicUrl = url}, {playerToken,
     }
 
     async function uploadScreenshot() {
+        if (!config) {
+            return;
+        }
+
         const jpeg = await renderScreenshot({config, item: playback.getCurrentItem(), resolution, convertToLocalUrl});
 
         await client.post('/player/screenshot', jpeg, {headers: {'content-type': 'image/jpeg'}});
@@ -52,15 +61,24 @@ export async function startSimulatedPlayer({url, publicUrl = url}, {playerToken,
     }
 
     async function handleMessage(message) {
+        // A clone reports nothing and runs no command.
+        if (message.cloneCode || (message.type === 'command' && !config)) {
+            config = undefined;
+            playback.stop();
+            playback.takePlays();
+
+            return;
+        }
+
         if (message.commandId) {
             sendMessage({type: 'commandConfirmed', commandId: message.commandId});
         }
 
         if (message.type === 'config') {
             config = message;
-            playback.applyConfig(config);
+            playback.applyConfig(fault === 'blockedDownloads' ? {...config, playlists: [], contentOverride: null} : config);
             sendMessage({type: 'configApplied', configVersion: config.configVersion});
-            sendMessage({type: 'status', resolution, soundBlocked: false, offlineCapable: true});
+            sendMessage(createSimulatedStatus({config, resolution, fault, startedAt}));
             await uploadScreenshot();
         } else if (message.type === 'unpaired') {
             disconnectPlayer();
@@ -68,6 +86,8 @@ export async function startSimulatedPlayer({url, publicUrl = url}, {playerToken,
             await uploadScreenshot();
         } else if (message.name === 'restart') {
             playerVersion = LATEST_PLAYER_VERSION;
+            startedAt = new Date();
+            fault = null;
             await onUpdate(playerVersion);
             socket.close();
         }

@@ -5,7 +5,8 @@ import {startSimulatedPlayer} from './simulatedPlayer.js';
 export async function saveSimulatedPlayers(database, players) {
     await database.query(
         `CREATE TABLE dev.simulated_players AS
-         SELECT * FROM json_to_recordset($1) AS players("playerToken" text, "playerVersion" text, resolution text, "firstItemIndex" integer)`,
+         SELECT * FROM json_to_recordset($1)
+             AS players("playerToken" text, "playerVersion" text, resolution text, "firstItemIndex" integer, fault text)`,
         [JSON.stringify(players)],
     );
 }

@@ -1,5 +1,5 @@
 const STORE_KEY = 'markerIds';
-// Every connected tab's marker must stay listed, also while another tab reconnects repeatedly.
+// A suspended tab can look for a marker long after its connection has ended.
 const MAX_MARKER_COUNT = 100;
 
 /** Lets the server tell another tab of this browser, which sees this storage's new writes, from a device that has a copy of it. */
@@ -9,13 +9,10 @@ export function createStorageMarkers({store, sendMessage}) {
     return {
         /** Writes a new marker and reports it. Sends nothing when the write fails, since no tab could find that marker. */
         async markStorage() {
-            const previousMarkerId = ownMarkerId;
             const markerId = crypto.getRandomValues(new Uint32Array(2)).join('-');
 
             ownMarkerId = markerId;
-            await store.updateValue(STORE_KEY, (markerIds = []) =>
-                [...markerIds.filter((id) => id !== previousMarkerId), markerId].slice(-MAX_MARKER_COUNT),
-            );
+            await store.updateValue(STORE_KEY, (markerIds = []) => [...markerIds, markerId].slice(-MAX_MARKER_COUNT));
 
             if ((await store.getValue(STORE_KEY))?.includes(markerId) && markerId === ownMarkerId) {
                 sendMessage({type: 'storageMarked', markerId, uptimeMs: Math.round(performance.now())});

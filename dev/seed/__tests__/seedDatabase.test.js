@@ -49,7 +49,7 @@ describe('a seed that follows an interrupted one', () => {
         assert.deepEqual(await listUserIds(), expectedUserIds);
     });
 
-    test('has 12 screens with screenshots, of which the two offline ones have an open alert', async () => {
+    test('has 12 screens with screenshots, of which the offline, failing and outdated ones have an open alert', async () => {
         const screens = await operator.listAll('/screens');
         const openAlerts = (await operator.listAll('/alerts')).filter((alert) => !alert.resolvedAt);
 
@@ -60,7 +60,7 @@ describe('a seed that follows an interrupted one', () => {
         );
         assert.deepEqual(
             openAlerts.map((alert) => alert.screenName),
-            ['Terrace', 'Reception', 'Spa entrance'],
+            ['Conference foyer', 'Terrace', 'Reception', 'Spa entrance'],
         );
     });
 

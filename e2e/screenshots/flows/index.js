@@ -4,7 +4,7 @@ import {captureMedia, captureMediaWarnings, captureReplacement, captureUploads, 
 import {capturePlayback} from './playerFlows.js';
 import {captureAssignment, capturePlaylists, captureReports} from './playlistFlows.js';
 import {captureScheduledPlaylists} from './scheduledPlaylistFlows.js';
-import {capturePairing, captureScreenDetail, captureScreens} from './screenFlows.js';
+import {capturePairing, captureScreenDetail, captureScreenProblems, captureScreens} from './screenFlows.js';
 import {captureSigns} from './signFlows.js';
 import {captureEmptyStates, captureErrorStates, captureLoadingStates, captureOfflineStates} from './stateFlows.js';
 
@@ -16,6 +16,7 @@ export const FLOWS = {
     settings: captureSettings,
     screens: captureScreens,
     screen: captureScreenDetail,
+    'screen-problems': captureScreenProblems,
     scheduled: captureScheduledPlaylists,
     pairing: capturePairing,
     playback: capturePlayback,

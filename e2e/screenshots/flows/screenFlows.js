@@ -34,6 +34,23 @@ export async function captureScreenDetail({openApp, users, ids}) {
     await app.captureState('replace-player', 'pair-screen');
 }
 
+export async function captureScreenProblems({openApp, users, ids}) {
+    const formatPath = (screenName) => `/screens?selectedId=${ids.screens[screenName]}`;
+    const app = await openApp({user: users.operator, path: formatPath('Conference foyer')});
+
+    await app.captureState('not-playing', 'playback-problem');
+    await app.relaunchApp(formatPath('Restaurant'));
+    await app.captureState('downloading', 'screen-files');
+    await app.relaunchApp(formatPath('Wine bar'));
+    await app.captureState('tv-storage-full', 'playback-problem');
+    await app.getByTestId('screen-storage').evaluate((element) => element.scrollIntoView({block: 'center'}));
+    await app.captureState('tv-details', 'screen-storage');
+    await app.relaunchApp(formatPath('Lift lobby'));
+    await app.getByTestId('resolve-clone').scrollIntoViewIfNeeded();
+    await app.captureState('screen-cloned');
+    await app.captureOverlay('clone-actions', 'resolve-clone');
+}
+
 export async function capturePairing({openApp, openPlayer, harness}) {
     const user = await harness.server.createOperator();
     const app = await openApp({user, path: '/screens/pair'});
