@@ -1,5 +1,33 @@
+// Panel coordinates are the TV's own. The display area is the panel without its insets. The viewport is that area as the viewer sees it,
+// so viewport coordinates are upright and start at its top left corner.
+
+/**
+ * @typedef {{top: number, right: number, bottom: number, left: number}} Insets Fractions of the panel's own height and width.
+ * @typedef {{panelSize: {width: number, height: number}, rotation: number, insets?: Insets}} PanelSettings
+ */
+
 export const ROTATIONS = Object.freeze([0, 90, 180, 270]);
 export const RESIZE_MODES = Object.freeze(['fit', 'fill', 'stretch']);
+
+/** In clockwise order. */
+export const EDGES = Object.freeze(['top', 'right', 'bottom', 'left']);
+export const MAX_INSET_SUM = 0.95;
+
+const createUniformInsets = (inset) => Object.freeze({top: inset, right: inset, bottom: inset, left: inset});
+
+export const ZERO_INSETS = createUniformInsets(0);
+
+/** The frames that the `calibrate` command draws, from the outermost. The outer edge of each is the display area of its `insets`. */
+export const CALIBRATION_FRAMES = Object.freeze([
+    {number: 1, color: '#FFFFFF', insets: ZERO_INSETS},
+    {number: 2, color: '#FFC233', insets: createUniformInsets(0.015)},
+    {number: 3, color: '#2FC774', insets: createUniformInsets(0.03)},
+    {number: 4, color: '#4C8DFF', insets: createUniformInsets(0.045)},
+    {number: 5, color: '#FF5A4E', insets: createUniformInsets(0.06)},
+    {number: 6, color: '#C792FF', insets: createUniformInsets(0.075)},
+]);
+
+const CENTER_POINT = {x: 0.5, y: 0.5};
 
 /**
  * The marks that Identify draws on the panel's own edges, whatever the rotation.
@@ -23,21 +51,69 @@ export function parseResolution(resolution) {
     return {width, height};
 }
 
-/** Returns the size for which content is laid out: the panel's, with width and height swapped at 90 and 270. */
+/** Returns `panelSize` with width and height swapped at 90 and 270. */
 export function computeViewportSize(panelSize, rotation) {
     return rotation % 180 === 0 ? {width: panelSize.width, height: panelSize.height} : {width: panelSize.height, height: panelSize.width};
 }
 
-/** Returns the orientation of the rotated viewport, which is also the key of a web page's `snapshotUrls`. */
-export function getOrientation({panelSize, rotation}) {
-    const {width, height} = computeViewportSize(panelSize, rotation);
+/** Returns the display area in panel coordinates. */
+export function computeDisplayRect({panelSize: {width, height}, insets: {top, right, bottom, left} = ZERO_INSETS}) {
+    return {x: width * left, y: height * top, width: width * (1 - left - right), height: height * (1 - top - bottom)};
+}
+
+/** Returns the size for which content is laid out under PanelSettings. */
+export function computeViewport(settings) {
+    return computeViewportSize(computeDisplayRect(settings), settings.rotation);
+}
+
+/** Converts a rectangle from viewport coordinates to panel coordinates under PanelSettings. */
+export function convertToPanelRect({x, y, width, height}, settings) {
+    const area = computeDisplayRect(settings);
+    const rect = {
+        0: {x, y, width, height},
+        90: {x: area.width - y - height, y: x, width: height, height: width},
+        180: {x: area.width - x - width, y: area.height - y - height, width, height},
+        270: {x: y, y: area.height - x - width, width: height, height: width},
+    }[settings.rotation];
+
+    return {...rect, x: area.x + rect.x, y: area.y + rect.y};
+}
+
+/** Returns a panel's `insets` by the edges that its viewer sees at `rotation`. `360 - rotation` converts them back. */
+export function rotateInsets(insets, rotation) {
+    const [top, right, bottom, left] = EDGES.map((_, index) => insets[EDGES[(index + rotation / 90) % EDGES.length]]);
+
+    return {top, right, bottom, left};
+}
+
+/** Returns where a point, in fractions of a picture, is after a clockwise `rotation` of that picture. */
+export function rotatePoint({x, y}, rotation) {
+    const rect = convertToPanelRect({x, y, width: 0, height: 0}, {panelSize: {width: 1, height: 1}, rotation});
+
+    return {x: rect.x, y: rect.y};
+}
+
+/** Returns the orientation of the viewport, which is also the key of a web page's `snapshotUrls`. */
+export function getOrientation(settings) {
+    const {width, height} = computeViewport(settings);
 
     return height > width ? 'portrait' : 'landscape';
 }
 
-/** Returns the content's rectangle in viewport coordinates, before the viewport is rotated onto the panel. An unknown `resizeMode` is `fit`. */
-export function computeContentRect({contentSize, panelSize, rotation, resizeMode}) {
-    const viewport = computeViewportSize(panelSize, rotation);
+/** Returns the offset that brings `focalRatio` of a covering length as near the viewport's centre as covering allows. */
+function computeCoveringOffset(viewportLength, contentLength, focalRatio) {
+    return Math.min(0, Math.max(viewportLength - contentLength, viewportLength / 2 - contentLength * focalRatio));
+}
+
+/**
+ * Returns the content's rectangle in viewport coordinates. An unknown `resizeMode` is `fit`, and so is any when `cropAllowed` is false.
+ *
+ * @param {PanelSettings & {contentSize: object, resizeMode: string, cropAllowed?: boolean, focalPoint?: ?{x: number, y: number}}} layout
+ */
+export function computeContentRect(layout) {
+    const {contentSize, cropAllowed = true} = layout;
+    const resizeMode = cropAllowed ? layout.resizeMode : 'fit';
+    const viewport = computeViewport(layout);
 
     if (resizeMode === 'stretch') {
         return {x: 0, y: 0, width: viewport.width, height: viewport.height};
@@ -47,18 +123,21 @@ export function computeContentRect({contentSize, panelSize, rotation, resizeMode
     const scale = selectScale(viewport.width / contentSize.width, viewport.height / contentSize.height);
     const width = contentSize.width * scale;
     const height = contentSize.height * scale;
+    const {x, y} = layout.focalPoint ?? CENTER_POINT;
 
-    return {x: (viewport.width - width) / 2, y: (viewport.height - height) / 2, width, height};
+    return resizeMode === 'fill'
+        ? {x: computeCoveringOffset(viewport.width, width, x), y: computeCoveringOffset(viewport.height, height, y), width, height}
+        : {x: (viewport.width - width) / 2, y: (viewport.height - height) / 2, width, height};
 }
 
 /**
  * Measures what a layout does to the content. Takes the same options as computeContentRect.
  *
- * @returns {{croppedRatio: number, uncoveredRatio: number, stretchFactor: number}} The share of the content outside the panel, the share of
- *     the panel left black, and the horizontal scale divided by the vertical scale.
+ * @returns {{croppedRatio: number, uncoveredRatio: number, stretchFactor: number}} The share of the content outside the viewport, the share
+ *     of the viewport left empty, and the horizontal scale divided by the vertical scale.
  */
 export function computeResizeEffect(layout) {
-    const viewport = computeViewportSize(layout.panelSize, layout.rotation);
+    const viewport = computeViewport(layout);
     const rect = computeContentRect(layout);
     const visibleArea = Math.min(rect.width, viewport.width) * Math.min(rect.height, viewport.height);
 

@@ -8,6 +8,7 @@
  * @property {boolean} hasOwnDuration `url` is a video, whose `durationSec` is the default and the maximum in a playlist.
  * @property {boolean} hasSnapshots `snapshotUrls` has a picture for each orientation.
  * @property {boolean} isLaidOutPerScreen Each rendition is drawn anew for the size of a screen, so their aspect ratios differ.
+ * @property {boolean} isCropAllowedByDefault The `cropAllowed` of an item on which it was never set.
  * @property {string[]} editableFields The fields of `PATCH /media/{id}` that it has beside those of every item.
  */
 
@@ -19,6 +20,7 @@ const DEFAULT_MEDIA_TYPE = {
     hasOwnDuration: false,
     hasSnapshots: false,
     isLaidOutPerScreen: false,
+    isCropAllowedByDefault: true,
     editableFields: [],
 };
 
@@ -26,7 +28,7 @@ const MEDIA_TYPES = {
     image: {...DEFAULT_MEDIA_TYPE, isFile: true, isPicture: true, isRotatable: true},
     video: {...DEFAULT_MEDIA_TYPE, isFile: true, hasOwnDuration: true},
     webpage: {...DEFAULT_MEDIA_TYPE, hasSnapshots: true, editableFields: ['url', 'hideOverlays']},
-    sign: {...DEFAULT_MEDIA_TYPE, isPicture: true, isLaidOutPerScreen: true, editableFields: ['sign']},
+    sign: {...DEFAULT_MEDIA_TYPE, isPicture: true, isLaidOutPerScreen: true, isCropAllowedByDefault: false, editableFields: ['sign']},
 };
 
 export const MEDIA_TYPE_NAMES = Object.keys(MEDIA_TYPES);

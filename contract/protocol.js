@@ -5,9 +5,11 @@ export const OUTAGE_SPREAD_MS = HEARTBEAT_INTERVAL_MS + 5_000;
 export const PAIRING_CODE_LENGTH = 4;
 export const PAIRING_CODE_TTL_MS = 600_000;
 export const IDENTIFY_DURATION_MS = 30_000;
+/** A player returns to its saved insets this long after the last `calibrate` command. */
+export const CALIBRATION_DURATION_MS = 30_000;
 export const EVENT_PING_INTERVAL_MS = 20_000;
 
 /** The WebSocket close code for a missing, expired or revoked token. */
 export const UNAUTHORIZED_CLOSE_CODE = 4401;
 
-export const PLAYER_COMMAND_NAMES = Object.freeze(['restart', 'identify', 'stop-identify', 'screenshot']);
+export const PLAYER_COMMAND_NAMES = Object.freeze(['restart', 'identify', 'stop-identify', 'calibrate', 'stop-calibrate', 'screenshot']);

@@ -1,4 +1,4 @@
-import {computeContentRect, computeViewportSize} from './geometry.js';
+import {computeContentRect, computeDisplayRect, computeViewportSize} from './geometry.js';
 import {getMediaType} from './mediaTypes.js';
 
 /**
@@ -13,6 +13,7 @@ import {getMediaType} from './mediaTypes.js';
  * @property {{width: number, height: number}} panelSize In device pixels, before rotation.
  * @property {number} rotation
  * @property {string} resizeMode
+ * @property {import('./geometry.js').Insets} [insets]
  * @property {boolean} [uhdVideoEnabled]
  */
 
@@ -65,9 +66,16 @@ function computeVideoFormat(media, {panelSize, rotation}, maxSize) {
     return {...scaleSize(rotatedSize, computeDecoderScale(rotatedSize, maxSize, panelSize), 2), rotation};
 }
 
+/** Returns the size of the display area in whole pixels. */
+function computeDisplaySize(target) {
+    const {width, height} = computeDisplayRect(target);
+
+    return {width: Math.max(1, Math.round(width)), height: Math.max(1, Math.round(height))};
+}
+
 /** Returns the size of the viewport, reduced to at most the pixel count of `maxSize`. */
-function computeLayoutFormat({panelSize, rotation}, maxSize = UHD_SIZE) {
-    const viewport = computeViewportSize(panelSize, rotation);
+function computeLayoutFormat(target, maxSize = UHD_SIZE) {
+    const viewport = computeViewportSize(computeDisplaySize(target), target.rotation);
 
     return {...scaleSize(viewport, Math.sqrt((maxSize.width * maxSize.height) / (viewport.width * viewport.height)), 1), rotation: 0};
 }
@@ -77,8 +85,10 @@ function computePictureFormat(media, target, standardSize) {
         return computeLayoutFormat(target, standardSize);
     }
 
-    const panelSize = standardSize ? orientToPanel(standardSize, target.panelSize) : target.panelSize;
-    const rect = computeContentRect({contentSize: media, panelSize, rotation: target.rotation, resizeMode: target.resizeMode});
+    const {rotation, resizeMode} = target;
+    const displaySize = computeDisplaySize(target);
+    const panelSize = standardSize ? orientToPanel(standardSize, displaySize) : displaySize;
+    const rect = computeContentRect({contentSize: media, panelSize, rotation, resizeMode, cropAllowed: media.cropAllowed});
 
     return {...scaleSize(media, Math.max(rect.width / media.width, rect.height / media.height), 1), rotation: 0};
 }
@@ -86,7 +96,8 @@ function computePictureFormat(media, target, standardSize) {
 /**
  * Returns the format in which `target` needs `media`. Unless its type `isLaidOutPerScreen`, it is never cropped or enlarged.
  *
- * @param {{type: string, width: number, height: number}} media With the largest upright size from which a rendition can be made.
+ * @param {{type: string, width: number, height: number, cropAllowed?: boolean}} media With the largest upright size from which a
+ *     rendition can be made.
  * @param {RenditionTarget} target
  * @returns {RenditionFormat}
  */
@@ -95,7 +106,8 @@ export function computeRequiredRendition(media, target) {
         return computeVideoFormat(media, target, getMaxVideoSize(target));
     }
 
-    const standardSize = STANDARD_PANEL_SIZES.find((size) => isWithinSize(target.panelSize, orientToPanel(size, target.panelSize)));
+    const displaySize = computeDisplaySize(target);
+    const standardSize = STANDARD_PANEL_SIZES.find((size) => isWithinSize(displaySize, orientToPanel(size, displaySize)));
 
     return computePictureFormat(media, target, standardSize);
 }

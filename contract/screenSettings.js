@@ -1,6 +1,7 @@
 import {z} from 'zod';
-import {RESIZE_MODES, ROTATIONS} from './geometry.js';
+import {RESIZE_MODES, ROTATIONS, ZERO_INSETS} from './geometry.js';
 import {timeZoneSchema} from './schemas/fields.js';
+import {insetsSchema} from './schemas/geometry.js';
 import {scheduleSchema} from './schemas/schedule.js';
 
 /**
@@ -15,6 +16,10 @@ import {scheduleSchema} from './schemas/schedule.js';
 export const SCREEN_SETTINGS = Object.freeze({
     rotation: {schema: z.literal(ROTATIONS), defaultValue: 0, isSentToPlayers: true},
     resizeMode: {schema: z.enum(RESIZE_MODES), defaultValue: 'fit', isSentToPlayers: true},
+    background: {schema: z.enum(['black', 'auto']), defaultValue: 'black', isSentToPlayers: true},
+    insets: {schema: insetsSchema, defaultValue: ZERO_INSETS, isSentToPlayers: true},
+    transition: {schema: z.enum(['cut', 'fade']), defaultValue: 'cut', isSentToPlayers: true},
+    syncEnabled: {schema: z.boolean(), defaultValue: false, isSentToPlayers: true},
     soundEnabled: {schema: z.boolean(), defaultValue: false, isSentToPlayers: true},
     uhdVideoEnabled: {schema: z.boolean(), defaultValue: false, isSentToPlayers: true},
     timeZone: {schema: z.string(), requestSchema: timeZoneSchema, defaultValue: 'UTC', isSentToPlayers: true},

@@ -3,6 +3,7 @@ import {LIMITS} from '../limits.js';
 import {MEDIA_TYPE_NAMES} from '../mediaTypes.js';
 import {normalizeWebUrl} from '../webUrl.js';
 import {createIdListSchema, describeIssue, idSchema, nameSchema, recordSchema, textSchema} from './fields.js';
+import {focalPointSchema} from './geometry.js';
 import {signRequestSchema, signSchema, storedSignSchema} from './signs.js';
 
 const URL_MESSAGES = {
@@ -34,6 +35,10 @@ export const mediaSourceSchema = z.object({
     url: z.string().nullable(),
     width: z.number().nullable(),
     height: z.number().nullable(),
+    // When false, every screen shows the item as in `fit`. The defaults are for records that a 1.0 app cached.
+    cropAllowed: z.boolean().default(true),
+    // The point that `fill` keeps in view, in fractions from the top left.
+    focalPoint: focalPointSchema.nullable().default(null),
     // What covers a screen's empty edges around the item: the colour of its edges as "#rrggbb", or a small, dim, blurred copy.
     backdrop: z.union([z.object({color: z.string()}), z.object({url: z.string()})]).nullish(),
     // Web pages only, null until the first render: a sandboxed frame, or the server's picture.
@@ -80,6 +85,8 @@ export const mediaChangesSchema = z
         folderId: idSchema.nullable(),
         url: webUrlSchema,
         hideOverlays: z.boolean(),
+        cropAllowed: z.boolean(),
+        focalPoint: focalPointSchema.nullable(),
         failureCode: z.null(),
         sign: signSchema,
         baseSign: signSchema,

@@ -48,6 +48,8 @@ export async function updateMedia(command, id, changes) {
     return updateMediaRow(command, row, {
         name: changes.name,
         folder_id: changes.folderId,
+        crop_allowed: changes.cropAllowed,
+        focal_point: changes.focalPoint,
         ...(row.status === 'ready' && getMediaType(row).isFile && {failure_code: changes.failureCode}),
         ...(await TYPE_MODULES[row.type].prepareChanges?.(command, row, changes)),
     });

@@ -4,10 +4,14 @@ import {TYPE_MODULES} from './types/index.js';
 
 /** The columns that formatMediaSource reads. */
 export const MEDIA_SOURCE_COLUMNS = `media.type, media.width, media.height, media.page_url, media.display_mode, media.backdrop_color,
-    ${KEYS_BY_KIND_COLUMN}`;
+    media.crop_allowed, media.focal_point, ${KEYS_BY_KIND_COLUMN}`;
 
 /** The columns that formatPlayerSource reads. */
 export const PLAYER_SOURCE_COLUMNS = `${MEDIA_SOURCE_COLUMNS}, ${PLAYABLE_RENDITIONS_COLUMN}`;
+
+export function isCropAllowed(row) {
+    return row.crop_allowed ?? getMediaType(row).isCropAllowedByDefault;
+}
 
 function formatBackdrop({backdrop_color: color, keys_by_kind: keys}, files) {
     if (keys?.backdrop) {
@@ -26,6 +30,8 @@ export function formatMediaSource(row, files) {
         url: files.getFileUrl(row.keys_by_kind?.primary),
         width,
         height,
+        cropAllowed: isCropAllowed(row),
+        focalPoint: row.focal_point,
         backdrop: formatBackdrop(row, files),
         ...TYPE_MODULES[type].formatSource?.(row, files),
     };

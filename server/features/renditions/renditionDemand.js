@@ -1,4 +1,5 @@
 import {computeFallbackRendition, computeRequiredRendition} from '@vitrina/contract';
+import {isCropAllowed} from '../media/mediaSource.js';
 import {getSourceSize, PLAYABLE_RENDITIONS_COLUMN} from '../media/renditions.js';
 import {listScreenUsages} from './screenUsage.js';
 
@@ -20,7 +21,7 @@ function listMissingFormats(media, primary, target) {
         return [null];
     }
 
-    const source = {...media, ...getSourceSize(media, primary)};
+    const source = {...media, ...getSourceSize(media, primary), cropAllowed: isCropAllowed(media)};
     const formats = [computeRequiredRendition(source, target), ...(target.isStorageFull ? [computeFallbackRendition(source, target)] : [])];
 
     return formats.filter(
@@ -35,7 +36,7 @@ function formatDemandId(media, {page}, format) {
 async function readMediaById({database, renditionRenderers}, usages) {
     const mediaIds = new Set(usages.flatMap(({entries}) => entries.map(([, mediaId]) => mediaId)));
     const rows = await database.queryRows(
-        `SELECT id, type, version, width, height, ${PLAYABLE_RENDITIONS_COLUMN}
+        `SELECT id, type, version, width, height, crop_allowed, ${PLAYABLE_RENDITIONS_COLUMN}
          FROM media WHERE id = ANY($1) AND status = 'ready' AND type = ANY($2)`,
         [[...mediaIds], [...renditionRenderers.keys()]],
     );

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import path from 'node:path';
+import {rotatePoint} from '@vitrina/contract';
 import {createSystemActor} from '../../../platform/commands/actors.js';
 import {runCommand} from '../../../platform/commands/runCommand.js';
 import {enqueueJob} from '../../../platform/jobs/enqueueJob.js';
@@ -80,7 +81,10 @@ export function completeConversion(context, conversion, {renditions, width, heig
         duration_sec: durationSec,
         backdrop_color: backdropColor,
         original_rotation: row.pending_rotation,
+        focal_point: row.focal_point && rotatePoint(row.focal_point, (row.pending_rotation - row.original_rotation + 360) % 360),
         ...(hasPendingOriginal(row) && {
+            // The point belongs to the replaced picture.
+            ...(row.update_pending && {focal_point: null}),
             type: getOriginalType(row.source_key),
             size_bytes: row.pending_size_bytes,
             file_revision: row.pending_file_revision,
