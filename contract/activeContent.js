@@ -9,11 +9,12 @@ import {isScheduleActive, isScheduleLimitedToDaysOrHours} from './schedule.js';
  * @property {string} [playlistId] Plays whatever its schedule.
  * @property {?string} expiresAt
  * @property {'replace' | 'append'} [mode] `replace` when absent.
+ * @property {boolean} [showWhenClosed] Also plays while the screen would be dark.
  */
 
 /**
  * @typedef {object} ActiveContent
- * @property {'override' | 'playlist' | 'idle'} type
+ * @property {'closed' | 'override' | 'playlist' | 'idle'} type `closed` is a black panel.
  * @property {Playlist} [playlist] The playlist that plays, which for an override is the one of its `playlistId`.
  * @property {string[]} [mediaIds] The playable media of an override of any shape, in order.
  * @property {string} [mediaId] The first of `mediaIds`, unless the override is a playlist.
@@ -32,6 +33,16 @@ export function listOverrideMediaIds(contentOverride) {
 
 export function isOverrideActive(contentOverride, instant) {
     return Boolean(contentOverride) && (!contentOverride.expiresAt || Date.parse(contentOverride.expiresAt) > Number(instant));
+}
+
+/** True when the screen has hours in which its panel is black. */
+export function isDarkWhenClosed({closedBehavior, operatingHours}) {
+    return closedBehavior === 'black' && Boolean(operatingHours);
+}
+
+/** True when the panel is black at `instant`, unless an override has `showWhenClosed`. */
+export function isScreenClosed(screen, instant) {
+    return isDarkWhenClosed(screen) && !isScheduleActive(screen.operatingHours, instant, screen.timeZone);
 }
 
 /** Of two playlists that are in schedule, the one with the lower rank plays. */
@@ -60,19 +71,25 @@ export function rankScreenPlaylists(screen, getPlaylist) {
     );
 }
 
-function findActivePlaylist({screen, getPlaylist, isMediaPlayable, instant}) {
+function isItemDue({mediaId, schedule}, {screen, isMediaPlayable, instant}) {
+    return isScheduleActive(schedule, instant, screen.timeZone) && isMediaPlayable(mediaId);
+}
+
+function findActivePlaylist(options) {
+    const {screen, getPlaylist, instant} = options;
+
     return rankScreenPlaylists(screen, getPlaylist).find(
-        ({schedule, items}) => isScheduleActive(schedule, instant, screen.timeZone) && items.some(({mediaId}) => isMediaPlayable(mediaId)),
+        ({schedule, items}) => isScheduleActive(schedule, instant, screen.timeZone) && items.some((item) => isItemDue(item, options)),
     );
 }
 
 /** Returns null when the override has nothing to play. */
 function resolveOverride(options) {
-    const {screen, getPlaylist, isMediaPlayable} = options;
+    const {screen, getPlaylist} = options;
     const {playlistId, mode} = screen.contentOverride;
     const playlist = playlistId && getPlaylist(playlistId);
-    const allMediaIds = playlist ? playlist.items.map(({mediaId}) => mediaId) : listOverrideMediaIds(screen.contentOverride);
-    const mediaIds = allMediaIds.filter((mediaId) => isMediaPlayable(mediaId));
+    const items = playlist ? playlist.items : listOverrideMediaIds(screen.contentOverride).map((mediaId) => ({mediaId}));
+    const mediaIds = items.filter((item) => isItemDue(item, options)).map(({mediaId}) => mediaId);
 
     if (mediaIds.length === 0) {
         return null;
@@ -91,13 +108,18 @@ function resolveOverride(options) {
  *
  * @param {object} options
  * @param {Screen} options.screen A Screen, or the player's config message.
- * @param {(playlistId: string) => ({schedule: ?Schedule, items: {mediaId: string}[]} | undefined)} options.getPlaylist
+ * @param {(playlistId: string) => ({schedule: ?Schedule, items: PlaylistItem[]} | undefined)} options.getPlaylist
  * @param {(mediaId: string) => boolean} options.isMediaPlayable
  * @param {Date | number} options.instant
  * @returns {ActiveContent}
  */
 export function resolveActiveContent(options) {
-    const override = isOverrideActive(options.screen.contentOverride, options.instant) && resolveOverride(options);
+    const {screen, instant} = options;
+    const override = isOverrideActive(screen.contentOverride, instant) && resolveOverride(options);
+
+    if (isScreenClosed(screen, instant) && !(override && screen.contentOverride.showWhenClosed)) {
+        return {type: 'closed'};
+    }
 
     if (override) {
         return override;

@@ -15,6 +15,7 @@ export * from './playerVersion.js';
 export * from './playlistItemIds.js';
 export * from './protocol.js';
 export * from './renditions.js';
+export * from './runningOverrides.js';
 export * from './schedule.js';
 export * from './schemas/alerts.js';
 export * from './schemas/auth.js';

@@ -9,6 +9,7 @@ export const LIMITS = Object.freeze({
     folderDepth: 10,
     playlistItems: 500,
     additionalPlaylists: 10,
+    additionalWindows: 13,
     overrideMedia: 50,
     nameLength: 120,
     urlLength: 2_048,

@@ -22,3 +22,8 @@ export function assignItemIds(items, storedItems, createId) {
 
     return items.map((item, itemIndex) => ({...item, id: ids[itemIndex]}));
 }
+
+/** Returns the schedule that a written item gets. Null removes the stored one, and an absent one keeps it. */
+export function resolveItemSchedule({schedule}, storedItem) {
+    return schedule === undefined ? (storedItem?.schedule ?? null) : schedule;
+}

@@ -2,7 +2,9 @@
 
 /** @typedef {{id: string, revision: number}} ApiRecord */
 
-/** @typedef {{startDate: ?string, endDate: ?string, days: number[], startTime: string, endTime: string}} Schedule */
+/** @typedef {{days: number[], startTime: string, endTime: string}} ScheduleWindow */
+
+/** @typedef {ScheduleWindow & {startDate: ?string, endDate: ?string, additionalWindows?: ScheduleWindow[]}} Schedule */
 
 /**
  * @typedef {{
@@ -26,7 +28,7 @@
  * }} Screen
  */
 
-/** @typedef {{id: string, mediaId: string, position: number, durationSec: number}} PlaylistItem */
+/** @typedef {{id: string, mediaId: string, position: number, durationSec: number, schedule?: Schedule}} PlaylistItem */
 
 /** @typedef {ApiRecord & {name: string, updatedAt: string, items: PlaylistItem[], schedule: ?Schedule, screenIds: string[]}} Playlist */
 
@@ -67,6 +69,6 @@
  * @typedef {{
  *     screensTotal: number, screensOnline: number, screensOffline: number, screens: Screen[], assignedScreenCount: number,
  *     mediaCount: number, playsLast24h: number, playsPerHour: number[], storageUsedBytes: number, storageQuotaBytes: number,
- *     screensFailing: number, unreadAlertCount: number, latestAlerts: Alert[],
+ *     screensFailing: number, unreadAlertCount: number, latestAlerts: Alert[], overrides: RunningOverride[],
  * }} Dashboard
  */

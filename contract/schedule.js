@@ -1,7 +1,10 @@
 import {addCalendarDays, getIsoWeekday} from './calendarDate.js';
+import {MINUTES_PER_DAY} from './timeUnits.js';
 import {getZonedTime} from './zonedTime.js';
 
 const DAYS_PER_WEEK = 7;
+// Adding an ISO weekday to this date gives a date with that weekday.
+const REFERENCE_SUNDAY = '2023-12-31';
 
 /** Converts "HH:mm" to minutes after midnight. */
 export function parseTimeOfDay(time) {
@@ -13,48 +16,74 @@ export function formatTimeOfDay(minuteOfDay) {
     return [Math.floor(minuteOfDay / 60), minuteOfDay % 60].map((value) => String(value).padStart(2, '0')).join(':');
 }
 
-export function isOvernightSchedule(schedule) {
-    return schedule.endTime < schedule.startTime;
+/** @returns {ScheduleWindow[]} The schedule's own window, then its `additionalWindows`. */
+export function listScheduleWindows({days, startTime, endTime, additionalWindows = []}) {
+    return [{days, startTime, endTime}, ...additionalWindows];
 }
 
-function hasWindowStartingOn(schedule, date) {
-    return (
-        (!schedule.startDate || date >= schedule.startDate) &&
-        (!schedule.endDate || date <= schedule.endDate) &&
-        schedule.days.includes(getIsoWeekday(date))
-    );
+export function isOvernightWindow({startTime, endTime}) {
+    return endTime < startTime;
+}
+
+function isWindowStartDate({startDate, endDate}, {days}, date) {
+    return (!startDate || date >= startDate) && (!endDate || date <= endDate) && days.includes(getIsoWeekday(date));
+}
+
+function isActiveAtLocalTime(schedule, {date, minuteOfDay}) {
+    return listScheduleWindows(schedule).some((timeWindow) => {
+        const isBeforeEndTime = minuteOfDay < parseTimeOfDay(timeWindow.endTime);
+
+        if (minuteOfDay >= parseTimeOfDay(timeWindow.startTime)) {
+            return (isBeforeEndTime || isOvernightWindow(timeWindow)) && isWindowStartDate(schedule, timeWindow, date);
+        }
+
+        return isBeforeEndTime && isOvernightWindow(timeWindow) && isWindowStartDate(schedule, timeWindow, addCalendarDays(date, -1));
+    });
 }
 
 /** A null `schedule` is always active. A window that runs past midnight belongs to the date on which it starts. */
 export function isScheduleActive(schedule, instant, timeZone) {
-    if (!schedule) {
-        return true;
-    }
-
-    const {date, minuteOfDay} = getZonedTime(instant, timeZone);
-    const isBeforeEndTime = minuteOfDay < parseTimeOfDay(schedule.endTime);
-
-    if (minuteOfDay >= parseTimeOfDay(schedule.startTime)) {
-        return (isBeforeEndTime || isOvernightSchedule(schedule)) && hasWindowStartingOn(schedule, date);
-    }
-
-    return isBeforeEndTime && isOvernightSchedule(schedule) && hasWindowStartingOn(schedule, addCalendarDays(date, -1));
+    return !schedule || isActiveAtLocalTime(schedule, getZonedTime(instant, timeZone));
 }
 
-export function isScheduleLimitedToDaysOrHours({days, startTime, endTime}) {
-    return days.length < DAYS_PER_WEEK || startTime !== '00:00' || endTime !== '24:00';
+/** False when the windows together cover the whole week. Any gap begins at the end of a window. */
+export function isScheduleLimitedToDaysOrHours(schedule) {
+    const weeklySchedule = {...schedule, startDate: null, endDate: null};
+
+    return listScheduleWindows(schedule).some((timeWindow) => {
+        const endMinute = parseTimeOfDay(timeWindow.endTime) + (isOvernightWindow(timeWindow) ? MINUTES_PER_DAY : 0);
+        const getEndTime = (day) => ({
+            date: addCalendarDays(REFERENCE_SUNDAY, day + Math.floor(endMinute / MINUTES_PER_DAY)),
+            minuteOfDay: endMinute % MINUTES_PER_DAY,
+        });
+
+        return timeWindow.days.some((day) => !isActiveAtLocalTime(weeklySchedule, getEndTime(day)));
+    });
+}
+
+/** Returns the wall-clock `{date, minuteOfDay}` at which the first window after `instant` starts, or null when none does. */
+export function findNextWindowStart(schedule, instant, timeZone) {
+    const now = getZonedTime(instant, timeZone);
+    const firstDate = schedule.startDate && schedule.startDate > now.date ? schedule.startDate : now.date;
+
+    for (let dayOffset = 0; dayOffset <= DAYS_PER_WEEK; dayOffset++) {
+        const date = addCalendarDays(firstDate, dayOffset);
+        const startMinutes = listScheduleWindows(schedule)
+            .filter((timeWindow) => isWindowStartDate(schedule, timeWindow, date))
+            .map(({startTime}) => parseTimeOfDay(startTime))
+            .filter((minuteOfDay) => date > now.date || minuteOfDay > now.minuteOfDay);
+
+        if (startMinutes.length > 0) {
+            return {date, minuteOfDay: Math.min(...startMinutes)};
+        }
+    }
+
+    return null;
 }
 
 /** Returns true when the last window of `schedule` is over, which can be before or, for an overnight window, after its `endDate`. */
 export function hasScheduleEnded(schedule, instant, timeZone) {
-    if (!schedule?.endDate || isScheduleActive(schedule, instant, timeZone)) {
-        return false;
-    }
-
-    const {date, minuteOfDay} = getZonedTime(instant, timeZone);
-    const nextStartDate = minuteOfDay < parseTimeOfDay(schedule.startTime) ? date : addCalendarDays(date, 1);
-    const firstDate = schedule.startDate && schedule.startDate > nextStartDate ? schedule.startDate : nextStartDate;
-    const weekDates = Array.from({length: DAYS_PER_WEEK}, (_, dayOffset) => addCalendarDays(firstDate, dayOffset));
-
-    return !weekDates.some((weekDate) => hasWindowStartingOn(schedule, weekDate));
+    return (
+        Boolean(schedule?.endDate) && !isScheduleActive(schedule, instant, timeZone) && !findNextWindowStart(schedule, instant, timeZone)
+    );
 }

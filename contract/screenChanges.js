@@ -1,13 +1,17 @@
 // A function that returns a screen returns it as a write leaves it, and changes no version or revision.
 
 import isEqual from 'fast-deep-equal';
-import {listOverrideMediaIds, listScreenPlaylistIds} from './activeContent.js';
+import {isOverrideActive, listOverrideMediaIds, listScreenPlaylistIds} from './activeContent.js';
 import {getMediaType} from './mediaTypes.js';
 import {LIMITS} from './limits.js';
 import {hasScheduleEnded} from './schedule.js';
 import {SCREEN_SETTINGS} from './screenSettings.js';
 
 const WRITABLE_FIELDS = ['name', 'playlistId', 'additionalPlaylistIds', 'contentOverride', ...Object.keys(SCREEN_SETTINGS)];
+
+function isUsedByPlayer(field, screen) {
+    return field === 'operatingHours' ? screen.closedBehavior === 'black' : (SCREEN_SETTINGS[field]?.isSentToPlayers ?? true);
+}
 
 /**
  * Compares a screen before and after a write. `before` and `after` have only the fields that differ. The write raises the configVersion
@@ -23,7 +27,7 @@ export function diffScreens(screen, nextScreen, {isContentChanged = false} = {})
         before: pickFields(screen),
         after: pickFields(nextScreen),
         isChanged: isContentChanged || fields.length > 0,
-        affectsPlayers: isContentChanged || fields.some((field) => SCREEN_SETTINGS[field]?.isSentToPlayers ?? true),
+        affectsPlayers: isContentChanged || fields.some((field) => isUsedByPlayer(field, nextScreen)),
     };
 }
 
@@ -39,14 +43,19 @@ function prependPlaylists(screen, addedIds, {getPlaylist, instant}) {
 }
 
 /**
- * Applies the body of `PATCH /screens/{id}`. Setting `playlistId` ends the override, unless `changes` sets one. Returns null when the
- * screen has no room for `addPlaylistIds`.
+ * Applies the body of `PATCH /screens/{id}`. Setting `playlistId` ends the override, unless `changes` sets one. With
+ * `keepRunningOverride`, an override that has not expired stays. Returns null when the screen has no room for `addPlaylistIds`.
  *
- * @param {{getPlaylist: Function, instant: Date | number}} [context] As in `assignPlaylist`. Required with `addPlaylistIds`.
+ * @param {{getPlaylist: Function, instant: Date | number}} [context] As in `assignPlaylist`. Required with `addPlaylistIds` or
+ *     `keepRunningOverride`.
  */
-export function applyScreenChanges(screen, {addPlaylistIds, removePlaylistIds, ...changes}, context) {
+export function applyScreenChanges(screen, {addPlaylistIds, removePlaylistIds, keepRunningOverride, ...changes}, context) {
     const endsOverride = changes.playlistId !== undefined && changes.contentOverride === undefined;
     const nextScreen = {...screen, ...changes, ...(endsOverride && {contentOverride: null})};
+
+    if (keepRunningOverride && isOverrideActive(screen.contentOverride, context.instant)) {
+        nextScreen.contentOverride = screen.contentOverride;
+    }
 
     if (removePlaylistIds) {
         nextScreen.additionalPlaylistIds = nextScreen.additionalPlaylistIds.filter((id) => !removePlaylistIds.includes(id));

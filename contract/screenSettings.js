@@ -23,7 +23,9 @@ export const SCREEN_SETTINGS = Object.freeze({
     soundEnabled: {schema: z.boolean(), defaultValue: false, isSentToPlayers: true},
     uhdVideoEnabled: {schema: z.boolean(), defaultValue: false, isSentToPlayers: true},
     timeZone: {schema: z.string(), requestSchema: timeZoneSchema, defaultValue: 'UTC', isSentToPlayers: true},
-    operatingHours: {schema: scheduleSchema.nullable(), defaultValue: null, isSentToPlayers: false},
+    // A change raises the configVersion only while closedBehavior is `black`.
+    operatingHours: {schema: scheduleSchema.nullable(), defaultValue: null, isSentToPlayers: true},
+    closedBehavior: {schema: z.enum(['play', 'black']), defaultValue: 'play', isSentToPlayers: true},
 });
 
 export const PLAYER_SETTING_NAMES = Object.keys(SCREEN_SETTINGS).filter((name) => SCREEN_SETTINGS[name].isSentToPlayers);

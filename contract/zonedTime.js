@@ -1,6 +1,6 @@
 // Uses only numeric Intl.DateTimeFormat output. Time zone libraries need `longOffset`, which Hermes and the Chromium of older TVs lack.
 
-import {MS_PER_MINUTE} from './timeUnits.js';
+import {MS_PER_DAY, MS_PER_MINUTE} from './timeUnits.js';
 
 // Every UTC offset in use, and every transition between two, is a multiple of 15 minutes.
 const OFFSET_INTERVAL_MS = 15 * MS_PER_MINUTE;
@@ -79,6 +79,13 @@ export function getZonedDayBounds(instant, timeZone) {
     }
 
     return {startMs, endMs};
+}
+
+/** Returns the first instant after the local `date` in `timeZone`. */
+export function getZonedDateEndMs(date, timeZone) {
+    const utcNoonMs = Date.parse(date) + MS_PER_DAY / 2;
+
+    return getZonedDayBounds(utcNoonMs - getUtcOffsetMs(utcNoonMs, timeZone), timeZone).endMs;
 }
 
 /** Returns the IANA name with its case corrected, or null when `timeZone` is unknown. */

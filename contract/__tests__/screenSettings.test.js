@@ -12,7 +12,7 @@ describe.each(Object.entries(SCREEN_SETTINGS))('the setting %s', (name, {default
 
     test('is in the config, and raises its version, only when players get it', () => {
         expect(name in screenConfigSchema.shape).toBe(isSentToPlayers);
-        expect(diffScreens({[name]: defaultValue}, {[name]: 'other'})).toEqual({
+        expect(diffScreens({closedBehavior: 'black', [name]: defaultValue}, {closedBehavior: 'black', [name]: 'other'})).toEqual({
             before: {[name]: defaultValue},
             after: {[name]: 'other'},
             isChanged: true,

@@ -59,6 +59,7 @@ const renditionSchema = z.object({
 const playerItemSchema = mediaSourceSchema.extend({
     mediaId: z.string(),
     durationSec: z.number(),
+    schedule: scheduleSchema.optional(),
     // Pictures and videos: every ready rendition, including the one of `url`.
     renditions: z.array(renditionSchema).optional(),
     // Videos only. `frameUrl` is an upright picture of the first frame.

@@ -6,7 +6,9 @@ import {scheduleSchema} from './schedule.js';
 export const playlistSchema = recordSchema.extend({
     name: z.string(),
     updatedAt: z.string(),
-    items: z.array(z.object({id: z.string(), mediaId: z.string(), position: z.number(), durationSec: z.number()})),
+    items: z.array(
+        z.object({id: z.string(), mediaId: z.string(), position: z.number(), durationSec: z.number(), schedule: scheduleSchema.optional()}),
+    ),
     schedule: scheduleSchema.nullable(),
     // Derived from the screens. A change made on a screen sends no playlist event, so live clients derive it too.
     screenIds: z.array(z.string()),
@@ -16,7 +18,14 @@ export const playlistRequestSchema = z.object({
     name: nameSchema,
     items: z
         // The maximum and the default of durationSec depend on the media: see getItemDurationRange.
-        .array(z.object({id: idSchema.optional(), mediaId: idSchema, durationSec: z.int().min(1).optional()}))
+        .array(
+            z.object({
+                id: idSchema.optional(),
+                mediaId: idSchema,
+                durationSec: z.int().min(1).optional(),
+                schedule: scheduleSchema.nullish(),
+            }),
+        )
         .refine((items) => items.length > 0, describeIssue('playlist_empty', 'must contain at least one item'))
         .refine(
             (items) => items.length <= LIMITS.playlistItems,

@@ -16,12 +16,13 @@ export const pairingCodeSchema = z
         describeIssue('pairing_code_format', `must be ${PAIRING_CODE_LENGTH} characters from A-Z and 0-9`),
     );
 
-const contentOverrideSchema = z.object({
+export const contentOverrideSchema = z.object({
     mediaId: z.string().optional(),
     mediaIds: z.array(z.string()).optional(),
     playlistId: z.string().optional(),
     expiresAt: z.string().nullable(),
     mode: z.enum(['replace', 'append']).optional(),
+    showWhenClosed: z.boolean().optional(),
 });
 
 const contentOverrideRequestSchema = contentOverrideSchema
@@ -34,6 +35,14 @@ const contentOverrideRequestSchema = contentOverrideSchema
     .refine(({mediaId, mediaIds, playlistId}) => [mediaId, mediaIds, playlistId].filter(Boolean).length === 1, {
         message: 'must have exactly one of mediaId, mediaIds and playlistId',
     });
+
+/** The body of `POST /screens/stop-overrides`. */
+export const stopOverridesRequestSchema = z.object({
+    contentOverrides: z.array(contentOverrideRequestSchema).min(1).max(LIMITS.screensPerAccount),
+});
+export const stopOverridesResponseSchema = z.object({
+    items: z.array(z.object({contentOverride: contentOverrideSchema, screenIds: z.array(z.string())})),
+});
 
 // The default applies to a record that was stored before the setting existed.
 const createSettingSchema = ({schema, defaultValue}) => schema.default(defaultValue);
@@ -84,6 +93,7 @@ export const screenChangesSchema = z
         addPlaylistIds: createIdListSchema(LIMITS.additionalPlaylists),
         removePlaylistIds: createIdListSchema(LIMITS.playlistsPerAccount),
         contentOverride: contentOverrideRequestSchema.nullable(),
+        keepRunningOverride: z.boolean(),
     })
     .partial();
 

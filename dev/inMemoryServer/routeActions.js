@@ -25,6 +25,7 @@ export const ACTION_BY_ROUTE = {
     'PATCH /screens': 'screens.update',
     'POST /screens/pair': 'screens.pair',
     'POST /screens/restart': 'screens.restart',
+    'POST /screens/stop-overrides': 'screens.update',
     'PATCH /screens/:id': 'screens.update',
     'DELETE /screens/:id': 'screens.unpair',
     'POST /screens/:id/identify': 'screens.identify',

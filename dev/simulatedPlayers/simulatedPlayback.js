@@ -1,4 +1,4 @@
-import {selectContent} from '../../player/playback/content.js';
+import {listDueItems, selectContent} from '../../player/playback/content.js';
 
 const IDLE_CHECK_INTERVAL_SEC = 10;
 
@@ -10,7 +10,7 @@ export function createSimulatedPlayback(firstItemIndex) {
 
     function playItem(config, itemIndex) {
         const startedAt = new Date();
-        const {items} = selectContent(config, startedAt);
+        const items = listDueItems(selectContent(config, startedAt));
 
         function finishItem() {
             if (currentItem) {

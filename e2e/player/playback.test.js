@@ -141,6 +141,34 @@ test('an override ends and a schedule starts by the server’s clock in the scre
     });
 });
 
+test('without a network, goes black at closing, and wakes after a daylight saving change without the ended item', async (testContext) => {
+    await setServerTime(testContext, '2001-03-24T19:58:00+01:00');
+
+    const daily = {days: [1, 2, 3, 4, 5, 6, 7], startTime: '08:00', endTime: '20:00'};
+    const [redItem, limeItem] = createItems([red, lime], 3_600);
+    const player = await openPlayer([{...redItem, schedule: {...daily, endDate: '2001-03-24'}}, limeItem]);
+
+    await player.page.clock.install();
+    await player.updateScreen({timeZone: 'Europe/Rome', closedBehavior: 'black', operatingHours: {...daily, endTime: '19:00'}});
+    await player.waitForScreen(({playback}) => playback?.state === 'closed');
+    await player.waitForScreenshot(async (screenshot) => assert.ok((await sharp(screenshot).stats()).channels.every(({max}) => max === 0)));
+    await player.updateScreen({operatingHours: daily});
+    await player.waitForCenterColor('red');
+    await player.waitForCachedMedia([red, lime]);
+
+    await server.restart(async () => {
+        // The night is 11 hours long.
+        for (const duration of ['03:00', '10:57:00']) {
+            await player.page.clock.fastForward(duration);
+            await player.waitForCenterColor('black');
+            assert.equal(await player.page.locator('#idle').isVisible(), false);
+        }
+
+        await player.page.clock.fastForward('02:00');
+        await player.waitForCenterColor('lime');
+    });
+});
+
 test('an appended override joins the loop, and leaves it when it expires', async (testContext) => {
     await setServerTime(testContext, '2001-06-04T10:20:00Z');
 

@@ -1,6 +1,7 @@
-import {resolveActiveContent} from '@vitrina/contract';
+import {isScheduleActive, resolveActiveContent} from '@vitrina/contract';
 
 export const IDLE_CONTENT = {id: 'idle', items: []};
+export const CLOSED_CONTENT = {id: 'closed', items: []};
 
 /** Returns the ready items of the override's `mediaId` or `mediaIds`. */
 function listOverrideItems({overrideItem, overrideItems = []}) {
@@ -12,7 +13,15 @@ export function listConfigItems(config) {
     return listOverrideItems(config).concat(...config.playlists.map(({items}) => items));
 }
 
-/** Returns the items that `config` plays at `instant`, with an id that stays the same when their playlist is edited or appended to. */
+/** Returns the items of a result of selectContent that are in schedule. */
+export function listDueItems({items}) {
+    return items.filter(({isOutOfSchedule}) => !isOutOfSchedule);
+}
+
+/**
+ * Returns the loop that `config` plays at `instant`, with an id that stays the same when its playlist is edited or appended to. An item
+ * outside its own schedule keeps its index, and has `isOutOfSchedule`.
+ */
 export function selectContent(config, instant) {
     const overrideItems = listOverrideItems(config);
     const isOverrideReady = overrideItems.length > 0 || Boolean(config.contentOverride?.playlistId);
@@ -24,11 +33,14 @@ export function selectContent(config, instant) {
         instant,
     });
 
-    if (type === 'idle') {
-        return IDLE_CONTENT;
+    if (type === 'idle' || type === 'closed') {
+        return type === 'idle' ? IDLE_CONTENT : CLOSED_CONTENT;
     }
 
     const content = playlist ?? {id: 'override', items: overrideItems};
+    const loop =
+        basePlaylist && basePlaylist !== content ? {id: basePlaylist.id, items: [...basePlaylist.items, ...content.items]} : content;
+    const markItem = (item) => (isScheduleActive(item.schedule, instant, config.timeZone) ? item : {...item, isOutOfSchedule: true});
 
-    return basePlaylist && basePlaylist !== content ? {id: basePlaylist.id, items: [...basePlaylist.items, ...content.items]} : content;
+    return {...loop, items: loop.items.map(markItem)};
 }

@@ -4,13 +4,18 @@ import {getPanelSize, getResolution, waitForPaint} from '../display/panel.js';
 import {captureScreenshot} from '../display/screenshot.js';
 import {createLayerStack} from '../display/layerStack.js';
 import {hideIdleView, showIdleView} from '../views/idleView.js';
-import {IDLE_CONTENT, listConfigItems, selectContent} from './content.js';
+import {CLOSED_CONTENT, IDLE_CONTENT, listConfigItems, listDueItems, selectContent} from './content.js';
 import {createPlaybackReport} from './playbackReport.js';
 import {createSequencer} from './sequencer.js';
 import {listContentPaths, resolvePlayableContent} from './takeover.js';
 
 // Polling, unlike one long timer, stays correct when the clock is corrected or the TV resumes from standby.
 const SCHEDULE_POLL_INTERVAL_MS = 1_000;
+
+/** Distinguishes the loops of one config. An item's schedule, or the expiry of an appended override, changes only the items. */
+function getLoopKey({id, items}) {
+    return [id, ...items.map(({isOutOfSchedule}) => Boolean(isOutOfSchedule))].join();
+}
 
 /**
  * Shows what a config asks for at each moment.
@@ -77,7 +82,10 @@ export function createPlayback({clock, playLog, library, onApplied, onStatusChan
     }
 
     function requestFiles() {
-        library.setItems(dueContent.items, config ? listConfigItems(config) : [], {...config, panelSize: parseResolution(getResolution())});
+        library.setItems(listDueItems(dueContent), config ? listConfigItems(config) : [], {
+            ...config,
+            panelSize: parseResolution(getResolution()),
+        });
         applyFiles();
     }
 
@@ -89,7 +97,7 @@ export function createPlayback({clock, playLog, library, onApplied, onStatusChan
     }
 
     function renderIdleView() {
-        if (config && !layerStack.getCurrentLayer()) {
+        if (config && dueContent !== CLOSED_CONTENT && !layerStack.getCurrentLayer()) {
             showIdleView(config, clock.getTime());
         } else {
             hideIdleView();
@@ -118,10 +126,7 @@ export function createPlayback({clock, playLog, library, onApplied, onStatusChan
     }
 
     function pollSchedule() {
-        const {id, items} = selectDueContent();
-
-        // The expiry of an appended override changes only the items.
-        if (id !== dueContent.id || items.length !== dueContent.items.length) {
+        if (getLoopKey(selectDueContent()) !== getLoopKey(dueContent)) {
             applyContent();
         }
 
@@ -148,7 +153,8 @@ export function createPlayback({clock, playLog, library, onApplied, onStatusChan
 
         getReport: () =>
             createPlaybackReport({
-                dueItems: dueContent.items,
+                dueItems: listDueItems(dueContent),
+                isClosed: dueContent === CLOSED_CONTENT,
                 mediaStates: library.listStates(),
                 playFailureReasons: sequencer.getFailureReasons(),
                 unreachableUrls,

@@ -5,12 +5,13 @@ import {LIMITS} from '@vitrina/contract';
  *
  * @param {object} options
  * @param {object[]} options.dueItems The config items that should play now.
+ * @param {boolean} [options.isClosed] The panel is black because of the opening hours.
  * @param {import('../offline/mediaLibrary.js').MediaState[]} options.mediaStates Of all media in the config.
  * @param {Map<string, string>} options.playFailureReasons By mediaId, for media that failed in the sequencer.
  * @param {Set<string>} options.unreachableUrls The live pages whose last load failed.
  * @param {boolean} options.isStorageFull
  */
-export function createPlaybackReport({dueItems, mediaStates, playFailureReasons, unreachableUrls, isStorageFull}) {
+export function createPlaybackReport({dueItems, isClosed, mediaStates, playFailureReasons, unreachableUrls, isStorageFull}) {
     const reasonsById = new Map(mediaStates.map(({mediaId, failureReason}) => [mediaId, failureReason ?? playFailureReasons.get(mediaId)]));
     // Such a page still shows its picture, so it does not make the state `failing`.
     const unreachableIds = dueItems
@@ -22,6 +23,10 @@ export function createPlaybackReport({dueItems, mediaStates, playFailureReasons,
         .map(([mediaId, reason = 'page_unreachable']) => ({mediaId, reason}));
 
     function getPlaybackState() {
+        if (isClosed) {
+            return 'closed';
+        }
+
         if (dueItems.length > 0 && dueItems.every(({mediaId}) => reasonsById.get(mediaId))) {
             return 'failing';
         }

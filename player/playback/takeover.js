@@ -1,3 +1,5 @@
+import {listDueItems} from './content.js';
+
 /**
  * A config item with the `file` and `framePath` of its MediaState. One without a `file` keeps its index in the loop and is skipped.
  *
@@ -18,13 +20,18 @@ export function resolvePlayableContent(dueContent, playingContent, library) {
         const {file, framePath} = library.getState(item.mediaId);
         const previousItem = playingItemsById.get(item.mediaId);
 
+        if (item.isOutOfSchedule) {
+            return item;
+        }
+
         return !file && previousItem ? {...previousItem, durationSec: item.durationSec} : {...item, file, framePath};
     });
 
-    const firstItem = items.find((item) => item.file || !getFailureReason(item));
+    const dueItems = listDueItems({items});
+    const firstItem = dueItems.find((item) => item.file || !getFailureReason(item));
     // A network failure is temporary, so it does not justify an empty panel.
-    const canStart = firstItem ? Boolean(firstItem.file) : !items.some((item) => getFailureReason(item) === 'download_failed');
-    const canContinue = dueContent.id === playingContent.id && items.some(({mediaId}) => playingItemsById.has(mediaId));
+    const canStart = firstItem ? Boolean(firstItem.file) : !dueItems.some((item) => getFailureReason(item) === 'download_failed');
+    const canContinue = dueContent.id === playingContent.id && dueItems.some(({mediaId}) => playingItemsById.has(mediaId));
 
     return canStart || canContinue || playingItemsById.size === 0 ? {id: dueContent.id, items} : null;
 }

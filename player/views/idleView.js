@@ -45,8 +45,12 @@ function getViewOffset(element) {
     return {x: x + element.offsetLeft, y: y + element.offsetTop};
 }
 
-/** Draws the visible idle view onto a canvas `context`, in viewport coordinates. */
+/** Draws the idle view, unless it is hidden, onto a canvas `context`, in viewport coordinates. */
 export function drawIdleView(context) {
+    if (view.hidden) {
+        return;
+    }
+
     context.fillStyle = getComputedStyle(view).backgroundColor;
     context.fillRect(0, 0, view.offsetWidth, view.offsetHeight);
 

@@ -16,7 +16,14 @@ const CHUNK_HEADERS = {...TUS_HEADERS, 'upload-offset': 0, 'content-type': 'appl
 const PAGE_URL = 'https://127.0.0.1/menu';
 const UNKNOWN_PLAYER_TOKEN = 'A'.repeat(43);
 const PAGE_QUERY = {limit: 5, cursor: ''};
-const SCHEDULE = {startDate: '2025-01-01', endDate: '2025-12-31', days: [1], startTime: '08:00', endTime: '20:00'};
+const SCHEDULE = {
+    startDate: '2025-01-01',
+    endDate: '2025-12-31',
+    days: [1],
+    startTime: '08:00',
+    endTime: '20:00',
+    additionalWindows: [{days: [6], startTime: '22:00', endTime: '02:00'}],
+};
 const NOTICE = {template: 'notice', headline: 'Closed'};
 const PAGE_PATHS = ['/', '/signup', '/signup/complete', '/player', '/player/', '/Player', '/Player/', '/PLAYER', '/PLAYER/'];
 
@@ -90,7 +97,7 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
     const reportQuery = {from: date, to: date, screenId, mediaId};
     const playlist = {
         name,
-        items: [{id: randomUUID(), mediaId, durationSec: 5}],
+        items: [{id: randomUUID(), mediaId, durationSec: 5, schedule: SCHEDULE}],
         schedule: SCHEDULE,
         screenIds,
         keepExisting: true,
@@ -100,7 +107,7 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
     const sign = {...NOTICE, body: name, price: '9 lei', rows, soldOutLabel: 'Sold out', photoMediaId: mediaId, palette: 'ink'};
     const contentChanges = [
         {addPlaylistIds: [playlistId], removePlaylistIds: [randomUUID()], contentOverride: {mediaIds: [mediaId], mode: 'append'}},
-        {contentOverride: {playlistId}},
+        {contentOverride: {playlistId, showWhenClosed: true}, keepRunningOverride: true},
     ];
     const screenChanges = {
         ...DEFAULT_SCREEN_SETTINGS,
@@ -182,6 +189,9 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
                 // The first request has used up the code.
                 {body: {code, screenId}, expectedStatus: 400},
             ],
+            'POST /screens/stop-overrides': [screenChanges, ...contentChanges].map(({contentOverride}) => ({
+                body: {contentOverrides: [contentOverride]},
+            })),
             'POST /screens/restart': {query: {confirm: false}, body: {screenIds}},
             'PATCH /screens/:id': [screenChanges, ...contentChanges].map((body) => ({params: {id: screenId}, body})),
             'DELETE /screens/:id': {params: {id: screenId}},

@@ -7,6 +7,7 @@ import {
     playlistChangesSchema,
     playlistRequestSchema,
     removePlaylistReferences,
+    resolveItemSchedule,
     unassignPlaylist,
 } from '@vitrina/contract';
 import {buildPlaylist, buildPlaylistItems, createId} from '../factories.js';
@@ -16,14 +17,19 @@ import {transformScreens} from './screens.js';
 export function createPlaylistRoutes({database}) {
     function resolveItems(items, storedItems = []) {
         return buildPlaylistItems(
-            assignItemIds(items, storedItems, createId).map(({id, mediaId, durationSec}) => {
+            assignItemIds(items, storedItems, createId).map((item) => {
+                const {id, mediaId, durationSec} = item;
+                const schedule = resolveItemSchedule(
+                    item,
+                    storedItems.find((storedItem) => storedItem.id === id),
+                );
                 const {maxSec, defaultSec} = getItemDurationRange(database.getRecord('media', mediaId));
 
                 if (durationSec > maxSec) {
                     throw new HttpError('validation_failed', undefined, `durationSec must be at most ${maxSec}, got ${durationSec}`);
                 }
 
-                return {id, mediaId, durationSec: durationSec ?? defaultSec};
+                return {id, mediaId, durationSec: durationSec ?? defaultSec, ...(schedule && {schedule})};
             }),
         );
     }

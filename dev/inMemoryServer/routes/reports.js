@@ -2,7 +2,9 @@ import {
     createNameSortKey,
     DASHBOARD_ALERT_COUNT,
     DASHBOARD_SCREEN_COUNT,
+    groupOverrideUsages,
     LIMITS,
+    listOverrideMediaIds,
     listRangeDates,
     listScreenPlaylistIds,
     playRecordSchema,
@@ -17,6 +19,19 @@ const sumPlays = (rows) => ({
     secondsPlayed: sumValues(rows.map((row) => row.secondsPlayed)),
 });
 const isFailing = ({playback}) => playback?.state === 'failing';
+
+function listRunningOverrides(database) {
+    const allUsages = database.listRecords('screens').map(({contentOverride, timeZone}) => ({contentOverride, timeZone, screenCount: 1}));
+    const findRecord = (name, id) => database.listRecords(name).find((record) => record.id === id);
+
+    return groupOverrideUsages(allUsages, Date.now()).flatMap((usages) => {
+        const [{contentOverride}] = usages;
+        const playlist = findRecord('playlists', contentOverride.playlistId);
+        const media = findRecord('media', playlist?.items[0]?.mediaId ?? listOverrideMediaIds(contentOverride)[0]);
+
+        return playlist || media ? {name: (playlist ?? media).name, thumbnailUrl: media?.thumbnailUrl ?? null, usages} : [];
+    });
+}
 
 const getDashboardSortKey = (screen) =>
     `${isFailing(screen) ? 0 : 1}${screen.status === 'online' ? 0 : 1}${createNameSortKey(screen.name)}`;
@@ -80,6 +95,7 @@ export function createReportRoutes({database, playsPerHour}) {
                 screensOffline: screens.filter(({status}) => status === 'offline').length,
                 screensFailing: screens.filter(isFailing).length,
                 screens: screens.slice(0, DASHBOARD_SCREEN_COUNT),
+                overrides: listRunningOverrides(database),
                 assignedScreenCount: screens.filter((screen) => screen.contentOverride || listScreenPlaylistIds(screen).length > 0).length,
                 mediaCount: database.listRecords('media').length,
                 playsLast24h: sumValues(playsPerHour),

@@ -2,6 +2,7 @@ import {
     applyScreenChanges,
     bulkScreenChangesSchema,
     canReceiveCommand,
+    createOverrideMatcher,
     DEFAULT_SCREEN_SETTINGS,
     diffScreens,
     isFailedFile,
@@ -10,6 +11,7 @@ import {
     pairingRequestSchema,
     screenChangesSchema,
     screenSelectionSchema,
+    stopOverridesRequestSchema,
 } from '@vitrina/contract';
 import {buildScreen, getCurrentInstant} from '../factories.js';
 import {HttpError, parseInput} from '../httpError.js';
@@ -91,6 +93,20 @@ export function createScreenRoutes({database, pairingCodes}) {
             const {screenIds, changes} = parseInput(bulkScreenChangesSchema, body);
 
             return {items: updateScreens(screenIds, changes), nextCursor: null};
+        },
+        'POST /screens/stop-overrides': ({body}) => {
+            const isRequested = createOverrideMatcher(parseInput(stopOverridesRequestSchema, body).contentOverrides);
+            const itemsByJson = new Map();
+
+            for (const {id, contentOverride} of database.listRecords('screens').filter((screen) => isRequested(screen.contentOverride))) {
+                const json = JSON.stringify(contentOverride);
+
+                itemsByJson.set(json, {contentOverride, screenIds: [...(itemsByJson.get(json)?.screenIds ?? []), id]});
+            }
+
+            itemsByJson.forEach(({screenIds}) => updateScreens(screenIds, {contentOverride: null}));
+
+            return {items: [...itemsByJson.values()]};
         },
         'POST /screens/restart': ({body, query}) => {
             const {screenIds} = parseInput(screenSelectionSchema, body);

@@ -6,6 +6,7 @@ import {countUnreadAlerts} from '../alerts/readState.js';
 import {readMediaCount} from '../media/mediaRows.js';
 import {readPlaysPerHour} from '../reports/recentPlays.js';
 import {getOfflineCutoff, readScreens, SCREEN_STATUS} from '../screens/screenRecords.js';
+import {readRunningOverrides} from './runningOverrides.js';
 
 /** Reads the counts and chooses the listed screens in one pass over the account's screens. */
 async function readScreenOverview(context, scope, now) {
@@ -33,13 +34,14 @@ export async function registerDashboardRoutes(app, context) {
     app.get('/dashboard', {schema: {summary: 'Everything on the Dashboard', response: {200: dashboardSchema}}}, async ({session}) => {
         const {accountId} = session;
         const now = clock.now();
-        const [screenOverview, storage, mediaCount, playsPerHour, unreadAlertCount, latestAlerts] = await Promise.all([
+        const [screenOverview, storage, mediaCount, playsPerHour, unreadAlertCount, latestAlerts, overrides] = await Promise.all([
             readScreenOverview(context, session, now),
             readStorage(database, accountId),
             readMediaCount(database, accountId),
             readPlaysPerHour(database, session, now),
             countUnreadAlerts(database, session),
             readLatestAlerts(database, session, DASHBOARD_ALERT_COUNT),
+            readRunningOverrides(context, session, now),
         ]);
 
         return {
@@ -50,6 +52,7 @@ export async function registerDashboardRoutes(app, context) {
             playsPerHour,
             unreadAlertCount,
             latestAlerts,
+            overrides,
         };
     });
 }

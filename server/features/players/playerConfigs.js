@@ -4,7 +4,8 @@ import {formatPlayerSource, PLAYER_SOURCE_COLUMNS} from '../media/index.js';
 async function readPlaylistsById({database, files}, playlistIds) {
     const rows = await database.queryRows({
         name: 'readPlayerPlaylists',
-        text: `SELECT playlists.id, schedule, media.id AS media_id, playlist_items.duration_sec, ${PLAYER_SOURCE_COLUMNS}
+        text: `SELECT playlists.id, playlists.schedule, media.id AS media_id, playlist_items.duration_sec,
+                      playlist_items.schedule AS item_schedule, ${PLAYER_SOURCE_COLUMNS}
                FROM playlists
                LEFT JOIN (playlist_items JOIN media ON media.id = media_id AND status = 'ready') ON playlist_id = playlists.id
                WHERE playlists.id = ANY($1)
@@ -14,7 +15,14 @@ async function readPlaylistsById({database, files}, playlistIds) {
     const playlistsById = new Map(rows.map(({id, schedule}) => [id, {id, schedule, items: []}]));
 
     for (const row of rows.filter(({media_id: mediaId}) => mediaId)) {
-        playlistsById.get(row.id).items.push({mediaId: row.media_id, durationSec: row.duration_sec, ...formatPlayerSource(row, files)});
+        playlistsById
+            .get(row.id)
+            .items.push({
+                mediaId: row.media_id,
+                durationSec: row.duration_sec,
+                schedule: row.item_schedule ?? undefined,
+                ...formatPlayerSource(row, files),
+            });
     }
 
     return playlistsById;

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {assignItemIds, getItemDurationRange, getMediaType} from '@vitrina/contract';
+import {assignItemIds, getItemDurationRange, getMediaType, resolveItemSchedule} from '@vitrina/contract';
 import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {createNotFoundError, createValidationError} from '../../platform/http/apiError.js';
 
@@ -14,7 +14,8 @@ export async function resolveItems({transaction, actor}, items, storedItems) {
     const storedItemById = new Map(storedItems.map((item) => [item.id, item]));
     const pendingMediaIds = new Set(storedItems.filter((item) => item.isDurationPending).map((item) => item.mediaId));
 
-    return assignItemIds(items, storedItems, randomUUID).map(({id, mediaId, durationSec}, itemIndex) => {
+    return assignItemIds(items, storedItems, randomUUID).map((item, itemIndex) => {
+        const {id, mediaId, durationSec} = item;
         const media = mediaById.get(mediaId);
 
         if (!media) {
@@ -38,6 +39,7 @@ export async function resolveItems({transaction, actor}, items, storedItems) {
             id,
             mediaId,
             durationSec: durationSec ?? defaultSec,
+            schedule: resolveItemSchedule(item, storedItem),
             isDurationPending: isDefault && getMediaType(media).hasOwnDuration && !media.durationSec,
             stillDurationSec: isUntouched ? storedItem.stillDurationSec : null,
             trimmedDurationSec: isUntouched ? storedItem.trimmedDurationSec : null,
@@ -48,7 +50,7 @@ export async function resolveItems({transaction, actor}, items, storedItems) {
 export function readStoredItems(transaction, playlistId) {
     return transaction.queryRows(
         `SELECT id, media_id AS "mediaId", duration_sec AS "durationSec", is_duration_pending AS "isDurationPending",
-                still_duration_sec AS "stillDurationSec", trimmed_duration_sec AS "trimmedDurationSec"
+                still_duration_sec AS "stillDurationSec", trimmed_duration_sec AS "trimmedDurationSec", schedule
          FROM playlist_items WHERE playlist_id = $1 ORDER BY position`,
         [playlistId],
     );
@@ -59,10 +61,10 @@ export async function storeItems(transaction, playlistId, items) {
     await transaction.query('DELETE FROM playlist_items WHERE playlist_id = $1', [playlistId]);
     await transaction.query(
         `INSERT INTO playlist_items
-             (playlist_id, position, id, media_id, duration_sec, is_duration_pending, still_duration_sec, trimmed_duration_sec)
+             (playlist_id, position, id, media_id, duration_sec, is_duration_pending, still_duration_sec, trimmed_duration_sec, schedule)
          SELECT $1, * FROM json_to_recordset($2)
              AS item(position integer, id uuid, "mediaId" uuid, "durationSec" integer, "isDurationPending" boolean,
-                     "stillDurationSec" integer, "trimmedDurationSec" integer)`,
+                     "stillDurationSec" integer, "trimmedDurationSec" integer, schedule jsonb)`,
         [playlistId, JSON.stringify(items.map((item, position) => ({...item, position})))],
     );
 }

@@ -5,10 +5,10 @@ import {formatLimitSql, readPageByName} from '../../platform/http/pagination.js'
 const PLAYLIST_COLUMNS = `
     id, revision, name, updated_at AS "updatedAt", schedule,
     (SELECT coalesce(json_agg(items ORDER BY position), '[]')
-     FROM (SELECT id, media_id AS "mediaId", position, duration_sec AS "durationSec"
+     FROM (SELECT id, media_id AS "mediaId", position, duration_sec AS "durationSec", playlist_items.schedule
            FROM playlist_items WHERE playlist_id = playlists.id) AS items) AS items`;
 
-function queryPlaylists(executor, scope, {clauses, values}) {
+async function queryPlaylists(executor, scope, {clauses, values}) {
     const text = (formatScopeSql) =>
         `WITH selected AS (SELECT ${PLAYLIST_COLUMNS} FROM playlists WHERE ${formatScopeSql('playlists')} ${clauses}),
          assignments AS MATERIALIZED (
@@ -23,7 +23,12 @@ function queryPlaylists(executor, scope, {clauses, values}) {
          FROM selected LEFT JOIN assignments ON assigned_id = selected.id
          ORDER BY name, id`;
 
-    return queryInScope(executor, scope, {text, values});
+    const playlists = await queryInScope(executor, scope, {text, values});
+
+    // An item without a schedule has no such field.
+    playlists.forEach(({items}) => items.forEach((item) => (item.schedule ??= undefined)));
+
+    return playlists;
 }
 
 export function readPlaylists(executor, scope, ids) {

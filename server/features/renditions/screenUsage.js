@@ -65,7 +65,7 @@ export async function listScreenUsages(executor, filter, now) {
     const usagesByKey = new Map();
 
     for (const {ids, playlistIds, overrideMediaIds, resolution, isOnline, isStorageFull, ...batch} of batches) {
-        const {timeZone, ...settings} = mapScreenSettings(
+        const {timeZone, operatingHours, closedBehavior, ...settings} = mapScreenSettings(
             ({defaultValue}, name) => batch.settings[name] ?? defaultValue,
             PLAYER_SETTING_NAMES,
         );

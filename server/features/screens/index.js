@@ -1,5 +1,6 @@
 import {MS_PER_HOUR} from '@vitrina/contract';
 import {updateOverridesUsingMedia} from './mediaOverrides.js';
+import {registerOverrideRoutes} from './overrideRoutes.js';
 import {deleteExpiredCommands} from './playerCommands.js';
 import {purgeRegistrations} from './registrations.js';
 import {registerScreenRoutes} from './routes.js';
@@ -13,6 +14,7 @@ export const screensFeature = {
         scheduler.addTask('deleteExpiredCommands', MS_PER_HOUR, () => deleteExpiredCommands(database, clock.now()));
         scheduler.addTask('purgePlayerRegistrations', 600_000, () => purgeRegistrations(database, clock.now()));
         await registerScreenRoutes(app, context);
+        registerOverrideRoutes(app, context);
     },
     reactToChanges: updateOverridesUsingMedia,
 };

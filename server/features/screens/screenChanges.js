@@ -37,7 +37,7 @@ export async function updateScreens(command, {screenIds, changes}) {
         values: [screenIds],
         extraFields: changes.name && {name: 'name'},
     });
-    const ruleContext = changes.addPlaylistIds && {getPlaylist: await loadPlaylistLookup(transaction, batches), instant: now};
+    const ruleContext = {getPlaylist: changes.addPlaylistIds && (await loadPlaylistLookup(transaction, batches)), instant: now};
     const updates = batches.map((batch) => ({...batch, nextScreen: applyScreenChanges(batch.screen, normalizedChanges, ruleContext)}));
 
     assertScreensFound(screenIds, batches);

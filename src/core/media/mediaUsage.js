@@ -1,5 +1,5 @@
 import {isOverrideActive, listOverrideMediaIds} from '@vitrina/contract';
-import {getActiveContent} from 'core/screens/screenContent';
+import {getActiveContent, listDueMediaIds} from 'core/screens/screenContent';
 import {groupScreenIdsByPlaylist} from 'core/sync/selectors';
 
 /** Returns `{id, name, becomesEmpty}` for each playlist that has one of `mediaIds`. `becomesEmpty` means that it has no other item. */
@@ -40,7 +40,8 @@ export function listShowingScreens({screens, playlistIds, mediaIds, getRecord, i
         }
 
         const content = getActiveContent(screen, getRecord, instant);
+        const playlistMediaIds = listDueMediaIds(content.basePlaylist ?? content.playlist, instant, screen.timeZone);
 
-        return content.mediaIds?.some((id) => mediaIdSet.has(id)) || playlistIdSet.has((content.basePlaylist ?? content.playlist)?.id);
+        return [content.mediaIds, playlistMediaIds].some((ids) => ids?.some((id) => mediaIdSet.has(id)));
     });
 }

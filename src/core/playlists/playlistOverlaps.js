@@ -1,4 +1,11 @@
-import {addCalendarDays, formatTimeOfDay, getZonedTime, isScheduleActive, rankScreenPlaylists} from '@vitrina/contract';
+import {
+    addCalendarDays,
+    formatTimeOfDay,
+    getZonedTime,
+    isScheduleActive,
+    listScheduleWindows,
+    rankScreenPlaylists,
+} from '@vitrina/contract';
 
 // A week after the first date, whose windows may be over.
 const SEARCHED_DAY_COUNT = 8;
@@ -9,7 +16,7 @@ function hasCommonTime(schedules, instant, timeZone) {
     const currentTime = `${date}T${formatTimeOfDay(minuteOfDay)}`;
     const firstDate = [date, ...schedules.map(({startDate}) => startDate ?? date)].sort().at(-1);
     const windowStartTimes = Array.from({length: SEARCHED_DAY_COUNT}).flatMap((_, dayOffset) =>
-        schedules.map(({startTime}) => `${addCalendarDays(firstDate, dayOffset)}T${startTime}`),
+        schedules.flatMap(listScheduleWindows).map(({startTime}) => `${addCalendarDays(firstDate, dayOffset)}T${startTime}`),
     );
 
     // These are wall-clock times, which UTC leaves unchanged.

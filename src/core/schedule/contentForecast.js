@@ -1,15 +1,6 @@
-import {
-    addCalendarDays,
-    formatTimeOfDay,
-    getZonedTime,
-    hasScheduleEnded,
-    isOverrideActive,
-    MS_PER_MINUTE,
-    parseTimeOfDay,
-    rankScreenPlaylists,
-} from '@vitrina/contract';
-import {ISO_WEEKDAYS} from 'core/schedule/weeklySchedule';
-import {getActiveContent, getContentKey, isPlaylistPlaying} from 'core/screens/screenContent';
+import {addCalendarDays, formatTimeOfDay, getZonedTime, hasScheduleEnded, isOverrideActive, MS_PER_MINUTE} from '@vitrina/contract';
+import {ISO_WEEKDAYS, listBoundaryMinutes} from 'core/schedule/weeklySchedule';
+import {getActiveContent, getContentKey, isPlaylistPlaying, listContentSchedules} from 'core/screens/screenContent';
 
 /**
  * @typedef {{date: string, minuteOfDay: number}} LocalTime A wall-clock time in a screen's time zone.
@@ -27,10 +18,10 @@ function toWallClockMs({date, minuteOfDay}) {
 /** Returns the wall-clock instants after `now` at which the content can differ from that of all earlier weeks, in ascending order. */
 function listBoundaries(schedules, now, expiry) {
     const namedDates = [now.date, expiry?.date, ...schedules.flatMap(({startDate, endDate}) => [startDate, endDate])];
-    const dates = namedDates
+    const dates = [...new Set(namedDates)]
         .filter((date) => date >= now.date)
         .flatMap((date) => DAY_OFFSETS.map((offset) => addCalendarDays(date, offset)));
-    const minutes = [0, ...schedules.flatMap(({startTime, endTime}) => [startTime, endTime].map(parseTimeOfDay))];
+    const minutes = [0, ...listBoundaryMinutes(schedules)];
     const localTimes = [expiry ?? now, ...dates.flatMap((date) => minutes.map((minuteOfDay) => ({date, minuteOfDay})))];
     const nowMs = toWallClockMs(now);
 
@@ -44,7 +35,7 @@ export function forecastContent(screen, getRecord, nowMs) {
     const override = isOverrideActive(contentOverride, nowMs) ? contentOverride : null;
     // An override that expires within the current minute must still end after `now`.
     const expiry = override?.expiresAt && getZonedTime(Math.max(Date.parse(override.expiresAt), nowMs + MS_PER_MINUTE), timeZone);
-    const schedules = rankScreenPlaylists(screen, (id) => getRecord('playlists', id)).flatMap(({schedule}) => schedule ?? []);
+    const schedules = listContentSchedules(screen, getRecord);
     // Schedules are in wall-clock time, so evaluating them in UTC needs no conversion from a local time to an instant.
     const wallClockScreen = {
         ...screen,
@@ -68,7 +59,8 @@ export function forecastContent(screen, getRecord, nowMs) {
  * When a playlist plays on a screen.
  *
  * @typedef {object} PlaylistTiming
- * @property {'playing' | 'upcoming' | 'ended' | 'empty' | 'overridden' | 'outranked'} state The last four are the reasons for no next start.
+ * @property {'playing' | 'upcoming' | 'ended' | 'empty' | 'itemsEnded' | 'overridden' | 'closed' | 'outranked'} state All but the first
+ *     two are reasons for no next start. With `closed`, the screen is dark or plays something else in all of the playlist's hours.
  * @property {LocalTime} [changesAt] The end of `playing`, if it has one, or the start of `upcoming`.
  */
 
@@ -81,7 +73,9 @@ export function getPlaylistTiming([current, ...upcoming], {id, schedule, items})
         return {state: isPlaying ? 'playing' : 'upcoming', changesAt};
     }
 
-    if (hasScheduleEnded(schedule, toWallClockMs(current.startsAt), 'UTC')) {
+    const nowMs = toWallClockMs(current.startsAt);
+
+    if (hasScheduleEnded(schedule, nowMs, 'UTC')) {
         return {state: 'ended'};
     }
 
@@ -89,7 +83,16 @@ export function getPlaylistTiming([current, ...upcoming], {id, schedule, items})
         return {state: 'empty'};
     }
 
-    const isOverridden = upcoming.length === 0 && current.content.type === 'override' && !current.content.basePlaylist;
+    if (items.every((item) => hasScheduleEnded(item.schedule, nowMs, 'UTC'))) {
+        return {state: 'itemsEnded'};
+    }
 
-    return {state: isOverridden ? 'overridden' : 'outranked'};
+    const contents = [current, ...upcoming].map(({content}) => content);
+    const openContents = contents.filter(({type}) => type !== 'closed');
+
+    if (openContents.length > 0 && openContents.every(({type, basePlaylist}) => type === 'override' && !basePlaylist)) {
+        return {state: 'overridden'};
+    }
+
+    return {state: openContents.length < contents.length ? 'closed' : 'outranked'};
 }

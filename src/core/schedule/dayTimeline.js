@@ -1,5 +1,6 @@
-import {getZonedDayBounds, getZonedTime, listScreenPlaylistIds, MINUTES_PER_DAY, MS_PER_MINUTE, parseTimeOfDay} from '@vitrina/contract';
-import {getActiveContent, getContentKey} from 'core/screens/screenContent';
+import {getZonedDayBounds, getZonedTime, MINUTES_PER_DAY, MS_PER_MINUTE} from '@vitrina/contract';
+import {listBoundaryMinutes} from 'core/schedule/weeklySchedule';
+import {getActiveContent, getContentKey, listContentSchedules} from 'core/screens/screenContent';
 
 // A UTC offset changes only at a multiple of this interval, so wall-clock time is linear within one.
 const INTERVAL_MINUTES = 15;
@@ -7,9 +8,7 @@ const INTERVAL_MINUTES = 15;
 /** Returns the instants of the screen's local day at which its content can change, in ascending order. */
 function listBoundaryInstants(screen, getRecord, nowMs) {
     const {startMs, endMs} = getZonedDayBounds(nowMs, screen.timeZone);
-    const scheduleMinutes = listScreenPlaylistIds(screen)
-        .map((playlistId) => getRecord('playlists', playlistId)?.schedule)
-        .flatMap((schedule) => (schedule ? [schedule.startTime, schedule.endTime].map(parseTimeOfDay) : []));
+    const scheduleMinutes = listBoundaryMinutes(listContentSchedules(screen, getRecord));
     const instants = [nowMs, Date.parse(screen.contentOverride?.expiresAt)];
 
     for (let intervalStartMs = startMs; intervalStartMs < endMs; intervalStartMs += INTERVAL_MINUTES * MS_PER_MINUTE) {

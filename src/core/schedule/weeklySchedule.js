@@ -1,10 +1,20 @@
-import {addCalendarDays, getIsoWeekday, getZonedTime, isOvernightSchedule, MINUTES_PER_DAY, parseTimeOfDay} from '@vitrina/contract';
+import {
+    addCalendarDays,
+    getIsoWeekday,
+    hasScheduleEnded,
+    isOvernightWindow,
+    isScheduleLimitedToDaysOrHours,
+    listScheduleWindows,
+    MINUTES_PER_DAY,
+    parseTimeOfDay,
+} from '@vitrina/contract';
 
 export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 export const DAY_PRESETS = {everyDay: ISO_WEEKDAYS, weekdays: [1, 2, 3, 4, 5], weekend: [6, 7]};
 export const ALL_DAY_TIMES = {startTime: '00:00', endTime: '24:00'};
 export const DEFAULT_TIMES = {startTime: '09:00', endTime: '17:00'};
 export const DEFAULT_SCHEDULE = {startDate: null, endDate: null, days: ISO_WEEKDAYS, ...DEFAULT_TIMES};
+export const UNRESTRICTED_SCHEDULE = {...DEFAULT_SCHEDULE, ...ALL_DAY_TIMES};
 
 export function getNextWeekday(isoWeekday) {
     return (isoWeekday % 7) + 1;
@@ -24,7 +34,7 @@ export function isDailySchedule({days}) {
 
 /** True when `schedule` is active at every instant, as a null one is. */
 export function isUnrestrictedSchedule(schedule) {
-    return isAllDaySchedule(schedule) && isDailySchedule(schedule) && !schedule.startDate && !schedule.endDate;
+    return !isScheduleLimitedToDaysOrHours(schedule) && !schedule.startDate && !schedule.endDate;
 }
 
 /** Splits sorted `days` into runs of consecutive ones: [1, 2, 3, 6] gives [[1, 2, 3], [6]]. */
@@ -38,14 +48,22 @@ export function groupConsecutiveDays(days) {
 
 /** Returns the `{startMinute, endMinute}` ranges in which `schedule` is active on `isoWeekday`, ignoring its dates. */
 export function listWeekdayRanges(schedule, isoWeekday) {
-    const startMinute = parseTimeOfDay(schedule.startTime);
-    const endMinute = parseTimeOfDay(schedule.endTime);
-    const isOvernight = isOvernightSchedule(schedule);
+    return listScheduleWindows(schedule).flatMap((timeWindow) => {
+        const [startMinute, endMinute] = [timeWindow.startTime, timeWindow.endTime].map(parseTimeOfDay);
+        const isOvernight = isOvernightWindow(timeWindow);
 
-    return [
-        isOvernight && schedule.days.map(getNextWeekday).includes(isoWeekday) && {startMinute: 0, endMinute},
-        schedule.days.includes(isoWeekday) && {startMinute, endMinute: isOvernight ? MINUTES_PER_DAY : endMinute},
-    ].filter((range) => range && range.startMinute < range.endMinute);
+        return [
+            isOvernight && timeWindow.days.map(getNextWeekday).includes(isoWeekday) && {startMinute: 0, endMinute},
+            timeWindow.days.includes(isoWeekday) && {startMinute, endMinute: isOvernight ? MINUTES_PER_DAY : endMinute},
+        ].filter((range) => range && range.startMinute < range.endMinute);
+    });
+}
+
+/** Returns each minute of the day at which a window of `schedules` starts or ends, once. */
+export function listBoundaryMinutes(schedules) {
+    const times = schedules.flatMap(listScheduleWindows).flatMap(({startTime, endTime}) => [startTime, endTime]);
+
+    return [...new Set(times)].map(parseTimeOfDay);
 }
 
 /**
@@ -58,16 +76,14 @@ export function getInactiveReason(schedule, instant, timeZone) {
         return null;
     }
 
-    const lastStartDate = ISO_WEEKDAYS.map((_, dayOffset) => addCalendarDays(schedule.endDate, -dayOffset)).find(
-        (date) => date >= (schedule.startDate ?? date) && schedule.days.includes(getIsoWeekday(date)),
+    const days = listScheduleWindows(schedule).flatMap((timeWindow) => timeWindow.days);
+    const hasMatchingDay = ISO_WEEKDAYS.map((_, dayOffset) => addCalendarDays(schedule.endDate, -dayOffset)).some(
+        (date) => date >= (schedule.startDate ?? date) && days.includes(getIsoWeekday(date)),
     );
 
-    if (!lastStartDate) {
+    if (!hasMatchingDay) {
         return 'noMatchingDay';
     }
 
-    const lastEndDate = addCalendarDays(lastStartDate, isOvernightSchedule(schedule) ? 1 : 0);
-    const {date, minuteOfDay} = getZonedTime(instant, timeZone);
-
-    return date > lastEndDate || (date === lastEndDate && minuteOfDay >= parseTimeOfDay(schedule.endTime)) ? 'ended' : null;
+    return hasScheduleEnded(schedule, instant, timeZone) ? 'ended' : null;
 }

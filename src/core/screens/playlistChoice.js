@@ -1,4 +1,4 @@
-import {getZonedDayBounds, hasScheduleEnded} from '@vitrina/contract';
+import {getZonedDayBounds, hasScheduleEnded, isDarkWhenClosed, isScreenClosed} from '@vitrina/contract';
 import {findOverlaps} from 'core/playlists/playlistOverlaps';
 import {buildDayTimeline} from 'core/schedule/dayTimeline';
 import {groupScreenUpdates} from 'core/screens/screenChanges';
@@ -21,11 +21,12 @@ export function planScreenChanges(screenIds, changes, getRecord, nowMs) {
 
 /** Returns `{screenIds, screen}` for each set of screens that play the same at all times. `screen` has the fields that decide that. */
 function groupScreensByContent(screens) {
-    const pickFields = ({timeZone, playlistId, additionalPlaylistIds, contentOverride}) => ({
+    const pickFields = ({timeZone, playlistId, additionalPlaylistIds, contentOverride, closedBehavior, operatingHours}) => ({
         timeZone,
         playlistId,
         additionalPlaylistIds,
         contentOverride,
+        ...(isDarkWhenClosed({closedBehavior, operatingHours}) && {closedBehavior, operatingHours}),
     });
 
     return groupScreenUpdates(screens, pickFields).map(({screenIds, changes}) => ({screenIds, screen: changes}));
@@ -55,16 +56,17 @@ export function listAdditionOverlaps(screens, playlist, getRecord, instant) {
 
 /**
  * Returns the bulk updates of "Play it now" for those of `screens` that play something else. Each override ends when the playlist starts by
- * its schedule that day, and otherwise at the screen's midnight.
+ * its schedule or the screen next goes dark that day, and otherwise at the screen's midnight. It lights a screen that is dark now.
  */
 export function planImmediatePlay(screens, playlistId, getRecord, nowMs) {
     return groupScreensNotPlaying(screens, playlistId, getRecord, nowMs).map(({screenIds, screen}) => {
         const nextSegment = buildDayTimeline({...screen, contentOverride: null}, getRecord, nowMs).find(
-            ({contentId, startMs}) => contentId === playlistId && startMs > nowMs,
+            ({content, contentId, startMs}) => (contentId === playlistId || content.type === 'closed') && startMs > nowMs,
         );
         const expiresAt = new Date(nextSegment?.startMs ?? getZonedDayBounds(nowMs, screen.timeZone).endMs).toISOString();
         const isOnlyOverridden = isPlaylistPlaying(getActiveContent({...screen, contentOverride: null}, getRecord, nowMs), playlistId);
+        const contentOverride = {playlistId, expiresAt, ...(isScreenClosed(screen, nowMs) && {showWhenClosed: true})};
 
-        return {screenIds, changes: {contentOverride: isOnlyOverridden ? null : {playlistId, expiresAt}}};
+        return {screenIds, changes: {contentOverride: isOnlyOverridden ? null : contentOverride}};
     });
 }

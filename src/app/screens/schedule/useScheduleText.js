@@ -1,4 +1,4 @@
-import {isOvernightSchedule} from '@vitrina/contract';
+import {isOvernightWindow} from '@vitrina/contract';
 import {useNow} from 'app/hooks';
 import {useFormatters, useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
@@ -60,7 +60,7 @@ export function useScheduleText(schedule) {
 }
 
 function getWindowType(schedule) {
-    if (isOvernightSchedule(schedule)) {
+    if (isOvernightWindow(schedule)) {
         return schedule.days.length === 1 ? 'singleNight' : 'overnight';
     }
 
