@@ -101,3 +101,26 @@ test.each([
 
     expect(rankRenditions(item, {...UPRIGHT_FULL_HD_TARGET, rotation: 90})).toEqual(expectedRenditions);
 });
+
+describe('a sign', () => {
+    const sign = {type: 'sign', width: 1_920, height: 1_080};
+    const createSignTarget = (resolution, rotation = 0) => ({panelSize: parseResolution(resolution), rotation, resizeMode: 'fill'});
+
+    test.each([
+        ['1920x1080', 90, '1080x1920'],
+        ['1920x360', 0, '1920x360'],
+        ['3840x2160', 180, '3840x2160'],
+        ['7680x4320', 0, '3840x2160'],
+    ])('is laid out for a %s panel at %i degrees in %s', (resolution, rotation, expectedSize) => {
+        expect(computeRequiredRendition(sign, createSignTarget(resolution, rotation))).toEqual({
+            ...parseResolution(expectedSize),
+            rotation: 0,
+        });
+    });
+
+    test('plays a small picture of the right shape in preference to a large one of another', () => {
+        const renditions = ['3840x2160', '720x1280'].map((size) => ({...parseResolution(size), rotation: 0, sizeBytes: 1}));
+
+        expect(rankRenditions({...sign, renditions}, createSignTarget('1920x1080', 90))[0]).toBe(renditions[1]);
+    });
+});

@@ -67,6 +67,7 @@ export function buildFolder(fields) {
 const MEDIA_DEFAULTS_BY_TYPE = {
     image: {name: 'Poster.jpg', url: 'https://vitrina.test/files/poster.jpg'},
     video: {name: 'Promo.mp4', url: 'https://vitrina.test/files/promo.mp4', durationSec: 30},
+    sign: {name: 'Closed', url: 'https://vitrina.test/files/sign.png', sizeBytes: 0, sign: {template: 'notice', headline: 'Closed'}},
     webpage: {name: 'Home page', url: 'https://example.com', sizeBytes: 0, width: null, height: null, displayMode: 'live'},
 };
 

@@ -3,6 +3,7 @@ import {computeRequiredRendition, getMediaType} from '@vitrina/contract';
 // A picture within either limit costs little more than the rendition that is being made.
 const MAX_PIXEL_RATIO = 1.5;
 const MAX_SMALL_FILE_BYTES = 200_000;
+const MAX_ASPECT_RATIO_ERROR = 0.05;
 
 /** Returns the first of `files`, then each that is smaller than all before it. Another rotation would be shown sideways on a TV. */
 function listFallbackFiles([firstFile, ...otherFiles]) {
@@ -44,11 +45,11 @@ export function isProvisionalFile(file, item, target) {
         return file.rotation !== target.rotation;
     }
 
-    if (file.sizeBytes <= MAX_SMALL_FILE_BYTES) {
-        return false;
-    }
-
     const {width, height} = computeRequiredRendition(item, target);
 
-    return file.width * file.height > MAX_PIXEL_RATIO * width * height;
+    if (getMediaType(item).isLaidOutPerScreen) {
+        return Math.abs((file.width * height) / (file.height * width) - 1) > MAX_ASPECT_RATIO_ERROR;
+    }
+
+    return file.sizeBytes > MAX_SMALL_FILE_BYTES && file.width * file.height > MAX_PIXEL_RATIO * width * height;
 }

@@ -42,7 +42,8 @@ test('every write of a session refuses a stale epoch, except a file upload', asy
     const requests = [...createRouteExamples(fixture).values()]
         .flatMap((example) => (['user', 'operator'].includes(example.access) ? example.requests : []))
         .filter(({expectedStatus}) => !expectedStatus);
-    const isExempt = ({routeName, upload}) => routeName.startsWith('GET ') || routeName.includes(' /uploads') || upload;
+    const isExempt = ({routeName, upload}) =>
+        routeName.startsWith('GET ') || routeName.includes(' /uploads') || routeName === 'POST /signs/preview' || upload;
     const sendStaleRequest = (request) =>
         sendRequest(fixture.operator, {...request, headers: {...request.headers, ...createOptions(9).headers}});
 

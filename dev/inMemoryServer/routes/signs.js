@@ -19,7 +19,7 @@ export function prepareSignFields({sign, baseSign, name}, media) {
         throw new HttpError('validation_failed', {issues});
     }
 
-    return {sign, name: name ?? deriveSignName(sign, media), sizeBytes: 0};
+    return {sign, name: name ?? deriveSignName(sign, media)};
 }
 
 export function createSignRoutes() {

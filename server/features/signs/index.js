@@ -5,7 +5,7 @@ import {updateSignsUsingPhotos} from './signPhotos.js';
 
 export const signsFeature = {
     async register(app, context) {
-        const renderer = createSignRenderer();
+        const renderer = createSignRenderer(context.logger);
 
         app.addHook('onClose', renderer.close);
         registerRenderJobs(context, renderer);

@@ -1,62 +1,74 @@
-import {computeRequiredRendition, parseResolution, UPRIGHT_FULL_HD_TARGET} from '@vitrina/contract';
+import fs from 'node:fs/promises';
+import {computeRequiredRendition, UPRIGHT_FULL_HD_TARGET} from '@vitrina/contract';
+import {createRenditionWriter} from '../media/conversion/renditionWriter.js';
 import {completeConversion, findConversionRow, THUMBNAIL_SIZE} from '../media/index.js';
-import {formatSettingSql} from '../screens/screenConfigs.js';
+import {listScreenUsages} from '../renditions/screenUsage.js';
 import {runWithSignPhoto} from './signPhotos.js';
 
 const PRIMARY_SIZE = UPRIGHT_FULL_HD_TARGET.panelSize;
-const MAX_SCREEN_SHAPE_COUNT = 8;
+const THUMBNAIL_OUTPUT = {kind: 'thumbnail', width: THUMBNAIL_SIZE, height: (THUMBNAIL_SIZE * PRIMARY_SIZE.height) / PRIMARY_SIZE.width};
+// Any further size follows on demand.
+const MAX_VARIANTS_PER_EDIT = 8;
 
-/** Resolves to the kind and size of each picture of the sign `row`: its `url`, its thumbnail, and the account's most common screen shapes. */
-async function listOutputs(database, row) {
-    const screens = await database.queryRows(
-        `SELECT resolution, ${formatSettingSql('rotation')} AS rotation FROM screens JOIN players ON screen_id = screens.id
-         WHERE screens.account_id = $1 GROUP BY 1, 2 ORDER BY count(*) DESC LIMIT ${MAX_SCREEN_SHAPE_COUNT}`,
-        [row.account_id],
-    );
-    const variants = screens.map((screen) => ({
-        kind: 'variant',
-        ...computeRequiredRendition(row, {...screen, panelSize: parseResolution(screen.resolution)}),
-    }));
-    const outputBySize = new Map(
-        [...variants, {kind: 'primary', ...PRIMARY_SIZE}].map((output) => [`${output.width}x${output.height}`, output]),
-    );
+const formatSize = ({width, height}) => `${width}x${height}`;
 
-    return [
-        ...outputBySize.values(),
-        {kind: 'thumbnail', width: THUMBNAIL_SIZE, height: (THUMBNAIL_SIZE * PRIMARY_SIZE.height) / PRIMARY_SIZE.width},
-    ];
+/** Resolves to an output for each size, other than the primary's, in which screens play the sign `row`. */
+async function listVariantOutputs({database, clock}, row) {
+    const usages = await listScreenUsages(database, {accountId: row.account_id, mediaIds: [row.id]}, clock.now());
+    const sizes = usages.sort((left, right) => left.priority - right.priority).map(({target}) => computeRequiredRendition(row, target));
+    const outputBySize = new Map(sizes.map((size) => [formatSize(size), {kind: 'variant', ...size}]));
+
+    outputBySize.delete(formatSize(PRIMARY_SIZE));
+
+    return [...outputBySize.values()].slice(0, MAX_VARIANTS_PER_EDIT);
 }
 
-/** All pictures of an edit are stored together, so that no TV shows the picture of another shape in between. */
 export function registerRenderJobs(context, renderer) {
-    const {database, files, jobs} = context;
+    const {database, files} = context;
 
+    /** Draws the sign `row` for each of `outputs`, a `{kind, width, height}`, and resolves to the Renditions. */
+    async function renderOutputs(row, outputs, writeRenditions) {
+        const pictures = await runWithSignPhoto(context, {accountId: row.account_id}, row.sign, (photo) =>
+            Promise.all(outputs.map((size) => renderer.renderPicture({sign: row.sign, size, photo}))),
+        );
+
+        return writeRenditions(
+            outputs.map(({kind}, index) => ({kind, format: pictures[index].format})),
+            async (outputFiles) => {
+                for (const [index, {path}] of outputFiles.entries()) {
+                    await fs.writeFile(path, pictures[index].data);
+                }
+
+                return outputs;
+            },
+        );
+    }
+
+    /** Stores the pictures of every screen with the edit, so that it reaches them together and waits for no backlog of other renditions. */
     async function renderSign({conversionId}) {
         const row = await findConversionRow(database, conversionId);
 
-        if (!row) {
-            return;
-        }
+        if (row) {
+            const outputs = [...(await listVariantOutputs(context, row)), {kind: 'primary', ...PRIMARY_SIZE}, THUMBNAIL_OUTPUT];
 
-        const outputs = await listOutputs(database, row);
+            await files.runWithFiles(async (fileWriter) => {
+                const renditions = await renderOutputs(row, outputs, createRenditionWriter(fileWriter));
 
-        await files.runWithFiles(async (fileWriter) => {
-            async function writeRendition({kind, width, height}, photo) {
-                const {data, extension} = await renderer.renderPicture({sign: row.sign, size: {width, height}, photo});
-
-                return {kind, width, height, ...(await fileWriter.writeStream('public', extension, [data]))};
-            }
-
-            const renditions = await runWithSignPhoto(context, {accountId: row.account_id}, row.sign, (photo) => {
-                const writes = outputs.map((output) => writeRendition(output, photo));
-
-                // A write that ended after a failure would leave its file behind.
-                return Promise.all(writes).finally(() => Promise.allSettled(writes));
+                await completeConversion(context, row, {renditions, ...PRIMARY_SIZE});
             });
-
-            await completeConversion(context, row, {renditions, ...PRIMARY_SIZE});
-        });
+        }
     }
 
-    jobs.addQueue({concurrency: 2, tasks: {renderSign}});
+    /** @type {import('../media/renditions.js').RenditionRenderer['renderRendition']} */
+    async function renderRendition({row, format, writeRenditions}) {
+        const isStored = await database.queryRow(
+            "SELECT FROM renditions WHERE media_id = $1 AND version = $2 AND kind = 'variant' AND width = $3 AND height = $4",
+            [row.id, row.version, format.width, format.height],
+        );
+
+        return isStored ? [] : renderOutputs(row, [{kind: 'variant', ...format}], writeRenditions);
+    }
+
+    context.jobs.addQueue({concurrency: 2, tasks: {renderSign}});
+    context.renditionRenderers.set('sign', {renderRendition});
 }

@@ -12,9 +12,9 @@ export function registerSignRoutes(app, context, renderer) {
     const runExclusively = pLimit(1);
 
     async function renderDataUrl(request) {
-        const {data, extension} = await renderer.renderPicture(request);
+        const {data, format} = await renderer.renderPicture(request);
 
-        return `data:${mime.lookup(extension)};base64,${data.toString('base64')}`;
+        return `data:${mime.lookup(format)};base64,${data.toString('base64')}`;
     }
 
     app.post(

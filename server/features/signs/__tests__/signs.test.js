@@ -44,16 +44,28 @@ test('the name follows the headline until the item is renamed', async () => {
     assert.equal((await operator.patch(path, {sign: OFFER})).name, 'Window');
 });
 
-test("an edit reaches a player in one config, with a picture of its screen's shape", async () => {
+test("a player gets a picture of its screen's shape, and after an edit in the first config", async () => {
+    const stripSize = {width: 1_920, height: 360};
     const client = await server.createOperator();
-    const {id, url} = await createSign(OFFER, client);
+    const {id} = await createSign(OFFER, client);
     const playlist = await client.post('/playlists', {name: 'Counter', items: [{mediaId: id}]});
     const player = await pairTestPlayer(client, {playlistId: playlist.id, resolution: '1920x360'});
-    const editedItem = await client.patch(`/media/${id}`, {sign: {...OFFER, price: '13 lei'}});
-    const [configItem] = (await player.takeConfig()).playlists[0].items;
+    const getItem = (config) => config.playlists[0].items[0];
+    const findStrip = (config) => getItem(config).renditions.find(({height}) => height === stripSize.height);
+    let {config} = player;
 
-    assert.notEqual(editedItem.url, url);
-    assertFields(configItem, {mediaId: id, url: editedItem.url});
+    while (!findStrip(config)) {
+        config = await player.takeConfig();
+    }
+
+    const {url} = await waitUntilProcessed(client, await client.patch(`/media/${id}`, {sign: {...OFFER, price: '13 lei'}}));
+
+    while (getItem(config).url !== url) {
+        config = await player.takeConfig();
+    }
+
+    assert.notEqual(url, getItem(player.config).url);
+    assertFields(await decodeImage(await downloadFile(findStrip(config).url)), stripSize);
     await player.disconnect();
 });
 

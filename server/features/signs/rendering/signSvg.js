@@ -1,8 +1,6 @@
-// Runs in a worker thread, because fitting and shaping a long price list takes a few hundred milliseconds.
 import {readFileSync} from 'node:fs';
 import satori from 'satori';
 import {DISABLED_FONT_FEATURES, FONTS} from '../../../platform/fonts/glyphs.js';
-import {layOutSign} from '../layout/signLayout.js';
 import {sumValues} from '../layout/textBlocks.js';
 
 const EMOJI_ASCENT_EM = 0.86;
@@ -43,11 +41,11 @@ function createLineElements(line) {
 }
 
 /**
- * Resolves to the `background` and `photoRect` of the sign's layout, and to its shapes and text as a transparent SVG document, `svg`.
- * Text becomes outlines, so it is never parsed as markup.
+ * Resolves to the shapes and the text of `layout` as a transparent SVG document. Text becomes outlines, so it is never parsed as markup.
+ *
+ * @param {import('../layout/signLayout.js').SignLayout} layout
  */
-export default async function createSignSvg({sign, size: {width, height}}) {
-    const {background, photoRect, shapes, lines} = layOutSign(sign, {width, height});
+export function createSignSvg({shapes, lines}, {width, height}) {
     const shapeElements = shapes.map(({tag, ...props}) => ({type: tag, props}));
     const children = [
         {type: 'svg', props: {width, height, viewBox: `0 0 ${width} ${height}`, children: shapeElements}},
@@ -56,5 +54,5 @@ export default async function createSignSvg({sign, size: {width, height}}) {
     const root = {type: 'div', props: {style: {display: 'flex', width, height}, children}};
 
     // A pointScaleFactor of 0 keeps fractional positions, whose rounding would show in a small preview.
-    return {background, photoRect, svg: await satori(root, {width, height, fonts: SATORI_FONTS, pointScaleFactor: 0})};
+    return satori(root, {width, height, fonts: SATORI_FONTS, pointScaleFactor: 0});
 }
