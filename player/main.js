@@ -28,7 +28,7 @@ async function startPlayer() {
             fileStore: openFileStore(),
             quota,
             fetchFile: fetchResumable,
-            needsVideoFrames: hasVideoPlane(),
+            hasVideoPlane: hasVideoPlane(),
             onChange: () => playback.applyFiles(),
         }),
     ]);

@@ -71,7 +71,7 @@ test('a live page gives way to its picture while the player is offline', async (
     await player.waitForCenterColor('yellow');
 });
 
-test('a live page that is down shows its picture, not the browser’s error page', async () => {
+test('a live page that is down shows its picture, not the browser’s error page, and is reported', async () => {
     let isRefused = false;
     const player = await openPlayerWithPage('live', (route) => route.abort('connectionrefused').then(() => (isRefused = true)));
 
@@ -80,6 +80,10 @@ test('a live page that is down shows its picture, not the browser’s error page
 
     assert.equal(await player.readCenterColor(), 'blue');
     assert.equal(await player.page.locator('iframe').count(), 0);
+
+    const {playback} = await player.waitForScreen((screen) => screen.playback?.state === 'playing' && screen.playback.failures.length > 0);
+
+    assert.deepEqual(playback.failures, [{mediaId: player.mediaId, reason: 'page_unreachable'}]);
 });
 
 test('a new picture replaces the old one without a flash, and one that fails to load leaves it', async () => {

@@ -10,7 +10,8 @@ import {getFramePath, listItemFiles} from './mediaPaths.js';
  * @property {import('./mediaPaths.js').MediaFile} [file] The best file that plays without the network.
  * @property {?string} framePath The first frame of a video, where it is needed and downloaded.
  * @property {boolean} isStored `file` outlasts a restart.
- * @property {string} [failureReason] Why there is no `file`. Without either, the download is pending.
+ * @property {boolean} isPending The item needs a download that has not failed: it has no `file`, or one that the TV shows sideways.
+ * @property {string} [failureReason] Why there is no `file`.
  */
 
 // How long after the latest config a picture waits for its rendition, before an oversized file is downloaded in its place.
@@ -24,10 +25,10 @@ const sortVideosLast = (items) => [...items.filter((item) => !isVideo(item)), ..
  * Decides which file of each media item is downloaded, kept and played. Other options go to loadMediaCache.
  *
  * @param {object} options
- * @param {boolean} options.needsVideoFrames Whether the first frame of each video is downloaded too.
+ * @param {boolean} options.hasVideoPlane Whether a video needs its first frame, and the baked rotation.
  * @param {() => void} options.onChange Called asynchronously when a MediaState may have changed.
  */
-export async function loadMediaLibrary({fileStore, quota, fetchFile, needsVideoFrames, onChange}) {
+export async function loadMediaLibrary({fileStore, quota, fetchFile, hasVideoPlane, onChange}) {
     const decodeRetryTracker = createRetryTracker(DECODE_BACKOFF);
     const replacedPaths = new Set();
     // `{item, framePath, files, usableFiles, selectedFile}` by mediaId, in the order of download.
@@ -95,13 +96,16 @@ export async function loadMediaLibrary({fileStore, quota, fetchFile, needsVideoF
     function getState(mediaId) {
         const entry = entries.get(mediaId);
         const file = findPlayableFile(entry);
+        const failureReason = cache.getFailureReason(entry.selectedFile.path);
 
         return {
             mediaId,
             file,
             framePath: cache.hasFile(entry.framePath) ? entry.framePath : null,
             isStored: cache.isStored(file?.path),
-            failureReason: file ? undefined : cache.getFailureReason(entry.selectedFile.path),
+            isPending:
+                !failureReason && (!file || (hasVideoPlane && file.rotation !== entry.selectedFile.rotation && isDownloadDue(entry))),
+            failureReason: file ? undefined : failureReason,
         };
     }
 
@@ -127,7 +131,7 @@ export async function loadMediaLibrary({fileStore, quota, fetchFile, needsVideoF
             const items = [...dueItems.slice(0, 1), ...sortVideosLast(dueItems), ...sortVideosLast(allItems)];
 
             target = nextTarget;
-            entries = new Map(items.map((item) => [item.mediaId, {item, framePath: needsVideoFrames ? getFramePath(item) : null}]));
+            entries = new Map(items.map((item) => [item.mediaId, {item, framePath: hasVideoPlane ? getFramePath(item) : null}]));
             entries.forEach((entry) => (entry.files = listItemFiles(entry.item, target)));
             clearTimeout(renditionTimer);
             renditionTimer = setTimeout(handleRenditionTimeout, RENDITION_TIMEOUT_MS);

@@ -104,11 +104,11 @@ export function createPlayback({clock, playLog, library, onApplied, onStatusChan
         }
     }
 
-    /** False while the layer shows a previous version of its media, unless the download of the new one has failed. */
+    /** False while the layer waits for another file of its media, unless that download has failed. */
     function isLayerUpToDate(layer) {
-        const {file, failureReason} = library.getState(layer.item.mediaId);
+        const {file = layer.item.file, isPending} = library.getState(layer.item.mediaId);
 
-        return !layer.isLoading() && Boolean(file ? file.path === layer.item.file.path : failureReason);
+        return !layer.isLoading() && !isPending && file.path === layer.item.file.path;
     }
 
     function handleLayerChange() {

@@ -31,7 +31,7 @@ export function createPlaybackReport({dueItems, isClosed, mediaStates, playFailu
             return 'failing';
         }
 
-        if (mediaStates.some(({file, failureReason}) => !file && !failureReason)) {
+        if (mediaStates.some(({isPending}) => isPending)) {
             return 'downloading';
         }
 
@@ -41,7 +41,7 @@ export function createPlaybackReport({dueItems, isClosed, mediaStates, playFailu
     return {
         state: getPlaybackState(),
         failedMediaIds: failures.map(({mediaId}) => mediaId),
-        storedFileCount: mediaStates.filter(({isStored}) => isStored).length,
+        storedFileCount: mediaStates.filter(({isStored, isPending}) => isStored && !isPending).length,
         fileCount: mediaStates.length,
         failures,
         isStorageFull,

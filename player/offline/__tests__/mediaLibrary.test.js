@@ -50,6 +50,7 @@ async function createHarness({quotaBytes = 1_000 * MB, statedQuotaBytes = quotaB
                 signal.addEventListener('abort', () => reject(signal.reason));
                 setTimeout(() => (errorsByPath[path] ? reject(errorsByPath[path]) : resolve({size})), (10 * size) / MB);
             }),
+        hasVideoPlane: true,
         onChange() {},
     });
 
@@ -106,7 +107,7 @@ test('plays the stored rotation of a video until the new one is stored', async (
 
     await requestItems([createItem('clip', ['/clip-fhd', '/clip-90'])], {rotation: 270});
     await requestItems([createItem('clip', ['/clip-fhd', '/clip-90', '/clip-270'])], {rotation: 270, durationMs: 200});
-    expect(library.getState('clip').file.rotation).toBe(90);
+    expect(library.getState('clip')).toMatchObject({file: {rotation: 90}, isPending: true});
     await jest.advanceTimersByTimeAsync(200);
     expect([library.getState('clip').file.rotation, requestedPaths, listStoredPaths()]).toEqual([270, ['/clip-270'], ['/clip-270']]);
 });

@@ -6,7 +6,7 @@ const MEDIA_STATES = {
     stored: STORED_STATE,
     frozen: STORED_STATE,
     page: STORED_STATE,
-    pending: {},
+    pending: {isPending: true},
     missing: {failureReason: 'file_missing'},
 };
 
