@@ -30,11 +30,11 @@ after(async () => {
 
 /** Resolves once the video for a rotated screen is being encoded. That runs until it is killed. */
 async function startBlockedRender() {
-    const player = await pairTestPlayer(operator, {rotation: 90});
+    const player = await pairTestPlayer(operator);
     const clip = await uploadTestVideo(operator);
     const transcode = await ffmpeg.blockNextTranscode();
 
-    await showMedia(operator, player, clip);
+    await showMedia(operator, player, clip, {rotation: 90});
     await waitUntil(() => transcode.pid);
 
     return {player, clip, transcode};

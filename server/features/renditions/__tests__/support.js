@@ -18,8 +18,8 @@ export async function takeRendition(player, format) {
     return {item: listConfigItems(config)[0], rendition: findRendition(config)};
 }
 
-export function showMedia(operator, player, {id}) {
-    return operator.patch(`/screens/${player.screen.id}`, {contentOverride: {mediaId: id}});
+export function showMedia(operator, player, {id}, settings) {
+    return operator.patch(`/screens/${player.screen.id}`, {...settings, contentOverride: {mediaId: id}});
 }
 
 /** Resolves once no job is left and every rendered file is published. */

@@ -59,9 +59,9 @@ function assertBetween(actual, min, max) {
 describeFfmpegBuilds((testOptions) => {
     test('a portrait clip on a rotated TV has the rotation baked in, at its full resolution', testOptions, async () => {
         const original = await createTestVideo({width: 1_920, height: 1_080, durationSec: 0.1, outputOptions: {vf: QUADRANT_FILTER}});
-        const player = await pairTestPlayer(operator, {rotation: 90});
+        const player = await pairTestPlayer(operator);
 
-        await showMedia(operator, player, await uploadTestFile(operator, setPortraitMatrix(original)));
+        await showMedia(operator, player, await uploadTestFile(operator, setPortraitMatrix(original)), {rotation: 90});
 
         const {item, rendition} = await takeRendition(player, '1920x1080@90');
         const video = await analyzeVideo(rendition);
@@ -84,7 +84,7 @@ test('near-silence and silence are not amplified', VIDEO_TEST_OPTIONS, async () 
 });
 
 test('a click in a quiet clip does not clip after the gain', VIDEO_TEST_OPTIONS, async () => {
-    assertBetween((await analyzeTone("aeval='if(eq(n,20000),0.9,val(0)/10)'")).peakDb, -12, 0);
+    assertBetween((await analyzeTone("aeval='if(eq(n,20000),0.9,val(0)/10)':c=same")).peakDb, -12, 0);
 });
 
 for (const [rotation, format] of [
@@ -92,12 +92,13 @@ for (const [rotation, format] of [
     [270, '48x64@270'],
 ]) {
     test(`a screen at ${rotation}° gets ${format}, with level sound`, VIDEO_TEST_OPTIONS, async () => {
-        const player = await pairTestPlayer(operator, {rotation});
+        const player = await pairTestPlayer(operator);
 
         await showMedia(
             operator,
             player,
             await uploadTestVideo(operator, {hasAudio: true, outputOptions: {vf: QUADRANT_FILTER, af: 'volume=10dB'}}),
+            {rotation},
         );
 
         const {firstFrame, loudnessLufs} = await analyzeVideo((await takeRendition(player, format)).rendition);
@@ -123,7 +124,7 @@ test('H.264 above 6 Mbit/s or level 4.2 is encoded again within both', VIDEO_TES
 test('4K is made only for a screen that has uhdVideoEnabled or reports more than Full HD', VIDEO_TEST_OPTIONS, async () => {
     const clip = await uploadTestVideo(operator, {width: 3_840, height: 2_160, durationSec: 0.1, outputOptions: {'level:v': '6.0'}});
     const player = await pairTestPlayer(operator);
-    const uhdPlayer = await pairTestPlayer(operator, {resolution: '3840x2160', rotation: 180});
+    const uhdPlayer = await pairTestPlayer(operator, {resolution: '3840x2160'});
 
     await showMedia(operator, player, clip);
     await waitUntilIdle(server.database);
@@ -133,7 +134,7 @@ test('4K is made only for a screen that has uhdVideoEnabled or reports more than
     await operator.patch(`/screens/${player.screen.id}`, {uhdVideoEnabled: true});
     assertFields(await analyzeVideo((await takeRendition(player, '3840x2160@0')).rendition), {width: 3_840, height: 2_160, level: 51});
 
-    await showMedia(operator, uhdPlayer, clip);
+    await showMedia(operator, uhdPlayer, clip, {rotation: 180});
     await takeRendition(uhdPlayer, '3840x2160@180');
 });
 
