@@ -9,6 +9,7 @@ export * from './limits.js';
 export * from './locales.js';
 export * from './mediaTypes.js';
 export * from './overlayHidingScript.js';
+export * from './pageDelta.js';
 export * from './permissions.js';
 export * from './playerCommands.js';
 export * from './playerVersion.js';

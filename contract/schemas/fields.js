@@ -65,7 +65,12 @@ export const pageQuerySchema = z.object({
 });
 
 export function createPageSchema(itemSchema) {
-    return z.object({items: z.array(itemSchema), nextCursor: z.string().nullable()});
+    return z.object({
+        items: z.array(itemSchema),
+        nextCursor: z.string().nullable(),
+        // Only in a collection's response to the header Known-Digests.
+        changedDigests: z.record(z.string(), z.string().nullable()).optional(),
+    });
 }
 
 export const errorResponseSchema = z.object({

@@ -1,5 +1,5 @@
 import {createHash} from 'node:crypto';
-import {isActionAllowed} from '@vitrina/contract';
+import {createPageDelta, isActionAllowed, KNOWN_DIGESTS_HEADER} from '@vitrina/contract';
 import {HttpError, HttpResponse} from './httpError.js';
 import {ACTION_BY_ROUTE} from './routeActions.js';
 import {createAuthRoutes} from './routes/auth.js';
@@ -13,6 +13,8 @@ import {createSignRoutes} from './routes/signs.js';
 const ID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
 const PUBLIC_PATH_PATTERN = /^\/(auth|health)/;
 const CREATE_ROUTES = ['POST /screens/pair', 'POST /playlists', 'POST /folders', 'POST /media'];
+
+const hashText = (text) => createHash('sha1').update(text).digest('base64url');
 
 /** Returns a request's route, such as "PATCH /screens/:id". */
 export const getRoute = ({method, path}) => `${method} ${path.replace(ID_PATTERN, ':id')}`;
@@ -75,7 +77,11 @@ export function createRouter(context) {
             return {status: 204, headers: {}};
         }
 
-        const etag = `"${createHash('sha1').update(JSON.stringify(body)).digest('hex')}"`;
+        if (headers[KNOWN_DIGESTS_HEADER]) {
+            return {status: 200, headers: {}, body: createPageDelta(body, headers[KNOWN_DIGESTS_HEADER], hashText)};
+        }
+
+        const etag = `"${hashText(JSON.stringify(body))}"`;
 
         return headers['if-none-match'] === etag ? {status: 304, headers: {etag}} : {status: 200, headers: {etag}, body};
     }

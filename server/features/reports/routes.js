@@ -1,4 +1,3 @@
-import compress from '@fastify/compress';
 import {
     createPageSchema,
     dateSchema,
@@ -25,8 +24,6 @@ const sortKeySchema = z.tuple([dateSchema, idSchema, idSchema]);
 export async function registerReportRoutes(app, {database, clock}) {
     // All screens of an account update the same totals, so separate transactions would only wait for each other.
     const recordBatch = createBatchedOperation((batches) => recordPlayBatches(database, batches, clock.now()));
-
-    await app.register(compress, {global: false});
 
     app.post(
         '/player/plays',
@@ -94,12 +91,10 @@ export async function registerReportRoutes(app, {database, clock}) {
                 await assertExportSize(database, filter);
             }
 
-            reply
+            return reply
                 .type('text/csv; charset=utf-8')
                 .header('content-disposition', `attachment; filename="vitrina-plays-${filter.from}-${filter.to}.csv"`)
-                .compress(createCsvStream(database, filter, request.query.locale));
-
-            return reply;
+                .send(createCsvStream(database, filter, request.query.locale));
         },
     );
 }

@@ -1,4 +1,5 @@
 import {IncomingMessage} from 'node:http';
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import etag from '@fastify/etag';
 import helmet from '@fastify/helmet';
@@ -8,6 +9,7 @@ import {validatorCompiler} from 'fastify-type-provider-zod';
 import {ApiError} from './apiError.js';
 import {handleError, handleParserError} from './errorHandler.js';
 import {registerOpenApi} from './openApi.js';
+import {enablePageDeltas} from './pageDeltas.js';
 import {respondToPings} from './sockets.js';
 
 const SOCKET_IDLE_TIMEOUT_MS = 120_000;
@@ -79,12 +81,15 @@ export function registerSharedPlugins(app) {
         contentSecurityPolicy: {directives: {upgradeInsecureRequests: null}},
     });
     app.register(etag);
+    // Most of a compressed list is random ids, which no higher level shrinks.
+    app.register(compress, {encodings: ['gzip'], zlibOptions: {level: 2}, globalDecompression: false});
     app.register(websocket, {
         options: {maxPayload: 4_096, closeTimeout: 2_000, autoPong: false},
         errorHandler: (_error, socket) => socket.terminate(),
     });
     registerOpenApi(app);
 
+    app.addHook('onRoute', enablePageDeltas);
     app.addHook('onReady', async () => {
         app.websocketServer.on('connection', respondToPings);
     });

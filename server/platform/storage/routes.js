@@ -38,6 +38,7 @@ export async function registerFileRoutes(app, {mediaStore}) {
         '/files/:name',
         {
             config: {access: 'public'},
+            compress: false,
             schema: {
                 summary: 'A rendition, thumbnail or screenshot',
                 params: z.object({name: z.string().regex(/^[0-9a-f]{32}\.[a-z0-9]+$/)}),

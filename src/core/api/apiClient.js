@@ -4,6 +4,8 @@ import {
     COLLECTION_SCHEMAS,
     createPageSchema,
     dashboardSchema,
+    formatKnownDigests,
+    KNOWN_DIGESTS_HEADER,
     mediaItemSchema,
     notificationPrefsSchema,
     pendingNotificationsSchema,
@@ -34,19 +36,24 @@ function parseResponse({status, body}, schema, path) {
     return data;
 }
 
-function parsePage(response, schema, {path, cursor}) {
+function parsePage(response, schema, {path, cursor, knownDigests}) {
     const page = parseResponse(response, schema, path);
     const skippedCount = response.body.items.length - page.items.length;
+    const hasUnchangedRecords = page.changedDigests && knownDigests.some(([bucketKey]) => !(bucketKey in page.changedDigests));
 
     // An empty first page would be shown as an account without records.
-    if (!cursor && skippedCount > 0 && page.items.length === 0) {
+    if (!cursor && !hasUnchangedRecords && skippedCount > 0 && page.items.length === 0) {
         const message = `None of the ${skippedCount} records of ${path} is valid`;
 
         throw new ApiError({code: 'invalid_response', status: response.status, message});
     }
 
-    // With the ETag, a later version of the app would get 304 and never receive the skipped records.
-    return {...page, etag: skippedCount === 0 ? response.etag : undefined};
+    if (skippedCount === 0 || !page.changedDigests) {
+        return page;
+    }
+
+    // With the digests, a later version of the app would never receive the skipped records.
+    return {...page, changedDigests: Object.fromEntries(Object.keys(page.changedDigests).map((bucketKey) => [bucketKey, null]))};
 }
 
 /**
@@ -80,12 +87,13 @@ export function createApiClient({sendRequest}) {
                 schema: pendingNotificationsSchema,
             }),
 
-        /** Resolves to `{items, nextCursor, etag}`, or to null when the page still has `etag`. */
-        async listRecords(name, {limit, cursor, etag}) {
+        /** Resolves to `{items, nextCursor, changedDigests}`, without the buckets that match the `[bucketKey, digest]` pairs. */
+        async listRecords(name, {limit, cursor, knownDigests = []}) {
             const path = `/${name}`;
-            const response = await sendRequest({method: 'GET', path, query: {limit, cursor}, headers: {'If-None-Match': etag}});
+            const headers = {[KNOWN_DIGESTS_HEADER]: formatKnownDigests(knownDigests)};
+            const response = await sendRequest({method: 'GET', path, query: {limit, cursor}, headers});
 
-            return response.status === 304 ? null : parsePage(response, PAGE_SCHEMAS[name], {path, cursor});
+            return parsePage(response, PAGE_SCHEMAS[name], {path, cursor, knownDigests});
         },
         getRecord: (name, id) => callApi('GET', `/${name}/${id}`, {schema: COLLECTION_SCHEMAS[name]}),
         createRecord: (name, body, idempotencyKey) => callApi('POST', `/${name}`, {body, idempotencyKey, schema: COLLECTION_SCHEMAS[name]}),

@@ -6,13 +6,9 @@ import {z} from 'zod';
 const MAX_PAGE_LENGTH = 128_000;
 
 const manifestSchema = z.object({pageCount: z.int().min(0), responseCount: z.int().min(0), updatedAt: z.number()});
-// What the API last returned for one cursor of the list.
-const responseSchema = z.object({
-    cursor: z.string().nullable(),
-    nextCursor: z.string().nullable(),
-    etag: z.string().optional(),
-    ids: z.array(z.string()),
-});
+const bucketSchema = z.object({digest: z.string().nullable(), revisionById: z.record(z.string(), z.number())});
+// A LoadedPage. One that 1.0 stored has no buckets, so its page is fetched in full.
+const responseSchema = z.object({nextCursor: z.string().nullable(), buckets: z.record(z.string(), bucketSchema).default({})});
 
 /** Skips each invalid record. A page that has only invalid records is damaged. */
 function createCachedPageSchema(name) {
@@ -102,7 +98,7 @@ export function createCollectionCache({name, cache, getRecord}) {
     }
 
     function* serializeChanges() {
-        // An ETag is written after its records, so a response that arrives during this flush waits for the next one.
+        // A digest is written after its records, so a response that arrives during this flush waits for the next one.
         const currentResponses = responses;
 
         for (const pageIndex of takeDirtyPageIndexes()) {
@@ -119,12 +115,11 @@ export function createCollectionCache({name, cache, getRecord}) {
         }
     }
 
-    /** A response that lists an absent record is dropped, since a 304 to its ETag would never deliver that record. */
     async function readResponses(responseCount) {
         savedResponses = await Promise.all(
             Array.from({length: responseCount}, (_, index) => cache.readEntry(getResponseName(index), responseSchema)),
         );
-        responses = savedResponses.filter((response) => response?.ids.every((id) => pageIndexById.has(id)));
+        responses = savedResponses.filter(Boolean);
 
         return responses;
     }

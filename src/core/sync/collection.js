@@ -1,6 +1,8 @@
 import {LIMITS} from '@vitrina/contract';
+import isEqual from 'fast-deep-equal/es6';
 import {createCollectionCache} from 'core/cache/collectionCache';
 import {deduplicateCalls} from 'core/primitives/tasks';
+import {applyPageDelta, listIntactBuckets, listPageIds} from 'core/sync/loadedPage';
 import {createLoader} from 'core/sync/loader';
 import {getNameSortKey} from 'core/sync/recordKeys';
 import {createRecordSet} from 'core/sync/recordSet';
@@ -20,7 +22,7 @@ export function createCollection({name, api, cache}) {
     const collectionCache = createCollectionCache({name, cache, getRecord: recordSet.getConfirmedRecord});
     const loader = createLoader(fetchPages, {hasMore: false});
     let pageLimit = initialPageLimit;
-    let loadedPageByCursor = new Map();
+    let loadedPages = [];
     let hydration = null;
 
     recordSet.subscribeToConfirmedChanges(({changes, source}) => {
@@ -52,29 +54,28 @@ export function createCollection({name, api, cache}) {
         // Removes from the cache the records that were deleted during `readCollection`.
         collectionCache.markDirty(cached.records.map(({id}) => id).filter((id) => !recordSet.getConfirmedRecord(id)));
         collectionCache.markLoaded(cached.updatedAt);
-        loadedPageByCursor = new Map(cached.responses.map((page) => [page.cursor, page]));
+        loadedPages = cached.responses;
         loader.setCached({updatedAt: cached.updatedAt, hasMore: Boolean(cached.responses.at(-1)?.nextCursor)});
     }
 
     const hydrateFromCache = () => (hydration ??= loadCachedRecords());
 
-    async function fetchPage(cursor) {
-        const loadedPage = loadedPageByCursor.get(cursor);
+    async function fetchPage(cursor, loadedPage) {
+        const knownBuckets = listIntactBuckets(loadedPage, recordSet.getConfirmedRecord);
+        const knownDigests = knownBuckets.map(([bucketKey, {digest}]) => [bucketKey, digest]);
         const requestTime = recordSet.beginRead();
-        const page = await api.listRecords(name, {limit: pageSize, cursor, etag: loadedPage?.etag});
+        const delta = await api.listRecords(name, {limit: pageSize, cursor, knownDigests});
+        const page = applyPageDelta(knownBuckets, delta);
 
-        if (!page) {
-            return loadedPage;
-        }
-
-        recordSet.mergeRead(page.items, requestTime);
+        recordSet.mergeRead(delta.items, requestTime);
         recordSet.updateIndex();
 
-        return {cursor, ids: page.items.map(({id}) => id), etag: page.etag, nextCursor: page.nextCursor};
+        // An equal page keeps its identity, so that the cache does not write it again.
+        return isEqual(page, loadedPage) ? loadedPage : page;
     }
 
     async function removeUnlistedRecords(pages, requestTime) {
-        const unlistedIds = recordSet.findUnlistedIds(new Set(pages.flatMap(({ids}) => ids)), requestTime);
+        const unlistedIds = recordSet.findUnlistedIds(new Set(pages.flatMap(listPageIds)), requestTime);
 
         // A record that is renamed between two pages can be absent from both.
         if (canBeRenamed && pages.length > 1 && unlistedIds.length <= MAX_VERIFIED_RECORD_COUNT) {
@@ -89,16 +90,17 @@ export function createCollection({name, api, cache}) {
         await hydrateFromCache();
 
         const requestTime = recordSet.beginRead();
-        const pageByCursor = new Map();
+        const pages = [];
         let cursor = null;
 
         while (isCurrent()) {
-            const page = await fetchPage(cursor);
+            // Pages are matched by index: one insertion changes every later cursor, but only two records of each later page.
+            const page = await fetchPage(cursor, loadedPages[pages.length]);
 
-            pageByCursor.set(cursor, page);
+            pages.push(page);
             cursor = page.nextCursor;
 
-            if (cursor === null || pageByCursor.size >= pageLimit) {
+            if (cursor === null || pages.length >= pageLimit) {
                 break;
             }
         }
@@ -108,9 +110,8 @@ export function createCollection({name, api, cache}) {
         }
 
         const updatedAt = Date.now();
-        const pages = [...pageByCursor.values()];
 
-        loadedPageByCursor = pageByCursor;
+        loadedPages = pages;
         await removeUnlistedRecords(pages, requestTime);
         collectionCache.markLoaded(updatedAt, pages);
 
@@ -135,7 +136,7 @@ export function createCollection({name, api, cache}) {
             return null;
         }
 
-        pageLimit = loadedPageByCursor.size + 1;
+        pageLimit = loadedPages.length + 1;
 
         return loader.refreshData();
     });

@@ -3,6 +3,7 @@ import isEqual from 'fast-deep-equal/es6';
 /**
  * The records of one collection as the server confirmed them. Responses and events may arrive in any order:
  * - The higher revision wins. At equal revisions, the later request wins.
+ * - A read that started after a record arrived wins with any revision, since a restored database has lower ones.
  * - A removed record leaves a tombstone, which only a read that started after the removal can lift.
  * - A complete list removes only the records that were last received before its request started.
  *
@@ -13,7 +14,7 @@ export function createRecordReplica() {
     const removalTimeById = new Map();
     let clock = 0;
 
-    function mergeRecords(records, {requestTime, canRestoreDeleted}) {
+    function mergeRecords(records, {requestTime, isRead}) {
         const receiptTime = ++clock;
         const changes = [];
 
@@ -22,9 +23,9 @@ export function createRecordReplica() {
             const entry = entryById.get(id);
 
             if (!entry) {
-                if (!removalTimeById.has(id) || (canRestoreDeleted && requestTime > removalTimeById.get(id))) {
+                if (!removalTimeById.has(id) || (isRead && requestTime > removalTimeById.get(id))) {
                     removalTimeById.delete(id);
-                    entryById.set(id, {record, requestTime, receiptTime});
+                    entryById.set(id, {record, requestTime, receiptTime, acceptanceTime: receiptTime});
                     changes.push({id, record});
                 }
 
@@ -32,11 +33,13 @@ export function createRecordReplica() {
             }
 
             const previous = entry.record;
+            const isNewer = revision === previous.revision ? requestTime > entry.requestTime : revision > previous.revision;
 
             entry.receiptTime = receiptTime;
 
-            if (revision > previous.revision || (revision === previous.revision && requestTime > entry.requestTime)) {
+            if (isNewer || (isRead && requestTime > entry.acceptanceTime)) {
                 entry.requestTime = requestTime;
+                entry.acceptanceTime = receiptTime;
 
                 // An equal record keeps its identity, so that its row does not render again.
                 if (revision > previous.revision || !isEqual(previous, record)) {
@@ -65,10 +68,10 @@ export function createRecordReplica() {
         getRecord: (id) => entryById.get(id)?.record,
         /** Returns the `requestTime` of a read that is about to be sent. */
         beginRead: () => ++clock,
-        mergeRead: (records, requestTime) => mergeRecords(records, {requestTime, canRestoreDeleted: true}),
+        mergeRead: (records, requestTime) => mergeRecords(records, {requestTime, isRead: true}),
         /** For an event or a write's response. It counts from its arrival, since a read sent meanwhile may have been served before it. */
-        mergeUpdate: (records) => mergeRecords(records, {requestTime: ++clock, canRestoreDeleted: false}),
-        mergeCached: (records) => mergeRecords(records, {requestTime: 0, canRestoreDeleted: false}),
+        mergeUpdate: (records) => mergeRecords(records, {requestTime: ++clock, isRead: false}),
+        mergeCached: (records) => mergeRecords(records, {requestTime: 0, isRead: false}),
         removeRecords,
         /** Returns the ids that a complete list, requested at `requestTime`, should have held and did not. */
         findUnlistedIds: (listedIds, requestTime) =>

@@ -7,6 +7,8 @@ const RETAINED_REPORT_COUNT = 6;
 const INDEX_ENTRY_NAME = 'reportIndex';
 const DEFAULT_ENTRY_NAME = 'defaultReport';
 const MIN_PREFETCH_INTERVAL_MS = 15 * MS_PER_MINUTE;
+// A report has a row for each screen and media item. A larger one is prefetched once per launch.
+const MAX_REPEATED_PREFETCH_ROWS = 1_000;
 
 const getEntryName = ({from, to, screenId, mediaId}) => ['report', from, to, screenId, mediaId].join(':');
 
@@ -78,10 +80,10 @@ export function createReportResources({api, cache, screens}) {
             return reportByName.get(name);
         },
         prefetchDefaultReport() {
-            if (
-                !defaultReport.loader.isFetching() &&
-                Math.abs(Date.now() - defaultReport.loader.state.getValue().updatedAt) >= MIN_PREFETCH_INTERVAL_MS
-            ) {
+            const {data, updatedAt} = defaultReport.loader.state.getValue();
+            const isLarge = data && data.screens.length + data.topMedia.length > MAX_REPEATED_PREFETCH_ROWS;
+
+            if (!isLarge && !defaultReport.loader.isFetching() && Math.abs(Date.now() - updatedAt) >= MIN_PREFETCH_INTERVAL_MS) {
                 defaultReport.loader.invalidateData();
             }
         },

@@ -46,7 +46,7 @@ export function createHttpClient({baseUrl, credentialSource, adapter}) {
         const timer = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
 
         try {
-            const {status, data, headers} = await client.request({
+            const {status, data} = await client.request({
                 method: request.method,
                 url: request.path,
                 params: request.query,
@@ -57,11 +57,11 @@ export function createHttpClient({baseUrl, credentialSource, adapter}) {
                 sessionCredentials: request.isAnonymous ? null : credentialSource.getCredentials(),
             });
 
-            if (status >= 300 && status !== 304) {
+            if (status >= 300) {
                 throw createResponseError(status, data);
             }
 
-            return {status, body: data, etag: headers.etag};
+            return {status, body: data};
         } catch (error) {
             throw convertError(error, request);
         } finally {

@@ -1,4 +1,4 @@
-import {UNAUTHORIZED_CLOSE_CODE} from '@vitrina/contract';
+import {groupByBucket, KNOWN_DIGESTS_HEADER, UNAUTHORIZED_CLOSE_CODE} from '@vitrina/contract';
 import {buildAlert, buildFolder, buildMedia, buildPlaylist, buildScreen, createInMemoryServer} from '../../../../dev/inMemoryServer';
 import {advanceTime, launchServices} from '../../../../dev/testing/launchServices';
 
@@ -7,18 +7,21 @@ const data = {screens: [screen], playlists: [buildPlaylist()], folders: [buildFo
 
 const getRotation = ({getStore}) => getStore().collections.screens.recordSet.getRecord(screen.id).rotation;
 const getLoadState = ({getStore}, name) => getStore().getSource(name).loader.state.getValue();
+const countDigests = ({headers}) => headers[KNOWN_DIGESTS_HEADER].split('=').length - 1;
+const countBuckets = (records) => groupByBucket(records).size;
 const rotateScreen = ({server}) => server.updateRecord('screens', screen.id, {rotation: 90});
 
 describe('live updates', () => {
-    test('a launch fetches each collection once, in pages, and a refresh sends their ETags', async () => {
-        const {server, getStore} = await launchServices({data: {folders: Array.from({length: 1_001}, () => buildFolder())}});
+    test('a launch fetches each collection once, in pages, and a refresh sends their digests', async () => {
+        const serverFolders = Array.from({length: 1_001}, () => buildFolder());
+        const {server, getStore} = await launchServices({data: {folders: serverFolders}});
         const {folders} = getStore().collections;
         const records = folders.recordSet.getRecords();
 
         await folders.loader.refreshData();
         expect(records).toHaveLength(1_001);
         expect(folders.recordSet.getRecords()).toBe(records);
-        expect(server.listRequests('GET /folders').map(({headers}) => 'if-none-match' in headers)).toEqual([false, false, true, true]);
+        expect(server.listRequests('GET /folders').map(countDigests)).toEqual([0, 0, countBuckets(serverFolders.slice(0, 1_000)), 1]);
     });
 
     test('a record that moves to an earlier page during a refresh is kept', async () => {
@@ -69,6 +72,28 @@ describe('live updates', () => {
         app.device.setForeground(true);
         await advanceTime();
         expect([getRotation(app), app.getStore().collections.folders.recordSet.getIds()]).toEqual([90, []]);
+    });
+
+    test.each([
+        ['a lower revision, as after a restore', {revision: 2, rotation: 90}],
+        ['the same revision and other content', {revision: 5, rotation: 90}],
+    ])('a launch accepts a record with %s', async (description, fields) => {
+        const {server, relaunchServices} = await launchServices({data: {screens: [{...screen, revision: 5}]}});
+        const app = await relaunchServices(() => {
+            server.deleteRecord('screens', screen.id);
+            server.insertRecord('screens', {...screen, ...fields});
+        });
+
+        expect(app.getStore().collections.screens.recordSet.getRecord(screen.id)).toMatchObject(fields);
+    });
+
+    test('a record that leaves the view by an event and returns unchanged without one is fetched again', async () => {
+        const app = await launchServices({data});
+
+        app.server.publishEvent({type: 'deleted', collection: 'screens', ids: [screen.id]});
+        await advanceTime();
+        await app.getStore().collections.screens.loader.refreshData();
+        expect(getRotation(app)).toBe(0);
     });
 
     test.each([{status: 'processing'}, {updatePending: true}])('media with %o is polled until it is done', async (fields) => {
@@ -216,30 +241,20 @@ describe('cache', () => {
     });
 
     test.each([
-        ['intact', () => {}, [true, true]],
-        ['without the records of an entry', (entries, key) => entries.set(key, '[]'), [false, true]],
-    ])('a launch with a cache that is %s sends the ETag of each complete page', async (description, editEntry, expectedEtagFlags) => {
-        const {server, device, relaunchServices} = await launchServices({
-            data: {folders: Array.from({length: 1_999}, () => buildFolder())},
-        });
-        const {storedEntries} = device.state;
+        ['intact', ':folders:0', (text) => text, 1],
+        ['without the records of an entry', ':folders:0', () => '[]', 0],
+        ['from 1.0', ':folders:response:0', () => JSON.stringify({cursor: null, nextCursor: null, etag: '"1"', ids: []}), 0],
+    ])('a launch with a cache that is %s sends only the digests of records that it has', async (_, suffix, editText, expectedCount) => {
+        const {server, device, relaunchServices} = await launchServices({data});
         const app = await relaunchServices(() =>
-            editEntry(
-                storedEntries,
-                [...storedEntries.keys()].find((key) => key.endsWith(':folders:0')),
-            ),
+            device.state.storedEntries.forEach((text, key, entries) => key.endsWith(suffix) && entries.set(key, editText(text))),
         );
 
-        expect(
-            server
-                .listRequests('GET /folders')
-                .slice(2)
-                .map(({headers}) => 'if-none-match' in headers),
-        ).toEqual(expectedEtagFlags);
-        expect(app.getStore().collections.folders.recordSet.getIds()).toHaveLength(1_999);
+        expect(server.listRequests('GET /folders').map(countDigests)).toEqual([0, expectedCount]);
+        expect(app.getStore().collections.folders.recordSet.getRecords()).toEqual(data.folders);
     });
 
-    test('a record that an event added is removed when the list returns to its cached ETag', async () => {
+    test('a record that an event added is removed when the list returns to its cached digests', async () => {
         const {server, relaunchServices} = await launchServices({data});
         const folder = buildFolder();
 
