@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import net from 'node:net';
+import {text as readText} from 'node:stream/consumers';
 import {after, afterEach, test} from 'node:test';
 import {assertApiError, createApiClient} from '../../../testing/apiClient.js';
 import {startServerProcess} from '../../../testing/serverProcess.js';
@@ -57,6 +59,26 @@ test('terminates an upload whose request is still open', async () => {
     const {status} = await tus.terminateUpload(url).finally(dropConnection);
 
     assert.deepEqual([status, await readUsedBytes(operator)], [204, 0]);
+});
+
+test('closes the connection of a chunk with an outdated offset without waiting for its body', async () => {
+    const {operator, url} = await createUpload();
+    const {hostname, port} = new URL(server.url);
+    const socket = net.connect(port, hostname);
+    const headerLines = [
+        `PATCH ${url} HTTP/1.1`,
+        `Host: ${hostname}`,
+        `Authorization: Bearer ${operator.token}`,
+        'Tus-Resumable: 1.0.0',
+        'Upload-Offset: 5',
+        'Content-Type: application/offset+octet-stream',
+        'Content-Length: 500000',
+    ];
+
+    socket.setTimeout(30_000, () => socket.destroy(new Error('The connection is still open')));
+    socket.write(`${headerLines.join('\r\n')}\r\n\r\n`);
+
+    assert.match(await readText(socket), /^HTTP\/1.1 409 .*upload_offset_mismatch/s);
 });
 
 test('of concurrent requests with the whole file, one is stored', async () => {

@@ -16,8 +16,21 @@ const PROTOCOL_HEADERS = {
 const STATE_HEADER_NAMES = ['Location', 'Media-Id', 'Upload-Expires', 'Upload-Length', 'Upload-Metadata', 'Upload-Offset'];
 const CORS_OPTIONS = {exposedHeaders: [...Object.keys(PROTOCOL_HEADERS), ...STATE_HEADER_NAMES]};
 const ROUTE_CONFIG = {action: 'media.upload', cors: CORS_OPTIONS};
+// After these a client asks for the offset again, whether it reads the response or only sees the connection close.
+const RESUMABLE_ERROR_STATUSES = [401, 404, 409];
+const REFUSED_CHUNK_DRAIN_MS = 200;
 
 const byteCountSchema = z.string().regex(/^(0|[1-9]\d{0,14})$/, 'must be a non-negative integer of at most 15 digits');
+
+/**
+ * An onSend hook that stops the transfer of a refused chunk. Chromium and OkHttp repeat a request by themselves when its connection drops,
+ * with the outdated Upload-Offset, and read no response until they have sent the whole body.
+ */
+async function interruptRefusedChunk({raw: requestStream}, reply) {
+    if (RESUMABLE_ERROR_STATUSES.includes(reply.statusCode)) {
+        setTimeout(() => requestStream.complete || requestStream.destroy(), REFUSED_CHUNK_DRAIN_MS);
+    }
+}
 
 /** A Fastify plugin for tus 1.0. Any process can serve any request, because an upload's state is in PostgreSQL and the media store. */
 export async function registerResumableUploads(app, {context}) {
@@ -73,7 +86,7 @@ export async function registerResumableUploads(app, {context}) {
         '/uploads/:id',
         {
             config: ROUTE_CONFIG,
-            onSend: drainRequest,
+            onSend: [interruptRefusedChunk, drainRequest],
             schema: {
                 summary: 'Append bytes at Upload-Offset',
                 description: `The body is ${CHUNK_CONTENT_TYPE}. The response to the last bytes has the header Media-Id.`,
