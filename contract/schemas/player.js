@@ -7,7 +7,7 @@ import {idSchema, instantSchema, localeSchema, textSchema} from './fields.js';
 import {mediaSourceSchema} from './media.js';
 import {playbackSchema, playerDeviceSchema} from './playback.js';
 import {scheduleSchema} from './schedule.js';
-import {screenConfigSchema} from './screens.js';
+import {calibrationRequestSchema, screenConfigSchema} from './screens.js';
 
 const MAX_PLAY_DURATION_MS = MS_PER_DAY;
 
@@ -90,6 +90,7 @@ export const playerServerMessageSchema = z.discriminatedUnion('type', [
         type: z.literal('command'),
         name: z.enum(PLAYER_COMMAND_NAMES),
         commandId: z.string().optional(),
+        ...calibrationRequestSchema.shape,
     }),
     // Asks whether the marker of another connection with the same token is in the player's storage. The reply is `markerChecked`.
     z.object({type: z.literal('checkMarker'), markerId: z.string()}),

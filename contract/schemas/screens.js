@@ -2,7 +2,8 @@ import {z} from 'zod';
 import {LIMITS} from '../limits.js';
 import {PAIRING_CODE_LENGTH} from '../protocol.js';
 import {mapScreenSettings, PLAYER_SETTING_NAMES} from '../screenSettings.js';
-import {createIdListSchema, describeIssue, idSchema, instantSchema, nameSchema, recordSchema, timeZoneSchema} from './fields.js';
+import {createIdListSchema, describeIssue, idSchema, instantSchema, nameSchema, recordSchema} from './fields.js';
+import {insetsSchema} from './geometry.js';
 import {playbackSchema, screenDeviceSchema} from './playback.js';
 
 const screenStatusSchema = z.enum(['online', 'offline', 'pending']);
@@ -84,10 +85,12 @@ export const screenSchema = recordSchema.extend({
     appliedConfigVersion: z.number(),
 });
 
+const settingChangesSchema = z.object(mapScreenSettings(({schema, requestSchema = schema}) => requestSchema)).partial();
+
 export const screenChangesSchema = z
     .object({
         name: nameSchema,
-        ...mapScreenSettings(({schema, requestSchema = schema}) => requestSchema),
+        ...settingChangesSchema.shape,
         playlistId: idSchema.nullable(),
         additionalPlaylistIds: createIdListSchema(LIMITS.additionalPlaylists),
         addPlaylistIds: createIdListSchema(LIMITS.additionalPlaylists),
@@ -96,6 +99,9 @@ export const screenChangesSchema = z
         keepRunningOverride: z.boolean(),
     })
     .partial();
+
+/** The body of `POST /screens/{id}/calibrate`. With `insets`, the player previews them instead of drawing CALIBRATION_FRAMES. */
+export const calibrationRequestSchema = z.object({insets: insetsSchema.optional()});
 
 /** The body of `POST /screens/restart`. */
 export const screenSelectionSchema = z.object({screenIds: createIdListSchema(LIMITS.screensPerAccount).min(1)});
@@ -117,7 +123,7 @@ export const pairingRequestSchema = z
         code: pairingCodeSchema,
         name: nameSchema.optional(),
         playlistId: idSchema.nullish(),
-        timeZone: timeZoneSchema.optional(),
+        ...settingChangesSchema.shape,
         screenId: idSchema.optional(),
     })
     .refine(

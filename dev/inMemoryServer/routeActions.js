@@ -30,6 +30,8 @@ export const ACTION_BY_ROUTE = {
     'DELETE /screens/:id': 'screens.unpair',
     'POST /screens/:id/identify': 'screens.identify',
     'POST /screens/:id/restart': 'screens.restart',
+    'POST /screens/:id/calibrate': 'screens.identify',
+    'POST /screens/:id/stop-calibrate': 'screens.identify',
     'POST /screens/:id/screenshot': 'screens.requestScreenshot',
     'POST /screens/:id/stop-identify': 'screens.identify',
     'POST /signs/preview': 'signs.preview',

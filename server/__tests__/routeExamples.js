@@ -198,6 +198,12 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
             'POST /screens/:id/restart': {params: {id: screenId}, query: {confirm: false}},
             'POST /screens/:id/identify': {params: {id: screenId}, query: {confirm: false}},
             'POST /screens/:id/stop-identify': {params: {id: screenId}, query: {confirm: false}},
+            'POST /screens/:id/calibrate': {
+                params: {id: screenId},
+                query: {confirm: false},
+                body: {insets: {top: 0.1, right: 0, bottom: 0, left: 0}},
+            },
+            'POST /screens/:id/stop-calibrate': {params: {id: screenId}, query: {confirm: false}},
             'POST /screens/:id/screenshot': {params: {id: screenId}, query: {confirm: false}},
             'POST /folders': {body: {name, parentId}},
             'PATCH /folders/:id': {params: {id: folderId}, body: {name, parentId}},

@@ -131,6 +131,8 @@ export function createScreenRoutes({database, pairingCodes}) {
         'POST /screens/:id/restart': sendPlayerCommand,
         'POST /screens/:id/identify': sendPlayerCommand,
         'POST /screens/:id/stop-identify': sendPlayerCommand,
+        'POST /screens/:id/calibrate': sendPlayerCommand,
+        'POST /screens/:id/stop-calibrate': sendPlayerCommand,
         'POST /screens/:id/screenshot': sendPlayerCommand,
     };
 }

@@ -49,8 +49,8 @@ export function createCommandDelivery({bus, database, logger, scheduler}, {regis
         flushReceipts();
     }
 
-    async function deliverCommand(connection, {name, commandId}) {
-        connection.sendMessage({type: 'command', name, commandId});
+    async function deliverCommand(connection, {name, parameters, commandId}) {
+        connection.sendMessage({type: 'command', name, commandId, ...parameters});
 
         if (!commandId) {
             return;

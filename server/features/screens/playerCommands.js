@@ -14,7 +14,7 @@ const POLL_INTERVAL_MS = 50;
 // For this long, a retry of a restart gets the result of the first request.
 const COMMAND_RETENTION_MS = MS_PER_HOUR;
 
-async function publishPlayerCommand({id: commandId, targetIds: ids, transaction, now}, {name, needsConfirmation}) {
+async function publishPlayerCommand({id: commandId, targetIds: ids, transaction, now}, {name, parameters, needsConfirmation}) {
     if (needsConfirmation) {
         await transaction.query(
             `INSERT INTO awaited_commands (screen_id, command_id, name, sent_at) SELECT id, $2, $3, $4 FROM screens WHERE id = ANY($1)
@@ -23,7 +23,7 @@ async function publishPlayerCommand({id: commandId, targetIds: ids, transaction,
         );
     }
 
-    await publishIds(transaction, 'playersCommanded', {name, ids, commandId: needsConfirmation ? commandId : undefined});
+    await publishIds(transaction, 'playersCommanded', {name, parameters, ids, commandId: needsConfirmation ? commandId : undefined});
 }
 
 /** Resolves to the ids of the screens that confirmed `commandId`, once no other can still do so in time. */
@@ -52,7 +52,8 @@ async function waitForConfirmations(database, commandId) {
  * again. A restart with the Idempotency-Key of the screen's previous one is not sent.
  *
  * @param {import('../../platform/commands/runCommand.js').CommandOptions} options
- * @param {{screenIds: string[], name: 'restart' | 'identify' | 'stop-identify' | 'screenshot', needsConfirmation: boolean}} playerCommand
+ * @param {{screenIds: string[], name: string, parameters?: object, needsConfirmation: boolean}} playerCommand
+ *     `name` is one of PLAYER_COMMAND_NAMES, and `parameters` are further fields of its message.
  * @returns {Promise<{succeededIds: string[], unconfirmedIds: string[], offlineIds: string[]}>} Without `needsConfirmation`, sending counts
  *     as success.
  */

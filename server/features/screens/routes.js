@@ -1,6 +1,7 @@
 import {
     bulkRestartResponseSchema,
     bulkScreenChangesSchema,
+    calibrationRequestSchema,
     createPageSchema,
     idParamsSchema,
     pageQuerySchema,
@@ -26,6 +27,12 @@ const PLAYER_COMMANDS = {
     restart: {action: 'screens.restart', summary: 'Restart the player'},
     identify: {action: 'screens.identify', summary: "Show the screen's name and edge marks on its panel"},
     'stop-identify': {action: 'screens.identify', summary: 'Remove the name and the edge marks before their timeout'},
+    calibrate: {
+        action: 'screens.identify',
+        summary: 'Show numbered frames, or unsaved insets, on the panel',
+        body: calibrationRequestSchema,
+    },
+    'stop-calibrate': {action: 'screens.identify', summary: 'End the calibration before its timeout'},
     screenshot: {action: 'screens.requestScreenshot', summary: 'Request a new screenshot'},
 };
 
@@ -43,8 +50,8 @@ function runPairing(context, request) {
 export async function registerScreenRoutes(app, context) {
     const limitPairingAttempt = createPairingLimiter(context.database);
     const runUpdate = (request, update) => runCommand(context, createCommandOptions(request), (command) => updateScreens(command, update));
-    const sendRequestedCommand = (request, name, screenIds) =>
-        sendPlayerCommand(context, createCommandOptions(request), {screenIds, name, needsConfirmation: request.query.confirm});
+    const sendRequestedCommand = (request, name, screenIds, parameters) =>
+        sendPlayerCommand(context, createCommandOptions(request), {screenIds, name, parameters, needsConfirmation: request.query.confirm});
 
     app.addHook('preHandler', async () => {
         await context.localEvents.emitEvent('screensRequested');
@@ -140,13 +147,13 @@ export async function registerScreenRoutes(app, context) {
         },
     );
 
-    for (const [name, {action, summary}] of Object.entries(PLAYER_COMMANDS)) {
+    for (const [name, {action, ...commandSchema}] of Object.entries(PLAYER_COMMANDS)) {
         app.post(
             `/screens/:id/${name}`,
             {
                 config: {action},
                 schema: {
-                    summary,
+                    ...commandSchema,
                     headers: idempotencyHeadersSchema,
                     params: idParamsSchema,
                     querystring: commandQuerySchema,
@@ -154,7 +161,8 @@ export async function registerScreenRoutes(app, context) {
                 },
             },
             async (request, reply) => {
-                const {unconfirmedIds, offlineIds} = await sendRequestedCommand(request, name, [request.params.id]);
+                const parameters = commandSchema.body && request.body;
+                const {unconfirmedIds, offlineIds} = await sendRequestedCommand(request, name, [request.params.id], parameters);
 
                 if (offlineIds.length > 0) {
                     throw new ApiError('screen_offline', `screenId ${request.params.id} is not online`);

@@ -5,6 +5,8 @@ import {createTestImage, createUploadForm, uploadTestImage, waitUntilProcessed} 
 import {pairTestPlayer} from '../../../testing/testPlayer.js';
 import {startTestServer} from '../../../testing/testServer.js';
 
+const INSETS = {top: 0.1, right: 0, bottom: 0.02, left: 0.5};
+
 const server = await startTestServer();
 const operator = await server.createOperator();
 
@@ -25,4 +27,21 @@ test('cropAllowed and focalPoint reach the player; the point turns with its pict
 
     await operator.put(`/media/${image.id}/file`, createUploadForm(await createTestImage({color: 'blue'})));
     assertFields(await waitUntilProcessed(operator, image), {cropAllowed: false, focalPoint: null});
+});
+
+test('pairing takes every display setting', async () => {
+    const settings = {rotation: 90, background: 'auto', insets: INSETS, transition: 'fade', syncEnabled: true, uhdVideoEnabled: true};
+    const {config, screen} = await pairTestPlayer(operator, settings);
+
+    assertFields(config, settings);
+    assertFields(screen, settings);
+});
+
+test('calibrate sends its insets to the player and stores nothing', async () => {
+    const {screen, takeMessage} = await pairTestPlayer(operator);
+
+    await operator.post(`/screens/${screen.id}/calibrate`, {insets: INSETS});
+
+    assert.deepEqual(await takeMessage(({type}) => type === 'command'), {type: 'command', name: 'calibrate', insets: INSETS});
+    assertFields(await operator.get(`/screens/${screen.id}`), {insets: screen.insets, configVersion: screen.configVersion});
 });
