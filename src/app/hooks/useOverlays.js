@@ -14,7 +14,8 @@ export const OverlaysContext = createContext(null);
  * @property {(Component: Function, props?: object) => Promise<*>} showOverlay Renders `<Component {...props} onClose={…} />`, whose root is
  *     a Sheet, a Dialog or a FullScreenOverlay. It can use store hooks but not navigation hooks. Resolves to the argument of `onClose`.
  * @property {(toast: {message: string, isError?: boolean, action?: {label: string, onPress: Function, isWrite?: boolean}}) => void} showToast
- *     Replaces the current toast. It also takes a `secondaryAction`, which puts both actions below the message.
+ *     Replaces the current toast. It also takes a `secondaryAction`, which puts both actions below the message. A second argument
+ *     is a component that wraps Toast, for a message that follows the store.
  * @property {() => void} closeAllOverlays
  */
 

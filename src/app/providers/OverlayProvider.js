@@ -45,7 +45,7 @@ export function OverlayProvider({resetKey, children}) {
             pickOption: (props) => showOverlay(OptionPicker, props),
             pickOptions: (props) => showOverlay(MultiOptionPicker, props),
             // At low priority, so that the change that a toast reports is painted first.
-            showToast: (props) => startTransition(() => setToast({id: ++toastCountRef.current, props})),
+            showToast: (props, Component = Toast) => startTransition(() => setToast({id: ++toastCountRef.current, props, Component})),
         }),
         [showOverlay, closeAllOverlays],
     );
@@ -77,7 +77,7 @@ export function OverlayProvider({resetKey, children}) {
                 {/* While an overlay closes, this takes the second tap of a double tap, which would press a control beneath it. */}
                 {entries.some(({isOpen}) => !isOpen) && <Layer />}
                 {toast && (
-                    <Toast
+                    <toast.Component
                         key={toast.id}
                         {...toast.props}
                         isAtTop={Boolean(topEntry)}

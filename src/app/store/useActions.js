@@ -8,6 +8,7 @@ import {useStoreContext} from 'app/store/StoreProvider';
  *
  * - Screens: `pairScreen(request, idempotencyKey)`, `updateScreen(id, changes)`*, `updateScreens(ids, changes)`*, `deleteScreen(id)`,
  *   `restartScreen(id)`, `restartScreens(ids)`, `identifyScreen(id)`, `stopIdentifyingScreen(id)`, `requestScreenshot(id)`
+ * - Overrides: `stopOverrides(contentOverrides)`, `restoreOverrides(stoppedOverrides)`
  * - Playlists: `createPlaylist(request, idempotencyKey)`, `updatePlaylist(id, changes)`, `appendPlaylistItems(id, mediaIds)`,
  *   `removePlaylistItems(id, itemIds)`, `deletePlaylist(id)`
  * - Folders: `createFolder(request, idempotencyKey)`, `updateFolder(id, changes)`*, `deleteFolder(id)`

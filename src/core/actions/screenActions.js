@@ -1,4 +1,5 @@
 import {deduplicateActions} from 'core/actions/deduplicateActions';
+import {createOverrideActions} from 'core/actions/overrideActions';
 import {createRecordWriter} from 'core/actions/recordWriter';
 import {addIdempotencyKey, applyEditsOnRetry, watchFields} from 'core/actions/retryAttempts';
 import {createScreenUpdateActions} from 'core/actions/screenUpdates';
@@ -19,6 +20,7 @@ export function createScreenActions(store) {
 
     return {
         ...createScreenUpdateActions(store, writer),
+        ...createOverrideActions(store, writer),
         ...deduplicateActions({
             pairScreen: applyEditsOnRetry((request, key) => writer.writeRecord(request.screenId, () => api.pairScreen(request, key)), {
                 updateRecord: writer.updateRecord,

@@ -14,6 +14,7 @@ import {
     screenSchema,
     sessionSchema,
     signPreviewSchema,
+    stopOverridesResponseSchema,
     TUS_HEADERS,
     uploadStateSchema,
     userSchema,
@@ -131,6 +132,8 @@ export function createApiClient({sendRequest}) {
                 idempotencyKey,
                 schema: bulkRestartResponseSchema,
             }),
+        stopOverrides: (contentOverrides) =>
+            callApi('POST', '/screens/stop-overrides', {body: {contentOverrides}, schema: stopOverridesResponseSchema}),
         rotateMedia: (id, degrees, idempotencyKey) =>
             callApi('POST', `/media/${id}/rotate`, {body: {degrees}, idempotencyKey, schema: mediaItemSchema}),
         retryMedia: (id) => callApi('POST', `/media/${id}/retry`, {body: {}, schema: mediaItemSchema}),

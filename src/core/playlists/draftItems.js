@@ -7,13 +7,14 @@ import {clampValue} from 'core/primitives/clampValue';
  * @property {string} key The item's id, which a save keeps.
  * @property {string} mediaId
  * @property {?number} durationSec Null for the media's default, so that a video keeps its own length when that becomes known or changes.
+ * @property {?Schedule} schedule
  * @property {number} [storedDurationSec] The server's value. Undefined for an unsaved item.
  * @property {string} [invalidDurationText] Typed text that is no duration in the media's range. It blocks a save.
  */
 
 /** @returns {DraftItem} */
-export function createDraftItem({mediaId, durationSec = null}) {
-    return {key: createUuid(), mediaId, durationSec};
+export function createDraftItem({mediaId, durationSec = null, schedule = null}) {
+    return {key: createUuid(), mediaId, durationSec, schedule};
 }
 
 /** Returns the `durationSec` of a DraftItem that shows `media`, which is undefined while it is not loaded. */
@@ -38,11 +39,11 @@ export function isDurationPending(media) {
 
 /** Omits a duration that is not known yet, so that the server fills it in. */
 export function buildRequestItems(items, getMedia) {
-    return items.map(({key: id, mediaId, durationSec}) => {
+    return items.map(({key: id, mediaId, durationSec, schedule}) => {
         const media = getMedia(mediaId);
         const requestDurationSec = isDurationPending(media) ? durationSec : resolveDuration(durationSec, media);
 
-        return requestDurationSec === null ? {id, mediaId} : {id, mediaId, durationSec: requestDurationSec};
+        return {id, mediaId, schedule, ...(requestDurationSec !== null && {durationSec: requestDurationSec})};
     });
 }
 
@@ -63,4 +64,8 @@ export function moveItem(items, itemKey, targetIndex) {
 
 export function setItemDurations(items, isMatch, durationSec, invalidDurationText) {
     return items.map((item) => (isMatch(item) ? {...item, durationSec, invalidDurationText} : item));
+}
+
+export function setItemSchedule(items, itemKey, schedule) {
+    return items.map((item) => (item.key === itemKey ? {...item, schedule} : item));
 }

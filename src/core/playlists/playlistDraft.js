@@ -54,12 +54,15 @@ export function createDraftState(fields) {
 export function getDraftFields({name, schedule, items}, getRecord, baseItems = []) {
     const baseItemsByKey = new Map(baseItems.map((item) => [item.key, item]));
 
-    function convertItem({id, mediaId, durationSec: storedDurationSec}) {
+    function convertItem({id, mediaId, durationSec: storedDurationSec, schedule: itemSchedule = null}) {
         const baseItem = baseItemsByKey.get(id);
 
-        return baseItem?.mediaId === mediaId && baseItem.storedDurationSec === storedDurationSec
-            ? baseItem
-            : {key: id, mediaId, durationSec: normalizeDuration(storedDurationSec, getRecord('media', mediaId)), storedDurationSec};
+        const item =
+            baseItem?.mediaId === mediaId && baseItem.storedDurationSec === storedDurationSec
+                ? baseItem
+                : {key: id, mediaId, durationSec: normalizeDuration(storedDurationSec, getRecord('media', mediaId)), storedDurationSec};
+
+        return isEqual(item.schedule, itemSchedule) ? item : {...item, schedule: itemSchedule};
     }
 
     return {name, schedule, items: items.map(convertItem)};

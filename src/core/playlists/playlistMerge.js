@@ -7,6 +7,7 @@ import isEqual from 'fast-deep-equal/es6';
  */
 
 const SCALAR_FIELD_NAMES = ['name', 'schedule'];
+const ITEM_FIELD_NAMES = ['durationSec', 'schedule'];
 
 const listKeys = (items) => items.map(({key}) => key);
 const indexByKey = (items) => new Map(items.map((item) => [item.key, item]));
@@ -58,6 +59,20 @@ function insertMissingKeys(keys, sourceKeys) {
     return [...result, ...missingKeys];
 }
 
+/** An item is undefined on a side that lacks it, so a removal conflicts with any edit. */
+function mergeItem(base, local, remote) {
+    const [duration, schedule] = ITEM_FIELD_NAMES.map((fieldName) =>
+        mergeValue(base?.[fieldName], local?.[fieldName], remote?.[fieldName]),
+    );
+    const hasConflict = duration.hasConflict || schedule.hasConflict;
+
+    if (local && remote) {
+        return {value: {...local, ...remote, durationSec: duration.value, schedule: schedule.value}, hasConflict};
+    }
+
+    return {value: hasConflict ? local : !base && (local ?? remote), hasConflict};
+}
+
 function mergeItems(base, local, remote) {
     const listResult = mergeValue(base, local, remote);
 
@@ -71,12 +86,10 @@ function mergeItems(base, local, remote) {
     const mergedItems = new Map();
 
     for (const key of new Set(listKeys([...local, ...remote]))) {
-        const [baseItem, localItem, remoteItem] = itemMaps.map((itemMap) => itemMap.get(key));
-        // The duration is undefined on a side without the item, so a removal conflicts with a new duration.
-        const {value: durationSec, hasConflict} = mergeValue(baseItem?.durationSec, localItem?.durationSec, remoteItem?.durationSec);
+        const {value: item, hasConflict} = mergeItem(...itemMaps.map((itemMap) => itemMap.get(key)));
 
-        if (durationSec !== undefined) {
-            mergedItems.set(key, {...localItem, ...remoteItem, durationSec});
+        if (item) {
+            mergedItems.set(key, item);
         }
 
         if (hasConflict) {
@@ -130,7 +143,7 @@ export function describeConflict(key, local, remote) {
 
     const items = itemMaps.map((itemMap) => itemMap.get(key));
 
-    return buildConflict('item', items, (item) => item?.durationSec);
+    return buildConflict('item', items, (item) => ITEM_FIELD_NAMES.map((fieldName) => item?.[fieldName]));
 }
 
 /** Returns the edits that give the part `key` of `target` the value that it has in `source`. */

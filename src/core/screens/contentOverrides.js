@@ -1,58 +1,144 @@
-import {getZonedDayBounds, isOverrideActive, listOverrideMediaIds, MS_PER_HOUR, removeOverrideMedia} from '@vitrina/contract';
+import {
+    getZonedDateEndMs,
+    getZonedDayBounds,
+    getZonedTime,
+    isOverrideActive,
+    isScreenClosed,
+    LIMITS,
+    listOverrideMediaIds,
+    MS_PER_HOUR,
+    removeOverrideMedia,
+} from '@vitrina/contract';
+import {getCombinedApplyState} from 'core/screens/applyState';
 import {groupScreenUpdates} from 'core/screens/screenChanges';
 
-export const OVERRIDE_DURATIONS = ['today', 'hour', 'indefinite'];
+/**
+ * The choices of Show on screen.
+ *
+ * @typedef {object} OverrideOptions
+ * @property {'today' | 'hour' | 'date' | 'indefinite'} duration
+ * @property {string} [endDate] The last day of the duration `date`.
+ * @property {'replace' | 'append'} mode
+ * @property {boolean} showWhenClosed
+ */
 
-function computeExpiry(duration, timeZone, nowMs) {
+export const OVERRIDE_DURATIONS = ['today', 'hour', 'date', 'indefinite'];
+
+/** @type {OverrideOptions} */
+export const DEFAULT_OVERRIDE_OPTIONS = {duration: 'today', mode: 'replace', showWhenClosed: false};
+
+function computeExpiry({duration, endDate}, timeZone, nowMs) {
     if (duration === 'indefinite') {
         return null;
     }
 
-    return new Date(duration === 'hour' ? nowMs + MS_PER_HOUR : getZonedDayBounds(nowMs, timeZone).endMs).toISOString();
+    const lastDate = duration === 'date' ? endDate : getZonedTime(nowMs, timeZone).date;
+
+    return new Date(duration === 'hour' ? nowMs + MS_PER_HOUR : getZonedDateEndMs(lastDate, timeZone)).toISOString();
 }
 
-export function selectScreensShowing(screens, mediaId, nowMs) {
+/** Returns the screens whose running override has all of `mediaIds`. */
+export function selectScreensShowing(screens, mediaIds, nowMs) {
     return screens.filter(
-        ({contentOverride}) => isOverrideActive(contentOverride, nowMs) && listOverrideMediaIds(contentOverride).includes(mediaId),
+        ({contentOverride}) =>
+            isOverrideActive(contentOverride, nowMs) && mediaIds.every((id) => listOverrideMediaIds(contentOverride).includes(id)),
     );
 }
 
-/** Returns the one of OVERRIDE_DURATIONS that the override of `screen` was set with. */
-export function inferOverrideDuration({contentOverride: {expiresAt}, timeZone}, nowMs) {
-    if (expiresAt === null) {
-        return 'indefinite';
+/** Returns the screens whose override waits for their opening hours. */
+export function selectDarkScreens(screens, nowMs) {
+    return screens.filter((screen) => isScreenClosed(screen, nowMs) && !screen.contentOverride?.showWhenClosed);
+}
+
+/** Returns `getCombinedApplyState` for a result of selectScreensShowing, with 'closed' in place of 'applied' while a screen is dark. */
+export function getShowingState(screens, nowMs) {
+    const applyState = getCombinedApplyState(screens);
+
+    return applyState === 'applied' && selectDarkScreens(screens, nowMs).length > 0 ? 'closed' : applyState;
+}
+
+function inferDuration(expiresAt, timeZone, nowMs) {
+    const expiryMs = Date.parse(expiresAt);
+
+    if (expiresAt === null || expiryMs === getZonedDayBounds(nowMs, timeZone).endMs) {
+        return {duration: expiresAt ? 'today' : 'indefinite'};
     }
 
-    return Date.parse(expiresAt) === getZonedDayBounds(nowMs, timeZone).endMs ? 'today' : 'hour';
+    return expiryMs <= nowMs + MS_PER_HOUR ? {duration: 'hour'} : {duration: 'date', endDate: getZonedTime(expiryMs - 1, timeZone).date};
+}
+
+/** Returns the OverrideOptions on which the overrides of all of `screens` agree. */
+export function inferOverrideOptions(screens, nowMs) {
+    const readers = [
+        ({contentOverride, timeZone}) => inferDuration(contentOverride.expiresAt, timeZone, nowMs),
+        ({contentOverride: {mode = 'replace'}}) => ({mode}),
+        ({contentOverride: {showWhenClosed = false}}) => ({showWhenClosed}),
+    ];
+    const distinctScreens = groupScreenUpdates(screens, ({contentOverride, timeZone}) => ({contentOverride, timeZone})).map(
+        ({changes}) => changes,
+    );
+    const groupLists = readers.map((readOptions) => groupScreenUpdates(distinctScreens, readOptions));
+
+    return Object.assign({}, ...groupLists.map((groups) => groups.length === 1 && groups[0].changes));
+}
+
+/** Omits the fields that have their default. */
+function buildOverride(mediaIds, {expiresAt, mode, showWhenClosed}) {
+    return {
+        ...(mediaIds.length === 1 ? {mediaId: mediaIds[0]} : {mediaIds}),
+        expiresAt,
+        ...(mode === 'append' && {mode}),
+        ...(showWhenClosed && {showWhenClosed}),
+    };
+}
+
+/** A screen has one override, so files that were added to its loop earlier can stay only when they have the same `fields`. */
+function joinAppendedMedia(current, mediaIds, fields) {
+    const allIds = [...new Set([...listOverrideMediaIds(current), ...mediaIds])];
+    const isCompatible =
+        fields.mode === 'append' &&
+        current?.mode === 'append' &&
+        current.expiresAt === fields.expiresAt &&
+        Boolean(current.showWhenClosed) === fields.showWhenClosed;
+
+    return isCompatible && allIds.length <= LIMITS.overrideMedia ? allIds : mediaIds;
 }
 
 /**
- * Returns the bulk `updates` that start the item on the newly selected screens and stop it on the deselected ones. Today ends in each
+ * Returns the bulk `updates` that start the files on the newly selected screens and stop them on the deselected ones. A day ends in each
  * screen's own time zone.
  *
  * @param {object} request
+ * @param {string[]} request.mediaIds
  * @param {string[]} request.screenIds The selection.
- * @param {string[]} [request.initialIds] The selection before the edit. Defaults to the screens that show the item.
- * @param {boolean} [request.isDurationChosen] Also gives `duration` to the screens that already show the item.
- * @returns {{startedScreens: Screen[], stoppedScreens: Screen[], updates: object[]}} `startedScreens` are those that get `duration`.
+ * @param {string[]} [request.initialIds] The selection before the edit. Defaults to the screens that show the files.
+ * @param {OverrideOptions} request.options
+ * @param {string[]} [request.editedNames] The options that the screens which already show the files get too.
+ * @returns {{startedScreens: Screen[], stoppedScreens: Screen[], updates: object[]}} `startedScreens` are those that get any option.
  */
-export function planOverride(screens, {mediaId, screenIds, initialIds, duration, isDurationChosen}, nowMs) {
+export function planOverride(screens, {mediaIds, screenIds, initialIds, options, editedNames = []}, nowMs) {
     const selectedIds = new Set(screenIds);
-    const showingScreens = new Set(selectScreensShowing(screens, mediaId, nowMs));
+    const showingScreens = new Set(selectScreensShowing(screens, mediaIds, nowMs));
     const initialIdSet = new Set(initialIds ?? [...showingScreens].map(({id}) => id));
     const startedScreens = screens.filter(
-        (screen) => selectedIds.has(screen.id) && (showingScreens.has(screen) ? isDurationChosen : !initialIdSet.has(screen.id)),
+        (screen) => selectedIds.has(screen.id) && (showingScreens.has(screen) ? editedNames.length > 0 : !initialIdSet.has(screen.id)),
     );
     const stoppedScreens = [...showingScreens].filter(({id}) => initialIdSet.has(id) && !selectedIds.has(id));
     const timeZones = [...new Set(startedScreens.map(({timeZone}) => timeZone))];
-    const expiryByTimeZone = new Map(timeZones.map((timeZone) => [timeZone, computeExpiry(duration, timeZone, nowMs)]));
+    const expiryByTimeZone = new Map(timeZones.map((timeZone) => [timeZone, computeExpiry(options, timeZone, nowMs)]));
 
     function getOverride(screen) {
+        const {contentOverride: current} = screen;
+        const fields = {...options, expiresAt: expiryByTimeZone.get(screen.timeZone)};
+        const isEdited = ([name]) => editedNames.includes(name === 'expiresAt' ? 'duration' : name);
+
         if (!selectedIds.has(screen.id)) {
-            return removeOverrideMedia(screen, [mediaId]).contentOverride;
+            return removeOverrideMedia(screen, mediaIds).contentOverride;
         }
 
-        return {...(showingScreens.has(screen) ? screen.contentOverride : {mediaId}), expiresAt: expiryByTimeZone.get(screen.timeZone)};
+        return showingScreens.has(screen)
+            ? buildOverride(listOverrideMediaIds(current), {...current, ...Object.fromEntries(Object.entries(fields).filter(isEdited))})
+            : buildOverride(joinAppendedMedia(current, mediaIds, fields), fields);
     }
 
     return {
@@ -60,4 +146,11 @@ export function planOverride(screens, {mediaId, screenIds, initialIds, duration,
         stoppedScreens,
         updates: groupScreenUpdates([...startedScreens, ...stoppedScreens], (screen) => ({contentOverride: getOverride(screen)})),
     };
+}
+
+/** Takes a screen before and after a write. Returns the override that the write ended, if it or its successor is an appended one. */
+export function findDisplacedOverride({contentOverride: previous}, {contentOverride: current}, nowMs) {
+    const isRetained = !previous?.playlistId && listOverrideMediaIds(previous).every((id) => listOverrideMediaIds(current).includes(id));
+
+    return isOverrideActive(previous, nowMs) && !isRetained && [previous.mode, current?.mode].includes('append') ? previous : null;
 }

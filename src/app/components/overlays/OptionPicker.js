@@ -46,7 +46,8 @@ export function OptionPicker({selectedValue, getRowProps, onClose, ...sheetProps
  * Closes with the checked values when its button (`picker-confirm`) is pressed. "Select all" applies to the options that match the search.
  *
  * @param {PickerProps & {selectedValues?: Array, confirmLabel?: string, allowsEmpty?: boolean, isWrite?: boolean, footer?: object}} props
- *     `footer` shows above the button. A checked value that is not among `options` counts only while `isLoading`.
+ *     `footer`, or the result of `renderFooter(checkedValues)`, shows above the button. A checked value that is not among `options` counts
+ *     only while `isLoading`.
  */
 export function MultiOptionPicker({
     selectedValues,
@@ -55,6 +56,7 @@ export function MultiOptionPicker({
     isWrite,
     isLoading,
     footer,
+    renderFooter,
     getRowProps,
     onClose,
     ...sheetProps
@@ -88,7 +90,7 @@ export function MultiOptionPicker({
             renderSummary={renderSummary}
             footer={
                 <>
-                    {footer}
+                    {renderFooter?.(checkedValues) ?? footer}
                     <Button
                         label={confirmLabel ?? t('common.done')}
                         onPress={() => onClose(checkedValues)}

@@ -5,6 +5,7 @@ import {Grid, IconButton, Page, Stack} from 'app/components';
 import {useTranslation} from 'app/i18n';
 import {useIsWideLayout} from 'app/theme';
 import {listSetupSteps} from 'core/dashboard/setupSteps';
+import {OverrideBanners, useRunningOverrides} from '../screenManagement/OverrideBanners';
 import {UploadQueueCard} from '../uploads/UploadQueueCard';
 import {LatestAlerts} from './LatestAlerts';
 import {ScreensCard} from './ScreensCard';
@@ -16,10 +17,12 @@ import {PlaysCard, StorageCard} from './UsageCards';
 function DashboardContent({dashboard, actions}) {
     const isWideLayout = useIsWideLayout();
     const setupSteps = listSetupSteps(dashboard);
+    const overrides = useRunningOverrides();
 
     return (
         <Stack style={isWideLayout && styles.columns}>
             <Stack style={isWideLayout && styles.mainColumn}>
+                {overrides.length > 0 && <OverrideBanners overrides={overrides} />}
                 <UploadQueueCard />
                 {setupSteps && (
                     <SetupCard

@@ -1,15 +1,17 @@
-import {scheduleSchema} from '@vitrina/contract';
+import {listScheduleWindows, scheduleSchema} from '@vitrina/contract';
 import isEqual from 'fast-deep-equal/es6';
 import {useState} from 'react';
 import {Button, Row, Sheet, Stack, Text} from 'app/components';
 import {getFieldErrors, useTranslation} from 'app/i18n';
-import {ALL_DAY_TIMES, DEFAULT_SCHEDULE, isUnrestrictedSchedule} from 'core/schedule/weeklySchedule';
-import {DatesField, HoursField} from './ScheduleFields';
+import {buildSchedule} from 'core/schedule/scheduleWindows';
+import {DEFAULT_SCHEDULE, isUnrestrictedSchedule, UNRESTRICTED_SCHEDULE} from 'core/schedule/weeklySchedule';
+import {DatesField} from './ScheduleFields';
 import {formatInactiveReason, useInactiveReason, useScheduleSentence} from './useScheduleText';
-import {WeekdayField} from './WeekdayField';
 import {WeekDiagram} from './WeekDiagram';
+import {WindowsField} from './WindowsField';
 
-const NEW_SCHEDULES = {playlist: {...DEFAULT_SCHEDULE, ...ALL_DAY_TIMES}, operatingHours: DEFAULT_SCHEDULE};
+// The footer does not scroll, and the sheet lists every window.
+const MAX_WINDOW_LIST_LINES = 3;
 
 function ScheduleSentence({schedule, purpose}) {
     const {t} = useTranslation();
@@ -17,19 +19,29 @@ function ScheduleSentence({schedule, purpose}) {
     const inactiveReason = useInactiveReason(schedule);
 
     return (
-        <Text variant="bodyStrong" color={inactiveReason ? 'warningText' : 'textPrimary'} aria-live="polite" testID="schedule-sentence">
+        <Text
+            variant="bodyStrong"
+            color={inactiveReason ? 'warningText' : 'textPrimary'}
+            numberOfLines={schedule.additionalWindows && !inactiveReason ? MAX_WINDOW_LIST_LINES : undefined}
+            aria-live="polite"
+            testID="schedule-sentence">
             {inactiveReason ? formatInactiveReason(t, inactiveReason, purpose) : sentence}
         </Text>
     );
 }
 
-export function ScheduleEditor({schedule: savedSchedule, purpose, onClose}) {
+/** `children` are further fields. `isDirty` is true when they have edits, and `onEdit` is called on each edit of the schedule. */
+export function ScheduleEditor({schedule: savedSchedule, purpose, subtitle, isDirty, onEdit, onClose, children}) {
     const {t} = useTranslation();
-    const initialSchedule = savedSchedule ?? NEW_SCHEDULES[purpose];
+    const initialSchedule = savedSchedule ?? (purpose === 'operatingHours' ? DEFAULT_SCHEDULE : UNRESTRICTED_SCHEDULE);
     const [schedule, setSchedule] = useState(initialSchedule);
     const parseResult = scheduleSchema.safeParse(schedule);
     const errors = getFieldErrors(t, parseResult);
-    const applyChanges = (changes) => setSchedule((current) => ({...current, ...changes}));
+
+    function editSchedule(nextSchedule) {
+        setSchedule(nextSchedule);
+        onEdit?.();
+    }
 
     const footer = (
         <>
@@ -37,7 +49,7 @@ export function ScheduleEditor({schedule: savedSchedule, purpose, onClose}) {
                 <ScheduleSentence schedule={schedule} purpose={purpose} />
             ) : (
                 <Text variant="bodyStrong" color="error">
-                    {t(`schedule.editor.invalid.${Object.keys(errors)[0]}`)}
+                    {t(`schedule.editor.invalid.${parseResult.error.issues[0].path.at(-1)}`)}
                 </Text>
             )}
             <Row wrap gap="sm" align="stretch">
@@ -64,14 +76,23 @@ export function ScheduleEditor({schedule: savedSchedule, purpose, onClose}) {
     return (
         <Sheet
             title={t(`schedule.${purpose}.title`)}
-            isDirty={!isEqual(schedule, initialSchedule)}
+            subtitle={subtitle}
+            isDirty={isDirty || !isEqual(schedule, initialSchedule)}
             footer={footer}
             testID="schedule-editor">
             <Stack gap="lg">
+                {children}
                 <WeekDiagram schedule={schedule} />
-                <WeekdayField days={schedule.days} error={errors.days} onChange={(days) => applyChanges({days})} />
-                <HoursField schedule={schedule} error={errors.endTime} hint={t(`schedule.${purpose}.hint`)} onChange={applyChanges} />
-                <DatesField schedule={schedule} error={errors.startDate ?? errors.endDate} onChange={applyChanges} />
+                <WindowsField
+                    windows={listScheduleWindows(schedule)}
+                    hint={t(`schedule.${purpose}.hint`)}
+                    onChange={(windows) => editSchedule(buildSchedule(schedule, windows))}
+                />
+                <DatesField
+                    schedule={schedule}
+                    error={errors.startDate ?? errors.endDate}
+                    onChange={(dates) => editSchedule({...schedule, ...dates})}
+                />
             </Stack>
         </Sheet>
     );

@@ -42,7 +42,7 @@ export function HoursField({schedule, error, hint, onChange}) {
     );
 }
 
-function OptionalDateRow({name, value, defaultValue, onChange}) {
+export function OptionalDateRow({name, value, defaultValue, onChange}) {
     const {t} = useTranslation();
     const label = t(`schedule.editor.${name}.label`);
     const setDate = (date) => onChange({[name]: date});

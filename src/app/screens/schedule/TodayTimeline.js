@@ -10,17 +10,20 @@ import {useDerivedValue, useRecordGetter} from 'app/store';
 import {SPACING} from 'app/theme';
 import {buildDayTimeline} from 'core/schedule/dayTimeline';
 import {DayTrack, HourAxis} from './DayTrack';
+import {useClosedText} from './useClosedText';
 
 const POSITION_KEYS = ['schedule.timeline.now', 'schedule.timeline.next'];
 
-function SegmentRow({segment: {content, startMinute, endMinute}, index}) {
+function SegmentRow({screen, segment: {content, startMinute, endMinute}, index, nowMs}) {
     const {t} = useTranslation();
+    const formatClosed = useClosedText();
+    const labels = {idle: t('schedule.timeline.gap'), closed: index === 0 ? formatClosed(screen, nowMs) : t('schedule.closed.label')};
     const isAllDay = endMinute - startMinute === MINUTES_PER_DAY;
 
     return (
         <ListRow
             overline={t(POSITION_KEYS[index] ?? 'schedule.timeline.later')}
-            label={content.type === 'idle' ? t('schedule.timeline.gap') : (formatLoopName(t, content) ?? t('common.loading'))}
+            label={labels[content.type] ?? formatLoopName(t, content) ?? t('common.loading')}
             color={content.type === 'idle' ? 'warningText' : 'textPrimary'}
             strong={index === 0}
             numberOfLines={2}
@@ -44,7 +47,7 @@ export function TodayTimeline({screen}) {
     const {minuteOfDay} = getZonedTime(nowMs, screen.timeZone);
     const ranges = segments
         .map((segment, index) => ({...segment, isMuted: index !== currentIndex}))
-        .filter(({content}) => content.type !== 'idle');
+        .filter(({content}) => content.type !== 'idle' && content.type !== 'closed');
 
     return (
         <RowGroup testID="today-timeline">
@@ -65,7 +68,7 @@ export function TodayTimeline({screen}) {
                 </Stack>
             </Stack>
             {segments.slice(currentIndex).map((segment, index) => (
-                <SegmentRow key={segment.startMs} segment={segment} index={index} />
+                <SegmentRow key={segment.startMs} screen={screen} segment={segment} index={index} nowMs={nowMs} />
             ))}
         </RowGroup>
     );

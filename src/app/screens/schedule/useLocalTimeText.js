@@ -23,6 +23,12 @@ export function useLocalTimeText() {
     return {
         /** "Starts at 11:30", "Starts Saturday, 09:00", "Starts 18 Jan" */
         formatStart: (localTime, today) => formatBoundary('start', localTime, today),
+        /** "until 08:00" for an opening within 24 hours of `now`, and otherwise "until Monday, 08:00" */
+        formatOpening(opening, now) {
+            const isWithinDay = opening.date === addCalendarDays(now.date, 1) && opening.minuteOfDay <= now.minuteOfDay;
+
+            return formatBoundary('end', opening, isWithinDay ? opening.date : now.date);
+        },
         /** "until 15:00", "until midnight", and "until Sunday" for Monday at 00:00 */
         formatEnd: ({date, minuteOfDay}, today) =>
             formatBoundary('end', {date: minuteOfDay === 0 ? addCalendarDays(date, -1) : date, minuteOfDay}, today),

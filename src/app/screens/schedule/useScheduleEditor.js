@@ -3,7 +3,7 @@ import {useOverlays} from 'app/hooks';
 import {ScheduleEditor} from './ScheduleEditor';
 
 /**
- * Returns `editSchedule({schedule, purpose})`, where `purpose` is 'playlist' or 'operatingHours'. It saves nothing, and resolves to a valid
+ * Returns `editSchedule({schedule, purpose})`, where `purpose` is 'playlist' or 'item'. It saves nothing, and resolves to a valid
  * Schedule, to null for no schedule, or to undefined when the editor is dismissed.
  */
 export function useScheduleEditor() {

@@ -1,12 +1,13 @@
-import {isOvernightWindow} from '@vitrina/contract';
+import {isOvernightWindow, listScheduleWindows} from '@vitrina/contract';
 import {useNow} from 'app/hooks';
 import {useFormatters, useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
+import {groupWindowsByDays} from 'core/schedule/scheduleWindows';
 import {getInactiveReason, getNextWeekday, groupConsecutiveDays, isAllDaySchedule, isDailySchedule} from 'core/schedule/weeklySchedule';
 
 const MIN_DAY_RANGE_LENGTH = 3;
 
-function capitalizeText(text) {
+export function capitalizeText(text) {
     return text[0].toUpperCase() + text.slice(1);
 }
 
@@ -38,7 +39,7 @@ export function useInactiveReason(schedule) {
     return schedule?.endDate ? getInactiveReason(schedule, nowMs, deviceInfo.getTimeZone()) : null;
 }
 
-/** Returns "Mon–Fri, 11:30–15:00", "Ended 5 Jan" or, for a null `schedule`, "Always". */
+/** Returns "Mon–Fri, 08:00–12:00, 13:00–17:00; Sat, all day", "Ended 5 Jan" or, for a null `schedule`, "Always". */
 export function useScheduleText(schedule) {
     const {t} = useTranslation();
     const formatters = useFormatters();
@@ -52,11 +53,16 @@ export function useScheduleText(schedule) {
         return t(`schedule.text.${inactiveReason}`, {date: formatters.formatCalendarDate(schedule.endDate)});
     }
 
-    const hours = isAllDaySchedule(schedule) ? t('schedule.text.allDay') : `${schedule.startTime}–${schedule.endTime}`;
     const dates = formatDates(schedule, t, formatters);
-    const isDateRangeOnly = dates && isDailySchedule(schedule) && isAllDaySchedule(schedule);
+    const groups = groupWindowsByDays(listScheduleWindows(schedule));
+    const isDateRangeOnly = dates && groups.length === 1 && isDailySchedule(schedule) && isAllDaySchedule(schedule);
+    const formatHours = (timeWindow) =>
+        isAllDaySchedule(timeWindow) ? t('schedule.text.allDay') : `${timeWindow.startTime}–${timeWindow.endTime}`;
+    const groupTexts = groups.map((windows) =>
+        [!isDateRangeOnly && formatDays(windows[0], t, formatters), ...windows.map(formatHours)].filter(Boolean).join(', '),
+    );
 
-    return capitalizeText([!isDateRangeOnly && formatDays(schedule, t, formatters), hours, dates].filter(Boolean).join(', '));
+    return capitalizeText([...groupTexts, dates].filter(Boolean).join(groups.length > 1 ? '; ' : ', '));
 }
 
 function getWindowType(schedule) {
@@ -67,11 +73,12 @@ function getWindowType(schedule) {
     return isAllDaySchedule(schedule) ? 'allDay' : 'sameDay';
 }
 
-/** Returns a sentence such as "Plays Fri 22:00 until Sat 02:00." for a valid `schedule`, with its dates on a second line. */
+/** Returns "Plays Fri 22:00 until Sat 02:00.", or a list of several windows, for a valid `schedule`. Its dates are on a second line. */
 export function useScheduleSentence(schedule, purpose) {
     const {t} = useTranslation();
     const formatters = useFormatters();
     const dates = formatDates(schedule, t, formatters);
+    const windowsText = useScheduleText({...schedule, startDate: null, endDate: null});
     const timeWindow = t(`schedule.window.${getWindowType(schedule)}`, {
         days: formatDays(schedule, t, formatters),
         nextDay: formatters.formatWeekday(getNextWeekday(schedule.days[0])),
@@ -79,7 +86,7 @@ export function useScheduleSentence(schedule, purpose) {
         endTime: schedule.endTime,
     });
 
-    const sentence = t(`schedule.${purpose}.sentence`, {window: timeWindow});
+    const sentence = listScheduleWindows(schedule).length > 1 ? windowsText : t(`schedule.${purpose}.sentence`, {window: timeWindow});
 
     return dates ? `${sentence}\n${capitalizeText(dates)}` : sentence;
 }

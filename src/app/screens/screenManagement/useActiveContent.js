@@ -2,6 +2,7 @@ import {listScreenPlaylistIds} from '@vitrina/contract';
 import {useCallback} from 'react';
 import {useNow} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
+import {useClosedText} from 'app/screens/schedule/useClosedText';
 import {useDerivedValue, useRecord, useRecordGetter} from 'app/store';
 import {getActiveContent} from 'core/screens/screenContent';
 import {formatLoopName} from './screenText';
@@ -18,8 +19,8 @@ export function useActiveContent(screen) {
 }
 
 /**
- * Returns one line of text for `useActiveContent(screen)`. An idle screen names its first playlist. With `includesMain`, the name of the
- * main playlist follows that of another one.
+ * Returns one line of text for `useActiveContent(screen)`. An idle or closed screen names its first playlist. With `includesMain`, the
+ * name of the main playlist follows that of another one.
  */
 export function useActiveContentText(screen, {includesMain} = {}) {
     const {t} = useTranslation();
@@ -28,6 +29,12 @@ export function useActiveContentText(screen, {includesMain} = {}) {
     const name = formatLoopName(t, content);
     const [firstPlaylistId] = listScreenPlaylistIds(screen);
     const firstPlaylist = useRecord('playlists', firstPlaylistId);
+    const formatClosed = useClosedText();
+    const nowMs = useNow();
+
+    if (type === 'closed') {
+        return [formatClosed(screen, nowMs), firstPlaylist?.name].filter(Boolean).join(' · ');
+    }
 
     if (includesMain && type === 'playlist' && firstPlaylist?.id === screen.playlistId && content.playlist.id !== screen.playlistId) {
         return t('screens.content.withMain', {name, mainName: firstPlaylist.name});

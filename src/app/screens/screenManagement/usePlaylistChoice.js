@@ -1,6 +1,7 @@
 import {getZonedTime} from '@vitrina/contract';
 import {useErrorToast, useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
+import {useClosedText} from 'app/screens/schedule/useClosedText';
 import {useLocalTimeText} from 'app/screens/schedule/useLocalTimeText';
 import {useRecordGetter} from 'app/store';
 import {forecastContent} from 'core/schedule/contentForecast';
@@ -55,10 +56,15 @@ export function useChoiceToast() {
     const {formatEnd} = useLocalTimeText();
     const getRecord = useRecordGetter();
     const playImmediately = useImmediatePlay();
+    const formatClosed = useClosedText();
 
     function describeCurrentContent(screen) {
         const [current, next] = forecastContent(screen, getRecord, Date.now());
         const name = formatLoopName(t, current.content);
+
+        if (current.content.type === 'closed') {
+            return `${formatClosed(screen, Date.now())}.`;
+        }
 
         if (!next) {
             return name ? t('screenContent.choice.other', {name}) : t('screenContent.choice.idle');

@@ -32,7 +32,7 @@ function getRowProps({value}) {
     return {leading: <OptionThumbnail screenId={value} />, children: <OptionCaption screenId={value} />};
 }
 
-function ScreenPicker(pickerProps) {
+export function ScreenPicker(pickerProps) {
     const {t} = useTranslation();
     const loadState = useCollectionStatus('screens');
     const screenIds = useRecordIds('screens');

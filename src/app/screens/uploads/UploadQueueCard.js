@@ -13,6 +13,7 @@ import {useAddToPlaylist} from 'app/screens/playlists/picker/useAddToPlaylist';
 import {UploadListSheet} from './UploadListSheet';
 import {UploadRow} from './UploadRow';
 import {useRowShiftGuard} from './useRowShiftGuard';
+import {useShowOnScreen} from './useShowOnScreen';
 import {useVisibleUploads} from './useUploadNotices';
 
 const MAX_ROW_COUNT = 3;
@@ -81,16 +82,28 @@ function ReadyActions({readyUploads}) {
     const {t} = useTranslation();
     const {removeUploads} = useUploadQueue();
     const addToPlaylist = useAddToPlaylist();
+    const showOnScreen = useShowOnScreen();
+    const mediaIds = readyUploads.map(({mediaId}) => mediaId);
     const isBatch = readyUploads.length > 1;
 
     async function handleAddToPlaylist() {
-        if (await addToPlaylist(readyUploads.map(({mediaId}) => mediaId))) {
+        if (await addToPlaylist(mediaIds)) {
             removeUploads(readyUploads);
         }
     }
 
     return (
         <Row wrap gap="none" justify="space-between" style={styles.actions}>
+            {isBatch && (
+                <Button
+                    variant="link"
+                    small
+                    isWrite
+                    label={t('uploads.batch.showOnScreen', {value: readyUploads.length})}
+                    onPress={() => showOnScreen(...mediaIds)}
+                    testID="uploads-show-on-screen"
+                />
+            )}
             <Button
                 variant="link"
                 small

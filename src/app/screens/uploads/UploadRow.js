@@ -11,8 +11,7 @@ import {useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {useDerivedValue, useRecord, useUploadProgress, useUploadQueue} from 'app/store';
 import {SPACING, useIsCompactLayout} from 'app/theme';
-import {getCombinedApplyState} from 'core/screens/applyState';
-import {selectScreensShowing} from 'core/screens/contentOverrides';
+import {getShowingState, selectScreensShowing} from 'core/screens/contentOverrides';
 import {hasConflict, isAccepted, isFailed, isOutgoing, isReady, isReplacement, isRetryable} from 'core/uploads/upload';
 import {useAddToPlaylist} from 'app/screens/playlists/picker/useAddToPlaylist';
 import {UploadStatus} from './UploadStatus';
@@ -57,9 +56,9 @@ function useShowingScreens(mediaId) {
         'screens',
         useCallback(
             (allScreens) => {
-                const screens = mediaId ? selectScreensShowing(allScreens, mediaId, nowMs) : [];
+                const screens = mediaId ? selectScreensShowing(allScreens, [mediaId], nowMs) : [];
 
-                return {screenNames: screens.map(({name}) => name), applyState: getCombinedApplyState(screens)};
+                return {screenNames: screens.map(({name}) => name), applyState: getShowingState(screens, nowMs)};
             },
             [mediaId, nowMs],
         ),

@@ -8,7 +8,7 @@ import {computeConfirmedRatio, isFailed, isOutgoing, isReady, isReplacement} fro
 import {describeScreens} from './useShowOnScreen';
 import {useUploadText} from './useUploadText';
 
-const APPLY_TONES = {applied: 'success', applying: 'neutral'};
+const APPLY_TONES = {applied: 'success', applying: 'neutral', closed: 'neutral'};
 
 function TransferStatus({upload}) {
     const {t} = useTranslation();

@@ -1,12 +1,14 @@
 import fc from 'fast-check';
-import {insertItem, moveItem, removeItem, setItemDurations} from '../draftItems';
+import {insertItem, moveItem, removeItem, setItemDurations, setItemSchedule} from '../draftItems';
 import {copyPart, describeConflict, mergeFields} from '../playlistMerge';
 
 const PROPERTY_OPTIONS = {seed: 1, numRuns: 500};
 
 /** "a b5" is the items a and b, with the durations 10 and 5. */
 function parseFields(text) {
-    const items = text.split(' ').map((token) => ({key: token[0], mediaId: 'poster', durationSec: Number(token.slice(1) || 10)}));
+    const items = text
+        .split(' ')
+        .map((token) => ({key: token[0], mediaId: 'poster', durationSec: Number(token.slice(1) || 10), schedule: null}));
 
     return {name: 'Lunch', schedule: null, items};
 }
@@ -24,7 +26,13 @@ function createVersionArbitrary(keyPrefix) {
         const edits = {
             name: {name: `Name ${value}`},
             schedule: {schedule: {days: [value + 1]}},
-            add: {items: insertItem(items, {key: `${keyPrefix}${editIndex}`, mediaId: 'poster', durationSec: null}, itemIndex)},
+            add: {
+                items: insertItem(
+                    items,
+                    {key: `${keyPrefix}${editIndex}`, mediaId: 'poster', durationSec: null, schedule: null},
+                    itemIndex,
+                ),
+            },
             remove: {items: removeItem(items, itemKey)},
             move: {items: moveItem(items, itemKey, value)},
             duration: {items: setItemDurations(items, ({key}) => key === itemKey, value + 1)},
@@ -107,4 +115,26 @@ test.each([
     ['a removal and a duration of one item', 'a c d e f', 'a b5 c d e f', 'a c d e f', ['b']],
 ])('merges %s', (_, localText, remoteText, expectedText, conflictKeys) => {
     expect(mergeFields(BASE, parseFields(localText), parseFields(remoteText))).toEqual({fields: parseFields(expectedText), conflictKeys});
+});
+
+describe("an item's schedule", () => {
+    const setSchedule = (fields, endDate) => ({...fields, items: setItemSchedule(fields.items, 'b', {endDate})});
+    const local = setSchedule(BASE, '2027-01-05');
+
+    test("merges with the other side's duration of that item", () => {
+        const remote = parseFields('a b5 c d e f');
+        const expectedResult = {fields: setSchedule(remote, '2027-01-05'), conflictKeys: []};
+
+        expect(mergeFields(BASE, local, remote)).toEqual(expectedResult);
+        expect(mergeFields(BASE, remote, local)).toEqual(expectedResult);
+    });
+
+    test.each([
+        ['another schedule', setSchedule(BASE, '2027-01-06')],
+        ['the removal of the item', parseFields('a c d e f')],
+    ])('conflicts with %s', (_, remote) => {
+        expect(mergeFields(BASE, local, remote)).toEqual({fields: local, conflictKeys: ['b']});
+        expect(mergeFields(BASE, remote, local)).toEqual({fields: remote, conflictKeys: ['b']});
+        expect(describeConflict('b', local, remote)).toMatchObject({type: 'item'});
+    });
 });

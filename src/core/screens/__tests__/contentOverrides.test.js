@@ -1,14 +1,28 @@
-import {inferOverrideDuration, OVERRIDE_DURATIONS, planOverride} from 'core/screens/contentOverrides';
+import {DEFAULT_OVERRIDE_OPTIONS, inferOverrideOptions, OVERRIDE_DURATIONS, planOverride} from 'core/screens/contentOverrides';
 
 // The clocks go forward in Europe on this day.
 const NOW_MS = Date.parse('2027-03-28T00:10:00Z');
 
 const buildScreen = (id, timeZone = 'Europe/Bucharest', contentOverride = null) => ({id, timeZone, contentOverride});
 
+function planPhoto(screens, {screenIds, initialIds, editedNames, ...options}) {
+    return planOverride(
+        screens,
+        {
+            mediaIds: ['photo'],
+            screenIds,
+            initialIds,
+            editedNames,
+            options: {...DEFAULT_OVERRIDE_OPTIONS, endDate: '2027-03-30', ...options},
+        },
+        NOW_MS,
+    );
+}
+
 test("today ends at each screen's own midnight, with one update per expiry", () => {
     const screens = [buildScreen('a'), buildScreen('b', 'America/Detroit'), buildScreen('c', 'Europe/Athens'), buildScreen('d')];
 
-    expect(planOverride(screens, {mediaId: 'photo', screenIds: ['a', 'b', 'c'], duration: 'today'}, NOW_MS).updates).toEqual([
+    expect(planPhoto(screens, {screenIds: ['a', 'b', 'c'], duration: 'today'}).updates).toEqual([
         {screenIds: ['a', 'c'], changes: {contentOverride: {mediaId: 'photo', expiresAt: '2027-03-28T21:00:00.000Z'}}},
         {screenIds: ['b'], changes: {contentOverride: {mediaId: 'photo', expiresAt: '2027-03-28T04:00:00.000Z'}}},
     ]);
@@ -23,7 +37,7 @@ test('ends the override on a deselected screen', () => {
         buildScreen('c', 'UTC', ownOverride),
     ];
 
-    expect(planOverride(screens, {mediaId: 'photo', screenIds: ['a', 'b', 'deleted'], duration: 'hour'}, NOW_MS)).toMatchObject({
+    expect(planPhoto(screens, {screenIds: ['a', 'b', 'deleted'], duration: 'hour'})).toMatchObject({
         updates: [
             {screenIds: ['a', 'b'], changes: {contentOverride: {mediaId: 'photo', expiresAt: '2027-03-28T01:10:00.000Z'}}},
             {screenIds: ['c'], changes: {contentOverride: null}},
@@ -36,9 +50,13 @@ test.each(OVERRIDE_DURATIONS)('infers the duration "%s" from its override', (dur
         {
             changes: {contentOverride},
         },
-    ] = planOverride([buildScreen('a')], {mediaId: 'photo', screenIds: ['a'], duration}, NOW_MS).updates;
+    ] = planPhoto([buildScreen('a')], {screenIds: ['a'], duration}).updates;
 
-    expect(inferOverrideDuration({...buildScreen('a'), contentOverride}, NOW_MS)).toBe(duration);
+    expect(inferOverrideOptions([{...buildScreen('a'), contentOverride}], NOW_MS)).toEqual({
+        ...DEFAULT_OVERRIDE_OPTIONS,
+        duration,
+        ...(duration === 'date' && {endDate: '2027-03-30'}),
+    });
 });
 
 describe('changing where an item shows', () => {
@@ -56,12 +74,29 @@ describe('changing where an item shows', () => {
         ['screens that were changed elsewhere meanwhile stay so', {initialIds: ['a', 'c'], screenIds: ['a', 'c']}, {}],
         [
             'a chosen duration applies to every selected screen',
-            {screenIds: ['a', 'b'], isDurationChosen: true},
+            {screenIds: ['a', 'b'], editedNames: ['duration']},
             {a: {mediaId: 'photo', expiresAt}, b: {mediaIds: ['menu', 'photo'], expiresAt}},
         ],
+        [
+            'another option leaves the expiry alone',
+            {screenIds: ['a'], initialIds: ['a'], mode: 'append', editedNames: ['mode']},
+            {a: {...screens[0].contentOverride, mode: 'append'}},
+        ],
     ])('%s', (_, request, expectedOverrides) => {
-        expect(planOverride(screens, {mediaId: 'photo', duration: 'hour', ...request}, NOW_MS).updates).toEqual(
+        expect(planPhoto(screens, {duration: 'hour', ...request}).updates).toEqual(
             Object.entries(expectedOverrides).map(([id, contentOverride]) => ({screenIds: [id], changes: {contentOverride}})),
         );
     });
+});
+
+test('an addition to the loop joins an earlier one only when both end together', () => {
+    const screens = [null, '2027-04-01T00:00:00.000Z'].map((expiresAt, index) =>
+        buildScreen(`screen${index}`, 'UTC', {mediaId: 'menu', mode: 'append', expiresAt}),
+    );
+    const {updates} = planPhoto(screens, {screenIds: ['screen0', 'screen1'], duration: 'indefinite', mode: 'append'});
+
+    expect(updates.map(({changes}) => changes.contentOverride)).toEqual([
+        {mediaIds: ['menu', 'photo'], mode: 'append', expiresAt: null},
+        {mediaId: 'photo', mode: 'append', expiresAt: null},
+    ]);
 });

@@ -1,11 +1,13 @@
 import {faFolderOpen} from '@fortawesome/free-solid-svg-icons/faFolderOpen';
 import {faListUl} from '@fortawesome/free-solid-svg-icons/faListUl';
 import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
+import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
 import {SelectionBar} from 'app/components';
 import {useOverlays, useSingleFlight} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useRecordGetter} from 'app/store';
 import {useAddToPlaylist} from 'app/screens/playlists/picker/useAddToPlaylist';
+import {useShowOnScreen} from 'app/screens/uploads/useShowOnScreen';
 import {useDeleteMedia} from '../useDeleteMedia';
 import {useMoveMedia} from '../useMoveMedia';
 
@@ -15,6 +17,7 @@ export function SelectionActions({selectedIds, onDone}) {
     const [moveItems, isMoving] = useMoveMedia();
     const [deleteItems, isDeleting] = useDeleteMedia();
     const addToPlaylist = useAddToPlaylist();
+    const showOnScreen = useShowOnScreen();
     const {showToast} = useOverlays();
     const getRecord = useRecordGetter();
 
@@ -32,6 +35,12 @@ export function SelectionActions({selectedIds, onDone}) {
     const applyAction = useSingleFlight(async (action) => (await action(selectedIds)) && onDone());
 
     const actions = [
+        {
+            icon: faTv,
+            label: t('media.showOnScreen'),
+            onPress: () => applyAction((ids) => showOnScreen(...ids)),
+            testID: 'selection-show-on-screen',
+        },
         {icon: faListUl, label: t('media.addToPlaylist'), onPress: () => applyAction(addItems), testID: 'selection-add-to-playlist'},
         {
             icon: faFolderOpen,

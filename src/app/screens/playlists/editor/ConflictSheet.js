@@ -32,9 +32,15 @@ function ItemOption({conflict, side, ...rowProps}) {
     const {formatDuration} = useFormatters();
     const item = conflict[side];
     const media = useRecord('media', item?.mediaId);
+    const scheduleText = useScheduleText(item?.schedule);
+    const showsSchedule = item && SIDES.some((name) => conflict[name]?.schedule);
 
     return (
-        <RadioRow {...rowProps} label={item ? formatDuration(resolveDuration(item.durationSec, media)) : t('playlists.conflict.removed')} />
+        <RadioRow
+            {...rowProps}
+            description={showsSchedule && scheduleText}
+            label={item ? formatDuration(resolveDuration(item.durationSec, media)) : t('playlists.conflict.removed')}
+        />
     );
 }
 

@@ -2,11 +2,12 @@ import {faBackwardStep} from '@fortawesome/free-solid-svg-icons/faBackwardStep';
 import {faForwardStep} from '@fortawesome/free-solid-svg-icons/faForwardStep';
 import {faPause} from '@fortawesome/free-solid-svg-icons/faPause';
 import {faPlay} from '@fortawesome/free-solid-svg-icons/faPlay';
-import {getMediaType} from '@vitrina/contract';
+import {getMediaType, isScheduleActive} from '@vitrina/contract';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {cancelAnimation, Easing, ReduceMotion, useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {FullScreenOverlay, IconButton, Picture, Row, Stack, Text} from 'app/components';
+import {useNow} from 'app/hooks';
 import {useFormatters, useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {useRecordsById} from 'app/store';
@@ -146,7 +147,7 @@ function PreviewPlayback({entries}) {
     );
 }
 
-/** Plays DraftItems in a loop. Like the player, it skips those whose media is not ready. */
+/** Plays DraftItems in a loop. Like the player, it skips those that are out of schedule or whose media is not ready. */
 export function PlaylistPreview({title, items}) {
     const {t} = useTranslation();
     const mediaById = new Map(
@@ -155,7 +156,11 @@ export function PlaylistPreview({title, items}) {
             items.map(({mediaId}) => mediaId),
         ).map((media) => [media.id, media]),
     );
-    const entries = items.flatMap(({mediaId, durationSec}) => {
+    const nowMs = useNow();
+    const timeZone = useAdapters().deviceInfo.getTimeZone();
+    const dueItems = items.filter(({schedule}) => isScheduleActive(schedule, nowMs, timeZone));
+    const emptyText = dueItems.length === 0 && items.length > 0 ? t('schedule.item.noneDue') : t('playlists.preview.empty');
+    const entries = dueItems.flatMap(({mediaId, durationSec}) => {
         const media = mediaById.get(mediaId);
 
         return media?.status === 'ready' ? {media, durationSec: resolveDuration(durationSec, media)} : [];
@@ -163,7 +168,7 @@ export function PlaylistPreview({title, items}) {
 
     return (
         <FullScreenOverlay title={title || t('playlists.preview.title')} testID="playlist-preview-overlay">
-            {entries.length > 0 ? <PreviewPlayback entries={entries} /> : <PreviewMessage text={t('playlists.preview.empty')} />}
+            {entries.length > 0 ? <PreviewPlayback entries={entries} /> : <PreviewMessage text={emptyText} />}
         </FullScreenOverlay>
     );
 }

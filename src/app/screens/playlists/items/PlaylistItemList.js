@@ -47,6 +47,7 @@ export function PlaylistItemList({ref, editor, items, header, footer}) {
                 itemKey={item.key}
                 mediaId={item.mediaId}
                 durationSec={item.durationSec}
+                schedule={item.schedule}
                 invalidDurationText={item.invalidDurationText}
                 layout={layout}
                 isDragged={isActive}

@@ -12,6 +12,7 @@ import {isDurationPending} from 'core/playlists/draftItems';
 import {clampValue} from 'core/primitives/clampValue';
 import {MediaThumbnail} from 'app/screens/media/MediaThumbnail';
 import {DurationStepper, useDurationInput} from './DurationStepper';
+import {ItemScheduleCaption} from './ItemScheduleCaption';
 
 // The window width, divided by the font scale, below which the stepper moves under the name.
 const SINGLE_LINE_MIN_WIDTH = 350;
@@ -57,6 +58,7 @@ export const PlaylistItemRow = memo(function ItemRow({
     itemKey,
     mediaId,
     durationSec,
+    schedule,
     invalidDurationText,
     layout,
     isDragged,
@@ -73,9 +75,13 @@ export const PlaylistItemRow = memo(function ItemRow({
         invalidText: invalidDurationText,
         onChange: (value, invalidText) => onChangeDuration(itemKey, value, invalidText),
     });
-    const caption = media && (
-        <Text variant="caption" numberOfLines={layout.isStacked ? 2 : 1} {...getCaption(t, media, durationInput.isInvalid)} />
-    );
+    const captionLineCount = layout.isStacked ? 2 : 1;
+    const caption =
+        schedule && media?.status === 'ready' && !durationInput.isInvalid ? (
+            <ItemScheduleCaption schedule={schedule} numberOfLines={captionLineCount} />
+        ) : (
+            media && <Text variant="caption" numberOfLines={captionLineCount} {...getCaption(t, media, durationInput.isInvalid)} />
+        );
 
     return (
         <View style={[styles.cell, {height: layout.height}]} testID="playlist-item">

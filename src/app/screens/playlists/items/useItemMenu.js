@@ -1,3 +1,5 @@
+import {faCalendarCheck} from '@fortawesome/free-solid-svg-icons/faCalendarCheck';
+import {faCalendarXmark} from '@fortawesome/free-solid-svg-icons/faCalendarXmark';
 import {faClone} from '@fortawesome/free-solid-svg-icons/faClone';
 import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import {LIMITS} from '@vitrina/contract';
@@ -5,12 +7,15 @@ import {useCallback} from 'react';
 import {useMoveActions, useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useRecordGetter} from 'app/store';
-import {createDraftItem, insertItem, moveItem} from 'core/playlists/draftItems';
+import {createDraftItem, insertItem, moveItem, setItemSchedule} from 'core/playlists/draftItems';
+import {ItemDateSheet} from './ItemDateSheet';
 
 function listItemActions(t, itemCount) {
     const isFull = itemCount >= LIMITS.playlistItems;
 
     return [
+        {value: 'startDate', icon: faCalendarCheck, label: t('schedule.item.startDate')},
+        {value: 'endDate', icon: faCalendarXmark, label: t('schedule.item.endDate')},
         {
             value: 'duplicate',
             icon: faClone,
@@ -22,10 +27,10 @@ function listItemActions(t, itemCount) {
     ].filter(Boolean);
 }
 
-/** Returns `openItemMenu(itemKey)`, which reorders without a drag, duplicates and removes. */
+/** Returns `openItemMenu(itemKey)`, which reorders without a drag, sets dates, duplicates and removes. */
 export function useItemMenu(editor) {
     const {t} = useTranslation();
-    const {showActionSheet, showToast} = useOverlays();
+    const {showActionSheet, showOverlay, showToast} = useOverlays();
     const {listMoveActions, resolveTargetIndex} = useMoveActions();
     const getRecord = useRecordGetter();
 
@@ -44,7 +49,17 @@ export function useItemMenu(editor) {
 
             const name = getRecord('media', item.mediaId)?.name ?? '';
 
+            async function editDate(fieldName) {
+                const schedule = await showOverlay(ItemDateSheet, {fieldName, itemName: name, schedule: item.schedule});
+
+                if (schedule !== undefined) {
+                    editor.applyEdits({items: setItemSchedule(items, itemKey, schedule)}, initialDraft);
+                }
+            }
+
             const handlers = {
+                startDate: () => editDate('startDate'),
+                endDate: () => editDate('endDate'),
                 duplicate: () => editor.applyEdits({items: insertItem(items, createDraftItem(item), itemIndex + 1)}, initialDraft),
                 remove() {
                     const restoreItem = editor.removeItem(itemKey);
@@ -66,6 +81,6 @@ export function useItemMenu(editor) {
 
             await handlers[choice]?.();
         },
-        [editor, getRecord, listMoveActions, resolveTargetIndex, showActionSheet, showToast, t],
+        [editor, getRecord, listMoveActions, resolveTargetIndex, showActionSheet, showOverlay, showToast, t],
     );
 }

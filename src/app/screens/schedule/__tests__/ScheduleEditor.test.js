@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {pressControl} from 'app/__tests__/interactions';
+import {pressControl, pressControls} from 'app/__tests__/interactions';
 import {renderWithProviders} from 'app/__tests__/renderWithProviders';
 import {Text} from 'app/components';
 import {DEFAULT_SCHEDULE} from 'core/schedule/weeklySchedule';
@@ -84,4 +84,37 @@ test('every day, all day returns no schedule', async () => {
     await pressControl('schedule-done');
 
     expect(onResult).toHaveBeenCalledWith(null);
+});
+
+test('adds a lunch break and other hours for the weekend', async () => {
+    const onResult = await openEditor(DEFAULT_SCHEDULE);
+    const days = [1, 2, 3, 4, 5];
+
+    expect(screen.queryByTestId('schedule-window-0')).toBeNull();
+    await pressControls('schedule-add-break', 'schedule-add-window', 'schedule-day-7');
+    await pickValue('endTime', '14:00');
+    expect(screen.getByTestId('schedule-sentence')).toHaveTextContent('Mon–Fri, 09:00–12:00, 13:00–17:00; Sat, 09:00–14:00');
+
+    await pressControl('schedule-done');
+    expect(onResult).toHaveBeenCalledWith({
+        ...DEFAULT_SCHEDULE,
+        days,
+        endTime: '12:00',
+        additionalWindows: [
+            {days, startTime: '13:00', endTime: '17:00'},
+            {days: [6], startTime: '09:00', endTime: '14:00'},
+        ],
+    });
+});
+
+test('an invalid window that is not selected blocks Done until it is removed', async () => {
+    const schedule = {...DEFAULT_SCHEDULE, days: [1]};
+    const onResult = await openEditor(schedule);
+
+    await pressControls('schedule-add-window', 'schedule-day-2', 'schedule-window-0');
+    expect(screen.getByTestId('schedule-window-1')).toHaveTextContent(/Choose at least one day/);
+    expect(screen.getByTestId('schedule-done')).toBeDisabled();
+
+    await pressControls('schedule-window-1-remove', 'schedule-done');
+    expect(onResult.mock.lastCall).toStrictEqual([schedule]);
 });

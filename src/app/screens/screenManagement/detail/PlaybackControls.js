@@ -1,6 +1,6 @@
 import {faArrowRotateLeft} from '@fortawesome/free-solid-svg-icons/faArrowRotateLeft';
 import {faVolumeXmark} from '@fortawesome/free-solid-svg-icons/faVolumeXmark';
-import {getZonedTime, isOverrideActive, listOverrideMediaIds, listScreenPlaylistIds} from '@vitrina/contract';
+import {getZonedTime, isDarkWhenClosed, isOverrideActive, listOverrideMediaIds, listScreenPlaylistIds} from '@vitrina/contract';
 import {StyleSheet} from 'react-native';
 import {Button, ListRow, Notice, RowGroup, SwitchRow, Thumbnail} from 'app/components';
 import {useNow} from 'app/hooks';
@@ -10,25 +10,32 @@ import {useRecord, useRecordsById} from 'app/store';
 import {SPACING} from 'app/theme';
 import {getApplyState} from 'core/screens/applyState';
 import {formatContentName} from '../screenText';
+import {useActiveContent} from '../useActiveContent';
 import {MainPlaylistRow} from './MainPlaylistRow';
 import {useForecast} from './PlaylistTiming';
 import {AddScheduledPlaylistRow, ScheduledPlaylistRow} from './ScheduledPlaylistRows';
 
-function OverrideRow({screen, forecast: [{content, startsAt}], onChange}) {
+/** `content` is what the screen plays while it is open. */
+function OverrideRow({screen, content, forecast: [current], onChange}) {
     const {t} = useTranslation();
     const {formatEnd} = useLocalTimeText();
     const firstMedia = useRecord('media', content.mediaIds[0]);
     const name = formatContentName(t, content) ?? t('common.loading');
-    const {expiresAt} = screen.contentOverride;
-    const until = expiresAt && formatEnd(getZonedTime(Date.parse(expiresAt), screen.timeZone), startsAt.date);
+    const {expiresAt, showWhenClosed} = screen.contentOverride;
+    const until = expiresAt && formatEnd(getZonedTime(Date.parse(expiresAt), screen.timeZone), current.startsAt.date);
     const returnsToPlaylist = listScreenPlaylistIds(screen).length > 0 && !content.basePlaylist;
+    const notes = [
+        current.content.type === 'closed' && t('screenContent.override.paused'),
+        showWhenClosed && isDarkWhenClosed(screen) && t('uploads.show.whenClosed'),
+        content.basePlaylist && t('screenContent.override.appended', {name: content.basePlaylist.name}),
+    ];
 
     return (
         <ListRow
             strong
             overline={until ? t('screenContent.override.until', {until}) : t('screenContent.override.untilStopped')}
             label={name}
-            description={content.basePlaylist && t('screenContent.override.appended', {name: content.basePlaylist.name})}
+            description={notes.filter(Boolean).join(' · ')}
             numberOfLines={2}
             leading={<Thumbnail uri={firstMedia?.thumbnailUrl} size="small" />}
             testID="content-override">
@@ -74,14 +81,15 @@ export function PlaybackControls({screen, applyState, badges, onChange, onEditPl
     const forecast = useForecast(screen);
     const scheduledPlaylists = useRecordsById('playlists', screen.additionalPlaylistIds).filter(({id}) => id !== screen.playlistId);
     const isConfirmed = applyState !== 'applying' && getApplyState(screen) === 'applied' && screen.isConnected;
-    const isOverridden = forecast[0].content.type === 'override';
+    const openContent = useActiveContent({...screen, closedBehavior: 'play'});
+    const isOverridden = openContent.type === 'override';
     const hasUnplayableOverride = isOverrideActive(screen.contentOverride, useNow()) && !isOverridden;
     const rowProps = {timingProps: {forecast, isConfirmed}, onChange};
 
     return (
         <>
             <RowGroup>
-                {isOverridden && <OverrideRow screen={screen} forecast={forecast} onChange={onChange} />}
+                {isOverridden && <OverrideRow screen={screen} content={openContent} forecast={forecast} onChange={onChange} />}
                 <MainPlaylistRow {...rowProps} screen={screen} applyState={applyState} badge={badges.content} />
                 {scheduledPlaylists.map((playlist) => (
                     <ScheduledPlaylistRow

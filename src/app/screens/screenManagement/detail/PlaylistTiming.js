@@ -7,6 +7,8 @@ import {useInactiveReason, useScheduleText} from 'app/screens/schedule/useSchedu
 import {useDerivedValue, useRecordGetter} from 'app/store';
 import {forecastContent, getPlaylistTiming} from 'core/schedule/contentForecast';
 
+const WARNING_STATES = ['empty', 'itemsEnded', 'closed', 'outranked'];
+
 /** Returns `forecastContent` for now. */
 export function useForecast(screen) {
     const getRecord = useRecordGetter();
@@ -41,7 +43,7 @@ export function PlaylistTiming({playlist, forecast, isConfirmed}) {
     const text = {upcoming: changesAt && formatStart(changesAt, today), ended: inactiveReason && scheduleText}[state];
 
     return (
-        <Text variant="caption" color={state === 'empty' || state === 'outranked' ? 'warningText' : 'textSecondary'}>
+        <Text variant="caption" color={WARNING_STATES.includes(state) ? 'warningText' : 'textSecondary'}>
             {text ?? t(`screenContent.timing.${state}`)}
         </Text>
     );

@@ -1,18 +1,35 @@
+import {faMoon} from '@fortawesome/free-solid-svg-icons/faMoon';
 import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
 import {computeViewportSize, parseResolution} from '@vitrina/contract';
 import {useEffect, useState} from 'react';
 import {Image, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {FullScreenOverlay, Icon, Picture, Touchable} from 'app/components';
-import {useOverlays} from 'app/hooks';
+import {FullScreenOverlay, Icon, Picture, Stack, Text, Touchable} from 'app/components';
+import {useNow, useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
+import {useClosedText} from 'app/screens/schedule/useClosedText';
 import {useRecord} from 'app/store';
+import {getLivePlayback} from 'core/screens/playback';
 import {BEZEL_WIDTH, TvFrame} from '../TvFrame';
+import {useActiveContent} from '../useActiveContent';
 
 // On a phone, this share of the window's height leaves the Settings button on view without scrolling.
 const MAX_HEIGHT_RATIO = 0.32;
 
 function ScreenshotPicture(pictureProps) {
     return <Picture {...pictureProps} fallback={<Icon icon={faTv} size={32} color="controlBorder" />} />;
+}
+
+function ClosedLabel({screen}) {
+    const formatClosed = useClosedText();
+
+    return (
+        <Stack gap="sm" align="center" testID="screen-closed">
+            <Icon icon={faMoon} size={22} color="onMedia" />
+            <Text variant="bodyStrong" color="onMedia" align="center">
+                {formatClosed(screen, useNow())}
+            </Text>
+        </Stack>
+    );
 }
 
 function FullScreenScreenshot({screenId}) {
@@ -57,6 +74,7 @@ export function Screenshot({screen}) {
     const {t} = useTranslation();
     const {showOverlay} = useOverlays();
     const aspectRatio = useScreenshotAspectRatio(screen);
+    const isClosed = useActiveContent(screen).type === 'closed' && getLivePlayback(screen)?.state === 'closed';
     const maxWidth = useWindowDimensions().height * MAX_HEIGHT_RATIO * aspectRatio + 2 * BEZEL_WIDTH;
 
     return (
@@ -68,7 +86,11 @@ export function Screenshot({screen}) {
             style={[styles.button, {maxWidth}]}>
             <TvFrame panelStyle={[styles.panel, {aspectRatio}]}>
                 <View style={[styles.picture, screen.status === 'offline' && styles.dimmed]}>
-                    <ScreenshotPicture uri={screen.screenshotUrl} placeholderUri={screen.screenshotThumbnailUrl} />
+                    {isClosed ? (
+                        <ClosedLabel screen={screen} />
+                    ) : (
+                        <ScreenshotPicture uri={screen.screenshotUrl} placeholderUri={screen.screenshotThumbnailUrl} />
+                    )}
                 </View>
             </TvFrame>
         </Touchable>

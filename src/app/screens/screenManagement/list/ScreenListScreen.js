@@ -8,6 +8,7 @@ import {useSelectionMode} from 'app/hooks';
 import {useFormatters, useTranslation} from 'app/i18n';
 import {useDerivedValue, useLastUpdatedAt, useRecordIds} from 'app/store';
 import {filterScreens, SCREEN_FILTERS} from 'core/screens/screenList';
+import {OverrideBanners, useRunningOverrides} from '../OverrideBanners';
 import {BulkActions} from './BulkActions';
 import {ScreenRow} from './ScreenRow';
 import {useStableRowOrder} from './useStableRowOrder';
@@ -44,6 +45,7 @@ export function ScreenListScreen({loadState, filter, selectedId, onFilterChange,
     const {formatNumber} = useFormatters();
     const lastUpdatedAt = useLastUpdatedAt();
     const selection = useSelectionMode(useRecordIds('screens'));
+    const overrides = useRunningOverrides();
     const [query, setQuery] = useState('');
     const deferredQuery = useDeferredValue(query);
     const {screenIds, counts, totalCount} = useDerivedValue(
@@ -111,6 +113,7 @@ export function ScreenListScreen({loadState, filter, selectedId, onFilterChange,
                 data={rowIds}
                 renderItem={renderRow}
                 loadState={loadState}
+                header={overrides.length > 0 && <OverrideBanners overrides={overrides} />}
                 scrollResetKey={searchKey}
                 onScroll={recordInteraction}
                 emptyState={

@@ -241,7 +241,7 @@ describe('Show on screen', () => {
 
         const [{id: mediaId}] = app.server.listRecords('media');
 
-        expectToast("On Window for the rest of today. It starts as soon as it's ready.");
+        expectToast("Set for Window, for the rest of today. It starts as soon as it's ready.");
         expect(listOverrides(app)).toEqual([{mediaId, expiresAt: expect.stringMatching(/T22:00:00.000Z$/)}]);
         await pressControl('toast-secondary-action');
         await pressControl('duration-indefinite');
@@ -304,7 +304,7 @@ describe('Show on screen', () => {
             await pressControl(testID);
         }
 
-        expectToast('On 2 screens for 1 hour. 1 is offline and will show it when online.');
+        expectToast('Set for 2 screens, for 1 hour. 1 is offline and will show it when online.');
         expect(listOverrides(app)).toMatchObject(Array(2).fill({expiresAt: new Date(2027, 0, 7, 15, 32).toISOString()}));
         await pressControl('toast-action');
         expect(listOverrides(app)).toEqual([contentOverride, null]);
