@@ -1,6 +1,6 @@
 import {
     computeContentRect,
-    computeViewportSize,
+    computeViewport,
     formatTimeOfDay,
     getMediaType,
     getOrientation,
@@ -25,24 +25,38 @@ async function loadPicture(item, orientation, convertToLocalUrl) {
     return url && (await fetch(convertToLocalUrl(url))).arrayBuffer();
 }
 
-/** Splits one axis of a content rectangle into the source pixels that are visible and the black margin on each side. */
-function computeAxis(offset, length, sourceLength) {
-    const cropLength = Math.floor((Math.max(0, -offset) * sourceLength) / length);
+/** Returns the visible part of one axis of a content rectangle, in the viewport and in the source. */
+function computeAxis(offset, length, {sourceLength, viewportLength}) {
+    const start = Math.max(0, offset);
+    const visibleLength = Math.min(viewportLength, offset + length) - start;
 
-    return {cropLength, visibleLength: sourceLength - 2 * cropLength, margin: Math.floor(Math.max(0, offset))};
+    return {
+        start: Math.floor(start),
+        length: Math.max(1, Math.round(visibleLength)),
+        sourceStart: Math.floor(((start - offset) * sourceLength) / length),
+        sourceLength: Math.max(1, Math.round((visibleLength * sourceLength) / length)),
+    };
 }
 
-async function drawPicture(picture, layout, viewport) {
+async function drawBackdrop(backdrop, viewport, convertToLocalUrl) {
+    return backdrop?.url
+        ? sharp(await (await fetch(convertToLocalUrl(backdrop.url))).arrayBuffer()).resize(viewport)
+        : sharp({create: {...viewport, channels: 3, background: backdrop?.color ?? 'black'}});
+}
+
+async function drawPicture(background, picture, layout, viewport) {
     const image = sharp(picture);
     const contentSize = await image.metadata();
     const rect = computeContentRect({...layout, contentSize});
-    const x = computeAxis(rect.x, rect.width, contentSize.width);
-    const y = computeAxis(rect.y, rect.height, contentSize.height);
+    const x = computeAxis(rect.x, rect.width, {sourceLength: contentSize.width, viewportLength: viewport.width});
+    const y = computeAxis(rect.y, rect.height, {sourceLength: contentSize.height, viewportLength: viewport.height});
+    const {data, info} = await image
+        .extract({left: x.sourceStart, top: y.sourceStart, width: x.sourceLength, height: y.sourceLength})
+        .resize(x.length, y.length, {fit: 'fill'})
+        .raw()
+        .toBuffer({resolveWithObject: true});
 
-    return image
-        .extract({left: x.cropLength, top: y.cropLength, width: x.visibleLength, height: y.visibleLength})
-        .resize(viewport.width - 2 * x.margin, viewport.height - 2 * y.margin, {fit: 'fill'})
-        .extend({left: x.margin, right: x.margin, top: y.margin, bottom: y.margin});
+    return background.composite([{input: data, raw: info, left: x.start, top: y.start}]);
 }
 
 function drawIdleView({name, timeZone}, {width, height}) {
@@ -60,10 +74,14 @@ function drawIdleView({name, timeZone}, {width, height}) {
 export async function renderScreenshot({config, item, resolution, convertToLocalUrl}) {
     const {width, height} = parseResolution(resolution);
     const panelSize = {width: PANEL_WIDTH, height: Math.round((PANEL_WIDTH * height) / width)};
-    const viewport = computeViewportSize(panelSize, config.rotation);
-    const layout = {...config, panelSize};
+    const layout = {...config, panelSize, cropAllowed: item?.cropAllowed, focalPoint: item?.focalPoint};
+    const exactViewport = computeViewport(layout);
+    const viewport = {width: Math.round(exactViewport.width), height: Math.round(exactViewport.height)};
+    const backdrop = config.background === 'auto' ? item?.backdrop : null;
     const picture = item && (await loadPicture(item, getOrientation(layout), convertToLocalUrl));
-    const image = picture ? await drawPicture(picture, layout, viewport) : drawIdleView(config, viewport);
+    const image = picture
+        ? await drawPicture(await drawBackdrop(backdrop, viewport, convertToLocalUrl), picture, layout, viewport)
+        : drawIdleView(config, viewport);
 
     return image.jpeg({quality: 88}).toBuffer();
 }

@@ -1,4 +1,4 @@
-import {isPlayerRestartRequired} from '@vitrina/contract';
+import {isPlayerRestartRequired, PLAYER_SETTING_NAMES} from '@vitrina/contract';
 import isEqual from 'fast-deep-equal/es6';
 import {clampValue} from 'core/primitives/clampValue';
 import {getLivePlayback} from 'core/screens/playback';
@@ -86,7 +86,7 @@ export function findChangedGroup(previousScreen, screen) {
         return 'content';
     }
 
-    if (hasChanged('name', 'rotation', 'resizeMode', 'timeZone', 'additionalPlaylistIds')) {
+    if (hasChanged('name', 'additionalPlaylistIds', ...PLAYER_SETTING_NAMES.filter((name) => name !== 'soundEnabled'))) {
         return 'settings';
     }
 

@@ -1,5 +1,6 @@
 import {PAIRING_CODE_LENGTH} from '@vitrina/contract';
 import {findUnusedName} from 'core/primitives/findUnusedName';
+import {pickSettings} from './screenChanges';
 
 /** Returns the code in a field's `text`, in upper case and without separators. A whole code pasted after `previousCode` replaces it. */
 export function normalizePairingCode(text, previousCode = '') {
@@ -15,6 +16,18 @@ export function normalizePairingCode(text, previousCode = '') {
 /** Returns `formatName(number)` for the first number above the screen count that gives an unused name. */
 export function suggestScreenName(screens, formatName) {
     return findUnusedName(screens, formatName, screens.length + 1);
+}
+
+/** Returns the next unused name of a series: "Menu 2" after "Menu" or "Menu 1", and "TV 10, Cluj" after "TV 09, Cluj". */
+export function suggestNextScreenName(screens, previousName) {
+    const [, prefix, digits, suffix] = /^(.*?)(\d{1,9})(\D*)$/s.exec(previousName) ?? [null, `${previousName} `, '1', ''];
+
+    return findUnusedName(screens, (number) => `${prefix}${String(number).padStart(digits.length, '0')}${suffix}`, Number(digits) + 1);
+}
+
+/** Returns the settings of a new screen: those of `previousScreen` in a batch, and otherwise the app's own defaults. */
+export function getInitialSettings(previousScreen, timeZone) {
+    return previousScreen ? pickSettings(previousScreen) : {timeZone, background: 'auto', transition: 'fade'};
 }
 
 /** Returns the address to type on a TV. Browsers assume https, so only another scheme is kept. */

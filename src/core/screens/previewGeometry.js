@@ -1,9 +1,10 @@
 import {
     computeContentRect,
     computeResizeEffect,
-    computeViewportSize,
+    computeViewport,
     getMediaType,
     getOrientation,
+    parseResolution,
     SNAPSHOT_SIZES,
 } from '@vitrina/contract';
 
@@ -25,30 +26,38 @@ export function getNearestAngle(currentAngle, rotation) {
     return rotation + 360 * Math.round((currentAngle - rotation) / 360);
 }
 
+/** Returns the `settings` of `createPreview` for a Screen. */
+export function getLayoutSettings({resolution, rotation, resizeMode, insets, background}) {
+    return {panelSize: parseResolution(resolution), rotation, resizeMode, insets, background};
+}
+
 /**
  * Returns the picture that stands for `media` and the argument of `computeContentRect` for it. Without `media` it is the test pattern's.
  *
- * @param {{panelSize: object, rotation: number, resizeMode: string}} settings
- * @returns {{picture: ?{uri: ?string, thumbnailUri: ?string}, layout: object}}
+ * @param {{panelSize: object, rotation: number, resizeMode: string, insets?: object, background?: string}} settings
+ * @returns {{picture: ?{uri: ?string, thumbnailUri: ?string}, backdrop?: ?object, layout: object}}
  */
 export function createPreview(media, settings) {
     if (!media) {
         return {picture: null, layout: {...settings, contentSize: TEST_PATTERN_SIZE}};
     }
 
+    const {cropAllowed, focalPoint} = media;
+    const backdrop = settings.background === 'auto' ? media.backdrop : undefined;
+
     if (getMediaType(media).hasSnapshots) {
         const orientation = getOrientation(settings);
         const uri = media.snapshotUrls?.[orientation] ?? media.thumbnailUrl;
         // A live frame covers the viewport in every resize mode.
-        const contentSize =
-            media.displayMode === 'live' ? computeViewportSize(settings.panelSize, settings.rotation) : SNAPSHOT_SIZES[orientation];
+        const contentSize = media.displayMode === 'live' ? computeViewport(settings) : SNAPSHOT_SIZES[orientation];
 
-        return {picture: {uri, thumbnailUri: uri}, layout: {...settings, contentSize}};
+        return {picture: {uri, thumbnailUri: uri}, backdrop, layout: {...settings, cropAllowed, focalPoint, contentSize}};
     }
 
     return {
         picture: {uri: getMediaType(media).isPicture ? media.url : media.thumbnailUrl, thumbnailUri: media.thumbnailUrl},
-        layout: {...settings, contentSize: {width: media.width, height: media.height}},
+        backdrop,
+        layout: {...settings, cropAllowed, focalPoint, contentSize: {width: media.width, height: media.height}},
     };
 }
 

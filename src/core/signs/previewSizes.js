@@ -1,4 +1,5 @@
-import {computeViewportSize, parseResolution, SIGN_LIMITS} from '@vitrina/contract';
+import {computeViewport, SIGN_LIMITS} from '@vitrina/contract';
+import {getLayoutSettings} from 'core/screens/previewGeometry';
 
 const DEFAULT_ASPECT_RATIOS = [16 / 9, 9 / 16];
 // Shapes whose aspect ratios are within this factor share a preview.
@@ -20,7 +21,7 @@ export function listPreviewAspectRatios(screens) {
     const aspectRatios = [];
 
     for (const screen of screens.filter(({resolution}) => resolution)) {
-        const {width, height} = computeViewportSize(parseResolution(screen.resolution), screen.rotation);
+        const {width, height} = computeViewport(getLayoutSettings(screen));
         const isSimilar = (aspectRatio) => Math.abs(Math.log(width / height / aspectRatio)) < Math.log(SIMILARITY_FACTOR);
 
         if (aspectRatios.length < SIGN_LIMITS.previewSizes && !aspectRatios.some(isSimilar)) {

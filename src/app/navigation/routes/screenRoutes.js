@@ -53,6 +53,7 @@ function ScreenDetailPane({id: screenId, isNewlyPaired, onBack, onClose}) {
             onOpenSettings={() => navigation.navigate('ScreenSettings', {screenId})}
             onEditPlaylist={(playlistId) => navigation.navigate('PlaylistEditor', {playlistId})}
             onOpenReports={() => navigation.navigate('Reports', {screenId})}
+            onPairAnother={() => navigation.replace('PairScreen', {previousScreenId: screenId})}
             onPairClone={(code) => navigation.navigate('PairScreen', {code})}
             onBack={onBack}
         />
@@ -98,7 +99,12 @@ function PairScreenRoute({navigation, route}) {
     const {showToast} = useOverlays();
     const {apiUrl} = useAdapters();
     const screenId = route.params?.screenId;
-    const form = usePairingForm({screenId, initialCode: route.params?.code, onPaired: handlePaired});
+    const form = usePairingForm({
+        screenId,
+        previousScreenId: route.params?.previousScreenId,
+        initialCode: route.params?.code,
+        onPaired: handlePaired,
+    });
     const leaveWithoutPrompt = useUnsavedChangesGuard(Boolean(form.values.name));
 
     function handlePaired(screen) {

@@ -22,7 +22,7 @@ export function describeStatus(t, screen, applyState, detail) {
 
 /** "1920 × 1080" */
 export function formatSize({width, height}) {
-    return `${width} × ${height}`;
+    return `${Math.round(width)} × ${Math.round(height)}`;
 }
 
 /** "90°" */

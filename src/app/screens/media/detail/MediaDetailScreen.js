@@ -9,6 +9,7 @@ import {useAddToPlaylist} from 'app/screens/playlists/picker/useAddToPlaylist';
 import {UploadQueueCard} from '../../uploads/UploadQueueCard';
 import {useShowOnScreen} from '../../uploads/useShowOnScreen';
 import {useReplaceFile} from '../../uploads/useUploadSheet';
+import {CropRows} from '../cropSettings/CropControls';
 import {MediaThumbnail} from '../MediaThumbnail';
 import {getTypeView} from '../types';
 import {useDeleteMedia} from '../useDeleteMedia';
@@ -16,6 +17,13 @@ import {EditButtons} from './EditButtons';
 import {FileStateNotice} from './FileStateNotice';
 import {MediaProperties} from './MediaProperties';
 import {ShowingStatus, UsageSection, useUsingPlaylistIds} from './MediaUsage';
+
+/** An item that is no file usually has its screen's shape, so it shows these settings only once one of them is set. */
+function hasCropSettings(media) {
+    const {isFile, isCropAllowedByDefault} = getMediaType(media);
+
+    return media.status === 'ready' && (isFile || media.cropAllowed !== isCropAllowedByDefault || Boolean(media.focalPoint));
+}
 
 function DetailContent({media, onEditSign, onAddText, ...usageProps}) {
     const playlistIds = useUsingPlaylistIds(media.id);
@@ -41,6 +49,7 @@ function DetailContent({media, onEditSign, onAddText, ...usageProps}) {
                 </>
             )}
             <EditButtons media={media} onAddText={() => onAddText(media)} onReplace={handleReplace} />
+            {hasCropSettings(media) && <CropRows media={media} />}
             <MediaProperties media={media} />
             <Deferred>
                 <UsageSection {...usageProps} playlistIds={playlistIds} />

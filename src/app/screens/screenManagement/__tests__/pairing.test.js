@@ -14,7 +14,7 @@ test("a pasted code alone pairs, with the suggested name and the device's time z
     server.addPairingCode('K7M4');
     await submitCode(' k7-m4 ');
 
-    expect(listBodies('POST /screens/pair')).toEqual([{code: 'K7M4', name: 'Screen 2', timeZone}]);
+    expect(listBodies('POST /screens/pair')).toEqual([{code: 'K7M4', name: 'Screen 2', timeZone, background: 'auto', transition: 'fade'}]);
     expect(screen.getByTestId('page-title')).toHaveTextContent('Screen 2');
     expect(screen.getByTestId('orientation-offer')).toBeOnTheScreen();
 });

@@ -49,8 +49,18 @@ function OrientationOffer({screen, saveChanges}) {
     );
 }
 
-/** @param {{screen: Screen, isNewlyPaired?: boolean}} props A newly paired screen offers "Which side is up?". */
-export function ScreenDetailScreen({screen, loadState, isNewlyPaired, onOpenSettings, onEditPlaylist, onOpenReports, onPairClone, onBack}) {
+/** @param {{screen: Screen, isNewlyPaired?: boolean}} props A newly paired screen offers "Which side is up?" and "Pair another". */
+export function ScreenDetailScreen({
+    screen,
+    loadState,
+    isNewlyPaired,
+    onOpenSettings,
+    onEditPlaylist,
+    onOpenReports,
+    onPairAnother,
+    onPairClone,
+    onBack,
+}) {
     const {t} = useTranslation();
     const [saveChanges, isSaving] = useScreenUpdates();
     const applyState = useApplyState(screen, {isSaving, hasFailed: useHasFailedWrite(screen)});
@@ -61,7 +71,22 @@ export function ScreenDetailScreen({screen, loadState, isNewlyPaired, onOpenSett
     const badges = {[badgeGroup]: <ApplyBadge applyState={applyState} />};
 
     return (
-        <Page title={screen.name} onBack={onBack} loadState={{...loadState, hasData: true}} testID="screen-detail">
+        <Page
+            title={screen.name}
+            onBack={onBack}
+            loadState={{...loadState, hasData: true}}
+            footer={
+                isNewlyPaired && (
+                    <Button
+                        isWrite
+                        variant="subtle"
+                        label={t('screenPairing.pair.another')}
+                        onPress={onPairAnother}
+                        testID="pair-another"
+                    />
+                )
+            }
+            testID="screen-detail">
             {isNewlyPaired && <OrientationOffer screen={screen} saveChanges={saveChanges} />}
             <Screenshot screen={screen} />
             <StatusSummary screen={screen} applyState={applyState} badge={badges.settings} />

@@ -5,15 +5,18 @@ import {useWriteAction} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useDerivedValue, useRecordsById} from 'app/store';
 import {SPACING} from 'app/theme';
-import {createPreview} from 'core/screens/previewGeometry';
 import {getCommonSettings} from 'core/screens/screenChanges';
 import {ConflictNotice} from '../settings/ConflictNotice';
+import {CopySettingsRow} from '../settings/CopySettingsRow';
+import {DisplayPreview} from '../settings/DisplayPreview';
 import {ResizeModeTiles, RotationTiles} from '../settings/DisplayTiles';
+import {InsetsRow} from '../settings/insets/InsetsRow';
+import {PLAYBACK_FIELDS, PlaybackRow} from '../settings/PlaybackRow';
 import {OperatingHoursRow, TimeZoneRow} from '../settings/SettingRows';
+import {SettingSwitch} from '../settings/SettingSwitch';
+import {useScreenPreview} from '../settings/useScreenPreview';
 import {useSettingsDraft} from '../settings/useSettingsDraft';
 import {BulkPlaylists} from './BulkPlaylists';
-
-const SAMPLE_PREVIEW = createPreview(null, {panelSize: {width: 16, height: 9}, rotation: 0});
 
 /** Returns the `addPlaylistIds` and `removePlaylistIds` of `playlistEdits`, without empty lists and deleted playlists. */
 function usePlaylistChanges(playlistEdits) {
@@ -38,19 +41,24 @@ export function BulkSettingsSheet({screenIds, getScreens, onSave, onClose}) {
         useCallback(() => ({count: getScreens().length, commonSettings: getCommonSettings(getScreens())}), [getScreens]),
     );
     const draft = useSettingsDraft(commonSettings);
+    const [initialScreens] = useState(getScreens);
+    const previewScreen = {...initialScreens[0], ...draft.values};
+    const screenPreview = useScreenPreview(previewScreen);
+    const hasMixedPanels =
+        draft.values.rotation === undefined || initialScreens.some(({resolution}) => resolution !== previewScreen.resolution);
     const [playlistEdits, setPlaylistEdits] = useState({});
     const playlistChanges = usePlaylistChanges(playlistEdits);
     const isDirty = draft.isDirty || Object.keys(playlistChanges).length > 0;
     const {getFieldProps} = draft;
     const [saveSettings, isSaving] = useWriteAction(async () => (await draft.saveDraft(onSave, playlistChanges)) && onClose());
-    const getResetAction = (field) =>
-        field in draft.changes && {
+    const getResetAction = (...fields) =>
+        fields.some((field) => field in draft.changes) && {
             label: t('screens.bulk.leaveAsIs'),
-            onPress: () => draft.discardEdit(field),
-            testID: `bulk-reset-${field}`,
+            onPress: () => fields.forEach((field) => draft.discardEdit(field)),
+            testID: `bulk-reset-${fields[0]}`,
         };
-    const renderResetButton = (field) =>
-        getResetAction(field) && <Button variant="link" {...getResetAction(field)} style={styles.resetButton} />;
+    const renderResetButton = (...fields) =>
+        getResetAction(...fields) && <Button variant="link" {...getResetAction(...fields)} style={styles.resetButton} />;
     const soundOptions = [
         {value: false, label: t('screens.bulk.soundOff')},
         {value: true, label: t('screens.bulk.soundOn')},
@@ -76,10 +84,11 @@ export function BulkSettingsSheet({screenIds, getScreens, onSave, onClose}) {
                 </>
             }>
             <Stack>
+                <DisplayPreview isCompact {...screenPreview} />
                 <SectionHeader title={t('screenSettings.fields.rotation')} action={getResetAction('rotation')} />
                 <RotationTiles {...getFieldProps('rotation')} />
                 <SectionHeader title={t('screenSettings.fields.resizeMode')} action={getResetAction('resizeMode')} />
-                <ResizeModeTiles {...getFieldProps('resizeMode')} preview={SAMPLE_PREVIEW} />
+                <ResizeModeTiles {...getFieldProps('resizeMode')} preview={screenPreview.preview} />
                 <SectionHeader title={t('screenSettings.fields.sound')} action={getResetAction('soundEnabled')} />
                 <SegmentedControl
                     {...getFieldProps('soundEnabled')}
@@ -91,6 +100,14 @@ export function BulkSettingsSheet({screenIds, getScreens, onSave, onClose}) {
             </Stack>
             <RowGroup>
                 <>
+                    <SettingSwitch field="background" {...getFieldProps('background')} />
+                    {renderResetButton('background')}
+                </>
+                <>
+                    <InsetsRow draft={draft} screen={previewScreen} hasMixedPanels={hasMixedPanels} />
+                    {renderResetButton('insets')}
+                </>
+                <>
                     <TimeZoneRow {...getFieldProps('timeZone')} />
                     {renderResetButton('timeZone')}
                 </>
@@ -98,7 +115,12 @@ export function BulkSettingsSheet({screenIds, getScreens, onSave, onClose}) {
                     <OperatingHoursRow {...getFieldProps('operatingHours')} />
                     {renderResetButton('operatingHours')}
                 </>
+                <>
+                    <PlaybackRow draft={draft} screen={previewScreen} screenIds={screenIds} />
+                    {renderResetButton(...PLAYBACK_FIELDS)}
+                </>
             </RowGroup>
+            <CopySettingsRow draft={draft} />
             <BulkPlaylists screenIds={screenIds} getScreens={getScreens} edits={playlistEdits} onChange={setPlaylistEdits} />
         </Sheet>
     );

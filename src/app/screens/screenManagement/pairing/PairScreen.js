@@ -73,6 +73,9 @@ function NewScreenFields({form}) {
                 onPress={choosePlaylist}
                 testID="pair-playlist"
             />
+            {form.previousScreen && (
+                <Notice message={t('screenPairing.pair.copiedSettings', {name: form.previousScreen.name})} testID="pair-copied-settings" />
+            )}
         </>
     );
 }

@@ -7,34 +7,41 @@ import {useAdapters} from 'app/providers/ServicesProvider';
 import {useActions, useDerivedValue, useRecordGetter} from 'app/store';
 import {createKeyDeriver} from 'core/actions/createKeyDeriver';
 import {findRecordByName} from 'core/primitives/names';
-import {suggestScreenName} from 'core/screens/pairing';
+import {getInitialSettings, suggestNextScreenName, suggestScreenName} from 'core/screens/pairing';
 
 const FIELD_BY_ERROR_CODE = {pairing_code_invalid: 'code', pairing_code_expired: 'code', rate_limited: 'code'};
 
-/** Returns `useForm`'s result with `suggestedName` and `nameWarning`. With `screenId`, the code's player replaces that screen's. */
-export function usePairingForm({screenId, initialCode = '', onPaired}) {
+/**
+ * Returns `useForm`'s result with `suggestedName`, `nameWarning` and `previousScreen`. With `screenId`, the code's player replaces that
+ * screen's. With `previousScreenId`, the new screen gets that screen's playlists and settings, and the next name of its series.
+ */
+export function usePairingForm({screenId, previousScreenId, initialCode = '', onPaired}) {
     const {t} = useTranslation();
     const {deviceInfo, haptics} = useAdapters();
-    const {pairScreen} = useActions();
+    const {pairScreen, updateScreen} = useActions();
     const getRecord = useRecordGetter();
     const [deriveKey] = useState(createKeyDeriver);
+    const [previousScreen] = useState(() => getRecord('screens', previousScreenId));
     // A null name has not been edited, and follows the suggestion.
-    const [initialValues] = useState({code: initialCode, name: null, playlistId: null});
+    const [initialValues] = useState({code: initialCode, name: null, playlistId: previousScreen?.playlistId ?? null});
     const [submittedName, setSubmittedName] = useState(null);
     const suggestedName = useDerivedValue(
         'screens',
-        useCallback((screens) => suggestScreenName(screens, (number) => t('screenPairing.pair.suggestedName', {number})), [t]),
+        useCallback(
+            (screens) =>
+                previousScreen
+                    ? suggestNextScreenName(screens, previousScreen.name)
+                    : suggestScreenName(screens, (number) => t('screenPairing.pair.suggestedName', {number})),
+            [previousScreen, t],
+        ),
     );
 
     const schema = useMemo(() => {
-        const timeZone = deviceInfo.getTimeZone();
         const createRequest = ({code, name, playlistId}) =>
-            screenId
-                ? {code, screenId}
-                : {code, name: name?.trim() || suggestedName, playlistId: getRecord('playlists', playlistId)?.id, timeZone};
+            screenId ? {code, screenId} : {code, name: name?.trim() || suggestedName, playlistId: getRecord('playlists', playlistId)?.id};
 
         return z.preprocess(createRequest, pairingRequestSchema);
-    }, [deviceInfo, getRecord, screenId, suggestedName]);
+    }, [getRecord, screenId, suggestedName]);
 
     const form = useForm({schema, initialValues, onSubmit: submitRequest, fieldByErrorCode: FIELD_BY_ERROR_CODE});
     const typedName = form.values.name ?? '';
@@ -50,7 +57,13 @@ export function usePairingForm({screenId, initialCode = '', onPaired}) {
             setSubmittedName(request.name);
         }
 
-        const screen = await pairScreen(request, deriveKey(request.code));
+        const settings = screenId ? {} : getInitialSettings(previousScreen, deviceInfo.getTimeZone());
+        const screen = await pairScreen({...request, ...settings}, deriveKey(request.code));
+        const additionalPlaylistIds = (previousScreen?.additionalPlaylistIds ?? []).filter((id) => getRecord('playlists', id));
+
+        if (additionalPlaylistIds.length > 0) {
+            await updateScreen(screen.id, {additionalPlaylistIds});
+        }
 
         haptics.triggerFeedback('success');
         onPaired(screen);
@@ -59,6 +72,7 @@ export function usePairingForm({screenId, initialCode = '', onPaired}) {
     return {
         ...form,
         suggestedName,
+        previousScreen,
         nameWarning: isNameUsed && typedName !== submittedName ? t('screenSettings.settings.duplicateName') : null,
     };
 }

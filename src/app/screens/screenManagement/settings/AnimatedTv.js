@@ -1,12 +1,13 @@
-import {computeContentRect, computeViewportSize} from '@vitrina/contract';
-import {useState} from 'react';
+import {computeContentRect, computeDisplayRect, computeViewportSize, rotateInsets} from '@vitrina/contract';
+import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import Animated, {useAnimatedStyle, useDerivedValue, withTiming} from 'react-native-reanimated';
+import Animated, {useAnimatedStyle, useDerivedValue, useSharedValue, withTiming} from 'react-native-reanimated';
 import {fitSize, getNearestAngle} from 'core/screens/previewGeometry';
 import {getPanelBounds, TvFrame} from '../TvFrame';
-import {PreviewPicture} from './PreviewPicture';
+import {PreviewBackdrop, PreviewPicture} from './PreviewPicture';
 
 const TIMING = {duration: 320};
+const FADE_TIMING = {duration: 600};
 
 function useAnimatedSize({width, height}) {
     return useAnimatedStyle(() => ({width: withTiming(width, TIMING), height: withTiming(height, TIMING)}));
@@ -30,13 +31,22 @@ function useContainedRotation(angle, {width, height}, maxHeight) {
     });
 }
 
-function AnimatedContent({rect, picture}) {
-    const {x, y} = rect;
-    const position = useAnimatedStyle(() => ({left: withTiming(x, TIMING), top: withTiming(y, TIMING)}));
+function useAnimatedRect({x, y, ...size}) {
+    return [styles.positioned, useAnimatedStyle(() => ({left: withTiming(x, TIMING), top: withTiming(y, TIMING)})), useAnimatedSize(size)];
+}
+
+function AnimatedLayer({preview: {picture, backdrop, layout}, panelSize, fadesIn}) {
+    const opacity = useSharedValue(fadesIn ? 0 : 1);
+    const opacityStyle = useAnimatedStyle(() => ({opacity: opacity.get()}));
+
+    useEffect(() => opacity.set(withTiming(1, FADE_TIMING)), [opacity]);
 
     return (
-        <Animated.View style={[styles.content, position, useAnimatedSize(rect)]}>
-            <PreviewPicture picture={picture} />
+        <Animated.View style={[StyleSheet.absoluteFill, opacityStyle]}>
+            <PreviewBackdrop backdrop={backdrop} />
+            <Animated.View style={useAnimatedRect(computeContentRect({...layout, panelSize}))}>
+                <PreviewPicture picture={picture} />
+            </Animated.View>
         </Animated.View>
     );
 }
@@ -45,9 +55,10 @@ function AnimatedContent({rect, picture}) {
  * The TV as its viewer sees it. The player turns the viewport clockwise on the panel, so a TV that is mounted to match is turned by the
  * same angle the other way, and the content stays upright.
  *
- * @param {{preview: object, bounds: object, contentKey: ?string}} props A new `contentKey` replaces the picture without an animation.
+ * @param {{layers: Array<{id: string, preview: object}>, bounds: object}} props A second layer fades in over the first.
  */
-export function AnimatedTv({preview: {picture, layout}, bounds, contentKey}) {
+export function AnimatedTv({layers, bounds}) {
+    const {layout} = layers[0].preview;
     const {rotation} = layout;
     const [previousAngle, setPreviousAngle] = useState(rotation);
     const angle = getNearestAngle(previousAngle, rotation);
@@ -56,6 +67,7 @@ export function AnimatedTv({preview: {picture, layout}, bounds, contentKey}) {
     const panelSize = computeViewportSize(viewportSize, rotation);
     const frameStyle = useContainedRotation(-angle, panelSize, panelBounds.height);
     const viewportStyle = [useAnimatedSize(viewportSize), useAnimatedRotation(angle)];
+    const displayAreaStyle = useAnimatedRect(computeDisplayRect({panelSize: viewportSize, insets: rotateInsets(layout.insets, rotation)}));
 
     if (angle !== previousAngle) {
         setPreviousAngle(angle);
@@ -64,10 +76,14 @@ export function AnimatedTv({preview: {picture, layout}, bounds, contentKey}) {
     return (
         <TvFrame hasPowerLight style={frameStyle} panelStyle={useAnimatedSize(panelSize)} testID="preview-panel">
             <Animated.View style={viewportStyle}>
-                <AnimatedContent key={contentKey} rect={computeContentRect({...layout, panelSize})} picture={picture} />
+                <Animated.View style={displayAreaStyle}>
+                    {layers.map(({id, preview}, index) => (
+                        <AnimatedLayer key={id} preview={preview} panelSize={panelSize} fadesIn={index > 0} />
+                    ))}
+                </Animated.View>
             </Animated.View>
         </TvFrame>
     );
 }
 
-const styles = StyleSheet.create({content: {position: 'absolute'}});
+const styles = StyleSheet.create({positioned: {position: 'absolute', overflow: 'hidden'}});

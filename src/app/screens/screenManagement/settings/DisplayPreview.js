@@ -1,6 +1,6 @@
 import {faChevronLeft} from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
-import {computeViewportSize, getOrientation} from '@vitrina/contract';
+import {computeViewport, getOrientation} from '@vitrina/contract';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Card, IconButton, Row, Text} from 'app/components';
 import {useMeasuredWidth} from 'app/hooks';
@@ -9,26 +9,22 @@ import {SPACING, useIsWideLayout} from 'app/theme';
 import {formatSize} from '../screenText';
 import {AnimatedTv} from './AnimatedTv';
 
-// On a phone, this share of the window's height leaves the rotation tiles on view without scrolling.
-const HEIGHT_RATIOS = {narrow: 0.21, wide: 0.28};
+// On a phone, this share of the window's height leaves the rotation and resize mode tiles on view without scrolling.
+const HEIGHT_RATIOS = {narrow: 0.17, wide: 0.28};
 
-/** @param {{preview: object, media?: MediaItem, itemIndex: number, itemCount: number, onIndexChange: (index: number) => void}} props */
-export function DisplayPreview({preview, media, itemIndex, itemCount, onIndexChange}) {
+/** Takes the result of `useScreenPreview`. `isCompact` makes it lower and omits the captions, for a sheet. */
+export function DisplayPreview({preview, layers, media, itemIndex, itemCount, onStep, isCompact}) {
     const {t} = useTranslation();
     const [width, measurementProps] = useMeasuredWidth();
-    const height = Math.round(useWindowDimensions().height * HEIGHT_RATIOS[useIsWideLayout() ? 'wide' : 'narrow']);
+    const height = Math.round(useWindowDimensions().height * HEIGHT_RATIOS[useIsWideLayout() && !isCompact ? 'wide' : 'narrow']);
     const {layout} = preview;
     const name = media?.name ?? t('screenSettings.preview.testPattern');
     const caption = t(`screenSettings.preview.${getOrientation(layout)}`, {
-        size: formatSize(computeViewportSize(layout.panelSize, layout.rotation)),
+        size: formatSize(computeViewport(layout)),
     });
 
     function renderStepButton(step, buttonProps) {
-        return (
-            itemCount > 1 && (
-                <IconButton size={16} onPress={() => onIndexChange((itemIndex + step + itemCount) % itemCount)} {...buttonProps} />
-            )
-        );
+        return itemCount > 1 && <IconButton size={16} onPress={() => onStep(step)} {...buttonProps} />;
     }
 
     return (
@@ -36,18 +32,20 @@ export function DisplayPreview({preview, media, itemIndex, itemCount, onIndexCha
             <Row gap="none">
                 {renderStepButton(-1, {icon: faChevronLeft, label: t('screenSettings.preview.previous'), testID: 'preview-previous'})}
                 <View accessible role="img" aria-label={`${caption}, ${name}`} {...measurementProps} style={[styles.tvArea, {height}]}>
-                    {width > 0 && <AnimatedTv preview={preview} bounds={{width, height}} contentKey={media?.id} />}
+                    {width > 0 && <AnimatedTv layers={layers} bounds={{width, height}} />}
                 </View>
                 {renderStepButton(1, {icon: faChevronRight, label: t('screenSettings.preview.next'), testID: 'preview-next'})}
             </Row>
-            <View style={styles.captions}>
-                <Text variant="captionStrong" align="center" numberOfLines={1} testID="preview-item">
-                    {itemCount > 1 ? t('screenSettings.preview.position', {position: itemIndex + 1, total: itemCount, name}) : name}
-                </Text>
-                <Text variant="caption" color="textSecondary" align="center" testID="preview-caption">
-                    {caption}
-                </Text>
-            </View>
+            {!isCompact && (
+                <View style={styles.captions}>
+                    <Text variant="captionStrong" align="center" numberOfLines={1} testID="preview-item">
+                        {itemCount > 1 ? t('screenSettings.preview.position', {position: itemIndex + 1, total: itemCount, name}) : name}
+                    </Text>
+                    <Text variant="caption" color="textSecondary" align="center" testID="preview-caption">
+                        {caption}
+                    </Text>
+                </View>
+            )}
         </Card>
     );
 }

@@ -1,43 +1,43 @@
-import {parseResolution} from '@vitrina/contract';
-import {useCallback, useState} from 'react';
 import {SectionHeader, Stack, Text} from 'app/components';
-import {useNow} from 'app/hooks';
 import {useFormatters, useTranslation} from 'app/i18n';
-import {useDerivedValue, useRecord, useRecordGetter} from 'app/store';
-import {classifyResizeEffect, createPreview} from 'core/screens/previewGeometry';
-import {listPreviewMediaIds} from 'core/screens/screenContent';
+import {CropButtons} from 'app/screens/media/cropSettings/CropControls';
+import {classifyResizeEffect} from 'core/screens/previewGeometry';
 import {useOrientationSheet} from '../useOrientationSheet';
 import {useScreenUpdates} from '../useScreenUpdates';
 import {DisplayPreview} from './DisplayPreview';
 import {ResizeModeTiles, RotationTiles} from './DisplayTiles';
+import {useScreenPreview} from './useScreenPreview';
 
-function usePreviewItem(screen) {
-    const getRecord = useRecordGetter();
-    const nowMs = useNow();
-    const [selectedMediaId, setSelectedMediaId] = useState(null);
-    const mediaIds = useDerivedValue(
-        ['playlists', 'media'],
-        useCallback(() => listPreviewMediaIds(screen, getRecord, nowMs), [screen, getRecord, nowMs]),
-    );
-    const itemIndex = Math.max(mediaIds.indexOf(selectedMediaId), 0);
+function getBarsTextName({layout, backdrop}) {
+    if (layout.cropAllowed === false && layout.resizeMode !== 'fit') {
+        return 'neverCropped';
+    }
 
-    return {
-        media: useRecord('media', mediaIds[itemIndex]),
-        itemIndex,
-        itemCount: mediaIds.length,
-        onIndexChange: (index) => setSelectedMediaId(mediaIds[index]),
-    };
+    return backdrop ? 'coloredBars' : 'bars';
 }
 
-/** The live preview with the edited `rotation` and `resizeMode`. */
-export function DisplaySettings({screen, rotation, resizeMode, onEdit, onDiscardEdit}) {
+function ResizeEffect({preview, media}) {
     const {t} = useTranslation();
     const {formatPercent} = useFormatters();
+    const {type, ratio} = classifyResizeEffect(preview.layout);
+    const textName = type === 'bars' ? getBarsTextName(preview) : type;
+
+    return (
+        <>
+            <Text variant="caption" color="textSecondary" aria-live="polite" testID="resize-effect">
+                {t(`screenSettings.effects.${textName}`, {percent: formatPercent(ratio)})}
+            </Text>
+            {type === 'crop' && media && <CropButtons media={media} layout={preview.layout} />}
+        </>
+    );
+}
+
+/** The live preview, the rotation and the resize mode of `screen`, which has the unsaved settings. */
+export function DisplaySettings({screen, onEdit, onDiscardEdit}) {
+    const {t} = useTranslation();
     const [saveChanges] = useScreenUpdates();
     const showOrientationSheet = useOrientationSheet(screen.id, saveChanges);
-    const previewItem = usePreviewItem(screen);
-    const preview = createPreview(previewItem.media, {panelSize: parseResolution(screen.resolution), rotation, resizeMode});
-    const effect = classifyResizeEffect(preview.layout);
+    const screenPreview = useScreenPreview(screen);
     const isOnline = screen.status === 'online';
 
     const orientationAction = {
@@ -50,19 +50,17 @@ export function DisplaySettings({screen, rotation, resizeMode, onEdit, onDiscard
 
     return (
         <Stack>
-            <DisplayPreview preview={preview} {...previewItem} />
+            <DisplayPreview {...screenPreview} />
             <SectionHeader title={t('screenSettings.fields.rotation')} action={orientationAction} />
             {!isOnline && (
                 <Text variant="caption" color="textSecondary">
                     {t('screenSettings.orientation.unavailable')}
                 </Text>
             )}
-            <RotationTiles value={rotation} onChange={(value) => onEdit('rotation', value)} />
+            <RotationTiles value={screen.rotation} onChange={(value) => onEdit('rotation', value)} />
             <SectionHeader title={t('screenSettings.fields.resizeMode')} />
-            <ResizeModeTiles value={resizeMode} onChange={(value) => onEdit('resizeMode', value)} preview={preview} />
-            <Text variant="caption" color="textSecondary" aria-live="polite" testID="resize-effect">
-                {t(`screenSettings.effects.${effect.type}`, {percent: formatPercent(effect.ratio)})}
-            </Text>
+            <ResizeModeTiles value={screen.resizeMode} onChange={(value) => onEdit('resizeMode', value)} preview={screenPreview.preview} />
+            <ResizeEffect {...screenPreview} />
         </Stack>
     );
 }

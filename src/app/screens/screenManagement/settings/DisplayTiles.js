@@ -1,15 +1,14 @@
-import {computeContentRect, computeViewportSize, RESIZE_MODES, ROTATIONS} from '@vitrina/contract';
-import {View} from 'react-native';
+import {RESIZE_MODES, ROTATIONS} from '@vitrina/contract';
+import {StyleSheet, View} from 'react-native';
 import Svg, {G, Path, Rect} from 'react-native-svg';
 import {Grid, Tile} from 'app/components';
 import {useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
-import {createUseStyles, useTheme} from 'app/theme';
-import {fitSize} from 'core/screens/previewGeometry';
+import {useTheme} from 'app/theme';
 import {formatRotation} from '../screenText';
-import {PreviewPicture} from './PreviewPicture';
+import {ViewportPreview} from './PreviewPicture';
 
-const MINIATURE_BOUNDS = {width: 76, height: 60};
+const MINIATURE_BOUNDS = {width: 76, height: 44};
 
 function ChoiceTiles({label, choices, formatChoice, renderPicture, value, onChange, testID}) {
     const {haptics} = useAdapters();
@@ -57,18 +56,10 @@ function RotationDiagram({rotation, isSelected}) {
     );
 }
 
-function PanelMiniature({preview: {picture, layout}, resizeMode}) {
-    const styles = useStyles();
-    const viewportSize = fitSize(computeViewportSize(layout.panelSize, layout.rotation), MINIATURE_BOUNDS);
-    const {x, y, ...size} = computeContentRect({contentSize: layout.contentSize, panelSize: viewportSize, rotation: 0, resizeMode});
-
+function PanelMiniature({preview, resizeMode}) {
     return (
         <View aria-hidden style={styles.miniature}>
-            <View style={[styles.panel, viewportSize]}>
-                <View style={[styles.content, size, {left: x, top: y}]}>
-                    <PreviewPicture key={picture?.uri} isSmall picture={picture} />
-                </View>
-            </View>
+            <ViewportPreview preview={{...preview, layout: {...preview.layout, resizeMode}}} bounds={MINIATURE_BOUNDS} />
         </View>
     );
 }
@@ -104,8 +95,4 @@ export function ResizeModeTiles({preview, ...fieldProps}) {
     );
 }
 
-const useStyles = createUseStyles((colors) => ({
-    miniature: {height: MINIATURE_BOUNDS.height, justifyContent: 'center'},
-    panel: {borderRadius: 3, backgroundColor: colors.panel, overflow: 'hidden'},
-    content: {position: 'absolute'},
-}));
+const styles = StyleSheet.create({miniature: {height: MINIATURE_BOUNDS.height, justifyContent: 'center'}});

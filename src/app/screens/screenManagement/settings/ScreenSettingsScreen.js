@@ -7,8 +7,12 @@ import {useActions, useRecordGetter} from 'app/store';
 import {SPACING, useIsWideLayout} from 'app/theme';
 import {useScreenUpdates} from '../useScreenUpdates';
 import {ConflictNotice} from './ConflictNotice';
+import {CopySettingsRow} from './CopySettingsRow';
 import {DisplaySettings} from './DisplaySettings';
+import {InsetsRow} from './insets/InsetsRow';
+import {PlaybackRow} from './PlaybackRow';
 import {NameRow, OperatingHoursRow, TimeZoneRow} from './SettingRows';
+import {SettingSwitch} from './SettingSwitch';
 
 function PlayerRows({screen: {id, name}, onReplacePlayer, onUnpaired}) {
     const {t} = useTranslation();
@@ -90,23 +94,23 @@ export function ScreenSettingsScreen({screen, draft, onSaved, onReplacePlayer, o
             footer={footer}
             testID="screen-settings">
             <Grid columnCount={isWideLayout ? 2 : 1} gap="lg">
-                <DisplaySettings
-                    screen={screen}
-                    rotation={values.rotation}
-                    resizeMode={values.resizeMode}
-                    onEdit={editField}
-                    onDiscardEdit={discardEdit}
-                />
+                <DisplaySettings screen={values} onEdit={editField} onDiscardEdit={discardEdit} />
                 <Stack>
+                    <RowGroup>
+                        <SettingSwitch field="background" {...getFieldProps('background')} />
+                        <InsetsRow draft={draft} screen={values} screenId={screen.id} />
+                    </RowGroup>
                     <RowGroup>
                         <NameRow screenId={screen.id} {...getFieldProps('name')} />
                         <TimeZoneRow {...getFieldProps('timeZone')} />
                         <OperatingHoursRow {...getFieldProps('operatingHours')} />
+                        <PlaybackRow draft={draft} screen={values} screenIds={[screen.id]} />
                     </RowGroup>
                     <Text variant="caption" color="textSecondary">
                         {t('screenSettings.settings.operatingHoursHint')}
                     </Text>
                     <Deferred>
+                        <CopySettingsRow draft={draft} excludedScreenId={screen.id} />
                         <SectionHeader title={t('screens.player.title')} />
                         <PlayerRows screen={screen} onReplacePlayer={onReplacePlayer} onUnpaired={onUnpaired} />
                     </Deferred>

@@ -13,7 +13,7 @@ import {findRecordByName} from 'core/primitives/names';
 import {getTimeZoneCity, listTimeZoneOptions} from 'core/screens/timeZones';
 
 /** `requestValue` opens an overlay and resolves to the new value, or to undefined when it is dismissed. */
-function SettingRow({value, valueText, requestValue, onChange, ...rowProps}) {
+export function SettingRow({value, valueText, requestValue, onChange, ...rowProps}) {
     const {t} = useTranslation();
 
     async function editValue() {

@@ -1,0 +1,70 @@
+import {faMinus} from '@fortawesome/free-solid-svg-icons/faMinus';
+import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
+import {Grid, IconButton, ListRow, RowGroup, TextField} from 'app/components';
+import {useTranslation} from 'app/i18n';
+import {computeInsetPixels, stepInset} from 'core/screens/insetEditing';
+
+const ROW_EDGES = ['top', 'bottom', 'left', 'right'];
+const PIXEL_FIELDS = ['width', 'height', 'x', 'y'];
+const STEP_BUTTONS = [
+    {name: 'decrease', direction: -1, icon: faMinus},
+    {name: 'increase', direction: 1, icon: faPlus},
+];
+
+/** `insets` and `panelSize` are upright. */
+export function EdgeSteppers({insets, panelSize, onChange}) {
+    const {t} = useTranslation();
+
+    function renderStepButton(edge, {name, direction, icon}) {
+        const steppedInsets = stepInset(insets, {edge, direction, panelSize});
+
+        return (
+            <IconButton
+                key={name}
+                icon={icon}
+                size={14}
+                label={t(`screenSettings.insets.steps.${name}`, {edge: t(`screenSettings.edges.${edge}`)})}
+                disabled={steppedInsets[edge] === insets[edge]}
+                onPress={() => onChange(steppedInsets)}
+                testID={`inset-${edge}-${name}`}
+            />
+        );
+    }
+
+    return (
+        <RowGroup>
+            {ROW_EDGES.map((edge) => (
+                <ListRow
+                    key={edge}
+                    label={t(`screenSettings.edges.${edge}`)}
+                    value={`${computeInsetPixels(insets, edge, panelSize)} px`}
+                    actions={STEP_BUTTONS.map((button) => renderStepButton(edge, button))}
+                    aria-live="polite"
+                    testID={`inset-${edge}`}
+                />
+            ))}
+        </RowGroup>
+    );
+}
+
+/** `texts` is the result of `formatPixelArea`, and `rangeByInvalidField` is from `parsePixelArea`. */
+export function PixelFields({texts, rangeByInvalidField, onChange}) {
+    const {t} = useTranslation();
+
+    return (
+        <Grid columnCount={2}>
+            {PIXEL_FIELDS.map((field) => (
+                <TextField
+                    key={field}
+                    selectTextOnFocus
+                    inputMode="numeric"
+                    label={t(`screenSettings.insets.pixelFields.${field}`)}
+                    value={texts[field]}
+                    error={rangeByInvalidField[field] && t('screenSettings.insets.pixelRange', rangeByInvalidField[field])}
+                    onChangeText={(text) => onChange({...texts, [field]: text})}
+                    testID={`inset-pixels-${field}`}
+                />
+            ))}
+        </Grid>
+    );
+}
