@@ -23,3 +23,15 @@ for (const [rotation, expectedSize] of [
         });
     }
 }
+
+test('a screenshot has the size of the display area, and the backdrop beside an item that may not be cropped', async () => {
+    const jpeg = await renderScreenshot({
+        config: {rotation: 0, resizeMode: 'fill', background: 'auto', insets: {top: 0, right: 0, bottom: 0.5, left: 0}},
+        item: {...item, cropAllowed: false, backdrop: {color: '#ff0000'}},
+        resolution: '1920x1080',
+        convertToLocalUrl: String,
+    });
+    const {data, info} = await sharp(jpeg).raw().toBuffer({resolveWithObject: true});
+
+    assert.deepEqual([info.width, info.height, data[0] > 240, data[1] < 16], [1280, 360, true, true]);
+});

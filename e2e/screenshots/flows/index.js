@@ -1,5 +1,6 @@
 import {captureDashboard, captureSettings, captureSignIn, captureSignUp} from './accountFlows.js';
 import {captureDeletedRecords, capturePlaylistConflict} from './concurrentEditFlows.js';
+import {captureDisplaySettings} from './displayFlows.js';
 import {captureMedia, captureMediaWarnings, captureReplacement, captureUploads, captureWebPages} from './mediaFlows.js';
 import {capturePlayback} from './playerFlows.js';
 import {captureAssignment, capturePlaylists, captureReports} from './playlistFlows.js';
@@ -18,6 +19,7 @@ export const FLOWS = {
     screen: captureScreenDetail,
     'screen-problems': captureScreenProblems,
     scheduled: captureScheduledPlaylists,
+    display: captureDisplaySettings,
     pairing: capturePairing,
     playback: capturePlayback,
     media: captureMedia,
