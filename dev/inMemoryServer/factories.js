@@ -1,6 +1,6 @@
 // Each factory returns a complete record that matches its contract schema. `fields` overrides the defaults.
 
-import {DEFAULT_SCREEN_SETTINGS} from '@vitrina/contract';
+import {DEFAULT_SCREEN_SETTINGS, getMediaType} from '@vitrina/contract';
 
 let idCount = 0;
 
@@ -81,6 +81,8 @@ export function buildMedia({type = 'image', ...fields} = {}) {
         height: 1080,
         durationSec: null,
         hideOverlays: false,
+        cropAllowed: getMediaType({type}).isCropAllowedByDefault,
+        focalPoint: null,
         uploadedAt: getCurrentInstant(),
         status: 'ready',
         updatePending: false,

@@ -21,6 +21,8 @@ export function createScreenActions(store) {
     return {
         ...createScreenUpdateActions(store, writer),
         ...createOverrideActions(store, writer),
+        calibrateScreen: (id, insets) => api.calibrateScreen(id, insets),
+        stopCalibratingScreen: (id) => api.sendScreenCommand(id, 'stop-calibrate'),
         ...deduplicateActions({
             pairScreen: applyEditsOnRetry((request, key) => writer.writeRecord(request.screenId, () => api.pairScreen(request, key)), {
                 updateRecord: writer.updateRecord,

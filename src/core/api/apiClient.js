@@ -125,6 +125,7 @@ export function createApiClient({sendRequest}) {
         /** Resolves once the player has confirmed the command. */
         sendScreenCommand: (id, commandName, idempotencyKey) =>
             callApi('POST', `/screens/${id}/${commandName}`, {query: {confirm: true}, body: {}, idempotencyKey}),
+        calibrateScreen: (id, insets) => callApi('POST', `/screens/${id}/calibrate`, {query: {confirm: true}, body: {insets}}),
         restartScreens: (screenIds, idempotencyKey) =>
             callApi('POST', '/screens/restart', {
                 query: {confirm: true},

@@ -27,7 +27,10 @@ test.each(['1024', ' 1 024', '1.024', '1,024 px'])('the width "%s" is 1024', (wi
 });
 
 test.each(['', '68', '1367', '-100', '100.5', 'wide'])('the width "%s" is refused with its range', (width) => {
-    expect(parsePixelArea({x: '0', y: '0', width, height: '768'}, PANEL_SIZE)).toEqual({insets: null, rangeByInvalidField: {width: {min: 69, max: 1366}}});
+    expect(parsePixelArea({x: '0', y: '0', width, height: '768'}, PANEL_SIZE)).toEqual({
+        insets: null,
+        rangeByInvalidField: {width: {min: 69, max: 1366}},
+    });
 });
 
 test.each([1, -1])('steps in direction %d stop at insets that the server accepts', (direction) => {

@@ -1,18 +1,10 @@
 import {computeViewport} from '@vitrina/contract';
 import {useCallback, useState} from 'react';
 import {useNow} from 'app/hooks';
-import {useSignPreview} from 'app/screens/signs/useSignPreview';
+import {useLaidOutMedia} from 'app/screens/signs/useLaidOutMedia';
 import {useDerivedValue, useRecord, useRecordGetter} from 'app/store';
 import {createPreview, getLayoutSettings} from 'core/screens/previewGeometry';
 import {listPreviewMediaIds} from 'core/screens/screenContent';
-
-/** Returns `media` as the screen gets it: a sign is laid out for the viewport. */
-function useLaidOutMedia(media, settings) {
-    const viewport = computeViewport(settings);
-    const {pictureUrls: [url], isCurrent} = useSignPreview(media?.sign, [viewport.width / viewport.height]);
-
-    return isCurrent && url ? {...media, ...viewport, url, thumbnailUrl: url} : media;
-}
 
 /** Returns the props of a DisplayPreview of `screen`, which may have unsaved settings. */
 export function useScreenPreview(screen) {
@@ -27,7 +19,7 @@ export function useScreenPreview(screen) {
     const media = useRecord('media', mediaIds[itemIndex]);
     const previousMedia = useRecord('media', previousMediaId);
     const settings = getLayoutSettings(screen);
-    const preview = createPreview(useLaidOutMedia(media, settings), settings);
+    const preview = createPreview(useLaidOutMedia(media, computeViewport(settings)), settings);
     const previousLayers =
         previousMedia && screen.transition === 'fade'
             ? [{id: `${stepCount - 1}:${previousMediaId}`, preview: createPreview(previousMedia, settings)}]
