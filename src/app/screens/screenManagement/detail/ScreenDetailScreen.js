@@ -66,9 +66,18 @@ export function ScreenDetailScreen({
     const applyState = useApplyState(screen, {isSaving, hasFailed: useHasFailedWrite(screen)});
     const lastChangedGroup = useLastChangedGroup(screen);
     const isOverrideChange = lastChangedGroup === 'content' && Boolean(screen.contentOverride);
+    const isCompactLayout = useIsCompactLayout();
     // A compact row or an override's has no room for the badge, so it goes to the status line, as for a change made in Screen settings.
-    const badgeGroup = useIsCompactLayout() || isOverrideChange ? 'settings' : lastChangedGroup;
+    const badgeGroup = isCompactLayout || isOverrideChange ? 'settings' : lastChangedGroup;
     const badges = {[badgeGroup]: <ApplyBadge applyState={applyState} />};
+    // On a small phone, the notices would push Settings out of view. "Offline" needs no explanation beside it.
+    const areNoticesFirst = !isCompactLayout && screen.status !== 'offline';
+    const notices = (
+        <>
+            <StatusNotice screen={screen} />
+            {screen.cloneCodes.length > 0 && <CloneNotice screen={screen} onPairClone={onPairClone} />}
+        </>
+    );
 
     return (
         <Page
@@ -90,8 +99,7 @@ export function ScreenDetailScreen({
             {isNewlyPaired && <OrientationOffer screen={screen} saveChanges={saveChanges} />}
             <Screenshot screen={screen} />
             <StatusSummary screen={screen} applyState={applyState} badge={badges.settings} />
-            <StatusNotice screen={screen} />
-            {screen.cloneCodes.length > 0 && <CloneNotice screen={screen} onPairClone={onPairClone} />}
+            {areNoticesFirst && notices}
             <PlaybackControls
                 screen={screen}
                 applyState={applyState}
@@ -101,6 +109,7 @@ export function ScreenDetailScreen({
             />
             <ApplyNotice applyState={applyState} />
             <Button icon={faSliders} label={t('screens.detail.settings')} onPress={onOpenSettings} testID="screen-open-settings" />
+            {!areNoticesFirst && notices}
             <PlayerCommands screen={screen} applyState={applyState} />
             <ScreenProperties screen={screen} />
             {screen.offlineCapable === false && !screen.playback?.isStorageFull && (
