@@ -35,6 +35,9 @@ export const DURATIONS_SEC_BY_MEDIA_NAME = {
     'Guest Wi-Fi': 8,
 };
 
+/** The last day of these items, in days from the seeding. */
+export const END_DAY_OFFSETS_BY_MEDIA_NAME = {'Ceramics sale': 4, 'Cake of the week': 2, 'Winter weekends': 40};
+
 export const PLAYLISTS = [
     {
         name: 'Breakfast',
@@ -84,11 +87,11 @@ export const PLAYLISTS = [
     },
 ];
 
-const ALL_DAY = ['00:00', '24:00'];
+export const ALL_DAY = ['00:00', '24:00'];
 
 /**
  * `playlistNames` start with the main one, which has no schedule, so that something plays at any hour. `poweredHours` shape the
- * play history. `firstItemIndex` keeps screens with the same playlist on different items.
+ * play history. `firstItemIndex` keeps screens with the same playlist on different items. `appendedPlaylistName` is an override.
  */
 export const SCREENS = [
     {name: 'Breakfast room', playlistNames: ['Hotel welcome', 'Breakfast'], poweredHours: ['06:00', '11:00']},
@@ -110,6 +113,7 @@ export const SCREENS = [
     {name: 'Lobby', playlistNames: ['Hotel welcome'], poweredHours: ALL_DAY, firstItemIndex: 5, resolution: '3840x2160'},
     {
         name: 'Pool',
+        appendedPlaylistName: 'Shop and offers',
         playlistNames: ['Spa and pool'],
         poweredHours: ['07:00', '22:00'],
         settings: {resizeMode: 'fill', operatingHours: createDailySchedule(['07:00', '22:00'])},
@@ -120,7 +124,16 @@ export const SCREENS = [
         name: 'Shop window',
         playlistNames: ['Shop and offers'],
         poweredHours: ['09:00', '20:00'],
-        settings: {rotation: 90, operatingHours: createDailySchedule(['09:00', '20:00'])},
+        settings: {
+            rotation: 90,
+            closedBehavior: 'black',
+            operatingHours: {
+                days: [1, 2, 3, 4, 5],
+                startTime: '09:00',
+                endTime: '20:00',
+                additionalWindows: [{days: [6, 7], startTime: '08:00', endTime: '22:00'}],
+            },
+        },
     },
     {name: 'Spa entrance', playlistNames: ['Spa and pool'], poweredHours: ['10:00', '21:00'], firstItemIndex: 1, offlineMinutes: 26 * 60},
     {

@@ -1,13 +1,34 @@
+import {addCalendarDays, getZonedDateEndMs, getZonedTime} from '@vitrina/contract';
 import pMap from 'p-map';
 import {LATEST_PLAYER_VERSION} from '../../server/features/screens/latestPlayerVersion.js';
 import {registerClone} from '../../server/features/screens/registrations.js';
 import {createToken, hashToken} from '../../server/platform/http/tokens.js';
 import {waitUntil} from '../../server/testing/waitUntil.js';
 import {startSimulatedPlayer} from '../simulatedPlayers/simulatedPlayer.js';
-import {createDailySchedule, DURATIONS_SEC_BY_MEDIA_NAME, PLAYLISTS, SCREENS, TIME_ZONE} from './hotel.js';
+import {
+    ALL_DAY,
+    createDailySchedule,
+    DURATIONS_SEC_BY_MEDIA_NAME,
+    END_DAY_OFFSETS_BY_MEDIA_NAME,
+    PLAYLISTS,
+    SCREENS,
+    TIME_ZONE,
+} from './hotel.js';
 
 function selectByNames(records, names) {
     return names.flatMap((name) => records.filter((record) => record.name === name));
+}
+
+function getLocalDate(dayOffset) {
+    return addCalendarDays(getZonedTime(Date.now(), TIME_ZONE).date, dayOffset);
+}
+
+function createItemSchedule(endDayOffset) {
+    return endDayOffset && {...createDailySchedule(ALL_DAY), endDate: getLocalDate(endDayOffset)};
+}
+
+function createAppendedOverride(playlist) {
+    return playlist && {playlistId: playlist.id, mode: 'append', expiresAt: new Date(getZonedDateEndMs(getLocalDate(2), TIME_ZONE))};
 }
 
 export function seedPlaylists(client, media) {
@@ -18,6 +39,7 @@ export function seedPlaylists(client, media) {
             items: selectByNames(media, mediaNames).map((item) => ({
                 mediaId: item.id,
                 durationSec: DURATIONS_SEC_BY_MEDIA_NAME[item.name],
+                schedule: createItemSchedule(END_DAY_OFFSETS_BY_MEDIA_NAME[item.name]),
             })),
         }),
     );
@@ -46,8 +68,9 @@ export function seedScreens(server, client, allPlaylists) {
         const {playerToken, pairingCode} = await client.post('/player/register', {playerVersion, resolution});
         const {id} = await client.post('/screens/pair', {code: pairingCode, name, playlistId, timeZone: TIME_ZONE});
         const player = {playerToken, playerVersion, resolution, firstItemIndex, fault: screen.fault};
+        const contentOverride = createAppendedOverride(selectByNames(allPlaylists, [screen.appendedPlaylistName])[0]);
 
-        await client.patch(`/screens/${id}`, {additionalPlaylistIds, ...screen.settings});
+        await client.patch(`/screens/${id}`, {additionalPlaylistIds, contentOverride, ...screen.settings});
 
         // An offline screen runs once, to apply its config and leave a screenshot.
         if (screen.offlineMinutes) {

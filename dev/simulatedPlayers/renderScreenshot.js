@@ -5,6 +5,7 @@ import {
     getMediaType,
     getOrientation,
     getZonedTime,
+    isScreenClosed,
     parseResolution,
 } from '@vitrina/contract';
 import sharp from 'sharp';
@@ -59,7 +60,12 @@ async function drawPicture(background, picture, layout, viewport) {
     return background.composite([{input: data, raw: info, left: x.start, top: y.start}]);
 }
 
-function drawIdleView({name, timeZone}, {width, height}) {
+function drawIdleView(config, {width, height}) {
+    if (isScreenClosed(config, Date.now())) {
+        return sharp({create: {width, height, channels: 3, background: 'black'}});
+    }
+
+    const {name, timeZone} = config;
     const time = formatTimeOfDay(getZonedTime(Date.now(), timeZone).minuteOfDay);
     const content =
         drawTitle(time, width / 2, height / 2, 160, '#F1F1EE', 'center') +

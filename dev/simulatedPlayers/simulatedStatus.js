@@ -1,5 +1,5 @@
 import {BYTES_PER_MEGABYTE} from '@vitrina/contract';
-import {listConfigItems, selectContent} from '../../player/playback/content.js';
+import {CLOSED_CONTENT, listConfigItems, listDueItems, selectContent} from '../../player/playback/content.js';
 import {createPlaybackReport} from '../../player/playback/playbackReport.js';
 
 const USER_AGENT = 'Mozilla/5.0 (SMART-TV; LINUX; Tizen 6.0) AppleWebKit/537.36 (KHTML, like Gecko) 76.0.3809.146/6.0 TV Safari/537.36';
@@ -17,8 +17,10 @@ const MEDIA_STATES_BY_FAULT = {
 export function createSimulatedStatus({config, resolution, fault, startedAt}) {
     const mediaIds = [...new Set(listConfigItems(config).map(({mediaId}) => mediaId))];
     const isStorageFull = fault === 'fullStorage';
+    const content = selectContent(config, new Date());
     const playback = createPlaybackReport({
-        dueItems: selectContent(config, new Date()).items,
+        dueItems: listDueItems(content),
+        isClosed: content === CLOSED_CONTENT,
         mediaStates: mediaIds.map((mediaId, mediaIndex) => ({
             mediaId,
             file: {},

@@ -8,6 +8,7 @@ import {captureScheduledPlaylists} from './scheduledPlaylistFlows.js';
 import {capturePairing, captureScreenDetail, captureScreenProblems, captureScreens} from './screenFlows.js';
 import {captureSigns} from './signFlows.js';
 import {captureEmptyStates, captureErrorStates, captureLoadingStates, captureOfflineStates} from './stateFlows.js';
+import {captureClosedHours, captureItemDates} from './timedContentFlows.js';
 
 /** A flow leaves the seed unchanged, so that every variant shows the same data. One that writes creates an account of its own. */
 export const FLOWS = {
@@ -20,6 +21,7 @@ export const FLOWS = {
     'screen-problems': captureScreenProblems,
     scheduled: captureScheduledPlaylists,
     display: captureDisplaySettings,
+    closed: captureClosedHours,
     pairing: capturePairing,
     playback: capturePlayback,
     media: captureMedia,
@@ -29,6 +31,7 @@ export const FLOWS = {
     'web-pages': captureWebPages,
     signs: captureSigns,
     playlists: capturePlaylists,
+    'item-dates': captureItemDates,
     assignment: captureAssignment,
     conflict: capturePlaylistConflict,
     deleted: captureDeletedRecords,

@@ -12,7 +12,8 @@ import {
  * @property {string} id
  * @property {string} name
  * @property {'none' | 'scheduled' | 'other'} remainingContent `scheduled` when the screen loses a whole playlist or its override, and keeps
- *     only playlists that are limited to some dates, days or hours. An override that expires does not count as remaining.
+ *     only playlists or items that are limited to some dates, days or hours. An override that expires does not count as
+ *     remaining.
  */
 
 const ALL_HOURS_RANK = 2;
@@ -28,8 +29,12 @@ export function listAffectedScreens({mediaIds, playlistId}, {screens, playlists,
     const describeMedia = (ids) => ({isAffected: ids.some((id) => deletedMediaIds.has(id)), isPlayable: ids.some(isRemaining)});
     const describePlaylist = ({id, items}) =>
         id === playlistId ? {isAffected: true, isPlayable: false} : describeMedia(items.map(({mediaId}) => mediaId));
+    const hasOnlyScheduledItems = ({items}) => items.every(({mediaId, schedule}) => schedule || !isRemaining(mediaId));
     const sourceByPlaylistId = new Map(
-        playlists.map((playlist) => [playlist.id, {...describePlaylist(playlist), schedule: playlist.schedule}]),
+        playlists.map((playlist) => [
+            playlist.id,
+            {...describePlaylist(playlist), schedule: playlist.schedule, hasItemGaps: hasOnlyScheduledItems(playlist)},
+        ]),
     );
 
     function describeOverride(override) {
@@ -39,17 +44,18 @@ export function listAffectedScreens({mediaIds, playlistId}, {screens, playlists,
     }
 
     function getRemainingContent(sources, timeZone) {
-        const schedules = sources
-            .filter(({isPlayable, isTemporary, schedule}) => isPlayable && !isTemporary && !hasScheduleEnded(schedule, instant, timeZone))
-            .map(({schedule}) => schedule);
-        const losesSource = sources.some(({isAffected, isPlayable}) => isAffected && !isPlayable);
-        const coversAllHours = (schedule) => getScheduleRank(schedule) >= ALL_HOURS_RANK && isScheduleActive(schedule, instant, timeZone);
+        const remainingSources = sources.filter(
+            ({isPlayable, isTemporary, schedule}) => isPlayable && !isTemporary && !hasScheduleEnded(schedule, instant, timeZone),
+        );
+        const losesSource = sources.some(({isAffected, isPlayable, hasItemGaps}) => isAffected && (!isPlayable || hasItemGaps));
+        const coversAllHours = ({schedule, hasItemGaps}) =>
+            !hasItemGaps && getScheduleRank(schedule) >= ALL_HOURS_RANK && isScheduleActive(schedule, instant, timeZone);
 
-        if (schedules.length === 0) {
+        if (remainingSources.length === 0) {
             return losesSource ? 'none' : 'other';
         }
 
-        return losesSource && !schedules.some(coversAllHours) ? 'scheduled' : 'other';
+        return losesSource && !remainingSources.some(coversAllHours) ? 'scheduled' : 'other';
     }
 
     return screens.flatMap((screen) => {

@@ -13,6 +13,7 @@ const playlists = [
     createPlaylist('eveningPoster', [posterId], EVENING),
     createPlaylist('eveningOther', [otherId], EVENING),
     createPlaylist('endedOther', [otherId], {...EVENING, endDate: '2026-12-31'}),
+    buildPlaylist({id: 'eveningItem', items: [{mediaId: posterId}, {mediaId: otherId, schedule: EVENING}]}),
 ];
 
 function getRemainingContent(deletion, screenFields) {
@@ -29,6 +30,7 @@ test.each([
     [{playlistId: 'other', additionalPlaylistIds: ['eveningPoster']}, 'other'],
     [{contentOverride: {mediaIds: [otherId, posterId], expiresAt: null}}, 'other'],
     [{playlistId: 'poster', additionalPlaylistIds: ['eveningOther']}, 'scheduled'],
+    [{playlistId: 'eveningItem'}, 'scheduled'],
     [{playlistId: 'poster', additionalPlaylistIds: ['endedOther']}, 'none'],
     [{playlistId: 'poster', contentOverride: {mediaId: otherId, expiresAt: '2027-01-05T00:00:00Z'}}, 'none'],
     [{contentOverride: {playlistId: 'eveningPoster', expiresAt: null}}, 'none'],

@@ -39,7 +39,7 @@ test('a video keeps its own length when it finishes processing and when it is re
     const {server, editor} = await openEditor();
 
     moveLastItemToStart(editor);
-    expect(editor.getDraft().content.items[0]).toEqual({id: playlist.items[2].id, mediaId: video.id});
+    expect(editor.getDraft().content.items[0]).toEqual({id: playlist.items[2].id, mediaId: video.id, schedule: null});
 
     for (const durationSec of [24, 40]) {
         server.updateRecord('media', video.id, {status: 'ready', durationSec});

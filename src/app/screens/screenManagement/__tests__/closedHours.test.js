@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {expectToast, pressControl, pressControls} from 'app/__tests__/interactions';
 import {DEFAULT_SCHEDULE} from 'core/schedule/weeklySchedule';
+import {buildScreen} from '../../../../../dev/inMemoryServer';
 import {LOBBY, LUNCH, POSTER, renderAtPath} from './screenFixtures';
 
 const days = [1, 2, 3, 4, 5];
@@ -56,4 +57,28 @@ test('Show on screen says that a closed screen stays dark, and offers Also when 
 
     await pressControls('toast-secondary-action', 'show-when-closed', 'picker-confirm');
     expect(getLobby().contentOverride).toEqual({mediaId: POSTER.id, expiresAt: '2027-01-04T22:00:00.000Z'});
+});
+
+test('Dark when closed shows in its row and in the preview, and is saved without the hours', async () => {
+    jest.setSystemTime(Date.parse('2027-01-04T07:00+02:00'));
+
+    const {listBodies} = await renderAtPath(`screens/${LOBBY.id}/settings`, {lobbyFields: {operatingHours}});
+
+    await pressControls('setting-operating-hours', 'dark-when-closed', 'schedule-done');
+    expect(screen.getByTestId('setting-operating-hours')).toHaveTextContent(/Dark when closedMon–Fri, 08:00–12:10, 13:00–18:00/);
+    expect(screen.getByTestId('preview-caption')).toHaveTextContent(/Closed until 08:00/);
+
+    await pressControl('screen-settings-save');
+    expect(listBodies('PATCH /screens/:id')).toEqual([{closedBehavior: 'black'}]);
+});
+
+test('Dark when closed in bulk leaves each screen its own hours', async () => {
+    const {listBodies} = await renderAtPath('screens', {
+        lobbyFields: {operatingHours},
+        otherScreens: [buildScreen({operatingHours: DEFAULT_SCHEDULE})],
+    });
+
+    await pressControls('screens-select', 'screens-select-all', 'screens-bulk-settings');
+    await pressControls('setting-operating-hours', 'dark-when-closed', 'schedule-done', 'bulk-settings-save');
+    expect(listBodies('PATCH /screens').map(({changes}) => changes)).toEqual([{closedBehavior: 'black'}]);
 });

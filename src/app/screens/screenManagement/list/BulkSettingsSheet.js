@@ -11,8 +11,9 @@ import {CopySettingsRow} from '../settings/CopySettingsRow';
 import {DisplayPreview} from '../settings/DisplayPreview';
 import {ResizeModeTiles, RotationTiles} from '../settings/DisplayTiles';
 import {InsetsRow} from '../settings/insets/InsetsRow';
+import {OperatingHoursRow} from '../settings/OperatingHoursRow';
 import {PLAYBACK_FIELDS, PlaybackRow} from '../settings/PlaybackRow';
-import {OperatingHoursRow, TimeZoneRow} from '../settings/SettingRows';
+import {TimeZoneRow} from '../settings/SettingRows';
 import {SettingSwitch} from '../settings/SettingSwitch';
 import {useScreenPreview} from '../settings/useScreenPreview';
 import {useSettingsDraft} from '../settings/useSettingsDraft';
@@ -112,8 +113,8 @@ export function BulkSettingsSheet({screenIds, getScreens, onSave, onClose}) {
                     {renderResetButton('timeZone')}
                 </>
                 <>
-                    <OperatingHoursRow {...getFieldProps('operatingHours')} />
-                    {renderResetButton('operatingHours')}
+                    <OperatingHoursRow draft={draft} />
+                    {renderResetButton('operatingHours', 'closedBehavior')}
                 </>
                 <>
                     <PlaybackRow draft={draft} screen={previewScreen} screenIds={screenIds} />

@@ -1,7 +1,7 @@
 import {Notice} from 'app/components';
 import {useTranslation} from 'app/i18n';
 
-const LABEL_KEYS = {name: 'common.name', soundEnabled: 'screenSettings.fields.sound'};
+const LABEL_KEYS = {name: 'common.name', soundEnabled: 'screenSettings.fields.sound', closedBehavior: 'schedule.closed.dark'};
 
 /** Names the edited settings that were saved elsewhere meanwhile. `draft` is the result of `useSettingsDraft`. */
 export function ConflictNotice({draft: {conflictingFields, discardEdit}}) {

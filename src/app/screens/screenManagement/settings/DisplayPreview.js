@@ -12,8 +12,8 @@ import {AnimatedTv} from './AnimatedTv';
 // On a phone, this share of the window's height leaves the rotation and resize mode tiles on view without scrolling.
 const HEIGHT_RATIOS = {narrow: 0.17, wide: 0.28};
 
-/** Takes the result of `useScreenPreview`. `isCompact` makes it lower and omits the captions, for a sheet. */
-export function DisplayPreview({preview, layers, media, itemIndex, itemCount, onStep, isCompact}) {
+/** Takes the result of `useScreenPreview`. `note` follows the caption. `isCompact` makes it lower and omits the captions, for a sheet. */
+export function DisplayPreview({preview, layers, media, itemIndex, itemCount, onStep, note, isCompact}) {
     const {t} = useTranslation();
     const [width, measurementProps] = useMeasuredWidth();
     const height = Math.round(useWindowDimensions().height * HEIGHT_RATIOS[useIsWideLayout() && !isCompact ? 'wide' : 'narrow']);
@@ -42,7 +42,7 @@ export function DisplayPreview({preview, layers, media, itemIndex, itemCount, on
                         {itemCount > 1 ? t('screenSettings.preview.position', {position: itemIndex + 1, total: itemCount, name}) : name}
                     </Text>
                     <Text variant="caption" color="textSecondary" align="center" testID="preview-caption">
-                        {caption}
+                        {note ? `${caption} · ${note}` : caption}
                     </Text>
                 </View>
             )}

@@ -1,6 +1,9 @@
+import {isScreenClosed} from '@vitrina/contract';
 import {SectionHeader, Stack, Text} from 'app/components';
+import {useNow} from 'app/hooks';
 import {useFormatters, useTranslation} from 'app/i18n';
 import {CropButtons} from 'app/screens/media/cropSettings/CropControls';
+import {useClosedText} from 'app/screens/schedule/useClosedText';
 import {classifyResizeEffect} from 'core/screens/previewGeometry';
 import {useOrientationSheet} from '../useOrientationSheet';
 import {useScreenUpdates} from '../useScreenUpdates';
@@ -38,6 +41,8 @@ export function DisplaySettings({screen, onEdit, onDiscardEdit}) {
     const [saveChanges] = useScreenUpdates();
     const showOrientationSheet = useOrientationSheet(screen.id, saveChanges);
     const screenPreview = useScreenPreview(screen);
+    const formatClosed = useClosedText();
+    const nowMs = useNow();
     const isOnline = screen.status === 'online';
 
     const orientationAction = {
@@ -50,7 +55,7 @@ export function DisplaySettings({screen, onEdit, onDiscardEdit}) {
 
     return (
         <Stack>
-            <DisplayPreview {...screenPreview} />
+            <DisplayPreview {...screenPreview} note={isScreenClosed(screen, nowMs) && formatClosed(screen, nowMs)} />
             <SectionHeader title={t('screenSettings.fields.rotation')} action={orientationAction} />
             {!isOnline && (
                 <Text variant="caption" color="textSecondary">

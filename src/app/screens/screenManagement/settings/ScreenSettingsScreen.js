@@ -10,8 +10,9 @@ import {ConflictNotice} from './ConflictNotice';
 import {CopySettingsRow} from './CopySettingsRow';
 import {DisplaySettings} from './DisplaySettings';
 import {InsetsRow} from './insets/InsetsRow';
+import {OperatingHoursRow} from './OperatingHoursRow';
 import {PlaybackRow} from './PlaybackRow';
-import {NameRow, OperatingHoursRow, TimeZoneRow} from './SettingRows';
+import {NameRow, TimeZoneRow} from './SettingRows';
 import {SettingSwitch} from './SettingSwitch';
 
 function PlayerRows({screen: {id, name}, onReplacePlayer, onUnpaired}) {
@@ -103,7 +104,7 @@ export function ScreenSettingsScreen({screen, draft, onSaved, onReplacePlayer, o
                     <RowGroup>
                         <NameRow screenId={screen.id} {...getFieldProps('name')} />
                         <TimeZoneRow {...getFieldProps('timeZone')} />
-                        <OperatingHoursRow {...getFieldProps('operatingHours')} />
+                        <OperatingHoursRow draft={draft} />
                         <PlaybackRow draft={draft} screen={values} screenIds={[screen.id]} />
                     </RowGroup>
                     <Text variant="caption" color="textSecondary">

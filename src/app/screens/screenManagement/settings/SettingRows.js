@@ -6,8 +6,6 @@ import {ListRow} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
-import {useScheduleEditor} from 'app/screens/schedule/useScheduleEditor';
-import {useScheduleText} from 'app/screens/schedule/useScheduleText';
 import {useRecordsGetter} from 'app/store';
 import {findRecordByName} from 'core/primitives/names';
 import {getTimeZoneCity, listTimeZoneOptions} from 'core/screens/timeZones';
@@ -81,21 +79,6 @@ export function TimeZoneRow(fieldProps) {
             valueText={fieldProps.value && getTimeZoneCity(fieldProps.value, locale)}
             requestValue={pickTimeZone}
             testID="setting-time-zone"
-        />
-    );
-}
-
-export function OperatingHoursRow(fieldProps) {
-    const {t} = useTranslation();
-    const editSchedule = useScheduleEditor();
-
-    return (
-        <SettingRow
-            {...fieldProps}
-            label={t('screenSettings.fields.operatingHours')}
-            valueText={useScheduleText(fieldProps.value)}
-            requestValue={() => editSchedule({schedule: fieldProps.value ?? null, purpose: 'operatingHours'})}
-            testID="setting-operating-hours"
         />
     );
 }
