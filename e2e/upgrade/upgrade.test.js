@@ -54,11 +54,31 @@ function createExpectedResponses() {
 }
 
 await restartOnRecording(server, recordedAt);
+// The tests below see the records and files as they are once the screens' media has its renditions.
+await server.context.scheduler.runTask('enqueueRenditionSweeps');
+await waitUntil(async () => {
+    await server.context.scheduler.runTask('publishRenditions');
+
+    return !(await server.database.queryRow(
+        `SELECT FROM graphile_worker.jobs WHERE task_identifier LIKE '%Rendition%'
+         UNION ALL SELECT FROM rendition_requests WHERE status = 'rendered'`,
+    ));
+});
 
 test('every record is intact, and the conversions that were queued finish', async () => {
     await Promise.all(['Logo', 'Unconverted'].map((name) => waitUntilProcessed(operator, findRecorded('/media', name))));
 
-    for (const [path, expected] of Object.entries(createExpectedResponses())) {
+    const expectedResponses = createExpectedResponses();
+    const uhdVideo = expectedResponses['/media'].items.find(({type, width}) => type === 'video' && width === 3_840);
+    const fullHdRendition = await server.database.queryRow(
+        "SELECT key FROM renditions WHERE media_id = $1 AND kind = 'primary' AND width = 1920",
+        [uhdVideo.id],
+    );
+
+    // The next test covers its former URL.
+    uhdVideo.url = server.context.files.getFileUrl(fullHdRendition.key);
+
+    for (const [path, expected] of Object.entries(expectedResponses)) {
         const actual = await operator.get(path);
 
         // The new player version raises alerts of its own.

@@ -109,10 +109,7 @@ export async function storeNextVersion(command, row, renditions) {
     return version;
 }
 
-/**
- * Stores the result of upgradePrimary in the item's current version. Resolves to the key of the former primary if another replaces it, so
- * that the caller deletes it later. Sends no config.
- */
+/** Stores the result of upgradePrimary in the item's current version, and sends no config. A replaced primary keeps its URL. */
 export async function storeUpgradedRenditions(command, row, {renditions, backdropColor}) {
     const {transaction} = command;
     const formerKey = row.keys_by_kind.primary;
@@ -133,8 +130,6 @@ export async function storeUpgradedRenditions(command, row, {renditions, backdro
     );
     await transaction.query('UPDATE media SET revision = revision + 1, backdrop_color = $2 WHERE id = $1', [row.id, backdropColor]);
     command.recordChange({resource: 'media', ids: [row.id]});
-
-    return retained ? null : formerKey;
 }
 
 export function deleteRenditionsByKey(command, keys) {

@@ -23,7 +23,7 @@ function cancelRequest(context, {accountId, mediaId, requestId}) {
 }
 
 // Both functions below write files, and resolve to a function that stores them in a command. That one resolves to the key of the file that
-// is deleted with the request.
+// is deleted with the request, if any.
 
 async function renderFormat(renderer, input) {
     const renditions = await renderer.renderRendition(input);

@@ -3,9 +3,10 @@ import {after, afterEach, test} from 'node:test';
 import {MS_PER_DAY} from '@vitrina/contract';
 import sharp from 'sharp';
 import {assertFields} from '../../../testing/assertFields.js';
-import {createTestImage, createUploadForm, uploadTestImage} from '../../../testing/testMedia.js';
+import {createTestImage, createUploadForm, uploadTestFile, uploadTestImage} from '../../../testing/testMedia.js';
 import {pairTestPlayer} from '../../../testing/testPlayer.js';
 import {startTestServer} from '../../../testing/testServer.js';
+import {BLUE, drawImage, RED} from '../../media/__tests__/fixtures.js';
 import {listConfigItems, listFormats, runSweep, showMedia, takeRendition, waitUntilIdle} from './support.js';
 
 const PHOTO = {width: 4_032, height: 3_024, format: 'jpeg'};
@@ -56,6 +57,18 @@ test('an assignment, an override and a new file each get their rendition', async
 
     await showMedia(operator, player, await uploadTestImage(operator, {width: 8_192, height: 512}));
     assertFields((await takeRendition(player, '1920x120@0')).item, {width: 4_096, height: 256});
+});
+
+test('the rendition of an animation keeps its frames and timing', async () => {
+    const operator = await server.createOperator();
+    const player = await pairTestPlayer(operator);
+    const frames = drawImage({width: 3_840, height: 8, pageHeight: 4}, (_x, y) => (y < 4 ? RED : BLUE));
+
+    await showMedia(operator, player, await uploadTestFile(operator, await frames.gif({delay: [100, 200]}).toBuffer()));
+
+    const bytes = await server.anonymous.get((await takeRendition(player, '1920x2@0')).rendition.url);
+
+    assertFields(await sharp(bytes).metadata(), {width: 1_920, height: 2, delay: [100, 200]});
 });
 
 test('nothing is made for a picture that is on no screen, or that is small enough', async () => {

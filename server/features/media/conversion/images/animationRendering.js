@@ -45,16 +45,17 @@ async function rotateFrames(pipeline, {frameCount, rotation}) {
     return openImage(data, {animated: true, raw: {width: rotatedFrame.info.width, height: pageHeight * frameCount, channels, pageHeight}});
 }
 
-/** Writes an animated rendition with the source's timing, and a still thumbnail. */
+/** Writes an animated rendition with the source's timing, and a still thumbnail. `plan.size` sets the frames' size before rotation. */
 export async function renderAnimation(plan) {
-    const {sourcePath, rotation} = plan;
+    const {sourcePath, rotation, size} = plan;
 
     if (plan.image.format === 'gif' && isGifTruncated(await fs.readFile(sourcePath))) {
         throw new ConversionError('file_corrupt', 'The GIF ends inside a block');
     }
 
     const {pages: frameCount, delay, loop} = await openImage(sourcePath).metadata();
-    const animation = limitSize(openImage(sourcePath, {animated: true, autoOrient: false}), RENDITION_SIZE);
+    const frames = openImage(sourcePath, {animated: true, autoOrient: false});
+    const animation = size ? frames.resize(size.width, size.height, {fit: 'fill'}) : limitSize(frames, RENDITION_SIZE);
     // An animation often starts with an empty frame.
     const middleFrame = openImage(sourcePath, {page: Math.floor(frameCount / 2), autoOrient: false});
 

@@ -33,13 +33,13 @@ function selectRenditionFormat({format, isAnimated, hasAlpha}) {
     return hasAlpha || format === 'png' || format === 'gif' ? 'png' : 'jpg';
 }
 
-async function writeOutputs({sourcePath, rotation, signal, writeRenditions}, image, renderPlan) {
+async function writeOutputs({sourcePath, rotation, size, signal, writeRenditions}, image, renderPlan) {
     const outputs = [
         {kind: 'primary', format: selectRenditionFormat(image)},
         {kind: 'thumbnail', format: image.hasAlpha ? 'png' : 'jpg'},
     ];
     const renditions = await writeRenditions(outputs, async ([rendition, thumbnail]) => {
-        await renderPlan({sourcePath, image, rotation, rendition, thumbnail}, signal);
+        await renderPlan({sourcePath, image, rotation, size, rendition, thumbnail}, signal);
 
         return Promise.all([readImageSize(rendition.path), readImageSize(thumbnail.path)]);
     });
