@@ -10,13 +10,14 @@ import {formatSize} from '../screenText';
 import {AnimatedTv} from './AnimatedTv';
 
 // On a phone, this share of the window's height leaves the rotation and resize mode tiles on view without scrolling.
-const HEIGHT_RATIOS = {narrow: 0.17, wide: 0.28};
+const HEIGHT_RATIOS = {compact: 0.17, narrow: 0.21, wide: 0.28};
 
 /** Takes the result of `useScreenPreview`. `note` follows the caption. `isCompact` makes it lower and omits the captions, for a sheet. */
 export function DisplayPreview({preview, layers, media, itemIndex, itemCount, onStep, note, isCompact}) {
     const {t} = useTranslation();
     const [width, measurementProps] = useMeasuredWidth();
-    const height = Math.round(useWindowDimensions().height * HEIGHT_RATIOS[useIsWideLayout() && !isCompact ? 'wide' : 'narrow']);
+    const layoutName = useIsWideLayout() ? 'wide' : 'narrow';
+    const height = Math.round(useWindowDimensions().height * HEIGHT_RATIOS[isCompact ? 'compact' : layoutName]);
     const {layout} = preview;
     const name = media?.name ?? t('screenSettings.preview.testPattern');
     const caption = t(`screenSettings.preview.${getOrientation(layout)}`, {
@@ -28,7 +29,7 @@ export function DisplayPreview({preview, layers, media, itemIndex, itemCount, on
     }
 
     return (
-        <Card inset style={itemCount > 1 && styles.cardWithButtons} testID="display-preview">
+        <Card inset style={itemCount > 1 && styles.cardWithButtons} testID={isCompact ? 'sheet-preview' : 'display-preview'}>
             <Row gap="none">
                 {renderStepButton(-1, {icon: faChevronLeft, label: t('screenSettings.preview.previous'), testID: 'preview-previous'})}
                 <View accessible role="img" aria-label={`${caption}, ${name}`} {...measurementProps} style={[styles.tvArea, {height}]}>

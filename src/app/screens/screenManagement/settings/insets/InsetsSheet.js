@@ -2,7 +2,7 @@ import {CALIBRATION_FRAMES, computeViewportSize, parseResolution, rotateInsets} 
 import isEqual from 'fast-deep-equal/es6';
 import {useContext, useState} from 'react';
 import {View} from 'react-native';
-import {Button, Grid, SectionHeader, Sheet, Stack, Text, Tile} from 'app/components';
+import {Button, Grid, SectionHeader, SegmentedControl, Sheet, Stack, Text, Tile} from 'app/components';
 import {OverlayEntryContext} from 'app/components/overlays/OverlayFrame';
 import {useFormatters, useTranslation} from 'app/i18n';
 import {createUseStyles} from 'app/theme';
@@ -80,6 +80,10 @@ export function InsetsSheet({screen, screenId, hasMixedPanels, enqueueTask, onCl
         }
     }
 
+    const viewOptions = [
+        {value: true, label: t('screenSettings.insets.frames')},
+        {value: false, label: t('screenSettings.insets.result')},
+    ];
     const modeAction = {
         label: pixelTexts ? t('screenSettings.insets.edgesTitle') : t('screenSettings.insets.ledPanel'),
         onPress: () => setPixelTexts(pixelTexts ? null : formatPixelArea(uprightInsets, uprightSize)),
@@ -101,6 +105,15 @@ export function InsetsSheet({screen, screenId, hasMixedPanels, enqueueTask, onCl
             testID="insets-sheet">
             <DisplayPreview isCompact {...screenPreview} />
             <Stack gap="sm">
+                {calibration.isAvailable && (
+                    <SegmentedControl
+                        label={t('screenSettings.insets.tvShows')}
+                        options={viewOptions}
+                        value={showsFrames}
+                        onChange={setShowsFrames}
+                        testID="insets-shows-frames"
+                    />
+                )}
                 {calibration.isAvailable ? (
                     <CommandInstructions
                         command={calibration}
@@ -111,15 +124,6 @@ export function InsetsSheet({screen, screenId, hasMixedPanels, enqueueTask, onCl
                     <Text color="textSecondary">
                         {screenId ? t('screenSettings.insets.unavailable') : t('screenSettings.insets.bulkHint')}
                     </Text>
-                )}
-                {calibration.isAvailable && !showsFrames && (
-                    <Button
-                        small
-                        variant="subtle"
-                        label={t('screenSettings.insets.showFrames')}
-                        onPress={() => setShowsFrames(true)}
-                        testID="insets-show-frames"
-                    />
                 )}
                 <FrameTiles selectedInsets={screenId ? insets : editedInsets} onChange={selectFrame} />
             </Stack>
