@@ -16,27 +16,27 @@ export async function captureSigns({openApp, harness}) {
         await response;
     }
 
-    await app.captureState('sign-library');
+    await app.captureState('sign-library', 'media-library');
     await runUntilPreviewed(() => app.pressControls('media-upload', 'action-sign'));
-    await app.captureState('sign-new');
+    await app.captureState('sign-new', 'sign-editor');
     await app.getByTestId('sign-headline').fill('Plăcintă cu brânză');
     await app.getByTestId('sign-price').fill('12 lei');
     await app.pressControls('sign-template-offer', 'sign-photo');
-    await app.captureState('sign-photo-picker');
+    await app.captureState('sign-photo-picker', 'media-picker');
     await runUntilPreviewed(() => app.getByTestId('media-picker').getByTestId(`media-item-${photo.id}`).click());
-    await app.captureState('sign-offer');
+    await app.captureState('sign-offer', 'sign-editor');
     await app.getByTestId('sign-body').fill('With green tea 緑茶');
     await app.captureState('sign-invalid', 'sign-body-error');
 
     await app.relaunchApp(`/media?selectedId=${priceList.id}`);
     await app.captureState('sign-detail', 'media-edit-sign');
     await runUntilPreviewed(() => app.pressControls('media-edit-sign'));
-    await app.captureState('sign-price-list');
+    await app.captureState('sign-price-list', 'sign-editor');
     await app.captureOverlay('sign-row-menu', 'sign-row-7-menu');
-    await app.captureState('sign-rows');
+    await app.captureState('sign-rows', 'sign-add-row');
     await app.pressControls('sign-paste-rows');
     await app.getByTestId('paste-rows-text').fill('Soups\nGulyásleves ..... 24,50 lei\n\nCiorbă de burtă\t26 lei');
-    await app.captureState('sign-paste');
+    await app.captureState('sign-paste', 'paste-rows-result');
     await app.pressControls('paste-rows-add');
     await app.getByTestId('sign-headline').fill('Lunch');
     await user.patch(`/media/${priceList.id}`, {sign: {...CAFE_PRICE_LIST, headline: 'Breakfast'}});
