@@ -39,7 +39,7 @@ export const playerDeviceSchema = z.object({
     userAgent: textSchema.max(LIMITS.userAgentLength),
     // When the page was loaded, by the server's clock.
     startedAt: instantSchema,
-    // Both are null when the browser does not report them.
+    // Each is null when the browser does not report it, or reports more quota than it grants.
     storageUsedBytes: countSchema.nullable(),
     storageQuotaBytes: countSchema.nullable(),
 });

@@ -25,8 +25,8 @@ export function createStorageQuota(readEstimate) {
         /** Returns the total size that media files may have. */
         getCapacityBytes,
         hasRoom: (sizeBytes) => (usedBytes ?? 0) + sizeBytes <= getQuotaBytes() * (1 - RESERVED_RATIO),
-        /** Both values are null when the browser reports none. */
-        getUsage: () => ({usedBytes, quotaBytes: usedBytes === null ? null : getQuotaBytes()}),
+        /** Both values are null when the browser reports none. `quotaBytes` is also null after it refused a write below that figure. */
+        getUsage: () => ({usedBytes, quotaBytes: usedBytes === null || maxQuotaBytes < statedQuotaBytes ? null : statedQuotaBytes}),
 
         async refreshEstimate() {
             const {usage = null, quota = Infinity} = await readEstimate().catch(() => ({}));

@@ -32,6 +32,7 @@ const createQuotaError = () => Object.assign(new Error('No room'), {name: 'Quota
 async function createHarness({quotaBytes = 1_000 * MB, statedQuotaBytes = quotaBytes, storedPaths = [], errorsByPath = {}} = {}) {
     const blobsByPath = new Map(storedPaths.map((path) => [path, {size: FILES[path][1]}]));
     const getUsedBytes = () => [...blobsByPath.values()].reduce((sum, {size}) => sum + size, 0);
+    const quota = createStorageQuota(async () => ({usage: getUsedBytes(), quota: statedQuotaBytes}));
     const requestedPaths = [];
 
     const library = await loadMediaLibrary({
@@ -41,7 +42,7 @@ async function createHarness({quotaBytes = 1_000 * MB, statedQuotaBytes = quotaB
             writeFile: async (path, blob) =>
                 getUsedBytes() + blob.size > quotaBytes ? Promise.reject(createQuotaError()) : blobsByPath.set(path, blob),
         },
-        quota: createStorageQuota(async () => ({usage: getUsedBytes(), quota: statedQuotaBytes})),
+        quota,
         fetchFile: (path, {signal}) =>
             new Promise((resolve, reject) => {
                 const size = FILES[path][1];
@@ -56,6 +57,7 @@ async function createHarness({quotaBytes = 1_000 * MB, statedQuotaBytes = quotaB
 
     return {
         library,
+        quota,
         requestedPaths,
         listStoredPaths: () => [...blobsByPath.keys()].sort(),
 
@@ -124,15 +126,16 @@ test('deletes a pinned file only when it is unpinned', async () => {
 });
 
 test.each([
-    [100, ['/clip-fhd']],
-    [10_000, ['/clip-uhd', '/clip-fhd']],
-])('falls back to Full HD under a quota of 100 MB that is stated as %d MB', async (statedQuotaMb, expectedPaths) => {
+    [100, ['/clip-fhd'], 100 * MB],
+    [10_000, ['/clip-uhd', '/clip-fhd'], null],
+])('falls back to Full HD under a quota of 100 MB that is stated as %d MB', async (statedQuotaMb, expectedPaths, expectedQuotaBytes) => {
     const harness = await createHarness({quotaBytes: 100 * MB, statedQuotaBytes: statedQuotaMb * MB});
 
     await harness.requestItems([CLIP], {uhdVideoEnabled: true, durationMs: MS_PER_HOUR});
 
     expect([harness.requestedPaths, harness.listStoredPaths()]).toEqual([expectedPaths, ['/clip-fhd']]);
     expect([harness.library.isStorageFull(), harness.library.canStoreAll()]).toEqual([true, true]);
+    expect(harness.quota.getUsage()).toEqual({usedBytes: 60 * MB, quotaBytes: expectedQuotaBytes});
 });
 
 test('plays a file that does not fit from its one download, and stores it when there is room', async () => {
