@@ -40,7 +40,8 @@ export async function captureSigns({openApp, harness}) {
     await app.pressControls('paste-rows-add');
     await app.getByTestId('sign-headline').fill('Lunch');
     await user.patch(`/media/${priceList.id}`, {sign: {...CAFE_PRICE_LIST, headline: 'Breakfast'}});
-    await app.captureOverlay('sign-conflict', 'sign-save', 'sign-conflict-local');
+    await app.pressControls('sign-save');
+    await app.captureState('sign-conflict');
 
     await app.relaunchApp(`/media?selectedId=${photo.id}`);
     await app.captureOverlay('sign-photo-deletion', 'media-delete');
