@@ -13,6 +13,7 @@ import {openStore} from './offline/store.js';
 import {createPlayback} from './playback/playback.js';
 import {createDeviceReporter} from './reporting/deviceReport.js';
 import {loadPlayLog} from './reporting/playLog.js';
+import {createPlaySender} from './reporting/playSender.js';
 import {createScreenshotReporter} from './reporting/screenshotReporter.js';
 import {createStatusReporter} from './reporting/statusReporter.js';
 import {createIcon, setPageTitle} from './views/elements.js';
@@ -44,12 +45,14 @@ async function startPlayer() {
         onConfig: (config) => handleConfig(config && {...process.env.DEFAULT_SETTINGS, ...config}),
         onOnlineChange: handleOnlineChange,
         onCommand: (name) => commandHandlers[name]?.(),
+        onPlaysAck: (batchId) => playSender.acknowledgeBatch(batchId),
     });
+    const playSender = createPlaySender({session, postBatch: postPlayBatch});
     const playLog = await loadPlayLog({
         store: openStore('plays'),
         clock,
         isOnline: session.isOnline,
-        sendBatch: (batch) => postPlayBatch(session.getPlayerToken(), batch),
+        sendBatch: playSender.sendBatch,
     });
     const getDeviceReport = createDeviceReporter({clock, quota});
     const statusReporter = createStatusReporter({
@@ -61,7 +64,7 @@ async function startPlayer() {
             playback: playback.getReport(),
             device: getDeviceReport(),
         }),
-        sendMessage: session.sendMessage,
+        sendMessage: sendStatus,
     });
     const offlineSupport = startOfflineSupport({onCapabilityChange: statusReporter.reportChange});
     const playback = createPlayback({
@@ -71,8 +74,9 @@ async function startPlayer() {
         onApplied: handleApplied,
         onStatusChange: statusReporter.reportChange,
     });
-    const {requestScreenshot} = createScreenshotReporter({
+    const screenshotReporter = createScreenshotReporter({
         isOnline: session.isOnline,
+        getContentKey: () => [session.getPlayerToken(), playback.getContentKey(), isFailing].join(),
         captureScreenshot: playback.captureScreenshot,
         sendScreenshot: (jpegBlob) => postScreenshot(session.getPlayerToken(), jpegBlob),
     });
@@ -81,8 +85,9 @@ async function startPlayer() {
         restart: () => playLog.saveProgress().then(() => location.reload()),
         identify: identifyView.showView,
         'stop-identify': identifyView.hideView,
-        screenshot: requestScreenshot,
+        screenshot: screenshotReporter.requestFullScreenshot,
     };
+    let isFailing = false;
 
     function handleConfig(config) {
         playback.setConfig(config);
@@ -104,12 +109,21 @@ async function startPlayer() {
 
     function handleApplied(configVersion) {
         session.sendMessage({type: 'configApplied', configVersion});
-        requestScreenshot();
+        screenshotReporter.reportChange();
+    }
+
+    function sendStatus(status) {
+        session.sendMessage(status);
+
+        if (isFailing !== (status.playback.state === 'failing')) {
+            isFailing = !isFailing;
+            screenshotReporter.reportChange();
+        }
     }
 
     // Not `click`: any passer-by can tap a touch screen.
     document.addEventListener('keydown', session.revealRecoveryCode);
-    window.addEventListener('resize', requestScreenshot);
+    window.addEventListener('resize', screenshotReporter.reportChange);
     window.addEventListener('pagehide', playLog.saveProgress);
     await session.startSession();
 }

@@ -24,13 +24,30 @@ const issuedTokenSchema = z.string().regex(/^[\w-]{43}$/, 'must be a token from 
 export const playerRegistrationRequestSchema = playerInfoSchema.extend({playerToken: issuedTokenSchema.optional()});
 export const playerRegistrationSchema = z.object({playerToken: z.string(), pairingCode: z.string(), expiresAt: z.string()});
 
+const playSchema = z.object({
+    mediaId: idSchema,
+    startedAt: instantSchema,
+    durationMs: z.number().min(0).max(MAX_PLAY_DURATION_MS),
+    // True for a further part of a play that was reported while in progress. It adds its duration and no play.
+    isContinuation: z.boolean().optional(),
+});
+
+export const playBatchSchema = z.object({
+    batchId: textSchema.min(1).max(128),
+    plays: z.array(playSchema).max(LIMITS.playsPerBatch),
+});
+export const finalPlayBatchSchema = playBatchSchema.extend({playerToken: issuedTokenSchema});
+
 /** The messages that a player sends on `/player/socket`. */
 export const playerMessageSchema = z.discriminatedUnion('type', [
     playerInfoSchema.extend({
         type: z.literal('hello'),
         playerToken: z.string().max(512),
         confirmsCommands: z.boolean().optional(),
+        // The `digest` of the player's stored config, or "" to request one.
+        configDigest: z.string().max(64).optional(),
     }),
+    playBatchSchema.extend({type: z.literal('plays')}),
     z.object({type: z.literal('commandConfirmed'), commandId: idSchema}),
     z.object({type: z.literal('heartbeat')}),
     // Sent after the first config of each connection, once the random markerId is in the player's storage. uptimeMs is the page's age.
@@ -82,7 +99,13 @@ export const playerServerMessageSchema = z.discriminatedUnion('type', [
         overrideItems: z.array(playerItemSchema).optional(),
         // Only for a clone, which shows this pairing code over the content, reports nothing and runs no command.
         cloneCode: z.string().optional(),
+        // Only in the first config of a connection whose hello has `configDigest`.
+        digest: z.string().optional(),
     }),
+    // Replaces the first config of a connection when that has the hello's `configDigest`.
+    z.object({type: z.literal('configUnchanged'), serverTime: z.string()}),
+    // The batch of a `plays` message is stored.
+    z.object({type: z.literal('playsAck'), batchId: z.string()}),
     // The reply to each heartbeat, also before pairing.
     z.object({type: z.literal('heartbeatAck'), serverTime: z.string()}),
     // It has a commandId when its sender waits for `commandConfirmed`.
@@ -101,17 +124,3 @@ export const playerServerMessageSchema = z.discriminatedUnion('type', [
     // The database has no record of the token: it is empty or older than the pairing, or an unused registration was purged.
     z.object({type: z.literal('unknownToken')}),
 ]);
-
-const playSchema = z.object({
-    mediaId: idSchema,
-    startedAt: instantSchema,
-    durationMs: z.number().min(0).max(MAX_PLAY_DURATION_MS),
-    // True for a further part of a play that was reported while in progress. It adds its duration and no play.
-    isContinuation: z.boolean().optional(),
-});
-
-export const playBatchSchema = z.object({
-    batchId: textSchema.min(1).max(128),
-    plays: z.array(playSchema).max(LIMITS.playsPerBatch),
-});
-export const finalPlayBatchSchema = playBatchSchema.extend({playerToken: issuedTokenSchema});

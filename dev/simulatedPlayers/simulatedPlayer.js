@@ -9,7 +9,6 @@ import {createSimulatedPlayback} from './simulatedPlayback.js';
 import {createSimulatedStatus} from './simulatedStatus.js';
 
 const RECONNECT_DELAY_MS = 2_000;
-const SCREENSHOT_INTERVAL_MS = 240_000;
 
 /**
  * Runs a paired player over the real protocol, with no browser. Resolves when it has handled the server's first message.
@@ -104,16 +103,13 @@ export async function startSimulatedPlayer(
 
     function disconnectPlayer() {
         isStopped = true;
-        intervalIds.forEach(clearInterval);
+        clearInterval(intervalId);
         clearTimeout(reconnectTimeoutId);
         playback.stop();
         socket.close();
     }
 
-    const intervalIds = [
-        setInterval(enqueueTask, HEARTBEAT_INTERVAL_MS, reportActivity),
-        setInterval(enqueueTask, SCREENSHOT_INTERVAL_MS, uploadScreenshot),
-    ];
+    const intervalId = setInterval(enqueueTask, HEARTBEAT_INTERVAL_MS, reportActivity);
 
     connectPlayer();
     await once(socket, 'message');

@@ -26,6 +26,7 @@ const TOKEN_RETRY_INTERVAL_MS = 15_000;
  * @param {(config: ?object) => void} options.onConfig Gets the stored config, each new one, and null when the player is not paired.
  * @param {(isOnline: boolean) => void} options.onOnlineChange The player is online from the first config of a connection to its end.
  * @param {(name: string) => void} options.onCommand A command outside PLAYER_COMMAND_NAMES is neither run nor confirmed.
+ * @param {(batchId: string) => void} options.onPlaysAck
  */
 export function createSession({
     store,
@@ -38,6 +39,7 @@ export function createSession({
     onConfig,
     onOnlineChange,
     onCommand,
+    onPlaysAck,
 }) {
     // {playerToken, pairingCode, expiresAt}, and `config` once paired.
     let registration = null;
@@ -183,6 +185,10 @@ export function createSession({
             setOnline(true);
             onConfig(omitUnknownItems(message));
             setCloneCode(message.cloneCode ?? null);
+        } else if (message.type === 'configUnchanged') {
+            handleMessage({...registration.config, serverTime: message.serverTime});
+        } else if (message.type === 'playsAck') {
+            onPlaysAck(message.batchId);
         } else if (message.type === 'heartbeatAck' && !isOnline) {
             (registration.config ? retryUnknownToken : checkCodeExpiry)();
         } else if (message.type === 'unknownToken') {
@@ -215,7 +221,13 @@ export function createSession({
 
         if (registration) {
             socket = openPlayerSocket({
-                createHello: () => ({type: 'hello', playerToken: registration.playerToken, confirmsCommands: true, ...getPlayerInfo()}),
+                createHello: () => ({
+                    type: 'hello',
+                    playerToken: registration.playerToken,
+                    confirmsCommands: true,
+                    configDigest: registration.config?.digest ?? '',
+                    ...getPlayerInfo(),
+                }),
                 onMessage: handleMessage,
                 onDisconnect: () => resetConnectionState({isUnreachable: true}),
             });

@@ -4,9 +4,6 @@ import {createElement} from '../views/elements.js';
 import {drawIdleView} from '../views/idleView.js';
 import {computePictureRect} from './layout.js';
 
-const MAX_LONG_SIDE = 1_920;
-const JPEG_QUALITY = 0.85;
-
 /** Resolves to the picture that replaces a video's frame, which a browser does not load in a background tab, or to null on an error. */
 function loadFramePicture(item) {
     return new Promise((resolve) => {
@@ -27,14 +24,14 @@ function drawUprightPicture(context, picture, rect) {
 }
 
 /** Avoids toBlob, which Chromium runs only in idle time and can delay by several seconds. */
-function encodeJpeg(canvas) {
-    const [, base64Text] = canvas.toDataURL('image/jpeg', JPEG_QUALITY).split(',');
+function encodeJpeg(canvas, quality) {
+    const [, base64Text] = canvas.toDataURL('image/jpeg', quality).split(',');
 
     return new Blob([Uint8Array.from(atob(base64Text), (character) => character.charCodeAt(0))], {type: 'image/jpeg'});
 }
 
 /** Returns an upright JPEG of `layer`, or of the idle view when `layer` is null. Returns null for a layer that has no picture yet. */
-export async function captureScreenshot(layer, settings) {
+export async function captureScreenshot(layer, settings, {maxLongSide, quality}) {
     const picture = layer?.getPicture() ?? (layer && getFramePath(layer.item) && (await loadFramePicture(layer.item)));
 
     if (layer && !picture) {
@@ -42,7 +39,7 @@ export async function captureScreenshot(layer, settings) {
     }
 
     const viewport = computeViewportSize(settings.panelSize, settings.rotation);
-    const scale = Math.min(window.devicePixelRatio, MAX_LONG_SIDE / Math.max(viewport.width, viewport.height));
+    const scale = Math.min(window.devicePixelRatio, maxLongSide / Math.max(viewport.width, viewport.height));
     const canvas = createElement('canvas', {width: Math.round(viewport.width * scale), height: Math.round(viewport.height * scale)});
     const context = canvas.getContext('2d', {alpha: false});
 
@@ -55,5 +52,5 @@ export async function captureScreenshot(layer, settings) {
         drawIdleView(context);
     }
 
-    return encodeJpeg(canvas);
+    return encodeJpeg(canvas, quality);
 }

@@ -149,7 +149,9 @@ export function createPlayback({clock, playLog, library, onApplied, onStatusChan
         /** To be called when a MediaState of `library` has changed. */
         applyFiles,
         isSoundBlocked: () => Boolean(config?.soundEnabled) && isAutoplayBlocked,
-        captureScreenshot: () => captureScreenshot(layerStack.getCurrentLayer(), getSettings()),
+        captureScreenshot: (format) => captureScreenshot(layerStack.getCurrentLayer(), getSettings(), format),
+        /** Changes with what the panel shows, but not from one item of a loop to the next. */
+        getContentKey: () => [config?.configVersion, getLoopKey(dueContent), isApplying, getResolution()].join(),
 
         getReport: () =>
             createPlaybackReport({

@@ -2,7 +2,9 @@ import {computeBackoffMs} from '@vitrina/contract';
 import {createRetryTracker} from '../retryTracker.js';
 import {createSerialTask} from '../serialTask.js';
 
-const FLUSH_INTERVAL_MS = 8_000;
+const TICK_INTERVAL_MS = 8_000;
+// A batch closes after this many ticks, or at the first one when it has a media item's first play.
+const TICKS_PER_BATCH = 3;
 // The open batch is rewritten at each play, so it stays well below the server's limit.
 const MAX_BATCH_SIZE = 200;
 // Timers fire once a minute even in a background tab. A longer gap is standby, during which nothing was shown.
@@ -13,7 +15,7 @@ const MAX_FINAL_ATTEMPT_COUNT = 5;
 
 function createBatch() {
     // crypto.randomUUID needs Chromium 92 and a secure context.
-    return {batchId: crypto.getRandomValues(new Uint32Array(4)).join('-'), plays: []};
+    return {batchId: crypto.getRandomValues(new Uint32Array(4)).join('-'), plays: [], remainingTickCount: TICKS_PER_BATCH};
 }
 
 /** Never rejects. Ends at status 401, which means that the server accepts no more batches from this player. */
@@ -46,6 +48,7 @@ async function deliverFinalBatches(entries, sendBatch) {
 export async function loadPlayLog({store, clock, isOnline, sendBatch}) {
     const closedBatches = new Map(await store.getEntries());
     const retryTracker = createRetryTracker({maxMs: 120_000});
+    const playedMediaIds = new Set();
     let openBatch = createBatch();
     let currentPlay = null;
     let isPaused = false;
@@ -137,16 +140,17 @@ export async function loadPlayLog({store, clock, isOnline, sendBatch}) {
     const flushBatches = createSerialTask(async () => {
         await deliverClosedBatches();
 
-        if (isOnline() && closedBatches.size === 0) {
+        if (isOnline() && closedBatches.size === 0 && openBatch.remainingTickCount <= 0) {
             closeBatch();
             await deliverClosedBatches();
         }
     });
 
     setInterval(() => {
+        openBatch.remainingTickCount -= 1;
         saveProgress();
         flushBatches();
-    }, FLUSH_INTERVAL_MS);
+    }, TICK_INTERVAL_MS);
 
     return {
         endPlay,
@@ -156,6 +160,11 @@ export async function loadPlayLog({store, clock, isOnline, sendBatch}) {
         startPlay(mediaId) {
             endPlay();
             currentPlay = {mediaId, startedAt: new Date(clock.getTime()).toISOString(), durationMs: 0};
+
+            if (!playedMediaIds.has(mediaId)) {
+                playedMediaIds.add(mediaId);
+                openBatch.remainingTickCount = 0;
+            }
         },
 
         /** While paused, such as for a stalled video, no time is added to the current play. */

@@ -3,53 +3,67 @@ import {createSerialTask} from '../serialTask.js';
 
 // Merges a burst of changes into one screenshot.
 const DEBOUNCE_MS = 200;
-// With jitter, a screenshot is sent every 2.5 to 5 minutes.
-const MAX_INTERVAL_MS = 300_000;
-const RETRY_BASE_MS = 5_000;
+const RETRY_BACKOFF = {baseMs: 5_000, maxMs: 300_000};
+const SMALL_FORMAT = {maxLongSide: 640, quality: 0.7};
+const FULL_FORMAT = {maxLongSide: 1_920, quality: 0.85};
 
 /**
- * Sends screenshots periodically and on request.
+ * Sends a small screenshot when the content has changed, and a full one on request. A retry is always small.
  *
  * @param {object} options
  * @param {() => boolean} options.isOnline
- * @param {() => Promise<?Blob>} options.captureScreenshot Resolves to null when there is nothing to capture yet.
+ * @param {() => string} options.getContentKey Identifies the content and its settings. The items of one loop share a key.
+ * @param {(format: {maxLongSide: number, quality: number}) => Promise<?Blob>} options.captureScreenshot Resolves to null when there is
+ *     nothing to capture yet.
  * @param {(jpegBlob: Blob) => Promise} options.sendScreenshot
  */
-export function createScreenshotReporter({isOnline, captureScreenshot, sendScreenshot}) {
+export function createScreenshotReporter({isOnline, getContentKey, captureScreenshot, sendScreenshot}) {
+    let reportedKey = null;
+    let isFullRequested = false;
     let retryCount = 0;
     let debounceTimer;
-    let intervalTimer;
+    let retryTimer;
 
-    function scheduleReport(baseMs) {
-        clearTimeout(intervalTimer);
-        intervalTimer = setTimeout(reportScreenshot, computeBackoffMs(retryCount, {baseMs, maxMs: MAX_INTERVAL_MS}));
-    }
-
-    // Reporting stops while offline. The config of the next connection requests a screenshot, which resumes it.
+    // Reporting stops while offline. The config of the next connection calls reportChange, which resumes it.
     const reportScreenshot = createSerialTask(async () => {
-        if (!isOnline()) {
+        if (!isOnline() || (getContentKey() === reportedKey && !isFullRequested)) {
             return;
         }
 
-        let isSent = false;
+        const contentKey = getContentKey();
+        const isFull = isFullRequested;
+
+        clearTimeout(retryTimer);
+        reportedKey = null;
+        isFullRequested = false;
 
         try {
-            const jpegBlob = await captureScreenshot();
+            const jpegBlob = await captureScreenshot(isFull ? FULL_FORMAT : SMALL_FORMAT);
 
             if (jpegBlob) {
                 await sendScreenshot(jpegBlob);
-                isSent = true;
+                reportedKey = contentKey;
+                retryCount = 0;
             }
         } finally {
-            scheduleReport(isSent ? MAX_INTERVAL_MS : RETRY_BASE_MS);
-            retryCount = isSent ? 0 : retryCount + 1;
+            if (reportedKey === null) {
+                retryTimer = setTimeout(reportScreenshot, computeBackoffMs(retryCount++, RETRY_BACKOFF));
+            }
         }
     });
 
+    function reportChange() {
+        clearTimeout(debounceTimer);
+        debounceTimer = setTimeout(reportScreenshot, DEBOUNCE_MS);
+    }
+
     return {
-        requestScreenshot() {
-            clearTimeout(debounceTimer);
-            debounceTimer = setTimeout(reportScreenshot, DEBOUNCE_MS);
+        /** To be called when the result of `getContentKey` may have changed. */
+        reportChange,
+
+        requestFullScreenshot() {
+            isFullRequested = true;
+            reportChange();
         },
     };
 }

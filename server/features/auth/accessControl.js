@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {assertActionAllowed} from '../../platform/commands/actors.js';
 import {writeEpochSchema} from '../../platform/commands/writeEpoch.js';
 import {ApiError} from '../../platform/http/apiError.js';
-import {getBearerToken} from '../../platform/http/tokens.js';
+import {getBearerToken, hashToken} from '../../platform/http/tokens.js';
 import {createPlayerFinder} from './playerTokens.js';
 import {findSession} from './sessions.js';
 
@@ -50,7 +50,7 @@ export function registerAccessControl(app, {database, clock}) {
         }
 
         if (access === 'player') {
-            request.player = (await findPairedPlayer(getBearerToken(request))) ?? throwUnauthorizedError('playerToken');
+            request.player = (await findPairedPlayer(hashToken(getBearerToken(request)))) ?? throwUnauthorizedError('playerToken');
             return;
         }
 

@@ -1,6 +1,15 @@
+import {createHash} from 'node:crypto';
 import {UNAUTHORIZED_CLOSE_CODE} from '@vitrina/contract';
 import {sendText} from '../../platform/http/sockets.js';
 import {RESPONSE_TIMEOUT_MS} from '../screens/playerCommands.js';
+
+/** Compares content and not configVersion, which a restored database can use again for another config. */
+function createFirstConfigMessage(config, storedConfigDigest) {
+    const {serverTime, ...content} = config;
+    const digest = createHash('sha1').update(JSON.stringify(content)).digest('base64url');
+
+    return digest === storedConfigDigest ? {type: 'configUnchanged', serverTime} : {...config, digest};
+}
 
 /** One player's socket. A class, so that thousands of instances share their methods. */
 export class PlayerConnection {
@@ -16,8 +25,10 @@ export class PlayerConnection {
     uncheckedMarkersById = null;
     /** True once the token has been found among the unpaired registrations. */
     isRegistered = false;
-    /** From the hello. */
+    /** Both are from the hello. */
     confirmsCommands = false;
+    storedConfigDigest = null;
+    isStoringPlays = false;
     /** 0 until the first config. */
     sentConfigVersion = 0;
     /** When the latest message arrived; null when there is none to report. */
@@ -44,7 +55,8 @@ export class PlayerConnection {
     }
 
     sendConfig(config) {
-        const text = JSON.stringify(config);
+        const needsDigest = this.sentConfigVersion === 0 && this.storedConfigDigest !== null;
+        const text = JSON.stringify(needsDigest ? createFirstConfigMessage(config, this.storedConfigDigest) : config);
 
         sendText(this.#socket, text, {extraBufferedBytes: this.#configByteCount});
         this.sentConfigVersion = config.configVersion;

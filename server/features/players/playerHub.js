@@ -9,6 +9,7 @@ import {createConfigDelivery} from './configDelivery.js';
 import {createConnectionRegistry} from './connectionRegistry.js';
 import {PlayerConnection} from './playerConnection.js';
 import {createPresenceTracker} from './presence.js';
+import {receivePlays} from './socketPlays.js';
 
 const IDLE_CHECK_INTERVAL_MS = 10_000;
 const HELLO_TIMEOUT_MS = 10_000;
@@ -36,12 +37,13 @@ export function createPlayerHub(context) {
         }
     }
 
-    function handleMessage(connection, {type, playerToken, confirmsCommands = false, device, ...fields}) {
+    function handleMessage(connection, {type, playerToken, confirmsCommands = false, configDigest = null, device, ...fields}) {
         const now = clock.now();
 
         if (type === 'hello' && !connection.tokenHash) {
             connection.tokenHash = hashToken(playerToken).toString('hex');
             connection.confirmsCommands = confirmsCommands;
+            connection.storedConfigDigest = configDigest;
             registry.indexConnection(connection, connection.tokenHash);
             commandDelivery.reportNewConnection(connection);
             refreshConnections([connection]);
@@ -52,6 +54,8 @@ export function createPlayerHub(context) {
         if (type === 'heartbeat') {
             connection.unacknowledgedCount += 1;
             connection.acknowledgeHeartbeats(now);
+        } else if (type === 'plays') {
+            receivePlays(context, connection, fields);
         } else if (type === 'commandConfirmed') {
             commandDelivery.reportConfirmation(connection, fields.commandId);
         } else if (type === 'storageMarked') {

@@ -14,6 +14,7 @@ import {z} from 'zod';
 import {createBatchedOperation} from '../../platform/database/batchedOperation.js';
 import {createPage, decodeCursor} from '../../platform/http/pagination.js';
 import {NO_CONTENT_RESPONSE} from '../../platform/http/schemas.js';
+import {createPlayerFinder} from '../auth/playerTokens.js';
 import {createCsvStream} from './csvExport.js';
 import {resolveFinalBatch} from './finalPlays.js';
 import {recordPlayBatches} from './recordPlays.js';
@@ -21,9 +22,21 @@ import {assertExportSize, getPlayRecordSortKey, readPlayRecords, readReportSumma
 
 const sortKeySchema = z.tuple([dateSchema, idSchema, idSchema]);
 
-export async function registerReportRoutes(app, {database, clock}) {
+export async function registerReportRoutes(app, {database, clock, localEvents}) {
     // All screens of an account update the same totals, so separate transactions would only wait for each other.
     const recordBatch = createBatchedOperation((batches) => recordPlayBatches(database, batches, clock.now()));
+    const findPairedPlayer = createPlayerFinder(database);
+
+    // A socket outlives its token for a moment. Its batch then stays unacknowledged, and arrives as final plays.
+    localEvents.addListener('playsReceived', async ({tokenHash, batch}) => {
+        const player = await findPairedPlayer(tokenHash);
+
+        if (player) {
+            await recordBatch({...batch, screenId: player.screenId});
+        }
+
+        return player !== null;
+    });
 
     app.post(
         '/player/plays',

@@ -2,6 +2,7 @@ import {createHash} from 'node:crypto';
 import {createSystemActor} from '../../platform/commands/actors.js';
 import {runCommand} from '../../platform/commands/runCommand.js';
 import {ENCODER_OPTIONS, findMediaRow, limitSize, openImage, storeNextVersion, THUMBNAIL_SIZE, updateMediaRow} from '../media/index.js';
+import {computeNextAllowedAt} from './publicationRate.js';
 
 /**
  * Stores `columns` and the optional `renditions`, unless they change nothing, the item is deleted, or another render was queued after the
@@ -33,7 +34,10 @@ async function writeSnapshots(fileWriter, {landscape, portrait}) {
     ];
 }
 
-/** Stores the result of `renderPage`. Unchanged images keep their files, so players download nothing. */
+/**
+ * Stores the result of `renderPage`. The images are published only when they have changed and, unless an operator waits for them, the
+ * page's rate allows it. Otherwise players get no config and download nothing.
+ */
 export function storeRender(context, row, render) {
     const digest = createHash('sha256').update(render.landscape).update(render.portrait).digest('base64');
     const columns = {
@@ -41,12 +45,20 @@ export function storeRender(context, row, render) {
         update_pending: false,
         failure_code: null,
         display_mode: render.isFrameable ? 'live' : 'snapshot',
-        snapshot_digest: digest,
     };
+    const now = context.clock.now();
+    const isDeferred = row.status === 'ready' && !row.update_pending && row.snapshot_allowed_at > now;
 
-    return context.files.runWithFiles(async (fileWriter) =>
-        storeResult(context, row, columns, digest === row.snapshot_digest ? undefined : await writeSnapshots(fileWriter, render)),
-    );
+    if (digest === row.snapshot_digest || isDeferred) {
+        return storeResult(context, row, columns);
+    }
+
+    return context.files.runWithFiles(async (fileWriter) => {
+        const renditions = await writeSnapshots(fileWriter, render);
+        const allowedAt = computeNextAllowedAt(row.snapshot_allowed_at, now, Math.max(...renditions.map(({sizeBytes}) => sizeBytes)));
+
+        await storeResult(context, row, {...columns, snapshot_digest: digest, snapshot_allowed_at: allowedAt}, renditions);
+    });
 }
 
 /** A ready item keeps its pictures. When the fault is the page's, screens show those in place of a live frame with the site's error. */

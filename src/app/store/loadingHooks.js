@@ -110,3 +110,8 @@ export function useLastUpdatedAt() {
 
     return isFromCache || connectionStatus !== 'online' ? updatedAt : null;
 }
+
+/** True while the event socket delivers every change, which is never the case in the background. */
+export function useIsLive() {
+    return useObservable(useStoreContext().store.isLive);
+}

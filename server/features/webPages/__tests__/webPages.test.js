@@ -161,6 +161,39 @@ test('refreshes a page while an online screen uses it', async (context) => {
     assert.equal(countRenders(), onlineRenderCount, 'the screen is offline');
 });
 
+test('defers the picture of a page that has used its rate, but not for an operator who asks', async (context) => {
+    server.clock.setTime(Date.now());
+    context.after(server.clock.resetTime);
+
+    const {id} = await addPage(site.servePage('/clock'));
+    const playlist = await operator.post('/playlists', {name: 'Clock', items: [{mediaId: id, durationSec: 10}]});
+    const player = await pairTestPlayer(operator, {playlistId: playlist.id});
+    const readState = async () => [
+        await readSnapshotColor(await operator.get(`/media/${id}`)),
+        (await operator.get(`/screens/${player.screen.id}`)).configVersion - player.screen.configVersion,
+    ];
+    const exhaustRate = () =>
+        server.database.query('UPDATE media SET snapshot_allowed_at = $2 WHERE id = $1', [
+            id,
+            new Date(server.clock.now().getTime() + 1_000),
+        ]);
+
+    await exhaustRate();
+    site.servePage('/clock', RED_PAGE);
+    await refreshPages();
+    assert.deepEqual(await readState(), ['lime', 0]);
+
+    server.clock.advanceTime(1_000);
+    await refreshPages();
+    assert.deepEqual(await readState(), ['red', 1]);
+
+    await exhaustRate();
+    site.servePage('/clock');
+    await waitUntilProcessed(operator, await operator.post(`/media/${id}/retry`));
+    assert.deepEqual(await readState(), ['lime', 2]);
+    await operator.delete(`/screens/${player.screen.id}`);
+});
+
 test('repeats a render that a restart interrupts', async () => {
     const item = await operator.post('/media', createRequest(site.servePage('/interrupted', new Promise(() => {}))));
 

@@ -7,6 +7,7 @@ import {useFormatters, useTranslation} from 'app/i18n';
 import {useActions} from 'app/store';
 import {SPACING} from 'app/theme';
 import {REPORT_TIMEOUT_MS} from 'core/screens/applyState';
+import {useCurrentScreenshot} from './useCurrentScreenshot';
 
 /** Returns `[refreshScreenshot, isRefreshing]`. A refresh lasts until a new screenshot arrives or the player times out. */
 function useScreenshotRefresh({id, screenshotAt}) {
@@ -43,6 +44,8 @@ export function ScreenshotCaption({screen}) {
     const {formatTimestamp} = useFormatters();
     const nowMs = useNow();
     const [refreshScreenshot, isRefreshing] = useScreenshotRefresh(screen);
+
+    useCurrentScreenshot(screen);
 
     return (
         <Row fill gap="none" justify="flex-end" style={styles.caption}>

@@ -38,8 +38,8 @@ function StatusLines({screen, lastUpdatedAt}) {
     const nowMs = useNow();
     const applyState = useApplyState(screen);
     const {status} = screen;
-    // Heartbeats send no event, so an online screen's lastSeenAt is older than the latest knowledge of it.
-    const seenAt = status === 'online' ? (lastUpdatedAt ?? nowMs) : screen.lastSeenAt;
+    // Heartbeats send no event, so a connected screen's lastSeenAt is older than the latest knowledge of it.
+    const seenAt = status === 'online' && screen.isConnected ? (lastUpdatedAt ?? nowMs) : screen.lastSeenAt;
     const details = {applying: t('screens.list.applying'), unconfirmed: t('screens.list.unconfirmed')};
     const detail =
         details[applyState] ??
