@@ -8,6 +8,7 @@ import {
     DEFAULT_SCREEN_SETTINGS,
     reportSummarySchema,
     sessionSchema,
+    TUS_HEADERS,
     userSchema,
 } from '@vitrina/contract';
 import sharp from 'sharp';
@@ -120,6 +121,20 @@ for (const [targetName, startTarget] of Object.entries({'in-memory server': star
             await expectResponse('unauthorized', 'POST /auth/refresh', createOptions('second'));
             await expectResponse(204, 'POST /auth/logout', {accessToken: session.accessToken});
             await expectResponse('unauthorized', 'POST /auth/refresh', {body: {refreshToken: session.refreshToken}});
+        });
+
+        test('reserves the storage of a resumable upload once, until it is cancelled by its Idempotency-Key', async () => {
+            const key = createId();
+            const headers = {...TUS_HEADERS, 'idempotency-key': key, 'upload-length': '5000', 'upload-metadata': 'name VG91cg=='};
+            const readUsedBytes = async () => (await expectBody(200, 'GET /me')).storageUsedBytes;
+            const initialBytes = await readUsedBytes();
+            const {id} = await expectBody(201, 'POST /uploads', {headers});
+
+            assert.deepEqual(await expectBody(201, 'POST /uploads', {headers}), {id, offset: 0, mediaId: null});
+            assert.equal(await readUsedBytes(), initialBytes + 5_000);
+            await expectResponse(204, `DELETE /media/uploads/${key}`);
+            await expectResponse('not_found', `DELETE /media/uploads/${key}`);
+            assert.equal(await readUsedBytes(), initialBytes);
         });
 
         test('pairs, configures and unpairs a screen', async () => {

@@ -43,7 +43,11 @@ export async function captureUploads({openApp, harness}) {
     await app.captureState('upload-sheet');
     await app.captureOverlay('camera-denied', 'action-photo');
     await app.pressControls('media-upload');
-    await app.chooseFiles(app.getByTestId('action-library'), [firstFile, oversizedFile]);
+
+    const [fileChooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.pressControls('action-file')]);
+
+    await app.capturePage('upload-preparing');
+    await fileChooser.setFiles([firstFile, oversizedFile, {name: 'Offers.pptx', mimeType: 'application/zip', buffer: Buffer.alloc(1)}]);
     await app.captureState('upload-queue', 'uploads-add-to-playlist');
     // A request that no handler continues stays in flight.
     await app.page.route(`${harness.server.url}/media`, () => {});

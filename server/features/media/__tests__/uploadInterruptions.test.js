@@ -69,6 +69,7 @@ test('closes the connection of a chunk with an outdated offset without waiting f
         `PATCH ${url} HTTP/1.1`,
         `Host: ${hostname}`,
         `Authorization: Bearer ${operator.token}`,
+        'Accept-Encoding: gzip',
         'Tus-Resumable: 1.0.0',
         'Upload-Offset: 5',
         'Content-Type: application/offset+octet-stream',
