@@ -185,7 +185,7 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
                 {body: {changes: {name}}, expectedStatus: 400},
             ],
             'POST /screens/pair': [
-                {body: {code, name, playlistId, timeZone: 'UTC'}},
+                {body: {...DEFAULT_SCREEN_SETTINGS, code, name, playlistId, operatingHours: SCHEDULE}},
                 // The first request has used up the code.
                 {body: {code, screenId}, expectedStatus: 400},
             ],
@@ -221,6 +221,7 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
             },
             'PATCH /media/:id': [
                 {params: {id: webPageId}, body: {url: PAGE_URL, name, folderId, hideOverlays: true, failureCode: null}},
+                {params: {id: mediaId}, body: {cropAllowed: false, focalPoint: {x: 0.25, y: 0.75}}},
                 {params: {id: ids.signId}, body: {sign}},
                 {params: {id: ids.signId}, body: {baseSign: {...sign, photoMediaId: randomUUID()}}},
             ],
