@@ -167,6 +167,15 @@ test('without a network, goes black at closing, and wakes after a daylight savin
         await player.page.clock.fastForward('02:00');
         await player.waitForCenterColor('lime');
     });
+    await player.page.clock.fastForward('01:00');
+
+    const {secondsPlayed} = await waitUntil(async () => {
+        const {totals} = await operator.get(`/reports/summary?from=2001-03-24&to=2001-03-24&screenId=${player.screen.id}`);
+
+        return totals.secondsPlayed >= 60 && totals;
+    });
+
+    assert.ok(secondsPlayed < 600, `The night counts as played: secondsPlayed is ${secondsPlayed}`);
 });
 
 test('an appended override joins the loop, and leaves it when it expires', async (testContext) => {

@@ -105,6 +105,16 @@ test('a TV that is off for the night alerts just after opening, once, unless it 
     assert.deepEqual(listValues(await checkAlerts(24 * MS_PER_HOUR), 'screenName'), ['Switched on', 'Still off']);
 });
 
+test('a TV that is off for the lunch break alerts only after the break', async () => {
+    const {addScreen, checkAlerts} = await createAlertScenario(server, {startTime: '2025-06-02T12:00:00Z'});
+    const additionalWindows = [{days: [1], startTime: '13:00', endTime: '18:00'}];
+
+    await addScreen({name: 'Shop', operatingHours: {days: [1], startTime: '08:00', endTime: '12:00', additionalWindows}});
+
+    assert.deepEqual(await checkAlerts(MS_PER_HOUR), []);
+    assert.deepEqual(listValues(await checkAlerts(120_000), 'screenName'), ['Shop']);
+});
+
 test('an outdated player alerts once per new version, and its update resolves the alerts', async () => {
     const {addScreen, checkAlerts} = await createAlertScenario(server);
     const screen = await addScreen({playerVersion: '0.1.0'});

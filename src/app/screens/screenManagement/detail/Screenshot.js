@@ -79,7 +79,7 @@ export function Screenshot({screen}) {
 
     return (
         <Touchable
-            aria-label={t('screens.screenshot.open')}
+            aria-label={isClosed ? undefined : t('screens.screenshot.open')}
             disabled={!screen.screenshotUrl}
             onPress={() => showOverlay(FullScreenScreenshot, {screenId: screen.id})}
             testID="screenshot"

@@ -260,6 +260,17 @@ describe('Show on screen', () => {
         expectStatus('Set for Window · Restart the player to apply');
     });
 
+    test('shows a whole batch, in its order', async () => {
+        const app = await renderApp({data: {screens: [buildScreen()]}});
+
+        await pickFiles(app, 'library', [PHOTO, PHOTO]);
+        await finishProcessing(app);
+        await pressControl('uploads-show-on-screen');
+        await pressControl('picker-confirm');
+
+        expect(listOverrides(app)).toMatchObject([{mediaIds: app.server.listRecords('media').map(({id}) => id)}]);
+    });
+
     test('an expired override leaves the upload status, and its item becomes unused', async () => {
         const app = await renderApp({path: 'media?type=unused', data: {screens: [buildScreen()]}});
 
