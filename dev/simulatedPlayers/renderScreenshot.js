@@ -65,11 +65,12 @@ function drawIdleView(config, {width, height}) {
         return sharp({create: {width, height, channels: 3, background: 'black'}});
     }
 
-    const {name, timeZone} = config;
+    const {timeZone} = config;
     const time = formatTimeOfDay(getZonedTime(Date.now(), timeZone).minuteOfDay);
+    const date = new Date().toLocaleDateString('en-GB', {timeZone, weekday: 'long', day: 'numeric', month: 'long'});
     const content =
         drawTitle(time, width / 2, height / 2, 160, '#F1F1EE', 'center') +
-        drawBody(name, width / 2, height / 2 + 90, 44, '#A0A5B1', 'center');
+        drawBody(date, width / 2, height / 2 + 90, 44, '#A0A5B1', 'center');
 
     return sharp(Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${content}</svg>`)).flatten({
         background: '#101216',
