@@ -17,7 +17,7 @@ module.exports = {
             ignoreUnresolved: ['./capturePermissions', './push/pushService', './views/DateTimePicker'],
         },
         contract: {entry: ['records.js', TEST_FILES], includeEntryExports: true},
-        server: {entry: [TEST_FILES]},
+        server: {entry: ['platform/pages/assets/*.js', TEST_FILES]},
         player: {entry: ['main.js', 'offline/serviceWorker.js', TEST_FILES]},
         dev: {
             entry: [

@@ -30,6 +30,7 @@ export * from './schemas/playlists.js';
 export * from './schemas/reports.js';
 export * from './schemas/schedule.js';
 export * from './schemas/screens.js';
+export * from './schemas/serverInfo.js';
 export * from './schemas/uploads.js';
 export * from './schemas/signs.js';
 export * from './screenChanges.js';

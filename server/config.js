@@ -7,6 +7,7 @@ import {z} from 'zod';
 export const ROOT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 
 const listSchema = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
+const webUrlSchema = z.url({protocol: /^https?$/, error: 'must be an http or https URL'});
 const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])], {
     error: 'must list IP addresses or CIDR ranges, such as 127.0.0.1,10.0.0.0/8',
 });
@@ -16,10 +17,12 @@ const environmentSchema = z.object({
     DATABASE_TIMEOUT_MS: z.coerce.number().int().min(1_000).max(MS_PER_HOUR).default(10_000),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-    PUBLIC_URL: z.url({protocol: /^https?$/, error: 'must be an http or https URL'}).optional(),
+    PUBLIC_URL: webUrlSchema.optional(),
     MEDIA_DIRECTORY: z.string().default('data/media'),
     TRUSTED_PROXIES: listSchema.pipe(z.array(proxyAddressSchema)).default(['loopback']),
     SIGNUP_ENABLED: z.stringbool().default(false),
+    SUPPORT_URL: z.url({protocol: /^(https?|mailto)$/, error: 'must be an http, https or mailto URL'}).optional(),
+    PRIVACY_URL: webUrlSchema.optional(),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
     CHROMIUM_PATH: z.string().optional(),
     WEB_PAGE_ALLOWED_HOSTS: listSchema.default([]),
@@ -58,6 +61,8 @@ export function parseConfig(environment) {
         mediaDirectory: path.resolve(ROOT_DIRECTORY, variables.MEDIA_DIRECTORY),
         trustedProxies: variables.TRUSTED_PROXIES,
         isSignupEnabled: variables.SIGNUP_ENABLED,
+        supportUrl: variables.SUPPORT_URL,
+        privacyUrl: variables.PRIVACY_URL,
         logLevel: variables.LOG_LEVEL,
         chromiumPath: variables.CHROMIUM_PATH,
         webPageAllowedHosts: variables.WEB_PAGE_ALLOWED_HOSTS,

@@ -18,12 +18,20 @@ export function createInMemoryServer({playsPerHour = Array(24).fill(0), ...data}
     const sessions = new Set();
     const pairingCodes = new Map();
     const notifications = [];
+    const serverInfo = {
+        product: 'vitrina',
+        version: '1.0.0',
+        isSignupEnabled: true,
+        isMailEnabled: false,
+        supportUrl: null,
+        privacyUrl: 'https://vitrina.test/privacy',
+    };
     const findSession = (accessToken) => [...sessions].find((session) => session.accessToken === accessToken);
     let isReachable = true;
 
     const eventHub = createEventHub({findSession, isReachable: () => isReachable});
     const database = createDatabase(data, eventHub.publishEvent);
-    const handleRequest = createRouter({database, sessions, findSession, pairingCodes, notifications, playsPerHour});
+    const handleRequest = createRouter({database, sessions, findSession, pairingCodes, notifications, playsPerHour, serverInfo});
 
     return {
         ...database,
@@ -31,6 +39,8 @@ export function createInMemoryServer({playsPerHour = Array(24).fill(0), ...data}
         ...createTransport({handleRequest, isReachable: () => isReachable}),
         /** Each has `user`, its tokens and, once registered, `pushDevice`. */
         sessions,
+        /** What `GET /server-info` returns. A test may change it. */
+        serverInfo,
         /** What Android's poll returns. */
         notifications,
         addPairingCode(code, {isExpired = false} = {}) {

@@ -11,7 +11,7 @@ import {createScreenRoutes} from './routes/screens.js';
 import {createSignRoutes} from './routes/signs.js';
 
 const ID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
-const PUBLIC_PATH_PATTERN = /^\/(auth|health)/;
+const PUBLIC_PATH_PATTERN = /^\/(auth|health|server-info)/;
 const CREATE_ROUTES = ['POST /screens/pair', 'POST /playlists', 'POST /folders', 'POST /media'];
 
 const hashText = (text) => createHash('sha1').update(text).digest('base64url');

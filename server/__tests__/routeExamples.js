@@ -130,7 +130,9 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
             'GET /files/:name': {params: {name: image.url.split('/').at(-1)}},
             'GET /player/service-worker.js': {},
             'GET /player/assets/:name': {params: {name: 'missing.js'}, expectedStatus: 404},
-            'GET /signup/fonts/:name': {params: {name: 'Manrope-Bold.ttf'}},
+            'GET /server-info': {},
+            'GET /pages/revealPassword.js': {},
+            'GET /pages/fonts/:name': {params: {name: 'Manrope-Bold.ttf'}},
             // Both sockets authenticate by their first message.
             'GET /events': {expectedStatus: 404},
             'GET /player/socket': {expectedStatus: 404},

@@ -19,12 +19,13 @@ export function issueTokens(session) {
     return {...tokens, expiresAt: new Date(Date.now() + 15 * MS_PER_MINUTE).toISOString(), userId: session.user.id};
 }
 
-export function createAuthRoutes({database, sessions, notifications}) {
+export function createAuthRoutes({database, sessions, notifications, serverInfo}) {
     function updateUser(user, changes) {
         return database.serializeUser(Object.assign(user, changes, {revision: user.revision + 1}));
     }
 
     return {
+        'GET /server-info': () => serverInfo,
         'POST /auth/login': ({body}) => {
             const {email, password} = parseInput(loginRequestSchema, body);
             const session = {user: database.users.find((user) => user.email === email && user.password === password)};

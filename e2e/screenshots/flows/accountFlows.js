@@ -29,7 +29,7 @@ export async function captureSignUp({openApp, harness}) {
         await page.locator(`#${name}`).fill(value);
     }
 
-    await Promise.all([page.waitForEvent('load'), page.getByRole('button').click()]);
+    await Promise.all([page.waitForEvent('load'), page.locator('button.button').click()]);
     await capturePage('sign-up-error');
     await page.goto(`${signUpUrl}/complete`);
     await capturePage('sign-up-complete');

@@ -1,6 +1,11 @@
+import fs from 'node:fs';
+import {serverInfoSchema} from '@vitrina/contract';
 import {z} from 'zod';
+import {registerPageAssets} from '../../platform/pages/pages.js';
 
-export async function registerSystemRoutes(app, {database}) {
+const {version: SERVER_VERSION} = JSON.parse(fs.readFileSync(new URL('../../package.json', import.meta.url), 'utf8'));
+
+export async function registerSystemRoutes(app, {config: serverConfig, database, getPublicUrl}) {
     const config = {access: 'public'};
 
     // A TV's remote control is slow to type with, so the bare address opens the player too.
@@ -16,5 +21,15 @@ export async function registerSystemRoutes(app, {database}) {
         },
     );
 
+    app.get('/server-info', {config, schema: {summary: 'What this server is and offers', response: {200: serverInfoSchema}}}, async () => ({
+        product: 'vitrina',
+        version: SERVER_VERSION,
+        isSignupEnabled: serverConfig.isSignupEnabled,
+        isMailEnabled: false,
+        supportUrl: serverConfig.supportUrl ?? null,
+        privacyUrl: serverConfig.privacyUrl ?? `${getPublicUrl()}/privacy`,
+    }));
+
+    app.register(registerPageAssets);
     app.get('/openapi.json', {config, schema: {hide: true}}, async () => app.swagger());
 }

@@ -20,6 +20,22 @@ test('sessions survive a restart', async () => {
     assert.equal((await operator.get('/me')).email, operator.credentials.email);
 });
 
+test('/server-info has the default privacy page, or the addresses that the administrator set', async (t) => {
+    const urls = {SUPPORT_URL: 'mailto:help@example.com', PRIVACY_URL: 'https://example.com/privacy'};
+    const configuredServer = await startTestServer({...urls, SIGNUP_ENABLED: 'true'});
+    const defaults = {product: 'vitrina', version: '1.0.0', isSignupEnabled: false, isMailEnabled: false, supportUrl: null};
+
+    t.after(() => configuredServer.stop());
+    assert.deepEqual(await server.anonymous.get('/server-info'), {...defaults, privacyUrl: `${server.url}/privacy`});
+    assert.deepEqual(await configuredServer.anonymous.get('/server-info'), {
+        ...defaults,
+        isSignupEnabled: true,
+        supportUrl: urls.SUPPORT_URL,
+        privacyUrl: urls.PRIVACY_URL,
+    });
+    assert.throws(() => parseConfig({DATABASE_URL: 'postgres://', SUPPORT_URL: 'help@example.com'}), /SUPPORT_URL: .*mailto/);
+});
+
 test('every kind of malformed request gets the error format', async () => {
     const postLogin = (body, contentType) =>
         server.anonymous.request('POST', '/auth/login', body, {headers: {'content-type': contentType}});

@@ -2,21 +2,21 @@
     font-family: Manrope;
     font-weight: 500;
     font-display: swap;
-    src: url(/signup/fonts/Manrope-Medium.ttf);
+    src: url(/pages/fonts/Manrope-Medium.ttf);
 }
 
 @font-face {
     font-family: Manrope;
     font-weight: 700;
     font-display: swap;
-    src: url(/signup/fonts/Manrope-Bold.ttf);
+    src: url(/pages/fonts/Manrope-Bold.ttf);
 }
 
 @font-face {
     font-family: Manrope;
     font-weight: 800;
     font-display: swap;
-    src: url(/signup/fonts/Manrope-ExtraBold.ttf);
+    src: url(/pages/fonts/Manrope-ExtraBold.ttf);
 }
 
 :root {
@@ -65,6 +65,10 @@ body {
     overflow-wrap: break-word;
 }
 
+body.document {
+    max-width: 44rem;
+}
+
 header {
     display: flex;
     align-items: center;
@@ -91,7 +95,7 @@ main {
     background: var(--surface);
 }
 
-main:not(.form) {
+main.status {
     padding-block: 32px;
     text-align: center;
 }
@@ -103,8 +107,28 @@ h1 {
     line-height: 1.25;
 }
 
-p {
+h2 {
+    margin-top: 24px;
+    font-size: 1.0625rem;
+}
+
+p,
+li {
     color: var(--text-secondary);
+}
+
+section p,
+li {
+    margin-top: 8px;
+}
+
+ul {
+    padding-left: 20px;
+}
+
+a {
+    color: var(--accent);
+    font-weight: 700;
 }
 
 .status-icon {
@@ -122,7 +146,7 @@ p {
     stroke-width: 2.5;
 }
 
-.complete .status-icon {
+.status-icon.success {
     background: var(--success);
     stroke: var(--surface);
 }
@@ -141,7 +165,7 @@ label {
 }
 
 input,
-button {
+.button {
     width: 100%;
     min-height: 48px;
     padding: 8px 16px;
@@ -172,7 +196,7 @@ input[aria-invalid] {
     font-size: 0.8125rem;
 }
 
-input[aria-invalid] + .note {
+.invalid + .note {
     color: var(--error);
 }
 
@@ -183,19 +207,66 @@ input[aria-invalid] + .note {
     color: var(--error);
 }
 
-button {
+.button {
+    display: grid;
+    place-items: center;
     margin-top: 8px;
     border: 0;
     background: var(--accent);
     color: var(--on-accent);
     font-weight: 700;
+    text-decoration: none;
     cursor: pointer;
 }
 
-button:active {
+a.button {
+    margin-top: 24px;
+}
+
+.button.destructive {
+    background: var(--error);
+    color: var(--surface);
+}
+
+.control {
+    position: relative;
+}
+
+.control input:not(:only-child) {
+    padding-right: 48px;
+}
+
+.reveal {
+    position: absolute;
+    top: 0;
+    right: 0;
+    width: 48px;
+    height: 100%;
+    padding: 13px;
+    border: 0;
+    border-radius: 10px;
+    background: none;
+    fill: none;
+    stroke: var(--text-secondary);
+    stroke-linecap: round;
+    stroke-width: 2;
+    cursor: pointer;
+}
+
+.reveal svg {
+    display: block;
+}
+
+.reveal[aria-pressed='false'] .strike {
+    display: none;
+}
+
+.button:active,
+.reveal:active {
     opacity: 0.8;
 }
 
+a:focus-visible,
 button:focus-visible {
     outline: 2px solid var(--accent);
     outline-offset: 2px;
@@ -204,4 +275,9 @@ button:focus-visible {
 footer {
     margin-top: 16px;
     text-align: center;
+}
+
+footer a {
+    display: inline-block;
+    padding: 12px;
 }
