@@ -83,7 +83,7 @@ export async function rotateMedia(command, id, degrees) {
         throw new ApiError('media_not_ready', `Media ${row.id} must be ready, with no replacement in progress`);
     }
 
-    await updateMediaRow(command, row, await enqueueConversion(command.transaction, {type: row.type, rotation}));
+    await updateMediaRow(command, row, await enqueueConversion(command, {type: row.type, rotation}));
 }
 
 /** Resolves to the row of the item once its conversion has ended, or as it is after UPDATE_TIMEOUT_MS. */

@@ -37,6 +37,7 @@ export const renditionsFeature = {
             },
         });
         jobs.addQueue({concurrency: 1, tasks: {[TASK_NAMES.video]: createRenderTask(4 * MS_PER_HOUR)}});
+        jobs.addQueue({concurrency: 1, tasks: {[TASK_NAMES.shortVideo]: createRenderTask(30 * MS_PER_MINUTE)}});
         scheduler.addTask('publishRenditions', PUBLISH_INTERVAL_MS, () => publishAllRenditions(context));
         scheduler.addTask('enqueueRenditionSweeps', SWEEP_INTERVAL_MS, () => enqueueSweeps(context));
     },

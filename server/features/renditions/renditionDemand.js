@@ -36,7 +36,7 @@ function formatDemandId(media, {page}, format) {
 async function readMediaById({database, renditionRenderers}, usages) {
     const mediaIds = new Set(usages.flatMap(({entries}) => entries.map(([, mediaId]) => mediaId)));
     const rows = await database.queryRows(
-        `SELECT id, type, version, width, height, crop_allowed, ${PLAYABLE_RENDITIONS_COLUMN}
+        `SELECT id, type, version, width, height, duration_sec, crop_allowed, ${PLAYABLE_RENDITIONS_COLUMN}
          FROM media WHERE id = ANY($1) AND status = 'ready' AND type = ANY($2)`,
         [[...mediaIds], [...renditionRenderers.keys()]],
     );

@@ -1,5 +1,7 @@
 import {getMediaType} from '@vitrina/contract';
 import {enqueueJob} from '../../platform/jobs/enqueueJob.js';
+import {isShortVideo} from '../media/conversion/videos/videoConverters.js';
+import {isScreenWaiting} from './screenUsage.js';
 
 const MAX_ATTEMPTS = 4;
 // A plan precedes every render, and a sweep follows those of online screens.
@@ -11,25 +13,35 @@ export const TASK_NAMES = Object.freeze({
     plan: 'planRenditions',
     sweep: 'sweepRenditions',
     picture: 'renderPictureRendition',
+    shortVideo: 'renderShortVideoRendition',
     video: 'renderVideoRendition',
 });
 
 export function selectRenderTaskName(media) {
-    return getMediaType(media).hasOwnDuration ? TASK_NAMES.video : TASK_NAMES.picture;
+    if (!getMediaType(media).hasOwnDuration) {
+        return TASK_NAMES.picture;
+    }
+
+    return isShortVideo({...media, durationSec: media.duration_sec}) ? TASK_NAMES.shortVideo : TASK_NAMES.video;
 }
 
 /** @param {import('./screenUsage.js').UsageFilter} filter */
 export function enqueuePlan(executor, filter) {
-    return enqueueJob(executor, TASK_NAMES.plan, filter, {priority: PLAN_PRIORITY});
+    return enqueueJob(executor, TASK_NAMES.plan, filter, {accountId: filter.accountId, priority: PLAN_PRIORITY});
 }
 
 export function enqueueSweep(executor, accountId) {
     return enqueueJob(executor, TASK_NAMES.sweep, {accountId}, {jobKey: `${TASK_NAMES.sweep}:${accountId}`, priority: SWEEP_PRIORITY});
 }
 
-/** Replaces the waiting job of the Demand, if it has one. */
+/** Replaces the waiting job of the Demand, if it has one. A file that no screen waits for yields to those of every account. */
 export function enqueueRender(executor, accountId, {id, media, priority}) {
     const payload = {accountId, mediaId: media.id, requestId: id};
 
-    return enqueueJob(executor, selectRenderTaskName(media), payload, {jobKey: id, maxAttempts: MAX_ATTEMPTS, priority});
+    return enqueueJob(executor, selectRenderTaskName(media), payload, {
+        accountId: isScreenWaiting(priority) ? accountId : undefined,
+        jobKey: id,
+        maxAttempts: MAX_ATTEMPTS,
+        priority,
+    });
 }

@@ -89,3 +89,8 @@ export async function listScreenUsages(executor, filter, now) {
 
     return [...usagesByKey.values()];
 }
+
+/** True for the `priority` of an item that an online screen plays now. */
+export function isScreenWaiting(priority) {
+    return priority < OUT_OF_SCHEDULE_PRIORITY;
+}

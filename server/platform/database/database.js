@@ -9,7 +9,8 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
 
-const POOL_SIZE = 10;
+// With 2 connections for jobs, 1 for notifications and 1 for maintenance, a server process takes at most 10.
+const POOL_SIZE = 6;
 // For connections that serve no request: migrations, admin commands and the deletion of expired rows.
 const MAINTENANCE_TIMEOUT_MS = MS_PER_HOUR;
 // SQLSTATE classes: connection exception, transaction rollback, insufficient resources and operator intervention.

@@ -1,5 +1,6 @@
 import {spawn} from 'node:child_process';
 import {addAbortListener, once} from 'node:events';
+import {ConversionError} from './conversionError.js';
 
 const MAX_OUTPUT_LENGTH = 262_144;
 // Descriptor 3 reaches end-of-file when this process closes it or dies, even by SIGKILL. The subshell then kills the command's process group.
@@ -11,10 +12,16 @@ export const COMMAND_NOT_FOUND_EXIT_CODE = 127;
  * Runs a command that never outlives this process or `signal`. The shell passes `commandLine` on as it is, without interpreting it.
  *
  * @param {string[]} commandLine
+ * @param {AbortSignal} [signal]
+ * @param {object} [options]
+ * @param {number} [options.maxMemoryMb] Allocations beyond it fail. It counts writable memory that is not resident too, such as thread stacks.
+ * @param {number} [options.timeoutMs] Afterwards the command is killed, and the call rejects with a ConversionError.
+ * @param {(text: string) => void} [options.onStdout]
  * @returns {Promise<{exitCode: number, stdout: string, stderr: string}>} Rejects when the command was killed. Long output keeps its end.
  */
-export async function runChildProcess(commandLine, signal) {
-    const child = spawn('/bin/sh', ['-c', WATCHDOG_SCRIPT, 'sh', ...commandLine], {
+export async function runChildProcess(commandLine, signal, {maxMemoryMb, timeoutMs, onStdout = () => {}} = {}) {
+    const limitScript = maxMemoryMb ? `ulimit -d ${maxMemoryMb * 1_024}; ` : '';
+    const child = spawn('/bin/sh', ['-c', limitScript + WATCHDOG_SCRIPT, 'sh', ...commandLine], {
         detached: true,
         stdio: ['ignore', 'pipe', 'pipe', 'pipe'],
     });
@@ -22,19 +29,25 @@ export async function runChildProcess(commandLine, signal) {
     await once(child, 'spawn');
 
     const triggerWatchdog = () => child.stdio[3].destroy();
-    const abortListener = addAbortListener(signal, triggerWatchdog);
+    const timeoutSignal = timeoutMs && AbortSignal.timeout(timeoutMs);
+    const abortListeners = [signal, timeoutSignal].filter(Boolean).map((source) => addAbortListener(source, triggerWatchdog));
     const output = {stdout: '', stderr: ''};
 
     for (const name of Object.keys(output)) {
         child[name].setEncoding('utf8').on('data', (text) => (output[name] = (output[name] + text).slice(-MAX_OUTPUT_LENGTH)));
     }
 
+    child.stdout.on('data', onStdout);
     child.once('exit', triggerWatchdog);
 
     const [exitCode, signalName] = await once(child, 'close');
 
-    abortListener[Symbol.dispose]();
-    signal.throwIfAborted();
+    abortListeners.forEach((listener) => listener[Symbol.dispose]());
+    signal?.throwIfAborted();
+
+    if (timeoutSignal?.aborted) {
+        throw new ConversionError('processing_failed', `${commandLine[0]} exceeded its timeout of ${timeoutMs} ms`);
+    }
 
     if (signalName) {
         throw new Error(`${commandLine.join(' ')} was killed by ${signalName}`);

@@ -21,7 +21,7 @@ const SWEEP_INTERVAL_MS = 2_000;
  * @typedef {object} ConversionTask Each has its own queue, so slow files delay only each other.
  * @property {string} name Queued jobs store it, so it must not change.
  * @property {Converter} convertFile
- * @property {number} concurrency
+ * @property {number} concurrency For one account.
  * @property {number} timeoutMs
  */
 
@@ -48,7 +48,7 @@ function runConversion(context, {task, row, signal}) {
 
         await (result
             ? completeConversion(context, row, await addBackdrop(context, result, writeRenditions))
-            : enqueueConversionJob(database, task.nextTaskName, row.conversion_id));
+            : enqueueConversionJob(database, task.nextTaskName, {accountId: row.account_id, conversionId: row.conversion_id}));
     });
 }
 
@@ -68,7 +68,7 @@ async function attemptConversion(context, {task, conversionId, signal}) {
             await failConversion(context, row, error.code);
         } else if (signal.aborted) {
             // A new job, so that a shutdown uses up no attempt. After a cancellation it finds no row.
-            await enqueueConversionJob(context.database, task.name, conversionId);
+            await enqueueConversionJob(context.database, task.name, {accountId: row.account_id, conversionId});
         } else {
             throw error;
         }

@@ -24,25 +24,25 @@ const getOriginalType = (key) => findTypeByExtension(path.extname(key).slice(1))
 export const hasPendingOriginal = (row) => row.pending_size_bytes > 0;
 
 /** The new job replaces the conversion's current job, if it has one. */
-export function enqueueConversionJob(executor, taskName, conversionId) {
-    return enqueueJob(executor, taskName, {conversionId}, {jobKey: conversionId, maxAttempts: MAX_ATTEMPTS});
+export function enqueueConversionJob(executor, taskName, {accountId, conversionId}) {
+    return enqueueJob(executor, taskName, {conversionId}, {accountId, jobKey: conversionId, maxAttempts: MAX_ATTEMPTS});
 }
 
-/** Queues a conversion, and resolves to the columns that the transaction must store in the item. They supersede any earlier conversion. */
-export async function enqueueConversion(transaction, {type, rotation}) {
+/** Queues a conversion, and resolves to the columns that the command must store in the item. They supersede any earlier conversion. */
+export async function enqueueConversion({transaction, accountId}, {type, rotation}) {
     const conversionId = randomUUID();
 
-    await enqueueConversionJob(transaction, TYPE_MODULES[type].conversionTasks[0].name, conversionId);
+    await enqueueConversionJob(transaction, TYPE_MODULES[type].conversionTasks[0].name, {accountId, conversionId});
 
     return {conversion_id: conversionId, pending_rotation: rotation, update_pending: true, failure_code: null};
 }
 
 /** Like enqueueConversion, for a new original. An item that `isReady` keeps its current file until the conversion completes. */
-export async function enqueueUploadConversion(transaction, {key, sizeBytes}, {isReady}) {
+export async function enqueueUploadConversion(command, {key, sizeBytes}, {isReady}) {
     const type = getOriginalType(key);
 
     return {
-        ...(await enqueueConversion(transaction, {type, rotation: 0})),
+        ...(await enqueueConversion(command, {type, rotation: 0})),
         pending_size_bytes: sizeBytes,
         ...(!isReady && {type, status: 'processing', update_pending: false, size_bytes: sizeBytes}),
     };

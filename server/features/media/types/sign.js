@@ -8,11 +8,11 @@ import {enqueueJob} from '../../../platform/jobs/enqueueJob.js';
 const MAX_ATTEMPTS = 4;
 
 /** Queues a conversion that the feature `signs` runs, and resolves to the columns that `command` must store in the item. */
-export async function enqueueSignRender({transaction}, {status}) {
+export async function enqueueSignRender({transaction, accountId}, {status}) {
     const conversionId = randomUUID();
     const isReady = status === 'ready';
 
-    await enqueueJob(transaction, 'renderSign', {conversionId}, {jobKey: conversionId, maxAttempts: MAX_ATTEMPTS});
+    await enqueueJob(transaction, 'renderSign', {conversionId}, {accountId, jobKey: conversionId, maxAttempts: MAX_ATTEMPTS});
 
     return {
         conversion_id: conversionId,

@@ -5,7 +5,7 @@ export const RENDER_JOB_KEY_PREFIX = 'renderWebPage:';
 
 /** The feature `webPages` runs the job. */
 export function enqueueRenderJob(executor, {accountId, id}, priority) {
-    return enqueueJob(executor, 'renderWebPage', {accountId, id}, {jobKey: `${RENDER_JOB_KEY_PREFIX}${id}`, priority});
+    return enqueueJob(executor, 'renderWebPage', {accountId, id}, {accountId, jobKey: `${RENDER_JOB_KEY_PREFIX}${id}`, priority});
 }
 
 /** Queues a render of the item `{id, status}`, and resolves to the columns that `command` must store in it. */

@@ -42,7 +42,7 @@ async function insertUpload(command, {original, name, folderId}) {
     const row = await insertMediaRow(command, {
         folder_id: await resolveFolderId(command.transaction, command.accountId, folderId),
         name,
-        ...(await enqueueUploadConversion(command.transaction, original, {isReady: false})),
+        ...(await enqueueUploadConversion(command, original, {isReady: false})),
     });
 
     await insertPendingOriginal(command, row, original);
@@ -56,7 +56,7 @@ async function storeReplacement(command, {id, original, baseRevision}) {
     await deletePendingOriginal(command, row);
     await insertPendingOriginal(command, row, original);
     await updateMediaRow(command, row, {
-        ...(await enqueueUploadConversion(command.transaction, original, {isReady: row.status === 'ready'})),
+        ...(await enqueueUploadConversion(command, original, {isReady: row.status === 'ready'})),
         pending_file_revision: row.revision + 1,
     });
 }

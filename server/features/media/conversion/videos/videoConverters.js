@@ -10,6 +10,8 @@ import {writeFirstFrame, writeVideoThumbnail} from './videoThumbnail.js';
 
 // The messages of the MP4 and Matroska demuxers. ffmpeg converts a truncated file as far as it goes, and exits with code 0.
 const TRUNCATION_ERROR = /partial file|File ended prematurely/;
+// 20 s of Full HD, or 5 s of 4K.
+const MAX_SHORT_PIXEL_SECONDS = 1_920 * 1_080 * 20;
 const OUTPUTS = [
     {kind: 'primary', format: 'mp4'},
     {kind: 'thumbnail', format: 'jpg'},
@@ -19,6 +21,11 @@ const OUTPUTS = [
 /** Returns the RenditionFormat of a video's `url`. */
 export function computePrimaryFormat({width, height}) {
     return computeRequiredRendition({type: 'video', width, height}, UPRIGHT_FULL_HD_TARGET);
+}
+
+/** True for a video that is encoded within seconds. One of an unknown duration is not. */
+export function isShortVideo({width, height, durationSec}) {
+    return durationSec > 0 && width * height * durationSec <= MAX_SHORT_PIXEL_SECONDS;
 }
 
 function assertNotTruncated({durationSec}, isTruncated) {
@@ -97,15 +104,18 @@ export async function remuxVideo(input) {
     }
 }
 
-/** The Converter for any video. It runs at a low CPU priority, so requests and other conversions go first. */
-export async function transcodeVideo(input) {
+/** Encoding runs at a low CPU priority, and that of a long video at the lowest, so requests and shorter jobs go first. */
+export function getEncoderCommand(video) {
+    return ['nice', '-n', isShortVideo(video) ? '5' : '19', 'ffmpeg'];
+}
+
+async function transcodeProbedVideo(input, video) {
     const {signal, writeRenditions} = input;
-    const video = await probeSource(input);
     const options = createTranscodeOptions(video, computePrimaryFormat(video));
     let encodedVideo;
 
     const renditions = await writeRenditions(OUTPUTS, async ([rendition, thumbnail, frame]) => {
-        await writeVideo(input, {command: ['nice', 'ffmpeg'], video, options, outputPath: rendition.path});
+        await writeVideo(input, {command: getEncoderCommand(video), video, options, outputPath: rendition.path});
         encodedVideo = await probeVideo(rendition.path, signal);
 
         const source = {sourcePath: rendition.path, video: encodedVideo, signal};
@@ -118,4 +128,16 @@ export async function transcodeVideo(input) {
     });
 
     return {renditions, width: video.width, height: video.height, durationSec: encodedVideo.durationSec};
+}
+
+/** The Converter for a short video. */
+export async function transcodeShortVideo(input) {
+    const video = await probeSource(input);
+
+    return isShortVideo(video) ? transcodeProbedVideo(input, video) : null;
+}
+
+/** The Converter for any video. */
+export async function transcodeVideo(input) {
+    return transcodeProbedVideo(input, await probeSource(input));
 }

@@ -1,5 +1,5 @@
 import {measureGainDb} from './loudness.js';
-import {computePrimaryFormat, transcodeVideo, writeVideo} from './videoConverters.js';
+import {computePrimaryFormat, getEncoderCommand, transcodeVideo, writeVideo} from './videoConverters.js';
 import {canRemux, createRemuxOptions, createTranscodeOptions} from './videoEncoding.js';
 import {probeVideo} from './videoProbe.js';
 import {writeFirstFrame} from './videoThumbnail.js';
@@ -18,7 +18,7 @@ export const videoRenderer = {
             const options = canRemux(video, format) ? createRemuxOptions(video) : createTranscodeOptions(video, format);
 
             return writeRenditions([{kind: 'variant', format: 'mp4', bakedRotation: format.rotation}], async ([{path}]) => {
-                await writeVideo({sourcePath, signal}, {command: ['nice', 'ffmpeg'], video, options, outputPath: path});
+                await writeVideo({sourcePath, signal}, {command: getEncoderCommand(video), video, options, outputPath: path});
 
                 return [format];
             });
