@@ -41,7 +41,7 @@ async function notifyDevices(transaction, {accountId, type}, {now, isApnsEnabled
     );
 
     for (const {id} of iosNotifications) {
-        await enqueueJob(transaction, 'sendApnsNotification', {notificationId: id}, {maxAttempts: MAX_APNS_ATTEMPTS});
+        await enqueueJob(transaction, 'sendApnsNotification', {notificationId: id}, {accountId, maxAttempts: MAX_APNS_ATTEMPTS});
     }
 }
 
