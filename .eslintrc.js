@@ -28,6 +28,7 @@ const SERVER_FEATURES = [
     'media',
     'screens',
     'playlists',
+    'groups',
     'webPages',
     'renditions',
     'signs',

@@ -21,9 +21,19 @@ import {isScheduleActive, isScheduleLimitedToDaysOrHours} from './schedule.js';
  * @property {Playlist} [basePlaylist] The playlist to whose loop an `append` override is added.
  */
 
-/** Returns the ids of the playlists that are assigned to a screen, each once, in the order that breaks ties between equal ranks. */
-export function listScreenPlaylistIds({playlistId, additionalPlaylistIds}) {
+/** Returns the ids of the playlists that have the screen in `screenIds`, each once, the main one first. */
+export function listOwnPlaylistIds({playlistId, additionalPlaylistIds}) {
     return playlistId ? [playlistId, ...additionalPlaylistIds.filter((id) => id !== playlistId)] : additionalPlaylistIds;
+}
+
+/**
+ * Returns the ids of a screen's own and its groups' playlists, each once, in the order that breaks ties between equal ranks. A player's
+ * config has no `groupPlaylistIds`: they end its `additionalPlaylistIds`.
+ */
+export function listScreenPlaylistIds(screen) {
+    const ownIds = listOwnPlaylistIds(screen);
+
+    return screen.groupPlaylistIds?.length > 0 ? [...new Set([...ownIds, ...screen.groupPlaylistIds])] : ownIds;
 }
 
 /** Returns the ids of the media that an override names itself: none for null or for a playlist override. */
@@ -130,7 +140,7 @@ export function resolveActiveContent(options) {
     return playlist ? {type: 'playlist', playlist} : {type: 'idle'};
 }
 
-/** Returns the ids of the playlists in the screen's config: its own and its override's. */
+/** Returns the ids of the playlists in the screen's config: its own, its groups' and its override's. */
 export function listConfigPlaylistIds(screen) {
     return [...new Set(listScreenPlaylistIds(screen).concat(screen.contentOverride?.playlistId ?? []))];
 }

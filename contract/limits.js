@@ -6,6 +6,8 @@ export const LIMITS = Object.freeze({
     screensPerAccount: 10_000,
     mediaPerAccount: 20_000,
     playlistsPerAccount: 2_000,
+    groupsPerAccount: 1_000,
+    groupsPerScreen: 20,
     folderDepth: 10,
     playlistItems: 500,
     additionalPlaylists: 10,

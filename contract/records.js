@@ -21,6 +21,7 @@
  * @typedef {ApiRecord & {
  *     name: string, status: 'online' | 'offline' | 'pending', isConnected: boolean, lastSeenAt: string,
  *     playlistId: ?string, additionalPlaylistIds: string[], contentOverride: ?ContentOverride,
+ *     groupIds: string[], groupPlaylistIds: string[],
  *     configVersion: number, appliedConfigVersion: number, configChangedAt: string,
  *     playerVersion: string, updateAvailable: boolean, resolution: string, soundBlocked: boolean, offlineCapable: ?boolean,
  *     playback: ?Playback, device: ?ScreenDevice, cloneCodes: string[],
@@ -30,7 +31,13 @@
 
 /** @typedef {{id: string, mediaId: string, position: number, durationSec: number, schedule?: Schedule}} PlaylistItem */
 
-/** @typedef {ApiRecord & {name: string, updatedAt: string, items: PlaylistItem[], schedule: ?Schedule, screenIds: string[]}} Playlist */
+/**
+ * @typedef {ApiRecord & {
+ *     name: string, updatedAt: string, items: PlaylistItem[], schedule: ?Schedule, screenIds: string[], groupIds: string[],
+ * }} Playlist
+ */
+
+/** @typedef {ApiRecord & {name: string}} Group */
 
 /** @typedef {ApiRecord & {parentId: ?string, name: string}} Folder */
 

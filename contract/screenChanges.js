@@ -1,15 +1,20 @@
 // A function that returns a screen returns it as a write leaves it, and changes no version or revision.
 
 import isEqual from 'fast-deep-equal';
-import {isOverrideActive, listOverrideMediaIds, listScreenPlaylistIds} from './activeContent.js';
+import {isOverrideActive, listOverrideMediaIds, listOwnPlaylistIds} from './activeContent.js';
 import {getMediaType} from './mediaTypes.js';
 import {LIMITS} from './limits.js';
 import {hasScheduleEnded} from './schedule.js';
 import {SCREEN_SETTINGS} from './screenSettings.js';
 
-const WRITABLE_FIELDS = ['name', 'playlistId', 'additionalPlaylistIds', 'contentOverride', ...Object.keys(SCREEN_SETTINGS)];
+const WRITABLE_FIELDS = ['name', 'playlistId', 'additionalPlaylistIds', 'contentOverride', 'groupIds', ...Object.keys(SCREEN_SETTINGS)];
 
 function isUsedByPlayer(field, screen) {
+    // Groups reach a player only through `groupPlaylistIds`, which is derived after the write.
+    if (field === 'groupIds') {
+        return false;
+    }
+
     return field === 'operatingHours' ? screen.closedBehavior === 'black' : (SCREEN_SETTINGS[field]?.isSentToPlayers ?? true);
 }
 
@@ -49,7 +54,8 @@ function prependPlaylists(screen, addedIds, {getPlaylist, instant}) {
  * @param {{getPlaylist: Function, instant: Date | number}} [context] As in `assignPlaylist`. Required with `addPlaylistIds` or
  *     `keepRunningOverride`.
  */
-export function applyScreenChanges(screen, {addPlaylistIds, removePlaylistIds, keepRunningOverride, ...changes}, context) {
+export function applyScreenChanges(screen, request, context) {
+    const {addPlaylistIds, removePlaylistIds, addGroupIds, removeGroupIds, keepRunningOverride, ...changes} = request;
     const endsOverride = changes.playlistId !== undefined && changes.contentOverride === undefined;
     const nextScreen = {...screen, ...changes, ...(endsOverride && {contentOverride: null})};
 
@@ -59,6 +65,10 @@ export function applyScreenChanges(screen, {addPlaylistIds, removePlaylistIds, k
 
     if (removePlaylistIds) {
         nextScreen.additionalPlaylistIds = nextScreen.additionalPlaylistIds.filter((id) => !removePlaylistIds.includes(id));
+    }
+
+    if (addGroupIds || removeGroupIds) {
+        nextScreen.groupIds = [...new Set([...nextScreen.groupIds.filter((id) => !removeGroupIds?.includes(id)), ...(addGroupIds ?? [])])];
     }
 
     return addPlaylistIds ? prependPlaylists(nextScreen, addPlaylistIds, context) : nextScreen;
@@ -76,7 +86,7 @@ export function applyScreenChanges(screen, {addPlaylistIds, removePlaylistIds, k
  * @param {Date | number} assignment.instant
  */
 export function assignPlaylist(screen, {playlistId, keepExisting, replacedPlaylistIds = [], getPlaylist, instant}) {
-    if (listScreenPlaylistIds(screen).includes(playlistId)) {
+    if (listOwnPlaylistIds(screen).includes(playlistId)) {
         return screen;
     }
 

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {alertSchema} from './alerts.js';
+import {groupSchema} from './groups.js';
 import {folderSchema, mediaItemSchema} from './media.js';
 import {playlistSchema} from './playlists.js';
 import {screenSchema} from './screens.js';
@@ -8,6 +9,7 @@ import {screenSchema} from './screens.js';
 export const COLLECTION_SCHEMAS = Object.freeze({
     screens: screenSchema,
     playlists: playlistSchema,
+    groups: groupSchema,
     folders: folderSchema,
     media: mediaItemSchema,
     alerts: alertSchema,

@@ -12,6 +12,8 @@ export const playlistSchema = recordSchema.extend({
     schedule: scheduleSchema.nullable(),
     // Derived from the screens. A change made on a screen sends no playlist event, so live clients derive it too.
     screenIds: z.array(z.string()),
+    // The members of these groups have the playlist too, without being in `screenIds`.
+    groupIds: z.array(z.string()).default([]),
 });
 
 export const playlistRequestSchema = z.object({
@@ -35,6 +37,9 @@ export const playlistRequestSchema = z.object({
     screenIds: createIdListSchema(LIMITS.screensPerAccount).optional(),
     keepExisting: z.boolean().optional(),
     replacedPlaylistIds: createIdListSchema(LIMITS.playlistsPerAccount).optional(),
+    groupIds: createIdListSchema(LIMITS.groupsPerAccount).optional(),
+    // The members of the groups that this write adds lose these playlists of their own.
+    clearedPlaylistIds: createIdListSchema(LIMITS.playlistsPerAccount).optional(),
 });
 
 export const playlistChangesSchema = playlistRequestSchema.extend({updatedAt: instantSchema}).partial();

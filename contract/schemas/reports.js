@@ -4,7 +4,7 @@ import {LIMITS} from '../limits.js';
 import {dateSchema, describeIssue, idSchema, localeSchema} from './fields.js';
 
 export const reportQuerySchema = z
-    .object({from: dateSchema, to: dateSchema, screenId: idSchema.optional(), mediaId: idSchema.optional()})
+    .object({from: dateSchema, to: dateSchema, screenId: idSchema.optional(), groupId: idSchema.optional(), mediaId: idSchema.optional()})
     .refine(({from, to}) => to >= from, describeIssue('end_date_before_start', 'must be on or after from', ['to']))
     .refine(
         ({from, to}) => !(countRangeDays(from, to) > LIMITS.reportRangeDays),

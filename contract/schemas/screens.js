@@ -60,6 +60,9 @@ export const screenConfigSchema = z.object({
 
 export const screenSchema = recordSchema.extend({
     ...screenConfigSchema.shape,
+    groupIds: z.array(z.string()).default([]),
+    // Read-only: the playlists of its groups, the latest assigned first.
+    groupPlaylistIds: z.array(z.string()).default([]),
     ...mapScreenSettings(createSettingSchema),
     status: screenStatusSchema,
     // The player has a live socket. The default is for records that a 1.0 app cached.
@@ -97,6 +100,9 @@ export const screenChangesSchema = z
         removePlaylistIds: createIdListSchema(LIMITS.playlistsPerAccount),
         contentOverride: contentOverrideRequestSchema.nullable(),
         keepRunningOverride: z.boolean(),
+        groupIds: createIdListSchema(LIMITS.groupsPerScreen),
+        addGroupIds: createIdListSchema(LIMITS.groupsPerScreen),
+        removeGroupIds: createIdListSchema(LIMITS.groupsPerAccount),
     })
     .partial();
 
@@ -123,6 +129,7 @@ export const pairingRequestSchema = z
         code: pairingCodeSchema,
         name: nameSchema.optional(),
         playlistId: idSchema.nullish(),
+        groupIds: createIdListSchema(LIMITS.groupsPerScreen).optional(),
         ...settingChangesSchema.shape,
         screenId: idSchema.optional(),
     })

@@ -1,4 +1,4 @@
-import {COLLECTION_SCHEMAS, listScreenPlaylistIds, userSchema} from '@vitrina/contract';
+import {COLLECTION_SCHEMAS, listGroupPlaylistIds, listOwnPlaylistIds, userSchema} from '@vitrina/contract';
 import {buildUser} from './factories.js';
 import {HttpError} from './httpError.js';
 
@@ -8,9 +8,16 @@ export function createDatabase({users = [buildUser()], plays = [], ...collection
         Object.keys(COLLECTION_SCHEMAS).map((name) => [name, new Map(collections[name]?.map((record) => [record.id, record]))]),
     );
     const unfinishedUploadByKey = new Map();
+    const groupAssignments = [...tables.playlists.values()]
+        .flatMap(({id, groupIds}) => groupIds.map((groupId) => ({playlistId: id, groupId})))
+        .reverse();
+
+    for (const screen of [...tables.screens.values()].filter(({groupIds}) => groupIds.length > 0)) {
+        tables.screens.set(screen.id, {...screen, groupPlaylistIds: listGroupPlaylistIds(screen.groupIds, groupAssignments)});
+    }
 
     function listPlaylistScreens(playlistId) {
-        return [...tables.screens.values()].filter((screen) => listScreenPlaylistIds(screen).includes(playlistId));
+        return [...tables.screens.values()].filter((screen) => listOwnPlaylistIds(screen).includes(playlistId));
     }
 
     function getRecord(name, id) {
@@ -37,6 +44,8 @@ export function createDatabase({users = [buildUser()], plays = [], ...collection
         plays: [...plays],
         /** Each has `offset`, which a test may change, and `reservedBytes`. */
         unfinishedUploadByKey,
+        /** The latest first. Of the initial playlists, the last counts as the latest assigned. */
+        groupAssignments,
         getRecord,
         listRecords,
         listPlaylistScreens,

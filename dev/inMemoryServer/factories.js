@@ -41,6 +41,8 @@ export function buildScreen(fields) {
         playlistId: null,
         additionalPlaylistIds: [],
         contentOverride: null,
+        groupIds: [],
+        groupPlaylistIds: [],
         configVersion: 1,
         appliedConfigVersion: 1,
         configChangedAt: getCurrentInstant(),
@@ -58,6 +60,10 @@ export function buildScreen(fields) {
     };
 
     return buildRecord(defaults, fields);
+}
+
+export function buildGroup(fields) {
+    return buildRecord({name: 'Windows'}, fields);
 }
 
 export function buildFolder(fields) {
@@ -99,7 +105,14 @@ export function buildPlaylistItems(items) {
 
 /** Each of `items` needs only `mediaId`. The server derives `screenIds` from the screens. */
 export function buildPlaylist({items = [], ...fields} = {}) {
-    const defaults = {name: 'Breakfast', updatedAt: getCurrentInstant(), items: buildPlaylistItems(items), schedule: null, screenIds: []};
+    const defaults = {
+        name: 'Breakfast',
+        updatedAt: getCurrentInstant(),
+        items: buildPlaylistItems(items),
+        schedule: null,
+        screenIds: [],
+        groupIds: [],
+    };
 
     return buildRecord(defaults, fields);
 }

@@ -4,6 +4,7 @@ import {HttpError, HttpResponse} from './httpError.js';
 import {ACTION_BY_ROUTE} from './routeActions.js';
 import {createAuthRoutes} from './routes/auth.js';
 import {createCollectionRoutes} from './routes/collections.js';
+import {createGroupRoutes} from './routes/groups.js';
 import {createMediaRoutes} from './routes/media.js';
 import {createPlaylistRoutes} from './routes/playlists.js';
 import {createReportRoutes} from './routes/reports.js';
@@ -12,7 +13,7 @@ import {createSignRoutes} from './routes/signs.js';
 
 const ID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
 const PUBLIC_PATH_PATTERN = /^\/(auth|health|server-info)/;
-const CREATE_ROUTES = ['POST /screens/pair', 'POST /playlists', 'POST /folders', 'POST /media'];
+const CREATE_ROUTES = ['POST /screens/pair', 'POST /playlists', 'POST /groups', 'POST /folders', 'POST /media'];
 
 const hashText = (text) => createHash('sha1').update(text).digest('base64url');
 
@@ -29,6 +30,7 @@ export function createRouter(context) {
         createCollectionRoutes,
         createScreenRoutes,
         createPlaylistRoutes,
+        createGroupRoutes,
         createMediaRoutes,
         createSignRoutes,
         createReportRoutes,

@@ -52,6 +52,7 @@ export async function createRecordFixture(database, operator, now) {
         alertId: (await operator.get('/alerts?limit=1')).items[0].id,
         folderId: (await operator.post('/folders', {name: 'Menus'})).id,
         parentId: (await operator.post('/folders', {name: 'Archive'})).id,
+        groupId: (await operator.post('/groups', {name: 'Windows', screenIds: [screen.id]})).id,
         webPageId: (await operator.post('/media', {type: 'webpage', name: 'Menu', url: PAGE_URL})).id,
         signId: (await operator.post('/media', {type: 'sign', sign: NOTICE})).id,
         playlistId: (await operator.post('/playlists', {name: 'Lunch', items: [{mediaId: image.id}]})).id,
@@ -88,13 +89,13 @@ export async function createAccountFixture({clock, database, createOperator}) {
  * `params`, `query`, and one of `body` (JSON), `form` (URL-encoded), `upload` (the fields beside a file) and `jpeg`.
  */
 function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}) {
-    const {imageId: mediaId, screenId, installationId, alertId, folderId, parentId, webPageId, playlistId} = ids;
+    const {imageId: mediaId, screenId, installationId, alertId, folderId, parentId, webPageId, playlistId, groupId} = ids;
     const {credentials} = operator;
     const {refreshToken} = operator.session;
     const name = 'Menu';
     const screenIds = [screenId];
     const date = plays[0].startedAt.slice(0, 10);
-    const reportQuery = {from: date, to: date, screenId, mediaId};
+    const reportQuery = {from: date, to: date, screenId, mediaId, groupId};
     const playlist = {
         name,
         items: [{id: randomUUID(), mediaId, durationSec: 5, schedule: SCHEDULE}],
@@ -102,6 +103,8 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
         screenIds,
         keepExisting: true,
         replacedPlaylistIds: [randomUUID()],
+        groupIds: [groupId],
+        clearedPlaylistIds: [randomUUID()],
     };
     const rows = [{label: name, price: '9 lei', isSoldOut: true}];
     const sign = {...NOTICE, body: name, price: '9 lei', rows, soldOutLabel: 'Sold out', photoMediaId: mediaId, palette: 'ink'};
@@ -118,6 +121,9 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
         soundEnabled: true,
         timeZone: 'Europe/Bucharest',
         additionalPlaylistIds: [playlistId],
+        groupIds: [groupId],
+        addGroupIds: [groupId],
+        removeGroupIds: [randomUUID()],
         contentOverride: {mediaId, expiresAt: '2999-01-01T00:00:00Z'},
         operatingHours: SCHEDULE,
     };
@@ -170,6 +176,7 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
             'POST /alerts/read-all': {},
             'GET /screens': {query: PAGE_QUERY},
             'GET /screens/:id': {params: {id: screenId}},
+            'GET /groups': {query: PAGE_QUERY},
             'GET /folders': {query: PAGE_QUERY},
             'GET /media': [{query: PAGE_QUERY}, {query: {folderId, type: 'image'}}],
             'GET /media/:id': {params: {id: mediaId}},
@@ -187,7 +194,7 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
                 {body: {changes: {name}}, expectedStatus: 400},
             ],
             'POST /screens/pair': [
-                {body: {...DEFAULT_SCREEN_SETTINGS, code, name, playlistId, operatingHours: SCHEDULE}},
+                {body: {...DEFAULT_SCREEN_SETTINGS, code, name, playlistId, groupIds: [groupId], operatingHours: SCHEDULE}},
                 // The first request has used up the code.
                 {body: {code, screenId}, expectedStatus: 400},
             ],
@@ -207,6 +214,9 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
             },
             'POST /screens/:id/stop-calibrate': {params: {id: screenId}, query: {confirm: false}},
             'POST /screens/:id/screenshot': {params: {id: screenId}, query: {confirm: false}},
+            'POST /groups': {body: {name, screenIds}},
+            'PATCH /groups/:id': {params: {id: groupId}, body: {name}},
+            'DELETE /groups/:id': {params: {id: groupId}},
             'POST /folders': {body: {name, parentId}},
             'PATCH /folders/:id': {params: {id: folderId}, body: {name, parentId}},
             'DELETE /folders/:id': {params: {id: folderId}},

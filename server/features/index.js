@@ -3,6 +3,7 @@ import {alertsFeature} from './alerts/index.js';
 import {authFeature} from './auth/index.js';
 import {dashboardFeature} from './dashboard/index.js';
 import {foldersFeature} from './folders/index.js';
+import {groupsFeature} from './groups/index.js';
 import {mediaFeature} from './media/index.js';
 import {playersFeature} from './players/index.js';
 import {playlistsFeature} from './playlists/index.js';
@@ -35,6 +36,7 @@ export const FEATURES = [
     mediaFeature,
     screensFeature,
     playlistsFeature,
+    groupsFeature,
     webPagesFeature,
     renditionsFeature,
     signsFeature,

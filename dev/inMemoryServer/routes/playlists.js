@@ -3,6 +3,7 @@ import {
     assignItemIds,
     assignPlaylist,
     getItemDurationRange,
+    isInAnyGroup,
     listConfigPlaylistIds,
     playlistChangesSchema,
     playlistRequestSchema,
@@ -46,14 +47,40 @@ export function createPlaylistRoutes({database}) {
         );
     }
 
+    /** Returns the playlist's `groupIds` in their stored order. */
+    function assignGroups(playlist, groupIds, clearedPlaylistIds = []) {
+        const addedIds = groupIds.filter((id) => !playlist.groupIds.includes(id));
+
+        database.groupAssignments = [
+            ...addedIds.map((groupId) => ({playlistId: playlist.id, groupId})),
+            ...database.groupAssignments.filter(({playlistId, groupId}) => playlistId !== playlist.id || groupIds.includes(groupId)),
+        ];
+        transformScreens(database, (screen) =>
+            isInAnyGroup(screen, addedIds) ? clearedPlaylistIds.reduce(unassignPlaylist, screen) : screen,
+        );
+
+        return [...playlist.groupIds.filter((id) => groupIds.includes(id)), ...addedIds];
+    }
+
+    const assertGroupsExist = (groupIds) => groupIds.forEach((id) => database.getRecord('groups', id));
+
     return {
         'POST /playlists': ({body}) => {
-            const {items, screenIds = [], keepExisting, replacedPlaylistIds, ...fields} = parseInput(playlistRequestSchema, body);
+            const {
+                items,
+                screenIds = [],
+                keepExisting,
+                replacedPlaylistIds,
+                groupIds = [],
+                clearedPlaylistIds,
+                ...fields
+            } = parseInput(playlistRequestSchema, body);
             const playlist = buildPlaylist({...fields, items: resolveItems(items)});
 
+            assertGroupsExist(groupIds);
             assignScreens(playlist.id, screenIds, {keepExisting, replacedPlaylistIds});
 
-            return database.insertRecord('playlists', playlist);
+            return database.insertRecord('playlists', {...playlist, groupIds: assignGroups(playlist, groupIds, clearedPlaylistIds)});
         },
         'PATCH /playlists/:id': ({id, body}) => {
             const playlist = database.getRecord('playlists', id);
@@ -62,6 +89,8 @@ export function createPlaylistRoutes({database}) {
                 screenIds = playlist.screenIds,
                 keepExisting,
                 replacedPlaylistIds,
+                groupIds = playlist.groupIds,
+                clearedPlaylistIds,
                 updatedAt,
                 ...fields
             } = parseInput(playlistChangesSchema, body);
@@ -79,11 +108,13 @@ export function createPlaylistRoutes({database}) {
                 (field) => field in changes && !isDeepStrictEqual(changes[field], playlist[field]),
             );
 
+            assertGroupsExist(groupIds);
             assignScreens(id, screenIds, {keepExisting, replacedPlaylistIds, isContentChanged});
 
-            return database.updateRecord('playlists', id, changes);
+            return database.updateRecord('playlists', id, {...changes, groupIds: assignGroups(playlist, groupIds, clearedPlaylistIds)});
         },
         'DELETE /playlists/:id': ({id}) => {
+            database.groupAssignments = database.groupAssignments.filter(({playlistId}) => playlistId !== id);
             transformScreens(database, (screen) => removePlaylistReferences(screen, id));
             database.deleteRecord('playlists', id);
         },

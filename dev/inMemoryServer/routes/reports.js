@@ -41,11 +41,18 @@ const isOpenOutage = ({type, screenId, resolvedAt}) =>
 
 export function createReportRoutes({database, playsPerHour}) {
     function selectPlays(query) {
-        const {from, to, screenId, mediaId} = parseInput(reportQuerySchema, query);
+        const {from, to, screenId, groupId, mediaId} = parseInput(reportQuerySchema, query);
+        const group = groupId && database.getRecord('groups', groupId);
+        const isInGroup = (row) =>
+            database.listRecords('screens').some(({id, groupIds}) => id === row.screenId && groupIds.includes(group.id));
 
         return database.plays.filter(
             (row) =>
-                row.date >= from && row.date <= to && (!screenId || row.screenId === screenId) && (!mediaId || row.mediaId === mediaId),
+                row.date >= from &&
+                row.date <= to &&
+                (!screenId || row.screenId === screenId) &&
+                (!mediaId || row.mediaId === mediaId) &&
+                (!group || isInGroup(row)),
         );
     }
 

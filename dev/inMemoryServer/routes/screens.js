@@ -1,3 +1,4 @@
+import {isDeepStrictEqual} from 'node:util';
 import {
     applyScreenChanges,
     bulkScreenChangesSchema,
@@ -5,8 +6,10 @@ import {
     createOverrideMatcher,
     DEFAULT_SCREEN_SETTINGS,
     diffScreens,
+    exceedsGroupLimit,
     isFailedFile,
     LIMITS,
+    listGroupPlaylistIds,
     normalizeOverride,
     pairingRequestSchema,
     screenChangesSchema,
@@ -19,6 +22,14 @@ import {HttpError, parseInput} from '../httpError.js';
 /** No player runs here, so a test sets `appliedConfigVersion` itself. */
 const createNextVersion = ({configVersion}) => ({configVersion: configVersion + 1, configChangedAt: getCurrentInstant()});
 
+function assertScreenLimit(updates, limitName, isExceeded) {
+    const screenIds = updates.filter(({nextScreen}) => isExceeded(nextScreen)).map(({screen}) => screen.id);
+
+    if (screenIds.length > 0) {
+        throw new HttpError('limit_exceeded', {limitName, limit: LIMITS[limitName], screenIds});
+    }
+}
+
 /**
  * Stores `transformScreen(screen)` for each screen that it changes. Changes nothing when it returns null for any, for lack of room.
  *
@@ -26,17 +37,17 @@ const createNextVersion = ({configVersion}) => ({configVersion: configVersion + 
  */
 export function transformScreens(database, transformScreen, hasChangedContent) {
     const updates = database.listRecords('screens').map((screen) => ({screen, nextScreen: transformScreen(screen)}));
-    const screenIds = updates.filter(({nextScreen}) => !nextScreen).map(({screen}) => screen.id);
 
-    if (screenIds.length > 0) {
-        throw new HttpError('limit_exceeded', {limitName: 'additionalPlaylists', limit: LIMITS.additionalPlaylists, screenIds});
-    }
+    assertScreenLimit(updates, 'additionalPlaylists', (nextScreen) => !nextScreen);
+    assertScreenLimit(updates, 'groupsPerScreen', exceedsGroupLimit);
 
     for (const {screen, nextScreen} of updates) {
-        const {after, isChanged, affectsPlayers} = diffScreens(screen, nextScreen, {isContentChanged: hasChangedContent?.(screen)});
+        const groupPlaylistIds = listGroupPlaylistIds(nextScreen.groupIds, database.groupAssignments);
+        const isContentChanged = hasChangedContent?.(screen) || !isDeepStrictEqual(groupPlaylistIds, screen.groupPlaylistIds);
+        const {after, isChanged, affectsPlayers} = diffScreens(screen, nextScreen, {isContentChanged});
 
         if (isChanged) {
-            database.updateRecord('screens', screen.id, {...after, ...(affectsPlayers && createNextVersion(screen))});
+            database.updateRecord('screens', screen.id, {...after, groupPlaylistIds, ...(affectsPlayers && createNextVersion(screen))});
         }
     }
 }
@@ -46,7 +57,13 @@ export function createScreenRoutes({database, pairingCodes}) {
     const canRestart = (id) => canReceiveCommand(getScreen(id), 'restart');
     const isConnected = (id) => getScreen(id).isConnected;
 
+    function assertGroupsExist({groupIds = [], addGroupIds = []}) {
+        [...groupIds, ...addGroupIds].forEach((id) => database.getRecord('groups', id));
+    }
+
     function updateScreens(screenIds, requestedChanges) {
+        assertGroupsExist(requestedChanges);
+
         const selectedScreens = new Set(screenIds.map(getScreen));
         const failedMedia = database.listRecords('media').filter(isFailedFile);
         const changes = normalizeOverride(
@@ -74,6 +91,9 @@ export function createScreenRoutes({database, pairingCodes}) {
         'POST /screens/pair': ({body}) => {
             const {code, screenId, ...fields} = parseInput(pairingRequestSchema, body);
             const clonedScreen = database.listRecords('screens').find(({cloneCodes}) => cloneCodes.includes(code));
+            const groupPlaylistIds = listGroupPlaylistIds(fields.groupIds ?? [], database.groupAssignments);
+
+            assertGroupsExist(fields);
 
             if (clonedScreen) {
                 database.updateRecord('screens', clonedScreen.id, {cloneCodes: clonedScreen.cloneCodes.filter((other) => other !== code)});
@@ -87,7 +107,7 @@ export function createScreenRoutes({database, pairingCodes}) {
 
             return screenId
                 ? database.updateRecord('screens', screenId, {...playerFields, ...createNextVersion(getScreen(screenId))})
-                : database.insertRecord('screens', buildScreen({...DEFAULT_SCREEN_SETTINGS, ...fields, ...playerFields}));
+                : database.insertRecord('screens', buildScreen({...DEFAULT_SCREEN_SETTINGS, ...fields, ...playerFields, groupPlaylistIds}));
         },
         'PATCH /screens': ({body}) => {
             const {screenIds, changes} = parseInput(bulkScreenChangesSchema, body);

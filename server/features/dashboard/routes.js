@@ -12,7 +12,7 @@ import {readRunningOverrides} from './runningOverrides.js';
 async function readScreenOverview(context, scope, now) {
     const text = (formatScopeSql) =>
         `WITH states AS (
-             SELECT id, name, ${SCREEN_STATUS} AS status, playlist_id IS NOT NULL OR additional_playlist_ids <> '{}'
+             SELECT id, name, ${SCREEN_STATUS} AS status, playlist_id IS NOT NULL OR additional_playlist_ids || group_playlist_ids <> '{}'
                  OR (content_override IS NOT NULL AND coalesce(content_override ->> 'expiresAt', 'infinity')::timestamptz > $3) AS is_assigned,
                  failing_since IS NOT NULL AND ${SCREEN_STATUS} = 'online' AS is_failing
              FROM screens JOIN players ON screen_id = id WHERE ${formatScopeSql('screens')}

@@ -15,14 +15,12 @@ async function readPlaylistsById({database, files}, playlistIds) {
     const playlistsById = new Map(rows.map(({id, schedule}) => [id, {id, schedule, items: []}]));
 
     for (const row of rows.filter(({media_id: mediaId}) => mediaId)) {
-        playlistsById
-            .get(row.id)
-            .items.push({
-                mediaId: row.media_id,
-                durationSec: row.duration_sec,
-                schedule: row.item_schedule ?? undefined,
-                ...formatPlayerSource(row, files),
-            });
+        playlistsById.get(row.id).items.push({
+            mediaId: row.media_id,
+            durationSec: row.duration_sec,
+            schedule: row.item_schedule ?? undefined,
+            ...formatPlayerSource(row, files),
+        });
     }
 
     return playlistsById;
@@ -47,12 +45,13 @@ export async function loadConfigBuilder(context, screens) {
         screens.flatMap(({contentOverride}) => listOverrideMediaIds(contentOverride)),
     );
 
-    return (screen, now) => ({
+    return ({groupIds, groupPlaylistIds, ...screen}, now) => ({
         type: 'config',
         serverTime: now.toISOString(),
         ...screen,
+        additionalPlaylistIds: [...new Set([...screen.additionalPlaylistIds, ...groupPlaylistIds])],
         // A playlist is missing when it was deleted after the screen was read. A newer config then follows.
-        playlists: listConfigPlaylistIds(screen).flatMap((id) => playlistsById.get(id) ?? []),
+        playlists: listConfigPlaylistIds({...screen, groupPlaylistIds}).flatMap((id) => playlistsById.get(id) ?? []),
         overrideItem: itemsById.get(screen.contentOverride?.mediaId) ?? null,
         overrideItems: screen.contentOverride?.mediaIds?.flatMap((id) => itemsById.get(id) ?? []),
     });

@@ -3,13 +3,15 @@ import {diffValues} from '../../platform/commands/changes.js';
 import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {ApiError, createLimitError, createNotFoundError} from '../../platform/http/apiError.js';
 import {removePlaylistUsage, setPlaylistScreens, updateAssignedScreens} from './assignments.js';
+import {clearMemberPlaylists, PLAYLIST_GROUP_IDS, storePlaylistGroups} from './groupAssignments.js';
 import {readStoredItems, resolveItems, storeItems} from './playlistItems.js';
 import {markPlaylistsUpdated} from './playlistRecords.js';
 
 async function readStoredPlaylist({transaction, actor}, playlistId) {
     const [playlist] = await queryInScope(transaction, actor, {
         text: (formatScopeSql) =>
-            `SELECT name, schedule, updated_at AS "updatedAt" FROM playlists WHERE ${formatScopeSql('playlists')} AND id = $2`,
+            `SELECT name, schedule, updated_at AS "updatedAt", ${PLAYLIST_GROUP_IDS} AS "groupIds"
+             FROM playlists WHERE ${formatScopeSql('playlists')} AND id = $2`,
         values: [playlistId],
     });
 
@@ -21,7 +23,8 @@ async function readStoredPlaylist({transaction, actor}, playlistId) {
 }
 
 /** Creates the playlist `command.id`. */
-export async function createPlaylist(command, {name, items: requestedItems, schedule = null, ...assignment}) {
+export async function createPlaylist(command, request) {
+    const {name, items: requestedItems, schedule = null, groupIds = [], clearedPlaylistIds, ...assignment} = request;
     const {id: playlistId, transaction, accountId, now} = command;
     const {rowCount} = await transaction.query(
         `INSERT INTO playlists (account_id, id, name, schedule, updated_at)
@@ -36,17 +39,20 @@ export async function createPlaylist(command, {name, items: requestedItems, sche
     const items = await resolveItems(command, requestedItems, []);
 
     await storeItems(transaction, playlistId, items);
-    command.recordChange({resource: 'playlists', ids: [playlistId], before: null, after: {name, schedule, items}});
+    await storePlaylistGroups(command, {playlistId, groupIds});
+    command.recordChange({resource: 'playlists', ids: [playlistId], before: null, after: {name, schedule, items, groupIds}});
 
     if (assignment.screenIds) {
         await setPlaylistScreens(command, {...assignment, playlistId, isNew: true});
     }
+
+    await clearMemberPlaylists(command, {groupIds, clearedPlaylistIds});
 }
 
 export async function updatePlaylist(command, playlistId, changes) {
     const {transaction} = command;
     const stored = await readStoredPlaylist(command, playlistId);
-    const {name = stored.name, schedule = stored.schedule, items: requestedItems, updatedAt, ...assignment} = changes;
+    const {name = stored.name, schedule = stored.schedule, items: requestedItems, updatedAt, clearedPlaylistIds, ...assignment} = changes;
 
     if (updatedAt && Date.parse(updatedAt) !== stored.updatedAt.getTime()) {
         throw new ApiError('playlist_conflict', `updatedAt is ${stored.updatedAt.toISOString()}, got ${updatedAt}`);
@@ -54,7 +60,12 @@ export async function updatePlaylist(command, playlistId, changes) {
 
     const storedItems = requestedItems && (await readStoredItems(transaction, playlistId));
     const items = requestedItems && (await resolveItems(command, requestedItems, storedItems));
-    const {before, after} = diffValues({...stored, items: storedItems}, {name, schedule, items});
+    const {groupIds, addedGroupIds} = await storePlaylistGroups(command, {
+        playlistId,
+        groupIds: changes.groupIds ?? stored.groupIds,
+        storedGroupIds: stored.groupIds,
+    });
+    const {before, after} = diffValues({...stored, items: storedItems}, {name, schedule, items, groupIds});
     const isContentChanged = 'items' in after || 'schedule' in after;
 
     if ('items' in after) {
@@ -73,13 +84,15 @@ export async function updatePlaylist(command, playlistId, changes) {
     } else if (isContentChanged) {
         await updateAssignedScreens(command, [playlistId]);
     }
+
+    await clearMemberPlaylists(command, {groupIds: addedGroupIds, clearedPlaylistIds});
 }
 
 export async function deletePlaylist(command, playlistId) {
-    const {name, schedule} = await readStoredPlaylist(command, playlistId);
+    const {name, schedule, groupIds} = await readStoredPlaylist(command, playlistId);
     const items = await readStoredItems(command.transaction, playlistId);
 
     await command.transaction.query('DELETE FROM playlists WHERE id = $1', [playlistId]);
-    command.recordChange({resource: 'playlists', ids: [playlistId], before: {name, schedule, items}, after: null});
+    command.recordChange({resource: 'playlists', ids: [playlistId], before: {name, schedule, items, groupIds}, after: null});
     await removePlaylistUsage(command, playlistId);
 }

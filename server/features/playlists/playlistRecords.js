@@ -1,9 +1,10 @@
 import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {createNotFoundError} from '../../platform/http/apiError.js';
 import {formatLimitSql, readPageByName} from '../../platform/http/pagination.js';
+import {PLAYLIST_GROUP_IDS} from './groupAssignments.js';
 
 const PLAYLIST_COLUMNS = `
-    id, revision, name, updated_at AS "updatedAt", schedule,
+    id, revision, name, updated_at AS "updatedAt", schedule, ${PLAYLIST_GROUP_IDS} AS "groupIds",
     (SELECT coalesce(json_agg(items ORDER BY position), '[]')
      FROM (SELECT id, media_id AS "mediaId", position, duration_sec AS "durationSec", playlist_items.schedule
            FROM playlist_items WHERE playlist_id = playlists.id) AS items) AS items`;

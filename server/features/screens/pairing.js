@@ -61,15 +61,16 @@ async function attachPlayer(command, {screenId, code, previousPlayer}) {
 /** Creates the screen `command.id` for the player that shows `pairing.code`. */
 export async function pairScreen(command, pairing) {
     const {id: screenId, transaction, actor, accountId, now} = command;
-    const {code, name, playlistId = null} = pairing;
+    const {code, name, playlistId = null, groupIds = []} = pairing;
     const settings = mapScreenSettings(({defaultValue}, settingName) => pairing[settingName] ?? defaultValue);
 
     await assertRecordsExist(command, {table: 'playlists', field: 'playlistId', ids: playlistId ? [playlistId] : []});
+    await assertRecordsExist(command, {table: 'groups', field: 'groupIds', ids: groupIds});
 
     const {rowCount} = await transaction.query(
-        `INSERT INTO screens (account_id, id, name, playlist_id, settings, locale, config_changed_at)
-         SELECT $1, $2, $3, $4, $5, $6, $7 WHERE (SELECT screen_count FROM accounts WHERE id = $1) < $8`,
-        [accountId, screenId, name, playlistId, settings, actor.locale, now, LIMITS.screensPerAccount],
+        `INSERT INTO screens (account_id, id, name, playlist_id, group_ids, settings, locale, config_changed_at)
+         SELECT $1, $2, $3, $4, $5, $6, $7, $8 WHERE (SELECT screen_count FROM accounts WHERE id = $1) < $9`,
+        [accountId, screenId, name, playlistId, groupIds, settings, actor.locale, now, LIMITS.screensPerAccount],
     );
 
     if (rowCount === 0) {
@@ -80,7 +81,7 @@ export async function pairScreen(command, pairing) {
         resource: 'screens',
         ids: [screenId],
         before: null,
-        after: {name, playlistId, ...settings},
+        after: {name, playlistId, groupIds, ...settings},
         affectsPlayers: true,
     });
     await attachPlayer(command, {screenId, code, previousPlayer: null});

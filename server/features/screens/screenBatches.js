@@ -1,4 +1,4 @@
-import {diffScreens, mapScreenSettings} from '@vitrina/contract';
+import {diffScreens, exceedsGroupLimit, mapScreenSettings} from '@vitrina/contract';
 import {createLimitError} from '../../platform/http/apiError.js';
 import {formatScreenFieldsSql} from './screenConfigs.js';
 
@@ -6,8 +6,8 @@ import {formatScreenFieldsSql} from './screenConfigs.js';
 // plan when the statistics are stale.
 const UPDATE_SCREENS = `
     UPDATE screens SET revision = revision + 1,
-        (name, playlist_id, additional_playlist_ids, content_override, config_changed_at, settings, config_version) = (
-            SELECT name, playlist_id, additional_playlist_ids, content_override, config_changed_at,
+        (name, playlist_id, additional_playlist_ids, content_override, group_ids, config_changed_at, settings, config_version) = (
+            SELECT name, playlist_id, additional_playlist_ids, content_override, group_ids, config_changed_at,
                 screens.settings || (patch -> 'settings'), screens.config_version + (patch -> 'versionStep')::integer
             FROM (SELECT $2::jsonb -> coalesce(($3::jsonb ->> screens.id::text)::integer, 0) AS patch) AS patches,
                 jsonb_populate_record(screens, patch -> 'columns')
@@ -19,7 +19,7 @@ const UPDATE_SCREENS = `
  *
  * @typedef {object} ScreenBatch
  * @property {string[]} ids
- * @property {object} screen The settings, the playlists, the override and the `extraFields` of readScreenBatches.
+ * @property {object} screen The settings, the playlists, the groups, the override and the `extraFields` of readScreenBatches.
  */
 
 /**
@@ -35,7 +35,7 @@ export async function readScreenBatches({transaction, accountId}, {condition, va
     const rows = await transaction.queryRows(
         `SELECT json_agg(id) AS ids, ${[formatScreenFieldsSql(), ...extraColumns]}
          FROM screens WHERE account_id = $1 AND (${condition})
-         GROUP BY ${['settings, playlist_id, additional_playlist_ids, content_override', ...Object.values(extraFields)]}`,
+         GROUP BY ${['settings, playlist_id, additional_playlist_ids, content_override, group_ids, group_playlist_ids', ...Object.values(extraFields)]}`,
         [accountId, ...values],
     );
 
@@ -51,13 +51,22 @@ export async function loadPlaylistLookup(transaction, batches) {
     return (playlistId) => playlistsById.get(playlistId);
 }
 
-/** Throws `limit_exceeded` with the ids of the batches whose `nextScreen` is null. */
-export function assertPlaylistLimit(batches) {
-    const screenIds = batches.filter(({nextScreen}) => !nextScreen).flatMap(({ids}) => ids);
+function assertScreenLimit(batches, limitName, isExceeded) {
+    const screenIds = batches.filter(({nextScreen}) => isExceeded(nextScreen)).flatMap(({ids}) => ids);
 
     if (screenIds.length > 0) {
-        throw createLimitError('additionalPlaylists', {screenIds: screenIds.sort()});
+        throw createLimitError(limitName, {screenIds: screenIds.sort()});
     }
+}
+
+/** Throws `limit_exceeded` with the ids of the batches whose `nextScreen` is null. */
+export function assertPlaylistLimit(batches) {
+    assertScreenLimit(batches, 'additionalPlaylists', (nextScreen) => !nextScreen);
+}
+
+/** Throws `limit_exceeded` with the ids of the batches whose `nextScreen` has too many groups. */
+export function assertGroupLimit(batches) {
+    assertScreenLimit(batches, 'groupsPerScreen', exceedsGroupLimit);
 }
 
 /** Returns an element of UPDATE_SCREENS's $2. JSON omits the undefined values, so their columns and settings stay. */
@@ -68,6 +77,7 @@ function createPatch({after, affectsPlayers}, now) {
             playlist_id: after.playlistId,
             additional_playlist_ids: after.additionalPlaylistIds,
             content_override: after.contentOverride,
+            group_ids: after.groupIds,
             config_changed_at: affectsPlayers ? now : undefined,
         },
         settings: mapScreenSettings((_setting, name) => after[name]),

@@ -1,12 +1,15 @@
 import {applyScreenChanges, isFailedFile, listOverrideMediaIds, normalizeOverride} from '@vitrina/contract';
 import {assertRecordsExist, assertScreensFound} from './references.js';
-import {assertPlaylistLimit, loadPlaylistLookup, readScreenBatches, writeScreenBatches} from './screenBatches.js';
+import {assertGroupLimit, assertPlaylistLimit, loadPlaylistLookup, readScreenBatches, writeScreenBatches} from './screenBatches.js';
 
-async function assertReferencesExist(command, {playlistId, additionalPlaylistIds = [], addPlaylistIds = [], contentOverride}) {
+async function assertReferencesExist(command, changes) {
+    const {playlistId, additionalPlaylistIds = [], addPlaylistIds = [], groupIds = [], addGroupIds = [], contentOverride} = changes;
     const references = [
         {table: 'playlists', field: 'playlistId', ids: [playlistId]},
         {table: 'playlists', field: 'additionalPlaylistIds', ids: additionalPlaylistIds},
         {table: 'playlists', field: 'addPlaylistIds', ids: addPlaylistIds},
+        {table: 'groups', field: 'groupIds', ids: groupIds},
+        {table: 'groups', field: 'addGroupIds', ids: addGroupIds},
         {table: 'media', field: 'contentOverride.mediaId', ids: [contentOverride?.mediaId]},
         {table: 'media', field: 'contentOverride.mediaIds', ids: contentOverride?.mediaIds ?? []},
         {table: 'playlists', field: 'contentOverride.playlistId', ids: [contentOverride?.playlistId]},
@@ -42,5 +45,6 @@ export async function updateScreens(command, {screenIds, changes}) {
 
     assertScreensFound(screenIds, batches);
     assertPlaylistLimit(updates);
+    assertGroupLimit(updates);
     await writeScreenBatches(command, updates);
 }

@@ -6,15 +6,21 @@ export function formatSettingSql(name) {
     return `coalesce(settings -> '${name}', ${pg.escapeLiteral(JSON.stringify(DEFAULT_SCREEN_SETTINGS[name]))})`;
 }
 
-/** Returns the SELECT list of a screen's playlists, override and `settingNames`, under the API's field names. */
+/** Returns the SELECT list of a screen's playlists, groups, override and `settingNames`, under the API's field names. */
 export function formatScreenFieldsSql(settingNames = Object.keys(SCREEN_SETTINGS)) {
     // pg parses JSON faster than an array.
     return `${settingNames.map((name) => `${formatSettingSql(name)} AS "${name}"`)}, playlist_id AS "playlistId",
-        to_json(additional_playlist_ids) AS "additionalPlaylistIds", content_override AS "contentOverride"`;
+        to_json(additional_playlist_ids) AS "additionalPlaylistIds", content_override AS "contentOverride",
+        to_json(group_ids) AS "groupIds", to_json(group_playlist_ids) AS "groupPlaylistIds"`;
+}
+
+/** Returns the condition that a row of `screens` is in any of the groups `groupIdsSql`, a uuid[]. */
+export function formatMembershipSql(groupIdsSql) {
+    return `screens.id = ANY(ARRAY(SELECT screen_id FROM screen_groups WHERE group_id = ANY(${groupIdsSql})))`;
 }
 
 /** SQL for the ids of the playlists in a screen's config, as a uuid[] that can have nulls. */
-export const CONFIG_PLAYLIST_IDS = `(additional_playlist_ids || playlist_id || (content_override ->> 'playlistId')::uuid)`;
+export const CONFIG_PLAYLIST_IDS = `(additional_playlist_ids || playlist_id || group_playlist_ids || (content_override ->> 'playlistId')::uuid)`;
 
 /** SQL for the ids of the media that a screen's override names, as a jsonb array that can have a null. */
 export const OVERRIDE_MEDIA_IDS = `coalesce(content_override -> 'mediaIds', jsonb_build_array(content_override -> 'mediaId'))`;

@@ -10,7 +10,7 @@ const REFRESH_PRIORITY = 1;
 // $1 is the current time, and $2 the offline cutoff.
 const MEDIA_ON_ONLINE_SCREENS = `
     WITH online_screens AS (
-        SELECT playlist_id, additional_playlist_ids,
+        SELECT playlist_id, additional_playlist_ids, group_playlist_ids,
             CASE WHEN coalesce(content_override ->> 'expiresAt', 'infinity')::timestamptz > $1 THEN content_override END AS content_override
         FROM screens JOIN players ON screen_id = screens.id WHERE last_seen_at >= $2
     )

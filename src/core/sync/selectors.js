@@ -1,4 +1,4 @@
-import {listScreenPlaylistIds} from '@vitrina/contract';
+import {listOwnPlaylistIds} from '@vitrina/contract';
 import {memoizeByReference} from 'core/primitives/memoizeByReference';
 
 /**
@@ -9,7 +9,7 @@ export const groupScreenIdsByPlaylist = memoizeByReference((screens) => {
     const screenIdsByPlaylistId = new Map();
 
     for (const screen of screens) {
-        for (const playlistId of listScreenPlaylistIds(screen)) {
+        for (const playlistId of listOwnPlaylistIds(screen)) {
             if (!screenIdsByPlaylistId.has(playlistId)) {
                 screenIdsByPlaylistId.set(playlistId, []);
             }
