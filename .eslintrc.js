@@ -29,6 +29,7 @@ const SERVER_FEATURES = [
     'screens',
     'playlists',
     'groups',
+    'users',
     'webPages',
     'renditions',
     'signs',

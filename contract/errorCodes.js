@@ -3,15 +3,18 @@ export const ERROR_STATUSES = Object.freeze({
     validation_failed: 400,
     pairing_code_invalid: 400,
     pairing_code_expired: 400,
+    invitation_invalid: 400,
     password_incorrect: 400,
     invalid_credentials: 401,
     unauthorized: 401,
+    // details: {reason}, one of DENIAL_REASONS
     forbidden: 403,
     not_found: 404,
     command_unconfirmed: 409,
     email_taken: 409,
     folder_cycle: 409,
     folder_not_empty: 409,
+    last_owner: 409,
     // details: {limitName, limit}, where limitName is a key of LIMITS. For additionalPlaylists, also the screenIds without room.
     limit_exceeded: 409,
     // details: {revision}

@@ -34,6 +34,7 @@ export * from './schemas/schedule.js';
 export * from './schemas/screens.js';
 export * from './schemas/serverInfo.js';
 export * from './schemas/uploads.js';
+export * from './schemas/users.js';
 export * from './schemas/signs.js';
 export * from './screenChanges.js';
 export * from './screenSettings.js';

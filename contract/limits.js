@@ -22,6 +22,9 @@ export const LIMITS = Object.freeze({
     playsPerBatch: 1_000,
     defaultPageSize: 200,
     maxPageSize: 1_000,
+    groupsPerUser: 1_000,
+    openInvitations: 200,
+    invitationDays: 7,
     minPasswordLength: 8,
     maxPasswordLength: 1_024,
 });

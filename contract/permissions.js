@@ -1,41 +1,156 @@
-const OPERATORS = ['operator'];
-// For actions that change only the user's own data.
-const ALL_ROLES = ['operator', 'viewer'];
+// Each `get…DenialReason` returns null when the user may do it, and otherwise one of DENIAL_REASONS.
 
-/** The roles that may perform each write of the API. */
+/**
+ * @typedef {object} Access A User, an Invitation and the server's session each have these fields.
+ * @property {string} role
+ * @property {boolean} [isOwner]
+ * @property {?string[]} [groupIds] Null for all screens. Otherwise only the screens of these groups exist for the user.
+ */
+
+/** The values of `details.reason` in a `forbidden` error. The app has a translation for each. */
+export const DENIAL_REASONS = Object.freeze([
+    'read_only',
+    'operator_required',
+    'owner_required',
+    'all_screens_required',
+    'affects_other_screens',
+    'not_creator',
+    'group_required',
+]);
+
+const OPERATORS = ['operator'];
+const EDITORS = [...OPERATORS, 'editor'];
+// For actions that change only the user's own data.
+const ALL_ROLES = [...EDITORS, 'viewer'];
+
+/** The roles that may perform each write of the API, and each restricted read. */
 export const ROLES_BY_ACTION = Object.freeze({
     'alerts.markRead': ALL_ROLES,
-    'folders.create': OPERATORS,
-    'folders.delete': OPERATORS,
-    'folders.update': OPERATORS,
+    'folders.create': EDITORS,
+    'folders.delete': EDITORS,
+    'folders.update': EDITORS,
     'groups.create': OPERATORS,
     'groups.delete': OPERATORS,
     'groups.update': OPERATORS,
+    'invitations.create': OPERATORS,
+    'invitations.delete': OPERATORS,
+    'invitations.list': OPERATORS,
     'me.changePassword': ALL_ROLES,
     'me.update': ALL_ROLES,
-    'media.create': OPERATORS,
-    'media.delete': OPERATORS,
-    'media.move': OPERATORS,
-    'media.replaceFile': OPERATORS,
-    'media.retry': OPERATORS,
-    'media.rotate': OPERATORS,
-    'media.update': OPERATORS,
-    'media.upload': OPERATORS,
+    'media.create': EDITORS,
+    'media.delete': EDITORS,
+    'media.move': EDITORS,
+    'media.replaceFile': EDITORS,
+    'media.retry': EDITORS,
+    'media.rotate': EDITORS,
+    'media.update': EDITORS,
+    'media.upload': EDITORS,
     'notificationPrefs.update': ALL_ROLES,
-    'playlists.create': OPERATORS,
-    'playlists.delete': OPERATORS,
-    'playlists.update': OPERATORS,
+    'playlists.create': EDITORS,
+    'playlists.delete': EDITORS,
+    'playlists.update': EDITORS,
     'pushDevices.delete': ALL_ROLES,
     'pushDevices.register': ALL_ROLES,
-    'screens.identify': OPERATORS,
+    'screens.calibrate': OPERATORS,
+    'screens.identify': EDITORS,
     'screens.pair': OPERATORS,
-    'screens.requestScreenshot': OPERATORS,
+    'screens.requestScreenshot': EDITORS,
     'screens.restart': OPERATORS,
     'screens.unpair': OPERATORS,
-    'screens.update': OPERATORS,
+    // What a screen plays. Every other field also needs screens.updateSettings, and a change of groupIds screens.updateGroups.
+    'screens.update': EDITORS,
+    'screens.updateGroups': OPERATORS,
+    'screens.updateSettings': OPERATORS,
     'signs.preview': ALL_ROLES,
+    'users.delete': OPERATORS,
+    'users.list': OPERATORS,
+    'users.update': OPERATORS,
 });
 
-export function isActionAllowed({role}, action) {
-    return ROLES_BY_ACTION[action].includes(role);
+const OWNER_ACTION_PATTERN = /^(account|invitations|users)\./;
+const ALL_SCREENS_ACTION_PATTERN = /^(groups\.|screens\.updateGroups$)/;
+
+const SCREEN_CONTENT_FIELDS = [
+    'playlistId',
+    'additionalPlaylistIds',
+    'addPlaylistIds',
+    'removePlaylistIds',
+    'contentOverride',
+    'keepRunningOverride',
+];
+
+/** @param {Access} user */
+export function isLimitedToGroups({groupIds}) {
+    return Array.isArray(groupIds);
+}
+
+/**
+ * @param {Access} user
+ * @param {string} action A key of ROLES_BY_ACTION.
+ */
+export function getDenialReason(user, action) {
+    if (OWNER_ACTION_PATTERN.test(action) && !user.isOwner) {
+        return 'owner_required';
+    }
+
+    if (!ROLES_BY_ACTION[action].includes(user.role)) {
+        return user.role === 'editor' ? 'operator_required' : 'read_only';
+    }
+
+    return ALL_SCREENS_ACTION_PATTERN.test(action) && isLimitedToGroups(user) ? 'all_screens_required' : null;
+}
+
+export function isActionAllowed(user, action) {
+    return getDenialReason(user, action) === null;
+}
+
+/** Returns the action that the body of `PATCH /screens/{id}` needs. */
+export function getScreenChangesAction(changes) {
+    const hasSetting = Object.keys(changes).some((field) => changes[field] !== undefined && !SCREEN_CONTENT_FIELDS.includes(field));
+
+    return hasSetting ? 'screens.updateSettings' : 'screens.update';
+}
+
+/**
+ * For a write to one playlist, media item or folder.
+ *
+ * @param {Access & {id: string}} user
+ * @param {{createdBy?: ?string, isUsedOnOtherScreens?: boolean}} record As the API gives it to `user`.
+ */
+export function getRecordDenialReason(user, action, record) {
+    const actionReason = getDenialReason(user, action);
+
+    if (actionReason || !isLimitedToGroups(user)) {
+        return actionReason;
+    }
+
+    if (action.endsWith('.delete') && record.createdBy !== user.id) {
+        return 'not_creator';
+    }
+
+    return record.isUsedOnOtherScreens && action !== 'media.move' ? 'affects_other_screens' : null;
+}
+
+/** For pairing a new screen into `groupIds`. */
+export function getPairingDenialReason(user, groupIds = []) {
+    const isOutOfScope = isLimitedToGroups(user) && !groupIds.some((id) => user.groupIds.includes(id));
+
+    return getDenialReason(user, 'screens.pair') ?? (isOutOfScope ? 'group_required' : null);
+}
+
+/**
+ * Applies the body of `PATCH /users/{id}`. An owner is an operator with all screens, so `isOwner: true` sets both, and another role or a
+ * list of groups ends the ownership.
+ *
+ * @param {Access} access
+ * @returns {Required<Access>}
+ */
+export function applyAccessChanges(access, changes) {
+    if (changes.isOwner) {
+        return {role: 'operator', isOwner: true, groupIds: null};
+    }
+
+    const {role = access.role, isOwner = access.isOwner, groupIds = access.groupIds} = changes;
+
+    return {role, isOwner: isOwner && role === 'operator' && groupIds === null, groupIds};
 }

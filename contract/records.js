@@ -64,7 +64,8 @@
 
 /**
  * @typedef {ApiRecord & {
- *     email: string, displayName: string, locale: string, role: string, storageQuotaBytes: number, storageUsedBytes: number,
+ *     email: string, displayName: string, locale: string, role: string, isOwner: boolean, groupIds: ?string[],
+ *     storageQuotaBytes: number, storageUsedBytes: number,
  * }} User
  */
 

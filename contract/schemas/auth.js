@@ -19,7 +19,7 @@ function isDeliverableEmail(email) {
     );
 }
 
-export const roleSchema = z.enum(['operator', 'viewer']);
+export const roleSchema = z.enum(['operator', 'editor', 'viewer']);
 
 export const emailSchema = textSchema
     .toLowerCase()
@@ -55,6 +55,10 @@ export const userSchema = recordSchema.extend({
     displayName: z.string(),
     locale: localeSchema,
     role: roleSchema,
+    // The defaults are for the record that a 1.0 app cached.
+    isOwner: z.boolean().default(false),
+    // Null for all screens.
+    groupIds: z.array(z.string()).nullable().default(null),
     storageQuotaBytes: z.number(),
     storageUsedBytes: z.number(),
 });

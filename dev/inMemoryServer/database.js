@@ -7,6 +7,7 @@ export function createDatabase({users = [buildUser()], plays = [], ...collection
     const tables = Object.fromEntries(
         Object.keys(COLLECTION_SCHEMAS).map((name) => [name, new Map(collections[name]?.map((record) => [record.id, record]))]),
     );
+    const storedUsers = users.map((user) => ({...user}));
     const unfinishedUploadByKey = new Map();
     const groupAssignments = [...tables.playlists.values()]
         .flatMap(({id, groupIds}) => groupIds.map((groupId) => ({playlistId: id, groupId})))
@@ -40,7 +41,7 @@ export function createDatabase({users = [buildUser()], plays = [], ...collection
     }
 
     return {
-        users: users.map((user) => ({...user})),
+        users: storedUsers,
         plays: [...plays],
         /** Each has `offset`, which a test may change, and `reservedBytes`. */
         unfinishedUploadByKey,
@@ -58,6 +59,15 @@ export function createDatabase({users = [buildUser()], plays = [], ...collection
         deleteRecord(name, id) {
             tables[name].delete(getRecord(name, id).id);
             publishEvent({type: 'deleted', collection: name, ids: [id]});
+        },
+        /** `access` has any of `role`, `isOwner` and `groupIds`. */
+        updateUserAccess(id, access) {
+            const user = storedUsers.find((other) => other.id === id);
+
+            Object.assign(user, access, {revision: user.revision + 1});
+            ['me', 'users'].forEach((resource) => publishEvent({type: 'invalidated', resource}));
+
+            return user;
         },
         serializeUser(user) {
             const mediaBytes = listRecords('media').reduce((sum, media) => sum + (media.status === 'failed' ? 0 : media.sizeBytes), 0);

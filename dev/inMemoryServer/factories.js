@@ -21,6 +21,8 @@ export function buildUser(fields) {
         displayName: 'Ana Pop',
         locale: 'en',
         role: 'operator',
+        isOwner: (fields?.role ?? 'operator') === 'operator' && !fields?.groupIds,
+        groupIds: null,
         storageQuotaBytes: 1_000_000_000,
         // The server adds the size of its media to this.
         storageUsedBytes: 0,

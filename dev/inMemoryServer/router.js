@@ -1,5 +1,5 @@
 import {createHash} from 'node:crypto';
-import {createPageDelta, isActionAllowed, KNOWN_DIGESTS_HEADER} from '@vitrina/contract';
+import {createPageDelta, getDenialReason, getScreenChangesAction, KNOWN_DIGESTS_HEADER} from '@vitrina/contract';
 import {HttpError, HttpResponse} from './httpError.js';
 import {ACTION_BY_ROUTE} from './routeActions.js';
 import {createAuthRoutes} from './routes/auth.js';
@@ -10,10 +10,11 @@ import {createPlaylistRoutes} from './routes/playlists.js';
 import {createReportRoutes} from './routes/reports.js';
 import {createScreenRoutes} from './routes/screens.js';
 import {createSignRoutes} from './routes/signs.js';
+import {createUserRoutes} from './routes/users.js';
 
 const ID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
 const PUBLIC_PATH_PATTERN = /^\/(auth|health|server-info)/;
-const CREATE_ROUTES = ['POST /screens/pair', 'POST /playlists', 'POST /groups', 'POST /folders', 'POST /media'];
+const CREATE_ROUTES = ['POST /screens/pair', 'POST /playlists', 'POST /groups', 'POST /folders', 'POST /media', 'POST /invitations'];
 
 const hashText = (text) => createHash('sha1').update(text).digest('base64url');
 
@@ -34,6 +35,7 @@ export function createRouter(context) {
         createMediaRoutes,
         createSignRoutes,
         createReportRoutes,
+        createUserRoutes,
     ];
     const handlers = Object.assign({'GET /health': () => ({status: 'ok'})}, ...routeFactories.map((createRoutes) => createRoutes(context)));
     const createdRecordByKey = new Map();
@@ -50,8 +52,13 @@ export function createRouter(context) {
             throw new HttpError('unauthorized');
         }
 
-        if (ACTION_BY_ROUTE[route] && !isActionAllowed(session.user, ACTION_BY_ROUTE[route])) {
-            throw new HttpError('forbidden');
+        const action = route.startsWith('PATCH /screens')
+            ? getScreenChangesAction(request.body?.changes ?? request.body ?? {})
+            : ACTION_BY_ROUTE[route];
+        const reason = action && getDenialReason(session.user, action);
+
+        if (reason) {
+            throw new HttpError('forbidden', {reason});
         }
 
         if (Number(headers['write-epoch']) < session?.writeEpoch) {

@@ -57,12 +57,24 @@ export async function createRecordFixture(database, operator, now) {
         signId: (await operator.post('/media', {type: 'sign', sign: NOTICE})).id,
         playlistId: (await operator.post('/playlists', {name: 'Lunch', items: [{mediaId: image.id}]})).id,
     };
+    const {token: memberToken} = await operator.post('/invitations', {role: 'viewer'});
+    const {id: invitationId, token: invitationToken} = await operator.post('/invitations', {role: 'viewer'});
+    const member = {token: memberToken, email: `${randomUUID()}@example.com`, displayName: 'Dan', password: randomUUID()};
+    const {userId} = await operator.post('/auth/accept-invitation', member);
     const plays = [{mediaId: image.id, startedAt: now.toISOString(), durationMs: 1_000, isContinuation: false}];
 
     await operator.put(`/push/devices/${ids.installationId}`, {platform: 'android', token: randomUUID()});
     await screen.player.post('/player/plays', {batchId: 'first', plays});
 
-    return {operator, ids, image, plays, player: screen.player, pairingCode: (await registerTestPlayer(operator.baseUrl)).pairingCode};
+    return {
+        operator,
+        ids: {...ids, invitationId, userId},
+        invitationToken,
+        image,
+        plays,
+        player: screen.player,
+        pairingCode: (await registerTestPlayer(operator.baseUrl)).pairingCode,
+    };
 }
 
 /** Adds an unfinished upload, which needs free storage, to the result of createRecordFixture. */
@@ -88,7 +100,7 @@ export async function createAccountFixture({clock, database, createOperator}) {
  * Returns the requests of each route, grouped by who may send them: anyone, a paired player, any user, or only an operator. A request has
  * `params`, `query`, and one of `body` (JSON), `form` (URL-encoded), `upload` (the fields beside a file) and `jpeg`.
  */
-function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}) {
+function createRequestsByAccess({operator, ids, image, plays, invitationToken, pairingCode: code}) {
     const {imageId: mediaId, screenId, installationId, alertId, folderId, parentId, webPageId, playlistId, groupId} = ids;
     const {credentials} = operator;
     const {refreshToken} = operator.session;
@@ -146,6 +158,15 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
             'OPTIONS *': {headers: {origin: 'http://localhost', 'access-control-request-method': 'GET'}},
             'POST /signup': {form: {displayName: name, email: `new-${credentials.email}`, password: credentials.password}},
             'POST /auth/login': {body: credentials},
+            'POST /auth/accept-invitation': {
+                body: {
+                    token: invitationToken,
+                    displayName: name,
+                    email: `invited-${credentials.email}`,
+                    password: credentials.password,
+                    locale: 'ro',
+                },
+            },
             'POST /auth/refresh': {body: {refreshToken}},
             'POST /auth/logout': {body: {refreshToken}},
             'POST /player/register': {body: {playerVersion: '1.0.0', resolution: '1920x1080', playerToken: UNKNOWN_PLAYER_TOKEN}},
@@ -251,6 +272,12 @@ function createRequestsByAccess({operator, ids, image, plays, pairingCode: code}
                 {params: {id: playlistId}, body: {updatedAt: '2020-01-01T00:00:00Z'}, expectedStatus: 409},
             ],
             'DELETE /playlists/:id': {params: {id: playlistId}},
+            'GET /users': {query: PAGE_QUERY},
+            'PATCH /users/:id': {params: {id: ids.userId}, body: {role: 'editor', isOwner: false, groupIds: [groupId]}},
+            'DELETE /users/:id': {params: {id: ids.userId}},
+            'GET /invitations': {},
+            'POST /invitations': {body: {role: 'editor', groupIds: [groupId], label: name}},
+            'DELETE /invitations/:id': {params: {id: ids.invitationId}},
         },
     };
 }

@@ -7,6 +7,7 @@ import {deleteUser, replacePassword} from '../features/accounts/users.js';
 import {findUserByEmail} from '../features/auth/credentials.js';
 import {hashPassword} from '../features/auth/passwords.js';
 import {checkMediaFiles} from '../features/media/index.js';
+import {updateUserAccess} from '../features/users/userAccess.js';
 import {createBackup} from './backup.js';
 import {restoreBackup} from './restore.js';
 import {runAdminCommand} from './runAdminCommand.js';
@@ -76,6 +77,18 @@ export const COMMANDS = {
             await runAdminCommand({database}, {accountId, action: 'users.create'}, (command) => addAccountUser(command, user));
 
             return `Added ${options.role} ${options.email}`;
+        },
+    },
+    'set-owner': {
+        options: {email: emailSchema},
+        async executeCommand({database, options: {email}}) {
+            const {id, accountId} = await requireUser(database, email);
+
+            await runAdminCommand({database}, {accountId, action: 'users.update'}, (command) =>
+                updateUserAccess(command, id, {isOwner: true}),
+            );
+
+            return `${email} is an owner`;
         },
     },
     'reset-password': {

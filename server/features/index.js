@@ -14,6 +14,7 @@ import {screensFeature} from './screens/index.js';
 import {signsFeature} from './signs/index.js';
 import {signupFeature} from './signup/index.js';
 import {systemFeature} from './system/index.js';
+import {usersFeature} from './users/index.js';
 import {webPagesFeature} from './webPages/index.js';
 
 /**
@@ -37,6 +38,7 @@ export const FEATURES = [
     screensFeature,
     playlistsFeature,
     groupsFeature,
+    usersFeature,
     webPagesFeature,
     renditionsFeature,
     signsFeature,

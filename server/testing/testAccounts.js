@@ -18,11 +18,11 @@ export function createAccountFactory(database, baseUrl) {
         },
 
         /** Adds a user to the account of another client. */
-        async addUser({accountId}, role) {
+        async addUser({accountId}, role, groupIds = null) {
             const credentials = createCredentials();
 
             await runAdminCommand({database}, {accountId, action: 'users.create'}, (command) =>
-                addAccountUser(command, {...credentials, displayName: 'Kovács Béla', role}),
+                addAccountUser(command, {...credentials, displayName: 'Kovács Béla', role, groupIds}),
             );
 
             return Object.assign(await createSignedInClient(baseUrl, credentials), {accountId});

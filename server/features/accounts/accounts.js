@@ -3,7 +3,7 @@ import {insertUser} from './users.js';
 
 const DEFAULT_QUOTA_BYTES = 5_000_000_000;
 
-/** Creates an account with its first operator. Resolves to `{accountId, userId}`. */
+/** Creates an account with its owner. Resolves to `{accountId, userId}`. */
 export async function createAccount(database, {email, displayName, password, locale, quotaBytes = DEFAULT_QUOTA_BYTES}) {
     const passwordHash = await hashPassword(password);
 

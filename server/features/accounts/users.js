@@ -10,18 +10,19 @@ export async function readPasswordHash(executor, userId) {
 export function readUser(executor, userId) {
     return executor.queryRow(
         `SELECT users.id, users.revision + accounts.revision AS revision, email, display_name AS "displayName", locale, role,
-                storage_quota_bytes AS "storageQuotaBytes", storage_used_bytes AS "storageUsedBytes"
+                is_owner AS "isOwner", group_ids AS "groupIds", storage_quota_bytes AS "storageQuotaBytes", storage_used_bytes AS "storageUsedBytes"
          FROM users JOIN accounts ON accounts.id = account_id WHERE users.id = $1`,
         [userId],
     );
 }
 
-/** Resolves to the new user's id. */
-export async function insertUser(executor, {accountId, email, displayName, role, passwordHash, locale = 'en'}) {
+/** Resolves to the new user's id. An operator with all screens who is the account's first user is its owner. */
+export async function insertUser(executor, {accountId, email, displayName, role, groupIds = null, passwordHash, locale = 'en'}) {
     const row = await executor.queryRow(
-        `INSERT INTO users (account_id, email, display_name, role, password_hash, locale) VALUES ($1, $2, $3, $4, $5, $6)
+        `INSERT INTO users (account_id, email, display_name, role, password_hash, locale, group_ids, is_owner)
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $4 = 'operator' AND $7::uuid[] IS NULL AND NOT EXISTS (SELECT FROM users WHERE account_id = $1))
          ON CONFLICT (email) DO NOTHING RETURNING id`,
-        [accountId, email, displayName, role, passwordHash, locale],
+        [accountId, email, displayName, role, passwordHash, locale, groupIds],
     );
 
     if (!row) {

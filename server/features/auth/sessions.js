@@ -44,11 +44,12 @@ export async function refreshSession(executor, {refreshToken, idempotencyKey, no
     return row && {...tokens, userId: row.user_id};
 }
 
-/** Resolves to the Actor `{type, id, userId, accountId, role, locale, expiresAt}`, or undefined for an unknown or expired `accessToken`. */
+/** Resolves to the Actor with `locale` and `expiresAt`, or undefined for an unknown or expired `accessToken`. */
 export function findSession(executor, accessToken, now) {
     return executor.queryRow({
         name: 'findSession',
-        text: `SELECT 'user' AS type, sessions.id, user_id AS "userId", account_id AS "accountId", role, locale, access_expires_at AS "expiresAt"
+        text: `SELECT 'user' AS type, sessions.id, user_id AS "userId", account_id AS "accountId", role, is_owner AS "isOwner",
+                      group_ids AS "groupIds", locale, access_expires_at AS "expiresAt"
                FROM sessions JOIN users ON users.id = user_id
                WHERE access_token_hash = $1 AND access_expires_at > $2`,
         values: [hashToken(accessToken), now],

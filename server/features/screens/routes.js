@@ -28,11 +28,11 @@ const PLAYER_COMMANDS = {
     identify: {action: 'screens.identify', summary: "Show the screen's name and edge marks on its panel"},
     'stop-identify': {action: 'screens.identify', summary: 'Remove the name and the edge marks before their timeout'},
     calibrate: {
-        action: 'screens.identify',
+        action: 'screens.calibrate',
         summary: 'Show numbered frames, or unsaved insets, on the panel',
         body: calibrationRequestSchema,
     },
-    'stop-calibrate': {action: 'screens.identify', summary: 'End the calibration before its timeout'},
+    'stop-calibrate': {action: 'screens.calibrate', summary: 'End the calibration before its timeout'},
     screenshot: {action: 'screens.requestScreenshot', summary: 'Request a new screenshot'},
 };
 

@@ -1,4 +1,5 @@
-import {applyScreenChanges, isFailedFile, listOverrideMediaIds, normalizeOverride} from '@vitrina/contract';
+import {applyScreenChanges, getScreenChangesAction, isFailedFile, listOverrideMediaIds, normalizeOverride} from '@vitrina/contract';
+import {assertActionAllowed} from '../../platform/commands/actors.js';
 import {assertRecordsExist, assertScreensFound} from './references.js';
 import {assertGroupLimit, assertPlaylistLimit, loadPlaylistLookup, readScreenBatches, writeScreenBatches} from './screenBatches.js';
 
@@ -32,6 +33,7 @@ async function listFailedMediaIds(transaction, contentOverride) {
 export async function updateScreens(command, {screenIds, changes}) {
     const {transaction, now} = command;
 
+    assertActionAllowed(command.actor, getScreenChangesAction(changes));
     await assertReferencesExist(command, changes);
 
     const normalizedChanges = normalizeOverride(changes, await listFailedMediaIds(transaction, changes.contentOverride));

@@ -1,4 +1,4 @@
-import {isActionAllowed} from '@vitrina/contract';
+import {getDenialReason} from '@vitrina/contract';
 import {ApiError} from '../http/apiError.js';
 
 /**
@@ -10,13 +10,22 @@ import {ApiError} from '../http/apiError.js';
  * @property {string} [id] A user's session id.
  * @property {string} [userId]
  * @property {string} [role]
+ * @property {boolean} [isOwner]
+ * @property {?string[]} [groupIds]
  */
 
 export const createSystemActor = (accountId) => ({type: 'system', accountId});
 
-/** Throws `forbidden` when `actor` is a user whose role lacks `action`. */
+/** Throws `forbidden` unless `reason`, the result of a `get…DenialReason` function, is null. */
+export function assertNotDenied(reason) {
+    if (reason) {
+        throw new ApiError('forbidden', "You don't have permission for this.", {reason});
+    }
+}
+
+/** Throws `forbidden` when `actor` is a user who may not perform `action`. */
 export function assertActionAllowed(actor, action) {
-    if (actor.type === 'user' && !isActionAllowed(actor, action)) {
-        throw new ApiError('forbidden', "You don't have permission for this.");
+    if (actor.type === 'user') {
+        assertNotDenied(getDenialReason(actor, action));
     }
 }

@@ -30,8 +30,8 @@ export function createPage(records, limit, getSortKey) {
 }
 
 /** Pages a list ordered by `(name, id)`. `readRecords` selects up to `rowCount` records where `(name, id) > (afterName, afterId)`. */
-export async function readPageByName({limit, cursor}, readRecords) {
+export async function readPageByName({limit, cursor}, readRecords, nameField = 'name') {
     const [afterName, afterId] = decodeCursor(cursor, nameKeySchema) ?? ['', NIL_ID];
 
-    return createPage(await readRecords({afterName, afterId, rowCount: limit + 1}), limit, (record) => [record.name, record.id]);
+    return createPage(await readRecords({afterName, afterId, rowCount: limit + 1}), limit, (record) => [record[nameField], record.id]);
 }

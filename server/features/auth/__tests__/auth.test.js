@@ -26,6 +26,8 @@ test('login ignores the case of the email and spaces around it', async () => {
         displayName: 'Ana Pop',
         locale: 'en',
         role: 'operator',
+        isOwner: true,
+        groupIds: null,
         storageQuotaBytes: 1_000,
         storageUsedBytes: 0,
     });

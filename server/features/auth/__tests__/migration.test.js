@@ -2,18 +2,27 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {fileURLToPath} from 'node:url';
 import {runner as migrateSchema} from 'node-pg-migrate';
-import {createAccount} from '../../accounts/accounts.js';
-import {readPasswordHash} from '../../accounts/users.js';
 import {assertApiError, createApiClient} from '../../../testing/apiClient.js';
 import {startServerProcess} from '../../../testing/serverProcess.js';
 import {createTestStorage} from '../../../testing/testStorage.js';
 import {createSession} from '../sessions.js';
 
-test('a session that version 1.0.0 stored keeps its tokens and its push device, and takes a Write-Epoch', async (context) => {
+async function insertAccountUsers(database, roles) {
+    const rows = await database.queryRows(
+        `WITH account AS (INSERT INTO accounts (storage_quota_bytes) VALUES (1000) RETURNING id)
+         INSERT INTO users (account_id, email, display_name, role, locale, password_hash)
+         SELECT id, gen_random_uuid() || '@example.com', 'Ana Pop', role, 'en', 'hash' FROM account, unnest($1::text[]) AS role RETURNING id`,
+        [roles],
+    );
+
+    return rows.map(({id}) => id);
+}
+
+test('a session of version 1.0.0 keeps its tokens and its push device, and only a sole operator becomes an owner', async (context) => {
     const storage = await createTestStorage();
     const {database} = storage;
     const readRows = () =>
-        Promise.all(['sessions', 'push_devices', 'users', 'accounts'].map((table) => database.queryRow(`TABLE ${table}`)));
+        Promise.all(['sessions', 'push_devices', 'accounts'].map((table) => database.queryRow(`TABLE ${table} ORDER BY 1`)));
     let server;
 
     context.after(async () => {
@@ -29,8 +38,8 @@ test('a session that version 1.0.0 stored keeps its tokens and its push device, 
         log: () => {},
     });
 
-    const {userId} = await createAccount(database, {email: 'ana@example.com', password: 'correct horse', displayName: 'Ana Pop'});
-    const tokens = await createSession(database, {userId, passwordHash: await readPasswordHash(database, userId), now: new Date()});
+    const [userId] = await insertAccountUsers(database, ['operator', 'viewer']);
+    const tokens = await createSession(database, {userId, passwordHash: 'hash', now: new Date()});
     const {id: sessionId} = await database.queryRow('SELECT id FROM sessions');
 
     await database.query(
@@ -38,10 +47,13 @@ test('a session that version 1.0.0 stored keeps its tokens and its push device, 
         [sessionId],
     );
 
+    await insertAccountUsers(database, ['operator', 'operator']);
+
     const [sessionRow, deviceRow, ...otherRows] = await readRows();
 
     server = await startServerProcess(storage, {CHROMIUM_PATH: '/missing/chromium'});
     assert.deepEqual(await readRows(), [{...sessionRow, write_epoch: 0}, {...deviceRow, locale: null}, ...otherRows]);
+    assert.deepEqual(await database.queryRows('SELECT id FROM users WHERE is_owner'), [{id: userId}]);
 
     const client = createApiClient(server.url, tokens.accessToken);
     const sendWrite = (epoch) => client.request('PATCH', '/me', {locale: 'hu'}, {headers: {'write-epoch': epoch}});
