@@ -9,13 +9,13 @@ const LIMIT_VALUES = {
 
 /** Returns the translated text for `error.code`, the server's own message for an unknown code, and a general text for any other error. */
 export function getErrorMessage(t, {code, status, message, details}) {
-    const {limitName, limit, freeBytes, retryAfterSec} = details ?? {};
+    const {limitName, limit, freeBytes, retryAfterSec, reason} = details ?? {};
 
     if (code === 'quota_exceeded' && freeBytes !== undefined) {
         return t('errors.quotaExceeded', {freeMegabytes: Math.floor((freeBytes * 10) / BYTES_PER_MEGABYTE) / 10});
     }
 
-    const translation = t([`errors.limits.${limitName}`, `errors.codes.${code}`], {
+    const translation = t([`errors.limits.${limitName}`, `errors.denials.${reason}`, `errors.codes.${code}`], {
         ...LIMIT_VALUES,
         limit,
         retryAfterMinutes: Math.ceil(retryAfterSec / 60) || 1,
