@@ -16,10 +16,11 @@ export const COMMAND_NOT_FOUND_EXIT_CODE = 127;
  * @param {object} [options]
  * @param {number} [options.maxMemoryMb] Allocations beyond it fail. It counts writable memory that is not resident too, such as thread stacks.
  * @param {number} [options.timeoutMs] Afterwards the command is killed, and the call rejects with a ConversionError.
+ * @param {BufferEncoding} [options.encoding] Of the output. 'latin1' keeps every byte.
  * @param {(text: string) => void} [options.onStdout]
  * @returns {Promise<{exitCode: number, stdout: string, stderr: string}>} Rejects when the command was killed. Long output keeps its end.
  */
-export async function runChildProcess(commandLine, signal, {maxMemoryMb, timeoutMs, onStdout = () => {}} = {}) {
+export async function runChildProcess(commandLine, signal, {maxMemoryMb, timeoutMs, encoding = 'utf8', onStdout = () => {}} = {}) {
     const limitScript = maxMemoryMb ? `ulimit -d ${maxMemoryMb * 1_024}; ` : '';
     const child = spawn('/bin/sh', ['-c', limitScript + WATCHDOG_SCRIPT, 'sh', ...commandLine], {
         detached: true,
@@ -34,7 +35,7 @@ export async function runChildProcess(commandLine, signal, {maxMemoryMb, timeout
     const output = {stdout: '', stderr: ''};
 
     for (const name of Object.keys(output)) {
-        child[name].setEncoding('utf8').on('data', (text) => (output[name] = (output[name] + text).slice(-MAX_OUTPUT_LENGTH)));
+        child[name].setEncoding(encoding).on('data', (text) => (output[name] = (output[name] + text).slice(-MAX_OUTPUT_LENGTH)));
     }
 
     child.stdout.on('data', onStdout);

@@ -1,9 +1,7 @@
-import {fileTypeFromBuffer} from 'file-type';
 import {ApiError, createValidationError} from '../../../platform/http/apiError.js';
-import {findTypeByExtension} from '../types/index.js';
+import {detectExtension, SIGNATURE_BYTES} from './fileFormats.js';
 import {assertFileSize, parseMultipartFields} from './uploadFields.js';
 
-export const SIGNATURE_BYTES = 512;
 const BUFFER_BYTES = 1_048_576;
 // The allowance for boundaries, part headers and fields in a Content-Length.
 const MAX_ENVELOPE_BYTES = 65_536;
@@ -32,18 +30,6 @@ async function readSignature(chunkIterator) {
     }
 
     return signature;
-}
-
-async function detectExtension(signature) {
-    const fileType = await fileTypeFromBuffer(signature);
-
-    if (!findTypeByExtension(fileType?.ext)) {
-        const actualType = signature.length === 0 ? 'an empty file' : (fileType?.mime ?? 'unrecognized content');
-
-        throw new ApiError('unsupported_media_type', `file must be JPEG, PNG, GIF, WebP, AVIF, HEIC, MP4, MOV or WebM, got ${actualType}`);
-    }
-
-    return fileType.ext;
 }
 
 /** Reads the start of a file, and throws `unsupported_media_type` unless it has an accepted format. */

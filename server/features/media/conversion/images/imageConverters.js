@@ -1,28 +1,12 @@
-import {fileURLToPath} from 'node:url';
 import {computeViewportSize} from '@vitrina/contract';
-import {runChildProcess} from '../childProcess.js';
-import {ConversionError} from '../conversionError.js';
 import {probeImage} from './imageProbe.js';
-import {readImageSize, renderImage} from './imageRendering.js';
+import {runImageTask} from './imageProcessPool.js';
 
 // Above the 64-megapixel mode of phone cameras.
 const LARGE_IMAGE_PIXELS = 65_000_000;
-const RENDER_SCRIPT_PATH = fileURLToPath(new URL('imageProcess.js', import.meta.url));
-
-async function renderInChildProcess(plan, signal) {
-    const {exitCode, stdout, stderr} = await runChildProcess([process.execPath, RENDER_SCRIPT_PATH, JSON.stringify(plan)], signal);
-
-    if (exitCode !== 0) {
-        throw new Error(`The image process exited with code ${exitCode}: ${stderr}`);
-    }
-
-    // The HEIC decoder writes its own messages to standard output, before the result.
-    const {failure} = JSON.parse(stdout.trimEnd().split('\n').at(-1));
-
-    if (failure) {
-        throw new ConversionError(failure.code, failure.message);
-    }
-}
+// A progressive JPEG takes 6 bytes a pixel while it is decoded, and several times as long.
+const LARGE_PROGRESSIVE_IMAGE_PIXELS = 25_000_000;
+const LOSSLESS_FORMATS = ['png', 'gif', 'bmp'];
 
 /** Graphics stay lossless, and photos become JPEG. */
 function selectRenditionFormat({format, isAnimated, hasAlpha}) {
@@ -30,19 +14,17 @@ function selectRenditionFormat({format, isAnimated, hasAlpha}) {
         return format;
     }
 
-    return hasAlpha || format === 'png' || format === 'gif' ? 'png' : 'jpg';
+    return hasAlpha || LOSSLESS_FORMATS.includes(format) ? 'png' : 'jpg';
 }
 
-async function writeOutputs({sourcePath, rotation, size, signal, writeRenditions}, image, renderPlan) {
+async function writeOutputs({sourcePath, rotation, size, signal, writeRenditions}, image) {
     const outputs = [
         {kind: 'primary', format: selectRenditionFormat(image)},
         {kind: 'thumbnail', format: image.hasAlpha ? 'png' : 'jpg'},
     ];
-    const renditions = await writeRenditions(outputs, async ([rendition, thumbnail]) => {
-        await renderPlan({sourcePath, image, rotation, size, rendition, thumbnail}, signal);
-
-        return Promise.all([readImageSize(rendition.path), readImageSize(thumbnail.path)]);
-    });
+    const renditions = await writeRenditions(outputs, ([rendition, thumbnail]) =>
+        runImageTask('renderPlan', [{sourcePath, image, rotation, size, rendition, thumbnail}], {signal}),
+    );
 
     return {renditions, ...computeViewportSize(image, rotation)};
 }
@@ -50,15 +32,12 @@ async function writeOutputs({sourcePath, rotation, size, signal, writeRenditions
 /** The Converter for still images of an ordinary size. */
 export async function convertImage(input) {
     const image = await probeImage(input);
+    const maxPixelCount = image.isProgressive ? LARGE_PROGRESSIVE_IMAGE_PIXELS : LARGE_IMAGE_PIXELS;
 
-    if (image.isAnimated || image.width * image.height > LARGE_IMAGE_PIXELS) {
-        return null;
-    }
-
-    return writeOutputs(input, image, image.format === 'heif' ? renderInChildProcess : (plan) => renderImage(plan.sourcePath, plan));
+    return image.isAnimated || image.width * image.height > maxPixelCount ? null : writeOutputs(input, image);
 }
 
-/** The Converter for any image. A child process can be cancelled, and returns its memory when it exits. */
+/** The Converter for any image. */
 export async function convertLargeImage(input) {
-    return writeOutputs(input, await probeImage(input), renderInChildProcess);
+    return writeOutputs(input, await probeImage(input));
 }

@@ -41,6 +41,21 @@ export function decodePixels(pipeline) {
     return pipeline.raw().toBuffer({resolveWithObject: true}).catch(throwCorruptImageError);
 }
 
+/** Resolves to one JPEG without metadata for each of `maxSizes`. They are encoded in turn, since each decodes the source. */
+export async function encodeJpegCopies(source, maxSizes) {
+    const copies = [];
+
+    for (const maxSize of maxSizes) {
+        copies.push(
+            await limitSize(sharp(source, {autoOrient: true}), maxSize)
+                .jpeg({quality: 85, optimiseCoding: false})
+                .toBuffer(),
+        );
+    }
+
+    return copies;
+}
+
 async function writeOutput(pipeline, {format, path}, encoderOptions) {
     pipeline.toFormat(format, encoderOptions);
 
@@ -67,8 +82,8 @@ export async function encodeOutputs({rendition, thumbnail}, {renditionPipeline, 
 export async function renderImage(source, plan) {
     const openSource = (maxSize) => limitSize(openImage(source), maxSize).rotate(plan.rotation);
 
-    // The JPEG decoder can shrink by 8, which is faster than resizing. Any other format is decoded once for both outputs.
-    if (plan.image.format === 'jpeg') {
+    // The JPEG decoder can shrink by 8, which is faster than resizing. Anything else is decoded once for both outputs.
+    if (plan.image.format === 'jpeg' && !plan.image.isProgressive) {
         return encodeOutputs(plan, {renditionPipeline: openSource(RENDITION_SIZE), thumbnailPipeline: openSource(THUMBNAIL_SIZE)});
     }
 

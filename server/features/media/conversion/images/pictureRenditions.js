@@ -1,8 +1,7 @@
 import fs from 'node:fs/promises';
 import {convertLargeImage} from './imageConverters.js';
 import {probeImage} from './imageProbe.js';
-import {readImageSize} from './imageRendering.js';
-import {encodeForScreen} from './screenEncoding.js';
+import {runImageTask} from './imageProcessPool.js';
 
 /**
  * Scales the page's primary rendition, which is already upright, in sRGB and of a bounded size.
@@ -12,7 +11,7 @@ import {encodeForScreen} from './screenEncoding.js';
 export const pictureRenderer = {
     renderRendition: ({primary, format: {width, height}, signal, withLocalFile, writeRenditions}) =>
         withLocalFile(primary.key, async (sourcePath) => {
-            const image = await probeImage({sourcePath, rotation: 0});
+            const image = await probeImage({sourcePath, rotation: 0, signal});
 
             if (image.isAnimated) {
                 const {renditions} = await convertLargeImage({sourcePath, rotation: 0, size: {width, height}, signal, writeRenditions});
@@ -20,7 +19,8 @@ export const pictureRenderer = {
                 return [{...renditions.find(({kind}) => kind === 'primary'), kind: 'variant'}];
             }
 
-            const {format, bytes} = await encodeForScreen(sourcePath, {width, height, isLossless: image.format === 'png'});
+            const options = {width, height, isLossless: image.format === 'png'};
+            const {format, bytes} = await runImageTask('encodeForScreen', [sourcePath, options], {signal});
 
             return writeRenditions([{kind: 'variant', format, page: primary.page}], async ([{path}]) => {
                 await fs.writeFile(path, bytes);
@@ -29,5 +29,9 @@ export const pictureRenderer = {
             });
         }),
 
-    upgradePrimary: async ({primary, withLocalFile}) => [{...primary, ...(await withLocalFile(primary.key, readImageSize))}],
+    async upgradePrimary({primary, signal, withLocalFile}) {
+        const {width, height} = await withLocalFile(primary.key, (sourcePath) => probeImage({sourcePath, rotation: 0, signal}));
+
+        return [{...primary, width, height}];
+    },
 };

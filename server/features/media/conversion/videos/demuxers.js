@@ -9,6 +9,14 @@ export const DEMUXERS_BY_EXTENSION = Object.freeze({
     webm: 'matroska',
     // Chromium records H.264 "WebM" files with the Matroska document type.
     mkv: 'matroska',
+    avi: 'avi',
+    // The container of WMV.
+    asf: 'asf',
+    mpg: 'mpeg',
+    // MPEG video without a container.
+    m2v: 'mpegvideo',
+    // AVCHD's .mts and .m2ts, and any other transport stream.
+    mts: 'mpegts',
 });
 
 export function getDemuxer(videoPath) {

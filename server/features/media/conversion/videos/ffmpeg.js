@@ -2,6 +2,8 @@ import {COMMAND_NOT_FOUND_EXIT_CODE, runChildProcess} from '../childProcess.js';
 import {ConversionError} from '../conversionError.js';
 import {getDemuxer} from './demuxers.js';
 
+// Enough for 8K video.
+const MAX_MEMORY_MB = 4_096;
 const SIGNAL_EXIT_CODE = 255;
 const MAX_MESSAGE_LENGTH = 2_000;
 const SYSTEM_ERROR =
@@ -33,9 +35,9 @@ export function formatInput(sourcePath, options) {
     return formatOptions({loglevel: 'error', protocol_whitelist: 'file', f: getDemuxer(sourcePath), ...options, i: sourcePath});
 }
 
-/** Runs ffmpeg or ffprobe, and resolves to `{stdout, stderr}`. */
-export async function runFfmpegCommand(commandLine, signal) {
-    const result = await runChildProcess(commandLine, signal);
+/** Runs ffmpeg or ffprobe, and resolves to `{stdout, stderr}`. Takes the options of runChildProcess. */
+export async function runFfmpegCommand(commandLine, signal, options) {
+    const result = await runChildProcess(commandLine, signal, {maxMemoryMb: MAX_MEMORY_MB, ...options});
 
     // ffmpeg 5 exits with code 0 after some write errors.
     if (result.exitCode !== 0 || SYSTEM_ERROR.test(result.stderr) || result.stderr.includes('Error writing trailer')) {

@@ -1,7 +1,8 @@
 import {runCommand} from '../../../../platform/commands/runCommand.js';
 import {ApiError, createNotFoundError} from '../../../../platform/http/apiError.js';
 import {changeStorageUsed} from '../../../accounts/storage.js';
-import {readFileFormat, SIGNATURE_BYTES, writeOriginal} from '../receiveUpload.js';
+import {SIGNATURE_BYTES} from '../fileFormats.js';
+import {readFileFormat, writeOriginal} from '../receiveUpload.js';
 import {createUploadOptions, storeUpload} from '../uploads.js';
 import {appendPart, deleteParts, readParts} from './uploadParts.js';
 import {computeExpiry, deleteUpload, lockUploadRow} from './uploadRows.js';
