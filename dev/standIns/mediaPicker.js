@@ -61,6 +61,8 @@ export const mediaPicker = {
     // The camera is part of the page, so no capture outlasts it.
     recoverCapture: async () => null,
     pickFromLibrary: async (options) =>
-        isPermissionDenied('photos') ? {status: 'denied', permission: 'photos'} : chooseFiles(options, 'image/*,video/*,.heic,.heif,.mov'),
+        isPermissionDenied('photos')
+            ? {status: 'denied', permission: 'photos'}
+            : chooseFiles(options, 'image/*,video/*,.heic,.heif,.mov,.mts,.m2ts,.wmv'),
     pickFiles: chooseFiles,
 };

@@ -1,5 +1,7 @@
 import sharp from 'sharp';
-import {createTestVideo} from '../../../testing/testMedia.js';
+import {findBox} from './heifFixtures.js';
+
+export {createHeic, findBox} from './heifFixtures.js';
 
 export const RED = [255, 0, 0];
 export const GREEN = [0, 255, 0];
@@ -41,49 +43,6 @@ export async function createPaddedJpeg(sizeBytes) {
 
 export function truncateToHalf(bytes) {
     return bytes.subarray(0, Math.floor(bytes.length / 2));
-}
-
-const encodeUint32 = (value) => value.toString(16).padStart(8, '0');
-
-/** Each part is a buffer or a hexadecimal string. */
-function createBox(type, ...parts) {
-    const content = Buffer.concat(parts.map((part) => Buffer.from(part, 'hex')));
-
-    return Buffer.concat([Buffer.from(encodeUint32(content.length + 8), 'hex'), Buffer.from(type), content]);
-}
-
-export function findBox(bytes, type) {
-    const offset = bytes.indexOf(type) - 4;
-
-    return bytes.subarray(offset, offset + bytes.readUInt32BE(offset));
-}
-
-/** Wraps one 128 × 64 HEVC frame, drawn by the ffmpeg filter `filter`, in a HEIF container. `colorInformation` is a colr box's content. */
-export async function createHeic({filter, clockwiseDegrees = 0, colorInformation}) {
-    const outputOptions = {'c:v': 'libx265', vf: filter, pix_fmt: 'yuvj420p', colorspace: 'smpte170m', 'frames:v': 1};
-    const video = await createTestVideo({width: 128, height: 64, outputOptions});
-    const dataBox = findBox(video, 'mdat');
-    const properties = [
-        findBox(video, 'hvcC'),
-        createBox('ispe', ...[0, 128, 64].map(encodeUint32)),
-        colorInformation ? createBox('colr', colorInformation) : createBox('pixi', '0000000003080808'),
-        createBox('irot', Buffer.of(((360 - clockwiseDegrees) / 90) % 4)),
-    ];
-    const createHeader = (dataOffset) =>
-        Buffer.concat([
-            createBox('ftyp', Buffer.from('heic\0\0\0\0mif1heic')),
-            createBox(
-                'meta',
-                '00000000',
-                createBox('hdlr', Buffer.alloc(8), Buffer.from('pict'), Buffer.alloc(13)),
-                createBox('pitm', '000000000001'),
-                createBox('iloc', '0000000044000001000100000001', encodeUint32(dataOffset), encodeUint32(dataBox.length - 8)),
-                createBox('iinf', '000000000001', createBox('infe', '0200000000010000', Buffer.from('hvc1\0'))),
-                createBox('iprp', createBox('ipco', ...properties), createBox('ipma', '000000000000000100010481020384')),
-            ),
-        ]);
-
-    return Buffer.concat([createHeader(createHeader(0).length + 8), dataBox]);
 }
 
 /** Sets the first track's display matrix to 90° clockwise, as a phone held upright does. ffmpeg's option for it differs between versions. */

@@ -103,7 +103,7 @@ test('content of another type is refused whatever its name', async () => {
     for (const content of [
         '',
         'Soup of the day',
-        '<svg xmlns="http://www.w3.org/2000/svg"/>',
+        '<!DOCTYPE html><html><svg xmlns="http://www.w3.org/2000/svg"/></html>',
         '%PDF-1.7\n',
         '#EXTM3U\nvideo.ts',
         'PK\x03\x04',

@@ -2,16 +2,28 @@ import {fileTypeFromBuffer} from 'file-type';
 import {ApiError} from '../../../platform/http/apiError.js';
 import {findTypeByExtension} from '../types/index.js';
 
-/** The length of a file's start from which its format is detected. */
-export const SIGNATURE_BYTES = 8_192;
+// A format is detected from the start of a file, its signature. An SVG can have a long prolog.
+const MIN_SIGNATURE_BYTES = 512;
+export const MAX_SIGNATURE_BYTES = 8_192;
 
 const FORMAT_NAMES = 'JPEG, PNG, GIF, WebP, AVIF, HEIC, BMP, TIFF, SVG, MP4, MOV, WebM, AVI, WMV, MPEG or AVCHD';
 // `cfb` is the container of .doc and .ppt files.
 const OFFICE_EXTENSION_PATTERN = /^((doc|dot|pot|pps|ppt)[mx]|odp|odt|rtf|cfb)$/;
 // A zip file names its type in an entry that can lie beyond the signature.
-const OFFICE_ENTRY_PATTERN = /^PK.*(word|ppt)\/|^PK.{28}\[Content_Types\]\.xml/s;
+const OFFICE_ENTRY_PATTERN = /^PK.{28}(word\/|ppt\/|docProps\/|_rels\/|\[Content_Types\]\.xml)/s;
+// The header of a TIFF or ASF file can point beyond the signature, and then file-type reports nothing.
+const EXTENSION_BY_MAGIC_NUMBER = {'49492a00': 'tif', '4d4d002a': 'tif', '3026b275': 'asf'};
+const MPEG_SEQUENCE_HEADER = '000001b3';
+const MARKUP_PATTERN = /^(\xef\xbb\xbf)?\s*</;
 const SVG_ROOT_PATTERN = /^(\xef\xbb\xbf)?\s*(<[?!].*>\s*)?<svg[\s>]/s;
 const HTML_PATTERN = /<(!doctype\s+)?html/i;
+
+export function isSignatureComplete(signature) {
+    return (
+        signature.length >=
+        (MARKUP_PATTERN.test(signature.toString('latin1', 0, MIN_SIGNATURE_BYTES)) ? MAX_SIGNATURE_BYTES : MIN_SIGNATURE_BYTES)
+    );
+}
 
 function detectSvg(text) {
     return SVG_ROOT_PATTERN.test(text) && !HTML_PATTERN.test(text.slice(0, text.indexOf('<svg')));
@@ -19,19 +31,19 @@ function detectSvg(text) {
 
 /** Adds what the package file-type cannot tell from a file's start. */
 async function detectFileType(signature) {
-    const text = signature.toString('latin1');
+    const text = signature.toString('latin1', 0, MAX_SIGNATURE_BYTES);
+    const magicNumber = signature.toString('hex', 0, 4);
     const fileType = await fileTypeFromBuffer(signature);
 
     if ((!fileType || fileType.ext === 'xml') && detectSvg(text)) {
         return {ext: 'svg'};
     }
 
-    // Many programs write a TIFF file's directory after its pixels.
-    if (!fileType && ['II*\0', 'MM\0*'].includes(text.slice(0, 4))) {
-        return {ext: 'tif'};
+    if (!fileType && magicNumber in EXTENSION_BY_MAGIC_NUMBER) {
+        return {ext: EXTENSION_BY_MAGIC_NUMBER[magicNumber]};
     }
 
-    if (fileType?.ext === 'mpg' && text.startsWith('\0\0\x01\xb3')) {
+    if (fileType?.ext === 'mpg' && magicNumber === MPEG_SEQUENCE_HEADER) {
         return {ext: 'm2v'};
     }
 

@@ -1,5 +1,5 @@
 import {ApiError, createValidationError} from '../../../platform/http/apiError.js';
-import {detectExtension, SIGNATURE_BYTES} from './fileFormats.js';
+import {detectExtension, isSignatureComplete} from './fileFormats.js';
 import {assertFileSize, parseMultipartFields} from './uploadFields.js';
 
 const BUFFER_BYTES = 1_048_576;
@@ -19,7 +19,7 @@ export const MULTIPART_OPTIONS = {
 async function readSignature(chunkIterator) {
     let signature = Buffer.alloc(0);
 
-    while (signature.length < SIGNATURE_BYTES) {
+    while (!isSignatureComplete(signature)) {
         const {done, value} = await chunkIterator.next();
 
         if (done) {

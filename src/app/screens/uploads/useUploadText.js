@@ -39,7 +39,10 @@ export function useUploadText() {
             return getMediaFailureMessage(t, error.details.failureCode);
         }
 
-        return UPLOAD_ERROR_CODES.includes(error.code) ? t(`uploads.errors.${error.code}`) : getErrorMessage(t, error);
+        // The server recognizes an office file whose name does not tell.
+        const code = error.details?.reason === 'office_file' ? 'office_file' : error.code;
+
+        return UPLOAD_ERROR_CODES.includes(code) ? t(`uploads.errors.${code}`) : getErrorMessage(t, error);
     }
 
     /** `screens` are the records of `upload.targetScreenIds`. `freeBytes` defaults to the storage that was free at the failure. */

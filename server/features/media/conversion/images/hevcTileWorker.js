@@ -10,7 +10,7 @@ const STRUCT_BYTES = 128;
 const errorPointer = libheif._malloc(STRUCT_BYTES);
 const outputPointer = libheif._malloc(STRUCT_BYTES);
 
-const readField = (structPointer, fieldIndex) => libheif.HEAPU32[(structPointer >>> 2) + fieldIndex];
+const readField = (structPointer, fieldIndex) => libheif.HEAPU32[structPointer / Uint32Array.BYTES_PER_ELEMENT + fieldIndex];
 
 /** Calls a function that returns a heif_error. Returns the first field of what it wrote to `outputPointer`. */
 function callLibheif(functionName, ...functionArguments) {
@@ -43,7 +43,7 @@ function readTiling(handle, {width, height}) {
 }
 
 function copyPixels(image, {pixels, width, height, channels}, {left, top}) {
-    const planePointer = libheif._heif_image_get_plane_readonly(image, CHANNEL_INTERLEAVED, outputPointer) >>> 0;
+    const planePointer = libheif._heif_image_get_plane_readonly(image, CHANNEL_INTERLEAVED, outputPointer);
     const strideBytes = readField(outputPointer, 0);
     const [startX, endX] = [Math.max(0, left), Math.min(width, left + libheif._heif_image_get_width(image, CHANNEL_INTERLEAVED))];
     const endY = Math.min(height, top + libheif._heif_image_get_height(image, CHANNEL_INTERLEAVED));
@@ -81,7 +81,7 @@ function decodeTiles(handle, {target, isCropped, nextTileIndex}) {
 /** Decodes tiles of the primary image of `file` to `target`, until the counter that all threads share has passed the last one. */
 export default function decodeRemainingTiles({file, ...job}) {
     const context = libheif._heif_context_alloc();
-    const filePointer = libheif._malloc(file.length) >>> 0;
+    const filePointer = libheif._malloc(file.length);
     let handle;
 
     try {

@@ -62,6 +62,7 @@ export function canRemux(video, format) {
     const {level, bitsPerSec} = getDecoderLimits(format);
 
     return (
+        video.hasRemuxableContainer &&
         videoStream.codec_name === 'h264' &&
         PLAYABLE_PROFILES.includes(videoStream.profile) &&
         PLAYABLE_PIXEL_FORMATS.includes(videoStream.pix_fmt) &&

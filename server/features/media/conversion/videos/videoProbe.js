@@ -1,14 +1,19 @@
 import {ConversionError} from '../conversionError.js';
+import {getDemuxer} from './demuxers.js';
 import {formatInput, formatOptions, runFfmpegCommand} from './ffmpeg.js';
 
 const MAX_FRAME_PIXELS = 8_192 * 8_192;
 // An audio encoder's padding makes the container slightly longer than the picture.
 const MAX_AUDIO_PADDING_SEC = 0.5;
 const INTERLACED_FIELD_ORDERS = ['tt', 'bb', 'tb', 'bt'];
+// Browsers and phones write these, always progressive.
+const PROGRESSIVE_CODECS = ['hevc', 'vp8', 'vp9', 'av1'];
+// Only these containers have the timestamps that a copy of the stream needs.
+const REMUXABLE_DEMUXERS = ['mov', 'matroska'];
 const PROBED_ENTRIES = [
     'format=duration,bit_rate',
     'stream=index,codec_type,codec_name,profile,width,height,pix_fmt,field_order,sample_aspect_ratio,r_frame_rate,avg_frame_rate,duration',
-    'stream=color_space,color_transfer,color_primaries,level,bit_rate',
+    'stream=color_space,color_transfer,color_primaries,level,bit_rate,channels',
     'stream_disposition=attached_pic',
     // ffmpeg 4.4 has a section name only for the whole list.
     'stream_side_data_list',
@@ -27,9 +32,9 @@ async function runProbe({sourcePath, signal}, options) {
     return JSON.parse((await runFfmpegCommand(commandLine, signal)).stdout);
 }
 
-/** ffprobe 4.4 reports no field order for an H.264 stream, so its first frame decides. */
+/** Without a field order, as for DV or for H.264 under ffprobe 4.4, the first frame decides. */
 async function detectInterlacing(source, {index, codec_name: codecName, field_order: fieldOrder}) {
-    if (fieldOrder || codecName !== 'h264') {
+    if (fieldOrder || PROGRESSIVE_CODECS.includes(codecName)) {
         return INTERLACED_FIELD_ORDERS.includes(fieldOrder);
     }
 
@@ -95,10 +100,11 @@ export async function probeVideo(sourcePath, signal) {
 
     return {
         videoStream,
-        audioStream: knownStreams.find((stream) => stream.codec_type === 'audio'),
+        audioStream: knownStreams.find((stream) => stream.codec_type === 'audio' && stream.channels > 0),
         width,
         height,
         hasDisplayMatrix: Boolean(displayMatrix),
+        hasRemuxableContainer: REMUXABLE_DEMUXERS.includes(getDemuxer(sourcePath)),
         isInterlaced: await detectInterlacing({sourcePath, signal}, videoStream),
         durationSec: selectDurationSec(format, videoStream),
         bitsPerSec: estimateBitsPerSec({format, streams}, videoStream),

@@ -1,7 +1,7 @@
 import {runCommand} from '../../../../platform/commands/runCommand.js';
 import {ApiError, createNotFoundError} from '../../../../platform/http/apiError.js';
 import {changeStorageUsed} from '../../../accounts/storage.js';
-import {SIGNATURE_BYTES} from '../fileFormats.js';
+import {MAX_SIGNATURE_BYTES} from '../fileFormats.js';
 import {readFileFormat, writeOriginal} from '../receiveUpload.js';
 import {createUploadOptions, storeUpload} from '../uploads.js';
 import {appendPart, deleteParts, readParts} from './uploadParts.js';
@@ -78,7 +78,7 @@ export async function appendContent(context, session, initialUpload, source) {
 
         upload = await appendPart(context, session, upload, source);
 
-        if (startOffset < SIGNATURE_BYTES && upload.received_bytes >= SIGNATURE_BYTES) {
+        if (startOffset < MAX_SIGNATURE_BYTES && upload.received_bytes >= MAX_SIGNATURE_BYTES) {
             await terminateOnRefusal(context, session, upload, () => readParts(context, initialUpload.id, readFileFormat));
         }
     }
