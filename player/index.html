@@ -34,6 +34,8 @@
                 </section>
             </div>
             <div id="edge-marks" class="fill" hidden></div>
+            <div id="calibration-outline" class="fill" data-testid="calibration-outline" hidden></div>
         </main>
+        <div id="calibration" data-testid="calibration-screen" hidden></div>
     </body>
 </html>

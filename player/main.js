@@ -16,6 +16,7 @@ import {loadPlayLog} from './reporting/playLog.js';
 import {createPlaySender} from './reporting/playSender.js';
 import {createScreenshotReporter} from './reporting/screenshotReporter.js';
 import {createStatusReporter} from './reporting/statusReporter.js';
+import {createCalibrationView} from './views/calibrationView.js';
 import {createIcon, setPageTitle} from './views/elements.js';
 import {createIdentifyView} from './views/identifyView.js';
 import {hidePairingView, renderCornerCode, showPairingView} from './views/pairingView.js';
@@ -42,9 +43,9 @@ async function startPlayer() {
         onCloneCodeChange: (pairingCode) => renderCornerCode(pairingCode, 'pairingTitle'),
         onUnpaired: (playerToken) => playLog.drainPlays((batch) => postFinalPlayBatch(playerToken, batch)),
         // A stored config can be older than a setting.
-        onConfig: (config) => handleConfig(config && {...process.env.DEFAULT_SETTINGS, ...config}),
+        onConfig: (config) => handleConfig(config && {...process.env.DEFAULT_SETTINGS, ...config, pairedAtMs: session.getPairedAtMs()}),
         onOnlineChange: handleOnlineChange,
-        onCommand: (name) => commandHandlers[name]?.(),
+        onCommand: (name, command) => commandHandlers[name]?.(command),
         onPlaysAck: (batchId) => playSender.acknowledgeBatch(batchId),
     });
     const playSender = createPlaySender({session, postBatch: postPlayBatch});
@@ -81,8 +82,11 @@ async function startPlayer() {
         sendScreenshot: (jpegBlob) => postScreenshot(session.getPlayerToken(), jpegBlob),
     });
     const identifyView = createIdentifyView();
+    const calibrationView = createCalibrationView({onInsetsChange: playback.setPreviewInsets});
     const commandHandlers = {
         restart: () => playLog.saveProgress().then(() => location.reload()),
+        calibrate: calibrationView.showView,
+        'stop-calibrate': calibrationView.hideView,
         identify: identifyView.showView,
         'stop-identify': identifyView.hideView,
         screenshot: screenshotReporter.requestFullScreenshot,
@@ -92,6 +96,7 @@ async function startPlayer() {
     function handleConfig(config) {
         playback.setConfig(config);
         identifyView.setConfig(config);
+        calibrationView.setConfig(config);
 
         if (config) {
             document.documentElement.lang = config.locale;

@@ -1,3 +1,5 @@
+@import './calibration.css';
+
 @font-face {
     font-family: Manrope;
     font-weight: 500;
@@ -12,8 +14,9 @@
     src: url('../assets/fonts/Manrope-ExtraBold.ttf');
 }
 
-/* Lengths are in vmin, which is the same at every rotation. */
+/* Lengths are in --vmin: 1% of the shorter side of the panel without its insets, which is the same at every rotation. */
 :root {
+    --vmin: 1vmin;
     --background: #101216;
     --surface: #1a1d23;
     --border: #30343d;
@@ -43,7 +46,7 @@ html {
 
 h1 {
     max-width: 100%;
-    font-size: 7vmin;
+    font-size: calc(7 * var(--vmin));
     font-weight: inherit;
     line-height: 1.3;
     overflow-wrap: break-word;
@@ -64,14 +67,22 @@ svg {
     overflow: hidden;
 }
 
-#viewport,
-.layer > * {
+#viewport {
     position: absolute;
 }
 
 #layers {
     z-index: 0;
     pointer-events: none;
+}
+
+.layer {
+    z-index: 0;
+    background: #000;
+}
+
+.backdrop {
+    z-index: -1;
 }
 
 .layer:not(.layer-current) {
@@ -87,7 +98,9 @@ svg {
     opacity: 0.001;
 }
 
-.layer > * {
+.layer > *,
+.backdrop > img {
+    position: absolute;
     transform-origin: 0 0;
 }
 
@@ -114,14 +127,14 @@ svg {
     flex-direction: column;
     align-items: center;
     justify-content: center;
-    padding: 6vmin 6vmin 14vmin;
+    padding: calc(6 * var(--vmin)) calc(6 * var(--vmin)) calc(14 * var(--vmin));
     background: var(--background);
     text-align: center;
 }
 
 .secondary {
     color: var(--text-secondary);
-    font-size: 4.4vmin;
+    font-size: calc(4.4 * var(--vmin));
     font-weight: 500;
     line-height: 1.4;
 }
@@ -137,17 +150,17 @@ svg {
 
 .brand {
     position: absolute;
-    bottom: 7vmin;
+    bottom: calc(7 * var(--vmin));
     left: 0;
     display: flex;
     align-items: center;
     justify-content: center;
     width: 100%;
-    font-size: 4vmin;
+    font-size: calc(4 * var(--vmin));
 }
 
 .brand > span {
-    margin-left: 1.4vmin;
+    margin-left: calc(1.4 * var(--vmin));
 }
 
 .brand-mark {
@@ -158,14 +171,14 @@ svg {
 }
 
 #idle-time {
-    font-size: 26vmin;
+    font-size: calc(26 * var(--vmin));
     line-height: 1.1;
 }
 
 #idle-name {
-    margin-top: 7vmin;
+    margin-top: calc(7 * var(--vmin));
     color: var(--accent);
-    font-size: calc(7vmin * var(--name-scale));
+    font-size: calc(7 * var(--vmin) * var(--name-scale));
 }
 
 #pairing {
@@ -173,8 +186,8 @@ svg {
 }
 
 #pairing-code {
-    margin: 6vmin 0;
-    font-size: 17vmin;
+    margin: calc(6 * var(--vmin)) 0;
+    font-size: calc(17 * var(--vmin));
     white-space: nowrap;
 }
 
@@ -183,7 +196,7 @@ svg {
     width: 1.16em;
     height: 1.44em;
     margin: 0 0.06em;
-    border: 0.3vmin solid var(--border);
+    border: calc(0.3 * var(--vmin)) solid var(--border);
     border-radius: 0.16em;
     background: var(--surface);
     line-height: 1.4;
@@ -196,14 +209,14 @@ svg {
 }
 
 #pairing-message {
-    max-width: 116vmin;
+    max-width: calc(116 * var(--vmin));
     min-height: 2.8em;
     white-space: pre-line;
 }
 
 @media (min-aspect-ratio: 13/10) {
     #pairing-code {
-        font-size: 23vmin;
+        font-size: calc(23 * var(--vmin));
     }
 }
 
@@ -212,27 +225,27 @@ svg {
     position: absolute;
     top: 5%;
     right: 5%;
-    padding: 2vmin 3vmin 1.4vmin;
-    border: 0.3vmin solid var(--border);
-    border-radius: 2vmin;
+    padding: calc(2 * var(--vmin)) calc(3 * var(--vmin)) calc(1.4 * var(--vmin));
+    border: calc(0.3 * var(--vmin)) solid var(--border);
+    border-radius: calc(2 * var(--vmin));
     background: var(--background);
     text-align: center;
 }
 
 #recovery-title {
-    font-size: 2.6vmin;
+    font-size: calc(2.6 * var(--vmin));
 }
 
 #recovery-code {
-    font-size: 8vmin;
+    font-size: calc(8 * var(--vmin));
     letter-spacing: 0.12em;
     line-height: 1.25;
     text-indent: 0.12em;
 }
 
 #identify {
-    padding: 22vmin;
-    font-size: 9vmin;
+    padding: calc(22 * var(--vmin));
+    font-size: calc(9 * var(--vmin));
 }
 
 /* In the accent colour it could be taken for the blue edge mark. */
@@ -241,30 +254,30 @@ svg {
 }
 
 #identify-name {
-    margin-top: 2vmin;
-    font-size: calc(10vmin * var(--name-scale));
+    margin-top: calc(2 * var(--vmin));
+    font-size: calc(10 * var(--vmin) * var(--name-scale));
 }
 
 #edge-marks > svg {
     position: absolute;
-    top: calc(50% - 8vmin);
-    left: calc(50% - 8vmin);
-    width: 16vmin;
-    height: 16vmin;
+    top: calc(50% - 8 * var(--vmin));
+    left: calc(50% - 8 * var(--vmin));
+    width: calc(16 * var(--vmin));
+    height: calc(16 * var(--vmin));
 }
 
 #edge-marks > [data-edge='top'] {
-    top: 4vmin;
+    top: calc(4 * var(--vmin));
 }
 
 #edge-marks > [data-edge='right'] {
-    left: calc(100% - 20vmin);
+    left: calc(100% - 20 * var(--vmin));
 }
 
 #edge-marks > [data-edge='bottom'] {
-    top: calc(100% - 20vmin);
+    top: calc(100% - 20 * var(--vmin));
 }
 
 #edge-marks > [data-edge='left'] {
-    left: 4vmin;
+    left: calc(4 * var(--vmin));
 }

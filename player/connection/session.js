@@ -25,7 +25,7 @@ const TOKEN_RETRY_INTERVAL_MS = 15_000;
  * @param {(playerToken: string) => void} options.onUnpaired Gets the revoked token, before `onConfig` gets null.
  * @param {(config: ?object) => void} options.onConfig Gets the stored config, each new one, and null when the player is not paired.
  * @param {(isOnline: boolean) => void} options.onOnlineChange The player is online from the first config of a connection to its end.
- * @param {(name: string) => void} options.onCommand A command outside PLAYER_COMMAND_NAMES is neither run nor confirmed.
+ * @param {(name: string, command: object) => void} options.onCommand One outside PLAYER_COMMAND_NAMES is neither run nor confirmed.
  * @param {(batchId: string) => void} options.onPlaysAck
  */
 export function createSession({
@@ -41,7 +41,7 @@ export function createSession({
     onCommand,
     onPlaysAck,
 }) {
-    // {playerToken, pairingCode, expiresAt}, and `config` once paired.
+    // {playerToken, pairingCode, expiresAt}, and `config` and `pairedAtMs` once paired.
     let registration = null;
     let socket = null;
     let isOnline = false;
@@ -141,8 +141,10 @@ export function createSession({
         }
     }
 
-    function runCommand({name, commandId}) {
-        onCommand(name);
+    function runCommand(command) {
+        const {name, commandId} = command;
+
+        onCommand(name, command);
 
         if (commandId) {
             socket.sendMessage({type: 'commandConfirmed', commandId});
@@ -172,19 +174,23 @@ export function createSession({
         recoveryCode.setTokenUnknown(true);
     }
 
-    function handleMessage(message) {
+    function handleMessage(message, roundTripMs) {
         if (message.serverTime) {
-            clock.setServerTime(message.serverTime);
+            clock.setServerTime(message.serverTime, roundTripMs);
         }
 
         if (message.type === 'config') {
-            registration = {...registration, config: message};
+            registration = {...registration, ...(!registration.config && {pairedAtMs: clock.getTime()}), config: message};
             store.setEntries([[STORE_KEY, registration]]);
             clearTimeout(pairingTimer);
             recoveryCode.setTokenUnknown(false);
             setOnline(true);
             onConfig(omitUnknownItems(message));
             setCloneCode(message.cloneCode ?? null);
+
+            if (message.syncEnabled) {
+                socket.probeClock();
+            }
         } else if (message.type === 'configUnchanged') {
             handleMessage({...registration.config, serverTime: message.serverTime});
         } else if (message.type === 'playsAck') {
@@ -244,6 +250,7 @@ export function createSession({
 
         revealRecoveryCode: recoveryCode.revealCode,
         isOnline: canReport,
+        getPairedAtMs: () => registration.pairedAtMs,
         getPlayerToken: () => registration.playerToken,
         sendMessage,
     };

@@ -5,18 +5,23 @@ const RESPONSE_TIMEOUT_MS = 10_000;
 // The first reply is a config, which can exceed a megabyte.
 const HELLO_TIMEOUT_MS = 60_000;
 const RECONNECT_BACKOFF = {maxMs: 20_000};
+// Heartbeats in one measurement of the clock, which keeps the reply with the shortest round trip.
+const CLOCK_PROBE_COUNT = 6;
 
 /**
  * Keeps a connection to `/player/socket` open until `close` is called.
  *
  * @param {object} options
  * @param {() => object} options.createHello Returns the first message of each connection.
- * @param {(message: object) => void} options.onMessage
+ * @param {(message: object, roundTripMs?: number) => void} options.onMessage Gets `roundTripMs` with a heartbeatAck.
  * @param {() => void} options.onDisconnect Called when a connection is lost or an attempt fails.
  */
 export function openPlayerSocket({createHello, onMessage, onDisconnect}) {
     let webSocket = null;
     let retryCount = 0;
+    // When each unanswered heartbeat was sent, the oldest first.
+    let heartbeatTimesMs = [];
+    let remainingProbeCount = 0;
     let heartbeatTimer;
     let responseTimer = null;
     let reconnectTimer;
@@ -37,9 +42,17 @@ export function openPlayerSocket({createHello, onMessage, onDisconnect}) {
     }
 
     function sendHeartbeat() {
-        if (webSocket) {
+        if (webSocket?.readyState === WebSocket.OPEN) {
+            heartbeatTimesMs.push(performance.now());
             sendMessage({type: 'heartbeat'});
             startResponseTimer();
+        }
+    }
+
+    function sendProbeIfDue() {
+        if (remainingProbeCount > 0 && heartbeatTimesMs.length === 0) {
+            remainingProbeCount -= 1;
+            sendHeartbeat();
         }
     }
 
@@ -53,17 +66,20 @@ export function openPlayerSocket({createHello, onMessage, onDisconnect}) {
 
     function handleMessage({data}) {
         const message = JSON.parse(data);
+        const sentAtMs = message.type === 'heartbeatAck' ? heartbeatTimesMs.shift() : undefined;
 
         // The server closes the connection after `unknownToken`, so that counts as a failed attempt.
         retryCount = message.type === 'unknownToken' ? retryCount : 0;
         stopResponseTimer();
-        onMessage(message);
+        onMessage(message, sentAtMs === undefined ? undefined : performance.now() - sentAtMs);
+        sendProbeIfDue();
     }
 
     function disconnectSocket() {
         stopResponseTimer();
         clearInterval(heartbeatTimer);
         clearTimeout(reconnectTimer);
+        heartbeatTimesMs = [];
 
         if (webSocket) {
             // A dead connection fires `close` only after the closing handshake times out, so nothing waits for that event.
@@ -93,6 +109,12 @@ export function openPlayerSocket({createHello, onMessage, onDisconnect}) {
         sendMessage,
         sendHeartbeat,
         reconnectSocket: connectSocket,
+
+        /** Sends CLOCK_PROBE_COUNT heartbeats, each after the reply to the previous one. */
+        probeClock() {
+            remainingProbeCount = CLOCK_PROBE_COUNT;
+            sendProbeIfDue();
+        },
 
         close() {
             window.removeEventListener('online', connectSocket);

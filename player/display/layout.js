@@ -1,4 +1,4 @@
-import {computeContentRect, computeViewportSize} from '@vitrina/contract';
+import {computeContentRect, computeViewportSize, convertToPanelRect} from '@vitrina/contract';
 import {setElementRect} from '../views/elements.js';
 
 /**
@@ -14,13 +14,9 @@ function getRotatedOrigin({x, y, width, height}, rotation) {
     return {x: rotation === 90 || rotation === 180 ? x + width : x, y: rotation >= 180 ? y + height : y};
 }
 
-function convertToPanelRect({x, y, width, height}, {panelSize, rotation}) {
-    return {
-        0: {x, y, width, height},
-        90: {x: panelSize.width - y - height, y: x, width: height, height: width},
-        180: {x: panelSize.width - x - width, y: panelSize.height - y - height, width, height},
-        270: {x: y, y: panelSize.height - x - width, width: height, height: width},
-    }[rotation];
+/** Returns the DisplaySettings `settings` with the fields of `item` that affect its layout. */
+export function getItemSettings({cropAllowed, focalPoint}, settings) {
+    return {...settings, cropAllowed, focalPoint};
 }
 
 /**

@@ -6,15 +6,17 @@ import {createVideoRenderer} from './videoRenderer.js';
 
 /**
  * @typedef {object} Renderer
- * @property {(item: import('../playback/takeover.js').PlayableItem, settings: import('./layerStack.js').DisplaySettings) => void} update
+ * @property {(item: import('../playback/takeover.js').PlayableItem, settings: import('./layerStack.js').DisplaySettings) => void} updateItem
  *     Loads the item, or applies a change without restarting it.
- * @property {() => void} playItem Starts the item from its beginning.
+ * @property {() => void} playItem Starts the item from its beginning, or from its position in a synchronized loop.
+ * @property {() => void} [muteSound] Silences an item that is fading out.
  * @property {() => boolean} isLoading True while a change is not visible yet.
  * @property {() => ?import('./layout.js').Picture} getPicture What a screenshot draws.
  * @property {() => void} dispose
  *
  * @typedef {object} RendererContext
  * @property {(path: string) => Promise<string>} createFileUrl
+ * @property {() => ?number} getSyncPositionSec Where the item has to be now in a synchronized loop, and otherwise null.
  * @property {() => void} onLoad
  * @property {() => void} onEnded
  * @property {(failureReason: string) => void} onError

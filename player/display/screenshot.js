@@ -2,7 +2,8 @@ import {computeViewportSize} from '@vitrina/contract';
 import {getFramePath} from '../offline/mediaPaths.js';
 import {createElement} from '../views/elements.js';
 import {drawIdleView} from '../views/idleView.js';
-import {computePictureRect} from './layout.js';
+import {getBackdropSettings} from './backdrop.js';
+import {computePictureRect, getItemSettings} from './layout.js';
 
 /** Resolves to the picture that replaces a video's frame, which a browser does not load in a background tab, or to null on an error. */
 function loadFramePicture(item) {
@@ -15,12 +16,26 @@ function loadFramePicture(item) {
     });
 }
 
-function drawUprightPicture(context, picture, rect) {
+function drawUprightPicture(context, picture, settings) {
+    const rect = computePictureRect(picture, settings);
     const {width, height} = computeViewportSize(rect, picture.rotation);
 
+    context.save();
     context.translate(rect.x + rect.width / 2, rect.y + rect.height / 2);
     context.rotate((-picture.rotation * Math.PI) / 180);
     context.drawImage(picture.element, -width / 2, -height / 2, width, height);
+    context.restore();
+}
+
+function drawBackdrop(context, backdrop, settings) {
+    const {width, height} = computeViewportSize(settings.panelSize, settings.rotation);
+
+    if (backdrop.getPicture()) {
+        drawUprightPicture(context, backdrop.getPicture(), getBackdropSettings(settings));
+    } else if (backdrop.getColor()) {
+        context.fillStyle = backdrop.getColor();
+        context.fillRect(0, 0, width, height);
+    }
 }
 
 /** Avoids toBlob, which Chromium runs only in idle time and can delay by several seconds. */
@@ -47,7 +62,8 @@ export async function captureScreenshot(layer, settings, {maxLongSide, quality})
     context.imageSmoothingQuality = 'medium';
 
     if (picture) {
-        drawUprightPicture(context, picture, computePictureRect(picture, settings));
+        drawBackdrop(context, layer.backdrop, settings);
+        drawUprightPicture(context, picture, getItemSettings(layer.item, settings));
     } else {
         drawIdleView(context);
     }

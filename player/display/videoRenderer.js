@@ -3,6 +3,7 @@ import {attachSource} from './fileSource.js';
 import {layOutPicture} from './layout.js';
 import {hasVideoPlane, waitForPaint} from './panel.js';
 import {startStallMonitor} from './stallMonitor.js';
+import {startVideoSync} from './videoSync.js';
 
 const RESUME_INTERVAL_MS = 1_000;
 
@@ -19,7 +20,8 @@ function copyPicture(picture) {
  *
  * @type {import('./renderers.js').RendererFactory}
  */
-export function createVideoRenderer(container, {createFileUrl, onLoad, onEnded, onError, onStallChange, onFileError, onSoundBlocked}) {
+export function createVideoRenderer(container, context) {
+    const {createFileUrl, getSyncPositionSec, onLoad, onEnded, onError, onStallChange, onFileError, onSoundBlocked} = context;
     const video = createElement('video', {
         preload: 'auto',
         playsInline: true,
@@ -30,6 +32,7 @@ export function createVideoRenderer(container, {createFileUrl, onLoad, onEnded, 
         onerror: handleError,
     });
     const resumeTimer = setInterval(handleResumeTimer, RESUME_INTERVAL_MS);
+    const videoSync = startVideoSync(video, getSyncPositionSec);
     let file = null;
     let settings;
     let detachSource;
@@ -47,11 +50,16 @@ export function createVideoRenderer(container, {createFileUrl, onLoad, onEnded, 
         return video.videoWidth > 0 ? {element: video, width: video.videoWidth, height: video.videoHeight, rotation: file.rotation} : null;
     }
 
-    function handleMetadata() {
-        if (startPositionSec > 0) {
-            video.currentTime = startPositionSec;
-        }
+    function seekToStart() {
+        const positionSec = videoSync.getStartPositionSec(startPositionSec);
 
+        if (video.readyState >= video.HAVE_METADATA && video.currentTime !== positionSec) {
+            video.currentTime = positionSec;
+        }
+    }
+
+    function handleMetadata() {
+        seekToStart();
         layOutPicture(getVideoPicture(), settings);
         resumeIfPaused();
     }
@@ -105,7 +113,7 @@ export function createVideoRenderer(container, {createFileUrl, onLoad, onEnded, 
 
     /** Releases the decoder now, not at garbage collection. */
     function unloadFile() {
-        detachSource();
+        detachSource?.();
         video.load();
     }
 
@@ -132,6 +140,7 @@ export function createVideoRenderer(container, {createFileUrl, onLoad, onEnded, 
     }
 
     video.addEventListener('playing', () => isLoading && finishLoadingAfterPaint());
+    video.addEventListener('seeked', resumeIfPaused);
     container.append(video);
 
     return {
@@ -150,21 +159,19 @@ export function createVideoRenderer(container, {createFileUrl, onLoad, onEnded, 
 
         playItem() {
             startPositionSec = 0;
-
-            if (video.currentTime > 0) {
-                video.currentTime = 0;
-            }
-
+            seekToStart();
             stopStallMonitor ??= startStallMonitor(video, {onStallChange, onTimeout: () => onError('stalled')});
             resumePlayback();
         },
 
+        muteSound: () => (video.muted = true),
         isLoading: () => isLoading,
         getPicture: () => frozenPicture ?? (isLoading ? null : getVideoPicture()),
 
         dispose() {
             isLoading = false;
             clearInterval(resumeTimer);
+            videoSync.stopSync();
             stopStallMonitor?.();
             video.remove();
             unloadFile();

@@ -2,15 +2,17 @@ import {getMediaType, MS_PER_HOUR, MS_PER_MINUTE} from '@vitrina/contract';
 import {createRetryTracker} from '../retryTracker.js';
 import {isProvisionalFile, selectFiles} from './fileSelection.js';
 import {loadMediaCache} from './mediaCache.js';
-import {getFramePath, listItemFiles} from './mediaPaths.js';
+import {getBackdropPath, getFileKey, getFramePath, listItemFiles} from './mediaPaths.js';
 
 /**
- * @typedef {object} MediaState
+ * @typedef {object} MediaState A document has one for each page.
  * @property {string} mediaId
+ * @property {number} [page]
  * @property {import('./mediaPaths.js').MediaFile} [file] The best file that plays without the network.
  * @property {?string} framePath The first frame of a video, where it is needed and downloaded.
+ * @property {?string} backdropPath The picture of the backdrop, where it is needed and downloaded.
  * @property {boolean} isStored `file` outlasts a restart.
- * @property {boolean} isPending The item needs a download that has not failed: it has no `file`, or one that the TV shows sideways.
+ * @property {boolean} isPending The item needs a download that has not failed: its backdrop, or a `file` that the TV shows upright.
  * @property {string} [failureReason] Why there is no `file`.
  */
 
@@ -31,7 +33,7 @@ const sortVideosLast = (items) => [...items.filter((item) => !isVideo(item)), ..
 export async function loadMediaLibrary({fileStore, quota, fetchFile, hasVideoPlane, onChange}) {
     const decodeRetryTracker = createRetryTracker(DECODE_BACKOFF);
     const replacedPaths = new Set();
-    // `{item, framePath, files, usableFiles, selectedFile}` by mediaId, in the order of download.
+    // `{item, framePath, backdropPath, files, usableFiles, selectedFile}` by getFileKey, in the order of download.
     let entries = new Map();
     let target;
     let pinnedPaths = [];
@@ -65,7 +67,7 @@ export async function loadMediaLibrary({fileStore, quota, fetchFile, hasVideoPla
         const keptPaths = [...pinnedPaths];
 
         entries.forEach((entry) => {
-            downloadPaths.push(entry.framePath, isDownloadDue(entry) && entry.selectedFile.path);
+            downloadPaths.push(entry.backdropPath, entry.framePath, isDownloadDue(entry) && entry.selectedFile.path);
             // A file that failed to decode is kept, so that its retry costs no download.
             keptPaths.push(findPlayableFile(entry)?.path, ...entry.files.map(({path}) => path).filter((path) => replacedPaths.has(path)));
         });
@@ -92,24 +94,42 @@ export async function loadMediaLibrary({fileStore, quota, fetchFile, hasVideoPla
         handleChange();
     }
 
+    function createEntry(item) {
+        return {
+            item,
+            files: listItemFiles(item, target),
+            framePath: hasVideoPlane ? getFramePath(item) : null,
+            backdropPath: target.background === 'auto' ? getBackdropPath(item) : null,
+        };
+    }
+
+    function isBackdropPending({backdropPath}) {
+        return backdropPath !== null && !cache.hasFile(backdropPath) && !cache.getFailureReason(backdropPath);
+    }
+
     /** @returns {MediaState} */
-    function getState(mediaId) {
-        const entry = entries.get(mediaId);
+    function getState(mediaId, page) {
+        const entry = entries.get(getFileKey({mediaId, page}));
         const file = findPlayableFile(entry);
         const failureReason = cache.getFailureReason(entry.selectedFile.path);
 
         return {
             mediaId,
+            page,
             file,
             framePath: cache.hasFile(entry.framePath) ? entry.framePath : null,
+            backdropPath: cache.hasFile(entry.backdropPath) ? entry.backdropPath : null,
             isStored: cache.isStored(file?.path),
             isPending:
-                !failureReason && (!file || (hasVideoPlane && file.rotation !== entry.selectedFile.rotation && isDownloadDue(entry))),
+                !failureReason &&
+                (!file ||
+                    isBackdropPending(entry) ||
+                    (hasVideoPlane && file.rotation !== entry.selectedFile.rotation && isDownloadDue(entry))),
             failureReason: file ? undefined : failureReason,
         };
     }
 
-    const listStates = () => [...entries.keys()].map(getState);
+    const listStates = () => [...entries.values()].map(({item}) => getState(item.mediaId, item.page));
     const canStoreAll = () => listStates().every(({file, isStored, failureReason}) => (file ? isStored : failureReason !== 'storage_full'));
     const isDowngraded = ({files, usableFiles, selectedFile}) => selectedFile !== usableFiles[0] || files.some(isTooLarge);
 
@@ -129,10 +149,10 @@ export async function loadMediaLibrary({fileStore, quota, fetchFile, hasVideoPla
          */
         setItems(dueItems, allItems, nextTarget) {
             const items = [...dueItems.slice(0, 1), ...sortVideosLast(dueItems), ...sortVideosLast(allItems)];
+            const itemsByKey = new Map(items.map((item) => [getFileKey(item), item]));
 
             target = nextTarget;
-            entries = new Map(items.map((item) => [item.mediaId, {item, framePath: hasVideoPlane ? getFramePath(item) : null}]));
-            entries.forEach((entry) => (entry.files = listItemFiles(entry.item, target)));
+            entries = new Map([...itemsByKey].map(([key, item]) => [key, createEntry(item)]));
             clearTimeout(renditionTimer);
             renditionTimer = setTimeout(handleRenditionTimeout, RENDITION_TIMEOUT_MS);
             cache.resetBackoff();

@@ -27,6 +27,16 @@ export function listItemFiles(item, target) {
     return rankRenditions(item, target).map(({url, ...format}) => ({...format, path: getFilePath(url)}));
 }
 
+/** Identifies what needs one file: a media item, or one page of a document. */
+export function getFileKey({mediaId, page}) {
+    return page ? `${mediaId}/${page}` : mediaId;
+}
+
+/** Returns null unless the item's backdrop is a picture. */
+export function getBackdropPath({backdrop}) {
+    return backdrop?.url ? getFilePath(backdrop.url) : null;
+}
+
 /** Returns the path of the server's upright picture of a video, or null for another item. */
 export function getFramePath({frameUrl, thumbnailUrl}) {
     const url = frameUrl ?? thumbnailUrl;

@@ -4,7 +4,7 @@ export const IDLE_CONTENT = {id: 'idle', items: []};
 export const CLOSED_CONTENT = {id: 'closed', items: []};
 
 /** Returns the ready items of the override's `mediaId` or `mediaIds`. */
-function listOverrideItems({overrideItem, overrideItems = []}) {
+export function listOverrideItems({overrideItem, overrideItems = []}) {
     return overrideItem ? [overrideItem] : overrideItems;
 }
 

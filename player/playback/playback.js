@@ -1,10 +1,12 @@
 import {parseResolution} from '@vitrina/contract';
+import {getDisplayRect, layOutDisplayArea} from '../display/displayArea.js';
 import {addGestureListener} from '../display/kiosk.js';
-import {getPanelSize, getResolution, waitForPaint} from '../display/panel.js';
+import {getResolution, waitForPaint} from '../display/panel.js';
 import {captureScreenshot} from '../display/screenshot.js';
 import {createLayerStack} from '../display/layerStack.js';
 import {hideIdleView, showIdleView} from '../views/idleView.js';
 import {CLOSED_CONTENT, IDLE_CONTENT, listConfigItems, listDueItems, selectContent} from './content.js';
+import {expandDocuments} from './documentPages.js';
 import {createPlaybackReport} from './playbackReport.js';
 import {createSequencer} from './sequencer.js';
 import {listContentPaths, resolvePlayableContent} from './takeover.js';
@@ -33,8 +35,10 @@ export function createPlayback({clock, playLog, library, onApplied, onStatusChan
         onPageResult: handlePageResult,
         onSoundBlocked: () => setAutoplayBlocked(true),
     });
-    const sequencer = createSequencer({createLayer: layerStack.createLayer, playLog, onChange: handleLayerChange});
+    const sequencer = createSequencer({createLayer: layerStack.createLayer, getTime: clock.getTime, playLog, onChange: handleLayerChange});
     let config = null;
+    // Unsaved insets that replace those of `config` during a calibration.
+    let previewInsets = null;
     let dueContent = IDLE_CONTENT;
     // What the sequencer has. It lags dueContent while isTakeoverPending.
     let playingContent = IDLE_CONTENT;
@@ -44,13 +48,17 @@ export function createPlayback({clock, playLog, library, onApplied, onStatusChan
     let isApplying = false;
 
     function getSettings() {
-        const {rotation = 0, resizeMode, soundEnabled} = config ?? {};
+        const {rotation = 0, resizeMode, background, transition, insets, soundEnabled} = config ?? {};
+        const isMuted = !soundEnabled || isAutoplayBlocked;
 
-        return {panelSize: getPanelSize(), rotation, resizeMode, isMuted: !soundEnabled || isAutoplayBlocked, isOnline};
+        return {panelSize: getDisplayRect(previewInsets ?? insets), rotation, resizeMode, background, transition, isMuted, isOnline};
     }
 
     function applySettings() {
-        layerStack.setSettings(getSettings());
+        const settings = getSettings();
+
+        layOutDisplayArea(settings.panelSize, settings.rotation);
+        layerStack.setSettings(settings);
         onStatusChange();
     }
 
@@ -74,7 +82,7 @@ export function createPlayback({clock, playLog, library, onApplied, onStatusChan
         if (content && (isTakeoverPending || String(listContentPaths(content)) !== String(listContentPaths(playingContent)))) {
             playingContent = content;
             isTakeoverPending = false;
-            sequencer.setContent(content);
+            sequencer.setContent({...content, isSynchronized: Boolean(config?.syncEnabled)});
             library.pinPaths(listContentPaths(content));
         }
 
@@ -106,7 +114,7 @@ export function createPlayback({clock, playLog, library, onApplied, onStatusChan
 
     /** False while the layer waits for another file of its media, unless that download has failed. */
     function isLayerUpToDate(layer) {
-        const {file = layer.item.file, isPending} = library.getState(layer.item.mediaId);
+        const {file = layer.item.file, isPending} = library.getState(layer.item.mediaId, layer.item.page);
 
         return !layer.isLoading() && !isPending && file.path === layer.item.file.path;
     }
@@ -165,9 +173,14 @@ export function createPlayback({clock, playLog, library, onApplied, onStatusChan
 
         /** A null `nextConfig` stops playback and erases the stored media. */
         setConfig(nextConfig) {
-            config = nextConfig;
+            config = nextConfig && expandDocuments(nextConfig);
             applySettings();
             applyContent();
+        },
+
+        setPreviewInsets(insets) {
+            previewInsets = insets;
+            applySettings();
         },
 
         setOnline(nextIsOnline) {

@@ -1,4 +1,5 @@
 import {LIMITS} from '@vitrina/contract';
+import {getFileKey} from '../offline/mediaPaths.js';
 
 /**
  * Returns the `playback` of the status message.
@@ -6,13 +7,18 @@ import {LIMITS} from '@vitrina/contract';
  * @param {object} options
  * @param {object[]} options.dueItems The config items that should play now.
  * @param {boolean} [options.isClosed] The panel is black because of the opening hours.
- * @param {import('../offline/mediaLibrary.js').MediaState[]} options.mediaStates Of all media in the config.
- * @param {Map<string, string>} options.playFailureReasons By mediaId, for media that failed in the sequencer.
+ * @param {import('../offline/mediaLibrary.js').MediaState[]} options.mediaStates Of all media in the config. A document counts as one file.
+ * @param {Map<string, string>} options.playFailureReasons By getFileKey, for media that failed in the sequencer.
  * @param {Set<string>} options.unreachableUrls The live pages whose last load failed.
  * @param {boolean} options.isStorageFull
  */
 export function createPlaybackReport({dueItems, isClosed, mediaStates, playFailureReasons, unreachableUrls, isStorageFull}) {
-    const reasonsById = new Map(mediaStates.map(({mediaId, failureReason}) => [mediaId, failureReason ?? playFailureReasons.get(mediaId)]));
+    const getFailureReason = (state) => state.failureReason ?? playFailureReasons.get(getFileKey(state));
+    const failedStates = mediaStates.filter(getFailureReason);
+    const failedKeys = new Set(failedStates.map(getFileKey));
+    // A later entry replaces an earlier one, so a document has a reason when any of its pages has.
+    const reasonsById = new Map([...mediaStates, ...failedStates].map((state) => [state.mediaId, getFailureReason(state)]));
+    const unstoredIds = new Set(mediaStates.filter(({isStored, isPending}) => !isStored || isPending).map(({mediaId}) => mediaId));
     // Such a page still shows its picture, so it does not make the state `failing`.
     const unreachableIds = dueItems
         .filter(({displayMode, url}) => displayMode === 'live' && unreachableUrls.has(url))
@@ -27,7 +33,7 @@ export function createPlaybackReport({dueItems, isClosed, mediaStates, playFailu
             return 'closed';
         }
 
-        if (dueItems.length > 0 && dueItems.every(({mediaId}) => reasonsById.get(mediaId))) {
+        if (dueItems.length > 0 && dueItems.every((item) => failedKeys.has(getFileKey(item)))) {
             return 'failing';
         }
 
@@ -41,8 +47,8 @@ export function createPlaybackReport({dueItems, isClosed, mediaStates, playFailu
     return {
         state: getPlaybackState(),
         failedMediaIds: failures.map(({mediaId}) => mediaId),
-        storedFileCount: mediaStates.filter(({isStored, isPending}) => isStored && !isPending).length,
-        fileCount: mediaStates.length,
+        storedFileCount: reasonsById.size - unstoredIds.size,
+        fileCount: reasonsById.size,
         failures,
         isStorageFull,
     };

@@ -1,3 +1,5 @@
+import {getFileKey} from '../offline/mediaPaths.js';
+
 function countCommonPrefix(firstIds, secondIds) {
     const mismatchIndex = firstIds.findIndex((id, index) => id !== secondIds[index]);
 
@@ -28,7 +30,7 @@ function mapIndexes(previousIds, nextIds) {
 
 /** Returns the index in `nextItems` of the item at `previousIndex`; if that was removed, of the next one that remains; else 0. */
 export function findResumeIndex(previousItems, previousIndex, nextItems) {
-    const [previousIds, nextIds] = [previousItems, nextItems].map((items) => items.map(({mediaId}) => mediaId));
+    const [previousIds, nextIds] = [previousItems, nextItems].map((items) => items.map(getFileKey));
 
     return (
         mapIndexes(previousIds, nextIds)

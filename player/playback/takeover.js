@@ -1,7 +1,8 @@
+import {getFileKey} from '../offline/mediaPaths.js';
 import {listDueItems} from './content.js';
 
 /**
- * A config item with the `file` and `framePath` of its MediaState. One without a `file` keeps its index in the loop and is skipped.
+ * A config item with the `file`, `framePath` and `backdropPath` of its MediaState. One without a `file` keeps its index and is not shown.
  *
  * @typedef {{mediaId: string, durationSec: number, file?: import('../offline/mediaPaths.js').MediaFile, framePath: ?string}} PlayableItem
  */
@@ -11,32 +12,32 @@ import {listDueItems} from './content.js';
  * Media whose new version is not downloaded plays in its previous version.
  */
 export function resolvePlayableContent(dueContent, playingContent, library) {
-    const playingItemsById = new Map(
-        playingContent.items.filter(({file}) => library.hasFile(file?.path)).map((item) => [item.mediaId, item]),
+    const playingItemsByKey = new Map(
+        playingContent.items.filter(({file}) => library.hasFile(file?.path)).map((item) => [getFileKey(item), item]),
     );
-    const getFailureReason = ({mediaId}) => library.getState(mediaId).failureReason;
+    const getFailureReason = ({mediaId, page}) => library.getState(mediaId, page).failureReason;
 
     const items = dueContent.items.map((item) => {
-        const {file, framePath} = library.getState(item.mediaId);
-        const previousItem = playingItemsById.get(item.mediaId);
+        const {file, framePath, backdropPath} = library.getState(item.mediaId, item.page);
+        const previousItem = playingItemsByKey.get(getFileKey(item));
 
         if (item.isOutOfSchedule) {
             return item;
         }
 
-        return !file && previousItem ? {...previousItem, durationSec: item.durationSec} : {...item, file, framePath};
+        return !file && previousItem ? {...previousItem, durationSec: item.durationSec} : {...item, file, framePath, backdropPath};
     });
 
     const dueItems = listDueItems({items});
     const firstItem = dueItems.find((item) => item.file || !getFailureReason(item));
     // A network failure is temporary, so it does not justify an empty panel.
     const canStart = firstItem ? Boolean(firstItem.file) : !dueItems.some((item) => getFailureReason(item) === 'download_failed');
-    const canContinue = dueContent.id === playingContent.id && dueItems.some(({mediaId}) => playingItemsById.has(mediaId));
+    const canContinue = dueContent.id === playingContent.id && dueItems.some((item) => playingItemsByKey.has(getFileKey(item)));
 
-    return canStart || canContinue || playingItemsById.size === 0 ? {id: dueContent.id, items} : null;
+    return canStart || canContinue || playingItemsByKey.size === 0 ? {id: dueContent.id, items} : null;
 }
 
 /** Returns the paths of the files that the PlayableItems of `content` use. */
 export function listContentPaths(content) {
-    return [...content.items.map(({file}) => file?.path), ...content.items.map(({framePath}) => framePath)].filter(Boolean);
+    return [].concat(...content.items.map(({file, framePath, backdropPath}) => [file?.path, framePath, backdropPath])).filter(Boolean);
 }

@@ -1,12 +1,15 @@
-import {BRAND_MARK_PATH, formatTimeOfDay, getZonedTime} from '@vitrina/contract';
+import {BRAND_MARK_PATH, formatTimeOfDay, getZonedTime, MS_PER_MINUTE} from '@vitrina/contract';
 import {createElement, ICON_BOX_SIZE, setChildren} from './elements.js';
 import {setNameScale} from './nameScale.js';
 
 const DATE_FORMAT = {weekday: 'long', day: 'numeric', month: 'long', timeZone: 'UTC'};
 // From the middle of a line to Manrope's baseline: half of its ascent minus its descent. TextMetrics has these only from Chromium 87.
 const BASELINE_OFFSET_EM = 0.383;
+// How long after pairing the view also shows the screen's name and the brand, which are not meant for customers.
+const SETUP_DURATION_MS = 5 * MS_PER_MINUTE;
 
 const view = document.getElementById('idle');
+const brand = view.querySelector('.brand');
 
 /** Gives each word its own element, from which drawIdleView reads the line wrapping. */
 function setWords(elementId, text) {
@@ -20,13 +23,16 @@ function setWords(elementId, text) {
     }
 }
 
-export function showIdleView({name, locale, timeZone}, instant) {
+export function showIdleView({name, locale, timeZone, pairedAtMs = -Infinity}, instant) {
+    const isNewlyPaired = instant - pairedAtMs < SETUP_DURATION_MS;
     const {date, minuteOfDay} = getZonedTime(instant, timeZone);
 
     setWords('idle-time', formatTimeOfDay(minuteOfDay));
     setWords('idle-date', new Date(date).toLocaleDateString(locale, DATE_FORMAT));
     setWords('idle-name', name);
     setNameScale(view, name);
+    document.getElementById('idle-name').hidden = !isNewlyPaired;
+    brand.hidden = !isNewlyPaired;
     view.hidden = false;
 }
 
@@ -54,7 +60,7 @@ export function drawIdleView(context) {
     context.fillStyle = getComputedStyle(view).backgroundColor;
     context.fillRect(0, 0, view.offsetWidth, view.offsetHeight);
 
-    for (const word of view.querySelectorAll('span')) {
+    for (const word of view.querySelectorAll(':not([hidden]) > span')) {
         const {color, fontWeight, fontSize, fontFamily} = getComputedStyle(word);
         const {x, y} = getViewOffset(word);
 
@@ -63,7 +69,13 @@ export function drawIdleView(context) {
         context.fillText(word.textContent, x, y + word.offsetHeight / 2 + BASELINE_OFFSET_EM * parseFloat(fontSize), word.offsetWidth);
     }
 
-    const mark = view.querySelector('.brand-mark');
+    if (!brand.hidden) {
+        drawBrandMark(context);
+    }
+}
+
+function drawBrandMark(context) {
+    const mark = brand.querySelector('.brand-mark');
     const {x, y} = getViewOffset(mark);
 
     context.translate(x, y);
