@@ -8,6 +8,8 @@ import {layOutElement} from './layout.js';
 const LAYOUT_SHORT_SIDE = 1_080;
 const RELOAD_INTERVAL_MS = 300_000;
 const RETRY_INTERVAL_MS = 30_000;
+// An item shorter than RETRY_INTERVAL_MS counts as failed when it was shown this long and ended without its frame.
+const MIN_FAILED_PLAY_MS = 2_500;
 
 /** A frame fires `load` for the browser's error page too, so reachability is tested with a request of its own. */
 function isPageReachable(url) {
@@ -51,8 +53,11 @@ export function createLivePageRenderer(container, context) {
     let visibleFrame = null;
     let loadingFrame = null;
     let nextLoadAtMs = 0;
+    let retryTimer;
+    let playedAtMs = Infinity;
 
     function removeFrames() {
+        clearTimeout(retryTimer);
         visibleFrame?.remove();
         loadingFrame?.remove();
         visibleFrame = null;
@@ -61,6 +66,7 @@ export function createLivePageRenderer(container, context) {
     }
 
     function showLoadedFrame() {
+        clearTimeout(retryTimer);
         visibleFrame?.remove();
         visibleFrame = loadingFrame;
         loadingFrame = null;
@@ -69,21 +75,23 @@ export function createLivePageRenderer(container, context) {
         context.onPageResult(url, true);
     }
 
-    async function loadFrameIfDue() {
-        if (!settings.isOnline || performance.now() < nextLoadAtMs) {
-            return;
-        }
+    function handleLoadTimeout() {
+        context.onPageResult(url, false);
+        loadingFrame.remove();
+        loadFrame();
+    }
 
+    function loadFrameIfDue() {
+        if (settings.isOnline && !loadingFrame && performance.now() >= nextLoadAtMs) {
+            loadFrame();
+        }
+    }
+
+    async function loadFrame() {
         const frame = createFrame(url, settings);
 
-        // The previous frame did not load within RETRY_INTERVAL_MS.
-        if (loadingFrame?.isConnected) {
-            loadingFrame.remove();
-            context.onPageResult(url, false);
-        }
-
         loadingFrame = frame;
-        nextLoadAtMs = performance.now() + RETRY_INTERVAL_MS;
+        retryTimer = setTimeout(handleLoadTimeout, RETRY_INTERVAL_MS);
         layOutFrame(frame, settings);
 
         if (!(await isPageReachable(url))) {
@@ -111,9 +119,16 @@ export function createLivePageRenderer(container, context) {
             loadFrameIfDue();
         },
 
-        playItem: loadFrameIfDue,
+        playItem() {
+            playedAtMs = Math.min(playedAtMs, performance.now());
+            loadFrameIfDue();
+        },
 
         dispose() {
+            if (loadingFrame && !visibleFrame && performance.now() - playedAtMs >= MIN_FAILED_PLAY_MS) {
+                context.onPageResult(url, false);
+            }
+
             imageRenderer.dispose();
             removeFrames();
         },

@@ -1,4 +1,4 @@
-import {isScheduleActive, resolveActiveContent} from '@vitrina/contract';
+import {isOverrideActive, isScheduleActive, resolveActiveContent} from '@vitrina/contract';
 
 export const IDLE_CONTENT = {id: 'idle', items: []};
 export const CLOSED_CONTENT = {id: 'closed', items: []};
@@ -20,7 +20,7 @@ export function listDueItems({items}) {
 
 /**
  * Returns the loop that `config` plays at `instant`, with an id that stays the same when its playlist is edited or appended to. An item
- * outside its own schedule keeps its index, and has `isOutOfSchedule`.
+ * outside its own schedule keeps its index, and has `isOutOfSchedule`. Each item has its override's `expiresAt` or its `playlistSchedule`.
  */
 export function selectContent(config, instant) {
     const overrideItems = listOverrideItems(config);
@@ -37,10 +37,27 @@ export function selectContent(config, instant) {
         return type === 'idle' ? IDLE_CONTENT : CLOSED_CONTENT;
     }
 
-    const content = playlist ?? {id: 'override', items: overrideItems};
-    const loop =
-        basePlaylist && basePlaylist !== content ? {id: basePlaylist.id, items: [...basePlaylist.items, ...content.items]} : content;
-    const markItem = (item) => (isScheduleActive(item.schedule, instant, config.timeZone) ? item : {...item, isOutOfSchedule: true});
+    const markItems = (items, limits) =>
+        items.map((item) => ({
+            ...item,
+            ...limits,
+            ...(!isScheduleActive(item.schedule, instant, config.timeZone) && {isOutOfSchedule: true}),
+        }));
+    const listScheduledItems = ({items, schedule}) => markItems(items, {playlistSchedule: schedule});
 
-    return {...loop, items: loop.items.map(markItem)};
+    if (type === 'playlist') {
+        return {id: playlist.id, items: listScheduledItems(playlist)};
+    }
+
+    const {id, items} = playlist ?? {id: 'override', items: overrideItems};
+    const expiringItems = markItems(items, {expiresAt: config.contentOverride.expiresAt});
+
+    return basePlaylist
+        ? {id: basePlaylist.id, items: [...listScheduledItems(basePlaylist), ...(basePlaylist === playlist ? [] : expiringItems)]}
+        : {id, items: expiringItems};
+}
+
+/** True when the override, the playlist's schedule or the own schedule of an item from selectContent no longer allows it at `instant`. */
+export function hasItemEnded({expiresAt, playlistSchedule, schedule}, instant, timeZone) {
+    return !isOverrideActive({expiresAt}, instant) || ![playlistSchedule, schedule].every((limit) => isScheduleActive(limit, instant, timeZone));
 }

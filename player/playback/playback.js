@@ -9,14 +9,14 @@ import {CLOSED_CONTENT, IDLE_CONTENT, listConfigItems, listDueItems, selectConte
 import {expandDocuments} from './documentPages.js';
 import {createPlaybackReport} from './playbackReport.js';
 import {createSequencer} from './sequencer.js';
-import {listContentPaths, resolvePlayableContent} from './takeover.js';
+import {disableEndedItems, listContentPaths, resolvePlayableContent} from './takeover.js';
 
 // Polling, unlike one long timer, stays correct when the clock is corrected or the TV resumes from standby.
 const SCHEDULE_POLL_INTERVAL_MS = 1_000;
 
-/** Distinguishes the loops of one config. An item's schedule, or the expiry of an appended override, changes only the items. */
+/** Distinguishes the loops of one config. An item's schedule, or the expiry of an override, can change only the items. */
 function getLoopKey({id, items}) {
-    return [id, ...items.map(({isOutOfSchedule}) => Boolean(isOutOfSchedule))].join();
+    return [id, ...items.map(({isOutOfSchedule, expiresAt}) => [Boolean(isOutOfSchedule), expiresAt])].join();
 }
 
 /**
@@ -77,11 +77,13 @@ export function createPlayback({clock, playLog, library, onApplied, onStatusChan
     }
 
     function applyFiles() {
-        const content = resolvePlayableContent(dueContent, playingContent, library);
+        const remainingContent = config ? disableEndedItems(playingContent, dueContent, clock.getTime(), config.timeZone) : IDLE_CONTENT;
+        const nextContent = resolvePlayableContent(dueContent, remainingContent, library);
+        const content = nextContent ?? remainingContent;
 
-        if (content && (isTakeoverPending || String(listContentPaths(content)) !== String(listContentPaths(playingContent)))) {
+        if ((nextContent && isTakeoverPending) || String(listContentPaths(content)) !== String(listContentPaths(playingContent))) {
             playingContent = content;
-            isTakeoverPending = false;
+            isTakeoverPending = !nextContent;
             sequencer.setContent({...content, isSynchronized: Boolean(config?.syncEnabled)});
             library.pinPaths(listContentPaths(content));
         }
@@ -136,9 +138,11 @@ export function createPlayback({clock, playLog, library, onApplied, onStatusChan
     function pollSchedule() {
         if (getLoopKey(selectDueContent()) !== getLoopKey(dueContent)) {
             applyContent();
+        } else if (isTakeoverPending) {
+            applyFiles();
+        } else {
+            handleLayerChange();
         }
-
-        handleLayerChange();
     }
 
     function handleResize() {

@@ -44,5 +44,5 @@ export function disposeSlot(slot) {
 
 /** True when `slot` shows a later page of the document in `previousSlot`, so that both belong to one play. */
 export function isSamePass(previousSlot, slot) {
-    return previousSlot?.mediaId === slot.mediaId && slot.page > previousSlot.page;
+    return previousSlot?.mediaId === slot.mediaId && previousSlot.status !== 'removed' && slot.page > previousSlot.page;
 }

@@ -1,11 +1,29 @@
 import {getFileKey} from '../offline/mediaPaths.js';
-import {listDueItems} from './content.js';
+import {hasItemEnded, listDueItems} from './content.js';
 
 /**
  * A config item with the `file`, `framePath` and `backdropPath` of its MediaState. One without a `file` keeps its index and is not shown.
  *
  * @typedef {{mediaId: string, durationSec: number, file?: import('../offline/mediaPaths.js').MediaFile, framePath: ?string}} PlayableItem
  */
+
+/**
+ * Returns `playingContent` without the files of the items that must not stay up for a download: those that have ended at `instant`, also by
+ * a schedule that only `dueContent` has.
+ */
+export function disableEndedItems(playingContent, dueContent, instant, timeZone) {
+    const unscheduledKeys = new Set(dueContent.items.map(getFileKey));
+
+    listDueItems(dueContent).forEach((item) => unscheduledKeys.delete(getFileKey(item)));
+
+    const items = playingContent.items.map((item) =>
+        unscheduledKeys.has(getFileKey(item)) || hasItemEnded(item, instant, timeZone)
+            ? {...item, file: undefined, framePath: null, backdropPath: null}
+            : item,
+    );
+
+    return {...playingContent, items};
+}
 
 /**
  * Returns `dueContent` with PlayableItems, or null while `playingContent` has to stay because the first file is not downloaded.
@@ -25,7 +43,13 @@ export function resolvePlayableContent(dueContent, playingContent, library) {
             return item;
         }
 
-        return !file && previousItem ? {...previousItem, durationSec: item.durationSec} : {...item, file, framePath, backdropPath};
+        if (!file && previousItem) {
+            const {durationSec, expiresAt, playlistSchedule, schedule} = item;
+
+            return {...previousItem, durationSec, expiresAt, playlistSchedule, schedule};
+        }
+
+        return {...item, file, framePath, backdropPath};
     });
 
     const dueItems = listDueItems({items});
