@@ -44,6 +44,8 @@ export const mediaSourceSchema = z.object({
     // Web pages only, null until the first render: a sandboxed frame, or the server's picture.
     displayMode: z.enum(['live', 'snapshot']).nullish(),
     snapshotUrls: z.object({landscape: z.string(), portrait: z.string()}).nullish(),
+    // Present while the server cannot load the page. A player cannot read the HTTP status of another origin itself.
+    isPageFailing: z.boolean().optional(),
 });
 
 export const mediaItemSchema = recordSchema.extend({

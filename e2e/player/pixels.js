@@ -35,10 +35,10 @@ export function createPatternImage({width, height} = PATTERN_SIZE) {
     return sharp(Buffer.from(svg)).removeAlpha().png().toBuffer();
 }
 
-/** Resolves to a 10-minute H.264 video of the pattern. */
-export function createPatternVideo() {
+/** Resolves to an H.264 video of the pattern. */
+export function createPatternVideo(durationSec = 600) {
     return runWithTemporaryPath('pattern.png', async (imagePath) => {
-        const outputArguments = '-t 600 -c:v libx264 -preset ultrafast -pix_fmt yuv420p'.split(' ');
+        const outputArguments = `-t ${durationSec} -c:v libx264 -preset ultrafast -pix_fmt yuv420p`.split(' ');
 
         await fs.writeFile(imagePath, await createPatternImage());
         await runCommand('ffmpeg', ['-loop', '1', '-framerate', '1', '-i', imagePath, ...outputArguments, `${imagePath}.mp4`]);
@@ -92,24 +92,30 @@ export async function assertPatternLayout(
     assert.equal(mismatches.length, 0, `${label} ${resizeMode}: ${mismatches.length} samples differ, such as ${mismatches[0]}`);
 }
 
-/** Resolves to a list that gains an entry whenever the centre of a frame that `page` presents has a new colour. */
-export async function recordCenterColors(page) {
+/** Calls `handleFrame` with a small PNG of each frame that `page` presents, in order. */
+export async function observeFrames(page, handleFrame) {
     const session = await page.context().newCDPSession(page);
-    const colors = [];
     let lastFramePromise = Promise.resolve();
 
     session.on('Page.screencastFrame', ({data, sessionId}) => {
         // The acknowledgement fails when the page has closed.
         session.send('Page.screencastFrameAck', {sessionId}).catch(() => {});
-        lastFramePromise = lastFramePromise.then(async () => {
-            const color = (await readPixels(Buffer.from(data, 'base64'))).getColor(0.5, 0.5);
-
-            if (color !== colors.at(-1)) {
-                colors.push(color);
-            }
-        });
+        lastFramePromise = lastFramePromise.then(() => handleFrame(Buffer.from(data, 'base64')));
     });
     await session.send('Page.startScreencast', {format: 'png', maxWidth: 32, maxHeight: 32});
+}
+
+/** Resolves to a list that gains an entry whenever the centre of a frame that `page` presents has a new colour. */
+export async function recordCenterColors(page) {
+    const colors = [];
+
+    await observeFrames(page, async (frame) => {
+        const color = (await readPixels(frame)).getColor(0.5, 0.5);
+
+        if (color !== colors.at(-1)) {
+            colors.push(color);
+        }
+    });
     await waitUntil(() => colors.length > 0);
 
     return colors;

@@ -86,6 +86,44 @@ test('a live page that is down shows its picture, not the browser’s error page
     assert.deepEqual(playback.failures, [{mediaId: player.mediaId, reason: 'page_unreachable'}]);
 });
 
+test('a page on which the server got an HTTP error is reported, until it loads again', async () => {
+    const player = await openPlayerWithPage('snapshot');
+
+    for (const [failureCode, expectedIds] of [
+        ['page_http_error', [player.mediaId]],
+        [null, []],
+    ]) {
+        await database.query('UPDATE media SET failure_code = $2 WHERE id = $1', [player.mediaId, failureCode]);
+        await player.updateScreen({soundEnabled: failureCode !== null});
+        await player.waitForScreen(
+            ({playback}) => playback?.state === 'playing' && String(playback.failedMediaIds) === String(expectedIds),
+        );
+    }
+});
+
+test('a live page that does not finish loading in its turn is reported', async () => {
+    const player = await openPlayerWithPage('live', (route) => route.request().method() === 'HEAD' && route.fulfill());
+    const image = await uploadTestImage(operator);
+    const items = [player.mediaId, image.id].map((mediaId) => ({mediaId, durationSec: 3}));
+
+    await player.updateScreen({playlistId: (await operator.post('/playlists', {name: 'Menu loop', items})).id});
+    await player.waitForScreen(({playback}) => playback?.failedMediaIds.includes(player.mediaId));
+});
+
+test('a live page is confined to the area inside the insets', async () => {
+    const player = await openPlayerWithPage('live');
+
+    await player.waitForCenterColor('yellow');
+    await player.updateScreen({insets: {top: 0.2, right: 0.1, bottom: 0, left: 0}});
+
+    const {getColor} = await readPixels(await player.page.screenshot());
+
+    assert.deepEqual(
+        [getColor(0.5, 0.18), getColor(0.5, 0.22), getColor(0.88, 0.99), getColor(0.92, 0.99)],
+        ['black', 'red', 'yellow', 'black'],
+    );
+});
+
 test('a new picture replaces the old one without a flash, and one that fails to load leaves it', async () => {
     const player = await openPlayerWithPage('snapshot');
     const colors = await recordCenterColors(player.page);

@@ -22,6 +22,7 @@ export function startVideoSync(video, getSyncPositionSec) {
     let seekStartedAtMs = -Infinity;
     // The duration of the last seek. The next one aims that far ahead.
     let seekLeadSec = 0;
+    let appliedRate = 1;
 
     const clampPosition = (positionSec) => Math.min(positionSec, (video.duration || Infinity) - END_MARGIN_SEC);
 
@@ -35,13 +36,16 @@ export function startVideoSync(video, getSyncPositionSec) {
 
         if (Math.abs(lagSec) >= MIN_SEEK_ERROR_SEC && performance.now() - seekStartedAtMs >= SEEK_INTERVAL_MS) {
             video.currentTime = clampPosition(positionSec + seekLeadSec);
-        } else if (video.playbackRate !== playbackRate) {
+        } else if (playbackRate !== appliedRate) {
+            appliedRate = playbackRate;
             video.playbackRate = playbackRate;
         }
     }
 
     const timer = setInterval(correctPosition, CHECK_INTERVAL_MS);
 
+    // Loading another file resets playbackRate.
+    video.addEventListener('emptied', () => (appliedRate = 1));
     video.addEventListener('seeking', () => (seekStartedAtMs = performance.now()));
     video.addEventListener('seeked', () => (seekLeadSec = Math.min(MAX_SEEK_LEAD_SEC, (performance.now() - seekStartedAtMs) / 1_000)));
 

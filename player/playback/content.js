@@ -59,5 +59,8 @@ export function selectContent(config, instant) {
 
 /** True when the override, the playlist's schedule or the own schedule of an item from selectContent no longer allows it at `instant`. */
 export function hasItemEnded({expiresAt, playlistSchedule, schedule}, instant, timeZone) {
-    return !isOverrideActive({expiresAt}, instant) || ![playlistSchedule, schedule].every((limit) => isScheduleActive(limit, instant, timeZone));
+    return (
+        !isOverrideActive({expiresAt}, instant) ||
+        ![playlistSchedule, schedule].every((limit) => isScheduleActive(limit, instant, timeZone))
+    );
 }

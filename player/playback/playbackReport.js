@@ -21,7 +21,7 @@ export function createPlaybackReport({dueItems, isClosed, mediaStates, playFailu
     const unstoredIds = new Set(mediaStates.filter(({isStored, isPending}) => !isStored || isPending).map(({mediaId}) => mediaId));
     // Such a page still shows its picture, so it does not make the state `failing`.
     const unreachableIds = dueItems
-        .filter(({displayMode, url}) => displayMode === 'live' && unreachableUrls.has(url))
+        .filter(({displayMode, url, isPageFailing}) => isPageFailing || (displayMode === 'live' && unreachableUrls.has(url)))
         .map(({mediaId}) => mediaId);
     const failures = [...reasonsById]
         .filter(([mediaId, reason]) => reason || unreachableIds.includes(mediaId))

@@ -60,3 +60,40 @@ test('uses a TV clock that was years behind and is correct at the next start', a
 
     expect((await loadClock(store)).getTime()).toBe(nextDayMs);
 });
+
+describe('with measured round trips', () => {
+    let clock;
+
+    const getErrorMs = () => clock.getTime() - Date.now() - 60_000;
+
+    /** The server is a minute ahead of the TV. */
+    function receiveReply({requestDelayMs, replyDelayMs, serverOffsetMs = 60_000}) {
+        clock.setServerTime(new Date(Date.now() + serverOffsetMs - replyDelayMs).toISOString(), requestDelayMs + replyDelayMs);
+    }
+
+    beforeEach(async () => {
+        jest.useFakeTimers({now: Date.parse(SERVER_TIME)});
+        clock = await loadClock(createMemoryStore());
+        receiveReply({requestDelayMs: 150, replyDelayMs: 150});
+    });
+
+    test('compensates for the round trip, and ignores a delayed reply and an unmeasured time', () => {
+        receiveReply({requestDelayMs: 150, replyDelayMs: 900});
+        clock.setServerTime(new Date(Date.now() + 59_000).toISOString());
+
+        expect(getErrorMs()).toBe(0);
+    });
+
+    test('follows a slower reply that contradicts the clock', () => {
+        receiveReply({requestDelayMs: 200, replyDelayMs: 200, serverOffsetMs: 59_000});
+
+        expect(getErrorMs()).toBe(-1_000);
+    });
+
+    test('follows the drift of the TV’s oscillator', () => {
+        jest.advanceTimersByTime(600_000);
+        receiveReply({requestDelayMs: 160, replyDelayMs: 160, serverOffsetMs: 60_030});
+
+        expect(getErrorMs()).toBe(30);
+    });
+});

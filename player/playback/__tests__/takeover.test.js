@@ -1,4 +1,5 @@
-import {listContentPaths, resolvePlayableContent} from '../takeover.js';
+import {selectContent} from '../content.js';
+import {disableEndedItems, listContentPaths, resolvePlayableContent} from '../takeover.js';
 
 // A, B and C are stored, and R only in a previous version. Other media is downloading.
 const STORED_PATHS = ['A', 'B', 'C', 'previous-R'];
@@ -26,4 +27,45 @@ test.each([
     const content = resolvePlayableContent(dueContent, {id: 'playing', items: playingItems}, library);
 
     expect(content && listContentPaths(content)).toEqual(expectedPaths);
+});
+
+describe('while new content downloads at 12:00', () => {
+    const [startInstant, instant] = ['11:00', '12:00'].map((time) => Date.parse(`2027-01-04T${time}:00Z`));
+    const schedule = {days: [1], startTime: '08:00', endTime: '12:00'};
+    const expiresAt = '2027-01-04T12:00:00Z';
+    const [itemA, itemB, itemX] = [...'ABX'].map((mediaId) => ({mediaId}));
+
+    function selectPlaylist(playlist, fields, atInstant) {
+        const playlists = [{id: 'old', schedule: null, ...playlist}];
+
+        return selectContent({timeZone: 'UTC', playlistId: playlists[0].id, additionalPlaylistIds: [], playlists, ...fields}, atInstant);
+    }
+
+    function listVisiblePaths(oldPlaylist, oldFields, newItems = [itemX]) {
+        const playingContent = resolvePlayableContent(selectPlaylist(oldPlaylist, oldFields, startInstant), {items: []}, library);
+        const dueContent = selectPlaylist({id: 'new', items: newItems}, {}, instant);
+        const remainingContent = disableEndedItems(playingContent, dueContent, instant, 'UTC');
+
+        return listContentPaths(resolvePlayableContent(dueContent, remainingContent, library) ?? remainingContent);
+    }
+
+    test.each([
+        ['an override without an end stays', {}, {contentOverride: {mediaId: 'B'}, overrideItem: itemB}, ['B']],
+        ['an expired override leaves', {}, {contentOverride: {mediaId: 'B', expiresAt}, overrideItem: itemB}, []],
+        [
+            'an expired appended override leaves',
+            {},
+            {contentOverride: {mediaId: 'B', expiresAt, mode: 'append'}, overrideItem: itemB},
+            ['A'],
+        ],
+        ['a playlist whose schedule has ended leaves', {schedule}, {}, []],
+        ['that playlist stays as an override', {schedule}, {contentOverride: {playlistId: 'old'}}, ['A']],
+        ['an item whose schedule has ended leaves', {items: [{...itemA, schedule}, itemB]}, {}, ['B']],
+    ])('%s', (_, playlistFields, configFields, expectedPaths) => {
+        expect(listVisiblePaths({items: [itemA], ...playlistFields}, configFields)).toEqual(expectedPaths);
+    });
+
+    test('an item leaves that only the new content ends', () => {
+        expect(listVisiblePaths({items: [itemA]}, {}, [{...itemA, schedule}, itemX])).toEqual([]);
+    });
 });

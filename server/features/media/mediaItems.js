@@ -4,7 +4,7 @@ import {formatLimitSql, readPageByName} from '../../platform/http/pagination.js'
 import {formatMediaSource, getThumbnailUrl, MEDIA_SOURCE_COLUMNS} from './mediaSource.js';
 
 const MEDIA_ITEM_COLUMNS = `${MEDIA_SOURCE_COLUMNS}, id, revision, folder_id, name, size_bytes, duration_sec, hide_overlays,
-    ${formatInstantSql('uploaded_at')} AS uploaded_at, status, update_pending, failure_code, sign`;
+    ${formatInstantSql('uploaded_at')} AS uploaded_at, status, update_pending, sign`;
 
 /** Converts a `media` row to a MediaItem. */
 export function formatMediaItem(row, files) {

@@ -4,7 +4,7 @@ import {TYPE_MODULES} from './types/index.js';
 
 /** The columns that formatMediaSource reads. */
 export const MEDIA_SOURCE_COLUMNS = `media.type, media.width, media.height, media.page_url, media.display_mode, media.backdrop_color,
-    media.crop_allowed, media.focal_point, ${KEYS_BY_KIND_COLUMN}`;
+    media.crop_allowed, media.focal_point, media.failure_code, ${KEYS_BY_KIND_COLUMN}`;
 
 /** The columns that formatPlayerSource reads. */
 export const PLAYER_SOURCE_COLUMNS = `${MEDIA_SOURCE_COLUMNS}, ${PLAYABLE_RENDITIONS_COLUMN}`;

@@ -43,9 +43,10 @@ export const webPageModule = {
         };
     },
 
-    formatSource: ({page_url: url, display_mode: displayMode, keys_by_kind: keys}, files) => ({
+    formatSource: ({page_url: url, display_mode: displayMode, failure_code: failureCode, keys_by_kind: keys}, files) => ({
         url,
         displayMode,
+        ...(failureCode?.startsWith('page_') && {isPageFailing: true}),
         snapshotUrls: keys?.landscape_snapshot
             ? {landscape: files.getFileUrl(keys.landscape_snapshot), portrait: files.getFileUrl(keys.portrait_snapshot)}
             : null,

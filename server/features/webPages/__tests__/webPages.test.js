@@ -143,13 +143,13 @@ test('refreshes a page while an online screen uses it', async (context) => {
 
     site.servePage('/daily', {status: 500});
     await refreshPages();
-    assert.deepEqual(await takePlayerItem(), {...changedItem, displayMode: 'snapshot'});
+    assert.deepEqual(await takePlayerItem(), {...changedItem, displayMode: 'snapshot', isPageFailing: true});
     assert.equal((await readItem()).failureCode, 'page_http_error');
 
     site.servePage('/daily', RED_PAGE);
     await operator.patch(`/screens/${player.screen.id}`, {playlistId: null, contentOverride: {mediaId: id}});
     await refreshPages();
-    await player.takeConfig(({overrideItem}) => overrideItem?.displayMode === 'live');
+    await player.takeConfig(({overrideItem}) => overrideItem?.displayMode === 'live' && !overrideItem.isPageFailing);
     assert.equal((await readItem()).failureCode, null);
 
     // A failed render may end before its second orientation has sent a request, so the total so far varies.
