@@ -15,7 +15,7 @@ const assetDirectory = path.join(outputDirectory, 'assets');
 
 async function bundleFiles(options, constants) {
     const definitions = Object.entries({NODE_ENV: 'production', ...constants});
-    const {outputFiles} = await build({
+    const result = await build({
         absWorkingDir: sourceDirectory,
         bundle: true,
         minify: true,
@@ -25,7 +25,7 @@ async function bundleFiles(options, constants) {
         ...options,
     });
 
-    return outputFiles;
+    return result.outputFiles;
 }
 
 /** Renames a complete file into position, so that a running server or a concurrent build never reads a partial one. */
@@ -37,7 +37,7 @@ async function writeOutputFile(filePath, contents) {
 }
 
 const {version} = JSON.parse(await readFile(path.join(sourceDirectory, 'package.json'), 'utf8'));
-const assets = await bundleFiles(
+const outputFiles = await bundleFiles(
     {
         entryPoints: ['main.js', 'styles.css'],
         outdir: assetDirectory,
@@ -48,11 +48,19 @@ const assets = await bundleFiles(
     // The defaults are inlined, because importing their module would add zod to the bundle.
     {PLAYER_VERSION: version, DEFAULT_SETTINGS: mapScreenSettings(({defaultValue}) => defaultValue, PLAYER_SETTING_NAMES)},
 );
+const styleSheet = outputFiles.find((file) => file.path.endsWith('.css'));
+const assets = outputFiles.filter((file) => file !== styleSheet);
 const assetNames = assets.map((asset) => path.basename(asset.path));
 const assetUrls = assetNames.map((name) => `${ASSET_BASE_URL}/${name}`);
 
 const template = await readFile(path.join(sourceDirectory, 'index.html'), 'utf8');
-const html = template.replace(/main\.js|styles\.css/g, (name) => assetUrls.find((url) => path.extname(url) === path.extname(name)));
+// With the styles inline, the script needs no second connection, which saves a round trip.
+const html = template
+    .replace(
+        'main.js',
+        assetUrls.find((url) => url.endsWith('.js')),
+    )
+    .replace('<link rel="stylesheet" href="styles.css" />', () => `<style>${styleSheet.text}</style>`);
 
 const precacheManifest = [
     {url: '/player', revision: createHash('sha256').update(html).digest('hex')},

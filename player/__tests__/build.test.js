@@ -11,8 +11,8 @@ const readOutputFile = (name) => fs.readFileSync(path.join(__dirname, '../dist',
 test('the page, its assets and the service worker use no feature newer than Chromium 68', () => {
     execFileSync(process.execPath, [path.join(__dirname, '../build.js')]);
 
-    const assetNames = readOutputFile('index.html').match(/assets\/[^"]+/g);
+    const assetNames = readOutputFile('index.html').match(/assets\/[\w-]+\.(js|css)/g);
 
-    expect(assetNames.map((name) => path.extname(name))).toEqual(['.css', '.js']);
-    expect([...assetNames, 'service-worker.js'].map(readOutputFile).join().match(NEWER_FEATURE_PATTERN)).toBeNull();
+    expect(assetNames.map((name) => path.extname(name))).toEqual(['.js']);
+    expect([...assetNames, 'index.html', 'service-worker.js'].map(readOutputFile).join().match(NEWER_FEATURE_PATTERN)).toBeNull();
 });

@@ -10,6 +10,7 @@ const PAGE_HEADERS = {
             defaultSrc: ["'self'"],
             // Older browsers do not match WebSockets with 'self'. A web page's reachability is tested before it is framed.
             connectSrc: ["'self'", 'ws:', 'wss:', 'https:'],
+            styleSrc: ["'unsafe-inline'"],
             imgSrc: ["'self'", 'blob:', 'data:'],
             mediaSrc: ["'self'", 'blob:', 'data:'],
             frameSrc: ['https:'],
