@@ -131,6 +131,20 @@ export function getRecordDenialReason(user, action, record) {
     return record.isUsedOnOtherScreens && action !== 'media.move' ? 'affects_other_screens' : null;
 }
 
+/** Returns those of `groupIds` that exist for `user`. */
+export function filterVisibleGroupIds(user, groupIds) {
+    return isLimitedToGroups(user) ? groupIds.filter((id) => user.groupIds.includes(id)) : groupIds;
+}
+
+/** Returns the list that a write of `requestedIds` by `user` stores: the groups that are hidden from them stay. */
+export function mergeHiddenGroupIds(user, storedIds, requestedIds) {
+    if (!isLimitedToGroups(user)) {
+        return requestedIds;
+    }
+
+    return [...new Set([...storedIds.filter((id) => requestedIds.includes(id) || !user.groupIds.includes(id)), ...requestedIds])];
+}
+
 /** For pairing a new screen into `groupIds`. */
 export function getPairingDenialReason(user, groupIds = []) {
     const isOutOfScope = isLimitedToGroups(user) && !groupIds.some((id) => user.groupIds.includes(id));

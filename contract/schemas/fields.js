@@ -57,6 +57,12 @@ export const timeZoneSchema = z
 /** `revision` rises with each change of a record. Of two copies, the one with the higher revision is newer. */
 export const recordSchema = z.object({id: z.string(), revision: z.number()});
 
+/** A playlist, a media item or a folder. Only a user who is limited to groups gets the two fields, for `getRecordDenialReason`. */
+export const sharedRecordSchema = recordSchema.extend({
+    createdBy: z.string().nullable().optional(),
+    isUsedOnOtherScreens: z.boolean().optional(),
+});
+
 export const idParamsSchema = z.object({id: idSchema});
 
 export const pageQuerySchema = z.object({

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {LIMITS} from '../limits.js';
 import {MEDIA_TYPE_NAMES} from '../mediaTypes.js';
 import {normalizeWebUrl} from '../webUrl.js';
-import {createIdListSchema, describeIssue, idSchema, nameSchema, recordSchema, textSchema} from './fields.js';
+import {createIdListSchema, describeIssue, idSchema, nameSchema, sharedRecordSchema, textSchema} from './fields.js';
 import {focalPointSchema} from './geometry.js';
 import {signRequestSchema, signSchema, storedSignSchema} from './signs.js';
 
@@ -22,7 +22,7 @@ export const webUrlSchema = textSchema.transform((text, context) => {
     return url;
 });
 
-export const folderSchema = recordSchema.extend({parentId: z.string().nullable(), name: z.string()});
+export const folderSchema = sharedRecordSchema.extend({parentId: z.string().nullable(), name: z.string()});
 export const folderRequestSchema = z.object({name: nameSchema, parentId: idSchema.nullish()});
 export const folderChangesSchema = folderRequestSchema.partial();
 
@@ -48,7 +48,7 @@ export const mediaSourceSchema = z.object({
     isPageFailing: z.boolean().optional(),
 });
 
-export const mediaItemSchema = recordSchema.extend({
+export const mediaItemSchema = sharedRecordSchema.extend({
     ...mediaSourceSchema.shape,
     folderId: z.string().nullable(),
     name: z.string(),

@@ -1,9 +1,9 @@
 import {z} from 'zod';
 import {LIMITS} from '../limits.js';
-import {createIdListSchema, describeIssue, idSchema, instantSchema, nameSchema, recordSchema} from './fields.js';
+import {createIdListSchema, describeIssue, idSchema, instantSchema, nameSchema, sharedRecordSchema} from './fields.js';
 import {scheduleSchema} from './schedule.js';
 
-export const playlistSchema = recordSchema.extend({
+export const playlistSchema = sharedRecordSchema.extend({
     name: z.string(),
     updatedAt: z.string(),
     items: z.array(

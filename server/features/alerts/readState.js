@@ -4,14 +4,14 @@ import {readAlerts} from './alertRecords.js';
 
 /** Resolves to the updated Alert record. */
 export async function setAlertRead({transaction, actor, recordChange}, {id, isRead}) {
-    const {rowCount} = await transaction.query(
-        `INSERT INTO alert_read_flags (user_id, alert_id, is_read)
-         SELECT users.id, alerts.id, $3 FROM users JOIN alerts USING (account_id) WHERE users.id = $1 AND alerts.id = $2
-         ON CONFLICT (user_id, alert_id) DO UPDATE SET is_read = excluded.is_read, revision = excluded.revision`,
-        [actor.userId, id, isRead],
-    );
+    const rows = await queryInScope(transaction, actor, {
+        text: (formatScopeSql) =>
+            `INSERT INTO alert_read_flags (user_id, alert_id, is_read) SELECT $2, id, $4 FROM alerts WHERE ${formatScopeSql('alerts')} AND id = $3
+             ON CONFLICT (user_id, alert_id) DO UPDATE SET is_read = excluded.is_read, revision = excluded.revision RETURNING alert_id`,
+        values: [actor.userId, id, isRead],
+    });
 
-    if (rowCount === 0) {
+    if (rows.length === 0) {
         throw createNotFoundError('id', id);
     }
 
@@ -34,7 +34,8 @@ export async function markAllAlertsRead({transaction, actor: {accountId, userId}
 
 export async function countUnreadAlerts(executor, user) {
     const text = (formatScopeSql) =>
-        `SELECT count(*) + (SELECT count(*) FROM alert_read_flags WHERE user_id = $2 AND NOT is_read) AS count
+        `SELECT count(*) + (SELECT count(*) FROM alert_read_flags JOIN alerts ON alerts.id = alert_id
+                            WHERE user_id = $2 AND NOT is_read AND ${formatScopeSql('alerts')}) AS count
          FROM alerts
          WHERE ${formatScopeSql('alerts')}
              AND sequence_number > coalesce((SELECT sequence_number FROM alert_read_watermarks WHERE user_id = $2), 0)

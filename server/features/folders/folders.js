@@ -1,15 +1,18 @@
 import {LIMITS} from '@vitrina/contract';
+import {addRecordAccess} from '../../platform/database/recordAccess.js';
 import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {ApiError, createLimitError, createNotFoundError} from '../../platform/http/apiError.js';
 import {formatLimitSql, readPageByName} from '../../platform/http/pagination.js';
 
 const FOLDER_COLUMNS = 'id, revision, parent_id AS "parentId", name';
 
-function queryFolders(executor, scope, {clauses, values}) {
-    return queryInScope(executor, scope, {
+async function queryFolders(executor, scope, {clauses, values}) {
+    const folders = await queryInScope(executor, scope, {
         text: (formatScopeSql) => `SELECT ${FOLDER_COLUMNS} FROM folders WHERE ${formatScopeSql('folders')} AND ${clauses}`,
         values,
     });
+
+    return addRecordAccess(executor, scope, folders);
 }
 
 export function readFolders(executor, scope, ids) {
@@ -98,10 +101,13 @@ export async function updateFolder(command, id, changes) {
     await assertValidParent(command, id, parentId);
     command.recordChange({resource: 'folders', ids: [id], before, after: changes});
 
-    return command.transaction.queryRow(
-        `UPDATE folders SET name = $2, parent_id = $3, revision = revision + 1 WHERE id = $1 RETURNING ${FOLDER_COLUMNS}`,
-        [id, name, parentId],
-    );
+    await command.transaction.query('UPDATE folders SET name = $2, parent_id = $3, revision = revision + 1 WHERE id = $1', [
+        id,
+        name,
+        parentId,
+    ]);
+
+    return readFolder(command.transaction, command.actor, id);
 }
 
 export async function deleteFolder(command, id) {

@@ -5,7 +5,7 @@ export {assertFolderExists} from './folders.js';
 
 export const foldersFeature = {
     async register(app, context) {
-        context.recordSources.set('folders', {readRecords: (scope) => readFolders(context.database, scope, scope.ids)});
+        context.recordSources.set('folders', {isShared: true, readRecords: (scope) => readFolders(context.database, scope, scope.ids)});
         registerFolderRoutes(app, context);
     },
 };

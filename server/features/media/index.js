@@ -6,20 +6,21 @@ import {registerMediaRoutes} from './routes.js';
 export {ConversionError} from './conversion/conversionError.js';
 export {completeConversion, findConversionRow} from './conversion/conversionState.js';
 export {ENCODER_OPTIONS, limitSize, openImage, THUMBNAIL_SIZE} from './conversion/images/imageRendering.js';
-export {formatMediaItem} from './mediaItems.js';
+export {presentMediaItem} from './mediaItems.js';
 export {findMediaRow, listSignsUsingPhotos, readCommandMediaRow, updateMediaRow} from './mediaRows.js';
 export {formatPlayerSource, PLAYER_SOURCE_COLUMNS} from './mediaSource.js';
 export {checkMediaFiles} from './missingFiles.js';
 export {storeNextVersion} from './renditions.js';
 export {enqueueSignRender} from './types/sign.js';
 export {enqueueRender, enqueueRenderJob, RENDER_JOB_KEY_PREFIX} from './types/webPage.js';
+export {expireUploads, listUnfinishedUploads} from './upload/resumable/uploadRows.js';
 
 export const mediaFeature = {
     async register(app, context) {
         const startupCheck = logMissingMedia(context);
 
         app.addHook('onClose', () => startupCheck);
-        context.recordSources.set('media', {readRecords: (scope) => readMediaItems(context, scope, scope.ids)});
+        context.recordSources.set('media', {isShared: true, readRecords: (scope) => readMediaItems(context, scope, scope.ids)});
         registerConversionJobs(context);
         await registerMediaRoutes(app, context);
     },

@@ -1,5 +1,6 @@
 import {setTimeout as delay} from 'node:timers/promises';
 import {getMediaType, MEDIA_TYPE_NAMES} from '@vitrina/contract';
+import {assertRecordsWritable} from '../../platform/commands/scopeRules.js';
 import {ApiError, createNotFoundError, createValidationError} from '../../platform/http/apiError.js';
 import {assertFolderExists} from '../folders/index.js';
 import {enqueueConversion, hasPendingOriginal} from './conversion/conversionState.js';
@@ -108,6 +109,10 @@ function listPlaylistsUsingMedia(executor, rows) {
 
 async function deleteUnlessInUse(command, rows, {force, confirmedIds}) {
     const deletedIds = new Set(rows.map(({id}) => id));
+
+    // Precedes media_in_use, which asks the user to confirm.
+    await assertRecordsWritable(command.transaction, command.actor, {action: 'media.delete', ids: [...deletedIds]});
+
     const playlists = force ? [] : await listPlaylistsUsingMedia(command.transaction, rows);
     const signRows = force ? [] : await listSignsUsingPhotos(command.transaction, [...deletedIds]);
     const signs = signRows.filter(({id}) => !deletedIds.has(id)).map(({id, name}) => ({id, name}));

@@ -1,4 +1,5 @@
 import {formatInstantSql} from '../../platform/database/instantSql.js';
+import {addRecordAccess} from '../../platform/database/recordAccess.js';
 import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {formatLimitSql, readPageByName} from '../../platform/http/pagination.js';
 import {formatMediaSource, getThumbnailUrl, MEDIA_SOURCE_COLUMNS} from './mediaSource.js';
@@ -26,13 +27,26 @@ export function formatMediaItem(row, files) {
     };
 }
 
-async function queryMediaItems({database, files}, scope, {clauses, values}) {
-    const rows = await queryInScope(database, scope, {
+/** Converts `media` rows to MediaItems as `scope` gets them. */
+export function presentMediaItems({database, files}, scope, rows) {
+    return addRecordAccess(
+        database,
+        scope,
+        rows.map((row) => formatMediaItem(row, files)),
+    );
+}
+
+export async function presentMediaItem(context, scope, row) {
+    return (await presentMediaItems(context, scope, [row]))[0];
+}
+
+async function queryMediaItems(context, scope, {clauses, values}) {
+    const rows = await queryInScope(context.database, scope, {
         text: (formatScopeSql) => `SELECT ${MEDIA_ITEM_COLUMNS} FROM media WHERE ${formatScopeSql('media')} AND ${clauses}`,
         values,
     });
 
-    return rows.map((row) => formatMediaItem(row, files));
+    return presentMediaItems(context, scope, rows);
 }
 
 export function readMediaItems(context, scope, ids) {

@@ -19,7 +19,7 @@ import {runCommand} from '../../platform/commands/runCommand.js';
 import {idempotencyHeadersSchema, NO_CONTENT_RESPONSE} from '../../platform/http/schemas.js';
 import {assertFolderExists} from '../folders/index.js';
 import {createMedia, deleteMedia, deleteMediaItems, moveMediaItems, rotateMedia, updateMedia, waitForPendingUpdate} from './mediaEdits.js';
-import {formatMediaItem, readMediaPage} from './mediaItems.js';
+import {presentMediaItem, presentMediaItems, readMediaPage} from './mediaItems.js';
 import {readCommandMediaRow, readMediaRow} from './mediaRows.js';
 import {drainRequest} from './upload/drainRequest.js';
 import {MULTIPART_OPTIONS} from './upload/receiveUpload.js';
@@ -31,11 +31,11 @@ const PAGE_RESPONSE = {200: createPageSchema(mediaItemSchema)};
 const ITEM_ROUTE_SCHEMA = {params: idParamsSchema, response: {200: mediaItemSchema}};
 
 export async function registerMediaRoutes(app, context) {
-    const {database, files} = context;
+    const {database} = context;
     const runRequestCommand = (request, operation, overrides) => runCommand(context, createCommandOptions(request, overrides), operation);
     // A sign is drawn in a fraction of a second, so the response to a request with one has its new picture.
     const formatWrittenItem = async ({session, body}, row) =>
-        formatMediaItem(body?.sign ? await waitForPendingUpdate(database, session, row) : row, files);
+        presentMediaItem(context, session, body?.sign ? await waitForPendingUpdate(database, session, row) : row);
 
     await app.register(multipart, MULTIPART_OPTIONS);
     await app.register(registerResumableUploads, {context});
@@ -112,7 +112,7 @@ export async function registerMediaRoutes(app, context) {
         async (request) => {
             const rows = await runRequestCommand(request, (command) => moveMediaItems(command, request.body));
 
-            return {items: rows.map((row) => formatMediaItem(row, files)), nextCursor: null};
+            return {items: await presentMediaItems(context, request.session, rows), nextCursor: null};
         },
     );
 
@@ -130,7 +130,7 @@ export async function registerMediaRoutes(app, context) {
     );
 
     app.get('/media/:id', {schema: {...ITEM_ROUTE_SCHEMA, summary: 'One media item'}}, async (request) =>
-        formatMediaItem(await readMediaRow(database, request.session, request.params.id), files),
+        presentMediaItem(context, request.session, await readMediaRow(database, request.session, request.params.id)),
     );
 
     app.patch(
@@ -160,7 +160,11 @@ export async function registerMediaRoutes(app, context) {
             },
         },
         async (request) =>
-            formatMediaItem(await storeMultipartUpload(context, request, {...request.query, mediaId: request.params.id}), files),
+            presentMediaItem(
+                context,
+                request.session,
+                await storeMultipartUpload(context, request, {...request.query, mediaId: request.params.id}),
+            ),
     );
 
     app.post(
@@ -181,7 +185,7 @@ export async function registerMediaRoutes(app, context) {
                 readResult: (command) => readCommandMediaRow(command, id),
             });
 
-            return formatMediaItem(await waitForPendingUpdate(database, request.session, row), files);
+            return presentMediaItem(context, request.session, await waitForPendingUpdate(database, request.session, row));
         },
     );
 

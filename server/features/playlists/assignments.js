@@ -9,7 +9,7 @@ export function updateAssignedScreens(command, playlistIds) {
 }
 
 /**
- * Makes `screenIds` the screens that have the playlist.
+ * Makes `screenIds` the screens that have the playlist, among those in the actor's scope.
  *
  * @param {object} assignment
  * @param {boolean} [assignment.isContentChanged] Also raises the configVersion of the screens that keep the playlist.
@@ -18,6 +18,7 @@ export function updateAssignedScreens(command, playlistIds) {
 export async function setPlaylistScreens(command, {playlistId, screenIds, keepExisting, replacedPlaylistIds, isContentChanged, isNew}) {
     const isListed = 'id = ANY($2)';
     const batches = await readScreenBatches(command, {
+        scope: command.actor,
         condition: isNew ? isListed : `${isListed} OR $3 = ANY(${CONFIG_PLAYLIST_IDS})`,
         values: [screenIds, ...(isNew ? [] : [playlistId])],
         extraFields: {isListed},

@@ -1,4 +1,4 @@
-import {unassignPlaylist} from '@vitrina/contract';
+import {mergeHiddenGroupIds, unassignPlaylist} from '@vitrina/contract';
 import {assertRecordsExist} from '../screens/references.js';
 import {readScreenBatches, writeScreenBatches} from '../screens/screenBatches.js';
 import {formatMembershipSql} from '../screens/screenConfigs.js';
@@ -12,7 +12,8 @@ export const PLAYLIST_GROUP_IDS =
  *
  * @returns {Promise<{groupIds: string[], addedGroupIds: string[]}>} `groupIds` is in the stored order.
  */
-export async function storePlaylistGroups(command, {playlistId, groupIds, storedGroupIds = []}) {
+export async function storePlaylistGroups(command, {playlistId, groupIds: requestedIds, storedGroupIds = []}) {
+    const groupIds = mergeHiddenGroupIds(command.actor, storedGroupIds, requestedIds);
     const addedGroupIds = groupIds.filter((id) => !storedGroupIds.includes(id));
     const retainedGroupIds = storedGroupIds.filter((id) => groupIds.includes(id));
 

@@ -4,7 +4,10 @@ import {registerPlaylistRoutes} from './routes.js';
 
 export const playlistsFeature = {
     async register(app, context) {
-        context.recordSources.set('playlists', {readRecords: ({ids, ...scope}) => readPlaylists(context.database, scope, ids)});
+        context.recordSources.set('playlists', {
+            isShared: true,
+            readRecords: ({ids, ...scope}) => readPlaylists(context.database, scope, ids),
+        });
         await registerPlaylistRoutes(app, context);
     },
     reactToChanges: updatePlaylistsUsingMedia,

@@ -1,3 +1,5 @@
+import {filterVisibleGroupIds} from '@vitrina/contract';
+import {addRecordAccess} from '../../platform/database/recordAccess.js';
 import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {createNotFoundError} from '../../platform/http/apiError.js';
 import {formatLimitSql, readPageByName} from '../../platform/http/pagination.js';
@@ -29,7 +31,9 @@ async function queryPlaylists(executor, scope, {clauses, values}) {
     // An item without a schedule has no such field.
     playlists.forEach(({items}) => items.forEach((item) => (item.schedule ??= undefined)));
 
-    return playlists;
+    playlists.forEach((playlist) => (playlist.groupIds = filterVisibleGroupIds(scope, playlist.groupIds)));
+
+    return addRecordAccess(executor, scope, playlists);
 }
 
 export function readPlaylists(executor, scope, ids) {

@@ -1,4 +1,4 @@
-import {MS_PER_MINUTE} from '@vitrina/contract';
+import {isLimitedToGroups, MS_PER_MINUTE} from '@vitrina/contract';
 import {queryInScope} from '../../platform/database/scopedQuery.js';
 
 const WINDOW_HOURS = 24;
@@ -8,30 +8,53 @@ function getEpochMinute(instant) {
     return Math.floor(instant / MS_PER_MINUTE);
 }
 
+// Each upsert is sorted by its key, so parallel transactions lock rows in the same order.
+const ADD_MINUTE_PLAYS_STATEMENT = `
+    WITH screen_totals AS (
+        INSERT INTO hourly_screen_plays SELECT * FROM json_populate_recordset(NULL::hourly_screen_plays, $2) ORDER BY 1, 2
+        ON CONFLICT (screen_id, epoch_hour) DO UPDATE SET plays_by_minute = ARRAY(
+            SELECT stored + added FROM unnest(hourly_screen_plays.plays_by_minute, excluded.plays_by_minute) AS counts (stored, added)
+        )
+    )
+    INSERT INTO minute_plays (account_id, epoch_minute, plays)
+    SELECT account_id, epoch_minute, sum(plays) FROM json_populate_recordset(NULL::minute_plays, $1) GROUP BY 1, 2 ORDER BY 1, 2
+    ON CONFLICT (account_id, epoch_minute) DO UPDATE SET plays = minute_plays.plays + excluded.plays`;
+
 /** Counts the plays of the last 24 hours by minute. A play from a clock that runs ahead counts in the current minute. */
 export async function addMinutePlays(transaction, batches, now) {
     const currentMinute = getEpochMinute(now);
-    const rows = batches.flatMap(({accountId, plays}) => {
-        const playCountsByMinute = new Map();
+    const accountRowsByKey = new Map();
+    const screenRowsByKey = new Map();
+    const getRow = (rowsByKey, key, createRow) => rowsByKey.get(key) ?? rowsByKey.set(key, createRow()).get(key);
 
+    for (const {accountId, screenId, plays} of batches) {
         for (const {startedAtMs, playCount} of plays) {
             const minute = Math.min(getEpochMinute(startedAtMs), currentMinute);
+            const hour = Math.floor(minute / 60);
 
             if (playCount > 0 && minute > currentMinute - WINDOW_MINUTES) {
-                playCountsByMinute.set(minute, (playCountsByMinute.get(minute) ?? 0) + playCount);
+                const createAccountRow = () => ({account_id: accountId, epoch_minute: minute, plays: 0});
+                const createScreenRow = () => ({screen_id: screenId, epoch_hour: hour, plays_by_minute: Array(60).fill(0)});
+
+                getRow(accountRowsByKey, accountId + minute, createAccountRow).plays += playCount;
+                getRow(screenRowsByKey, screenId + hour, createScreenRow).plays_by_minute[minute % 60] += playCount;
             }
         }
-
-        return Array.from(playCountsByMinute, ([minute, playCount]) => ({account_id: accountId, epoch_minute: minute, plays: playCount}));
-    });
+    }
 
     await transaction.query({
         name: 'addMinutePlays',
-        text: `INSERT INTO minute_plays (account_id, epoch_minute, plays)
-               SELECT account_id, epoch_minute, sum(plays) FROM json_populate_recordset(NULL::minute_plays, $1) GROUP BY 1, 2 ORDER BY 1, 2
-               ON CONFLICT (account_id, epoch_minute) DO UPDATE SET plays = minute_plays.plays + excluded.plays`,
-        values: [JSON.stringify(rows)],
+        text: ADD_MINUTE_PLAYS_STATEMENT,
+        values: [accountRowsByKey, screenRowsByKey].map((rowsByKey) => JSON.stringify([...rowsByKey.values()])),
     });
+}
+
+/** Selects `epoch_minute` and `plays`. */
+function formatMinutePlaysSql(scope, formatScopeSql) {
+    return isLimitedToGroups(scope)
+        ? `SELECT epoch_hour * 60 + ordinality::integer - 1 AS epoch_minute, plays::bigint
+           FROM hourly_screen_plays, unnest(plays_by_minute) WITH ORDINALITY AS minutes (plays) WHERE ${formatScopeSql('hourly_screen_plays')}`
+        : `SELECT epoch_minute, plays FROM minute_plays WHERE ${formatScopeSql('minute_plays')}`;
 }
 
 /** Resolves to the play counts of the 24 hours that end with the current minute, oldest first. */
@@ -41,7 +64,7 @@ export async function readPlaysPerHour(executor, scope, now) {
     const rows = await queryInScope(executor, scope, {
         text: (formatScopeSql) =>
             `SELECT (epoch_minute - $2) / 60 AS "hourIndex", sum(plays) AS plays
-             FROM minute_plays WHERE ${formatScopeSql('minute_plays')} AND epoch_minute BETWEEN $2 AND $3 GROUP BY 1`,
+             FROM (${formatMinutePlaysSql(scope, formatScopeSql)}) AS minutes WHERE epoch_minute BETWEEN $2 AND $3 GROUP BY 1`,
         values: [currentMinute - WINDOW_MINUTES + 1, currentMinute],
     });
 
@@ -51,5 +74,8 @@ export async function readPlaysPerHour(executor, scope, now) {
 }
 
 export function deleteExpiredMinutePlays(executor, now) {
-    return executor.query('DELETE FROM minute_plays WHERE epoch_minute < $1', [getEpochMinute(now) - WINDOW_MINUTES]);
+    return executor.query(
+        'WITH deleted AS (DELETE FROM hourly_screen_plays WHERE epoch_hour < $1::integer / 60) DELETE FROM minute_plays WHERE epoch_minute < $1',
+        [getEpochMinute(now) - WINDOW_MINUTES],
+    );
 }

@@ -1,4 +1,4 @@
-import {LIMITS, listRangeDates} from '@vitrina/contract';
+import {isLimitedToGroups, LIMITS, listRangeDates} from '@vitrina/contract';
 import {NIL as NIL_ID} from 'uuid';
 import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {createLimitError, createNotFoundError} from '../../platform/http/apiError.js';
@@ -47,7 +47,7 @@ export async function resolveReportFilter(executor, {session: scope, query}) {
 
 /** @param {ReportFilter} filter */
 export async function readReportSummary(executor, {scope, from, to, screenId, mediaId, memberIds}) {
-    const isFiltered = Boolean(screenId ?? mediaId ?? memberIds);
+    const isFiltered = isLimitedToGroups(scope) || Boolean(screenId ?? mediaId ?? memberIds);
     const rows = await queryInScope(executor, scope, {
         text: (formatScopeSql) =>
             `SELECT totals.*, name, is_deleted FROM (${formatTotalsSql(formatScopeSql, isFiltered)}) AS totals

@@ -1,4 +1,5 @@
 import {diffScreens, exceedsGroupLimit, mapScreenSettings} from '@vitrina/contract';
+import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {createLimitError} from '../../platform/http/apiError.js';
 import {formatScreenFieldsSql} from './screenConfigs.js';
 
@@ -23,21 +24,22 @@ const UPDATE_SCREENS = `
  */
 
 /**
- * Reads all matching screens of the account, whatever the actor's scope, since a playlist or a media item can be on any of them.
- *
  * @param {object} query
+ * @param {import('../../platform/database/scopedQuery.js').Scope} [query.scope] By default the whole account, whatever the actor's groups,
+ *     since a playlist or a media item can be on any screen.
  * @param {string} query.condition SQL, in which `values` are numbered from $2.
  * @param {Object<string, string>} [query.extraFields] The SQL expression of each further field on which a batch's screens agree.
  * @returns {Promise<ScreenBatch[]>}
  */
-export async function readScreenBatches({transaction, accountId}, {condition, values, extraFields = {}}) {
+export async function readScreenBatches({transaction, accountId}, {scope = {accountId}, condition, values, extraFields = {}}) {
     const extraColumns = Object.entries(extraFields).map(([field, expression]) => `${expression} AS "${field}"`);
-    const rows = await transaction.queryRows(
-        `SELECT json_agg(id) AS ids, ${[formatScreenFieldsSql(), ...extraColumns]}
-         FROM screens WHERE account_id = $1 AND (${condition})
+    const rows = await queryInScope(transaction, scope, {
+        text: (formatScopeSql) =>
+            `SELECT json_agg(id) AS ids, ${[formatScreenFieldsSql(), ...extraColumns]}
+         FROM screens WHERE ${formatScopeSql('screens')} AND (${condition})
          GROUP BY ${['settings, playlist_id, additional_playlist_ids, content_override, group_ids, group_playlist_ids', ...Object.values(extraFields)]}`,
-        [accountId, ...values],
-    );
+        values,
+    });
 
     return rows.map(({ids, ...screen}) => ({ids, screen}));
 }

@@ -1,4 +1,11 @@
-import {applyScreenChanges, getScreenChangesAction, isFailedFile, listOverrideMediaIds, normalizeOverride} from '@vitrina/contract';
+import {
+    applyScreenChanges,
+    getScreenChangesAction,
+    isFailedFile,
+    listOverrideMediaIds,
+    mergeHiddenGroupIds,
+    normalizeOverride,
+} from '@vitrina/contract';
 import {assertActionAllowed} from '../../platform/commands/actors.js';
 import {assertRecordsExist, assertScreensFound} from './references.js';
 import {assertGroupLimit, assertPlaylistLimit, loadPlaylistLookup, readScreenBatches, writeScreenBatches} from './screenBatches.js';
@@ -38,12 +45,21 @@ export async function updateScreens(command, {screenIds, changes}) {
 
     const normalizedChanges = normalizeOverride(changes, await listFailedMediaIds(transaction, changes.contentOverride));
     const batches = await readScreenBatches(command, {
+        scope: command.actor,
         condition: 'id = ANY($2)',
         values: [screenIds],
         extraFields: changes.name && {name: 'name'},
     });
     const ruleContext = {getPlaylist: changes.addPlaylistIds && (await loadPlaylistLookup(transaction, batches)), instant: now};
-    const updates = batches.map((batch) => ({...batch, nextScreen: applyScreenChanges(batch.screen, normalizedChanges, ruleContext)}));
+    const updates = batches.map(({ids, screen}) => {
+        const nextScreen = applyScreenChanges(screen, normalizedChanges, ruleContext);
+
+        return {
+            ids,
+            screen,
+            nextScreen: nextScreen && {...nextScreen, groupIds: mergeHiddenGroupIds(command.actor, screen.groupIds, nextScreen.groupIds)},
+        };
+    });
 
     assertScreensFound(screenIds, batches);
     assertPlaylistLimit(updates);

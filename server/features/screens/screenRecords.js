@@ -1,4 +1,4 @@
-import {isPlayerOutdated, OFFLINE_THRESHOLD_MS} from '@vitrina/contract';
+import {filterVisibleGroupIds, isPlayerOutdated, OFFLINE_THRESHOLD_MS} from '@vitrina/contract';
 import {formatInstantSql} from '../../platform/database/instantSql.js';
 import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {createNotFoundError} from '../../platform/http/apiError.js';
@@ -50,6 +50,7 @@ async function queryScreens({database, clock, files}, scope, {clauses, values = 
     for (const screen of screens) {
         screen.screenshotUrl = files.getFileUrl(screen.screenshotUrl);
         screen.screenshotThumbnailUrl = files.getFileUrl(screen.screenshotThumbnailUrl);
+        screen.groupIds = filterVisibleGroupIds(scope, screen.groupIds);
         screen.updateAvailable = outdatedVersions.has(screen.playerVersion);
     }
 

@@ -3,6 +3,7 @@ import {publishInvalidation} from '../../platform/database/changeBus.js';
 import {removeDeletedGroups} from './groupLimits.js';
 import {registerInvitationRoutes} from './invitationRoutes.js';
 import {deleteExpiredInvitations} from './invitations.js';
+import {applyScopeChanges, storeRecordCreators} from './scopeChanges.js';
 import {registerUserRoutes} from './userRoutes.js';
 
 /** Tells the owners' apps to fetch the lists that only they may read. */
@@ -27,6 +28,8 @@ export const usersFeature = {
     },
     async reactToChanges(command) {
         await removeDeletedGroups(command);
+        await storeRecordCreators(command);
+        await applyScopeChanges(command);
         await publishOwnerInvalidations(command);
     },
 };

@@ -59,7 +59,6 @@ export async function updateUserAccess(command, userId, changes) {
     }
 
     command.recordChange({resource: 'users', ids: [userId], before, after});
-    command.recordChange({resource: 'me', userId});
 
     return command.transaction.queryRow(
         `UPDATE users SET role = $2, is_owner = $3, group_ids = $4, revision = revision + 1 WHERE id = $1 RETURNING ${USER_COLUMNS}`,

@@ -2,7 +2,7 @@ import {idParamsSchema, mediaItemSchema} from '@vitrina/contract';
 import {createCommandOptions} from '../../platform/commands/requestCommands.js';
 import {runCommand} from '../../platform/commands/runCommand.js';
 import {createValidationError} from '../../platform/http/apiError.js';
-import {enqueueRender, formatMediaItem, readCommandMediaRow, updateMediaRow} from '../media/index.js';
+import {enqueueRender, presentMediaItem, readCommandMediaRow, updateMediaRow} from '../media/index.js';
 
 /** Queues a render, and resolves to the row. */
 async function retryWebPage(command, id) {
@@ -26,7 +26,7 @@ export function registerWebPageRoutes(app, context) {
         async (request) => {
             const row = await runCommand(context, createCommandOptions(request), (command) => retryWebPage(command, request.params.id));
 
-            return formatMediaItem(row, context.files);
+            return presentMediaItem(context, request.session, row);
         },
     );
 }

@@ -1,4 +1,5 @@
 import {getDenialReason} from '@vitrina/contract';
+import {reloadUserAccess} from '../database/userAccess.js';
 import {ApiError} from '../http/apiError.js';
 
 /**
@@ -15,6 +16,19 @@ import {ApiError} from '../http/apiError.js';
  */
 
 export const createSystemActor = (accountId) => ({type: 'system', accountId});
+
+/** Resolves to `actor` as it is now, since its access can change while a request waits for its body or for the account's lock. */
+export async function authorizeActor(executor, actor, action) {
+    const currentActor = actor.type === 'user' ? await reloadUserAccess(executor, actor) : actor;
+
+    if (!currentActor) {
+        throw new ApiError('unauthorized', 'The user of accessToken was removed');
+    }
+
+    assertActionAllowed(currentActor, action);
+
+    return currentActor;
+}
 
 /** Throws `forbidden` unless `reason`, the result of a `get…DenialReason` function, is null. */
 export function assertNotDenied(reason) {

@@ -26,6 +26,13 @@ export function diffValues(values, nextValues) {
     return {before: pickFields(values), after: pickFields(nextValues)};
 }
 
+/** Announces the records `ids`, or their whole collection when they are too many for one event. */
+export function publishCollectionChanges(transaction, {collection, ids, ...audience}) {
+    return ids.length > MAX_RECORDS_PER_EVENT
+        ? publishInvalidation(transaction, {...audience, resource: collection})
+        : publishRecordChanges(transaction, {...audience, collection, ids});
+}
+
 /** Announces `changes` to the account's apps at the commit. Changes of a resource that the API does not have are not announced. */
 export async function publishChanges(transaction, accountId, changes) {
     const appChanges = changes.filter(({resource}) => APP_RESOURCES.has(resource));
@@ -35,11 +42,7 @@ export async function publishChanges(transaction, accountId, changes) {
         const ids = [...new Set(resourceChanges.flatMap((change) => change.ids ?? []))];
         const invalidatedUserIds = new Set(resourceChanges.filter((change) => !change.ids).map(({userId}) => userId));
 
-        if (ids.length > MAX_RECORDS_PER_EVENT) {
-            await publishInvalidation(transaction, {accountId, resource});
-        } else {
-            await publishRecordChanges(transaction, {accountId, collection: resource, ids});
-        }
+        await publishCollectionChanges(transaction, {accountId, collection: resource, ids});
 
         for (const userId of invalidatedUserIds) {
             await publishInvalidation(transaction, {accountId, userId, resource});

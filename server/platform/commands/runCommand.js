@@ -1,7 +1,8 @@
 import {randomUUID} from 'node:crypto';
-import {assertActionAllowed} from './actors.js';
+import {authorizeActor} from './actors.js';
 import {publishChanges} from './changes.js';
 import {deleteObsoleteResults, listPendingTargetIds, storeCommandResult} from './commandResults.js';
+import {assertChangesInScope} from './scopeRules.js';
 import {claimWriteEpoch} from './writeEpoch.js';
 
 /** @typedef {import('./changes.js').Change} Change */
@@ -67,6 +68,8 @@ export async function runCommand(context, options, operation) {
     async function applyCommand(command) {
         const result = await operation(command);
 
+        await assertChangesInScope(command);
+
         for (const reactToChanges of context.reactions) {
             await reactToChanges(command);
         }
@@ -79,8 +82,9 @@ export async function runCommand(context, options, operation) {
     }
 
     async function executeCommand(transaction) {
+        const currentActor = await authorizeActor(transaction, actor, action);
         const targetIds = await listPendingTargetIds(transaction, {...options, id});
-        const command = createCommand({id, actor, action, targetIds, context, transaction});
+        const command = createCommand({id, actor: currentActor, action, targetIds, context, transaction});
         const isRepeated = isIdempotent && targetIds.length === 0;
         const operationResult = isRepeated ? undefined : await applyCommand(command);
         const result = readResult ? await readResult(command) : operationResult;
@@ -91,8 +95,6 @@ export async function runCommand(context, options, operation) {
 
         return result;
     }
-
-    assertActionAllowed(actor, action);
 
     return locksAccount
         ? context.database.runAccountTransaction(actor.accountId, executeCommand)

@@ -26,13 +26,13 @@ export function publishIds(executor, topic, {ids, ...fields}) {
 }
 
 /** Announces created, updated or deleted records on the topic `recordsChanged`. Subscribers read the rows themselves. */
-export function publishRecordChanges(executor, {accountId, collection, ids}) {
-    return publishIds(executor, 'recordsChanged', {accountId, collection, ids});
+export function publishRecordChanges(executor, {accountId, collection, ids, isForLimitedUsers}) {
+    return publishIds(executor, 'recordsChanged', {accountId, collection, ids, isForLimitedUsers});
 }
 
-/** Tells the account's apps, or only those of `userId`, to fetch `resource` again. */
-export function publishInvalidation(executor, {accountId, userId, resource}) {
-    return publishMessages(executor, 'resourceInvalidated', [{accountId, userId, resource}]);
+/** Tells the account's apps, or only those of `userId` or of users limited to groups, to fetch `resource` again. */
+export function publishInvalidation(executor, {accountId, userId, resource, isForLimitedUsers}) {
+    return publishMessages(executor, 'resourceInvalidated', [{accountId, userId, resource, isForLimitedUsers}]);
 }
 
 /** Messages published while the connection is down are lost, so the local topic `reconnected` tells subscribers to resynchronize. */

@@ -3,6 +3,7 @@ import {getMediaType} from '@vitrina/contract';
 import {listPendingTargetIds} from '../../../platform/commands/commandResults.js';
 import {deriveCommandId} from '../../../platform/commands/requestCommands.js';
 import {runCommand} from '../../../platform/commands/runCommand.js';
+import {assertRecordsWritable} from '../../../platform/commands/scopeRules.js';
 import {ApiError, createNotFoundError, createValidationError} from '../../../platform/http/apiError.js';
 import {assertWithinQuota, readStorage} from '../../accounts/storage.js';
 import {enqueueUploadConversion} from '../conversion/conversionState.js';
@@ -105,6 +106,7 @@ export async function checkDestination(executor, session, {mediaId, baseRevision
         throw createValidationError([{field: 'id', message: `must refer to an uploaded file, got a ${row.type}`}]);
     }
 
+    await assertRecordsWritable(executor, session, {action: 'media.replaceFile', ids: [mediaId]});
     assertNoNewerFile(row, {baseRevision});
 
     return countQuotaBytes(row);

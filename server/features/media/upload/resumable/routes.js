@@ -41,6 +41,7 @@ export async function registerResumableUploads(app, {context}) {
     }
 
     context.scheduler.addTask('deleteExpiredUploads', MS_PER_MINUTE, () => deleteExpiredUploads(context));
+    context.bus.subscribe('uploadsExpired', () => deleteExpiredUploads(context));
     app.addContentTypeParser(CHUNK_CONTENT_TYPE, async () => undefined);
     app.addHook('onSend', async (_request, reply) => {
         reply.headers(PROTOCOL_HEADERS);

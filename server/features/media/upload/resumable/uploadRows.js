@@ -2,6 +2,7 @@ import {MS_PER_DAY} from '@vitrina/contract';
 import {v5 as deriveUuid} from 'uuid';
 import {createSystemActor} from '../../../../platform/commands/actors.js';
 import {runCommand} from '../../../../platform/commands/runCommand.js';
+import {publishMessages} from '../../../../platform/database/changeBus.js';
 import {changeStorageUsed} from '../../../accounts/storage.js';
 import {checkDestination, createUploadOptions, deriveUploadCommandId, isCommandApplied} from '../uploads.js';
 import {deleteParts} from './uploadParts.js';
@@ -94,6 +95,22 @@ export async function insertUploadRow(command, {commandId, sizeBytes, destinatio
             computeExpiry(now),
         ],
     );
+}
+
+/** Resolves to the account's `{id, userId, mediaId}`. `userId` is null for a removed user, and `mediaId` unless it is a replacement. */
+export function listUnfinishedUploads({transaction, accountId}) {
+    return transaction.queryRows(
+        `SELECT id, user_id AS "userId", metadata ->> 'mediaId' AS "mediaId" FROM uploads WHERE account_id = $1 AND media_id IS NULL`,
+        [accountId],
+    );
+}
+
+/** Ends the uploads `ids`. A server process then releases their files and storage, which the admin command cannot do. */
+export async function expireUploads({transaction}, ids) {
+    if (ids.length > 0) {
+        await transaction.query("UPDATE uploads SET expires_at = 'epoch' WHERE id = ANY($1)", [ids]);
+        await publishMessages(transaction, 'uploadsExpired', [{}]);
+    }
 }
 
 /** Also deletes the uploads of deleted users. */
