@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {authorizeActor} from './actors.js';
+import {assertActionAllowed, authorizeActor} from './actors.js';
 import {publishChanges} from './changes.js';
 import {deleteObsoleteResults, listPendingTargetIds, storeCommandResult} from './commandResults.js';
 import {assertChangesInScope} from './scopeRules.js';
@@ -95,6 +95,8 @@ export async function runCommand(context, options, operation) {
 
         return result;
     }
+
+    assertActionAllowed(actor, action);
 
     return locksAccount
         ? context.database.runAccountTransaction(actor.accountId, executeCommand)

@@ -23,7 +23,10 @@ test("the dashboard, the reports and the CSV count only the plays of a limited u
     const mediaId = await insertMediaRow(server.database, owner);
     const formatInstant = (ageMs) => new Date(server.clock.now() - ageMs).toISOString();
     const sendPlays = ({player}, batchId, agesMs) =>
-        player.post('/player/plays', {batchId, plays: agesMs.map((ageMs) => ({mediaId, startedAt: formatInstant(ageMs), durationMs: 1_000}))});
+        player.post('/player/plays', {
+            batchId,
+            plays: agesMs.map((ageMs) => ({mediaId, startedAt: formatInstant(ageMs), durationMs: 1_000})),
+        });
     const query = `from=${formatInstant(48 * MS_PER_HOUR).slice(0, 10)}&to=${formatInstant(0).slice(0, 10)}`;
 
     await sendPlays(ownShop, 'first', [0, 59 * MS_PER_MINUTE, MS_PER_HOUR, 25 * MS_PER_HOUR]);
@@ -116,8 +119,5 @@ test('a command uses the access that its user has once it holds the lock', async
     const actor = {type: 'user', accountId: manager.accountId, userId: manager.session.userId, role: 'operator', groupIds: null};
 
     await setAccess({role: 'viewer'});
-    await assert.rejects(
-        runCommand(server.context, {actor, action: 'folders.create'}, assert.fail),
-        {code: 'forbidden'},
-    );
+    await assert.rejects(runCommand(server.context, {actor, action: 'folders.create'}, assert.fail), {code: 'forbidden'});
 });

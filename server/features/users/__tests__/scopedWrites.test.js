@@ -41,7 +41,12 @@ test('content that reaches another screen in any way is marked, and cannot be ch
             ['PUT', `${mediaPath}/file`, createUploadForm(await createTestImage())],
             ['DELETE', mediaPath],
             ['POST', '/media/delete', {mediaIds: [mediaId], confirmedPlaylistIds: [playlistId], confirmedSignIds: [signId]}],
-            ...(usesPlaylist ? [['PATCH', playlistPath, {items: [{mediaId, durationSec: 77}]}], ['DELETE', playlistPath]] : []),
+            ...(usesPlaylist
+                ? [
+                      ['PATCH', playlistPath, {items: [{mediaId, durationSec: 77}]}],
+                      ['DELETE', playlistPath],
+                  ]
+                : []),
         ];
 
         await owner.patch(path, changes);
@@ -58,9 +63,10 @@ test('content that reaches another screen in any way is marked, and cannot be ch
     }
 
     await owner.patch(otherShop.path, {contentOverride: {playlistId}});
-    await server.database.query(`UPDATE screens SET content_override = content_override || '{"expiresAt": "2020-01-01T00:00:00Z"}' WHERE id = $1`, [
-        otherShop.id,
-    ]);
+    await server.database.query(
+        `UPDATE screens SET content_override = content_override || '{"expiresAt": "2020-01-01T00:00:00Z"}' WHERE id = $1`,
+        [otherShop.id],
+    );
     assert.equal((await manager.request('DELETE', playlistPath)).status, 204);
 });
 
@@ -137,12 +143,18 @@ test('after any sequence of writes, isUsedOnOtherScreens agrees with the screens
         {requiredKeys: [], noNullPrototype: true},
     );
     const write = fc.oneof(
-        fc.tuple(fc.constant('/screens'), fc.record({screenIds: fc.subarray([ownShop.id, otherShop.id], {minLength: 1}), changes: screenChanges})),
-        fc.tuple(playlistId.map((id) => `/playlists/${id}`), fc.record({groupIds})),
+        fc.tuple(
+            fc.constant('/screens'),
+            fc.record({screenIds: fc.subarray([ownShop.id, otherShop.id], {minLength: 1}), changes: screenChanges}),
+        ),
+        fc.tuple(
+            playlistId.map((id) => `/playlists/${id}`),
+            fc.record({groupIds}),
+        ),
     );
 
     for (const [path, body] of fc.sample(write, {seed: 19, numRuns: 40})) {
-        await owner.patch(path, body);
+        await owner.patch(path, {...body});
 
         const hiddenScreens = (await owner.listAll('/screens')).filter((screen) => !screen.groupIds.includes(ownShop.groupId));
 
