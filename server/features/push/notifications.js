@@ -1,5 +1,8 @@
 import {MS_PER_DAY} from '@vitrina/contract';
 import {formatNotificationText} from '../alerts/messages.js';
+import {formatGroupScopeSql} from '../../platform/database/scopedQuery.js';
+
+const USER_SCOPE_SQL = {accountIdSql: 'users.account_id', groupIdsSql: 'users.group_ids'};
 
 /** How long a notification waits for a phone that is unreachable. */
 export const NOTIFICATION_TTL_MS = 3 * MS_PER_DAY;
@@ -20,6 +23,7 @@ function selectNotifications(executor, condition, values, announcedUntil = '-inf
                  SELECT id, type, screen_id AS "screenId", screen_name AS "screenName", storage_percent AS "storagePercent"
                  FROM unnest(alert_ids) AS alert_id, LATERAL (SELECT * FROM alerts WHERE id = alert_id LIMIT 1) AS alerts
                  WHERE is_open AND account_id = users.account_id AND alerts.created_at > $1
+                     AND (users.group_ids IS NULL OR ${formatGroupScopeSql('alerts', USER_SCOPE_SQL)})
              ) AS alert
          ) AS open_alerts ON open_alerts.alerts IS NOT NULL
          WHERE ${condition} ORDER BY sequence_number DESC LIMIT ${MAX_PENDING_COUNT}`,
