@@ -20,7 +20,7 @@ const NATIVE_MODULES = [
     'react-native-webview',
 ];
 // From the lowest to the highest. A directory imports only from those before it.
-const SERVER_PLATFORM = ['http', 'pages', 'database', 'jobs', 'mail', 'storage', 'events', 'commands'];
+const SERVER_PLATFORM = ['fonts', 'http', 'pages', 'database', 'jobs', 'mail', 'storage', 'events', 'commands'];
 const SERVER_FEATURES = [
     'auth',
     'accounts',

@@ -6,17 +6,20 @@ import {MS_PER_DAY} from '@vitrina/contract';
 import {createPaddedJpeg} from '../features/media/__tests__/fixtures.js';
 import {assertApiError} from '../testing/apiClient.js';
 import {pairTestPlayer} from '../testing/testPlayer.js';
-import {createTestPlaylists, insertScreens} from '../testing/testRecords.js';
+import {createTestPlaylists, insertMediaRow, insertScreens} from '../testing/testRecords.js';
 import {createAccountFixture, createRouteExamples, listFields, replaceField, sendRequest, startRouteServer} from './routeExamples.js';
 
 const server = await startRouteServer();
 const fixture = await createAccountFixture(server);
 const {operator} = fixture;
 const playlistIds = await createTestPlaylists(server.database, operator, 11);
+const mediaIds = await Promise.all(Array.from({length: 51}, () => insertMediaRow(server.database, operator)));
 
 after(() => server.stop());
 
-for (const {fieldName, limit, createValue} of [
+const isInOverride = (path) => path.includes('contentOverride') || path.includes('contentOverrides');
+
+for (const {fieldName, limit, createValue, isOverrideField = false} of [
     {fieldName: 'name', limit: 120, createValue: (length) => ` ${'😀'.repeat(length)} `},
     {fieldName: 'displayName', limit: 120, createValue: (length) => 'o\u030b'.repeat(length)},
     {fieldName: 'url', limit: 2_048, createValue: (length) => 'https://127.0.0.1/'.padEnd(length, 'a')},
@@ -33,6 +36,7 @@ for (const {fieldName, limit, createValue} of [
     },
     {fieldName: 'additionalPlaylistIds', limit: 10, createValue: (count) => playlistIds.slice(0, count)},
     {fieldName: 'mediaIds', limit: 20_000, createValue: (count) => Array(count).fill(fixture.ids.webPageId)},
+    {fieldName: 'mediaIds', isOverrideField: true, limit: 50, createValue: (count) => mediaIds.slice(0, count)},
     {fieldName: 'confirmedPlaylistIds', limit: 2_000, createValue: (count) => Array(count).fill(fixture.ids.playlistId)},
     {fieldName: 'newPassword', limit: 1_024, createValue: (length) => 'a'.repeat(length)},
 ]) {
@@ -42,7 +46,7 @@ for (const {fieldName, limit, createValue} of [
                 requests.flatMap((request) => listFields(request).map((field) => ({client, request, ...field}))),
             )
             .filter(({request, value}) => !request.expectedStatus && value !== undefined)
-            .filter(({path}) => ['body', 'query'].includes(path[0]) && path.at(-1) === fieldName);
+            .filter(({path}) => ['body', 'query'].includes(path[0]) && path.at(-1) === fieldName && isInOverride(path) === isOverrideField);
 
         assert.ok(targets.length > 0);
 

@@ -34,6 +34,9 @@ test('it counts screens by status, lists online ones first, and has the latest 5
         screensFailing: 0,
         assignedScreenCount: 1,
         mediaCount: 1,
+        overrides: [
+            {name: 'Menu', thumbnailUrl: null, usages: [{contentOverride: {mediaId, expiresAt: null}, screenCount: 1, timeZone: 'UTC'}]},
+        ],
         playsLast24h: 0,
         playsPerHour: Array(24).fill(0),
         storageUsedBytes: 250,

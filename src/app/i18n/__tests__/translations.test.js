@@ -1,6 +1,6 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
-import {ERROR_STATUSES, LOCALES, MEDIA_FAILURE_CODES} from '@vitrina/contract';
+import {ERROR_STATUSES, LOCALES, MEDIA_FAILURE_CODES, ROLES_BY_ACTION} from '@vitrina/contract';
 import {TRANSLATIONS} from '../translations';
 
 const ROOT_DIRECTORY = path.join(__dirname, '../../../..');
@@ -73,7 +73,7 @@ test('every literal key in src/ is defined', () => {
     const calledKeys = findInSources('src', /\bt\(\s*'([^']+)'/g);
     const quotedKeys = findInSources('src/app', new RegExp(`'((?:${Object.keys(TRANSLATIONS).join('|')})(?:\\.\\w+)+)'`, 'g'));
 
-    expect(findUndefinedKeys([...calledKeys, ...quotedKeys])).toEqual([]);
+    expect(findUndefinedKeys([...calledKeys, ...quotedKeys.filter((key) => !(key in ROLES_BY_ACTION))])).toEqual([]);
 });
 
 test('every key matches a literal or a template in src/app/', () => {
