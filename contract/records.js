@@ -52,6 +52,7 @@
  * @typedef {ApiRecord & MediaSourceFields & {
  *     folderId: ?string, name: string, thumbnailUrl: ?string, sizeBytes: number, durationSec: ?number, hideOverlays: boolean,
  *     uploadedAt: string, status: 'uploading' | 'processing' | 'ready' | 'failed', updatePending: boolean, failureCode: ?string,
+ *     conversionProgress?: number,
  * }} MediaItem
  */
 

@@ -60,6 +60,8 @@ export const mediaItemSchema = sharedRecordSchema.extend({
     status: z.enum(['uploading', 'processing', 'ready', 'failed']),
     // True while a ready item's replacement, rotation or new render is processed; the current file plays meanwhile.
     updatePending: z.boolean(),
+    // From 0 to 1, only while a long conversion runs.
+    conversionProgress: z.number().optional(),
     // Why the item failed or, on a ready item, why its latest update did.
     failureCode: z.string().nullable(),
     // Signs only.

@@ -1,6 +1,7 @@
 import {captureDashboard, captureSettings, captureSignIn, captureSignUp} from './accountFlows.js';
 import {captureDeletedRecords, capturePlaylistConflict} from './concurrentEditFlows.js';
 import {captureDisplaySettings} from './displayFlows.js';
+import {captureConversion} from './conversionFlows.js';
 import {captureMedia, captureMediaWarnings, captureReplacement, captureUploads, captureWebPages} from './mediaFlows.js';
 import {capturePlayback} from './playerFlows.js';
 import {captureAssignment, capturePlaylists, captureReports} from './playlistFlows.js';
@@ -26,6 +27,7 @@ export const FLOWS = {
     playback: capturePlayback,
     media: captureMedia,
     uploads: captureUploads,
+    conversion: captureConversion,
     replacement: captureReplacement,
     'media-warnings': captureMediaWarnings,
     'web-pages': captureWebPages,

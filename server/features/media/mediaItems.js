@@ -5,7 +5,7 @@ import {formatLimitSql, readPageByName} from '../../platform/http/pagination.js'
 import {formatMediaSource, getThumbnailUrl, MEDIA_SOURCE_COLUMNS} from './mediaSource.js';
 
 const MEDIA_ITEM_COLUMNS = `${MEDIA_SOURCE_COLUMNS}, id, revision, folder_id, name, size_bytes, duration_sec, hide_overlays,
-    ${formatInstantSql('uploaded_at')} AS uploaded_at, status, update_pending, sign`;
+    ${formatInstantSql('uploaded_at')} AS uploaded_at, status, update_pending, conversion_progress, sign`;
 
 /** Converts a `media` row to a MediaItem. */
 export function formatMediaItem(row, files) {
@@ -21,6 +21,7 @@ export function formatMediaItem(row, files) {
         uploadedAt: row.uploaded_at,
         status: row.status,
         updatePending: row.update_pending,
+        conversionProgress: row.conversion_progress ?? undefined,
         failureCode: row.failure_code,
         sign: row.sign ?? undefined,
         ...formatMediaSource(row, files),

@@ -19,7 +19,8 @@ export const TASK_NAMES = Object.freeze({
 
 export function selectRenderTaskName(media) {
     if (!getMediaType(media).hasOwnDuration) {
-        return TASK_NAMES.picture;
+        // An animation takes as long as a short video.
+        return media.is_animated ? TASK_NAMES.shortVideo : TASK_NAMES.picture;
     }
 
     return isShortVideo({...media, durationSec: media.duration_sec}) ? TASK_NAMES.shortVideo : TASK_NAMES.video;

@@ -3,10 +3,12 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import {runCommand} from '../../../testing/testMedia.js';
 
-// A transcode that finds the named pipe holds it open until it is killed. Every other command goes to the real ffmpeg.
+// A transcode that finds the named pipe reports 0.5 s of output, and holds the pipe open until it is killed.
+// Every other command goes to the real ffmpeg.
 const WRAPPER_SCRIPT = `#!/bin/sh
 case "$*" in *libx264*)
     if [ -p "$0.fifo" ]; then
+        echo out_time_us=500000
         exec >"$0.fifo"
         rm "$0.fifo"
         echo $$

@@ -71,6 +71,19 @@ test('a transcode delays neither a photo nor a remux, and ends when its item is 
     await waitForExit();
 });
 
+test('a long transcode reports its progress, until a replacement supersedes it', VIDEO_TEST_OPTIONS, async () => {
+    const {item, waitForExit} = await startBlockedTranscode();
+
+    assert.equal(item.conversionProgress, undefined);
+    assert.equal(await waitUntil(async () => (await client.get(`/media/${item.id}`)).conversionProgress), 0.25);
+
+    const replaced = await client.put(`/media/${item.id}/file`, createUploadForm(await createTestImage()));
+
+    assert.equal(replaced.conversionProgress, undefined);
+    assertFields(await waitUntilProcessed(client, item), {status: 'ready', conversionProgress: undefined});
+    await waitForExit();
+});
+
 test('a replacement ends the transcode that it supersedes', VIDEO_TEST_OPTIONS, async () => {
     const {item, waitForExit} = await startBlockedTranscode();
 

@@ -66,12 +66,12 @@ function createHeifContainer(items) {
 const createSizeBox = (width, height) => createBox('ispe', ...[0, width, height].map(encodeUint32));
 const createRotationBox = (clockwiseDegrees) => createBox('irot', Buffer.of(((360 - clockwiseDegrees) / 90) % 4));
 
-/** Resolves to the HEIF item of one 128 × 64 HEVC frame, drawn by the ffmpeg filter `filter`. */
-export async function createHevcItem(filter) {
+/** Resolves to the HEIF item of one HEVC frame, drawn by the ffmpeg filter `filter`. */
+export async function createHevcItem(filter, {width = 128, height = 64} = {}) {
     const outputOptions = {'c:v': 'libx265', vf: filter, pix_fmt: 'yuvj420p', colorspace: 'smpte170m', 'frames:v': 1};
-    const video = await createTestVideo({width: 128, height: 64, outputOptions});
+    const video = await createTestVideo({width, height, outputOptions});
 
-    return {type: 'hvc1', data: findBox(video, 'mdat').subarray(8), properties: [findBox(video, 'hvcC'), createSizeBox(128, 64)]};
+    return {type: 'hvc1', data: findBox(video, 'mdat').subarray(8), properties: [findBox(video, 'hvcC'), createSizeBox(width, height)]};
 }
 
 /** A HEIC file of one frame. `colorInformation` is a colr box's content. */
@@ -86,12 +86,14 @@ export async function createHeic({filter, clockwiseDegrees = 0, colorInformation
     return createHeifContainer([item]);
 }
 
-/** A HEIC file that shows the top left `width` × `height` pixels of two rows of two `tiles`, as a phone stores a photo. */
-export function createGridHeic(tiles, {width, height, clockwiseDegrees}) {
-    const data = Buffer.from(`00000101${encodeUint16(width)}${encodeUint16(height)}`, 'hex');
+/** A HEIC file that shows the top left `width` × `height` pixels of the rows of `tiles`, as a phone stores a photo. */
+export function createGridHeic(tiles, {width, height, columnCount = 2, clockwiseDegrees, profile}) {
+    const counts = Buffer.of(tiles.length / columnCount - 1, columnCount - 1).toString('hex');
+    const data = Buffer.from(`0000${counts}${encodeUint16(width)}${encodeUint16(height)}`, 'hex');
+    const colorBoxes = profile ? [createBox('colr', Buffer.from('prof'), profile)] : [];
 
     return createHeifContainer([
-        {type: 'grid', data, properties: [createSizeBox(width, height), createRotationBox(clockwiseDegrees)]},
+        {type: 'grid', data, properties: [createSizeBox(width, height), ...colorBoxes, createRotationBox(clockwiseDegrees)]},
         ...tiles,
     ]);
 }

@@ -1,6 +1,7 @@
 import {addAbortListener} from 'node:events';
 import {TYPE_MODULES} from '../types/index.js';
 import {ConversionError} from './conversionError.js';
+import {runWithProgress} from './conversionProgress.js';
 import {completeConversion, enqueueConversionJob, failConversion, failExhaustedConversions, findConversionRow} from './conversionState.js';
 import {createBackdrop} from './images/backdrop.js';
 import {createRenditionWriter} from './renditionWriter.js';
@@ -15,6 +16,7 @@ const SWEEP_INTERVAL_MS = 2_000;
  * @param {string} input.sourcePath The original, as a local file.
  * @param {number} input.rotation Clockwise degrees from the original to the item's upright picture.
  * @param {AbortSignal} input.signal
+ * @param {(ratio: number) => void} [input.onProgress] Takes 0 to 1.
  * @param {import('./renditionWriter.js').RenditionWriter} input.writeRenditions
  * @returns {Promise<?{renditions: Rendition[], width: number, height: number, durationSec?: number}>} Null defers to the type's next task.
  *
@@ -38,12 +40,15 @@ function runConversion(context, {task, row, signal}) {
     return files.runWithFiles(async (fileWriter) => {
         const writeRenditions = createRenditionWriter(fileWriter);
         const result = await mediaStore.withLocalFile(row.source_key, (sourcePath) =>
-            task.convertFile({
-                sourcePath,
-                rotation: row.pending_rotation,
-                signal,
-                writeRenditions,
-            }),
+            runWithProgress(context, row, (onProgress) =>
+                task.convertFile({
+                    sourcePath,
+                    rotation: row.pending_rotation,
+                    signal,
+                    onProgress,
+                    writeRenditions,
+                }),
+            ),
         );
 
         await (result

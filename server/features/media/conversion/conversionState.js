@@ -12,6 +12,7 @@ const MAX_ATTEMPTS = 4;
 const SWEEP_BATCH_SIZE = 100;
 const IDLE_COLUMNS = {
     conversion_id: null,
+    conversion_progress: null,
     pending_size_bytes: 0,
     pending_file_revision: 0,
     pending_rotation: null,
@@ -34,7 +35,7 @@ export async function enqueueConversion({transaction, accountId}, {type, rotatio
 
     await enqueueConversionJob(transaction, TYPE_MODULES[type].conversionTasks[0].name, {accountId, conversionId});
 
-    return {conversion_id: conversionId, pending_rotation: rotation, update_pending: true, failure_code: null};
+    return {conversion_id: conversionId, conversion_progress: null, pending_rotation: rotation, update_pending: true, failure_code: null};
 }
 
 /** Like enqueueConversion, for a new original. An item that `isReady` keeps its current file until the conversion completes. */
@@ -62,14 +63,22 @@ export function findConversionRow(executor, conversionId) {
 }
 
 /** Stores the columns that `prepareColumns(command, row)` resolves to, unless the conversion has already ended. */
-function endConversion(context, {account_id: accountId, conversion_id: conversionId}, prepareColumns) {
+function updateConversion(context, {account_id: accountId, conversion_id: conversionId}, prepareColumns) {
     return runCommand(context, {actor: createSystemActor(accountId), action: 'media.convert'}, async (command) => {
         const row = await findConversionRow(command.transaction, conversionId);
 
         if (row) {
-            await updateMediaRow(command, row, {...IDLE_COLUMNS, ...(await prepareColumns(command, row))});
+            await updateMediaRow(command, row, await prepareColumns(command, row));
         }
     });
+}
+
+function endConversion(context, conversion, prepareColumns) {
+    return updateConversion(context, conversion, async (command, row) => ({...IDLE_COLUMNS, ...(await prepareColumns(command, row))}));
+}
+
+export function storeConversionProgress(context, conversion, ratio) {
+    return updateConversion(context, conversion, () => ({conversion_progress: ratio}));
 }
 
 export function completeConversion(context, conversion, {renditions, width, height, durationSec = null, backdropColor = null}) {

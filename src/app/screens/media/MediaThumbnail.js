@@ -9,11 +9,16 @@ import {getTypeView} from './types';
 /** The thumbnail of `media`, which may be undefined, with a badge for its state or else for its type. Also takes Thumbnail's props. */
 export function MediaThumbnail({media, size = 'medium', ...thumbnailProps}) {
     const {t} = useTranslation();
-    const {formatClockDuration} = useFormatters();
+    const {formatClockDuration, formatPercent} = useFormatters();
     const {icon, badgeIcon} = getTypeView(media);
 
     function getBadge() {
         const state = getMediaState(media);
+
+        // A tile has no room for both the state's name and the percentage.
+        if (media.conversionProgress !== undefined) {
+            return {icon: faArrowsRotate, label: size === 'fill' && formatPercent(media.conversionProgress)};
+        }
 
         if (state !== 'ready') {
             return {

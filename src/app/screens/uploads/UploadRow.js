@@ -138,7 +138,7 @@ export const UploadRow = memo(function MemoizedUploadRow({upload, showsVideoFram
             chevron="none"
             {...(isNewItem && {onPress: guardPress(openMenu)})}
             testID="upload-row">
-            <UploadStatus upload={upload} screenNames={screenNames} applyState={applyState} />
+            <UploadStatus upload={upload} media={media} screenNames={screenNames} applyState={applyState} />
             {isFailed(upload) && (
                 <Row wrap gap="sm" style={styles.failureActions}>
                     {isRetryable(upload) && (

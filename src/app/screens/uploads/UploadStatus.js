@@ -5,6 +5,7 @@ import {ProgressBar, Status, Text} from 'app/components';
 import {useTranslation} from 'app/i18n';
 import {useAvailableBytes, useConnection, useRecordsById, useUploadProgress} from 'app/store';
 import {computeConfirmedRatio, isFailed, isOutgoing, isReady, isReplacement} from 'core/uploads/upload';
+import {useMediaStateLabel} from 'app/screens/media/useMediaStateLabel';
 import {describeScreens} from './useShowOnScreen';
 import {useUploadText} from './useUploadText';
 
@@ -46,6 +47,20 @@ function TransferStatus({upload}) {
     );
 }
 
+function ConversionStatus({media}) {
+    const getStateLabel = useMediaStateLabel();
+    const label = getStateLabel(media);
+
+    return (
+        <>
+            <ProgressBar ratio={media.conversionProgress} label={label} testID="conversion-progress" />
+            <Text variant="caption" color="textSecondary" testID="upload-status">
+                {label}
+            </Text>
+        </>
+    );
+}
+
 function FailureStatus({upload}) {
     const {describeFailure} = useUploadText();
     const screens = useRecordsById('screens', upload.targetScreenIds ?? []);
@@ -58,8 +73,8 @@ function FailureStatus({upload}) {
     );
 }
 
-/** `screenNames` are those of the screens that are set to show the upload's item, and `applyState` is their combined state. */
-export function UploadStatus({upload, screenNames, applyState}) {
+/** `screenNames` are those of the screens that are set to show the upload's item `media`, and `applyState` is their combined state. */
+export function UploadStatus({upload, media, screenNames, applyState}) {
     const {t} = useTranslation();
 
     if (isOutgoing(upload)) {
@@ -68,6 +83,10 @@ export function UploadStatus({upload, screenNames, applyState}) {
 
     if (isFailed(upload)) {
         return <FailureStatus upload={upload} />;
+    }
+
+    if (!isReady(upload) && !upload.isCancelledLate && media?.conversionProgress !== undefined) {
+        return <ConversionStatus media={media} />;
     }
 
     function getStatusProps() {

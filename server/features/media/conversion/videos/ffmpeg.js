@@ -46,3 +46,14 @@ export async function runFfmpegCommand(commandLine, signal, options) {
 
     return result;
 }
+
+/** Returns the `onStdout` option for an ffmpeg command with `-progress pipe:1`, whose output lasts `durationSec`. */
+export function createProgressParser(durationSec, onProgress) {
+    return (text) => {
+        const outputTimeUs = [...text.matchAll(/^out_time_us=(\d+)\n/gm)].at(-1)?.[1];
+
+        if (outputTimeUs && durationSec > 0) {
+            onProgress?.(outputTimeUs / 1e6 / durationSec);
+        }
+    };
+}

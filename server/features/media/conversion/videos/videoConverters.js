@@ -1,10 +1,12 @@
 import {computeRequiredRendition, UPRIGHT_FULL_HD_TARGET} from '@vitrina/contract';
 import {ConversionError} from '../conversionError.js';
+import {getDecoderThreadCount} from './codecThreads.js';
 import {getDemuxer} from './demuxers.js';
-import {formatInput, formatOptions, runFfmpegCommand} from './ffmpeg.js';
+import {createProgressParser, formatInput, formatOptions, runFfmpegCommand} from './ffmpeg.js';
 import {createAudioOptions, measureGainDb} from './loudness.js';
+import {verifyRemuxable} from './peakBitrate.js';
 import {isMediaDataTruncated} from './quickTimeBoxes.js';
-import {canRemux, createRemuxOptions, createTranscodeOptions} from './videoEncoding.js';
+import {createRemuxOptions, createTranscodeOptions} from './videoEncoding.js';
 import {probeVideo} from './videoProbe.js';
 import {writeFirstFrame, writeVideoThumbnail} from './videoThumbnail.js';
 
@@ -44,10 +46,18 @@ async function probeSource({sourcePath, signal}) {
 }
 
 /** Runs `command` with the output `options`, and levels the sound. */
-export async function writeVideo({sourcePath, signal}, {command, video, options, outputPath}) {
+export async function writeVideo({sourcePath, signal, onProgress}, {command, video, options, outputPath}) {
     const audioOptions = createAudioOptions(await measureGainDb({sourcePath, signal}, video));
-    const commandLine = [...command, '-y', ...formatInput(sourcePath), ...formatOptions({...options, ...audioOptions}), outputPath];
-    const {stderr} = await runFfmpegCommand(commandLine, signal);
+    const commandLine = [
+        ...command,
+        '-y',
+        '-progress',
+        'pipe:1',
+        ...formatInput(sourcePath),
+        ...formatOptions({...options, ...audioOptions}),
+        outputPath,
+    ];
+    const {stderr} = await runFfmpegCommand(commandLine, signal, {onStdout: createProgressParser(video.durationSec, onProgress)});
 
     assertNotTruncated(video, TRUNCATION_ERROR.test(stderr));
 }
@@ -88,7 +98,7 @@ export async function remuxVideo(input) {
         return [{width, height}, thumbnailSize, frameSize];
     }
 
-    if (!canRemux(video, computePrimaryFormat(video))) {
+    if (!(await verifyRemuxable(input, video, computePrimaryFormat(video)))) {
         return null;
     }
 
@@ -106,7 +116,7 @@ export async function remuxVideo(input) {
 
 /** Encoding runs at a low CPU priority, and that of a long video at the lowest, so requests and shorter jobs go first. */
 export function getEncoderCommand(video) {
-    return ['nice', '-n', isShortVideo(video) ? '5' : '19', 'ffmpeg'];
+    return ['nice', '-n', isShortVideo(video) ? '5' : '19', 'ffmpeg', ...formatOptions({threads: getDecoderThreadCount(video)})];
 }
 
 async function transcodeProbedVideo(input, video) {

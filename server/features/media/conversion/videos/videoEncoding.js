@@ -1,4 +1,5 @@
 import {computeViewportSize} from '@vitrina/contract';
+import {createEncoderThreadOptions} from './codecThreads.js';
 import {createRateOptions, getDecoderLimits, getMaxFrameRate} from './decoderLimits.js';
 import {SAMPLE_RATE} from './loudness.js';
 import {HDR_TRANSFERS, listToneMappingFilters} from './toneMapping.js';
@@ -112,6 +113,7 @@ export function createTranscodeOptions(video, format) {
         'c:v': 'libx264',
         preset: 'veryfast',
         crf: 20,
+        ...createEncoderThreadOptions(format),
         ...createRateOptions(format, video.durationSec),
         colorspace: 'bt709',
         color_primaries: 'bt709',

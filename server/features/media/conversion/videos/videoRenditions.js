@@ -1,6 +1,7 @@
 import {measureGainDb} from './loudness.js';
+import {verifyRemuxable} from './peakBitrate.js';
 import {computePrimaryFormat, getEncoderCommand, transcodeVideo, writeVideo} from './videoConverters.js';
-import {canRemux, createRemuxOptions, createTranscodeOptions} from './videoEncoding.js';
+import {createRemuxOptions, createTranscodeOptions} from './videoEncoding.js';
 import {probeVideo} from './videoProbe.js';
 import {writeFirstFrame} from './videoThumbnail.js';
 
@@ -15,7 +16,8 @@ export const videoRenderer = {
     renderRendition: ({originalKey, format, signal, withLocalFile, writeRenditions}) =>
         withLocalFile(originalKey, async (sourcePath) => {
             const video = await probeVideo(sourcePath, signal);
-            const options = canRemux(video, format) ? createRemuxOptions(video) : createTranscodeOptions(video, format);
+            const isRemuxable = await verifyRemuxable({sourcePath, signal}, video, format);
+            const options = isRemuxable ? createRemuxOptions(video) : createTranscodeOptions(video, format);
 
             return writeRenditions([{kind: 'variant', format: 'mp4', bakedRotation: format.rotation}], async ([{path}]) => {
                 await writeVideo({sourcePath, signal}, {command: getEncoderCommand(video), video, options, outputPath: path});
@@ -29,7 +31,7 @@ export const videoRenderer = {
         withLocalFile(primary.key, async (sourcePath) => {
             const video = await probeVideo(sourcePath, signal);
 
-            if (!canRemux(video, computePrimaryFormat(video))) {
+            if (!(await verifyRemuxable({sourcePath, signal}, video, computePrimaryFormat(video)))) {
                 const {renditions} = await withLocalFile(originalKey, (path) =>
                     transcodeVideo({sourcePath: path, signal, writeRenditions}),
                 );

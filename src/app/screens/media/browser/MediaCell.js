@@ -6,6 +6,7 @@ import {useRecord} from 'app/store';
 import {createUseStyles, RADII, SPACING} from 'app/theme';
 import {getMediaState} from 'core/media/mediaState';
 import {MediaThumbnail} from '../MediaThumbnail';
+import {useMediaStateLabel} from '../useMediaStateLabel';
 import {FolderLocation} from './FolderLocation';
 
 function MediaTile({media, checked, highlighted, showsSize, children, ...touchableProps}) {
@@ -34,6 +35,7 @@ function MediaTile({media, checked, highlighted, showsSize, children, ...touchab
 function MediaRow({media, checked, children, ...rowProps}) {
     const {t} = useTranslation();
     const {formatBytes, formatDate} = useFormatters();
+    const getStateLabel = useMediaStateLabel();
     const state = getMediaState(media);
     const properties = [
         t([`media.types.${media.type}`, 'common.unknownValue']),
@@ -51,9 +53,7 @@ function MediaRow({media, checked, children, ...rowProps}) {
             leading={<MediaThumbnail media={media} />}
             trailing={checked !== undefined && <CheckMark checked={checked} />}
             chevron="none">
-            {state !== 'ready' && (
-                <Status label={t([`media.states.${state}`, 'common.unknownValue'])} tone={state === 'failed' ? 'error' : 'info'} />
-            )}
+            {state !== 'ready' && <Status label={getStateLabel(media)} tone={state === 'failed' ? 'error' : 'info'} />}
             {children}
         </ListRow>
     );

@@ -5,12 +5,14 @@ import {getMediaFailureMessage, useTranslation} from 'app/i18n';
 import {useActions, useUploads} from 'app/store';
 import {getMediaState, isMediaPending} from 'core/media/mediaState';
 import {isReady, isReplacement} from 'core/uploads/upload';
+import {useMediaStateLabel} from 'app/screens/media/useMediaStateLabel';
 
 /** Says why a file is not ready or why its latest update failed, unless the upload queue's row for a replacement does. */
 export function FileStateNotice({media, onReplace}) {
     const {t} = useTranslation();
     const {updateMedia} = useActions();
     const [dismissFailure] = useWriteAction(() => updateMedia(media.id, {failureCode: null}));
+    const getStateLabel = useMediaStateLabel();
     const state = getMediaState(media);
     const isBeingReplaced = useUploads().some((upload) => upload.mediaId === media.id && isReplacement(upload) && !isReady(upload));
 
@@ -40,7 +42,7 @@ export function FileStateNotice({media, onReplace}) {
         isMediaPending(media) && (
             <Notice
                 icon={faArrowsRotate}
-                title={t('mediaDetail.detail.processing.title')}
+                title={media.conversionProgress === undefined ? t('mediaDetail.detail.processing.title') : getStateLabel(media)}
                 message={state === 'updating' ? t('mediaDetail.detail.updating') : t('mediaDetail.detail.processing.message')}
                 testID="media-processing"
             />

@@ -33,7 +33,10 @@ test('a capture gets a readable name and moves from uploading through processing
     expectStatus('2 of 4 MB');
     await runAndFlush(releaseRequest);
     expectStatus('Processing…');
-    await finishProcessing(app);
+    await finishProcessing(app, {conversionProgress: 0.42});
+    expectStatus('Processing · 42%');
+    expect(screen.getByTestId('conversion-progress')).toHaveAccessibilityValue({now: 42});
+    await finishProcessing(app, {status: 'ready', conversionProgress: undefined});
     expectStatus('Ready');
     expect(screen.queryByTestId('toast')).toBeNull();
     await pressControl('uploads-dismiss');
