@@ -7,7 +7,7 @@ import {getResolution, hasVideoPlane} from './display/panel.js';
 import {fetchResumable} from './offline/fetchResumable.js';
 import {openFileStore} from './offline/fileStore.js';
 import {loadMediaLibrary} from './offline/mediaLibrary.js';
-import {startOfflineSupport} from './offline/offlineSupport.js';
+import {createOfflineSupport} from './offline/offlineSupport.js';
 import {createStorageQuota, estimateStorage} from './offline/storageQuota.js';
 import {openStore} from './offline/store.js';
 import {createPlayback} from './playback/playback.js';
@@ -67,7 +67,7 @@ async function startPlayer() {
         }),
         sendMessage: sendStatus,
     });
-    const offlineSupport = startOfflineSupport({onCapabilityChange: statusReporter.reportChange});
+    const offlineSupport = createOfflineSupport({onCapabilityChange: statusReporter.reportChange});
     const playback = createPlayback({
         clock,
         playLog,
@@ -131,6 +131,8 @@ async function startPlayer() {
     window.addEventListener('resize', screenshotReporter.reportChange);
     window.addEventListener('pagehide', playLog.saveProgress);
     await session.startSession();
+    // Last, so that the request for a pairing code gets the connection that is already open.
+    offlineSupport.registerWorker();
 }
 
 document.querySelectorAll('.brand-mark').forEach((element) => element.append(createIcon(BRAND_MARK_PATH)));

@@ -171,7 +171,7 @@ test('without a network, goes black at closing, and wakes after a daylight savin
     await player.page.clock.fastForward('01:00');
 
     const {secondsPlayed} = await waitUntil(async () => {
-        const {totals} = await operator.get(`/reports/summary?from=2001-03-24&to=2001-03-24&screenId=${player.screen.id}`);
+        const {totals} = await operator.get(`/reports/summary?from=2001-03-24&to=2001-03-25&screenId=${player.screen.id}`);
 
         return totals.secondsPlayed >= 60 && totals;
     });

@@ -1,5 +1,5 @@
 /** Stores the page, so that it starts without a network. Browsers allow that only in a secure context. */
-export function startOfflineSupport({onCapabilityChange}) {
+export function createOfflineSupport({onCapabilityChange}) {
     let isCapable = Boolean(navigator.serviceWorker);
 
     // Registering an installed worker again succeeds without a network, so a rejection means that there is none.
@@ -9,10 +9,12 @@ export function startOfflineSupport({onCapabilityChange}) {
         onCapabilityChange();
     }
 
-    if (isCapable) {
-        navigator.serviceWorker.register('/player/service-worker.js', {scope: '/player'}).catch(handleRegistrationError);
-        navigator.storage.persist();
+    function registerWorker() {
+        if (isCapable) {
+            navigator.serviceWorker.register('/player/service-worker.js', {scope: '/player'}).catch(handleRegistrationError);
+            navigator.storage.persist();
+        }
     }
 
-    return {isCapable: () => isCapable};
+    return {registerWorker, isCapable: () => isCapable};
 }
