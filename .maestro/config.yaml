@@ -9,5 +9,6 @@ executionOrder:
         - pair-screen
         - rotate-screen
         - upload-and-show
+        - crop-photo
         - create-playlist
         - view-reports

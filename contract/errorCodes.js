@@ -11,6 +11,7 @@ export const ERROR_STATUSES = Object.freeze({
     forbidden: 403,
     not_found: 404,
     command_unconfirmed: 409,
+    edit_conflict: 409,
     email_taken: 409,
     folder_cycle: 409,
     folder_not_empty: 409,

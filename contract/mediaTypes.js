@@ -9,6 +9,7 @@
  * @property {boolean} hasSnapshots `snapshotUrls` has a picture for each orientation.
  * @property {boolean} isLaidOutPerScreen Each rendition is drawn anew for the size of a screen, so their aspect ratios differ.
  * @property {boolean} isCropAllowedByDefault The `cropAllowed` of an item on which it was never set.
+ * @property {string[]} fileEdits The fields of `PATCH /media/{id}/edits` that apply to it.
  * @property {string[]} editableFields The fields of `PATCH /media/{id}` that it has beside those of every item.
  */
 
@@ -21,12 +22,13 @@ const DEFAULT_MEDIA_TYPE = {
     hasSnapshots: false,
     isLaidOutPerScreen: false,
     isCropAllowedByDefault: true,
+    fileEdits: [],
     editableFields: [],
 };
 
 const MEDIA_TYPES = {
-    image: {...DEFAULT_MEDIA_TYPE, isFile: true, isPicture: true, isRotatable: true},
-    video: {...DEFAULT_MEDIA_TYPE, isFile: true, hasOwnDuration: true},
+    image: {...DEFAULT_MEDIA_TYPE, isFile: true, isPicture: true, isRotatable: true, fileEdits: ['crop']},
+    video: {...DEFAULT_MEDIA_TYPE, isFile: true, hasOwnDuration: true, fileEdits: ['trim', 'isMuted']},
     webpage: {...DEFAULT_MEDIA_TYPE, hasSnapshots: true, editableFields: ['url', 'hideOverlays']},
     sign: {...DEFAULT_MEDIA_TYPE, isPicture: true, isLaidOutPerScreen: true, isCropAllowedByDefault: false, editableFields: ['sign']},
 };

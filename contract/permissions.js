@@ -39,6 +39,7 @@ export const ROLES_BY_ACTION = Object.freeze({
     'me.update': ALL_ROLES,
     'media.create': EDITORS,
     'media.delete': EDITORS,
+    'media.edit': EDITORS,
     'media.move': EDITORS,
     'media.replaceFile': EDITORS,
     'media.retry': EDITORS,

@@ -4,6 +4,7 @@ import {MEDIA_TYPE_NAMES} from '../mediaTypes.js';
 import {normalizeWebUrl} from '../webUrl.js';
 import {createIdListSchema, describeIssue, idSchema, nameSchema, sharedRecordSchema, textSchema} from './fields.js';
 import {focalPointSchema} from './geometry.js';
+import {mediaEditsSchema, uneditedFileSchema} from './mediaEdits.js';
 import {signRequestSchema, signSchema, storedSignSchema} from './signs.js';
 
 const URL_MESSAGES = {
@@ -64,6 +65,12 @@ export const mediaItemSchema = sharedRecordSchema.extend({
     conversionProgress: z.number().optional(),
     // Why the item failed or, on a ready item, why its latest update did.
     failureCode: z.string().nullable(),
+    // Absent without any. While `updatePending`, they are the requested ones.
+    edits: mediaEditsSchema.optional(),
+    // Absent when `url` is that file and no edit or rotation is pending.
+    unedited: uneditedFileSchema.optional(),
+    // Absent until `POST /media/{id}/frame-strip` has made it.
+    frameStripUrl: z.string().optional(),
     // Signs only.
     sign: storedSignSchema.optional(),
 });

@@ -22,6 +22,8 @@ export const ACTION_BY_ROUTE = {
     'PATCH /media/:id': 'media.update',
     'DELETE /media/:id': 'media.delete',
     'PUT /media/:id/file': 'media.replaceFile',
+    'PATCH /media/:id/edits': 'media.edit',
+    'POST /media/:id/frame-strip': 'media.edit',
     'POST /media/:id/retry': 'media.retry',
     'POST /media/:id/rotate': 'media.rotate',
     'POST /playlists': 'playlists.create',

@@ -260,6 +260,11 @@ function createRequestsByAccess({operator, ids, image, plays, invitationToken, p
             ],
             'PUT /media/:id/file': {params: {id: mediaId}, query: {baseRevision: '1000000'}, upload: {}},
             'POST /media/:id/rotate': {params: {id: mediaId}, body: {degrees: 90}},
+            'PATCH /media/:id/edits': [
+                {params: {id: mediaId}, body: {crop: {x: 0.25, y: 0, width: 0.5, height: 1}, isMuted: false, baseRevision: 1_000_000}},
+                {params: {id: mediaId}, body: {trim: {startSec: 1, endSec: 3}}, expectedStatus: 400},
+            ],
+            'POST /media/:id/frame-strip': {params: {id: mediaId}},
             'POST /media/:id/retry': {params: {id: webPageId}},
             'DELETE /media/:id': {params: {id: mediaId}, query: {force: true}},
             'POST /uploads': {headers: CREATION_HEADERS},

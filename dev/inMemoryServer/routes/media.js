@@ -6,11 +6,11 @@ import {
     getMediaType,
     mediaChangesSchema,
     mediaRequestSchema,
-    mediaRotationSchema,
     removeOverrideMedia,
 } from '@vitrina/contract';
 import {buildFolder, buildMedia} from '../factories.js';
 import {HttpError, HttpResponse, parseInput} from '../httpError.js';
+import {createMediaEditRoutes} from './mediaEdits.js';
 import {transformScreens} from './screens.js';
 import {createUploadHandlers} from './uploads.js';
 import {prepareSignFields} from './signs.js';
@@ -94,12 +94,7 @@ export function createMediaRoutes({database}) {
         'POST /uploads': (request) => new HttpResponse({status: 201, body: uploads.createUpload(request)}),
         'PATCH /uploads/:id': (request) => new HttpResponse({status: 204, headers: uploads.appendChunk(request)}),
         'PATCH /media/:id': ({id, body}) => updateMedia(id, parseInput(mediaChangesSchema, body)),
-        'POST /media/:id/rotate': ({id, body}) => {
-            parseInput(mediaRotationSchema, body);
-            getMediaWithCapability(id, 'isRotatable');
-
-            return database.updateRecord('media', id, {updatePending: true});
-        },
+        ...createMediaEditRoutes(database),
         'POST /media/:id/retry': ({id}) => database.updateRecord('media', id, {status: 'processing', failureCode: null}),
         'POST /media/move': ({body}) => {
             const {mediaIds, folderId} = parseInput(bulkMediaMoveSchema, body);

@@ -3,8 +3,28 @@ import {View} from 'react-native';
 
 const STYLES_BY_RESIZE_MODE = {contain: {objectFit: 'contain'}, cover: {objectFit: 'cover'}, stretch: {objectFit: 'fill'}};
 
-export function Video({uri, resizeMode = 'contain', paused, muted, repeat, controls, onLoad, onEnd, onError, style, testID}) {
+export function Video({
+    uri,
+    resizeMode = 'contain',
+    paused,
+    muted,
+    repeat,
+    controls,
+    seekTarget,
+    onLoad,
+    onProgress,
+    onEnd,
+    onError,
+    style,
+    testID,
+}) {
     const videoRef = useRef(null);
+
+    useEffect(() => {
+        if (seekTarget) {
+            videoRef.current.currentTime = seekTarget.positionSec;
+        }
+    }, [seekTarget]);
 
     useEffect(() => {
         if (paused) {
@@ -28,6 +48,7 @@ export function Video({uri, resizeMode = 'contain', paused, muted, repeat, contr
                 playsInline
                 data-testid={testID}
                 onLoadedData={() => onLoad?.()}
+                onTimeUpdate={({target}) => onProgress?.({currentTime: target.currentTime})}
                 onEnded={() => onEnd?.()}
                 onError={() => onError?.()}
             />

@@ -2,6 +2,7 @@ import {captureDashboard, captureSettings, captureSignIn, captureSignUp} from '.
 import {captureDeletedRecords, capturePlaylistConflict} from './concurrentEditFlows.js';
 import {captureDisplaySettings} from './displayFlows.js';
 import {captureConversion} from './conversionFlows.js';
+import {captureMediaEditors} from './mediaEditFlows.js';
 import {captureMedia, captureMediaWarnings, captureReplacement, captureUploads, captureWebPages} from './mediaFlows.js';
 import {capturePlayback} from './playerFlows.js';
 import {captureAssignment, capturePlaylists, captureReports} from './playlistFlows.js';
@@ -26,6 +27,7 @@ export const FLOWS = {
     pairing: capturePairing,
     playback: capturePlayback,
     media: captureMedia,
+    editors: captureMediaEditors,
     uploads: captureUploads,
     conversion: captureConversion,
     replacement: captureReplacement,

@@ -1,4 +1,6 @@
 import {registerConversionJobs} from './conversion/conversionJobs.js';
+import {registerFrameStripJob} from './editing/frameStrips.js';
+import {registerEditRoutes} from './editing/routes.js';
 import {readMediaItems} from './mediaItems.js';
 import {logMissingMedia} from './missingFiles.js';
 import {registerMediaRoutes} from './routes.js';
@@ -6,6 +8,7 @@ import {registerMediaRoutes} from './routes.js';
 export {ConversionError} from './conversion/conversionError.js';
 export {completeConversion, findConversionRow} from './conversion/conversionState.js';
 export {ENCODER_OPTIONS, limitSize, openImage, THUMBNAIL_SIZE} from './conversion/images/imageRendering.js';
+export {getFocalPoint} from './editing/editState.js';
 export {presentMediaItem} from './mediaItems.js';
 export {findMediaRow, listSignsUsingPhotos, readCommandMediaRow, updateMediaRow} from './mediaRows.js';
 export {formatPlayerSource, PLAYER_SOURCE_COLUMNS} from './mediaSource.js';
@@ -22,6 +25,8 @@ export const mediaFeature = {
         app.addHook('onClose', () => startupCheck);
         context.recordSources.set('media', {isShared: true, readRecords: (scope) => readMediaItems(context, scope, scope.ids)});
         registerConversionJobs(context);
+        registerFrameStripJob(context);
+        registerEditRoutes(app, context);
         await registerMediaRoutes(app, context);
     },
 };

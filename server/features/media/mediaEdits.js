@@ -3,7 +3,6 @@ import {getMediaType, MEDIA_TYPE_NAMES} from '@vitrina/contract';
 import {assertRecordsWritable} from '../../platform/commands/scopeRules.js';
 import {ApiError, createNotFoundError, createValidationError} from '../../platform/http/apiError.js';
 import {assertFolderExists} from '../folders/index.js';
-import {enqueueConversion, hasPendingOriginal} from './conversion/conversionState.js';
 import {
     deleteMediaRows,
     findMediaRows,
@@ -69,22 +68,6 @@ export async function moveMediaItems(command, {mediaIds, folderId}) {
     await assertFolderExists(command.transaction, command.actor, folderId);
 
     return updateMediaRows(command, rows, {folder_id: folderId});
-}
-
-/** Adds `degrees` to the item's rotation, including one that is still being rendered. */
-export async function rotateMedia(command, id, degrees) {
-    const row = await readCommandMediaRow(command, id);
-    const rotation = ((row.pending_rotation ?? row.original_rotation) + degrees) % 360;
-
-    if (!getMediaType(row).isRotatable) {
-        throw createValidationError([{field: 'id', message: `must refer to an image, got a ${row.type}`}]);
-    }
-
-    if (row.status !== 'ready' || hasPendingOriginal(row)) {
-        throw new ApiError('media_not_ready', `Media ${row.id} must be ready, with no replacement in progress`);
-    }
-
-    await updateMediaRow(command, row, await enqueueConversion(command, {type: row.type, rotation}));
 }
 
 /** Resolves to the row of the item once its conversion has ended, or as it is after UPDATE_TIMEOUT_MS. */

@@ -2,10 +2,11 @@ import {formatInstantSql} from '../../platform/database/instantSql.js';
 import {addRecordAccess} from '../../platform/database/recordAccess.js';
 import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {formatLimitSql, readPageByName} from '../../platform/http/pagination.js';
+import {EDIT_COLUMNS, formatEditFields} from './editing/editState.js';
 import {formatMediaSource, getThumbnailUrl, MEDIA_SOURCE_COLUMNS} from './mediaSource.js';
 
 const MEDIA_ITEM_COLUMNS = `${MEDIA_SOURCE_COLUMNS}, id, revision, folder_id, name, size_bytes, duration_sec, hide_overlays,
-    ${formatInstantSql('uploaded_at')} AS uploaded_at, status, update_pending, conversion_progress, sign`;
+    ${formatInstantSql('uploaded_at')} AS uploaded_at, status, update_pending, conversion_progress, sign, ${EDIT_COLUMNS}`;
 
 /** Converts a `media` row to a MediaItem. */
 export function formatMediaItem(row, files) {
@@ -24,6 +25,7 @@ export function formatMediaItem(row, files) {
         conversionProgress: row.conversion_progress ?? undefined,
         failureCode: row.failure_code,
         sign: row.sign ?? undefined,
+        ...formatEditFields(row, files),
         ...formatMediaSource(row, files),
     };
 }

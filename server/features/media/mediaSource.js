@@ -1,4 +1,5 @@
 import {getMediaType} from '@vitrina/contract';
+import {getFocalPoint} from './editing/editState.js';
 import {getSourceSize, KEYS_BY_KIND_COLUMN, PLAYABLE_RENDITIONS_COLUMN} from './renditions.js';
 import {TYPE_MODULES} from './types/index.js';
 
@@ -31,7 +32,7 @@ export function formatMediaSource(row, files) {
         width,
         height,
         cropAllowed: isCropAllowed(row),
-        focalPoint: row.focal_point,
+        focalPoint: getFocalPoint(row),
         backdrop: formatBackdrop(row, files),
         ...TYPE_MODULES[type].formatSource?.(row, files),
     };

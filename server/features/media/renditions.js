@@ -5,7 +5,7 @@ import {getMediaType} from '@vitrina/contract';
  *
  * @typedef {object} Rendition
  * @property {string} kind `original`; `primary`, the item's `url`; `variant`, made on demand; `superseded`, a former `url`; `thumbnail`;
- *     `frame`, the first of a video; `backdrop`; `landscape_snapshot` or `portrait_snapshot`.
+ *     `frame`, the first of a video; `backdrop`; `landscape_snapshot` or `portrait_snapshot`; `unedited` and `frame_strip`, for the editors.
  * @property {string} key
  * @property {number} sizeBytes
  * @property {number} [width] Of the stored pixels. Absent for an original.

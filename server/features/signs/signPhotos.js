@@ -1,5 +1,5 @@
 import {createNotFoundError} from '../../platform/http/apiError.js';
-import {enqueueSignRender, findMediaRow, listSignsUsingPhotos, updateMediaRow} from '../media/index.js';
+import {enqueueSignRender, findMediaRow, getFocalPoint, listSignsUsingPhotos, updateMediaRow} from '../media/index.js';
 
 const PICTURE_FIELDS = ['url', 'focalPoint'];
 
@@ -15,7 +15,7 @@ export async function runWithSignPhoto({database, mediaStore}, scope, sign, oper
         return operation();
     }
 
-    return mediaStore.withLocalFile(row.keys_by_kind.primary, (path) => operation({path, focalPoint: row.focal_point}));
+    return mediaStore.withLocalFile(row.keys_by_kind.primary, (path) => operation({path, focalPoint: getFocalPoint(row)}));
 }
 
 /** Renders a sign again when its photo changes. A sign whose photo is deleted, or replaced by a video, goes on without one. */

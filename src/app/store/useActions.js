@@ -13,7 +13,7 @@ import {useStoreContext} from 'app/store/StoreProvider';
  *   `removePlaylistItems(id, itemIds)`, `deletePlaylist(id)`
  * - Folders: `createFolder(request, idempotencyKey)`, `updateFolder(id, changes)`*, `deleteFolder(id)`
  * - Media: `createWebPage(request, idempotencyKey)`, `updateMedia(id, changes)`*, `rotateMedia(id, degrees)`, `retryMedia(id)`,
- *   `moveMedia(ids, folderId)`, `deleteMedia(ids, confirmedPlaylistIds, confirmedSignIds)`
+ *   `editMedia(id, changes)`, `requestFrameStrip(id)`, `moveMedia(ids, folderId)`, `deleteMedia(ids, confirmedPlaylistIds, confirmedSignIds)`
  * - Signs: `createSign(request, idempotencyKey)`, `updateSign(id, {base, local, chooseSide})`; `previewSign(request)`, which writes nothing
  * - Reports: `downloadPlaysCsv(query)`, which writes nothing
  * - Alerts: `markAlertRead(id)`*, which waits for a connection and never rejects; `markAllAlertsRead()`*

@@ -19,6 +19,19 @@ export function createMediaActions(store) {
         return resolveIfApplied(pendingWrite, {collection: media, id, isApplied});
     }
 
+    /** After `edit_conflict` the store has the other version, even when its event has not arrived. */
+    async function editMedia(id, changes) {
+        try {
+            return await mediaWriter.writeRecord(id, () => api.editMedia(id, changes));
+        } catch (error) {
+            if (error.code === 'edit_conflict') {
+                await mediaWriter.writeRecord(id, () => api.getRecord('media', id));
+            }
+
+            throw error;
+        }
+    }
+
     return {
         updateFolder: (id, changes) => {
             // An optimistic move could show a cycle of folders that the server is about to refuse.
@@ -34,6 +47,8 @@ export function createMediaActions(store) {
             }),
             moveMedia: (ids, folderId) => mediaWriter.writeRecords(ids, async () => (await api.moveMedia(ids, folderId)).items),
             rotateMedia: addIdempotencyKey(rotateMedia, {watchEffect: watchRotation, retryWindowMs: Infinity}),
+            editMedia,
+            requestFrameStrip: (id) => mediaWriter.writeRecord(id, () => api.requestFrameStrip(id)),
             retryMedia: (id) => mediaWriter.writeRecord(id, () => api.retryMedia(id)),
             async deleteMedia(ids, confirmedPlaylistIds, confirmedSignIds) {
                 await mediaWriter.deleteRecords(ids, () => api.deleteMedia(ids, confirmedPlaylistIds, confirmedSignIds));

@@ -137,6 +137,8 @@ export function createApiClient({sendRequest}) {
             callApi('POST', '/screens/stop-overrides', {body: {contentOverrides}, schema: stopOverridesResponseSchema}),
         rotateMedia: (id, degrees, idempotencyKey) =>
             callApi('POST', `/media/${id}/rotate`, {body: {degrees}, idempotencyKey, schema: mediaItemSchema}),
+        editMedia: (id, changes) => callApi('PATCH', `/media/${id}/edits`, {body: changes, schema: mediaItemSchema}),
+        requestFrameStrip: (id) => callApi('POST', `/media/${id}/frame-strip`, {body: {}, schema: mediaItemSchema}),
         retryMedia: (id) => callApi('POST', `/media/${id}/retry`, {body: {}, schema: mediaItemSchema}),
         previewSign: (body) => callApi('POST', '/signs/preview', {body, isReadOnly: true, schema: signPreviewSchema}),
         markAllAlertsRead: () => callApi('POST', '/alerts/read-all', {body: {}}),

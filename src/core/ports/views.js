@@ -30,6 +30,8 @@
  * @property {boolean} [repeat]
  * @property {boolean} [controls]
  * @property {() => void} [onLoad]
+ * @property {?{positionSec: number}} [seekTarget] Each new object seeks to its position.
+ * @property {(progress: {currentTime: number}) => void} [onProgress] The position in seconds, about 4 times a second during playback.
  * @property {() => void} [onEnd]
  * @property {() => void} [onError]
  * @property {object} [style]

@@ -15,6 +15,7 @@ const SWEEP_INTERVAL_MS = 2_000;
  * @param {object} input
  * @param {string} input.sourcePath The original, as a local file.
  * @param {number} input.rotation Clockwise degrees from the original to the item's upright picture.
+ * @param {?import('@vitrina/contract').MediaEdits} [input.edits]
  * @param {AbortSignal} input.signal
  * @param {(ratio: number) => void} [input.onProgress] Takes 0 to 1.
  * @param {import('./renditionWriter.js').RenditionWriter} input.writeRenditions
@@ -44,6 +45,7 @@ function runConversion(context, {task, row, signal}) {
                 task.convertFile({
                     sourcePath,
                     rotation: row.pending_rotation,
+edits: row.pending_edits,
                     signal,
                     onProgress,
                     writeRenditions,

@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import path from 'node:path';
-import {rotatePoint} from '@vitrina/contract';
 import {createSystemActor} from '../../../platform/commands/actors.js';
 import {runCommand} from '../../../platform/commands/runCommand.js';
 import {enqueueJob} from '../../../platform/jobs/enqueueJob.js';
+import {applyPendingEdits} from '../editing/editState.js';
 import {MEDIA_ROW_COLUMNS, updateMediaRow} from '../mediaRows.js';
 import {deletePendingOriginal, storeNextVersion} from '../renditions.js';
 import {findTypeByExtension, TYPE_MODULES} from '../types/index.js';
@@ -16,6 +16,7 @@ const IDLE_COLUMNS = {
     pending_size_bytes: 0,
     pending_file_revision: 0,
     pending_rotation: null,
+    pending_edits: null,
     update_pending: false,
 };
 
@@ -30,12 +31,12 @@ export function enqueueConversionJob(executor, taskName, {accountId, conversionI
 }
 
 /** Queues a conversion, and resolves to the columns that the command must store in the item. They supersede any earlier conversion. */
-export async function enqueueConversion({transaction, accountId}, {type, rotation}) {
+export async function enqueueConversion({transaction, accountId}, {type, rotation, edits = null}) {
     const conversionId = randomUUID();
 
     await enqueueConversionJob(transaction, TYPE_MODULES[type].conversionTasks[0].name, {accountId, conversionId});
 
-    return {conversion_id: conversionId, conversion_progress: null, pending_rotation: rotation, update_pending: true, failure_code: null};
+    return {conversion_id: conversionId, conversion_progress: null, pending_rotation: rotation, pending_edits: edits, update_pending: true, failure_code: null};
 }
 
 /** Like enqueueConversion, for a new original. An item that `isReady` keeps its current file until the conversion completes. */
@@ -84,19 +85,19 @@ export function storeConversionProgress(context, conversion, ratio) {
 export function completeConversion(context, conversion, {renditions, width, height, durationSec = null, backdropColor = null}) {
     return endConversion(context, conversion, async (command, row) => ({
         status: 'ready',
+        ...(await applyPendingEdits(command, row)),
         version: await storeNextVersion(command, row, renditions),
         width,
         height,
         duration_sec: durationSec,
         backdrop_color: backdropColor,
-        original_rotation: row.pending_rotation,
-        focal_point: row.focal_point && rotatePoint(row.focal_point, (row.pending_rotation - row.original_rotation + 360) % 360),
         ...(hasPendingOriginal(row) && {
             // The point belongs to the replaced picture.
             ...(row.update_pending && {focal_point: null}),
             type: getOriginalType(row.source_key),
             size_bytes: row.pending_size_bytes,
             file_revision: row.pending_file_revision,
+            edit_revision: row.revision + 1,
             uploaded_at: row.update_pending ? command.now : row.uploaded_at,
         }),
     }));

@@ -8,6 +8,7 @@ export const TRANSLATIONS = {
     media: {en: require('./media/en.json'), ro: require('./media/ro.json'), hu: require('./media/hu.json')},
     mediaActions: {en: require('./mediaActions/en.json'), ro: require('./mediaActions/ro.json'), hu: require('./mediaActions/hu.json')},
     mediaDetail: {en: require('./mediaDetail/en.json'), ro: require('./mediaDetail/ro.json'), hu: require('./mediaDetail/hu.json')},
+    mediaEditing: {en: require('./mediaEditing/en.json'), ro: require('./mediaEditing/ro.json'), hu: require('./mediaEditing/hu.json')},
     playlists: {en: require('./playlists/en.json'), ro: require('./playlists/ro.json'), hu: require('./playlists/hu.json')},
     reports: {en: require('./reports/en.json'), ro: require('./reports/ro.json'), hu: require('./reports/hu.json')},
     schedule: {en: require('./schedule/en.json'), ro: require('./schedule/ro.json'), hu: require('./schedule/hu.json')},

@@ -13,6 +13,7 @@ import {useDerivedValue, useRecord, useUploadProgress, useUploadQueue} from 'app
 import {SPACING, useIsCompactLayout} from 'app/theme';
 import {getShowingState, selectScreensShowing} from 'core/screens/contentOverrides';
 import {hasConflict, isAccepted, isFailed, isOutgoing, isReady, isReplacement, isRetryable} from 'core/uploads/upload';
+import {useEditAction} from 'app/screens/media/editors/EditSheet';
 import {useAddToPlaylist} from 'app/screens/playlists/picker/useAddToPlaylist';
 import {UploadStatus} from './UploadStatus';
 import {useDiscardUploads} from './useDiscardUploads';
@@ -76,6 +77,7 @@ export const UploadRow = memo(function MemoizedUploadRow({upload, showsVideoFram
     const {screenNames, applyState} = useShowingScreens(mediaId);
     const showOnScreen = useShowOnScreen();
     const addToPlaylist = useAddToPlaylist();
+    const editAction = useEditAction(media);
     const discardUploads = useDiscardUploads();
     const isCompact = useIsCompactLayout();
     const name = media?.name ?? upload.name;
@@ -83,6 +85,7 @@ export const UploadRow = memo(function MemoizedUploadRow({upload, showsVideoFram
     const handlers = {
         show: () => showOnScreen(mediaId),
         addToPlaylist: () => addToPlaylist([mediaId]),
+        edit: editAction?.onPress,
         dismiss: () => (isAccepted(upload) ? removeUploads([upload]) : discardUploads([upload])),
     };
 
@@ -107,6 +110,7 @@ export const UploadRow = memo(function MemoizedUploadRow({upload, showsVideoFram
             {value: 'show', icon: faTv, label: t('media.showOnScreen'), isWrite: true},
             // A video's default duration in a playlist is unknown until it is processed.
             isReady(upload) && {value: 'addToPlaylist', icon: faListUl, label: t('media.addToPlaylist'), isWrite: true},
+            editAction && {value: 'edit', icon: editAction.icon, label: editAction.label, isWrite: true},
             {value: 'dismiss', icon: faXmark, label: t('uploads.dismiss')},
         ];
 

@@ -17,3 +17,14 @@ test.each([
         ...expectedAudioProps,
     });
 });
+
+test('seeks once for each seekTarget', () => {
+    const seek = jest.fn();
+    const seekTarget = {positionSec: 4.5};
+
+    render(<Video uri="file:///a.mov" />, {createNodeMock: () => ({seek})});
+    screen.rerender(<Video uri="file:///a.mov" seekTarget={seekTarget} />);
+    screen.rerender(<Video uri="file:///a.mov" seekTarget={seekTarget} paused />);
+    screen.rerender(<Video uri="file:///a.mov" seekTarget={{positionSec: 4.5}} />);
+    expect(seek.mock.calls).toEqual([[4.5], [4.5]]);
+});

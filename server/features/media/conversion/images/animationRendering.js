@@ -1,4 +1,5 @@
 import fs from 'node:fs/promises';
+import {cropImage} from '../../editing/imageCropping.js';
 import {ConversionError} from '../conversionError.js';
 import {decodePixels, encodeOutputs, limitSize, openImage, RENDITION_SIZE, THUMBNAIL_SIZE} from './imageRendering.js';
 
@@ -47,17 +48,17 @@ async function rotateFrames(pipeline, {frameCount, rotation}) {
 
 /** Writes an animated rendition with the source's timing, and a still thumbnail. `plan.size` sets the frames' size before rotation. */
 export async function renderAnimation(plan) {
-    const {sourcePath, rotation, size} = plan;
+    const {sourcePath, rotation, crop, size} = plan;
 
     if (plan.image.format === 'gif' && isGifTruncated(await fs.readFile(sourcePath))) {
         throw new ConversionError('file_corrupt', 'The GIF ends inside a block');
     }
 
     const {pages: frameCount, delay, loop} = await openImage(sourcePath).metadata();
-    const frames = openImage(sourcePath, {animated: true, autoOrient: false});
+    const frames = await cropImage(openImage(sourcePath, {animated: true, autoOrient: false}), crop);
     const animation = size ? frames.resize(size.width, size.height, {fit: 'fill'}) : limitSize(frames, RENDITION_SIZE);
     // An animation often starts with an empty frame.
-    const middleFrame = openImage(sourcePath, {page: Math.floor(frameCount / 2), autoOrient: false});
+    const middleFrame = await cropImage(openImage(sourcePath, {page: Math.floor(frameCount / 2), autoOrient: false}), crop);
 
     await encodeOutputs(plan, {
         renditionPipeline: rotation === 0 ? animation : await rotateFrames(animation, {frameCount, rotation}),

@@ -1,4 +1,5 @@
-import {computeViewportSize} from '@vitrina/contract';
+import {computeCropRegion, computeViewportSize} from '@vitrina/contract';
+import {computeSourceCrop} from '../../editing/imageCropping.js';
 import {probeImage} from './imageProbe.js';
 import {runImageTask} from './imageProcessPool.js';
 
@@ -17,16 +18,17 @@ function selectRenditionFormat({format, isAnimated, hasAlpha}) {
     return hasAlpha || LOSSLESS_FORMATS.includes(format) ? 'png' : 'jpg';
 }
 
-async function writeOutputs({sourcePath, rotation, size, signal, writeRenditions}, image) {
+async function writeOutputs({sourcePath, rotation, edits, size, signal, writeRenditions}, image) {
+    const crop = computeSourceCrop({rotation, edits});
     const outputs = [
         {kind: 'primary', format: selectRenditionFormat(image)},
         {kind: 'thumbnail', format: image.hasAlpha ? 'png' : 'jpg'},
     ];
     const renditions = await writeRenditions(outputs, ([rendition, thumbnail]) =>
-        runImageTask('renderPlan', [{sourcePath, image, rotation, size, rendition, thumbnail}], {signal}),
+        runImageTask('renderPlan', [{sourcePath, image, rotation, crop, size, rendition, thumbnail}], {signal}),
     );
 
-    return {renditions, ...computeViewportSize(image, rotation)};
+    return {renditions, ...computeViewportSize(computeCropRegion(crop, image), rotation)};
 }
 
 /** The Converter for still images of an ordinary size. */

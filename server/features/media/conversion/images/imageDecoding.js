@@ -21,7 +21,9 @@ const HEADER_READERS = {'.bmp': readBmpHeader, '.svg': readSvgHeader};
 const DECODERS = {
     bmp: ({sourcePath}) => decodeBmp(sourcePath),
     svg: ({sourcePath, image}) => rasterizeSvg(sourcePath, image).catch(throwCorruptImageError),
-    heif: ({sourcePath}) => decodeHeif(sourcePath).catch(throwCorruptImageError),
+    // A crop is taken from the full resolution.
+    heif: ({sourcePath, image, crop}) =>
+        decodeHeif(sourcePath, crop ? Math.max(image.width, image.height) : undefined).catch(throwCorruptImageError),
 };
 
 async function readRasterHeader(sourcePath) {

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import {cropImage} from '../../editing/imageCropping.js';
 import {ConversionError} from '../conversionError.js';
 import {isDarkArtwork} from './darkArtwork.js';
 
@@ -80,14 +81,17 @@ export async function encodeOutputs({rendition, thumbnail}, {renditionPipeline, 
 
 /** Writes the rendition and the thumbnail of a still image: upright, 8-bit sRGB and without metadata. `source` is a path or a buffer. */
 export async function renderImage(source, plan) {
-    const openSource = (maxSize) => limitSize(openImage(source), maxSize).rotate(plan.rotation);
+    const openSource = async (maxSize) => limitSize(await cropImage(openImage(source), plan.crop), maxSize).rotate(plan.rotation);
 
     // The JPEG decoder can shrink by 8, which is faster than resizing. Anything else is decoded once for both outputs.
     if (plan.image.format === 'jpeg' && !plan.image.isProgressive) {
-        return encodeOutputs(plan, {renditionPipeline: openSource(RENDITION_SIZE), thumbnailPipeline: openSource(THUMBNAIL_SIZE)});
+        return encodeOutputs(plan, {
+            renditionPipeline: await openSource(RENDITION_SIZE),
+            thumbnailPipeline: await openSource(THUMBNAIL_SIZE),
+        });
     }
 
-    const {data, info} = await decodePixels(openSource(RENDITION_SIZE));
+    const {data, info} = await decodePixels(await openSource(RENDITION_SIZE));
     const flattenOptions = isDarkArtwork({data, info}) && {background: 'white'};
     const openPixels = () =>
         openImage(data, {raw: {width: info.width, height: info.height, channels: info.channels}}).flatten(flattenOptions);

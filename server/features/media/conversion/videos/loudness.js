@@ -1,3 +1,4 @@
+import {createTrimOptions} from '../../editing/videoTrimming.js';
 import {formatInput, formatOptions, runFfmpegCommand} from './ffmpeg.js';
 
 export const SAMPLE_RATE = 48_000;
@@ -12,14 +13,15 @@ const PEAK_LIMIT = 0.79;
 const STEREO_FILTER = `aformat=sample_fmts=fltp:sample_rates=${SAMPLE_RATE}:channel_layouts=stereo`;
 
 /** Resolves to the gain in dB that brings `audioStream` to TARGET_LUFS. It is 0 for near-silence, and without a stream. */
-export async function measureGainDb({sourcePath, signal}, {audioStream}) {
+export async function measureGainDb({sourcePath, signal}, {audioStream, trim}) {
     if (!audioStream) {
         return 0;
     }
 
     const filters = `${STEREO_FILTER},ebur128=metadata=1,ametadata=mode=print:key=lavfi.r128.I:file=-`;
     const outputOptions = formatOptions({map: `0:${audioStream.index}`, af: filters, f: 'null'});
-    const {stdout} = await runFfmpegCommand(['ffmpeg', ...formatInput(sourcePath), ...outputOptions, '-'], signal);
+    const input = formatInput(sourcePath, createTrimOptions(trim));
+    const {stdout} = await runFfmpegCommand(['ffmpeg', ...input, ...outputOptions, '-'], signal);
     // The filter prints the integrated loudness so far every 100 ms, and nothing for a shorter stream.
     const loudness = Number([...stdout.matchAll(/r128\.I=(\S+)/g)].at(-1)?.[1]);
 

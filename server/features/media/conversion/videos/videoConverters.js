@@ -1,4 +1,5 @@
 import {computeRequiredRendition, UPRIGHT_FULL_HD_TARGET} from '@vitrina/contract';
+import {applyVideoEdits, createSeekOptions, limitToTrim} from '../../editing/videoTrimming.js';
 import {ConversionError} from '../conversionError.js';
 import {getDecoderThreadCount} from './codecThreads.js';
 import {getDemuxer} from './demuxers.js';
@@ -37,24 +38,25 @@ function assertNotTruncated({durationSec}, isTruncated) {
     }
 }
 
-async function probeSource({sourcePath, signal}) {
+async function probeSource({sourcePath, edits, signal}) {
     const video = await probeVideo(sourcePath, signal);
 
     assertNotTruncated(video, getDemuxer(sourcePath) === 'mov' && (await isMediaDataTruncated(sourcePath)));
 
-    return video;
+    return applyVideoEdits(video, edits);
 }
 
 /** Runs `command` with the output `options`, and levels the sound. */
 export async function writeVideo({sourcePath, signal, onProgress}, {command, video, options, outputPath}) {
     const audioOptions = createAudioOptions(await measureGainDb({sourcePath, signal}, video));
+    const seekOptions = createSeekOptions(sourcePath, video.trim);
     const commandLine = [
         ...command,
         '-y',
         '-progress',
         'pipe:1',
-        ...formatInput(sourcePath),
-        ...formatOptions({...options, ...audioOptions}),
+        ...formatInput(sourcePath, seekOptions.input),
+        ...formatOptions({...options, ...audioOptions, ...seekOptions.output}),
         outputPath,
     ];
     const {stderr} = await runFfmpegCommand(commandLine, signal, {onStdout: createProgressParser(video.durationSec, onProgress)});
@@ -137,7 +139,7 @@ async function transcodeProbedVideo(input, video) {
         ];
     });
 
-    return {renditions, width: video.width, height: video.height, durationSec: encodedVideo.durationSec};
+    return {renditions, width: video.width, height: video.height, durationSec: limitToTrim(encodedVideo.durationSec, video.trim)};
 }
 
 /** The Converter for a short video. */

@@ -69,6 +69,7 @@ export function canRemux(video, format) {
         PLAYABLE_PIXEL_FORMATS.includes(videoStream.pix_fmt) &&
         !HDR_TRANSFERS.includes(videoStream.color_transfer) &&
         !WIDE_GAMUT_PRIMARIES.includes(videoStream.color_primaries) &&
+        !video.trim &&
         !video.isInterlaced &&
         !video.hasDisplayMatrix &&
         format.rotation === 0 &&

@@ -1,3 +1,4 @@
+import {applyVideoEdits} from '../../editing/videoTrimming.js';
 import {measureGainDb} from './loudness.js';
 import {verifyRemuxable} from './peakBitrate.js';
 import {computePrimaryFormat, getEncoderCommand, transcodeVideo, writeVideo} from './videoConverters.js';
@@ -13,9 +14,9 @@ const LOUDNESS_TOLERANCE_DB = 1;
  * @type {import('../../renditions.js').RenditionRenderer}
  */
 export const videoRenderer = {
-    renderRendition: ({originalKey, format, signal, withLocalFile, writeRenditions}) =>
+    renderRendition: ({row, originalKey, format, signal, withLocalFile, writeRenditions}) =>
         withLocalFile(originalKey, async (sourcePath) => {
-            const video = await probeVideo(sourcePath, signal);
+            const video = applyVideoEdits(await probeVideo(sourcePath, signal), row.edits);
             const isRemuxable = await verifyRemuxable({sourcePath, signal}, video, format);
             const options = isRemuxable ? createRemuxOptions(video) : createTranscodeOptions(video, format);
 

@@ -13,7 +13,7 @@ const MIN_PEAK_BRIGHTNESS = 96;
 const FRAME_SIZE = 1_920;
 
 /** Resolves to a PNG, which is empty when no frame follows `positionSec`. Uses `outputPath` as scratch space. */
-async function extractFrame({sourcePath, video, outputPath, signal}, {positionSec, maxSize}) {
+export async function extractFrame({sourcePath, video, outputPath, signal}, {positionSec, maxSize}) {
     const scaleFilter = [
         `scale='min(iw,${maxSize})':'min(ih,${maxSize})':force_original_aspect_ratio=decrease`,
         `in_color_matrix=${selectInputMatrix(video.videoStream)}:flags=bicubic+accurate_rnd+full_chroma_int`,

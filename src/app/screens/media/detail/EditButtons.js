@@ -11,6 +11,7 @@ import {useErrorToast, useOverlays, useUndoAction} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useActions} from 'app/store';
 import {useFontScale, useIsCompactLayout} from 'app/theme';
+import {useEditAction} from '../editors/EditSheet';
 import {useMoveMedia} from '../useMoveMedia';
 
 const FULL_TURN_DEGREES = 360;
@@ -40,6 +41,7 @@ export function EditButtons({media, onAddText, onReplace}) {
     const showErrorToast = useErrorToast();
     const createUndoAction = useUndoAction();
     const [moveItems, isMoving] = useMoveMedia();
+    const editAction = useEditAction(media);
 
     function promptRename() {
         return prompt({title: t('common.rename'), initialValue: media.name, onSubmit: (name) => updateMedia(media.id, {name})});
@@ -74,6 +76,7 @@ export function EditButtons({media, onAddText, onReplace}) {
                 onPress={() => moveItems([media.id])}
                 testID="media-move"
             />
+            {editAction && <EditButton {...editAction} testID="media-edit" />}
             {getMediaType(media).isRotatable && media.status === 'ready' && (
                 <EditButton
                     icon={faRotateRight}

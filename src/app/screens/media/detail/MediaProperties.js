@@ -7,12 +7,14 @@ export function MediaProperties({media}) {
     const {t} = useTranslation();
     const {formatBytes, formatDateTime, formatDuration} = useFormatters();
     const formatFolderPath = useFolderPathFormatter();
+    const appliedEdits = getMediaType(media).fileEdits.filter((field) => media.edits?.[field]);
 
     const properties = {
         type: t([`media.types.${media.type}`, 'common.unknownValue']),
         size: media.sizeBytes && formatBytes(media.sizeBytes),
         dimensions: media.width && `${media.width} × ${media.height}`,
         duration: media.durationSec && formatDuration(Math.ceil(media.durationSec)),
+        edits: appliedEdits.map((field) => t(`mediaEditing.applied.${field}`)).join(' · '),
         [getMediaType(media).isFile ? 'uploadedAt' : 'addedAt']: formatDateTime(media.uploadedAt),
         folder: formatFolderPath(media.folderId),
     };

@@ -1,0 +1,72 @@
+import {computeRotationDelta, computeViewportSize, convertPicturePoint, hasEdits} from '@vitrina/contract';
+
+/** The columns that formatEditFields reads, beside those of a MediaItem. */
+export const EDIT_COLUMNS = 'edits, pending_edits, unedited, original_rotation, pending_rotation';
+
+/** Returns the item's `rotation` and MediaEdits, including those that are still being rendered. */
+export function getRequestedEdits(row) {
+    return row.pending_edits
+        ? {rotation: row.pending_rotation, edits: row.pending_edits}
+        : {rotation: row.original_rotation, edits: row.edits};
+}
+
+export function getUneditedKey({keys_by_kind: keys}) {
+    return keys?.unedited ?? keys?.primary;
+}
+
+/** Returns the size and the duration of the file at getUneditedKey, and the item's rotation when that was rendered. */
+export function describeUneditedFile(row) {
+    return row.unedited ?? {width: row.width, height: row.height, durationSec: row.duration_sec, rotation: row.original_rotation};
+}
+
+function formatUneditedFile(row, files) {
+    const file = describeUneditedFile(row);
+    const rotation = computeRotationDelta(file.rotation, getRequestedEdits(row).rotation);
+
+    return {url: files.getFileUrl(getUneditedKey(row)), rotation, ...computeViewportSize(file, rotation), durationSec: file.durationSec};
+}
+
+/** Returns the MediaItem fields `edits`, `unedited` and `frameStripUrl`. */
+export function formatEditFields(row, files) {
+    const {edits} = getRequestedEdits(row);
+
+    return {
+        edits: hasEdits(edits) ? edits : undefined,
+        unedited: edits ? formatUneditedFile(row, files) : undefined,
+        frameStripUrl: files.getFileUrl(row.keys_by_kind?.frame_strip) ?? undefined,
+    };
+}
+
+const clampFraction = (value) => Math.min(1, Math.max(0, value));
+
+/** `focal_point` is outside the picture while a crop excludes it, so that it returns with a larger crop. */
+export function getFocalPoint({focal_point: point}) {
+    return point && {x: clampFraction(point.x), y: clampFraction(point.y)};
+}
+
+/** Moves the files that an edit does not change to the next version. The first edit keeps the `primary` as the `unedited` file. */
+async function retainUneditedFiles({transaction}, row) {
+    await transaction.query(
+        `UPDATE renditions SET version = version + 1, kind = CASE WHEN key = $3 THEN 'unedited' ELSE kind END
+         WHERE media_id = $1 AND version = $2 AND (key = $3 OR kind IN ('original', 'frame_strip'))`,
+        [row.id, row.version, hasEdits(row.pending_edits) ? getUneditedKey(row) : null],
+    );
+}
+
+/** Resolves to the columns that make the pending rotation and edits of `row` current. It must precede storeNextVersion. */
+export async function applyPendingEdits(command, row) {
+    const edits = hasEdits(row.pending_edits) ? row.pending_edits : null;
+    const previousPicture = {rotation: row.original_rotation, crop: row.edits?.crop};
+
+    if (row.pending_edits) {
+        await retainUneditedFiles(command, row);
+    }
+
+    return {
+        edits,
+        unedited: edits && describeUneditedFile(row),
+        original_rotation: row.pending_rotation,
+        focal_point:
+            row.focal_point && convertPicturePoint(row.focal_point, previousPicture, {rotation: row.pending_rotation, crop: edits?.crop}),
+    };
+}
