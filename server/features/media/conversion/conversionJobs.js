@@ -45,7 +45,7 @@ function runConversion(context, {task, row, signal}) {
                 task.convertFile({
                     sourcePath,
                     rotation: row.pending_rotation,
-edits: row.pending_edits,
+                    edits: row.pending_edits,
                     signal,
                     onProgress,
                     writeRenditions,

@@ -36,7 +36,14 @@ export async function enqueueConversion({transaction, accountId}, {type, rotatio
 
     await enqueueConversionJob(transaction, TYPE_MODULES[type].conversionTasks[0].name, {accountId, conversionId});
 
-    return {conversion_id: conversionId, conversion_progress: null, pending_rotation: rotation, pending_edits: edits, update_pending: true, failure_code: null};
+    return {
+        conversion_id: conversionId,
+        conversion_progress: null,
+        pending_rotation: rotation,
+        pending_edits: edits,
+        update_pending: true,
+        failure_code: null,
+    };
 }
 
 /** Like enqueueConversion, for a new original. An item that `isReady` keeps its current file until the conversion completes. */
