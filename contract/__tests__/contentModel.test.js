@@ -9,14 +9,17 @@ import {
     hasScheduleEnded,
     isScheduleLimitedToDaysOrHours,
     LIMITS,
+    listGroupPlaylistIds,
     MS_PER_MINUTE,
     resolveActiveContent,
     scheduleSchema,
 } from '../index.js';
 
-const OPTIONS = {seed: 16, numRuns: 600};
+const OPTIONS = {seed: 16, numRuns: 900};
 const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 const PLAYLIST_IDS = [...'abcd'];
+const GROUP_IDS = ['cluj', 'sibiu', 'windows'];
+const ASSIGNMENTS = GROUP_IDS.flatMap((groupId) => PLAYLIST_IDS.map((playlistId) => ({groupId, playlistId})));
 const TIMES = ['00:00', '01:30', '02:30', '03:30', '08:00', '13:00', '23:30'];
 // Each zone with a date on which its UTC offset changes, except for the last two, which have the extreme offsets.
 const TRANSITIONS = [
@@ -70,10 +73,13 @@ const scenarioArbitrary = fc.constantFrom(...TRANSITIONS).chain(([timeZone, base
                 fc.record({id: fc.constant(id), schedule: optionalSchedule, items: fc.array(itemArbitrary, {maxLength: 3})}),
             ),
         ),
+        // In the order in which they were made.
+        assignments: fc.shuffledSubarray(ASSIGNMENTS),
         screen: fc.record({
             timeZone: fc.constant(timeZone),
-            playlistId: fc.option(fc.constantFrom(...PLAYLIST_IDS)),
-            additionalPlaylistIds: fc.shuffledSubarray(PLAYLIST_IDS),
+            playlistId: fc.option(fc.constantFrom(...PLAYLIST_IDS), {freq: 2}),
+            additionalPlaylistIds: fc.oneof(fc.constant([]), fc.shuffledSubarray(PLAYLIST_IDS)),
+            groupIds: fc.shuffledSubarray(GROUP_IDS),
             operatingHours: optionalSchedule,
             closedBehavior: fc.constantFrom('play', 'black'),
             contentOverride: fc.option(overrideArbitrary),
@@ -100,12 +106,17 @@ function hasWeeklyGap(schedule, baseDate) {
     return EVERY_DAY.some((offset) => TIMES.some((time) => !isInIntervals(intervals, `${addCalendarDays(baseDate, offset)} ${time}`)));
 }
 
-function resolveModelContent({screen, playlists, instant, baseDate}) {
+function resolveModelContent({screen, playlists, assignments, instant, baseDate}) {
     const clockText = CLOCKS.get(screen.timeZone).format(instant);
     const isActive = (schedule) => !schedule || isInIntervals(listIntervals(schedule, baseDate), clockText);
     const listDueIds = (items) => items.filter((item) => item.mediaId !== 'failed' && isActive(item.schedule)).map(({mediaId}) => mediaId);
     const findPlaylist = (playlistId) => playlists.find(({id}) => id === playlistId);
-    const candidates = [screen.playlistId, ...screen.additionalPlaylistIds]
+    const findLastAssignmentIndex = (id) =>
+        assignments.findLastIndex(({playlistId, groupId}) => playlistId === id && screen.groupIds.includes(groupId));
+    const inheritedIds = PLAYLIST_IDS.filter((id) => findLastAssignmentIndex(id) >= 0).sort(
+        (left, right) => findLastAssignmentIndex(right) - findLastAssignmentIndex(left),
+    );
+    const candidates = [screen.playlistId, ...screen.additionalPlaylistIds, ...inheritedIds]
         .map(findPlaylist)
         .filter((candidate) => candidate && isActive(candidate.schedule) && listDueIds(candidate.items).length > 0);
     const playlist =
@@ -133,20 +144,23 @@ function resolveModelContent({screen, playlists, instant, baseDate}) {
 }
 
 test('a screen plays what the model plays, also around changes of daylight saving time', () => {
-    const countByType = {closed: 0, override: 0, playlist: 0, idle: 0};
+    const countByType = {closed: 0, override: 0, playlist: 0, groupPlaylist: 0, idle: 0};
 
     fc.assert(
         fc.property(scenarioArbitrary, (scenario) => {
-            const {screen, playlists, instant} = scenario;
+            const {screen, playlists, assignments, instant} = scenario;
+            const groupPlaylistIds = listGroupPlaylistIds(screen.groupIds, [...assignments].reverse());
             const expiresAt = screen.contentOverride?.expiresAt && new Date(screen.contentOverride.expiresAt).toISOString();
             const {type, mediaIds, playlist, basePlaylist} = resolveActiveContent({
-                screen: {...screen, contentOverride: screen.contentOverride && {...screen.contentOverride, expiresAt}},
+                screen: {...screen, groupPlaylistIds, contentOverride: screen.contentOverride && {...screen.contentOverride, expiresAt}},
                 getPlaylist: (playlistId) => playlists.find(({id}) => id === playlistId),
                 isMediaPlayable: (mediaId) => mediaId !== 'failed',
                 instant,
             });
 
-            countByType[type] += 1;
+            const isInherited = type === 'playlist' && ![screen.playlistId, ...screen.additionalPlaylistIds].includes(playlist.id);
+
+            countByType[isInherited ? 'groupPlaylist' : type] += 1;
             expect({type, mediaIds, loopId: (type === 'override' ? basePlaylist : playlist)?.id}).toEqual(resolveModelContent(scenario));
         }),
         OPTIONS,

@@ -5,13 +5,23 @@ import {createRouter} from './router.js';
 import {issueTokens} from './routes/auth.js';
 import {createTransport} from './transport.js';
 
-export {buildAlert, buildFolder, buildMedia, buildPlaylist, buildPlayRecord, buildScreen, buildUser, createId} from './factories.js';
+export {
+    buildAlert,
+    buildFolder,
+    buildGroup,
+    buildMedia,
+    buildPlaylist,
+    buildPlayRecord,
+    buildScreen,
+    buildUser,
+    createId,
+} from './factories.js';
 
 /**
  * A stand-in for the operator API with one account, for tests. It has no timers and runs no player or media job: a test makes those
  * changes with `insertRecord`, `updateRecord` and `deleteRecord`, which also send the events.
  *
- * @param {object} [data] Arrays of records from the factories: `users`, `screens`, `playlists`, `folders`, `media`, `alerts` and `plays`;
+ * @param {object} [data] Arrays of records from the factories: `users`, `screens`, `playlists`, `groups`, `folders`, `media`, `alerts` and `plays`;
  *     and the dashboard's `playsPerHour`.
  */
 export function createInMemoryServer({playsPerHour = Array(24).fill(0), ...data} = {}) {

@@ -87,6 +87,13 @@ export const PLAYLISTS = [
     },
 ];
 
+/** A member gets `playlistName` through the group, and not as its own. */
+export const GROUPS = [
+    {name: 'Dining', screenNames: ['Breakfast room', 'Café counter', 'Restaurant', 'Terrace', 'Wine bar']},
+    {name: 'Ground floor', screenNames: ['Café counter', 'Lift lobby', 'Lobby', 'Reception', 'Shop window']},
+    {name: 'Spa', screenNames: ['Pool', 'Spa entrance'], playlistName: 'Spa and pool'},
+];
+
 export const ALL_DAY = ['00:00', '24:00'];
 
 /**

@@ -14,6 +14,7 @@ import {
     SCREENS,
     TIME_ZONE,
 } from './hotel.js';
+import {seedGroups} from './seedGroups.js';
 
 function selectByNames(records, names) {
     return names.flatMap((name) => records.filter((record) => record.name === name));
@@ -60,13 +61,18 @@ async function seedClone({database}, screenId, player) {
 }
 
 /** Pairs and configures each of SCREENS. Resolves to them with their `id`, `playlists` and simulated `players`. */
-export function seedScreens(server, client, allPlaylists) {
+export async function seedScreens(server, client, allPlaylists) {
+    const allGroups = await seedGroups(client, allPlaylists);
+
     async function seedScreen(screen) {
         const {name, resolution = '1920x1080', playerVersion = LATEST_PLAYER_VERSION, firstItemIndex = 0} = screen;
         const playlists = selectByNames(allPlaylists, screen.playlistNames);
-        const [playlistId, ...additionalPlaylistIds] = playlists.map((playlist) => playlist.id);
+        const groups = allGroups.filter(({screenNames}) => screenNames.includes(name));
+        const groupIds = groups.map((group) => group.id);
+        const ownPlaylists = playlists.filter((playlist) => !groups.some((group) => group.playlistId === playlist.id));
+        const [playlistId, ...additionalPlaylistIds] = ownPlaylists.map((playlist) => playlist.id);
         const {playerToken, pairingCode} = await client.post('/player/register', {playerVersion, resolution});
-        const {id} = await client.post('/screens/pair', {code: pairingCode, name, playlistId, timeZone: TIME_ZONE});
+        const {id} = await client.post('/screens/pair', {code: pairingCode, name, playlistId, groupIds, timeZone: TIME_ZONE});
         const player = {playerToken, playerVersion, resolution, firstItemIndex, fault: screen.fault};
         const contentOverride = createAppendedOverride(selectByNames(allPlaylists, [screen.appendedPlaylistName])[0]);
 

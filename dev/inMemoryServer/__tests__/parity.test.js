@@ -110,6 +110,29 @@ for (const [targetName, startTarget] of Object.entries({'in-memory server': star
             await expectResponse('not_found', `GET /screens/${createId()}`);
         });
 
+        test("gives a group's playlists to its members, the latest assigned first, until the group is deleted", async () => {
+            const media = await expectBody(201, 'POST /media', {body: {type: 'sign', sign: {template: 'notice', headline: 'Closed'}}});
+            const {id} = await pairScreen();
+            const group = await expectBody(201, 'POST /groups', {body: {name: 'Cluj', screenIds: [id]}});
+            const createPlaylist = async (fields) =>
+                (await expectBody(201, 'POST /playlists', {body: {name: 'Menu', items: [{mediaId: media.id}], ...fields}})).id;
+            const ownId = await createPlaylist({screenIds: [id]});
+            const firstId = await createPlaylist({groupIds: [group.id]});
+            const secondId = await createPlaylist({groupIds: [group.id], clearedPlaylistIds: [ownId]});
+            const readContent = async () => {
+                const {playlistId, groupIds, groupPlaylistIds} = await expectBody(200, `GET /screens/${id}`);
+
+                return [playlistId, groupIds, groupPlaylistIds];
+            };
+
+            assert.deepEqual(await readContent(), [null, [group.id], [secondId, firstId]]);
+            await expectResponse('not_found', `PATCH /screens/${id}`, {body: {addGroupIds: [createId()]}});
+            await expectResponse(204, `DELETE /groups/${group.id}`);
+            assert.deepEqual(await readContent(), [null, [], []]);
+            assert.deepEqual((await expectBody(200, `GET /playlists/${firstId}`)).groupIds, []);
+            await expectResponse(204, `DELETE /screens/${id}`);
+        });
+
         test('accepts a refresh token once, again only with the same Idempotency-Key, and not after sign-out', async () => {
             const {refreshToken} = await signIn(target.users[0]);
             const createOptions = (key) => ({body: {refreshToken}, headers: {'idempotency-key': key}});

@@ -3,6 +3,7 @@ import {captureDeletedRecords, capturePlaylistConflict} from './concurrentEditFl
 import {captureDisplaySettings} from './displayFlows.js';
 import {captureConversion} from './conversionFlows.js';
 import {captureMediaEditors} from './mediaEditFlows.js';
+import {captureGroups} from './groupFlows.js';
 import {captureMedia, captureMediaWarnings, captureReplacement, captureUploads, captureWebPages} from './mediaFlows.js';
 import {capturePlayback} from './playerFlows.js';
 import {captureAssignment, capturePlaylists, captureReports} from './playlistFlows.js';
@@ -24,6 +25,7 @@ export const FLOWS = {
     scheduled: captureScheduledPlaylists,
     display: captureDisplaySettings,
     closed: captureClosedHours,
+    groups: captureGroups,
     pairing: capturePairing,
     playback: capturePlayback,
     media: captureMedia,

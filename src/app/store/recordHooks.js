@@ -1,5 +1,5 @@
 // Records are read by subscription and not through one atom each, because recoil never releases an atom.
-// `name` is 'screens', 'playlists', 'folders', 'media' or 'alerts'. Lists are in name order; media and alerts are newest first.
+// `name` is 'screens', 'playlists', 'groups', 'folders', 'media' or 'alerts'. Lists are in name order; media and alerts are newest first.
 
 import isEqual from 'fast-deep-equal/es6';
 import {useCallback, useRef} from 'react';

@@ -8,6 +8,7 @@ import {useStoreContext} from 'app/store/StoreProvider';
  *
  * - Screens: `pairScreen(request, idempotencyKey)`, `updateScreen(id, changes)`*, `updateScreens(ids, changes)`*, `deleteScreen(id)`,
  *   `restartScreen(id)`, `restartScreens(ids)`, `identifyScreen(id)`, `stopIdentifyingScreen(id)`, `requestScreenshot(id)`
+ * - Groups: `createGroup(request, idempotencyKey)`, `updateGroup(id, changes)`*, `deleteGroup(id)`
  * - Overrides: `stopOverrides(contentOverrides)`, `restoreOverrides(stoppedOverrides)`
  * - Playlists: `createPlaylist(request, idempotencyKey)`, `updatePlaylist(id, changes)`, `appendPlaylistItems(id, mediaIds)`,
  *   `removePlaylistItems(id, itemIds)`, `deletePlaylist(id)`

@@ -1,4 +1,5 @@
 import {createAlertActions} from 'core/actions/alertActions';
+import {createGroupActions} from 'core/actions/groupActions';
 import {createMediaActions} from 'core/actions/mediaActions';
 import {createPlaylistActions} from 'core/actions/playlistActions';
 import {createScreenActions} from 'core/actions/screenActions';
@@ -10,6 +11,7 @@ import {downloadPlaysCsv} from 'core/reports/csvExport';
 export function createActions({store, pushService}) {
     return {
         ...createScreenActions(store),
+        ...createGroupActions(store),
         ...createPlaylistActions(store),
         ...createMediaActions(store),
         ...createSignActions(store),

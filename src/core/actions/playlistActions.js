@@ -7,10 +7,10 @@ export function createPlaylistActions(store) {
     const {playlists} = store.collections;
     const writer = createRecordWriter(store, 'playlists');
 
-    async function awaitSave(pendingSave, {screenIds}) {
+    async function awaitSave(pendingSave, {screenIds, groupIds}) {
         const playlist = await pendingSave;
 
-        if (screenIds) {
+        if (screenIds || groupIds) {
             refetchUnlessLive(store, 'screens');
         }
 

@@ -24,7 +24,8 @@ export function createScreenUpdateActions({api, collections: {screens}}, writer)
 
     function writeScreens(ids, changes, sendRequest) {
         // The server computes each screen's list, so an addition or a removal shows only with its response.
-        const optimisticChanges = applyScreenChanges({}, {...changes, addPlaylistIds: undefined, removePlaylistIds: undefined});
+        const {addPlaylistIds, removePlaylistIds, addGroupIds, removeGroupIds, ...fieldChanges} = changes;
+        const optimisticChanges = applyScreenChanges({}, fieldChanges);
 
         return writer.writeRecords(ids, () => trackFailure(ids, sendRequest), optimisticChanges);
     }

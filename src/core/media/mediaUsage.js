@@ -1,6 +1,5 @@
-import {isOverrideActive, listOverrideMediaIds} from '@vitrina/contract';
+import {isOverrideActive, listOverrideMediaIds, listScreenPlaylistIds} from '@vitrina/contract';
 import {getActiveContent, listDueMediaIds} from 'core/screens/screenContent';
-import {groupScreenIdsByPlaylist} from 'core/sync/selectors';
 
 /** Returns `{id, name, becomesEmpty}` for each playlist that has one of `mediaIds`. `becomesEmpty` means that it has no other item. */
 export function listUsingPlaylists(playlists, mediaIds) {
@@ -26,7 +25,7 @@ export function listShowingScreens({screens, playlistIds, mediaIds, getRecord, i
         playlistIds.filter((id) => getRecord('playlists', id)?.items.some(({mediaId}) => mediaIdSet.has(mediaId))),
     );
     // Evaluating a schedule is costly, so only the screens that refer to the items are resolved.
-    const candidateIds = new Set([...playlistIdSet].flatMap((id) => groupScreenIdsByPlaylist(screens).get(id) ?? []));
+    const hasCandidatePlaylist = (screen) => listScreenPlaylistIds(screen).some((id) => playlistIdSet.has(id));
     const isCandidateOverride = (override) =>
         playlistIdSet.has(override?.playlistId) || listOverrideMediaIds(override).some((id) => mediaIdSet.has(id));
 
@@ -34,7 +33,7 @@ export function listShowingScreens({screens, playlistIds, mediaIds, getRecord, i
         if (
             screen.status === 'offline' ||
             screen.isConnected === false ||
-            !(candidateIds.has(screen.id) || isCandidateOverride(screen.contentOverride))
+            !(hasCandidatePlaylist(screen) || isCandidateOverride(screen.contentOverride))
         ) {
             return false;
         }

@@ -3,32 +3,43 @@ import {
     assignPlaylist,
     getZonedTime,
     isOverrideActive,
+    listOwnPlaylistIds,
     listScreenPlaylistIds,
     rankScreenPlaylists,
+    unassignPlaylist,
 } from '@vitrina/contract';
 import {findOverlaps} from 'core/playlists/playlistOverlaps';
 import {planScreenChanges} from 'core/screens/playlistChoice';
 
 /**
  * @typedef {object} AssignmentEffect
- * @property {'full' | 'replaced' | 'overrideEnded' | 'hidden' | 'higherPriority' | 'lowerPriority' | 'noFallback'} type `full`: the
- *     screens have no room for the draft. `hidden`: the unscheduled `other` always precedes it. `noFallback`: it was their only
- *     unscheduled playlist.
+ * @property {'full' | 'replaced' | 'overrideEnded' | 'hidden' | 'hidesGroup' | 'higherPriority' | 'lowerPriority' | 'noFallback'} type
+ *     `full`: the screens have no room for the draft. `hidden`: the unscheduled `other` always precedes it. `hidesGroup`: it always precedes
+ *     `other`, which played through a group. `noFallback`: it was their only unscheduled playlist.
  * @property {{id: string, name: string}} [other] The playlist that is replaced, or has the higher or the lower priority.
  * @property {Array<{id: string, name: string}>} screens
  *
- * @typedef {{playlistId?: string, getRecord: Function, instant: number}} AssignmentContext `playlistId` is undefined for a new playlist.
+ * @typedef {{playlistId?: string, getRecord: Function, instant: number, clearedPlaylistIds?: string[]}} AssignmentContext `playlistId` is
+ *     undefined for a new playlist.
  */
 
 const UNSAVED_PLAYLIST_ID = 'unsaved';
-const EFFECT_ORDER = ['full', 'replaced', 'overrideEnded', 'hidden', 'higherPriority', 'lowerPriority', 'noFallback'];
+const EFFECT_ORDER = ['full', 'replaced', 'overrideEnded', 'hidden', 'hidesGroup', 'higherPriority', 'lowerPriority', 'noFallback'];
 
 /** Groups the screens on which a save has the same effect, so that it is computed once for each group. */
-function groupEquivalentScreens(screenIds, getRecord) {
+function groupEquivalentScreens(screenIds, getRecord, getExtraKey) {
     const groups = new Map();
 
     for (const screen of screenIds.map((id) => getRecord('screens', id)).filter(Boolean)) {
-        const groupKey = `${screen.timeZone} ${screen.playlistId} ${screen.additionalPlaylistIds} ${screen.contentOverride?.expiresAt}`;
+        const {timeZone, playlistId, additionalPlaylistIds, groupPlaylistIds, contentOverride} = screen;
+        const groupKey = [
+            timeZone,
+            playlistId,
+            additionalPlaylistIds,
+            groupPlaylistIds,
+            contentOverride?.expiresAt,
+            getExtraKey?.(screen),
+        ].join(' ');
 
         groups.set(groupKey, groups.get(groupKey) ?? []);
         groups.get(groupKey).push(screen);
@@ -79,6 +90,13 @@ export function planRetentionUpdates({schedule, addedScreenIds}, {playlistId = U
         .map(({screenIds, changes: {addPlaylistIds}}) => ({screenIds, changes: {addPlaylistIds}}));
 }
 
+/** Returns a function that tells how a screen has `draft` after the save: as its own, through an added group, or both. */
+function createRouteLookup({screenIds, addedMemberIds}) {
+    const [ownIdSet, addedMemberIdSet] = [new Set(screenIds), new Set(addedMemberIds)];
+
+    return ({id}) => ({isOwn: ownIdSet.has(id), isAddedMember: addedMemberIdSet.has(id)});
+}
+
 /** Returns a function that gives one of the draft's screens as the save leaves it, or null when it has no room. */
 function createScreenPredictor(draft, context) {
     const options = createRuleOptions(draft, context);
@@ -89,18 +107,32 @@ function createScreenPredictor(draft, context) {
         keepExisting: Boolean(schedule),
         replacedPlaylistIds: listReplacedPlaylistIds(draft, context),
     };
+    const getRoute = createRouteLookup(draft);
 
-    return (screen) => {
-        const addedScreenIds = listScreenPlaylistIds(screen).includes(playlistId) ? [] : [screen.id];
+    function predictOwnAssignment(screen) {
+        const addedScreenIds = listOwnPlaylistIds(screen).includes(playlistId) ? [] : [screen.id];
         const [retention] = planRetentionUpdates({schedule, addedScreenIds}, context);
         const preparedScreen = applyScreenChanges(screen, retention?.changes ?? {}, options);
 
         return preparedScreen && assignPlaylist(preparedScreen, assignment);
+    }
+
+    function predictGroupAssignment(screen) {
+        const groupPlaylistIds = [...new Set([playlistId, ...screen.groupPlaylistIds])];
+
+        return (context.clearedPlaylistIds ?? []).reduce(unassignPlaylist, {...screen, groupPlaylistIds});
+    }
+
+    return (screen) => {
+        const {isOwn, isAddedMember} = getRoute(screen);
+        const savedScreen = isOwn ? predictOwnAssignment(screen) : screen;
+
+        return savedScreen && isAddedMember ? predictGroupAssignment(savedScreen) : savedScreen;
     };
 }
 
-function listAffectedScreenIds({changes, screenIds, addedScreenIds}) {
-    return 'schedule' in changes ? screenIds : addedScreenIds;
+function listAffectedScreenIds({changes, screenIds, addedScreenIds, memberIds, addedMemberIds}) {
+    return [...new Set('schedule' in changes ? screenIds.concat(memberIds) : addedScreenIds.concat(addedMemberIds))];
 }
 
 /**
@@ -126,7 +158,13 @@ function listScreenEffects(screen, savedScreen, {wasUnscheduled, ...options}) {
 
     const savedIds = listScreenPlaylistIds(savedScreen);
     const playlists = rankScreenPlaylists(savedScreen, getPlaylist);
-    const fallback = playlists.find((other) => !other.schedule && (other === playlist || other.items.length > 0));
+    const isFallback = (other) => !other.schedule && (other === playlist || other.items.length > 0);
+    const [previousFallback, fallback] = [previousPlaylists, playlists].map((candidates) => candidates.find(isFallback));
+    const hidesGroup =
+        fallback === playlist &&
+        previousFallback !== playlist &&
+        previousFallback &&
+        !listOwnPlaylistIds(screen).includes(previousFallback.id);
     const overlaps = findOverlaps({...options, screen: savedScreen});
 
     return [
@@ -134,6 +172,7 @@ function listScreenEffects(screen, savedScreen, {wasUnscheduled, ...options}) {
         ...overlaps.map(({other, isWinning}) => ({type: isWinning ? 'lowerPriority' : 'higherPriority', other})),
         isOverrideActive(screen.contentOverride, instant) && !savedScreen.contentOverride && {type: 'overrideEnded'},
         !playlist.schedule && fallback !== playlist && {type: 'hidden', other: fallback},
+        hidesGroup && {type: 'hidesGroup', other: previousFallback},
         !isAdded && wasUnscheduled && !fallback && {type: 'noFallback'},
     ].filter(Boolean);
 }
@@ -148,8 +187,10 @@ export function findAssignmentEffects(draft, context) {
     const predictScreen = createScreenPredictor(draft, context);
     const options = {...createRuleOptions(draft, context), wasUnscheduled: !draft.storedFields.schedule};
     const effects = new Map();
+    const getRoute = createRouteLookup(draft);
+    const getRouteKey = (screen) => Object.values(getRoute(screen));
 
-    for (const screens of groupEquivalentScreens(listAffectedScreenIds(draft), context.getRecord)) {
+    for (const screens of groupEquivalentScreens(listAffectedScreenIds(draft), context.getRecord, getRouteKey)) {
         for (const {type, other} of listScreenEffects(screens[0], predictScreen(screens[0]), options)) {
             const effectKey = `${type} ${other?.id}`;
 

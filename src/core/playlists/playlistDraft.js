@@ -1,5 +1,6 @@
 import {computeTotalDurationSec, playlistChangesSchema} from '@vitrina/contract';
 import isEqual from 'fast-deep-equal/es6';
+import {listMembers} from 'core/groups/membership';
 import {buildRequestItems, normalizeDuration} from 'core/playlists/draftItems';
 import {describeConflict, mergeFields} from 'core/playlists/playlistMerge';
 
@@ -11,6 +12,9 @@ import {describeConflict, mergeFields} from 'core/playlists/playlistMerge';
  * @property {DraftFields} local The draft after the last edit.
  * @property {ConflictKey[]} conflictKeys The conflicts that were unresolved at the last edit.
  * @property {Assignment} assignment
+ * @property {IdEdits} groupAssignment
+ *
+ * @typedef {{addedIds: string[], removedIds: string[]}} IdEdits
  *
  * @typedef {object} Assignment
  * @property {string[]} addedIds
@@ -26,23 +30,28 @@ function subtractIds(ids, excludedIds) {
     return ids.filter((id) => !excludedIdSet.has(id));
 }
 
-/** @returns {Assignment} */
-export function createAssignment(storedIds, selectedIds, keepsOverlapping) {
-    return {addedIds: subtractIds(selectedIds, storedIds), removedIds: subtractIds(storedIds, selectedIds), keepsOverlapping};
+/** @returns {IdEdits} */
+export function createIdEdits(storedIds, selectedIds) {
+    return {addedIds: subtractIds(selectedIds, storedIds), removedIds: subtractIds(storedIds, selectedIds)};
 }
 
-/** Skips an added screen that has been unpaired since. */
-export function applyAssignment(storedIds, {addedIds, removedIds}, getRecord) {
+/** @returns {Assignment} */
+export function createAssignment(storedIds, selectedIds, keepsOverlapping) {
+    return {...createIdEdits(storedIds, selectedIds), keepsOverlapping};
+}
+
+/** Skips an added record of `collectionName` that has been deleted since. */
+export function applyAssignment(storedIds, {addedIds, removedIds}, getRecord, collectionName = 'screens') {
     if (addedIds.length === 0 && removedIds.length === 0) {
         return storedIds;
     }
 
-    return [...subtractIds(storedIds, removedIds), ...subtractIds(addedIds, storedIds).filter((id) => getRecord('screens', id))];
+    return [...subtractIds(storedIds, removedIds), ...subtractIds(addedIds, storedIds).filter((id) => getRecord(collectionName, id))];
 }
 
 /** @returns {DraftState} */
 export function createDraftState(fields) {
-    return {base: fields, local: fields, conflictKeys: [], assignment: EMPTY_ASSIGNMENT};
+    return {base: fields, local: fields, conflictKeys: [], assignment: EMPTY_ASSIGNMENT, groupAssignment: createIdEdits([], [])};
 }
 
 /**
@@ -73,6 +82,23 @@ export function buildContent({name, schedule, items}, getRecord) {
     return {name: name.trim(), schedule, items: buildRequestItems(items, (mediaId) => getRecord('media', mediaId))};
 }
 
+/** `memberIds` are the screens of `groupIds`, and `addedMemberIds` those of the groups that the draft adds. */
+function resolveGroups(groupAssignment, {storedGroupIds, screens, getRecord}) {
+    const groupIds = applyAssignment(storedGroupIds, groupAssignment, getRecord, 'groups');
+    const addedGroupIds = subtractIds(groupIds, storedGroupIds);
+    const [memberIds, addedMemberIds] = [groupIds, addedGroupIds].map((ids) => listMembers(screens, ids).map(({id}) => id));
+
+    return {
+        groupAssignment,
+        storedGroupIds,
+        groupIds,
+        addedGroupIds,
+        memberIds,
+        addedMemberIds,
+        areGroupsChanged: !isEqual(groupIds, storedGroupIds),
+    };
+}
+
 /**
  * Returns what the editor shows. `content` is its `fields` as a request, and `changes` those that differ from the stored ones.
  *
@@ -81,7 +107,7 @@ export function buildContent({name, schedule, items}, getRecord) {
  * @param {Playlist} [sources.playlist] Undefined when it is new or deleted.
  * @param {object[]} sources.sentContents The `content` of each save that the server may have applied without a response.
  */
-export function resolveDraft(state, {playlist, storedScreenIds, sentContents, getRecord}) {
+export function resolveDraft(state, {playlist, screens = [], storedScreenIds, sentContents, getRecord}) {
     const storedMediaIds = new Set(playlist?.items.map(({mediaId}) => mediaId));
     // The server removes deleted media from the playlist, so unknown media that is still in it has only not loaded yet.
     const hasMedia = ({mediaId}) => storedMediaIds.has(mediaId) || Boolean(getRecord('media', mediaId));
@@ -95,9 +121,11 @@ export function resolveDraft(state, {playlist, storedScreenIds, sentContents, ge
     const changedEntries = Object.entries(content).filter(([fieldName, value]) => !isEqual(value, storedContent[fieldName]));
     const screenIds = applyAssignment(storedScreenIds, state.assignment, getRecord);
     const isAssignmentChanged = !isEqual(screenIds, storedScreenIds);
+    const groupFields = resolveGroups(state.groupAssignment, {storedGroupIds: playlist?.groupIds ?? [], screens, getRecord});
 
     return {
         ...fields,
+        ...groupFields,
         storedFields,
         assignment: state.assignment,
         totalDurationSec: computeTotalDurationSec(content.items.filter(({durationSec}) => durationSec)),
@@ -107,7 +135,7 @@ export function resolveDraft(state, {playlist, storedScreenIds, sentContents, ge
         content,
         changes: Object.fromEntries(changedEntries),
         isAssignmentChanged,
-        isDirty: changedEntries.length > 0 || isAssignmentChanged,
+        isDirty: changedEntries.length > 0 || isAssignmentChanged || groupFields.areGroupsChanged,
         conflicts: [...new Set([...state.conflictKeys, ...conflictKeys])]
             .map((key) => playlist && describeConflict(key, fields, storedFields))
             .filter(Boolean),
@@ -117,8 +145,11 @@ export function resolveDraft(state, {playlist, storedScreenIds, sentContents, ge
 }
 
 /** Returns the result of `safeParse`. A playlist that the deletion of its media has emptied can still be removed from screens. */
-export function validateDraft({content, changes, isAssignmentChanged, addedScreenIds}) {
-    const isUnassignOnly = isAssignmentChanged && addedScreenIds.length === 0 && Object.keys(changes).length === 0;
+export function validateDraft({content, changes, isAssignmentChanged, addedScreenIds, areGroupsChanged, addedGroupIds}) {
+    const isUnassignOnly =
+        (isAssignmentChanged || areGroupsChanged) &&
+        addedScreenIds.length + addedGroupIds.length === 0 &&
+        Object.keys(changes).length === 0;
 
     return playlistChangesSchema.safeParse(isUnassignOnly ? {} : content);
 }

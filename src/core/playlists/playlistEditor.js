@@ -1,7 +1,14 @@
 import isEqual from 'fast-deep-equal/es6';
 import {listReplacedPlaylistIds, planRetentionUpdates} from 'core/playlists/affectedPlaylists';
 import {removeItem} from 'core/playlists/draftItems';
-import {applyAssignment, createAssignment, createDraftState, resolveDraft, validateDraft} from 'core/playlists/playlistDraft';
+import {
+    applyAssignment,
+    createAssignment,
+    createDraftState,
+    createIdEdits,
+    resolveDraft,
+    validateDraft,
+} from 'core/playlists/playlistDraft';
 import {copyPart, mergeFields} from 'core/playlists/playlistMerge';
 import {createObservable} from 'core/primitives/observable';
 import {groupScreenIdsByPlaylist} from 'core/sync/selectors';
@@ -9,6 +16,8 @@ import {groupScreenIdsByPlaylist} from 'core/sync/selectors';
 const OUTDATED_ERROR_CODES = ['playlist_conflict', 'not_found'];
 
 const getFields = ({name, schedule, items}) => ({name, schedule, items});
+const getGroupFields = ({areGroupsChanged, groupIds}, clearedPlaylistIds) =>
+    areGroupsChanged && {groupIds, ...(clearedPlaylistIds?.length > 0 && {clearedPlaylistIds})};
 
 /**
  * Holds the draft of one playlist and saves it.
@@ -26,14 +35,15 @@ export function createPlaylistEditor({store, actions, playlistId, suggestedName,
     const getPlaylist = () => getRecord('playlists', playlistId);
 
     function getDraft(draftState = state.getValue()) {
-        const storedScreenIds = groupScreenIdsByPlaylist(collections.screens.recordSet.getRecords()).get(playlistId) ?? [];
+        const screens = collections.screens.recordSet.getRecords();
+        const storedScreenIds = groupScreenIdsByPlaylist(screens).get(playlistId) ?? [];
         const sentContents = sentDrafts.map(({content}) => content);
 
-        return resolveDraft(draftState, {playlist: getPlaylist(), storedScreenIds, sentContents, getRecord});
+        return resolveDraft(draftState, {playlist: getPlaylist(), screens, storedScreenIds, sentContents, getRecord});
     }
 
     /** An overlay passes the draft that it opened with as `initialDraft`, so that a save made meanwhile is merged. */
-    function applyEdits({assignment, ...edits}, initialDraft) {
+    function applyEdits({assignment, groupAssignment, ...edits}, initialDraft) {
         const draft = getDraft();
         const base = initialDraft ?? draft;
         const {fields, conflictKeys} = mergeFields(base, {...base, ...edits}, draft);
@@ -43,6 +53,7 @@ export function createPlaylistEditor({store, actions, playlistId, suggestedName,
             local: fields,
             conflictKeys: [...draft.conflicts.map(({key}) => key), ...conflictKeys],
             assignment: assignment ?? draft.assignment,
+            groupAssignment: groupAssignment ?? draft.groupAssignment,
         });
     }
 
@@ -73,6 +84,7 @@ export function createPlaylistEditor({store, actions, playlistId, suggestedName,
                     local: {...getFields(draft), ...(side === 'remote' && copyPart(conflict.key, draft, draft.storedFields))},
                     conflictKeys: draft.conflicts.map(({key}) => key).filter((key) => key !== conflict.key),
                     assignment: draft.assignment,
+                    groupAssignment: draft.groupAssignment,
                 });
             }
         }
@@ -94,11 +106,14 @@ export function createPlaylistEditor({store, actions, playlistId, suggestedName,
         };
     }
 
-    async function createFromDraft(draft) {
+    async function createFromDraft(draft, clearedPlaylistIds) {
         sentDrafts.push(draft);
 
-        const playlist = await actions.createPlaylist({...draft.content, ...(await prepareAssignment(draft, []))}, idempotencyKey);
-        const isUnedited = sentDrafts.every(({content, screenIds}) => isEqual([content, screenIds], [draft.content, draft.screenIds]));
+        const request = {...draft.content, ...getGroupFields(draft, clearedPlaylistIds), ...(await prepareAssignment(draft, []))};
+        const playlist = await actions.createPlaylist(request, idempotencyKey);
+        const isUnedited = sentDrafts.every((sent) =>
+            ['content', 'screenIds', 'groupIds'].every((field) => isEqual(sent[field], draft[field])),
+        );
 
         if (isUnedited || !getRecord('playlists', playlist.id)) {
             return playlist;
@@ -112,12 +127,13 @@ export function createPlaylistEditor({store, actions, playlistId, suggestedName,
             ...createDraftState(getFields(sentDrafts[0])),
             local: getFields(draft),
             assignment: {...createAssignment(sentScreenIds, draft.screenIds, draft.assignment.keepsOverlapping), addedIds: draft.screenIds},
+            groupAssignment: createIdEdits(playlist.groupIds, draft.groupIds),
         });
 
-        return saveDraft();
+        return saveDraft({clearedPlaylistIds});
     }
 
-    async function updateFromDraft(draft) {
+    async function updateFromDraft(draft, clearedPlaylistIds) {
         const {updatedAt} = getPlaylist();
         // screenIds replaces the whole set, and an assignment made on a screen does not raise updatedAt, so the current set is read first.
         const assignmentFields =
@@ -130,7 +146,12 @@ export function createPlaylistEditor({store, actions, playlistId, suggestedName,
         // A failed update can still reach the server, which refuses it only after another one, so a reverted draft is sent too.
         const playlist =
             sentDrafts.length > 0
-                ? await actions.updatePlaylist(playlistId, {...draft.changes, ...assignmentFields, updatedAt})
+                ? await actions.updatePlaylist(playlistId, {
+                      ...draft.changes,
+                      ...assignmentFields,
+                      ...getGroupFields(draft, clearedPlaylistIds),
+                      updatedAt,
+                  })
                 : getPlaylist();
 
         sentDrafts = [];
@@ -139,7 +160,7 @@ export function createPlaylistEditor({store, actions, playlistId, suggestedName,
         return playlist;
     }
 
-    async function saveDraft({isRetry = false} = {}) {
+    async function saveDraft({clearedPlaylistIds, isRetry = false} = {}) {
         // Makes the merged draft `local`, which replaces this save's content if only an event confirms it.
         applyEdits({});
 
@@ -151,20 +172,20 @@ export function createPlaylistEditor({store, actions, playlistId, suggestedName,
         }
 
         try {
-            return await (isStored ? updateFromDraft(draft) : createFromDraft(draft));
+            return await (isStored ? updateFromDraft : createFromDraft)(draft, clearedPlaylistIds);
         } catch (error) {
             if (isRetry || !OUTDATED_ERROR_CODES.includes(error.code)) {
                 throw error;
             }
 
-            await Promise.all(['playlists', 'media', 'screens'].map((name) => collections[name].loader.refreshData()));
+            await Promise.all(['playlists', 'media', 'screens', 'groups'].map((name) => collections[name].loader.refreshData()));
 
-            const {deletedItemCount, addedScreenIds, schedule} = getDraft();
+            const {deletedItemCount, addedScreenIds, addedGroupIds, schedule} = getDraft();
             const hasNewDeletion = deletedItemCount > 0 || isStored !== Boolean(getPlaylist());
             // The schedule decides which playlists an assignment replaces.
-            const hasNewEffect = addedScreenIds.length > 0 && !isEqual(schedule, draft.schedule);
+            const hasNewEffect = addedScreenIds.length + addedGroupIds.length > 0 && !isEqual(schedule, draft.schedule);
 
-            return hasNewDeletion || hasNewEffect ? null : saveDraft({isRetry: true});
+            return hasNewDeletion || hasNewEffect ? null : saveDraft({clearedPlaylistIds, isRetry: true});
         }
     }
 
@@ -177,7 +198,10 @@ export function createPlaylistEditor({store, actions, playlistId, suggestedName,
         removeItem: removeDraftItem,
         /** Takes `[{conflict, side: 'local' | 'remote'}]`. A conflict whose values have changed since stays unresolved. */
         resolveConflicts,
-        /** Resolves to the saved playlist, or to null when the draft is invalid or has a change that the operator must see first. */
+        /**
+         * Takes `{clearedPlaylistIds}`, as in the API. Resolves to the saved playlist, or to null when the draft is invalid or has a change
+         * that the operator must see first.
+         */
         saveDraft,
     };
 }

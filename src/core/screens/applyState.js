@@ -86,7 +86,9 @@ export function findChangedGroup(previousScreen, screen) {
         return 'content';
     }
 
-    if (hasChanged('name', 'additionalPlaylistIds', ...PLAYER_SETTING_NAMES.filter((name) => name !== 'soundEnabled'))) {
+    if (
+        hasChanged('name', 'additionalPlaylistIds', 'groupPlaylistIds', ...PLAYER_SETTING_NAMES.filter((name) => name !== 'soundEnabled'))
+    ) {
         return 'settings';
     }
 

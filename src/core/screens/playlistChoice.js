@@ -21,10 +21,19 @@ export function planScreenChanges(screenIds, changes, getRecord, nowMs) {
 
 /** Returns `{screenIds, screen}` for each set of screens that play the same at all times. `screen` has the fields that decide that. */
 function groupScreensByContent(screens) {
-    const pickFields = ({timeZone, playlistId, additionalPlaylistIds, contentOverride, closedBehavior, operatingHours}) => ({
+    const pickFields = ({
         timeZone,
         playlistId,
         additionalPlaylistIds,
+        groupPlaylistIds,
+        contentOverride,
+        closedBehavior,
+        operatingHours,
+    }) => ({
+        timeZone,
+        playlistId,
+        additionalPlaylistIds,
+        groupPlaylistIds,
         contentOverride,
         ...(isDarkWhenClosed({closedBehavior, operatingHours}) && {closedBehavior, operatingHours}),
     });

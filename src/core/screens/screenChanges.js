@@ -40,11 +40,12 @@ export function countAdditionalPlaylists(screens) {
  */
 
 /** Returns the fields to which a ScreenWrite gave another value. */
-export function listWrittenFields({changes: {addPlaylistIds, removePlaylistIds, ...changes}, before, after}) {
+export function listWrittenFields({changes: {addPlaylistIds, removePlaylistIds, addGroupIds, removeGroupIds, ...changes}, before, after}) {
     const fields = [
         ...Object.keys(changes),
         'playlistId' in changes && 'contentOverride',
         (addPlaylistIds || removePlaylistIds) && 'additionalPlaylistIds',
+        (addGroupIds || removeGroupIds) && 'groupIds',
     ];
 
     return fields.filter((field) => field && !isEqual(before[field], after[field]));

@@ -1,3 +1,4 @@
+import {filterByGroup} from 'core/groups/membership';
 import {createNameMatcher} from 'core/sync/recordKeys';
 
 export const SCREEN_FILTERS = ['all', 'online', 'offline'];
@@ -5,10 +6,10 @@ export const SCREEN_FILTERS = ['all', 'online', 'offline'];
 /**
  * @param {Screen[]} screens In name order.
  * @returns {{screenIds: string[], counts: object, totalCount: number}} The matches with the failing and then the offline ones first, the
- *     number of matches of `query` under each filter, and the number of all screens. A pending screen counts only under `all`.
+ *     number of matches of `query` and `groupId` under each filter, and the number of all screens. A pending screen counts only under `all`.
  */
-export function filterScreens(screens, {filter, query}) {
-    const matchingScreens = screens.filter(createNameMatcher(query));
+export function filterScreens(screens, {filter, query, groupId}) {
+    const matchingScreens = filterByGroup(screens, groupId).filter(createNameMatcher(query));
     const counts = {all: matchingScreens.length, online: 0, offline: 0, pending: 0};
     const failingIds = [];
     const offlineIds = [];

@@ -10,7 +10,7 @@ const MIN_PREFETCH_INTERVAL_MS = 15 * MS_PER_MINUTE;
 // A report has a row for each screen and media item. A larger one is prefetched once per launch.
 const MAX_REPEATED_PREFETCH_ROWS = 1_000;
 
-const getEntryName = ({from, to, screenId, mediaId}) => ['report', from, to, screenId, mediaId].join(':');
+const getEntryName = ({from, to, screenId, mediaId, groupId}) => ['report', from, to, screenId, mediaId].concat(groupId ?? []).join(':');
 
 /**
  * One resource per report query. The most recently opened ones are retained, in memory and in the cache. The default report is always

@@ -10,7 +10,7 @@ const readValue = (record, field) => (typeof field === 'function' ? field(record
 /** For each resource that summarizes collections, the record fields that it depends on, as names or as functions of the record. */
 const DEPENDENCIES = {
     dashboard: {
-        screens: ['status', 'name', 'playlistId', 'additionalPlaylistIds', 'contentOverride', isFailing],
+        screens: ['status', 'name', 'playlistId', 'additionalPlaylistIds', 'groupPlaylistIds', 'contentOverride', isFailing],
         media: ['status', 'sizeBytes'],
         alerts: ['read'],
     },

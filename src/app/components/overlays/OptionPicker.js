@@ -47,7 +47,8 @@ export function OptionPicker({selectedValue, getRowProps, onClose, ...sheetProps
  *
  * @param {PickerProps & {selectedValues?: Array, confirmLabel?: string, allowsEmpty?: boolean, isWrite?: boolean, footer?: object}} props
  *     `footer`, or the result of `renderFooter(checkedValues)`, shows above the button. A checked value that is not among `options` counts
- *     only while `isLoading`.
+ *     only while `isLoading`. `renderShortcuts({checkedIds, setCheckedIds})` shows above the options. The Set `impliedValues` holds values that
+ *     show as checked for another reason, and are not part of the result.
  */
 export function MultiOptionPicker({
     selectedValues,
@@ -57,30 +58,35 @@ export function MultiOptionPicker({
     isLoading,
     footer,
     renderFooter,
+    renderShortcuts,
+    impliedValues,
     getRowProps,
     onClose,
     ...sheetProps
 }) {
     const {t} = useTranslation();
-    const {checkedIds, toggleId, getSelectAllAction} = useCheckedIds(selectedValues);
+    const {checkedIds, setCheckedIds, toggleId, getSelectAllAction} = useCheckedIds(selectedValues);
     const optionValues = new Set(sheetProps.options.map(({value}) => value));
     const checkedValues = [...checkedIds].filter((value) => isLoading || optionValues.has(value));
+    const isImplied = (value) => Boolean(impliedValues?.has(value)) && !checkedIds.has(value);
+    const selectedCount = new Set([...checkedValues, ...(impliedValues ?? [])]).size;
 
     function renderRow(option) {
         return (
             <CheckboxRow
                 {...buildRowProps(option, getRowProps)}
-                checked={checkedIds.has(option.value)}
+                disabled={option.disabled || isImplied(option.value)}
+                checked={checkedIds.has(option.value) || isImplied(option.value)}
                 onChange={() => toggleId(option.value)}
             />
         );
     }
 
     function renderSummary(matchingOptions) {
-        const enabledValues = matchingOptions.filter(({disabled}) => !disabled).map(({value}) => value);
+        const enabledValues = matchingOptions.filter(({value, disabled}) => !disabled && !isImplied(value)).map(({value}) => value);
         const action = enabledValues.length + checkedValues.length > 0 && getSelectAllAction(enabledValues, {testID: 'picker-select-all'});
 
-        return <SectionHeader title={t('common.selectedCount', {count: checkedValues.length})} action={action} />;
+        return <SectionHeader title={t('common.selectedCount', {count: selectedCount})} action={action} />;
     }
 
     return (
@@ -88,6 +94,7 @@ export function MultiOptionPicker({
             {...sheetProps}
             renderRow={renderRow}
             renderSummary={renderSummary}
+            shortcuts={renderShortcuts?.({checkedIds, setCheckedIds})}
             footer={
                 <>
                     {renderFooter?.(checkedValues) ?? footer}

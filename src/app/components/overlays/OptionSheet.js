@@ -21,7 +21,7 @@ function useMatchingOptions(options, query) {
 }
 
 /** The sheet of both pickers: as high as a few options, or tall, virtualized and searchable for many. */
-export function OptionSheet({options, renderRow, renderSummary, searchPlaceholder, emptyState, ...sheetProps}) {
+export function OptionSheet({options, renderRow, renderSummary, shortcuts, searchPlaceholder, emptyState, ...sheetProps}) {
     const {t} = useTranslation();
     const [query, setQuery] = useState('');
     const deferredQuery = useDeferredValue(query);
@@ -30,7 +30,18 @@ export function OptionSheet({options, renderRow, renderSummary, searchPlaceholde
 
     if (options.length <= MAX_OPTIONS_WITHOUT_SEARCH && query === '') {
         return (
-            <Sheet testID="picker" {...sheetProps} padded={false} toolbar={summary}>
+            <Sheet
+                testID="picker"
+                {...sheetProps}
+                padded={false}
+                toolbar={
+                    (shortcuts || summary) && (
+                        <>
+                            {shortcuts}
+                            {summary}
+                        </>
+                    )
+                }>
                 {options.length === 0 && emptyState}
                 {options.map((option) => (
                     <Fragment key={getOptionKey(option)}>{renderRow(option)}</Fragment>
@@ -47,6 +58,7 @@ export function OptionSheet({options, renderRow, renderSummary, searchPlaceholde
                 placeholder={searchPlaceholder ?? t('common.search')}
                 testID="picker-search"
             />
+            {shortcuts}
             {summary}
         </>
     );

@@ -1,4 +1,5 @@
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
+import {faMinus} from '@fortawesome/free-solid-svg-icons/faMinus';
 import {View} from 'react-native';
 import {createUseStyles, RADII} from 'app/theme';
 import {Icon} from '../basics/Icon';
@@ -11,7 +12,8 @@ export function CheckMark({checked, radio, style}) {
 
     return (
         <View style={[styles.mark, radio && styles.radio, checked && styles.checked, style]}>
-            {checked && (radio ? <Dot color="onAccent" /> : <Icon icon={faCheck} size={13} color="onAccent" />)}
+            {checked &&
+                (radio ? <Dot color="onAccent" /> : <Icon icon={checked === 'mixed' ? faMinus : faCheck} size={13} color="onAccent" />)}
         </View>
     );
 }
@@ -19,7 +21,7 @@ export function CheckMark({checked, radio, style}) {
 /**
  * Also takes ListRow's props.
  *
- * @param {{checked: boolean, onChange: (checked: boolean) => void}} props
+ * @param {{checked: boolean | 'mixed', onChange: (checked: boolean) => void}} props
  */
 export function CheckboxRow({checked, onChange, ...rowProps}) {
     const mark = <CheckMark checked={checked} />;

@@ -5,6 +5,7 @@ export const TRANSLATIONS = {
     common: {en: require('./common/en.json'), ro: require('./common/ro.json'), hu: require('./common/hu.json')},
     dashboard: {en: require('./dashboard/en.json'), ro: require('./dashboard/ro.json'), hu: require('./dashboard/hu.json')},
     errors: {en: require('./errors/en.json'), ro: require('./errors/ro.json'), hu: require('./errors/hu.json')},
+    groups: {en: require('./groups/en.json'), ro: require('./groups/ro.json'), hu: require('./groups/hu.json')},
     media: {en: require('./media/en.json'), ro: require('./media/ro.json'), hu: require('./media/hu.json')},
     mediaActions: {en: require('./mediaActions/en.json'), ro: require('./mediaActions/ro.json'), hu: require('./mediaActions/hu.json')},
     mediaDetail: {en: require('./mediaDetail/en.json'), ro: require('./mediaDetail/ro.json'), hu: require('./mediaDetail/hu.json')},

@@ -1,17 +1,22 @@
-import {useWriteAction} from 'app/hooks';
+import {useState} from 'react';
 import {AlertsScreen} from 'app/screens/alerts/AlertsScreen';
-import {useActions, useCollectionStatus, useDerivedValue, useUnreadAlertCount} from 'app/store';
-import {groupAlertsByDay} from 'core/alerts/alertDays';
+import {useAlertList} from 'app/screens/alerts/useAlertList';
+import {useExistingGroupId} from 'app/screens/groups/groupHooks';
+import {useCollectionStatus} from 'app/store';
 import {useOpenAlert} from '../alertNavigation';
 
 function AlertsRoute({navigation}) {
     const loadState = useCollectionStatus('alerts');
-    const [markAllRead] = useWriteAction(useActions().markAllAlertsRead);
+    const [chosenGroupId, setGroupId] = useState();
+    const groupId = useExistingGroupId(chosenGroupId);
+    const {rows, unreadCount, markAllRead} = useAlertList(groupId);
 
     return (
         <AlertsScreen
-            rows={useDerivedValue('alerts', groupAlertsByDay)}
-            unreadCount={useUnreadAlertCount()}
+            rows={rows}
+            unreadCount={unreadCount}
+            groupId={groupId}
+            onChangeGroup={setGroupId}
             loadState={loadState}
             onOpenAlert={useOpenAlert()}
             onMarkAllRead={markAllRead}

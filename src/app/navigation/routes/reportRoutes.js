@@ -1,19 +1,23 @@
 import {useCallback, useState} from 'react';
 import {useNow} from 'app/hooks';
+import {useExistingGroupId} from 'app/screens/groups/groupHooks';
 import {ReportsScreen} from 'app/screens/reports/ReportsScreen';
 import {useDisplayedReport} from 'app/screens/reports/useDisplayedReport';
 import {useDerivedValue} from 'app/store';
+import {filterByGroup} from 'core/groups/membership';
 import {DEFAULT_RANGE_SELECTION, resolveRange} from 'core/reports/reportRange';
 
 function ReportsRoute({navigation, route}) {
     const {screenId, mediaId} = route.params ?? {};
+    const groupId = useExistingGroupId(route.params?.groupId);
     const [rangeSelection, setRangeSelection] = useState(DEFAULT_RANGE_SELECTION);
     const nowMs = useNow();
     const computeRange = useCallback(
-        (screens) => resolveRange(rangeSelection, nowMs, screenId ? screens.filter(({id}) => id === screenId) : screens),
-        [rangeSelection, nowMs, screenId],
+        (screens) =>
+            resolveRange(rangeSelection, nowMs, screenId ? screens.filter(({id}) => id === screenId) : filterByGroup(screens, groupId)),
+        [rangeSelection, nowMs, screenId, groupId],
     );
-    const query = {...useDerivedValue('screens', computeRange), screenId, mediaId};
+    const query = {...useDerivedValue('screens', computeRange), screenId, mediaId, groupId};
 
     return (
         <ReportsScreen

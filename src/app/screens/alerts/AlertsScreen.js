@@ -1,9 +1,11 @@
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import {useCallback} from 'react';
 import {StyleSheet} from 'react-native';
-import {CardSegment, EmptyState, List, Page, SectionHeader, Text} from 'app/components';
+import {CardSegment, ChipGroup, EmptyState, List, Page, SectionHeader, Text} from 'app/components';
 import {useNow} from 'app/hooks';
 import {useFormatters, useTranslation} from 'app/i18n';
+import {GroupFilterChip} from 'app/screens/groups/GroupFilterChip';
+import {useHasGroups} from 'app/screens/groups/groupHooks';
 import {useRecord} from 'app/store';
 import {SPACING} from 'app/theme';
 import {AlertRow} from './AlertRow';
@@ -29,25 +31,50 @@ function AlertSegment({row: {id, isFirst, isLast}, onOpen}) {
     );
 }
 
+function GroupEmptyState({loadState: {hasMore, loadMore}}) {
+    const {t} = useTranslation();
+
+    return (
+        <EmptyState
+            icon={faCheck}
+            tone="success"
+            title={hasMore ? t('groups.filter.noRecentAlerts') : t('groups.filter.noAlerts')}
+            action={hasMore && {label: t('groups.filter.olderAlerts'), variant: 'subtle', onPress: loadMore, testID: 'alerts-load-older'}}
+        />
+    );
+}
+
 function getRowType(row) {
     return row.type;
 }
 
 /** @param {{rows: object[], unreadCount: number, loadState: object}} props `rows` comes from `groupAlertsByDay`. */
-export function AlertsScreen({rows, unreadCount, loadState, onOpenAlert, onMarkAllRead, onBack}) {
+export function AlertsScreen({rows, unreadCount, groupId, loadState, onChangeGroup, onOpenAlert, onMarkAllRead, onBack}) {
     const {t} = useTranslation();
+    const hasFilter = useHasGroups();
 
     const renderRow = useCallback(
         ({item}) => (item.type === 'day' ? <DayHeading dayMs={item.dayMs} /> : <AlertSegment row={item} onOpen={onOpenAlert} />),
         [onOpenAlert],
     );
 
-    const toolbar = rows.length > 0 && (
+    const summary = rows.length > 0 && (
         <SectionHeader
             title={unreadCount > 0 ? t('alerts.unreadCount', {count: unreadCount}) : t('alerts.allRead')}
             action={unreadCount > 0 && {label: t('alerts.markAllRead'), isWrite: true, onPress: onMarkAllRead, testID: 'mark-all-read'}}
             testID="alerts-summary"
         />
+    );
+
+    const toolbar = hasFilter ? (
+        <>
+            <ChipGroup label={t('groups.filter.title')}>
+                <GroupFilterChip groupId={groupId} onChange={onChangeGroup} />
+            </ChipGroup>
+            {summary}
+        </>
+    ) : (
+        summary
     );
 
     return (
@@ -56,13 +83,18 @@ export function AlertsScreen({rows, unreadCount, loadState, onOpenAlert, onMarkA
                 variant="plain"
                 data={rows}
                 renderItem={renderRow}
+                scrollResetKey={groupId}
                 getItemType={getRowType}
                 loadState={loadState}
                 skeleton="iconRows"
                 onEndReached={loadState.loadMore}
                 onEndReachedThreshold={2}
                 emptyState={
-                    <EmptyState icon={faCheck} tone="success" title={t('alerts.empty.title')} message={t('alerts.empty.message')} />
+                    groupId ? (
+                        <GroupEmptyState loadState={loadState} />
+                    ) : (
+                        <EmptyState icon={faCheck} tone="success" title={t('alerts.empty.title')} message={t('alerts.empty.message')} />
+                    )
                 }
                 testID="alerts-list"
             />

@@ -2,6 +2,7 @@ import {faClock} from '@fortawesome/free-solid-svg-icons/faClock';
 import {computeTotalDurationSec} from '@vitrina/contract';
 import {Status, Text} from 'app/components';
 import {useFormatters, useTranslation} from 'app/i18n';
+import {useGroupNames} from '../groups/groupHooks';
 import {useInactiveReason, useScheduleText} from '../schedule/useScheduleText';
 
 /** "4 items · 1 min 4 s" */
@@ -23,6 +24,10 @@ export function ScheduleCaption({schedule}) {
     return <Status icon={faClock} label={useScheduleText(schedule)} tone={useInactiveReason(schedule) ? 'warning' : 'neutral'} />;
 }
 
-export function formatScreenCount(t, count) {
-    return count === 0 ? t('playlists.noScreens') : t('common.screenCount', {count});
+/** "Cluj, Windows + 2 screens". `onlyScreenName` replaces the count. */
+export function useAssignmentText({screenIds, groupIds, onlyScreenName}) {
+    const {t} = useTranslation();
+    const screenText = screenIds.length > 0 && (onlyScreenName ?? t('common.screenCount', {count: screenIds.length}));
+
+    return [useGroupNames(groupIds), screenText].filter(Boolean).join(' + ') || t('playlists.noScreens');
 }

@@ -1,18 +1,25 @@
 import {faLayerGroup} from '@fortawesome/free-solid-svg-icons/faLayerGroup';
-import {useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {OptionPicker, Thumbnail} from 'app/components';
 import {useTranslation} from 'app/i18n';
 import {useDerivedValue} from 'app/store';
+import {filterByGroup} from 'core/groups/membership';
 import {sortByKeys} from 'core/primitives/sortByKeys';
 import {getNameSortKey} from 'core/sync/recordKeys';
-import {DimensionThumbnail} from './reportDimensions';
+import {DimensionThumbnail, SCREEN_DIMENSION} from './reportDimensions';
 
 const selectNames = (records) => records.map(({id, name}) => ({id, name}));
 
 /** Lists "All", the records of `dimension` and then the deleted ones. Also takes OptionPicker's props. */
-export function FilterPicker({dimension, deletedNameById, ...pickerProps}) {
+export function FilterPicker({dimension, deletedNameById, groupId, ...pickerProps}) {
     const {t} = useTranslation();
-    const records = useDerivedValue(dimension.name, selectNames);
+    const records = useDerivedValue(
+        dimension.name,
+        useCallback(
+            (allRecords) => selectNames(dimension === SCREEN_DIMENSION ? filterByGroup(allRecords, groupId) : allRecords),
+            [dimension, groupId],
+        ),
+    );
 
     const options = useMemo(
         () => [

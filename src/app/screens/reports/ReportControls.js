@@ -4,6 +4,7 @@ import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
 import {StyleSheet} from 'react-native';
 import {Chip, ChipGroup, Icon, SelectField, Stack} from 'app/components';
 import {useFormatters, useTranslation} from 'app/i18n';
+import {GroupFilterChip} from 'app/screens/groups/GroupFilterChip';
 import {useIsWideLayout} from 'app/theme';
 
 /** Opens the picker, or clears the filter when one is set. */
@@ -27,7 +28,7 @@ function FilterChip({filter: {dimension, selectedId, selectedName, selectId, ope
     );
 }
 
-export function ReportControls({rangeName, range, filters, onPickRange}) {
+export function ReportControls({rangeName, range, filters, groupId, onChangeGroup, onPickRange}) {
     const {t} = useTranslation();
     const {formatCalendarRange} = useFormatters();
     const isWideLayout = useIsWideLayout();
@@ -44,6 +45,7 @@ export function ReportControls({rangeName, range, filters, onPickRange}) {
                 testID="report-range"
             />
             <ChipGroup label={t('reports.filters.title')} style={isWideLayout && styles.column}>
+                <GroupFilterChip groupId={groupId} onChange={onChangeGroup} />
                 {filters.map((filter) => (
                     <FilterChip key={filter.dimension.name} filter={filter} />
                 ))}

@@ -3,6 +3,7 @@ import {useWindowDimensions} from 'react-native';
 import {IconButton, LoadFallback, Notice, Page} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {useFormatters, useTranslation} from 'app/i18n';
+import {useRecord} from 'app/store';
 import {RangeSheet} from './RangeSheet';
 import {ReportBody} from './ReportBody';
 import {ReportControls} from './ReportControls';
@@ -15,11 +16,11 @@ const FIXED_CONTROLS_MIN_HEIGHT = 560;
 
 /**
  * @param {object} props
- * @param {{from: string, to: string, screenId?: string, mediaId?: string}} props.query
+ * @param {{from: string, to: string, groupId?: string, screenId?: string, mediaId?: string}} props.query
  * @param {string} [props.preset] The preset of the query's range; undefined for a custom range.
  * @param {DisplayedReport} props.report
  * @param {(selection: RangeSelection) => void} props.onChangeRange
- * @param {(changes: {screenId?: string, mediaId?: string}) => void} props.onChangeFilters
+ * @param {(changes: {groupId?: string, screenId?: string, mediaId?: string}) => void} props.onChangeFilters
  */
 export function ReportsScreen({query, preset, report, onChangeRange, onChangeFilters, onBack}) {
     const {summary, isPending, cachedRange, loadState} = report;
@@ -31,7 +32,8 @@ export function ReportsScreen({query, preset, report, onChangeRange, onChangeFil
     const screenFilter = useReportFilter(SCREEN_DIMENSION, {query, summary, onChangeFilters});
     const mediaFilter = useReportFilter(MEDIA_DIMENSION, {query, summary, onChangeFilters});
     const filters = [screenFilter, mediaFilter];
-    const filterNames = filters.map(({selectedName}) => selectedName).filter(Boolean);
+    const group = useRecord('groups', query.groupId);
+    const filterNames = [group?.name, ...filters.map(({selectedName}) => selectedName)].filter(Boolean);
     const [exportCsv, isExporting] = useCsvExport({query, filterNames, refreshReport: report.invalidateData, onPickRange: pickRange});
     const rangeName = preset ? t(`reports.range.presets.${preset}`) : t('reports.range.custom');
 
@@ -59,6 +61,8 @@ export function ReportsScreen({query, preset, report, onChangeRange, onChangeFil
             rangeName={cachedRange ? t('reports.range.saved') : rangeName}
             range={cachedRange ?? query}
             filters={filters}
+            groupId={query.groupId}
+            onChangeGroup={(groupId) => onChangeFilters({groupId, screenId: undefined})}
             onPickRange={pickRange}
         />
     );

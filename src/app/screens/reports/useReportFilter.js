@@ -28,7 +28,7 @@ export function useReportFilter(dimension, {query, summary, onChangeFilters}) {
     const selectId = useCallback((id) => onChangeFilters({[dimension.idField]: id ?? undefined}), [dimension, onChangeFilters]);
 
     async function openPicker() {
-        const id = await showOverlay(FilterPicker, {dimension, deletedNameById, selectedValue: selectedId});
+        const id = await showOverlay(FilterPicker, {dimension, deletedNameById, groupId: query.groupId, selectedValue: selectedId});
 
         if (id !== undefined) {
             selectId(id);

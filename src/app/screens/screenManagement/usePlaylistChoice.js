@@ -1,6 +1,7 @@
 import {getZonedTime} from '@vitrina/contract';
 import {useErrorToast, useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
+import {describeHiddenPlaylists} from 'app/screens/groups/groupText';
 import {useClosedText} from 'app/screens/schedule/useClosedText';
 import {useLocalTimeText} from 'app/screens/schedule/useLocalTimeText';
 import {useRecordGetter} from 'app/store';
@@ -88,14 +89,14 @@ export function useChoiceToast() {
 
     return function showChoiceToast({screenIds, screens, playlistId, message, undoAction}) {
         const playlist = getRecord('playlists', playlistId);
-        const groups = playlist
-            ? groupScreensNotPlaying(screens ?? listScreens(screenIds, getRecord), playlistId, getRecord, Date.now())
-            : [];
+        const chosenScreens = screens ?? listScreens(screenIds, getRecord);
+        const groups = playlist ? groupScreensNotPlaying(chosenScreens, playlistId, getRecord, Date.now()) : [];
+        const hiddenText = playlist && !playlist.schedule && describeHiddenPlaylists(t, chosenScreens, getRecord);
         const isDelayed = groups.length > 0;
         const playAction = {label: t('screenContent.choice.playNow'), isWrite: true, onPress: () => playImmediately(screenIds, playlist)};
 
         showToast({
-            message: isDelayed ? `${message}\n${describeDelay(groups, screenIds.length)}` : message,
+            message: [message, isDelayed ? describeDelay(groups, screenIds.length) : hiddenText].filter(Boolean).join('\n'),
             action: undoAction,
             secondaryAction: isDelayed && playlist.items.length > 0 && playAction,
         });

@@ -25,6 +25,8 @@ function listEffects({playlistId, schedule, keepsOverlapping = true}, screenFiel
         schedule,
         screenIds,
         addedScreenIds: playlistId ? [] : screenIds,
+        memberIds: [],
+        addedMemberIds: [],
         changes: {schedule},
         storedFields: {schedule: SCHEDULES[playlistId]},
         assignment: {keepsOverlapping},

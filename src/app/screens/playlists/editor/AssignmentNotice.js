@@ -29,7 +29,7 @@ export function AssignmentNotice({draft, playlistId}) {
     return (
         effects.length > 0 && (
             <Notice
-                tone={effects.every(({type}) => type === 'lowerPriority') ? 'info' : 'warning'}
+                tone={effects.every(({type}) => ['lowerPriority', 'hidesGroup'].includes(type)) ? 'info' : 'warning'}
                 title={t('playlists.affected.title')}
                 message={[...lines, ...omittedLines].join('\n\n')}
                 testID="playlist-affected"

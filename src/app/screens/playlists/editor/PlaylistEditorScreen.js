@@ -38,6 +38,7 @@ export function PlaylistEditorScreen({editor, draft, playlist, isNew, onBack, on
     const invalidReason = errors.name ?? errors.items ?? durationError;
     const {saveDraft, resolveConflicts, isSaving} = useSaveDraft({
         editor,
+        playlistId: playlist?.id,
         onSaved,
         onInterrupted: () => listRef.current?.scrollToStart(),
     });

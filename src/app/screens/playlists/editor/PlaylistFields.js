@@ -5,7 +5,7 @@ import {useCollectionStatus, useDerivedValue, useRecord} from 'app/store';
 import {findRecordByName} from 'core/primitives/names';
 import {formatInactiveReason, useInactiveReason, useScheduleText} from 'app/screens/schedule/useScheduleText';
 import {AssignmentNotice} from './AssignmentNotice';
-import {formatScreenCount} from 'app/screens/playlists/PlaylistCaptions';
+import {useAssignmentText} from 'app/screens/playlists/PlaylistCaptions';
 
 /** Offers Retry when the media or the screens that a playlist refers to have never loaded. */
 export function LoadErrorNotice() {
@@ -69,6 +69,7 @@ export function PlaylistFields({draft, playlistId, isNew, isCreating, nameError,
     const scheduleText = useScheduleText(draft.schedule);
     const inactiveReason = useInactiveReason(draft.schedule);
     const onlyScreen = useRecord('screens', draft.screenIds.length === 1 ? draft.screenIds[0] : undefined);
+    const assignmentText = useAssignmentText({...draft, onlyScreenName: onlyScreen?.name});
     const editedName = isCreating ? undefined : draft.changes.name;
     const isNameUsed = useDerivedValue(
         'playlists',
@@ -89,12 +90,7 @@ export function PlaylistFields({draft, playlistId, isNew, isCreating, nameError,
             />
             <RowGroup>
                 <ListRow label={t('schedule.playlist.title')} value={scheduleText} onPress={onChangeSchedule} testID="playlist-schedule" />
-                <ListRow
-                    label={t('playlists.assign.label')}
-                    value={onlyScreen?.name ?? formatScreenCount(t, draft.screenIds.length)}
-                    onPress={onAssign}
-                    testID="playlist-assign"
-                />
+                <ListRow label={t('playlists.assign.label')} value={assignmentText} onPress={onAssign} testID="playlist-assign" />
             </RowGroup>
             {!isCreating && <AssignmentNotice draft={draft} playlistId={playlistId} />}
             {inactiveReason && (

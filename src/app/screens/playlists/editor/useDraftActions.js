@@ -7,10 +7,10 @@ import {useTranslation} from 'app/i18n';
 import {useRecordGetter} from 'app/store';
 import {createDraftItem, setItemDurations} from 'core/playlists/draftItems';
 import {parseDurationText} from 'core/playlists/durationInput';
-import {createAssignment} from 'core/playlists/playlistDraft';
+import {createAssignment, createIdEdits} from 'core/playlists/playlistDraft';
 import {useMediaPicker} from 'app/screens/media/useMediaPicker';
 import {useScheduleEditor} from 'app/screens/schedule/useScheduleEditor';
-import {useScreenPicker} from 'app/screens/screenManagement/useScreenPicker';
+import {useAssignmentPicker} from 'app/screens/screenManagement/useScreenPicker';
 
 const IMAGE_DURATION_RANGE = getItemDurationRange({type: 'image'});
 const imageDurationSchema = z
@@ -46,7 +46,7 @@ export function useDraftActions(editor) {
     const {t} = useTranslation();
     const {prompt, showToast} = useOverlays();
     const {pickMediaItems} = useMediaPicker();
-    const pickScreens = useScreenPicker();
+    const pickAssignment = useAssignmentPicker();
     const editSchedule = useScheduleEditor();
     const getRecord = useRecordGetter();
     const isImageItem = ({mediaId}) => getMediaType(getRecord('media', mediaId)).isPicture;
@@ -95,13 +95,14 @@ export function useDraftActions(editor) {
     }
 
     async function assignScreens() {
-        const {schedule, screenIds, storedScreenIds, assignment} = editor.getDraft();
+        const {schedule, screenIds, storedScreenIds, groupIds, storedGroupIds, assignment} = editor.getDraft();
         let mode = assignment.keepsOverlapping ? 'add' : 'replace';
 
-        const selectedIds = await pickScreens({
+        const selection = await pickAssignment({
             title: t('playlists.assign.title'),
             subtitle: t('playlists.assign.subtitle'),
             selectedValues: screenIds,
+            selectedGroupIds: groupIds,
             footer: schedule ? (
                 <AssignModeControl initialMode={mode} onChange={(value) => (mode = value)} />
             ) : (
@@ -111,8 +112,11 @@ export function useDraftActions(editor) {
             ),
         });
 
-        if (selectedIds) {
-            editor.applyEdits({assignment: createAssignment(storedScreenIds, selectedIds, mode === 'add')});
+        if (selection) {
+            editor.applyEdits({
+                assignment: createAssignment(storedScreenIds, selection.screenIds, mode === 'add'),
+                groupAssignment: createIdEdits(storedGroupIds, selection.groupIds),
+            });
         }
     }
 

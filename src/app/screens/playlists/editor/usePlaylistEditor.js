@@ -14,7 +14,7 @@ export function usePlaylistEditor(playlistId) {
     );
     const draftState = useSyncExternalStore(editor.state.subscribe, editor.state.getValue);
     const draft = useDerivedValue(
-        ['playlists', 'media', 'screens'],
+        ['playlists', 'media', 'screens', 'groups'],
         useCallback(() => editor.getDraft(draftState), [editor, draftState]),
     );
 

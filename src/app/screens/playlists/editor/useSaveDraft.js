@@ -4,6 +4,7 @@ import {useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {useRecordGetter} from 'app/store';
 import {listSavedScreens} from 'core/playlists/affectedPlaylists';
+import {useClearingOffer} from 'app/screens/groups/useClearingOffer';
 import {describeBlockedScreens} from 'app/screens/screenManagement/screenText';
 import {useChoiceToast} from 'app/screens/screenManagement/usePlaylistChoice';
 import {ConflictSheet} from './ConflictSheet';
@@ -13,34 +14,37 @@ import {ConflictSheet} from './ConflictSheet';
  * @param {(playlist: Playlist) => void} options.onSaved
  * @param {() => void} options.onInterrupted Called when a change made elsewhere has prevented the save.
  */
-export function useSaveDraft({editor, onSaved, onInterrupted}) {
+export function useSaveDraft({editor, playlistId, onSaved, onInterrupted}) {
     const {t} = useTranslation();
     const {haptics} = useAdapters();
     const {showOverlay, showToast} = useOverlays();
     const getRecord = useRecordGetter();
     const showChoiceToast = useChoiceToast();
+    const offerClearing = useClearingOffer();
     const hasConflicts = () => editor.getDraft().conflicts.length > 0;
 
-    function showSavedToast(draft, playlistId) {
-        if (draft.screenIds.length === 0) {
-            showToast({message: draft.isAssignmentChanged ? t('playlists.editor.savedRemoved') : t('playlists.editor.savedUnassigned')});
+    function showSavedToast(draft, savedId, clearedPlaylistIds) {
+        if (draft.screenIds.length + draft.groupIds.length === 0) {
+            const isRemoved = draft.isAssignmentChanged || draft.areGroupsChanged;
+
+            showToast({message: isRemoved ? t('playlists.editor.savedRemoved') : t('playlists.editor.savedUnassigned')});
 
             return;
         }
 
-        const screens = listSavedScreens(draft, {playlistId, getRecord, instant: Date.now()});
+        const screens = listSavedScreens(draft, {playlistId: savedId, getRecord, instant: Date.now(), clearedPlaylistIds});
         const message = [t('playlists.editor.saved'), ...describeBlockedScreens(t, screens)].join('\n');
 
-        showChoiceToast({screenIds: screens.map(({id}) => id), screens, playlistId, message});
+        showChoiceToast({screenIds: screens.map(({id}) => id), screens, playlistId: savedId, message});
     }
 
-    const [sendDraft, isSaving] = useWriteAction(async () => {
+    const [sendDraft, isSaving] = useWriteAction(async (clearedPlaylistIds) => {
         const draft = editor.getDraft();
-        const playlist = await editor.saveDraft();
+        const playlist = await editor.saveDraft({clearedPlaylistIds});
 
         if (playlist) {
             haptics.triggerFeedback('success');
-            showSavedToast(draft, playlist.id);
+            showSavedToast(draft, playlist.id, clearedPlaylistIds);
             onSaved(playlist);
 
             return;
@@ -62,10 +66,21 @@ export function useSaveDraft({editor, onSaved, onInterrupted}) {
         return Boolean(choices);
     }
 
+    /** The screens that get the draft directly lose their everyday playlist in any case. */
+    function askClearedPlaylistIds() {
+        const {name, schedule, addedMemberIds, addedScreenIds} = editor.getDraft();
+        const addedIdSet = new Set(addedScreenIds);
+        const memberIds = schedule || hasConflicts() ? [] : addedMemberIds.filter((id) => !addedIdSet.has(id));
+
+        return offerClearing({playlistId, name: name.trim(), memberIds});
+    }
+
     async function saveDraft() {
         Keyboard.dismiss();
 
-        if ((await sendDraft()) && hasConflicts() && (await resolveConflicts({isSave: true}))) {
+        const clearedPlaylistIds = await askClearedPlaylistIds();
+
+        if (clearedPlaylistIds && (await sendDraft(clearedPlaylistIds)) && hasConflicts() && (await resolveConflicts({isSave: true}))) {
             await saveDraft();
         }
     }

@@ -5,13 +5,13 @@ import {IconButton, ListRow, Status} from 'app/components';
 import {useTranslation} from 'app/i18n';
 import {usePlaylistScreenIds, useRecord} from 'app/store';
 import {SPACING, useIsCompactLayout} from 'app/theme';
-import {formatScreenCount, ItemsCaption, ScheduleCaption} from 'app/screens/playlists/PlaylistCaptions';
+import {ItemsCaption, ScheduleCaption, useAssignmentText} from 'app/screens/playlists/PlaylistCaptions';
 import {PlaylistThumbnail} from 'app/screens/playlists/PlaylistThumbnail';
 
 export function PlaylistRow({playlistId, isSelected, onOpen, onOpenMenu}) {
     const {t} = useTranslation();
     const playlist = useRecord('playlists', playlistId);
-    const screenIds = usePlaylistScreenIds(playlistId);
+    const assignmentText = useAssignmentText({screenIds: usePlaylistScreenIds(playlistId), groupIds: playlist?.groupIds ?? []});
     const thumbnailSize = useIsCompactLayout() ? 'small' : 'medium';
 
     return (
@@ -38,7 +38,7 @@ export function PlaylistRow({playlistId, isSelected, onOpen, onOpenMenu}) {
                 }>
                 <ItemsCaption items={playlist.items} />
 
-                <Status icon={faTv} tone="neutral" label={formatScreenCount(t, screenIds.length)} />
+                <Status icon={faTv} tone="neutral" label={assignmentText} />
                 <ScheduleCaption schedule={playlist.schedule} />
             </ListRow>
         )

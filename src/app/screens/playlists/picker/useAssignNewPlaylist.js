@@ -1,22 +1,52 @@
 import {Text} from 'app/components';
-import {useTranslation} from 'app/i18n';
+import {useOverlays, useWriteAction} from 'app/hooks';
+import {formatNames, useTranslation} from 'app/i18n';
+import {useClearingOffer} from 'app/screens/groups/useClearingOffer';
 import {describeBlockedScreens} from 'app/screens/screenManagement/screenText';
 import {useChoiceToast} from 'app/screens/screenManagement/usePlaylistChoice';
-import {useScreenPicker} from 'app/screens/screenManagement/useScreenPicker';
+import {useAssignmentPicker} from 'app/screens/screenManagement/useScreenPicker';
 import {useScreenUpdates} from 'app/screens/screenManagement/useScreenUpdates';
-import {useRecordsGetter} from 'app/store';
+import {useActions, useRecordGetter, useRecordsGetter} from 'app/store';
+import {listMembers} from 'core/groups/membership';
+
+const MAX_NAME_COUNT = 3;
 
 /** Returns `createAssignAction(playlist)`: the action of a toast that puts a new playlist on screens, or false when the account has none. */
 export function useAssignNewPlaylist() {
     const {t} = useTranslation();
     const [saveChanges] = useScreenUpdates();
-    const pickScreens = useScreenPicker();
+    const pickAssignment = useAssignmentPicker();
     const showChoiceToast = useChoiceToast();
+    const offerClearing = useClearingOffer();
+    const {showToast} = useOverlays();
+    const {updatePlaylist} = useActions();
+    const getRecord = useRecordGetter();
     const getRecords = useRecordsGetter();
+
+    const [saveGroups] = useWriteAction(async ({id, name}, addedIds, clearedPlaylistIds) => {
+        const {groupIds = [], updatedAt} = getRecord('playlists', id) ?? {};
+        const groups = addedIds.flatMap((groupId) => getRecord('groups', groupId) ?? []);
+
+        await updatePlaylist(id, {groupIds: [...groupIds, ...addedIds], clearedPlaylistIds, updatedAt});
+        showToast({message: t('groups.assigned', {name, names: formatNames(t, groups, MAX_NAME_COUNT)})});
+    });
+
+    /** Resolves to true once the groups have the playlist. */
+    async function assignGroups({id, name}, {screenIds, groupIds}) {
+        const memberIds = listMembers(getRecords('screens').records, groupIds).map((screen) => screen.id);
+        const ownIdSet = new Set(screenIds);
+        const clearedPlaylistIds = await offerClearing({
+            playlistId: id,
+            name,
+            memberIds: memberIds.filter((memberId) => !ownIdSet.has(memberId)),
+        });
+
+        return Boolean(clearedPlaylistIds) && saveGroups({id, name}, groupIds, clearedPlaylistIds);
+    }
 
     async function assignPlaylist({id: playlistId, name}) {
         const screens = getRecords('screens').records;
-        const screenIds = await pickScreens({
+        const selection = await pickAssignment({
             title: t('playlists.assign.title'),
             subtitle: name,
             selectedValues: screens.length === 1 ? [screens[0].id] : [],
@@ -29,6 +59,7 @@ export function useAssignNewPlaylist() {
                 </Text>
             ),
         });
+        const {screenIds = [], groupIds = []} = selection ?? {};
 
         function reportResult({changedScreens, undoAction}) {
             const sentences = [t('screens.bulk.updated', {count: changedScreens.length}), ...describeBlockedScreens(t, changedScreens)];
@@ -36,7 +67,9 @@ export function useAssignNewPlaylist() {
             showChoiceToast({screenIds, playlistId, message: sentences.join(' '), undoAction});
         }
 
-        if (screenIds) {
+        const areGroupsSaved = groupIds.length === 0 || (await assignGroups({id: playlistId, name}, selection));
+
+        if (areGroupsSaved && screenIds.length > 0) {
             await saveChanges(screenIds, {playlistId}, reportResult);
         }
     }

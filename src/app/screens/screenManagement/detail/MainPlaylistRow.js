@@ -42,8 +42,10 @@ export function MainPlaylistRow({screen, timingProps, applyState, badge, onChang
     const [{content}] = timingProps.forecast;
     const awaitPlayback = usePlaybackConfirmation(applyState, content);
     const playlist = useRecord('playlists', screen.playlistId);
-    const emptyLabel = screen.playlistId ? t('common.loading') : t('screens.content.noPlaylist');
-    const hasOtherPlaylists = screen.additionalPlaylistIds.length > 0;
+    const hasGroupPlaylists = screen.groupPlaylistIds.length > 0;
+    const noPlaylistLabel = hasGroupPlaylists ? t('groups.noOwnPlaylist') : t('screens.content.noPlaylist');
+    const emptyLabel = screen.playlistId ? t('common.loading') : noPlaylistLabel;
+    const hasOtherPlaylists = screen.additionalPlaylistIds.length > 0 || hasGroupPlaylists;
     const hasIdleTime = timingProps.forecast.some((entry) => entry.content.type === 'idle');
     const showsTiming = playlist && (playlist.schedule || (hasOtherPlaylists && isPlaylistPlaying(content, playlist.id)));
 

@@ -8,9 +8,11 @@ import {useTranslation} from 'app/i18n';
 import {useLocalTimeText} from 'app/screens/schedule/useLocalTimeText';
 import {useRecord, useRecordsById} from 'app/store';
 import {SPACING} from 'app/theme';
+import {listInheritedPlaylistIds} from 'core/groups/groupPlaylists';
 import {getApplyState} from 'core/screens/applyState';
 import {formatContentName} from '../screenText';
 import {useActiveContent} from '../useActiveContent';
+import {GroupPlaylistRow} from './GroupPlaylistRow';
 import {MainPlaylistRow} from './MainPlaylistRow';
 import {useForecast} from './PlaylistTiming';
 import {AddScheduledPlaylistRow, ScheduledPlaylistRow} from './ScheduledPlaylistRows';
@@ -80,6 +82,7 @@ export function PlaybackControls({screen, applyState, badges, onChange, onEditPl
     const {t} = useTranslation();
     const forecast = useForecast(screen);
     const scheduledPlaylists = useRecordsById('playlists', screen.additionalPlaylistIds).filter(({id}) => id !== screen.playlistId);
+    const groupPlaylists = useRecordsById('playlists', listInheritedPlaylistIds(screen));
     const isConfirmed = applyState !== 'applying' && getApplyState(screen) === 'applied' && screen.isConnected;
     const openContent = useActiveContent({...screen, closedBehavior: 'play'});
     const isOverridden = openContent.type === 'override';
@@ -99,6 +102,9 @@ export function PlaybackControls({screen, applyState, badges, onChange, onEditPl
                         playlist={playlist}
                         onEditPlaylist={onEditPlaylist}
                     />
+                ))}
+                {groupPlaylists.map((playlist) => (
+                    <GroupPlaylistRow key={playlist.id} {...rowProps} screen={screen} playlist={playlist} onEditPlaylist={onEditPlaylist} />
                 ))}
                 <AddScheduledPlaylistRow screen={screen} onChange={onChange} />
                 <SwitchRow

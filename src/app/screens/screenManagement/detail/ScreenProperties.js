@@ -4,18 +4,23 @@ import {parseResolution} from '@vitrina/contract';
 import {Icon, ListRow, RowGroup} from 'app/components';
 import {useNow} from 'app/hooks';
 import {useFormatters, useTranslation} from 'app/i18n';
+import {useHasGroups} from 'app/screens/groups/groupHooks';
+import {ScreenGroupsRow} from 'app/screens/groups/ScreenGroupsRow';
 import {useRecord} from 'app/store';
 import {formatRotation, formatSize} from '../screenText';
 import {useActiveContent} from '../useActiveContent';
 
-export function ScreenProperties({screen: {rotation, resizeMode, resolution, playerVersion, updateAvailable, device}}) {
+export function ScreenProperties({screen}) {
+    const {rotation, resizeMode, resolution, playerVersion, updateAvailable, device} = screen;
     const {t} = useTranslation();
     const {formatBytes, formatTimestamp} = useFormatters();
     const nowMs = useNow();
+    const hasGroups = useHasGroups();
     const {browser, startedAt, storageUsedBytes = null, storageQuotaBytes = null} = device ?? {};
 
     return (
         <RowGroup>
+            {hasGroups && <ScreenGroupsRow screen={screen} />}
             <ListRow label={t('screenSettings.fields.rotation')} value={formatRotation(rotation)} testID="screen-rotation" />
             <ListRow
                 label={t('screenSettings.fields.resizeMode')}

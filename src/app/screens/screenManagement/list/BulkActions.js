@@ -1,3 +1,4 @@
+import {faLayerGroup} from '@fortawesome/free-solid-svg-icons/faLayerGroup';
 import {faListUl} from '@fortawesome/free-solid-svg-icons/faListUl';
 import {faPowerOff} from '@fortawesome/free-solid-svg-icons/faPowerOff';
 import {faSliders} from '@fortawesome/free-solid-svg-icons/faSliders';
@@ -5,6 +6,7 @@ import {useCallback} from 'react';
 import {SelectionBar, Text} from 'app/components';
 import {useOverlays, useWriteAction} from 'app/hooks';
 import {formatNames, useTranslation} from 'app/i18n';
+import {useScreenGroups} from 'app/screens/groups/useScreenGroups';
 import {usePlaylistPicker} from 'app/screens/playlists/picker/usePlaylistPicker';
 import {useActions, useDerivedValue, useRecordGetter} from 'app/store';
 import {getCommonSettings} from 'core/screens/screenChanges';
@@ -25,6 +27,7 @@ export function BulkActions({screenIds, onDone}) {
     const pickPlaylist = usePlaylistPicker();
     const [saveChanges] = useScreenUpdates();
     const showChoiceToast = useChoiceToast();
+    const changeScreenGroups = useScreenGroups();
     const getScreens = useCallback(() => screenIds.map((id) => getRecord('screens', id)).filter(Boolean), [screenIds, getRecord]);
     const counts = useDerivedValue(
         'screens',
@@ -73,6 +76,12 @@ export function BulkActions({screenIds, onDone}) {
         showOverlay(BulkSettingsSheet, {screenIds, getScreens, onSave: saveSelection});
     }
 
+    async function changeGroups() {
+        if (await changeScreenGroups(screenIds)) {
+            onDone();
+        }
+    }
+
     const [restartSelection, isRestarting] = useWriteAction(async (onlineScreens) => {
         const restartedIds = new Set((await restartScreens(listPairedIds())).restartedScreenIds);
         const failedScreens = onlineScreens.filter(({id}) => !restartedIds.has(id));
@@ -105,6 +114,7 @@ export function BulkActions({screenIds, onDone}) {
     const actions = [
         {testID: 'screens-bulk-playlist', icon: faListUl, label: t('screenSettings.fields.playlist'), onPress: changePlaylist},
         {testID: 'screens-bulk-settings', icon: faSliders, label: t('screens.detail.settings'), onPress: changeSettings},
+        {testID: 'screens-bulk-groups', icon: faLayerGroup, label: t('groups.title'), onPress: changeGroups},
         {
             testID: 'screens-bulk-restart',
             icon: faPowerOff,

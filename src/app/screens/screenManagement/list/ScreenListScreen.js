@@ -1,4 +1,5 @@
 import {faCircleCheck} from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import {faLayerGroup} from '@fortawesome/free-solid-svg-icons/faLayerGroup';
 import {faPlugCircleXmark} from '@fortawesome/free-solid-svg-icons/faPlugCircleXmark';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
@@ -6,6 +7,8 @@ import {useCallback, useDeferredValue, useState} from 'react';
 import {Button, Chip, ChipGroup, EmptyState, IconButton, List, NoSearchResults, Page, SearchField} from 'app/components';
 import {useSelectionMode} from 'app/hooks';
 import {useFormatters, useTranslation} from 'app/i18n';
+import {GroupFilterChip} from 'app/screens/groups/GroupFilterChip';
+import {useExistingGroupId} from 'app/screens/groups/groupHooks';
 import {useDerivedValue, useLastUpdatedAt, useRecordIds} from 'app/store';
 import {filterScreens, SCREEN_FILTERS} from 'core/screens/screenList';
 import {OverrideBanners, useRunningOverrides} from '../OverrideBanners';
@@ -13,7 +16,7 @@ import {BulkActions} from './BulkActions';
 import {ScreenRow} from './ScreenRow';
 import {useStableRowOrder} from './useStableRowOrder';
 
-function ListEmptyState({totalCount, hasQuery, filter, onShowAll, onPair}) {
+function ListEmptyState({totalCount, hasQuery, filter, isGroupEmpty, onShowAll, onPair}) {
     const {t} = useTranslation();
 
     if (totalCount === 0) {
@@ -27,13 +30,17 @@ function ListEmptyState({totalCount, hasQuery, filter, onShowAll, onPair}) {
         );
     }
 
+    const stateProps = {
+        group: {icon: faLayerGroup, title: t('groups.filter.noScreens'), message: t('groups.filter.noScreensHint')},
+        offline: {icon: faCircleCheck, tone: 'success', title: t('screens.list.noneOffline')},
+        online: {icon: faPlugCircleXmark, tone: 'error', title: t('screens.list.noneOnline')},
+    }[isGroupEmpty ? 'group' : filter];
+
     return hasQuery ? (
         <NoSearchResults />
     ) : (
         <EmptyState
-            {...(filter === 'offline'
-                ? {icon: faCircleCheck, tone: 'success', title: t('screens.list.noneOffline')}
-                : {icon: faPlugCircleXmark, tone: 'error', title: t('screens.list.noneOnline')})}
+            {...stateProps}
             action={{label: t('screens.list.showAll'), variant: 'subtle', onPress: onShowAll, testID: 'screens-show-all'}}
         />
     );
@@ -47,12 +54,14 @@ export function ScreenListScreen({loadState, filter, selectedId, onFilterChange,
     const selection = useSelectionMode(useRecordIds('screens'));
     const overrides = useRunningOverrides();
     const [query, setQuery] = useState('');
+    const [chosenGroupId, setGroupId] = useState();
+    const groupId = useExistingGroupId(chosenGroupId);
     const deferredQuery = useDeferredValue(query);
     const {screenIds, counts, totalCount} = useDerivedValue(
         'screens',
-        useCallback((screens) => filterScreens(screens, {filter, query: deferredQuery}), [filter, deferredQuery]),
+        useCallback((screens) => filterScreens(screens, {filter, groupId, query: deferredQuery}), [filter, groupId, deferredQuery]),
     );
-    const searchKey = `${filter}:${deferredQuery}`;
+    const searchKey = `${filter}:${groupId}:${deferredQuery}`;
     const {rowIds, recordInteraction} = useStableRowOrder(screenIds, `${totalCount}:${searchKey}`);
     const {isSelecting, checkedIds, toggleId, startSelectingWith} = selection;
 
@@ -103,6 +112,7 @@ export function ScreenListScreen({loadState, filter, selectedId, onFilterChange,
                         testID={`screens-filter-${name}`}
                     />
                 ))}
+                <GroupFilterChip groupId={groupId} onChange={setGroupId} />
             </ChipGroup>
         </>
     );
@@ -121,7 +131,8 @@ export function ScreenListScreen({loadState, filter, selectedId, onFilterChange,
                         totalCount={totalCount}
                         hasQuery={deferredQuery.trim() !== ''}
                         filter={filter}
-                        onShowAll={() => onFilterChange('all')}
+                        isGroupEmpty={counts.all === 0}
+                        onShowAll={() => (counts.all === 0 ? setGroupId(undefined) : onFilterChange('all'))}
                         onPair={onPair}
                     />
                 }

@@ -3,6 +3,7 @@ import {useWindowDimensions, View} from 'react-native';
 import {Button, Card, Dot, Notice, Page, Row, SelectField, Text, TextField} from 'app/components';
 import {useIsDisabled} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
+import {GroupsField} from 'app/screens/groups/GroupsField';
 import {PlaylistThumbnail} from 'app/screens/playlists/PlaylistThumbnail';
 import {usePlaylistPicker} from 'app/screens/playlists/picker/usePlaylistPicker';
 import {useRecord} from 'app/store';
@@ -72,6 +73,11 @@ function NewScreenFields({form}) {
                 leading={playlist && <PlaylistThumbnail playlist={playlist} size="small" />}
                 onPress={choosePlaylist}
                 testID="pair-playlist"
+            />
+            <GroupsField
+                groupIds={form.values.groupIds}
+                error={form.errors.groupIds}
+                onChange={(groupIds) => form.setValue('groupIds', groupIds)}
             />
             {form.previousScreen && (
                 <Notice message={t('screenPairing.pair.copiedSettings', {name: form.previousScreen.name})} testID="pair-copied-settings" />

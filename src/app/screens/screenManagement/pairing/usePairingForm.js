@@ -13,7 +13,7 @@ const FIELD_BY_ERROR_CODE = {pairing_code_invalid: 'code', pairing_code_expired:
 
 /**
  * Returns `useForm`'s result with `suggestedName`, `nameWarning` and `previousScreen`. With `screenId`, the code's player replaces that
- * screen's. With `previousScreenId`, the new screen gets that screen's playlists and settings, and the next name of its series.
+ * screen's. With `previousScreenId`, the new screen gets that screen's playlists, groups and settings, and the next name of its series.
  */
 export function usePairingForm({screenId, previousScreenId, initialCode = '', onPaired}) {
     const {t} = useTranslation();
@@ -23,7 +23,12 @@ export function usePairingForm({screenId, previousScreenId, initialCode = '', on
     const [deriveKey] = useState(createKeyDeriver);
     const [previousScreen] = useState(() => getRecord('screens', previousScreenId));
     // A null name has not been edited, and follows the suggestion.
-    const [initialValues] = useState({code: initialCode, name: null, playlistId: previousScreen?.playlistId ?? null});
+    const [initialValues] = useState({
+        code: initialCode,
+        name: null,
+        playlistId: previousScreen?.playlistId ?? null,
+        groupIds: previousScreen?.groupIds ?? [],
+    });
     const [submittedName, setSubmittedName] = useState(null);
     const suggestedName = useDerivedValue(
         'screens',
@@ -37,8 +42,12 @@ export function usePairingForm({screenId, previousScreenId, initialCode = '', on
     );
 
     const schema = useMemo(() => {
-        const createRequest = ({code, name, playlistId}) =>
-            screenId ? {code, screenId} : {code, name: name?.trim() || suggestedName, playlistId: getRecord('playlists', playlistId)?.id};
+        const getScreenFields = ({name, playlistId, groupIds}) => ({
+            name: name?.trim() || suggestedName,
+            playlistId: getRecord('playlists', playlistId)?.id,
+            groupIds: groupIds.length > 0 ? groupIds.filter((id) => getRecord('groups', id)) : undefined,
+        });
+        const createRequest = (values) => ({code: values.code, ...(screenId ? {screenId} : getScreenFields(values))});
 
         return z.preprocess(createRequest, pairingRequestSchema);
     }, [getRecord, screenId, suggestedName]);
