@@ -11,4 +11,5 @@ executionOrder:
         - upload-and-show
         - crop-photo
         - create-playlist
+        - group-screens
         - view-reports

@@ -3,7 +3,7 @@ import {applyScreenChanges} from '@vitrina/contract';
 import {StyleSheet} from 'react-native';
 import {Button, SelectField} from 'app/components';
 import {useTranslation} from 'app/i18n';
-import {useRecordIds} from 'app/store';
+import {useCollectionStatus, useRecordIds} from 'app/store';
 import {SPACING} from 'app/theme';
 import {useGroupNames, useHasGroups} from './groupHooks';
 import {useMembershipEditor} from './MembershipSheet';
@@ -13,6 +13,7 @@ export function GroupsField({groupIds, error, onChange}) {
     const {t} = useTranslation();
     const names = useGroupNames(groupIds);
     const hasGroups = useHasGroups();
+    const {hasData} = useCollectionStatus('groups');
     const hasScreens = useRecordIds('screens').length > 0;
     const editMembership = useMembershipEditor();
 
@@ -34,7 +35,7 @@ export function GroupsField({groupIds, error, onChange}) {
             testID="pair-groups"
         />
     ) : (
-        hasScreens && (
+        hasData && hasScreens && (
             <Button
                 isWrite
                 variant="link"
