@@ -32,14 +32,8 @@ function groupEquivalentScreens(screenIds, getRecord, getExtraKey) {
 
     for (const screen of screenIds.map((id) => getRecord('screens', id)).filter(Boolean)) {
         const {timeZone, playlistId, additionalPlaylistIds, groupPlaylistIds, contentOverride} = screen;
-        const groupKey = [
-            timeZone,
-            playlistId,
-            additionalPlaylistIds,
-            groupPlaylistIds,
-            contentOverride?.expiresAt,
-            getExtraKey?.(screen),
-        ].join(' ');
+        const playlistKey = `${playlistId} ${additionalPlaylistIds} ${groupPlaylistIds}`;
+        const groupKey = `${timeZone} ${playlistKey} ${contentOverride?.expiresAt} ${getExtraKey?.(screen)}`;
 
         groups.set(groupKey, groups.get(groupKey) ?? []);
         groups.get(groupKey).push(screen);
