@@ -13,3 +13,4 @@ executionOrder:
         - create-playlist
         - group-screens
         - view-reports
+        - signed-in-phones

@@ -5,6 +5,7 @@ export const ERROR_STATUSES = Object.freeze({
     pairing_code_expired: 400,
     invitation_invalid: 400,
     password_incorrect: 400,
+    reset_token_invalid: 400,
     invalid_credentials: 401,
     unauthorized: 401,
     // details: {reason}, one of DENIAL_REASONS

@@ -1,10 +1,11 @@
-// `npm run dev [-- --debug]`: the database, the server, the seed data, the simulated players and the preview.
+// `npm run dev [-- --debug]`: the database, the mailbox, the server, the seed data, the simulated players and the preview.
 
 import {existsSync} from 'node:fs';
 import path from 'node:path';
 import {parseArgs} from 'node:util';
 import {loadEnvironmentFile} from '../server/config.js';
 import {startServer} from '../server/startServer.js';
+import {startTestMailbox} from '../server/testing/testMailbox.js';
 import {HAS_FFMPEG} from '../server/testing/testMedia.js';
 import {buildPlayer} from './buildPlayer.js';
 import {seedDatabase} from './seed/seedDatabase.js';
@@ -84,7 +85,9 @@ ${isSeeded ? `Test logins (email, password):\n\n${loginLines.join('\n')}` : 'The
 
 async function startServices() {
     const {values: flags} = parseArgs({options: {debug: {type: 'boolean'}}});
-    const config = parseDevConfig(process.env);
+    const mailbox = registerService(await startTestMailbox());
+    // SMTP_URL replaces the mailbox, and an empty one switches mail off.
+    const config = parseDevConfig({...mailbox.environment, ...process.env});
 
     await assertPortIsFree(config.host, config.port, 'PORT');
     await assertPortIsFree(config.host, config.previewPort, 'PREVIEW_PORT');
@@ -107,6 +110,7 @@ async function startServices() {
             apiUrl: server.publicUrl,
             host: config.host,
             port: config.previewPort,
+            mailMessages: mailbox.messages,
             mode: flags.debug ? 'development' : 'production',
             onProgress: (step) => console.log(`App: ${step}`),
         }).then(registerService),

@@ -24,6 +24,10 @@ const environmentSchema = z.object({
     SUPPORT_URL: z.url({protocol: /^(https?|mailto)$/, error: 'must be an http, https or mailto URL'}).optional(),
     PRIVACY_URL: webUrlSchema.optional(),
     JOBS_ENABLED: z.stringbool().default(true),
+    SMTP_URL: z
+        .url({protocol: /^smtps?$/, error: 'must be an smtp or smtps URL, such as smtps://user:password@mail.example.com'})
+        .optional(),
+    MAIL_FROM: z.string().includes('@', {error: 'must be an address, such as Vitrina <signs@example.com>'}).optional(),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
     CHROMIUM_PATH: z.string().optional(),
     WEB_PAGE_ALLOWED_HOSTS: listSchema.default([]),
@@ -53,6 +57,10 @@ export function parseConfig(environment) {
         throw new Error('APNS_KEY_PATH requires APNS_KEY_ID and APNS_TEAM_ID');
     }
 
+    if (variables.SMTP_URL && !variables.MAIL_FROM) {
+        throw new Error('SMTP_URL requires MAIL_FROM');
+    }
+
     return {
         databaseUrl: variables.DATABASE_URL,
         databaseTimeoutMs: variables.DATABASE_TIMEOUT_MS,
@@ -65,6 +73,7 @@ export function parseConfig(environment) {
         supportUrl: variables.SUPPORT_URL,
         privacyUrl: variables.PRIVACY_URL,
         areJobsEnabled: variables.JOBS_ENABLED,
+        smtp: variables.SMTP_URL && {url: variables.SMTP_URL, from: variables.MAIL_FROM},
         logLevel: variables.LOG_LEVEL,
         chromiumPath: variables.CHROMIUM_PATH,
         webPageAllowedHosts: variables.WEB_PAGE_ALLOWED_HOSTS,

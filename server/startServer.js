@@ -12,6 +12,7 @@ import {createLocalEvents} from './platform/events/localEvents.js';
 import {createApp, registerSharedPlugins} from './platform/http/app.js';
 import {createJobRunner} from './platform/jobs/jobRunner.js';
 import {createScheduler} from './platform/jobs/scheduler.js';
+import {createMailer} from './platform/mail/mailer.js';
 import {registerFileRoutes} from './platform/storage/routes.js';
 
 /**
@@ -51,6 +52,7 @@ export async function startServer({config, clock = SYSTEM_CLOCK, configureApp}) 
         livenessLocks,
         scheduler,
         jobs,
+        mailer: createMailer({config, jobs, logger}),
         getPublicUrl,
         bus: createChangeBus({connection, logger}),
         localEvents: createLocalEvents(),

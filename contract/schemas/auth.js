@@ -43,12 +43,23 @@ export const newPasswordSchema = passwordSchema.refine(
     describeIssue('password_too_short', `must have at least ${LIMITS.minPasswordLength} characters`),
 );
 
-export const loginRequestSchema = z.object({email: emailSchema, password: passwordSchema});
+export const loginRequestSchema = z.object({email: emailSchema, password: passwordSchema, deviceName: nameSchema.optional()});
 export const refreshRequestSchema = z.object({refreshToken: z.string().min(1).max(512)});
 export const passwordChangeSchema = z.object({currentPassword: passwordSchema, newPassword: newPasswordSchema});
-export const userChangesSchema = z.object({displayName: nameSchema, locale: localeSchema}).partial();
+export const emailChangeSchema = z.object({email: newEmailSchema, password: passwordSchema});
+export const userChangesSchema = z.object({displayName: nameSchema, locale: localeSchema, isAlertMailEnabled: z.boolean()}).partial();
 
 export const sessionSchema = z.object({accessToken: z.string(), refreshToken: z.string(), expiresAt: z.string(), userId: z.string()});
+
+/** An item of `GET /me/sessions`. */
+export const userSessionSchema = z.object({
+    id: z.string(),
+    deviceName: z.string().nullable(),
+    createdAt: z.string().nullable(),
+    // The sign-in or the latest refresh, so up to an hour before the last request.
+    lastActiveAt: z.string(),
+    isCurrent: z.boolean(),
+});
 
 export const userSchema = recordSchema.extend({
     email: z.string(),
@@ -59,6 +70,10 @@ export const userSchema = recordSchema.extend({
     isOwner: z.boolean().default(false),
     // Null for all screens.
     groupIds: z.array(z.string()).nullable().default(null),
+    isEmailConfirmed: z.boolean().default(true),
+    // The address that replaces `email` once it is confirmed.
+    pendingEmail: z.string().nullable().default(null),
+    isAlertMailEnabled: z.boolean().default(false),
     storageQuotaBytes: z.number(),
     storageUsedBytes: z.number(),
 });

@@ -2,6 +2,7 @@ import {useEffect, useRef, useState} from 'react';
 import {BRAND_MARK_PATH} from '@vitrina/contract';
 import {getControls, setControls, watchValue} from '../standIns/controls.js';
 import {LoginsCard} from './LoginsCard.js';
+import {MailCard} from './MailCard.js';
 import {PhoneCard} from './PhoneCard.js';
 import {PlayerCard} from './PlayerCard.js';
 import {PushCard} from './PushCard.js';
@@ -47,6 +48,7 @@ export function DevTools({apiUrl}) {
                 </header>
                 <div className="column">
                     <PlayerCard playerUrl={`${apiUrl}/player`} />
+                    <MailCard />
                     <LoginsCard getAppWindow={getAppWindow} />
                 </div>
                 <div className="column">

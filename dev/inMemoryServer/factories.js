@@ -23,6 +23,9 @@ export function buildUser(fields) {
         role: 'operator',
         isOwner: (fields?.role ?? 'operator') === 'operator' && !fields?.groupIds,
         groupIds: null,
+        isEmailConfirmed: true,
+        pendingEmail: null,
+        isAlertMailEnabled: false,
         storageQuotaBytes: 1_000_000_000,
         // The server adds the size of its media to this.
         storageUsedBytes: 0,

@@ -28,6 +28,7 @@ export function createInMemoryServer({playsPerHour = Array(24).fill(0), ...data}
     const sessions = new Set();
     const pairingCodes = new Map();
     const notifications = [];
+    const mails = [];
     const serverInfo = {
         product: 'vitrina',
         version: '1.0.0',
@@ -41,7 +42,7 @@ export function createInMemoryServer({playsPerHour = Array(24).fill(0), ...data}
 
     const eventHub = createEventHub({findSession, isReachable: () => isReachable});
     const database = createDatabase(data, eventHub.publishEvent);
-    const handleRequest = createRouter({database, sessions, findSession, pairingCodes, notifications, playsPerHour, serverInfo});
+    const handleRequest = createRouter({database, sessions, findSession, pairingCodes, notifications, playsPerHour, serverInfo, mails});
 
     return {
         ...database,
@@ -51,6 +52,8 @@ export function createInMemoryServer({playsPerHour = Array(24).fill(0), ...data}
         sessions,
         /** What `GET /server-info` returns. A test may change it. */
         serverInfo,
+        /** The `{type, to}` of each mail that was sent. */
+        mails,
         /** What Android's poll returns. */
         notifications,
         addPairingCode(code, {isExpired = false} = {}) {

@@ -13,6 +13,10 @@ export const ACTION_BY_ROUTE = {
     'POST /invitations': 'invitations.create',
     'DELETE /invitations/:id': 'invitations.delete',
     'PATCH /me': 'me.update',
+    'POST /me/email': 'me.changeEmail',
+    'POST /me/email-confirmation': 'me.changeEmail',
+    'DELETE /me/pending-email': 'me.changeEmail',
+    'DELETE /me/sessions/:id': 'me.revokeSession',
     'POST /me/password': 'me.changePassword',
     'PUT /me/notification-prefs': 'notificationPrefs.update',
     'POST /media': 'media.create',
@@ -50,6 +54,7 @@ export const ACTION_BY_ROUTE = {
     'DELETE /uploads/:id': 'media.upload',
     'GET /users': 'users.list',
     'HEAD /users': 'users.list',
+    'POST /users/:id/password-reset-link': 'users.createResetLink',
     'PATCH /users/:id': 'users.update',
     'DELETE /users/:id': 'users.delete',
 };

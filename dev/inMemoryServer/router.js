@@ -7,6 +7,7 @@ import {createCollectionRoutes} from './routes/collections.js';
 import {createGroupRoutes} from './routes/groups.js';
 import {createMediaRoutes} from './routes/media.js';
 import {createPlaylistRoutes} from './routes/playlists.js';
+import {createProfileRoutes} from './routes/profile.js';
 import {createReportRoutes} from './routes/reports.js';
 import {createScreenRoutes} from './routes/screens.js';
 import {createSignRoutes} from './routes/signs.js';
@@ -28,6 +29,7 @@ export const getRoute = ({method, path}) => `${method} ${path.replace(ID_PATTERN
 export function createRouter(context) {
     const routeFactories = [
         createAuthRoutes,
+        createProfileRoutes,
         createCollectionRoutes,
         createScreenRoutes,
         createPlaylistRoutes,

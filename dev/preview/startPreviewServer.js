@@ -2,6 +2,7 @@ import {fileURLToPath} from 'node:url';
 import fastifyStatic from '@fastify/static';
 import Fastify from 'fastify';
 import {FONT_DIRECTORY} from '../paths.js';
+import {registerMailboxRoutes} from './mailboxRoutes.js';
 import {renderPage} from './renderPage.js';
 
 export const APP_PAGE = {title: 'Vitrina', entry: 'dev/preview/index', stylesheet: 'app.css'};
@@ -14,8 +15,9 @@ export const DEV_TOOLS_PAGE = {title: 'Vitrina dev tools', entry: 'dev/devTools/
  * @param {string} options.apiUrl
  * @param {Function} options.serveBundle The Fastify handler of the bundles and their source maps.
  * @param {boolean} [options.hasDevTools]
+ * @param {object[]} [options.mailMessages] What the dev tools' mailbox shows.
  */
-export async function startPreviewServer({apiUrl, serveBundle, hasDevTools = false, host = '127.0.0.1', port = 0}) {
+export async function startPreviewServer({apiUrl, serveBundle, hasDevTools = false, mailMessages = [], host = '127.0.0.1', port = 0}) {
     const app = Fastify({forceCloseConnections: true});
 
     function addPage(routePath, page) {
@@ -32,6 +34,7 @@ export async function startPreviewServer({apiUrl, serveBundle, hasDevTools = fal
 
     if (hasDevTools) {
         addPage('/dev-tools', DEV_TOOLS_PAGE);
+        registerMailboxRoutes(app, mailMessages);
     }
 
     return {url: await app.listen({host, port}), close: () => app.close()};

@@ -7,6 +7,7 @@ let wakeLockRequest = null;
 export const deviceInfo = {
     getLanguageTag: () => navigator.language,
     getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+    getModelName: () => 'Browser preview',
     getAppVersion: () => `${version} (1)`,
 };
 

@@ -173,6 +173,7 @@ export function createFakeDevice(server, {isSignedIn = true, biometricEnabled = 
         deviceInfo: {
             getLanguageTag: () => state.languageTag,
             getTimeZone: () => state.timeZone,
+            getModelName: () => 'iPhone 15',
             getAppVersion: () => '1.0.0 (1)',
         },
         systemAppearance: {setAppearance: jest.fn()},

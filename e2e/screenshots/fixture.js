@@ -1,3 +1,4 @@
+import {startTestMailbox} from '../../server/testing/testMailbox.js';
 import {waitUntilProcessed} from '../../server/testing/testMedia.js';
 import {startTestSite} from '../../server/testing/testSite.js';
 import {startHarness} from '../support/harness.js';
@@ -10,8 +11,9 @@ const WEB_PAGE_HTML = `<!doctype html><html lang="en"><meta charset="utf-8"><tit
 /** Starts the harness with the seed. `ids` holds the id of each of the hotel's records, by collection and name. */
 export async function startFixture() {
     const site = await startTestSite();
+    const mailbox = await startTestMailbox();
     const harness = await startHarness({
-        environment: {...site.environment, SIGNUP_ENABLED: 'true'},
+        environment: {...site.environment, ...mailbox.environment, SIGNUP_ENABLED: 'true'},
         chromiumArguments: [site.trustArgument],
         timeoutMs: 30_000,
     });
@@ -32,10 +34,11 @@ export async function startFixture() {
 
     return {
         harness,
+        mailbox,
         users,
         ids,
         /** Resolves to `{user, media}` for a rendered web page in an account of its own. */
         getWebPage: () => (webPagePromise ??= createWebPage()),
-        stop: () => harness.stop().finally(site.stop),
+        stop: () => harness.stop().finally(site.stop).finally(mailbox.stop),
     };
 }

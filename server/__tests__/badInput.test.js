@@ -14,7 +14,16 @@ const IMPOSSIBLE_DATES = ['2025-02-29', '2025-13-01', '0000-01-01', '275761-01-0
 // Compared or hashed, never stored, so any string is well-formed.
 const OPAQUE_FIELDS = new Set(['password', 'currentPassword', 'newPassword', 'refreshToken', 'after']);
 const SIGN_TEXT_FIELDS = ['headline', 'body', 'price', 'label', 'soldOutLabel'];
-const FREE_TEXT_FIELDS = new Set([...SIGN_TEXT_FIELDS, 'name', 'displayName', 'token', 'installationId', 'batchId', 'playerVersion']);
+const FREE_TEXT_FIELDS = new Set([
+    ...SIGN_TEXT_FIELDS,
+    'name',
+    'displayName',
+    'deviceName',
+    'token',
+    'installationId',
+    'batchId',
+    'playerVersion',
+]);
 
 const textArbitrary = fc.oneof(
     fc.string({unit: 'binary'}),

@@ -26,6 +26,8 @@ const SCHEDULE = {
 };
 const NOTICE = {template: 'notice', headline: 'Closed'};
 const PAGE_PATHS = ['/', '/signup', '/signup/complete', '/player', '/player/', '/Player', '/Player/', '/PLAYER', '/PLAYER/'];
+// Without a token, each shows that the link has expired.
+const LINK_PAGE_ROUTES = ['/reset-password', '/confirm-email', '/unsubscribe'].flatMap((path) => [`GET ${path}`, `POST ${path}`]);
 
 /** Without Chromium, no generated URL is ever opened. */
 export const ROUTE_SERVER_ENVIRONMENT = {CHROMIUM_PATH: '/missing/chromium', SIGNUP_ENABLED: 'true'};
@@ -61,6 +63,12 @@ export async function createRecordFixture(database, operator, now) {
     const {id: invitationId, token: invitationToken} = await operator.post('/invitations', {role: 'viewer'});
     const member = {token: memberToken, email: `${randomUUID()}@example.com`, displayName: 'Dan', password: randomUUID()};
     const {userId} = await operator.post('/auth/accept-invitation', member);
+    const {url: resetUrl} = await operator.post(`/users/${userId}/password-reset-link`);
+    const {id: sessionId} = await database.queryRow(
+        `INSERT INTO sessions (user_id, access_token_hash, access_expires_at, refresh_token_hash, refresh_expires_at)
+         VALUES ($1, $2, $3, $2, $3) RETURNING id`,
+        [operator.session.userId, randomUUID(), now],
+    );
     const plays = [{mediaId: image.id, startedAt: now.toISOString(), durationMs: 1_000, isContinuation: false}];
 
     await operator.put(`/push/devices/${ids.installationId}`, {platform: 'android', token: randomUUID()});
@@ -68,7 +76,8 @@ export async function createRecordFixture(database, operator, now) {
 
     return {
         operator,
-        ids: {...ids, invitationId, userId},
+        ids: {...ids, invitationId, userId, sessionId},
+        resetToken: new URL(resetUrl).searchParams.get('token'),
         invitationToken,
         image,
         plays,
@@ -100,7 +109,7 @@ export async function createAccountFixture({clock, database, createOperator}) {
  * Returns the requests of each route, grouped by who may send them: anyone, a paired player, any user, or only an operator. A request has
  * `params`, `query`, and one of `body` (JSON), `form` (URL-encoded), `upload` (the fields beside a file) and `jpeg`.
  */
-function createRequestsByAccess({operator, ids, image, plays, invitationToken, pairingCode: code}) {
+function createRequestsByAccess({operator, ids, image, plays, invitationToken, resetToken, pairingCode: code}) {
     const {imageId: mediaId, screenId, installationId, alertId, folderId, parentId, webPageId, playlistId, groupId} = ids;
     const {credentials} = operator;
     const {refreshToken} = operator.session;
@@ -157,7 +166,13 @@ function createRequestsByAccess({operator, ids, image, plays, invitationToken, p
             'OPTIONS /uploads': {},
             'OPTIONS *': {headers: {origin: 'http://localhost', 'access-control-request-method': 'GET'}},
             'POST /signup': {form: {displayName: name, email: `new-${credentials.email}`, password: credentials.password}},
-            'POST /auth/login': {body: credentials},
+            'POST /auth/login': {body: {...credentials, deviceName: name}},
+            'POST /auth/request-password-reset': {body: {email: credentials.email}},
+            'POST /auth/reset-password': {body: {token: resetToken, newPassword: credentials.password}},
+            'GET /reset-password/complete': {},
+            ...Object.fromEntries(
+                LINK_PAGE_ROUTES.map((routeName) => [routeName, {expectedStatus: 404, ...(routeName.startsWith('POST ') && {form: {}})}]),
+            ),
             'POST /auth/accept-invitation': {
                 body: {
                     token: invitationToken,
@@ -178,7 +193,12 @@ function createRequestsByAccess({operator, ids, image, plays, invitationToken, p
         },
         user: {
             'GET /me': {},
-            'PATCH /me': {body: {displayName: name, locale: 'hu'}},
+            'PATCH /me': {body: {displayName: name, locale: 'hu', isAlertMailEnabled: true}},
+            'POST /me/email': {body: {email: `changed-${credentials.email}`, password: credentials.password}},
+            'POST /me/email-confirmation': {},
+            'DELETE /me/pending-email': {},
+            'GET /me/sessions': {},
+            'DELETE /me/sessions/:id': {params: {id: ids.sessionId}},
             'POST /me/password': {body: {currentPassword: credentials.password, newPassword: credentials.password}},
             'GET /me/notification-prefs': {},
             'PUT /me/notification-prefs': {body: {offline: true, playerUpdate: false, storageLow: true}},
@@ -280,6 +300,7 @@ function createRequestsByAccess({operator, ids, image, plays, invitationToken, p
             'GET /users': {query: PAGE_QUERY},
             'PATCH /users/:id': {params: {id: ids.userId}, body: {role: 'editor', isOwner: false, groupIds: [groupId]}},
             'DELETE /users/:id': {params: {id: ids.userId}},
+            'POST /users/:id/password-reset-link': {params: {id: ids.userId}},
             'GET /invitations': {},
             'POST /invitations': {body: {role: 'editor', groupIds: [groupId], label: name}},
             'DELETE /invitations/:id': {params: {id: ids.invitationId}},

@@ -1,13 +1,16 @@
 import {accountsFeature} from './accounts/index.js';
+import {alertMailFeature} from './alertMail/index.js';
 import {alertsFeature} from './alerts/index.js';
 import {authFeature} from './auth/index.js';
 import {dashboardFeature} from './dashboard/index.js';
+import {emailAddressesFeature} from './emailAddresses/index.js';
 import {foldersFeature} from './folders/index.js';
 import {groupsFeature} from './groups/index.js';
 import {mediaFeature} from './media/index.js';
 import {playersFeature} from './players/index.js';
 import {playlistsFeature} from './playlists/index.js';
 import {pushFeature} from './push/index.js';
+import {recoveryFeature} from './recovery/index.js';
 import {renditionsFeature} from './renditions/index.js';
 import {reportsFeature} from './reports/index.js';
 import {screensFeature} from './screens/index.js';
@@ -33,12 +36,14 @@ import {webPagesFeature} from './webPages/index.js';
 export const FEATURES = [
     authFeature,
     accountsFeature,
+    emailAddressesFeature,
     foldersFeature,
     mediaFeature,
     screensFeature,
     playlistsFeature,
     groupsFeature,
     usersFeature,
+    recoveryFeature,
     webPagesFeature,
     renditionsFeature,
     signsFeature,
@@ -46,6 +51,7 @@ export const FEATURES = [
     reportsFeature,
     alertsFeature,
     pushFeature,
+    alertMailFeature,
     dashboardFeature,
     signupFeature,
     systemFeature,

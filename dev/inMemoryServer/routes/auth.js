@@ -13,8 +13,9 @@ import {HttpError, parseInput} from '../httpError.js';
 /** Gives `session` a new token pair, and returns the response body. */
 export function issueTokens(session) {
     const tokens = {accessToken: `access-${createId()}`, refreshToken: `refresh-${createId()}`};
+    const now = new Date().toISOString();
 
-    Object.assign(session, tokens);
+    Object.assign(session, {id: createId(), createdAt: now, ...session}, tokens, {lastActiveAt: now});
 
     return {...tokens, expiresAt: new Date(Date.now() + 15 * MS_PER_MINUTE).toISOString(), userId: session.user.id};
 }
@@ -27,8 +28,8 @@ export function createAuthRoutes({database, sessions, notifications, serverInfo}
     return {
         'GET /server-info': () => serverInfo,
         'POST /auth/login': ({body}) => {
-            const {email, password} = parseInput(loginRequestSchema, body);
-            const session = {user: database.users.find((user) => user.email === email && user.password === password)};
+            const {email, password, deviceName} = parseInput(loginRequestSchema, body);
+            const session = {deviceName, user: database.users.find((user) => user.email === email && user.password === password)};
 
             if (!session.user) {
                 throw new HttpError('invalid_credentials');
@@ -63,7 +64,7 @@ export function createAuthRoutes({database, sessions, notifications, serverInfo}
                 throw new HttpError('password_incorrect');
             }
 
-            user.password = newPassword;
+            updateUser(user, {password: newPassword, pendingEmail: null});
             [...sessions].filter((other) => other.user === user && other !== session).forEach((other) => sessions.delete(other));
         },
         'GET /me/notification-prefs': ({user}) => user.notificationPrefs,

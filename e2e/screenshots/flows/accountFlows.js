@@ -5,7 +5,7 @@ export async function captureSignIn({openApp, users, harness}) {
     await app.captureState('sign-in');
     await app.getByTestId('sign-in-email').fill(credentials.email);
     await app.getByTestId('sign-in-password').fill('incorrect');
-    await app.pressControls('sign-in-forgot', 'sign-in-submit');
+    await app.pressControls('sign-in-submit');
     await app.captureState('sign-in-error');
     await app.signIn(credentials, {biometricOffer: 'ignore'});
     await app.captureState('biometric-offer', 'dialog');

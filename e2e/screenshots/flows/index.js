@@ -1,4 +1,5 @@
 import {captureDashboard, captureSettings, captureSignIn, captureSignUp} from './accountFlows.js';
+import {captureProfile, captureRecovery} from './mailFlows.js';
 import {captureDeletedRecords, capturePlaylistConflict} from './concurrentEditFlows.js';
 import {captureDisplaySettings} from './displayFlows.js';
 import {captureConversion} from './conversionFlows.js';
@@ -17,6 +18,8 @@ import {captureClosedHours, captureItemDates} from './timedContentFlows.js';
 export const FLOWS = {
     'sign-in': captureSignIn,
     'sign-up': captureSignUp,
+    recovery: captureRecovery,
+    profile: captureProfile,
     dashboard: captureDashboard,
     settings: captureSettings,
     screens: captureScreens,

@@ -3,8 +3,8 @@ import {insertUser} from './users.js';
 
 const DEFAULT_QUOTA_BYTES = 5_000_000_000;
 
-/** Creates an account with its owner. Resolves to `{accountId, userId}`. */
-export async function createAccount(database, {email, displayName, password, locale, quotaBytes = DEFAULT_QUOTA_BYTES}) {
+/** Creates an account with its owner. Resolves to `{accountId, userId}`, which `onCreate` also gets, with the `transaction`. */
+export async function createAccount(database, {email, displayName, password, locale, quotaBytes = DEFAULT_QUOTA_BYTES}, onCreate) {
     const passwordHash = await hashPassword(password);
 
     return database.runTransaction(async (transaction) => {
@@ -12,6 +12,8 @@ export async function createAccount(database, {email, displayName, password, loc
             quotaBytes,
         ]);
         const userId = await insertUser(transaction, {accountId, email, displayName, role: 'operator', passwordHash, locale});
+
+        await onCreate?.({transaction, accountId, userId});
 
         return {accountId, userId};
     });

@@ -1,15 +1,14 @@
 import {passwordChangeSchema, userChangesSchema, userSchema} from '@vitrina/contract';
-import {hashPassword, verifyPassword} from '../auth/passwords.js';
+import {hashPassword} from '../auth/passwords.js';
 import {createCommandOptions} from '../../platform/commands/requestCommands.js';
 import {runCommand} from '../../platform/commands/runCommand.js';
-import {ApiError} from '../../platform/http/apiError.js';
-import {createRateLimiter} from '../../platform/http/rateLimiter.js';
 import {NO_CONTENT_RESPONSE} from '../../platform/http/schemas.js';
-import {readPasswordHash, readUser, replacePassword, updateUser} from './users.js';
+import {createPasswordCheck} from './passwordCheck.js';
+import {readUser, replacePassword, updateUser} from './users.js';
 
 export async function registerAccountRoutes(app, context) {
     const {database} = context;
-    const failureLimiter = createRateLimiter(database, {name: 'passwordChangeFailures', limit: 10, windowSec: 900});
+    const assertOwnPassword = createPasswordCheck(database);
 
     app.get('/me', {schema: {summary: 'The signed-in user', response: {200: userSchema}}}, ({session}) =>
         readUser(database, session.userId),
@@ -19,10 +18,16 @@ export async function registerAccountRoutes(app, context) {
         '/me',
         {
             config: {action: 'me.update'},
-            schema: {summary: 'Change the display name or the language', body: userChangesSchema, response: {200: userSchema}},
+            schema: {
+                summary: 'Change the display name, the language or alerts by mail',
+                body: userChangesSchema,
+                response: {200: userSchema},
+            },
         },
         (request) =>
-            runCommand(context, createCommandOptions(request, {locksAccount: false}), (command) => updateUser(command, request.body)),
+            runCommand(context, createCommandOptions(request, {locksAccount: false}), (command) =>
+                updateUser(command, request.session.userId, request.body),
+            ),
     );
 
     app.post(
@@ -38,15 +43,10 @@ export async function registerAccountRoutes(app, context) {
         async (request, reply) => {
             const {session, body} = request;
 
-            await failureLimiter.countEvent(session.userId);
-
-            if (!(await verifyPassword(await readPasswordHash(database, session.userId), body.currentPassword))) {
-                throw new ApiError('password_incorrect', 'currentPassword is incorrect');
-            }
+            await assertOwnPassword(request, 'currentPassword');
 
             const passwordHash = await hashPassword(body.newPassword);
 
-            await failureLimiter.resetCount(session.userId);
             await runCommand(context, createCommandOptions(request, {locksAccount: false}), (command) =>
                 replacePassword(command, {userId: session.userId, passwordHash}),
             );

@@ -1,6 +1,8 @@
 import {diffValues} from '../../platform/commands/changes.js';
 import {ApiError} from '../../platform/http/apiError.js';
+import {RESET_LINK} from '../auth/linkTypes.js';
 import {revokeUserSessions} from '../auth/sessions.js';
+import {deleteUserLinks} from '../auth/userLinks.js';
 
 export async function readPasswordHash(executor, userId) {
     return (await executor.queryRow('SELECT password_hash FROM users WHERE id = $1', [userId]))?.password_hash;
@@ -10,7 +12,8 @@ export async function readPasswordHash(executor, userId) {
 export function readUser(executor, userId) {
     return executor.queryRow(
         `SELECT users.id, users.revision + accounts.revision AS revision, email, display_name AS "displayName", locale, role,
-                is_owner AS "isOwner", group_ids AS "groupIds", storage_quota_bytes AS "storageQuotaBytes", storage_used_bytes AS "storageUsedBytes"
+                is_owner AS "isOwner", group_ids AS "groupIds", storage_quota_bytes AS "storageQuotaBytes", storage_used_bytes AS "storageUsedBytes",
+                is_email_confirmed AS "isEmailConfirmed", pending_email AS "pendingEmail", is_alert_mail_enabled AS "isAlertMailEnabled"
          FROM users JOIN accounts ON accounts.id = account_id WHERE users.id = $1`,
         [userId],
     );
@@ -32,29 +35,33 @@ export async function insertUser(executor, {accountId, email, displayName, role,
     return row.id;
 }
 
-/** Changes the actor's own user, and resolves to the User record. */
-export async function updateUser(command, changes) {
+/** Applies the body of `PATCH /me`, and resolves to the User record. */
+export async function updateUser(command, userId, changes) {
     const {transaction} = command;
-    const {userId} = command.actor;
-    const stored = await transaction.queryRow('SELECT display_name AS "displayName", locale FROM users WHERE id = $1 FOR NO KEY UPDATE', [
-        userId,
-    ]);
-    const {displayName, locale} = {...stored, ...changes};
+    const stored = await transaction.queryRow(
+        'SELECT display_name AS "displayName", locale, is_alert_mail_enabled AS "isAlertMailEnabled" FROM users WHERE id = $1 FOR NO KEY UPDATE',
+        [userId],
+    );
+    const {displayName, locale, isAlertMailEnabled} = {...stored, ...changes};
 
-    await transaction.query('UPDATE users SET display_name = $2, locale = $3, revision = revision + 1 WHERE id = $1', [
-        userId,
-        displayName,
-        locale,
-    ]);
+    await transaction.query(
+        'UPDATE users SET display_name = $2, locale = $3, is_alert_mail_enabled = $4, revision = revision + 1 WHERE id = $1',
+        [userId, displayName, locale, isAlertMailEnabled],
+    );
     command.recordChange({resource: 'me', userId, ...diffValues({...stored}, changes)});
 
     return readUser(transaction, userId);
 }
 
-/** Also revokes every session of the user but the actor's. */
-export async function replacePassword({transaction, actor}, {userId, passwordHash}) {
-    await transaction.query('UPDATE users SET password_hash = $2 WHERE id = $1', [userId, passwordHash]);
+/** Also ends each way in that the previous password gave: the sessions but the actor's, a pending address, and reset links. */
+export async function replacePassword({transaction, actor, recordChange}, {userId, passwordHash}) {
+    await transaction.query('UPDATE users SET password_hash = $2, pending_email = NULL, revision = revision + 1 WHERE id = $1', [
+        userId,
+        passwordHash,
+    ]);
     await revokeUserSessions(transaction, userId, actor.id);
+    await deleteUserLinks(transaction, RESET_LINK, userId);
+    recordChange({resource: 'me', userId});
 }
 
 /** Resolves to the number of users that the account has left. */

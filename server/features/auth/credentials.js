@@ -11,6 +11,18 @@ const LOGIN_FAILURE_LIMITS = [
     {name: 'loginFailuresPerAddress', limit: 500, getKey: ({network}) => network},
 ];
 
+function createLoginLimiter(database, {getKey, ...options}) {
+    return {getKey, ...createRateLimiter(database, {...options, windowSec: LOGIN_WINDOW_SEC})};
+}
+
+/** Returns `unblockLogin(request, email)`, which forgets the failures for `email` after a password reset. */
+export function createLoginUnblocker(database) {
+    const limiters = LOGIN_FAILURE_LIMITS.slice(0, 2).map((options) => createLoginLimiter(database, options));
+
+    return (request, email) =>
+        Promise.all(limiters.map(({resetCount, getKey}) => resetCount(getKey({email, network: getClientNetwork(request)}))));
+}
+
 /** Resolves to `{id, accountId, passwordHash}`, or undefined. */
 export function findUserByEmail(executor, email) {
     return executor.queryRow('SELECT id, account_id AS "accountId", password_hash AS "passwordHash" FROM users WHERE email = $1', [email]);
@@ -21,10 +33,7 @@ export function findUserByEmail(executor, email) {
  * credentials. It throws `rate_limited` after too many failures, which all callers count together.
  */
 export function createAuthenticator(database) {
-    const limiters = LOGIN_FAILURE_LIMITS.map(({getKey, ...options}) => ({
-        getKey,
-        ...createRateLimiter(database, {...options, windowSec: LOGIN_WINDOW_SEC}),
-    }));
+    const limiters = LOGIN_FAILURE_LIMITS.map((options) => createLoginLimiter(database, options));
     const assertAttemptAllowed = (attempt) => Promise.all(limiters.map(({assertAllowed, getKey}) => assertAllowed(getKey(attempt))));
 
     return async function authenticateUser(request, {email, password}) {

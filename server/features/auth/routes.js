@@ -14,7 +14,9 @@ export async function registerAuthRoutes(app, {database, clock}) {
         {config, schema: {summary: 'Sign in', body: loginRequestSchema, response: {200: sessionSchema}}},
         async (request) => {
             const user = await authenticateUser(request, request.body);
-            const session = user && (await createSession(database, {userId: user.id, passwordHash: user.passwordHash, now: clock.now()}));
+            const {deviceName} = request.body;
+            const session =
+                user && (await createSession(database, {userId: user.id, passwordHash: user.passwordHash, deviceName, now: clock.now()}));
 
             if (!session) {
                 throw new ApiError('invalid_credentials', 'email or password is incorrect');

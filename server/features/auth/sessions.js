@@ -4,6 +4,7 @@ import {createToken, hashToken} from '../../platform/http/tokens.js';
 
 const ACCESS_TOKEN_TTL_MS = MS_PER_HOUR;
 const REFRESH_TOKEN_TTL_MS = 90 * MS_PER_DAY;
+const MAX_LISTED_SESSION_COUNT = 100;
 
 /** `columnValues` are access_token_hash, access_expires_at, refresh_token_hash and refresh_expires_at. */
 function createTokenPair(now) {
@@ -14,13 +15,13 @@ function createTokenPair(now) {
 }
 
 /** Resolves to undefined when the user was removed, or `passwordHash` replaced, after the password was verified. */
-export async function createSession(executor, {userId, passwordHash, now}) {
+export async function createSession(executor, {userId, passwordHash, deviceName = null, now}) {
     const {tokens, columnValues} = createTokenPair(now);
     const row = await executor.queryRow(
-        `INSERT INTO sessions (access_token_hash, access_expires_at, refresh_token_hash, refresh_expires_at, user_id)
-         SELECT $1, $2, $3, $4, id FROM users WHERE id = $5 AND password_hash = $6 FOR SHARE
+        `INSERT INTO sessions (access_token_hash, access_expires_at, refresh_token_hash, refresh_expires_at, created_at, device_name, user_id)
+         SELECT $1, $2, $3, $4, $7, $8, id FROM users WHERE id = $5 AND password_hash = $6 FOR SHARE
          RETURNING user_id`,
-        [...columnValues, userId, passwordHash],
+        [...columnValues, userId, passwordHash, now, deviceName],
     );
 
     return row && {...tokens, userId};
@@ -56,10 +57,24 @@ export function findSession(executor, accessToken, now) {
     });
 }
 
+/** Resolves to the items of `GET /me/sessions` for the user of `session`. */
+export function listUserSessions(executor, session, now) {
+    return executor.queryRows(
+        `SELECT id, device_name AS "deviceName", created_at AS "createdAt", id = $2 AS "isCurrent",
+                access_expires_at - $4 * interval '1 millisecond' AS "lastActiveAt"
+         FROM sessions WHERE user_id = $1 AND refresh_expires_at > $3
+         ORDER BY "isCurrent" DESC, access_expires_at DESC, id LIMIT ${MAX_LISTED_SESSION_COUNT}`,
+        [session.userId, session.id, now, ACCESS_TOKEN_TTL_MS],
+    );
+}
+
+/** Resolves to the number of revoked sessions. */
 async function revokeSessions(transaction, condition, values) {
     const rows = await transaction.queryRows(`DELETE FROM sessions WHERE ${condition} RETURNING id`, values);
 
     await publishIds(transaction, 'sessionsRevoked', {ids: rows.map(({id}) => id)});
+
+    return rows.length;
 }
 
 /** Revokes the session of either token, expired or not, also when the response to its last refresh was lost. */
@@ -68,6 +83,10 @@ export function revokeSessionByToken(transaction, {accessToken, refreshToken = '
         hashToken(accessToken),
         hashToken(refreshToken),
     ]);
+}
+
+export function revokeUserSession(transaction, userId, sessionId) {
+    return revokeSessions(transaction, 'user_id = $1 AND id = $2', [userId, sessionId]);
 }
 
 export function revokeUserSessions(transaction, userId, exceptSessionId = null) {

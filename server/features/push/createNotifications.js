@@ -3,6 +3,7 @@ import {createSystemActor} from '../../platform/commands/actors.js';
 import {runCommand} from '../../platform/commands/runCommand.js';
 import {enqueueJob} from '../../platform/jobs/enqueueJob.js';
 import {getOfflineCutoff} from '../screens/screenRecords.js';
+import {formatRecipientSql} from './recipients.js';
 
 const MAX_GROUPING_DELAY_MS = 2 * OUTAGE_SPREAD_MS;
 // With the queue's exponential backoff, the last attempt is about half an hour after the first.
@@ -23,22 +24,27 @@ async function isOutageIncomplete(database, {accountId, firstCreatedAt, lastOffl
     return Boolean(inactivePlayer);
 }
 
-async function notifyDevices(transaction, {accountId, type}, {now, isApnsEnabled}) {
+async function notifyDevices({transaction, recordChange}, {accountId, type}, {now, isApnsEnabled}) {
+    const claimedAlerts = await transaction.queryRows(
+        'UPDATE alerts SET is_notified = true WHERE account_id = $1 AND type = $2 AND is_open AND NOT is_notified RETURNING id',
+        [accountId, type],
+    );
+    const alertIds = claimedAlerts.map(({id}) => id);
     const iosNotifications = await transaction.queryRows(
-        `WITH claimed AS (
-             UPDATE alerts SET is_notified = true WHERE account_id = $1 AND type = $2 AND is_open AND NOT is_notified RETURNING id
-         ), devices AS (
+        `WITH devices AS (
              SELECT push_devices.id, platform FROM push_devices JOIN sessions ON sessions.id = session_id JOIN users ON users.id = user_id
-             WHERE account_id = $1 AND $2 <> ALL(muted_alert_types) AND (platform = 'android' OR $4)
+             WHERE ${formatRecipientSql('$1', '$2')} AND (platform = 'android' OR $4)
              FOR KEY SHARE OF push_devices
          ), created AS (
              INSERT INTO notifications (device_id, type, created_at, alert_ids)
-             SELECT id, $2, $3, ARRAY(SELECT id FROM claimed) FROM devices WHERE EXISTS (SELECT FROM claimed)
+             SELECT id, $2, $3, $5 FROM devices WHERE cardinality($5::uuid[]) > 0
              RETURNING id, device_id
          )
          SELECT created.id FROM created JOIN devices ON devices.id = device_id WHERE platform = 'ios'`,
-        [accountId, type, now, isApnsEnabled],
+        [accountId, type, now, isApnsEnabled, alertIds],
     );
+
+    recordChange({resource: 'notifiedAlerts', ids: alertIds, after: {type}});
 
     for (const {id} of iosNotifications) {
         await enqueueJob(transaction, 'sendApnsNotification', {notificationId: id}, {accountId, maxAttempts: MAX_APNS_ATTEMPTS});
@@ -58,8 +64,8 @@ export async function createNotifications(context, {now, includesOutages}) {
 
     for (const group of groups) {
         if (group.type !== 'screen_offline' || (includesOutages && !(await isOutageIncomplete(database, group, now)))) {
-            await runCommand(context, {actor: createSystemActor(group.accountId), action: 'notifications.create'}, ({transaction}) =>
-                notifyDevices(transaction, group, {now, isApnsEnabled: Boolean(config.apns)}),
+            await runCommand(context, {actor: createSystemActor(group.accountId), action: 'notifications.create'}, (command) =>
+                notifyDevices(command, group, {now, isApnsEnabled: Boolean(config.apns)}),
             );
         }
     }

@@ -1,8 +1,6 @@
 import {MS_PER_DAY} from '@vitrina/contract';
 import {formatNotificationText} from '../alerts/messages.js';
-import {formatGroupScopeSql} from '../../platform/database/scopedQuery.js';
-
-const USER_SCOPE_SQL = {accountIdSql: 'users.account_id', groupIdsSql: 'users.group_ids'};
+import {formatOpenAlertsJoinSql} from './recipients.js';
 
 /** How long a notification waits for a phone that is unreachable. */
 export const NOTIFICATION_TTL_MS = 3 * MS_PER_DAY;
@@ -10,22 +8,15 @@ export const NOTIFICATION_TTL_MS = 3 * MS_PER_DAY;
 const MAX_PENDING_COUNT = 20;
 
 /**
- * Selects the newest notifications that still have an open alert, so that a late delivery never reports a screen that is back. Alerts created
- * up to `announcedUntil` are left out. `values` are numbered from $2.
+ * Selects the newest notifications that still have an open alert. Alerts created up to
+ * `announcedUntil` are left out. `values` are numbered from $2.
  */
 function selectNotifications(executor, condition, values, announcedUntil = '-infinity') {
     return executor.queryRows(
         `SELECT notifications.id, type, coalesce(push_devices.locale, users.locale) AS locale, token, open_alerts.alerts
          FROM notifications JOIN push_devices ON push_devices.id = device_id JOIN sessions ON sessions.id = session_id
          JOIN users ON users.id = user_id
-         JOIN LATERAL (
-             SELECT json_agg(alert ORDER BY "screenName") AS alerts FROM (
-                 SELECT id, type, screen_id AS "screenId", screen_name AS "screenName", storage_percent AS "storagePercent"
-                 FROM unnest(alert_ids) AS alert_id, LATERAL (SELECT * FROM alerts WHERE id = alert_id LIMIT 1) AS alerts
-                 WHERE is_open AND account_id = users.account_id AND alerts.created_at > $1
-                     AND (users.group_ids IS NULL OR ${formatGroupScopeSql('alerts', USER_SCOPE_SQL)})
-             ) AS alert
-         ) AS open_alerts ON open_alerts.alerts IS NOT NULL
+         ${formatOpenAlertsJoinSql('alert_ids', '$1')}
          WHERE ${condition} ORDER BY sequence_number DESC LIMIT ${MAX_PENDING_COUNT}`,
         [announcedUntil, ...values],
     );

@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {createAccount} from '../accounts/accounts.js';
 import {readUser} from '../accounts/users.js';
 import {createAuthenticator} from '../auth/credentials.js';
+import {requireEmailConfirmation} from '../emailAddresses/emailChanges.js';
 import {ApiError} from '../../platform/http/apiError.js';
 import {getClientNetwork} from '../../platform/http/clientNetwork.js';
 import {createRateLimiter} from '../../platform/http/rateLimiter.js';
@@ -24,14 +25,18 @@ function sendClosedPage(reply, statusCode) {
     return sendPage(reply, statusCode, (locale) => ({...MESSAGES[locale].closed, icon: 'locked'}));
 }
 
-export async function registerSignupRoutes(app, {config: {isSignupEnabled}, database}) {
+export async function registerSignupRoutes(app, context) {
+    const {database} = context;
+    const {isSignupEnabled} = context.config;
     const limiter = createRateLimiter(database, {name: 'signups', limit: 10, windowSec: 3_600});
     const authenticateUser = createAuthenticator(database);
 
     /** Idempotent, since a double tap submits twice and shows the second response: a user with the same three fields is a success. */
     async function signUpUser(request, fields) {
         try {
-            await createAccount(database, {...fields, locale: getPageLocale(request)});
+            await createAccount(database, {...fields, locale: getPageLocale(request)}, ({transaction, accountId, userId}) =>
+                requireEmailConfirmation({context, transaction, accountId}, userId),
+            );
         } catch (error) {
             const user = error.code === 'email_taken' && (await authenticateUser(request, fields).catch(() => null));
 

@@ -5,7 +5,7 @@ import {registerPageAssets} from '../../platform/pages/pages.js';
 
 const {version: SERVER_VERSION} = JSON.parse(fs.readFileSync(new URL('../../package.json', import.meta.url), 'utf8'));
 
-export async function registerSystemRoutes(app, {config: serverConfig, database, getPublicUrl}) {
+export async function registerSystemRoutes(app, {config: serverConfig, database, mailer, getPublicUrl}) {
     const config = {access: 'public'};
 
     // A TV's remote control is slow to type with, so the bare address opens the player too.
@@ -25,7 +25,7 @@ export async function registerSystemRoutes(app, {config: serverConfig, database,
         product: 'vitrina',
         version: SERVER_VERSION,
         isSignupEnabled: serverConfig.isSignupEnabled,
-        isMailEnabled: false,
+        isMailEnabled: mailer.isEnabled,
         supportUrl: serverConfig.supportUrl ?? null,
         privacyUrl: serverConfig.privacyUrl ?? `${getPublicUrl()}/privacy`,
     }));

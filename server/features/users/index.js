@@ -8,7 +8,7 @@ import {registerUserRoutes} from './userRoutes.js';
 
 /** Tells the owners' apps to fetch the lists that only they may read. */
 async function publishOwnerInvalidations({transaction, accountId, listChanges}) {
-    const isRenamed = listChanges('me').some(({after}) => after?.displayName);
+    const isRenamed = listChanges('me').some(({after}) => after?.displayName || after?.email);
 
     if (isRenamed || listChanges('users').length + listChanges('invitations').length > 0) {
         for (const {id: userId} of await transaction.queryRows('SELECT id FROM users WHERE account_id = $1 AND is_owner', [accountId])) {

@@ -6,6 +6,7 @@ import {ApiError, createLimitError, createNotFoundError} from '../../platform/ht
 import {createToken, hashToken} from '../../platform/http/tokens.js';
 import {insertUser} from '../accounts/users.js';
 import {hashPassword} from '../auth/passwords.js';
+import {requireEmailConfirmation} from '../emailAddresses/emailChanges.js';
 import {assertGroupsExist} from './groupLimits.js';
 
 const INVITATION_COLUMNS = 'id, role, group_ids AS "groupIds", label, created_at AS "createdAt", expires_at AS "expiresAt"';
@@ -110,6 +111,7 @@ export async function acceptInvitation(context, {token, password, email, display
         const userId = await insertUser(command.transaction, {...user, accountId, passwordHash, locale});
 
         command.recordChange({resource: 'users', ids: [userId], before: null, after: user});
+        await requireEmailConfirmation(command, userId);
 
         return {userId, passwordHash};
     });

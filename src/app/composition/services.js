@@ -26,7 +26,16 @@ function createServices(adapters) {
     const api = createApiClient(createFencedClient({httpClient: connection, credentialSource, keyValueStore}));
     const preferences = createPreferences(keyValueStore);
     const language = observeLanguage({preferences, deviceInfo, appLifecycle});
-    const session = createSessionService({api, connection, preferences, secureStore, keyValueStore, biometrics, appLifecycle});
+    const signIn = (credentials) => api.signIn({...credentials, deviceName: deviceInfo.getModelName()});
+    const session = createSessionService({
+        api: {...api, signIn},
+        connection,
+        preferences,
+        secureStore,
+        keyValueStore,
+        biometrics,
+        appLifecycle,
+    });
     const serverData = createServerData({api, session, connection, language, openSocket, keyValueStore, appLifecycle});
     const {currentStore} = serverData;
     // The server groups an outage for up to 70 s, so its notification can be queued after the toast was shown and the app was left.

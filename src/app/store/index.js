@@ -1,4 +1,5 @@
 export {BatchedRecordUpdates} from 'app/store/BatchedRecordUpdates';
+export * from 'app/store/accountHooks';
 export * from 'app/store/deviceHooks';
 export * from 'app/store/loadingHooks';
 export * from 'app/store/recordHooks';

@@ -9,7 +9,7 @@ import {useObservable} from 'app/store/useObservable';
  * @property {boolean} isRefreshing True during this hook's own `refreshData`, and not during a background fetch.
  */
 
-function useRefreshState(fetchSources) {
+export function useRefreshState(fetchSources) {
     const [pendingCount, setPendingCount] = useState(0);
 
     const refreshData = useCallback(() => {

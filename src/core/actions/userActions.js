@@ -20,6 +20,12 @@ export function createUserActions({api, resources}, pushService) {
     return {
         updateUser: (changes) => resources.me.saveChanges(changes, () => api.updateUser(changes)),
         changePassword: deduplicateCalls(shareStateWithRetries(() => ({attemptCount: 0}), changePassword)),
+        changeEmail: (change) => resources.me.saveChanges({}, () => api.changeEmail(change)),
+        cancelEmailChange: () => resources.me.saveChanges({pendingEmail: null}, api.cancelEmailChange),
+        resendEmailConfirmation: () => api.resendEmailConfirmation(),
+        // A session that no longer exists is signed out too.
+        revokeUserSession: (id) =>
+            api.revokeUserSession(id).catch((error) => (error.code === 'not_found' ? undefined : Promise.reject(error))),
         updateNotificationPrefs: (changes) => resources.notificationPrefs.saveChanges(changes, (prefs) => pushService.setPrefs(prefs)),
     };
 }

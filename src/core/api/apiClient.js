@@ -12,17 +12,20 @@ import {
     pushDeviceSchema,
     reportSummarySchema,
     screenSchema,
+    serverInfoSchema,
     sessionSchema,
     signPreviewSchema,
     stopOverridesResponseSchema,
     TUS_HEADERS,
     uploadStateSchema,
     userSchema,
+    userSessionSchema,
 } from '@vitrina/contract';
 import {encode as encodeBase64} from 'js-base64';
 import {ApiError} from 'core/api/ApiError';
 
 const PAGE_SCHEMAS = Object.fromEntries(Object.entries(COLLECTION_SCHEMAS).map(([name, schema]) => [name, createPageSchema(schema)]));
+const SESSION_PAGE_SCHEMA = createPageSchema(userSessionSchema);
 
 function parseResponse({status, body}, schema, path) {
     const {success, data, error} = getTolerantSchema(schema).safeParse(body);
@@ -70,6 +73,8 @@ export function createApiClient({sendRequest}) {
     }
 
     return {
+        getServerInfo: () => callApi('GET', '/server-info', {isAnonymous: true, schema: serverInfoSchema}),
+        requestPasswordReset: (body) => callApi('POST', '/auth/request-password-reset', {body, isAnonymous: true}),
         signIn: (body) => callApi('POST', '/auth/login', {body, isAnonymous: true, schema: sessionSchema}),
         refreshSession: (refreshToken, idempotencyKey) =>
             callApi('POST', '/auth/refresh', {body: {refreshToken}, idempotencyKey, isAnonymous: true, schema: sessionSchema}),
@@ -79,6 +84,11 @@ export function createApiClient({sendRequest}) {
         getUser: () => callApi('GET', '/me', {schema: userSchema}),
         updateUser: (body) => callApi('PATCH', '/me', {body, schema: userSchema}),
         changePassword: (body) => callApi('POST', '/me/password', {body}),
+        changeEmail: (body) => callApi('POST', '/me/email', {body, schema: userSchema}),
+        cancelEmailChange: () => callApi('DELETE', '/me/pending-email', {schema: userSchema}),
+        resendEmailConfirmation: () => callApi('POST', '/me/email-confirmation'),
+        listSessions: () => callApi('GET', '/me/sessions', {schema: SESSION_PAGE_SCHEMA}),
+        revokeUserSession: (id) => callApi('DELETE', `/me/sessions/${id}`),
         getNotificationPrefs: () => callApi('GET', '/me/notification-prefs', {schema: notificationPrefsSchema}),
         saveNotificationPrefs: (body) => callApi('PUT', '/me/notification-prefs', {body, schema: notificationPrefsSchema}),
         registerPushDevice: (installationId, body) => callApi('PUT', `/push/devices/${installationId}`, {body, schema: pushDeviceSchema}),

@@ -29,6 +29,7 @@
  * @typedef {object} DeviceInfo
  * @property {() => string} getLanguageTag The device's first language, such as "ro-RO".
  * @property {() => string} getTimeZone An IANA name.
+ * @property {() => string} getModelName Such as "iPhone 15" or "Samsung SM-S911B". Never the name that its owner gave it.
  * @property {() => string} getAppVersion Such as "1.0.0 (1)".
  */
 

@@ -1,4 +1,4 @@
-import {localeSchema} from '@vitrina/contract';
+import {localeSchema, serverInfoSchema} from '@vitrina/contract';
 import {z} from 'zod';
 import {createObservable} from 'core/primitives/observable';
 import {parseJson} from 'core/primitives/parseJson';
@@ -21,6 +21,10 @@ const preferencesSchema = z.object({
     lastEmail: z.string().catch(''),
     // The createdAt of the newest alert that was shown as a toast.
     alertsAnnouncedUntil: z.string().nullable().catch(null),
+    // The users who are no longer offered alerts by email.
+    alertMailAnsweredUserIds: z.array(z.string()).catch([]),
+    // The last response of GET /server-info.
+    serverInfo: serverInfoSchema.nullable().catch(null),
 });
 
 export function createPreferences(keyValueStore) {

@@ -28,6 +28,9 @@ test('login ignores the case of the email and spaces around it', async () => {
         role: 'operator',
         isOwner: true,
         groupIds: null,
+        isEmailConfirmed: true,
+        pendingEmail: null,
+        isAlertMailEnabled: false,
         storageQuotaBytes: 1_000,
         storageUsedBytes: 0,
     });

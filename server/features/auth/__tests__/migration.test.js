@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {fileURLToPath} from 'node:url';
 import {runner as migrateSchema} from 'node-pg-migrate';
+import {createToken, hashToken} from '../../../platform/http/tokens.js';
 import {assertApiError, createApiClient} from '../../../testing/apiClient.js';
 import {startServerProcess} from '../../../testing/serverProcess.js';
 import {createTestStorage} from '../../../testing/testStorage.js';
-import {createSession} from '../sessions.js';
 
 async function insertAccountUsers(database, roles) {
     const rows = await database.queryRows(
@@ -39,8 +39,12 @@ test('a session of version 1.0.0 keeps its tokens and its push device, and only 
     });
 
     const [userId] = await insertAccountUsers(database, ['operator', 'viewer']);
-    const tokens = await createSession(database, {userId, passwordHash: 'hash', now: new Date()});
-    const {id: sessionId} = await database.queryRow('SELECT id FROM sessions');
+    const tokens = {accessToken: createToken(), refreshToken: createToken()};
+    const {id: sessionId} = await database.queryRow(
+        `INSERT INTO sessions (user_id, access_token_hash, access_expires_at, refresh_token_hash, refresh_expires_at)
+         VALUES ($1, $2, now() + '1 hour', $3, now() + '90 days') RETURNING id`,
+        [userId, hashToken(tokens.accessToken), hashToken(tokens.refreshToken)],
+    );
 
     await database.query(
         "INSERT INTO push_devices (session_id, installation_id, platform, token) VALUES ($1, 'installation', 'android', 'token')",
@@ -52,7 +56,11 @@ test('a session of version 1.0.0 keeps its tokens and its push device, and only 
     const [sessionRow, deviceRow, ...otherRows] = await readRows();
 
     server = await startServerProcess(storage, {CHROMIUM_PATH: '/missing/chromium'});
-    assert.deepEqual(await readRows(), [{...sessionRow, write_epoch: 0}, {...deviceRow, locale: null}, ...otherRows]);
+    assert.deepEqual(await readRows(), [
+        {...sessionRow, write_epoch: 0, created_at: null, device_name: null},
+        {...deviceRow, locale: null},
+        ...otherRows,
+    ]);
     assert.deepEqual(await database.queryRows('SELECT id FROM users WHERE is_owner'), [{id: userId}]);
 
     const client = createApiClient(server.url, tokens.accessToken);

@@ -11,6 +11,7 @@ export const TRANSLATIONS = {
     mediaDetail: {en: require('./mediaDetail/en.json'), ro: require('./mediaDetail/ro.json'), hu: require('./mediaDetail/hu.json')},
     mediaEditing: {en: require('./mediaEditing/en.json'), ro: require('./mediaEditing/ro.json'), hu: require('./mediaEditing/hu.json')},
     playlists: {en: require('./playlists/en.json'), ro: require('./playlists/ro.json'), hu: require('./playlists/hu.json')},
+    profile: {en: require('./profile/en.json'), ro: require('./profile/ro.json'), hu: require('./profile/hu.json')},
     reports: {en: require('./reports/en.json'), ro: require('./reports/ro.json'), hu: require('./reports/hu.json')},
     schedule: {en: require('./schedule/en.json'), ro: require('./schedule/ro.json'), hu: require('./schedule/hu.json')},
     screenContent: {en: require('./screenContent/en.json'), ro: require('./screenContent/ro.json'), hu: require('./screenContent/hu.json')},

@@ -1,8 +1,9 @@
 import {useState} from 'react';
 import {AlertsScreen} from 'app/screens/alerts/AlertsScreen';
 import {useAlertList} from 'app/screens/alerts/useAlertList';
+import {useAlertMail} from 'app/screens/alerts/useAlertMail';
 import {useExistingGroupId} from 'app/screens/groups/groupHooks';
-import {useCollectionStatus} from 'app/store';
+import {useCollectionStatus, useServerInfo} from 'app/store';
 import {useOpenAlert} from '../alertNavigation';
 
 function AlertsRoute({navigation}) {
@@ -10,6 +11,7 @@ function AlertsRoute({navigation}) {
     const [chosenGroupId, setGroupId] = useState();
     const groupId = useExistingGroupId(chosenGroupId);
     const {rows, unreadCount, markAllRead} = useAlertList(groupId);
+    const {mailOffer} = useAlertMail(useServerInfo()?.isMailEnabled);
 
     return (
         <AlertsScreen
@@ -18,6 +20,7 @@ function AlertsRoute({navigation}) {
             groupId={groupId}
             onChangeGroup={setGroupId}
             loadState={loadState}
+            mailOffer={mailOffer}
             onOpenAlert={useOpenAlert()}
             onMarkAllRead={markAllRead}
             onBack={navigation.goBack}

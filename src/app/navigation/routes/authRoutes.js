@@ -1,13 +1,14 @@
 import {useErrorToast} from 'app/hooks';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {SignInScreen} from 'app/screens/auth/SignInScreen';
-import {usePreference, useSession} from 'app/store';
+import {usePreference, usePublicActions, useSession} from 'app/store';
 
 /** @param {{onUnlock?: () => Promise}} props The lock passes `onUnlock`, which opens the biometric prompt again. */
 export function SignInRoute({onUnlock}) {
     const {signIn, isExpired, sensorType} = useSession();
     const [lastEmail] = usePreference('lastEmail');
     const {apiUrl, systemLinks} = useAdapters();
+    const {fetchServerInfo, requestPasswordReset} = usePublicActions();
     const showErrorToast = useErrorToast();
 
     return (
@@ -17,6 +18,8 @@ export function SignInRoute({onUnlock}) {
             sensorType={sensorType}
             onUnlock={onUnlock}
             onSignIn={signIn}
+            onFetchServerInfo={fetchServerInfo}
+            onRequestReset={requestPasswordReset}
             onSignUp={() => systemLinks.openUrl(`${apiUrl}/signup`).catch(showErrorToast)}
         />
     );

@@ -1,13 +1,27 @@
 import {resolveLocale} from '@vitrina/contract';
 import {useWriteAction} from 'app/hooks';
 import {useAdapters} from 'app/providers/ServicesProvider';
+import {useAlertMail} from 'app/screens/alerts/useAlertMail';
+import {PhonesScreen} from 'app/screens/settings/PhonesScreen';
 import {SettingsScreen} from 'app/screens/settings/SettingsScreen';
-import {useActions, useNotifications, usePreference, useRefresh, useResource, useSession, useUploads} from 'app/store';
+import {
+    useActions,
+    useNotifications,
+    usePreference,
+    useRefresh,
+    useResource,
+    useServerInfo,
+    useSession,
+    useUploads,
+    useUserSessions,
+} from 'app/store';
 
 function SettingsRoute({navigation}) {
     const {deviceInfo, systemLinks} = useAdapters();
-    const {updateUser, changePassword, updateNotificationPrefs} = useActions();
+    const {updateUser, changePassword, changeEmail, cancelEmailChange, resendEmailConfirmation, updateNotificationPrefs} = useActions();
     const session = useSession();
+    const isMailEnabled = Boolean(useServerInfo()?.isMailEnabled);
+    const {alertMail} = useAlertMail(isMailEnabled);
     const userResource = useResource('me');
     const prefsResource = useResource('notificationPrefs');
     const {permission, requestPermission} = useNotifications();
@@ -19,13 +33,23 @@ function SettingsRoute({navigation}) {
 
     return (
         <SettingsScreen
-            account={{user: userResource.data, onUpdateUser: updateUser}}
-            notifications={{permission, prefs: prefsResource.data, onAllow, onChangePrefs}}
+            account={{
+                user: userResource.data,
+                isMailEnabled,
+                onUpdateUser: updateUser,
+                onChangeEmail: changeEmail,
+                onCancelEmailChange: cancelEmailChange,
+                onResendConfirmation: resendEmailConfirmation,
+            }}
+            notifications={{permission, prefs: prefsResource.data, alertMail, onAllow, onChangePrefs}}
             security={{
                 hasSensor: session.sensorType !== null,
                 biometricEnabled: session.biometricEnabled,
+                isMailEnabled,
                 onChangeBiometricEnabled,
                 onChangePassword: changePassword,
+                onChangeEmail: changeEmail,
+                onOpenPhones: () => navigation.navigate('Phones'),
             }}
             display={{
                 language,
@@ -44,4 +68,20 @@ function SettingsRoute({navigation}) {
     );
 }
 
-export const settingsRoutes = [{name: 'Settings', path: 'settings', component: SettingsRoute}];
+function PhonesRoute({navigation}) {
+    const {revokeUserSession} = useActions();
+    const loadState = useUserSessions();
+
+    return (
+        <PhonesScreen
+            loadState={loadState}
+            onRevokeSession={(id) => revokeUserSession(id).finally(loadState.refreshData)}
+            onBack={navigation.goBack}
+        />
+    );
+}
+
+export const settingsRoutes = [
+    {name: 'Settings', path: 'settings', component: SettingsRoute},
+    {name: 'Phones', path: 'settings/phones', component: PhonesRoute},
+];

@@ -8,6 +8,7 @@ import {GroupFilterChip} from 'app/screens/groups/GroupFilterChip';
 import {useHasGroups} from 'app/screens/groups/groupHooks';
 import {useRecord} from 'app/store';
 import {SPACING} from 'app/theme';
+import {AlertMailOffer} from './AlertMailOffer';
 import {AlertRow} from './AlertRow';
 
 function DayHeading({dayMs}) {
@@ -48,8 +49,8 @@ function getRowType(row) {
     return row.type;
 }
 
-/** @param {{rows: object[], unreadCount: number, loadState: object}} props `rows` comes from `groupAlertsByDay`. */
-export function AlertsScreen({rows, unreadCount, groupId, loadState, onChangeGroup, onOpenAlert, onMarkAllRead, onBack}) {
+/** @param {{rows: object[], unreadCount: number, loadState: object, mailOffer: ?object}} props `rows` comes from `groupAlertsByDay`. */
+export function AlertsScreen({rows, unreadCount, groupId, loadState, mailOffer, onChangeGroup, onOpenAlert, onMarkAllRead, onBack}) {
     const {t} = useTranslation();
     const hasFilter = useHasGroups();
 
@@ -86,6 +87,7 @@ export function AlertsScreen({rows, unreadCount, groupId, loadState, onChangeGro
                 scrollResetKey={groupId}
                 getItemType={getRowType}
                 loadState={loadState}
+                header={mailOffer && <AlertMailOffer {...mailOffer} />}
                 skeleton="iconRows"
                 onEndReached={loadState.loadMore}
                 onEndReachedThreshold={2}

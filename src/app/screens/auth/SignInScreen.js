@@ -1,9 +1,10 @@
 import {loginRequestSchema} from '@vitrina/contract';
 import {useRef, useState} from 'react';
 import {Button, ConnectionBanner, Notice, PasswordField, Row, Stack, Text, TextField} from 'app/components';
-import {useForm} from 'app/hooks';
+import {useForm, useWriteAction} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {AuthLayout} from './AuthLayout';
+import {ForgotPasswordScreen} from './ForgotPasswordScreen';
 import {UnlockButton} from './UnlockButton';
 
 /**
@@ -14,12 +15,36 @@ import {UnlockButton} from './UnlockButton';
  * @param {() => Promise} [props.onUnlock] Defined while a session is locked.
  * @param {(credentials: object) => Promise} props.onSignIn
  * @param {() => Promise} props.onSignUp
+ * @param {() => Promise<{isMailEnabled: boolean}>} props.onFetchServerInfo
+ * @param {(request: {email: string}) => Promise} props.onRequestReset
  */
-export function SignInScreen({initialEmail, isSessionExpired, sensorType, onUnlock, onSignIn, onSignUp}) {
+export function SignInScreen({
+    initialEmail,
+    isSessionExpired,
+    sensorType,
+    onUnlock,
+    onSignIn,
+    onSignUp,
+    onFetchServerInfo,
+    onRequestReset,
+}) {
     const {t} = useTranslation();
     const passwordInputRef = useRef(null);
-    const [isResetHintVisible, setIsResetHintVisible] = useState(false);
+    const [recoveryView, setRecoveryView] = useState(null);
     const form = useForm({schema: loginRequestSchema, initialValues: {email: initialEmail, password: ''}, onSubmit: onSignIn});
+    const [startRecovery, isStartingRecovery] = useWriteAction(async () =>
+        setRecoveryView((await onFetchServerInfo()).isMailEnabled ? 'form' : 'hint'),
+    );
+
+    function closeRecovery(email) {
+        form.setValue('email', email);
+        setRecoveryView(null);
+    }
+
+    // Not a route, because the lock shows Sign-in outside the navigator.
+    if (recoveryView === 'form') {
+        return <ForgotPasswordScreen initialEmail={form.values.email} onRequestReset={onRequestReset} onBack={closeRecovery} />;
+    }
 
     return (
         <AuthLayout
@@ -69,13 +94,14 @@ export function SignInScreen({initialEmail, isSessionExpired, sensorType, onUnlo
                         )}
                     </Stack>
                 )}
-                {isResetHintVisible ? (
+                {recoveryView === 'hint' ? (
                     <Notice message={t('auth.resetHint')} testID="sign-in-reset-hint" />
                 ) : (
                     <Button
                         variant="link"
                         label={t('auth.forgotPassword')}
-                        onPress={() => setIsResetHintVisible(true)}
+                        onPress={startRecovery}
+                        busy={isStartingRecovery}
                         testID="sign-in-forgot"
                     />
                 )}

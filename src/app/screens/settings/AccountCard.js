@@ -3,8 +3,10 @@ import {IconTile, ListRow, RowGroup, Text} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useIsCompactLayout} from 'app/theme';
+import {EmailConfirmationRow} from './EmailConfirmationRow';
 
-export function AccountCard({user, onUpdateUser}) {
+/** Also takes EmailConfirmationRow's props. */
+export function AccountCard({user, isMailEnabled, onUpdateUser, ...confirmationProps}) {
     const {t} = useTranslation();
     const {prompt} = useOverlays();
     const isCompactLayout = useIsCompactLayout();
@@ -31,6 +33,7 @@ export function AccountCard({user, onUpdateUser}) {
                     {t([`settings.roles.${user.role}`, 'common.unknownValue'])}
                 </Text>
             </ListRow>
+            {isMailEnabled && (user.pendingEmail || !user.isEmailConfirmed) && <EmailConfirmationRow user={user} {...confirmationProps} />}
         </RowGroup>
     );
 }

@@ -1,13 +1,24 @@
+import {faAt} from '@fortawesome/free-solid-svg-icons/faAt';
 import {faFingerprint} from '@fortawesome/free-solid-svg-icons/faFingerprint';
 import {faKey} from '@fortawesome/free-solid-svg-icons/faKey';
+import {faMobileScreen} from '@fortawesome/free-solid-svg-icons/faMobileScreen';
 import {MS_PER_MINUTE} from '@vitrina/contract';
 import {Icon, ListRow, RowGroup, SectionHeader, SwitchRow} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {BACKGROUND_LOCK_TIMEOUT_MS} from 'core/session/sessionService';
+import {ChangeEmailSheet} from './ChangeEmailSheet';
 import {ChangePasswordSheet} from './ChangePasswordSheet';
 
-export function SecuritySection({hasSensor, biometricEnabled, onChangeBiometricEnabled, onChangePassword}) {
+export function SecuritySection({
+    hasSensor,
+    biometricEnabled,
+    isMailEnabled,
+    onChangeBiometricEnabled,
+    onChangePassword,
+    onChangeEmail,
+    onOpenPhones,
+}) {
     const {t} = useTranslation();
     const {showOverlay} = useOverlays();
 
@@ -41,6 +52,19 @@ export function SecuritySection({hasSensor, biometricEnabled, onChangeBiometricE
                     leading={<Icon icon={faKey} />}
                     onPress={() => showOverlay(ChangePasswordSheet, {onSubmit: onChangePassword})}
                     testID="settings-password"
+                />
+                <ListRow
+                    isWrite
+                    label={t('profile.email.change')}
+                    leading={<Icon icon={faAt} />}
+                    onPress={() => showOverlay(ChangeEmailSheet, {isMailEnabled, onSubmit: onChangeEmail})}
+                    testID="settings-email"
+                />
+                <ListRow
+                    label={t('profile.phones.title')}
+                    leading={<Icon icon={faMobileScreen} />}
+                    onPress={onOpenPhones}
+                    testID="settings-phones"
                 />
             </RowGroup>
         </>

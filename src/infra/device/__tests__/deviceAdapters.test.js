@@ -13,7 +13,12 @@ import {wakeLock} from '../wakeLock';
 
 jest.mock('@react-native-community/netinfo', () => ({configure: jest.fn(), addEventListener: jest.fn()}));
 jest.mock('@sayem314/react-native-keep-awake', () => ({activateKeepAwake: jest.fn(), deactivateKeepAwake: jest.fn()}));
-jest.mock('react-native-device-info', () => ({getVersion: () => '1.0.0', getBuildNumber: () => '7'}));
+jest.mock('react-native-device-info', () => ({
+    getVersion: () => '1.0.0',
+    getBuildNumber: () => '7',
+    getBrand: jest.fn(),
+    getModel: jest.fn(),
+}));
 jest.mock('react-native-haptic-feedback', () => ({trigger: jest.fn()}));
 jest.mock('react-native-localize', () => ({
     getLocales: () => [{languageTag: 'ro-RO'}, {languageTag: 'en-US'}],
@@ -118,4 +123,18 @@ test('systemAppearance overrides the colour scheme, and "system" removes the ove
     ['dark', 'light', 'system'].forEach((appearance) => systemAppearance.setAppearance(appearance));
 
     expect(setColorScheme.mock.calls).toEqual([['dark'], ['light'], ['unspecified']]);
+});
+
+test.each([
+    ['Apple', 'iPhone 15 Pro', 'iPhone 15 Pro'],
+    ['samsung', 'SM-S911B', 'Samsung SM-S911B'],
+    ['google', 'Pixel 8', 'Google Pixel 8'],
+    ['Redmi', 'Redmi Note 12', 'Redmi Note 12'],
+])('the brand %s and the model %s are named %s', (brand, model, expectedName) => {
+    const {getBrand, getModel} = jest.requireMock('react-native-device-info');
+
+    getBrand.mockReturnValue(brand);
+    getModel.mockReturnValue(model);
+
+    expect(deviceInfo.getModelName()).toBe(expectedName);
 });

@@ -86,11 +86,11 @@ describe('Sign-in', () => {
         expect(screen.getByTestId('sign-in-email')).toHaveDisplayValue('');
     });
 
-    test('a user who forgot the password is told whom to ask', async () => {
+    test('without mail, a user who forgot the password is told whom to ask', async () => {
         await renderApp({isSignedIn: false});
         await pressControl('sign-in-forgot');
 
-        expect(screen.getByTestId('sign-in-reset-hint')).toHaveTextContent(/^Ask your Vitrina administrator/);
+        expect(screen.getByTestId('sign-in-reset-hint')).toHaveTextContent(/Ask your account's owner for a reset link/);
     });
 
     test('a refused refresh returns to Sign-in with a note', async () => {
