@@ -3,7 +3,7 @@ import {computeViewport} from '@vitrina/contract';
 import {clampValue} from 'core/primitives/clampValue';
 import {getLayoutSettings} from 'core/screens/previewGeometry';
 
-export const MIN_CROP_LENGTH = 0.05;
+const MIN_CROP_LENGTH = 0.05;
 export const CORNERS = [
     {x: 0, y: 0},
     {x: 1, y: 0},
