@@ -48,6 +48,8 @@ export const MEDIA_FAILURE_CODES = Object.freeze([
     'file_corrupt',
     'unsupported_codec',
     'image_too_large',
+    'document_encrypted',
+    'document_too_long',
     'video_unavailable',
     'processing_failed',
     'page_unreachable',
@@ -56,4 +58,8 @@ export const MEDIA_FAILURE_CODES = Object.freeze([
     'page_certificate_invalid',
     'page_address_blocked',
     'renderer_unavailable',
+    // The refusals of an upload, for a web page whose address is a file.
+    'file_too_large',
+    'quota_exceeded',
+    'unsupported_media_type',
 ]);

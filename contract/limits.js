@@ -3,6 +3,7 @@ export const BYTES_PER_MEGABYTE = 1_000_000;
 export const LIMITS = Object.freeze({
     fileBytes: 500 * BYTES_PER_MEGABYTE,
     imagePixels: 250_000_000,
+    documentPages: 100,
     screensPerAccount: 10_000,
     mediaPerAccount: 20_000,
     playlistsPerAccount: 2_000,

@@ -13,6 +13,10 @@ const URL_MESSAGES = {
     url_too_long: `must have at most ${LIMITS.urlLength} characters`,
 };
 
+export const ZOOM_RANGE = Object.freeze({min: 0.5, max: 3});
+
+const zoomSchema = z.number().min(ZOOM_RANGE.min).max(ZOOM_RANGE.max);
+
 export const webUrlSchema = textSchema.transform((text, context) => {
     const {url, reason} = normalizeWebUrl(text);
 
@@ -42,11 +46,15 @@ export const mediaSourceSchema = z.object({
     focalPoint: focalPointSchema.nullable().default(null),
     // What covers a screen's empty edges around the item: the colour of its edges as "#rrggbb", or a small, dim, blurred copy.
     backdrop: z.union([z.object({color: z.string()}), z.object({url: z.string()})]).nullish(),
+    // Documents only, null until the first conversion.
+    pageCount: z.number().nullish(),
     // Web pages only, null until the first render: a sandboxed frame, or the server's picture.
     displayMode: z.enum(['live', 'snapshot']).nullish(),
     snapshotUrls: z.object({landscape: z.string(), portrait: z.string()}).nullish(),
     // Present while the server cannot load the page. A player cannot read the HTTP status of another origin itself.
     isPageFailing: z.boolean().optional(),
+    // Web pages only.
+    zoom: z.number().optional(),
 });
 
 export const mediaItemSchema = sharedRecordSchema.extend({
@@ -71,6 +79,10 @@ export const mediaItemSchema = sharedRecordSchema.extend({
     unedited: uneditedFileSchema.optional(),
     // Absent until `POST /media/{id}/frame-strip` has made it.
     frameStripUrl: z.string().optional(),
+    // Ready documents only: a picture of each page, in order.
+    pageUrls: z.array(z.string()).optional(),
+    // Only for a web page whose address is a file. The item's size, duration and pages are then that file's.
+    linkedFile: z.object({type: mediaTypeSchema, url: z.string()}).optional(),
     // Signs only.
     sign: storedSignSchema.optional(),
 });
@@ -81,13 +93,14 @@ export const webPageRequestSchema = z.object({
     name: nameSchema,
     folderId: idSchema.nullish(),
     hideOverlays: z.boolean().default(false),
+    zoom: zoomSchema.default(1),
 });
 
 /** The JSON body of `POST /media`. */
 export const mediaRequestSchema = z.discriminatedUnion('type', [webPageRequestSchema, signRequestSchema]);
 
 /**
- * `url` and `hideOverlays` apply to web pages only. A null `failureCode` dismisses the failed update of a ready file. With `baseSign`, `sign`
+ * `url`, `hideOverlays` and `zoom` apply to web pages only. A null `failureCode` dismisses the failed update of a ready file. With `baseSign`, `sign`
  * is refused when the item has another one by now.
  */
 export const mediaChangesSchema = z
@@ -96,6 +109,7 @@ export const mediaChangesSchema = z
         folderId: idSchema.nullable(),
         url: webUrlSchema,
         hideOverlays: z.boolean(),
+        zoom: zoomSchema,
         cropAllowed: z.boolean(),
         focalPoint: focalPointSchema.nullable(),
         failureCode: z.null(),

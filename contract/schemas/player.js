@@ -71,6 +71,8 @@ const renditionSchema = z.object({
     height: z.number(),
     rotation: z.literal(ROTATIONS),
     sizeBytes: z.number(),
+    // Documents only, from 1.
+    page: z.number().optional(),
 });
 
 const playerItemSchema = mediaSourceSchema.extend({

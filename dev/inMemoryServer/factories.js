@@ -75,11 +75,13 @@ export function buildFolder(fields) {
     return buildRecord({name: 'Menus', parentId: null}, fields);
 }
 
+const PAGE_URL = 'https://vitrina.test/files/page.jpg';
 const MEDIA_DEFAULTS_BY_TYPE = {
     image: {name: 'Poster.jpg', url: 'https://vitrina.test/files/poster.jpg'},
     video: {name: 'Promo.mp4', url: 'https://vitrina.test/files/promo.mp4', durationSec: 30},
+    document: {name: 'Menu.pdf', url: PAGE_URL, pageCount: 1, pageUrls: [PAGE_URL]},
     sign: {name: 'Closed', url: 'https://vitrina.test/files/sign.png', sizeBytes: 0, sign: {template: 'notice', headline: 'Closed'}},
-    webpage: {name: 'Home page', url: 'https://example.com', sizeBytes: 0, width: null, height: null, displayMode: 'live'},
+    webpage: {name: 'Home page', url: 'https://example.com', sizeBytes: 0, width: null, height: null, displayMode: 'live', zoom: 1},
 };
 
 export function buildMedia({type = 'image', ...fields} = {}) {

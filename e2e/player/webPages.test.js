@@ -47,6 +47,19 @@ async function openPlayerWithPage(displayMode, handlePageRequest = (route) => ro
     return Object.assign(player, {mediaId});
 }
 
+test('a zoomed live page is laid out for a smaller viewport, and still covers the screen', async () => {
+    const player = await openPlayerWithPage('live');
+
+    await player.waitForCenterColor('yellow');
+    await database.query('UPDATE media SET zoom = 2 WHERE id = $1', [player.mediaId]);
+    await player.updateScreen({resizeMode: 'fill'});
+
+    const frame = player.page.locator('iframe');
+
+    await waitUntil(() => frame.evaluate(({offsetWidth}) => offsetWidth === 960));
+    assert.deepEqual(await frame.boundingBox(), {x: 0, y: 0, width: 480, height: 270});
+});
+
 test('a live page at rotation 90 turns and is laid out in portrait, and its screenshot is the server’s picture', async () => {
     const player = await openPlayerWithPage('live');
 

@@ -38,6 +38,7 @@ export async function startFixture() {
         users,
         ids,
         /** Resolves to `{user, media}` for a rendered web page in an account of its own. */
+        site,
         getWebPage: () => (webPagePromise ??= createWebPage()),
         stop: () => harness.stop().finally(site.stop).finally(mailbox.stop),
     };

@@ -35,10 +35,10 @@ function createFrame(url, {isMuted}) {
     return frame;
 }
 
-function layOutFrame(frame, settings) {
+function layOutFrame(frame, settings, zoom) {
     const {width, height} = computeViewportSize(settings.panelSize, settings.rotation);
 
-    layOutElement(frame, {x: 0, y: 0, width, height}, settings, {scale: Math.min(width, height) / LAYOUT_SHORT_SIDE});
+    layOutElement(frame, {x: 0, y: 0, width, height}, settings, {scale: (zoom * Math.min(width, height)) / LAYOUT_SHORT_SIDE});
 }
 
 /**
@@ -49,6 +49,7 @@ function layOutFrame(frame, settings) {
 export function createLivePageRenderer(container, context) {
     const imageRenderer = createImageRenderer(container, context);
     let url;
+    let zoom;
     let settings;
     let visibleFrame = null;
     let loadingFrame = null;
@@ -92,7 +93,7 @@ export function createLivePageRenderer(container, context) {
 
         loadingFrame = frame;
         retryTimer = setTimeout(handleLoadTimeout, RETRY_INTERVAL_MS);
-        layOutFrame(frame, settings);
+        layOutFrame(frame, settings, zoom);
 
         if (!(await isPageReachable(url))) {
             context.onPageResult(url, false);
@@ -113,9 +114,10 @@ export function createLivePageRenderer(container, context) {
             }
 
             url = item.url;
+            zoom = item.zoom ?? 1;
             settings = nextSettings;
             imageRenderer.updateItem(item, settings);
-            [visibleFrame, loadingFrame].filter(Boolean).forEach((frame) => layOutFrame(frame, settings));
+            [visibleFrame, loadingFrame].filter(Boolean).forEach((frame) => layOutFrame(frame, settings, zoom));
             loadFrameIfDue();
         },
 

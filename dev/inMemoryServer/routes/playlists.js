@@ -24,10 +24,14 @@ export function createPlaylistRoutes({database}) {
                     item,
                     storedItems.find((storedItem) => storedItem.id === id),
                 );
-                const {maxSec, defaultSec} = getItemDurationRange(database.getRecord('media', mediaId));
+                const {minSec, maxSec, defaultSec} = getItemDurationRange(database.getRecord('media', mediaId));
 
-                if (durationSec > maxSec) {
-                    throw new HttpError('validation_failed', undefined, `durationSec must be at most ${maxSec}, got ${durationSec}`);
+                if (durationSec < minSec || durationSec > maxSec) {
+                    throw new HttpError(
+                        'validation_failed',
+                        undefined,
+                        `durationSec must be between ${minSec} and ${maxSec}, got ${durationSec}`,
+                    );
                 }
 
                 return {id, mediaId, durationSec: durationSec ?? defaultSec, ...(schedule && {schedule})};

@@ -5,6 +5,7 @@ import {captureDisplaySettings} from './displayFlows.js';
 import {captureConversion} from './conversionFlows.js';
 import {captureMediaEditors} from './mediaEditFlows.js';
 import {captureGroups} from './groupFlows.js';
+import {captureDocuments} from './documentFlows.js';
 import {captureMedia, captureMediaWarnings, captureReplacement, captureUploads, captureWebPages} from './mediaFlows.js';
 import {capturePlayback} from './playerFlows.js';
 import {captureAssignment, capturePlaylists, captureReports} from './playlistFlows.js';
@@ -39,6 +40,7 @@ export const FLOWS = {
     'media-warnings': captureMediaWarnings,
     'web-pages': captureWebPages,
     signs: captureSigns,
+    documents: captureDocuments,
     playlists: capturePlaylists,
     'item-dates': captureItemDates,
     assignment: captureAssignment,

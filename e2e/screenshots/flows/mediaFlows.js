@@ -112,6 +112,8 @@ export async function captureWebPages({openApp, getWebPage}) {
     const app = await openApp({user, path: '/add-web-page'});
 
     await app.captureState('add-web-page');
+    await app.getByTestId('add-web-page-url').fill('youtu.be/abc');
+    await app.captureState('add-web-page-video-site', 'web-page-video-site');
     await app.relaunchApp(`/media?selectedId=${media.id}`);
     await app.captureState('web-page-settings');
 }

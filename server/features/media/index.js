@@ -6,17 +6,19 @@ import {logMissingMedia} from './missingFiles.js';
 import {registerMediaRoutes} from './routes.js';
 
 export {ConversionError} from './conversion/conversionError.js';
-export {completeConversion, findConversionRow} from './conversion/conversionState.js';
+export {completeConversion, enqueueUploadConversion, findConversionRow} from './conversion/conversionState.js';
 export {ENCODER_OPTIONS, limitSize, openImage, THUMBNAIL_SIZE} from './conversion/images/imageRendering.js';
 export {getFocalPoint} from './editing/editState.js';
 export {presentMediaItem} from './mediaItems.js';
 export {findMediaRow, listSignsUsingPhotos, readCommandMediaRow, updateMediaRow} from './mediaRows.js';
 export {formatPlayerSource, PLAYER_SOURCE_COLUMNS} from './mediaSource.js';
 export {checkMediaFiles} from './missingFiles.js';
-export {storeNextVersion} from './renditions.js';
+export {deleteOriginals, insertPendingOriginal, storeNextVersion} from './renditions.js';
 export {enqueueSignRender} from './types/sign.js';
 export {enqueueRender, enqueueRenderJob, RENDER_JOB_KEY_PREFIX} from './types/webPage.js';
 export {expireUploads, listUnfinishedUploads} from './upload/resumable/uploadRows.js';
+export {writeOriginal} from './upload/receiveUpload.js';
+export {assertFileSize} from './upload/uploadFields.js';
 
 export const mediaFeature = {
     async register(app, context) {

@@ -3,7 +3,7 @@ import {formatMediaItem} from './mediaItems.js';
 import {formatMediaSource} from './mediaSource.js';
 
 // Reactions read these fields also when they are unchanged.
-const REQUIRED_FIELDS = ['type', 'status', 'durationSec'];
+const REQUIRED_FIELDS = ['type', 'status', 'durationSec', 'pageCount', 'linkedFile'];
 
 function describeWrite({previousRow, row}, files) {
     const [before, after] = [previousRow, row].map((state) => (state ? formatMediaItem(state, files) : null));
@@ -12,7 +12,7 @@ function describeWrite({previousRow, row}, files) {
         return {before, after};
     }
 
-    const fields = Object.keys(after).filter(
+    const fields = Object.keys({...before, ...after}).filter(
         (field) => REQUIRED_FIELDS.includes(field) || (field !== 'revision' && !isDeepStrictEqual(before[field], after[field])),
     );
     const pickFields = (item) => Object.fromEntries(fields.map((field) => [field, item[field]]));

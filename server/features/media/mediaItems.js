@@ -24,6 +24,7 @@ export function formatMediaItem(row, files) {
         updatePending: row.update_pending,
         conversionProgress: row.conversion_progress ?? undefined,
         failureCode: row.failure_code,
+        pageUrls: row.page_keys?.map((key) => files.getFileUrl(key)),
         sign: row.sign ?? undefined,
         ...formatEditFields(row, files),
         ...formatMediaSource(row, files),

@@ -5,13 +5,16 @@ import {TYPE_MODULES} from './types/index.js';
 
 /** The columns that formatMediaSource reads. */
 export const MEDIA_SOURCE_COLUMNS = `media.type, media.width, media.height, media.page_url, media.display_mode, media.backdrop_color,
-    media.crop_allowed, media.focal_point, media.failure_code, ${KEYS_BY_KIND_COLUMN}`;
+    media.crop_allowed, media.focal_point, media.failure_code, media.page_keys, media.zoom, media.linked_type, ${KEYS_BY_KIND_COLUMN}`;
 
 /** The columns that formatPlayerSource reads. */
 export const PLAYER_SOURCE_COLUMNS = `${MEDIA_SOURCE_COLUMNS}, ${PLAYABLE_RENDITIONS_COLUMN}`;
 
+/** Gives a web page whose address is a file the type of that file. */
+const resolveLinkedType = (row) => ({...row, type: row.linked_type ?? row.type});
+
 export function isCropAllowed(row) {
-    return row.crop_allowed ?? getMediaType(row).isCropAllowedByDefault;
+    return row.crop_allowed ?? getMediaType(resolveLinkedType(row)).isCropAllowedByDefault;
 }
 
 function formatBackdrop({backdrop_color: color, keys_by_kind: keys}, files) {
@@ -43,26 +46,27 @@ export function getThumbnailUrl(row, files) {
 }
 
 /** Returns the `renditions` of a config item. A file whose size is not recorded has not been checked for screens. */
-function formatRenditions(renditions, files) {
-    return renditions
+function formatRenditions(row, files) {
+    return row.renditions
         .filter(({sizeBytes}) => sizeBytes !== null)
-        .map(({key, width, height, bakedRotation: rotation, sizeBytes}) => ({
+        .map(({key, width, height, bakedRotation: rotation, sizeBytes, page}) => ({
             url: files.getFileUrl(key),
             width,
             height,
             rotation,
             sizeBytes,
+            ...(getMediaType(row).hasPages && {page}),
         }));
 }
 
 /** Like formatMediaSource, for an item of a player's config. */
-export function formatPlayerSource(row, files) {
-    const renditions = row.renditions.filter(({page}) => page === 1);
-    const primary = renditions.find(({kind}) => kind === 'primary');
+export function formatPlayerSource(storedRow, files) {
+    const row = resolveLinkedType(storedRow);
+    const primary = row.renditions.find(({kind}) => kind === 'primary');
 
     return {
         ...formatMediaSource(row, files),
-        ...(primary && {...getSourceSize(row, primary), renditions: formatRenditions(renditions, files)}),
+        ...(primary && {...getSourceSize(row, primary), renditions: formatRenditions(row, files)}),
         ...(getMediaType(row).hasOwnDuration && {
             thumbnailUrl: getThumbnailUrl(row, files),
             frameUrl: files.getFileUrl(row.keys_by_kind?.frame),

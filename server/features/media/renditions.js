@@ -83,6 +83,10 @@ export function insertPendingOriginal(command, row, original) {
     return insertRenditions(command, {mediaId: row.id, version: row.version + 1}, [{...original, kind: 'original'}]);
 }
 
+export function deleteOriginals(command, row) {
+    return deleteRenditions(command, {condition: "media_id = $1 AND kind = 'original'", values: [row.id]});
+}
+
 export function deletePendingOriginal(command, row) {
     return deleteRenditions(command, {condition: 'media_id = $1 AND version > $2', values: [row.id, row.version]});
 }

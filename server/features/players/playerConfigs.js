@@ -31,7 +31,12 @@ async function readOverrideItemsById({database, files}, mediaIds) {
         `SELECT id, duration_sec AS "durationSec", ${PLAYER_SOURCE_COLUMNS} FROM media WHERE id = ANY($1) AND status = 'ready'`,
         [mediaIds],
     );
-    const formatItem = (row) => ({mediaId: row.id, durationSec: getItemDurationRange(row).defaultSec, ...formatPlayerSource(row, files)});
+
+    function formatItem(row) {
+        const source = formatPlayerSource(row, files);
+
+        return {mediaId: row.id, durationSec: getItemDurationRange({...source, durationSec: row.durationSec}).defaultSec, ...source};
+    }
 
     return new Map(rows.map((row) => [row.id, formatItem(row)]));
 }

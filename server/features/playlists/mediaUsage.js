@@ -1,4 +1,4 @@
-import {getItemDurationRange, getMediaType} from '@vitrina/contract';
+import {getItemDurationRange, getMediaType, getPageCount, isDurationPending, resolveLinkedFile} from '@vitrina/contract';
 import {updateAssignedScreens} from './assignments.js';
 import {markPlaylistsUpdated} from './playlistRecords.js';
 
@@ -30,18 +30,21 @@ async function removeItems(command, mediaIds) {
 
 /**
  * A picture gets the duration that was last set for a picture. A video plays in full, unless an earlier video of the item was trimmed.
+ * A document keeps the time per page, or the total that was requested before its pages were counted.
  * Leaves `updatedAt` as it is, so that a video that finishes processing causes no conflict for an operator who is editing.
  */
 async function adjustItemDurations(command, {ids, before: previousMedia, after: media}) {
     const playlists = await command.transaction.queryRows(
         `WITH retained AS (
              SELECT playlist_id, position,
-                    CASE WHEN $2 THEN still_duration_sec ELSE duration_sec END AS still_sec,
+                    CASE WHEN $2 THEN still_duration_sec
+                         ELSE duration_sec::numeric / CASE WHEN $8 AND NOT is_duration_pending THEN $7::integer ELSE $6 END END AS still_sec,
                     CASE WHEN $2 AND NOT is_duration_pending AND duration_sec < $3 THEN duration_sec ELSE trimmed_duration_sec END AS trimmed_sec
              FROM playlist_items WHERE media_id = ANY($1)
          ), adjusted_items AS (
              UPDATE playlist_items AS items
-             SET duration_sec = least(CASE WHEN $4 THEN trimmed_sec ELSE coalesce(still_sec, trimmed_sec, duration_sec) END, $5),
+             SET duration_sec = least(CASE WHEN $4 THEN trimmed_sec 
+                                       ELSE greatest(coalesce(still_sec, trimmed_sec, duration_sec), 1) * $7 END, $5),
                  still_duration_sec = still_sec, trimmed_duration_sec = trimmed_sec, is_duration_pending = false
              FROM retained WHERE (items.playlist_id, items.position) = (retained.playlist_id, retained.position)
              RETURNING items.playlist_id
@@ -53,6 +56,9 @@ async function adjustItemDurations(command, {ids, before: previousMedia, after: 
             getItemDurationRange(previousMedia).maxSec,
             getMediaType(media).hasOwnDuration,
             getItemDurationRange(media).maxSec,
+            getPageCount(previousMedia),
+            getPageCount(media),
+            isDurationPending(previousMedia),
         ],
     );
 
@@ -82,8 +88,10 @@ export async function updatePlaylistsUsingMedia(command) {
     }
 
     for (const change of changes.filter(({after}) => after)) {
-        if ([change.before, change.after].some((media) => getMediaType(media).hasOwnDuration)) {
-            await adjustItemDurations(command, change);
+        const [before, after] = [change.before, change.after].map(resolveLinkedFile);
+
+        if ([before, after].map(getMediaType).some(({hasOwnDuration, hasPages}) => hasOwnDuration || hasPages)) {
+            await adjustItemDurations(command, {ids: change.ids, before, after});
         }
     }
 

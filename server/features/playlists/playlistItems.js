@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {assignItemIds, getItemDurationRange, getMediaType, resolveItemSchedule} from '@vitrina/contract';
+import {assignItemIds, getItemDurationRange, isDurationPending, resolveItemSchedule} from '@vitrina/contract';
 import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {createNotFoundError, createValidationError} from '../../platform/http/apiError.js';
 
@@ -7,7 +7,8 @@ import {createNotFoundError, createValidationError} from '../../platform/http/ap
 export async function resolveItems({transaction, actor}, items, storedItems) {
     const mediaRows = await queryInScope(transaction, actor, {
         text: (formatScopeSql) =>
-            `SELECT id, type, duration_sec AS "durationSec" FROM media WHERE ${formatScopeSql('media')} AND id = ANY($2)`,
+            `SELECT id, coalesce(linked_type, type) AS type, duration_sec AS "durationSec", cardinality(page_keys) AS "pageCount"
+             FROM media WHERE ${formatScopeSql('media')} AND id = ANY($2)`,
         values: [items.map(({mediaId}) => mediaId)],
     });
     const mediaById = new Map(mediaRows.map((media) => [media.id, media]));
@@ -24,7 +25,7 @@ export async function resolveItems({transaction, actor}, items, storedItems) {
 
         const {minSec, maxSec, defaultSec} = getItemDurationRange(media);
 
-        if (durationSec > maxSec) {
+        if (durationSec < minSec || durationSec > maxSec) {
             throw createValidationError([
                 {field: `items.${itemIndex}.durationSec`, message: `must be between ${minSec} and ${maxSec}, got ${durationSec}`},
             ]);
@@ -40,7 +41,7 @@ export async function resolveItems({transaction, actor}, items, storedItems) {
             mediaId,
             durationSec: durationSec ?? defaultSec,
             schedule: resolveItemSchedule(item, storedItem),
-            isDurationPending: isDefault && getMediaType(media).hasOwnDuration && !media.durationSec,
+            isDurationPending: isDefault && isDurationPending(media),
             stillDurationSec: isUntouched ? storedItem.stillDurationSec : null,
             trimmedDurationSec: isUntouched ? storedItem.trimmedDurationSec : null,
         };

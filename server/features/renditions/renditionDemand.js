@@ -36,9 +36,10 @@ function formatDemandId(media, {page}, format) {
 async function readMediaById({database, renditionRenderers}, usages) {
     const mediaIds = new Set(usages.flatMap(({entries}) => entries.map(([, mediaId]) => mediaId)));
     const rows = await database.queryRows(
-        `SELECT id, type, version, width, height, duration_sec, crop_allowed, ${PLAYABLE_RENDITIONS_COLUMN},
+        `SELECT id, coalesce(linked_type, type) AS type, version, width, height, duration_sec, crop_allowed,
+                ${PLAYABLE_RENDITIONS_COLUMN},
                 keys_by_kind ->> 'primary' ~ '[.](gif|webp)$' AS is_animated
-         FROM media WHERE id = ANY($1) AND status = 'ready' AND type = ANY($2)`,
+         FROM media WHERE id = ANY($1) AND status = 'ready' AND coalesce(linked_type, type) = ANY($2)`,
         [[...mediaIds], [...renditionRenderers.keys()]],
     );
 

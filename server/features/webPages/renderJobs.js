@@ -1,5 +1,7 @@
+import {MEDIA_FAILURE_CODES} from '@vitrina/contract';
 import {ConversionError, enqueueRenderJob, findMediaRow} from '../media/index.js';
 import {formatSettingSql} from '../screens/screenConfigs.js';
+import {updateLinkedFile} from './linkedFiles.js';
 import {isRenderingAllowed, SANDBOX_REFUSAL_MESSAGE} from './rendering/sandboxPolicy.js';
 import {enqueueDueRefreshes} from './renderQueue.js';
 import {storeRender, storeRenderFailure} from './renderResults.js';
@@ -15,6 +17,21 @@ function findRegionalSettings(database, accountId) {
          GROUP BY 1, 2 ORDER BY count(*) DESC, 1, 2 LIMIT 1`,
         [accountId],
     );
+}
+
+/** Resolves to false when the address no longer has a file of an accepted format, so that it may be a page. */
+async function refreshLinkedFile(context, renderer, row) {
+    try {
+        await updateLinkedFile(context, {renderer, row, url: row.page_url});
+
+        return true;
+    } catch (error) {
+        if (error.code === 'unsupported_media_type') {
+            return false;
+        }
+
+        throw error;
+    }
 }
 
 /** Returns a function that ends the renders in progress and closes Chromium. */
@@ -38,20 +55,27 @@ export function registerRenderJobs(context) {
 
         const [renderer, regionalSettings] = await Promise.all([rendererPromise, findRegionalSettings(database, row.account_id)]);
 
-        return renderer.renderPage({url: row.page_url, hideOverlays: row.hide_overlays, timeoutMs: RENDER_TIMEOUT_MS, ...regionalSettings});
+        if (row.link_state && (await refreshLinkedFile(context, renderer, row))) {
+            return;
+        }
+
+        const {page_url: url, hide_overlays: hideOverlays, zoom} = row;
+        const render = await renderer.renderPage({url, hideOverlays, zoom, timeoutMs: RENDER_TIMEOUT_MS, ...regionalSettings});
+
+        await (render.fileUrl ? updateLinkedFile(context, {renderer, row, url: render.fileUrl}) : storeRender(context, row, render));
     }
 
     async function renderWebPage(scope) {
         const row = await findMediaRow(database, scope, scope.id);
 
         try {
-            if (row && !isStopped) {
-                await storeRender(context, row, await renderRow(row));
+            if (row && !row.conversion_id && !(row.download_allowed_at > context.clock.now()) && !isStopped) {
+                await renderRow(row);
             }
         } catch (error) {
             if (!isStopped) {
                 logger.warn({err: error, mediaId: row.id}, 'Web page render failed');
-                await storeRenderFailure(context, row, error instanceof ConversionError ? error.code : 'processing_failed');
+                await storeRenderFailure(context, row, MEDIA_FAILURE_CODES.includes(error.code) ? error.code : 'processing_failed');
             }
         }
 

@@ -1,25 +1,56 @@
 import {createHash} from 'node:crypto';
+import {isDeepStrictEqual} from 'node:util';
+import {SNAPSHOT_SIZES} from '@vitrina/contract';
 import {createSystemActor} from '../../platform/commands/actors.js';
 import {runCommand} from '../../platform/commands/runCommand.js';
-import {ENCODER_OPTIONS, findMediaRow, limitSize, openImage, storeNextVersion, THUMBNAIL_SIZE, updateMediaRow} from '../media/index.js';
+import {
+    deleteOriginals,
+    ENCODER_OPTIONS,
+    findMediaRow,
+    limitSize,
+    openImage,
+    storeNextVersion,
+    THUMBNAIL_SIZE,
+    updateMediaRow,
+} from '../media/index.js';
 import {computeNextAllowedAt} from './publicationRate.js';
 
-/**
- * Stores `columns` and the optional `renditions`, unless they change nothing, the item is deleted, or another render was queued after the
- * one of `renderedRow`.
- */
-function storeResult(context, renderedRow, columns, renditions) {
+const UNLINKED_COLUMNS = {
+    linked_type: null,
+    link_state: null,
+    size_bytes: 0,
+    width: null,
+    height: null,
+    duration_sec: null,
+    page_keys: null,
+    backdrop_color: null,
+};
+
+/** Runs `operation(command, row)`, unless the item is deleted, or another render or a conversion began after the render of `renderedRow`. */
+export function runResultCommand(context, renderedRow, operation) {
     return runCommand(context, {actor: createSystemActor(renderedRow.account_id), action: 'media.render'}, async (command) => {
         const row = await findMediaRow(command.transaction, command.actor, renderedRow.id);
-        const isCurrent = row?.render_id === renderedRow.render_id;
 
-        if (isCurrent && Object.entries(columns).some(([name, value]) => row[name] !== value)) {
+        if (row?.render_id === renderedRow.render_id && !row.conversion_id) {
+            await operation(command, row);
+        }
+    });
+}
+
+/** Stores `columns` and the optional snapshot `renditions`, unless they change nothing. */
+export function storeResult(context, renderedRow, columns, renditions) {
+    return runResultCommand(context, renderedRow, async (command, row) => {
+        if (renditions && row.linked_type) {
+            await deleteOriginals(command, row);
+        }
+
+        if (Object.entries(columns).some(([name, value]) => !isDeepStrictEqual(row[name], value))) {
             await updateMediaRow(command, row, {...columns, version: renditions && (await storeNextVersion(command, row, renditions))});
         }
     });
 }
 
-/** Encodes the images, and resolves to their renditions. */
+/** Encodes the images, and resolves to their renditions. A zoomed viewport is rounded, so its image can be a few pixels off. */
 async function writeSnapshots(fileWriter, {landscape, portrait}) {
     async function writeImage(kind, pipeline) {
         const {data, info} = await pipeline.jpeg(ENCODER_OPTIONS.jpg).toBuffer({resolveWithObject: true});
@@ -28,8 +59,8 @@ async function writeSnapshots(fileWriter, {landscape, portrait}) {
     }
 
     return [
-        await writeImage('landscape_snapshot', openImage(landscape)),
-        await writeImage('portrait_snapshot', openImage(portrait)),
+        await writeImage('landscape_snapshot', openImage(landscape).resize({...SNAPSHOT_SIZES.landscape, position: 'left top'})),
+        await writeImage('portrait_snapshot', openImage(portrait).resize({...SNAPSHOT_SIZES.portrait, position: 'left top'})),
         await writeImage('thumbnail', limitSize(openImage(landscape), THUMBNAIL_SIZE)),
     ];
 }
@@ -44,6 +75,7 @@ export function storeRender(context, row, render) {
         status: 'ready',
         update_pending: false,
         failure_code: null,
+        ...UNLINKED_COLUMNS,
         display_mode: render.isFrameable ? 'live' : 'snapshot',
     };
     const now = context.clock.now();

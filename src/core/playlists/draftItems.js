@@ -1,4 +1,4 @@
-import {getItemDurationRange, getMediaType} from '@vitrina/contract';
+import {getItemDurationRange, getMediaType, isDurationPending, resolveLinkedFile} from '@vitrina/contract';
 import {v4 as createUuid} from 'uuid';
 import {clampValue} from 'core/primitives/clampValue';
 
@@ -19,7 +19,9 @@ export function createDraftItem({mediaId, durationSec = null, schedule = null}) 
 
 /** Returns the `durationSec` of a DraftItem that shows `media`, which is undefined while it is not loaded. */
 export function normalizeDuration(durationSec, media) {
-    return getMediaType(media).hasOwnDuration && durationSec === getItemDurationRange(media).defaultSec ? null : durationSec;
+    const {hasOwnDuration, hasPages} = getMediaType(resolveLinkedFile(media));
+
+    return (hasOwnDuration || hasPages) && durationSec === getItemDurationRange(media).defaultSec ? null : durationSec;
 }
 
 /** Converts the `durationSec` of a DraftItem to a number in the range of `media`. */
@@ -31,10 +33,6 @@ export function resolveDuration(durationSec, media) {
     const {minSec, maxSec, defaultSec} = getItemDurationRange(media);
 
     return clampValue(durationSec ?? defaultSec, minSec, maxSec);
-}
-
-export function isDurationPending(media) {
-    return getMediaType(media).hasOwnDuration && !media.durationSec;
 }
 
 /** Omits a duration that is not known yet, so that the server fills it in. */

@@ -3,6 +3,7 @@ import {
     computeResizeEffect,
     computeViewport,
     getMediaType,
+    resolveLinkedFile,
     getOrientation,
     parseResolution,
     SNAPSHOT_SIZES,
@@ -37,7 +38,9 @@ export function getLayoutSettings({resolution, rotation, resizeMode, insets, bac
  * @param {{panelSize: object, rotation: number, resizeMode: string, insets?: object, background?: string}} settings
  * @returns {{picture: ?{uri: ?string, thumbnailUri: ?string}, backdrop?: ?object, layout: object}}
  */
-export function createPreview(media, settings) {
+export function createPreview(storedMedia, settings) {
+    const media = resolveLinkedFile(storedMedia);
+
     if (!media) {
         return {picture: null, layout: {...settings, contentSize: TEST_PATTERN_SIZE}};
     }

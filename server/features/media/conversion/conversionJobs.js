@@ -19,7 +19,8 @@ const SWEEP_INTERVAL_MS = 2_000;
  * @param {AbortSignal} input.signal
  * @param {(ratio: number) => void} [input.onProgress] Takes 0 to 1.
  * @param {import('./renditionWriter.js').RenditionWriter} input.writeRenditions
- * @returns {Promise<?{renditions: Rendition[], width: number, height: number, durationSec?: number}>} Null defers to the type's next task.
+ * @returns {Promise<?{renditions: Rendition[], width: number, height: number, durationSec?: number, pageKeys?: string[]}>}
+ *     Null defers to the type's next task.
  *
  * @typedef {object} ConversionTask Each has its own queue, so slow files delay only each other.
  * @property {string} name Queued jobs store it, so it must not change.

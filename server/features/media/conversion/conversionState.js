@@ -89,7 +89,11 @@ export function storeConversionProgress(context, conversion, ratio) {
     return updateConversion(context, conversion, () => ({conversion_progress: ratio}));
 }
 
-export function completeConversion(context, conversion, {renditions, width, height, durationSec = null, backdropColor = null}) {
+export function completeConversion(
+    context,
+    conversion,
+    {renditions, width, height, durationSec = null, pageKeys = null, backdropColor = null},
+) {
     return endConversion(context, conversion, async (command, row) => ({
         status: 'ready',
         ...(await applyPendingEdits(command, row)),
@@ -97,15 +101,16 @@ export function completeConversion(context, conversion, {renditions, width, heig
         width,
         height,
         duration_sec: durationSec,
+        page_keys: pageKeys,
         backdrop_color: backdropColor,
         ...(hasPendingOriginal(row) && {
             // The point belongs to the replaced picture.
             ...(row.update_pending && {focal_point: null}),
-            type: getOriginalType(row.source_key),
+            [row.page_url ? 'linked_type' : 'type']: getOriginalType(row.source_key),
             size_bytes: row.pending_size_bytes,
             file_revision: row.pending_file_revision,
             edit_revision: row.revision + 1,
-            uploaded_at: row.update_pending ? command.now : row.uploaded_at,
+            uploaded_at: row.update_pending && !row.page_url ? command.now : row.uploaded_at,
         }),
     }));
 }

@@ -1,3 +1,4 @@
+import {documentModule} from './document.js';
 import {imageModule} from './image.js';
 import {signModule} from './sign.js';
 import {videoModule} from './video.js';
@@ -18,7 +19,7 @@ import {webPageModule} from './webPage.js';
  */
 
 /** @type {Object<string, TypeModule>} */
-export const TYPE_MODULES = {image: imageModule, video: videoModule, webpage: webPageModule, sign: signModule};
+export const TYPE_MODULES = {image: imageModule, video: videoModule, document: documentModule, webpage: webPageModule, sign: signModule};
 
 /** Returns the name of the type that accepts uploads with `extension`, or undefined. */
 export function findTypeByExtension(extension) {

@@ -6,7 +6,7 @@ import {findTypeByExtension} from '../types/index.js';
 const MIN_SIGNATURE_BYTES = 512;
 export const MAX_SIGNATURE_BYTES = 8_192;
 
-const FORMAT_NAMES = 'JPEG, PNG, GIF, WebP, AVIF, HEIC, BMP, TIFF, SVG, MP4, MOV, WebM, AVI, WMV, MPEG or AVCHD';
+const FORMAT_NAMES = 'JPEG, PNG, GIF, WebP, AVIF, HEIC, BMP, TIFF, SVG, MP4, MOV, WebM, AVI, WMV, MPEG, AVCHD or PDF';
 // `cfb` is the container of .doc and .ppt files.
 const OFFICE_EXTENSION_PATTERN = /^((doc|dot|pot|pps|ppt)[mx]|odp|odt|rtf|cfb)$/;
 // A zip file names its type in an entry that can lie beyond the signature.

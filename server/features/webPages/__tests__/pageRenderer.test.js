@@ -67,7 +67,7 @@ test('names the cause of a failure', async () => {
         [site.servePage('/missing', {status: 404}), 'page_http_error'],
         [site.servePage('/empty-error', {status: 500, body: ''}), 'page_http_error'],
         [site.servePage('/protected', {status: 401, headers: {'www-authenticate': 'Basic'}}), 'page_http_error'],
-        [site.servePage('/download', {headers: {'content-disposition': 'attachment'}}), 'page_unreachable'],
+        [site.servePage('/no-content', {status: 204}), 'page_unreachable'],
         [site.servePage('/loop', {status: 302, headers: {location: '/loop'}}), 'page_unreachable'],
         [site.servePage('/immediate-timeout'), 'page_timeout', {timeoutMs: 1}],
         [site.servePage('/stalled', new Promise(() => {})), 'page_timeout', {timeoutMs: 500}],

@@ -7,9 +7,11 @@ import {forceOpenShadowRoots, hideOverlaysInFrame} from './overlayHiding.js';
 import {waitUntilSettled} from './waitUntilSettled.js';
 
 const MAX_CAPTURE_ATTEMPTS = 3;
+// The types for which Chromium shows a viewer of its own.
+const FILE_TYPE_PATTERN = /^(image\/|video\/|application\/pdf)/;
 
 /** Returns an array that collects the main frame's requests, including those of HTTP redirects and of scripts that navigate. */
-function trackNavigations(page) {
+export function trackNavigations(page) {
     const requests = [];
 
     page.on('request', (request) => request.isNavigationRequest() && request.frame() === page.mainFrame() && requests.push(request));
@@ -26,7 +28,7 @@ function getNetworkFailureCode(errorText, isBlocked) {
 }
 
 /** Messages name only the host, because the rest of a URL can hold a secret. */
-async function assertPageLoaded(request, blockedHosts) {
+export async function assertPageLoaded(request, blockedHosts) {
     const response = await request.response();
     const {hostname} = new URL(request.url());
 
@@ -49,12 +51,20 @@ async function isNavigationFrameable(request) {
     return request.url().startsWith('https:') && (!isDocument || isFramingAllowed(await response.allHeaders()));
 }
 
-/** Loads `url` in the blank `page`, and resolves to its Appearance and `isFrameable`, which is what its headers say. */
+/**
+ * Loads `url` in the blank `page`, and resolves to its Appearance and `isFrameable`, which is what its headers say.
+ * Resolves to `{fileUrl}` when it leads to a file.
+ */
 export async function capturePage(page, {url, hideOverlays, blockedHosts}) {
     const navigations = trackNavigations(page);
     const hideBlockedAds = hideOverlays && (await blockAds(page));
 
     async function captureDocument() {
+        // `evaluate` rejects in a page that disables `eval`, which no viewer does.
+        if (FILE_TYPE_PATTERN.test(await page.evaluate('document.contentType').catch(() => ''))) {
+            return {fileUrl: page.url()};
+        }
+
         await waitUntilSettled(page.mainFrame());
         await assertPageLoaded(navigations.at(-1), blockedHosts);
 
@@ -79,6 +89,11 @@ export async function capturePage(page, {url, hideOverlays, blockedHosts}) {
     }
 
     if (navigation.status === 'rejected') {
+        // Chromium treats the response as a download.
+        if ((await navigations.at(-1)?.response())?.status() === 200) {
+            return {fileUrl: url};
+        }
+
         throw new ConversionError('page_unreachable', 'url does not lead to a document that Chromium can display');
     }
 

@@ -4,6 +4,7 @@ import {SNAPSHOT_SIZES} from '@vitrina/contract';
 import {ConversionError} from '../../media/index.js';
 import {createBrowserPool} from './browserPool.js';
 import {capturePage} from './capturePage.js';
+import {downloadFile} from './downloadFile.js';
 import {startFilteringProxy} from './filteringProxy.js';
 import {captureFramedPage, isContentPreserved} from './framedAppearance.js';
 
@@ -11,11 +12,12 @@ import {captureFramedPage, isContentPreserved} from './framedAppearance.js';
 const IDLE_TIMEOUT_MS = 90_000;
 
 /** Each capture has a browser context of its own, so no cookie or cache entry outlives it. Aborting `signal` closes the context. */
-async function captureInNewContext(capture, viewport, {browser, proxy, signal, locale, timeZone, ...page}) {
+async function captureInNewContext(capture, {width, height}, {browser, proxy, signal, locale, timeZone, zoom = 1, ...page}) {
     const browserContext = await browser.newContext({
         // Without this rule, Chromium bypasses a proxy for loopback and link-local addresses.
         proxy: {server: proxy.url, bypass: '<-loopback>'},
-        viewport,
+        viewport: {width: Math.round(width / zoom), height: Math.round(height / zoom)},
+        deviceScaleFactor: zoom,
         locale,
         timezoneId: timeZone,
         acceptDownloads: false,
@@ -38,21 +40,34 @@ function captureInFrame(options) {
 }
 
 async function captureAllViews(options) {
-    const [landscape, portrait, framed] = await Promise.all([
-        captureInNewContext(capturePage, SNAPSHOT_SIZES.landscape, options),
+    const landscapePromise = captureInNewContext(capturePage, SNAPSHOT_SIZES.landscape, options);
+    const otherViewsPromise = Promise.all([
         captureInNewContext(capturePage, SNAPSHOT_SIZES.portrait, options),
         // A player cannot hide the overlays of a frame.
         options.hideOverlays ? null : captureInFrame(options),
     ]);
+
+    // A file needs no other view. Ending the render then rejects them.
+    otherViewsPromise.catch(() => {});
+
+    const landscape = await landscapePromise;
+    const [portrait, framed] = landscape.fileUrl ? [landscape] : await otherViewsPromise;
+
+    if (portrait.fileUrl) {
+        return {fileUrl: portrait.fileUrl};
+    }
+
     const isFrameable = framed !== null && landscape.isFrameable && portrait.isFrameable && (await isContentPreserved(framed, landscape));
 
     return {landscape: landscape.image, portrait: portrait.image, isFrameable};
 }
 
+const downloadInNewContext = (options) => captureInNewContext(downloadFile, SNAPSHOT_SIZES.landscape, options);
+
 export function createPageRenderer({chromiumPath, webPageAllowedHosts}) {
     const browserPool = createBrowserPool({chromiumPath, idleTimeoutMs: IDLE_TIMEOUT_MS});
 
-    async function renderInBrowser(browser, {timeoutMs, ...page}) {
+    async function renderInBrowser(browser, render, {timeoutMs, ...page}) {
         const proxy = await startFilteringProxy(webPageAllowedHosts);
         const controller = new AbortController();
         const {signal} = controller;
@@ -60,7 +75,7 @@ export function createPageRenderer({chromiumPath, webPageAllowedHosts}) {
         try {
             // Some Playwright calls never settle once their context or browser has closed, so closing it is not enough to end a render.
             return await Promise.race([
-                captureAllViews({...page, browser, proxy, signal, timeoutMs}),
+                render({...page, browser, proxy, signal, timeoutMs}),
                 delay(timeoutMs, null, {signal}).then(() =>
                     Promise.reject(new ConversionError('page_timeout', `The render exceeded ${timeoutMs} ms`)),
                 ),
@@ -79,9 +94,12 @@ export function createPageRenderer({chromiumPath, webPageAllowedHosts}) {
         /**
          * Rejects with a ConversionError when the cause is the page or the installation.
          *
-         * @param {{url: string, hideOverlays: boolean, timeoutMs: number, locale?: string, timeZone?: string}} page
-         * @returns {Promise<{landscape: Buffer, portrait: Buffer, isFrameable: boolean}>} The images are PNG.
+         * @param {{url: string, hideOverlays: boolean, zoom?: number, timeoutMs: number, locale?: string, timeZone?: string}} page
+         * @returns {Promise<{landscape: Buffer, portrait: Buffer, isFrameable: boolean} | {fileUrl: string}>} The images are PNG.
          */
-        renderPage: (page) => browserPool.runWithBrowser((browser) => renderInBrowser(browser, page)),
+        renderPage: (page) => browserPool.runWithBrowser((browser) => renderInBrowser(browser, captureAllViews, page)),
+
+        /** Takes `timeoutMs` and the options of downloadFile, and has its result. */
+        downloadFile: (options) => browserPool.runWithBrowser((browser) => renderInBrowser(browser, downloadInNewContext, options)),
     };
 }

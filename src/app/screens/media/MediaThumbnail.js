@@ -29,7 +29,9 @@ export function MediaThumbnail({media, size = 'medium', ...thumbnailProps}) {
 
         const showsDuration = getMediaType(media).hasOwnDuration && size !== 'small';
 
-        return badgeIcon && {icon: badgeIcon, label: showsDuration && formatClockDuration(Math.ceil(media.durationSec))};
+        const pageLabel = media.pageCount > 1 && size !== 'small' && String(media.pageCount);
+
+        return badgeIcon && {icon: badgeIcon, label: showsDuration ? formatClockDuration(Math.ceil(media.durationSec)) : pageLabel};
     }
 
     return <Thumbnail uri={media?.thumbnailUrl} size={size} fallbackIcon={icon} badge={media && getBadge()} {...thumbnailProps} />;

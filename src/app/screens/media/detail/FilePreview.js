@@ -38,8 +38,8 @@ function FullScreenPreview({media, onClose}) {
     );
 }
 
-/** An image, or a video that loads when it is played. The thumbnail shows first. `children` go below a ready file. */
-export function FilePreview({media, placeholder, children}) {
+/** An image, or a video that loads when it is played. The thumbnail shows first. `controls` and `children` go below a ready file. */
+export function FilePreview({media, placeholder, controls, children}) {
     const {t} = useTranslation();
     const styles = useStyles();
     const {showOverlay} = useOverlays();
@@ -88,6 +88,7 @@ export function FilePreview({media, placeholder, children}) {
                     </Touchable>
                 )}
             </Thumbnail>
+            {controls}
             <Row justify="space-between">
                 {children}
                 <IconButton

@@ -1,5 +1,5 @@
 import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
-import {getMediaType} from '@vitrina/contract';
+import {getMediaType, resolveLinkedFile} from '@vitrina/contract';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button, Deferred, IconButton, MissingRecordPage, Page, Row} from 'app/components';
@@ -18,11 +18,14 @@ import {FileStateNotice} from './FileStateNotice';
 import {MediaProperties} from './MediaProperties';
 import {ShowingStatus, UsageSection, useUsingPlaylistIds} from './MediaUsage';
 
-/** An item that is no file usually has its screen's shape, so it shows these settings only once one of them is set. */
+/** A document and an item that is no file are usually shown whole, so they have these settings only once one of them is set. */
 function hasCropSettings(media) {
-    const {isFile, isCropAllowedByDefault} = getMediaType(media);
+    const {isFile, isCropAllowedByDefault} = getMediaType(resolveLinkedFile(media));
 
-    return media.status === 'ready' && (isFile || media.cropAllowed !== isCropAllowedByDefault || Boolean(media.focalPoint));
+    return (
+        media.status === 'ready' &&
+        ((isFile && isCropAllowedByDefault) || media.cropAllowed !== isCropAllowedByDefault || Boolean(media.focalPoint))
+    );
 }
 
 function DetailContent({media, onEditSign, onAddText, ...usageProps}) {

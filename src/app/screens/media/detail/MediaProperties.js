@@ -12,7 +12,8 @@ export function MediaProperties({media}) {
     const properties = {
         type: t([`media.types.${media.type}`, 'common.unknownValue']),
         size: media.sizeBytes && formatBytes(media.sizeBytes),
-        dimensions: media.width && `${media.width} × ${media.height}`,
+        pageCount: media.pageCount && String(media.pageCount),
+        dimensions: !media.pageCount && media.width && `${media.width} × ${media.height}`,
         duration: media.durationSec && formatDuration(Math.ceil(media.durationSec)),
         edits: appliedEdits.map((field) => t(`mediaEditing.applied.${field}`)).join(' · '),
         [getMediaType(media).isFile ? 'uploadedAt' : 'addedAt']: formatDateTime(media.uploadedAt),

@@ -1,3 +1,4 @@
+import {documentView} from './document';
 import {imageView} from './image';
 import {signView} from './sign';
 import {videoView} from './video';
@@ -13,7 +14,7 @@ import {webPageView} from './webPage';
  *     `children`, which say where the item is showing. A sign's also uses `onEditSign`.
  */
 
-const TYPE_VIEWS = {image: imageView, video: videoView, webpage: webPageView, sign: signView};
+const TYPE_VIEWS = {image: imageView, video: videoView, document: documentView, webpage: webPageView, sign: signView};
 
 /** @returns {Partial<TypeView>} Empty when `media` is undefined or its `type` is unknown. */
 export function getTypeView(media) {

@@ -1,11 +1,19 @@
 import {faGlobe} from '@fortawesome/free-solid-svg-icons/faGlobe';
+import {resolveLinkedFile} from '@vitrina/contract';
 import {WebPagePreview, WebPageSettings} from '../webPages';
+import {PagedPreview} from './document';
 
 function WebPageDetail({media, children}) {
     return (
         <>
-            <WebPagePreview media={media} />
-            {children}
+            {media.linkedFile ? (
+                <PagedPreview media={resolveLinkedFile(media)}>{children}</PagedPreview>
+            ) : (
+                <>
+                    <WebPagePreview media={media} />
+                    {children}
+                </>
+            )}
             <WebPageSettings media={media} />
         </>
     );

@@ -5,6 +5,7 @@ import {Button, IconTile, Notice, Page, Row, RowGroup, Stack, Text, TextField} f
 import {useTranslation} from 'app/i18n';
 import {suggestPageName} from 'core/webPages/suggestPageName';
 import {ADDRESS_INPUT_PROPS, HideOverlaysRow} from './fields';
+import {VideoSiteNotice} from './VideoSiteNotice';
 
 /** @param {{form: object, onBack: () => void}} props `form` is the result of useForm for `url`, `name` and `hideOverlays`. */
 export function AddWebPageScreen({form, onBack}) {
@@ -55,6 +56,7 @@ export function AddWebPageScreen({form, onBack}) {
                     onSubmitEditing={() => nameInputRef.current.focus()}
                     testID="add-web-page-url"
                 />
+                <VideoSiteNotice address={values.url} />
                 <TextField
                     {...form.getFieldProps('name')}
                     ref={nameInputRef}

@@ -8,6 +8,7 @@ import {useAdapters} from 'app/providers/ServicesProvider';
 import {useConnection} from 'app/store';
 import {createUseStyles, RADII, useTheme} from 'app/theme';
 import {describeDisplay} from 'core/webPages/describeDisplay';
+import {ZoomControl} from './ZoomControl';
 
 const VIEW_NAMES = ['page', 'landscape', 'portrait'];
 
@@ -60,14 +61,17 @@ export function WebPagePreview({media}) {
     const {t} = useTranslation();
     const {isOnline} = useConnection();
     const [chosenView, setChosenView] = useState(null);
-    // Until the operator chooses a view, the preview is the one that screens show.
-    const selectedView = chosenView ?? (describeDisplay(media)?.mode === 'snapshot' ? 'landscape' : 'page');
+    // Until the operator chooses a view, the preview is the one that screens show. Only the server's pictures show the zoom.
+    const isZoomed = (media.zoom ?? 1) !== 1;
+    const selectedView = chosenView ?? (isZoomed || describeDisplay(media)?.mode === 'snapshot' ? 'landscape' : 'page');
     const {snapshotUrls} = media;
     const label = t('webPages.preview.description', {name: media.name});
 
     function renderView() {
         if (snapshotUrls?.[selectedView]) {
-            return <Snapshot media={media} orientation={selectedView} label={label} />;
+            const pendingProps = media.updatePending && {dimmed: true, badge: {label: t('media.states.updating')}};
+
+            return <Snapshot media={media} orientation={selectedView} label={label} {...pendingProps} />;
         }
 
         const badge = snapshotUrls && {label: t('webPages.preview.savedPicture')};
@@ -95,6 +99,9 @@ export function WebPagePreview({media}) {
                     onChange={setChosenView}
                     testID="web-page-views"
                 />
+            )}
+            {snapshotUrls && (
+                <ZoomControl media={media} onChange={() => setChosenView(selectedView === 'page' ? 'landscape' : selectedView)} />
             )}
         </Stack>
     );

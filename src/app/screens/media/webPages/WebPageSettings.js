@@ -7,6 +7,7 @@ import {getMediaFailureMessage, useTranslation} from 'app/i18n';
 import {useActions} from 'app/store';
 import {describeDisplay} from 'core/webPages/describeDisplay';
 import {ADDRESS_INPUT_PROPS, HideOverlaysRow} from './fields';
+import {VideoSiteNotice} from './VideoSiteNotice';
 
 function FailureNotice({media}) {
     const {t} = useTranslation();
@@ -47,6 +48,7 @@ export function WebPageSettings({media}) {
     return (
         <Stack testID="web-page-settings">
             {media.failureCode ? <FailureNotice media={media} /> : null}
+            <VideoSiteNotice address={media.url} />
             <RowGroup>
                 <ListRow
                     isWrite
@@ -59,7 +61,9 @@ export function WebPageSettings({media}) {
                     onPress={editAddress}
                     testID="web-page-url"
                 />
-                <HideOverlaysRow isWrite checked={media.hideOverlays} onChange={setHideOverlays} testID="web-page-hide-overlays" />
+                {!media.linkedFile && (
+                    <HideOverlaysRow isWrite checked={media.hideOverlays} onChange={setHideOverlays} testID="web-page-hide-overlays" />
+                )}
                 {display && (
                     <ListRow
                         overline={t('webPages.mode.overline')}

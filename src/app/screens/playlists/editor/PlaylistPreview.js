@@ -2,7 +2,7 @@ import {faBackwardStep} from '@fortawesome/free-solid-svg-icons/faBackwardStep';
 import {faForwardStep} from '@fortawesome/free-solid-svg-icons/faForwardStep';
 import {faPause} from '@fortawesome/free-solid-svg-icons/faPause';
 import {faPlay} from '@fortawesome/free-solid-svg-icons/faPlay';
-import {getMediaType, isScheduleActive} from '@vitrina/contract';
+import {getMediaType, isScheduleActive, resolveLinkedFile} from '@vitrina/contract';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {cancelAnimation, Easing, ReduceMotion, useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
@@ -64,7 +64,13 @@ function PreviewMedia({media, isPaused}) {
     const fallback = <PreviewMessage text={t('playlists.preview.loadFailed')} />;
 
     if (!getMediaType(media).hasOwnDuration) {
-        return <Picture uri={media.snapshotUrls?.landscape ?? media.url} placeholderUri={media.thumbnailUrl} fallback={fallback} />;
+        return (
+            <Picture
+                uri={getMediaType(media).hasSnapshots ? media.snapshotUrls?.landscape : media.url}
+                placeholderUri={media.thumbnailUrl}
+                fallback={fallback}
+            />
+        );
     }
 
     return hasVideoFailed ? (
@@ -116,7 +122,7 @@ function PreviewPlayback({entries}) {
                     <Text variant="bodyStrong" color="onMedia" numberOfLines={1} testID="preview-item-name">
                         {entry.media.name}
                     </Text>
-                    <Text variant="caption" color="onMedia">{`${position} · ${formatDuration(entry.durationSec)}`}</Text>
+                    <Text variant="caption" color="onMedia">{`${position} · ${formatDuration(Math.round(entry.durationSec))}`}</Text>
                 </Row>
                 <Row gap="xxl" justify="center">
                     <IconButton
@@ -147,6 +153,16 @@ function PreviewPlayback({entries}) {
     );
 }
 
+/** A document has one entry for each page. */
+function listEntries(media, durationSec) {
+    const urls = media.pageUrls ?? [media.url];
+
+    return urls.map((url, index) => ({
+        media: {...media, url, thumbnailUrl: index === 0 ? media.thumbnailUrl : null},
+        durationSec: durationSec / urls.length,
+    }));
+}
+
 /** Plays DraftItems in a loop. Like the player, it skips those that are out of schedule or whose media is not ready. */
 export function PlaylistPreview({title, items}) {
     const {t} = useTranslation();
@@ -163,7 +179,7 @@ export function PlaylistPreview({title, items}) {
     const entries = dueItems.flatMap(({mediaId, durationSec}) => {
         const media = mediaById.get(mediaId);
 
-        return media?.status === 'ready' ? {media, durationSec: resolveDuration(durationSec, media)} : [];
+        return media?.status === 'ready' ? listEntries(resolveLinkedFile(media), resolveDuration(durationSec, media)) : [];
     });
 
     return (

@@ -49,7 +49,12 @@ export function useDraftActions(editor) {
     const pickAssignment = useAssignmentPicker();
     const editSchedule = useScheduleEditor();
     const getRecord = useRecordGetter();
-    const isImageItem = ({mediaId}) => getMediaType(getRecord('media', mediaId)).isPicture;
+
+    function isImageItem({mediaId}) {
+        const {isPicture, hasPages} = getMediaType(getRecord('media', mediaId));
+
+        return isPicture && !hasPages;
+    }
 
     /** Resolves to the number of items added. */
     async function addItems() {

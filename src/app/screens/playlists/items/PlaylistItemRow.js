@@ -1,6 +1,6 @@
 import {isMediaPending} from 'core/media/mediaState';
 import {faGripLines} from '@fortawesome/free-solid-svg-icons/faGripLines';
-import {getItemDurationRange} from '@vitrina/contract';
+import {getItemDurationRange, isDurationPending} from '@vitrina/contract';
 import {memo, useMemo} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {Icon, NameText, Row, Stack, Text, Touchable} from 'app/components';
@@ -8,7 +8,6 @@ import {MAX_FONT_SCALE} from 'app/components/basics/Text';
 import {useTranslation} from 'app/i18n';
 import {useRecord} from 'app/store';
 import {createUseStyles, RADII, SIZES, SPACING, TYPOGRAPHY} from 'app/theme';
-import {isDurationPending} from 'core/playlists/draftItems';
 import {clampValue} from 'core/primitives/clampValue';
 import {MediaThumbnail} from 'app/screens/media/MediaThumbnail';
 import {DurationStepper, useDurationInput} from './DurationStepper';
@@ -48,10 +47,11 @@ function getCaption(t, media, isDurationInvalid) {
 
     const isProcessing = media.status !== 'ready' && isMediaPending(media);
 
-    return {
-        color: 'textSecondary',
-        children: isProcessing ? t('playlists.item.processing') : t([`media.types.${media.type}`, 'common.unknownValue']),
-    };
+    const description = media.pageCount
+        ? t('media.pageCount', {count: media.pageCount})
+        : t([`media.types.${media.type}`, 'common.unknownValue']);
+
+    return {color: 'textSecondary', children: isProcessing ? t('playlists.item.processing') : description};
 }
 
 export const PlaylistItemRow = memo(function ItemRow({

@@ -105,3 +105,31 @@ describe('Media detail of a web page', () => {
         expect(screen.getByText('Getting it ready…')).toBeOnTheScreen();
     });
 });
+
+test('a watch page gets a notice while it is typed', async () => {
+    await renderMediaPath('add-web-page');
+    await enterText('add-web-page-url', 'youtu.be/abc');
+    expect(screen.getByTestId('web-page-video-site')).toHaveTextContent(/Upload the video/);
+
+    await enterText('add-web-page-url', 'example.com');
+    expect(screen.queryByTestId('web-page-video-site')).toBeNull();
+});
+
+test('a zoom step is saved, and the preview changes to the picture that shows it', async () => {
+    const {server} = await openWebPage();
+
+    await pressControl('web-page-zoom-increase');
+    expect(server.listRequests('PATCH /media/:id').map(({body}) => body)).toEqual([{zoom: 1.25}]);
+    expect(screen.getByTestId('web-page-zoom')).toHaveTextContent('125%');
+    expect(screen.queryByTestId('web-page-view')).toBeNull();
+});
+
+test('a link to a PDF shows its pages and its address, without the settings of a page', async () => {
+    const pageUrls = Object.values(SNAPSHOT_URLS);
+
+    await openWebPage({linkedFile: {type: 'document', url: pageUrls[0]}, pageCount: 2, pageUrls, width: 16, height: 9});
+    expect(screen.getByTestId('media-page-position')).toHaveTextContent('Page 1 of 2');
+    expect(screen.getByTestId('web-page-url')).toHaveTextContent(/example.com/);
+    expect(screen.getByTestId('web-page-mode')).toHaveTextContent(/Shown as a file/);
+    ['web-page-zoom', 'web-page-hide-overlays'].forEach((testID) => expect(screen.queryByTestId(testID)).toBeNull());
+});
