@@ -1,5 +1,6 @@
 import {alertChangesSchema, COLLECTION_SCHEMAS, pageQuerySchema} from '@vitrina/contract';
 import {parseInput} from '../httpError.js';
+import {limitDatabase} from '../userScope.js';
 
 export function selectPage(items, query) {
     const {limit, cursor = 0} = parseInput(pageQuerySchema, query);
@@ -12,11 +13,13 @@ export function listNewestAlerts(database) {
     return database.listRecords('alerts').sort((left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt));
 }
 
+const listOrderedRecords = (database, name) => (name === 'alerts' ? listNewestAlerts(database) : database.listRecords(name));
+
 /** The reads of every collection, and the writes of alerts. */
 export function createCollectionRoutes({database}) {
     const readRoutes = Object.keys(COLLECTION_SCHEMAS).flatMap((name) => [
-        [`GET /${name}`, ({query}) => selectPage(name === 'alerts' ? listNewestAlerts(database) : database.listRecords(name), query)],
-        [`GET /${name}/:id`, ({id}) => database.getRecord(name, id)],
+        [`GET /${name}`, ({query, user}) => selectPage(listOrderedRecords(limitDatabase(database, user), name), query)],
+        [`GET /${name}/:id`, ({id, user}) => limitDatabase(database, user).getRecord(name, id)],
     ]);
 
     return {

@@ -45,6 +45,7 @@ export function createReportResources({api, cache, screens}) {
             loader: resource.loader,
             // The server sends no event for new plays.
             isAlwaysPolled: true,
+            discardData: resource.discardData,
             isWatched: () => watcherCount > 0,
             /** Loads the report, and includes it in each refetch until the returned function is called. */
             watchReport() {
@@ -87,6 +88,21 @@ export function createReportResources({api, cache, screens}) {
                 defaultReport.loader.invalidateData();
             }
         },
+        /** Erases every report, and fetches the watched ones again. */
+        async discardReports() {
+            for (const report of [defaultReport, ...reportByName.values()]) {
+                report.discardData();
+
+                if (report.isWatched()) {
+                    report.loader.invalidateData();
+                }
+            }
+
+            const storedNames = recentNames ?? (await cache.readEntry(INDEX_ENTRY_NAME, z.array(z.string()))) ?? [];
+
+            cache.scheduleWrite(() => storedNames.filter((name) => !reportByName.has(name)).map((name) => [name, null]));
+        },
+
         listWatchedReports: () => [defaultReport, ...reportByName.values()].filter((report) => report.isWatched()),
     };
 }

@@ -18,7 +18,7 @@ export function createResource({name, schema, fetchValue, cache, enqueueWrite}) 
     let confirmed = null;
     let hydration = null;
 
-    const serializeEntry = () => [[name, JSON.stringify(confirmed)]];
+    const serializeEntry = () => [[name, confirmed && JSON.stringify(confirmed)]];
 
     function computeVisibleData() {
         const previousData = loader.state.getValue().data;
@@ -55,6 +55,15 @@ export function createResource({name, schema, fetchValue, cache, enqueueWrite}) 
         return hydration;
     }
 
+    /** Erases the value, also from the cache, and ignores a request in flight. */
+    function discardData() {
+        confirmed = null;
+        hydration = Promise.resolve();
+        loader.cancelFetch();
+        loader.state.patchValue({isLoading: true, hasData: false, isFromCache: false, error: null, updatedAt: null, data: null});
+        cache.scheduleWrite(serializeEntry);
+    }
+
     async function sendChanges(changes, saveValue) {
         const previous = confirmed;
         const data = await saveValue({...confirmed?.data, ...changes});
@@ -87,5 +96,5 @@ export function createResource({name, schema, fetchValue, cache, enqueueWrite}) 
         }
     }
 
-    return {loader, hydrateFromCache, saveChanges};
+    return {loader, hydrateFromCache, saveChanges, discardData};
 }

@@ -2,6 +2,7 @@ import {isMediaPending} from 'core/media/mediaState';
 import {MS_PER_MINUTE} from '@vitrina/contract';
 import {isTransientError} from 'core/api/ApiError';
 import {combineCleanups} from 'core/primitives/observable';
+import {startAccessSync} from './accessSync';
 import {startEventStream} from 'core/sync/eventStream';
 import {startSummarySync} from 'core/sync/summarySync';
 
@@ -93,6 +94,7 @@ export function startStoreSync({store, openSocket, credentialSource}) {
 
     return combineCleanups(
         startEventStream({openSocket, credentialSource, onMessage: handleMessage, onDisconnect: handleDisconnect}),
+        startAccessSync(store),
         startSummarySync(store),
         startMediaPolling(collections.media),
         startInterval(pollSources, POLL_INTERVAL_MS),

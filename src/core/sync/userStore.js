@@ -28,7 +28,7 @@ export function createUserStore({userId, api: sharedApi, cache}) {
         me: defineResource('me', userSchema, api.getUser),
         notificationPrefs: defineResource('notificationPrefs', notificationPrefsSchema, api.getNotificationPrefs),
     };
-    const {getReport, prefetchDefaultReport, listWatchedReports} = createReportResources({api, cache, screens});
+    const {getReport, prefetchDefaultReport, discardReports, listWatchedReports} = createReportResources({api, cache, screens});
     const listSources = () => [...Object.values(resources), ...Object.values(collections), ...listWatchedReports()];
 
     // The dashboard's records join their collections, where newer copies replace them and from where their detail screens open.
@@ -58,6 +58,7 @@ export function createUserStore({userId, api: sharedApi, cache}) {
         alertReadQueue,
         getReport,
         prefetchDefaultReport,
+        discardReports,
         listSources,
         /** Returns the collection or resource called `name`. */
         getSource: (name) => collections[name] ?? resources[name],

@@ -4,6 +4,7 @@ import {combineCleanups, createObservable} from 'core/primitives/observable';
 import {ignoreError} from 'core/primitives/tasks';
 import {startCancellationWorker} from 'core/uploads/cancellationWorker';
 import {isOfficeFile} from 'core/uploads/fileTypes';
+import {startPermissionWatcher} from './permissionWatcher';
 import {startProcessingWatcher} from 'core/uploads/processingWatcher';
 import {createProgressTracker} from 'core/uploads/progressTracker';
 import {isOversized} from 'core/uploads/quotaCheck';
@@ -160,6 +161,7 @@ export function createUploadQueue({session, connection, serverData, adapters}) {
             captureRecovery ??= recoverCapture();
 
             return combineCleanups(
+                startPermissionWatcher({uploadStore, currentStore}),
                 startScheduler(),
                 startProcessingWatcher({uploadStore, currentStore}),
                 startCancellationWorker({uploadStore, currentStore, connection}),

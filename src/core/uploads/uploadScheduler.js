@@ -135,7 +135,9 @@ export function createUploadScheduler({uploadStore, progressTracker, session, co
         const canContinue = isStarted && connection.status.getValue() !== 'offline';
 
         for (const [id, {controller}] of transferById) {
-            if (!canContinue || uploadStore.getUpload(id)?.userId !== userId) {
+            const upload = uploadStore.getUpload(id);
+
+            if (!canContinue || upload?.userId !== userId || upload.error?.code === 'forbidden') {
                 controller.abort();
             }
         }
