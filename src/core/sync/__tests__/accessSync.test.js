@@ -1,10 +1,10 @@
-import {buildAlert, buildGroup, buildPlayRecord, buildScreen} from '../../../../dev/inMemoryServer';
+import {buildAlert, buildGroup, buildMedia, buildPlayRecord, buildScreen} from '../../../../dev/inMemoryServer';
 import {advanceTime, launchServices} from '../../../../dev/testing/launchServices';
 
 const groups = [buildGroup({name: 'Cluj'}), buildGroup({name: 'Arad'})];
 const screens = groups.map(({id, name}) => buildScreen({name, groupIds: [id]}));
 const alerts = screens.map(({id, name}) => buildAlert({screenId: id, screenName: name}));
-const plays = screens.map(({id, name}) => buildPlayRecord({screenId: id, screenName: name, date: '2025-01-01'}));
+const plays = screens.map((screen) => buildPlayRecord({screen, media: buildMedia(), date: '2025-01-01'}));
 
 test("a narrowed user's phone drops the hidden records and the stored reports, also when no list can be fetched", async () => {
     const {server, device, getStore} = await launchServices({data: {groups, screens, alerts, plays}});
