@@ -22,14 +22,23 @@ function createOperator({database, url}, {email, password, displayName}, quotaMe
     });
 }
 
+async function seedUsers(database, client) {
+    const diningGroup = (await client.listAll('/groups')).find(({name}) => name === 'Dining');
+    const accessByLogin = {viewer: {role: 'viewer'}, editor: {role: 'editor'}, limited: {role: 'operator', groupIds: [diningGroup.id]}};
+
+    for (const [loginName, access] of Object.entries(accessByLogin)) {
+        const {email, password, displayName} = TEST_LOGINS[loginName];
+
+        await runAdminCommand({database}, {accountId: client.accountId, action: 'users.create'}, (command) =>
+            addAccountUser(command, {email, password, displayName, ...access}),
+        );
+    }
+}
+
 async function seedHotel(server, onProgress) {
     const {database} = server;
     const client = await createOperator(server, TEST_LOGINS.operator, 1_000);
-    const {accountId} = client;
 
-    await runAdminCommand({database}, {accountId, action: 'users.create'}, (command) =>
-        addAccountUser(command, {...TEST_LOGINS.viewer, role: 'viewer'}),
-    );
     onProgress('drawing and uploading the media');
 
     const media = await seedLibrary({database, client, library: LIBRARY, usedBytes: 486 * BYTES_PER_MEGABYTE, includesVideo: HAS_FFMPEG});
@@ -43,6 +52,7 @@ async function seedHotel(server, onProgress) {
     const screens = await seedScreens(server, client, await seedPlaylists(client, media));
     const now = new Date();
 
+    await seedUsers(database, client);
     onProgress('recording a month of plays');
     await seedAlerts({database, client, screens, now});
     await seedPlays(database, screens, now);

@@ -11,6 +11,7 @@ import {
     reportQuerySchema,
 } from '@vitrina/contract';
 import {HttpError, parseInput} from '../httpError.js';
+import {limitDatabase} from '../userScope.js';
 import {listNewestAlerts, selectPage} from './collections.js';
 
 const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
@@ -91,10 +92,11 @@ export function createReportRoutes({database, playsPerHour}) {
         },
         'GET /dashboard': ({user}) => {
             const {storageUsedBytes, storageQuotaBytes} = database.serializeUser(user);
-            const screens = database
+            const userDatabase = limitDatabase(database, user);
+            const screens = userDatabase
                 .listRecords('screens')
                 .sort((left, right) => (getDashboardSortKey(left) < getDashboardSortKey(right) ? -1 : 1));
-            const alerts = listNewestAlerts(database);
+            const alerts = listNewestAlerts(userDatabase);
 
             return {
                 screensTotal: screens.length,
@@ -102,7 +104,7 @@ export function createReportRoutes({database, playsPerHour}) {
                 screensOffline: screens.filter(({status}) => status === 'offline').length,
                 screensFailing: screens.filter(isFailing).length,
                 screens: screens.slice(0, DASHBOARD_SCREEN_COUNT),
-                overrides: listRunningOverrides(database),
+                overrides: listRunningOverrides(userDatabase),
                 assignedScreenCount: screens.filter((screen) => screen.contentOverride || listScreenPlaylistIds(screen).length > 0).length,
                 mediaCount: database.listRecords('media').length,
                 playsLast24h: sumValues(playsPerHour),

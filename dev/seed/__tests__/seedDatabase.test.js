@@ -71,10 +71,12 @@ describe('a seed that follows an interrupted one', () => {
         assert.equal(days.filter((day) => day.plays > 0).length, 28);
     });
 
-    test('has a viewer, an empty account and one with 10 MB left', async () => {
+    test('has a viewer, an editor, a limited user, an empty account and one with 10 MB left', async () => {
         const readUser = async (login) => (await signIn(login)).get('/me');
 
         assert.equal((await readUser(TEST_LOGINS.viewer)).role, 'viewer');
+        assert.equal((await readUser(TEST_LOGINS.editor)).role, 'editor');
+        assert.equal((await (await signIn(TEST_LOGINS.limited)).listAll('/screens')).length, 5);
         assert.equal((await readUser(TEST_LOGINS.empty)).storageUsedBytes, 0);
         assert.equal(computeFreeBytes(await readUser(TEST_LOGINS.lowStorage)), 10 * BYTES_PER_MEGABYTE);
     });

@@ -13,7 +13,7 @@ test("a narrowed user's phone drops the hidden records and the stored reports, a
     const readStoredText = async () => {
         await getStore().flushCache();
 
-        return [...device.state.storedEntries].filter(([key]) => !key.includes('dashboard')).join();
+        return [...device.state.storedEntries].join();
     };
     const stopWatching = report.watchReport();
 
