@@ -25,6 +25,7 @@ export function ForgotPasswordScreen({initialEmail, onRequestReset, onBack}) {
     if (requestedEmail) {
         return (
             <AuthLayout
+                titleVariant="figure"
                 title={t('auth.reset.sentTitle')}
                 message={t('auth.reset.sentMessage', {email: requestedEmail})}
                 testID="forgot-sent">
@@ -38,6 +39,7 @@ export function ForgotPasswordScreen({initialEmail, onRequestReset, onBack}) {
 
     return (
         <AuthLayout
+            titleVariant="figure"
             title={t('auth.forgotPassword')}
             message={t('auth.reset.message')}
             banner={<ConnectionBanner showsLastUpdated={false} />}
