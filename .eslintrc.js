@@ -36,6 +36,7 @@ const SERVER_FEATURES = [
     'renditions',
     'signs',
     'players',
+    'activity',
     'reports',
     'alerts',
     'push',

@@ -24,6 +24,8 @@ export const ERROR_STATUSES = Object.freeze({
     // details: {playlists: [{id, name}], signs?: [{id, name}]}
     media_in_use: 409,
     media_not_ready: 409,
+    not_revertible: 409,
+    // details: {userName}, which is null when the user is unknown.
     playlist_conflict: 409,
     // details: {freeBytes}
     quota_exceeded: 409,

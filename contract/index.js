@@ -1,4 +1,5 @@
 export * from './activeContent.js';
+export * from './activity.js';
 export * from './backoff.js';
 export * from './brand.js';
 export * from './calendarDate.js';
@@ -20,6 +21,7 @@ export * from './protocol.js';
 export * from './renditions.js';
 export * from './runningOverrides.js';
 export * from './schedule.js';
+export * from './schemas/activity.js';
 export * from './schemas/alerts.js';
 export * from './schemas/auth.js';
 export * from './schemas/dashboard.js';

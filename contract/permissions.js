@@ -25,6 +25,8 @@ const ALL_ROLES = [...EDITORS, 'viewer'];
 
 /** The roles that may perform each write of the API, and each restricted read. */
 export const ROLES_BY_ACTION = Object.freeze({
+    // Also needs the action of the entry that it reverts.
+    'activity.revert': EDITORS,
     'alerts.markRead': ALL_ROLES,
     'folders.create': EDITORS,
     'folders.delete': EDITORS,
@@ -147,6 +149,21 @@ export function mergeHiddenGroupIds(user, storedIds, requestedIds) {
     }
 
     return [...new Set([...storedIds.filter((id) => requestedIds.includes(id) || !user.groupIds.includes(id)), ...requestedIds])];
+}
+
+/**
+ * For reverting an activity entry, which needs what the change itself would.
+ *
+ * @param {{action: string, userId: ?string, changes: Array<{resource: string, after: ?object}>}} entry
+ */
+export function getRevertDenialReason(user, {action, userId, changes}) {
+    // A limited user deletes only what they created, and so restores only what they deleted.
+    const deletionReason = isLimitedToGroups(user) && action.endsWith('.delete') && userId !== user.id ? 'not_creator' : null;
+    const screenActions = changes
+        .filter(({resource, after}) => resource === 'screens' && after)
+        .flatMap(({after}) => [getScreenChangesAction(after), ...('groupIds' in after ? ['screens.updateGroups'] : [])]);
+
+    return [action, ...screenActions].map((name) => getDenialReason(user, name)).find(Boolean) ?? deletionReason;
 }
 
 /** For pairing a new screen into `groupIds`. */

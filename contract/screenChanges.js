@@ -139,3 +139,31 @@ export function normalizeOverride(changes, failedMediaIds) {
 
     return removeOverrideMedia({...changes, contentOverride}, failedMediaIds);
 }
+
+/** @returns {Array<{screenIds: string[], changes: object}>} One bulk update per distinct result of `getChanges(screen)`. */
+export function groupScreenUpdates(screens, getChanges) {
+    const updateByKey = new Map();
+
+    for (const screen of screens) {
+        const changes = getChanges(screen);
+        const key = JSON.stringify(changes);
+
+        if (!updateByKey.has(key)) {
+            updateByKey.set(key, {screenIds: [], changes});
+        }
+
+        updateByKey.get(key).screenIds.push(screen.id);
+    }
+
+    return [...updateByKey.values()];
+}
+
+/** Returns the changes that give `screen` the values `before` and leave its other fields. An override that has expired is not restored. */
+export function planScreenRestoration(screen, before, instant) {
+    if ('contentOverride' in before) {
+        return {...before, contentOverride: isOverrideActive(before.contentOverride, instant) ? before.contentOverride : null};
+    }
+
+    // Setting playlistId alone would end the override.
+    return 'playlistId' in before ? {...before, contentOverride: screen.contentOverride} : before;
+}

@@ -6,6 +6,8 @@ import {scheduleSchema} from './schedule.js';
 export const playlistSchema = sharedRecordSchema.extend({
     name: z.string(),
     updatedAt: z.string(),
+    /** The id of the user who last changed it. */
+    updatedBy: z.string().nullish(),
     items: z.array(
         z.object({id: z.string(), mediaId: z.string(), position: z.number(), durationSec: z.number(), schedule: scheduleSchema.optional()}),
     ),

@@ -51,6 +51,7 @@ export function createDatabase({users = [buildUser()], plays = [], ...collection
         listRecords,
         listPlaylistScreens,
         insertRecord,
+        publishEvent,
         updateRecord(name, id, changes) {
             const record = getRecord(name, id);
 

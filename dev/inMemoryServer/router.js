@@ -1,7 +1,9 @@
 import {createHash} from 'node:crypto';
 import {createPageDelta, getDenialReason, getScreenChangesAction, KNOWN_DIGESTS_HEADER} from '@vitrina/contract';
+import {createActivityLog} from './activityLog.js';
 import {HttpError, HttpResponse} from './httpError.js';
 import {ACTION_BY_ROUTE} from './routeActions.js';
+import {createActivityRoutes} from './routes/activity.js';
 import {createAuthRoutes} from './routes/auth.js';
 import {createCollectionRoutes} from './routes/collections.js';
 import {createGroupRoutes} from './routes/groups.js';
@@ -27,7 +29,9 @@ export const getRoute = ({method, path}) => `${method} ${path.replace(ID_PATTERN
  * case. `file` is an upload's `{name, type, sizeBytes}`, and `body` then holds its multipart fields.
  */
 export function createRouter(context) {
+    const activityLog = createActivityLog(context.database);
     const routeFactories = [
+        createActivityRoutes,
         createAuthRoutes,
         createProfileRoutes,
         createCollectionRoutes,
@@ -39,7 +43,10 @@ export function createRouter(context) {
         createReportRoutes,
         createUserRoutes,
     ];
-    const handlers = Object.assign({'GET /health': () => ({status: 'ok'})}, ...routeFactories.map((createRoutes) => createRoutes(context)));
+    const handlers = Object.assign(
+        {'GET /health': () => ({status: 'ok'})},
+        ...routeFactories.map((createRoutes) => createRoutes({...context, activityLog})),
+    );
     const createdRecordByKey = new Map();
 
     function dispatchRequest({query = {}, headers = {}, ...request}, session) {
@@ -67,8 +74,10 @@ export function createRouter(context) {
             throw new HttpError('write_epoch_stale', {currentEpoch: session.writeEpoch});
         }
 
-        const runHandler = () =>
-            handlers[route]({...request, query, headers, session, user: session?.user, id: path.match(ID_PATTERN)?.[0]});
+        const callHandler = (recordChange) =>
+            handlers[route]({...request, query, headers, session, recordChange, user: session?.user, id: path.match(ID_PATTERN)?.[0]});
+        const author = {id: headers['activity-id'], action: ACTION_BY_ROUTE[route], user: session?.user};
+        const runHandler = () => (author.action ? activityLog.runLoggedWrite(author, callHandler) : callHandler());
 
         if (CREATE_ROUTES.includes(route)) {
             const key = headers['idempotency-key'] ?? Symbol();

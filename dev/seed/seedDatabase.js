@@ -8,6 +8,7 @@ import {TEST_LOGINS} from '../testLogins.js';
 import {CAFE_POSTERS} from './artwork/cafePosters.js';
 import {PIE_PHOTO} from './artwork/photos.js';
 import {LIBRARY} from './hotel.js';
+import {seedActivity} from './seedActivity.js';
 import {seedAlerts} from './seedAlerts.js';
 import {seedLibrary} from './seedLibrary.js';
 import {seedPlays} from './seedPlays.js';
@@ -54,6 +55,7 @@ async function seedHotel(server, onProgress) {
 
     await seedUsers(database, client);
     onProgress('recording a month of plays');
+    await seedActivity({database, client, now});
     await seedAlerts({database, client, screens, now});
     await seedPlays(database, screens, now);
 

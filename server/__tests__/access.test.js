@@ -142,7 +142,17 @@ test("deleting an account's row deletes its records", async () => {
     ]);
     await server.database.query('DELETE FROM accounts WHERE id = $1', [accountId]);
 
-    for (const table of ['users', 'folders', 'media', 'playlists', 'screens', 'players', 'alerts']) {
+    for (const table of [
+        'users',
+        'folders',
+        'media',
+        'playlists',
+        'screens',
+        'players',
+        'alerts',
+        'activity_entries',
+        'activity_record_sets',
+    ]) {
         assert.deepEqual(await server.database.queryRows(`SELECT * FROM ${table} WHERE account_id = $1`, [accountId]), []);
     }
 });

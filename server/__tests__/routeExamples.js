@@ -69,14 +69,16 @@ export async function createRecordFixture(database, operator, now) {
          VALUES ($1, $2, $3, $2, $3) RETURNING id`,
         [operator.session.userId, randomUUID(), now],
     );
+    const activityId = randomUUID();
     const plays = [{mediaId: image.id, startedAt: now.toISOString(), durationMs: 1_000, isContinuation: false}];
 
     await operator.put(`/push/devices/${ids.installationId}`, {platform: 'android', token: randomUUID()});
+    await operator.patch(`/folders/${ids.parentId}`, {name: 'Old menus'}, {headers: {'activity-id': activityId}});
     await screen.player.post('/player/plays', {batchId: 'first', plays});
 
     return {
         operator,
-        ids: {...ids, invitationId, userId, sessionId},
+        ids: {...ids, invitationId, userId, sessionId, activityId},
         resetToken: new URL(resetUrl).searchParams.get('token'),
         invitationToken,
         image,
@@ -212,6 +214,8 @@ function createRequestsByAccess({operator, ids, image, plays, invitationToken, r
                 query: {after: randomUUID(), announcedUntil: '2020-03-05T09:30:00.000Z'},
             },
             'GET /dashboard': {},
+            'GET /activity': [{query: {...PAGE_QUERY, screenId}}, {query: {userId: randomUUID()}}],
+            'GET /activity/users': {},
             'GET /alerts': {query: PAGE_QUERY},
             'PATCH /alerts/:id': {params: {id: alertId}, body: {read: true}},
             'POST /alerts/read-all': {},
@@ -229,6 +233,7 @@ function createRequestsByAccess({operator, ids, image, plays, invitationToken, r
             'GET /reports/plays.csv': [{query: {...reportQuery, locale: 'ro', bounded: 'true'}}, {query: {from: date, to: date}}],
         },
         operator: {
+            'POST /activity/:id/revert': {params: {id: ids.activityId}, query: {names: true}},
             'PATCH /screens': [
                 {body: {screenIds, changes: {...screenChanges, name: undefined}}},
                 ...contentChanges.map((changes) => ({body: {screenIds, changes}})),

@@ -6,7 +6,7 @@ export async function listReferencedKeys(executor) {
     const queries = await executor.queryRows(
         `SELECT format('SELECT %1$I AS key FROM %2$I WHERE %1$I IS NOT NULL', column_name, table_name) AS text
          FROM information_schema.columns
-         WHERE table_schema = current_schema() AND table_name IN ('media', 'players', 'renditions', 'upload_parts')
+         WHERE table_schema = current_schema() AND table_name IN ('media', 'players', 'renditions', 'retained_media', 'upload_parts')
            AND column_name ~ '(^|_)key$'`,
     );
 

@@ -1,4 +1,5 @@
 import {accountsFeature} from './accounts/index.js';
+import {activityFeature} from './activity/index.js';
 import {alertMailFeature} from './alertMail/index.js';
 import {alertsFeature} from './alerts/index.js';
 import {authFeature} from './auth/index.js';
@@ -48,6 +49,7 @@ export const FEATURES = [
     renditionsFeature,
     signsFeature,
     playersFeature,
+    activityFeature,
     reportsFeature,
     alertsFeature,
     pushFeature,

@@ -44,6 +44,7 @@ export async function createTestStorage() {
             waitUntil(async () => {
                 const rows = await database.queryRows(
                     `SELECT key FROM renditions UNION SELECT key FROM upload_parts
+                     UNION SELECT original_key FROM retained_media WHERE original_key IS NOT NULL
                      UNION SELECT key FROM unreferenced_files WHERE owner_id IS NULL`,
                 );
 

@@ -26,7 +26,7 @@ export function createMediaEditRoutes(database) {
     }
 
     return {
-        'POST /media/:id/rotate': ({id, body}) => {
+        'POST /media/:id/rotate': ({id, body, recordChange}) => {
             const {degrees} = parseInput(mediaRotationSchema, body);
             const media = database.getRecord('media', id);
             const file = getUneditedFile(media);
@@ -34,6 +34,8 @@ export function createMediaEditRoutes(database) {
             if (!getMediaType(media).isRotatable) {
                 throw new HttpError('validation_failed');
             }
+
+            recordChange({resource: 'media', ids: [id], before: {rotation: 0}, after: {rotation: degrees}});
 
             return storeEdits(
                 id,

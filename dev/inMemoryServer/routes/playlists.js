@@ -86,7 +86,7 @@ export function createPlaylistRoutes({database}) {
 
             return database.insertRecord('playlists', {...playlist, groupIds: assignGroups(playlist, groupIds, clearedPlaylistIds)});
         },
-        'PATCH /playlists/:id': ({id, body}) => {
+        'PATCH /playlists/:id': ({id, body, user}) => {
             const playlist = database.getRecord('playlists', id);
             const {
                 items,
@@ -100,12 +100,15 @@ export function createPlaylistRoutes({database}) {
             } = parseInput(playlistChangesSchema, body);
 
             if (updatedAt && updatedAt !== playlist.updatedAt) {
-                throw new HttpError('playlist_conflict');
+                throw new HttpError('playlist_conflict', {
+                    userName: database.users.find((other) => other.id === playlist.updatedBy)?.displayName ?? null,
+                });
             }
 
             const changes = {
                 ...fields,
                 items: items ? resolveItems(items, playlist.items) : playlist.items,
+                updatedBy: user.id,
                 updatedAt: new Date(Math.max(Date.now(), Date.parse(playlist.updatedAt) + 1)).toISOString(),
             };
             const isContentChanged = ['items', 'schedule'].some(

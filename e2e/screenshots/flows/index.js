@@ -1,4 +1,5 @@
 import {captureDashboard, captureSettings, captureSignIn, captureSignUp} from './accountFlows.js';
+import {captureActivity} from './activityFlows.js';
 import {captureProfile, captureRecovery} from './mailFlows.js';
 import {captureDeletedRecords, capturePlaylistConflict} from './concurrentEditFlows.js';
 import {captureDisplaySettings} from './displayFlows.js';
@@ -47,6 +48,7 @@ export const FLOWS = {
     conflict: capturePlaylistConflict,
     deleted: captureDeletedRecords,
     reports: captureReports,
+    activity: captureActivity,
     empty: captureEmptyStates,
     loading: captureLoadingStates,
     error: captureErrorStates,

@@ -200,6 +200,6 @@ test('only the tables that listReferencedKeys reads have file keys', async () =>
     assert.deepEqual(
         rows.map((row) => row.table_name),
         // `rate_limits` names no files, `rendition_requests` only those of `renditions`, and a backup omits `unreferenced_files`' files.
-        ['players', 'rate_limits', 'rendition_requests', 'renditions', 'unreferenced_files', 'upload_parts'],
+        ['players', 'rate_limits', 'rendition_requests', 'renditions', 'retained_media', 'unreferenced_files', 'upload_parts'],
     );
 });

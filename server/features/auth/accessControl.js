@@ -1,4 +1,4 @@
-import {ROLES_BY_ACTION} from '@vitrina/contract';
+import {idSchema, ROLES_BY_ACTION} from '@vitrina/contract';
 import {z} from 'zod';
 import {assertActionAllowed} from '../../platform/commands/actors.js';
 import {writeEpochSchema} from '../../platform/commands/writeEpoch.js';
@@ -8,6 +8,10 @@ import {createPlayerFinder} from './playerTokens.js';
 import {findSession} from './sessions.js';
 
 const WRITE_METHODS = new Set(['POST', 'PUT', 'PATCH', 'DELETE']);
+const WRITE_HEADERS = {
+    'write-epoch': writeEpochSchema,
+    'activity-id': idSchema.optional().describe('The id of the activity entry. Consecutive writes with one id form one entry.'),
+};
 
 function throwUnauthorizedError(tokenName) {
     throw new ApiError('unauthorized', `Authorization must carry a valid ${tokenName}`);
@@ -20,7 +24,7 @@ function prepareSessionWrite(route) {
         throw new Error(`config.action of ${method} ${url} must be a key of ROLES_BY_ACTION, got ${config?.action}`);
     }
 
-    route.schema = {...schema, headers: (schema.headers ?? z.looseObject({})).extend({'write-epoch': writeEpochSchema})};
+    route.schema = {...schema, headers: (schema.headers ?? z.looseObject({})).extend(WRITE_HEADERS)};
 }
 
 /**

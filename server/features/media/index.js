@@ -1,8 +1,10 @@
+import {MS_PER_HOUR} from '@vitrina/contract';
 import {registerConversionJobs} from './conversion/conversionJobs.js';
 import {registerFrameStripJob} from './editing/frameStrips.js';
 import {registerEditRoutes} from './editing/routes.js';
 import {readMediaItems} from './mediaItems.js';
 import {logMissingMedia} from './missingFiles.js';
+import {deleteExpiredMedia} from './retainedMedia.js';
 import {registerMediaRoutes} from './routes.js';
 
 export {ConversionError} from './conversion/conversionError.js';
@@ -26,6 +28,7 @@ export const mediaFeature = {
 
         app.addHook('onClose', () => startupCheck);
         context.recordSources.set('media', {isShared: true, readRecords: (scope) => readMediaItems(context, scope, scope.ids)});
+        context.scheduler.addTask('deleteExpiredMedia', MS_PER_HOUR, () => deleteExpiredMedia(context));
         registerConversionJobs(context);
         registerFrameStripJob(context);
         registerEditRoutes(app, context);

@@ -5,6 +5,7 @@ import {createLimitError, createNotFoundError} from '../../platform/http/apiErro
 import {changeStorageUsed} from '../accounts/storage.js';
 import {recordMediaChanges} from './mediaChanges.js';
 import {deleteMediaRenditions} from './renditions.js';
+import {retainMedia} from './retainedMedia.js';
 
 export const MEDIA_ROW_COLUMNS = 'media.*';
 
@@ -118,6 +119,7 @@ export async function deleteMediaRows(command, previousRows) {
     const mediaIds = previousRows.map(({id}) => id);
     const writes = previousRows.map((previousRow) => ({previousRow}));
 
+    await retainMedia(command, mediaIds, {isDeleted: true});
     await deleteMediaRenditions(command, mediaIds);
     await command.transaction.query('DELETE FROM media WHERE id = ANY($1)', [mediaIds]);
     await applyWriteEffects(command, writes);

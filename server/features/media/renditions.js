@@ -1,4 +1,5 @@
 import {getMediaType} from '@vitrina/contract';
+import {retainMedia} from './retainedMedia.js';
 
 /**
  * One file of a media item.
@@ -78,6 +79,15 @@ async function deleteRenditions({transaction, context}, {condition, values, dela
     );
 }
 
+/** Resolves to the key of the item's original, followed by that of a pending one. */
+export async function listOriginalKeys(executor, mediaId) {
+    const rows = await executor.queryRows("SELECT key FROM renditions WHERE media_id = $1 AND kind = 'original' ORDER BY version", [
+        mediaId,
+    ]);
+
+    return rows.map(({key}) => key);
+}
+
 /** Stores the StoredFile `original` as the input of the next version of the item `row`. */
 export function insertPendingOriginal(command, row, original) {
     return insertRenditions(command, {mediaId: row.id, version: row.version + 1}, [{...original, kind: 'original'}]);
@@ -92,11 +102,15 @@ export function deletePendingOriginal(command, row) {
 }
 
 /**
- * Replaces the files of the item `row` with `renditions`. It keeps its original unless another one is pending. Resolves to the `version`
+ * Replaces the files of the item `row` with `renditions`. It keeps its original, which a pending one sends to `retained_media`. Resolves to the `version`
  * that `command` must store in the item.
  */
 export async function storeNextVersion(command, row, renditions) {
     const version = row.version + 1;
+
+    if (!row.page_url && (await listOriginalKeys(command.transaction, row.id)).length > 1) {
+        await retainMedia(command, [row.id], {isDeleted: false});
+    }
 
     await command.transaction.query(
         `UPDATE renditions SET version = $3 WHERE media_id = $1 AND version = $2 AND kind = 'original'

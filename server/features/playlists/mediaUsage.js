@@ -7,7 +7,10 @@ async function removeItems(command, mediaIds) {
     const playlists = await command.transaction.queryRows(
         `WITH removed AS (
              DELETE FROM playlist_items WHERE media_id = ANY($1)
-             RETURNING playlist_id, json_build_object('id', id, 'mediaId', media_id, 'position', position, 'durationSec', duration_sec) AS item
+             RETURNING playlist_id, json_build_object(
+                 'id', id, 'mediaId', media_id, 'position', position, 'durationSec', duration_sec, 'isDurationPending', is_duration_pending,
+                 'schedule', schedule
+             ) AS item
          )
          SELECT playlist_id AS id, json_agg(item) AS "removedItems" FROM removed GROUP BY playlist_id`,
         [mediaIds],

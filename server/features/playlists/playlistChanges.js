@@ -10,7 +10,8 @@ import {markPlaylistsUpdated} from './playlistRecords.js';
 async function readStoredPlaylist({transaction, actor}, playlistId) {
     const [playlist] = await queryInScope(transaction, actor, {
         text: (formatScopeSql) =>
-            `SELECT name, schedule, updated_at AS "updatedAt", ${PLAYLIST_GROUP_IDS} AS "groupIds"
+            `SELECT name, schedule, revision, updated_at AS "updatedAt", ${PLAYLIST_GROUP_IDS} AS "groupIds",
+                    (SELECT display_name FROM users WHERE id = updated_by) AS "userName"
              FROM playlists WHERE ${formatScopeSql('playlists')} AND id = $2`,
         values: [playlistId],
     });
@@ -55,7 +56,9 @@ export async function updatePlaylist(command, playlistId, changes) {
     const {name = stored.name, schedule = stored.schedule, items: requestedItems, updatedAt, clearedPlaylistIds, ...assignment} = changes;
 
     if (updatedAt && Date.parse(updatedAt) !== stored.updatedAt.getTime()) {
-        throw new ApiError('playlist_conflict', `updatedAt is ${stored.updatedAt.toISOString()}, got ${updatedAt}`);
+        throw new ApiError('playlist_conflict', `updatedAt is ${stored.updatedAt.toISOString()}, got ${updatedAt}`, {
+            userName: stored.userName,
+        });
     }
 
     const storedItems = requestedItems && (await readStoredItems(transaction, playlistId));
@@ -89,10 +92,10 @@ export async function updatePlaylist(command, playlistId, changes) {
 }
 
 export async function deletePlaylist(command, playlistId) {
-    const {name, schedule, groupIds} = await readStoredPlaylist(command, playlistId);
+    const {name, schedule, groupIds, revision} = await readStoredPlaylist(command, playlistId);
     const items = await readStoredItems(command.transaction, playlistId);
 
     await command.transaction.query('DELETE FROM playlists WHERE id = $1', [playlistId]);
-    command.recordChange({resource: 'playlists', ids: [playlistId], before: {name, schedule, items, groupIds}, after: null});
+    command.recordChange({resource: 'playlists', ids: [playlistId], before: {name, schedule, items, groupIds, revision}, after: null});
     await removePlaylistUsage(command, playlistId);
 }

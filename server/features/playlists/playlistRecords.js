@@ -6,7 +6,7 @@ import {formatLimitSql, readPageByName} from '../../platform/http/pagination.js'
 import {PLAYLIST_GROUP_IDS} from './groupAssignments.js';
 
 const PLAYLIST_COLUMNS = `
-    id, revision, name, updated_at AS "updatedAt", schedule, ${PLAYLIST_GROUP_IDS} AS "groupIds",
+    id, revision, name, updated_at AS "updatedAt", updated_by AS "updatedBy", schedule, ${PLAYLIST_GROUP_IDS} AS "groupIds",
     (SELECT coalesce(json_agg(items ORDER BY position), '[]')
      FROM (SELECT id, media_id AS "mediaId", position, duration_sec AS "durationSec", playlist_items.schedule
            FROM playlist_items WHERE playlist_id = playlists.id) AS items) AS items`;
@@ -60,9 +60,10 @@ export function readPlaylistPage(executor, scope, pageQuery) {
 }
 
 /** Raises the playlists' `revision` and `updatedAt`. The latter detects conflicts, so it rises even when the clock does not. */
-export function markPlaylistsUpdated({transaction, now}, playlistIds) {
+export function markPlaylistsUpdated({transaction, actor, now}, playlistIds) {
     return transaction.query(
-        `UPDATE playlists SET revision = revision + 1, updated_at = greatest($2, updated_at + interval '1 millisecond') WHERE id = ANY($1)`,
-        [playlistIds, now],
+        `UPDATE playlists SET revision = revision + 1, updated_at = greatest($2, updated_at + interval '1 millisecond'), updated_by = $3
+         WHERE id = ANY($1)`,
+        [playlistIds, now, actor.userId],
     );
 }

@@ -22,6 +22,7 @@ export function createCommandOptions(request, overrides) {
         id: idempotencyKey ? deriveCommandId(session.accountId, routeOptions.url, idempotencyKey) : randomUUID(),
         isIdempotent: Boolean(idempotencyKey),
         writeEpoch: hasEpoch ? Number(headers['write-epoch']) : undefined,
+        activityId: headers['activity-id'],
         ...overrides,
     };
 }

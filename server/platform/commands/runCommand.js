@@ -16,6 +16,7 @@ import {claimWriteEpoch} from './writeEpoch.js';
  * @property {string[]} [targetIds] By default `[id]`.
  * @property {boolean} [keepsLatestKeyOnly] Deletes the targets' earlier results of this action.
  * @property {number} [writeEpoch]
+ * @property {string} [activityId] The id that the client has chosen for the command's activity entry.
  * @property {boolean} [locksAccount] False only for a write that checks no limit or reference of the account.
  * @property {(command: Command) => Promise<*>} [readResult] Replaces the operation's result. It runs in the transaction, after the
  *     reactions, and also for a repeated command.
@@ -27,6 +28,7 @@ import {claimWriteEpoch} from './writeEpoch.js';
  * @property {import('./actors.js').Actor} actor
  * @property {string} action
  * @property {string} accountId
+ * @property {string} [activityId]
  * @property {string[]} targetIds Without those to which an earlier attempt was applied.
  * @property {Date} now
  * @property {object} context The server's context. Queries must use `transaction`, not its `database`.
@@ -84,7 +86,7 @@ export async function runCommand(context, options, operation) {
     async function executeCommand(transaction) {
         const currentActor = await authorizeActor(transaction, actor, action);
         const targetIds = await listPendingTargetIds(transaction, {...options, id});
-        const command = createCommand({id, actor: currentActor, action, targetIds, context, transaction});
+        const command = createCommand({id, actor: currentActor, action, activityId: options.activityId, targetIds, context, transaction});
         const isRepeated = isIdempotent && targetIds.length === 0;
         const operationResult = isRepeated ? undefined : await applyCommand(command);
         const result = readResult ? await readResult(command) : operationResult;

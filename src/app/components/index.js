@@ -1,5 +1,7 @@
+export {Avatar} from './basics/Avatar';
 export {BrandMark} from './basics/BrandMark';
 export {Card} from './basics/Card';
+export {DayHeading} from './basics/DayHeading';
 export {Grid} from './basics/Grid';
 export {Icon, IconTile} from './basics/Icon';
 export {NameText} from './basics/NameText';

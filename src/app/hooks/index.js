@@ -8,4 +8,5 @@ export {useNow} from './useNow';
 export {useOverlays} from './useOverlays';
 export {useSelectionMode} from './useSelectionMode';
 export {useSingleFlight} from './useSingleFlight';
-export {useErrorToast, useUndoAction, useWriteAction} from './useWriteAction';
+export {useUndoAction, useUndoEntry} from './useUndo';
+export {useErrorToast, useWriteAction} from './useWriteAction';

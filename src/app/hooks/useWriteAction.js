@@ -9,7 +9,8 @@ const MAX_NAMED_SCREEN_COUNT = 5;
 /**
  * Returns a function that shows an error's translated text as a toast, with the names of the screens of `details.screenIds`.
  * An error's `partialResult`, `{message, undoAction}`, reports the part of the write that was saved.
- * It skips `unauthorized`: Sign-in reports an ended session, and the error can arrive during the next one.
+ * It skips `unauthorized`: Sign-in reports an ended session, and the error can arrive during the next one. It also skips
+ * `cancelled`, a question that the user declined. The function's second argument is the toast's action.
  */
 export function useErrorToast() {
     const {t} = useTranslation();
@@ -17,35 +18,18 @@ export function useErrorToast() {
     const getRecord = useRecordGetter();
 
     return useCallback(
-        (error) => {
+        (error, action = error.partialResult?.undoAction) => {
             const reason = getErrorMessage(t, error);
             const screens = (error.details?.screenIds ?? []).map((id) => getRecord('screens', id)).filter(Boolean);
             const names = formatNames(t, screens, MAX_NAMED_SCREEN_COUNT);
             const lines = [error.partialResult?.message, names ? t('errors.affectedScreens', {reason, names}) : reason];
 
-            if (error.code !== 'unauthorized') {
-                showToast({message: lines.filter(Boolean).join('\n'), isError: true, action: error.partialResult?.undoAction});
+            if (!['unauthorized', 'cancelled'].includes(error.code)) {
+                showToast({message: lines.filter(Boolean).join('\n'), isError: true, action});
             }
         },
         [getRecord, showToast, t],
     );
-}
-
-/**
- * Returns `createUndoAction(undoWrite, isOutdated?)`, which gives the action of a toast. A failure of `undoWrite` shows another toast.
- * `undoWrite` is not called when `isOutdated()` is true, meaning that it would overwrite a newer change.
- */
-export function useUndoAction() {
-    const {t} = useTranslation();
-    const {showToast} = useOverlays();
-    const showErrorToast = useErrorToast();
-
-    return (undoWrite, isOutdated) => ({
-        label: t('common.undo'),
-        isWrite: true,
-        onPress: () =>
-            isOutdated?.() ? showToast({message: t('errors.undoOutdated'), isError: true}) : undoWrite()?.catch(showErrorToast),
-    });
 }
 
 async function runWrite(write, onError) {

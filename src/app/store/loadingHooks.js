@@ -2,6 +2,7 @@ import {useCallback, useEffect, useMemo, useState, useSyncExternalStore} from 'r
 import {useDerivedValue, useRecordsById} from 'app/store/recordHooks';
 import {useStoreContext} from 'app/store/StoreProvider';
 import {useObservable} from 'app/store/useObservable';
+import {createActivityFeed} from 'core/activity/activityFeed';
 
 /**
  * @typedef {object} Refresh
@@ -95,6 +96,31 @@ export function useReportSummary(query) {
         ...useSyncExternalStore(loader.state.subscribe, loader.state.getValue),
         ...useRefreshState(loader.refreshData),
         invalidateData: loader.invalidateData,
+    };
+}
+
+/**
+ * Fetches the activity entries of `query`.
+ *
+ * @returns {LoadState & Refresh & {items: object[], loadMore: () => Promise, reloadData: () => Promise}} `reloadData` shows no spinner.
+ */
+export function useActivityFeed({screenId, userId}) {
+    const {api} = useStoreContext().store;
+    const {loader, loadMore} = useMemo(() => createActivityFeed(api, {screenId, userId}), [api, screenId, userId]);
+    const isLive = useIsLive();
+
+    // Also after a reconnection, and on returning to the foreground.
+    useEffect(() => {
+        if (isLive || !loader.state.getValue().hasData) {
+            loader.invalidateData();
+        }
+    }, [loader, isLive]);
+
+    return {
+        ...useSyncExternalStore(loader.state.subscribe, loader.state.getValue),
+        ...useRefreshState(loader.refreshData),
+        loadMore,
+        reloadData: loader.refreshData,
     };
 }
 

@@ -6,12 +6,15 @@ import {useStoreContext} from 'app/store/StoreProvider';
  * same arguments. `idempotencyKey` is optional; pass the same one when the user retries a create. A retried restart, rotation or
  * append is applied once.
  *
+ * `revertActivity(activityId)` undoes a write. An update and `stopOverrides` take that id as a last argument, and `createPlaylist` uses its
+ * `idempotencyKey`. `appendPlaylistItems`, `deletePlaylist`, `rotateMedia`, `moveMedia` and `deleteMedia` resolve to theirs.
+ *
  * - Screens: `pairScreen(request, idempotencyKey)`, `updateScreen(id, changes)`*, `updateScreens(ids, changes)`*, `deleteScreen(id)`,
  *   `restartScreen(id)`, `restartScreens(ids)`, `identifyScreen(id)`, `stopIdentifyingScreen(id)`, `requestScreenshot(id)`
  * - Groups: `createGroup(request, idempotencyKey)`, `updateGroup(id, changes)`*, `deleteGroup(id)`
- * - Overrides: `stopOverrides(contentOverrides)`, `restoreOverrides(stoppedOverrides)`
+ * - Overrides: `stopOverrides(contentOverrides)`
  * - Playlists: `createPlaylist(request, idempotencyKey)`, `updatePlaylist(id, changes)`, `appendPlaylistItems(id, mediaIds)`,
- *   `removePlaylistItems(id, itemIds)`, `deletePlaylist(id)`
+ *   `deletePlaylist(id)`
  * - Folders: `createFolder(request, idempotencyKey)`, `updateFolder(id, changes)`*, `deleteFolder(id)`
  * - Media: `createWebPage(request, idempotencyKey)`, `updateMedia(id, changes)`*, `rotateMedia(id, degrees)`, `retryMedia(id)`,
  *   `editMedia(id, changes)`, `requestFrameStrip(id)`, `moveMedia(ids, folderId)`, `deleteMedia(ids, confirmedPlaylistIds, confirmedSignIds)`

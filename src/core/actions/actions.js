@@ -1,3 +1,4 @@
+import {createActivityActions} from 'core/actions/activityActions';
 import {createAlertActions} from 'core/actions/alertActions';
 import {createGroupActions} from 'core/actions/groupActions';
 import {createMediaActions} from 'core/actions/mediaActions';
@@ -15,6 +16,7 @@ export function createActions({store, pushService}) {
         ...createPlaylistActions(store),
         ...createMediaActions(store),
         ...createSignActions(store),
+        ...createActivityActions(store),
         ...createAlertActions(store),
         ...createUserActions(store, pushService),
         downloadPlaysCsv: (query) => downloadPlaysCsv(store.api, query),

@@ -1,40 +1,22 @@
-import isEqual from 'fast-deep-equal/es6';
 import {refetchUnlessLive} from 'core/actions/recordWriter';
 
-/** @typedef {{contentOverride: ContentOverride, screenIds: string[]}} StoppedOverride */
-
-/** Neither action is optimistic, because only the server knows which screens have another override by now. */
-export function createOverrideActions(store, writer) {
-    const {api, resources} = store;
-
+export function createOverrideActions(store) {
     return {
-        /** @returns {Promise<StoppedOverride[]>} */
-        async stopOverrides(contentOverrides) {
+        /**
+         * Not optimistic, because only the server knows which screens have another override by now.
+         *
+         * @returns {Promise<Array<{contentOverride: ContentOverride, screenIds: string[]}>>}
+         */
+        async stopOverrides(contentOverrides, activityId) {
             // `not_found` means that a file or playlist was deleted, which has already ended or changed its overrides.
-            const {items} = await api
-                .stopOverrides(contentOverrides)
+            const {items} = await store.api
+                .stopOverrides(contentOverrides, activityId)
                 .catch((error) => (error.code === 'not_found' ? {items: []} : Promise.reject(error)));
 
             refetchUnlessLive(store, 'screens');
-            await resources.dashboard.loader.refreshData();
+            await store.resources.dashboard.loader.refreshData();
 
             return items;
-        },
-
-        /** Reverts `stopOverrides`. Resolves to the number of screens that keep a newer override. */
-        async restoreOverrides(stoppedOverrides) {
-            let skippedCount = 0;
-
-            for (const {contentOverride, screenIds} of stoppedOverrides) {
-                const sendRequest = async () => (await api.updateScreens(screenIds, {contentOverride, keepRunningOverride: true})).items;
-                const screens = await writer.writeRecords(screenIds, sendRequest);
-
-                skippedCount += screens.filter((screen) => !isEqual(screen.contentOverride, contentOverride)).length;
-            }
-
-            await resources.dashboard.loader.refreshData();
-
-            return skippedCount;
         },
     };
 }

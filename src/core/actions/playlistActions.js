@@ -1,5 +1,5 @@
 import {deduplicateActions} from 'core/actions/deduplicateActions';
-import {createRecordWriter, refetchUnlessLive} from 'core/actions/recordWriter';
+import {addActivityId, createRecordWriter, refetchUnlessLive} from 'core/actions/recordWriter';
 import {resolveIfApplied} from 'core/actions/retryAttempts';
 import {hasAppendedItems} from 'core/playlists/appendedItems';
 
@@ -18,9 +18,9 @@ export function createPlaylistActions(store) {
     }
 
     /** Not optimistic. On `playlist_conflict`, the store holds the other version by the time that it rejects. */
-    async function updatePlaylist(id, changes) {
+    async function updatePlaylist(id, changes, activityId) {
         try {
-            return await awaitSave(writer.updateRecord(id, changes, null), changes);
+            return await awaitSave(writer.updateRecord(id, changes, null, activityId), changes);
         } catch (error) {
             if (error.code === 'playlist_conflict') {
                 await playlists.refreshRecord(id);
@@ -30,13 +30,17 @@ export function createPlaylistActions(store) {
         }
     }
 
-    /** Saves `computeItems(items)` for the newest version of a playlist, unless `isApplied` is true for that version. */
-    function updatePlaylistItems(id, {computeItems, isApplied}) {
-        async function updateStoredVersion() {
-            const playlist = playlists.recordSet.getRecord(id);
-            const {items = [], updatedAt} = playlist ?? {};
+    /** Appends to the newest version of the playlist, unless an attempt without a response has already done so. */
+    function appendPlaylistItems(activityId, id, mediaIds) {
+        const initialItems = playlists.recordSet.getRecord(id)?.items ?? [];
+        const isApplied = ({items}) => hasAppendedItems(items, initialItems, mediaIds);
 
-            return isApplied({items}) ? playlist : updatePlaylist(id, {items: computeItems(items), updatedAt});
+        async function updateStoredVersion() {
+            const {items = [], updatedAt} = playlists.recordSet.getRecord(id) ?? {};
+
+            if (!isApplied({items})) {
+                await updatePlaylist(id, {items: [...items, ...mediaIds.map((mediaId) => ({mediaId}))], updatedAt}, activityId);
+            }
         }
 
         // The conflicting version is another user's, or that of an attempt without a response.
@@ -47,32 +51,13 @@ export function createPlaylistActions(store) {
         return resolveIfApplied(pendingWrite, {collection: playlists, id, isApplied});
     }
 
-    function appendPlaylistItems(id, mediaIds) {
-        const initialItems = playlists.recordSet.getRecord(id)?.items ?? [];
-
-        return updatePlaylistItems(id, {
-            computeItems: (items) => [...items, ...mediaIds.map((mediaId) => ({mediaId}))],
-            isApplied: ({items}) => hasAppendedItems(items, initialItems, mediaIds),
-        });
-    }
-
-    function removePlaylistItems(id, itemIds) {
-        const isRetained = (item) => !itemIds.includes(item.id);
-
-        return updatePlaylistItems(id, {
-            computeItems: (items) => items.filter(isRetained),
-            isApplied: ({items}) => items.every(isRetained),
-        });
-    }
-
     return deduplicateActions({
-        createPlaylist: (request, idempotencyKey) => awaitSave(writer.createRecord(request, idempotencyKey), request),
+        createPlaylist: (request, idempotencyKey) => awaitSave(writer.createRecord(request, idempotencyKey, idempotencyKey), request),
         updatePlaylist,
-        appendPlaylistItems,
-        removePlaylistItems,
-        async deletePlaylist(id) {
-            await writer.deleteRecord(id);
+        appendPlaylistItems: addActivityId(appendPlaylistItems),
+        deletePlaylist: addActivityId(async (activityId, id) => {
+            await writer.deleteRecord(id, activityId);
             refetchUnlessLive(store, 'screens');
-        },
+        }),
     });
 }

@@ -1,3 +1,4 @@
+import {v4 as createUuid} from 'uuid';
 import {isTransientError} from 'core/api/ApiError';
 
 /** The writes that every collection shares. Writes to one record are sent one at a time, in the order of their calls. */
@@ -34,8 +35,8 @@ export function createRecordWriter(store, name) {
         return record;
     }
 
-    function updateRecord(id, changes, optimisticChanges = changes) {
-        return writeRecord(id, () => api.updateRecord(name, id, changes), optimisticChanges);
+    function updateRecord(id, changes, optimisticChanges = changes, activityId) {
+        return writeRecord(id, () => api.updateRecord(name, id, changes, activityId), optimisticChanges);
     }
 
     async function deleteRecords(ids, sendRequest) {
@@ -53,10 +54,11 @@ export function createRecordWriter(store, name) {
     return {
         writeRecords,
         writeRecord,
-        createRecord: (body, idempotencyKey) => writeRecord(undefined, () => api.createRecord(name, body, idempotencyKey)),
+        createRecord: (body, idempotencyKey, activityId) =>
+            writeRecord(undefined, () => api.createRecord(name, body, idempotencyKey, activityId)),
         updateRecord,
         deleteRecords,
-        deleteRecord: (id) => deleteRecords([id], () => api.deleteRecord(name, id)),
+        deleteRecord: (id, activityId) => deleteRecords([id], () => api.deleteRecord(name, id, activityId)),
     };
 }
 
@@ -65,4 +67,15 @@ export function refetchUnlessLive(store, ...names) {
     if (!store.isLive.getValue()) {
         names.forEach((name) => store.collections[name].loader.invalidateData());
     }
+}
+
+/** Wraps `sendWrite(activityId, ...args)`. The result resolves to that id, with which the write can be undone. */
+export function addActivityId(sendWrite) {
+    return async (...args) => {
+        const activityId = createUuid();
+
+        await sendWrite(activityId, ...args);
+
+        return activityId;
+    };
 }

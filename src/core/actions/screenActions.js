@@ -20,7 +20,7 @@ export function createScreenActions(store) {
 
     return {
         ...createScreenUpdateActions(store, writer),
-        ...createOverrideActions(store, writer),
+        ...createOverrideActions(store),
         calibrateScreen: (id, insets) => api.calibrateScreen(id, insets),
         stopCalibratingScreen: (id) => api.sendScreenCommand(id, 'stop-calibrate'),
         ...deduplicateActions({

@@ -32,8 +32,9 @@ export function createScreenUpdateActions({api, collections: {screens}}, writer)
 
     return {
         failedScreenVersions,
-        updateScreen: async (id, changes) =>
-            (await writeScreens([id], changes, async () => [await api.updateRecord('screens', id, changes)]))[0],
-        updateScreens: (ids, changes) => writeScreens(ids, changes, async () => (await api.updateScreens(ids, changes)).items),
+        updateScreen: async (id, changes, activityId) =>
+            (await writeScreens([id], changes, async () => [await api.updateRecord('screens', id, changes, activityId)]))[0],
+        updateScreens: (ids, changes, activityId) =>
+            writeScreens(ids, changes, async () => (await api.updateScreens(ids, changes, activityId)).items),
     };
 }

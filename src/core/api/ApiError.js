@@ -5,8 +5,8 @@ import {parseJson} from 'core/primitives/parseJson';
 const FALLBACK_CODE_BY_STATUS = {401: 'unauthorized', 403: 'forbidden', 413: 'body_too_large', 429: 'rate_limited'};
 
 /**
- * The rejection of every API call. `code` is a key of ERROR_STATUSES, or one of the client's own: `timeout`, `network_unavailable` and
- * `invalid_response`. `status` is null when no response arrived.
+ * The rejection of every API call. `code` is a key of ERROR_STATUSES, or one of the client's own: `timeout`, `network_unavailable`,
+ * `invalid_response` and `cancelled`. `status` is null when no response arrived.
  */
 export class ApiError extends Error {
     constructor({code, message, status = null, details = {}}) {

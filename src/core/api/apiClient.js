@@ -1,5 +1,8 @@
 import {getTolerantSchema} from 'core/api/tolerantSchema';
 import {
+    ACTIVITY_ID_HEADER,
+    activityEntrySchema,
+    activityUsersSchema,
     bulkRestartResponseSchema,
     COLLECTION_SCHEMAS,
     createPageSchema,
@@ -11,6 +14,7 @@ import {
     pendingNotificationsSchema,
     pushDeviceSchema,
     reportSummarySchema,
+    revertResultSchema,
     screenSchema,
     serverInfoSchema,
     sessionSchema,
@@ -26,6 +30,7 @@ import {ApiError} from 'core/api/ApiError';
 
 const PAGE_SCHEMAS = Object.fromEntries(Object.entries(COLLECTION_SCHEMAS).map(([name, schema]) => [name, createPageSchema(schema)]));
 const SESSION_PAGE_SCHEMA = createPageSchema(userSessionSchema);
+const ACTIVITY_PAGE_SCHEMA = createPageSchema(activityEntrySchema);
 
 function parseResponse({status, body}, schema, path) {
     const {success, data, error} = getTolerantSchema(schema).safeParse(body);
@@ -66,8 +71,9 @@ function parsePage(response, schema, {path, cursor, knownDigests}) {
  * @param {HttpClient} httpClient
  */
 export function createApiClient({sendRequest}) {
-    async function callApi(method, path, {schema, idempotencyKey, ...options} = {}) {
-        const response = await sendRequest({method, path, headers: {'Idempotency-Key': idempotencyKey}, ...options});
+    async function callApi(method, path, {schema, idempotencyKey, activityId, ...options} = {}) {
+        const headers = {'Idempotency-Key': idempotencyKey, [ACTIVITY_ID_HEADER]: activityId};
+        const response = await sendRequest({method, path, headers, ...options});
 
         return schema && parseResponse(response, schema, path);
     }
@@ -107,15 +113,19 @@ export function createApiClient({sendRequest}) {
             return parsePage(response, PAGE_SCHEMAS[name], {path, cursor, knownDigests});
         },
         getRecord: (name, id) => callApi('GET', `/${name}/${id}`, {schema: COLLECTION_SCHEMAS[name]}),
-        createRecord: (name, body, idempotencyKey) => callApi('POST', `/${name}`, {body, idempotencyKey, schema: COLLECTION_SCHEMAS[name]}),
-        updateRecord: (name, id, body) => callApi('PATCH', `/${name}/${id}`, {body, schema: COLLECTION_SCHEMAS[name]}),
-        deleteRecord: (name, id) => callApi('DELETE', `/${name}/${id}`),
+        createRecord: (name, body, idempotencyKey, activityId) =>
+            callApi('POST', `/${name}`, {body, idempotencyKey, activityId, schema: COLLECTION_SCHEMAS[name]}),
+        updateRecord: (name, id, body, activityId) =>
+            callApi('PATCH', `/${name}/${id}`, {body, activityId, schema: COLLECTION_SCHEMAS[name]}),
+        deleteRecord: (name, id, activityId) => callApi('DELETE', `/${name}/${id}`, {activityId}),
 
         pairScreen: (body, idempotencyKey) => callApi('POST', '/screens/pair', {body, idempotencyKey, schema: screenSchema}),
-        updateScreens: (screenIds, changes) => callApi('PATCH', '/screens', {body: {screenIds, changes}, schema: PAGE_SCHEMAS.screens}),
-        moveMedia: (mediaIds, folderId) => callApi('POST', '/media/move', {body: {mediaIds, folderId}, schema: PAGE_SCHEMAS.media}),
-        deleteMedia: (mediaIds, confirmedPlaylistIds, confirmedSignIds) =>
-            callApi('POST', '/media/delete', {body: {mediaIds, confirmedPlaylistIds, confirmedSignIds}}),
+        updateScreens: (screenIds, changes, activityId) =>
+            callApi('PATCH', '/screens', {body: {screenIds, changes}, activityId, schema: PAGE_SCHEMAS.screens}),
+        moveMedia: (mediaIds, folderId, activityId) =>
+            callApi('POST', '/media/move', {body: {mediaIds, folderId}, activityId, schema: PAGE_SCHEMAS.media}),
+        deleteMedia: (mediaIds, confirmedPlaylistIds, confirmedSignIds, activityId) =>
+            callApi('POST', '/media/delete', {body: {mediaIds, confirmedPlaylistIds, confirmedSignIds}, activityId}),
         /** Creates a resumable upload, or resolves to the current state of the one with `idempotencyKey`. */
         createUpload({sizeBytes, metadata}, idempotencyKey) {
             const pairs = Object.entries(metadata).map(([name, value]) => `${name} ${encodeBase64(value)}`);
@@ -143,16 +153,21 @@ export function createApiClient({sendRequest}) {
                 idempotencyKey,
                 schema: bulkRestartResponseSchema,
             }),
-        stopOverrides: (contentOverrides) =>
-            callApi('POST', '/screens/stop-overrides', {body: {contentOverrides}, schema: stopOverridesResponseSchema}),
+        stopOverrides: (contentOverrides, activityId) =>
+            callApi('POST', '/screens/stop-overrides', {body: {contentOverrides}, activityId, schema: stopOverridesResponseSchema}),
         rotateMedia: (id, degrees, idempotencyKey) =>
-            callApi('POST', `/media/${id}/rotate`, {body: {degrees}, idempotencyKey, schema: mediaItemSchema}),
-        editMedia: (id, changes) => callApi('PATCH', `/media/${id}/edits`, {body: changes, schema: mediaItemSchema}),
+            callApi('POST', `/media/${id}/rotate`, {body: {degrees}, idempotencyKey, activityId: idempotencyKey, schema: mediaItemSchema}),
+        editMedia: (id, changes, activityId) =>
+            callApi('PATCH', `/media/${id}/edits`, {body: changes, activityId, schema: mediaItemSchema}),
         requestFrameStrip: (id) => callApi('POST', `/media/${id}/frame-strip`, {body: {}, schema: mediaItemSchema}),
         retryMedia: (id) => callApi('POST', `/media/${id}/retry`, {body: {}, schema: mediaItemSchema}),
         previewSign: (body) => callApi('POST', '/signs/preview', {body, isReadOnly: true, schema: signPreviewSchema}),
         markAllAlertsRead: () => callApi('POST', '/alerts/read-all', {body: {}}),
 
+        listActivity: (query) => callApi('GET', '/activity', {query, schema: ACTIVITY_PAGE_SCHEMA}),
+        listActivityUsers: () => callApi('GET', '/activity/users', {schema: activityUsersSchema}),
+        revertActivity: (id, idempotencyKey) =>
+            callApi('POST', `/activity/${id}/revert`, {query: {names: true}, body: {}, idempotencyKey, schema: revertResultSchema}),
         getDashboard: () => callApi('GET', '/dashboard', {schema: dashboardSchema}),
         getReportSummary: (query) => callApi('GET', '/reports/summary', {query, schema: reportSummarySchema}),
         getPlaysCsv: async (query) => (await sendRequest({method: 'GET', path: '/reports/plays.csv', query, responseType: 'text'})).body,

@@ -12,7 +12,7 @@ function deriveArraySchema(schema) {
 
 /**
  * Returns the variant of a response schema that reads the data of a newer server: a list skips each record that does not match, and an
- * enum accepts any string. An unknown value stays unchanged, so that the cache and Undo keep it. The fallback is chosen when rendering.
+ * enum accepts any string. An unknown value stays unchanged, so that the cache keeps it. The fallback is chosen when rendering.
  */
 export const getTolerantSchema = memoizeByReference((schema) => {
     const {def} = schema;

@@ -70,12 +70,3 @@ export function countFolderItems(folders, mediaItems) {
 
     return countById;
 }
-
-/** Returns a Map from a folder's id to the ids of those `mediaItems` that are directly in it. */
-export function groupIdsByFolder(mediaItems) {
-    const idsByFolderId = new Map(mediaItems.map(({folderId}) => [folderId, []]));
-
-    mediaItems.forEach(({id, folderId}) => idsByFolderId.get(folderId).push(id));
-
-    return idsByFolderId;
-}

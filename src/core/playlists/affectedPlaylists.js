@@ -23,7 +23,7 @@ import {planScreenChanges} from 'core/screens/playlistChoice';
  *     undefined for a new playlist.
  */
 
-const UNSAVED_PLAYLIST_ID = 'unsaved';
+export const UNSAVED_PLAYLIST_ID = 'unsaved';
 const EFFECT_ORDER = ['full', 'replaced', 'overrideEnded', 'hidden', 'hidesGroup', 'higherPriority', 'lowerPriority', 'noFallback'];
 
 /** Groups the screens on which a save has the same effect, so that it is computed once for each group. */
@@ -139,6 +139,24 @@ export function listSavedScreens(draft, context) {
         .flatMap((id) => context.getRecord('screens', id) ?? [])
         .map(createScreenPredictor(draft, context))
         .filter(Boolean);
+}
+
+/** Returns the `{screen, nextScreen}` of each of `screens` that saving `draft` gives the playlist or takes it from. */
+export function listAssignmentTransitions(draft, screens, context) {
+    const {playlistId} = context;
+    const predictScreen = createScreenPredictor(draft, context);
+    const [ownIds, memberIds] = [new Set(draft.screenIds), new Set(draft.memberIds)];
+    const addedIds = new Set([...draft.addedScreenIds, ...draft.addedMemberIds]);
+
+    return screens.map((screen) => {
+        const savedScreen = (addedIds.has(screen.id) && predictScreen(screen)) || screen;
+        const groupPlaylistIds = savedScreen.groupPlaylistIds.filter((id) => id !== playlistId || memberIds.has(screen.id));
+
+        return {
+            screen,
+            nextScreen: {...(ownIds.has(screen.id) ? savedScreen : unassignPlaylist(savedScreen, playlistId)), groupPlaylistIds},
+        };
+    });
 }
 
 function listScreenEffects(screen, savedScreen, {wasUnscheduled, ...options}) {

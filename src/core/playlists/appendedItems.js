@@ -8,13 +8,3 @@ export function hasAppendedItems(items, initialItems, mediaIds) {
 
     return mediaIds.every((mediaId) => counts.get(mediaId) > (initialCounts.get(mediaId) ?? 0));
 }
-
-/** Returns `items` without the last occurrence of each of `mediaIds`. */
-export function removeAppendedItems(items, mediaIds) {
-    const remainingIds = new Set(mediaIds);
-
-    return [...items]
-        .reverse()
-        .filter(({mediaId}) => !remainingIds.delete(mediaId))
-        .reverse();
-}

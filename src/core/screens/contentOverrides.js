@@ -2,6 +2,7 @@ import {
     getZonedDateEndMs,
     getZonedDayBounds,
     getZonedTime,
+    groupScreenUpdates,
     isOverrideActive,
     isScreenClosed,
     LIMITS,
@@ -10,7 +11,6 @@ import {
     removeOverrideMedia,
 } from '@vitrina/contract';
 import {getCombinedApplyState} from 'core/screens/applyState';
-import {groupScreenUpdates} from 'core/screens/screenChanges';
 
 /**
  * The choices of Show on screen.

@@ -1,7 +1,6 @@
-import {getZonedDayBounds, hasScheduleEnded, isDarkWhenClosed, isScreenClosed} from '@vitrina/contract';
+import {getZonedDayBounds, groupScreenUpdates, hasScheduleEnded, isDarkWhenClosed, isScreenClosed} from '@vitrina/contract';
 import {findOverlaps} from 'core/playlists/playlistOverlaps';
 import {buildDayTimeline} from 'core/schedule/dayTimeline';
-import {groupScreenUpdates} from 'core/screens/screenChanges';
 import {getActiveContent, isPlaylistPlaying} from 'core/screens/screenContent';
 
 /** Returns the bulk updates for `changes`. A main playlist that has a schedule stays as an additional one when another takes its place. */

@@ -10,13 +10,14 @@ import {findTypeByExtension, TYPE_MODULES} from '../types/index.js';
 
 const MAX_ATTEMPTS = 4;
 const SWEEP_BATCH_SIZE = 100;
-const IDLE_COLUMNS = {
+export const IDLE_COLUMNS = {
     conversion_id: null,
     conversion_progress: null,
     pending_size_bytes: 0,
     pending_file_revision: 0,
     pending_rotation: null,
     pending_edits: null,
+    pending_restoration: null,
     update_pending: false,
 };
 
@@ -53,6 +54,7 @@ export async function enqueueUploadConversion(command, {key, sizeBytes}, {isRead
     return {
         ...(await enqueueConversion(command, {type, rotation: 0})),
         pending_size_bytes: sizeBytes,
+        pending_restoration: null,
         ...(!isReady && {type, status: 'processing', update_pending: false, size_bytes: sizeBytes}),
     };
 }
@@ -89,6 +91,11 @@ export function storeConversionProgress(context, conversion, ratio) {
     return updateConversion(context, conversion, () => ({conversion_progress: ratio}));
 }
 
+/** A restored original gets its focal point back, and its edits by a further conversion. */
+async function resumeRestoration(command, {source_key: key, pending_rotation: rotation, pending_restoration: {focalPoint, edits}}) {
+    return {focal_point: focalPoint, ...(edits && (await enqueueConversion(command, {type: getOriginalType(key), rotation, edits})))};
+}
+
 export function completeConversion(
     context,
     conversion,
@@ -111,6 +118,7 @@ export function completeConversion(
             file_revision: row.pending_file_revision,
             edit_revision: row.revision + 1,
             uploaded_at: row.update_pending && !row.page_url ? command.now : row.uploaded_at,
+            ...(row.pending_restoration && (await resumeRestoration(command, row))),
         }),
     }));
 }

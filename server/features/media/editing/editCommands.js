@@ -13,6 +13,11 @@ function assertReady(row) {
 }
 
 async function enqueueEdits(command, row, {rotation, edits}) {
+    const {rotation: previousRotation, edits: previousEdits} = getRequestedEdits(row);
+    const before = {rotation: previousRotation, edits: previousEdits ?? NO_EDITS};
+
+    command.recordChange({resource: 'mediaFiles', ids: [row.id], before, after: {rotation, edits}});
+
     return updateMediaRow(command, row, {
         ...(await enqueueConversion(command, {type: row.type, rotation, edits})),
         edit_revision: row.revision + 1,

@@ -8,7 +8,7 @@ import {ApiError, createNotFoundError, createValidationError} from '../../../pla
 import {assertWithinQuota, readStorage} from '../../accounts/storage.js';
 import {enqueueUploadConversion} from '../conversion/conversionState.js';
 import {assertBelowMediaLimit, countQuotaBytes, insertMediaRow, readCommandMediaRow, readMediaRow, updateMediaRow} from '../mediaRows.js';
-import {deletePendingOriginal, insertPendingOriginal} from '../renditions.js';
+import {deletePendingOriginal, insertPendingOriginal, listOriginalKeys} from '../renditions.js';
 import {receiveUpload} from './receiveUpload.js';
 
 /**
@@ -55,6 +55,10 @@ async function storeReplacement(command, {id, original, baseRevision}) {
 
     assertNoNewerFile(row, {baseRevision});
     await deletePendingOriginal(command, row);
+
+    const [fileKey = null] = await listOriginalKeys(command.transaction, id);
+
+    command.recordChange({resource: 'mediaFiles', ids: [id], before: {fileKey}, after: {fileKey: original.key}});
     await insertPendingOriginal(command, row, original);
     await updateMediaRow(command, row, {
         ...(await enqueueUploadConversion(command, original, {isReady: row.status === 'ready'})),
@@ -140,6 +144,8 @@ export async function storeMultipartUpload(context, request, destination = {}) {
         });
         const readResult = (command) => readCommandMediaRow(command, mediaId);
 
-        return runCommand(context, {...options, readResult}, (command) => storeUpload(command, {...upload, ...destination}));
+        return runCommand(context, {...options, activityId: headers['activity-id'], readResult}, (command) =>
+            storeUpload(command, {...upload, ...destination}),
+        );
     });
 }

@@ -1,3 +1,4 @@
+import {activityRoutes} from './activityRoutes';
 import {alertRoutes} from './alertRoutes';
 import {authRoutes} from './authRoutes';
 import {dashboardRoutes} from './dashboardRoutes';
@@ -29,5 +30,6 @@ export const SIGNED_IN_ROUTES = [
     ...signRoutes,
     ...playlistRoutes,
     ...reportRoutes,
+    ...activityRoutes,
     ...settingsRoutes,
 ];

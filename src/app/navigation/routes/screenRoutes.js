@@ -53,6 +53,7 @@ function ScreenDetailPane({id: screenId, isNewlyPaired, onBack, onClose}) {
             onOpenSettings={() => navigation.navigate('ScreenSettings', {screenId})}
             onEditPlaylist={(playlistId) => navigation.navigate('PlaylistEditor', {playlistId})}
             onOpenReports={() => navigation.navigate('Reports', {screenId})}
+            onOpenActivity={() => navigation.navigate('Activity', {screenId})}
             onPairAnother={() => navigation.replace('PairScreen', {previousScreenId: screenId})}
             onPairClone={(code) => navigation.navigate('PairScreen', {code})}
             onBack={onBack}

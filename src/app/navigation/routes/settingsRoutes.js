@@ -33,6 +33,7 @@ function SettingsRoute({navigation}) {
 
     return (
         <SettingsScreen
+            onOpenActivity={() => navigation.navigate('Activity')}
             account={{
                 user: userResource.data,
                 isMailEnabled,

@@ -1,25 +1,12 @@
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import {useCallback} from 'react';
-import {StyleSheet} from 'react-native';
-import {CardSegment, ChipGroup, EmptyState, List, Page, SectionHeader, Text} from 'app/components';
-import {useNow} from 'app/hooks';
+import {CardSegment, ChipGroup, DayHeading, EmptyState, List, Page, SectionHeader} from 'app/components';
 import {useFormatters, useTranslation} from 'app/i18n';
 import {GroupFilterChip} from 'app/screens/groups/GroupFilterChip';
 import {useHasGroups} from 'app/screens/groups/groupHooks';
 import {useRecord} from 'app/store';
-import {SPACING} from 'app/theme';
 import {AlertMailOffer} from './AlertMailOffer';
 import {AlertRow} from './AlertRow';
-
-function DayHeading({dayMs}) {
-    const {formatDay} = useFormatters();
-
-    return (
-        <Text variant="captionStrong" color="textSecondary" headingLevel={3} style={styles.dayHeading}>
-            {formatDay(dayMs, useNow())}
-        </Text>
-    );
-}
 
 function AlertSegment({row: {id, isFirst, isLast}, onOpen}) {
     const {formatTime} = useFormatters();
@@ -49,7 +36,7 @@ function getRowType(row) {
     return row.type;
 }
 
-/** @param {{rows: object[], unreadCount: number, loadState: object, mailOffer: ?object}} props `rows` comes from `groupAlertsByDay`. */
+/** @param {{rows: object[], unreadCount: number, loadState: object, mailOffer: ?object}} props `rows` comes from `groupRecordsByDay`. */
 export function AlertsScreen({rows, unreadCount, groupId, loadState, mailOffer, onChangeGroup, onOpenAlert, onMarkAllRead, onBack}) {
     const {t} = useTranslation();
     const hasFilter = useHasGroups();
@@ -103,5 +90,3 @@ export function AlertsScreen({rows, unreadCount, groupId, loadState, mailOffer, 
         </Page>
     );
 }
-
-const styles = StyleSheet.create({dayHeading: {paddingTop: SPACING.lg, paddingBottom: SPACING.sm}});

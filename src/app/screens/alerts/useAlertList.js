@@ -1,14 +1,14 @@
 import {useCallback} from 'react';
 import {useWriteAction} from 'app/hooks';
 import {useActions, useDerivedValue, useUnreadAlertCount} from 'app/store';
-import {groupAlertsByDay} from 'core/alerts/alertDays';
+import {groupRecordsByDay} from 'core/primitives/dayRows';
 import {filterByGroup} from 'core/groups/membership';
 
 function selectGroupAlerts(alerts, screens, groupId) {
     const memberIds = new Set(filterByGroup(screens, groupId).map(({id}) => id));
     const groupAlerts = alerts.filter(({screenId}) => memberIds.has(screenId));
 
-    return {rows: groupAlertsByDay(groupAlerts), unreadIds: groupAlerts.filter(({read}) => !read).map(({id}) => id)};
+    return {rows: groupRecordsByDay(groupAlerts), unreadIds: groupAlerts.filter(({read}) => !read).map(({id}) => id)};
 }
 
 /** Returns `{rows, unreadCount, markAllRead}`. With `groupId`, all three cover only the loaded alerts of that group's screens. */
@@ -18,7 +18,7 @@ export function useAlertList(groupId) {
     const {rows, unreadIds} = useDerivedValue(
         groupId ? ['alerts', 'screens'] : 'alerts',
         useCallback(
-            (alerts, screens) => (groupId ? selectGroupAlerts(alerts, screens, groupId) : {rows: groupAlertsByDay(alerts)}),
+            (alerts, screens) => (groupId ? selectGroupAlerts(alerts, screens, groupId) : {rows: groupRecordsByDay(alerts)}),
             [groupId],
         ),
     );

@@ -1,5 +1,6 @@
+import {isFailedFile} from '@vitrina/contract';
 import {useState} from 'react';
-import {useErrorToast, useOverlays} from 'app/hooks';
+import {useErrorToast, useOverlays, useUndoAction} from 'app/hooks';
 import {useFormatters, useTranslation} from 'app/i18n';
 import {useActions, useRecordGetter} from 'app/store';
 import {useStoreContext} from 'app/store/StoreProvider';
@@ -20,13 +21,18 @@ export function useDeleteMedia() {
     const showErrorToast = useErrorToast();
     const getRecord = useRecordGetter();
     const getAffectedScreens = useAffectedScreensGetter();
+    const createUndoAction = useUndoAction();
     const [isDeleting, setIsDeleting] = useState(false);
     const listRecords = (mediaIds) => mediaIds.map((id) => getRecord('media', id)).filter(Boolean);
 
     function describeDeletion(mediaIds) {
         const sizeBytes = listRecords(mediaIds).reduce((sum, media) => sum + media.sizeBytes, 0);
 
-        return sizeBytes > 0 ? t('mediaActions.delete.sizeMessage', {size: formatBytes(sizeBytes)}) : t('mediaActions.delete.message');
+        if (listRecords(mediaIds).every(isFailedFile)) {
+            return t('mediaActions.delete.message');
+        }
+
+        return sizeBytes > 0 ? t('mediaActions.delete.sizeMessage', {size: formatBytes(sizeBytes)}) : t('mediaActions.delete.restorable');
     }
 
     /** Resolves to the `playlistIds` and `signIds` that the user accepted, or to null. `serverUsage` is the `details` of `media_in_use`. */
@@ -64,6 +70,7 @@ export function useDeleteMedia() {
         const name = mediaIds.length === 1 && getRecord('media', mediaIds[0])?.name;
         const confirmation = await confirmDeletion({mediaIds, name, serverUsage});
         const count = listRecords(mediaIds).length;
+        const isRestorable = !listRecords(mediaIds).every(isFailedFile);
 
         if (!confirmation) {
             return false;
@@ -71,8 +78,11 @@ export function useDeleteMedia() {
 
         try {
             setIsDeleting(true);
-            await deleteMedia(mediaIds, confirmation.playlistIds, confirmation.signIds);
-            showToast({message: name ? t('mediaActions.delete.doneNamed', {name}) : t('mediaActions.delete.done', {count})});
+
+            const activityId = await deleteMedia(mediaIds, confirmation.playlistIds, confirmation.signIds);
+            const message = name ? t('mediaActions.delete.doneNamed', {name}) : t('mediaActions.delete.done', {count});
+
+            showToast({message, action: isRestorable && createUndoAction(activityId)});
 
             return true;
         } catch (error) {

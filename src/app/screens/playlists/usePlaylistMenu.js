@@ -1,7 +1,7 @@
 import {faClone} from '@fortawesome/free-solid-svg-icons/faClone';
 import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import {useReducer} from 'react';
-import {useOverlays, useWriteAction} from 'app/hooks';
+import {useOverlays, useUndoAction, useWriteAction} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useActions, useRecordGetter} from 'app/store';
 import {createKeyDeriver} from 'core/actions/createKeyDeriver';
@@ -19,6 +19,7 @@ export function usePlaylistMenu({onOpen, onDeleted}) {
     const {createPlaylist, deletePlaylist} = useActions();
     const {suggestCopyName} = usePlaylistNames();
     const getRecord = useRecordGetter();
+    const createUndoAction = useUndoAction();
     const getAffectedScreens = useAffectedScreensGetter();
     const [deriveKey, renewKeys] = useReducer(createKeyDeriver, null, createKeyDeriver);
 
@@ -48,8 +49,9 @@ export function usePlaylistMenu({onOpen, onDeleted}) {
             });
 
             if (isConfirmed) {
-                await deletePlaylist(id);
-                showToast({message: t('playlists.delete.done', {name})});
+                const activityId = await deletePlaylist(id);
+
+                showToast({message: t('playlists.delete.done', {name}), action: createUndoAction(activityId)});
                 onDeleted(id);
             }
         },

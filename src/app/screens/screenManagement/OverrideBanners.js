@@ -1,11 +1,13 @@
-import {getOverrideContentKey, getZonedTime, isOverrideActive, listOverrideMediaIds} from '@vitrina/contract';
+import {createOverrideMatcher, getOverrideContentKey, getZonedTime, isOverrideActive, listOverrideMediaIds} from '@vitrina/contract';
 import {useState} from 'react';
 import {View} from 'react-native';
+import {v4 as createUuid} from 'uuid';
 import {Button, ListRow, Stack, Text, Thumbnail} from 'app/components';
 import {useNow, useOverlays, useUndoAction, useWriteAction} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
+import {useChangeConfirmation} from 'app/screens/activity/useChangeConfirmation';
 import {useLocalTimeText} from 'app/screens/schedule/useLocalTimeText';
-import {useActions, useRecord, useRecordGetter, useResource} from 'app/store';
+import {useActions, useRecord, useRecordGetter, useRecordsGetter, useResource} from 'app/store';
 import {createUseStyles, RADII} from 'app/theme';
 import {describeBlockedScreens} from './screenText';
 
@@ -37,26 +39,27 @@ function useCommonEndText(usages) {
 function useStopAction(usages, name) {
     const {t} = useTranslation();
     const {showToast} = useOverlays();
-    const {stopOverrides, restoreOverrides} = useActions();
+    const {stopOverrides} = useActions();
+    const getRecords = useRecordsGetter();
+    const confirmChange = useChangeConfirmation();
     const createUndoAction = useUndoAction();
     const getRecord = useRecordGetter();
 
-    async function undoStop(stoppedOverrides) {
-        const skippedCount = await restoreOverrides(stoppedOverrides);
-
-        if (skippedCount > 0) {
-            showToast({message: t('screenSettings.apply.undoSkipped', {count: skippedCount})});
-        }
-    }
-
     return useWriteAction(async () => {
-        const stoppedOverrides = await stopOverrides(usages.map(({contentOverride}) => contentOverride));
+        const activityId = createUuid();
+        const contentOverrides = usages.map(({contentOverride}) => contentOverride);
+        const isStopped = createOverrideMatcher(contentOverrides);
+        const runningScreens = getRecords('screens').records.filter(({contentOverride}) => contentOverride && isStopped(contentOverride));
+
+        await confirmChange(runningScreens.map((screen) => ({screen, nextScreen: {...screen, contentOverride: null}})));
+
+        const stoppedOverrides = await stopOverrides(contentOverrides, activityId);
         const screens = stoppedOverrides.flatMap(({screenIds}) => screenIds).flatMap((id) => getRecord('screens', id) ?? []);
         const message = [t('screenContent.override.ended', {name}), ...describeBlockedScreens(t, screens)].join('\n');
 
         showToast(
             stoppedOverrides.length > 0
-                ? {message, action: createUndoAction(() => undoStop(stoppedOverrides))}
+                ? {message, action: createUndoAction(activityId)}
                 : {message: t('screenContent.banner.alreadyStopped', {name})},
         );
     });

@@ -1,5 +1,5 @@
 import {faRightFromBracket} from '@fortawesome/free-solid-svg-icons/faRightFromBracket';
-import {Button, Notice, Page, Text} from 'app/components';
+import {Button, ListRow, Notice, Page, RowGroup, Text} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {getErrorMessage, useTranslation} from 'app/i18n';
 import {isFailedCapture, isOutgoing} from 'core/uploads/upload';
@@ -25,6 +25,7 @@ export function SettingsScreen({
     loadError,
     appVersion,
     uploads,
+    onOpenActivity,
     onSignOut,
     onBack,
 }) {
@@ -61,6 +62,9 @@ export function SettingsScreen({
                 />
             )}
             {account.user && <AccountCard {...account} />}
+            <RowGroup>
+                <ListRow label={t('activity.title')} description={t('activity.hint')} onPress={onOpenActivity} testID="settings-activity" />
+            </RowGroup>
             <NotificationsSection {...notifications} />
             <SecuritySection {...security} />
             <DisplaySection {...display} />

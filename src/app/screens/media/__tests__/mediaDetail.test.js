@@ -57,11 +57,14 @@ test('follows an item through processing, an update and their failures', async (
     expect([screen.queryByTestId('media-failure'), server.getRecord('media', media.id).failureCode]).toEqual([null, null]);
 });
 
-test('Undo of a rotation turns the image through the rest of the circle', async () => {
+test('Undo of a rotation reverts its activity entry', async () => {
     const {server} = await renderMediaPath(`media/${poster.id}`);
 
     await pressControls('media-rotate', 'action-90', 'toast-action');
-    expect(server.listRequests('POST /media/:id/rotate').map(({body}) => body.degrees)).toEqual([90, 270]);
+
+    const [{headers}] = server.listRequests('POST /media/:id/rotate');
+
+    expect(server.listRequests('POST /activity/:id/revert')).toMatchObject([{path: `/activity/${headers['activity-id']}/revert`}]);
 });
 
 test.each([

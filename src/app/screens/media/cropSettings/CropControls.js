@@ -1,30 +1,22 @@
-import isEqual from 'fast-deep-equal/es6';
+import {v4 as createUuid} from 'uuid';
 import {Button, ListRow, Row, RowGroup, SwitchRow} from 'app/components';
 import {useOverlays, useUndoAction, useWriteAction} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
-import {useActions, useRecordGetter} from 'app/store';
+import {useActions} from 'app/store';
 import {FocalPointSheet} from './FocalPointSheet';
 
 function useCropActions(media, panels) {
     const {t} = useTranslation();
     const {showOverlay, showToast} = useOverlays();
     const {updateMedia} = useActions();
-    const getRecord = useRecordGetter();
     const createUndoAction = useUndoAction();
 
     const [saveField] = useWriteAction(
         async (field, value) => {
-            const readValue = () => getRecord('media', media.id)?.[field];
-            const previousValue = readValue();
+            const activityId = createUuid();
 
-            await updateMedia(media.id, {[field]: value});
-            showToast({
-                message: t('screenSettings.crop.saved', {name: media.name}),
-                action: createUndoAction(
-                    () => updateMedia(media.id, {[field]: previousValue}),
-                    () => !isEqual(readValue(), value),
-                ),
-            });
+            await updateMedia(media.id, {[field]: value}, activityId);
+            showToast({message: t('screenSettings.crop.saved', {name: media.name}), action: createUndoAction(activityId)});
         },
         {allowsOverlap: true},
     );

@@ -14,7 +14,6 @@ import {useFontScale, useIsCompactLayout} from 'app/theme';
 import {useEditAction} from '../editors/EditSheet';
 import {useMoveMedia} from '../useMoveMedia';
 
-const FULL_TURN_DEGREES = 360;
 // A common basis aligns the columns, whatever the length of each label.
 const BUTTON_BASE_WIDTH = 128;
 
@@ -59,10 +58,9 @@ export function EditButtons({media, onAddText, onReplace}) {
         });
 
         if (degrees) {
-            const undoRotation = () => rotateMedia(media.id, FULL_TURN_DEGREES - degrees);
+            const activityId = await rotateMedia(media.id, degrees);
 
-            await rotateMedia(media.id, degrees);
-            showToast({message: t('mediaDetail.rotate.done'), action: createUndoAction(undoRotation)});
+            showToast({message: t('mediaDetail.rotate.done'), action: createUndoAction(activityId)});
         }
     }
 

@@ -3,6 +3,7 @@ import {faScissors} from '@fortawesome/free-solid-svg-icons/faScissors';
 import {getMediaType, getUneditedFile, hasEdits, mergeEdits, NO_EDITS} from '@vitrina/contract';
 import isEqual from 'fast-deep-equal/es6';
 import {useState} from 'react';
+import {v4 as createUuid} from 'uuid';
 import {Button, Notice, Row, Sheet} from 'app/components';
 import {useOverlays, useUndoAction, useWriteAction} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
@@ -38,16 +39,17 @@ function EditSheet({initialMedia, onClose}) {
     const getRecord = useRecordGetter();
     const createUndoAction = useUndoAction();
     const [draft, setDraft] = useState(() => createDraft(initialMedia));
+    const [activityId] = useState(() => createUuid());
     const {media} = draft;
     const {name, Editor} = findEditor(media);
     const storedEdits = media.edits ?? NO_EDITS;
     const edits = mergeEdits(draft.edits, {}, getUneditedFile(media).durationSec);
     const isDirty = !isEqual(edits, storedEdits);
 
-    function handleSaved({id, revision}) {
+    function handleSaved() {
         showToast({
             message: t(`mediaEditing.${name}.saved`),
-            action: createUndoAction(() => editMedia(id, {...storedEdits, baseRevision: revision})),
+            action: createUndoAction(activityId),
         });
         onClose();
     }
@@ -63,7 +65,7 @@ function EditSheet({initialMedia, onClose}) {
     }
 
     const [saveEdits, isSaving] = useWriteAction(() =>
-        editMedia(media.id, {...edits, baseRevision: media.revision}).then(handleSaved, handleError),
+        editMedia(media.id, {...edits, baseRevision: media.revision}, activityId).then(handleSaved, handleError),
     );
 
     const footer = (

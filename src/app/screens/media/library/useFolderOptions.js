@@ -1,6 +1,7 @@
 import {faFolderOpen} from '@fortawesome/free-solid-svg-icons/faFolderOpen';
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
+import {v4 as createUuid} from 'uuid';
 import {useErrorToast, useOverlays, useUndoAction} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useActions, useRecordGetter} from 'app/store';
@@ -31,13 +32,12 @@ export function useFolderOptions({itemCounts, onDeleted}) {
         const parentId = await pickFolder({title: t('mediaActions.move.titleNamed', {name}), sourceFolderId, movedFolderId: id});
 
         if (parentId !== undefined) {
-            await updateFolder(id, {parentId});
+            const activityId = createUuid();
+
+            await updateFolder(id, {parentId}, activityId);
             showToast({
                 message: t('mediaActions.move.doneNamed', {name, folder: getRecord('folders', parentId)?.name ?? t('media.rootFolder')}),
-                action: createUndoAction(
-                    () => updateFolder(id, {parentId: sourceFolderId}),
-                    () => getRecord('folders', id)?.parentId !== parentId,
-                ),
+                action: createUndoAction(activityId),
             });
         }
     }

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {enterText, pressControl, pressControls} from 'app/__tests__/interactions';
-import {buildPlaylist} from '../../../../../dev/inMemoryServer';
+import {buildPlaylist, buildUser} from '../../../../../dev/inMemoryServer';
 import {runAndFlush} from '../../../../../dev/testing/renderApp';
 import {chooseItemAction, listDurations, listItemNames, lobby, lunch, media, openEditor} from './playlistFixtures';
 
@@ -50,6 +50,18 @@ test('a save shows both values of each conflict, and saves the chosen ones with 
         name: 'Mine',
         items: [10, 45, 24, 5].map((durationSec) => ({durationSec})),
     });
+});
+
+test('a conflict names the other user', async () => {
+    const {server} = await openEditor();
+    const dan = buildUser({displayName: 'Dan Pop'});
+    const headers = {authorization: `Bearer ${server.createSession(dan).accessToken}`};
+
+    await enterText('playlist-name', 'Mine');
+    await runAndFlush(() => server.sendRequest({method: 'PATCH', path: `/playlists/${lunch.id}`, headers, body: {name: 'Theirs'}}));
+    await waitForEventBatch();
+
+    expect(screen.getByTestId('playlist-conflict')).toHaveTextContent(/^Dan Pop changed this playlist/);
 });
 
 test('a conflict outlasts further edits, and a choice does not apply to a value that was saved while the sheet was open', async () => {

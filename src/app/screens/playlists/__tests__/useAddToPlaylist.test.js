@@ -40,7 +40,7 @@ test('appends to the newest version of a playlist, and Undo restores it', async 
     expect(listDurations()).toEqual([[5]]);
 });
 
-test("Undo removes only the added item after another user's save", async () => {
+test("Undo keeps the items after another user's save", async () => {
     const {server, playlist, listDurations} = await openPicker();
     const [otherItem] = buildPlaylist({items: [{mediaId: video.id, durationSec: 7}]}).items;
 
@@ -52,7 +52,8 @@ test("Undo removes only the added item after another user's save", async () => {
     server.updateRecord('playlists', playlist.id, {items: [addedItem, firstItem, otherItem], updatedAt: '2999-01-01T00:00:00.000Z'});
     await pressControl('toast-action');
 
-    expect(listDurations()).toEqual([[10, 7]]);
+    expect(listDurations()).toEqual([[30, 10, 7]]);
+    expect(screen.getByText('Not undone, because it has changed since.')).toBeOnTheScreen();
 });
 
 test('creates a playlist with a suggested name, and Undo deletes it', async () => {

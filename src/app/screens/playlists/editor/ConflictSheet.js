@@ -4,6 +4,7 @@ import {useFormatters, useTranslation} from 'app/i18n';
 import {useRecord, useRecordGetter} from 'app/store';
 import {resolveDuration} from 'core/playlists/draftItems';
 import {useScheduleText} from 'app/screens/schedule/useScheduleText';
+import {useOtherUserName} from './useOtherUserName';
 
 const SIDES = ['local', 'remote'];
 const MAX_ORDER_NAME_COUNT = 5;
@@ -75,8 +76,9 @@ function ConflictChoice({conflict, selectedSide, onSelect}) {
 }
 
 /** Shows both values of each of `conflicts`, and closes with `[{conflict, side}]`. With `isSave`, its button is Save. */
-export function ConflictSheet({conflicts, isSave, onClose}) {
+export function ConflictSheet({playlistId, conflicts, isSave, onClose}) {
     const {t} = useTranslation();
+    const userName = useOtherUserName(playlistId);
     const [sideByKey, setSideByKey] = useState({});
     const choices = conflicts.map((conflict) => ({conflict, side: sideByKey[conflict.key]}));
 
@@ -91,7 +93,11 @@ export function ConflictSheet({conflicts, isSave, onClose}) {
     );
 
     return (
-        <Sheet title={t('playlists.conflict.resolve')} subtitle={t('playlists.conflict.subtitle')} footer={footer} testID="conflict-sheet">
+        <Sheet
+            title={t('playlists.conflict.resolve')}
+            subtitle={userName ? t('activity.conflict.subtitle', {name: userName}) : t('playlists.conflict.subtitle')}
+            footer={footer}
+            testID="conflict-sheet">
             {conflicts.length > 1 && (
                 <RowGroup role="radiogroup" aria-label={t('playlists.conflict.resolve')}>
                     {SIDES.map((side) => (

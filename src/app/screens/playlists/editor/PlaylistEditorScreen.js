@@ -111,6 +111,7 @@ export function PlaylistEditorScreen({editor, draft, playlist, isNew, onBack, on
         <>
             <LoadErrorNotice />
             <DraftNotices
+                playlistId={playlist?.id}
                 hasConflict={draft.conflicts.length > 0 && !isSaving}
                 isDeleted={!isNew && !playlist}
                 deletedItemCount={draft.deletedItemCount}

@@ -6,6 +6,7 @@ import {findRecordByName} from 'core/primitives/names';
 import {formatInactiveReason, useInactiveReason, useScheduleText} from 'app/screens/schedule/useScheduleText';
 import {AssignmentNotice} from './AssignmentNotice';
 import {useAssignmentText} from 'app/screens/playlists/PlaylistCaptions';
+import {useOtherUserName} from './useOtherUserName';
 
 /** Offers Retry when the media or the screens that a playlist refers to have never loaded. */
 export function LoadErrorNotice() {
@@ -29,8 +30,9 @@ export function LoadErrorNotice() {
 }
 
 /** What changed on the server while the draft was open. */
-export function DraftNotices({hasConflict, isDeleted, deletedItemCount, onResolveConflict}) {
+export function DraftNotices({playlistId, hasConflict, isDeleted, deletedItemCount, onResolveConflict}) {
     const {t} = useTranslation();
+    const userName = useOtherUserName(hasConflict ? playlistId : undefined);
 
     return (
         <>
@@ -45,7 +47,7 @@ export function DraftNotices({hasConflict, isDeleted, deletedItemCount, onResolv
             {hasConflict && (
                 <Notice
                     tone="warning"
-                    title={t('playlists.conflict.title')}
+                    title={userName ? t('activity.conflict.title', {name: userName}) : t('playlists.conflict.title')}
                     message={t('playlists.conflict.message')}
                     action={{label: t('playlists.conflict.resolve'), onPress: onResolveConflict, testID: 'playlist-conflict-resolve'}}
                     testID="playlist-conflict"

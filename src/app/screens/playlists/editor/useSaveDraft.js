@@ -2,8 +2,9 @@ import {Keyboard} from 'react-native';
 import {useOverlays, useWriteAction} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
-import {useRecordGetter} from 'app/store';
-import {listSavedScreens} from 'core/playlists/affectedPlaylists';
+import {useChangeConfirmation} from 'app/screens/activity/useChangeConfirmation';
+import {useRecordGetter, useRecordsGetter} from 'app/store';
+import {listAssignmentTransitions, listSavedScreens, UNSAVED_PLAYLIST_ID} from 'core/playlists/affectedPlaylists';
 import {useClearingOffer} from 'app/screens/groups/useClearingOffer';
 import {describeBlockedScreens} from 'app/screens/screenManagement/screenText';
 import {useChoiceToast} from 'app/screens/screenManagement/usePlaylistChoice';
@@ -20,6 +21,8 @@ export function useSaveDraft({editor, playlistId, onSaved, onInterrupted}) {
     const {showOverlay, showToast} = useOverlays();
     const getRecord = useRecordGetter();
     const showChoiceToast = useChoiceToast();
+    const getRecords = useRecordsGetter();
+    const confirmChange = useChangeConfirmation();
     const offerClearing = useClearingOffer();
     const hasConflicts = () => editor.getDraft().conflicts.length > 0;
 
@@ -40,6 +43,15 @@ export function useSaveDraft({editor, playlistId, onSaved, onInterrupted}) {
 
     const [sendDraft, isSaving] = useWriteAction(async (clearedPlaylistIds) => {
         const draft = editor.getDraft();
+        const context = {playlistId: playlistId ?? UNSAVED_PLAYLIST_ID, getRecord, instant: Date.now()};
+
+        // The offer to clear the members' playlists has already said what is replaced.
+        if (!hasConflicts() && clearedPlaylistIds.length === 0) {
+            await confirmChange(listAssignmentTransitions(draft, getRecords('screens').records, context), {
+                [context.playlistId]: draft.name,
+            });
+        }
+
         const playlist = await editor.saveDraft({clearedPlaylistIds});
 
         if (playlist) {
@@ -59,7 +71,7 @@ export function useSaveDraft({editor, playlistId, onSaved, onInterrupted}) {
 
     /** Resolves to false when the sheet is dismissed. */
     async function resolveConflicts({isSave}) {
-        const choices = await showOverlay(ConflictSheet, {conflicts: editor.getDraft().conflicts, isSave});
+        const choices = await showOverlay(ConflictSheet, {playlistId, conflicts: editor.getDraft().conflicts, isSave});
 
         editor.resolveConflicts(choices ?? []);
 

@@ -2,9 +2,7 @@ import {playlistChangesSchema} from '@vitrina/contract';
 import {v4 as createUuid} from 'uuid';
 import {useErrorToast, useOverlays, useUndoAction} from 'app/hooks';
 import {getFieldErrors, useTranslation} from 'app/i18n';
-import {useAffectedScreensGetter} from 'app/screens/media/ScreenImpact';
 import {useActions, useRecordGetter} from 'app/store';
-import {removeAppendedItems} from 'core/playlists/appendedItems';
 import {usePlaylistNames} from 'app/screens/playlists/usePlaylistNames';
 import {useAssignNewPlaylist} from './useAssignNewPlaylist';
 import {NEW_PLAYLIST_ID, usePlaylistPicker} from './usePlaylistPicker';
@@ -13,21 +11,16 @@ import {NEW_PLAYLIST_ID, usePlaylistPicker} from './usePlaylistPicker';
 export function useAddToPlaylist() {
     const {t} = useTranslation();
     const {prompt, showToast} = useOverlays();
-    const {createPlaylist, appendPlaylistItems, removePlaylistItems, deletePlaylist} = useActions();
+    const {createPlaylist, appendPlaylistItems} = useActions();
     const {suggestNewName, getNameWarning} = usePlaylistNames();
     const showErrorToast = useErrorToast();
     const createUndoAction = useUndoAction();
     const pickPlaylist = usePlaylistPicker();
     const createAssignAction = useAssignNewPlaylist();
     const getRecord = useRecordGetter();
-    const getAffectedScreens = useAffectedScreensGetter();
 
-    function showAddedToast({name}, count, undoWrite, secondaryAction, isUndoOutdated) {
-        showToast({
-            message: t('playlists.addTo.added', {count, name}),
-            action: undoWrite && createUndoAction(undoWrite, isUndoOutdated),
-            secondaryAction,
-        });
+    function showAddedToast({name}, count, activityId, secondaryAction) {
+        showToast({message: t('playlists.addTo.added', {count, name}), action: createUndoAction(activityId), secondaryAction});
     }
 
     /** Returns the request form of `items`, or undefined after a toast with the reason why they are invalid. */
@@ -57,11 +50,7 @@ export function useAddToPlaylist() {
         }
 
         if (playlist) {
-            const {id, updatedAt} = playlist;
-            const isEditedOrAssigned = () =>
-                getRecord('playlists', id)?.updatedAt !== updatedAt || getAffectedScreens({playlistId: id}).length > 0;
-
-            showAddedToast(playlist, items.length, () => deletePlaylist(id), createAssignAction(playlist), isEditedOrAssigned);
+            showAddedToast(playlist, items.length, idempotencyKey, createAssignAction(playlist));
         }
 
         return Boolean(playlist);
@@ -73,13 +62,9 @@ export function useAddToPlaylist() {
         }
 
         const mediaIds = addedItems.map(({mediaId}) => mediaId);
-        const playlist = await appendPlaylistItems(playlistId, mediaIds);
-        const previousItems = removeAppendedItems(playlist.items, mediaIds);
-        const addedIds = playlist.items.filter((item) => !previousItems.includes(item)).map(({id}) => id);
-        const restoreItems = () => removePlaylistItems(playlistId, addedIds);
+        const playlist = getRecord('playlists', playlistId);
 
-        // An empty playlist cannot be saved, so it cannot be restored.
-        showAddedToast(playlist, addedItems.length, previousItems.length > 0 ? restoreItems : undefined);
+        showAddedToast(playlist, addedItems.length, await appendPlaylistItems(playlistId, mediaIds));
 
         return true;
     }

@@ -83,10 +83,7 @@ test('"Now playing" waits for the player, and Undo also restores the override', 
     expect(screen.queryByTestId('content-override')).toBeNull();
 
     await pressControl('toast-action');
-    expect(listBodies('PATCH /screens/:id')).toEqual([
-        {playlistId: LUNCH.id},
-        {playlistId: BREAKFAST.id, contentOverride: CONTENT_OVERRIDE},
-    ]);
+    expect(listBodies('PATCH /screens/:id')).toEqual([{playlistId: LUNCH.id}]);
     expect(getLobby()).toMatchObject(initialFields);
 });
 

@@ -57,6 +57,7 @@ export function ScreenDetailScreen({
     onOpenSettings,
     onEditPlaylist,
     onOpenReports,
+    onOpenActivity,
     onPairAnother,
     onPairClone,
     onBack,
@@ -121,7 +122,12 @@ export function ScreenDetailScreen({
             )}
             <Deferred>
                 <TodayTimeline screen={screen} />
-                <ScreenLinks screen={screen} onEditPlaylist={onEditPlaylist} onOpenReports={onOpenReports} />
+                <ScreenLinks
+                    screen={screen}
+                    onEditPlaylist={onEditPlaylist}
+                    onOpenReports={onOpenReports}
+                    onOpenActivity={onOpenActivity}
+                />
             </Deferred>
         </Page>
     );

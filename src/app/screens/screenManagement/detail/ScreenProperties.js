@@ -1,4 +1,5 @@
 import {faChartColumn} from '@fortawesome/free-solid-svg-icons/faChartColumn';
+import {faClockRotateLeft} from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {parseResolution} from '@vitrina/contract';
 import {Icon, ListRow, RowGroup} from 'app/components';
@@ -53,7 +54,7 @@ export function ScreenProperties({screen}) {
 }
 
 /** The ways to the editor of the playlist that plays now, or else of the main one, and to the screen's report. */
-export function ScreenLinks({screen, onEditPlaylist, onOpenReports}) {
+export function ScreenLinks({screen, onEditPlaylist, onOpenReports, onOpenActivity}) {
     const {t} = useTranslation();
     const mainPlaylist = useRecord('playlists', screen.playlistId);
     const playlist = useActiveContent(screen).playlist ?? mainPlaylist;
@@ -74,6 +75,12 @@ export function ScreenLinks({screen, onEditPlaylist, onOpenReports}) {
                 leading={<Icon icon={faChartColumn} size={16} color="accent" />}
                 onPress={onOpenReports}
                 testID="screen-reports"
+            />
+            <ListRow
+                label={t('activity.title')}
+                leading={<Icon icon={faClockRotateLeft} size={16} color="accent" />}
+                onPress={onOpenActivity}
+                testID="screen-activity"
             />
         </RowGroup>
     );
