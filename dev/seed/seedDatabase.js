@@ -10,6 +10,7 @@ import {PIE_PHOTO} from './artwork/photos.js';
 import {LIBRARY} from './hotel.js';
 import {seedActivity} from './seedActivity.js';
 import {seedAlerts} from './seedAlerts.js';
+import {seedDocument} from './seedDocument.js';
 import {seedLibrary} from './seedLibrary.js';
 import {seedPlays} from './seedPlays.js';
 import {seedPlaylists, seedScreens} from './seedScreens.js';
@@ -44,10 +45,9 @@ async function seedHotel(server, onProgress) {
 
     const media = await seedLibrary({database, client, library: LIBRARY, usedBytes: 486 * BYTES_PER_MEGABYTE, includesVideo: HAS_FFMPEG});
 
-    await seedSigns(
-        client,
-        media.find(({name}) => name === PIE_PHOTO.name),
-    );
+    const piePhoto = media.find(({name}) => name === PIE_PHOTO.name);
+
+    await Promise.all([seedSigns(client, piePhoto), seedDocument(client, piePhoto.folderId)]);
     onProgress('pairing the screens');
 
     const screens = await seedScreens(server, client, await seedPlaylists(client, media));
