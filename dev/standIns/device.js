@@ -44,6 +44,8 @@ export const systemLinks = {
 };
 
 export const fileSharer = {
+    shareText: (text) => fileSharer.shareTextFile({fileName: 'message.txt', mimeType: 'text/plain', text}),
+
     async shareTextFile({fileName, mimeType, text}) {
         const href = URL.createObjectURL(new Blob([text], {type: mimeType}));
 

@@ -76,7 +76,7 @@ function createMediaPorts(state, server) {
             }),
         },
         fileUploader: {uploadFile: jest.fn(sendFile), uploadChunk: jest.fn(sendFile)},
-        fileSharer: {shareTextFile: jest.fn(async () => {})},
+        fileSharer: {shareText: jest.fn(async () => {}), shareTextFile: jest.fn(async () => {})},
     };
 }
 

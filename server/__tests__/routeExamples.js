@@ -172,6 +172,9 @@ function createRequestsByAccess({operator, ids, image, plays, invitationToken, r
             'POST /auth/request-password-reset': {body: {email: credentials.email}},
             'POST /auth/reset-password': {body: {token: resetToken, newPassword: credentials.password}},
             'GET /reset-password/complete': {},
+            'GET /invitation': {expectedStatus: 404},
+            'POST /invitation': {form: {}, expectedStatus: 404},
+            'GET /invitation/complete': {},
             ...Object.fromEntries(
                 LINK_PAGE_ROUTES.map((routeName) => [routeName, {expectedStatus: 404, ...(routeName.startsWith('POST ') && {form: {}})}]),
             ),

@@ -8,6 +8,7 @@ import {captureMediaEditors} from './mediaEditFlows.js';
 import {captureGroups} from './groupFlows.js';
 import {captureDocuments} from './documentFlows.js';
 import {captureMedia, captureMediaWarnings, captureReplacement, captureUploads, captureWebPages} from './mediaFlows.js';
+import {capturePeople} from './peopleFlows.js';
 import {capturePlayback} from './playerFlows.js';
 import {captureAssignment, capturePlaylists, captureReports} from './playlistFlows.js';
 import {captureScheduledPlaylists} from './scheduledPlaylistFlows.js';
@@ -24,6 +25,7 @@ export const FLOWS = {
     profile: captureProfile,
     dashboard: captureDashboard,
     settings: captureSettings,
+    people: capturePeople,
     screens: captureScreens,
     screen: captureScreenDetail,
     'screen-problems': captureScreenProblems,

@@ -1,6 +1,7 @@
 import {MS_PER_HOUR} from '@vitrina/contract';
 import {publishInvalidation} from '../../platform/database/changeBus.js';
 import {removeDeletedGroups} from './groupLimits.js';
+import {registerInvitationPages} from './invitationPages.js';
 import {registerInvitationRoutes} from './invitationRoutes.js';
 import {deleteExpiredInvitations} from './invitations.js';
 import {applyScopeChanges, storeRecordCreators} from './scopeChanges.js';
@@ -25,6 +26,7 @@ export const usersFeature = {
         scheduler.addTask('deleteExpiredInvitations', MS_PER_HOUR, () => deleteExpiredInvitations(database, clock.now()));
         registerUserRoutes(app, context);
         registerInvitationRoutes(app, context);
+        await app.register(registerInvitationPages, {context});
     },
     async reactToChanges(command) {
         await removeDeletedGroups(command);

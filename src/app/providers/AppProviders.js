@@ -7,6 +7,7 @@ import {LocaleProvider} from 'app/i18n';
 import {useConnection, useLanguage, usePreference} from 'app/store';
 import {createUseStyles, LayoutProvider, ThemeProvider} from 'app/theme';
 import {useAdapters} from './ServicesProvider';
+import {UserAccessProvider} from './UserAccessProvider';
 
 /** Ends above the keyboard, which keeps every footer, overlay and toast above it. The bottom inset is then 0. */
 function Viewport({children}) {
@@ -21,7 +22,7 @@ function Viewport({children}) {
     );
 }
 
-/** Provides what every component needs: theme, language, connection state and safe areas. */
+/** Provides what every component needs: theme, language, connection state, the user's access and safe areas. */
 export function AppProviders({children}) {
     const [appearance] = usePreference('appearance');
     const locale = useLanguage();
@@ -37,7 +38,9 @@ export function AppProviders({children}) {
             <LocaleProvider locale={locale}>
                 <IsOfflineContext value={status === 'offline'}>
                     <LayoutProvider>
-                        <Viewport>{children}</Viewport>
+                        <UserAccessProvider>
+                            <Viewport>{children}</Viewport>
+                        </UserAccessProvider>
                     </LayoutProvider>
                 </IsOfflineContext>
             </LocaleProvider>

@@ -50,3 +50,16 @@ export function useUserSessions() {
 
     return {...useSyncExternalStore(loader.state.subscribe, loader.state.getValue), ...useRefreshState(loader.refreshData)};
 }
+
+/**
+ * For an owner only.
+ *
+ * @returns {LoadState & Refresh & {data: ?{users: object[], invitations: object[]}}}
+ */
+export function usePeople() {
+    const {loader, watchPeople} = useStoreContext().store.people;
+
+    useEffect(() => watchPeople(), [watchPeople]);
+
+    return {...useSyncExternalStore(loader.state.subscribe, loader.state.getValue), ...useRefreshState(loader.refreshData)};
+}

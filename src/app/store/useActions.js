@@ -21,6 +21,8 @@ import {useStoreContext} from 'app/store/StoreProvider';
  * - Signs: `createSign(request, idempotencyKey)`, `updateSign(id, {base, local, chooseSide})`; `previewSign(request)`, which writes nothing
  * - Reports: `downloadPlaysCsv(query)`, which writes nothing
  * - Alerts: `markAlertRead(id)`*, which waits for a connection and never rejects; `markAllAlertsRead()`*
+ * - People: `createInvitation(request, idempotencyKey)`, `cancelInvitation(id)`, `updateUserAccess(id, changes)`, `removeUser(id)`,
+ *   `createResetLink(id)`
  * - User: `updateUser(changes)`*, `changePassword({currentPassword, newPassword})`, `updateNotificationPrefs(changes)`*,
  *   `changeEmail({email, password})`, `cancelEmailChange()`*, `resendEmailConfirmation()`, `revokeUserSession(id)`
  */

@@ -2,6 +2,7 @@ import {createActivityActions} from 'core/actions/activityActions';
 import {createAlertActions} from 'core/actions/alertActions';
 import {createGroupActions} from 'core/actions/groupActions';
 import {createMediaActions} from 'core/actions/mediaActions';
+import {createPeopleActions} from 'core/actions/peopleActions';
 import {createPlaylistActions} from 'core/actions/playlistActions';
 import {createScreenActions} from 'core/actions/screenActions';
 import {createSignActions} from 'core/actions/signActions';
@@ -18,6 +19,7 @@ export function createActions({store, pushService}) {
         ...createSignActions(store),
         ...createActivityActions(store),
         ...createAlertActions(store),
+        ...createPeopleActions(store),
         ...createUserActions(store, pushService),
         downloadPlaysCsv: (query) => downloadPlaysCsv(store.api, query),
     };

@@ -3,11 +3,14 @@ import {
     ACTIVITY_ID_HEADER,
     activityEntrySchema,
     activityUsersSchema,
+    accountUserSchema,
     bulkRestartResponseSchema,
     COLLECTION_SCHEMAS,
+    createdInvitationSchema,
     createPageSchema,
     dashboardSchema,
     formatKnownDigests,
+    invitationSchema,
     KNOWN_DIGESTS_HEADER,
     mediaItemSchema,
     notificationPrefsSchema,
@@ -15,6 +18,7 @@ import {
     pushDeviceSchema,
     reportSummarySchema,
     revertResultSchema,
+    resetLinkSchema,
     screenSchema,
     serverInfoSchema,
     sessionSchema,
@@ -29,6 +33,8 @@ import {encode as encodeBase64} from 'js-base64';
 import {ApiError} from 'core/api/ApiError';
 
 const PAGE_SCHEMAS = Object.fromEntries(Object.entries(COLLECTION_SCHEMAS).map(([name, schema]) => [name, createPageSchema(schema)]));
+const USER_PAGE_SCHEMA = createPageSchema(accountUserSchema);
+const INVITATION_PAGE_SCHEMA = createPageSchema(invitationSchema);
 const SESSION_PAGE_SCHEMA = createPageSchema(userSessionSchema);
 const ACTIVITY_PAGE_SCHEMA = createPageSchema(activityEntrySchema);
 
@@ -103,6 +109,15 @@ export function createApiClient({sendRequest}) {
                 query: {after, announcedUntil},
                 schema: pendingNotificationsSchema,
             }),
+
+        listUsers: (cursor) => callApi('GET', '/users', {query: {cursor}, schema: USER_PAGE_SCHEMA}),
+        updateUserAccess: (id, body) => callApi('PATCH', `/users/${id}`, {body, schema: accountUserSchema}),
+        deleteUser: (id) => callApi('DELETE', `/users/${id}`),
+        createResetLink: (id) => callApi('POST', `/users/${id}/password-reset-link`, {schema: resetLinkSchema}),
+        listInvitations: () => callApi('GET', '/invitations', {schema: INVITATION_PAGE_SCHEMA}),
+        createInvitation: (body, idempotencyKey) =>
+            callApi('POST', '/invitations', {body, idempotencyKey, schema: createdInvitationSchema}),
+        deleteInvitation: (id) => callApi('DELETE', `/invitations/${id}`),
 
         /** Resolves to `{items, nextCursor, changedDigests}`, without the buckets that match the `[bucketKey, digest]` pairs. */
         async listRecords(name, {limit, cursor, knownDigests = []}) {

@@ -4,6 +4,7 @@ import {createSessionEndedError} from 'core/api/ApiError';
 import {createObservable} from 'core/primitives/observable';
 import {createTaskQueue} from 'core/primitives/tasks';
 import {createCollection} from 'core/sync/collection';
+import {createPeopleSource} from 'core/sync/peopleSource';
 import {createReportResources} from 'core/sync/reportResources';
 import {createResource} from 'core/sync/resource';
 
@@ -29,7 +30,13 @@ export function createUserStore({userId, api: sharedApi, cache}) {
         notificationPrefs: defineResource('notificationPrefs', notificationPrefsSchema, api.getNotificationPrefs),
     };
     const {getReport, prefetchDefaultReport, discardReports, listWatchedReports} = createReportResources({api, cache, screens});
-    const listSources = () => [...Object.values(resources), ...Object.values(collections), ...listWatchedReports()];
+    const people = createPeopleSource(api);
+    const listSources = () => [
+        ...Object.values(resources),
+        ...Object.values(collections),
+        ...listWatchedReports(),
+        ...people.listWatchedSources(),
+    ];
 
     // The dashboard's records join their collections, where newer copies replace them and from where their detail screens open.
     async function fetchDashboard() {
@@ -55,13 +62,14 @@ export function createUserStore({userId, api: sharedApi, cache}) {
         api,
         collections,
         resources,
+        people,
         alertReadQueue,
         getReport,
         prefetchDefaultReport,
         discardReports,
         listSources,
         /** Returns the collection or resource called `name`. */
-        getSource: (name) => collections[name] ?? resources[name],
+        getSource: (name) => collections[name] ?? resources[name] ?? people.findWatchedSource(name),
         /** True while the event socket delivers every change. */
         isLive: createObservable(false),
         enqueueWrite,

@@ -7,6 +7,10 @@ const RESERVED_FILE_NAME_CHARACTERS = /[/\\:*?"<>|]/g;
 
 /** @type {FileSharer} */
 export const fileSharer = {
+    async shareText(message) {
+        await Share.open({message, failOnCancel: false});
+    },
+
     async shareTextFile({fileName, mimeType, text}) {
         // The file stays until the next launch: on Android, open() resolves before the receiving app has read it.
         const path = await createTemporaryPath(fileName.replace(RESERVED_FILE_NAME_CHARACTERS, '-'));

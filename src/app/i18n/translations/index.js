@@ -11,6 +11,7 @@ export const TRANSLATIONS = {
     mediaActions: {en: require('./mediaActions/en.json'), ro: require('./mediaActions/ro.json'), hu: require('./mediaActions/hu.json')},
     mediaDetail: {en: require('./mediaDetail/en.json'), ro: require('./mediaDetail/ro.json'), hu: require('./mediaDetail/hu.json')},
     mediaEditing: {en: require('./mediaEditing/en.json'), ro: require('./mediaEditing/ro.json'), hu: require('./mediaEditing/hu.json')},
+    people: {en: require('./people/en.json'), ro: require('./people/ro.json'), hu: require('./people/hu.json')},
     playlists: {en: require('./playlists/en.json'), ro: require('./playlists/ro.json'), hu: require('./playlists/hu.json')},
     profile: {en: require('./profile/en.json'), ro: require('./profile/ro.json'), hu: require('./profile/hu.json')},
     reports: {en: require('./reports/en.json'), ro: require('./reports/ro.json'), hu: require('./reports/hu.json')},

@@ -3,6 +3,7 @@ import {alertRoutes} from './alertRoutes';
 import {authRoutes} from './authRoutes';
 import {dashboardRoutes} from './dashboardRoutes';
 import {mediaRoutes} from './mediaRoutes';
+import {peopleRoutes} from './peopleRoutes';
 import {playlistRoutes} from './playlistRoutes';
 import {reportRoutes} from './reportRoutes';
 import {screenRoutes} from './screenRoutes';
@@ -32,4 +33,5 @@ export const SIGNED_IN_ROUTES = [
     ...reportRoutes,
     ...activityRoutes,
     ...settingsRoutes,
+    ...peopleRoutes,
 ];

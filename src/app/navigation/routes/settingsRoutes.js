@@ -33,6 +33,7 @@ function SettingsRoute({navigation}) {
 
     return (
         <SettingsScreen
+            onOpenPeople={() => navigation.navigate('People')}
             onOpenActivity={() => navigation.navigate('Activity')}
             account={{
                 user: userResource.data,

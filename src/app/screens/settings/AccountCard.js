@@ -2,6 +2,7 @@ import {faUser} from '@fortawesome/free-solid-svg-icons/faUser';
 import {IconTile, ListRow, RowGroup, Text} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
+import {useAccessText} from 'app/screens/people/accessTexts';
 import {useIsCompactLayout} from 'app/theme';
 import {EmailConfirmationRow} from './EmailConfirmationRow';
 
@@ -9,6 +10,7 @@ import {EmailConfirmationRow} from './EmailConfirmationRow';
 export function AccountCard({user, isMailEnabled, onUpdateUser, ...confirmationProps}) {
     const {t} = useTranslation();
     const {prompt} = useOverlays();
+    const accessText = useAccessText(user);
     const isCompactLayout = useIsCompactLayout();
 
     function editName() {
@@ -30,7 +32,7 @@ export function AccountCard({user, isMailEnabled, onUpdateUser, ...confirmationP
                 onPress={editName}
                 testID="settings-account">
                 <Text variant="caption" color="textSecondary">
-                    {t([`settings.roles.${user.role}`, 'common.unknownValue'])}
+                    {accessText}
                 </Text>
             </ListRow>
             {isMailEnabled && (user.pendingEmail || !user.isEmailConfirmed) && <EmailConfirmationRow user={user} {...confirmationProps} />}

@@ -25,6 +25,7 @@ export function SettingsScreen({
     loadError,
     appVersion,
     uploads,
+    onOpenPeople,
     onOpenActivity,
     onSignOut,
     onBack,
@@ -63,6 +64,9 @@ export function SettingsScreen({
             )}
             {account.user && <AccountCard {...account} />}
             <RowGroup>
+                {account.user?.isOwner && (
+                    <ListRow label={t('people.title')} description={t('people.hint')} onPress={onOpenPeople} testID="settings-people" />
+                )}
                 <ListRow label={t('activity.title')} description={t('activity.hint')} onPress={onOpenActivity} testID="settings-activity" />
             </RowGroup>
             <NotificationsSection {...notifications} />

@@ -16,3 +16,9 @@ test("shares a UTF-8 file with a safe name, after the previous launch's temporar
         failOnCancel: false,
     });
 });
+
+test('shares a text as the message, and resolves after a cancellation', async () => {
+    await require('../fileSharer').fileSharer.shareText('Join me');
+
+    expect(Share.open).toHaveBeenLastCalledWith({message: 'Join me', failOnCancel: false});
+});
