@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {Avatar, Button, ListRow, Text} from 'app/components';
 import {useFormatters, useTranslation} from 'app/i18n';
 import {useResource} from 'app/store';
-import {useIsCompactLayout} from 'app/theme';
+import {SPACING, useIsCompactLayout} from 'app/theme';
 import {describeEntry, formatAuthor} from './entryTexts';
 
 /** @param {{entry: object, isUndoing: boolean, onUndo: (entry: object) => Promise}} props */
@@ -44,4 +44,4 @@ export function ActivityRow({entry, isUndoing, onUndo}) {
     );
 }
 
-const styles = StyleSheet.create({stackedButton: {alignSelf: 'flex-start'}});
+const styles = StyleSheet.create({stackedButton: {alignSelf: 'flex-start', marginLeft: -SPACING.sm}});
