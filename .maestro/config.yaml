@@ -13,4 +13,5 @@ executionOrder:
         - create-playlist
         - group-screens
         - view-reports
+        - view-activity
         - signed-in-phones
