@@ -28,6 +28,7 @@ export function createAdapters(apiUrl) {
         fileStore,
         fileUploader,
         haptics,
+        isCleartextAllowed: true,
         keyValueStore,
         mediaPicker,
         secureStore,

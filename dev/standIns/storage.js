@@ -1,12 +1,12 @@
 import {createStore, delMany, getMany, keys as listKeys, setMany} from 'idb-keyval';
 
-const SECURE_STORE_KEY = 'vitrina-secure-store';
+const getSecureStoreKey = (namespace = '') => `vitrina-secure-store${namespace}`;
 const store = createStore('vitrina-values', 'values');
 
 export const secureStore = {
-    readValue: async () => JSON.parse(localStorage.getItem(SECURE_STORE_KEY)),
-    writeValue: async (value) => localStorage.setItem(SECURE_STORE_KEY, JSON.stringify(value)),
-    clearValue: async () => localStorage.removeItem(SECURE_STORE_KEY),
+    readValue: async (namespace) => JSON.parse(localStorage.getItem(getSecureStoreKey(namespace))),
+    writeValue: async (value, namespace) => localStorage.setItem(getSecureStoreKey(namespace), JSON.stringify(value)),
+    clearValue: async (namespace) => localStorage.removeItem(getSecureStoreKey(namespace)),
 };
 
 export const keyValueStore = {

@@ -7,14 +7,16 @@ import {createId} from '../inMemoryServer/index.js';
 function createStoragePorts(state) {
     const {storedEntries} = state;
 
+    const getSecureKey = (namespace = '') => `secureValue${namespace}`;
+
     return {
         secureStore: {
-            readValue: jest.fn(async () => state.secureValue),
-            writeValue: jest.fn(async (value) => {
-                state.secureValue = JSON.parse(JSON.stringify(value));
+            readValue: jest.fn(async (namespace) => state[getSecureKey(namespace)] ?? null),
+            writeValue: jest.fn(async (value, namespace) => {
+                state[getSecureKey(namespace)] = JSON.parse(JSON.stringify(value));
             }),
-            clearValue: jest.fn(async () => {
-                state.secureValue = null;
+            clearValue: jest.fn(async (namespace) => {
+                state[getSecureKey(namespace)] = null;
             }),
         },
         keyValueStore: {
@@ -132,6 +134,7 @@ function createPushFake(state) {
  * @param {string} [options.timeZone]
  * @param {'granted' | 'denied' | 'undetermined'} [options.pushPermission]
  * @param {object} [options.pendingCapture] What `mediaPicker.recoverCapture` returns until its file is imported.
+ * @param {Object<string, object>} [options.otherServers] By address. They get its API requests and sockets in place of `server`.
  * @param {object} [options.launchNotification] The tapped notification that causes the next launch.
  */
 export function createFakeDevice(server, {isSignedIn = true, biometricEnabled = false, isConnected = true, preferences, ...options} = {}) {
@@ -152,12 +155,16 @@ export function createFakeDevice(server, {isSignedIn = true, biometricEnabled = 
     const foreground = createObservable(true);
     const {createPushService, ...pushControls} = createPushFake(state);
 
+    const getServer = ({baseUrl}) => state.otherServers?.[baseUrl] ?? server;
+
     const ports = {
         ...createStoragePorts(state),
         ...createMediaPorts(state, server),
         apiUrl: 'https://vitrina.test',
-        createHttpClient: (clientOptions) => createHttpClient({...clientOptions, adapter: server.axiosAdapter}),
-        createEventSocket: (socketOptions) => createEventSocket({...socketOptions, WebSocketClass: server.WebSocketClass}),
+        isCleartextAllowed: false,
+        createHttpClient: (clientOptions) => createHttpClient({...clientOptions, adapter: getServer(clientOptions).axiosAdapter}),
+        createEventSocket: (socketOptions) =>
+            createEventSocket({...socketOptions, WebSocketClass: getServer(socketOptions).WebSocketClass}),
         createPushService,
         biometrics: {getSensorType: jest.fn(async () => state.sensorType), authenticateUser: jest.fn(async () => true)},
         connectivity: {

@@ -3,7 +3,7 @@ import {setImmediate as flushPromises} from 'node:timers/promises';
 import {act, render} from '@testing-library/react-native';
 import {Linking, RefreshControl, View} from 'react-native';
 import {App} from 'app/App';
-import {getServices} from 'app/composition/services';
+import {getServerSelection, getServices} from 'app/composition/services';
 import {createInMemoryServer} from '../inMemoryServer/index.js';
 import {createFakeDevice} from './fakeDevice.js';
 
@@ -38,7 +38,7 @@ async function launchApp(server, device) {
         return launchApp(server, device);
     }
 
-    return {server, device, services: getServices(adapters), relaunchApp};
+    return {server, device, services: getServices(getServerSelection(adapters).currentAdapters.getValue()), relaunchApp};
 }
 
 /**

@@ -1,17 +1,17 @@
 import {ErrorBoundary} from 'app/components';
 import {SessionGate} from 'app/navigation/SessionGate';
 import {AppProviders} from 'app/providers/AppProviders';
-import {ServicesProvider} from 'app/providers/ServicesProvider';
+import {ServerProvider} from 'app/providers/ServerProvider';
 
 /** @param {{adapters: Adapters}} props */
 export function App({adapters}) {
     return (
-        <ServicesProvider adapters={adapters}>
+        <ServerProvider adapters={adapters}>
             <AppProviders>
                 <ErrorBoundary>
                     <SessionGate />
                 </ErrorBoundary>
             </AppProviders>
-        </ServicesProvider>
+        </ServerProvider>
     );
 }

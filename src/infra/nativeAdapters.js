@@ -24,6 +24,7 @@ import {WebView} from './views/WebView';
 /** @type {Adapters} */
 export const nativeAdapters = {
     apiUrl,
+    isCleartextAllowed: __DEV__,
     createHttpClient,
     createEventSocket,
     createPushService,

@@ -6,6 +6,7 @@ import {observeLanguage} from 'core/preferences/language';
 import {createPreferences} from 'core/preferences/preferences';
 import {memoizeByReference} from 'core/primitives/memoizeByReference';
 import {combineCleanups} from 'core/primitives/observable';
+import {createServerSelection} from 'core/servers/serverSelection';
 import {createSessionService} from 'core/session/sessionService';
 import {createServerData} from 'core/sync/serverData';
 import {createUploadQueue} from 'core/uploads/uploadQueue';
@@ -66,9 +67,12 @@ function createServices(adapters) {
 /** Returns one instance per `adapters` object, so that Android's headless task and the UI never spend a refresh token twice. */
 export const getServices = memoizeByReference(createServices);
 
+/** Returns one instance per entry point's `adapters`. */
+export const getServerSelection = memoizeByReference((adapters) => createServerSelection(adapters, getServices));
+
 /** Delivers the stored session's pending notifications, also while it is locked. Rejects with an ApiError when the request fails. */
 export async function runBackgroundPoll(adapters) {
-    const {session, pushService} = getServices(adapters);
+    const {session, pushService} = getServices(await getServerSelection(adapters).loadAdapters());
 
     await session.restoreSession();
 

@@ -2,7 +2,8 @@
  * What an entry point passes to `<App adapters={…}>`.
  *
  * @typedef {object} Adapters
- * @property {string} apiUrl The server's address, with no trailing slash.
+ * @property {string} apiUrl The server's address, with no trailing slash: the build's own, which `createServerAdapters` replaces.
+ * @property {boolean} isCleartextAllowed False in a release build, where the system refuses http.
  * @property {Function} createHttpClient
  * @property {Function} createEventSocket
  * @property {PushServiceFactory} createPushService

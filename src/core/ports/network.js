@@ -25,8 +25,8 @@
 
 /**
  * @typedef {object} HttpClient
- * @property {(request: HttpRequest) => Promise<{status: number, body: *}>} sendRequest Resolves for 2xx. Rejects with an ApiError
- *     otherwise.
+ * @property {(request: HttpRequest) => Promise<{status: number, body: *, url?: string}>} sendRequest Resolves for 2xx; `url` is the address
+ *     after redirects. Rejects with an ApiError otherwise.
  */
 
 /** @typedef {(options: {baseUrl: string, credentialSource: CredentialSource}) => HttpClient} HttpClientFactory */

@@ -1,10 +1,11 @@
 /**
- * One JSON value in the Keychain or Keystore.
+ * One JSON value per `namespace` in the Keychain or Keystore.
  *
  * @typedef {object} SecureStore
- * @property {() => Promise<?object>} readValue Resolves to null when nothing is stored. A rejection does not mean that nothing is stored.
- * @property {(value: object) => Promise<void>} writeValue
- * @property {() => Promise<void>} clearValue
+ * @property {(namespace?: string) => Promise<?object>} readValue Resolves to null when nothing is stored. A rejection does not mean that
+ *     nothing is stored.
+ * @property {(value: object, namespace?: string) => Promise<void>} writeValue
+ * @property {(namespace?: string) => Promise<void>} clearValue
  */
 
 /**

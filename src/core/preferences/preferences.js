@@ -8,7 +8,10 @@ const STORAGE_KEY = 'preferences';
 
 export const APPEARANCES = ['system', 'light', 'dark'];
 
-/** The settings of this device. They outlast a sign-out. A missing or invalid value takes its default. */
+/** The preferences that carry over to another server. */
+export const DEVICE_PREFERENCE_KEYS = ['language', 'appearance', 'mediaViewMode'];
+
+/** The settings of this device, per server. They outlast a sign-out. A missing or invalid value takes its default. */
 const preferencesSchema = z.object({
     // Null follows the device's language.
     language: localeSchema.nullable().catch(null),

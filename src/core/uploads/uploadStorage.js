@@ -2,11 +2,11 @@ import {parseJson} from 'core/primitives/parseJson';
 import {createTaskQueue} from 'core/primitives/tasks';
 import {uploadSchema} from 'core/uploads/upload';
 
-const KEY_PREFIX = 'uploads:';
+export const UPLOAD_KEY_PREFIX = 'uploads:';
 // Raise it when uploadSchema changes incompatibly, and migrate the previous entries: they can describe the only copy of a photo.
 const FORMAT_VERSION = 1;
 
-const getKey = (id) => `${KEY_PREFIX}v${FORMAT_VERSION}:${id}`;
+const getKey = (id) => `${UPLOAD_KEY_PREFIX}v${FORMAT_VERSION}:${id}`;
 
 /** The uploads of every user, one entry each. */
 export function createUploadStorage(keyValueStore) {
@@ -33,7 +33,7 @@ export function createUploadStorage(keyValueStore) {
     return {
         /** `isComplete` is false when an entry is damaged or has another format version. Such an entry is left as it is. */
         async readUploads() {
-            const keys = (await keyValueStore.listKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+            const keys = (await keyValueStore.listKeys()).filter((key) => key.startsWith(UPLOAD_KEY_PREFIX));
             const texts = keys.length > 0 ? await keyValueStore.readValues(keys) : [];
             const uploads = texts
                 .map((text) => parseJson(text, uploadSchema))

@@ -3,6 +3,15 @@ import axios from 'axios';
 import {ApiError, createResponseError} from 'core/api/ApiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+// Android reports the exception's message. iOS reports the error's localizedDescription, in one of the app's languages.
+const TLS_FAILURE_PATTERN = /certif|tanúsítvány|chain validation|not verified|handshake failed|\b(SSL|TLS)\b(?!=)/i;
+// Both platforms quote the host name, except in Android's "Failed to connect to <host>".
+const HOST_NAME_PATTERN = /["“„].*?["”]|connect to \S+/g;
+
+/** React Native's XMLHttpRequest has no error code. It stores the platform's message as the response text of a failed request. */
+function isTlsFailure({request}) {
+    return TLS_FAILURE_PATTERN.test(String(request?.responseText).replace(HOST_NAME_PATTERN, ''));
+}
 
 function convertError(error, {method, path}) {
     if (axios.isCancel(error)) {
@@ -11,13 +20,17 @@ function convertError(error, {method, path}) {
 
     return error instanceof ApiError
         ? error
-        : new ApiError({code: 'network_unavailable', message: `${method} ${path} received no response: ${error.message}`});
+        : new ApiError({
+              code: 'network_unavailable',
+              message: `${method} ${path} received no response: ${error.message}`,
+              details: {isTlsFailure: isTlsFailure(error)},
+          });
 }
 
 /**
  * @param {object} options
  * @param {string} options.baseUrl
- * @param {CredentialSource} options.credentialSource
+ * @param {CredentialSource} [options.credentialSource] Not needed for anonymous requests.
  * @param {Function} [options.adapter] An axios adapter. Defaults to the platform's.
  * @returns {HttpClient}
  */
@@ -46,7 +59,11 @@ export function createHttpClient({baseUrl, credentialSource, adapter}) {
         const timer = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
 
         try {
-            const {status, data} = await client.request({
+            const {
+                status,
+                data,
+                request: nativeRequest,
+            } = await client.request({
                 method: request.method,
                 url: request.path,
                 params: request.query,
@@ -61,7 +78,7 @@ export function createHttpClient({baseUrl, credentialSource, adapter}) {
                 throw createResponseError(status, data);
             }
 
-            return {status, body: data};
+            return {status, body: data, url: nativeRequest?.responseURL};
         } catch (error) {
             throw convertError(error, request);
         } finally {

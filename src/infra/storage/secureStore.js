@@ -3,28 +3,30 @@ import {ACCESSIBLE, STORAGE_TYPE, getGenericPassword, resetGenericPassword, setG
 const SERVICE = 'com.vitrina.app.session';
 const ACCOUNT_NAME = 'session';
 
+const getService = (namespace) => (namespace ? `${SERVICE}.${namespace}` : SERVICE);
+
 /** @type {SecureStore} */
 export const secureStore = {
-    async readValue() {
-        const credentials = await getGenericPassword({service: SERVICE});
+    async readValue(namespace) {
+        const credentials = await getGenericPassword({service: getService(namespace)});
 
         return credentials ? JSON.parse(credentials.password) : null;
     },
 
-    async writeValue(value) {
+    async writeValue(value, namespace) {
         // The item needs no user authentication, because Android's background poll reads it while the phone is locked.
         const result = await setGenericPassword(ACCOUNT_NAME, JSON.stringify(value), {
-            service: SERVICE,
+            service: getService(namespace),
             accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
             storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
         });
 
         if (!result) {
-            throw new Error(`setGenericPassword returned false for service ${SERVICE}`);
+            throw new Error(`setGenericPassword returned false for service ${getService(namespace)}`);
         }
     },
 
-    async clearValue() {
-        await resetGenericPassword({service: SERVICE});
+    async clearValue(namespace) {
+        await resetGenericPassword({service: getService(namespace)});
     },
 };

@@ -1,7 +1,8 @@
 import {useErrorToast} from 'app/hooks';
+import {useServerSelection} from 'app/providers/ServerProvider';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {SignInScreen} from 'app/screens/auth/SignInScreen';
-import {usePreference, usePublicActions, useSession} from 'app/store';
+import {useConnection, usePreference, usePublicActions, useSession} from 'app/store';
 
 /** @param {{onUnlock?: () => Promise}} props The lock passes `onUnlock`, which opens the biometric prompt again. */
 export function SignInRoute({onUnlock}) {
@@ -9,6 +10,8 @@ export function SignInRoute({onUnlock}) {
     const [lastEmail] = usePreference('lastEmail');
     const {apiUrl, systemLinks} = useAdapters();
     const {fetchServerInfo, requestPasswordReset} = usePublicActions();
+    const {defaultUrl, verifyServer, selectServer} = useServerSelection();
+    const isOffline = useConnection().status === 'offline';
     const showErrorToast = useErrorToast();
 
     return (
@@ -20,6 +23,7 @@ export function SignInRoute({onUnlock}) {
             onSignIn={signIn}
             onFetchServerInfo={fetchServerInfo}
             onRequestReset={requestPasswordReset}
+            server={{apiUrl, defaultUrl, isOffline, isLocked: Boolean(onUnlock), onVerify: verifyServer, onSelect: selectServer}}
             onSignUp={() => systemLinks.openUrl(`${apiUrl}/signup`).catch(showErrorToast)}
         />
     );

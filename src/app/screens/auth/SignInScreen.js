@@ -3,8 +3,10 @@ import {useRef, useState} from 'react';
 import {Button, ConnectionBanner, Notice, PasswordField, Row, Stack, Text, TextField} from 'app/components';
 import {useForm, useWriteAction} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
+import {formatServerAddress} from 'core/servers/serverAddress';
 import {AuthLayout} from './AuthLayout';
 import {ForgotPasswordScreen} from './ForgotPasswordScreen';
+import {ServerScreen} from './ServerScreen';
 import {UnlockButton} from './UnlockButton';
 
 /**
@@ -17,6 +19,7 @@ import {UnlockButton} from './UnlockButton';
  * @param {() => Promise} props.onSignUp
  * @param {() => Promise<{isMailEnabled: boolean}>} props.onFetchServerInfo
  * @param {(request: {email: string}) => Promise} props.onRequestReset
+ * @param {object} props.server The props of ServerScreen.
  */
 export function SignInScreen({
     initialEmail,
@@ -27,10 +30,12 @@ export function SignInScreen({
     onSignUp,
     onFetchServerInfo,
     onRequestReset,
+    server,
 }) {
     const {t} = useTranslation();
     const passwordInputRef = useRef(null);
     const [recoveryView, setRecoveryView] = useState(null);
+    const [subpage, setSubpage] = useState(null);
     const form = useForm({schema: loginRequestSchema, initialValues: {email: initialEmail, password: ''}, onSubmit: onSignIn});
     const [startRecovery, isStartingRecovery] = useWriteAction(async () =>
         setRecoveryView((await onFetchServerInfo()).isMailEnabled ? 'form' : 'hint'),
@@ -41,7 +46,11 @@ export function SignInScreen({
         setRecoveryView(null);
     }
 
-    // Not a route, because the lock shows Sign-in outside the navigator.
+    // These are not routes, because the lock shows Sign-in outside the navigator.
+    if (subpage === 'server') {
+        return <ServerScreen {...server} onBack={() => setSubpage(null)} />;
+    }
+
     if (recoveryView === 'form') {
         return <ForgotPasswordScreen initialEmail={form.values.email} onRequestReset={onRequestReset} onBack={closeRecovery} />;
     }
@@ -50,7 +59,11 @@ export function SignInScreen({
         <AuthLayout
             title={t('common.appName')}
             titleVariant="display"
-            message={t('auth.tagline')}
+            message={
+                server.apiUrl === server.defaultUrl
+                    ? t('auth.tagline')
+                    : t('auth.server.current', {address: formatServerAddress(server.apiUrl)})
+            }
             banner={<ConnectionBanner showsLastUpdated={false} />}
             testID="sign-in">
             <Stack gap="lg">
@@ -109,6 +122,14 @@ export function SignInScreen({
                     <Text color="textSecondary">{t('auth.noAccount')}</Text>
                     <Button variant="link" role="link" label={t('auth.signUp')} onPress={onSignUp} testID="sign-up-link" />
                 </Row>
+                <Button
+                    small
+                    variant="link"
+                    color="textSecondary"
+                    label={t('auth.server.title')}
+                    onPress={() => setSubpage('server')}
+                    testID="sign-in-server"
+                />
             </Stack>
         </AuthLayout>
     );

@@ -1,5 +1,5 @@
 import {MS_PER_MINUTE} from '@vitrina/contract';
-import {getServices, runBackgroundPoll} from 'app/composition/services';
+import {getServerSelection, getServices, runBackgroundPoll} from 'app/composition/services';
 import {buildScreen, buildUser} from '../../../../dev/inMemoryServer';
 import {advanceTime, launchServices} from '../../../../dev/testing/launchServices';
 
@@ -154,7 +154,7 @@ describe('token refresh', () => {
         server.expireAccessTokens();
         await runBackgroundPoll(adapters);
         expect(server.listRequests('GET /push/devices/:id/notifications')).toHaveLength(2);
-        expect(getStatus(getServices(adapters))).toBe('locked');
+        expect(getStatus(getServices(await getServerSelection(adapters).loadAdapters()))).toBe('locked');
         expect(server.listRequests('GET /dashboard')).toEqual([]);
     });
 });

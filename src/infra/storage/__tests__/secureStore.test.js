@@ -46,3 +46,13 @@ test('clears the item', async () => {
 
     expect(resetGenericPassword).toHaveBeenCalledWith({service});
 });
+
+test('each namespace has its own item', async () => {
+    setGenericPassword.mockResolvedValue({});
+
+    await Promise.all([secureStore.readValue('other'), secureStore.writeValue({}, 'other'), secureStore.clearValue('other')]);
+
+    for (const mock of [getGenericPassword, setGenericPassword, resetGenericPassword]) {
+        expect(mock.mock.lastCall.at(-1).service).toBe(`${service}.other`);
+    }
+});
