@@ -22,7 +22,7 @@ module.exports = {
         dev: {
             entry: [
                 '{devTools,preview,referenceApp}/index.js',
-                'native/{checkReleaseBundles,generateIcons}.js',
+                'native/{checkReleaseBundles,generateIcons,generateLicenses}.js',
                 'preview/public/serviceWorker.js',
                 'testing/countingReporter.js',
                 TEST_FILES,

@@ -34,6 +34,7 @@ export * from './schemas/playback.js';
 export * from './schemas/player.js';
 export * from './schemas/playlists.js';
 export * from './schemas/recovery.js';
+export * from './schemas/signup.js';
 export * from './schemas/reports.js';
 export * from './schemas/schedule.js';
 export * from './schemas/screens.js';

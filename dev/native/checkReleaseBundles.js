@@ -8,6 +8,7 @@ import {PROJECT_DIRECTORY} from '../paths.js';
 import {findForbiddenModules} from './bundleRules.js';
 import {resolveProjectPath} from './projectPaths.js';
 import {buildReleaseBundle} from './reactNativeCli.js';
+import {findUnlistedPackages} from './shippedPackages.js';
 
 // Only inlined in the bundles, which are never run.
 const API_URL = 'https://release-check.invalid';
@@ -34,9 +35,14 @@ async function checkBundle(platform, bundlePath) {
 
     const modulePaths = await listModulePaths(bundlePath);
     const forbiddenPaths = findForbiddenModules(modulePaths, platform);
+    const unlistedNames = findUnlistedPackages(modulePaths);
 
     if (forbiddenPaths.length > 0) {
         throw new Error(`The ${platform} release bundle must not contain these modules:\n${forbiddenPaths.join('\n')}`);
+    }
+
+    if (unlistedNames.length > 0) {
+        throw new Error(`licenses.json lacks these packages of the ${platform} release bundle: ${unlistedNames.join(', ')}`);
     }
 
     if (!(await readFile(bundlePath, 'utf8')).includes(API_URL)) {

@@ -168,6 +168,10 @@ function createRequestsByAccess({operator, ids, image, plays, invitationToken, r
             'OPTIONS /uploads': {},
             'OPTIONS *': {headers: {origin: 'http://localhost', 'access-control-request-method': 'GET'}},
             'POST /signup': {form: {displayName: name, email: `new-${credentials.email}`, password: credentials.password}},
+            'GET /privacy': {},
+            'POST /auth/signup': {
+                body: {displayName: name, email: `app-${credentials.email}`, password: credentials.password, locale: 'ro'},
+            },
             'POST /auth/login': {body: {...credentials, deviceName: name}},
             'POST /auth/request-password-reset': {body: {email: credentials.email}},
             'POST /auth/reset-password': {body: {token: resetToken, newPassword: credentials.password}},

@@ -1,5 +1,5 @@
-import {emailChangeSchema, MS_PER_DAY, passwordResetRequestSchema} from '@vitrina/contract';
-import {createId} from '../factories.js';
+import {emailChangeSchema, MS_PER_DAY, passwordResetRequestSchema, signupFieldsSchema} from '@vitrina/contract';
+import {buildUser, createId} from '../factories.js';
 import {HttpError, HttpResponse, parseInput} from '../httpError.js';
 
 export function createProfileRoutes({database, sessions, serverInfo, mails}) {
@@ -14,6 +14,20 @@ export function createProfileRoutes({database, sessions, serverInfo, mails}) {
     }
 
     return {
+        'POST /auth/signup': ({body}) => {
+            const fields = parseInput(signupFieldsSchema, body);
+
+            if (!serverInfo.isSignupEnabled) {
+                throw new HttpError('forbidden', {reason: 'signup_closed'});
+            }
+
+            if (!isEmailTaken(fields.email)) {
+                // This server has one account, which the new user joins.
+                database.users.push(buildUser({...fields, locale: body.locale}));
+            } else if (!database.users.some((user) => Object.keys(fields).every((name) => user[name] === fields[name]))) {
+                throw new HttpError('email_taken');
+            }
+        },
         'POST /auth/request-password-reset': ({body}) => {
             const {email} = parseInput(passwordResetRequestSchema, body);
 

@@ -18,9 +18,18 @@ export async function captureSignIn({openApp, users, harness}) {
 }
 
 export async function captureSignUp({openApp, harness}) {
-    const {page, capturePage} = await openApp();
+    const app = await openApp();
+    const {page, capturePage} = app;
     const signUpUrl = `${harness.server.url}/signup`;
 
+    await app.pressControls('sign-in-server');
+    await app.getByTestId('server-address').fill('ana@example.com');
+    await app.pressControls('server-submit');
+    await app.captureState('server');
+    await app.pressControls('server-back', 'sign-up-link');
+    await app.captureState('sign-up-app', 'sign-up');
+    await page.goto(`${harness.server.url}/privacy`);
+    await capturePage('privacy');
     await page.goto(signUpUrl);
     await capturePage('sign-up');
 
@@ -57,4 +66,7 @@ export async function captureSettings({openApp, users}) {
     await app.captureOverlay('change-password', 'settings-password');
     await app.captureOverlay('language-picker', 'settings-language');
     await app.captureOverlay('sign-out', 'sign-out');
+    await app.pressControls('settings-licenses');
+    await app.captureState('licenses');
+    await app.captureOverlay('license', 'license-Manrope');
 }

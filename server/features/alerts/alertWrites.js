@@ -3,7 +3,7 @@ import {createSystemActor} from '../../platform/commands/actors.js';
 import {runCommand} from '../../platform/commands/runCommand.js';
 import {LATEST_PLAYER_VERSION} from '../screens/latestPlayerVersion.js';
 
-const ALERT_RETENTION_MS = 90 * MS_PER_DAY;
+export const ALERT_RETENTION_MS = 90 * MS_PER_DAY;
 
 /** Runs an INSERT, UPDATE or DELETE on `alerts`, and records the Change. */
 export async function writeAlerts(command, statement, values) {

@@ -3,7 +3,7 @@ import {publishIds} from '../../platform/database/changeBus.js';
 import {createToken, hashToken} from '../../platform/http/tokens.js';
 
 const ACCESS_TOKEN_TTL_MS = MS_PER_HOUR;
-const REFRESH_TOKEN_TTL_MS = 90 * MS_PER_DAY;
+export const REFRESH_TOKEN_TTL_MS = 90 * MS_PER_DAY;
 const MAX_LISTED_SESSION_COUNT = 100;
 
 /** `columnValues` are access_token_hash, access_expires_at, refresh_token_hash and refresh_expires_at. */

@@ -3,8 +3,14 @@ export const MESSAGES = {
     en: {
         form: {title: 'Create your account', description: 'Run your screens, media and playlists from your phone.'},
         complete: {title: 'Your account is ready', description: 'Go back to the Vitrina app and sign in with your email and password.'},
-        closed: {title: 'Sign-up is closed', description: 'Ask your administrator for an account, then sign in to the Vitrina app.'},
+        closed: {
+            title: 'Sign-up is closed',
+            description:
+                "This server takes new users by invitation. Ask the owner of your business's account for an invitation link. For a new business, ask the server's administrator.",
+        },
         submit: 'Create account',
+        privacy: 'Privacy',
+        support: 'Support',
         signInHint: 'Already have an account? Sign in to the Vitrina app.',
         errors: {
             password_required: 'Choose a password.',
@@ -20,9 +26,12 @@ export const MESSAGES = {
         },
         closed: {
             title: 'Înregistrările sunt închise',
-            description: 'Cere-i administratorului un cont, apoi conectează-te în aplicația Vitrina.',
+            description:
+                'Pe acest server intri cu invitație. Cere-i proprietarului contului firmei un link de invitație. Pentru o firmă nouă, întreabă administratorul serverului.',
         },
         submit: 'Creează contul',
+        privacy: 'Confidențialitate',
+        support: 'Asistență',
         signInHint: 'Ai deja un cont? Conectează-te în aplicația Vitrina.',
         errors: {
             password_required: 'Alege o parolă.',
@@ -38,9 +47,12 @@ export const MESSAGES = {
         },
         closed: {
             title: 'A regisztráció nem érhető el',
-            description: 'Kérj fiókot a rendszergazdától, majd jelentkezz be a Vitrina alkalmazásba.',
+            description:
+                'Erre a szerverre meghívóval lehet regisztrálni. Kérj meghívólinket a cég fiókjának tulajdonosától. Új céghez a szerver rendszergazdájától kérj fiókot.',
         },
         submit: 'Fiók létrehozása',
+        privacy: 'Adatvédelem',
+        support: 'Segítség',
         signInHint: 'Már van fiókod? Jelentkezz be a Vitrina alkalmazásba.',
         errors: {
             password_required: 'Válassz jelszót.',

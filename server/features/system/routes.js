@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import {serverInfoSchema} from '@vitrina/contract';
 import {z} from 'zod';
 import {registerPageAssets} from '../../platform/pages/pages.js';
+import {registerPrivacyPage} from './privacy/routes.js';
 
 const {version: SERVER_VERSION} = JSON.parse(fs.readFileSync(new URL('../../package.json', import.meta.url), 'utf8'));
 
@@ -31,5 +32,6 @@ export async function registerSystemRoutes(app, {config: serverConfig, database,
     }));
 
     app.register(registerPageAssets);
+    app.register(async (pageApp) => registerPrivacyPage(pageApp, serverConfig));
     app.get('/openapi.json', {config, schema: {hide: true}}, async () => app.swagger());
 }

@@ -17,7 +17,7 @@ export function usePublicActions() {
         return serverInfo;
     }, [api, preferences]);
 
-    return {fetchServerInfo, requestPasswordReset: api.requestPasswordReset};
+    return {fetchServerInfo, signUp: api.signUp, requestPasswordReset: api.requestPasswordReset};
 }
 
 /** Returns the last known result of `GET /server-info`, or null, and fetches it again. */

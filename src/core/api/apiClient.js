@@ -87,6 +87,7 @@ export function createApiClient({sendRequest}) {
     return {
         getServerInfo: () => callApi('GET', '/server-info', {isAnonymous: true, schema: serverInfoSchema}),
         requestPasswordReset: (body) => callApi('POST', '/auth/request-password-reset', {body, isAnonymous: true}),
+        signUp: (body) => callApi('POST', '/auth/signup', {body, isAnonymous: true}),
         signIn: (body) => callApi('POST', '/auth/login', {body, isAnonymous: true, schema: sessionSchema}),
         refreshSession: (refreshToken, idempotencyKey) =>
             callApi('POST', '/auth/refresh', {body: {refreshToken}, idempotencyKey, isAnonymous: true, schema: sessionSchema}),

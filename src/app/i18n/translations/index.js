@@ -1,5 +1,6 @@
 /** The translations of each area, by locale. The name of the area is the first segment of its keys. */
 export const TRANSLATIONS = {
+    about: {en: require('./about/en.json'), ro: require('./about/ro.json'), hu: require('./about/hu.json')},
     activity: {en: require('./activity/en.json'), ro: require('./activity/ro.json'), hu: require('./activity/hu.json')},
     alerts: {en: require('./alerts/en.json'), ro: require('./alerts/ro.json'), hu: require('./alerts/hu.json')},
     auth: {en: require('./auth/en.json'), ro: require('./auth/ro.json'), hu: require('./auth/hu.json')},

@@ -1,18 +1,25 @@
-import {useErrorToast} from 'app/hooks';
 import {useServerSelection} from 'app/providers/ServerProvider';
 import {useAdapters} from 'app/providers/ServicesProvider';
+import {useServerLinks} from 'app/screens/about/useServerLinks';
 import {SignInScreen} from 'app/screens/auth/SignInScreen';
-import {useConnection, usePreference, usePublicActions, useSession} from 'app/store';
+import {useConnection, useLanguage, usePreference, usePublicActions, useServerInfo, useSession} from 'app/store';
 
 /** @param {{onUnlock?: () => Promise}} props The lock passes `onUnlock`, which opens the biometric prompt again. */
 export function SignInRoute({onUnlock}) {
     const {signIn, isExpired, sensorType} = useSession();
     const [lastEmail] = usePreference('lastEmail');
-    const {apiUrl, systemLinks} = useAdapters();
-    const {fetchServerInfo, requestPasswordReset} = usePublicActions();
+    const {apiUrl} = useAdapters();
+    const {fetchServerInfo, signUp, requestPasswordReset} = usePublicActions();
     const {defaultUrl, verifyServer, selectServer} = useServerSelection();
     const isOffline = useConnection().status === 'offline';
-    const showErrorToast = useErrorToast();
+    const serverInfo = useServerInfo();
+    const links = useServerLinks(serverInfo);
+    const locale = useLanguage();
+
+    async function signUpAndSignIn(fields) {
+        await signUp({...fields, locale});
+        await signIn({email: fields.email, password: fields.password});
+    }
 
     return (
         <SignInScreen
@@ -24,7 +31,9 @@ export function SignInRoute({onUnlock}) {
             onFetchServerInfo={fetchServerInfo}
             onRequestReset={requestPasswordReset}
             server={{apiUrl, defaultUrl, isOffline, isLocked: Boolean(onUnlock), onVerify: verifyServer, onSelect: selectServer}}
-            onSignUp={() => systemLinks.openUrl(`${apiUrl}/signup`).catch(showErrorToast)}
+            links={links}
+            isSignupClosed={serverInfo?.isSignupEnabled === false}
+            onSignUp={signUpAndSignIn}
         />
     );
 }

@@ -1,6 +1,8 @@
 import {resolveLocale} from '@vitrina/contract';
 import {useWriteAction} from 'app/hooks';
 import {useAdapters} from 'app/providers/ServicesProvider';
+import {LicensesScreen} from 'app/screens/about/LicensesScreen';
+import {useServerLinks} from 'app/screens/about/useServerLinks';
 import {useAlertMail} from 'app/screens/alerts/useAlertMail';
 import {PhonesScreen} from 'app/screens/settings/PhonesScreen';
 import {SettingsScreen} from 'app/screens/settings/SettingsScreen';
@@ -17,10 +19,12 @@ import {
 } from 'app/store';
 
 function SettingsRoute({navigation}) {
-    const {deviceInfo, systemLinks} = useAdapters();
+    const {apiUrl, deviceInfo, systemLinks} = useAdapters();
     const {updateUser, changePassword, changeEmail, cancelEmailChange, resendEmailConfirmation, updateNotificationPrefs} = useActions();
     const session = useSession();
-    const isMailEnabled = Boolean(useServerInfo()?.isMailEnabled);
+    const serverInfo = useServerInfo();
+    const links = useServerLinks(serverInfo);
+    const isMailEnabled = Boolean(serverInfo?.isMailEnabled);
     const {alertMail} = useAlertMail(isMailEnabled);
     const userResource = useResource('me');
     const prefsResource = useResource('notificationPrefs');
@@ -60,6 +64,7 @@ function SettingsRoute({navigation}) {
                 onChangeLanguage,
                 onChangeAppearance,
             }}
+            about={{apiUrl, links, onOpenLicenses: () => navigation.navigate('Licenses')}}
             refreshState={useRefresh(['me', 'notificationPrefs'])}
             loadError={[userResource, prefsResource].find(({data, error}) => !data && error)?.error}
             appVersion={deviceInfo.getAppVersion()}
@@ -83,7 +88,12 @@ function PhonesRoute({navigation}) {
     );
 }
 
+function LicensesRoute({navigation}) {
+    return <LicensesScreen onBack={navigation.goBack} />;
+}
+
 export const settingsRoutes = [
     {name: 'Settings', path: 'settings', component: SettingsRoute},
     {name: 'Phones', path: 'settings/phones', component: PhonesRoute},
+    {name: 'Licenses', path: 'settings/licenses', component: LicensesRoute},
 ];

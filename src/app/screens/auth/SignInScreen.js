@@ -5,8 +5,10 @@ import {useForm, useWriteAction} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {formatServerAddress} from 'core/servers/serverAddress';
 import {AuthLayout} from './AuthLayout';
+import {AuthLinks} from './AuthLinks';
 import {ForgotPasswordScreen} from './ForgotPasswordScreen';
 import {ServerScreen} from './ServerScreen';
+import {SignUpScreen} from './SignUpScreen';
 import {UnlockButton} from './UnlockButton';
 
 /**
@@ -16,7 +18,9 @@ import {UnlockButton} from './UnlockButton';
  * @param {?string} props.sensorType
  * @param {() => Promise} [props.onUnlock] Defined while a session is locked.
  * @param {(credentials: object) => Promise} props.onSignIn
- * @param {() => Promise} props.onSignUp
+ * @param {(fields: object) => Promise} props.onSignUp
+ * @param {boolean} props.isSignupClosed
+ * @param {object[]} props.links The result of `useServerLinks`.
  * @param {() => Promise<{isMailEnabled: boolean}>} props.onFetchServerInfo
  * @param {(request: {email: string}) => Promise} props.onRequestReset
  * @param {object} props.server The props of ServerScreen.
@@ -30,6 +34,8 @@ export function SignInScreen({
     onSignUp,
     onFetchServerInfo,
     onRequestReset,
+    isSignupClosed,
+    links,
     server,
 }) {
     const {t} = useTranslation();
@@ -41,9 +47,10 @@ export function SignInScreen({
         setRecoveryView((await onFetchServerInfo()).isMailEnabled ? 'form' : 'hint'),
     );
 
-    function closeRecovery(email) {
+    function closeSubpage(email) {
         form.setValue('email', email);
         setRecoveryView(null);
+        setSubpage(null);
     }
 
     // These are not routes, because the lock shows Sign-in outside the navigator.
@@ -51,8 +58,20 @@ export function SignInScreen({
         return <ServerScreen {...server} onBack={() => setSubpage(null)} />;
     }
 
+    if (subpage === 'signUp') {
+        return (
+            <SignUpScreen
+                isClosed={isSignupClosed}
+                initialEmail={form.values.email}
+                links={<AuthLinks links={links} />}
+                onSignUp={onSignUp}
+                onBack={closeSubpage}
+            />
+        );
+    }
+
     if (recoveryView === 'form') {
-        return <ForgotPasswordScreen initialEmail={form.values.email} onRequestReset={onRequestReset} onBack={closeRecovery} />;
+        return <ForgotPasswordScreen initialEmail={form.values.email} onRequestReset={onRequestReset} onBack={closeSubpage} />;
     }
 
     return (
@@ -118,18 +137,19 @@ export function SignInScreen({
                         testID="sign-in-forgot"
                     />
                 )}
-                <Row wrap gap="none" justify="center">
-                    <Text color="textSecondary">{t('auth.noAccount')}</Text>
-                    <Button variant="link" role="link" label={t('auth.signUp')} onPress={onSignUp} testID="sign-up-link" />
-                </Row>
-                <Button
-                    small
-                    variant="link"
-                    color="textSecondary"
-                    label={t('auth.server.title')}
-                    onPress={() => setSubpage('server')}
-                    testID="sign-in-server"
-                />
+                <Stack gap="none">
+                    <Row wrap gap="none" justify="center">
+                        <Text color="textSecondary">{t('auth.noAccount')}</Text>
+                        <Button
+                            variant="link"
+                            role="link"
+                            label={t('auth.signUp')}
+                            onPress={() => setSubpage('signUp')}
+                            testID="sign-up-link"
+                        />
+                    </Row>
+                    <AuthLinks links={[{name: 'server', label: t('auth.server.title'), onPress: () => setSubpage('server')}, ...links]} />
+                </Stack>
             </Stack>
         </AuthLayout>
     );

@@ -2,6 +2,7 @@ import {faRightFromBracket} from '@fortawesome/free-solid-svg-icons/faRightFromB
 import {Button, ListRow, Notice, Page, RowGroup, Text} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {getErrorMessage, useTranslation} from 'app/i18n';
+import {AboutSection} from 'app/screens/about/AboutSection';
 import {isFailedCapture, isOutgoing} from 'core/uploads/upload';
 import {AccountCard} from './AccountCard';
 import {DisplaySection} from './DisplaySection';
@@ -11,7 +12,7 @@ import {SecuritySection} from './SecuritySection';
 /**
  * The device's own settings and sign-out work without the server's data.
  *
- * @param {object} props `account`, `notifications`, `security` and `display` hold the props of their sections.
+ * @param {object} props `account`, `notifications`, `security`, `display` and `about` hold the props of their sections.
  * @param {Refresh} props.refreshState
  * @param {?Error} props.loadError Why the user or the notification preferences are missing.
  * @param {object[]} props.uploads The user's upload queue.
@@ -21,6 +22,7 @@ export function SettingsScreen({
     notifications,
     security,
     display,
+    about,
     refreshState,
     loadError,
     appVersion,
@@ -72,6 +74,7 @@ export function SettingsScreen({
             <NotificationsSection {...notifications} />
             <SecuritySection {...security} />
             <DisplaySection {...display} />
+            <AboutSection {...about} />
             <Button
                 variant="outline"
                 color="error"
