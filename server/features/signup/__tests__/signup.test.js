@@ -28,7 +28,7 @@ test('sign-up is closed by default', async (context) => {
 
     const html = String(await closedServer.anonymous.get('/signup'));
 
-    assert.match(html, /Ask your administrator/);
+    assert.match(html, /for an invitation link/);
     assert.doesNotMatch(html, /<form/);
     assert.equal((await submitForm(FIELDS, {client: closedServer.anonymous})).status, 403);
     assert.deepEqual(await closedServer.database.queryRows('SELECT FROM accounts'), []);
