@@ -50,6 +50,7 @@ export const MEDIA_FAILURE_CODES = Object.freeze([
     'file_corrupt',
     'unsupported_codec',
     'image_too_large',
+    'file_too_complex',
     'document_encrypted',
     'document_too_long',
     'video_unavailable',

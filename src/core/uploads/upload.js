@@ -41,7 +41,7 @@ export const uploadSchema = z.object({
 });
 
 const PERMANENT_ERROR_CODES = ['file_missing', 'file_too_large', 'office_file', 'unsupported_media_type'];
-const PERMANENT_FAILURE_CODES = ['file_corrupt', 'unsupported_codec', 'image_too_large'];
+const PERMANENT_FAILURE_CODES = ['file_corrupt', 'unsupported_codec', 'image_too_large', 'document_encrypted', 'document_too_long'];
 
 export const isReplacement = ({replacedSizeBytes}) => replacedSizeBytes !== null;
 export const isResumable = ({sizeBytes}) => sizeBytes > CHUNK_BYTES;

@@ -1,13 +1,16 @@
 import assert from 'node:assert/strict';
+import fs from 'node:fs/promises';
 import {after, test} from 'node:test';
 import {LIMITS} from '@vitrina/contract';
 import {assertApiError} from '../../../testing/apiClient.js';
 import {assertFields} from '../../../testing/assertFields.js';
 import {decodeImage, readColorName} from '../../../testing/pixels.js';
+import {runWithTemporaryPath} from '../../../testing/temporaryPath.js';
 import {createDocument, createTestDocument} from '../../../testing/testDocuments.js';
 import {createTestImage, createUploadForm, uploadTestFile, waitUntilProcessed} from '../../../testing/testMedia.js';
 import {pairTestPlayer} from '../../../testing/testPlayer.js';
 import {startTestServer} from '../../../testing/testServer.js';
+import {runDocumentProcess} from '../conversion/documents/documentConverter.js';
 
 const server = await startTestServer();
 const operator = await server.createOperator();
@@ -91,4 +94,22 @@ for (const [failureCode, createBytes] of FAILURES) {
 
         assertFields(item, {type: 'document', status: 'failed', failureCode, pageCount: null, sizeBytes: 0});
     });
+}
+
+/** The picture takes 4 bytes a pixel once it is decoded. */
+function drawBlackPicture(pdf, sidePixels) {
+    const picture = pdf.ref({Subtype: 'Image', Width: sidePixels, Height: sidePixels, BitsPerComponent: 1, ColorSpace: 'DeviceGray'});
+
+    picture.end(Buffer.alloc(sidePixels ** 2 / 8));
+    pdf.addPage({size: [160, 90]}).addContent('160 0 0 90 0 0 cm /Picture Do').page.xobjects.Picture = picture;
+}
+
+for (const limits of [{maxMemoryMb: 300}, {timeoutMs: 50}]) {
+    test(`a PDF that exceeds ${Object.keys(limits)} fails as file_too_complex, and gives no blank page`, () =>
+        runWithTemporaryPath('poster.pdf', async (sourcePath) => {
+            const outputs = [{kind: 'primary', page: 1, path: `${sourcePath}.jpg`}];
+
+            await fs.writeFile(sourcePath, await createDocument((pdf) => drawBlackPicture(pdf, 12_000)));
+            await assert.rejects(runDocumentProcess({sourcePath}, outputs, limits), {code: 'file_too_complex'});
+        }));
 }

@@ -17,8 +17,8 @@ async function assertPoolWorks() {
     assert.equal((await sharp(copy).metadata()).width, 32);
 }
 
-test('a task that exceeds maxMemoryMb fails as image_too_large, and the next one runs', async () => {
-    await assert.rejects(runImageTask('encodeJpegCopies', [progressiveJpeg, [480]], {maxMemoryMb: 180}), {code: 'image_too_large'});
+test('a task that exceeds maxMemoryMb fails as file_too_complex, and the next one runs', async () => {
+    await assert.rejects(runImageTask('encodeJpegCopies', [progressiveJpeg, [480]], {maxMemoryMb: 180}), {code: 'file_too_complex'});
     await assertPoolWorks();
 });
 

@@ -18,7 +18,8 @@ export const COMMAND_NOT_FOUND_EXIT_CODE = 127;
  * @param {number} [options.timeoutMs] Afterwards the command is killed, and the call rejects with a ConversionError.
  * @param {BufferEncoding} [options.encoding] Of the output. 'latin1' keeps every byte.
  * @param {(text: string) => void} [options.onStdout]
- * @returns {Promise<{exitCode: number, stdout: string, stderr: string}>} Rejects when the command was killed. Long output keeps its end.
+ * @returns {Promise<{exitCode: number, stdout: string, stderr: string}>} Long output keeps its end. When the command was killed, rejects
+ *     with an error that has `signalName`.
  */
 export async function runChildProcess(commandLine, signal, {maxMemoryMb, timeoutMs, encoding = 'utf8', onStdout = () => {}} = {}) {
     const limitScript = maxMemoryMb ? `ulimit -d ${maxMemoryMb * 1_024}; ` : '';
@@ -47,11 +48,11 @@ export async function runChildProcess(commandLine, signal, {maxMemoryMb, timeout
     signal?.throwIfAborted();
 
     if (timeoutSignal?.aborted) {
-        throw new ConversionError('processing_failed', `${commandLine[0]} exceeded its timeout of ${timeoutMs} ms`);
+        throw new ConversionError('file_too_complex', `${commandLine[0]} exceeded its timeout of ${timeoutMs} ms`);
     }
 
     if (signalName) {
-        throw new Error(`${commandLine.join(' ')} was killed by ${signalName}`);
+        throw Object.assign(new Error(`${commandLine.join(' ')} was killed by ${signalName}`), {signalName});
     }
 
     return {exitCode, ...output};

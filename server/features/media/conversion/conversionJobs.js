@@ -102,7 +102,7 @@ export function registerConversionJobs(context) {
             const job = {conversionId, controller};
             const shutdownListener = addAbortListener(shutdownSignal, () => controller.abort());
             const timer = setTimeout(
-                () => controller.abort(new ConversionError('processing_failed', `${taskName} exceeded its timeout of ${timeoutMs} ms`)),
+                () => controller.abort(new ConversionError('file_too_complex', `${taskName} exceeded its timeout of ${timeoutMs} ms`)),
                 timeoutMs,
             );
 

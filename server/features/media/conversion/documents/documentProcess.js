@@ -1,8 +1,11 @@
 // The entry point of the child process that reads one PDF. Its argument and its last line of output are JSON.
 import {ConversionError} from '../conversionError.js';
 import {openDocument, renderPages} from './documentRendering.js';
+import {startMemoryWatchdog} from './memoryWatchdog.js';
 
-const {sourcePath, outputs} = JSON.parse(process.argv[2]);
+const {sourcePath, outputs, maxMemoryMb} = JSON.parse(process.argv[2]);
+
+startMemoryWatchdog(maxMemoryMb);
 
 try {
     const pdf = await openDocument(sourcePath);

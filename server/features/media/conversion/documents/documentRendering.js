@@ -8,9 +8,14 @@ import {ENCODER_OPTIONS, limitSize, openImage, THUMBNAIL_SIZE} from '../images/i
 // A page fits a 4K panel of its own orientation, so that no screen enlarges it.
 const LONG_SIDE_PIXELS = 3_840;
 const SHORT_SIDE_PIXELS = 2_160;
+const ALLOCATION_ERROR = /Create skia surface failed|allocation failed|Invalid (typed )?array length/;
 const PACKAGE_DIRECTORY = fileURLToPath(new URL('.', import.meta.resolve('pdfjs-dist/package.json')));
 
 function throwDocumentError(error) {
+    if (ALLOCATION_ERROR.test(error.message)) {
+        throw new ConversionError('file_too_complex', error.message);
+    }
+
     throw new ConversionError(error.name === 'PasswordException' ? 'document_encrypted' : 'file_corrupt', error.message);
 }
 

@@ -33,7 +33,7 @@ function watchMemory(maxMemoryMb) {
         if (memoryMb > maxMemoryMb) {
             clearInterval(timer);
             process.send({
-                error: {failureCode: 'image_too_large', message: `Decoding must take at most ${maxMemoryMb} MB, got ${memoryMb}`},
+                error: {failureCode: 'file_too_complex', message: `Decoding must take at most ${maxMemoryMb} MB, got ${memoryMb}`},
             });
         }
     }, MEMORY_CHECK_INTERVAL_MS);

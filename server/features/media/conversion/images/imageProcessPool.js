@@ -88,7 +88,7 @@ function requestReply(child, request) {
  *
  * @param {string} taskName
  * @param {unknown[]} taskArguments
- * @param {{signal?: AbortSignal, maxMemoryMb?: number}} [options] With more resident memory, the task fails with `image_too_large`.
+ * @param {{signal?: AbortSignal, maxMemoryMb?: number}} [options] With more resident memory, the task fails with `file_too_complex`.
  */
 export async function runImageTask(taskName, taskArguments, {signal, maxMemoryMb = MAX_MEMORY_MB} = {}) {
     signal?.throwIfAborted();

@@ -21,6 +21,7 @@ test('Media detail pages through a PDF, and stops at its ends', async () => {
 test.each([
     ['document_encrypted', /needs a password/],
     ['document_too_long', /more than 100 pages/],
+    ['file_too_complex', /more time or memory/],
 ])('a PDF that failed with %s shows its reason', async (failureCode, expectedText) => {
     const media = buildMedia({type: 'document', status: 'failed', failureCode});
 
