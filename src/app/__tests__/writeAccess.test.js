@@ -1,7 +1,11 @@
 import {screen} from '@testing-library/react-native';
+import {DENIAL_REASONS} from '@vitrina/contract';
+import {TRANSLATIONS} from 'app/i18n/translations';
 import {buildAlert, buildFolder, buildMedia, buildPlaylist, buildScreen, buildUser} from '../../../dev/inMemoryServer';
 import {renderApp, runAndFlush} from '../../../dev/testing/renderApp';
 import {enterText, pressControl} from './interactions';
+
+const DENIAL_TEXTS = DENIAL_REASONS.map((reason) => TRANSLATIONS.errors.en.denials[reason]);
 
 const menus = buildFolder({name: 'Menus'});
 const offers = buildFolder({name: 'Offers'});
@@ -101,12 +105,34 @@ async function performSteps(steps) {
     return null;
 }
 
-describe('a viewer', () => {
-    test.each(ACCOUNT_WRITES)('is told that there is no permission to %s', async (description, steps) => {
-        await renderApp({data: {...data, users: [buildUser({role: 'viewer'})]}});
+/** Resolves to true at the first control that is hidden, denied or read-only, and to false at an editable field or the end. */
+async function isDeniedBeforeInput(steps) {
+    for (const step of steps) {
+        if (Array.isArray(step)) {
+            return screen.getByTestId(step[0]).props.editable === false;
+        }
 
-        expect(await performSteps(steps)).toBeNull();
-        expect(screen.getByText("You don't have permission for this.")).toBeOnTheScreen();
+        const control = screen.queryByTestId(step);
+
+        if (!control || DENIAL_TEXTS.includes(control.props.accessibilityHint)) {
+            return true;
+        }
+
+        await pressControl(step);
+    }
+
+    return false;
+}
+
+describe.each([
+    ['viewer', ACCOUNT_WRITES],
+    ['editor', ACCOUNT_WRITES.filter(([description]) => /pair|sound|restart|settings|orientation|player/.test(description))],
+])('the role %s', (role, writes) => {
+    test.each(writes)('is stopped before any form or confirmation to %s', async (description, steps) => {
+        await renderApp({data: {...data, users: [buildUser({role, isOwner: false})]}});
+
+        expect(await isDeniedBeforeInput(steps)).toBe(true);
+        expect(screen.queryByTestId('dialog')).toBeNull();
     });
 });
 

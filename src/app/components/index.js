@@ -23,6 +23,7 @@ export {SelectionBar} from './controls/SelectionBar';
 export {TextField} from './controls/TextField';
 export {Tile} from './controls/Tile';
 export {Touchable} from './controls/Touchable';
+export {DenialNotice} from './feedback/DenialNotice';
 export {EmptyState, NoSearchResults} from './feedback/EmptyState';
 export {ErrorBoundary} from './feedback/ErrorBoundary';
 export {LoadFallback} from './feedback/LoadFallback';

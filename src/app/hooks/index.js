@@ -1,7 +1,7 @@
 export {useAndroidBack} from './useAndroidBack';
 export {useCheckedIds} from './useCheckedIds';
 export {useForm} from './useForm';
-export {useIsDisabled} from './useIsDisabled';
+export {useIsDisabled, WritePermissionContext} from './useIsDisabled';
 export {useMeasuredWidth} from './useMeasuredWidth';
 export {useMoveActions} from './useMoveActions';
 export {useNow} from './useNow';

@@ -1,11 +1,23 @@
 import {createContext, useContext} from 'react';
+import {useDenialReason} from './usePermission';
 
 /** True while the device is offline. A context costs each control less than a store subscription. */
 export const IsOfflineContext = createContext(false);
 
-/** Returns true for a control that is `disabled`, or that is a write while the device is offline. */
-export function useIsDisabled({disabled, isWrite}) {
-    const isOffline = useContext(IsOfflineContext);
+/** The Permission of each `isWrite` control below that names none, or null for any user. By default, a viewer is denied. */
+export const WritePermissionContext = createContext('media.create');
 
-    return Boolean(disabled || (isWrite && isOffline));
+/** Returns why the user may not use a control with these props, or null. */
+export function useControlDenialReason({isWrite, permission}) {
+    const writePermission = useContext(WritePermissionContext);
+
+    return useDenialReason(isWrite && permission === undefined ? writePermission : permission);
+}
+
+/** Returns true for a control that is `disabled`, that is denied to the user, or that is a write while the device is offline. */
+export function useIsDisabled({disabled, isWrite, permission}) {
+    const isOffline = useContext(IsOfflineContext);
+    const denialReason = useControlDenialReason({isWrite, permission});
+
+    return Boolean(disabled || denialReason || (isWrite && isOffline));
 }

@@ -1,9 +1,10 @@
 import {DarkTheme, DefaultTheme, NavigationContainer, useIsFocused} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useMemo} from 'react';
+import {useContext, useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {ErrorBoundary, IsPageFocusedContext} from 'app/components';
+import {WritePermissionContext} from 'app/hooks';
 import {BatchedRecordUpdates, useSession} from 'app/store';
 import {useTheme} from 'app/theme';
 import {LINKING} from './linking';
@@ -12,14 +13,18 @@ import {SignedInEffects} from './SignedInEffects';
 
 const Stack = createNativeStackNavigator();
 
-function RouteLayout({navigation, children}) {
+function RouteLayout({navigation, route, children}) {
     const isFocused = useIsFocused();
+    const defaultPermission = useContext(WritePermissionContext);
+    const {writePermission = defaultPermission} = SIGNED_IN_ROUTES.find(({name}) => name === route.name) ?? {};
 
     return (
         <IsPageFocusedContext value={isFocused}>
             <BatchedRecordUpdates isEnabled={!isFocused}>
                 <SafeAreaView edges={['left', 'right']} style={styles.route}>
-                    <ErrorBoundary onRecover={() => navigation.canGoBack() && navigation.popToTop()}>{children}</ErrorBoundary>
+                    <ErrorBoundary onRecover={() => navigation.canGoBack() && navigation.popToTop()}>
+                        <WritePermissionContext value={writePermission}>{children}</WritePermissionContext>
+                    </ErrorBoundary>
                 </SafeAreaView>
             </BatchedRecordUpdates>
         </IsPageFocusedContext>

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {Layer} from 'app/components';
+import {WritePermissionContext} from 'app/hooks';
 import {OverlayProvider} from 'app/providers/OverlayProvider';
 import {useSession} from 'app/store';
 import {AppNavigator} from './AppNavigator';
@@ -42,9 +43,11 @@ export function SessionGate() {
                 </Layer>
             )}
             {isLocked && (
-                <OverlayProvider>
-                    <SessionLock />
-                </OverlayProvider>
+                <WritePermissionContext value={null}>
+                    <OverlayProvider>
+                        <SessionLock />
+                    </OverlayProvider>
+                </WritePermissionContext>
             )}
         </>
     );

@@ -53,7 +53,7 @@ export function useAvailableBytes() {
 }
 
 /**
- * Returns a function for event handlers that returns `{userId, isViewer, availableBytes}`. `availableBytes` allows for the queued files,
+ * Returns a function for event handlers that returns `{userId, availableBytes}`. `availableBytes` allows for the queued files,
  * and is null until the user has loaded.
  */
 export function useUploadAccessGetter() {
@@ -64,6 +64,6 @@ export function useUploadAccessGetter() {
         const user = store.resources.me.loader.state.getValue().data;
         const availableBytes = user && computeAvailableBytes(user, userUploads.getValue().filter(isOutgoing));
 
-        return {userId: store.userId, isViewer: user?.role === 'viewer', availableBytes};
+        return {userId: store.userId, availableBytes};
     }, [store, userUploads]);
 }

@@ -28,9 +28,23 @@ const DISABLED_VARIANT = {content: 'textDisabled', fill: 'surfaceInset'};
  * @param {boolean} [props.small] Caption-sized text, for use inside a row.
  * @param {boolean} [props.fill] Shares a `<Row wrap>` equally with its siblings, and takes a whole line when the row is narrow.
  */
-export function Button({label, onPress, variant = 'primary', color, icon, busy, small, fill, disabled, isWrite, style, ...touchableProps}) {
+export function Button({
+    label,
+    onPress,
+    variant = 'primary',
+    color,
+    icon,
+    busy,
+    small,
+    fill,
+    disabled,
+    isWrite,
+    permission,
+    style,
+    ...touchableProps
+}) {
     const {colors} = useTheme();
-    const isDisabled = useIsDisabled({disabled, isWrite});
+    const isDisabled = useIsDisabled({disabled, isWrite, permission});
     const handlePress = useSingleFlight(onPress);
     const palette = isDisabled ? DISABLED_VARIANT : {...VARIANTS[variant], ...(color && {content: color})};
     const shapeStyle =
@@ -43,6 +57,8 @@ export function Button({label, onPress, variant = 'primary', color, icon, busy, 
             {...touchableProps}
             onPress={handlePress}
             disabled={isDisabled || busy}
+            isWrite={isWrite}
+            permission={permission}
             aria-busy={busy}
             style={[styles.button, shapeStyle, fill && styles.fill, style]}>
             {busy && <ActivityIndicator aria-hidden color={colors[palette.content]} />}

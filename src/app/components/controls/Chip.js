@@ -16,9 +16,9 @@ import {getChoiceProps, Touchable} from './Touchable';
  * @param {IconDefinition} [props.icon]
  * @param {IconDefinition} [props.trailingIcon]
  */
-export function Chip({label, selected, tone, icon, trailingIcon, disabled, isWrite, style, ...touchableProps}) {
+export function Chip({label, selected, tone, icon, trailingIcon, disabled, isWrite, permission, style, ...touchableProps}) {
     const styles = useStyles();
-    const isDisabled = useIsDisabled({disabled, isWrite});
+    const isDisabled = useIsDisabled({disabled, isWrite, permission});
     const color = selected ? 'textInverse' : (TONES[tone]?.color ?? 'textPrimary');
 
     return (
@@ -26,6 +26,8 @@ export function Chip({label, selected, tone, icon, trailingIcon, disabled, isWri
             {...getChoiceProps(selected)}
             {...touchableProps}
             disabled={isDisabled}
+            isWrite={isWrite}
+            permission={permission}
             style={[styles.target, isDisabled && styles.disabled, style]}>
             <View style={[styles.pill, selected && styles.selected]}>
                 {tone && <Dot color={color} />}

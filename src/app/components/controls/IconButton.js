@@ -30,12 +30,13 @@ export function IconButton({
     busy,
     disabled,
     isWrite,
+    permission,
     style,
     ...touchableProps
 }) {
     const styles = useStyles();
     const {colors} = useTheme();
-    const isDisabled = useIsDisabled({disabled, isWrite});
+    const isDisabled = useIsDisabled({disabled, isWrite, permission});
     const handlePress = useSingleFlight(onPress);
     const badgeText = badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount;
 
@@ -45,6 +46,8 @@ export function IconButton({
             aria-label={badgeCount > 0 ? `${label}, ${badgeText}` : label}
             aria-busy={busy}
             disabled={isDisabled || busy}
+            isWrite={isWrite}
+            permission={permission}
             onPress={handlePress}
             style={[styles.button, style]}>
             {busy ? (

@@ -11,9 +11,9 @@ import {getChoiceProps, Touchable} from './Touchable';
  * @param {*} props.value
  * @param {(value: *) => void} props.onChange
  */
-export function SegmentedControl({label, options, value, onChange, disabled, isWrite, testID}) {
+export function SegmentedControl({label, options, value, onChange, disabled, isWrite, permission, testID}) {
     const styles = useStyles();
-    const isDisabled = useIsDisabled({disabled, isWrite});
+    const isDisabled = useIsDisabled({disabled, isWrite, permission});
 
     return (
         <View role="radiogroup" aria-label={label} testID={testID} style={[styles.track, isDisabled && styles.disabled]}>
@@ -23,6 +23,8 @@ export function SegmentedControl({label, options, value, onChange, disabled, isW
                     {...getChoiceProps(option.value === value)}
                     onPress={() => onChange(option.value)}
                     disabled={isDisabled}
+                    isWrite={isWrite}
+                    permission={permission}
                     testID={`${testID}-${option.value}`}
                     style={[styles.segment, option.value === value && styles.selected]}>
                     <Text variant="captionStrong" color={option.value === value ? 'textPrimary' : 'textSecondary'} align="center">

@@ -17,9 +17,9 @@ import {Touchable} from './Touchable';
  * @param {ReactNode} [props.leading] A small Thumbnail or an Icon.
  * @param {() => void} props.onPress
  */
-export function SelectField({value, strong, detail, leading, onPress, disabled, isWrite, ...fieldProps}) {
+export function SelectField({value, strong, detail, leading, onPress, disabled, isWrite, permission, ...fieldProps}) {
     const styles = useFieldStyles();
-    const isDisabled = useIsDisabled({disabled, isWrite});
+    const isDisabled = useIsDisabled({disabled, isWrite, permission});
 
     return (
         <Field {...fieldProps}>
@@ -27,6 +27,8 @@ export function SelectField({value, strong, detail, leading, onPress, disabled, 
                 aria-label={[fieldProps.label, value, detail].filter(Boolean).join(', ')}
                 onPress={onPress}
                 disabled={isDisabled}
+                isWrite={isWrite}
+                permission={permission}
                 testID={fieldProps.testID}
                 style={[styles.box, styles.padded, fieldProps.error && styles.invalid]}>
                 {leading}

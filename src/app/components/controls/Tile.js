@@ -17,10 +17,10 @@ import {getChoiceProps} from './Touchable';
  * @param {ReactNode} [props.children] A drawing in place of `icon`.
  * @param {boolean} [props.selected] Makes it a radio button.
  */
-export function Tile({label, icon, color, busy, selected, disabled, isWrite, style, children, ...touchableProps}) {
+export function Tile({label, icon, color, busy, selected, disabled, isWrite, permission, style, children, ...touchableProps}) {
     const styles = useStyles();
     const {colors} = useTheme();
-    const isDisabled = useIsDisabled({disabled, isWrite});
+    const isDisabled = useIsDisabled({disabled, isWrite, permission});
 
     return (
         <Card
@@ -28,6 +28,8 @@ export function Tile({label, icon, color, busy, selected, disabled, isWrite, sty
             {...touchableProps}
             padded={false}
             disabled={isDisabled}
+            isWrite={isWrite}
+            permission={permission}
             style={[styles.tile, selected && styles.selected, isDisabled && styles.disabled, style]}>
             {busy && <ActivityIndicator aria-hidden color={colors.textPrimary} />}
             {icon && !busy && <Icon icon={icon} size={20} color={color ?? 'accent'} />}

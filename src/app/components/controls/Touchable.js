@@ -1,16 +1,42 @@
 import {Pressable, StyleSheet} from 'react-native';
-import {useIsDisabled} from 'app/hooks/useIsDisabled';
+import {useControlDenialReason, useIsDisabled} from 'app/hooks/useIsDisabled';
+import {useOverlays} from 'app/hooks/useOverlays';
+import {useTranslation} from 'app/i18n';
+
+/** Takes a press only to show the reason. */
+function DeniedPressable({denialReason, ...pressableProps}) {
+    const {t} = useTranslation();
+    const {showToast} = useOverlays();
+    const message = t(`errors.denials.${denialReason}`);
+
+    return <Pressable {...pressableProps} accessibilityHint={message} onPress={() => showToast({message})} onLongPress={undefined} />;
+}
 
 /**
  * The base of every control: a Pressable with a role and pressed feedback. Also takes Pressable's props.
  *
  * @param {object} props
  * @param {() => void} props.onPress Called with no arguments.
- * @param {boolean} [props.isWrite] Disables the control while the device is offline.
+ * @param {boolean} [props.isWrite] Disables the control while the device is offline, and for a user without its permission.
+ * @param {?Permission} [props.permission] Replaces that of WritePermissionContext, and also applies without `isWrite`. Null permits any user.
  * @param {object} [props.pressedStyle] Replaces the default, which dims the control.
  */
-export function Touchable({role = 'button', onPress, disabled, isWrite, style, pressedStyle = styles.pressed, ...pressableProps}) {
-    const isDisabled = useIsDisabled({disabled, isWrite});
+export function Touchable({
+    role = 'button',
+    onPress,
+    disabled,
+    isWrite,
+    permission,
+    style,
+    pressedStyle = styles.pressed,
+    ...pressableProps
+}) {
+    const isDisabled = useIsDisabled({disabled, isWrite, permission});
+    const denialReason = useControlDenialReason({isWrite, permission});
+
+    if (denialReason) {
+        return <DeniedPressable {...pressableProps} role={role} denialReason={denialReason} style={style} />;
+    }
 
     return (
         <Pressable

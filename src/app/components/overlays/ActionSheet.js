@@ -1,9 +1,12 @@
-import {useIsDisabled} from 'app/hooks/useIsDisabled';
+import {useControlDenialReason, useIsDisabled} from 'app/hooks/useIsDisabled';
+import {useTranslation} from 'app/i18n';
 import {IconTile} from '../basics/Icon';
 import {ListRow} from '../rows/ListRow';
 import {Sheet} from './Sheet';
 
 function ActionRow({value, icon, destructive, onSelect, ...rowProps}) {
+    const {t} = useTranslation();
+    const denialReason = useControlDenialReason(rowProps);
     const isDisabled = useIsDisabled(rowProps);
     const tone = destructive ? 'error' : 'info';
 
@@ -12,6 +15,7 @@ function ActionRow({value, icon, destructive, onSelect, ...rowProps}) {
             strong
             testID={`action-${value}`}
             {...rowProps}
+            description={denialReason ? t(`errors.denials.${denialReason}`) : rowProps.description}
             color={destructive ? 'error' : undefined}
             leading={icon && <IconTile icon={icon} tone={isDisabled ? 'neutral' : tone} />}
             chevron="none"
@@ -24,7 +28,7 @@ function ActionRow({value, icon, destructive, onSelect, ...rowProps}) {
  * Also takes Sheet's props. An action's testID defaults to `action-<value>`. Give a disabled action its reason as `description`.
  *
  * @param {object} props
- * @param {Array<{value: string, label: string, icon?: IconDefinition, description?: string, destructive?: boolean, disabled?: boolean, isWrite?: boolean}>} props.actions
+ * @param {Array<{value: string, label: string, icon?: IconDefinition, description?: string, destructive?: boolean, disabled?: boolean, isWrite?: boolean, permission?: ?Permission}>} props.actions
  */
 export function ActionSheet({actions, onClose, ...sheetProps}) {
     return (

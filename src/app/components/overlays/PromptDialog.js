@@ -20,6 +20,7 @@ import {Dialog} from './Dialog';
  * @param {string} [props.confirmLabel] Defaults to "Save".
  * @param {(value: *) => Promise} [props.onSubmit] A write. When it rejects, the dialog stays open with its text and shows the error.
  * @param {object} [props.inputProps] Further TextField props.
+ * @param {?Permission} [props.permission] That of the confirm button.
  */
 export function PromptDialog({
     title,
@@ -32,6 +33,7 @@ export function PromptDialog({
     confirmLabel,
     onSubmit,
     inputProps,
+    permission,
     onClose,
 }) {
     const {t} = useTranslation();
@@ -48,6 +50,7 @@ export function PromptDialog({
         onPress: form.submit,
         busy: form.isSubmitting,
         isWrite: Boolean(onSubmit),
+        permission,
     };
 
     return (

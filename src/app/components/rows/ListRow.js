@@ -51,11 +51,12 @@ export function ListRow({
     highlighted,
     disabled,
     isWrite,
+    permission,
     children,
     ...containerProps
 }) {
     const styles = useStyles();
-    const isDisabled = useIsDisabled({disabled, isWrite});
+    const isDisabled = useIsDisabled({disabled, isWrite, permission});
     const isPressable = Boolean(containerProps.onPress);
     const Container = isPressable ? Touchable : View;
     const Label = numberOfLines ? NameText : Text;
@@ -89,7 +90,7 @@ export function ListRow({
     const content = (
         <Container
             {...containerProps}
-            {...(isPressable && {disabled: isDisabled, pressedStyle: styles.pressed, 'aria-current': highlighted})}
+            {...(isPressable && {disabled: isDisabled, isWrite, permission, pressedStyle: styles.pressed, 'aria-current': highlighted})}
             style={[styles.content, actions ? styles.contentBeforeActions : highlightStyle]}>
             {leading}
             {texts}

@@ -28,4 +28,4 @@ function AlertsRoute({navigation}) {
     );
 }
 
-export const alertRoutes = [{name: 'Alerts', path: 'alerts', component: AlertsRoute}];
+export const alertRoutes = [{name: 'Alerts', path: 'alerts', component: AlertsRoute, writePermission: null}];

@@ -16,6 +16,7 @@ import {webPageRoutes} from './webPageRoutes';
  * @property {string} name
  * @property {string} path Its deep link, such as "screens/:screenId". Other params go in the query string, so params are strings.
  * @property {(props: {navigation: object, route: object}) => object} component Passes data and callbacks to a screen.
+ * @property {?Permission} [writePermission] Sets WritePermissionContext for the page, but not for its overlays.
  */
 
 /** @type {RouteDefinition[]} */

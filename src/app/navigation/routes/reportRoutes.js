@@ -31,4 +31,4 @@ function ReportsRoute({navigation, route}) {
     );
 }
 
-export const reportRoutes = [{name: 'Reports', path: 'reports', component: ReportsRoute}];
+export const reportRoutes = [{name: 'Reports', path: 'reports', component: ReportsRoute, writePermission: null}];

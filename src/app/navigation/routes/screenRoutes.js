@@ -4,6 +4,7 @@ import {screenChangesSchema} from '@vitrina/contract';
 import {EmptyState} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
+import {requirePermission} from 'app/navigation/requirePermission';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {ScreenDetailScreen} from 'app/screens/screenManagement/detail/ScreenDetailScreen';
 import {ScreenListScreen} from 'app/screens/screenManagement/list/ScreenListScreen';
@@ -152,7 +153,7 @@ function ScreenSettingsRoute({navigation, route}) {
 
 export const screenRoutes = [
     {name: 'Screens', path: 'screens', component: ScreensRoute},
-    {name: 'PairScreen', path: 'screens/pair', component: PairScreenRoute},
+    {name: 'PairScreen', path: 'screens/pair', component: requirePermission('screens.pair', PairScreenRoute)},
     {name: 'ScreenDetail', path: 'screens/:screenId', component: ScreenDetailRoute},
-    {name: 'ScreenSettings', path: 'screens/:screenId/settings', component: ScreenSettingsRoute},
+    {name: 'ScreenSettings', path: 'screens/:screenId/settings', component: ScreenSettingsRoute, writePermission: 'screens.updateSettings'},
 ];

@@ -93,7 +93,7 @@ function LicensesRoute({navigation}) {
 }
 
 export const settingsRoutes = [
-    {name: 'Settings', path: 'settings', component: SettingsRoute},
-    {name: 'Phones', path: 'settings/phones', component: PhonesRoute},
+    {name: 'Settings', path: 'settings', component: SettingsRoute, writePermission: null},
+    {name: 'Phones', path: 'settings/phones', component: PhonesRoute, writePermission: null},
     {name: 'Licenses', path: 'settings/licenses', component: LicensesRoute},
 ];

@@ -3,6 +3,7 @@ import {v4 as createUuid} from 'uuid';
 import {MissingRecordPage} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
+import {requirePermission} from 'app/navigation/requirePermission';
 import {SignConflictSheet} from 'app/screens/signs/SignConflictSheet';
 import {SignEditorScreen} from 'app/screens/signs/SignEditorScreen';
 import {useSignForm} from 'app/screens/signs/useSignForm';
@@ -70,6 +71,6 @@ function EditSignRoute({navigation, route}) {
 }
 
 export const signRoutes = [
-    {name: 'WriteSign', path: 'write-sign', component: WriteSignRoute},
-    {name: 'EditSign', path: 'media/:mediaId/sign', component: EditSignRoute},
+    {name: 'WriteSign', path: 'write-sign', component: requirePermission('media.create', WriteSignRoute)},
+    {name: 'EditSign', path: 'media/:mediaId/sign', component: requirePermission('media.update', EditSignRoute)},
 ];

@@ -2,6 +2,7 @@ import {webPageRequestSchema} from '@vitrina/contract';
 import {useState} from 'react';
 import {v4 as createUuid} from 'uuid';
 import {useForm} from 'app/hooks';
+import {requirePermission} from 'app/navigation/requirePermission';
 import {AddWebPageScreen} from 'app/screens/media/webPages/AddWebPageScreen';
 import {useActions} from 'app/store';
 import {useUnsavedChangesGuard} from '../useUnsavedChangesGuard';
@@ -26,4 +27,4 @@ function AddWebPageRoute({navigation, route}) {
     return <AddWebPageScreen form={form} onBack={navigation.goBack} />;
 }
 
-export const webPageRoutes = [{name: 'AddWebPage', path: 'add-web-page', component: AddWebPageRoute}];
+export const webPageRoutes = [{name: 'AddWebPage', path: 'add-web-page', component: requirePermission('media.create', AddWebPageRoute)}];

@@ -2,6 +2,7 @@ import {faBell} from '@fortawesome/free-solid-svg-icons/faBell';
 import {faGear} from '@fortawesome/free-solid-svg-icons/faGear';
 import {StyleSheet} from 'react-native';
 import {Grid, IconButton, Page, Stack} from 'app/components';
+import {useIsPermitted} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useIsWideLayout} from 'app/theme';
 import {listSetupSteps} from 'core/dashboard/setupSteps';
@@ -16,7 +17,7 @@ import {PlaysCard, StorageCard} from './UsageCards';
 /** A new account sees the setup steps in place of the figures that are still zero. */
 function DashboardContent({dashboard, actions}) {
     const isWideLayout = useIsWideLayout();
-    const setupSteps = listSetupSteps(dashboard);
+    const setupSteps = useIsPermitted('screens.pair') ? listSetupSteps(dashboard) : null;
     const overrides = useRunningOverrides();
 
     return (

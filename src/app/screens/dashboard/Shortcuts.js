@@ -6,6 +6,7 @@ import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Button, Grid, Row, Tile} from 'app/components';
+import {useIsPermitted} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 
 const AREA_ICONS = {screens: faTv, media: faImages, playlists: faListUl, reports: faChartColumn};
@@ -35,20 +36,26 @@ export function AreaTiles({onOpenArea}) {
 
 export function QuickActions({onPairScreen, onUpload}) {
     const {t} = useTranslation();
+    const canPair = useIsPermitted('screens.pair');
+    const canUpload = useIsPermitted('media.upload');
 
     return (
-        <Row wrap align="stretch">
-            <Button fill isWrite icon={faPlus} label={t('dashboard.pairScreen')} onPress={onPairScreen} testID="dashboard-pair" />
-            <Button
-                fill
-                isWrite
-                variant="subtle"
-                icon={faCamera}
-                label={t('dashboard.upload')}
-                onPress={onUpload}
-                testID="dashboard-upload"
-            />
-        </Row>
+        canUpload && (
+            <Row wrap align="stretch">
+                {canPair && (
+                    <Button fill isWrite icon={faPlus} label={t('dashboard.pairScreen')} onPress={onPairScreen} testID="dashboard-pair" />
+                )}
+                <Button
+                    fill
+                    isWrite
+                    variant="subtle"
+                    icon={faCamera}
+                    label={t('dashboard.upload')}
+                    onPress={onUpload}
+                    testID="dashboard-upload"
+                />
+            </Row>
+        )
     );
 }
 

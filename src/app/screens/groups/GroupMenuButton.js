@@ -1,6 +1,7 @@
 import {faEllipsisVertical} from '@fortawesome/free-solid-svg-icons/faEllipsisVertical';
 import {StyleSheet} from 'react-native';
 import {IconButton} from 'app/components';
+import {useIsPermitted} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {SPACING} from 'app/theme';
 import {useGroupMenu} from './useGroupActions';
@@ -9,17 +10,20 @@ import {useGroupMenu} from './useGroupActions';
 export function GroupMenuButton({id, name}) {
     const {t} = useTranslation();
     const openGroupMenu = useGroupMenu();
+    const canChangeGroups = useIsPermitted('groups.update');
 
     return (
-        <IconButton
-            icon={faEllipsisVertical}
-            size={16}
-            color="textSecondary"
-            label={t('groups.menu', {name})}
-            onPress={() => openGroupMenu({id, name})}
-            testID={`group-menu-${id}`}
-            style={styles.button}
-        />
+        canChangeGroups && (
+            <IconButton
+                icon={faEllipsisVertical}
+                size={16}
+                color="textSecondary"
+                label={t('groups.menu', {name})}
+                onPress={() => openGroupMenu({id, name})}
+                testID={`group-menu-${id}`}
+                style={styles.button}
+            />
+        )
     );
 }
 

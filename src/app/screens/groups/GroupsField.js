@@ -2,6 +2,7 @@ import {faLayerGroup} from '@fortawesome/free-solid-svg-icons/faLayerGroup';
 import {applyScreenChanges} from '@vitrina/contract';
 import {StyleSheet} from 'react-native';
 import {Button, SelectField} from 'app/components';
+import {useIsPermitted} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useCollectionStatus, useRecordIds} from 'app/store';
 import {SPACING} from 'app/theme';
@@ -15,6 +16,7 @@ export function GroupsField({groupIds, error, onChange}) {
     const hasGroups = useHasGroups();
     const {hasData} = useCollectionStatus('groups');
     const hasScreens = useRecordIds('screens').length > 0;
+    const isRequired = !useIsPermitted('screens.updateGroups');
     const editMembership = useMembershipEditor();
 
     async function chooseGroups() {
@@ -25,9 +27,9 @@ export function GroupsField({groupIds, error, onChange}) {
         }
     }
 
-    return hasGroups ? (
+    return hasGroups || isRequired ? (
         <SelectField
-            optional
+            optional={!isRequired}
             label={t('groups.title')}
             value={names || t('groups.none')}
             error={error}

@@ -55,7 +55,14 @@ function MembershipSheet({screens, subtitle, confirmLabel, isWrite, onClose}) {
         );
     }
 
-    const newAction = {label: t('groups.new.title'), icon: faPlus, isWrite: true, onPress: addGroup, testID: 'group-new'};
+    const newAction = {
+        label: t('groups.new.title'),
+        icon: faPlus,
+        isWrite: true,
+        onPress: addGroup,
+        permission: 'groups.create',
+        testID: 'group-new',
+    };
 
     return (
         <OptionSheet

@@ -14,6 +14,7 @@ export function ScreenGroupsRow({screen}) {
             label={t('groups.title')}
             value={names || t('groups.none')}
             onPress={() => changeGroups([screen.id])}
+            permission="screens.updateGroups"
             testID="screen-groups"
         />
     );

@@ -80,6 +80,7 @@ export function usePlaylistMenu({onOpen, onDeleted}) {
                 label: t('common.delete'),
                 destructive: true,
                 isWrite: true,
+                permission: {action: 'playlists.delete', records: [playlist]},
                 onChoose: () => confirmAndDelete(getLatestPlaylist()),
             },
         ];

@@ -17,6 +17,7 @@ export function AccountCard({user, isMailEnabled, onUpdateUser, ...confirmationP
         return prompt({
             title: t('settings.yourName'),
             initialValue: user.displayName,
+            permission: null,
             onSubmit: (displayName) => onUpdateUser({displayName}),
         });
     }

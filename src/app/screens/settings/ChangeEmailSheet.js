@@ -27,7 +27,16 @@ export function ChangeEmailSheet({isMailEnabled, onSubmit, onClose}) {
             title={t('profile.email.change')}
             subtitle={isMailEnabled ? t('profile.email.noteWithMail') : t('profile.email.noteWithoutMail')}
             isDirty={form.isDirty}
-            footer={<Button isWrite label={t('common.save')} busy={form.isSubmitting} onPress={form.submit} testID="email-submit" />}
+            footer={
+                <Button
+                    isWrite
+                    label={t('common.save')}
+                    busy={form.isSubmitting}
+                    onPress={form.submit}
+                    permission={null}
+                    testID="email-submit"
+                />
+            }
             testID="email-sheet">
             <TextField
                 {...form.getFieldProps('email')}

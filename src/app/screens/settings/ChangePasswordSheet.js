@@ -26,7 +26,16 @@ export function ChangePasswordSheet({onSubmit, onClose}) {
             title={t('settings.password.change')}
             subtitle={t('settings.password.note')}
             isDirty={form.isDirty}
-            footer={<Button isWrite label={t('common.save')} busy={form.isSubmitting} onPress={form.submit} testID="password-submit" />}
+            footer={
+                <Button
+                    isWrite
+                    label={t('common.save')}
+                    busy={form.isSubmitting}
+                    onPress={form.submit}
+                    permission={null}
+                    testID="password-submit"
+                />
+            }
             testID="password-sheet">
             <PasswordField
                 {...form.getFieldProps('currentPassword')}

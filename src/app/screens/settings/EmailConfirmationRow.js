@@ -20,9 +20,9 @@ export function EmailConfirmationRow({user, onChangeEmail, onCancelEmailChange, 
 
     async function chooseAction() {
         const actions = [
-            {value: 'resend', label: t('profile.email.resend'), icon: faPaperPlane, isWrite: true},
-            {value: 'change', label: t('profile.email.useAnother'), icon: faPen, isWrite: true},
-            user.pendingEmail && {value: 'cancel', label: t('profile.email.cancelChange'), icon: faXmark, isWrite: true},
+            {value: 'resend', label: t('profile.email.resend'), icon: faPaperPlane, isWrite: true, permission: null},
+            {value: 'change', label: t('profile.email.useAnother'), icon: faPen, isWrite: true, permission: null},
+            user.pendingEmail && {value: 'cancel', label: t('profile.email.cancelChange'), icon: faXmark, isWrite: true, permission: null},
         ].filter(Boolean);
         const handlers = {
             resend: resendConfirmation,

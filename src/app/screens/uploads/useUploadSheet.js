@@ -52,12 +52,11 @@ function useSourceSheet() {
     const {mediaPicker} = useAdapters();
     const {captureFile, enqueueFiles, trackPick} = useUploadQueue();
     const getUploadAccess = useUploadAccessGetter();
-    const showErrorToast = useErrorToast();
     const showPickFailure = usePickFailureNotice();
 
     return async function openSourceSheet({title, subtitle, folderId, replacedMedia, forms = {}}) {
         // Read before the camera opens, because the session can end while it is open.
-        const {userId, isViewer, availableBytes} = getUploadAccess();
+        const {userId, availableBytes} = getUploadAccess();
         const destination = {userId, folderId, replacedMedia};
         const generateName = (type) => t(`uploads.names.${type}`, {time: formatDateTime(Date.now())});
         const openCamera = (type) => captureFile(type, {...destination, name: generateName(type)});
@@ -88,12 +87,6 @@ function useSourceSheet() {
             library: () => chooseFiles(mediaPicker.pickFromLibrary),
             file: () => chooseFiles(mediaPicker.pickFiles),
         };
-
-        if (isViewer) {
-            showErrorToast({code: 'forbidden'});
-
-            return;
-        }
 
         const source = await showActionSheet({
             title,

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {BackHandler, Platform} from 'react-native';
 import {enterText, expectToast, pressControls, pullToRefresh} from 'app/__tests__/interactions';
-import {buildFolder, buildUser} from '../../../../../dev/inMemoryServer';
+import {buildFolder} from '../../../../../dev/inMemoryServer';
 import {runAndFlush, setLaunchPath} from '../../../../../dev/testing/renderApp';
 import {cafeFolder, emptyFolder, lunchMenu, menusFolder, playlist, poster, renderMediaPath, video} from './mediaFixtures';
 
@@ -197,10 +197,12 @@ describe('a selection', () => {
         expect(screen.getByText('Everything here is in use')).toBeOnTheScreen();
     });
 
-    test('a viewer is refused, and the items stay', async () => {
-        await renderMediaPath('media', {data: {users: [buildUser({role: 'viewer'})]}});
+    test('the items stay selected after a refusal', async () => {
+        const {server} = await renderMediaPath('media');
+
+        server.users[0].role = 'viewer';
         await moveAllItems();
-        expectToast("You don't have permission for this.");
+        expectToast("You can view this account but not change it.");
         expect(screen.getByTestId('page-title')).toHaveTextContent('2 selected');
     });
 

@@ -72,6 +72,7 @@ export function EditButtons({media, onAddText, onReplace}) {
                 label={t('mediaActions.move.action')}
                 busy={isMoving}
                 onPress={() => moveItems([media.id])}
+                permission="media.move"
                 testID="media-move"
             />
             {editAction && <EditButton {...editAction} testID="media-edit" />}
@@ -87,7 +88,13 @@ export function EditButtons({media, onAddText, onReplace}) {
                 <EditButton icon={faFileArrowUp} label={t('mediaDetail.detail.replace')} onPress={onReplace} testID="media-replace" />
             )}
             {media.type === 'image' && media.status === 'ready' && (
-                <EditButton icon={faFont} label={t('signs.addText')} onPress={onAddText} testID="media-add-text" />
+                <EditButton
+                    icon={faFont}
+                    label={t('signs.addText')}
+                    onPress={onAddText}
+                    permission="media.create"
+                    testID="media-add-text"
+                />
             )}
         </Row>
     );

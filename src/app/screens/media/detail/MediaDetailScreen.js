@@ -2,7 +2,8 @@ import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import {getMediaType, resolveLinkedFile} from '@vitrina/contract';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button, Deferred, IconButton, MissingRecordPage, Page, Row} from 'app/components';
+import {Button, Deferred, DenialNotice, IconButton, MissingRecordPage, Page, Row} from 'app/components';
+import {useIsPermitted, WritePermissionContext} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {RADII} from 'app/theme';
 import {useAddToPlaylist} from 'app/screens/playlists/picker/useAddToPlaylist';
@@ -85,6 +86,7 @@ function DetailFooter({media: {id: mediaId, status}}) {
 /** `media` is undefined while it loads and once it has been deleted. `onDeleted` follows only a deletion made on this page. */
 export function MediaDetailScreen({media: storedMedia, loadState, onBack, onClose, onDeleted, ...usageProps}) {
     const {t} = useTranslation();
+    const canUseMedia = useIsPermitted('screens.update');
     const [deleteItems, isDeleting] = useDeleteMedia();
     // Keeps the page's content during the transition that follows its own deletion.
     const [closingMedia, setClosingMedia] = useState(null);
@@ -111,6 +113,8 @@ export function MediaDetailScreen({media: storedMedia, loadState, onBack, onClos
         );
     }
 
+    const editPermission = {action: 'media.update', records: [media]};
+
     return (
         <Page
             title={media.name}
@@ -125,12 +129,16 @@ export function MediaDetailScreen({media: storedMedia, loadState, onBack, onClos
                     label={t('common.delete')}
                     busy={isDeleting}
                     onPress={handleDelete}
+                    permission={{action: 'media.delete', records: [media]}}
                     testID="media-delete"
                 />
             }
-            footer={media.status !== 'failed' && <DetailFooter media={media} />}
+            footer={canUseMedia && media.status !== 'failed' && <DetailFooter media={media} />}
             testID="media-detail">
-            <DetailContent {...usageProps} media={media} />
+            <DenialNotice permission={editPermission} />
+            <WritePermissionContext value={editPermission}>
+                <DetailContent {...usageProps} media={media} />
+            </WritePermissionContext>
         </Page>
     );
 }

@@ -5,7 +5,7 @@ import {faMagnifyingGlass} from '@fortawesome/free-solid-svg-icons/faMagnifyingG
 import {faTableCellsLarge} from '@fortawesome/free-solid-svg-icons/faTableCellsLarge';
 import {useContext, useState} from 'react';
 import {Button, IconButton, IsPageFocusedContext, Page, SearchField} from 'app/components';
-import {useAndroidBack, useSelectionMode} from 'app/hooks';
+import {useAndroidBack, useIsPermitted, useSelectionMode} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {usePreference, useRecord, useRecordIds} from 'app/store';
 import {useFontScale, useIsCompactLayout} from 'app/theme';
@@ -54,6 +54,7 @@ function ViewModeButton() {
  */
 export function MediaLibraryScreen({query, onChangeQuery, width, selectedId, onOpenMedia, onUpload, onBack}) {
     const {t} = useTranslation();
+    const canUpload = useIsPermitted('media.upload');
     const {folderId} = query;
     // Null while the search field is closed.
     const [searchText, setSearchText] = useState(null);
@@ -122,7 +123,7 @@ export function MediaLibraryScreen({query, onChangeQuery, width, selectedId, onO
                     />
                 </>
             ),
-            footer: <Button isWrite icon={faCamera} label={t('media.upload')} onPress={onUpload} testID="media-upload" />,
+            footer: canUpload && <Button isWrite icon={faCamera} label={t('media.upload')} onPress={onUpload} testID="media-upload" />,
         };
     }
 

@@ -5,7 +5,7 @@ import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
 import {SelectionBar} from 'app/components';
 import {useOverlays, useSingleFlight} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
-import {useRecordGetter} from 'app/store';
+import {useRecordGetter, useRecordsById} from 'app/store';
 import {useAddToPlaylist} from 'app/screens/playlists/picker/useAddToPlaylist';
 import {useShowOnScreen} from 'app/screens/uploads/useShowOnScreen';
 import {useDeleteMedia} from '../useDeleteMedia';
@@ -20,6 +20,7 @@ export function SelectionActions({selectedIds, onDone}) {
     const showOnScreen = useShowOnScreen();
     const {showToast} = useOverlays();
     const getRecord = useRecordGetter();
+    const records = useRecordsById('media', selectedIds);
 
     async function addItems(ids) {
         // A video's length, and so its duration in a playlist, is unknown until it is ready.
@@ -55,6 +56,7 @@ export function SelectionActions({selectedIds, onDone}) {
             label: t('common.delete'),
             busy: isDeleting,
             onPress: () => applyAction(deleteItems),
+            permission: {action: 'media.delete', records},
             testID: 'selection-delete',
         },
     ];

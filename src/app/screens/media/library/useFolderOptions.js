@@ -70,6 +70,7 @@ export function useFolderOptions({itemCounts, onDeleted}) {
                     label: t('mediaActions.folders.delete'),
                     description: hasItems && t('errors.codes.folder_not_empty'),
                     disabled: hasItems,
+                    permission: {action: 'folders.delete', records: [folder]},
                     destructive: true,
                     isWrite: true,
                 },

@@ -1,7 +1,7 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
 import {Dimensions, Image} from 'react-native';
 import {enterText, pressControl, pressControls, pullToRefresh} from 'app/__tests__/interactions';
-import {buildMedia, buildUser, createInMemoryServer} from '../../../../../dev/inMemoryServer';
+import {buildMedia, createInMemoryServer} from '../../../../../dev/inMemoryServer';
 import {renderApp, runAndFlush, setLaunchPath} from '../../../../../dev/testing/renderApp';
 import {chooseItemAction, listDurations, listItemNames, lobby, lunch, media, openEditor, openPath, welcome} from './playlistFixtures';
 
@@ -223,11 +223,12 @@ describe('editor', () => {
     });
 
     test('a refused save keeps the draft, and Save is disabled offline', async () => {
-        const {server, device} = await openEditor({users: [buildUser({role: 'viewer'})]});
+        const {server, device} = await openEditor();
 
+        server.users[0].role = 'viewer';
         await enterText('playlist-name', 'Mine');
         await pressControl('playlist-save');
-        expect(screen.getByText("You don't have permission for this.")).toBeOnTheScreen();
+        expect(screen.getByText("You can view this account but not change it.")).toBeOnTheScreen();
         expect(server.getRecord('playlists', lunch.id).name).toBe(lunch.name);
 
         await runAndFlush(() => device.setConnected(false));

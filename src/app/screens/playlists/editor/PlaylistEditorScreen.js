@@ -5,8 +5,8 @@ import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {faStopwatch} from '@fortawesome/free-solid-svg-icons/faStopwatch';
 import {getItemDurationRange} from '@vitrina/contract';
 import {useRef} from 'react';
-import {Button, EmptyState, IconButton, Layer, MissingRecordPage, Page, Row, Text} from 'app/components';
-import {useOverlays} from 'app/hooks';
+import {Button, DenialNotice, EmptyState, IconButton, Layer, MissingRecordPage, Page, Row, Text} from 'app/components';
+import {useIsPermitted, useOverlays} from 'app/hooks';
 import {getFieldErrors, useTranslation} from 'app/i18n';
 import {useRecord} from 'app/store';
 import {validateDraft} from 'core/playlists/playlistDraft';
@@ -42,6 +42,8 @@ export function PlaylistEditorScreen({editor, draft, playlist, isNew, onBack, on
         onSaved,
         onInterrupted: () => listRef.current?.scrollToStart(),
     });
+    const permission = {action: 'playlists.update', records: playlist ? [playlist] : []};
+    const isReadOnly = !useIsPermitted(permission);
     const isEmpty = draft.items.length === 0;
     const isAddInline = draft.items.length <= MAX_ITEM_COUNT_FOR_INLINE_ADD;
 
@@ -59,6 +61,7 @@ export function PlaylistEditorScreen({editor, draft, playlist, isNew, onBack, on
             icon: faStopwatch,
             label: t('playlists.duration.setAll'),
             ...(!hasImages() && {disabled: true, description: t('playlists.duration.noImages')}),
+            permission,
             onChoose: setImageDurations,
         };
 
@@ -122,6 +125,7 @@ export function PlaylistEditorScreen({editor, draft, playlist, isNew, onBack, on
                 playlistId={playlist?.id}
                 isNew={isNew}
                 isCreating={isSaving && !playlist}
+                permission={permission}
                 nameError={errors.name}
                 onChangeName={(name) => editor.applyEdits({name})}
                 onChangeSchedule={changeSchedule}
@@ -135,10 +139,10 @@ export function PlaylistEditorScreen({editor, draft, playlist, isNew, onBack, on
             icon={faImages}
             title={t('playlists.editor.empty.title')}
             message={t('playlists.editor.empty.message')}
-            action={{...addAction, variant: 'primary'}}
+            action={!isReadOnly && {...addAction, variant: 'primary'}}
         />
     ) : (
-        isAddInline && <Button {...addAction} />
+        isAddInline && !isReadOnly && <Button {...addAction} />
     );
 
     return (
@@ -146,11 +150,18 @@ export function PlaylistEditorScreen({editor, draft, playlist, isNew, onBack, on
             title={isNew ? t('playlists.new') : t('playlists.editor.title')}
             onBack={onBack}
             actions={headerActions}
-            footer={pageFooter}
+            footer={isReadOnly ? <DenialNotice permission={permission} /> : pageFooter}
             scrollable={false}
             testID="playlist-editor">
             <Layer isCovered={isSaving}>
-                <PlaylistItemList ref={listRef} editor={editor} items={draft.items} header={listHeader} footer={listFooter} />
+                <PlaylistItemList
+                    ref={listRef}
+                    editor={editor}
+                    items={draft.items}
+                    isReadOnly={isReadOnly}
+                    header={listHeader}
+                    footer={listFooter}
+                />
             </Layer>
         </Page>
     );

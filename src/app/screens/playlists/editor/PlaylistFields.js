@@ -1,5 +1,6 @@
 import {useCallback} from 'react';
 import {ListRow, Notice, RowGroup, SectionHeader, TextField} from 'app/components';
+import {useIsPermitted} from 'app/hooks';
 import {getErrorMessage, useFormatters, useTranslation} from 'app/i18n';
 import {useCollectionStatus, useDerivedValue, useRecord} from 'app/store';
 import {findRecordByName} from 'core/primitives/names';
@@ -65,9 +66,10 @@ export function DraftNotices({playlistId, hasConflict, isDeleted, deletedItemCou
 }
 
 /** While `isCreating`, an event can deliver the playlist before its response does, so nothing is compared with other playlists. */
-export function PlaylistFields({draft, playlistId, isNew, isCreating, nameError, onChangeName, onChangeSchedule, onAssign}) {
+export function PlaylistFields({draft, playlistId, isNew, isCreating, permission, nameError, onChangeName, onChangeSchedule, onAssign}) {
     const {t} = useTranslation();
     const {formatDuration} = useFormatters();
+    const isEditable = useIsPermitted(permission);
     const scheduleText = useScheduleText(draft.schedule);
     const inactiveReason = useInactiveReason(draft.schedule);
     const onlyScreen = useRecord('screens', draft.screenIds.length === 1 ? draft.screenIds[0] : undefined);
@@ -84,6 +86,7 @@ export function PlaylistFields({draft, playlistId, isNew, isCreating, nameError,
                 label={t('common.name')}
                 value={draft.name}
                 onChangeText={onChangeName}
+                editable={isEditable}
                 error={nameError}
                 warning={isNameUsed ? t('playlists.duplicateName') : undefined}
                 selectTextOnFocus={isNew}
@@ -91,8 +94,20 @@ export function PlaylistFields({draft, playlistId, isNew, isCreating, nameError,
                 testID="playlist-name"
             />
             <RowGroup>
-                <ListRow label={t('schedule.playlist.title')} value={scheduleText} onPress={onChangeSchedule} testID="playlist-schedule" />
-                <ListRow label={t('playlists.assign.label')} value={assignmentText} onPress={onAssign} testID="playlist-assign" />
+                <ListRow
+                    label={t('schedule.playlist.title')}
+                    value={scheduleText}
+                    onPress={onChangeSchedule}
+                    permission={permission}
+                    testID="playlist-schedule"
+                />
+                <ListRow
+                    label={t('playlists.assign.label')}
+                    value={assignmentText}
+                    onPress={onAssign}
+                    permission={permission}
+                    testID="playlist-assign"
+                />
             </RowGroup>
             {!isCreating && <AssignmentNotice draft={draft} playlistId={playlistId} />}
             {inactiveReason && (

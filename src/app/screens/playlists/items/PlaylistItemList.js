@@ -25,7 +25,7 @@ function getItemKey({key}) {
 }
 
 /** The reorderable items of a draft, between `header` and `footer`. `ref` has `scrollToStart` and `scrollToEndAfterLayout`. */
-export function PlaylistItemList({ref, editor, items, header, footer}) {
+export function PlaylistItemList({ref, editor, items, isReadOnly, header, footer}) {
     const {haptics} = useAdapters();
     const layout = useItemRowLayout();
     const openItemMenu = useItemMenu(editor);
@@ -50,13 +50,14 @@ export function PlaylistItemList({ref, editor, items, header, footer}) {
                 schedule={item.schedule}
                 invalidDurationText={item.invalidDurationText}
                 layout={layout}
+                isReadOnly={isReadOnly}
                 isDragged={isActive}
                 onDrag={drag}
                 onOpenMenu={openItemMenu}
                 onChangeDuration={changeDuration}
             />
         ),
-        [layout, openItemMenu, changeDuration],
+        [layout, isReadOnly, openItemMenu, changeDuration],
     );
 
     useImperativeHandle(ref, () => ({

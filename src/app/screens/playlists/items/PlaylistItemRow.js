@@ -5,7 +5,7 @@ import {memo, useMemo} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {Icon, NameText, Row, Stack, Text, Touchable} from 'app/components';
 import {MAX_FONT_SCALE} from 'app/components/basics/Text';
-import {useTranslation} from 'app/i18n';
+import {useFormatters, useTranslation} from 'app/i18n';
 import {useRecord} from 'app/store';
 import {createUseStyles, RADII, SIZES, SPACING, TYPOGRAPHY} from 'app/theme';
 import {clampValue} from 'core/primitives/clampValue';
@@ -61,6 +61,7 @@ export const PlaylistItemRow = memo(function ItemRow({
     schedule,
     invalidDurationText,
     layout,
+    isReadOnly,
     isDragged,
     onDrag,
     onOpenMenu,
@@ -68,6 +69,7 @@ export const PlaylistItemRow = memo(function ItemRow({
 }) {
     const styles = useStyles();
     const {t} = useTranslation();
+    const {formatDuration} = useFormatters();
     const media = useRecord('media', mediaId);
     const durationInput = useDurationInput({
         media,
@@ -85,19 +87,22 @@ export const PlaylistItemRow = memo(function ItemRow({
 
     return (
         <View style={[styles.cell, {height: layout.height}]} testID="playlist-item">
-            <View style={[styles.card, isDragged && styles.dragged]}>
+            <View style={[styles.card, isDragged && styles.dragged, isReadOnly && styles.readOnly]}>
                 {/* The responder is granted with the first touch event, so even the fastest drag starts before it ends. */}
-                <View
-                    aria-hidden
-                    onStartShouldSetResponder={() => true}
-                    onResponderGrant={onDrag}
-                    testID="item-drag-handle"
-                    style={styles.handle}>
-                    <Icon icon={faGripLines} size={15} />
-                </View>
+                {!isReadOnly && (
+                    <View
+                        aria-hidden
+                        onStartShouldSetResponder={() => true}
+                        onResponderGrant={onDrag}
+                        testID="item-drag-handle"
+                        style={styles.handle}>
+                        <Icon icon={faGripLines} size={15} />
+                    </View>
+                )}
                 <View style={[styles.content, layout.isStacked && styles.stackedContent]}>
                     <Touchable
                         accessibilityHint={t('playlists.item.optionsHint')}
+                        disabled={isReadOnly}
                         onPress={() => onOpenMenu(itemKey)}
                         onLongPress={onDrag}
                         delayLongPress={LONG_PRESS_DELAY_MS}
@@ -113,9 +118,9 @@ export const PlaylistItemRow = memo(function ItemRow({
                     </Touchable>
                     <Row gap="none">
                         {layout.isStacked && <Stack fill>{caption}</Stack>}
-                        {isDurationPending(media) ? (
+                        {isDurationPending(media) || isReadOnly ? (
                             <Text variant="captionStrong" color="textSecondary" style={styles.pendingDuration}>
-                                {t('playlists.item.fullLength')}
+                                {isDurationPending(media) || !durationSec ? t('playlists.item.fullLength') : formatDuration(durationSec)}
                             </Text>
                         ) : (
                             media && <DurationStepper media={media} input={durationInput} fontScale={layout.fontScale} />
@@ -137,6 +142,7 @@ const useStyles = createUseStyles((colors) => ({
         borderColor: colors.border,
         backgroundColor: colors.surface,
     },
+    readOnly: {paddingLeft: SPACING.md},
     dragged: {borderColor: colors.accent, boxShadow: `0 8px 20px -8px ${colors.backdrop}`, transform: [{scale: 1.02}]},
     handle: {
         width: SIZES.touchTarget,

@@ -71,7 +71,7 @@ export function useAddToPlaylist() {
 
     return async function addToPlaylist(mediaIds) {
         const addedItems = mediaIds.map((mediaId) => ({mediaId}));
-        const playlistId = await pickPlaylist({title: t('playlists.addTo.title'), allowsNew: true});
+        const playlistId = await pickPlaylist({title: t('playlists.addTo.title'), allowsNew: true, writeAction: 'playlists.update'});
 
         if (!playlistId) {
             return false;

@@ -28,7 +28,7 @@ function getRowProps({playlist}) {
     };
 }
 
-function PlaylistPicker({allowsNone, allowsNew, excludedIds, ...pickerProps}) {
+function PlaylistPicker({allowsNone, allowsNew, excludedIds, writeAction, ...pickerProps}) {
     const {t} = useTranslation();
     const loadState = useCollectionStatus('playlists');
     const playlists = useRecords('playlists');
@@ -68,7 +68,10 @@ function PlaylistPicker({allowsNone, allowsNew, excludedIds, ...pickerProps}) {
         <OptionPicker
             title={t('playlists.picker.title')}
             options={options}
-            getRowProps={getRowProps}
+            getRowProps={(option) => ({
+                ...getRowProps(option),
+                permission: writeAction && {action: writeAction, records: [option.playlist]},
+            })}
             searchPlaceholder={t('playlists.list.search')}
             emptyState={emptyState}
             footer={footer}
@@ -83,6 +86,7 @@ function PlaylistPicker({allowsNone, allowsNew, excludedIds, ...pickerProps}) {
  * - `allowsNone` adds "No playlist", whose value is null.
  * - `allowsNew` adds "New playlist", whose value is NEW_PLAYLIST_ID.
  * - `excludedIds` hides those playlists.
+ * - `writeAction` disables the playlists on which the user may not perform it.
  */
 export function usePlaylistPicker() {
     const {showOverlay} = useOverlays();

@@ -1,7 +1,7 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
 import {Image} from 'react-native';
 import {pressControl} from 'app/__tests__/interactions';
-import {buildScreen, buildUser} from '../../../../../dev/inMemoryServer';
+import {buildScreen} from '../../../../../dev/inMemoryServer';
 import {runAndFlush, setLaunchPath} from '../../../../../dev/testing/renderApp';
 import {advanceTime, BREAKFAST, DINNER, LOBBY, LUNCH, MENU, renderAtPath, SCREENSHOT_FIELDS} from './screenFixtures';
 
@@ -122,11 +122,13 @@ test('Identify can be stopped from its toast', async () => {
     expect(server.listRequests('POST /screens/:id/stop-identify')).toHaveLength(1);
 });
 
-test("a viewer's change is rolled back with the permission message", async () => {
-    await renderDetail({}, {data: {users: [buildUser({role: 'viewer'})]}});
+test('a refused change is rolled back with the permission message', async () => {
+    const {server} = await renderDetail();
+
+    server.users[0].role = 'viewer';
     await pressControl('screen-sound');
 
-    expect(screen.getByText("You don't have permission for this.")).toBeOnTheScreen();
+    expect(screen.getByText("You can view this account but not change it.")).toBeOnTheScreen();
     expect(screen.getByTestId('screen-sound')).not.toBeChecked();
     expect(getApplyStatus()).toHaveTextContent('Not saved');
 });

@@ -50,6 +50,7 @@ export function CloneNotice({screen: {id: screenId, name, cloneCodes}, onPairClo
                 onPress: chooseAction,
                 busy: isTransferring,
                 isWrite: true,
+                permission: 'screens.pair',
                 testID: 'resolve-clone',
             }}
             testID="screen-cloned"

@@ -113,6 +113,7 @@ export function PlaybackControls({screen, applyState, badges, onChange, onEditPl
                     checked={screen.soundEnabled}
                     onChange={(soundEnabled) => onChange({soundEnabled})}
                     trailing={badges.sound}
+                    permission="screens.updateSettings"
                     testID="screen-sound"
                 />
             </RowGroup>

@@ -63,6 +63,7 @@ export function PlayerCommands({screen: {id, name, status, updateAvailable}, app
                     label={t('screens.restart.title')}
                     onPress={confirmRestart}
                     busy={isRestarting}
+                    permission="screens.restart"
                     testID="screen-restart"
                 />
             </Row>

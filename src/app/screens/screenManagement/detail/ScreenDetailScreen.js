@@ -40,6 +40,7 @@ function OrientationOffer({screen, saveChanges}) {
         onPress: async () => setIsOrientationSet(await showOrientationSheet()),
         disabled: screen.status !== 'online',
         isWrite: true,
+        permission: 'screens.updateSettings',
         testID: 'orientation-offer',
     };
 
@@ -92,6 +93,7 @@ export function ScreenDetailScreen({
                         variant="subtle"
                         label={t('screenPairing.pair.another')}
                         onPress={onPairAnother}
+                        permission="screens.pair"
                         testID="pair-another"
                     />
                 )

@@ -113,9 +113,22 @@ export function BulkActions({screenIds, onDone}) {
 
     const actions = [
         {testID: 'screens-bulk-playlist', icon: faListUl, label: t('screenSettings.fields.playlist'), onPress: changePlaylist},
-        {testID: 'screens-bulk-settings', icon: faSliders, label: t('screens.detail.settings'), onPress: changeSettings},
-        {testID: 'screens-bulk-groups', icon: faLayerGroup, label: t('groups.title'), onPress: changeGroups},
         {
+            permission: 'screens.updateSettings',
+            testID: 'screens-bulk-settings',
+            icon: faSliders,
+            label: t('screens.detail.settings'),
+            onPress: changeSettings,
+        },
+        {
+            permission: 'screens.updateGroups',
+            testID: 'screens-bulk-groups',
+            icon: faLayerGroup,
+            label: t('groups.title'),
+            onPress: changeGroups,
+        },
+        {
+            permission: 'screens.restart',
             testID: 'screens-bulk-restart',
             icon: faPowerOff,
             label: t('screens.restart.confirm'),

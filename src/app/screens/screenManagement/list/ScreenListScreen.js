@@ -5,7 +5,7 @@ import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
 import {useCallback, useDeferredValue, useState} from 'react';
 import {Button, Chip, ChipGroup, EmptyState, IconButton, List, NoSearchResults, Page, SearchField} from 'app/components';
-import {useSelectionMode} from 'app/hooks';
+import {useIsPermitted, useSelectionMode} from 'app/hooks';
 import {useFormatters, useTranslation} from 'app/i18n';
 import {GroupFilterChip} from 'app/screens/groups/GroupFilterChip';
 import {useExistingGroupId} from 'app/screens/groups/groupHooks';
@@ -25,7 +25,14 @@ function ListEmptyState({totalCount, hasQuery, filter, isGroupEmpty, onShowAll, 
                 icon={faTv}
                 title={t('screens.list.empty.title')}
                 message={t('screens.list.empty.message')}
-                action={{label: t('screenPairing.pair.title'), icon: faPlus, onPress: onPair, isWrite: true, testID: 'screens-empty-pair'}}
+                action={{
+                    label: t('screenPairing.pair.title'),
+                    icon: faPlus,
+                    onPress: onPair,
+                    isWrite: true,
+                    permission: 'screens.pair',
+                    testID: 'screens-empty-pair',
+                }}
             />
         );
     }
@@ -49,6 +56,7 @@ function ListEmptyState({totalCount, hasQuery, filter, isGroupEmpty, onShowAll, 
 /** @param {{filter: 'all' | 'online' | 'offline', selectedId?: string}} props `selectedId` is the screen that is open beside the list. */
 export function ScreenListScreen({loadState, filter, selectedId, onFilterChange, onOpenScreen, onPair, onBack}) {
     const {t} = useTranslation();
+    const canChangeScreens = useIsPermitted('screens.update');
     const {formatNumber} = useFormatters();
     const lastUpdatedAt = useLastUpdatedAt();
     const selection = useSelectionMode(useRecordIds('screens'));
@@ -91,10 +99,17 @@ export function ScreenListScreen({loadState, filter, selectedId, onFilterChange,
               title: t('screens.list.title'),
               actions: (
                   <>
-                      {totalCount > 1 && (
+                      {totalCount > 1 && canChangeScreens && (
                           <Button variant="link" label={t('common.select')} onPress={selection.startSelecting} testID="screens-select" />
                       )}
-                      <IconButton isWrite icon={faPlus} label={t('screenPairing.pair.title')} onPress={onPair} testID="screens-pair" />
+                      <IconButton
+                          isWrite
+                          icon={faPlus}
+                          label={t('screenPairing.pair.title')}
+                          onPress={onPair}
+                          permission="screens.pair"
+                          testID="screens-pair"
+                      />
                   </>
               ),
           };

@@ -76,7 +76,7 @@ function NewScreenFields({form}) {
             />
             <GroupsField
                 groupIds={form.values.groupIds}
-                error={form.errors.groupIds}
+                error={form.denialReason ? t(`errors.denials.${form.denialReason}`) : form.errors.groupIds}
                 onChange={(groupIds) => form.setValue('groupIds', groupIds)}
             />
             {form.previousScreen && (
@@ -90,7 +90,10 @@ function NewScreenFields({form}) {
 export function PairScreen({form, playerAddress, isReplacement, onBack}) {
     const {t} = useTranslation();
     const title = isReplacement ? t('screenPairing.replace.title') : t('screenPairing.pair.title');
-    const isSubmitDisabled = useIsDisabled({isWrite: true, disabled: !pairingCodeSchema.safeParse(form.values.code).success});
+    const isSubmitDisabled = useIsDisabled({
+        isWrite: true,
+        disabled: form.denialReason || !pairingCodeSchema.safeParse(form.values.code).success,
+    });
 
     const footer = (
         <>

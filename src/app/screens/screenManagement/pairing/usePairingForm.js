@@ -1,10 +1,10 @@
-import {pairingRequestSchema} from '@vitrina/contract';
+import {getPairingDenialReason, pairingRequestSchema} from '@vitrina/contract';
 import {useCallback, useMemo, useState} from 'react';
 import {z} from 'zod';
 import {useForm} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
-import {useActions, useDerivedValue, useRecordGetter} from 'app/store';
+import {useActions, useDerivedValue, useRecordGetter, useResource} from 'app/store';
 import {createKeyDeriver} from 'core/actions/createKeyDeriver';
 import {findRecordByName} from 'core/primitives/names';
 import {getInitialSettings, suggestNextScreenName, suggestScreenName} from 'core/screens/pairing';
@@ -12,7 +12,7 @@ import {getInitialSettings, suggestNextScreenName, suggestScreenName} from 'core
 const FIELD_BY_ERROR_CODE = {pairing_code_invalid: 'code', pairing_code_expired: 'code', rate_limited: 'code'};
 
 /**
- * Returns `useForm`'s result with `suggestedName`, `nameWarning` and `previousScreen`. With `screenId`, the code's player replaces that
+ * Returns `useForm`'s result with `suggestedName`, `nameWarning`, `denialReason` and `previousScreen`. With `screenId`, the code's player replaces that
  * screen's. With `previousScreenId`, the new screen gets that screen's playlists, groups and settings, and the next name of its series.
  */
 export function usePairingForm({screenId, previousScreenId, initialCode = '', onPaired}) {
@@ -20,6 +20,7 @@ export function usePairingForm({screenId, previousScreenId, initialCode = '', on
     const {deviceInfo, haptics} = useAdapters();
     const {pairScreen, updateScreen} = useActions();
     const getRecord = useRecordGetter();
+    const user = useResource('me').data;
     const [deriveKey] = useState(createKeyDeriver);
     const [previousScreen] = useState(() => getRecord('screens', previousScreenId));
     // A null name has not been edited, and follows the suggestion.
@@ -27,7 +28,7 @@ export function usePairingForm({screenId, previousScreenId, initialCode = '', on
         code: initialCode,
         name: null,
         playlistId: previousScreen?.playlistId ?? null,
-        groupIds: previousScreen?.groupIds ?? [],
+        groupIds: previousScreen?.groupIds ?? (user?.groupIds?.length === 1 ? user.groupIds : []),
     });
     const [submittedName, setSubmittedName] = useState(null);
     const suggestedName = useDerivedValue(
@@ -82,6 +83,7 @@ export function usePairingForm({screenId, previousScreenId, initialCode = '', on
         ...form,
         suggestedName,
         previousScreen,
+        denialReason: user && !screenId ? getPairingDenialReason(user, form.values.groupIds) : null,
         nameWarning: isNameUsed && typedName !== submittedName ? t('screenSettings.settings.duplicateName') : null,
     };
 }

@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
-import {Button, Deferred, Grid, ListRow, Page, RowGroup, SectionHeader, Stack, Text} from 'app/components';
-import {useOverlays, useWriteAction} from 'app/hooks';
+import {Button, Deferred, DenialNotice, Grid, ListRow, Page, RowGroup, SectionHeader, Stack, Text} from 'app/components';
+import {useIsPermitted, useOverlays, useWriteAction} from 'app/hooks';
 import {useIsDisabled} from 'app/hooks/useIsDisabled';
 import {useTranslation} from 'app/i18n';
 import {useActions, useRecordGetter} from 'app/store';
@@ -65,6 +65,7 @@ export function ScreenSettingsScreen({screen, draft, onSaved, onReplacePlayer, o
     const {t} = useTranslation();
     const isWideLayout = useIsWideLayout();
     const [saveChanges, isSaving] = useScreenUpdates();
+    const canSave = useIsPermitted('screens.updateSettings');
     const isSaveDisabled = useIsDisabled({isWrite: true});
     const {values, getFieldProps, editField, discardEdit, saveDraft} = draft;
 
@@ -92,7 +93,7 @@ export function ScreenSettingsScreen({screen, draft, onSaved, onReplacePlayer, o
             wideFooter={isWideLayout}
             title={t('screenSettings.settings.title')}
             onBack={onBack}
-            footer={footer}
+            footer={canSave ? footer : <DenialNotice permission="screens.updateSettings" />}
             testID="screen-settings">
             <Grid columnCount={isWideLayout ? 2 : 1} gap="lg">
                 <DisplaySettings screen={values} onEdit={editField} onDiscardEdit={discardEdit} />
