@@ -10,8 +10,12 @@ export const RENDITION_ACTION = 'media.renderForScreens';
 
 const UNUSED_RETENTION_MS = 14 * MS_PER_DAY;
 const USED_AT_PRECISION_MS = MS_PER_DAY;
+// Per item and page. A window that is being resized reports a new resolution, and so can need a new file, every few seconds.
+const MAX_UNUSED_FILE_COUNT = 8;
 // Bounds how long the account is locked.
 const WRITE_BATCH_SIZE = 100;
+// The third part of a Demand's id is its page.
+const PAGE_KEY_SQL = "media_id, split_part(id, ':', 3)";
 
 export function runRenditionCommand(context, accountId, operation) {
     return runCommand(context, {actor: createSystemActor(accountId), action: RENDITION_ACTION}, operation);
@@ -31,6 +35,46 @@ async function storeRequests({transaction, accountId, now}, demands) {
     for (const {id, priority} of rows.filter(({status}) => status === 'queued')) {
         await enqueueRender(transaction, accountId, {...demands.find((demand) => demand.id === id), priority});
     }
+}
+
+/** Deletes the requests that match the SQL `condition`, and their files. Resolves to their count. */
+async function deleteRequests(command, condition, values) {
+    const rows = await command.transaction.queryRows(`DELETE FROM rendition_requests WHERE ${condition} RETURNING rendition_key`, values);
+
+    await deleteRenditionsByKey(
+        command,
+        rows.map((row) => row.rendition_key),
+    );
+
+    return rows.length;
+}
+
+/** Keeps the latest MAX_UNUSED_FILE_COUNT of the files that no screen needs, for each page of the items of `demands`. */
+async function deleteExcessRequests(context, accountId, demands) {
+    const rows = await context.database.queryRows(
+        `SELECT media_id FROM rendition_requests WHERE media_id = ANY($1) GROUP BY ${PAGE_KEY_SQL} HAVING count(*) > $2`,
+        [demands.map(({media}) => media.id), MAX_UNUSED_FILE_COUNT],
+    );
+    const mediaIds = rows.map((row) => row.media_id);
+
+    if (mediaIds.length === 0) {
+        return;
+    }
+
+    await runRenditionCommand(context, accountId, async (command) => {
+        const accountDemands = await readDemands({...context, database: command.transaction}, {accountId, mediaIds});
+
+        await deleteRequests(
+            command,
+            `id IN (
+                SELECT id FROM (
+                    SELECT id, row_number() OVER (PARTITION BY ${PAGE_KEY_SQL} ORDER BY used_at DESC) AS recency_rank
+                    FROM rendition_requests WHERE media_id = ANY($1) AND id <> ALL($2)
+                ) AS unused WHERE recency_rank > $3
+            )`,
+            [mediaIds, [...accountDemands.keys()], MAX_UNUSED_FILE_COUNT],
+        );
+    });
 }
 
 /**
@@ -56,6 +100,7 @@ export async function planRenditions(context, {isPlayerChange, ...filter}) {
         const batch = changedDemands.slice(startIndex, startIndex + WRITE_BATCH_SIZE);
 
         await runRenditionCommand(context, filter.accountId, (command) => storeRequests(command, batch));
+        await deleteExcessRequests(context, filter.accountId, batch);
     }
 
     if (isPlayerChange && requests.some(({status}) => status === 'published')) {
@@ -66,20 +111,12 @@ export async function planRenditions(context, {isPlayerChange, ...filter}) {
 }
 
 /** Resolves to the count of deleted requests, which is at most WRITE_BATCH_SIZE. */
-async function deleteUnusedRequests(command) {
-    const rows = await command.transaction.queryRows(
-        `DELETE FROM rendition_requests
-         WHERE id IN (SELECT id FROM rendition_requests WHERE account_id = $1 AND used_at < $2 LIMIT ${WRITE_BATCH_SIZE})
-         RETURNING rendition_key`,
+function deleteUnusedRequests(command) {
+    return deleteRequests(
+        command,
+        `id IN (SELECT id FROM rendition_requests WHERE account_id = $1 AND used_at < $2 LIMIT ${WRITE_BATCH_SIZE})`,
         [command.accountId, new Date(command.now - UNUSED_RETENTION_MS)],
     );
-
-    await deleteRenditionsByKey(
-        command,
-        rows.map((row) => row.rendition_key),
-    );
-
-    return rows.length;
 }
 
 /** Retries the account's failed renders, and deletes the files that no screen has needed for UNUSED_RETENTION_MS. */

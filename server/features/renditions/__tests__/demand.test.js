@@ -96,6 +96,27 @@ test('a new resolution gets its rendition, also one that was made for another sc
     }
 });
 
+test('a resolution that keeps changing leaves 8 unused files, and the file of another screen', async () => {
+    const operator = await server.createOperator();
+    const strip = await uploadTestImage(operator, {width: 4_096, height: 8});
+    const [steadyPlayer, resizedPlayer] = [await pairTestPlayer(operator), await pairTestPlayer(operator)];
+
+    await showMedia(operator, steadyPlayer, strip);
+    await takeRendition(steadyPlayer, '1920x4@0');
+    await showMedia(operator, resizedPlayer, strip);
+
+    let item;
+
+    for (let width = 3_900; width <= 3_910; width++) {
+        resizedPlayer.sendMessage({...STATUS, resolution: `${width}x2160`});
+        ({item} = await takeRendition(resizedPlayer, `${width}x8@0`));
+    }
+
+    const latestFormats = Array.from({length: 9}, (_, index) => `${3_902 + index}x8@0`);
+
+    assert.deepEqual(listFormats(item), ['1920x4@0', ...latestFormats, '4096x8@0']);
+});
+
 test('a TV whose storage is full also gets a 720p file', async () => {
     const {operator, playlistId} = await createPhotoPlaylist();
     const player = await pairTestPlayer(operator, {playlistId});
