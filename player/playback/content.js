@@ -20,7 +20,8 @@ export function listDueItems({items}) {
 
 /**
  * Returns the loop that `config` plays at `instant`, with an id that stays the same when its playlist is edited or appended to. An item
- * outside its own schedule keeps its index, and has `isOutOfSchedule`. Each item has its override's `expiresAt` or its `playlistSchedule`.
+ * outside its own schedule keeps its index, and has `isOutOfSchedule`. Each item has its `playlistSchedule`, or its override's `expiresAt`
+ * and the screen's main playlist as `overriddenPlaylistId`.
  */
 export function selectContent(config, instant) {
     const overrideItems = listOverrideItems(config);
@@ -50,17 +51,23 @@ export function selectContent(config, instant) {
     }
 
     const {id, items} = playlist ?? {id: 'override', items: overrideItems};
-    const expiringItems = markItems(items, {expiresAt: config.contentOverride.expiresAt});
+    const expiringItems = markItems(items, {expiresAt: config.contentOverride.expiresAt, overriddenPlaylistId: config.playlistId});
 
     return basePlaylist
         ? {id: basePlaylist.id, items: [...listScheduledItems(basePlaylist), ...(basePlaylist === playlist ? [] : expiringItems)]}
         : {id, items: expiringItems};
 }
 
-/** True when the override, the playlist's schedule or the own schedule of an item from selectContent no longer allows it at `instant`. */
-export function hasItemEnded({expiresAt, playlistSchedule, schedule}, instant, timeZone) {
+/**
+ * True when the override, the playlist's schedule or the own schedule of an item from selectContent no longer allows it at `instant`. An
+ * override that `config` replaces by another one, or by a new main playlist, was not stopped.
+ */
+export function hasItemEnded({expiresAt, overriddenPlaylistId, playlistSchedule, schedule}, instant, config) {
+    const isOverrideStopped = !config.contentOverride && overriddenPlaylistId === config.playlistId;
+
     return (
+        isOverrideStopped ||
         !isOverrideActive({expiresAt}, instant) ||
-        ![playlistSchedule, schedule].every((limit) => isScheduleActive(limit, instant, timeZone))
+        ![playlistSchedule, schedule].every((limit) => isScheduleActive(limit, instant, config.timeZone))
     );
 }

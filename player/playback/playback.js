@@ -77,7 +77,7 @@ export function createPlayback({clock, playLog, library, onApplied, onStatusChan
     }
 
     function applyFiles() {
-        const remainingContent = config ? disableEndedItems(playingContent, dueContent, clock.getTime(), config.timeZone) : IDLE_CONTENT;
+        const remainingContent = config ? disableEndedItems(playingContent, dueContent, clock.getTime(), config) : IDLE_CONTENT;
         const nextContent = resolvePlayableContent(dueContent, remainingContent, library);
         const content = nextContent ?? remainingContent;
 

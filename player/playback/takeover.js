@@ -11,13 +11,13 @@ import {hasItemEnded, listDueItems} from './content.js';
  * Returns `playingContent` without the files of the items that must not stay up for a download: those that have ended at `instant`, also by
  * a schedule that only `dueContent` has.
  */
-export function disableEndedItems(playingContent, dueContent, instant, timeZone) {
+export function disableEndedItems(playingContent, dueContent, instant, config) {
     const unscheduledKeys = new Set(dueContent.items.map(getFileKey));
 
     listDueItems(dueContent).forEach((item) => unscheduledKeys.delete(getFileKey(item)));
 
     const items = playingContent.items.map((item) =>
-        unscheduledKeys.has(getFileKey(item)) || hasItemEnded(item, instant, timeZone)
+        unscheduledKeys.has(getFileKey(item)) || hasItemEnded(item, instant, config)
             ? {...item, file: undefined, framePath: null, backdropPath: null}
             : item,
     );
@@ -44,9 +44,9 @@ export function resolvePlayableContent(dueContent, playingContent, library) {
         }
 
         if (!file && previousItem) {
-            const {durationSec, expiresAt, playlistSchedule, schedule} = item;
+            const {durationSec, expiresAt, overriddenPlaylistId, playlistSchedule, schedule} = item;
 
-            return {...previousItem, durationSec, expiresAt, playlistSchedule, schedule};
+            return {...previousItem, durationSec, expiresAt, overriddenPlaylistId, playlistSchedule, schedule};
         }
 
         return {...item, file, framePath, backdropPath};

@@ -50,7 +50,9 @@ test('plays an override until it expires', () => {
     const overrideItem = {mediaId: 'notice'};
     const config = createConfig(MEALS, {contentOverride: {mediaId: 'notice', expiresAt}, overrideItem});
 
-    expect(selectContent(config, Date.parse(expiresAt) - 1).items).toEqual([{...overrideItem, expiresAt}]);
+    expect(selectContent(config, Date.parse(expiresAt) - 1).items).toEqual([
+        {...overrideItem, expiresAt, overriddenPlaylistId: 'breakfast'},
+    ]);
     expect(selectContent(config, Date.parse(expiresAt)).id).toBe('lunch');
 });
 

@@ -35,22 +35,26 @@ describe('while new content downloads at 12:00', () => {
     const expiresAt = '2027-01-04T12:00:00Z';
     const [itemA, itemB, itemX] = [...'ABX'].map((mediaId) => ({mediaId}));
 
-    function selectPlaylist(playlist, fields, atInstant) {
+    function createConfig(playlist, fields) {
         const playlists = [{id: 'old', schedule: null, ...playlist}];
 
-        return selectContent({timeZone: 'UTC', playlistId: playlists[0].id, additionalPlaylistIds: [], playlists, ...fields}, atInstant);
+        return {timeZone: 'UTC', playlistId: playlists[0].id, additionalPlaylistIds: [], playlists, ...fields};
     }
 
-    function listVisiblePaths(oldPlaylist, oldFields, newItems = [itemX]) {
-        const playingContent = resolvePlayableContent(selectPlaylist(oldPlaylist, oldFields, startInstant), {items: []}, library);
-        const dueContent = selectPlaylist({id: 'new', items: newItems}, {}, instant);
-        const remainingContent = disableEndedItems(playingContent, dueContent, instant, 'UTC');
+    function listVisiblePaths(oldPlaylist, oldFields, newConfig = createConfig({id: 'new', items: [itemX]})) {
+        const playingContent = resolvePlayableContent(
+            selectContent(createConfig(oldPlaylist, oldFields), startInstant),
+            {items: []},
+            library,
+        );
+        const dueContent = selectContent(newConfig, instant);
+        const remainingContent = disableEndedItems(playingContent, dueContent, instant, newConfig);
 
         return listContentPaths(resolvePlayableContent(dueContent, remainingContent, library) ?? remainingContent);
     }
 
     test.each([
-        ['an override without an end stays', {}, {contentOverride: {mediaId: 'B'}, overrideItem: itemB}, ['B']],
+        ['an override that a new playlist replaces stays', {}, {contentOverride: {mediaId: 'B'}, overrideItem: itemB}, ['B']],
         ['an expired override leaves', {}, {contentOverride: {mediaId: 'B', expiresAt}, overrideItem: itemB}, []],
         [
             'an expired appended override leaves',
@@ -66,6 +70,17 @@ describe('while new content downloads at 12:00', () => {
     });
 
     test('an item leaves that only the new content ends', () => {
-        expect(listVisiblePaths({items: [itemA]}, {}, [{...itemA, schedule}, itemX])).toEqual([]);
+        expect(listVisiblePaths({items: [itemA]}, {}, createConfig({id: 'new', items: [{...itemA, schedule}, itemX]}))).toEqual([]);
+    });
+
+    test.each([
+        ['a stopped override leaves', {}, {}, []],
+        ['a stopped appended override leaves', {mode: 'append'}, {}, []],
+        ['an override that another one replaces stays', {}, {contentOverride: {mediaId: 'X'}, overrideItem: itemX}, ['B']],
+    ])('%s', (_, overrideFields, newFields, expectedPaths) => {
+        const playlist = {items: [itemX]};
+        const oldFields = {contentOverride: {mediaId: 'B', ...overrideFields}, overrideItem: itemB};
+
+        expect(listVisiblePaths(playlist, oldFields, createConfig(playlist, newFields))).toEqual(expectedPaths);
     });
 });
