@@ -1,4 +1,4 @@
-// Sizes and insets in this module are upright, as the viewer of the panel sees them.
+// Each function takes `insets` and `panelSize` in the same orientation.
 
 import {computeDisplayRect, MAX_INSET_SUM} from '@vitrina/contract';
 import {clampValue} from 'core/primitives/clampValue';

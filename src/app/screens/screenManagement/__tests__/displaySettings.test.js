@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {CALIBRATION_FRAMES, ZERO_INSETS} from '@vitrina/contract';
 import {enterText, pressControl, pressControls} from 'app/__tests__/interactions';
-import {buildPlaylist, buildScreen} from '../../../../../dev/inMemoryServer';
+import {buildGroup, buildPlaylist, buildScreen} from '../../../../../dev/inMemoryServer';
 import {runAndFlush} from '../../../../../dev/testing/renderApp';
 import {advanceTime, BREAKFAST, LOBBY, LUNCH, MENU, POSTER, renderAtPath} from './screenFixtures';
 
@@ -51,6 +51,21 @@ test('an LED panel takes its size in pixels, and an offset that is too large nam
     expect(screen.getByText('Preview · portrait, 768 × 1080')).toBeOnTheScreen();
 });
 
+test("an LED panel at 90° stays at the video signal's top left, and an offset without room names its cause", async () => {
+    const {listBodies} = await renderSettings({lobbyFields: {rotation: 90}});
+
+    await pressControls('setting-insets', 'insets-mode');
+    await enterText('inset-pixels-x', '10');
+    expect(screen.getByText(/no room to move it/)).toBeOnTheScreen();
+
+    await enterText('inset-pixels-x', '0');
+    await enterText('inset-pixels-width', '480');
+    await enterText('inset-pixels-height', '540');
+    await pressControls('insets-done', 'screen-settings-save');
+
+    expect(listBodies('PATCH /screens/:id')).toEqual([{insets: {top: 0, right: 0.75, bottom: 0.5, left: 0}}]);
+});
+
 test('the background shows in the preview, and Playback warns of loops of another length', async () => {
     const shortPlaylist = buildPlaylist({id: LUNCH.id, items: [{mediaId: MENU.id}]});
     const data = {media: [{...POSTER, backdrop: {color: '#123456'}}, MENU], playlists: [BREAKFAST, shortPlaylist]};
@@ -87,6 +102,18 @@ test('"Copy settings from…" saves only the settings that differ', async () => 
     await pressControls('copy-settings', `option-${BAR.id}`, 'screen-settings-save');
 
     expect(listBodies('PATCH /screens/:id')).toEqual([COPIED_SETTINGS]);
+});
+
+test('"Copy settings from…" narrows its screens to a group', async () => {
+    const group = buildGroup({name: 'Cluj'});
+    const hall = buildScreen({name: 'Hall', groupIds: [group.id], rotation: 180});
+    const {listBodies} = await renderSettings({otherScreens: [BAR, hall], data: {groups: [group]}});
+
+    await pressControls('copy-settings', 'group-filter', `option-${group.id}`);
+    expect(screen.queryByTestId(`option-${BAR.id}`)).toBeNull();
+    await pressControls(`option-${hall.id}`, 'screen-settings-save');
+
+    expect(listBodies('PATCH /screens/:id')).toEqual([{rotation: 180}]);
 });
 
 test('"Copy settings from…" also aligns the settings in which several screens differ', async () => {

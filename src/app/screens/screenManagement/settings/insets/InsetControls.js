@@ -50,6 +50,7 @@ export function EdgeSteppers({insets, panelSize, onChange}) {
 /** `texts` is the result of `formatPixelArea`, and `rangeByInvalidField` is from `parsePixelArea`. */
 export function PixelFields({texts, rangeByInvalidField, onChange}) {
     const {t} = useTranslation();
+    const formatRange = (range) => (range.max > 0 ? t('screenSettings.insets.pixelRange', range) : t('screenSettings.insets.noRoom'));
 
     return (
         <Grid columnCount={2}>
@@ -60,7 +61,7 @@ export function PixelFields({texts, rangeByInvalidField, onChange}) {
                     inputMode="numeric"
                     label={t(`screenSettings.insets.pixelFields.${field}`)}
                     value={texts[field]}
-                    error={rangeByInvalidField[field] && t('screenSettings.insets.pixelRange', rangeByInvalidField[field])}
+                    error={rangeByInvalidField[field] && formatRange(rangeByInvalidField[field])}
                     onChangeText={(text) => onChange({...texts, [field]: text})}
                     testID={`inset-pixels-${field}`}
                 />

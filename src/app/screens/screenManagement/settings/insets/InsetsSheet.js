@@ -56,27 +56,29 @@ export function InsetsSheet({screen, screenId, hasMixedPanels, enqueueTask, onCl
     const screenPreview = useScreenPreview({...screen, insets});
     const {isOpen} = useContext(OverlayEntryContext);
     const calibration = useCalibration({screenId, insets: showsFrames ? undefined : insets, isEnabled: isOpen, enqueueTask});
-    const uprightSize = computeViewportSize(parseResolution(screen.resolution), screen.rotation);
+    const panelSize = parseResolution(screen.resolution);
+    const uprightSize = computeViewportSize(panelSize, screen.rotation);
     const uprightInsets = rotateInsets(insets, screen.rotation);
-    const pixelArea = pixelTexts && parsePixelArea(pixelTexts, uprightSize);
+    // An LED controller addresses the video signal, so its area does not follow the rotation.
+    const pixelArea = pixelTexts && parsePixelArea(pixelTexts, panelSize);
 
-    function editUprightInsets(newInsets) {
-        setEditedInsets(rotateInsets(newInsets, 360 - screen.rotation));
+    function editInsets(newInsets) {
+        setEditedInsets(newInsets);
         setShowsFrames(false);
     }
 
     function selectFrame(frameInsets) {
-        editUprightInsets(frameInsets);
+        editInsets(frameInsets);
         setPixelTexts(null);
     }
 
     function editPixelTexts(texts) {
-        const {insets: typedInsets} = parsePixelArea(texts, uprightSize);
+        const {insets: typedInsets} = parsePixelArea(texts, panelSize);
 
         setPixelTexts(texts);
 
         if (typedInsets) {
-            editUprightInsets(typedInsets);
+            editInsets(typedInsets);
         }
     }
 
@@ -86,7 +88,7 @@ export function InsetsSheet({screen, screenId, hasMixedPanels, enqueueTask, onCl
     ];
     const modeAction = {
         label: pixelTexts ? t('screenSettings.insets.edgesTitle') : t('screenSettings.insets.ledPanel'),
-        onPress: () => setPixelTexts(pixelTexts ? null : formatPixelArea(uprightInsets, uprightSize)),
+        onPress: () => setPixelTexts(pixelTexts ? null : formatPixelArea(insets, panelSize)),
         testID: 'insets-mode',
     };
 
@@ -133,10 +135,19 @@ export function InsetsSheet({screen, screenId, hasMixedPanels, enqueueTask, onCl
                         title={pixelTexts ? t('screenSettings.insets.pixelsTitle') : t('screenSettings.insets.edgesTitle')}
                         action={modeAction}
                     />
+                    {pixelTexts && screen.rotation !== 0 && (
+                        <Text variant="caption" color="textSecondary">
+                            {t('screenSettings.insets.pixelsUnrotated')}
+                        </Text>
+                    )}
                     {pixelTexts ? (
                         <PixelFields texts={pixelTexts} rangeByInvalidField={pixelArea.rangeByInvalidField} onChange={editPixelTexts} />
                     ) : (
-                        <EdgeSteppers insets={uprightInsets} panelSize={uprightSize} onChange={editUprightInsets} />
+                        <EdgeSteppers
+                            insets={uprightInsets}
+                            panelSize={uprightSize}
+                            onChange={(newInsets) => editInsets(rotateInsets(newInsets, 360 - screen.rotation))}
+                        />
                     )}
                 </Stack>
             )}
