@@ -113,8 +113,11 @@ svg {
     z-index: 1;
 }
 
+/* A busy compositor draws the video some frames after `playing`, so the first frame stays beneath it for a time. */
 .layer-frame-hidden > img {
+    z-index: auto;
     visibility: hidden;
+    transition: visibility 0s 2s;
 }
 
 .layer > iframe {

@@ -5,7 +5,10 @@ export const TV_USER_AGENTS = {
     Vizio: 'Mozilla/5.0 (X11; Linux armv7l) AppleWebKit/537.36 (KHTML, like Gecko) Chrome/72.0.3626.121 Safari/537.36 VIZIO SmartCast',
 };
 
-/** Runs in the page. Gives Chromium a TV's limits: a second video with a source fails, video ignores transforms, and its capture is black. */
+/**
+ * Runs in the page. Gives Chromium a TV's limits: a second video with a source fails, and a video ignores transforms, is black until it
+ * plays, and has a black capture.
+ */
 export function installTvLimits() {
     const videos = new Set();
     const sourceDescriptor = Object.getOwnPropertyDescriptor(HTMLMediaElement.prototype, 'src');
@@ -22,6 +25,8 @@ export function installTvLimits() {
                 this.dispatchEvent(new Event('error'));
             } else {
                 videos.add(this);
+                this.removeAttribute('data-has-played');
+                this.addEventListener('playing', () => this.setAttribute('data-has-played', ''), {once: true});
                 sourceDescriptor.set.call(this, url);
             }
         },
@@ -33,6 +38,8 @@ export function installTvLimits() {
         }
     };
 
-    styleSheet.replaceSync('video, :has(video) {transform: none !important} video {background: black}');
+    styleSheet.replaceSync(
+        'video, :has(video) {transform: none !important} video:not([data-has-played]) {filter: brightness(0); background: black}',
+    );
     document.adoptedStyleSheets = [styleSheet];
 }
