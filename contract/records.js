@@ -9,7 +9,7 @@
 /**
  * @typedef {{
  *     state: 'playing' | 'downloading' | 'idle' | 'closed' | 'failing', storedFileCount: number, fileCount: number,
- *     failedMediaIds: string[], failures: {mediaId: string, reason: string}[], isStorageFull: boolean,
+ *     failedMediaIds: string[], failures: {mediaId: string, reason: string}[], isStorageFull: boolean, isRotationPending?: boolean,
  * }} Playback
  */
 

@@ -33,6 +33,8 @@ export const playbackSchema = z.object({
         .default([]),
     // The files exceed the browser's quota, so the player uses smaller renditions or keeps files only until it restarts.
     isStorageFull: z.boolean().default(false),
+    // Present while a TV that ignores CSS rotation plays a video whose baked rendition has not arrived.
+    isRotationPending: z.boolean().optional(),
 });
 
 export const playerDeviceSchema = z.object({

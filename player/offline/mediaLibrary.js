@@ -13,6 +13,7 @@ import {getBackdropPath, getFileKey, getFramePath, listItemFiles} from './mediaP
  * @property {?string} backdropPath The picture of the backdrop, where it is needed and downloaded.
  * @property {boolean} isStored `file` outlasts a restart.
  * @property {boolean} isPending The item needs a download that has not failed: its backdrop, or a `file` that the TV shows upright.
+ * @property {boolean} isRotationPending The TV shows `file` in another rotation than the screen's.
  * @property {string} [failureReason] Why there is no `file`.
  */
 
@@ -125,6 +126,7 @@ export async function loadMediaLibrary({fileStore, quota, fetchFile, hasVideoPla
                 (!file ||
                     isBackdropPending(entry) ||
                     (hasVideoPlane && file.rotation !== entry.selectedFile.rotation && isDownloadDue(entry))),
+            isRotationPending: hasVideoPlane && isVideo(entry.item) && Boolean(file) && file.rotation !== target.rotation,
             failureReason: file ? undefined : failureReason,
         };
     }

@@ -27,6 +27,9 @@ export function createPlaybackReport({dueItems, isClosed, mediaStates, playFailu
         .filter(([mediaId, reason]) => reason || unreachableIds.includes(mediaId))
         .slice(0, LIMITS.playbackFailures)
         .map(([mediaId, reason = 'page_unreachable']) => ({mediaId, reason}));
+    const isRotationPending = mediaStates.some(
+        (state) => state.isRotationPending && dueItems.some(({mediaId}) => mediaId === state.mediaId),
+    );
 
     function getPlaybackState() {
         if (isClosed) {
@@ -51,5 +54,6 @@ export function createPlaybackReport({dueItems, isClosed, mediaStates, playFailu
         fileCount: reasonsById.size,
         failures,
         isStorageFull,
+        ...(isRotationPending && {isRotationPending}),
     };
 }

@@ -109,9 +109,10 @@ test('plays the stored rotation of a video until the new one is stored', async (
 
     await requestItems([createItem('clip', ['/clip-fhd', '/clip-90'])], {rotation: 270});
     await requestItems([createItem('clip', ['/clip-fhd', '/clip-90', '/clip-270'])], {rotation: 270, durationMs: 200});
-    expect(library.getState('clip')).toMatchObject({file: {rotation: 90}, isPending: true});
+    expect(library.getState('clip')).toMatchObject({file: {rotation: 90}, isPending: true, isRotationPending: true});
     await jest.advanceTimersByTimeAsync(200);
     expect([library.getState('clip').file.rotation, requestedPaths, listStoredPaths()]).toEqual([270, ['/clip-270'], ['/clip-270']]);
+    expect(library.getState('clip').isRotationPending).toBe(false);
 });
 
 test('deletes a pinned file only when it is unpinned', async () => {

@@ -6,6 +6,7 @@ const MEDIA_STATES = {
     stored: STORED_STATE,
     frozen: STORED_STATE,
     page: STORED_STATE,
+    sideways: {...STORED_STATE, isRotationPending: true},
     pending: {isPending: true},
     missing: {failureReason: 'file_missing'},
 };
@@ -29,6 +30,11 @@ test.each([
     [['missing', 'frozen'], ['stored', 'pending'], {state: 'failing', failures: [{reason: 'file_missing'}, {reason: 'stalled'}]}],
 ])('with %j due and %j in other playlists, it reports %j', (dueIds, otherIds, expectedReport) => {
     expect(createReport(dueIds, otherIds)).toMatchObject(expectedReport);
+});
+
+test('reports isRotationPending only for a video that is due', () => {
+    expect(createReport(['sideways']).isRotationPending).toBe(true);
+    expect(createReport(['stored'], ['sideways'])).not.toHaveProperty('isRotationPending');
 });
 
 test('stays within the contract when 500 files fail', () => {

@@ -31,6 +31,14 @@ test("Screen detail shows the TV's files and details, and claims no playback whi
     expectAbsent('screen-files', 'apply-status');
 });
 
+test('Screen detail says so while videos wait for their baked rotation', async () => {
+    const {updateLobby} = await renderDetail({playback: {...PLAYING, isRotationPending: true}});
+
+    expectText('rotation-pending', /face the wrong way/);
+    await updateLobby({playback: PLAYING});
+    expectAbsent('rotation-pending');
+});
+
 test('a long download is never unconfirmed, and ends with "Now playing"', async () => {
     const {updateLobby} = await renderDetail({playback: PLAYING});
 

@@ -49,11 +49,16 @@ function PlaybackNotice({playback, problem}) {
 
 /** At most one notice, which explains the status above it. */
 export function StatusNotice({screen}) {
+    const {t} = useTranslation();
     const problem = getPlaybackProblem(screen);
 
     if (screen.status === 'offline') {
         return <OfflineNotice lastSeenAt={screen.lastSeenAt} />;
     }
 
-    return problem && <PlaybackNotice playback={screen.playback} problem={problem} />;
+    if (problem) {
+        return <PlaybackNotice playback={screen.playback} problem={problem} />;
+    }
+
+    return screen.playback?.isRotationPending && <Notice message={t('screens.playback.rotationPending')} testID="rotation-pending" />;
 }
