@@ -38,6 +38,7 @@ const SERVER_FEATURES = [
     'players',
     'activity',
     'reports',
+    'uptime',
     'alerts',
     'push',
     'alertMail',

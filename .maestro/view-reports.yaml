@@ -1,4 +1,4 @@
-# Opens Reports, changes the range and selects a day in the chart.
+# Opens Reports, changes the range selects a day in the chart, and opens Uptime.
 appId: com.vitrina.app
 ---
 - runFlow: subflows/open-dashboard.yaml
@@ -21,3 +21,7 @@ appId: com.vitrina.app
       element:
           id: 'chart-details'
 - takeScreenshot: 'screenshots/maestro/reports'
+- tapOn:
+      id: 'report-view-uptime'
+- assertVisible:
+      id: 'uptime-online'

@@ -48,5 +48,6 @@ export * from './signs.js';
 export * from './storage.js';
 export * from './text.js';
 export * from './timeUnits.js';
+export * from './uptime.js';
 export * from './webUrl.js';
 export * from './zonedTime.js';

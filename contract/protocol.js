@@ -9,7 +9,7 @@ export const IDENTIFY_DURATION_MS = 30_000;
 export const CALIBRATION_DURATION_MS = 30_000;
 export const EVENT_PING_INTERVAL_MS = 20_000;
 /** This many plays always fit in the 4,096 bytes of a socket message. */
-export const MAX_PLAYS_PER_MESSAGE = 28;
+export const MAX_PLAYS_PER_MESSAGE = 24;
 
 /** The WebSocket close code for a missing, expired or revoked token. */
 export const UNAUTHORIZED_CLOSE_CODE = 4401;

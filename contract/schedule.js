@@ -1,5 +1,5 @@
-import {addCalendarDays, getIsoWeekday} from './calendarDate.js';
-import {MINUTES_PER_DAY} from './timeUnits.js';
+import {addCalendarDays, getIsoWeekday, listRangeDates} from './calendarDate.js';
+import {MINUTES_PER_DAY, MS_PER_DAY, MS_PER_MINUTE} from './timeUnits.js';
 import {getZonedTime} from './zonedTime.js';
 
 const DAYS_PER_WEEK = 7;
@@ -25,6 +25,11 @@ export function isOvernightWindow({startTime, endTime}) {
     return endTime < startTime;
 }
 
+/** Counts from the midnight before the window's start. */
+function getEndMinute(timeWindow) {
+    return parseTimeOfDay(timeWindow.endTime) + (isOvernightWindow(timeWindow) ? MINUTES_PER_DAY : 0);
+}
+
 function isWindowStartDate({startDate, endDate}, {days}, date) {
     return (!startDate || date >= startDate) && (!endDate || date <= endDate) && days.includes(getIsoWeekday(date));
 }
@@ -46,12 +51,45 @@ export function isScheduleActive(schedule, instant, timeZone) {
     return !schedule || isActiveAtLocalTime(schedule, getZonedTime(instant, timeZone));
 }
 
+/**
+ * Returns when `schedule` is active on the dates `from` to `to`, as sorted, disjoint `[startMs, endMs]` pairs. The values are wall-clock
+ * times, read as if they were UTC.
+ */
+export function listWallClockIntervals(schedule, {from, to}) {
+    const rangeStartMs = Date.parse(from);
+    const rangeEndMs = Date.parse(to) + MS_PER_DAY;
+
+    if (!schedule) {
+        return [[rangeStartMs, rangeEndMs]];
+    }
+
+    const timeWindows = listScheduleWindows(schedule).sort(
+        (left, right) => parseTimeOfDay(left.startTime) - parseTimeOfDay(right.startTime),
+    );
+    const intervals = [];
+    let coveredUntilMs = rangeStartMs;
+
+    for (const date of listRangeDates(addCalendarDays(from, -1), to)) {
+        for (const timeWindow of timeWindows.filter((candidate) => isWindowStartDate(schedule, candidate, date))) {
+            const startMs = Math.max(Date.parse(date) + parseTimeOfDay(timeWindow.startTime) * MS_PER_MINUTE, coveredUntilMs);
+            const endMs = Math.min(Date.parse(date) + getEndMinute(timeWindow) * MS_PER_MINUTE, rangeEndMs);
+
+            if (endMs > startMs) {
+                intervals.push([startMs, endMs]);
+                coveredUntilMs = endMs;
+            }
+        }
+    }
+
+    return intervals;
+}
+
 /** False when the windows together cover the whole week. Any gap begins at the end of a window. */
 export function isScheduleLimitedToDaysOrHours(schedule) {
     const weeklySchedule = {...schedule, startDate: null, endDate: null};
 
     return listScheduleWindows(schedule).some((timeWindow) => {
-        const endMinute = parseTimeOfDay(timeWindow.endTime) + (isOvernightWindow(timeWindow) ? MINUTES_PER_DAY : 0);
+        const endMinute = getEndMinute(timeWindow);
         const getEndTime = (day) => ({
             date: addCalendarDays(REFERENCE_SUNDAY, day + Math.floor(endMinute / MINUTES_PER_DAY)),
             minuteOfDay: endMinute % MINUTES_PER_DAY,

@@ -64,6 +64,28 @@ export function getZonedTime(instant, timeZone) {
     return {date: wallClock.toISOString().slice(0, 10), minuteOfDay: wallClock.getUTCHours() * 60 + wallClock.getUTCMinutes()};
 }
 
+/** Splits the time between two UTC midnights at each change of `timeZone`'s offset, into `{startMs, endMs, offsetMs}` periods. */
+export function listUtcOffsetPeriods(startMs, endMs, timeZone) {
+    const periods = [{startMs, endMs, offsetMs: getUtcOffsetMs(startMs, timeZone)}];
+
+    for (let dayEndMs = startMs + MS_PER_DAY; dayEndMs <= endMs; dayEndMs += MS_PER_DAY) {
+        const lastPeriod = periods[periods.length - 1];
+        const offsetMs = getUtcOffsetMs(dayEndMs, timeZone);
+
+        if (offsetMs !== lastPeriod.offsetMs) {
+            lastPeriod.endMs = dayEndMs;
+
+            while (getUtcOffsetMs(lastPeriod.endMs - OFFSET_INTERVAL_MS, timeZone) === offsetMs) {
+                lastPeriod.endMs -= OFFSET_INTERVAL_MS;
+            }
+
+            periods.push({startMs: lastPeriod.endMs, endMs, offsetMs});
+        }
+    }
+
+    return periods;
+}
+
 /** Returns the first instant of the local day that contains `instant`, and the first instant of the next one. */
 export function getZonedDayBounds(instant, timeZone) {
     const {date} = getZonedTime(instant, timeZone);

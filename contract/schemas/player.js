@@ -30,6 +30,8 @@ const playSchema = z.object({
     durationMs: z.number().min(0).max(MAX_PLAY_DURATION_MS),
     // True for a further part of a play that was reported while in progress. It adds its duration and no play.
     isContinuation: z.boolean().optional(),
+    // That of the config item. Without it, the play belongs to the file that was current at `startedAt`.
+    fileRevision: z.int().min(0).optional(),
 });
 
 export const playBatchSchema = z.object({
@@ -81,6 +83,8 @@ const playerItemSchema = mediaSourceSchema.extend({
     schedule: scheduleSchema.optional(),
     // Pictures and videos: every ready rendition, including the one of `url`.
     renditions: z.array(renditionSchema).optional(),
+    // Identifies the item's file. Absent, which means 0, until the file is replaced.
+    fileRevision: z.number().optional(),
     // Videos only. `frameUrl` is an upright picture of the first frame.
     thumbnailUrl: z.string().nullish(),
     frameUrl: z.string().nullish(),

@@ -3,7 +3,7 @@ import {buildUser} from './factories.js';
 import {HttpError} from './httpError.js';
 
 /** The records of one account. Each change is passed to `publishEvent` as an `/events` message. */
-export function createDatabase({users = [buildUser()], plays = [], ...collections}, publishEvent) {
+export function createDatabase({users = [buildUser()], plays = [], outages = [], ...collections}, publishEvent) {
     const tables = Object.fromEntries(
         Object.keys(COLLECTION_SCHEMAS).map((name) => [name, new Map(collections[name]?.map((record) => [record.id, record]))]),
     );
@@ -42,7 +42,10 @@ export function createDatabase({users = [buildUser()], plays = [], ...collection
 
     return {
         users: storedUsers,
+        /** A play record can also have the `fileRevision` and `replacedAt` of its version. */
         plays: [...plays],
+        /** Each has `screenId`, `type`, `startMs` and `endMs`. */
+        outages: [...outages],
         /** Each has `offset`, which a test may change, and `reservedBytes`. */
         unfinishedUploadByKey,
         /** The latest first. Of the initial playlists, the last counts as the latest assigned. */

@@ -22,7 +22,7 @@ export {
  * changes with `insertRecord`, `updateRecord` and `deleteRecord`, which also send the events.
  *
  * @param {object} [data] Arrays of records from the factories: `users`, `screens`, `playlists`, `groups`, `folders`, `media`, `alerts` and `plays`;
- *     and the dashboard's `playsPerHour`.
+ *     `outages`; and the dashboard's `playsPerHour`.
  */
 export function createInMemoryServer({playsPerHour = Array(24).fill(0), ...data} = {}) {
     const sessions = new Set();

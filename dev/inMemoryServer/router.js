@@ -13,6 +13,7 @@ import {createProfileRoutes} from './routes/profile.js';
 import {createReportRoutes} from './routes/reports.js';
 import {createScreenRoutes} from './routes/screens.js';
 import {createSignRoutes} from './routes/signs.js';
+import {createUptimeRoutes} from './routes/uptime.js';
 import {createUserRoutes} from './routes/users.js';
 
 const ID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
@@ -41,6 +42,7 @@ export function createRouter(context) {
         createMediaRoutes,
         createSignRoutes,
         createReportRoutes,
+        createUptimeRoutes,
         createUserRoutes,
     ];
     const handlers = Object.assign(

@@ -12,6 +12,7 @@ import {seedActivity} from './seedActivity.js';
 import {seedAlerts} from './seedAlerts.js';
 import {seedDocument} from './seedDocument.js';
 import {seedLibrary} from './seedLibrary.js';
+import {seedOutages} from './seedOutages.js';
 import {seedPlays} from './seedPlays.js';
 import {seedPlaylists, seedScreens} from './seedScreens.js';
 import {seedSigns} from './seedSigns.js';
@@ -58,6 +59,7 @@ async function seedHotel(server, onProgress) {
     await seedActivity({database, client, now});
     await seedAlerts({database, client, screens, now});
     await seedPlays(database, screens, now);
+    await seedOutages(database, screens, now);
 
     return screens;
 }

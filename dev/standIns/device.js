@@ -44,10 +44,11 @@ export const systemLinks = {
 };
 
 export const fileSharer = {
-    shareText: (text) => fileSharer.shareTextFile({fileName: 'message.txt', mimeType: 'text/plain', text}),
+    shareText: (text) => fileSharer.shareFile({fileName: 'message.txt', mimeType: 'text/plain', encoding: 'utf8', content: text}),
 
-    async shareTextFile({fileName, mimeType, text}) {
-        const href = URL.createObjectURL(new Blob([text], {type: mimeType}));
+    async shareFile({fileName, mimeType, encoding, content}) {
+        const data = encoding === 'base64' ? Uint8Array.from(atob(content), (character) => character.charCodeAt(0)) : content;
+        const href = URL.createObjectURL(new Blob([data], {type: mimeType}));
 
         Object.assign(document.createElement('a'), {href, download: fileName}).click();
         URL.revokeObjectURL(href);

@@ -78,7 +78,7 @@ function createMediaPorts(state, server) {
             }),
         },
         fileUploader: {uploadFile: jest.fn(sendFile), uploadChunk: jest.fn(sendFile)},
-        fileSharer: {shareText: jest.fn(async () => {}), shareTextFile: jest.fn(async () => {})},
+        fileSharer: {shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {})},
     };
 }
 

@@ -92,6 +92,23 @@ test('every record is intact, and the conversions that were queued finish', asyn
     );
 });
 
+test("stored plays keep their totals, and those from before an item's latest upload belong to a replaced file", async () => {
+    const path = '/reports/summary?from=2027-01-07&to=2027-01-07';
+    const {totals, topMedia} = await operator.get(path);
+    const summaries = await Promise.all(topMedia.map(({mediaId}) => operator.get(`${path}&mediaId=${mediaId}`)));
+    const versions = summaries.flatMap((summary) => summary.versions ?? []);
+
+    assert.deepEqual(totals, {plays: 3, secondsPlayed: 30});
+    assert.deepEqual(
+        summaries.map((summary) => summary.totals.plays),
+        [2, 1],
+    );
+    assert.deepEqual(
+        versions.map(({fileRevision, plays}) => [fileRevision, plays]),
+        [[-1, 2]],
+    );
+});
+
 test('every file is served unchanged at its URL', async () => {
     const fileUrls = JSON.stringify(createExpectedResponses()).match(/http:[^"]+\/files\/[^"]+/g);
 

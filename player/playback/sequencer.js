@@ -22,7 +22,7 @@ const RETRY_BACKOFF = {baseMs: 5_000, maxMs: 120_000};
  * @param {object} options
  * @param {(item: object, events: object) => {playItem: Function, updateItem: Function, dispose: Function}} options.createLayer
  * @param {() => number} options.getTime The server's Unix time.
- * @param {{startPlay: (mediaId: string) => void, setPaused: (isPaused: boolean) => void, endPlay: () => void}} options.playLog
+ * @param {{startPlay: (mediaId: string, fileRevision: number) => void, setPaused: (isPaused: boolean) => void, endPlay: () => void}} options.playLog
  * @param {() => void} options.onChange Called whenever what is visible may have changed.
  */
 export function createSequencer({createLayer, getTime, playLog, onChange}) {
@@ -135,7 +135,7 @@ export function createSequencer({createLayer, getTime, playLog, onChange}) {
         scheduleEnd();
 
         if (isNewPlay) {
-            playLog.startPlay(slot.mediaId);
+            playLog.startPlay(slot.mediaId, slot.fileRevision);
         }
     }
 

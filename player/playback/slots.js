@@ -6,6 +6,7 @@ import {createStopwatch} from './stopwatch.js';
  * @typedef {object} Slot
  * @property {string} key
  * @property {string} mediaId
+ * @property {number} fileRevision
  * @property {number} [page]
  * @property {string} status From "loading" to "loaded" while preloaded, then from "playing" to "ended" or "removed".
  * @property {?number} startTimeMs The Unix time of the item's position 0 in synchronized content, and otherwise null.
@@ -18,8 +19,8 @@ export function getSourceKey({mediaId, url, displayMode, page}) {
 
 /** @returns {Slot} Each of `handlers` gets the slot as its first argument. */
 export function createSlot(item, {createLayer, getTime, handlers}) {
-    const {mediaId, page} = item;
-    const slot = {key: getSourceKey(item), mediaId, page, status: 'loading', startTimeMs: null, stopwatch: createStopwatch()};
+    const {mediaId, page, fileRevision = 0} = item;
+    const slot = {key: getSourceKey(item), mediaId, page, fileRevision, status: 'loading', startTimeMs: null, stopwatch: createStopwatch()};
 
     slot.layer = createLayer(item, {
         onLoad: () => handlers.handleLoad(slot),

@@ -157,9 +157,9 @@ export async function loadPlayLog({store, clock, isOnline, sendBatch}) {
         saveProgress,
 
         /** Also ends the previous play. */
-        startPlay(mediaId) {
+        startPlay(mediaId, fileRevision) {
             endPlay();
-            currentPlay = {mediaId, startedAt: new Date(clock.getTime()).toISOString(), durationMs: 0};
+            currentPlay = {mediaId, fileRevision, startedAt: new Date(clock.getTime()).toISOString(), durationMs: 0};
 
             if (!playedMediaIds.has(mediaId)) {
                 playedMediaIds.add(mediaId);

@@ -70,7 +70,7 @@ export async function createRecordFixture(database, operator, now) {
         [operator.session.userId, randomUUID(), now],
     );
     const activityId = randomUUID();
-    const plays = [{mediaId: image.id, startedAt: now.toISOString(), durationMs: 1_000, isContinuation: false}];
+    const plays = [{mediaId: image.id, startedAt: now.toISOString(), durationMs: 1_000, isContinuation: false, fileRevision: 0}];
 
     await operator.put(`/push/devices/${ids.installationId}`, {platform: 'android', token: randomUUID()});
     await operator.patch(`/folders/${ids.parentId}`, {name: 'Old menus'}, {headers: {'activity-id': activityId}});
@@ -118,7 +118,8 @@ function createRequestsByAccess({operator, ids, image, plays, invitationToken, r
     const name = 'Menu';
     const screenIds = [screenId];
     const date = plays[0].startedAt.slice(0, 10);
-    const reportQuery = {from: date, to: date, screenId, mediaId, groupId};
+    const uptimeQuery = {from: date, to: date, screenId, groupId};
+    const reportQuery = {...uptimeQuery, mediaId};
     const playlist = {
         name,
         items: [{id: randomUUID(), mediaId, durationSec: 5, schedule: SCHEDULE}],
@@ -236,6 +237,10 @@ function createRequestsByAccess({operator, ids, image, plays, invitationToken, r
             'GET /playlists': {query: PAGE_QUERY},
             'GET /playlists/:id': {params: {id: playlistId}},
             'GET /reports/plays': [{query: reportQuery}, {query: {from: date, to: date, ...PAGE_QUERY}}],
+            'GET /reports/proof.pdf': {query: {...reportQuery, locale: 'hu', encoding: 'base64'}},
+            'GET /reports/uptime': [{query: uptimeQuery}, {query: {from: date, to: date}}],
+            'GET /reports/uptime.csv': [{query: {...uptimeQuery, locale: 'ro'}}, {query: {from: date, to: date}}],
+            'GET /reports/outages.csv': [{query: {...uptimeQuery, locale: 'ro'}}, {query: {from: date, to: date}}],
             'GET /reports/summary': [{query: reportQuery}, {query: {from: date, to: date}}],
             'GET /reports/plays.csv': [{query: {...reportQuery, locale: 'ro', bounded: 'true'}}, {query: {from: date, to: date}}],
         },

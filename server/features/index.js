@@ -18,6 +18,7 @@ import {screensFeature} from './screens/index.js';
 import {signsFeature} from './signs/index.js';
 import {signupFeature} from './signup/index.js';
 import {systemFeature} from './system/index.js';
+import {uptimeFeature} from './uptime/index.js';
 import {usersFeature} from './users/index.js';
 import {webPagesFeature} from './webPages/index.js';
 
@@ -51,6 +52,7 @@ export const FEATURES = [
     playersFeature,
     activityFeature,
     reportsFeature,
+    uptimeFeature,
     alertsFeature,
     pushFeature,
     alertMailFeature,

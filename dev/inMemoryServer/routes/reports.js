@@ -8,6 +8,7 @@ import {
     listRangeDates,
     listScreenPlaylistIds,
     playRecordSchema,
+    proofQuerySchema,
     reportQuerySchema,
 } from '@vitrina/contract';
 import {HttpError, parseInput} from '../httpError.js';
@@ -20,6 +21,24 @@ const sumPlays = (rows) => ({
     secondsPlayed: sumValues(rows.map((row) => row.secondsPlayed)),
 });
 const isFailing = ({playback}) => playback?.state === 'failing';
+
+function listVersions(rows) {
+    const fileRevisions = [...new Set(rows.map(({fileRevision = 0}) => fileRevision))].sort((left, right) => right - left);
+
+    return fileRevisions.map((fileRevision) => {
+        const versionRows = rows.filter((row) => (row.fileRevision ?? 0) === fileRevision);
+        const dates = versionRows.map(({date}) => date).sort();
+        const {replacedAt = null} = versionRows[0];
+
+        return {fileRevision, replacedAt, thumbnailUrl: null, firstDate: dates[0], lastDate: dates.at(-1), ...sumPlays(versionRows)};
+    });
+}
+
+function addReplacedPlays(mediaRow, rows) {
+    const replacedPlays = sumPlays(rows.filter(({mediaId, replacedAt}) => mediaId === mediaRow.mediaId && replacedAt)).plays;
+
+    return replacedPlays > 0 ? {...mediaRow, replacedPlays} : mediaRow;
+}
 
 function listRunningOverrides(database) {
     const allUsages = database.listRecords('screens').map(({contentOverride, timeZone}) => ({contentOverride, timeZone, screenCount: 1}));
@@ -80,14 +99,22 @@ export function createReportRoutes({database, playsPerHour}) {
 
             return [columns, ...rows.map((row) => columns.map((column) => JSON.stringify(row[column])))].join('\r\n');
         },
+        'GET /reports/proof.pdf': ({query}) => {
+            parseInput(proofQuerySchema, query);
+
+            return btoa('%PDF-1.3');
+        },
         'GET /reports/summary': ({query}) => {
             const rows = selectPlays(query);
 
             return {
                 days: listRangeDates(query.from, query.to).map((date) => ({date, ...sumPlays(rows.filter((row) => row.date === date))})),
-                topMedia: rankPlays(rows, {collection: 'media', idField: 'mediaId', nameField: 'mediaName'}),
+                topMedia: rankPlays(rows, {collection: 'media', idField: 'mediaId', nameField: 'mediaName'}).map((row) =>
+                    addReplacedPlays(row, rows),
+                ),
                 screens: rankPlays(rows, {collection: 'screens', idField: 'screenId', nameField: 'screenName'}),
                 totals: sumPlays(rows),
+                ...(query.mediaId && rows.some((row) => row.fileRevision || row.replacedAt) && {versions: listVersions(rows)}),
             };
         },
         'GET /dashboard': ({user}) => {

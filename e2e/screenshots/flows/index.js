@@ -10,7 +10,7 @@ import {captureDocuments} from './documentFlows.js';
 import {captureMedia, captureMediaWarnings, captureReplacement, captureUploads, captureWebPages} from './mediaFlows.js';
 import {capturePeople} from './peopleFlows.js';
 import {capturePlayback} from './playerFlows.js';
-import {captureAssignment, capturePlaylists, captureReports} from './playlistFlows.js';
+import {captureAssignment, capturePlaylists, captureReports, captureUptime} from './playlistFlows.js';
 import {captureScheduledPlaylists} from './scheduledPlaylistFlows.js';
 import {capturePairing, captureScreenDetail, captureScreenProblems, captureScreens} from './screenFlows.js';
 import {captureSigns} from './signFlows.js';
@@ -50,6 +50,7 @@ export const FLOWS = {
     conflict: capturePlaylistConflict,
     deleted: captureDeletedRecords,
     reports: captureReports,
+    uptime: captureUptime,
     activity: captureActivity,
     empty: captureEmptyStates,
     loading: captureLoadingStates,

@@ -56,3 +56,17 @@ export async function captureReports({openApp, users}) {
     await app.captureScrollEnd('reports-end', 'reports-scroll');
     await app.captureOverlay('report-ranking', 'report-all-media');
 }
+
+export async function captureUptime({openApp, users}) {
+    const app = await openApp({user: users.operator, path: '/reports'});
+    const pressFirst = (testIdPattern) => app.getByTestId(testIdPattern).first().click();
+
+    await pressFirst(/^report-row-/);
+    await app.getByTestId('report-proof').scrollIntoViewIfNeeded();
+    await app.captureState('file-report', 'report-proof');
+    await app.pressControls('report-view-uptime');
+    await app.captureState('uptime', 'uptime-ranking');
+    await app.captureOverlay('uptime-export', 'report-export');
+    await pressFirst(/^uptime-row-/);
+    await app.captureState('uptime-outages', 'uptime-outage');
+}

@@ -8,7 +8,7 @@ export const MEDIA_SOURCE_COLUMNS = `media.type, media.width, media.height, medi
     media.crop_allowed, media.focal_point, media.failure_code, media.page_keys, media.zoom, media.linked_type, ${KEYS_BY_KIND_COLUMN}`;
 
 /** The columns that formatPlayerSource reads. */
-export const PLAYER_SOURCE_COLUMNS = `${MEDIA_SOURCE_COLUMNS}, ${PLAYABLE_RENDITIONS_COLUMN}`;
+export const PLAYER_SOURCE_COLUMNS = `${MEDIA_SOURCE_COLUMNS}, media.file_revision, ${PLAYABLE_RENDITIONS_COLUMN}`;
 
 /** Gives a web page whose address is a file the type of that file. */
 const resolveLinkedType = (row) => ({...row, type: row.linked_type ?? row.type});
@@ -66,6 +66,7 @@ export function formatPlayerSource(storedRow, files) {
 
     return {
         ...formatMediaSource(row, files),
+        ...(row.file_revision > 0 && {fileRevision: row.file_revision}),
         ...(primary && {...getSourceSize(row, primary), renditions: formatRenditions(row, files)}),
         ...(getMediaType(row).hasOwnDuration && {
             thumbnailUrl: getThumbnailUrl(row, files),

@@ -5,19 +5,25 @@ import {getPlayRecordSortKey, readPlayRecords} from './reportQueries.js';
 const ROWS_PER_QUERY = 2_000;
 // Excel splits a CSV file at its region's list separator.
 const DELIMITERS = {en: ',', ro: ';', hu: ';'};
-const HEADINGS_BY_FIELD = {
-    date: {en: 'Date', ro: 'Data', hu: 'Dátum'},
+
+export const SCREEN_HEADINGS = {
     screenName: {en: 'Screen', ro: 'Ecran', hu: 'Kijelző'},
+    screenId: {en: 'Screen ID', ro: 'ID ecran', hu: 'Kijelző azonosítója'},
+};
+
+const PLAY_HEADINGS = {
+    date: {en: 'Date', ro: 'Data', hu: 'Dátum'},
+    screenName: SCREEN_HEADINGS.screenName,
     mediaName: {en: 'Media', ro: 'Fișier media', hu: 'Médiafájl'},
     plays: {en: 'Plays', ro: 'Redări', hu: 'Lejátszások'},
     secondsPlayed: {en: 'Seconds on screen', ro: 'Secunde pe ecran', hu: 'Lejátszási idő (mp)'},
-    screenId: {en: 'Screen ID', ro: 'ID ecran', hu: 'Kijelző azonosítója'},
+    screenId: SCREEN_HEADINGS.screenId,
     mediaId: {en: 'Media ID', ro: 'ID fișier media', hu: 'Médiafájl azonosítója'},
 };
 
-function createCsvOptions(locale) {
+export function createCsvOptions(headingsByField, locale) {
     return {
-        columns: Object.entries(HEADINGS_BY_FIELD).map(([key, headings]) => ({key, header: locale ? headings[locale] : key})),
+        columns: Object.entries(headingsByField).map(([key, headings]) => ({key, header: locale ? headings[locale] : key})),
         delimiter: DELIMITERS[locale ?? 'en'],
         record_delimiter: 'windows',
         escape_formulas: true,
@@ -41,5 +47,5 @@ async function* generateCsvChunks(database, filter, options) {
 
 /** Streams the PlayRecords of `filter`. It queries page by page, so a slow download holds no database connection. */
 export function createCsvStream(database, filter, locale) {
-    return Readable.from(generateCsvChunks(database, filter, createCsvOptions(locale)), {objectMode: false});
+    return Readable.from(generateCsvChunks(database, filter, createCsvOptions(PLAY_HEADINGS, locale)), {objectMode: false});
 }

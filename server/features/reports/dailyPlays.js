@@ -10,8 +10,16 @@ function createRollupStatement(table, idColumn) {
 // Seconds are rounded once, in daily_plays. The other two tables add the change of that rounded value, so all three have the same sums.
 // Every upsert is sorted by its key, so parallel transactions lock rows in the same order.
 const ADD_DAILY_PLAYS_STATEMENT = `
-    WITH additions AS (
-        SELECT account_id, date, screen_id, media_id, plays, duration_ms FROM json_populate_recordset(NULL::daily_plays, $1)
+    WITH version_additions AS (
+        SELECT account_id, date, screen_id, media_id, file_revision, plays, duration_ms FROM json_populate_recordset(NULL::daily_version_plays, $1)
+    ), version_totals AS (
+        INSERT INTO daily_version_plays (account_id, date, screen_id, media_id, file_revision, plays, duration_ms)
+        SELECT * FROM version_additions WHERE file_revision <> 0 ORDER BY 1, 2, 3, 4, 5
+        ON CONFLICT (account_id, date, screen_id, media_id, file_revision) DO UPDATE
+        SET plays = daily_version_plays.plays + excluded.plays, duration_ms = daily_version_plays.duration_ms + excluded.duration_ms
+    ), additions AS (
+        SELECT account_id, date, screen_id, media_id, sum(plays)::bigint AS plays, sum(duration_ms)::bigint AS duration_ms
+        FROM version_additions GROUP BY 1, 2, 3, 4
     ), totals AS (
         INSERT INTO daily_plays (account_id, date, screen_id, media_id, plays, duration_ms)
         SELECT * FROM additions ORDER BY 1, 2, 3, 4
@@ -30,14 +38,15 @@ export async function addDailyPlays(transaction, batches) {
     const rowsByKey = new Map();
 
     for (const {accountId, screenId, timeZone, plays} of batches) {
-        for (const {mediaId, startedAtMs, durationMs, playCount} of plays) {
+        for (const {mediaId, fileRevision, startedAtMs, durationMs, playCount} of plays) {
             const {date} = getZonedTime(startedAtMs, timeZone);
-            const key = date + screenId + mediaId;
+            const key = date + screenId + mediaId + fileRevision;
             const row = rowsByKey.get(key) ?? {
                 account_id: accountId,
                 date,
                 screen_id: screenId,
                 media_id: mediaId,
+                file_revision: fileRevision,
                 plays: 0,
                 duration_ms: 0,
             };

@@ -1,4 +1,5 @@
 import {allowFinalPlays} from './finalPlays.js';
+import {storeReplacedVersions} from './replacedVersions.js';
 import {deleteExpiredPlays} from './retention.js';
 import {registerReportRoutes} from './routes.js';
 
@@ -9,5 +10,9 @@ export const reportsFeature = {
         scheduler.addTask('deleteExpiredPlays', 900_000, () => deleteExpiredPlays(maintenanceDatabase, clock.now()));
         await registerReportRoutes(app, context);
     },
-    reactToChanges: allowFinalPlays,
+
+    async reactToChanges(command) {
+        await allowFinalPlays(command);
+        await storeReplacedVersions(command);
+    },
 };

@@ -2,6 +2,7 @@ import {MS_PER_DAY} from '@vitrina/contract';
 import {formatSettingSql} from '../screens/screenConfigs.js';
 import {addDailyPlays} from './dailyPlays.js';
 import {addMinutePlays} from './recentPlays.js';
+import {readReplacedVersions, resolveFileRevision} from './replacedVersions.js';
 import {PLAY_RETENTION_MS} from './retention.js';
 
 // Covers a TV whose clock was set by hand in the wrong time zone.
@@ -55,15 +56,17 @@ export function recordPlayBatches(database, batches, now) {
     return database.runTransaction(async (transaction) => {
         const newBatches = await claimBatches(transaction, batches, now);
         const accountIdsByMediaId = await readAccountIdsByMediaId(transaction, newBatches);
+        const versionsByMediaId = await readReplacedVersions(transaction, [...accountIdsByMediaId.keys()]);
         const validBatches = newBatches.map((batch) => ({
             ...batch,
             plays: batch.plays
                 .filter(({mediaId}) => accountIdsByMediaId.get(mediaId) === batch.accountId)
-                .map(({mediaId, startedAt, durationMs, isContinuation}) => ({
+                .map(({mediaId, startedAt, durationMs, isContinuation, fileRevision}) => ({
                     mediaId,
                     durationMs,
                     playCount: isContinuation ? 0 : 1,
                     startedAtMs: Date.parse(startedAt),
+                    fileRevision: resolveFileRevision({fileRevision, startedAt}, versionsByMediaId.get(mediaId)),
                 }))
                 .filter(({startedAtMs}) => startedAtMs >= minStartedAtMs && startedAtMs <= maxStartedAtMs),
         }));

@@ -14,8 +14,10 @@ const COLLECTION_BY_FILTER_FIELD = {screenId: 'screens', mediaId: 'media'};
 const SUM_COLUMNS = 'sum(plays) AS plays, sum(seconds_played) AS seconds_played';
 
 const formatRangeSql = (formatScopeSql, table) => `${table} WHERE ${formatScopeSql(table)} AND date BETWEEN $2 AND $3`;
-const formatFilterSql = (formatScopeSql) =>
-    `${formatRangeSql(formatScopeSql, 'daily_plays')} AND ($4::uuid IS NULL OR screen_id = $4) AND ($5::uuid IS NULL OR media_id = $5)
+
+/** Selects from `table` by the values `from`, `to`, `screenId`, `mediaId` and `memberIds`, as $2 to $6. */
+export const formatFilterSql = (formatScopeSql, table = 'daily_plays') =>
+    `${formatRangeSql(formatScopeSql, table)} AND ($4::uuid IS NULL OR screen_id = $4) AND ($5::uuid IS NULL OR media_id = $5)
      AND ($6::uuid[] IS NULL OR screen_id = ANY($6))`;
 
 /** Selects one row per date, per screen and per media item. A single statement has one snapshot, so the three lists agree. */

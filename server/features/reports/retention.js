@@ -1,6 +1,7 @@
 import {getZonedTime, MS_PER_DAY, MS_PER_HOUR} from '@vitrina/contract';
 import {deleteExpiredFinalPlayGrants} from './finalPlays.js';
 import {deleteExpiredMinutePlays} from './recentPlays.js';
+import {deleteExpiredVersionPictures} from './replacedVersions.js';
 
 /** Daily totals are kept for three years. */
 export const PLAY_RETENTION_MS = 3 * 366 * MS_PER_DAY;
@@ -24,12 +25,14 @@ function deleteExpiredBatchIds(executor, now) {
 async function deleteExpiredTotals(executor, now) {
     const cutoff = new Date(now - PLAY_RETENTION_MS);
 
-    for (const table of ['daily_plays', 'daily_screen_plays', 'daily_media_plays']) {
+    for (const table of ['daily_plays', 'daily_screen_plays', 'daily_media_plays', 'daily_version_plays']) {
         // The account ids make this a primary key scan. A screen's local date can be one day behind UTC's.
         await executor.query(`DELETE FROM ${table} WHERE account_id = ANY(ARRAY(SELECT id FROM accounts)) AND date < $1::date - 1`, [
             getZonedTime(cutoff, 'UTC').date,
         ]);
     }
+
+    await deleteExpiredVersionPictures(executor, {now, cutoff});
 
     // An offline player goes on playing deleted media, so its plays can be newer than its tombstone.
     await executor.query(

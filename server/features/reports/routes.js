@@ -6,6 +6,7 @@ import {
     pageQuerySchema,
     playBatchSchema,
     playRecordSchema,
+    proofQuerySchema,
     reportExportQuerySchema,
     reportQuerySchema,
     reportSummarySchema,
@@ -17,12 +18,17 @@ import {NO_CONTENT_RESPONSE} from '../../platform/http/schemas.js';
 import {createPlayerFinder} from '../auth/playerTokens.js';
 import {createCsvStream} from './csvExport.js';
 import {resolveFinalBatch} from './finalPlays.js';
+import {readProof} from './proof/readProof.js';
+import {renderProof} from './proof/renderProof.js';
 import {recordPlayBatches} from './recordPlays.js';
-import {assertExportSize, getPlayRecordSortKey, readPlayRecords, readReportSummary, resolveReportFilter} from './reportQueries.js';
+import {sendReportFile} from './reportFiles.js';
+import {assertExportSize, getPlayRecordSortKey, readPlayRecords, resolveReportFilter} from './reportQueries.js';
+import {readVersionedSummary} from './versionedSummary.js';
 
 const sortKeySchema = z.tuple([dateSchema, idSchema, idSchema]);
 
-export async function registerReportRoutes(app, {database, clock, localEvents}) {
+export async function registerReportRoutes(app, context) {
+    const {database, clock, localEvents} = context;
     // All screens of an account update the same totals, so separate transactions would only wait for each other.
     const recordBatch = createBatchedOperation((batches) => recordPlayBatches(database, batches, clock.now()));
     const findPairedPlayer = createPlayerFinder(database);
@@ -73,7 +79,7 @@ export async function registerReportRoutes(app, {database, clock, localEvents}) 
                 response: {200: reportSummarySchema},
             },
         },
-        async (request) => readReportSummary(database, await resolveReportFilter(database, request)),
+        async (request) => readVersionedSummary(database, await resolveReportFilter(database, request)),
     );
 
     app.get(
@@ -104,10 +110,17 @@ export async function registerReportRoutes(app, {database, clock, localEvents}) 
                 await assertExportSize(database, filter);
             }
 
-            return reply
-                .type('text/csv; charset=utf-8')
-                .header('content-disposition', `attachment; filename="vitrina-plays-${filter.from}-${filter.to}.csv"`)
-                .send(createCsvStream(database, filter, request.query.locale));
+            return sendReportFile(reply, {name: 'plays', extension: 'csv', body: createCsvStream(database, filter, request.query.locale)});
+        },
+    );
+
+    app.get(
+        '/reports/proof.pdf',
+        {schema: {summary: "A one-page PDF of a media item's plays", querystring: proofQuerySchema}},
+        async (request, reply) => {
+            const body = await renderProof(await readProof(context, await resolveReportFilter(database, request)));
+
+            return request.query.encoding ? body.toString('base64') : sendReportFile(reply, {name: 'proof', extension: 'pdf', body});
         },
     );
 }

@@ -19,7 +19,7 @@ import {useStoreContext} from 'app/store/StoreProvider';
  * - Media: `createWebPage(request, idempotencyKey)`, `updateMedia(id, changes)`*, `rotateMedia(id, degrees)`, `retryMedia(id)`,
  *   `editMedia(id, changes)`, `requestFrameStrip(id)`, `moveMedia(ids, folderId)`, `deleteMedia(ids, confirmedPlaylistIds, confirmedSignIds)`
  * - Signs: `createSign(request, idempotencyKey)`, `updateSign(id, {base, local, chooseSide})`; `previewSign(request)`, which writes nothing
- * - Reports: `downloadPlaysCsv(query)`, which writes nothing
+ * - Reports: `downloadReportFile(exportName, query)`, which writes nothing
  * - Alerts: `markAlertRead(id)`*, which waits for a connection and never rejects; `markAllAlertsRead()`*
  * - People: `createInvitation(request, idempotencyKey)`, `cancelInvitation(id)`, `updateUserAccess(id, changes)`, `removeUser(id)`,
  *   `createResetLink(id)`

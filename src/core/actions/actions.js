@@ -7,7 +7,7 @@ import {createPlaylistActions} from 'core/actions/playlistActions';
 import {createScreenActions} from 'core/actions/screenActions';
 import {createSignActions} from 'core/actions/signActions';
 import {createUserActions} from 'core/actions/userActions';
-import {downloadPlaysCsv} from 'core/reports/csvExport';
+import {downloadReportFile} from 'core/reports/reportFiles';
 
 /** Every write of the app, bound to one user's store. `useActions` documents them. */
 export function createActions({store, pushService}) {
@@ -21,6 +21,6 @@ export function createActions({store, pushService}) {
         ...createAlertActions(store),
         ...createPeopleActions(store),
         ...createUserActions(store, pushService),
-        downloadPlaysCsv: (query) => downloadPlaysCsv(store.api, query),
+        downloadReportFile: (exportName, query) => downloadReportFile(store.api, exportName, query),
     };
 }

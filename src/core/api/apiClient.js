@@ -26,6 +26,7 @@ import {
     stopOverridesResponseSchema,
     TUS_HEADERS,
     uploadStateSchema,
+    uptimeReportSchema,
     userSchema,
     userSessionSchema,
 } from '@vitrina/contract';
@@ -186,6 +187,8 @@ export function createApiClient({sendRequest}) {
             callApi('POST', `/activity/${id}/revert`, {query: {names: true}, body: {}, idempotencyKey, schema: revertResultSchema}),
         getDashboard: () => callApi('GET', '/dashboard', {schema: dashboardSchema}),
         getReportSummary: (query) => callApi('GET', '/reports/summary', {query, schema: reportSummarySchema}),
-        getPlaysCsv: async (query) => (await sendRequest({method: 'GET', path: '/reports/plays.csv', query, responseType: 'text'})).body,
+        getUptimeReport: (query) => callApi('GET', '/reports/uptime', {query, schema: uptimeReportSchema}),
+        getReportFile: async (fileName, query) =>
+            (await sendRequest({method: 'GET', path: `/reports/${fileName}`, query, responseType: 'text'})).body,
     };
 }

@@ -64,6 +64,6 @@
 /**
  * @typedef {object} FileSharer
  * @property {(message: string) => Promise<void>} shareText Opens the share sheet with `message`. Also resolves when the user cancels.
- * @property {(file: {fileName: string, mimeType: string, text: string}) => Promise<void>} shareTextFile Opens the share sheet with `text` as a
- *     UTF-8 file. Also resolves when the user cancels.
+ * @property {(file: {fileName: string, mimeType: string, encoding: 'utf8' | 'base64', content: string}) => Promise<void>} shareFile
+ *     Opens the share sheet with the file. Also resolves when the user cancels.
  */

@@ -1,4 +1,4 @@
-import {MS_PER_MINUTE, reportSummarySchema} from '@vitrina/contract';
+import {MS_PER_MINUTE, reportSummarySchema, uptimeReportSchema} from '@vitrina/contract';
 import {z} from 'zod';
 import {DEFAULT_RANGE_SELECTION, resolveRange} from 'core/reports/reportRange';
 import {createResource} from 'core/sync/resource';
@@ -10,16 +10,19 @@ const MIN_PREFETCH_INTERVAL_MS = 15 * MS_PER_MINUTE;
 // A report has a row for each screen and media item. A larger one is prefetched once per launch.
 const MAX_REPEATED_PREFETCH_ROWS = 1_000;
 
-const getEntryName = ({from, to, screenId, mediaId, groupId}) => ['report', from, to, screenId, mediaId].concat(groupId ?? []).join(':');
+const getEntryName = ({from, to, screenId, mediaId, groupId, isUptime}) =>
+    [isUptime ? 'uptime' : 'report', from, to, screenId, mediaId].concat(groupId ?? []).join(':');
 
 /**
- * One resource per report query. The most recently opened ones are retained, in memory and in the cache. The default report is always
+ * One resource per report query, of plays or, with `isUptime`, of uptime.
+ *
+ * The most recently opened ones are retained, in memory and in the cache. The default report is always
  * retained, under a name without dates so that it also opens offline on a later date. Its data can therefore be of an earlier range.
  */
 export function createReportResources({api, cache, screens}) {
     const getDefaultQuery = () => resolveRange(DEFAULT_RANGE_SELECTION, Date.now(), screens.recordSet.getRecords());
     const reportByName = new Map();
-    const defaultReport = createReport(DEFAULT_ENTRY_NAME, getDefaultQuery);
+    const defaultReport = createReport(DEFAULT_ENTRY_NAME, reportSummarySchema, () => api.getReportSummary(getDefaultQuery()));
     let recentNames = null;
 
     async function markRecent(name) {
@@ -37,8 +40,8 @@ export function createReportResources({api, cache, screens}) {
         cache.scheduleWrite(() => [[INDEX_ENTRY_NAME, JSON.stringify(recentNames)], ...evictedNames.map((other) => [other, null])]);
     }
 
-    function createReport(name, getQuery) {
-        const resource = createResource({name, schema: reportSummarySchema, fetchValue: () => api.getReportSummary(getQuery()), cache});
+    function createReport(name, schema, fetchValue) {
+        const resource = createResource({name, schema, fetchValue, cache});
         let watcherCount = 0;
 
         return {
@@ -72,9 +75,13 @@ export function createReportResources({api, cache, screens}) {
             }
 
             if (!reportByName.has(name)) {
+                const {isUptime, ...requestQuery} = query;
+
                 reportByName.set(
                     name,
-                    createReport(name, () => query),
+                    isUptime
+                        ? createReport(name, uptimeReportSchema, () => api.getUptimeReport(requestQuery))
+                        : createReport(name, reportSummarySchema, () => api.getReportSummary(requestQuery)),
                 );
             }
 

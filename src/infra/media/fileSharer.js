@@ -11,11 +11,11 @@ export const fileSharer = {
         await Share.open({message, failOnCancel: false});
     },
 
-    async shareTextFile({fileName, mimeType, text}) {
+    async shareFile({fileName, mimeType, encoding, content}) {
         // The file stays until the next launch: on Android, open() resolves before the receiving app has read it.
         const path = await createTemporaryPath(fileName.replace(RESERVED_FILE_NAME_CHARACTERS, '-'));
 
-        await BlobUtil.fs.writeFile(path, text, 'utf8');
+        await BlobUtil.fs.writeFile(path, content, encoding);
         await Share.open({url: convertPathToUri(path), type: mimeType, failOnCancel: false});
     },
 };

@@ -96,6 +96,20 @@ async function resumeRestoration(command, {source_key: key, pending_rotation: ro
     return {focal_point: focalPoint, ...(edits && (await enqueueConversion(command, {type: getOriginalType(key), rotation, edits})))};
 }
 
+/** Returns the `file_revision` of the pending original, and records the replacement for the reports. */
+function adoptFileRevision(command, row) {
+    if (row.pending_file_revision !== row.file_revision) {
+        command.recordChange({
+            resource: 'fileVersions',
+            ids: [row.id],
+            before: {fileRevision: row.file_revision, thumbnailKey: row.keys_by_kind?.thumbnail},
+            after: {fileRevision: row.pending_file_revision},
+        });
+    }
+
+    return row.pending_file_revision;
+}
+
 export function completeConversion(
     context,
     conversion,
@@ -115,7 +129,7 @@ export function completeConversion(
             ...(row.update_pending && {focal_point: null}),
             [row.page_url ? 'linked_type' : 'type']: getOriginalType(row.source_key),
             size_bytes: row.pending_size_bytes,
-            file_revision: row.pending_file_revision,
+            file_revision: adoptFileRevision(command, row),
             edit_revision: row.revision + 1,
             uploaded_at: row.update_pending && !row.page_url ? command.now : row.uploaded_at,
             ...(row.pending_restoration && (await resumeRestoration(command, row))),

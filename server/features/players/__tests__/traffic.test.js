@@ -14,7 +14,13 @@ test('the largest batch counts once, however often it arrives on the socket and 
     const player = await pairTestPlayer(operator, {timeZone: 'UTC'});
     const startedAt = new Date().toISOString();
     const date = startedAt.slice(0, 10);
-    const play = {mediaId: await insertMediaRow(server.database, operator), startedAt, durationMs: MS_PER_DAY, isContinuation: false};
+    const play = {
+        mediaId: await insertMediaRow(server.database, operator),
+        startedAt,
+        durationMs: MS_PER_DAY,
+        isContinuation: false,
+        fileRevision: 2 ** 32,
+    };
     const batch = {
         batchId: Array(4)
             .fill(2 ** 32 - 1)

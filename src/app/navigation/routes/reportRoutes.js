@@ -2,13 +2,12 @@ import {useCallback, useState} from 'react';
 import {useNow} from 'app/hooks';
 import {useExistingGroupId} from 'app/screens/groups/groupHooks';
 import {ReportsScreen} from 'app/screens/reports/ReportsScreen';
-import {useDisplayedReport} from 'app/screens/reports/useDisplayedReport';
 import {useDerivedValue} from 'app/store';
 import {filterByGroup} from 'core/groups/membership';
 import {DEFAULT_RANGE_SELECTION, resolveRange} from 'core/reports/reportRange';
 
 function ReportsRoute({navigation, route}) {
-    const {screenId, mediaId} = route.params ?? {};
+    const {view, screenId, mediaId} = route.params ?? {};
     const groupId = useExistingGroupId(route.params?.groupId);
     const [rangeSelection, setRangeSelection] = useState(DEFAULT_RANGE_SELECTION);
     const nowMs = useNow();
@@ -23,7 +22,7 @@ function ReportsRoute({navigation, route}) {
         <ReportsScreen
             query={query}
             preset={rangeSelection.preset}
-            report={useDisplayedReport(query)}
+            view={view}
             onChangeRange={setRangeSelection}
             onChangeFilters={navigation.setParams}
             onBack={navigation.goBack}

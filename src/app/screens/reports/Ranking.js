@@ -11,7 +11,11 @@ function RankingRow({dimension, row, maxPlays, onSelect}) {
     const {t} = useTranslation();
     const {formatNumber, formatDuration} = useFormatters();
     const id = row[dimension.idField];
-    const details = [row.deleted && t(`reports.${dimension.name}.deleted`), formatDuration(row.secondsPlayed)].filter(Boolean);
+    const details = [
+        row.deleted && t(`reports.${dimension.name}.deleted`),
+        formatDuration(row.secondsPlayed),
+        row.replacedPlays && t('reports.versions.earlierPlays', {plays: t('reports.playCount', {count: row.replacedPlays})}),
+    ].filter(Boolean);
 
     return (
         <ListRow

@@ -26,7 +26,7 @@ function PendingIndicator() {
 }
 
 /** While `isPending`, the previous summary holds the layout, dimmed and out of reach of touches and screen readers. */
-export function ReportBody({summary, isPending, screenFilter, mediaFilter, onPickRange}) {
+export function ReportBody({summary, isPending, screenFilter, mediaFilter, fileReport, onPickRange}) {
     const styles = useStyles();
     const {t} = useTranslation();
     const {formatCalendarRange} = useFormatters();
@@ -42,9 +42,12 @@ export function ReportBody({summary, isPending, screenFilter, mediaFilter, onPic
                     <ReportTotals summary={summary} />
                     <PlaysChart days={summary.days} />
                 </Stack>
+                {summary.totals.plays > 0 && fileReport}
                 {summary.totals.plays > 0 ? (
                     <Stack gap={isWideLayout ? 'xl' : 'md'} style={isWideLayout && styles.columns}>
-                        <Ranking {...rankingProps} dimension={mediaFilter.dimension} onSelect={mediaFilter.selectId} />
+                        {!summary.versions && (
+                            <Ranking {...rankingProps} dimension={mediaFilter.dimension} onSelect={mediaFilter.selectId} />
+                        )}
                         <Deferred>
                             <Ranking {...rankingProps} dimension={screenFilter.dimension} onSelect={screenFilter.selectId} />
                         </Deferred>

@@ -5,9 +5,9 @@ import {Card, Row, Stack, Stat, Text} from 'app/components';
 import {useFormatters, useTranslation} from 'app/i18n';
 import {SPACING, useIsWideLayout} from 'app/theme';
 
-function TotalCard({detail, testID, ...statProps}) {
+export function TotalCard({detail, isHalfWidth, testID, ...statProps}) {
     return (
-        <Card accessible style={[styles.card, useIsWideLayout() ? styles.centeredCard : styles.halfWidthCard]} testID={testID}>
+        <Card accessible style={[styles.card, isHalfWidth ? styles.halfWidthCard : styles.centeredCard]} testID={testID}>
             <Stat {...statProps} testID={`${testID}-value`} />
             {detail ? (
                 <Text variant="captionStrong" color="textSecondary">
@@ -30,6 +30,7 @@ export const ReportTotals = memo(function MemoizedReportTotals({summary: {totals
         <Container align="stretch" style={isWideLayout ? styles.column : styles.row}>
             <TotalCard
                 large={isWideLayout}
+                isHalfWidth={!isWideLayout}
                 label={t('reports.totals.plays')}
                 value={formatNumber(totals.plays)}
                 detail={screens.length > 0 && t('reports.totals.screenCount', {count: screens.length})}
@@ -37,6 +38,7 @@ export const ReportTotals = memo(function MemoizedReportTotals({summary: {totals
             />
             <TotalCard
                 large={isWideLayout}
+                isHalfWidth={!isWideLayout}
                 label={t('reports.totals.time')}
                 value={formatDuration(totals.secondsPlayed - remainderSec)}
                 detail={remainderSec > 0 && t('reports.totals.remainder', {duration: formatDuration(remainderSec)})}

@@ -206,5 +206,5 @@ test('play records are read as CSV, with null filters omitted', async () => {
     const query = {from: '2026-03-01', to: '2026-03-03', screenId: null};
     const {api} = await launchServices({data: {plays}});
 
-    expect(await api.getPlaysCsv(query)).toContain(`"2026-03-02","${screenId}","Bar"`);
+    expect(await api.getReportFile('plays.csv', query)).toContain(`"2026-03-02","${screenId}","Bar"`);
 });

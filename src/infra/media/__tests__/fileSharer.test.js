@@ -7,7 +7,12 @@ jest.mock('react-native-share', () => ({open: jest.fn(async () => ({success: fal
 test("shares a UTF-8 file with a safe name, after the previous launch's temporary files are deleted", async () => {
     resetFileSystem({'/cache/vitrina-temporary/previous.multipart': 'body'});
 
-    await require('../fileSharer').fileSharer.shareTextFile({fileName: '../redări #1.csv', mimeType: 'text/csv', text: 'ș,ő'});
+    await require('../fileSharer').fileSharer.shareFile({
+        fileName: '../redări #1.csv',
+        mimeType: 'text/csv',
+        encoding: 'utf8',
+        content: 'ș,ő',
+    });
 
     expect([...files]).toEqual([['/cache/vitrina-temporary/..-redări #1.csv', Buffer.from('ș,ő')]]);
     expect(Share.open).toHaveBeenCalledWith({

@@ -178,10 +178,11 @@ test('exports the filtered rows under a name with the filter and the range', asy
 
     await pressControl(`report-row-${deletedMedia.id}`);
     await pressControl('report-export');
-    expect(services.adapters.fileSharer.shareTextFile).toHaveBeenCalledWith({
+    expect(services.adapters.fileSharer.shareFile).toHaveBeenCalledWith({
         fileName: 'vitrina-plays_oferta-veche_2027-03-06_2027-03-12.csv',
         mimeType: 'text/csv',
-        text: expect.stringMatching(/^\ufeff.*\r\n.*Ofertă veche.*$/),
+        encoding: 'utf8',
+        content: expect.stringMatching(/^\ufeff.*\r\n.*Ofertă veche.*$/),
     });
 });
 
@@ -197,7 +198,7 @@ test.each([
     await runAndFlush(releaseResponse);
 
     expect(screen.getByText(expectedText)).toBeTruthy();
-    expect(services.adapters.fileSharer.shareTextFile).not.toHaveBeenCalled();
+    expect(services.adapters.fileSharer.shareFile).not.toHaveBeenCalled();
 });
 
 test('an export over the row limit says how to narrow it', async () => {
@@ -206,7 +207,7 @@ test('an export over the row limit says how to narrow it', async () => {
     Array.from({length: LIMITS.reportExportRows}).forEach(() => server.plays.push(plays[1]));
     await pressControl('report-export');
     expect(screen.getByText(/up to 100,000 rows.*Choose fewer days/)).toBeTruthy();
-    expect(services.adapters.fileSharer.shareTextFile).not.toHaveBeenCalled();
+    expect(services.adapters.fileSharer.shareFile).not.toHaveBeenCalled();
 
     await pressControl('dialog-confirm');
     expect(screen.getByTestId('range-sheet')).toBeTruthy();
