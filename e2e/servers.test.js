@@ -12,17 +12,17 @@ test('a pasted link selects another server, where sign-up ends on the Dashboard 
     const credentials = {email: 'ioana@cafe.example', password: 'a long password'};
     const defaultServerUrls = [];
 
-    await app.pressControls('sign-in-server');
+    await app.getByTestId('sign-in-server').click();
     await app.getByTestId('server-address').fill(` ${otherServer.url.toUpperCase()}/Player `);
-    await app.pressControls('server-submit');
+    await app.getByTestId('server-submit').click();
     await app.page.getByText(`Sign in to ${otherServer.url}`).waitFor();
     app.page.on('request', (request) => request.url().startsWith(`${harness.server.url}/`) && defaultServerUrls.push(request.url()));
 
-    await app.pressControls('sign-up-link');
+    await app.getByTestId('sign-up-link').click();
     await app.getByTestId('sign-up-name').fill('Ioana');
     await app.getByTestId('sign-up-email').fill(credentials.email);
     await app.getByTestId('sign-up-password').fill(credentials.password);
-    await app.pressControls('sign-up-submit');
+    await app.getByTestId('sign-up-submit').click();
     await app.getByTestId('dashboard').waitFor();
     await app.page.reload();
     await app.getByTestId('dashboard').waitFor();
