@@ -45,7 +45,7 @@ async function shutDown(exitCode) {
 async function assertFilesArePresent({config, database}) {
     const rows = await database.queryRows('SELECT key FROM renditions LIMIT 10');
 
-    if (rows.length > 0 && !rows.some((row) => existsSync(path.join(config.mediaDirectory, row.key)))) {
+    if (!config.s3 && rows.length > 0 && !rows.some((row) => existsSync(path.join(config.mediaDirectory, row.key)))) {
         throw new Error(
             `The database was seeded with another media directory than ${config.mediaDirectory}.\n` +
                 'Set MEDIA_DIRECTORY to that one, or drop the database to have it seeded again.',

@@ -19,6 +19,16 @@ const environmentSchema = z.object({
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     PUBLIC_URL: webUrlSchema.optional(),
     MEDIA_DIRECTORY: z.string().default('data/media'),
+    S3_BUCKET: z
+        .string()
+        .regex(/^[\w.-]+$/, 'must be the name of a bucket, such as vitrina-media')
+        .optional(),
+    S3_ENDPOINT: webUrlSchema.optional(),
+    S3_TIMEOUT_MS: z.coerce.number().int().min(1_000).max(MS_PER_HOUR).default(10_000),
+    AWS_REGION: z.string().default('us-east-1'),
+    AWS_ACCESS_KEY_ID: z.string().optional(),
+    AWS_SECRET_ACCESS_KEY: z.string().optional(),
+    AWS_SESSION_TOKEN: z.string().optional(),
     TRUSTED_PROXIES: listSchema.pipe(z.array(proxyAddressSchema)).default(['loopback']),
     SIGNUP_ENABLED: z.stringbool().default(false),
     SUPPORT_URL: z.url({protocol: /^(https?|mailto)$/, error: 'must be an http, https or mailto URL'}).optional(),
@@ -61,6 +71,14 @@ export function parseConfig(environment) {
         throw new Error('SMTP_URL requires MAIL_FROM');
     }
 
+    if (variables.S3_ENDPOINT && !variables.S3_BUCKET) {
+        throw new Error('S3_ENDPOINT requires S3_BUCKET');
+    }
+
+    if (variables.S3_BUCKET && Boolean(variables.AWS_ACCESS_KEY_ID) !== Boolean(variables.AWS_SECRET_ACCESS_KEY)) {
+        throw new Error('AWS_ACCESS_KEY_ID and AWS_SECRET_ACCESS_KEY must be set together');
+    }
+
     return {
         databaseUrl: variables.DATABASE_URL,
         databaseTimeoutMs: variables.DATABASE_TIMEOUT_MS,
@@ -68,6 +86,18 @@ export function parseConfig(environment) {
         port: variables.PORT,
         publicUrl: variables.PUBLIC_URL?.replace(/\/+$/, ''),
         mediaDirectory: path.resolve(ROOT_DIRECTORY, variables.MEDIA_DIRECTORY),
+        s3: variables.S3_BUCKET && {
+            bucket: variables.S3_BUCKET,
+            endpoint: variables.S3_ENDPOINT,
+            timeoutMs: variables.S3_TIMEOUT_MS,
+            region: variables.AWS_REGION,
+            // Without these, the AWS SDK uses a profile or the machine's role.
+            credentials: variables.AWS_ACCESS_KEY_ID && {
+                accessKeyId: variables.AWS_ACCESS_KEY_ID,
+                secretAccessKey: variables.AWS_SECRET_ACCESS_KEY,
+                sessionToken: variables.AWS_SESSION_TOKEN,
+            },
+        },
         trustedProxies: variables.TRUSTED_PROXIES,
         isSignupEnabled: variables.SIGNUP_ENABLED,
         supportUrl: variables.SUPPORT_URL,

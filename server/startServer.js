@@ -35,7 +35,7 @@ export async function startServer({config, clock = SYSTEM_CLOCK, configureApp}) 
     const livenessLocks = createLivenessLocks({connection, database});
     const scheduler = createScheduler(logger);
     const jobs = createJobRunner({config, database, livenessLocks, logger, scheduler});
-    const mediaStore = openMediaStore(config);
+    const mediaStore = await openMediaStore(config);
     let publicUrl = config.publicUrl;
     let stopPromise;
 

@@ -9,6 +9,7 @@ import {hashPassword} from '../features/auth/passwords.js';
 import {checkMediaFiles} from '../features/media/index.js';
 import {updateUserAccess} from '../features/users/userAccess.js';
 import {createBackup} from './backup.js';
+import {copyMedia} from './copyMedia.js';
 import {restoreBackup} from './restore.js';
 import {runAdminCommand} from './runAdminCommand.js';
 
@@ -146,6 +147,21 @@ export const COMMANDS = {
                 `Restored the database and ${fileCount} files as of ${createdAt}. Everyone is signed out. ` +
                 `Repeat any later removal of a user, password change or unpairing.${describeMissingFiles(missingFileCount)}`
             );
+        },
+    },
+    'copy-media': {
+        options: {},
+        async executeCommand(context) {
+            const {copiedCount, presentCount, missingKeys} = await copyMedia(context, ({completedCount, fileCount}) =>
+                console.error(`${completedCount} of ${fileCount} files`),
+            );
+
+            process.exitCode = missingKeys.length > 0 ? 1 : 0;
+
+            return [
+                ...missingKeys.map((key) => `${key} is in neither MEDIA_DIRECTORY nor the bucket`),
+                `Copied and verified ${copiedCount} files. Already in ${context.mediaStore.location}: ${presentCount}. Missing: ${missingKeys.length}.`,
+            ].join('\n');
         },
     },
     'check-media': {

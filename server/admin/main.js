@@ -55,11 +55,10 @@ async function runCommandLine([commandName, ...args]) {
         await migrateDatabase(config.databaseUrl);
     }
 
+    const mediaStore = await openMediaStore(config);
     const database = createDatabase(config.databaseUrl);
 
-    return command
-        .executeCommand({config, database, mediaStore: openMediaStore(config), options, readPassword})
-        .finally(() => database.close());
+    return command.executeCommand({config, database, mediaStore, options, readPassword}).finally(() => database.close());
 }
 
 loadEnvironmentFile();
@@ -67,6 +66,8 @@ loadEnvironmentFile();
 try {
     console.log(await runCommandLine(process.argv.slice(2)));
 } catch (error) {
-    console.error(error.cause?.message || error.message);
+    const causeMessage = error.cause?.message;
+
+    console.error(error.code === 'storage_unavailable' ? `${error.message}: ${causeMessage}` : causeMessage || error.message);
     process.exitCode = 1;
 }

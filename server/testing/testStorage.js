@@ -29,6 +29,8 @@ export async function createTestStorage() {
             DATABASE_URL: testDatabase.url,
             DATABASE_TIMEOUT_MS: '60000',
             MEDIA_DIRECTORY: mediaDirectory,
+            S3_BUCKET: '',
+            S3_ENDPOINT: '',
             HOST: '127.0.0.1',
             PORT: '0',
             PUBLIC_URL: '',
@@ -45,7 +47,7 @@ export async function createTestStorage() {
                 const rows = await database.queryRows(
                     `SELECT key FROM renditions UNION SELECT key FROM upload_parts
                      UNION SELECT original_key FROM retained_media WHERE original_key IS NOT NULL
-                     UNION SELECT key FROM unreferenced_files WHERE owner_id IS NULL`,
+                     UNION SELECT key FROM unreferenced_files WHERE owner_id IS NULL AND NOT is_deleting`,
                 );
 
                 return String(rows.map(({key}) => key).sort()) === String(await listFileKeys());

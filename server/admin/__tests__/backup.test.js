@@ -23,7 +23,7 @@ const server = await startTestServer();
 const operator = await server.createOperator();
 const rootDirectory = await fs.mkdtemp(path.join(os.tmpdir(), 'vitrina backups '));
 const jpeg = await createTestImage({format: 'jpeg'});
-const source = createCommandContext(server.storage);
+const source = await createCommandContext(server.storage);
 const createDirectory = () => fs.mkdtemp(path.join(rootDirectory, 'backup-'));
 const getFileKey = ({url}) => `public/${path.basename(url)}`;
 const listDirectoryKeys = async (...segments) => (await openDirectoryStore(path.join(...segments)).listKeys()).sort();
@@ -32,10 +32,10 @@ const keptBytes = await server.anonymous.get(keptItem.url);
 
 after(() => Promise.all([server.stop(), fs.rm(rootDirectory, {recursive: true})]));
 
-function createCommandContext(storage) {
+async function createCommandContext(storage) {
     const config = parseConfig(storage.environment);
 
-    return {...storage, config, mediaStore: openMediaStore(config)};
+    return {...storage, config, mediaStore: await openMediaStore(config)};
 }
 
 async function createTarget(context) {
@@ -200,6 +200,16 @@ test('only the tables that listReferencedKeys reads have file keys', async () =>
     assert.deepEqual(
         rows.map((row) => row.table_name),
         // `rate_limits` names no files, `rendition_requests` only those of `renditions`, and a backup omits `unreferenced_files`' files.
-        ['players', 'rate_limits', 'rendition_requests', 'renditions', 'retained_media', 'unreferenced_files', 'upload_parts'],
+        // `copied_files` only records what copy-media wrote.
+        [
+            'copied_files',
+            'players',
+            'rate_limits',
+            'rendition_requests',
+            'renditions',
+            'retained_media',
+            'unreferenced_files',
+            'upload_parts',
+        ],
     );
 });

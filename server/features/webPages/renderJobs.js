@@ -73,6 +73,11 @@ export function registerRenderJobs(context) {
                 await renderRow(row);
             }
         } catch (error) {
+            // The job runner repeats the job.
+            if (error.code === 'storage_unavailable') {
+                throw error;
+            }
+
             if (!isStopped) {
                 logger.warn({err: error, mediaId: row.id}, 'Web page render failed');
                 await storeRenderFailure(context, row, MEDIA_FAILURE_CODES.includes(error.code) ? error.code : 'processing_failed');

@@ -2,6 +2,7 @@ import {EventEmitter} from 'node:events';
 import {Logger, run as startWorkers} from 'graphile-worker';
 import {createPool} from '../database/database.js';
 import {createFetchFilter, createQueueAdmission} from './queueAdmission.js';
+import {addStorageRetry} from './storageRetry.js';
 
 const SUPERVISION_INTERVAL_MS = 2_000;
 // One for LISTEN, and one that fetches jobs and records their results.
@@ -50,7 +51,9 @@ export function createJobRunner({config, database, livenessLocks, logger, schedu
             events,
             preset: WORKER_PRESET,
             logger: workerLogger,
-            taskList: Object.assign({}, ...queues.map(({tasks}) => tasks)),
+            taskList: Object.fromEntries(
+                queues.flatMap(({tasks}) => Object.entries(tasks)).map(([name, task]) => [name, addStorageRetry(task, {database, logger})]),
+            ),
             concurrency: admissions.reduce((sum, {slotCount}) => sum + slotCount, 0),
             forbiddenFlags: createFetchFilter(admissions, events),
             parsedCronItems: [],

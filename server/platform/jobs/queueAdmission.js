@@ -9,7 +9,7 @@ export function listJobFlags(taskName, accountId = NO_ACCOUNT) {
     return [taskName, formatAccountFlag(taskName, accountId)];
 }
 
-function parseAccountId({flags}) {
+export function parseAccountId({flags}) {
     return Object.keys(flags ?? {}).flatMap((flag) => flag.split(':').slice(1))[0] ?? NO_ACCOUNT;
 }
 

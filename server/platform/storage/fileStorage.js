@@ -1,7 +1,12 @@
 import {randomBytes, randomUUID} from 'node:crypto';
+import {setTimeout as delay} from 'node:timers/promises';
+import {MS_PER_HOUR} from '@vitrina/contract';
 import {ApiError} from '../http/apiError.js';
+import {deleteStaleTemporaryDirectories} from './temporaryDirectories.js';
 
 const CLEANUP_INTERVAL_MS = 2_000;
+// How long a request waits for a deletion, which then continues in the background.
+const DISCARD_TIMEOUT_MS = 3_000;
 const CLEANUP_BATCH_CLAUSES = 'LIMIT 1000 FOR UPDATE SKIP LOCKED';
 const DELETION_LOCK_SQL = "hashtextextended('fileDeletion', 0)";
 
@@ -38,24 +43,30 @@ export function createFileStorage({mediaStore, database, livenessLocks, schedule
         'SELECT owner_id FROM unreferenced_files WHERE owner_id IS NOT NULL ORDER BY owner_id',
     );
 
-    /** Resolves to false, and deletes nothing, during runWithoutFileDeletion. */
-    function deleteUnreferencedFiles(clauses, values) {
-        return database.runTransaction(async (transaction) => {
-            if (!(await transaction.queryRow(`SELECT WHERE pg_try_advisory_xact_lock_shared(${DELETION_LOCK_SQL})`))) {
-                return false;
-            }
+    /**
+     * Resolves to false, and deletes nothing, during runWithoutFileDeletion. The files are first marked in a transaction of its own. So
+     * a deletion with an unknown outcome cannot hit a file that is retained afterwards, and a stalled store occupies no database connection.
+     */
+    async function deleteUnreferencedFiles(clauses, values) {
+        const rows = await database.runTransaction(
+            async (transaction) =>
+                (await transaction.queryRow(`SELECT WHERE pg_try_advisory_xact_lock_shared(${DELETION_LOCK_SQL})`)) &&
+                transaction.queryRows(
+                    `UPDATE unreferenced_files SET is_deleting = true, owner_id = NULL, delete_after = now()
+                     WHERE key IN (SELECT key FROM unreferenced_files WHERE ${clauses})
+                     RETURNING key`,
+                    values,
+                ),
+        );
 
-            const rows = await transaction.queryRows(
-                `DELETE FROM unreferenced_files
-                 WHERE key IN (SELECT key FROM unreferenced_files WHERE ${clauses})
-                 RETURNING key`,
-                values,
-            );
+        if (rows?.length > 0) {
+            const keys = rows.map(({key}) => key);
 
-            await mediaStore.deleteFiles(rows.map(({key}) => key));
+            await mediaStore.deleteFiles(keys);
+            await database.query('DELETE FROM unreferenced_files WHERE key = ANY($1)', [keys]);
+        }
 
-            return true;
-        });
+        return Boolean(rows);
     }
 
     /** Deletes those of `keys` that are unreferenced. Never rejects: the periodic task retries. */
@@ -64,10 +75,20 @@ export function createFileStorage({mediaStore, database, livenessLocks, schedule
             keys.forEach((key) => keysToRetry.delete(key));
 
             // Waits for the outcome of a transaction that retained the files and then lost its connection.
-            if (!(await deleteUnreferencedFiles('key = ANY($1) FOR UPDATE', [keys]).catch(() => false))) {
-                keys.forEach((key) => keysToRetry.add(key));
-            }
+            const deletion = deleteUnreferencedFiles('key = ANY($1) FOR UPDATE', [keys])
+                .catch(() => false)
+                .then((isDeleted) => isDeleted || keys.forEach((key) => keysToRetry.add(key)));
+
+            await Promise.race([deletion, delay(DISCARD_TIMEOUT_MS, undefined, {ref: false})]);
         }
+    }
+
+    /** A write that timed out can still complete in the store, and must not follow the deletion of its key. */
+    function postponeDeletion(keys) {
+        return database.query(
+            "UPDATE unreferenced_files SET owner_id = NULL, delete_after = now() + interval '10 minutes' WHERE key = ANY($1)",
+            [keys],
+        );
     }
 
     livenessLocks.acquireLock(ownerId);
@@ -81,6 +102,7 @@ export function createFileStorage({mediaStore, database, livenessLocks, schedule
         await deleteUnreferencedFiles(`delete_after <= now() ORDER BY delete_after ${CLEANUP_BATCH_CLAUSES}`);
         await discardFiles([...keysToRetry]);
     });
+    scheduler.addTask('deleteStaleTemporaryDirectories', MS_PER_HOUR, deleteStaleTemporaryDirectories);
 
     return {
         /** Returns null for a null or undefined `key`. */
@@ -93,6 +115,7 @@ export function createFileStorage({mediaStore, database, livenessLocks, schedule
          */
         async runWithFiles(operation) {
             const reservedKeys = [];
+            const takeUnretainedKeys = () => reservedKeys.filter((key) => unretainedKeys.delete(key));
 
             async function reserveKeys(area, extensions) {
                 const keys = extensions.map((extension) => `${area}/${randomBytes(16).toString('hex')}.${extension}`);
@@ -114,8 +137,14 @@ export function createFileStorage({mediaStore, database, livenessLocks, schedule
                     writeLocalFiles: async (area, extensions, writeFiles) =>
                         mediaStore.writeLocalFiles(await reserveKeys(area, extensions), writeFiles),
                 });
+            } catch (error) {
+                if (error.code === 'storage_unavailable') {
+                    await postponeDeletion(takeUnretainedKeys());
+                }
+
+                throw error;
             } finally {
-                await discardFiles(reservedKeys.filter((key) => unretainedKeys.delete(key)));
+                await discardFiles(takeUnretainedKeys());
             }
         },
 
@@ -125,7 +154,7 @@ export function createFileStorage({mediaStore, database, livenessLocks, schedule
                 return;
             }
 
-            const {rowCount} = await transaction.query('DELETE FROM unreferenced_files WHERE key = ANY($1)', [keys]);
+            const {rowCount} = await transaction.query('DELETE FROM unreferenced_files WHERE key = ANY($1) AND NOT is_deleting', [keys]);
 
             if (rowCount !== keys.length) {
                 throw new ApiError('service_unavailable', 'A file reservation expired while the database was unavailable');

@@ -21,7 +21,14 @@ import {openDirectoryStore} from './directoryStore.js';
 
 /** @typedef {{key: string, sizeBytes: number}} StoredFile */
 
-/** @returns {FileStore} The store of originals, renditions and screenshots. */
-export function openMediaStore({mediaDirectory}) {
+/** @returns {Promise<FileStore>} The store of originals, renditions and screenshots. */
+export async function openMediaStore({mediaDirectory, s3}) {
+    if (s3) {
+        // The AWS SDK is loaded only by a process that uses a bucket.
+        const {openBucketStore} = await import('./bucketStore.js');
+
+        return openBucketStore(s3);
+    }
+
     return openDirectoryStore(mediaDirectory, {location: `MEDIA_DIRECTORY (${mediaDirectory})`});
 }

@@ -1,3 +1,4 @@
+import {once} from 'node:events';
 import {STATUS_CODES} from 'node:http';
 import {Readable} from 'node:stream';
 import isFresh from 'fresh';
@@ -54,7 +55,8 @@ export async function registerFileRoutes(app, {mediaStore}) {
 
             const {sizeBytes, modifiedAt} = metadata;
             const validators = {
-                etag: `W/"${sizeBytes.toString(16)}-${modifiedAt.getTime().toString(16)}"`,
+                // A key's content never changes, so the tag is the same in every store and after a restore.
+                etag: `"${params.name}-${sizeBytes.toString(16)}"`,
                 'last-modified': modifiedAt.toUTCString(),
             };
             const fileHeaders = {...validators, 'accept-ranges': 'bytes', 'cache-control': CACHE_CONTROL};
@@ -68,6 +70,10 @@ export async function registerFileRoutes(app, {mediaStore}) {
             }
 
             const range = selectRange(headers, validators, sizeBytes);
+            const content = method === 'HEAD' ? Readable.from([]) : mediaStore.readStream(key, range);
+
+            // A failure of the store must precede the file's headers, with which a cache would keep the error response for a year.
+            await once(content, 'readable');
 
             if (range) {
                 reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${sizeBytes}`);
@@ -76,7 +82,7 @@ export async function registerFileRoutes(app, {mediaStore}) {
             return reply
                 .headers({...fileHeaders, 'content-length': range ? range.end - range.start + 1 : sizeBytes})
                 .type(mimeTypes.lookup(key))
-                .send(method === 'HEAD' ? Readable.from([]) : mediaStore.readStream(key, range));
+                .send(content);
         },
     );
 }

@@ -36,6 +36,21 @@ async function addBackdrop({mediaStore}, result, writeRenditions) {
     return {...result, renditions: [...result.renditions, ...renditions], backdropColor: color};
 }
 
+/** The timeout excludes the download of the original, so that a slow media store fails no item. */
+async function convertWithTimeout({name, convertFile, timeoutMs}, input) {
+    const controller = new AbortController();
+    const timer = setTimeout(
+        () => controller.abort(new ConversionError('file_too_complex', `${name} exceeded its timeout of ${timeoutMs} ms`)),
+        timeoutMs,
+    );
+
+    try {
+        return await convertFile({...input, signal: AbortSignal.any([input.signal, controller.signal])});
+    } finally {
+        clearTimeout(timer);
+    }
+}
+
 function runConversion(context, {task, row, signal}) {
     const {database, files, mediaStore} = context;
 
@@ -43,7 +58,7 @@ function runConversion(context, {task, row, signal}) {
         const writeRenditions = createRenditionWriter(fileWriter);
         const result = await mediaStore.withLocalFile(row.source_key, (sourcePath) =>
             runWithProgress(context, row, (onProgress) =>
-                task.convertFile({
+                convertWithTimeout(task, {
                     sourcePath,
                     rotation: row.pending_rotation,
                     edits: row.pending_edits,
@@ -96,15 +111,11 @@ export function registerConversionJobs(context) {
     }
 
     for (const task of tasks) {
-        const {name: taskName, concurrency, timeoutMs} = task;
+        const {name: taskName, concurrency} = task;
         const executeTask = async ({conversionId}, {abortSignal: shutdownSignal}) => {
             const controller = new AbortController();
             const job = {conversionId, controller};
             const shutdownListener = addAbortListener(shutdownSignal, () => controller.abort());
-            const timer = setTimeout(
-                () => controller.abort(new ConversionError('file_too_complex', `${taskName} exceeded its timeout of ${timeoutMs} ms`)),
-                timeoutMs,
-            );
 
             runningJobs.add(job);
 
@@ -112,7 +123,6 @@ export function registerConversionJobs(context) {
                 await attemptConversion(context, {task, conversionId, signal: controller.signal});
             } finally {
                 runningJobs.delete(job);
-                clearTimeout(timer);
                 shutdownListener[Symbol.dispose]();
             }
         };

@@ -82,6 +82,38 @@ test('a file has validators, which conditional and range requests are checked ag
     }
 });
 
+test('a file cannot be retained once its deletion has begun, also when the store reports a failure', async (context) => {
+    const {mediaStore} = server.context;
+    const {deleteFiles} = mediaStore;
+
+    context.mock.method(mediaStore, 'deleteFiles', (keys) => deleteFiles(keys).then(() => Promise.reject(new Error('response lost'))));
+
+    await files.runWithFiles(async (fileWriter) => {
+        const {key} = await fileWriter.writeStream('originals', 'mp4', [Buffer.from('content')]);
+
+        await database.query("UPDATE unreferenced_files SET owner_id = 'presumed-dead' WHERE key = $1", [key]);
+        await waitUntil(async () => !(await hasFile(key)));
+        await assert.rejects(
+            database.runTransaction((transaction) => files.retainFiles(transaction, [key])),
+            {code: 'service_unavailable'},
+        );
+    });
+});
+
+test('a read that fails in the store gets an error response that no cache keeps', async (context) => {
+    const url = files.getFileUrl(await storeFile('public'));
+    const {mediaStore} = server.context;
+    const {readStream} = mediaStore;
+
+    context.mock.method(mediaStore, 'readStream', () => readStream('public/missing.mp4'));
+
+    const response = await server.anonymous.request('GET', url, undefined, {headers: {range: 'bytes=0-1'}});
+
+    assertApiError(response, 503, 'storage_unavailable');
+    assert.doesNotMatch(String(response.headers.get('cache-control')), /max-age/);
+    assert.equal(response.headers.get('content-range'), null);
+});
+
 test('an original is not served', async () => {
     const key = await storeFile('originals');
 
