@@ -10,6 +10,7 @@ import {runAdminProcess} from '../testing/adminCommand.js';
 import {assertApiError, createApiClient} from '../testing/apiClient.js';
 import {startServerProcess} from '../testing/serverProcess.js';
 import {runWithTemporaryPath} from '../testing/temporaryPath.js';
+import {createTestDocument} from '../testing/testDocuments.js';
 import {
     createTestImage,
     createUploadForm,
@@ -93,6 +94,17 @@ describe('processes that share only PostgreSQL and a bucket', BUCKET_TEST_OPTION
 
         assert.deepEqual([response.status, response.body], [206, body.subarray(4, 100)]);
         assert.equal(body.toString('latin1', 4, 8), 'ftyp');
+    });
+
+    test('a PDF and a sign are converted', async () => {
+        const items = await Promise.all([
+            operator.post('/media', createUploadForm(await createTestDocument(['red', 'blue']))),
+            operator.post('/media', {type: 'sign', sign: {template: 'notice', headline: 'Open'}}),
+        ]);
+
+        for (const item of items) {
+            assert.equal((await requestFile(apiServer, await waitUntilProcessed(operator, item))).status, 200);
+        }
     });
 
     test('one serves the screenshot that the other received', async () => {

@@ -14,7 +14,8 @@ import {formatSkipReason, getBinaryDirectory} from './testPrograms.js';
 import {waitUntil} from './waitUntil.js';
 
 const WEED_PATH = path.join(getBinaryDirectory('seaweedfs'), 'weed');
-const PORT_FLAGS = ['s3', 'master', 'volume', 'filer'].flatMap((service) => [`${service}.port`, `${service}.port.grpc`]);
+const SERVICES = ['s3', 'master', 'volume', 'filer'];
+const PORT_FLAGS = SERVICES.flatMap((service) => [`${service}.port`, `${service}.port.grpc`]);
 const REGION = 'us-east-1';
 const CREDENTIALS = {accessKeyId: 'test-access-key', secretAccessKey: 'test-secret-key'};
 const IDENTITY = {
@@ -48,6 +49,8 @@ async function spawnSeaweed(directory, ports) {
         dir: directory,
         ip: '127.0.0.1',
         'ip.bind': '127.0.0.1',
+        // Skips the election of a leader.
+        'master.peers': 'none',
         'master.telemetry': false,
         'master.volumeSizeLimitMB': 64,
         'volume.max': 500,
@@ -124,7 +127,11 @@ export async function startTestObjectStore() {
             proxy.stop();
             killChild();
             await exitPromise;
-            await fs.rm(directory, {recursive: true, force: true});
+
+            // No flag sets the directory of these sockets.
+            const socketPaths = SERVICES.map((service, index) => `/tmp/seaweedfs-${service}-grpc-${ports[2 * index + 1]}.sock`);
+
+            await Promise.all([directory, ...socketPaths].map((entryPath) => fs.rm(entryPath, {recursive: true, force: true})));
         },
     };
 }
