@@ -36,7 +36,7 @@ function PriceRow({form, row, rowIndex, autoFocus, onSubmit, onOpenMenu}) {
         <Field
             error={form.errors[getFieldId('label')] ?? form.errors[getFieldId('price')]}
             warning={row.isSoldOut ? t('signs.rows.soldOut') : null}
-            style={styles.row}
+            style={[styles.row, row.isSoldOut && styles.soldOutRow]}
             testID={testID}>
             <Row gap="sm">
                 <TextField
@@ -132,4 +132,11 @@ export function PriceRows({form}) {
     );
 }
 
-const styles = StyleSheet.create({row: {gap: SPACING.xs}, label: {flex: 5}, price: {flex: 3}, menuButton: {marginHorizontal: -SPACING.sm}});
+const styles = StyleSheet.create({
+    row: {gap: SPACING.xs},
+    // Keeps the mark closer to its own row than to the next.
+    soldOutRow: {marginBottom: SPACING.sm},
+    label: {flex: 5},
+    price: {flex: 3},
+    menuButton: {marginHorizontal: -SPACING.sm},
+});

@@ -82,7 +82,7 @@ export function SignEditorScreen({form, isNew, onBack}) {
         <SignPreview
             preview={form.preview}
             aspectRatios={form.aspectRatios}
-            backgroundColor={SIGN_PALETTES[getSignPaletteName(form.draft)]?.background}
+            palette={SIGN_PALETTES[getSignPaletteName(form.draft)]}
             maxPanelHeight={isWideLayout ? MAX_PANEL_HEIGHTS.tablet : MAX_PANEL_HEIGHTS.phone}
         />
     );

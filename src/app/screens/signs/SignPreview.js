@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {Button, Picture, Row, Stack, Text} from 'app/components';
 import {useMeasuredWidth} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
@@ -16,7 +16,7 @@ function computePanelHeight(panels, width) {
 }
 
 /** A TV for each of `aspectRatios`, with strips on a row of their own. `preview` is the result of useSignPreview. */
-export function SignPreview({preview, aspectRatios, backgroundColor, maxPanelHeight}) {
+export function SignPreview({preview, aspectRatios, palette, maxPanelHeight}) {
     const styles = useStyles();
     const {t} = useTranslation();
     const {status} = useConnection();
@@ -39,9 +39,17 @@ export function SignPreview({preview, aspectRatios, backgroundColor, maxPanelHei
                         {row.map(({aspectRatio, index}) => (
                             <TvFrame
                                 key={index}
-                                panelStyle={{width: height * aspectRatio, height, backgroundColor}}
+                                panelStyle={{width: height * aspectRatio, height, backgroundColor: palette?.background}}
                                 testID={`sign-preview-${index}`}>
                                 <Picture uri={preview.pictureUrls[index]} resizeMode="cover" />
+                                {!preview.pictureUrls[index] && !preview.isOutdated && (
+                                    <ActivityIndicator
+                                        aria-hidden
+                                        color={palette?.text}
+                                        style={StyleSheet.absoluteFill}
+                                        testID="sign-preview-loading"
+                                    />
+                                )}
                             </TvFrame>
                         ))}
                     </Row>

@@ -37,6 +37,14 @@ function readPreviewRequest(index) {
     return JSON.parse(decodeURIComponent(uri.split(',')[1]));
 }
 
+test('the preview shows a spinner until its first picture arrives', async () => {
+    await renderWithMenu();
+    expect(screen.queryAllByTestId('sign-preview-loading', {includeHiddenElements: true})).not.toHaveLength(0);
+
+    await advanceTime(PREVIEW_DELAY_MS);
+    expect(screen.queryAllByTestId('sign-preview-loading', {includeHiddenElements: true})).toHaveLength(0);
+});
+
 describe('a new sign', () => {
     test('reaches the only screen in four taps from the Dashboard', async () => {
         const {server} = await renderAtPath('');
