@@ -76,14 +76,7 @@ export const ROLES_BY_ACTION = Object.freeze({
 const OWNER_ACTION_PATTERN = /^(account|invitations|users)\./;
 const ALL_SCREENS_ACTION_PATTERN = /^(groups\.|screens\.updateGroups$)/;
 
-const SCREEN_CONTENT_FIELDS = [
-    'playlistId',
-    'additionalPlaylistIds',
-    'addPlaylistIds',
-    'removePlaylistIds',
-    'contentOverride',
-    'keepRunningOverride',
-];
+const SCREEN_CONTENT_FIELDS = ['playlistId', 'additionalPlaylistIds', 'addPlaylistIds', 'removePlaylistIds', 'contentOverride'];
 
 /** @param {Access} user */
 export function isLimitedToGroups({groupIds}) {

@@ -48,20 +48,15 @@ function prependPlaylists(screen, addedIds, {getPlaylist, instant}) {
 }
 
 /**
- * Applies the body of `PATCH /screens/{id}`. Setting `playlistId` ends the override, unless `changes` sets one. With
- * `keepRunningOverride`, an override that has not expired stays. Returns null when the screen has no room for `addPlaylistIds`.
+ * Applies the body of `PATCH /screens/{id}`. Setting `playlistId` ends the override, unless `changes` sets one. Returns null when
+ * the screen has no room for `addPlaylistIds`.
  *
- * @param {{getPlaylist: Function, instant: Date | number}} [context] As in `assignPlaylist`. Required with `addPlaylistIds` or
- *     `keepRunningOverride`.
+ * @param {{getPlaylist: Function, instant: Date | number}} [context] As in `assignPlaylist`. Required with `addPlaylistIds`.
  */
 export function applyScreenChanges(screen, request, context) {
-    const {addPlaylistIds, removePlaylistIds, addGroupIds, removeGroupIds, keepRunningOverride, ...changes} = request;
+    const {addPlaylistIds, removePlaylistIds, addGroupIds, removeGroupIds, ...changes} = request;
     const endsOverride = changes.playlistId !== undefined && changes.contentOverride === undefined;
     const nextScreen = {...screen, ...changes, ...(endsOverride && {contentOverride: null})};
-
-    if (keepRunningOverride && isOverrideActive(screen.contentOverride, context.instant)) {
-        nextScreen.contentOverride = screen.contentOverride;
-    }
 
     if (removePlaylistIds) {
         nextScreen.additionalPlaylistIds = nextScreen.additionalPlaylistIds.filter((id) => !removePlaylistIds.includes(id));

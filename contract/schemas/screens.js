@@ -99,7 +99,6 @@ export const screenChangesSchema = z
         addPlaylistIds: createIdListSchema(LIMITS.additionalPlaylists),
         removePlaylistIds: createIdListSchema(LIMITS.playlistsPerAccount),
         contentOverride: contentOverrideRequestSchema.nullable(),
-        keepRunningOverride: z.boolean(),
         groupIds: createIdListSchema(LIMITS.groupsPerScreen),
         addGroupIds: createIdListSchema(LIMITS.groupsPerScreen),
         removeGroupIds: createIdListSchema(LIMITS.groupsPerAccount),

@@ -21,7 +21,7 @@ const REQUIREMENTS = [
     [/^PATCH \/screens|\/(stop-overrides|identify|stop-identify|screenshot)$/, {role: 'editor'}],
     [/^DELETE \/screens|\/(pair|restart|calibrate|stop-calibrate)$/, {role: 'operator'}],
 ];
-const CONTENT_FIELD_PATTERN = /^(playlistId|\w+PlaylistIds|contentOverride|keepRunningOverride)$/;
+const CONTENT_FIELD_PATTERN = /^(playlistId|\w+PlaylistIds|contentOverride)$/;
 
 const server = await startRouteServer();
 

@@ -134,7 +134,7 @@ function createRequestsByAccess({operator, ids, image, plays, invitationToken, r
     const sign = {...NOTICE, body: name, price: '9 lei', rows, soldOutLabel: 'Sold out', photoMediaId: mediaId, palette: 'ink'};
     const contentChanges = [
         {addPlaylistIds: [playlistId], removePlaylistIds: [randomUUID()], contentOverride: {mediaIds: [mediaId], mode: 'append'}},
-        {contentOverride: {playlistId, showWhenClosed: true}, keepRunningOverride: true},
+        {contentOverride: {playlistId, showWhenClosed: true}},
     ];
     const screenChanges = {
         ...DEFAULT_SCREEN_SETTINGS,

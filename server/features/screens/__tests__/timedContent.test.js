@@ -97,9 +97,6 @@ test('the Dashboard groups running overrides by content, and stopping or restori
     ]);
     assert.deepEqual(await readOverrides(), [null, menu, null]);
     assert.deepEqual(await operator.post('/screens/stop-overrides', {contentOverrides}), {items: []});
-
-    await operator.patch('/screens', {screenIds, changes: {contentOverride: notice, keepRunningOverride: true}});
-    assert.deepEqual(await readOverrides(), [notice, menu, notice]);
 });
 
 test('the Dashboard names an override of a playlist after the playlist', async () => {
