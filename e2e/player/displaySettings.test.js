@@ -154,7 +154,7 @@ test('Fill keeps the focal point in view, and fits a file that must not be cropp
 
 test('calibration draws its frames on the whole panel, previews insets, and saves nothing', async () => {
     const player = await openPlayer(createItems([await uploadTestImage(operator, {color: 'blue'})]), {width: 1_000, height: 600});
-    const calibrate = (body) => operator.post(`/screens/${player.screen.id}/calibrate?confirm=true`, body);
+    const startCalibration = (body) => operator.post(`/screens/${player.screen.id}/calibrate?confirm=true`, body);
     const readColors = async (...points) => {
         const {getColor} = await readPixels(await player.page.screenshot());
 
@@ -162,7 +162,7 @@ test('calibration draws its frames on the whole panel, previews insets, and save
     };
 
     await player.updateScreen({resizeMode: 'stretch', rotation: 90, insets: INSETS});
-    await calibrate({});
+    await startCalibration({});
 
     const {getPixel} = await decodeImage(await player.page.screenshot());
 
@@ -180,7 +180,7 @@ test('calibration draws its frames on the whole panel, previews insets, and save
         }
     }
 
-    await calibrate({insets: {top: 0, right: 0, bottom: 0, left: 0.5}});
+    await startCalibration({insets: {top: 0, right: 0, bottom: 0, left: 0.5}});
     assert.deepEqual(await readColors([0.4, 0.5], [0.502, 0.5], [0.9, 0.5]), ['black', 'yellow', 'blue']);
     await player.sendCommand('stop-calibrate');
     assert.deepEqual(await readColors([0.4, 0.5], [0.502, 0.5], [0.9, 0.5]), ['blue', 'blue', 'black']);

@@ -4,16 +4,16 @@ import {insertMediaRow, insertScreens} from '../../../server/testing/testRecords
 export async function captureActivity({openApp, harness: {server}}) {
     const {database} = server;
     const user = await server.createOperator();
-    const colleague = await server.addUser(user, 'operator');
+    const otherUser = await server.addUser(user, 'operator');
     const screenIds = await insertScreens(database, {accountId: user.accountId, count: 12});
     const items = [{mediaId: await insertMediaRow(database, user)}];
     const everyday = await user.post('/playlists', {name: 'Everyday', items, screenIds});
     const winter = await user.post('/playlists', {name: 'Winter menu', items});
     const activityId = randomUUID();
 
-    await colleague.patch(`/screens/${screenIds[0]}`, {rotation: 90});
+    await otherUser.patch(`/screens/${screenIds[0]}`, {rotation: 90});
     await user.patch(`/playlists/${winter.id}`, {screenIds}, {headers: {'activity-id': activityId}});
-    await colleague.patch(`/screens/${screenIds[1]}`, {playlistId: everyday.id});
+    await otherUser.patch(`/screens/${screenIds[1]}`, {playlistId: everyday.id});
 
     const app = await openApp({user, path: '/activity'});
 

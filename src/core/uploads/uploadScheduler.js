@@ -181,7 +181,7 @@ export function createUploadScheduler({uploadStore, progressTracker, session, co
         }
     }
 
-    /** After a change of the connection, the session or the lifecycle, earlier failures say nothing about the next attempt. */
+    /** Resets the retry backoff and requeues transient failures after a change of the connection, the session or the lifecycle. */
     function resumeWork() {
         const interruptedUploads = listUploads('failed').filter(({error}) => error.isTransient);
 

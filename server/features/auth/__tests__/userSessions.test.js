@@ -42,7 +42,7 @@ test('the list has the current session first, then the latest active, and no exp
     );
 });
 
-test("a user ends another of their sessions with its push registration, and never a colleague's", async () => {
+test("a user ends another of their sessions with its push registration, and never another user's", async () => {
     const owner = await server.createOperator();
     const viewer = await server.addUser(owner, 'viewer');
     const lostPhone = await signInPhone(viewer, 'iPhone 15');

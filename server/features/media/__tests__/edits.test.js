@@ -34,19 +34,19 @@ const operator = await server.createOperator();
 afterEach(() => server.storage.waitUntilFilesMatchRows());
 after(() => server.stop());
 
-const download = (url) => server.anonymous.get(url);
+const downloadFile = (url) => server.anonymous.get(url);
 const requestEdits = ({id, revision}, changes) => operator.request('PATCH', `/media/${id}/edits`, {...changes, baseRevision: revision});
 const applyEdits = async ({id}, changes) => waitUntilProcessed(operator, await operator.patch(`/media/${id}/edits`, changes));
 const rotateImage = async ({id}, degrees) => waitUntilProcessed(operator, await operator.post(`/media/${id}/rotate`, {degrees}));
 const replaceFile = async ({id}, bytes) => waitUntilProcessed(operator, await operator.put(`/media/${id}/file`, createUploadForm(bytes)));
 
 async function assertPicture(item, expectedSize, expectedColors) {
-    const picture = await download(item.url);
+    const picture = await downloadFile(item.url);
     const {width, height} = await sharp(picture).metadata();
 
     assert.deepEqual([item.failureCode, [item.width, item.height], [width, height]], [null, expectedSize, expectedSize]);
     await assertQuadrantColors(picture, expectedColors);
-    await assertQuadrantColors(await download(item.thumbnailUrl), expectedColors);
+    await assertQuadrantColors(await downloadFile(item.thumbnailUrl), expectedColors);
 }
 
 async function uploadColorSequence(options) {
@@ -60,7 +60,7 @@ async function uploadColorSequence(options) {
 
 function analyzeVideo(url) {
     return runWithTemporaryPath('video.mp4', async (filePath) => {
-        await fs.writeFile(filePath, await download(url));
+        await fs.writeFile(filePath, await downloadFile(url));
 
         const {streams} = JSON.parse((await runCommand('ffprobe', ['-show_streams', '-of', 'json', filePath])).stdout);
         const decodeOptions = ['-i', filePath, '-vf', 'scale=2:2', '-pix_fmt', 'rgb24', '-f', 'rawvideo', '-'];
@@ -84,7 +84,7 @@ test('a crop applies to the original, so it can be changed and removed', async (
 
     await assertPicture(recropped, [32, 32], [GREEN, GREEN, BLUE, BLUE]);
     assert.deepEqual(recropped.unedited, {url: original.url, rotation: 0, width: 64, height: 32, durationSec: null});
-    await assertQuadrantColors(await download(recropped.unedited.url), QUADRANT_COLORS);
+    await assertQuadrantColors(await downloadFile(recropped.unedited.url), QUADRANT_COLORS);
 
     const restored = await applyEdits(original, {crop: {x: 0, y: 0, width: 1, height: 1}});
 
@@ -134,7 +134,7 @@ test('a crop has the resolution of the original, and keeps transparency', async 
         .png()
         .toBuffer();
     const item = await applyEdits(await uploadTestFile(operator, png), {crop: RIGHT_HALF});
-    const {width, getPixel} = await decodeImage(await download(item.url));
+    const {width, getPixel} = await decodeImage(await downloadFile(item.url));
 
     assert.deepEqual([width, getPixel(0.25, 0.5)[3], getPixel(0.75, 0.5)[3]], [2_500, 255, 0]);
 });
@@ -150,11 +150,11 @@ for (const [format, rotation, crop] of [
         const animation = await drawImage({width: 64, height: 96, pageHeight: 32}, getPixel).toFormat(format, timing).toBuffer();
         const original = await uploadTestFile(operator, animation);
         const item = await applyEdits(rotation ? await rotateImage(original, rotation) : original, {crop});
-        const picture = await download(item.url);
+        const picture = await downloadFile(item.url);
 
         assertFields(await sharp(picture).metadata(), {...timing, width: item.width, height: item.height});
         assert.equal(item.width * item.height, 32 * 16);
-        await assertQuadrantColors(await download(item.thumbnailUrl), Array(4).fill(GREEN));
+        await assertQuadrantColors(await downloadFile(item.thumbnailUrl), Array(4).fill(GREEN));
 
         for (const [page, color] of frameColors.entries()) {
             await assertQuadrantColors(await sharp(picture, {page}).png().toBuffer(), Array(4).fill(color));
@@ -213,13 +213,13 @@ test('playlists and screens follow a trim, muting and their removal', VIDEO_TEST
     assert.deepEqual([trimmed.durationSec, trimmed.unedited.durationSec, trimmed.unedited.url], [2, 4, original.url]);
     assert.deepEqual(await analyzeVideo(trimmed.url), expectedVideo);
     assert.deepEqual(await readDurations(), [2, 2]);
-    await assertColor(await download(trimmed.thumbnailUrl), GREEN, {tolerance: 48});
+    await assertColor(await downloadFile(trimmed.thumbnailUrl), GREEN, {tolerance: 48});
     await showMedia(operator, player, trimmed, {rotation: 90});
 
     const {item, rendition} = await takeRendition(player, '72x128@90');
 
     assert.deepEqual([item.durationSec, await analyzeVideo(rendition.url)], [2, expectedVideo]);
-    await assertColor(await download(item.frameUrl), GREEN, {tolerance: 48});
+    await assertColor(await downloadFile(item.frameUrl), GREEN, {tolerance: 48});
     await operator.delete(`/screens/${player.screen.id}`);
 
     const restored = await applyEdits(original, {trim: null, isMuted: false});
@@ -249,7 +249,7 @@ test('the frame strip shows the untrimmed video, outlasts edits, and ends with a
     await operator.post(`/media/${item.id}/frame-strip`);
 
     const stripUrl = await waitUntil(async () => (await operator.get(`/media/${item.id}`)).frameStripUrl);
-    const strip = await download(stripUrl);
+    const strip = await downloadFile(stripUrl);
 
     for (const [index, color] of [RED, RED, GREEN, GREEN, GREEN, GREEN, BLUE, BLUE].entries()) {
         await assertColor(strip, color, {x: (index + 0.5) / STRIP_FRAME_COUNT, tolerance: 48});

@@ -114,11 +114,11 @@ for (const [cause, endUpload] of Object.entries({
 
 test("a deleted user's upload releases its quota", async () => {
     const {operator} = await createAccount();
-    const colleague = await server.addUser(operator, 'operator');
-    const tus = createTusClient(colleague);
+    const otherUser = await server.addUser(operator, 'operator');
+    const tus = createTusClient(otherUser);
 
     await tus.sendChunk(await tus.createUpload(), 0, 1_000);
-    await server.database.query('DELETE FROM users WHERE id = $1', [colleague.session.userId]);
+    await server.database.query('DELETE FROM users WHERE id = $1', [otherUser.session.userId]);
     await server.context.scheduler.runTask('deleteExpiredUploads');
 
     assert.equal(await readUsedBytes(operator), 0);

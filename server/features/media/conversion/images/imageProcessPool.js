@@ -58,7 +58,7 @@ function requestReply(child, request) {
     return new Promise((resolve, reject) => {
         let reply;
 
-        function settle(settlePromise, value) {
+        function finishRequest(settlePromise, value) {
             child.off('message', handleMessage).off('exit', handleExit).off('error', reject);
             settlePromise(value);
         }
@@ -68,14 +68,14 @@ function requestReply(child, request) {
 
             if (!child.killed && reply.memoryMb <= MAX_IDLE_MEMORY_MB && idleTimerByProcess.size < MAX_IDLE_PROCESS_COUNT) {
                 releaseProcess(child);
-                settle(resolve, reply);
+                finishRequest(resolve, reply);
             } else {
                 destroyProcess(child);
             }
         }
 
         function handleExit(exitCode, signalName) {
-            settle(resolve, reply ?? {error: {message: `The image process exited with ${signalName ?? `code ${exitCode}`}`}});
+            finishRequest(resolve, reply ?? {error: {message: `The image process exited with ${signalName ?? `code ${exitCode}`}`}});
         }
 
         child.on('message', handleMessage).on('exit', handleExit).on('error', reject).send(request);
