@@ -1,15 +1,8 @@
 import {listOverrideMediaIds} from '@vitrina/contract';
 import {formatNames} from 'app/i18n';
-import {formatRotation} from 'app/screens/screenManagement/screenText';
+import {formatRotation, getFieldLabelKey} from 'app/screens/screenManagement/screenText';
 
 const MAX_NAME_COUNT = 2;
-
-const LABEL_KEYS = {
-    name: 'common.name',
-    playlistId: 'screenSettings.fields.playlist',
-    soundEnabled: 'screenSettings.fields.sound',
-    closedBehavior: 'schedule.closed.dark',
-};
 
 /** @typedef {{t: Function, getName: (id: string) => (string | undefined)}} TextContext */
 
@@ -45,7 +38,7 @@ const FORMATTER_BY_FIELD = {
 };
 
 export function getFieldLabel(t, field) {
-    return t([LABEL_KEYS[field] ?? `activity.fields.${field}`, `screenSettings.fields.${field}`, 'activity.fields.other']);
+    return t([`activity.fields.${field}`, getFieldLabelKey(field), 'activity.fields.other']);
 }
 
 /** Returns undefined for a value that has no short form, such as a schedule. */

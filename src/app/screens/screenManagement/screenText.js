@@ -2,6 +2,17 @@ import {countBlockedScreens} from 'core/screens/applyState';
 import {getLivePlayback} from 'core/screens/playback';
 
 const STATUS_TONES = {online: 'success', offline: 'error', pending: 'warning', failing: 'warning'};
+const LABEL_KEY_BY_FIELD = {
+    name: 'common.name',
+    playlistId: 'screenSettings.fields.playlist',
+    soundEnabled: 'screenSettings.fields.sound',
+    closedBehavior: 'schedule.closed.dark',
+};
+
+/** Returns the translation key of the label of a Screen's `field`. */
+export function getFieldLabelKey(field) {
+    return LABEL_KEY_BY_FIELD[field] ?? `screenSettings.fields.${field}`;
+}
 
 /** Returns the `label` and `tone` of a screen's Status. `detail` follows "Online", "Offline" or "Not playing". */
 export function describeStatus(t, screen, applyState, detail) {

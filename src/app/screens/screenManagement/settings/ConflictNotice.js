@@ -1,12 +1,11 @@
 import {Notice} from 'app/components';
 import {useTranslation} from 'app/i18n';
-
-const LABEL_KEYS = {name: 'common.name', soundEnabled: 'screenSettings.fields.sound', closedBehavior: 'schedule.closed.dark'};
+import {getFieldLabelKey} from '../screenText';
 
 /** Names the edited settings that were saved elsewhere meanwhile. `draft` is the result of `useSettingsDraft`. */
 export function ConflictNotice({draft: {conflictingFields, discardEdit}}) {
     const {t} = useTranslation();
-    const names = conflictingFields.map((field) => t(LABEL_KEYS[field] ?? `screenSettings.fields.${field}`)).join(', ');
+    const names = conflictingFields.map((field) => t(getFieldLabelKey(field))).join(', ');
     const action = {
         label: t('screenSettings.settings.keepTheirs'),
         onPress: () => conflictingFields.forEach((field) => discardEdit(field)),
