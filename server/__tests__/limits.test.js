@@ -49,6 +49,8 @@ for (const {fieldName, limit, createValue, isOverrideField = false} of [
             .filter(({path}) => ['body', 'query'].includes(path[0]) && path.at(-1) === fieldName && isInOverride(path) === isOverrideField);
 
         assert.ok(targets.length > 0);
+        // An example with addPlaylistIds needs room on the screen, which an earlier case can have filled.
+        await operator.patch(`/screens/${fixture.ids.screenId}`, {additionalPlaylistIds: []});
 
         for (const {client, request, path} of targets) {
             const refusal = await sendRequest(client, replaceField(request, path, createValue(limit + 1)));

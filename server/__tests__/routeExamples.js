@@ -279,7 +279,7 @@ function createRequestsByAccess({operator, ids, image, plays, invitationToken, r
             'PATCH /folders/:id': {params: {id: folderId}, body: {name, parentId}},
             'DELETE /folders/:id': {params: {id: folderId}},
             'POST /media': [
-                {body: {type: 'webpage', url: PAGE_URL, name, folderId, hideOverlays: true}},
+                {body: {type: 'webpage', url: PAGE_URL, name, folderId, hideOverlays: true, zoom: 1.5}},
                 {body: {type: 'sign', name, folderId, sign}},
                 {upload: {name, folderId}},
             ],
@@ -290,7 +290,7 @@ function createRequestsByAccess({operator, ids, image, plays, invitationToken, r
                 ignoresUnknownIds: true,
             },
             'PATCH /media/:id': [
-                {params: {id: webPageId}, body: {url: PAGE_URL, name, folderId, hideOverlays: true, failureCode: null}},
+                {params: {id: webPageId}, body: {url: PAGE_URL, name, folderId, hideOverlays: true, zoom: 1.5, failureCode: null}},
                 {params: {id: mediaId}, body: {cropAllowed: false, focalPoint: {x: 0.25, y: 0.75}}},
                 {params: {id: ids.signId}, body: {sign}},
                 {params: {id: ids.signId}, body: {baseSign: {...sign, photoMediaId: randomUUID()}}},

@@ -149,8 +149,5 @@ test('CORS allows Write-Epoch, and OpenAPI lists it', async () => {
     const {parameters} = (await server.anonymous.get('/openapi.json')).paths['/folders'].post;
 
     assert.equal(headers.get('access-control-allow-headers'), 'write-epoch');
-    assert.deepEqual(
-        parameters.map(({name}) => name),
-        ['idempotency-key', 'write-epoch'],
-    );
+    assert.deepEqual(parameters.map(({name}) => name).sort(), ['activity-id', 'idempotency-key', 'write-epoch']);
 });
