@@ -107,7 +107,7 @@ for (const routeName of writeRouteNames) {
             const first = await sendAuditedRequest(token, request);
             const repeated = await sendAuditedRequest(token, request);
             // A deleted record or a used link is gone for the repeat.
-            const isConsumed = routeName.startsWith('DELETE ') || routeName.startsWith('POST /auth/');
+            const isConsumed = /^DELETE |^POST \/auth\/|\/delete$/.test(routeName);
 
             assert.ok(first.status < 400, JSON.stringify(first.body));
             assert.ok(first.transactions.length <= (TRANSACTION_COUNT_BY_ROUTE[routeName] ?? 1), JSON.stringify(first.transactions));
