@@ -16,9 +16,12 @@ const ARTWORK = [
     },
 ];
 
-/** Joins the lines of each paragraph, which are wrapped for a wider page than a phone's. */
+/** Joins the lines of each paragraph and drops horizontal rules, which are set for a wider page than a phone's. */
 function unwrapText(text) {
-    const paragraphs = text.trim().split(/\n\s*\n/);
+    const paragraphs = text
+        .replace(/^[-=*]{4,}\s*$/gm, '')
+        .trim()
+        .split(/\n\s*\n/);
 
     return paragraphs.map((paragraph) => paragraph.trim().replace(/\s+/g, ' ')).join('\n\n');
 }

@@ -4,7 +4,7 @@ import {BrandMark, Stack, Text} from 'app/components';
 import {createUseStyles, SIZES, SPACING} from 'app/theme';
 
 /** The brand, a title and a message above a narrow centred column. */
-export function AuthLayout({title, titleVariant, message, banner, testID, children}) {
+export function AuthLayout({title, titleVariant = 'figure', message, banner, testID, children}) {
     const styles = useStyles();
 
     return (

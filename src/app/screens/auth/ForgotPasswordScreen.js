@@ -25,7 +25,6 @@ export function ForgotPasswordScreen({initialEmail, onRequestReset, onBack}) {
     if (requestedEmail) {
         return (
             <AuthLayout
-                titleVariant="figure"
                 title={t('auth.reset.sentTitle')}
                 message={t('auth.reset.sentMessage', {email: requestedEmail})}
                 testID="forgot-sent">
@@ -39,7 +38,6 @@ export function ForgotPasswordScreen({initialEmail, onRequestReset, onBack}) {
 
     return (
         <AuthLayout
-            titleVariant="figure"
             title={t('auth.forgotPassword')}
             message={t('auth.reset.message')}
             banner={<ConnectionBanner showsLastUpdated={false} />}

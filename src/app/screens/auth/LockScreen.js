@@ -8,7 +8,7 @@ export function LockScreen({sensorType, onUnlock, onUsePassword}) {
     const {t} = useTranslation();
 
     return (
-        <AuthLayout title={t('auth.lock.title')} titleVariant="figure" message={t('auth.lock.message')} testID="lock">
+        <AuthLayout title={t('auth.lock.title')} message={t('auth.lock.message')} testID="lock">
             <Stack gap="sm">
                 <UnlockButton sensorType={sensorType} label={t('auth.lock.unlock')} onPress={onUnlock} testID="lock-unlock" />
                 <Button variant="link" label={t('auth.lock.usePassword')} onPress={onUsePassword} testID="lock-use-password" />
