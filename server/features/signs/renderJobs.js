@@ -1,5 +1,6 @@
 import fs from 'node:fs/promises';
 import {computeRequiredRendition, UPRIGHT_FULL_HD_TARGET} from '@vitrina/contract';
+import sharp from 'sharp';
 import {createRenditionWriter} from '../media/conversion/renditionWriter.js';
 import {completeConversion, findConversionRow, THUMBNAIL_SIZE} from '../media/index.js';
 import {listScreenUsages} from '../renditions/screenUsage.js';
@@ -23,24 +24,32 @@ async function listVariantOutputs({database, clock}, row) {
     return [...outputBySize.values()].slice(0, MAX_VARIANTS_PER_EDIT);
 }
 
+/** Scaling the primary picture takes a fraction of the time of drawing the sign again. */
+async function createThumbnail({data, format}) {
+    return {...THUMBNAIL_OUTPUT, format, data: await sharp(data).resize(THUMBNAIL_OUTPUT.width, THUMBNAIL_OUTPUT.height).toBuffer()};
+}
+
+/** Resolves to the Renditions of `pictures`. */
+function writePictures(pictures, writeRenditions) {
+    return writeRenditions(
+        pictures.map(({kind, format}) => ({kind, format})),
+        async (outputFiles) => {
+            for (const [index, {path}] of outputFiles.entries()) {
+                await fs.writeFile(path, pictures[index].data);
+            }
+
+            return pictures.map(({width, height}) => ({width, height}));
+        },
+    );
+}
+
 export function registerRenderJobs(context, renderer) {
     const {database, files} = context;
 
-    /** Draws the sign `row` for each of `outputs`, a `{kind, width, height}`, and resolves to the Renditions. */
-    async function renderOutputs(row, outputs, writeRenditions) {
-        const pictures = await runWithSignPhoto(context, {accountId: row.account_id}, row.sign, (photo) =>
-            Promise.all(outputs.map((size) => renderer.renderPicture({sign: row.sign, size, photo}))),
-        );
-
-        return writeRenditions(
-            outputs.map(({kind}, index) => ({kind, format: pictures[index].format})),
-            async (outputFiles) => {
-                for (const [index, {path}] of outputFiles.entries()) {
-                    await fs.writeFile(path, pictures[index].data);
-                }
-
-                return outputs;
-            },
+    /** Draws the sign `row` for each of `outputs`, a `{kind, width, height}`, and resolves to them with their `data` and `format`. */
+    function renderPictures(row, outputs) {
+        return runWithSignPhoto(context, {accountId: row.account_id}, row.sign, (photo) =>
+            Promise.all(outputs.map(async (size) => ({...size, ...(await renderer.renderPicture({sign: row.sign, size, photo}))}))),
         );
     }
 
@@ -49,10 +58,11 @@ export function registerRenderJobs(context, renderer) {
         const row = await findConversionRow(database, conversionId);
 
         if (row) {
-            const outputs = [...(await listVariantOutputs(context, row)), {kind: 'primary', ...PRIMARY_SIZE}, THUMBNAIL_OUTPUT];
+            const pictures = await renderPictures(row, [...(await listVariantOutputs(context, row)), {kind: 'primary', ...PRIMARY_SIZE}]);
+            const thumbnail = await createThumbnail(pictures.at(-1));
 
             await files.runWithFiles(async (fileWriter) => {
-                const renditions = await renderOutputs(row, outputs, createRenditionWriter(fileWriter));
+                const renditions = await writePictures([...pictures, thumbnail], createRenditionWriter(fileWriter));
 
                 await completeConversion(context, row, {renditions, ...PRIMARY_SIZE});
             });
@@ -66,7 +76,7 @@ export function registerRenderJobs(context, renderer) {
             [row.id, row.version, format.width, format.height],
         );
 
-        return isStored ? [] : renderOutputs(row, [{kind: 'variant', ...format}], writeRenditions);
+        return isStored ? [] : writePictures(await renderPictures(row, [{kind: 'variant', ...format}]), writeRenditions);
     }
 
     context.jobs.addQueue({concurrency: 2, tasks: {renderSign}});

@@ -33,6 +33,7 @@ test('a new sign is ready, and its url is a landscape picture', async () => {
 
     assertFields(item, {type: 'sign', status: 'ready', name: OFFER.headline, sign: OFFER, width: 1_920, height: 1_080});
     assertFields(await decodeImage(await downloadFile(item.url)), {width: 1_920, height: 1_080});
+    assertFields(await decodeImage(await downloadFile(item.thumbnailUrl)), {width: 480, height: 270});
     assert.deepEqual(await operator.get(`/media/${item.id}`), item);
 });
 
@@ -89,12 +90,17 @@ test('text beyond a limit and characters without a glyph are refused at their fi
     assert.deepEqual(await readRefusedFields({...OFFER, rows: [row, {...row, label: 'Sushi 寿司'}]}), ['sign.rows.1.label 寿 司']);
 });
 
-test('a preview equals the saved picture of its size, and omits and lists unsupported characters', async () => {
-    const {thumbnailUrl} = await createSign(OFFER);
-    const preview = await operator.post('/signs/preview', {sign: {...OFFER, price: '12 lei茶'}, sizes: [{width: 480, height: 270}]});
+test('a preview equals a screen picture of its size, and omits and lists unsupported characters', async () => {
+    const size = {width: 1_280, height: 720};
+    const playlist = await operator.post('/playlists', {name: 'Counter', items: [{mediaId: (await createSign(OFFER)).id}]});
+    const player = await pairTestPlayer(operator, {playlistId: playlist.id, resolution: '1280x720'});
+    const findPicture = ({playlists}) => playlists[0].items[0].renditions.find(({width}) => width === size.width);
+    const {url} = findPicture(player.config) ?? findPicture(await player.takeConfig(findPicture));
+    const preview = await operator.post('/signs/preview', {sign: {...OFFER, price: '12 lei茶'}, sizes: [size]});
 
     assert.deepEqual(preview.unsupportedCharacters, ['茶']);
-    assert.ok((await downloadFile(preview.pictureUrls[0])).equals(await downloadFile(thumbnailUrl)));
+    assert.ok((await downloadFile(preview.pictureUrls[0])).equals(await downloadFile(url)));
+    await player.disconnect();
 });
 
 test('an emoji is drawn in colour', async () => {
