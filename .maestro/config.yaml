@@ -11,6 +11,7 @@ executionOrder:
         - upload-and-show
         - crop-photo
         - create-playlist
+        - show-pdf
         - group-screens
         - view-reports
         - view-activity
