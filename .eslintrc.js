@@ -44,6 +44,7 @@ const SERVER_FEATURES = [
     'alertMail',
     'dashboard',
     'signup',
+    'deletion',
     'system',
 ];
 const TEST_FILES = ['**/__tests__/**'];

@@ -25,6 +25,7 @@ const ALL_ROLES = [...EDITORS, 'viewer'];
 
 /** The roles that may perform each write of the API, and each restricted read. */
 export const ROLES_BY_ACTION = Object.freeze({
+    'account.delete': OPERATORS,
     // Also needs the action of the entry that it reverts.
     'activity.revert': EDITORS,
     'alerts.markRead': ALL_ROLES,
@@ -39,6 +40,7 @@ export const ROLES_BY_ACTION = Object.freeze({
     'invitations.list': OPERATORS,
     'me.changeEmail': ALL_ROLES,
     'me.changePassword': ALL_ROLES,
+    'me.delete': ALL_ROLES,
     'me.revokeSession': ALL_ROLES,
     'me.update': ALL_ROLES,
     'media.create': EDITORS,

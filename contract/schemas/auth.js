@@ -46,6 +46,7 @@ export const newPasswordSchema = passwordSchema.refine(
 export const loginRequestSchema = z.object({email: emailSchema, password: passwordSchema, deviceName: nameSchema.optional()});
 export const refreshRequestSchema = z.object({refreshToken: z.string().min(1).max(512)});
 export const passwordChangeSchema = z.object({currentPassword: passwordSchema, newPassword: newPasswordSchema});
+export const deletionRequestSchema = z.object({password: passwordSchema});
 export const emailChangeSchema = z.object({email: newEmailSchema, password: passwordSchema});
 export const userChangesSchema = z.object({displayName: nameSchema, locale: localeSchema, isAlertMailEnabled: z.boolean()}).partial();
 

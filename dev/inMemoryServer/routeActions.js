@@ -1,5 +1,7 @@
 /** The `config.action` of the real server's routes. A parity test compares the two. */
 export const ACTION_BY_ROUTE = {
+    'POST /account/delete': 'account.delete',
+    'POST /me/delete': 'me.delete',
     'POST /activity/:id/revert': 'activity.revert',
     'PATCH /alerts/:id': 'alerts.markRead',
     'POST /alerts/read-all': 'alerts.markRead',

@@ -25,6 +25,8 @@ const SCHEDULE = {
     additionalWindows: [{days: [6], startTime: '22:00', endTime: '02:00'}],
 };
 const NOTICE = {template: 'notice', headline: 'Closed'};
+// The correct password would delete the fixture that later requests need. deletion.test.js sends it.
+const REFUSED_DELETION = {body: {password: 'incorrect'}, expectedStatus: 400};
 const PAGE_PATHS = ['/', '/signup', '/signup/complete', '/player', '/player/', '/Player', '/Player/', '/PLAYER', '/PLAYER/'];
 // Without a token, each shows that the link has expired.
 const LINK_PAGE_ROUTES = ['/reset-password', '/confirm-email', '/unsubscribe'].flatMap((path) => [`GET ${path}`, `POST ${path}`]);
@@ -181,6 +183,13 @@ function createRequestsByAccess({operator, ids, image, plays, invitationToken, r
             'POST /invitation': {form: {}, expectedStatus: 404},
             'GET /invitation/complete': {},
             ...Object.fromEntries(
+                ['/delete-user', '/delete-account'].flatMap((path) => [
+                    [`GET ${path}`, {}],
+                    [`POST ${path}`, {form: {}, expectedStatus: 400}],
+                    [`GET ${path}/complete`, {}],
+                ]),
+            ),
+            ...Object.fromEntries(
                 LINK_PAGE_ROUTES.map((routeName) => [routeName, {expectedStatus: 404, ...(routeName.startsWith('POST ') && {form: {}})}]),
             ),
             'POST /auth/accept-invitation': {
@@ -206,6 +215,7 @@ function createRequestsByAccess({operator, ids, image, plays, invitationToken, r
             'PATCH /me': {body: {displayName: name, locale: 'hu', isAlertMailEnabled: true}},
             'POST /me/email': {body: {email: `changed-${credentials.email}`, password: credentials.password}},
             'POST /me/email-confirmation': {},
+            'POST /me/delete': REFUSED_DELETION,
             'DELETE /me/pending-email': {},
             'GET /me/sessions': {},
             'DELETE /me/sessions/:id': {params: {id: ids.sessionId}},
@@ -318,6 +328,7 @@ function createRequestsByAccess({operator, ids, image, plays, invitationToken, r
             'PATCH /users/:id': {params: {id: ids.userId}, body: {role: 'editor', isOwner: false, groupIds: [groupId]}},
             'DELETE /users/:id': {params: {id: ids.userId}},
             'POST /users/:id/password-reset-link': {params: {id: ids.userId}},
+            'POST /account/delete': REFUSED_DELETION,
             'GET /invitations': {},
             'POST /invitations': {body: {role: 'editor', groupIds: [groupId], label: name}},
             'DELETE /invitations/:id': {params: {id: ids.invitationId}},

@@ -4,12 +4,13 @@ import {z} from 'zod';
 import {addAccountUser, createAccount} from '../features/accounts/accounts.js';
 import {setStorageQuota} from '../features/accounts/storage.js';
 import {deleteUser, replacePassword} from '../features/accounts/users.js';
-import {findUserByEmail} from '../features/auth/credentials.js';
 import {hashPassword} from '../features/auth/passwords.js';
 import {checkMediaFiles} from '../features/media/index.js';
 import {updateUserAccess} from '../features/users/userAccess.js';
 import {createBackup} from './backup.js';
 import {copyMedia} from './copyMedia.js';
+import {DELETION_COMMANDS} from './deletionCommands.js';
+import {requireAccountId, requireUser} from './lookups.js';
 import {restoreBackup} from './restore.js';
 import {runAdminCommand} from './runAdminCommand.js';
 
@@ -20,29 +21,6 @@ const directorySchema = z
     .trim()
     .min(1, 'must not be empty')
     .transform((directory) => path.resolve(process.env.INIT_CWD ?? '', directory));
-
-async function requireUser(database, email) {
-    const user = await findUserByEmail(database, email);
-
-    if (!user) {
-        throw new Error(`No user has email ${email}`);
-    }
-
-    return user;
-}
-
-/** An account whose last user was removed has no email, so it is named by its id. */
-async function requireAccountId(database, {'account-email': email, 'account-id': accountId}) {
-    if (Boolean(email) === Boolean(accountId)) {
-        throw new Error('Exactly one of --account-email and --account-id is required');
-    }
-
-    if (accountId && !(await database.queryRow('SELECT FROM accounts WHERE id = $1', [accountId]))) {
-        throw new Error(`No account has id ${accountId}`);
-    }
-
-    return accountId ?? (await requireUser(database, email)).accountId;
-}
 
 function describeMissingFiles(missingFileCount) {
     return missingFileCount > 0 ? `\nFiles missing from the backup: ${missingFileCount}. check-media lists the affected items.` : '';
@@ -118,6 +96,7 @@ export const COMMANDS = {
                 : `Removed ${options.email}, the account's last user. Its screens keep playing; add-user --account-id ${user.accountId} restores access.`;
         },
     },
+    ...DELETION_COMMANDS,
     'set-quota': {
         options: {email: emailSchema, 'quota-bytes': byteCountSchema},
         async executeCommand({database, options: {email, 'quota-bytes': quotaBytes}}) {

@@ -4,6 +4,7 @@ import {alertMailFeature} from './alertMail/index.js';
 import {alertsFeature} from './alerts/index.js';
 import {authFeature} from './auth/index.js';
 import {dashboardFeature} from './dashboard/index.js';
+import {deletionFeature} from './deletion/index.js';
 import {emailAddressesFeature} from './emailAddresses/index.js';
 import {foldersFeature} from './folders/index.js';
 import {groupsFeature} from './groups/index.js';
@@ -58,6 +59,7 @@ export const FEATURES = [
     alertMailFeature,
     dashboardFeature,
     signupFeature,
+    deletionFeature,
     systemFeature,
 ];
 

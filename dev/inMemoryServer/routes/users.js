@@ -2,6 +2,7 @@ import {
     accessChangesSchema,
     accountUserSchema,
     applyAccessChanges,
+    deletionRequestSchema,
     invitationAcceptanceSchema,
     invitationRequestSchema,
     invitationSchema,
@@ -36,6 +37,18 @@ export function createUserRoutes({database, sessions}) {
         invitations = invitations.filter(({createdBy}) => createdBy !== user.id);
     }
 
+    function removeUser(user) {
+        endOwnership(user);
+        users.splice(users.indexOf(user), 1);
+        [...sessions].filter((session) => session.user === user).forEach((session) => sessions.delete(session));
+    }
+
+    function assertPassword(user, body) {
+        if (parseInput(deletionRequestSchema, body).password !== user.password) {
+            throw new HttpError('password_incorrect');
+        }
+    }
+
     return {
         'GET /users': () => ({
             items: users.map((user) => accountUserSchema.parse(user)).sort((a, b) => a.displayName.localeCompare(b.displayName)),
@@ -52,12 +65,15 @@ export function createUserRoutes({database, sessions}) {
 
             return accountUserSchema.parse(database.updateUserAccess(id, access));
         },
-        'DELETE /users/:id': ({id}) => {
-            const user = findById(users, id);
-
-            endOwnership(user);
-            users.splice(users.indexOf(user), 1);
-            [...sessions].filter((session) => session.user === user).forEach((session) => sessions.delete(session));
+        'DELETE /users/:id': ({id}) => removeUser(findById(users, id)),
+        'POST /me/delete': ({user, body}) => {
+            assertPassword(user, body);
+            removeUser(user);
+        },
+        'POST /account/delete': ({user, body}) => {
+            assertPassword(user, body);
+            users.length = 0;
+            sessions.clear();
         },
         'GET /invitations': () => ({
             items: listOpenInvitations().map((invitation) => invitationSchema.parse(invitation)),

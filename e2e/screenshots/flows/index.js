@@ -8,7 +8,7 @@ import {captureMediaEditors} from './mediaEditFlows.js';
 import {captureGroups} from './groupFlows.js';
 import {captureDocuments} from './documentFlows.js';
 import {captureMedia, captureMediaWarnings, captureReplacement, captureUploads, captureWebPages} from './mediaFlows.js';
-import {capturePeople} from './peopleFlows.js';
+import {captureDeletion, capturePeople, captureViewer} from './peopleFlows.js';
 import {capturePlayback} from './playerFlows.js';
 import {captureAssignment, capturePlaylists, captureReports, captureUptime} from './playlistFlows.js';
 import {captureScheduledPlaylists} from './scheduledPlaylistFlows.js';
@@ -26,6 +26,8 @@ export const FLOWS = {
     dashboard: captureDashboard,
     settings: captureSettings,
     people: capturePeople,
+    viewer: captureViewer,
+    deletion: captureDeletion,
     screens: captureScreens,
     screen: captureScreenDetail,
     'screen-problems': captureScreenProblems,

@@ -21,3 +21,19 @@ export async function capturePeople({openApp, harness}) {
     await page.goto(`${server.url}/invitation`);
     await capturePage('invitation-closed');
 }
+
+export async function captureViewer({openApp, users: {viewer}}) {
+    const [{id: playlistId}] = await viewer.listAll('/playlists');
+    const app = await openApp({user: viewer, path: `/playlists/${playlistId}`});
+
+    await app.captureState('viewer-playlist', 'denial');
+}
+
+export async function captureDeletion({openApp, harness}) {
+    const app = await openApp({user: await harness.server.createOperator(), path: '/settings'});
+
+    await app.captureOverlay('last-owner', 'settings-delete-user');
+    await app.captureOverlay('delete-account', 'settings-delete-account');
+    await app.page.goto(`${harness.server.url}/delete-account`);
+    await app.capturePage('delete-account-page');
+}

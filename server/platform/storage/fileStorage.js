@@ -28,6 +28,15 @@ export function runWithoutFileDeletion(database, operation) {
     });
 }
 
+/** Leaves the files to the periodic task of any server process. */
+export async function scheduleFileDeletion(transaction, keys, {delayMs = 0, recordId = null} = {}) {
+    await transaction.query(
+        `INSERT INTO unreferenced_files (key, delete_after, record_id)
+         SELECT unnest($1::text[]), now() + $2 * interval '1 millisecond', $3 ON CONFLICT DO NOTHING`,
+        [keys, delayMs, recordId],
+    );
+}
+
 /**
  * The lifecycle of the files in `mediaStore`. A file's key is "<area>/<random name>"; only the area `public` is served.
  *
@@ -171,11 +180,7 @@ export function createFileStorage({mediaStore, database, livenessLocks, schedule
                 return;
             }
 
-            await transaction.query(
-                `INSERT INTO unreferenced_files (key, delete_after, record_id)
-                 SELECT unnest($1::text[]), now() + $2 * interval '1 millisecond', $3 ON CONFLICT DO NOTHING`,
-                [keys, delayMs, recordId],
-            );
+            await scheduleFileDeletion(transaction, keys, {delayMs, recordId});
 
             if (delayMs === 0) {
                 transaction.afterCommit(() => discardFiles(keys));

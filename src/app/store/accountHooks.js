@@ -3,6 +3,7 @@ import {useConnection, usePreference} from 'app/store/deviceHooks';
 import {useRefreshState} from 'app/store/loadingHooks';
 import {useStoreContext} from 'app/store/StoreProvider';
 import {ignoreError} from 'core/primitives/tasks';
+import {createDeletion} from 'core/session/deletion';
 import {createLoader} from 'core/sync/loader';
 
 /** The calls that need no session. `fetchServerInfo` also stores its result. */
@@ -62,4 +63,9 @@ export function usePeople() {
     useEffect(() => watchPeople(), [watchPeople]);
 
     return {...useSyncExternalStore(loader.state.subscribe, loader.state.getValue), ...useRefreshState(loader.refreshData)};
+}
+
+/** Returns the function of `createDeletion`. */
+export function useDeletion() {
+    return createDeletion(useStoreContext().services);
 }

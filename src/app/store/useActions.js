@@ -22,7 +22,7 @@ import {useStoreContext} from 'app/store/StoreProvider';
  * - Reports: `downloadReportFile(exportName, query)`, which writes nothing
  * - Alerts: `markAlertRead(id)`*, which waits for a connection and never rejects; `markAllAlertsRead()`*
  * - People: `createInvitation(request, idempotencyKey)`, `cancelInvitation(id)`, `updateUserAccess(id, changes)`, `removeUser(id)`,
- *   `createResetLink(id)`
+ *   `createResetLink(id)`; `listUsers()`, which writes nothing
  * - User: `updateUser(changes)`*, `changePassword({currentPassword, newPassword})`, `updateNotificationPrefs(changes)`*,
  *   `changeEmail({email, password})`, `cancelEmailChange()`*, `resendEmailConfirmation()`, `revokeUserSession(id)`
  */

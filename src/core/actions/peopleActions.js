@@ -1,3 +1,5 @@
+import {listAllUsers} from 'core/sync/peopleSource';
+
 /** Resolves to false when the record no longer existed. */
 const settleDeletion = (pendingDeletion) =>
     pendingDeletion.then(
@@ -16,6 +18,7 @@ export function createPeopleActions({api, people, resources, userId}) {
         updateUserAccess: (id, changes) =>
             refreshAfter(api.updateUserAccess(id, changes).finally(() => id === userId && resources.me.loader.refreshData())),
         removeUser: (id) => refreshAfter(settleDeletion(api.deleteUser(id))),
+        listUsers: () => listAllUsers(api),
         createResetLink: (id) => api.createResetLink(id),
     };
 }

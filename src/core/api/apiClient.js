@@ -101,6 +101,8 @@ export function createApiClient({sendRequest}) {
         changeEmail: (body) => callApi('POST', '/me/email', {body, schema: userSchema}),
         cancelEmailChange: () => callApi('DELETE', '/me/pending-email', {schema: userSchema}),
         resendEmailConfirmation: () => callApi('POST', '/me/email-confirmation'),
+        deleteOwnUser: (body) => callApi('POST', '/me/delete', {body}),
+        deleteAccount: (body) => callApi('POST', '/account/delete', {body}),
         listSessions: () => callApi('GET', '/me/sessions', {schema: SESSION_PAGE_SCHEMA}),
         revokeUserSession: (id) => callApi('DELETE', `/me/sessions/${id}`),
         getNotificationPrefs: () => callApi('GET', '/me/notification-prefs', {schema: notificationPrefsSchema}),

@@ -14,6 +14,7 @@ export const BACKGROUND_LOCK_TIMEOUT_MS = 5 * MS_PER_MINUTE;
  * @property {boolean} biometricEnabled
  * @property {boolean} isBiometricOfferPending True from a user's first sign-in until `setBiometricEnabled` is called.
  * @property {boolean} isExpired True when `status` is signedOut because the server refused the refresh.
+ * @property {'user' | 'account' | null} deletedSubject Set when `status` is signedOut because the user deleted it.
  * @property {number} signInCount Rises with each `signIn`, which starts a new session on the server, also for the same user.
  */
 
@@ -23,7 +24,14 @@ export const BACKGROUND_LOCK_TIMEOUT_MS = 5 * MS_PER_MINUTE;
  * @property {'signedOut' | 'expired' | 'replaced'} reason `replaced` means that another user signed in. It can follow either of the others.
  */
 
-const SIGNED_OUT_STATE = {status: 'signedOut', userId: null, biometricEnabled: false, isBiometricOfferPending: false, isExpired: false};
+const SIGNED_OUT_STATE = {
+    status: 'signedOut',
+    userId: null,
+    biometricEnabled: false,
+    isBiometricOfferPending: false,
+    isExpired: false,
+    deletedSubject: null,
+};
 
 export function createSessionService({api, connection, preferences, secureStore, keyValueStore, biometrics, appLifecycle}) {
     const state = createObservable({...SIGNED_OUT_STATE, status: 'restoring', sensorType: null, signInCount: 0});
@@ -90,6 +98,7 @@ export function createSessionService({api, connection, preferences, secureStore,
             biometricEnabled,
             isBiometricOfferPending: sensorType !== null && biometricChoice === undefined,
             isExpired: false,
+            deletedSubject: null,
             signInCount: signInCount + 1,
         });
         await Promise.all(pendingWrites);
@@ -105,6 +114,19 @@ export function createSessionService({api, connection, preferences, secureStore,
             sessionEnds.emit({userId: session.userId, reason});
             await pendingWrite;
         }
+    }
+
+    /** For a user who no longer exists. Their session may have expired already, which Sign-in must not report. */
+    async function forgetUser(userId, deletedSubject) {
+        const choices = Object.entries(preferences.getPreference('biometricChoiceByUserId')).filter(([id]) => id !== userId);
+
+        await Promise.all([
+            endSession('signedOut'),
+            preferences.setPreference('lastEmail', ''),
+            preferences.setPreference('lastUserId', null),
+            preferences.setPreference('biometricChoiceByUserId', Object.fromEntries(choices)),
+        ]);
+        state.patchValue({isExpired: false, deletedSubject});
     }
 
     function lockSession() {
@@ -190,6 +212,7 @@ export function createSessionService({api, connection, preferences, secureStore,
         async signOut() {
             await Promise.all([preferences.setPreference('lastEmail', ''), endSession('signedOut')]);
         },
+        forgetUser,
         unlockSession,
         setBiometricEnabled,
     };

@@ -2,7 +2,7 @@ import {createLoader} from 'core/sync/loader';
 
 const RESOURCE_NAMES = ['users', 'invitations'];
 
-async function listAllUsers(api, cursor) {
+export async function listAllUsers(api, cursor) {
     const {items, nextCursor} = await api.listUsers(cursor);
 
     return nextCursor ? [...items, ...(await listAllUsers(api, nextCursor))] : items;

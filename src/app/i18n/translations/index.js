@@ -6,6 +6,7 @@ export const TRANSLATIONS = {
     auth: {en: require('./auth/en.json'), ro: require('./auth/ro.json'), hu: require('./auth/hu.json')},
     common: {en: require('./common/en.json'), ro: require('./common/ro.json'), hu: require('./common/hu.json')},
     dashboard: {en: require('./dashboard/en.json'), ro: require('./dashboard/ro.json'), hu: require('./dashboard/hu.json')},
+    deletion: {en: require('./deletion/en.json'), ro: require('./deletion/ro.json'), hu: require('./deletion/hu.json')},
     errors: {en: require('./errors/en.json'), ro: require('./errors/ro.json'), hu: require('./errors/hu.json')},
     groups: {en: require('./groups/en.json'), ro: require('./groups/ro.json'), hu: require('./groups/hu.json')},
     media: {en: require('./media/en.json'), ro: require('./media/ro.json'), hu: require('./media/hu.json')},

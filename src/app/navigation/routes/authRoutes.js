@@ -6,7 +6,7 @@ import {useConnection, useLanguage, usePreference, usePublicActions, useServerIn
 
 /** @param {{onUnlock?: () => Promise}} props The lock passes `onUnlock`, which opens the biometric prompt again. */
 export function SignInRoute({onUnlock}) {
-    const {signIn, isExpired, sensorType} = useSession();
+    const {signIn, isExpired, deletedSubject, sensorType} = useSession();
     const [lastEmail] = usePreference('lastEmail');
     const {apiUrl} = useAdapters();
     const {fetchServerInfo, signUp, requestPasswordReset} = usePublicActions();
@@ -25,6 +25,7 @@ export function SignInRoute({onUnlock}) {
         <SignInScreen
             initialEmail={lastEmail}
             isSessionExpired={isExpired}
+            deletedSubject={deletedSubject}
             sensorType={sensorType}
             onUnlock={onUnlock}
             onSignIn={signIn}

@@ -8,6 +8,7 @@ import {PhonesScreen} from 'app/screens/settings/PhonesScreen';
 import {SettingsScreen} from 'app/screens/settings/SettingsScreen';
 import {
     useActions,
+    useDeletion,
     useNotifications,
     usePreference,
     useRefresh,
@@ -20,7 +21,8 @@ import {
 
 function SettingsRoute({navigation}) {
     const {apiUrl, deviceInfo, systemLinks} = useAdapters();
-    const {updateUser, changePassword, changeEmail, cancelEmailChange, resendEmailConfirmation, updateNotificationPrefs} = useActions();
+    const {updateUser, changePassword, changeEmail, cancelEmailChange, resendEmailConfirmation, updateNotificationPrefs, listUsers} =
+        useActions();
     const session = useSession();
     const serverInfo = useServerInfo();
     const links = useServerLinks(serverInfo);
@@ -65,6 +67,7 @@ function SettingsRoute({navigation}) {
                 onChangeAppearance,
             }}
             about={{apiUrl, links, onOpenLicenses: () => navigation.navigate('Licenses')}}
+            deletion={{onListUsers: listUsers, onDelete: useDeletion()}}
             refreshState={useRefresh(['me', 'notificationPrefs'])}
             loadError={[userResource, prefsResource].find(({data, error}) => !data && error)?.error}
             appVersion={deviceInfo.getAppVersion()}

@@ -28,6 +28,7 @@ import {UnlockButton} from './UnlockButton';
 export function SignInScreen({
     initialEmail,
     isSessionExpired,
+    deletedSubject,
     sensorType,
     onUnlock,
     onSignIn,
@@ -86,6 +87,7 @@ export function SignInScreen({
             banner={<ConnectionBanner showsLastUpdated={false} />}
             testID="sign-in">
             <Stack gap="lg">
+                {deletedSubject && <Notice tone="success" message={t(`deletion.${deletedSubject}.done`)} testID="sign-in-deleted" />}
                 {isSessionExpired && <Notice message={t('errors.codes.unauthorized')} testID="sign-in-expired" />}
                 <TextField
                     {...form.getFieldProps('email')}

@@ -5,6 +5,7 @@ import {getErrorMessage, useTranslation} from 'app/i18n';
 import {AboutSection} from 'app/screens/about/AboutSection';
 import {isFailedCapture, isOutgoing} from 'core/uploads/upload';
 import {AccountCard} from './AccountCard';
+import {DeletionRows} from './DeletionRows';
 import {DisplaySection} from './DisplaySection';
 import {NotificationsSection} from './NotificationsSection';
 import {SecuritySection} from './SecuritySection';
@@ -12,7 +13,7 @@ import {SecuritySection} from './SecuritySection';
 /**
  * The device's own settings and sign-out work without the server's data.
  *
- * @param {object} props `account`, `notifications`, `security`, `display` and `about` hold the props of their sections.
+ * @param {object} props `account`, `notifications`, `security`, `display`, `about` and `deletion` hold the props of their sections.
  * @param {Refresh} props.refreshState
  * @param {?Error} props.loadError Why the user or the notification preferences are missing.
  * @param {object[]} props.uploads The user's upload queue.
@@ -22,6 +23,7 @@ export function SettingsScreen({
     notifications,
     security,
     display,
+    deletion,
     about,
     refreshState,
     loadError,
@@ -83,6 +85,7 @@ export function SettingsScreen({
                 onPress={confirmSignOut}
                 testID="sign-out"
             />
+            {account.user && <DeletionRows {...deletion} isOwner={account.user.isOwner} />}
             <Text variant="caption" color="textSecondary" align="center">
                 {t('settings.version', {version: appVersion})}
             </Text>

@@ -4,6 +4,7 @@ import {describeEntry} from '../entryTexts';
 
 // These change nothing that the log covers, or are only permissions. Every other action needs a sentence under `activity.actions`.
 const UNLOGGED_ACTIONS = [
+    'account.delete',
     'alerts.markRead',
     'invitations.list',
     'me.changeEmail',

@@ -202,7 +202,7 @@ describe('a selection', () => {
 
         server.users[0].role = 'viewer';
         await moveAllItems();
-        expectToast("You can view this account but not change it.");
+        expectToast('You can view this account but not change it.');
         expect(screen.getByTestId('page-title')).toHaveTextContent('2 selected');
     });
 

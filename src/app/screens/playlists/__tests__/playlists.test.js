@@ -228,7 +228,7 @@ describe('editor', () => {
         server.users[0].role = 'viewer';
         await enterText('playlist-name', 'Mine');
         await pressControl('playlist-save');
-        expect(screen.getByText("You can view this account but not change it.")).toBeOnTheScreen();
+        expect(screen.getByText('You can view this account but not change it.')).toBeOnTheScreen();
         expect(server.getRecord('playlists', lunch.id).name).toBe(lunch.name);
 
         await runAndFlush(() => device.setConnected(false));

@@ -128,7 +128,7 @@ test('a refused change is rolled back with the permission message', async () => 
     server.users[0].role = 'viewer';
     await pressControl('screen-sound');
 
-    expect(screen.getByText("You can view this account but not change it.")).toBeOnTheScreen();
+    expect(screen.getByText('You can view this account but not change it.')).toBeOnTheScreen();
     expect(screen.getByTestId('screen-sound')).not.toBeChecked();
     expect(getApplyStatus()).toHaveTextContent('Not saved');
 });

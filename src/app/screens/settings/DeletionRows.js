@@ -1,0 +1,43 @@
+import {ListRow, RowGroup} from 'app/components';
+import {useOverlays, useWriteAction} from 'app/hooks';
+import {useTranslation} from 'app/i18n';
+import {DeletionSheet} from './DeletionSheet';
+
+/** @param {{isOwner: boolean, onListUsers: () => Promise<object[]>, onDelete: Function}} props `onDelete` is DeletionSheet's `onSubmit`. */
+export function DeletionRows({isOwner, onListUsers, onDelete}) {
+    const {t} = useTranslation();
+    const {confirm, showOverlay} = useOverlays();
+    const openSheet = (subject) => showOverlay(DeletionSheet, {subject, onSubmit: onDelete});
+
+    // The last owner is told before typing a password.
+    const [startUserDeletion] = useWriteAction(async () => {
+        const users = isOwner ? await onListUsers() : [];
+
+        if (users.filter((user) => user.isOwner).length !== 1) {
+            openSheet('user');
+        } else if (
+            await confirm({
+                title: t('deletion.lastOwner.title'),
+                message: users.length > 1 ? t('deletion.lastOwner.withOthers') : t('deletion.lastOwner.alone'),
+                confirmLabel: t('deletion.account.title'),
+                destructive: true,
+            })
+        ) {
+            openSheet('account');
+        }
+    });
+
+    return (
+        <RowGroup>
+            <ListRow isWrite label={t('deletion.user.title')} onPress={startUserDeletion} testID="settings-delete-user" />
+            {isOwner && (
+                <ListRow
+                    isWrite
+                    label={t('deletion.account.title')}
+                    onPress={() => openSheet('account')}
+                    testID="settings-delete-account"
+                />
+            )}
+        </RowGroup>
+    );
+}

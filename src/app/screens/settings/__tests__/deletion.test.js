@@ -1,0 +1,61 @@
+import {screen} from '@testing-library/react-native';
+import {enterText, pressControl} from 'app/__tests__/interactions';
+import {buildScreen, buildUser} from '../../../../../dev/inMemoryServer';
+import {renderApp, runAndFlush} from '../../../../../dev/testing/renderApp';
+
+async function submitPassword(password) {
+    await enterText('deletion-password', password);
+    await pressControl('deletion-submit');
+}
+
+test("deleting the account asks for the password, and erases the phone's cache and upload queue", async () => {
+    const user = buildUser();
+    const {server, device, services} = await renderApp({
+        path: 'settings',
+        data: {users: [user], screens: [buildScreen({name: 'Terrace'})]},
+    });
+    const {keyValueStore} = services.adapters;
+    const readStorage = async () => JSON.stringify(await keyValueStore.readValues(await keyValueStore.listKeys()));
+
+    server.holdRequest('POST /uploads');
+    server.holdRequest('POST /media');
+    await runAndFlush(async () => {
+        await services.uploadQueue.enqueueFiles([{uri: 'file:///photo.jpg', name: 'Poster', type: 'image', sizeBytes: 4_000_000}], {
+            userId: user.id,
+        });
+        await services.serverData.currentStore.getValue().flushCache();
+    });
+    expect(await readStorage()).toMatch(/Terrace/);
+    expect(await readStorage()).toMatch(/Poster/);
+
+    await pressControl('settings-delete-account');
+    expect(screen.getByTestId('deletion-sheet')).toHaveTextContent(/Every TV is unpaired/);
+    await submitPassword('wrong');
+    expect(screen.getByTestId('deletion-password-error')).toHaveTextContent("That isn't your current password.");
+    await submitPassword(user.password);
+
+    expect(screen.getByTestId('sign-in-deleted')).toHaveTextContent('The account is deleted');
+    expect([server.users.length, device.state.files.size]).toEqual([0, 0]);
+    expect(await readStorage()).not.toMatch(new RegExp(`Terrace|Poster|${user.id}|${user.email}`));
+});
+
+test('a viewer can delete only their user', async () => {
+    const [viewer, owner] = [buildUser({role: 'viewer', isOwner: false}), buildUser({email: 'owner@example.com'})];
+    const {server} = await renderApp({path: 'settings', data: {users: [viewer, owner]}});
+
+    expect(screen.queryByTestId('settings-delete-account')).toBeNull();
+    await pressControl('settings-delete-user');
+    await submitPassword(viewer.password);
+
+    expect(screen.getByTestId('sign-in-deleted')).toHaveTextContent('Your user is deleted');
+    expect(server.users.map(({id}) => id)).toEqual([owner.id]);
+});
+
+test('the last owner is told before the password, and can go on to delete the account', async () => {
+    await renderApp({path: 'settings'});
+    await pressControl('settings-delete-user');
+    expect(screen.getByTestId('dialog')).toHaveTextContent(/Nobody else uses this account/);
+
+    await pressControl('dialog-confirm');
+    expect(screen.getByTestId('deletion-submit')).toHaveTextContent('Delete everything');
+});
