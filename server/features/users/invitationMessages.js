@@ -29,7 +29,7 @@ export const INVITATION_MESSAGES = {
         listSteps: (host) => [
             'Install Vitrina on your phone.',
             'Sign in with the email and password that you just chose.',
-            `Your account is on the server ${host}.`,
+            `If Sign-in refuses them, tap “Use another server” and enter ${host}.`,
         ],
         openApp: 'Open the app',
     },
@@ -55,7 +55,7 @@ export const INVITATION_MESSAGES = {
         listSteps: (host) => [
             'Instalează Vitrina pe telefon.',
             'Conectează-te cu adresa de e-mail și parola pe care tocmai le-ai ales.',
-            `Contul tău este pe serverul ${host}.`,
+            `Dacă nu sunt acceptate, atinge „Folosește alt server” și introdu ${host}.`,
         ],
         openApp: 'Deschide aplicația',
     },
@@ -81,7 +81,7 @@ export const INVITATION_MESSAGES = {
         listSteps: (host) => [
             'Telepítsd a Vitrinát a telefonodra.',
             'Jelentkezz be az imént választott e-mail-címmel és jelszóval.',
-            `A fiókod ezen a szerveren van: ${host}.`,
+            `Ha nem fogadja el őket, koppints erre: „Másik szerver használata”, és add meg ezt: ${host}.`,
         ],
         openApp: 'Az alkalmazás megnyitása',
     },

@@ -1,7 +1,7 @@
 import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import {View} from 'react-native';
-import {useIsDisabled} from 'app/hooks/useIsDisabled';
+import {useControlDenialReason, useIsDisabled} from 'app/hooks/useIsDisabled';
 import {createUseStyles, SIZES, SPACING} from 'app/theme';
 import {Icon} from '../basics/Icon';
 import {NameText} from '../basics/NameText';
@@ -57,6 +57,9 @@ export function ListRow({
 }) {
     const styles = useStyles();
     const isDisabled = useIsDisabled({disabled, isWrite, permission});
+    // A denied row still informs, so it keeps its contrast.
+    const isDenied = useControlDenialReason({isWrite, permission}) !== null;
+    const disabledColor = isDenied ? 'textSecondary' : 'textDisabled';
     const isPressable = Boolean(containerProps.onPress);
     const Container = isPressable ? Touchable : View;
     const Label = numberOfLines ? NameText : Text;
@@ -64,7 +67,7 @@ export function ListRow({
     const labels = (
         <>
             {renderCaption(overline)}
-            <Label variant={strong ? 'bodyStrong' : 'body'} color={isDisabled ? 'textDisabled' : color}>
+            <Label variant={strong ? 'bodyStrong' : 'body'} color={isDisabled ? disabledColor : color}>
                 {label}
             </Label>
             {renderCaption(description, numberOfLines)}
@@ -95,7 +98,7 @@ export function ListRow({
             {leading}
             {texts}
             {trailing}
-            {isPressable && CHEVRONS[chevron] && <Icon icon={CHEVRONS[chevron]} size={13} />}
+            {isPressable && !isDenied && CHEVRONS[chevron] && <Icon icon={CHEVRONS[chevron]} size={13} />}
         </Container>
     );
 

@@ -33,7 +33,7 @@ function ScopeRows({access, onChangeGroupIds}) {
             <RowGroup>
                 <SwitchRow
                     label={t('people.scope.allLabel')}
-                    description={t('people.scope.allHint')}
+                    description={!isLimited && t('people.scope.allHint')}
                     checked={!isLimited}
                     onChange={(hasAllScreens) => (hasAllScreens ? onChangeGroupIds(null) : chooseGroups())}
                     testID="access-all-screens"

@@ -44,8 +44,8 @@ export function InvitationRow({invitation, onCancelInvitation}) {
                 <Button
                     isWrite
                     variant="link"
-                    label={t('common.cancel')}
-                    aria-label={`${t('people.invitation.cancelConfirm')}: ${label}`}
+                    label={t('people.invitation.cancel')}
+                    aria-label={`${t('people.invitation.cancel')}: ${label}`}
                     onPress={cancelInvitation}
                     testID={`invitation-cancel-${invitation.id}`}
                 />

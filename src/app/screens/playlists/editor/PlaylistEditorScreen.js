@@ -44,6 +44,7 @@ export function PlaylistEditorScreen({editor, draft, playlist, isNew, onBack, on
     });
     const permission = {action: 'playlists.update', records: playlist ? [playlist] : []};
     const isReadOnly = !useIsPermitted(permission);
+    const title = isReadOnly ? draft.name : t('playlists.editor.title');
     const isEmpty = draft.items.length === 0;
     const isAddInline = draft.items.length <= MAX_ITEM_COUNT_FOR_INLINE_ADD;
 
@@ -147,7 +148,7 @@ export function PlaylistEditorScreen({editor, draft, playlist, isNew, onBack, on
 
     return (
         <Page
-            title={isNew ? t('playlists.new') : t('playlists.editor.title')}
+            title={isNew ? t('playlists.new') : title}
             onBack={onBack}
             actions={headerActions}
             footer={isReadOnly ? <DenialNotice permission={permission} /> : pageFooter}
