@@ -1,4 +1,4 @@
-import {convertPicturePoint, getMediaType} from '@vitrina/contract';
+import {getMediaType} from '@vitrina/contract';
 import {enqueueUploadConversion, hasPendingOriginal, IDLE_COLUMNS} from './conversion/conversionState.js';
 import {formatMediaItem} from './mediaItems.js';
 import {findMediaRow, insertMediaRow, updateMediaRow} from './mediaRows.js';
@@ -21,8 +21,7 @@ async function takeRetainedMedia({transaction, accountId, now, context}, conditi
 /** Queues the conversion of a retained original, as its item last showed it. Resolves to the columns to store. */
 async function enqueueRestoration(command, retained, {isReady}) {
     const columns = await enqueueUploadConversion(command, retained, {isReady});
-    const {original_rotation: rotation, edits, focal_point: point} = retained.formerRow;
-    const focalPoint = point && convertPicturePoint(point, {rotation, crop: edits?.crop}, {rotation});
+    const {original_rotation: rotation, edits, focal_point: focalPoint} = retained.formerRow;
 
     return {...columns, pending_rotation: rotation, pending_restoration: {focalPoint, edits}};
 }

@@ -4,7 +4,15 @@ import {FILE_RETENTION_DAYS, MS_PER_DAY} from '@vitrina/contract';
 import {listReferencedKeys} from '../../../admin/referencedKeys.js';
 import {assertApiError} from '../../../testing/apiClient.js';
 import {assertFields} from '../../../testing/assertFields.js';
-import {createTestImage, createUploadForm, uploadTestFile, uploadTestImage, waitUntilProcessed} from '../../../testing/testMedia.js';
+import {
+    createTestImage,
+    createUploadForm,
+    uploadTestFile,
+    uploadTestImage,
+    uploadTestVideo,
+    VIDEO_TEST_OPTIONS,
+    waitUntilProcessed,
+} from '../../../testing/testMedia.js';
 import {insertScreens} from '../../../testing/testRecords.js';
 import {startTestServer} from '../../../testing/testServer.js';
 import {waitUntil} from '../../../testing/waitUntil.js';
@@ -96,6 +104,39 @@ test('a deleted file returns with its crop, which can then be reverted too', asy
     assertFields(await waitUntilProcessed(ana, image), {width: 320, edits});
     assert.deepEqual(await revertEntry(ana, editId), [1, 0]);
     assert.equal((await waitUntilProcessed(ana, image)).width, 640);
+});
+
+test('a restored file is never playable without its edits', VIDEO_TEST_OPTIONS, async () => {
+    const ana = await server.createOperator();
+    const replaceItem = async (client, {id}) => {
+        const entryId = await sendLoggedWrite(client, ['put', `/media/${id}/file`, createUploadForm(await createTestImage({width: 320}))]);
+
+        await waitUntilProcessed(client, {id});
+
+        return entryId;
+    };
+    const crop = {x: 0, y: 0, width: 0.5, height: 1};
+    const readVersion = async ({id}) => (await database.queryRow('SELECT version FROM media WHERE id = $1', [id])).version;
+
+    for (const [item, changes, removeFile] of [
+        [await uploadTestImage(ana, {width: 640, height: 480}), {crop}, replaceItem],
+        [await uploadTestVideo(ana, {durationSec: 3}), {trim: {startSec: 1, endSec: 3}, isMuted: true}, deleteItem],
+    ]) {
+        await ana.patch(`/media/${item.id}/edits`, changes);
+
+        const {edits, unedited, width, durationSec} = await waitUntilProcessed(ana, item);
+        const editedVersion = await readVersion(item);
+
+        await revertEntry(ana, await removeFile(ana, item));
+
+        const restored = await waitUntilProcessed(ana, item);
+
+        assertFields(restored, {edits, width, durationSec, unedited: {...unedited, url: restored.unedited.url}});
+        assert.notEqual(restored.unedited.url, restored.url);
+        assert.equal((await ana.request('GET', restored.unedited.url)).status, 200);
+        // Players receive every version, so the restoration must store only one.
+        assert.equal(await readVersion(item), editedVersion + (removeFile === replaceItem ? 2 : 1));
+    }
 });
 
 test("keeps the newest files up to the quota's size, and restores none of an entry unless all fit", async () => {

@@ -51,17 +51,43 @@ async function convertWithTimeout({name, convertFile, timeoutMs}, input) {
     }
 }
 
+/**
+ * Converts a restored original with its `edits`, and again without them for the editors. One transaction stores both results, so no player
+ * receives the unedited file. Resolves to null when either needs a later task.
+ */
+async function convertRestoredFile(task, input) {
+    const result = await convertWithTimeout(task, input);
+
+    for (const uneditedTask of result ? [...task.previousTasks, task] : []) {
+        const unedited = await convertWithTimeout(uneditedTask, {...input, edits: null, onProgress: undefined});
+
+        if (unedited) {
+            const {renditions, width, height, durationSec = null} = unedited;
+
+            return {
+                ...result,
+                renditions: [...result.renditions, {...renditions.find(({kind}) => kind === 'primary'), kind: 'unedited'}],
+                unedited: {width, height, durationSec, rotation: input.rotation},
+            };
+        }
+    }
+
+    return null;
+}
+
 function runConversion(context, {task, row, signal}) {
     const {database, files, mediaStore} = context;
+    const restoredEdits = row.pending_restoration?.edits;
+    const convertSource = restoredEdits ? convertRestoredFile : convertWithTimeout;
 
     return files.runWithFiles(async (fileWriter) => {
         const writeRenditions = createRenditionWriter(fileWriter);
         const result = await mediaStore.withLocalFile(row.source_key, (sourcePath) =>
             runWithProgress(context, row, (onProgress) =>
-                convertWithTimeout(task, {
+                convertSource(task, {
                     sourcePath,
                     rotation: row.pending_rotation,
-                    edits: row.pending_edits,
+                    edits: restoredEdits ?? row.pending_edits,
                     signal,
                     onProgress,
                     writeRenditions,
@@ -100,7 +126,11 @@ async function attemptConversion(context, {task, conversionId, signal}) {
 
 export function registerConversionJobs(context) {
     const tasks = Object.values(TYPE_MODULES).flatMap(({conversionTasks = []}) =>
-        conversionTasks.map((task, index) => ({...task, nextTaskName: conversionTasks[index + 1]?.name})),
+        conversionTasks.map((task, index) => ({
+            ...task,
+            previousTasks: conversionTasks.slice(0, index),
+            nextTaskName: conversionTasks[index + 1]?.name,
+        })),
     );
     const runningJobs = new Set();
 

@@ -91,11 +91,6 @@ export function storeConversionProgress(context, conversion, ratio) {
     return updateConversion(context, conversion, () => ({conversion_progress: ratio}));
 }
 
-/** A restored original gets its focal point back, and its edits by a further conversion. */
-async function resumeRestoration(command, {source_key: key, pending_rotation: rotation, pending_restoration: {focalPoint, edits}}) {
-    return {focal_point: focalPoint, ...(edits && (await enqueueConversion(command, {type: getOriginalType(key), rotation, edits})))};
-}
-
 /** Returns the `file_revision` of the pending original, and records the replacement for the reports. */
 function adoptFileRevision(command, row) {
     if (row.pending_file_revision !== row.file_revision) {
@@ -113,7 +108,7 @@ function adoptFileRevision(command, row) {
 export function completeConversion(
     context,
     conversion,
-    {renditions, width, height, durationSec = null, pageKeys = null, backdropColor = null},
+    {renditions, width, height, durationSec = null, pageKeys = null, backdropColor = null, unedited = null},
 ) {
     return endConversion(context, conversion, async (command, row) => ({
         status: 'ready',
@@ -132,7 +127,11 @@ export function completeConversion(
             file_revision: adoptFileRevision(command, row),
             edit_revision: row.revision + 1,
             uploaded_at: row.update_pending && !row.page_url ? command.now : row.uploaded_at,
-            ...(row.pending_restoration && (await resumeRestoration(command, row))),
+            ...(row.pending_restoration && {
+                focal_point: row.pending_restoration.focalPoint,
+                edits: row.pending_restoration.edits,
+                unedited,
+            }),
         }),
     }));
 }
