@@ -41,11 +41,11 @@ export function useRefresh(names) {
     );
 }
 
-/** @returns {LoadState & Refresh & {hasMore: boolean, loadMore: () => Promise<?ApiError>}} Only alerts can have more. */
+/** @returns {LoadState & Refresh & {hasMore: boolean, loadMore: Function, loadPages: Function}} Only alerts can have more. */
 export function useCollectionStatus(name) {
-    const {loader, loadMore} = useStoreContext().store.collections[name];
+    const {loader, loadMore, loadPages} = useStoreContext().store.collections[name];
 
-    return {...useObservable(loader.state), ...useRefreshState(loader.refreshData), loadMore};
+    return {...useObservable(loader.state), ...useRefreshState(loader.refreshData), loadMore, loadPages};
 }
 
 /**

@@ -10,7 +10,7 @@ export function listInheritedPlaylistIds(screen) {
 }
 
 /** Returns the screen's own playlists that hide an unscheduled playlist of its groups: the unscheduled ones with items. */
-export function listHidingPlaylists(screen, getRecord) {
+function listHidingPlaylists(screen, getRecord) {
     return listOwnPlaylistIds(screen)
         .map((id) => getRecord('playlists', id))
         .filter(isEverydayPlaylist);

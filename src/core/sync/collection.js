@@ -131,15 +131,16 @@ export function createCollection({name, api, cache}) {
         }
     });
 
-    const loadMore = deduplicateCalls(async () => {
-        if (!loader.state.getValue().hasMore) {
+    /** Extends the list to `pageCount` pages, if the server has more. */
+    const loadPages = deduplicateCalls(async (pageCount) => {
+        if (!loader.state.getValue().hasMore || pageCount <= loadedPages.length) {
             return null;
         }
 
-        pageLimit = loadedPages.length + 1;
+        pageLimit = Math.max(pageLimit, pageCount);
 
         return loader.refreshData();
     });
 
-    return {recordSet, loader, hydrateFromCache, refreshRecord, loadMore: () => loadMore()};
+    return {recordSet, loader, hydrateFromCache, refreshRecord, loadPages, loadMore: () => loadPages(loadedPages.length + 1)};
 }

@@ -46,7 +46,9 @@ export function AlertsScreen({rows, unreadCount, groupId, loadState, mailOffer, 
         [onOpenAlert],
     );
 
-    const summary = rows.length > 0 && (
+    // A group can have unread alerts in pages that are not loaded.
+    const isReadStateKnown = unreadCount > 0 || !groupId || !loadState.hasMore;
+    const summary = rows.length > 0 && isReadStateKnown && (
         <SectionHeader
             title={unreadCount > 0 ? t('alerts.unreadCount', {count: unreadCount}) : t('alerts.allRead')}
             action={unreadCount > 0 && {label: t('alerts.markAllRead'), isWrite: true, onPress: onMarkAllRead, testID: 'mark-all-read'}}

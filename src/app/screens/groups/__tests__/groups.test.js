@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {LIMITS} from '@vitrina/contract';
 import {enterText, pressControl, pressControls} from 'app/__tests__/interactions';
 import {advanceTime, BREAKFAST, DINNER, LOBBY, LUNCH, POSTER, renderAtPath} from 'app/screens/screenManagement/__tests__/screenFixtures';
 import {buildAlert, buildGroup, buildScreen} from '../../../../../dev/inMemoryServer';
@@ -137,6 +138,20 @@ test("Alerts shows and marks only the group's alerts", async () => {
 
     await pressControl('mark-all-read');
     expect(server.listRecords('alerts').map(({read}) => read)).toEqual([true, false]);
+});
+
+test("Alerts finds a group's alert behind two pages of other screens' alerts", async () => {
+    const createAlert = ({id, name}, ageMs) =>
+        buildAlert({screenId: id, screenName: name, createdAt: new Date(Date.now() - ageMs).toISOString()});
+    const alerts = [
+        ...Array.from({length: 2 * LIMITS.defaultPageSize}, (_, index) => createAlert(TERRACE, index)),
+        createAlert(BAR, 60_000),
+    ];
+
+    await renderWithGroups('alerts', {alerts});
+    await pressControls('group-filter', `option-${CLUJ.id}`);
+    expect(screen.getByTestId('alerts-list')).toHaveTextContent(/Bar/);
+    expect(screen.getByTestId('alerts-summary')).toHaveTextContent(/1 unread/);
 });
 
 test("Reports requests the group's totals", async () => {
