@@ -31,7 +31,7 @@ export function createInMemoryServer({playsPerHour = Array(24).fill(0), ...data}
     const mails = [];
     const serverInfo = {
         product: 'vitrina',
-        version: '1.0.0',
+        version: '1.1.0',
         isSignupEnabled: true,
         isMailEnabled: false,
         supportUrl: null,

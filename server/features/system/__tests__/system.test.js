@@ -23,7 +23,7 @@ test('sessions survive a restart', async () => {
 test('/server-info has the default privacy page, or the addresses that the administrator set', async (t) => {
     const urls = {SUPPORT_URL: 'mailto:help@example.com', PRIVACY_URL: 'https://example.com/privacy'};
     const configuredServer = await startTestServer({...urls, SIGNUP_ENABLED: 'true'});
-    const defaults = {product: 'vitrina', version: '1.0.0', isSignupEnabled: false, isMailEnabled: false, supportUrl: null};
+    const defaults = {product: 'vitrina', version: '1.1.0', isSignupEnabled: false, isMailEnabled: false, supportUrl: null};
 
     t.after(() => configuredServer.stop());
     assert.deepEqual(await server.anonymous.get('/server-info'), {...defaults, privacyUrl: `${server.url}/privacy`});
