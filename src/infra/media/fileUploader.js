@@ -1,4 +1,3 @@
-import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import {v4 as createUuid} from 'uuid';
 import {getQueuedFilePath} from './fileStore';
@@ -10,12 +9,11 @@ async function sendBody({url, method, headers, onProgress, signal}, bodyPath, to
         throw new Error(`${method} ${url} was aborted before it was sent`);
     }
 
-    // A streamed body cannot be sent again to a redirect's target.
+    // A followed redirect can become a GET, whose 200 would pass for a stored upload.
     const task = BlobUtil.config({followRedirect: false}).fetch(method, url, headers, BlobUtil.wrap(bodyPath));
     const cancelTask = () => task.cancel();
 
     signal.addEventListener('abort', cancelTask);
-    // The library's own total is -1 for a request with Transfer-Encoding.
     task.uploadProgress((sentBytes) => onProgress({sentBytes: Math.min(sentBytes, totalBytes), totalBytes}));
     onProgress({sentBytes: 0, totalBytes});
 
@@ -51,18 +49,14 @@ async function sendTemporaryBody(request, writeBody) {
 
 /**
  * Each body is a temporary file, because the library sends only whole files. No file data passes through JavaScript.
+ * iOS reads a body into memory, so callers send a file above CHUNK_BYTES with `uploadChunk`.
  *
  * @type {FileUploader}
  */
 export const fileUploader = {
     uploadFile({fields, ...request}) {
         const boundary = `vitrina-${createUuid()}`;
-        const headers = {
-            ...request.headers,
-            'Content-Type': `multipart/form-data; boundary=${boundary}`,
-            // Without this header iOS reads the whole body into memory. Android always streams it.
-            ...(Platform.OS === 'ios' && {'Transfer-Encoding': 'chunked'}),
-        };
+        const headers = {...request.headers, 'Content-Type': `multipart/form-data; boundary=${boundary}`};
 
         return sendTemporaryBody({...request, headers}, (paths) => writeMultipartBody({...paths, boundary, fields}));
     },

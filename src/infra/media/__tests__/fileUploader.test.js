@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import {Platform} from 'react-native';
 import {fileUploader} from '../fileUploader';
 import {blobUtilMock, files, resetFileSystem} from './blobUtilMock';
 
@@ -102,16 +101,11 @@ test('replaces a lone surrogate before the native module encodes it', async () =
     expect(writeFile.mock.calls[0][1]).toContain('🥐\ufffd\r\n');
 });
 
-test.each([
-    ['ios', {'Transfer-Encoding': 'chunked'}],
-    ['android', {}],
-])('sets the request headers on %s', async (platform, platformHeaders) => {
-    jest.replaceProperty(Platform, 'OS', platform);
-
+test('sets the method and the request headers', async () => {
     const {method, url, headers} = await completeUpload({method: 'PUT'});
 
     expect([method, url]).toEqual(['PUT', 'https://server.test/media']);
-    expect(headers).toEqual({'Idempotency-Key': 'key', 'Content-Type': expect.any(String), ...platformHeaders});
+    expect(headers).toEqual({'Idempotency-Key': 'key', 'Content-Type': expect.any(String)});
 });
 
 test.each([201, 401, 503])('resolves for status %i', async (status) => {
