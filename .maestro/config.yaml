@@ -10,9 +10,14 @@ executionOrder:
         - rotate-screen
         - upload-and-show
         - crop-photo
+        - trim-video
+        - choose-file
+        - write-sign
         - create-playlist
         - show-pdf
         - group-screens
         - view-reports
         - view-activity
         - signed-in-phones
+        - invite-user
+        - use-another-server

@@ -1,4 +1,4 @@
-# Opens Reports, changes the range selects a day in the chart, and opens Uptime.
+# Opens Reports, changes the range, selects a day in the chart, and opens Uptime.
 appId: com.vitrina.app
 ---
 - runFlow: subflows/open-dashboard.yaml
