@@ -5,7 +5,7 @@ import {writeContactSheets} from './contactSheets.js';
 import {startFixture} from './fixture.js';
 import {FLOWS} from './flows/index.js';
 import {parseOptions, USAGE} from './options.js';
-import {writeReadmeStrip} from './readmeStrip.js';
+import {writeReadmeStrips} from './readmeStrips.js';
 import {runFlow} from './runFlow.js';
 
 /** Replaces the pictures and contact sheets of one locale and width. A problem sets the exit code. */
@@ -35,7 +35,7 @@ async function captureVariant({flowNames, ...options}) {
     }
 }
 
-async function runCommand({showsHelp, writesReadmeStrip, locales, widths, ...options}) {
+async function runCommand({showsHelp, writesReadmeStrips, locales, widths, ...options}) {
     if (showsHelp) {
         console.log(USAGE);
 
@@ -45,8 +45,8 @@ async function runCommand({showsHelp, writesReadmeStrip, locales, widths, ...opt
     const fixture = await startFixture();
 
     try {
-        if (writesReadmeStrip) {
-            console.log(`Wrote ${await writeReadmeStrip(fixture)}`);
+        if (writesReadmeStrips) {
+            console.log(`Wrote ${await writeReadmeStrips(fixture)}`);
 
             return;
         }

@@ -12,7 +12,7 @@ export const USAGE = [
     'Writes pictures and contact sheets to screenshots/. Each filter takes a comma-separated list, and defaults to every value.',
     ...Object.entries(VALUES_BY_FILTER).map(([name, values]) => `  --${name.padEnd(13)}${values.join(',')}`),
     '  --skip-checks  Do not look for horizontal overflow and axe-core violations.',
-    '  --readme       Only rewrite the strip of screenshots in docs/images/.',
+    '  --readme       Only rewrite the README pictures in docs/images/.',
 ].join('\n');
 
 function parseFilter(name, text) {
@@ -44,7 +44,7 @@ export function parseOptions() {
         locales: parseFilter('locale', values.locale),
         colorSchemes: parseFilter('scheme', values.scheme),
         skipsChecks: values['skip-checks'],
-        writesReadmeStrip: values.readme,
+        writesReadmeStrips: values.readme,
         showsHelp: values.help,
     };
 }
