@@ -15,3 +15,14 @@ export function listVisibleScreenIds(executor, user) {
 export function omitHiddenGroups(values, user) {
     return values?.groupIds ? {...values, groupIds: filterVisibleGroupIds(user, values.groupIds)} : values;
 }
+
+/** True for an edit that added or removed a group that is hidden from `user`, who can therefore revert only a part of it. */
+export function hasHiddenGroupChange({before, after}, user) {
+    const serializeHiddenIds = ({groupIds = []}) =>
+        groupIds
+            .filter((id) => !user.groupIds.includes(id))
+            .sort()
+            .join();
+
+    return isLimitedToGroups(user) && Boolean(before && after) && serializeHiddenIds(before) !== serializeHiddenIds(after);
+}

@@ -1,6 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
 import {isActionRevertible, LISTED_CHANGE_COUNT, LISTED_TARGET_COUNT, listReferencedIds} from '@vitrina/contract';
-import {omitHiddenGroups} from './entryAccess.js';
+import {hasHiddenGroupChange, omitHiddenGroups} from './entryAccess.js';
 import {readNames} from './recordNames.js';
 
 // $2 holds a limited user's screens and groups, and is null for other users. `isRetained` is null for a change that needs no file.
@@ -46,12 +46,13 @@ function summarizeEntry(row, storedChanges, user) {
     const leadingRows = Object.keys(targetCounts).map((resource) => changeRows.find((change) => change.resource === resource));
     const fileRows = changeRows.filter(({isRetained}) => isRetained !== null);
     const hasLostFiles = fileRows.length > 0 && !fileRows.some(({isRetained}) => isRetained);
+    const hasHiddenChange = storedChanges.some(({summary}) => hasHiddenGroupChange(summary, user));
 
     return {
         ...row,
         targetCounts,
         targetCount: Object.values(targetCounts).reduce((sum, count) => sum + count, 0),
-        isRevertible: isActionRevertible(row.action) && !row.isReverted && !hasLostFiles,
+        isRevertible: isActionRevertible(row.action) && !row.isReverted && !hasLostFiles && !hasHiddenChange,
         changes: [...new Set([...leadingRows, ...changeRows])]
             .slice(0, LISTED_CHANGE_COUNT)
             .map(({resource, targetCount, targetIds, before, after}) => ({resource, targetCount, targetIds, before, after})),

@@ -50,6 +50,18 @@ test("a limited user cannot revert another user's deletion, or an edit that play
     }
 });
 
+test('a limited user reverts an assignment to groups only when all of them are theirs', async () => {
+    const [playlistId] = await createTestPlaylists(server.database, owner, 1);
+    const assignGroups = (client, groupIds) => sendLoggedWrite(client, ['patch', `/playlists/${playlistId}`, {groupIds}]);
+    const id = await assignGroups(owner, [group.id, hiddenGroup.id]);
+
+    assert.equal((await readEntry(limitedUser, id)).isRevertible, false);
+    assertApiError(await limitedUser.request('POST', `/activity/${id}/revert`), 403, 'forbidden');
+    assert.deepEqual(await revertEntry(limitedUser, await assignGroups(limitedUser, [])), [1, 0]);
+    assert.deepEqual(await revertEntry(owner, id), [1, 0]);
+    assert.deepEqual((await owner.get(`/playlists/${playlistId}`)).groupIds, []);
+});
+
 test('an editor reverts what a screen plays, and not its settings', async () => {
     const editor = await server.addUser(owner, 'editor');
     const [playlistId] = await createTestPlaylists(server.database, owner, 1);

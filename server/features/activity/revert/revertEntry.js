@@ -8,7 +8,7 @@ import {
 } from '@vitrina/contract';
 import {assertNotDenied} from '../../../platform/commands/actors.js';
 import {ApiError, createNotFoundError} from '../../../platform/http/apiError.js';
-import {listAudiences, listVisibleScreenIds} from '../entryAccess.js';
+import {hasHiddenGroupChange, listAudiences, listVisibleScreenIds} from '../entryAccess.js';
 import {readLoggedChanges} from '../loggedChanges.js';
 import {readNames} from '../recordNames.js';
 import {restoreFolders, restoreMedia} from './restoreMedia.js';
@@ -133,6 +133,7 @@ export async function revertEntry(command, id) {
     }
 
     assertNotDenied(getRevertDenialReason({...command.actor, id: command.actor.userId}, entry));
+    assertNotDenied(entry.changes.some((change) => hasHiddenGroupChange(change, command.actor)) ? 'affects_other_screens' : null);
 
     if (entry.lastRevert?.commandId === command.id) {
         return entry.lastRevert.result;

@@ -1,21 +1,20 @@
-import {getRevertDenialReason} from '@vitrina/contract';
 import {StyleSheet} from 'react-native';
 import {Avatar, Button, ListRow, Text} from 'app/components';
 import {useFormatters, useTranslation} from 'app/i18n';
-import {useResource} from 'app/store';
 import {SPACING, useIsCompactLayout} from 'app/theme';
 import {describeEntry, formatAuthor} from './entryTexts';
+import {useCanUndo} from './useCanUndo';
 
 /** @param {{entry: object, isUndoing: boolean, onUndo: (entry: object) => Promise}} props */
 export function ActivityRow({entry, isUndoing, onUndo}) {
     const {t} = useTranslation();
     const {formatTime} = useFormatters();
     const isCompactLayout = useIsCompactLayout();
-    const user = useResource('me').data;
+    const canUndo = useCanUndo(entry);
     const {title, detail} = describeEntry(t, entry);
     const revertText = entry.revertedBy && t('activity.undo.by', {name: formatAuthor(t, entry.revertedBy)});
 
-    const undoButton = entry.isRevertible && user && !getRevertDenialReason(user, entry) && (
+    const undoButton = canUndo && (
         <Button
             variant="link"
             label={t('common.undo')}

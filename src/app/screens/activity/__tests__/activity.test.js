@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {pressControl} from 'app/__tests__/interactions';
 import {buildMedia, buildPlaylist, buildScreen, buildUser, createId, createInMemoryServer} from '../../../../../dev/inMemoryServer';
-import {renderApp} from '../../../../../dev/testing/renderApp';
+import {renderApp, runAndFlush} from '../../../../../dev/testing/renderApp';
 
 const dan = buildUser({displayName: 'Dan Pop', email: 'dan@example.com'});
 const media = buildMedia();
@@ -105,4 +105,19 @@ test('a change to more than 10 screens first says what it replaces', async () =>
     await pressControl('toast-action');
     expect(new Set(listValues(server, 'playlistId'))).toEqual(new Set([everyday.id]));
     expect(server.listRequests('PATCH /screens')).toHaveLength(1);
+});
+
+test('a changed access discards the loaded entries, and hides Undo for a playlist that the user may not delete', async () => {
+    const {server, sendWrite} = createServer();
+    const id = await sendWrite('POST', '/playlists', {name: 'Lunch', items: [{mediaId: media.id}]});
+
+    await renderApp({server, path: 'activity'});
+    expect(screen.getByTestId(`activity-undo-${id}`)).toBeOnTheScreen();
+
+    const requestCount = server.listRequests('GET /activity').length;
+
+    await runAndFlush(() => server.updateUserAccess(server.users[0].id, {groupIds: []}));
+    expect(server.listRequests('GET /activity')).toHaveLength(requestCount + 1);
+    expect(screen.getByTestId(`activity-${id}`)).toBeOnTheScreen();
+    expect(screen.queryByTestId(`activity-undo-${id}`)).toBeNull();
 });
