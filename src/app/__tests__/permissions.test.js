@@ -121,3 +121,27 @@ test("a limited operator cannot add to a playlist of other groups' screens", asy
 
     expect(getControlState(`option-${playlist.id}`)).toBe(AFFECTS_OTHER_SCREENS);
 });
+
+test("a limited operator assigns a playlist of other groups' screens to their own group", async () => {
+    const {server} = await openAs('limited operator', `playlists/${playlist.id}`);
+
+    expect(screen.queryByTestId('playlist-save')).toBeNull();
+    await pressControls('playlist-assign', `group-chip-${groupIds[1]}`, 'picker-confirm', 'playlist-save');
+    expect(server.listRecords('playlists')[0].groupIds).toEqual([groupIds[1]]);
+});
+
+test("a limited operator reads that a playlist comes from a hidden group, and that a file is only on others' screens", async () => {
+    const users = [buildUser({isOwner: false, ...USERS['limited operator']})];
+    const hiddenGroup = buildGroup({name: 'Windows'});
+    const member = buildScreen({groupIds: [groupIds[0], hiddenGroup.id]});
+    const playlists = [{...playlist, groupIds: [hiddenGroup.id]}];
+    const otherMedia = buildMedia({isUsedOnOtherScreens: true});
+    const data = {users, groups: [...groups, hiddenGroup], media: [media, otherMedia], playlists, screens: [member]};
+
+    await renderApp({path: `screens?selectedId=${member.id}`, data: structuredClone(data)});
+    expect(screen.getByTestId(`group-playlist-${playlist.id}`)).toHaveTextContent(/From another group/);
+
+    await screen.unmount();
+    await renderApp({path: `media/${otherMedia.id}`, data: structuredClone(data)});
+    expect(screen.getByTestId('media-showing')).toHaveTextContent('Not on your screens right now');
+});

@@ -3,7 +3,7 @@ import {useCallback} from 'react';
 import {Icon, ListRow, RowGroup, SectionHeader, Status} from 'app/components';
 import {useNow, useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
-import {useDerivedValue, useRecordGetter, useRecordsById} from 'app/store';
+import {useDerivedValue, useRecord, useRecordGetter, useRecordsById} from 'app/store';
 import {listShowingScreens, listUsingPlaylists} from 'core/media/mediaUsage';
 import {ItemsCaption} from '../../playlists/PlaylistCaptions';
 import {PlaylistThumbnail} from '../../playlists/PlaylistThumbnail';
@@ -28,12 +28,14 @@ export function ShowingStatus({mediaId, playlistIds}) {
             [playlistIds, mediaId, getRecord, instant],
         ),
     );
+    const isUsedOnOtherScreens = useRecord('media', mediaId)?.isUsedOnOtherScreens;
+    const idleLabel = t(isUsedOnOtherScreens ? 'mediaDetail.detail.onNoOwnScreen' : 'mediaDetail.detail.onNoScreen');
 
     return (
         <Status
             variant="bodyStrong"
             tone={count > 0 ? 'success' : 'neutral'}
-            label={count > 0 ? t('mediaDetail.detail.onScreens', {count}) : t('mediaDetail.detail.onNoScreen')}
+            label={count > 0 ? t('mediaDetail.detail.onScreens', {count}) : idleLabel}
             testID="media-showing"
         />
     );

@@ -44,6 +44,8 @@ export function PlaylistEditorScreen({editor, draft, playlist, isNew, onBack, on
     });
     const permission = {action: 'playlists.update', records: playlist ? [playlist] : []};
     const isReadOnly = !useIsPermitted(permission);
+    // A user who is limited to groups may assign a playlist that they cannot edit.
+    const hasSaveButton = !isReadOnly || draft.isAssignmentChanged || draft.areGroupsChanged;
     const title = isReadOnly ? draft.name : t('playlists.editor.title');
     const isEmpty = draft.items.length === 0;
     const isAddInline = draft.items.length <= MAX_ITEM_COUNT_FOR_INLINE_ADD;
@@ -97,7 +99,9 @@ export function PlaylistEditorScreen({editor, draft, playlist, isNew, onBack, on
                 </Text>
             )}
             <Row wrap gap="sm" align="stretch">
-                {!isAddInline && <Button fill {...addAction} label={t('playlists.editor.addItemsShort')} disabled={isSaving} />}
+                {!isAddInline && !isReadOnly && (
+                    <Button fill {...addAction} label={t('playlists.editor.addItemsShort')} disabled={isSaving} />
+                )}
                 <Button
                     fill
                     isWrite
@@ -151,7 +155,7 @@ export function PlaylistEditorScreen({editor, draft, playlist, isNew, onBack, on
             title={isNew ? t('playlists.new') : title}
             onBack={onBack}
             actions={headerActions}
-            footer={isReadOnly ? <DenialNotice permission={permission} /> : pageFooter}
+            footer={hasSaveButton ? pageFooter : <DenialNotice permission={permission} />}
             scrollable={false}
             testID="playlist-editor">
             <Layer isCovered={isSaving}>

@@ -105,7 +105,7 @@ export function PlaylistFields({draft, playlistId, isNew, isCreating, permission
                     label={t('playlists.assign.label')}
                     value={assignmentText}
                     onPress={onAssign}
-                    permission={permission}
+                    permission={permission.action}
                     testID="playlist-assign"
                 />
             </RowGroup>

@@ -20,7 +20,8 @@ export function GroupPlaylistRow({screen, playlist, timingProps, onChange, onEdi
     const getRecord = useRecordGetter();
     const playImmediately = useImmediatePlay();
     const {id, name, items, groupIds} = playlist;
-    const sourceText = useGroupSourceText(screen.groupIds, groupIds);
+    // The source can be a group that is hidden from the user.
+    const sourceText = useGroupSourceText(screen.groupIds, groupIds) ?? t('groups.otherSource');
     const isPlaying = isPlaylistPlaying(timingProps.forecast[0].content, id);
     const isGroupFallback = useDerivedValue(
         'playlists',
