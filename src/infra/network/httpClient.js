@@ -4,9 +4,10 @@ import {ApiError, createResponseError} from 'core/api/ApiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 // Android reports the exception's message. iOS reports the error's localizedDescription, in one of the app's languages.
-const TLS_FAILURE_PATTERN = /certif|tanúsítvány|chain validation|not verified|handshake failed|\b(SSL|TLS)\b(?!=)/i;
-// Both platforms quote the host name, except in Android's "Failed to connect to <host>".
-const HOST_NAME_PATTERN = /["“„].*?["”]|connect to \S+/g;
+// Conscrypt also mentions SSL for a handshake that timed out or lost its connection.
+const TLS_FAILURE_PATTERN = /certif|tanúsítvány|chain validation|not verified|handshake failed|\b(SSL|TLS)\b(?!=| handshake (timed out|aborted))/i;
+// Both platforms quote the host name, except in Android's "connect to <host>" and "end of stream on <url>".
+const HOST_NAME_PATTERN = /["“„].*?["”]|(connect to|stream on) \S+/g;
 
 /** React Native's XMLHttpRequest has no error code. It stores the platform's message as the response text of a failed request. */
 function isTlsFailure({request}) {
