@@ -31,6 +31,7 @@ export const getRoute = ({method, path}) => `${method} ${path.replace(ID_PATTERN
  */
 export function createRouter(context) {
     const activityLog = createActivityLog(context.database);
+    const deletionByRefreshToken = new Map();
     const routeFactories = [
         createActivityRoutes,
         createAuthRoutes,
@@ -47,7 +48,7 @@ export function createRouter(context) {
     ];
     const handlers = Object.assign(
         {'GET /health': () => ({status: 'ok'})},
-        ...routeFactories.map((createRoutes) => createRoutes({...context, activityLog})),
+        ...routeFactories.map((createRoutes) => createRoutes({...context, activityLog, deletionByRefreshToken})),
     );
     const createdRecordByKey = new Map();
 

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
 import {MS_PER_HOUR, TUS_HEADERS, UNAUTHORIZED_CLOSE_CODE} from '@vitrina/contract';
+import {deleteExpiredSessions, REFRESH_TOKEN_TTL_MS} from '../features/auth/sessions.js';
 import {enqueueJob} from '../platform/jobs/enqueueJob.js';
 import {runAdminProcess} from '../testing/adminCommand.js';
 import {openEventSocket} from '../testing/socketClient.js';
@@ -11,8 +12,8 @@ import {insertScreen} from '../testing/testRecords.js';
 import {waitUntil} from '../testing/waitUntil.js';
 import {createAccountFixture, startRouteServer} from './routeExamples.js';
 
-// A revoked token's hash is what tells an offline TV to erase its content. The others expire, and hold only hashes or a pairing code.
-const ACCOUNT_INDEPENDENT_TABLES = ['revoked_player_tokens', 'rate_limits', 'player_registrations'];
+// A revoked token's hash is what tells an offline TV or phone to erase its content. The others expire, and hold only hashes or a pairing code.
+const ACCOUNT_INDEPENDENT_TABLES = ['revoked_player_tokens', 'deleted_sessions', 'rate_limits', 'player_registrations'];
 
 const server = await startRouteServer();
 const {database, storage} = server;
@@ -108,6 +109,35 @@ test('a deleted user leaves neither name nor email, and their work stays', async
 
     assert.deepEqual([await listTablesContaining(displayName), await listTablesContaining(credentials.email)], [[], []]);
     assert.equal((await owner.listAll('/folders'))[0].name, 'Menus');
+});
+
+test('a refused refresh names the deletion that ended the session, until that would have expired', async () => {
+    const owner = await server.createOperator();
+    const [viewer, signedOutUser] = [await server.addUser(owner, 'viewer'), await server.addUser(owner, 'viewer')];
+
+    async function readRefusalDetails({session: {refreshToken}}) {
+        const {status, body} = await server.anonymous.request('POST', '/auth/refresh', {refreshToken});
+
+        assert.equal(status, 401);
+
+        return body.error.details;
+    }
+
+    // The phone still has the previous token after a lost response.
+    await server.anonymous.post('/auth/refresh', {refreshToken: viewer.session.refreshToken});
+    await signedOutUser.post('/auth/logout', {});
+    await submitForm('/delete-user', viewer.credentials);
+    await submitForm('/delete-account', owner.credentials);
+
+    assert.deepEqual(await Promise.all([viewer, owner, signedOutUser].map(readRefusalDetails)), [
+        {deletedSubject: 'user'},
+        {deletedSubject: 'account'},
+        undefined,
+    ]);
+
+    await database.query("UPDATE deleted_sessions SET expires_at = expires_at - $1 * interval '1 millisecond'", [REFRESH_TOKEN_TTL_MS]);
+    await deleteExpiredSessions(database, new Date());
+    assert.equal(await readRefusalDetails(owner), undefined);
 });
 
 test("it refuses a wrong password, a non-owner's deletion of the account and the last owner's of their user", async () => {

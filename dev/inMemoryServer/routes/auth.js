@@ -20,7 +20,7 @@ export function issueTokens(session) {
     return {...tokens, expiresAt: new Date(Date.now() + 15 * MS_PER_MINUTE).toISOString(), userId: session.user.id};
 }
 
-export function createAuthRoutes({database, sessions, notifications, serverInfo}) {
+export function createAuthRoutes({database, sessions, deletionByRefreshToken, notifications, serverInfo}) {
     function updateUser(user, changes) {
         return database.serializeUser(Object.assign(user, changes, {revision: user.revision + 1}));
     }
@@ -45,7 +45,7 @@ export function createAuthRoutes({database, sessions, notifications, serverInfo}
             const session = [...sessions].find((other) => other.refreshToken === refreshToken || other.retryKey === retryKey);
 
             if (!session) {
-                throw new HttpError('unauthorized');
+                throw new HttpError('unauthorized', deletionByRefreshToken.get(refreshToken));
             }
 
             session.retryKey = retryKey;

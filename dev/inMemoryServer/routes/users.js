@@ -13,7 +13,7 @@ import {buildUser, createId, getCurrentInstant} from '../factories.js';
 import {HttpError, parseInput} from '../httpError.js';
 import {issueTokens} from './auth.js';
 
-export function createUserRoutes({database, sessions}) {
+export function createUserRoutes({database, sessions, deletionByRefreshToken}) {
     const {users} = database;
     let invitations = [];
 
@@ -37,10 +37,15 @@ export function createUserRoutes({database, sessions}) {
         invitations = invitations.filter(({createdBy}) => createdBy !== user.id);
     }
 
+    function deleteSession(session, deletedSubject) {
+        sessions.delete(session);
+        deletionByRefreshToken.set(session.refreshToken, {deletedSubject});
+    }
+
     function removeUser(user) {
         endOwnership(user);
         users.splice(users.indexOf(user), 1);
-        [...sessions].filter((session) => session.user === user).forEach((session) => sessions.delete(session));
+        [...sessions].filter((session) => session.user === user).forEach((session) => deleteSession(session, 'user'));
     }
 
     function assertPassword(user, body) {
@@ -73,7 +78,7 @@ export function createUserRoutes({database, sessions}) {
         'POST /account/delete': ({user, body}) => {
             assertPassword(user, body);
             users.length = 0;
-            sessions.clear();
+            sessions.forEach((session) => deleteSession(session, 'account'));
         },
         'GET /invitations': () => ({
             items: listOpenInvitations().map((invitation) => invitationSchema.parse(invitation)),

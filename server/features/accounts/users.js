@@ -1,7 +1,7 @@
 import {diffValues} from '../../platform/commands/changes.js';
 import {ApiError} from '../../platform/http/apiError.js';
 import {RESET_LINK} from '../auth/linkTypes.js';
-import {revokeUserSessions} from '../auth/sessions.js';
+import {revokeDeletedUserSessions, revokeUserSessions} from '../auth/sessions.js';
 import {deleteUserLinks} from '../auth/userLinks.js';
 
 export async function readPasswordHash(executor, userId) {
@@ -68,7 +68,7 @@ export async function replacePassword({transaction, actor, recordChange}, {userI
 export async function deleteUser(command, userId) {
     const {transaction, accountId} = command;
 
-    await revokeUserSessions(transaction, userId);
+    await revokeDeletedUserSessions(transaction, userId, 'user');
 
     const user = await transaction.queryRow('DELETE FROM users WHERE id = $1 RETURNING email, display_name AS "displayName", role', [
         userId,

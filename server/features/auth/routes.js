@@ -2,7 +2,7 @@ import {loginRequestSchema, refreshRequestSchema, sessionSchema} from '@vitrina/
 import {ApiError} from '../../platform/http/apiError.js';
 import {idempotencyHeadersSchema, NO_CONTENT_RESPONSE} from '../../platform/http/schemas.js';
 import {createAuthenticator} from './credentials.js';
-import {createSession, refreshSession, revokeSessionByToken} from './sessions.js';
+import {createSession, findSessionDeletion, refreshSession, revokeSessionByToken} from './sessions.js';
 import {getBearerToken} from '../../platform/http/tokens.js';
 
 export async function registerAuthRoutes(app, {database, clock}) {
@@ -45,7 +45,9 @@ export async function registerAuthRoutes(app, {database, clock}) {
             });
 
             if (!session) {
-                throw new ApiError('unauthorized', 'refreshToken is unknown, used or expired');
+                const details = await findSessionDeletion(database, body.refreshToken);
+
+                throw new ApiError('unauthorized', 'refreshToken is unknown, used or expired', details);
             }
 
             return session;

@@ -93,6 +93,25 @@ export function revokeUserSessions(transaction, userId, exceptSessionId = null) 
     return revokeSessions(transaction, 'user_id = $1 AND id IS DISTINCT FROM $2', [userId, exceptSessionId]);
 }
 
+/** Revokes the sessions of a user who is being deleted, alone or with the account: `subject` is "user" or "account". */
+export async function revokeDeletedUserSessions(transaction, userId, subject) {
+    await transaction.query(
+        `INSERT INTO deleted_sessions (refresh_token_hash, subject, expires_at)
+         SELECT token_hash, $2, refresh_expires_at FROM sessions, unnest(ARRAY[refresh_token_hash, previous_refresh_token_hash]) AS token_hash
+         WHERE user_id = $1 AND token_hash IS NOT NULL`,
+        [userId, subject],
+    );
+    await revokeUserSessions(transaction, userId);
+}
+
+/** Resolves to `{deletedSubject}` when a deletion ended the session of `refreshToken`, and otherwise to undefined. */
+export function findSessionDeletion(executor, refreshToken) {
+    return executor.queryRow('SELECT subject AS "deletedSubject" FROM deleted_sessions WHERE refresh_token_hash = $1', [
+        hashToken(refreshToken),
+    ]);
+}
+
 export async function deleteExpiredSessions(executor, now) {
+    await executor.query('DELETE FROM deleted_sessions WHERE expires_at <= $1', [now]);
     await executor.query('DELETE FROM sessions WHERE refresh_expires_at <= $1', [now]);
 }

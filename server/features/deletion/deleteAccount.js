@@ -1,7 +1,7 @@
 import {publishMessages} from '../../platform/database/changeBus.js';
 import {removeAccountJobs} from '../../platform/jobs/removeAccountJobs.js';
 import {scheduleFileDeletion} from '../../platform/storage/fileStorage.js';
-import {revokeUserSessions} from '../auth/sessions.js';
+import {revokeDeletedUserSessions} from '../auth/sessions.js';
 
 /** Resolves to the account's `{userCount, screenCount, mediaCount}`. */
 export function readAccountCounts(executor, accountId) {
@@ -69,7 +69,7 @@ export async function deleteAccount({transaction, accountId}) {
     const {userIds, screenIds, contentIds, conversionIds, renditionRequestIds} = await readAccountIds(transaction, accountId);
 
     for (const userId of userIds) {
-        await revokeUserSessions(transaction, userId);
+        await revokeDeletedUserSessions(transaction, userId, 'account');
     }
 
     await releaseAccountFiles(transaction, accountId, screenIds);

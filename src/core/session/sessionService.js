@@ -14,14 +14,15 @@ export const BACKGROUND_LOCK_TIMEOUT_MS = 5 * MS_PER_MINUTE;
  * @property {boolean} biometricEnabled
  * @property {boolean} isBiometricOfferPending True from a user's first sign-in until `setBiometricEnabled` is called.
  * @property {boolean} isExpired True when `status` is signedOut because the server refused the refresh.
- * @property {'user' | 'account' | null} deletedSubject Set when `status` is signedOut because the user deleted it.
+ * @property {'user' | 'account' | null} deletedSubject Set when `status` is signedOut because it was deleted.
  * @property {number} signInCount Rises with each `signIn`, which starts a new session on the server, also for the same user.
  */
 
 /**
  * @typedef {object} SessionEnd
  * @property {string} userId
- * @property {'signedOut' | 'expired' | 'replaced'} reason `replaced` means that another user signed in. It can follow either of the others.
+ * @property {'signedOut' | 'expired' | 'replaced' | 'deleted'} reason `replaced` means that another user signed in, and `deleted` that the
+ *     user no longer exists. Both can follow another reason.
  */
 
 const SIGNED_OUT_STATE = {
@@ -37,7 +38,7 @@ export function createSessionService({api, connection, preferences, secureStore,
     const state = createObservable({...SIGNED_OUT_STATE, status: 'restoring', sensorType: null, signInCount: 0});
     const sessionEnds = createEmitter();
     const storage = createSessionStorage({secureStore, keyValueStore});
-    const tokenManager = createTokenManager({api, storage, onRefreshRefused: () => endSession('expired')});
+    const tokenManager = createTokenManager({api, storage, onRefreshRefused: handleRefreshRefusal});
     let isRestored = false;
     let backgroundedAt = null;
 
@@ -119,14 +120,22 @@ export function createSessionService({api, connection, preferences, secureStore,
     /** For a user who no longer exists. Their session may have expired already, which Sign-in must not report. */
     async function forgetUser(userId, deletedSubject) {
         const choices = Object.entries(preferences.getPreference('biometricChoiceByUserId')).filter(([id]) => id !== userId);
+        const answeredUserIds = preferences.getPreference('alertMailAnsweredUserIds').filter((id) => id !== userId);
 
         await Promise.all([
-            endSession('signedOut'),
             preferences.setPreference('lastEmail', ''),
             preferences.setPreference('lastUserId', null),
             preferences.setPreference('biometricChoiceByUserId', Object.fromEntries(choices)),
+            preferences.setPreference('alertMailAnsweredUserIds', answeredUserIds),
+            // Last, because Sign-in reads `lastEmail` when it mounts.
+            endSession('signedOut'),
         ]);
+        sessionEnds.emit({userId, reason: 'deleted'});
         state.patchValue({isExpired: false, deletedSubject});
+    }
+
+    function handleRefreshRefusal({details: {deletedSubject}}) {
+        return deletedSubject ? forgetUser(storage.getValue().session.userId, deletedSubject) : endSession('expired');
     }
 
     function lockSession() {

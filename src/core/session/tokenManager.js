@@ -34,7 +34,7 @@ export function createTokenManager({api, storage, onRefreshRefused}) {
             }
 
             if (isCurrent()) {
-                await onRefreshRefused();
+                await onRefreshRefused(error);
             }
         }
     });

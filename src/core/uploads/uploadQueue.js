@@ -28,6 +28,8 @@ export function createUploadQueue({session, connection, serverData, adapters}) {
     let retentionTimer;
     let captureRecovery;
 
+    session.subscribeToSessionEnd(({userId, reason}) => reason === 'deleted' && uploadStore.removeUserUploads(userId));
+
     const listCurrentVersions = (uploads) => uploads.map(({id}) => uploadStore.getUpload(id)).filter(Boolean);
 
     /** Photos do not wait for the import of other files. */

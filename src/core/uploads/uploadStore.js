@@ -139,6 +139,14 @@ export function createUploadStore({keyValueStore, fileStore, currentStore}) {
         await Promise.all([updateUploads(entries), removeFiles(cancelledFileIds)]);
     }
 
+    const syncStorage = () => enqueueSync(() => (isLoaded ? storage.flushWrites() : loadStoredUploads())).catch(ignoreError);
+    const removeUploads = (uploads) => updateUploads(uploads.map(({id}) => [id, null]));
+
+    async function removeUserUploads(userId) {
+        await syncStorage();
+        await removeUploads([...uploadById.values()].filter((upload) => upload.userId === userId));
+    }
+
     currentStore.subscribe(publishUploads);
 
     return {
@@ -151,10 +159,11 @@ export function createUploadStore({keyValueStore, fileStore, currentStore}) {
         addUploads: (uploads) => commitUploads(uploads.map((upload) => [upload.id, upload])),
         updateUploads,
         updateUpload: (id, changes) => updateUploads([[id, changes]]),
-        removeUploads: (uploads) => updateUploads(uploads.map(({id}) => [id, null])),
+        removeUploads,
+        removeUserUploads,
         /** Moves the picked file of each of `uploads` to durable storage. */
         importFiles,
         /** Reads the stored uploads, unless an earlier call has, and repeats the writes that failed. Never rejects. */
-        syncStorage: () => enqueueSync(() => (isLoaded ? storage.flushWrites() : loadStoredUploads())).catch(ignoreError),
+        syncStorage,
     };
 }

@@ -87,7 +87,7 @@ export function SignInScreen({
             banner={<ConnectionBanner showsLastUpdated={false} />}
             testID="sign-in">
             <Stack gap="lg">
-                {deletedSubject && <Notice tone="success" message={t(`deletion.${deletedSubject}.done`)} testID="sign-in-deleted" />}
+                {deletedSubject && <Notice message={t(`deletion.${deletedSubject}.done`)} testID="sign-in-deleted" />}
                 {isSessionExpired && <Notice message={t('errors.codes.unauthorized')} testID="sign-in-expired" />}
                 <TextField
                     {...form.getFieldProps('email')}

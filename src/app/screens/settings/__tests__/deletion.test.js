@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {UNAUTHORIZED_CLOSE_CODE} from '@vitrina/contract';
 import {enterText, pressControl} from 'app/__tests__/interactions';
 import {buildScreen, buildUser} from '../../../../../dev/inMemoryServer';
 import {renderApp, runAndFlush} from '../../../../../dev/testing/renderApp';
@@ -8,7 +9,7 @@ async function submitPassword(password) {
     await pressControl('deletion-submit');
 }
 
-test("deleting the account asks for the password, and erases the phone's cache and upload queue", async () => {
+async function renderWithQueuedUpload() {
     const user = buildUser();
     const {server, device, services} = await renderApp({
         path: 'settings',
@@ -28,15 +29,46 @@ test("deleting the account asks for the password, and erases the phone's cache a
     expect(await readStorage()).toMatch(/Terrace/);
     expect(await readStorage()).toMatch(/Poster/);
 
+    async function expectAccountErased() {
+        expect(screen.getByTestId('sign-in-deleted')).toHaveTextContent('The account is deleted');
+        expect(screen.getByTestId('sign-in-email')).toHaveDisplayValue('');
+        expect([server.users.length, device.state.files.size]).toEqual([0, 0]);
+        expect(await readStorage()).not.toMatch(new RegExp(`Terrace|Poster|${user.id}|${user.email}`));
+    }
+
+    return {user, server, device, services, expectAccountErased};
+}
+
+test("deleting the account asks for the password, and erases the phone's cache and upload queue", async () => {
+    const {user, expectAccountErased} = await renderWithQueuedUpload();
+
     await pressControl('settings-delete-account');
     expect(screen.getByTestId('deletion-sheet')).toHaveTextContent(/Every TV is unpaired/);
     await submitPassword('wrong');
     expect(screen.getByTestId('deletion-password-error')).toHaveTextContent("That isn't your current password.");
     await submitPassword(user.password);
 
-    expect(screen.getByTestId('sign-in-deleted')).toHaveTextContent('The account is deleted');
-    expect([server.users.length, device.state.files.size]).toEqual([0, 0]);
-    expect(await readStorage()).not.toMatch(new RegExp(`Terrace|Poster|${user.id}|${user.email}`));
+    await expectAccountErased();
+});
+
+test('a deletion made elsewhere erases them too', async () => {
+    const {user, server, services, expectAccountErased} = await renderWithQueuedUpload();
+
+    await runAndFlush(async () => {
+        await services.api.deleteAccount({password: user.password});
+        server.closeSockets(UNAUTHORIZED_CLOSE_CODE);
+    });
+
+    await expectAccountErased();
+});
+
+test('a revoked session keeps the upload queue', async () => {
+    const {server, device} = await renderWithQueuedUpload();
+
+    await runAndFlush(server.revokeSessions);
+
+    expect(screen.getByTestId('sign-in-expired')).toBeOnTheScreen();
+    expect(device.state.files.size).toBe(1);
 });
 
 test('a viewer can delete only their user', async () => {
