@@ -37,7 +37,7 @@ function createServices(adapters) {
         biometrics,
         appLifecycle,
     });
-    const serverData = createServerData({api, session, connection, language, openSocket, keyValueStore, appLifecycle});
+    const serverData = createServerData({api, session, connection, language, preferences, openSocket, keyValueStore, appLifecycle});
     const {currentStore} = serverData;
     // The server groups an outage for up to 70 s, so its notification can be queued after the toast was shown and the app was left.
     const listPendingNotifications = (installationId, afterId) =>

@@ -1,6 +1,7 @@
 import {createCacheStorage} from 'core/cache/cacheStorage';
 import {startLocaleSync} from 'core/preferences/language';
 import {combineCleanups, createObservable} from 'core/primitives/observable';
+import {startLastEmailSync} from 'core/session/lastEmail';
 import {startStoreSync} from 'core/sync/storeSync';
 import {createUserStore} from 'core/sync/userStore';
 
@@ -8,7 +9,7 @@ import {createUserStore} from 'core/sync/userStore';
  * Holds the signed-in user's store in `currentStore`. Until sign-in, and until the lock is passed at launch, that is an empty store.
  * The store is kept current while the session is unlocked, the app is in the foreground and the server is reachable.
  */
-export function createServerData({api, session, connection, language, openSocket, keyValueStore, appLifecycle}) {
+export function createServerData({api, session, connection, language, preferences, openSocket, keyValueStore, appLifecycle}) {
     const cacheStorage = createCacheStorage(keyValueStore);
     const openStore = (userId) => createUserStore({userId, api, cache: cacheStorage.openUserCache(userId)});
     const emptyStore = openStore(null);
@@ -25,6 +26,7 @@ export function createServerData({api, session, connection, language, openSocket
             stopSync ??= combineCleanups(
                 startStoreSync({store, openSocket, credentialSource: session}),
                 startLocaleSync({language, userResource: store.resources.me, api: store.api}),
+                startLastEmailSync({preferences, userResource: store.resources.me}),
             );
         } else {
             stopSync?.();
