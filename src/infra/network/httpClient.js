@@ -5,7 +5,8 @@ import {ApiError, createResponseError} from 'core/api/ApiError';
 const REQUEST_TIMEOUT_MS = 15_000;
 // Android reports the exception's message. iOS reports the error's localizedDescription, in one of the app's languages.
 // Conscrypt also mentions SSL for a handshake that timed out or lost its connection.
-const TLS_FAILURE_PATTERN = /certif|tanúsítvány|chain validation|not verified|handshake failed|\b(SSL|TLS)\b(?!=| handshake (timed out|aborted))/i;
+const TLS_FAILURE_PATTERN =
+    /certif|tanúsítvány|chain validation|not verified|handshake failed|\b(SSL|TLS)\b(?!=| handshake (timed out|aborted))/i;
 // Both platforms quote the host name, except in Android's "connect to <host>" and "end of stream on <url>".
 const HOST_NAME_PATTERN = /["“„].*?["”]|(connect to|stream on) \S+/g;
 

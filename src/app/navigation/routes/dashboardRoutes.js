@@ -2,7 +2,7 @@ import {DashboardScreen} from 'app/screens/dashboard/DashboardScreen';
 import {useMediaPicker} from 'app/screens/media/useMediaPicker';
 import {useShowOnScreen} from 'app/screens/uploads/useShowOnScreen';
 import {useUploadSheet} from 'app/screens/uploads/useUploadSheet';
-import {useDashboard} from 'app/store';
+import {useDashboard, useResource} from 'app/store';
 import {useOpenAlert} from '../alertNavigation';
 
 const ROUTE_NAME_BY_AREA = {
@@ -16,6 +16,7 @@ const ROUTE_NAME_BY_AREA = {
 
 function DashboardRoute({navigation}) {
     const {data, ...loadState} = useDashboard();
+    const {data: user} = useResource('me');
     const openUploadSheet = useUploadSheet();
     const {pickMediaItem} = useMediaPicker();
     const showOnScreen = useShowOnScreen();
@@ -38,7 +39,7 @@ function DashboardRoute({navigation}) {
         },
     };
 
-    return <DashboardScreen dashboard={data} loadState={loadState} actions={actions} />;
+    return <DashboardScreen dashboard={data} user={user} loadState={loadState} actions={actions} />;
 }
 
 export const dashboardRoutes = [{name: 'Dashboard', path: '', component: DashboardRoute}];

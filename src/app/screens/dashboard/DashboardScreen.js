@@ -8,6 +8,7 @@ import {useIsWideLayout} from 'app/theme';
 import {listSetupSteps} from 'core/dashboard/setupSteps';
 import {OverrideBanners, useRunningOverrides} from '../screenManagement/OverrideBanners';
 import {UploadQueueCard} from '../uploads/UploadQueueCard';
+import {EmailReminder} from './EmailReminder';
 import {LatestAlerts} from './LatestAlerts';
 import {ScreensCard} from './ScreensCard';
 import {SetupCard} from './SetupCard';
@@ -15,7 +16,7 @@ import {AreaTiles, QuickActions} from './Shortcuts';
 import {PlaysCard, StorageCard} from './UsageCards';
 
 /** A new account sees the setup steps in place of the figures that are still zero. */
-function DashboardContent({dashboard, actions}) {
+function DashboardContent({dashboard, user, actions}) {
     const isWideLayout = useIsWideLayout();
     const setupSteps = useIsPermitted('screens.pair') ? listSetupSteps(dashboard) : null;
     const overrides = useRunningOverrides();
@@ -25,6 +26,7 @@ function DashboardContent({dashboard, actions}) {
             <Stack style={isWideLayout && styles.mainColumn}>
                 {overrides.length > 0 && <OverrideBanners overrides={overrides} />}
                 <UploadQueueCard />
+                {user && !user.isEmailConfirmed && <EmailReminder user={user} />}
                 {setupSteps && (
                     <SetupCard
                         steps={setupSteps}
@@ -59,11 +61,12 @@ function DashboardContent({dashboard, actions}) {
 /**
  * @param {object} props
  * @param {?Dashboard} props.dashboard
+ * @param {?User} props.user
  * @param {LoadState & Refresh} props.loadState
  * @param {object} props.actions `openArea(area)`, `openScreens(filter)`, `openScreen(screenId)`, `openLargestMedia()`, `openAlert(alert)`,
  *     `pairScreen()`, `uploadMedia()` and `showMedia()`.
  */
-export function DashboardScreen({dashboard, loadState, actions}) {
+export function DashboardScreen({dashboard, user, loadState, actions}) {
     const {t} = useTranslation();
 
     const headerActions = (
@@ -88,7 +91,7 @@ export function DashboardScreen({dashboard, loadState, actions}) {
 
     return (
         <Page wide largeTitle title={t('common.appName')} actions={headerActions} loadState={loadState} testID="dashboard">
-            {dashboard && <DashboardContent dashboard={dashboard} actions={actions} />}
+            {dashboard && <DashboardContent dashboard={dashboard} user={user} actions={actions} />}
         </Page>
     );
 }

@@ -36,7 +36,9 @@ export function AccountCard({user, isMailEnabled, onUpdateUser, ...confirmationP
                     {accessText}
                 </Text>
             </ListRow>
-            {isMailEnabled && (user.pendingEmail || !user.isEmailConfirmed) && <EmailConfirmationRow user={user} {...confirmationProps} />}
+            {isMailEnabled && (user.pendingEmail || !user.isEmailConfirmed) && (
+                <EmailConfirmationRow user={user} {...confirmationProps} testID="settings-confirm-email" />
+            )}
         </RowGroup>
     );
 }

@@ -1,4 +1,6 @@
-import {ListRow, RowGroup} from 'app/components';
+import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
+import {faUserMinus} from '@fortawesome/free-solid-svg-icons/faUserMinus';
+import {Icon, ListRow, RowGroup, SectionHeader} from 'app/components';
 import {useOverlays, useWriteAction} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {DeletionSheet} from './DeletionSheet';
@@ -28,16 +30,26 @@ export function DeletionRows({isOwner, onListUsers, onDelete}) {
     });
 
     return (
-        <RowGroup>
-            <ListRow isWrite label={t('deletion.user.title')} onPress={startUserDeletion} testID="settings-delete-user" />
-            {isOwner && (
+        <>
+            <SectionHeader title={t('deletion.section')} />
+            <RowGroup>
                 <ListRow
                     isWrite
-                    label={t('deletion.account.title')}
-                    onPress={() => openSheet('account')}
-                    testID="settings-delete-account"
+                    label={t('deletion.user.title')}
+                    leading={<Icon icon={faUserMinus} />}
+                    onPress={startUserDeletion}
+                    testID="settings-delete-user"
                 />
-            )}
-        </RowGroup>
+                {isOwner && (
+                    <ListRow
+                        isWrite
+                        label={t('deletion.account.title')}
+                        leading={<Icon icon={faTrashCan} />}
+                        onPress={() => openSheet('account')}
+                        testID="settings-delete-account"
+                    />
+                )}
+            </RowGroup>
+        </>
     );
 }

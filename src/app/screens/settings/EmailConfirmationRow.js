@@ -8,7 +8,7 @@ import {useTranslation} from 'app/i18n';
 import {ChangeEmailSheet} from './ChangeEmailSheet';
 
 /** For a user whose address is unconfirmed, or who has a pending one. */
-export function EmailConfirmationRow({user, onChangeEmail, onCancelEmailChange, onResendConfirmation}) {
+export function EmailConfirmationRow({user, onChangeEmail, onCancelEmailChange, onResendConfirmation, testID}) {
     const {t} = useTranslation();
     const {showActionSheet, showOverlay, showToast} = useOverlays();
     const email = user.pendingEmail ?? user.email;
@@ -41,7 +41,7 @@ export function EmailConfirmationRow({user, onChangeEmail, onCancelEmailChange, 
             description={t('profile.email.confirmHint', {email})}
             leading={<Icon icon={faEnvelope} color="warningText" />}
             onPress={chooseAction}
-            testID="settings-confirm-email"
+            testID={testID}
         />
     );
 }

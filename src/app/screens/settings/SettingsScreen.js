@@ -1,5 +1,7 @@
+import {faClockRotateLeft} from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
 import {faRightFromBracket} from '@fortawesome/free-solid-svg-icons/faRightFromBracket';
-import {Button, ListRow, Notice, Page, RowGroup, Text} from 'app/components';
+import {faUsers} from '@fortawesome/free-solid-svg-icons/faUsers';
+import {Button, Icon, ListRow, Notice, Page, RowGroup, Text} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {getErrorMessage, useTranslation} from 'app/i18n';
 import {AboutSection} from 'app/screens/about/AboutSection';
@@ -69,9 +71,21 @@ export function SettingsScreen({
             {account.user && <AccountCard {...account} />}
             <RowGroup>
                 {account.user?.isOwner && (
-                    <ListRow label={t('people.title')} description={t('people.hint')} onPress={onOpenPeople} testID="settings-people" />
+                    <ListRow
+                        label={t('people.title')}
+                        description={t('people.hint')}
+                        leading={<Icon icon={faUsers} />}
+                        onPress={onOpenPeople}
+                        testID="settings-people"
+                    />
                 )}
-                <ListRow label={t('activity.title')} description={t('activity.hint')} onPress={onOpenActivity} testID="settings-activity" />
+                <ListRow
+                    label={t('activity.title')}
+                    description={t('activity.hint')}
+                    leading={<Icon icon={faClockRotateLeft} />}
+                    onPress={onOpenActivity}
+                    testID="settings-activity"
+                />
             </RowGroup>
             <NotificationsSection {...notifications} />
             <SecuritySection {...security} />

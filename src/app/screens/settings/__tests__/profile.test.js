@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {enterText, pressControl, pressControls} from 'app/__tests__/interactions';
 import {buildUser, createInMemoryServer} from '../../../../../dev/inMemoryServer';
-import {renderApp} from '../../../../../dev/testing/renderApp';
+import {renderApp, runAndFlush} from '../../../../../dev/testing/renderApp';
 
 function renderWithMail({user, ...options}) {
     const server = createInMemoryServer({users: [buildUser(user), buildUser({email: 'taken@example.com'})]});
@@ -77,6 +77,36 @@ test('without mail, the address changes at once and nothing that needs mail is o
     expect(screen.getByTestId('settings-account')).toHaveTextContent(/new@example.com/);
     expect(screen.queryByTestId('settings-confirm-email')).toBeNull();
     expect(screen.queryByTestId('settings-alert-mail')).toBeNull();
+});
+
+test('after a change of the address, Sign-in is filled in with the new one', async () => {
+    const {server} = await renderApp({path: 'settings'});
+
+    await pressControl('settings-email');
+    await submitEmail('new@example.com', server.users[0].password);
+    await runAndFlush(server.revokeSessions);
+
+    expect(screen.getByTestId('sign-in-email')).toHaveDisplayValue('new@example.com');
+});
+
+test('the Dashboard shows an unconfirmed address, and corrects a typo in it', async () => {
+    const {server} = await renderWithMail({user: {email: 'ana@exmaple.com', isEmailConfirmed: false}});
+
+    expect(screen.getByTestId('dashboard-confirm-email')).toHaveTextContent(/ana@exmaple.com/);
+    await pressControls('dashboard-confirm-email', 'action-change');
+    await submitEmail('ana@example.com', server.users[0].password);
+
+    expect(server.mails).toEqual([{type: 'emailConfirmation', to: 'ana@example.com'}]);
+});
+
+test.each([
+    ['a confirmed address', () => renderWithMail({})],
+    ['a server without mail', () => renderApp({data: {users: [buildUser({isEmailConfirmed: false})]}})],
+])('the Dashboard asks for no confirmation with %s', async (_name, renderDashboard) => {
+    await renderDashboard();
+
+    expect(screen.getByTestId('dashboard')).toBeOnTheScreen();
+    expect(screen.queryByTestId('dashboard-confirm-email')).toBeNull();
 });
 
 test('alert mail says that it waits for an unconfirmed address', async () => {
