@@ -142,6 +142,10 @@ test("a limited operator reads that a playlist comes from a hidden group, and th
     expect(screen.getByTestId(`group-playlist-${playlist.id}`)).toHaveTextContent(/From another group/);
 
     await screen.unmount();
+    await renderApp({path: 'playlists', data: structuredClone(data)});
+    expect(screen.getByText(/Outside your groups/)).toBeOnTheScreen();
+
+    await screen.unmount();
     await renderApp({path: `media/${otherMedia.id}`, data: structuredClone(data)});
     expect(screen.getByTestId('media-showing')).toHaveTextContent('Not on your screens right now');
 });

@@ -25,9 +25,12 @@ export function ScheduleCaption({schedule}) {
 }
 
 /** "Cluj, Windows + 2 screens". `onlyScreenName` replaces the count. */
-export function useAssignmentText({screenIds, groupIds, onlyScreenName}) {
+export function useAssignmentText({screenIds, groupIds, onlyScreenName, isUsedOnOtherScreens}) {
     const {t} = useTranslation();
     const screenText = screenIds.length > 0 && (onlyScreenName ?? t('common.screenCount', {count: screenIds.length}));
 
-    return [useGroupNames(groupIds), screenText].filter(Boolean).join(' + ') || t('playlists.noScreens');
+    return (
+        [useGroupNames(groupIds), screenText].filter(Boolean).join(' + ') ||
+        t(isUsedOnOtherScreens ? 'groups.otherAssignment' : 'playlists.noScreens')
+    );
 }

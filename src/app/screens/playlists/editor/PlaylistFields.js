@@ -73,7 +73,8 @@ export function PlaylistFields({draft, playlistId, isNew, isCreating, permission
     const scheduleText = useScheduleText(draft.schedule);
     const inactiveReason = useInactiveReason(draft.schedule);
     const onlyScreen = useRecord('screens', draft.screenIds.length === 1 ? draft.screenIds[0] : undefined);
-    const assignmentText = useAssignmentText({...draft, onlyScreenName: onlyScreen?.name});
+    const isUsedOnOtherScreens = useRecord('playlists', playlistId)?.isUsedOnOtherScreens;
+    const assignmentText = useAssignmentText({...draft, onlyScreenName: onlyScreen?.name, isUsedOnOtherScreens});
     const editedName = isCreating ? undefined : draft.changes.name;
     const isNameUsed = useDerivedValue(
         'playlists',

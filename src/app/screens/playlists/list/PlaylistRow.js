@@ -11,7 +11,11 @@ import {PlaylistThumbnail} from 'app/screens/playlists/PlaylistThumbnail';
 export function PlaylistRow({playlistId, isSelected, onOpen, onOpenMenu}) {
     const {t} = useTranslation();
     const playlist = useRecord('playlists', playlistId);
-    const assignmentText = useAssignmentText({screenIds: usePlaylistScreenIds(playlistId), groupIds: playlist?.groupIds ?? []});
+    const assignmentText = useAssignmentText({
+        screenIds: usePlaylistScreenIds(playlistId),
+        groupIds: playlist?.groupIds ?? [],
+        isUsedOnOtherScreens: playlist?.isUsedOnOtherScreens,
+    });
     const thumbnailSize = useIsCompactLayout() ? 'small' : 'medium';
 
     return (
