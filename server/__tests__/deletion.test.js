@@ -172,6 +172,12 @@ test('the pages say what goes, name each refusal, and delete', async () => {
     assert.deepEqual(await listTablesContaining(owner.accountId), []);
 });
 
+test('the privacy page links to the deletion page, for someone without the app', async () => {
+    const html = await (await fetch(`${server.url}/privacy?lang=hu`)).text();
+
+    assert.match(html, /<a href="[^"]*delete-user\?lang[^"]*hu">Az adataid törlése</);
+});
+
 test('the admin commands delete only after a confirmation', async () => {
     const owner = await server.createOperator();
     const viewer = await server.addUser(owner, 'viewer');

@@ -6,6 +6,7 @@ export const createMessages = ({sessionDays, alertDays, fileDays, activityMonths
             'What Vitrina keeps on this server, and why. Whoever runs this server is responsible for that data. Vitrina has no advertising, analytics or tracking, and its pages set no cookies.',
         policyLabel: "The administrator's privacy policy",
         supportLabel: 'Support',
+        deletionLabel: 'Delete your data',
         sections: [
             {
                 heading: 'What is kept',
@@ -37,8 +38,8 @@ export const createMessages = ({sessionDays, alertDays, fileDays, activityMonths
             {
                 heading: 'Changing and deleting',
                 paragraphs: [
-                    'In Settings you can change your name, email address and password, and delete your user. An owner can delete the whole account, with its files and reports.',
-                    'After a deletion, only nameless hashes of sign-in tokens remain. They tell each signed-in phone and each screen to erase its copy when it next connects.',
+                    'In Settings you can change your name, email address and password, and delete your user; what you added stays with the account. An owner can delete the whole account, with its files and reports.',
+                    'Of a deleted account, only nameless hashes of sign-in tokens remain. They tell each signed-in phone and each screen to erase its copy when it next connects.',
                     "The administrator's backups, and the logs of their network, follow the administrator's own rules. Ask them about those, or for a copy of your data.",
                 ],
             },
@@ -50,6 +51,7 @@ export const createMessages = ({sessionDays, alertDays, fileDays, activityMonths
             'Ce păstrează Vitrina pe acest server și de ce. De aceste date răspunde cel care administrează serverul. Vitrina nu are reclame, analiză de trafic sau urmărire, iar paginile sale nu folosesc cookie-uri.',
         policyLabel: 'Politica de confidențialitate a administratorului',
         supportLabel: 'Asistență',
+        deletionLabel: 'Șterge-ți datele',
         sections: [
             {
                 heading: 'Ce se păstrează',
@@ -81,8 +83,8 @@ export const createMessages = ({sessionDays, alertDays, fileDays, activityMonths
             {
                 heading: 'Modificare și ștergere',
                 paragraphs: [
-                    'În Setări îți poți schimba numele, adresa de e-mail și parola și îți poți șterge utilizatorul. Un proprietar poate șterge întregul cont, cu fișierele și rapoartele lui.',
-                    'După ștergere rămân doar hash-uri fără nume ale tokenurilor de conectare. Ele anunță fiecare telefon conectat și fiecare ecran să își șteargă copia la următoarea conectare.',
+                    'În Setări îți poți schimba numele, adresa de e-mail și parola și îți poți șterge utilizatorul; ce ai adăugat rămâne în cont. Un proprietar poate șterge întregul cont, cu fișierele și rapoartele lui.',
+                    'Dintr-un cont șters rămân doar hash-uri fără nume ale tokenurilor de conectare. Ele anunță fiecare telefon conectat și fiecare ecran să își șteargă copia la următoarea conectare.',
                     'Copiile de rezervă ale administratorului și jurnalele rețelei sale urmează regulile lui. Întreabă-l despre ele sau cere-i o copie a datelor tale.',
                 ],
             },
@@ -94,6 +96,7 @@ export const createMessages = ({sessionDays, alertDays, fileDays, activityMonths
             'Mit tárol a Vitrina ezen a szerveren, és miért. Az adatokért a szerver üzemeltetője felel. A Vitrinában nincs hirdetés, analitika vagy követés, és az oldalai nem használnak sütiket.',
         policyLabel: 'Az üzemeltető adatvédelmi tájékoztatója',
         supportLabel: 'Segítség',
+        deletionLabel: 'Az adataid törlése',
         sections: [
             {
                 heading: 'Mit tárol',
@@ -125,8 +128,8 @@ export const createMessages = ({sessionDays, alertDays, fileDays, activityMonths
             {
                 heading: 'Módosítás és törlés',
                 paragraphs: [
-                    'A Beállításokban módosíthatod a nevedet, e-mail-címedet és jelszavadat, és törölheted a felhasználódat. A tulajdonos az egész fiókot törölheti, a fájlokkal és a jelentésekkel együtt.',
-                    'Törlés után csak a bejelentkezési tokenek névtelen lenyomata marad meg. Ebből tudja meg minden bejelentkezett telefon és minden kijelző a következő csatlakozáskor, hogy törölnie kell a másolatát.',
+                    'A Beállításokban módosíthatod a nevedet, e-mail-címedet és jelszavadat, és törölheted a felhasználódat; amit hozzáadtál, a fiókban marad. A tulajdonos az egész fiókot törölheti, a fájlokkal és a jelentésekkel együtt.',
+                    'A törölt fiókból csak a bejelentkezési tokenek névtelen lenyomata marad meg. Ebből tudja meg minden bejelentkezett telefon és minden kijelző a következő csatlakozáskor, hogy törölnie kell a másolatát.',
                     'Az üzemeltető biztonsági mentéseire és hálózati naplóira az ő szabályai érvényesek. Ezekről tőle érdeklődhetsz, és tőle kérhetsz másolatot az adataidról.',
                 ],
             },

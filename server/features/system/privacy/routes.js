@@ -19,10 +19,11 @@ export async function registerPrivacyPage(app, {privacyUrl, supportUrl}) {
 
     app.get('/privacy', PAGE_ROUTE_OPTIONS, (_request, reply) =>
         sendPage(reply, 200, (locale) => {
-            const {policyLabel, supportLabel, ...page} = MESSAGES[locale];
+            const {policyLabel, supportLabel, deletionLabel, ...page} = MESSAGES[locale];
             const links = [
                 {label: policyLabel, url: privacyUrl},
                 {label: supportLabel, url: supportUrl},
+                {label: deletionLabel, url: `/delete-user?lang=${locale}`},
             ];
 
             return {...page, isDocument: true, links: links.filter(({url}) => url)};
