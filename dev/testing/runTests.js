@@ -15,9 +15,8 @@ const LEVELS = [...JEST_LEVELS, ...NODE_LEVELS];
 
 const JEST_TIMEOUT_MS = 30 * 60_000;
 const FILE_TIMEOUT_MS = 10 * 60_000;
-const JEST_WORKER_COUNT = Math.min(availableParallelism(), 4);
-// A file holds up to 30 database connections, or 50 with two servers, and PostgreSQL allows 100 by default.
-const FILE_CONCURRENCY = 2;
+// A test file holds about 10 database connections for each of its servers, and PostgreSQL allows 100 by default.
+const PROCESS_COUNT = Math.min(availableParallelism(), 4);
 
 const totals = {passed: 0, failed: 0, skipped: 0};
 const failedStepNames = [];
@@ -56,12 +55,13 @@ async function runBuild(stepName, build) {
     }
 }
 
-async function runNodeLevel(level) {
-    const filePaths = await glob(`${level}/**/*.test.js`, {cwd: PROJECT_DIRECTORY, ignore: '**/node_modules/**'});
+async function runNodeLevels(levels) {
+    const patterns = levels.map((level) => `${level}/**/*.test.js`);
+    const filePaths = await glob(patterns, {cwd: PROJECT_DIRECTORY, ignore: '**/node_modules/**'});
     const runFile = async (filePath) => recordResult(filePath, await runNodeTestFile(filePath, {timeoutMs: FILE_TIMEOUT_MS}));
 
-    if (level !== 'e2e' || (await runBuild('preview build', buildPreview))) {
-        await pMap(filePaths.sort(), runFile, {concurrency: FILE_CONCURRENCY});
+    if (!levels.includes('e2e') || (await runBuild('preview build', buildPreview))) {
+        await pMap(filePaths.sort(), runFile, {concurrency: PROCESS_COUNT});
     }
 }
 
@@ -71,11 +71,11 @@ async function runLevels(levels) {
 
     if (jestLevels.length > 0) {
         console.log('Running Jest');
-        recordResult(jestLevels.join(', '), await runJest(jestLevels, {workerCount: JEST_WORKER_COUNT, timeoutMs: JEST_TIMEOUT_MS}));
+        recordResult(jestLevels.join(', '), await runJest(jestLevels, {workerCount: PROCESS_COUNT, timeoutMs: JEST_TIMEOUT_MS}));
     }
 
     if (nodeLevels.length > 0 && (await runBuild('player build', buildPlayer))) {
-        await pMap(nodeLevels, runNodeLevel, {concurrency: 1});
+        await runNodeLevels(nodeLevels);
     }
 
     console.log(['', ...failedStepNames.map((stepName) => `FAIL ${stepName}`), formatCounts(totals)].join('\n'));

@@ -8,8 +8,8 @@ const listWrittenPages = (writeEntries) => writeEntries.mock.calls.flat(2).filte
 
 test("one screen's change rewrites one cache page", async () => {
     const otherScreens = Array.from({length: 500}, (_, index) => buildScreen({name: `Till ${index}`}));
-    const {services, updateLobby} = await renderAtPath('screens', {otherScreens});
-    const {writeEntries} = services.adapters.keyValueStore;
+    const {device, updateLobby} = await renderAtPath('screens', {otherScreens});
+    const {writeEntries} = device.keyValueStore;
 
     await advanceTime(5_000);
     expect(listWrittenPages(writeEntries).length).toBeGreaterThan(1);
