@@ -154,7 +154,7 @@ test('a text file, an empty file and half a photo each end in a reason, and use 
         createFile('half.png', bytes.subarray(0, bytes.length / 2)),
     ]);
     await waitForStatus(app, 'damaged or incomplete');
-    await app.getByText("This isn't a supported photo or video.").nth(1).waitFor();
+    await app.getByText("This isn't a supported photo, video or document.").nth(1).waitFor();
 
     assert.equal(await readUsedBytes(operator), 0);
 });
