@@ -31,7 +31,7 @@ const playSchema = z.object({
     // True for a further part of a play that was reported while in progress. It adds its duration and no play.
     isContinuation: z.boolean().optional(),
     // That of the config item. Without it, the play belongs to the file that was current at `startedAt`.
-    fileRevision: z.int().min(0).optional(),
+    fileRevision: z.int32().min(0).optional(),
 });
 
 export const playBatchSchema = z.object({
