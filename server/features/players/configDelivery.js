@@ -1,6 +1,6 @@
 import {PLAYER_SETTING_NAMES} from '@vitrina/contract';
 import {formatScreenFieldsSql} from '../screens/screenConfigs.js';
-import {loadConfigBuilder} from './playerConfigs.js';
+import {readSharedConfigs} from './playerConfigs.js';
 import {createSerialTask} from './serialTask.js';
 
 const RETRY_INTERVAL_MS = 500;
@@ -18,8 +18,12 @@ export function createConfigDelivery(context, {registry, presence}) {
     const {clock, database, logger, scheduler} = context;
     const staleConnections = new Set();
 
+    async function queryRowsOfTokens(statement, connections) {
+        return connections.length > 0 ? database.queryRows(statement, [connections.map(({tokenHash}) => tokenHash)]) : [];
+    }
+
     async function queryRowsByTokenHash(statement, connections) {
-        const rows = connections.length > 0 ? await database.queryRows(statement, [connections.map(({tokenHash}) => tokenHash)]) : [];
+        const rows = await queryRowsOfTokens(statement, connections);
 
         return new Map(rows.map(({tokenHash, ...row}) => [tokenHash, row]));
     }
@@ -67,25 +71,48 @@ export function createConfigDelivery(context, {registry, presence}) {
         await refuseConnections(refusedConnections);
     }
 
-    async function refreshConfigs(connections) {
-        const screensByTokenHash = await queryRowsByTokenHash(
-            `SELECT "tokenHash", "cloneCode", name, config_version AS "configVersion", locale, ${formatScreenFieldsSql(PLAYER_SETTING_NAMES)}
-             FROM ${KNOWN_TOKENS} JOIN screens ON id = screen_id`,
+    /** Screens with equal settings and content share one row, and so one `sharedFields` object. */
+    async function readScreensByTokenHash(connections) {
+        const batches = await queryRowsOfTokens(
+            `SELECT locale, ${formatScreenFieldsSql(PLAYER_SETTING_NAMES)},
+                    json_agg(json_build_array("tokenHash", "cloneCode", name, config_version)) AS screens
+             FROM ${KNOWN_TOKENS} JOIN screens ON id = screen_id
+             GROUP BY locale, settings, playlist_id, additional_playlist_ids, content_override, group_ids, group_playlist_ids`,
             connections,
         );
+
+        return new Map(
+            batches.flatMap(({screens, ...sharedFields}) =>
+                screens.map(([tokenHash, cloneCode, name, configVersion]) => [tokenHash, {cloneCode, name, configVersion, sharedFields}]),
+            ),
+        );
+    }
+
+    async function refreshConfigs(connections) {
+        const screensByTokenHash = await readScreensByTokenHash(connections);
         const getScreen = ({tokenHash}) => screensByTokenHash.get(tokenHash);
         // A clone has been paired, or a player has become a clone.
         const hasChangedRole = (connection) => getScreen(connection) && getScreen(connection).cloneCode !== connection.cloneCode;
         const outdatedConnections = connections.filter(
             (connection) => getScreen(connection)?.configVersion > connection.sentConfigVersion && !hasChangedRole(connection),
         );
-        const buildConfig = await loadConfigBuilder(context, outdatedConnections.map(getScreen));
+        const sharedConfigs = await readSharedConfigs(context, [
+            ...new Set(outdatedConnections.map((connection) => getScreen(connection).sharedFields)),
+        ]);
 
         for (const connection of outdatedConnections.filter((other) => registry.connections.has(other))) {
             const now = clock.now();
             const isFirstConfig = connection.sentConfigVersion === 0;
+            const {name, configVersion, cloneCode, sharedFields} = getScreen(connection);
 
-            connection.sendConfig({...buildConfig(getScreen(connection), now), cloneCode: connection.cloneCode ?? undefined});
+            connection.sendConfig({
+                type: 'config',
+                serverTime: now.toISOString(),
+                name,
+                configVersion,
+                cloneCode: cloneCode ?? undefined,
+                ...sharedConfigs.get(sharedFields),
+            });
 
             if (isFirstConfig) {
                 connection.acknowledgeHeartbeats(now);

@@ -41,8 +41,8 @@ async function readOverrideItemsById({database, files}, mediaIds) {
     return new Map(rows.map((row) => [row.id, formatItem(row)]));
 }
 
-/** Reads the playlists and override items of `screens`, each once. Resolves to a function that returns the config message of one of them. */
-export async function loadConfigBuilder(context, screens) {
+/** Reads the playlists and override items of `screens`, each once. Resolves to a Map from each of `screens` to its config's settings and content. */
+export async function readSharedConfigs(context, screens) {
     const readById = (readRecords, ids) => (ids.length > 0 ? readRecords(context, [...new Set(ids)]) : new Map());
     const playlistsById = await readById(readPlaylistsById, screens.flatMap(listConfigPlaylistIds));
     const itemsById = await readById(
@@ -50,9 +50,7 @@ export async function loadConfigBuilder(context, screens) {
         screens.flatMap(({contentOverride}) => listOverrideMediaIds(contentOverride)),
     );
 
-    return ({groupIds, groupPlaylistIds, ...screen}, now) => ({
-        type: 'config',
-        serverTime: now.toISOString(),
+    const buildConfig = ({groupIds, groupPlaylistIds, ...screen}) => ({
         ...screen,
         additionalPlaylistIds: [...new Set([...screen.additionalPlaylistIds, ...groupPlaylistIds])],
         // A playlist is missing when it was deleted after the screen was read. A newer config then follows.
@@ -60,4 +58,6 @@ export async function loadConfigBuilder(context, screens) {
         overrideItem: itemsById.get(screen.contentOverride?.mediaId) ?? null,
         overrideItems: screen.contentOverride?.mediaIds?.flatMap((id) => itemsById.get(id) ?? []),
     });
+
+    return new Map(screens.map((screen) => [screen, buildConfig(screen)]));
 }
