@@ -19,7 +19,7 @@ test('the largest batch counts once, however often it arrives on the socket and 
         startedAt,
         durationMs: MS_PER_DAY,
         isContinuation: false,
-        fileRevision: 2 ** 32,
+        fileRevision: 2 ** 31 - 1,
     };
     const batch = {
         batchId: Array(4)
