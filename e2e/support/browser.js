@@ -1,6 +1,8 @@
+import {setTimeout as delay} from 'node:timers/promises';
 import {chromium} from 'playwright-core';
 import {findChromium} from '../../server/features/webPages/rendering/findChromium.js';
 
+const CLOSE_TIMEOUT_MS = 10_000;
 const CHROMIUM_ARGUMENTS = [
     '--disable-background-networking',
     // No page under test can reach another machine.
@@ -12,4 +14,9 @@ const CHROMIUM_ARGUMENTS = [
 
 export function launchBrowser(extraArguments = []) {
     return chromium.launch({executablePath: findChromium(process.env.CHROMIUM_PATH), args: [...CHROMIUM_ARGUMENTS, ...extraArguments]});
+}
+
+/** Chromium may never confirm the closing of a context in which a page is reloading. Such a context ends with its browser. */
+export function closeContext(context) {
+    return Promise.race([context.close(), delay(CLOSE_TIMEOUT_MS, undefined, {ref: false})]);
 }

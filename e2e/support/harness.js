@@ -7,7 +7,7 @@ import {TEST_LOGINS} from '../../dev/testLogins.js';
 import {createSignedInClient} from '../../server/testing/apiClient.js';
 import {startTestServer} from '../../server/testing/testServer.js';
 import {launchApp} from './appDriver.js';
-import {launchBrowser} from './browser.js';
+import {closeContext, launchBrowser} from './browser.js';
 import {checkScreen} from './pageChecks.js';
 import {collectPageErrors} from './pageErrors.js';
 
@@ -51,7 +51,7 @@ export async function startHarness({mode, environment, chromiumArguments, timeou
             timezoneId: 'Europe/Bucharest',
             ...contextOptions,
         });
-        const device = {...collectPageErrors(context), context, page: await context.newPage(), close: () => context.close()};
+        const device = {...collectPageErrors(context), context, page: await context.newPage(), close: () => closeContext(context)};
 
         context.setDefaultTimeout(timeoutMs);
         devices.add(device);
