@@ -1,6 +1,7 @@
 import which from 'which';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first, because the full browser builds a window and its toolbar for each browser context.
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns the path of the executable that `configuredPath` names or, without one, of the first Chromium on PATH. */
 export function findChromium(configuredPath) {
