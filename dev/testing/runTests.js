@@ -27,9 +27,10 @@ function formatCounts({passed, failed, skipped}) {
 
 function recordResult(stepName, result) {
     const hasFailed = result.failed > 0 || (result.skipped > 0 && process.env.CI === 'true');
+    const testCount = result.passed + result.failed + result.skipped;
 
     Object.keys(totals).forEach((countName) => (totals[countName] += result[countName]));
-    console.log(`${hasFailed ? 'FAIL' : 'ok  '} ${stepName} (${result.passed}/${result.passed + result.failed + result.skipped})`);
+    console.log(`${hasFailed ? 'FAIL' : 'ok  '} ${stepName} (${result.passed}/${testCount}, ${Math.round(result.durationMs / 1_000)} s)`);
 
     if (result.failed + result.skipped > 0) {
         console.log(`\n${result.output}`);
@@ -42,6 +43,8 @@ function recordResult(stepName, result) {
 
 /** Resolves to whether `build` succeeded. A failed build counts as one failed test. */
 async function runBuild(stepName, build) {
+    const startMs = performance.now();
+
     console.log(`Running the ${stepName}`);
 
     try {
@@ -49,9 +52,16 @@ async function runBuild(stepName, build) {
 
         return true;
     } catch (error) {
-        recordResult(stepName, {passed: 0, failed: 1, skipped: 0, output: error.message});
+        recordResult(stepName, {passed: 0, failed: 1, skipped: 0, output: error.message, durationMs: performance.now() - startMs});
 
         return false;
+    }
+}
+
+async function runJestLevels(levels) {
+    if (levels.length > 0) {
+        console.log('Running Jest');
+        recordResult(levels.join(', '), await runJest(levels, {workerCount: PROCESS_COUNT, timeoutMs: JEST_TIMEOUT_MS}));
     }
 }
 
@@ -59,24 +69,18 @@ async function runNodeLevels(levels) {
     const patterns = levels.map((level) => `${level}/**/*.test.js`);
     const filePaths = await glob(patterns, {cwd: PROJECT_DIRECTORY, ignore: '**/node_modules/**'});
     const runFile = async (filePath) => recordResult(filePath, await runNodeTestFile(filePath, {timeoutMs: FILE_TIMEOUT_MS}));
+    const isPlayerBuilt = levels.length > 0 && (await runBuild('player build', buildPlayer));
 
-    if (!levels.includes('e2e') || (await runBuild('preview build', buildPreview))) {
+    if (isPlayerBuilt && (!levels.includes('e2e') || (await runBuild('preview build', buildPreview)))) {
         await pMap(filePaths.sort(), runFile, {concurrency: PROCESS_COUNT});
     }
 }
 
 async function runLevels(levels) {
-    const jestLevels = JEST_LEVELS.filter((level) => levels.includes(level));
-    const nodeLevels = NODE_LEVELS.filter((level) => levels.includes(level));
+    const selectLevels = (availableLevels) => availableLevels.filter((level) => levels.includes(level));
 
-    if (jestLevels.length > 0) {
-        console.log('Running Jest');
-        recordResult(jestLevels.join(', '), await runJest(jestLevels, {workerCount: PROCESS_COUNT, timeoutMs: JEST_TIMEOUT_MS}));
-    }
-
-    if (nodeLevels.length > 0 && (await runBuild('player build', buildPlayer))) {
-        await runNodeLevels(nodeLevels);
-    }
+    // Jest needs no database connection, and uses the processor while the other tests wait for timers and playback.
+    await Promise.all([runJestLevels(selectLevels(JEST_LEVELS)), runNodeLevels(selectLevels(NODE_LEVELS))]);
 
     console.log(['', ...failedStepNames.map((stepName) => `FAIL ${stepName}`), formatCounts(totals)].join('\n'));
     process.exitCode = failedStepNames.length > 0 ? 1 : 0;

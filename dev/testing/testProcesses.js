@@ -7,7 +7,7 @@ import {PROJECT_DIRECTORY} from '../paths.js';
 
 const NO_COUNTS = {passed: 0, failed: 0, skipped: 0};
 
-/** @typedef {{passed: number, failed: number, skipped: number, output: string}} TestResult */
+/** @typedef {{passed: number, failed: number, skipped: number, output: string, durationMs: number}} TestResult */
 
 function killProcessGroup(processId) {
     try {
@@ -44,12 +44,13 @@ async function runNode(nodeArguments, timeoutMs) {
 /** A process that crashes, hangs or runs no test counts as at least one failure. */
 function runTestProcess({createArguments, readCounts, timeoutMs}) {
     return runWithTemporaryPath('report.json', async (reportPath) => {
+        const startMs = performance.now();
         const {exitCode, output} = await runNode(createArguments(reportPath), timeoutMs);
         const report = await readFile(reportPath, 'utf8').catch(() => '');
         const {passed, failed, skipped} = report ? readCounts(JSON.parse(report)) : NO_COUNTS;
         const isComplete = exitCode === 0 && passed + skipped > 0;
 
-        return {passed, failed: isComplete ? failed : Math.max(failed, 1), skipped, output};
+        return {passed, failed: isComplete ? failed : Math.max(failed, 1), skipped, output, durationMs: performance.now() - startMs};
     });
 }
 
