@@ -13,6 +13,7 @@ import {runCommand} from '../../platform/commands/runCommand.js';
 import {idempotencyHeadersSchema} from '../../platform/http/schemas.js';
 import {readEntryPage} from './entryQueries.js';
 import {listAuthors} from './recordNames.js';
+import {findLostMediaIds} from './revert/lostFiles.js';
 import {revertEntry} from './revert/revertEntry.js';
 
 export function registerActivityRoutes(app, context) {
@@ -49,7 +50,9 @@ export function registerActivityRoutes(app, context) {
         async (request) => {
             // revertEntry recognizes a repeated command itself, because it must return the first one's result.
             const options = createCommandOptions(request, {isIdempotent: false});
-            const {skippedNames, ...counts} = await runCommand(context, options, (command) => revertEntry(command, request.params.id));
+            const {id} = request.params;
+            const lostMediaIds = await findLostMediaIds(context, request.session.accountId, id);
+            const {skippedNames, ...counts} = await runCommand(context, options, (command) => revertEntry(command, id, lostMediaIds));
 
             return {...counts, ...(request.query.names && {skippedNames})};
         },

@@ -7,15 +7,13 @@ import {TYPE_MODULES} from './types/index.js';
 
 const UNRENDERED_PAGE_COLUMNS = {display_mode: null, linked_type: null, page_keys: null, duration_sec: null, size_bytes: 0};
 
-/** Removes and resolves to the row of `retained_media` that matches `condition`, unless it has expired or the store has lost its file. */
-async function takeRetainedMedia({transaction, accountId, now, context}, condition, value) {
-    const retained = await transaction.queryRow(
+/** Removes and resolves to the row of `retained_media` that matches `condition`, unless it has expired. */
+function takeRetainedMedia({transaction, accountId, now}, condition, value) {
+    return transaction.queryRow(
         `DELETE FROM retained_media WHERE account_id = $1 AND expires_at > $2 AND ${condition}
          RETURNING original_key AS key, size_bytes AS "sizeBytes", media_row AS "formerRow"`,
         [accountId, now, value],
     );
-
-    return retained?.key && !(await context.mediaStore.readMetadata(retained.key)) ? undefined : retained;
 }
 
 /** Queues the conversion of a retained original, as its item last showed it. Resolves to the columns to store. */

@@ -1,4 +1,3 @@
-import {buffer as readBuffer} from 'node:stream/consumers';
 import {MS_PER_DAY} from '@vitrina/contract';
 import {encodeJpegCopies, THUMBNAIL_SIZE} from '../media/conversion/images/imageRendering.js';
 
@@ -8,12 +7,12 @@ const SMALL_PICTURE_SIZE = 168;
 // A deletion can be undone for 7 days.
 const DELETED_PICTURE_RETENTION_MS = 7 * MS_PER_DAY;
 
-/** Resolves to no picture for a lost or damaged thumbnail, since replacing the file is the remedy for that. */
-async function copyThumbnail({mediaStore, logger}, key) {
+/** Resolves to no picture for a damaged thumbnail, since replacing the file is the remedy for that. */
+async function copyThumbnail({logger}, mediaId, thumbnail) {
     try {
-        return key ? await encodeJpegCopies(await readBuffer(mediaStore.readStream(key)), [THUMBNAIL_SIZE, SMALL_PICTURE_SIZE]) : [];
+        return thumbnail ? await encodeJpegCopies(thumbnail, [THUMBNAIL_SIZE, SMALL_PICTURE_SIZE]) : [];
     } catch (error) {
-        logger.warn({err: error}, `Could not copy the thumbnail ${key}`);
+        logger.warn({err: error, mediaId}, 'Could not copy the replaced thumbnail');
 
         return [];
     }
@@ -22,7 +21,7 @@ async function copyThumbnail({mediaStore, logger}, key) {
 /** Stores each version that `command` has replaced, with its picture. */
 export async function storeReplacedVersions({transaction, accountId, context, now, listChanges}) {
     for (const {ids, before, after} of listChanges('fileVersions')) {
-        const [picture, smallPicture] = await copyThumbnail(context, before.thumbnailKey);
+        const [picture, smallPicture] = await copyThumbnail(context, ids[0], before.thumbnail);
 
         await transaction.query(
             `INSERT INTO replaced_versions (media_id, file_revision, next_file_revision, account_id, replaced_at, picture, small_picture)

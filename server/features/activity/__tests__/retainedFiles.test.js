@@ -27,6 +27,14 @@ after(() => server.stop());
 const deleteItem = (client, {id}) => sendLoggedWrite(client, ['delete', `/media/${id}?force=true`]);
 const readUsedBytes = async (client) => (await client.get('/me')).storageUsedBytes;
 
+async function replaceItem(client, {id}) {
+    const entryId = await sendLoggedWrite(client, ['put', `/media/${id}/file`, createUploadForm(await createTestImage({width: 320}))]);
+
+    await waitUntilProcessed(client, {id});
+
+    return entryId;
+}
+
 async function listRetainedKeys({accountId}) {
     const rows = await database.queryRows('SELECT original_key AS key FROM retained_media WHERE account_id = $1', [accountId]);
 
@@ -108,13 +116,6 @@ test('a deleted file returns with its crop, which can then be reverted too', asy
 
 test('a restored file is never playable without its edits', VIDEO_TEST_OPTIONS, async () => {
     const ana = await server.createOperator();
-    const replaceItem = async (client, {id}) => {
-        const entryId = await sendLoggedWrite(client, ['put', `/media/${id}/file`, createUploadForm(await createTestImage({width: 320}))]);
-
-        await waitUntilProcessed(client, {id});
-
-        return entryId;
-    };
     const crop = {x: 0, y: 0, width: 0.5, height: 1};
     const readVersion = async ({id}) => (await database.queryRow('SELECT version FROM media WHERE id = $1', [id])).version;
 
@@ -156,12 +157,42 @@ test("keeps the newest files up to the quota's size, and restores none of an ent
     assert.equal((await readEntry(ana, id)).isRevertible, true);
 });
 
-test('skips a file that the store has lost', async () => {
+test('skips a deleted or replaced file while the store lacks it', async () => {
     const ana = await server.createOperator();
-    const id = await deleteItem(ana, await uploadTestImage(ana));
+    const {mediaStore} = server.context;
+    const bytes = await createTestImage();
+    const [deletedItem, replacedItem] = [await uploadTestFile(ana, bytes), await uploadTestFile(ana, bytes)];
+    const ids = [await deleteItem(ana, deletedItem), await replaceItem(ana, replacedItem)];
+    const keys = await listRetainedKeys(ana);
+    const revertEntries = () => Promise.all(ids.map((id) => revertEntry(ana, id)));
 
-    await server.context.mediaStore.deleteFiles(await listRetainedKeys(ana));
-    assert.deepEqual(await revertEntry(ana, id), [0, 1]);
+    await mediaStore.deleteFiles(keys);
+    assert.deepEqual(await revertEntries(), Array(2).fill([0, 1]));
+
+    await Promise.all(keys.map((key) => mediaStore.writeStream(key, [bytes])));
+    assert.deepEqual(await revertEntries(), Array(2).fill([1, 0]));
+    await Promise.all([deletedItem, replacedItem].map((item) => waitUntilProcessed(ana, item)));
+});
+
+test("a replacement and a revert do not hold the account's lock while they wait for the store", async (context) => {
+    const ana = await server.createOperator();
+    const {mediaStore} = server.context;
+    const {readMetadata, readStream} = mediaStore;
+    const image = await uploadTestImage(ana);
+    const statuses = [];
+    const writeToAccount = async () => statuses.push((await ana.request('POST', '/folders', {name: 'Menus'})).status);
+
+    context.mock.method(mediaStore, 'readMetadata', (key) => writeToAccount().then(() => readMetadata(key)));
+    context.mock.method(mediaStore, 'readStream', async function* (key) {
+        await writeToAccount();
+        yield* readStream(key);
+    });
+
+    await replaceItem(ana, image);
+    assert.deepEqual(statuses.splice(0), [201, 201]);
+    assert.deepEqual(await revertEntry(ana, await deleteItem(ana, image)), [1, 0]);
+    assert.deepEqual(statuses, [201]);
+    await waitUntilProcessed(ana, image);
 });
 
 test('a retained file is deleted with its account, or after 7 days', async () => {

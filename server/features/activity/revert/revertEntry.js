@@ -124,8 +124,8 @@ async function listSkippedNames({transaction, actor}, changes, restoredIds) {
     return [...(await readNames(transaction, actor, skippedIds.slice(0, LISTED_TARGET_COUNT))).values()];
 }
 
-/** Resolves to `{revertedCount, skippedCount, skippedNames}`, which cover the targets that the actor sees. */
-export async function revertEntry(command, id) {
+/** Resolves to `{revertedCount, skippedCount, skippedNames}`, which cover the targets that the actor sees. Skips `lostMediaIds`. */
+export async function revertEntry(command, id, lostMediaIds) {
     const entry = await readEntry(command, id);
 
     if (!isActionRevertible(entry.action)) {
@@ -140,7 +140,7 @@ export async function revertEntry(command, id) {
     }
 
     const formerlyRestoredIds = new Set(entry.restoredIds);
-    const pendingChanges = filterTargets(entry.changes, (targetId) => !formerlyRestoredIds.has(targetId));
+    const pendingChanges = filterTargets(entry.changes, (targetId) => !formerlyRestoredIds.has(targetId) && !lostMediaIds.has(targetId));
     const restoredIds = await restoreChanges(command, selectUntouchedChanges(pendingChanges, await listLaterChanges(command, entry)));
     const result = {
         revertedCount: restoredIds.length,

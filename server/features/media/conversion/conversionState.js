@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import path from 'node:path';
+import {buffer as readBuffer} from 'node:stream/consumers';
 import {createSystemActor} from '../../../platform/commands/actors.js';
 import {runCommand} from '../../../platform/commands/runCommand.js';
 import {enqueueJob} from '../../../platform/jobs/enqueueJob.js';
@@ -91,13 +92,22 @@ export function storeConversionProgress(context, conversion, ratio) {
     return updateConversion(context, conversion, () => ({conversion_progress: ratio}));
 }
 
+const isReplacingFile = (row) => hasPendingOriginal(row) && row.pending_file_revision !== row.file_revision;
+
+/** Resolves to null for a lost thumbnail, since replacing the file is the remedy for that. */
+async function readReplacedThumbnail({mediaStore}, row) {
+    const key = isReplacingFile(row) && row.keys_by_kind?.thumbnail;
+
+    return key && (await mediaStore.readMetadata(key)) ? readBuffer(mediaStore.readStream(key)) : null;
+}
+
 /** Returns the `file_revision` of the pending original, and records the replacement for the reports. */
-function adoptFileRevision(command, row) {
-    if (row.pending_file_revision !== row.file_revision) {
+function adoptFileRevision(command, row, replacedThumbnail) {
+    if (isReplacingFile(row)) {
         command.recordChange({
             resource: 'fileVersions',
             ids: [row.id],
-            before: {fileRevision: row.file_revision, thumbnailKey: row.keys_by_kind?.thumbnail},
+            before: {fileRevision: row.file_revision, thumbnail: replacedThumbnail},
             after: {fileRevision: row.pending_file_revision},
         });
     }
@@ -105,11 +115,14 @@ function adoptFileRevision(command, row) {
     return row.pending_file_revision;
 }
 
-export function completeConversion(
+export async function completeConversion(
     context,
     conversion,
     {renditions, width, height, durationSec = null, pageKeys = null, backdropColor = null, unedited = null},
 ) {
+    // Read before the transaction, so that a stalled store does not hold the account's lock.
+    const replacedThumbnail = await readReplacedThumbnail(context, conversion);
+
     return endConversion(context, conversion, async (command, row) => ({
         status: 'ready',
         ...(await applyPendingEdits(command, row)),
@@ -124,7 +137,7 @@ export function completeConversion(
             ...(row.update_pending && {focal_point: null}),
             [row.page_url ? 'linked_type' : 'type']: getOriginalType(row.source_key),
             size_bytes: row.pending_size_bytes,
-            file_revision: adoptFileRevision(command, row),
+            file_revision: adoptFileRevision(command, row, replacedThumbnail),
             edit_revision: row.revision + 1,
             uploaded_at: row.update_pending && !row.page_url ? command.now : row.uploaded_at,
             ...(row.pending_restoration && {
