@@ -75,6 +75,11 @@ export function parseConfig(environment) {
         throw new Error('S3_ENDPOINT requires S3_BUCKET');
     }
 
+    // Some providers show such a URL. The files would be stored under a prefix, where no listing finds them.
+    if (variables.S3_ENDPOINT && new URL(variables.S3_ENDPOINT).pathname.split('/').findLast(Boolean) === variables.S3_BUCKET) {
+        throw new Error(`S3_ENDPOINT must not end with the name of S3_BUCKET (${variables.S3_BUCKET})`);
+    }
+
     if (variables.S3_BUCKET && Boolean(variables.AWS_ACCESS_KEY_ID) !== Boolean(variables.AWS_SECRET_ACCESS_KEY)) {
         throw new Error('AWS_ACCESS_KEY_ID and AWS_SECRET_ACCESS_KEY must be set together');
     }

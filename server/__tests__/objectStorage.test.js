@@ -206,6 +206,24 @@ describe('processes that share only PostgreSQL and a bucket', BUCKET_TEST_OPTION
         });
     });
 
+    test('a server without media logs a missing bucket at its start, and nothing but JSON', async (context) => {
+        const emptyStorage = addBucket(await createTestStorage(), bucket);
+
+        context.after(emptyStorage.destroy);
+
+        const server = await startServerProcess(emptyStorage, {S3_BUCKET: 'unknown', JOBS_ENABLED: 'false'});
+
+        await server.stop();
+
+        const entries = server
+            .getOutput()
+            .trim()
+            .split('\n')
+            .map((line) => JSON.parse(line));
+
+        assert.match(entries.find(({msg}) => msg === 'Could not check S3_BUCKET (unknown)').err.message, /NoSuchBucket/);
+    });
+
     test('copy-media moves an installation, and its repetition copies, repairs and deletes what changed', async (context) => {
         const server = await startTestServer();
         const owner = await server.createOperator();

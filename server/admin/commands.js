@@ -38,7 +38,7 @@ export const COMMANDS = {
                 password: await readPassword(),
             });
 
-            return `Created an account with operator ${options.email}`;
+            return `Created an account with owner ${options.email}`;
         },
     },
     'add-user': {
@@ -113,6 +113,8 @@ export const COMMANDS = {
         async executeCommand({options: {directory}, ...context}) {
             const {fileCount, missingFileCount} = await createBackup(context, directory);
 
+            process.exitCode = missingFileCount > 0 ? 1 : 0;
+
             return `Backed up the database and ${fileCount} files to ${directory}${describeMissingFiles(missingFileCount)}`;
         },
     },
@@ -138,7 +140,7 @@ export const COMMANDS = {
             process.exitCode = missingKeys.length > 0 ? 1 : 0;
 
             return [
-                ...missingKeys.map((key) => `${key} is in neither MEDIA_DIRECTORY nor the bucket`),
+                ...missingKeys.map((key) => `${key} is in neither MEDIA_DIRECTORY (${context.config.mediaDirectory}) nor the bucket`),
                 `Copied and verified ${copiedCount} files. Already in ${context.mediaStore.location}: ${presentCount}. Missing: ${missingKeys.length}.`,
             ].join('\n');
         },

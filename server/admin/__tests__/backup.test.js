@@ -182,13 +182,14 @@ test('backup and restore refuse whatever would destroy data', async (context) =>
     assert.deepEqual(await target.listFileKeys(), []);
 });
 
-test('on an empty media directory, the server logs an error and check-media lists the items', async () => {
+test('on an empty media directory, the server logs an error, check-media lists the items and backup fails', async () => {
     const storage = {...source, environment: {...source.environment, MEDIA_DIRECTORY: await createDirectory()}};
     const misconfiguredServer = await startServerProcess(storage);
 
     await misconfiguredServer.stop();
     assert.match(misconfiguredServer.getOutput(), /media items are missing from MEDIA_DIRECTORY.*check-media/);
     await assert.rejects(runAdminProcess(storage, ['check-media']), {code: 1, stdout: new RegExp(`${keptItem.id} "${keptItem.name}"`)});
+    await assert.rejects(runAdminProcess(storage, ['backup', '--directory', await createDirectory()]), {code: 1, stdout: /Files missing/});
     assert.match((await runAdminProcess(source, ['check-media'])).stdout, /^0 of \d+ media items/);
 });
 

@@ -2,9 +2,11 @@ import pLimit from 'p-limit';
 
 const CONCURRENCY = 8;
 const STARTUP_SAMPLE_SIZE = 100;
+// No file has this key.
+const PROBE_KEY = 'public/probe.txt';
 
 /**
- * Checks the files of up to `maxItemCount` media items.
+ * Checks the files of up to `maxItemCount` media items. Rejects when the store cannot be read, also if there is no item.
  *
  * @param {import('../../platform/storage/fileStore.js').FileStore} mediaStore
  * @returns {Promise<{itemCount: number, incompleteItems: {id: string, accountId: string, name: string, missingKeys: string[]}[]}>}
@@ -26,10 +28,12 @@ export async function checkMediaFiles(executor, mediaStore, {maxItemCount = null
 
     async function selectIncompleteItems(items) {
         const runLimited = pLimit(CONCURRENCY);
-        const results = await Promise.all(items.map((item) => runLimited(checkItem, item)));
+        const results = await Promise.all(items.map((item) => runLimited(checkItem, item))).finally(runLimited.clearQueue);
 
         return results.filter(({missingKeys}) => missingKeys.length > 0);
     }
+
+    await mediaStore.readMetadata(PROBE_KEY);
 
     const items = await readItems(null);
     const candidateIds = (await selectIncompleteItems(items)).map(({id}) => id);
@@ -46,7 +50,7 @@ export async function logMissingMedia({database, logger, mediaStore}) {
         if (incompleteItems.length > 0) {
             logger.error(
                 `Files of ${incompleteItems.length} of ${itemCount} sampled media items are missing from ${mediaStore.location}. ` +
-                    'Check the setting and its volume; "npm run admin -- check-media" lists the items.',
+                    'Check that setting and the storage behind it; "npm run admin -- check-media" lists the items.',
             );
         }
     } catch (error) {

@@ -22,6 +22,9 @@ const PART_CONCURRENCY = 2;
 const DELETION_CONCURRENCY = 16;
 const MAX_ATTEMPTS = 2;
 
+// The pinned SDK supports Node 20. Its notice about later versions would precede the output of every process and admin command.
+process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED ??= 'true';
+
 function createClient({endpoint, region, credentials}, timeouts) {
     // Each download to a screen occupies a socket, so any limit would let slow screens block other requests.
     const agentOptions = {maxSockets: Infinity};
@@ -60,7 +63,9 @@ export function openBucketStore(options) {
 
     async function* readChunks(key, range) {
         const controller = new AbortController();
-        const startTimer = () => setTimeout(() => controller.abort(new Error(`No data of ${key} arrived for ${timeoutMs} ms`)), timeoutMs);
+        const abortRead = () =>
+            controller.abort(Object.assign(new Error(`No data of ${key} arrived for ${timeoutMs} ms`), {name: 'TimeoutError'}));
+        const startTimer = () => setTimeout(abortRead, timeoutMs);
         let timer = startTimer();
 
         try {
@@ -77,9 +82,26 @@ export function openBucketStore(options) {
                 throw new Error(`${key} is missing from ${location}`);
             }
 
-            throwUnavailableError(error);
+            throwUnavailableError(controller.signal.reason ?? error);
         } finally {
             clearTimeout(timer);
+        }
+    }
+
+    async function readMetadata(key) {
+        try {
+            const {ContentLength, LastModified} = await client.send(new HeadObjectCommand({Bucket, Key: key}));
+
+            return {sizeBytes: ContentLength, modifiedAt: LastModified};
+        } catch (error) {
+            // A response to HEAD has no error code. Only a GET distinguishes a missing key from a missing bucket or wrong credentials.
+            if (error.$metadata?.httpStatusCode < 500) {
+                const response = await client.send(new GetObjectCommand({Bucket, Key: key})).catch(ignoreError('NoSuchKey'));
+
+                response?.Body.destroy();
+            }
+
+            return ignoreError('NotFound')(error);
         }
     }
 
@@ -137,6 +159,7 @@ export function openBucketStore(options) {
 
     return {
         location,
+        readMetadata,
         writeStream,
 
         writeLocalFiles: (keys, writeFiles) =>
@@ -163,11 +186,6 @@ export function openBucketStore(options) {
 
                 return readFile(filePath);
             }),
-
-        readMetadata: (key) =>
-            client
-                .send(new HeadObjectCommand({Bucket, Key: key}))
-                .then(({ContentLength, LastModified}) => ({sizeBytes: ContentLength, modifiedAt: LastModified}), ignoreError('NotFound')),
 
         async deleteFiles(keys) {
             if (keys.length === 0) {

@@ -30,6 +30,7 @@ test('incomplete bucket settings are refused with the cause', () => {
         [{S3_BUCKET: ''}, /S3_ENDPOINT requires S3_BUCKET/],
         [{S3_BUCKET: 's3://media'}, /S3_BUCKET: must be the name of a bucket/],
         [{S3_ENDPOINT: 'storage.example.com'}, /S3_ENDPOINT: must be an http/],
+        [{S3_ENDPOINT: 'http://127.0.0.1:9/media/'}, /S3_ENDPOINT must not end with the name of S3_BUCKET/],
         [{AWS_SECRET_ACCESS_KEY: ''}, /must be set together/],
     ]) {
         assert.throws(() => parseConfig({DATABASE_URL, ...BUCKET_ENVIRONMENT, ...changes}), expectedMessage);
