@@ -46,6 +46,7 @@ export const playerMessageSchema = z.discriminatedUnion('type', [
         type: z.literal('hello'),
         playerToken: z.string().max(512),
         confirmsCommands: z.boolean().optional(),
+        acceptsConfigUpdates: z.boolean().optional(),
         // The `digest` of the player's stored config, or "" to request one.
         configDigest: z.string().max(64).optional(),
     }),
@@ -90,24 +91,31 @@ const playerItemSchema = mediaSourceSchema.extend({
     frameUrl: z.string().nullish(),
 });
 
+const configMessageSchema = screenConfigSchema.extend({
+    type: z.literal('config'),
+    serverTime: z.string(),
+    // The locale of the user who paired the screen.
+    locale: localeSchema,
+    playlists: z.array(z.object({id: z.string(), schedule: scheduleSchema.nullable(), items: z.array(playerItemSchema)})),
+    // The item of `contentOverride.mediaId`. The playlist of `contentOverride.playlistId` is in `playlists`.
+    overrideItem: playerItemSchema.nullable(),
+    // The items of `contentOverride.mediaIds`, and absent without it.
+    overrideItems: z.array(playerItemSchema).optional(),
+    // Only for a clone, which shows this pairing code over the content, reports nothing and runs no command.
+    cloneCode: z.string().optional(),
+    // Only in the first config of a connection whose hello has `configDigest`.
+    digest: z.string().optional(),
+});
+
 /** The messages that the server sends on `/player/socket`. */
 export const playerServerMessageSchema = z.discriminatedUnion('type', [
     // Sent after the hello of a paired player, at pairing, and on each change. It lists only ready media.
-    screenConfigSchema.extend({
-        type: z.literal('config'),
-        serverTime: z.string(),
-        // The locale of the user who paired the screen.
-        locale: localeSchema,
-        playlists: z.array(z.object({id: z.string(), schedule: scheduleSchema.nullable(), items: z.array(playerItemSchema)})),
-        // The item of `contentOverride.mediaId`. The playlist of `contentOverride.playlistId` is in `playlists`.
-        overrideItem: playerItemSchema.nullable(),
-        // The items of `contentOverride.mediaIds`, and absent without it.
-        overrideItems: z.array(playerItemSchema).optional(),
-        // Only for a clone, which shows this pairing code over the content, reports nothing and runs no command.
-        cloneCode: z.string().optional(),
-        // Only in the first config of a connection whose hello has `configDigest`.
-        digest: z.string().optional(),
-    }),
+    configMessageSchema,
+    // Can replace a later config when the hello has `acceptsConfigUpdates`. It has no field of one screen, so many players get the same
+    // bytes: `name` and `cloneCode` stay, and `configVersion` rises by `versionStep`.
+    configMessageSchema
+        .omit({name: true, cloneCode: true, configVersion: true, digest: true})
+        .extend({type: z.literal('configUpdate'), versionStep: z.number()}),
     // Replaces the first config of a connection when that has the hello's `configDigest`.
     z.object({type: z.literal('configUnchanged'), serverTime: z.string()}),
     // The batch of a `plays` message is stored.

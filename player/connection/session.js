@@ -11,6 +11,11 @@ const EXPIRY_GRACE_MS = 3_000;
 // The server looks a token up once per connection, and a new connection may reach a server that knows it.
 const TOKEN_RETRY_INTERVAL_MS = 15_000;
 
+/** Returns the config that follows the previous one of the connection. */
+function applyConfigUpdate({name, cloneCode, configVersion}, {versionStep, ...update}) {
+    return {...update, type: 'config', name, cloneCode, configVersion: configVersion + versionStep};
+}
+
 /**
  * Owns the player's identity: it registers, renews an expired pairing code, stores each config and starts again when unpaired. Only
  * the message `unpaired` erases a config: under an unknown token the player keeps both, so that a restored database recognizes it.
@@ -193,6 +198,8 @@ export function createSession({
             }
         } else if (message.type === 'configUnchanged') {
             handleMessage({...registration.config, serverTime: message.serverTime});
+        } else if (message.type === 'configUpdate') {
+            handleMessage(applyConfigUpdate(registration.config, message));
         } else if (message.type === 'playsAck') {
             onPlaysAck(message.batchId);
         } else if (message.type === 'heartbeatAck' && !isOnline) {
@@ -231,6 +238,7 @@ export function createSession({
                     type: 'hello',
                     playerToken: registration.playerToken,
                     confirmsCommands: true,
+                    acceptsConfigUpdates: true,
                     configDigest: registration.config?.digest ?? '',
                     ...getPlayerInfo(),
                 }),

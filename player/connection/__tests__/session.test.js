@@ -131,6 +131,19 @@ test('keeps a token that was paired while the TV was off, although its code has 
     expect(server.registrationCount).toBe(1);
 });
 
+test('a configUpdate keeps the name, adds its step to the version and replaces every other field', async () => {
+    const player = await startPairedPlayer();
+    const {configVersion, ...sharedFields} = createConfig();
+
+    server.sockets[0].emitMessage({...createConfig(), name: 'Till', configVersion: 4, digest: 'a', overrideItems: []});
+    server.sockets[0].emitMessage({...sharedFields, type: 'configUpdate', versionStep: 2, rotation: 90});
+    await jest.advanceTimersByTimeAsync(100);
+    expect(player.config).toEqual({...sharedFields, name: 'Till', configVersion: 6, rotation: 90});
+
+    server.isReachable = false;
+    expect((await reloadPlayer(player)).config).toEqual(player.config);
+});
+
 test('two tabs of one browser settle on one code', async () => {
     const store = createMemoryStore();
     const players = await Promise.all([startPlayer(store), startPlayer(store)]);

@@ -13,6 +13,19 @@ const KNOWN_TOKENS = `(
     WHERE screen_id IS NOT NULL OR pairing_code IS NOT NULL
 ) AS known_tokens`;
 
+/** Returns a function from a shared config and a `versionStep` to their `configUpdate`, as one Buffer for all players that get it. */
+function createUpdateSerializer(now) {
+    const buffersByConfig = new Map();
+
+    return (sharedConfig, versionStep) => {
+        const buffersByStep = buffersByConfig.get(sharedConfig) ?? buffersByConfig.set(sharedConfig, {}).get(sharedConfig);
+
+        return (buffersByStep[versionStep] ??= Buffer.from(
+            JSON.stringify({type: 'configUpdate', serverTime: now.toISOString(), versionStep, ...sharedConfig}),
+        ));
+    };
+}
+
 /** Brings connections up to date with the database, in batches: sends each its current config, or the reason why its token is refused. */
 export function createConfigDelivery(context, {registry, presence}) {
     const {clock, database, logger, scheduler} = context;
@@ -88,6 +101,25 @@ export function createConfigDelivery(context, {registry, presence}) {
         );
     }
 
+    function sendConfig(connection, {name, configVersion, cloneCode}, sharedConfig) {
+        const now = clock.now();
+        const isFirstConfig = connection.sentConfigVersion === 0;
+
+        connection.sendConfig({
+            type: 'config',
+            serverTime: now.toISOString(),
+            name,
+            configVersion,
+            cloneCode: cloneCode ?? undefined,
+            ...sharedConfig,
+        });
+
+        if (isFirstConfig) {
+            connection.acknowledgeHeartbeats(now);
+            presence.reportConnection(connection);
+        }
+    }
+
     async function refreshConfigs(connections) {
         const screensByTokenHash = await readScreensByTokenHash(connections);
         const getScreen = ({tokenHash}) => screensByTokenHash.get(tokenHash);
@@ -99,24 +131,17 @@ export function createConfigDelivery(context, {registry, presence}) {
         const sharedConfigs = await readSharedConfigs(context, [
             ...new Set(outdatedConnections.map((connection) => getScreen(connection).sharedFields)),
         ]);
+        const serializeUpdate = createUpdateSerializer(clock.now());
 
         for (const connection of outdatedConnections.filter((other) => registry.connections.has(other))) {
-            const now = clock.now();
-            const isFirstConfig = connection.sentConfigVersion === 0;
-            const {name, configVersion, cloneCode, sharedFields} = getScreen(connection);
+            const screen = getScreen(connection);
+            const {name, configVersion, sharedFields} = screen;
+            const sharedConfig = sharedConfigs.get(sharedFields);
 
-            connection.sendConfig({
-                type: 'config',
-                serverTime: now.toISOString(),
-                name,
-                configVersion,
-                cloneCode: cloneCode ?? undefined,
-                ...sharedConfigs.get(sharedFields),
-            });
-
-            if (isFirstConfig) {
-                connection.acknowledgeHeartbeats(now);
-                presence.reportConnection(connection);
+            if (connection.canReceiveConfigUpdate(name)) {
+                connection.sendConfigText(serializeUpdate(sharedConfig, configVersion - connection.sentConfigVersion), configVersion);
+            } else {
+                sendConfig(connection, screen, sharedConfig);
             }
         }
 

@@ -25,8 +25,9 @@ export class PlayerConnection {
     uncheckedMarkersById = null;
     /** True once the token has been found among the unpaired registrations. */
     isRegistered = false;
-    /** Both are from the hello. */
+    /** These three are from the hello. */
     confirmsCommands = false;
+    acceptsConfigUpdates = false;
     storedConfigDigest = null;
     isStoringPlays = false;
     /** 0 until the first config. */
@@ -41,6 +42,7 @@ export class PlayerConnection {
     idleCheckCount = 0;
 
     #socket;
+    #sentName = null;
     #configByteCount = 0;
     #pingCount = 0;
     #pendingProbes = [];
@@ -56,10 +58,21 @@ export class PlayerConnection {
 
     sendConfig(config) {
         const needsDigest = this.sentConfigVersion === 0 && this.storedConfigDigest !== null;
-        const text = JSON.stringify(needsDigest ? createFirstConfigMessage(config, this.storedConfigDigest) : config);
+        const message = needsDigest ? createFirstConfigMessage(config, this.storedConfigDigest) : config;
 
+        this.sendConfigText(JSON.stringify(message), config.configVersion);
+        this.#sentName = config.name;
+    }
+
+    /** A `configUpdate` has no name, so it can only follow a config with the screen's current `name`. */
+    canReceiveConfigUpdate(name) {
+        return this.acceptsConfigUpdates && name === this.#sentName;
+    }
+
+    /** @param {string | Buffer} text The message that brings the player to `configVersion`. */
+    sendConfigText(text, configVersion) {
         sendText(this.#socket, text, {extraBufferedBytes: this.#configByteCount});
-        this.sentConfigVersion = config.configVersion;
+        this.sentConfigVersion = configVersion;
         this.#configByteCount = Buffer.byteLength(text);
     }
 

@@ -37,12 +37,14 @@ export function createPlayerHub(context) {
         }
     }
 
-    function handleMessage(connection, {type, playerToken, confirmsCommands = false, configDigest = null, device, ...fields}) {
+    function handleMessage(connection, message) {
+        const {type, playerToken, confirmsCommands = false, acceptsConfigUpdates = false, configDigest = null, device, ...fields} = message;
         const now = clock.now();
 
         if (type === 'hello' && !connection.tokenHash) {
             connection.tokenHash = hashToken(playerToken).toString('hex');
             connection.confirmsCommands = confirmsCommands;
+            connection.acceptsConfigUpdates = acceptsConfigUpdates;
             connection.storedConfigDigest = configDigest;
             registry.indexConnection(connection, connection.tokenHash);
             commandDelivery.reportNewConnection(connection);

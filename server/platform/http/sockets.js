@@ -1,11 +1,11 @@
 const MAX_BUFFERED_BYTES = 1_000_000;
 
-/** A peer that has stopped reading is disconnected instead, and resynchronizes when it reconnects. */
+/** `text` is a string or its Buffer. A peer that has stopped reading is disconnected instead, and resynchronizes when it reconnects. */
 export function sendText(socket, text, {extraBufferedBytes = 0} = {}) {
     if (socket.bufferedAmount > MAX_BUFFERED_BYTES + extraBufferedBytes) {
         socket.terminate();
     } else if (socket.readyState === socket.OPEN) {
-        socket.send(text);
+        socket.send(text, {binary: false});
     }
 }
 
