@@ -8,6 +8,8 @@ import {runRenderJob} from './renditionRendering.js';
 // Below the 10 s for which a player waits for a picture's rendition.
 const PUBLISH_INTERVAL_MS = 3_000;
 const SWEEP_INTERVAL_MS = 6 * MS_PER_HOUR;
+// Above this count a plan covers the account, so that the command does not wait for a job with that many ids to be stored.
+const MAX_PLANNED_ID_COUNT = 500;
 
 async function enqueueSweeps({database}) {
     const accounts = await database.queryRows(
@@ -47,7 +49,10 @@ export const renditionsFeature = {
         const screenIds = listReconfiguredScreenIds(command);
 
         if (screenIds.length > 0 && command.action !== RENDITION_ACTION) {
-            await enqueuePlan(command.transaction, {accountId: command.accountId, screenIds});
+            await enqueuePlan(command.transaction, {
+                accountId: command.accountId,
+                screenIds: screenIds.length > MAX_PLANNED_ID_COUNT ? undefined : screenIds,
+            });
         }
     },
 };

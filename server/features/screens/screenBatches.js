@@ -4,13 +4,13 @@ import {createLimitError} from '../../platform/http/apiError.js';
 import {formatScreenFieldsSql} from './screenConfigs.js';
 
 // $3 maps a screen's id to its index in $2, and omits index 0, which is the only one in most writes. A lookup, unlike a join, has no slow
-// plan when the statistics are stale.
+// plan when the statistics are stale. Without OFFSET 0 the planner repeats the lookup for each use of `patch`.
 const UPDATE_SCREENS = `
     UPDATE screens SET revision = revision + 1,
         (name, playlist_id, additional_playlist_ids, content_override, group_ids, config_changed_at, settings, config_version) = (
             SELECT name, playlist_id, additional_playlist_ids, content_override, group_ids, config_changed_at,
                 screens.settings || (patch -> 'settings'), screens.config_version + (patch -> 'versionStep')::integer
-            FROM (SELECT $2::jsonb -> coalesce(($3::jsonb ->> screens.id::text)::integer, 0) AS patch) AS patches,
+            FROM (SELECT $2::jsonb -> coalesce(($3::jsonb ->> screens.id::text)::integer, 0) AS patch OFFSET 0) AS patches,
                 jsonb_populate_record(screens, patch -> 'columns')
         )
     WHERE id = ANY($1)`;
