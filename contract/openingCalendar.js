@@ -1,3 +1,4 @@
+import {addCalendarDays} from './calendarDate.js';
 import {listWallClockIntervals} from './schedule.js';
 import {MS_PER_DAY} from './timeUnits.js';
 import {listUtcOffsetPeriods} from './zonedTime.js';
@@ -10,17 +11,35 @@ import {listUtcOffsetPeriods} from './zonedTime.js';
  * @property {import('./uptime.js').Interval[]} segments The open time at the start and the end of each part of the range.
  */
 
-function getOrCreate(map, key, createValue) {
-    return map.get(key) ?? map.set(key, createValue()).get(key);
+/**
+ * @typedef {{operatingHours: ?object, timeZone: string}} OpeningHours
+ * @typedef {OpeningHours & {endMs: number}} PreviousHours Those that applied until `endMs`. A screen's are sorted by it.
+ */
+
+function memoizeByValue(computeResult) {
+    const resultsByKey = new Map();
+
+    return (...args) => {
+        const key = JSON.stringify(args);
+
+        return resultsByKey.get(key) ?? resultsByKey.set(key, computeResult(...args)).get(key);
+    };
+}
+
+function clipIntervals(intervals, [minMs, maxMs]) {
+    return intervals
+        .map(([startMs, endMs]) => [Math.max(startMs, minMs), Math.min(endMs, maxMs)])
+        .filter(([startMs, endMs]) => endMs > startMs);
 }
 
 /** A wall-clock time that daylight saving skips gives no instant, and one that it repeats gives two. */
 function convertToInstants(wallClockIntervals, offsetPeriods) {
-    return offsetPeriods
-        .flatMap(({startMs, endMs, offsetMs}) =>
-            wallClockIntervals.map((interval) => [Math.max(interval[0] - offsetMs, startMs), Math.min(interval[1] - offsetMs, endMs)]),
-        )
-        .filter(([startMs, endMs]) => endMs > startMs);
+    return offsetPeriods.flatMap(({startMs, endMs, offsetMs}) =>
+        clipIntervals(
+            wallClockIntervals.map((interval) => interval.map((wallClockMs) => wallClockMs - offsetMs)),
+            [startMs, endMs],
+        ),
+    );
 }
 
 function createOpenTimeReader(intervals) {
@@ -48,31 +67,36 @@ function createOpenTimeReader(intervals) {
 }
 
 /**
- * Screens with equal settings share one calendar.
+ * Screens with equal settings share one calendar. The dates are those of a screen's current `timeZone`.
  *
  * @param {{from: string, to: string}[]} dateRanges The consecutive parts of the range.
- * @returns {(screen: {operatingHours: ?object, timeZone: string}) => OpeningCalendar}
+ * @returns {(screen: OpeningHours & {previousHours?: PreviousHours[]}) => OpeningCalendar}
  */
 export function createOpeningCalendarFactory(dateRanges) {
-    const [{from}] = dateRanges;
-    const {to} = dateRanges[dateRanges.length - 1];
-    const periodsByZone = new Map();
-    const calendarsByKey = new Map();
+    // The dates of a previous time zone can differ from the current one's by up to 26 hours.
+    const from = addCalendarDays(dateRanges[0].from, -2);
+    const to = addCalendarDays(dateRanges[dateRanges.length - 1].to, 2);
+    const listOffsetPeriods = memoizeByValue((timeZone) =>
+        listUtcOffsetPeriods(Date.parse(from) - MS_PER_DAY, Date.parse(to) + 2 * MS_PER_DAY, timeZone),
+    );
+    const listIntervals = (schedule, timeZone, range) =>
+        convertToInstants(listWallClockIntervals(schedule, range), listOffsetPeriods(timeZone));
+    const listOpenIntervals = memoizeByValue((operatingHours, timeZone) => listIntervals(operatingHours, timeZone, {from, to}));
+    const listRangeBounds = memoizeByValue((timeZone) => dateRanges.map((range) => listIntervals(null, timeZone, range).flat()));
 
-    function createCalendar({operatingHours, timeZone}) {
-        const offsetPeriods = getOrCreate(periodsByZone, timeZone, () =>
-            listUtcOffsetPeriods(Date.parse(from) - MS_PER_DAY, Date.parse(to) + 2 * MS_PER_DAY, timeZone),
+    const getCalendar = memoizeByValue((hours, previousHours) => {
+        const rangeBounds = listRangeBounds(hours.timeZone);
+        const rangeInterval = [Math.min(...rangeBounds.flat()), Math.max(...rangeBounds.flat())];
+        const intervals = [...previousHours, hours].flatMap(({operatingHours, timeZone, endMs = Infinity}, index) =>
+            clipIntervals(listOpenIntervals(operatingHours, timeZone), [index > 0 ? previousHours[index - 1].endMs : -Infinity, endMs]),
         );
-        const listIntervals = (schedule, range) => convertToInstants(listWallClockIntervals(schedule, range), offsetPeriods);
-        const getOpenMs = createOpenTimeReader(listIntervals(operatingHours, {from, to}));
-        const segments = dateRanges.map((range) => {
-            const bounds = listIntervals(null, range).flat();
-
-            return bounds.length > 0 ? [Math.min(...bounds), Math.max(...bounds)].map(getOpenMs) : [0, 0];
-        });
+        const getOpenMs = createOpenTimeReader(clipIntervals(intervals, rangeInterval));
+        const segments = rangeBounds.map((bounds) =>
+            bounds.length > 0 ? [Math.min(...bounds), Math.max(...bounds)].map(getOpenMs) : [0, 0],
+        );
 
         return {getOpenMs, segments};
-    }
+    });
 
-    return (screen) => getOrCreate(calendarsByKey, JSON.stringify([screen.timeZone, screen.operatingHours]), () => createCalendar(screen));
+    return ({operatingHours, timeZone, previousHours = []}) => getCalendar({operatingHours, timeZone}, previousHours);
 }

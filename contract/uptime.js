@@ -5,7 +5,11 @@ import {HEARTBEAT_INTERVAL_MS, OFFLINE_THRESHOLD_MS} from './protocol.js';
 /**
  * @typedef {[startMs: number, endMs: number]} Interval Excludes its end.
  * @typedef {{type: 'offline' | 'failing', startMs: number, endMs: ?number}} Outage `endMs` is null while it lasts.
- * @typedef {{id: string, name: string, timeZone: string, operatingHours: ?object, recordStartMs: number, outages: Outage[]}} UptimeScreen
+ *
+ * @typedef {object} UptimeScreen Also has a screen's `id`, `name`, `timeZone` and `operatingHours`.
+ * @property {import('./openingCalendar.js').PreviousHours[]} [previousHours]
+ * @property {number} recordStartMs
+ * @property {Outage[]} outages
  */
 
 export const TIMELINE_CODES = {online: '+', offline: 'o', failing: 'f', unrecorded: '-'};
@@ -79,14 +83,13 @@ function formatTimeline(segments, layers) {
 }
 
 /**
- * Returns the `uptimeReportSchema` record for the local dates `from` to `to`.
+ * Returns a function that computes an UptimeScreen's item of `uptimeReportSchema`, for the local dates `from` to `to`.
  *
  * @param {object} input
- * @param {UptimeScreen[]} input.screens Screens with an equal result keep this order.
  * @param {Interval[]} input.downtimes When no server process ran, sorted by start.
  * @param {number} [input.maxListedOutages=0] Above 0, each item lists this many of its newest `outages`.
  */
-export function computeUptimeReport({screens, downtimes, from, to, nowMs, maxListedOutages = 0}) {
+export function createUptimeCalculator({downtimes, from, to, nowMs, maxListedOutages = 0}) {
     const dates = listRangeDates(from, to);
     const getCalendar = createOpeningCalendarFactory(
         dates.length <= MAX_DAILY_SEGMENTS ? dates.map((date) => ({from: date, to: date})) : [{from, to}],
@@ -94,7 +97,7 @@ export function computeUptimeReport({screens, downtimes, from, to, nowMs, maxLis
     // A player that was online when the server stopped has the same threshold to reconnect after it.
     const exclusions = downtimes.map(([startMs, endMs]) => [startMs - OFFLINE_THRESHOLD_MS, endMs + OFFLINE_THRESHOLD_MS]);
 
-    const items = screens.map((screen) => {
+    return (screen) => {
         const {getOpenMs, segments} = getCalendar(screen);
         const getRecordedOpenMs = (instantMs) => getOpenMs(Math.min(Math.max(instantMs, screen.recordStartMs), nowMs));
         const recordedInterval = [screen.recordStartMs, nowMs].map(getRecordedOpenMs);
@@ -125,8 +128,11 @@ export function computeUptimeReport({screens, downtimes, from, to, nowMs, maxLis
                 })),
             }),
         };
-    });
+    };
+}
 
+/** Returns the `uptimeReportSchema` record. `items` with an equal result keep their order. */
+export function createUptimeReport(items) {
     return {
         items: items.sort((left, right) => right.offlineSec + right.failingSec - left.offlineSec - left.failingSec),
         nextCursor: null,

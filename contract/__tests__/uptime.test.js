@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {addCalendarDays} from '../calendarDate.js';
 import {formatTimeOfDay, isScheduleActive} from '../schedule.js';
 import {MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE} from '../timeUnits.js';
-import {computeOnlineRatio, computeUptimeReport} from '../uptime.js';
+import {computeOnlineRatio, createUptimeCalculator} from '../uptime.js';
 import {getZonedTime} from '../zonedTime.js';
 
 const MODEL_MINUTES = 5 * 1_440;
@@ -32,10 +32,15 @@ const boundsArbitrary = fc
     .map((minutes) => minutes.sort((left, right) => left - right));
 const listPairs = (bounds) => bounds.flatMap((bound, index) => (index % 2 === 1 ? [[bounds[index - 1], bound]] : []));
 
-test('agrees with a minute-by-minute model, for any opening hours and across daylight-saving changes', () => {
+test('agrees with a minute-by-minute model, for any change of opening hours and across daylight-saving changes', () => {
     const inputArbitrary = fc.record({
         rangeStart: fc.constantFrom(...RANGE_STARTS),
         operatingHours: hoursArbitrary,
+        previous: fc.record({
+            operatingHours: hoursArbitrary,
+            timeZone: fc.constantFrom('Europe/Bucharest', 'Pacific/Kiritimati', 'Pacific/Pago_Pago'),
+            endMinute: fc.nat(MODEL_MINUTES),
+        }),
         outageBounds: boundsArbitrary,
         downtimeBounds: boundsArbitrary.map((bounds) => bounds.slice(0, 4)),
         recordStartMinute: fc.nat(2_500),
@@ -43,7 +48,7 @@ test('agrees with a minute-by-minute model, for any opening hours and across day
     });
 
     fc.assert(
-        fc.property(inputArbitrary, ({rangeStart: [timeZone, from], operatingHours, recordStartMinute, nowMinute, ...bounds}) => {
+        fc.property(inputArbitrary, ({rangeStart: [timeZone, from], operatingHours, previous, recordStartMinute, nowMinute, ...bounds}) => {
             const to = addCalendarDays(from, 2);
             const getInstant = (minute) => Date.parse(from) - MS_PER_DAY + minute * MS_PER_MINUTE;
             const [outages, downtimes] = [bounds.outageBounds, bounds.downtimeBounds].map(listPairs);
@@ -53,8 +58,9 @@ test('agrees with a minute-by-minute model, for any opening hours and across day
 
             for (let minute = recordStartMinute; minute < nowMinute; minute++) {
                 const {date} = getZonedTime(getInstant(minute), timeZone);
+                const hours = minute < previous.endMinute ? previous : {operatingHours, timeZone};
 
-                if (date >= from && date <= to && isScheduleActive(operatingHours, getInstant(minute), timeZone)) {
+                if (date >= from && date <= to && isScheduleActive(hours.operatingHours, getInstant(minute), hours.timeZone)) {
                     const index = outages.findIndex(([start, end]) => minute >= start && minute < end);
 
                     expected.openSec += 60;
@@ -69,18 +75,18 @@ test('agrees with a minute-by-minute model, for any opening hours and across day
             const screen = {
                 timeZone,
                 operatingHours,
+                previousHours: [{...previous, endMs: getInstant(previous.endMinute)}],
                 recordStartMs: getInstant(recordStartMinute),
                 outages: outages.map(([start, end], index) => ({type: getType(index), startMs: getInstant(start), endMs: getInstant(end)})),
             };
-            const {items} = computeUptimeReport({
-                screens: [screen],
+            const computeUptime = createUptimeCalculator({
                 downtimes: downtimes.map((pair) => pair.map(getInstant)),
                 from,
                 to,
                 nowMs: getInstant(nowMinute),
             });
 
-            expect(items[0]).toMatchObject({
+            expect(computeUptime(screen)).toMatchObject({
                 ...expected,
                 outageCount: countedIndexes.offline.size,
                 failureCount: countedIndexes.failing.size,
@@ -94,13 +100,12 @@ function computeItem(outages) {
     const operatingHours = {days: [1, 2, 3, 4, 5], startTime: '08:00', endTime: '16:00'};
     const screen = {timeZone: 'UTC', operatingHours, recordStartMs: 0, outages};
 
-    return computeUptimeReport({
-        screens: [screen],
+    return createUptimeCalculator({
         downtimes: [],
         from: '2027-03-01',
         to: '2027-03-07',
         nowMs: Date.parse('2027-03-05T12:00Z'),
-    }).items[0];
+    })(screen);
 }
 
 test('the timeline places each outage in its day, and leaves closed and future time unrecorded', () => {

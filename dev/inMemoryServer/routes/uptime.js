@@ -1,4 +1,4 @@
-import {computeUptimeReport, MAX_LISTED_OUTAGES, uptimeQuerySchema} from '@vitrina/contract';
+import {createUptimeCalculator, createUptimeReport, MAX_LISTED_OUTAGES, uptimeQuerySchema} from '@vitrina/contract';
 import {parseInput} from '../httpError.js';
 
 const RECORD_START_MS = Date.parse('2026-01-01');
@@ -18,7 +18,7 @@ export function createUptimeRoutes({database}) {
                 outages: database.outages.filter((outage) => outage.screenId === screen.id),
             }));
 
-        return computeUptimeReport({screens, downtimes: [], from, to, nowMs: Date.now(), maxListedOutages});
+        return createUptimeReport(screens.map(createUptimeCalculator({downtimes: [], from, to, nowMs: Date.now(), maxListedOutages})));
     }
 
     return {

@@ -1,5 +1,7 @@
+import {Readable} from 'node:stream';
 import {computeOnlineRatio, formatTimeOfDay, getZonedTime} from '@vitrina/contract';
 import {stringify as formatCsv} from 'csv-stringify/sync';
+import {iterateInTimeSlices} from '../../platform/iterateInTimeSlices.js';
 import {createCsvOptions, SCREEN_HEADINGS} from '../reports/csvExport.js';
 
 const UPTIME_HEADINGS = {
@@ -36,26 +38,32 @@ function formatInstant(instant, timeZone, locale) {
     return `${date} ${formatTimeOfDay(minuteOfDay)}`;
 }
 
-function formatRows(rows, headingsByField, locale) {
-    return formatCsv(rows, {...createCsvOptions(headingsByField, locale), bom: true, header: true});
+async function* generateCsvChunks(items, listRows, options) {
+    yield formatCsv([], {...options, bom: true, header: true});
+
+    for await (const item of iterateInTimeSlices(items)) {
+        yield formatCsv(listRows(item), options);
+    }
 }
 
-/** One row for each of the uptime report's `items`. */
-export function formatUptimeCsv(items, locale) {
+const createCsvStream = (items, listRows, options) => Readable.from(generateCsvChunks(items, listRows, options), {objectMode: false});
+
+/** Streams one row for each of the uptime report's `items`. */
+export function createUptimeCsvStream(items, locale) {
     const percentFormat = new Intl.NumberFormat(locale ?? 'en', {maximumFractionDigits: 1});
-    const rows = items.map((item) => ({
+    const createRow = (item) => ({
         ...item,
         screenName: item.name,
         onlinePercent: item.openSec > 0 ? percentFormat.format(computeOnlineRatio(item) * 100) : null,
         recordedSince: formatInstant(item.recordedSince, item.timeZone, locale),
-    }));
+    });
 
-    return formatRows(rows, UPTIME_HEADINGS, locale);
+    return createCsvStream(items, (item) => [createRow(item)], createCsvOptions(UPTIME_HEADINGS, locale));
 }
 
-/** One row for each outage of the uptime report's `items`. */
-export function formatOutagesCsv(items, locale) {
-    const rows = items.flatMap(({screenId, name, timeZone, outages}) =>
+/** Streams one row for each outage of the uptime report's `items`. */
+export function createOutageCsvStream(items, locale) {
+    const listRows = ({screenId, name, timeZone, outages}) =>
         outages.map(({type, startedAt, endedAt, durationSec}) => ({
             screenName: name,
             type: locale ? TYPE_NAMES[type][locale] : type,
@@ -63,8 +71,7 @@ export function formatOutagesCsv(items, locale) {
             endedAt: formatInstant(endedAt, timeZone, locale),
             durationSec,
             screenId,
-        })),
-    );
+        }));
 
-    return formatRows(rows, OUTAGE_HEADINGS, locale);
+    return createCsvStream(items, listRows, createCsvOptions(OUTAGE_HEADINGS, locale));
 }

@@ -2,7 +2,7 @@ import {LIMITS, MAX_LISTED_OUTAGES, uptimeExportQuerySchema, uptimeQuerySchema, 
 import {createLimitError} from '../../platform/http/apiError.js';
 import {sendReportFile} from '../reports/reportFiles.js';
 import {resolveReportFilter} from '../reports/reportQueries.js';
-import {formatOutagesCsv, formatUptimeCsv} from './csvExport.js';
+import {createOutageCsvStream, createUptimeCsvStream} from './csvExport.js';
 import {readUptimeReport} from './uptimeQueries.js';
 
 export async function registerUptimeRoutes(app, {database, clock}) {
@@ -28,7 +28,7 @@ export async function registerUptimeRoutes(app, {database, clock}) {
         async (request, reply) => {
             const {items} = await readReport(request);
 
-            return sendReportFile(reply, {name: 'uptime', extension: 'csv', body: formatUptimeCsv(items, request.query.locale)});
+            return sendReportFile(reply, {name: 'uptime', extension: 'csv', body: createUptimeCsvStream(items, request.query.locale)});
         },
     );
 
@@ -43,7 +43,7 @@ export async function registerUptimeRoutes(app, {database, clock}) {
                 throw createLimitError('reportExportRows');
             }
 
-            return sendReportFile(reply, {name: 'outages', extension: 'csv', body: formatOutagesCsv(items, request.query.locale)});
+            return sendReportFile(reply, {name: 'outages', extension: 'csv', body: createOutageCsvStream(items, request.query.locale)});
         },
     );
 }

@@ -1,5 +1,6 @@
-import {computeUptimeReport, MS_PER_DAY} from '@vitrina/contract';
+import {createUptimeCalculator, createUptimeReport, MS_PER_DAY} from '@vitrina/contract';
 import {queryInScope} from '../../platform/database/scopedQuery.js';
+import {iterateInTimeSlices} from '../../platform/iterateInTimeSlices.js';
 import {formatSettingSql} from '../screens/screenConfigs.js';
 import {getOfflineCutoff} from '../screens/screenRecords.js';
 import {listDowntimes} from './serverDowntime.js';
@@ -12,6 +13,11 @@ const OUTAGE_VALUES_SQL = `(
     FROM outages WHERE screen_id = screens.id AND ended_at > $2
         AND ended_at <= coalesce((SELECT min(ended_at) FROM outages WHERE screen_id = screens.id AND ended_at >= $3), 'infinity')
 )`;
+
+const PREVIOUS_HOURS_SQL = `to_json(ARRAY(
+    SELECT hours || jsonb_build_object('endMs', ${formatEpochMsSql('ended_at')})
+    FROM previous_opening_hours WHERE screen_id = screens.id AND ended_at > $2 ORDER BY ended_at
+))`;
 
 /** @returns {import('@vitrina/contract').UptimeScreen} */
 function convertRow({outageValues, lastSeenAt, failingSince, ...screen}, now) {
@@ -42,7 +48,7 @@ export async function readUptimeReport(executor, {scope, from, to, screenId, mem
     const rows = await queryInScope(executor, scope, {
         text: (formatScopeSql) =>
             `SELECT id, name, ${formatSettingSql('timeZone')} AS "timeZone", ${formatSettingSql('operatingHours')} AS "operatingHours",
-                 player.*, ${OUTAGE_VALUES_SQL} AS "outageValues"
+                 player.*, ${PREVIOUS_HOURS_SQL} AS "previousHours", ${OUTAGE_VALUES_SQL} AS "outageValues"
              FROM screens, LATERAL (
                  SELECT ${formatEpochMsSql('started_at')} AS "recordStartMs", last_seen_at AS "lastSeenAt", failing_since AS "failingSince"
                  FROM players JOIN uptime_records USING (screen_id) WHERE screen_id = screens.id LIMIT 1
@@ -51,13 +57,13 @@ export async function readUptimeReport(executor, {scope, from, to, screenId, mem
              ORDER BY name, id`,
         values: [start, end, screenId, memberIds],
     });
+    const downtimes = await listDowntimes(executor, start, end);
+    const computeUptime = createUptimeCalculator({downtimes, from, to, nowMs: now.getTime(), maxListedOutages});
+    const items = [];
 
-    return computeUptimeReport({
-        screens: rows.map((row) => convertRow(row, now)),
-        downtimes: await listDowntimes(executor, start, end),
-        from,
-        to,
-        nowMs: now.getTime(),
-        maxListedOutages,
-    });
+    for await (const row of iterateInTimeSlices(rows)) {
+        items.push(computeUptime(convertRow(row, now)));
+    }
+
+    return createUptimeReport(items);
 }

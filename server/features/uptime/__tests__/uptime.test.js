@@ -101,6 +101,23 @@ test('lists the worst screen first, within opening hours, and exports screens an
     ]);
 });
 
+test('a change of the opening hours or of the time zone applies from then on', async () => {
+    const operator = await server.createOperator();
+    const createHours = (startTime, endTime) => ({days: [1], startTime, endTime});
+    const {id} = await insertScreenSeenAt(operator, ['06:00'], {operatingHours: createHours('08:00', '10:00')});
+    const readMinutes = async () =>
+        (await readItems(operator)).flatMap(({openSec, offlineSec}) => [openSec, offlineSec].map((seconds) => Math.round(seconds / 60)));
+
+    await operator.patch(`/screens/${id}`, {operatingHours: createHours('06:00', '14:30')});
+    assert.deepEqual(await readMinutes(), [120, 120]);
+
+    // It is then 14:20 in Bucharest, 10 minutes before closing.
+    clock.setTime(getInstant('12:20'));
+    await operator.patch('/screens', {screenIds: [id], changes: {timeZone: 'Europe/Bucharest'}});
+    clock.setTime(getInstant('12:50'));
+    assert.deepEqual(await readMinutes(), [150, 150]);
+});
+
 test('an outage that spans the whole range counts', async () => {
     const operator = await server.createOperator();
     const screen = await insertScreen(database, operator, {lastSeenAt: new Date('2031-02-01')});
