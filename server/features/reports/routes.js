@@ -15,11 +15,11 @@ import {z} from 'zod';
 import {createBatchedOperation} from '../../platform/database/batchedOperation.js';
 import {createPage, decodeCursor} from '../../platform/http/pagination.js';
 import {NO_CONTENT_RESPONSE} from '../../platform/http/schemas.js';
+import {createProcessPool} from '../../platform/processPool.js';
 import {createPlayerFinder} from '../auth/playerTokens.js';
 import {createCsvStream} from './csvExport.js';
 import {resolveFinalBatch} from './finalPlays.js';
 import {readProof} from './proof/readProof.js';
-import {renderProof} from './proof/renderProof.js';
 import {recordPlayBatches} from './recordPlays.js';
 import {sendReportFile} from './reportFiles.js';
 import {assertExportSize, getPlayRecordSortKey, readPlayRecords, resolveReportFilter} from './reportQueries.js';
@@ -28,10 +28,13 @@ import {readVersionedSummary} from './versionedSummary.js';
 const sortKeySchema = z.tuple([dateSchema, idSchema, idSchema]);
 
 export async function registerReportRoutes(app, context) {
-    const {database, clock, localEvents} = context;
+    const {database, clock, localEvents, logger} = context;
     // All screens of an account update the same totals, so separate transactions would only wait for each other.
     const recordBatch = createBatchedOperation((batches) => recordPlayBatches(database, batches, clock.now()));
     const findPairedPlayer = createPlayerFinder(database);
+    const proofRenderer = createProcessPool(new URL('./proof/renderProof.js', import.meta.url), logger);
+
+    app.addHook('onClose', () => proofRenderer.destroy());
 
     // A socket outlives its token for a moment. Its batch then stays unacknowledged, and arrives as final plays.
     localEvents.addListener('playsReceived', async ({tokenHash, batch}) => {
@@ -118,7 +121,8 @@ export async function registerReportRoutes(app, context) {
         '/reports/proof.pdf',
         {schema: {summary: "A one-page PDF of a media item's plays", querystring: proofQuerySchema}},
         async (request, reply) => {
-            const body = await renderProof(await readProof(context, await resolveReportFilter(database, request)));
+            const proof = await readProof(context, await resolveReportFilter(database, request));
+            const body = Buffer.from(await proofRenderer.run(proof));
 
             return request.query.encoding ? body.toString('base64') : sendReportFile(reply, {name: 'proof', extension: 'pdf', body});
         },

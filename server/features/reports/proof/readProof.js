@@ -14,11 +14,11 @@ import {readVersionedSummary} from '../versionedSummary.js';
  * @property {{plays: number, secondsPlayed: number}} totals
  * @property {number} dayCount The dates with plays.
  * @property {object[]} screens Of the summary.
- * @property {object[]} versions Of the summary, at least one. The first MAX_PICTURE_COUNT have a JPEG `picture`, if one exists.
+ * @property {object[]} shownVersions The newest `versions` of the summary, at least one. Each has a JPEG `picture`, if one exists.
+ * @property {object[]} earlierVersions The others.
  */
 
-export const MAX_PICTURE_COUNT = 4;
-
+const MAX_PICTURE_COUNT = 4;
 const PICTURE_SIZE = 1_200;
 
 /** Resolves to undefined for a deleted item, and for a file that the store has lost. */
@@ -31,7 +31,7 @@ async function readCurrentPicture({mediaStore}, {type, keys_by_kind: keys}) {
 
     const [picture] = await mediaStore.withLocalFile(key, (filePath) => runImageTask('encodeJpegCopies', [filePath, [PICTURE_SIZE]]));
 
-    return Buffer.from(picture);
+    return picture;
 }
 
 /** @returns {Promise<Proof>} */
@@ -66,9 +66,10 @@ export async function readProof(context, filter) {
         totals,
         dayCount: playedDates.length,
         screens,
-        versions: versions.map((version) => ({
+        shownVersions: shownVersions.map((version) => ({
             ...version,
             picture: version.replacedAt ? pictures.get(version.fileRevision)?.picture : currentPicture,
         })),
+        earlierVersions: versions.slice(MAX_PICTURE_COUNT),
     };
 }

@@ -3,7 +3,6 @@ import PDFDocument from 'pdfkit';
 import {FONTS} from '../../../platform/fonts/glyphs.js';
 import {drawLine, measureLineWidth} from './pdfText.js';
 import {createProofTexts} from './proofTexts.js';
-import {MAX_PICTURE_COUNT} from './readProof.js';
 
 // Lengths are in points, on an A4 page.
 const MARGIN = 44;
@@ -65,9 +64,7 @@ function drawTotals(document, texts, {totals, screens, dayCount}) {
 }
 
 /** Returns the y below the artwork. */
-function drawVersions(document, texts, {versions, screens}) {
-    const shownVersions = versions.slice(0, MAX_PICTURE_COUNT);
-    const earlierVersions = versions.slice(MAX_PICTURE_COUNT);
+function drawVersions(document, texts, {shownVersions, earlierVersions, screens}) {
     const maxHeight = MAX_PICTURE_HEIGHTS[screens.length > MAX_REGULAR_SCREEN_COUNT ? 'compact' : 'regular'];
     const height = Math.min(maxHeight, getColumn(0, shownVersions.length).width * 0.7);
     const captionTop = ARTWORK_TOP + height;
@@ -83,7 +80,7 @@ function drawVersions(document, texts, {versions, screens}) {
         document.roundedRect(column.x, ARTWORK_TOP, column.width, height, 6).fill(COLORS.surface);
 
         if (picture) {
-            document.image(picture, column.x + 6, ARTWORK_TOP + 6, {
+            document.image(Buffer.from(picture), column.x + 6, ARTWORK_TOP + 6, {
                 fit: [column.width - 12, height - 12],
                 align: 'center',
                 valign: 'center',
@@ -149,11 +146,11 @@ function drawFooter(document, texts, {createdAt}) {
 }
 
 /**
- * Resolves to the bytes of a one-page PDF.
+ * Resolves to the bytes of a one-page PDF. It runs in a child process, since shaping the text takes up to a second.
  *
  * @param {import('./readProof.js').Proof} proof
  */
-export function renderProof(proof) {
+export default function renderProof(proof) {
     const texts = createProofTexts(proof.locale);
     const document = new PDFDocument({
         size: 'A4',
