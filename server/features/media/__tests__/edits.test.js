@@ -80,10 +80,15 @@ test('a crop applies to the original, so it can be changed and removed', async (
     assert.deepEqual(cropped.edits, {crop: TOP_RIGHT_QUARTER, trim: null, isMuted: false});
     assert.match(cropped.backdrop.color, /^#0.f.0.$/);
 
+    // Players keep the uncropped file until its delayed deletion.
+    await assertQuadrantColors(await downloadFile(original.url), QUADRANT_COLORS);
+    await server.database.query('UPDATE unreferenced_files SET delete_after = now()');
+    await waitUntil(async () => (await server.anonymous.request('GET', original.url)).status === 404);
+
     const recropped = await applyEdits(original, {crop: RIGHT_HALF});
 
     await assertPicture(recropped, [32, 32], [GREEN, GREEN, BLUE, BLUE]);
-    assert.deepEqual(recropped.unedited, {url: original.url, rotation: 0, width: 64, height: 32, durationSec: null});
+    assert.deepEqual(recropped.unedited, {url: cropped.unedited.url, rotation: 0, width: 64, height: 32, durationSec: null});
     await assertQuadrantColors(await downloadFile(recropped.unedited.url), QUADRANT_COLORS);
 
     const restored = await applyEdits(original, {crop: {x: 0, y: 0, width: 1, height: 1}});
@@ -210,7 +215,8 @@ test('playlists and screens follow a trim, muting and their removal', VIDEO_TEST
     const expectedVideo = {streamTypes: ['video'], frameColors: 'g'.repeat(15) + 'b'.repeat(5)};
     const player = await pairTestPlayer(operator);
 
-    assert.deepEqual([trimmed.durationSec, trimmed.unedited.durationSec, trimmed.unedited.url], [2, 4, original.url]);
+    assert.deepEqual([trimmed.durationSec, trimmed.unedited.durationSec, trimmed.unedited.url], [2, 4, muted.unedited.url]);
+    assert.notEqual(muted.unedited.url, original.url);
     assert.deepEqual(await analyzeVideo(trimmed.url), expectedVideo);
     assert.deepEqual(await readDurations(), [2, 2]);
     await assertColor(await downloadFile(trimmed.thumbnailUrl), GREEN, {tolerance: 48});

@@ -1,4 +1,5 @@
 import {addAbortListener} from 'node:events';
+import {createUneditedRenditions} from '../editing/editState.js';
 import {TYPE_MODULES} from '../types/index.js';
 import {ConversionError} from './conversionError.js';
 import {runWithProgress} from './conversionProgress.js';
@@ -95,9 +96,13 @@ function runConversion(context, {task, row, signal}) {
             ),
         );
 
-        await (result
-            ? completeConversion(context, row, await addBackdrop(context, result, writeRenditions))
-            : enqueueConversionJob(database, task.nextTaskName, {accountId: row.account_id, conversionId: row.conversion_id}));
+        if (result) {
+            const renditions = [...result.renditions, ...(await createUneditedRenditions(context, row, fileWriter))];
+
+            await completeConversion(context, row, await addBackdrop(context, {...result, renditions}, writeRenditions));
+        } else {
+            await enqueueConversionJob(database, task.nextTaskName, {accountId: row.account_id, conversionId: row.conversion_id});
+        }
     });
 }
 

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import {computeRotationDelta, computeViewportSize, convertPicturePoint, hasEdits} from '@vitrina/contract';
 
 /** The columns that formatEditFields reads, beside those of a MediaItem. */
@@ -44,12 +45,23 @@ export function getFocalPoint({focal_point: point}) {
     return point && {x: clampFraction(point.x), y: clampFraction(point.y)};
 }
 
-/** Moves the files that an edit does not change to the next version. The first edit keeps the `primary` as the `unedited` file. */
+/** For the first edit of `row`, resolves to an `unedited` copy of its `primary`. Its key is new, since an edit can hide something. */
+export async function createUneditedRenditions({mediaStore}, row, fileWriter) {
+    if (!hasEdits(row.pending_edits) || row.keys_by_kind.unedited) {
+        return [];
+    }
+
+    const {primary: key} = row.keys_by_kind;
+
+    return [{...(await fileWriter.writeStream('public', path.extname(key).slice(1), mediaStore.readStream(key))), kind: 'unedited'}];
+}
+
+/** Moves the files that an edit does not change to the next version. */
 async function retainUneditedFiles({transaction}, row) {
     await transaction.query(
-        `UPDATE renditions SET version = version + 1, kind = CASE WHEN key = $3 THEN 'unedited' ELSE kind END
-         WHERE media_id = $1 AND version = $2 AND (key = $3 OR kind IN ('original', 'frame_strip'))`,
-        [row.id, row.version, hasEdits(row.pending_edits) ? getUneditedKey(row) : null],
+        `UPDATE renditions SET version = version + 1
+         WHERE media_id = $1 AND version = $2 AND (kind IN ('original', 'frame_strip') OR (kind = 'unedited' AND $3))`,
+        [row.id, row.version, hasEdits(row.pending_edits)],
     );
 }
 
