@@ -18,6 +18,11 @@ const TRAILING_PRICES = new RegExp(`^(.*?[^\\d ]) (${MONEY}(?: ${MONEY})+)$`, 'i
 const TRAILING_TEXT_PRICE = /^(.+)(?:\.{2,}|…| [-–—] )(.+)$/;
 const LEADING_BULLET = /^(?:[-–—*] |[•·◦▪] ?)/;
 const TRAILING_SEPARATORS = /(?:[-–—:=_…, ]|\.{2}| \.)[-–—:=_…,. ]*$/;
+const QUOTED_CELL = ' *"(?:[^"]|"")*" *';
+// A comma and a space before an unquoted cell is punctuation.
+const CSV_CELL = `(?:${QUOTED_CELL}|(?! )[^",]*)`;
+// Without a quoted cell, a comma can be a decimal mark.
+const QUOTED_CSV_LINE = new RegExp(`^(?=.*")${CSV_CELL}(?:,${CSV_CELL})+$`);
 // A longer line is no row. It is left whole for the operator to see, and the patterns never run on it.
 const MAX_PARSED_LINE_LENGTH = 300;
 
@@ -25,6 +30,14 @@ function normalizeCell(cell) {
     const text = cell.replace(/\s+/g, ' ').trim();
 
     return /^".*"$/.test(text) && !text.slice(1, -1).replace(/""/g, '').includes('"') ? text.slice(1, -1).replace(/""/g, '"').trim() : text;
+}
+
+/** Returns the cells that are not empty. A quoted one can contain the delimiter. */
+function splitCells(line) {
+    const delimiters = (line.includes('\t') && '\t') || (QUOTED_CSV_LINE.test(line) ? ',' : ';|');
+    const cellPattern = new RegExp(`${QUOTED_CELL}(?![^${delimiters}])|[^${delimiters}]+`, 'g');
+
+    return line.match(cellPattern).map(normalizeCell).filter(Boolean);
 }
 
 /**
@@ -69,12 +82,9 @@ function parseText(text) {
 export function parsePastedRows(text) {
     return text
         .split(/[\r\n\u2028\u2029]+/)
-        .filter((line) => /[^\s;|"*•=_.:…–—-]/.test(line))
+        .filter((line) => /[^\s,;|"*•=_.:…–—-]/.test(line))
         .map((line) => {
-            const cells = line
-                .split(line.includes('\t') ? '\t' : /[;|]/)
-                .map(normalizeCell)
-                .filter(Boolean);
+            const cells = splitCells(line);
             const {label, price} = cells.length > 1 ? parseCells(cells) : parseText(cells[0]);
 
             return {label: label.replace(LEADING_BULLET, ''), price};

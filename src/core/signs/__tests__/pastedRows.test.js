@@ -26,6 +26,13 @@ describe('parsePastedRows', () => {
         ['Cake\t16 lei\tnew', 'Cake new', '16 lei'],
         ['"Pizza 12"""\t30', 'Pizza 12"', '30'],
         ['Salt; pepper\t2', 'Salt; pepper', '2'],
+        ['"Pie, large","12,50"', 'Pie, large', '12,50'],
+        ['"Pie, large", "12,50 lei",', 'Pie, large', '12,50 lei'],
+        ['"Pizza 12"", thin",500 g,30.5', 'Pizza 12", thin 500 g', '30.5'],
+        ['Salt; pepper,"2,50"', 'Salt; pepper', '2,50'],
+        ['"Salt; pepper";2,50', 'Salt; pepper', '2,50'],
+        ['"Diavola", 32,50 lei', '"Diavola"', '32,50 lei'],
+        ['Pizza 12", thin 32,50', 'Pizza 12", thin', '32,50'],
         ['Coffee\t9 lei\t12 lei', 'Coffee', '9 lei / 12 lei'],
         ['Coffee 9 lei 12 lei', 'Coffee', '9 lei 12 lei'],
         ['12 lei - Plăcintă', 'Plăcintă', '12 lei'],
@@ -47,7 +54,7 @@ describe('parsePastedRows', () => {
             label: fc.constantFrom('Espresso', 'Ciorbă de burtă', 'Kürtőskalács', 'Coca-Cola 0,5 l', '7UP', 'Fish & chips', 'Croissant 🥐'),
             price: fc.tuple(currencyFormat, amount).map(([format, value]) => format.replace('#', () => value)),
             separator: fc.constantFrom('\t', '\t\t', ';', ' ; ', ' ', '\u00a0', '-', ' - ', ' – ', '—', '....', ' ... ', '…', ': '),
-            ending: fc.constantFrom('\n', '\r\n', '\r', ' \n\n', '\n\t\n', '\n;\n', '\n-----\n'),
+            ending: fc.constantFrom('\n', '\r\n', '\r', ' \n\n', '\n\t\n', '\n;\n', '\n"",""\n', '\n-----\n'),
         });
 
         fc.assert(
