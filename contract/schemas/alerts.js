@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {localeSchema, recordSchema, textSchema} from './fields.js';
+import {idSchema, localeSchema, recordSchema, textSchema} from './fields.js';
 
 /** The NotificationPrefs field that controls each alert type. */
 export const PREFERENCE_BY_ALERT_TYPE = Object.freeze({
@@ -25,6 +25,8 @@ export const alertSchema = recordSchema.extend({
     resolvedAt: z.string().nullable(),
     read: z.boolean(),
 });
+
+export const alertFilterSchema = z.object({groupId: idSchema.optional()});
 
 export const alertChangesSchema = z.object({read: z.boolean()});
 

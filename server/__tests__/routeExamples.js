@@ -234,7 +234,7 @@ function createRequestsByAccess({operator, ids, image, plays, invitationToken, r
             'GET /dashboard': {},
             'GET /activity': [{query: {...PAGE_QUERY, screenId}}, {query: {userId: randomUUID()}}],
             'GET /activity/users': {},
-            'GET /alerts': {query: PAGE_QUERY},
+            'GET /alerts': [{query: PAGE_QUERY}, {query: {groupId}}],
             'PATCH /alerts/:id': {params: {id: alertId}, body: {read: true}},
             'POST /alerts/read-all': {},
             'GET /screens': {query: PAGE_QUERY},

@@ -2,6 +2,7 @@ import {instantSchema} from '@vitrina/contract';
 import {z} from 'zod';
 import {queryInScope} from '../../platform/database/scopedQuery.js';
 import {createPage, decodeCursor, formatLimitSql} from '../../platform/http/pagination.js';
+import {readMemberIds} from '../groups/groupRecords.js';
 import {formatAlertMessage} from './messages.js';
 
 const OPEN_OUTAGE = `is_open AND type IN ('screen_offline', 'playback_failed')`;
@@ -43,12 +44,14 @@ export async function readLatestAlerts(executor, user, limit) {
 }
 
 /** Resolves to a page of Alert records, newest first. `user` has `accountId` and `userId`. */
-export async function readAlertPage(executor, user, {limit, cursor}) {
+export async function readAlertPage(executor, user, {limit, cursor, groupId}) {
+    const memberIds = groupId && (await readMemberIds(executor, user, groupId));
     const rows = await selectAlerts(
         executor,
         user,
-        `(created_at, sequence_number) < ($3, $4) ORDER BY created_at DESC, sequence_number DESC ${formatLimitSql('$5')}`,
-        [...(decodeCursor(cursor, sortKeySchema) ?? ['infinity', 0]), limit + 1],
+        `(created_at, sequence_number) < ($3, $4) AND ($6::uuid[] IS NULL OR screen_id = ANY($6))
+         ORDER BY created_at DESC, sequence_number DESC ${formatLimitSql('$5')}`,
+        [...(decodeCursor(cursor, sortKeySchema) ?? ['infinity', 0]), limit + 1, memberIds],
     );
     const {items, nextCursor} = createPage(rows, limit, (row) => [row.createdAt, row.sequenceNumber]);
 

@@ -1,4 +1,4 @@
-import {alertChangesSchema, alertSchema, createPageSchema, idParamsSchema, pageQuerySchema} from '@vitrina/contract';
+import {alertChangesSchema, alertFilterSchema, alertSchema, createPageSchema, idParamsSchema, pageQuerySchema} from '@vitrina/contract';
 import {createCommandOptions} from '../../platform/commands/requestCommands.js';
 import {runCommand} from '../../platform/commands/runCommand.js';
 import {NO_CONTENT_RESPONSE} from '../../platform/http/schemas.js';
@@ -8,7 +8,13 @@ import {markAllAlertsRead, setAlertRead} from './readState.js';
 export async function registerAlertRoutes(app, context) {
     app.get(
         '/alerts',
-        {schema: {summary: 'List alerts, newest first', querystring: pageQuerySchema, response: {200: createPageSchema(alertSchema)}}},
+        {
+            schema: {
+                summary: 'List alerts, newest first',
+                querystring: pageQuerySchema.extend(alertFilterSchema.shape),
+                response: {200: createPageSchema(alertSchema)},
+            },
+        },
         ({session, query}) => readAlertPage(context.database, session, query),
     );
 

@@ -41,11 +41,31 @@ export function useRefresh(names) {
     );
 }
 
-/** @returns {LoadState & Refresh & {hasMore: boolean, loadMore: Function, loadPages: Function}} Only alerts can have more. */
+/** @returns {LoadState & Refresh & {hasMore: boolean, loadMore: Function}} Only alerts can have more. */
 export function useCollectionStatus(name) {
-    const {loader, loadMore, loadPages} = useStoreContext().store.collections[name];
+    const {loader, loadMore} = useStoreContext().store.collections[name];
 
-    return {...useObservable(loader.state), ...useRefreshState(loader.refreshData), loadMore, loadPages};
+    return {...useObservable(loader.state), ...useRefreshState(loader.refreshData), loadMore};
+}
+
+/** Like `useCollectionStatus('alerts')`. With `groupId`, it loads that group's alerts too, and `hasMore` and `loadMore` refer to them. */
+export function useAlertStatus(groupId) {
+    const {setFilter} = useStoreContext().store.collections.alerts;
+    const status = useCollectionStatus('alerts');
+
+    useEffect(() => {
+        if (!groupId) {
+            return undefined;
+        }
+
+        setFilter({groupId});
+
+        return () => {
+            setFilter(null);
+        };
+    }, [setFilter, groupId]);
+
+    return {...status, hasMore: status.hasMore && !status.isFilterComplete};
 }
 
 /**

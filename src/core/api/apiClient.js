@@ -124,12 +124,12 @@ export function createApiClient({sendRequest}) {
         deleteInvitation: (id) => callApi('DELETE', `/invitations/${id}`),
 
         /** Resolves to `{items, nextCursor, changedDigests}`, without the buckets that match the `[bucketKey, digest]` pairs. */
-        async listRecords(name, {limit, cursor, knownDigests = []}) {
+        async listRecords(name, {knownDigests = [], ...query}) {
             const path = `/${name}`;
             const headers = {[KNOWN_DIGESTS_HEADER]: formatKnownDigests(knownDigests)};
-            const response = await sendRequest({method: 'GET', path, query: {limit, cursor}, headers});
+            const response = await sendRequest({method: 'GET', path, query, headers});
 
-            return parsePage(response, PAGE_SCHEMAS[name], {path, cursor, knownDigests});
+            return parsePage(response, PAGE_SCHEMAS[name], {path, cursor: query.cursor, knownDigests});
         },
         getRecord: (name, id) => callApi('GET', `/${name}/${id}`, {schema: COLLECTION_SCHEMAS[name]}),
         createRecord: (name, body, idempotencyKey, activityId) =>

@@ -14,15 +14,18 @@ const OPTIONS_BY_NAME = {
 };
 const HYDRATION_CHUNK_SIZE = 2_000;
 const MAX_VERIFIED_RECORD_COUNT = 20;
+const FILTERED_PAGE_LIMIT = 25;
+
+const hasNextPage = (pages) => Boolean(pages.at(-1)?.nextCursor);
 
 /** Connects the records of the collection `name` to the API and to the persisted cache. */
 export function createCollection({name, api, cache}) {
     const {getSortKey, pageSize, initialPageLimit, canBeRenamed} = OPTIONS_BY_NAME[name] ?? DEFAULT_OPTIONS;
     const recordSet = createRecordSet(getSortKey);
     const collectionCache = createCollectionCache({name, cache, getRecord: recordSet.getConfirmedRecord});
-    const loader = createLoader(fetchPages, {hasMore: false});
-    let pageLimit = initialPageLimit;
-    let loadedPages = [];
+    const loader = createLoader(fetchLists, {hasMore: false, isFilterComplete: false});
+    const mainList = {query: {}, pageLimit: initialPageLimit, pages: []};
+    let filteredList = null;
     let hydration = null;
 
     recordSet.subscribeToConfirmedChanges(({changes, source}) => {
@@ -54,17 +57,17 @@ export function createCollection({name, api, cache}) {
         // Removes from the cache the records that were deleted during `readCollection`.
         collectionCache.markDirty(cached.records.map(({id}) => id).filter((id) => !recordSet.getConfirmedRecord(id)));
         collectionCache.markLoaded(cached.updatedAt);
-        loadedPages = cached.responses;
-        loader.setCached({updatedAt: cached.updatedAt, hasMore: Boolean(cached.responses.at(-1)?.nextCursor)});
+        mainList.pages = cached.responses;
+        loader.setCached({updatedAt: cached.updatedAt, hasMore: hasNextPage(cached.responses)});
     }
 
     const hydrateFromCache = () => (hydration ??= loadCachedRecords());
 
-    async function fetchPage(cursor, loadedPage) {
+    async function fetchPage(query, loadedPage) {
         const knownBuckets = listIntactBuckets(loadedPage, recordSet.getConfirmedRecord);
         const knownDigests = knownBuckets.map(([bucketKey, {digest}]) => [bucketKey, digest]);
         const requestTime = recordSet.beginRead();
-        const delta = await api.listRecords(name, {limit: pageSize, cursor, knownDigests});
+        const delta = await api.listRecords(name, {...query, limit: pageSize, knownDigests});
         const page = applyPageDelta(knownBuckets, delta);
 
         recordSet.mergeRead(delta.items, requestTime);
@@ -85,37 +88,39 @@ export function createCollection({name, api, cache}) {
         }
     }
 
-    async function fetchPages(isCurrent) {
+    /** Resolves to the LoadedPages of `list`, which are incomplete once `isCurrent()` is false. */
+    async function fetchPages({query, pageLimit, pages: loadedPages}, isCurrent) {
+        const pages = [];
+
+        while (isCurrent() && pages.length < pageLimit && (pages.length === 0 || hasNextPage(pages))) {
+            // Pages are matched by index: one insertion changes every later cursor, but only two records of each later page.
+            pages.push(await fetchPage({...query, cursor: pages.at(-1)?.nextCursor}, loadedPages[pages.length]));
+        }
+
+        return pages;
+    }
+
+    async function fetchLists(isCurrent) {
         // The cached records must be present before the list can remove those that were deleted.
         await hydrateFromCache();
 
         const requestTime = recordSet.beginRead();
-        const pages = [];
-        let cursor = null;
-
-        while (isCurrent()) {
-            // Pages are matched by index: one insertion changes every later cursor, but only two records of each later page.
-            const page = await fetchPage(cursor, loadedPages[pages.length]);
-
-            pages.push(page);
-            cursor = page.nextCursor;
-
-            if (cursor === null || pages.length >= pageLimit) {
-                break;
-            }
-        }
+        const pages = await fetchPages(mainList, isCurrent);
+        const filteredPages = filteredList && hasNextPage(pages) ? await fetchPages(filteredList, isCurrent) : [];
 
         if (!isCurrent()) {
             return null;
         }
 
         const updatedAt = Date.now();
+        const isFilterComplete = filteredPages.length > 0 && !hasNextPage(filteredPages);
 
-        loadedPages = pages;
-        await removeUnlistedRecords(pages, requestTime);
+        mainList.pages = pages;
+        filteredList &&= {...filteredList, pages: filteredPages};
+        await removeUnlistedRecords([...pages, ...filteredPages], requestTime);
         collectionCache.markLoaded(updatedAt, pages);
 
-        return {updatedAt, hasMore: cursor !== null};
+        return {updatedAt, hasMore: hasNextPage(pages), isFilterComplete};
     }
 
     /** Fetches one record, and removes it when the server no longer has it. Never rejects. */
@@ -131,16 +136,27 @@ export function createCollection({name, api, cache}) {
         }
     });
 
-    /** Extends the list to `pageCount` pages, if the server has more. */
-    const loadPages = deduplicateCalls(async (pageCount) => {
-        if (!loader.state.getValue().hasMore || pageCount <= loadedPages.length) {
+    /** Also loads up to FILTERED_PAGE_LIMIT pages of the records that match `query`, however old they are. Null drops them. */
+    function setFilter(query) {
+        filteredList = query && {query, pageLimit: FILTERED_PAGE_LIMIT, pages: []};
+        loader.state.patchValue({isFilterComplete: false});
+
+        return loader.refreshData();
+    }
+
+    /** Extends the filtered list, or else the main one, by a page. */
+    const loadMore = deduplicateCalls(async () => {
+        const list = filteredList ?? mainList;
+        const {hasMore, isFilterComplete} = loader.state.getValue();
+
+        if (!hasMore || isFilterComplete) {
             return null;
         }
 
-        pageLimit = Math.max(pageLimit, pageCount);
+        list.pageLimit = Math.max(list.pageLimit, list.pages.length + 1);
 
         return loader.refreshData();
     });
 
-    return {recordSet, loader, hydrateFromCache, refreshRecord, loadPages, loadMore: () => loadPages(loadedPages.length + 1)};
+    return {recordSet, loader, hydrateFromCache, refreshRecord, setFilter, loadMore};
 }

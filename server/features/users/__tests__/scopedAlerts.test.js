@@ -24,6 +24,8 @@ test('each role and scope gets the alerts, the unread count and the notification
         await member.patch(`/alerts/${id}`, {read: false});
     }
 
+    assert.deepEqual(listScreenNames(await owner.get(`/alerts?groupId=${groupId}`)), ['Cluj']);
+
     for (const role of ['viewer', 'editor', 'operator']) {
         for (const [groupIds, expectedNames] of [
             [null, ['Arad', 'Cluj']],

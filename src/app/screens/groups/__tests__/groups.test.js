@@ -140,18 +140,22 @@ test("Alerts shows and marks only the group's alerts", async () => {
     expect(server.listRecords('alerts').map(({read}) => read)).toEqual([true, false]);
 });
 
-test("Alerts finds a group's alert behind two pages of other screens' alerts", async () => {
+test("Alerts finds a group's alert without loading the other screens' newer ones", async () => {
     const createAlert = ({id, name}, ageMs) =>
         buildAlert({screenId: id, screenName: name, createdAt: new Date(Date.now() - ageMs).toISOString()});
     const alerts = [
         ...Array.from({length: 2 * LIMITS.defaultPageSize}, (_, index) => createAlert(TERRACE, index)),
         createAlert(BAR, 60_000),
     ];
+    const {server} = await renderWithGroups('alerts', {alerts});
 
-    await renderWithGroups('alerts', {alerts});
     await pressControls('group-filter', `option-${CLUJ.id}`);
+    expect(server.listRequests('GET /alerts').filter(({query}) => query.cursor)).toEqual([]);
     expect(screen.getByTestId('alerts-list')).toHaveTextContent(/Bar/);
     expect(screen.getByTestId('alerts-summary')).toHaveTextContent(/1 unread/);
+
+    await pressControl('mark-all-read');
+    expect(screen.getByTestId('alerts-summary')).toHaveTextContent(/No unread alerts/);
 });
 
 test("Reports requests the group's totals", async () => {
