@@ -78,3 +78,5 @@ export const userSchema = recordSchema.extend({
     storageQuotaBytes: z.number(),
     storageUsedBytes: z.number(),
 });
+
+export const userDeletionSchema = z.object({isDeleted: z.boolean()});

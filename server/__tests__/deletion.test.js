@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
 import {MS_PER_HOUR, TUS_HEADERS, UNAUTHORIZED_CLOSE_CODE} from '@vitrina/contract';
 import {deleteExpiredSessions, REFRESH_TOKEN_TTL_MS} from '../features/auth/sessions.js';
+import {recordPlayBatches} from '../features/reports/recordPlays.js';
 import {enqueueJob} from '../platform/jobs/enqueueJob.js';
 import {runAdminProcess} from '../testing/adminCommand.js';
 import {openEventSocket} from '../testing/socketClient.js';
@@ -12,8 +13,9 @@ import {insertScreen} from '../testing/testRecords.js';
 import {waitUntil} from '../testing/waitUntil.js';
 import {createAccountFixture, startRouteServer} from './routeExamples.js';
 
-// A revoked token's hash is what tells an offline TV or phone to erase its content. The others expire, and hold only hashes or a pairing code.
-const ACCOUNT_INDEPENDENT_TABLES = ['revoked_player_tokens', 'deleted_sessions', 'rate_limits', 'player_registrations'];
+// The hash of a revoked token or of a user's id is what tells an offline TV or phone to erase its content. The others expire, and
+// hold only hashes or a pairing code.
+const ACCOUNT_INDEPENDENT_TABLES = ['revoked_player_tokens', 'deleted_sessions', 'deleted_users', 'rate_limits', 'player_registrations'];
 
 const server = await startRouteServer();
 const {database, storage} = server;
@@ -96,6 +98,27 @@ test('deleting an account unpairs its players, ends its sessions and leaves no r
     assert.equal((await otherOwner.get(`/media/${otherImage.id}`)).status, 'ready');
 });
 
+test('plays that are being stored during the deletion, or arrive after it, leave no row', async () => {
+    const owner = await server.createOperator();
+    const {accountId} = owner;
+    const [screen, image] = [await insertScreen(database, owner), await uploadTestImage(owner)];
+    const plays = [{mediaId: image.id, startedAt: new Date().toISOString(), durationMs: 1_000}];
+    const batch = {screenId: screen.id, accountId, timeZone: 'UTC', plays};
+    const isWaitingForLock = () =>
+        database.queryRow("SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'transactionid'");
+    let deletion;
+    let isDeleted = false;
+
+    await database.runTransaction(async (transaction) => {
+        await recordPlayBatches({runTransaction: (operation) => operation(transaction)}, [{...batch, batchId: 'during'}], new Date());
+        deletion = owner.post('/account/delete', {password: owner.credentials.password}).then(() => (isDeleted = true));
+        await waitUntil(async () => isDeleted || isWaitingForLock());
+    });
+    await deletion;
+    await recordPlayBatches(database, [{...batch, batchId: 'after'}], new Date());
+    assert.deepEqual([await listTablesContaining(accountId), await listTablesContaining(screen.id)], [[], []]);
+});
+
 test('a deleted user leaves neither name nor email, and their work stays', async () => {
     const owner = await server.createOperator();
     const credentials = {email: `${randomUUID()}@example.com`, password: randomUUID()};
@@ -111,7 +134,7 @@ test('a deleted user leaves neither name nor email, and their work stays', async
     assert.equal((await owner.listAll('/folders'))[0].name, 'Menus');
 });
 
-test('a refused refresh names the deletion that ended the session, until that would have expired', async () => {
+test('a refused refresh names the deletion that ended the session, until that would have expired, and a user id tells it too', async () => {
     const owner = await server.createOperator();
     const [viewer, signedOutUser] = [await server.addUser(owner, 'viewer'), await server.addUser(owner, 'viewer')];
 
@@ -134,6 +157,14 @@ test('a refused refresh names the deletion that ended the session, until that wo
         {deletedSubject: 'account'},
         undefined,
     ]);
+
+    for (const [userId, isDeleted] of [
+        [viewer.session.userId, true],
+        [signedOutUser.session.userId, true],
+        [randomUUID(), false],
+    ]) {
+        assert.deepEqual(await server.anonymous.get(`/auth/deletions/${userId}`), {isDeleted});
+    }
 
     await database.query("UPDATE deleted_sessions SET expires_at = expires_at - $1 * interval '1 millisecond'", [REFRESH_TOKEN_TTL_MS]);
     await deleteExpiredSessions(database, new Date());

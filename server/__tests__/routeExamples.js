@@ -202,6 +202,7 @@ function createRequestsByAccess({operator, ids, image, plays, invitationToken, r
                 },
             },
             'POST /auth/refresh': {body: {refreshToken}},
+            'GET /auth/deletions/:id': {params: {id: randomUUID()}},
             'POST /auth/logout': {body: {refreshToken}},
             'POST /player/register': {body: {playerVersion: '1.0.0', resolution: '1920x1080', playerToken: UNKNOWN_PLAYER_TOKEN}},
             'POST /player/final-plays': {body: {playerToken: UNKNOWN_PLAYER_TOKEN, batchId: 'last', plays}, expectedStatus: 401},

@@ -15,6 +15,7 @@ import {issueTokens} from './auth.js';
 
 export function createUserRoutes({database, sessions, deletionByRefreshToken}) {
     const {users} = database;
+    const deletedUserIds = new Set();
     let invitations = [];
 
     const listOpenInvitations = () => invitations.filter(({expiresAt}) => expiresAt > getCurrentInstant());
@@ -45,6 +46,7 @@ export function createUserRoutes({database, sessions, deletionByRefreshToken}) {
     function removeUser(user) {
         endOwnership(user);
         users.splice(users.indexOf(user), 1);
+        deletedUserIds.add(user.id);
         [...sessions].filter((session) => session.user === user).forEach((session) => deleteSession(session, 'user'));
     }
 
@@ -77,9 +79,10 @@ export function createUserRoutes({database, sessions, deletionByRefreshToken}) {
         },
         'POST /account/delete': ({user, body}) => {
             assertPassword(user, body);
-            users.length = 0;
+            users.splice(0).forEach(({id}) => deletedUserIds.add(id));
             sessions.forEach((session) => deleteSession(session, 'account'));
         },
+        'GET /auth/deletions/:id': ({id}) => ({isDeleted: deletedUserIds.has(id)}),
         'GET /invitations': () => ({
             items: listOpenInvitations().map((invitation) => invitationSchema.parse(invitation)),
             nextCursor: null,

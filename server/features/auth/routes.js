@@ -1,8 +1,8 @@
-import {loginRequestSchema, refreshRequestSchema, sessionSchema} from '@vitrina/contract';
+import {idParamsSchema, loginRequestSchema, refreshRequestSchema, sessionSchema, userDeletionSchema} from '@vitrina/contract';
 import {ApiError} from '../../platform/http/apiError.js';
 import {idempotencyHeadersSchema, NO_CONTENT_RESPONSE} from '../../platform/http/schemas.js';
 import {createAuthenticator} from './credentials.js';
-import {createSession, findSessionDeletion, refreshSession, revokeSessionByToken} from './sessions.js';
+import {createSession, findSessionDeletion, isUserDeleted, refreshSession, revokeSessionByToken} from './sessions.js';
 import {getBearerToken} from '../../platform/http/tokens.js';
 
 export async function registerAuthRoutes(app, {database, clock}) {
@@ -52,6 +52,15 @@ export async function registerAuthRoutes(app, {database, clock}) {
 
             return session;
         },
+    );
+
+    app.get(
+        '/auth/deletions/:id',
+        {
+            config,
+            schema: {summary: 'Whether the user with this id was deleted', params: idParamsSchema, response: {200: userDeletionSchema}},
+        },
+        async ({params}) => ({isDeleted: await isUserDeleted(database, params.id)}),
     );
 
     app.post(

@@ -96,10 +96,11 @@ export function revokeUserSessions(transaction, userId, exceptSessionId = null) 
 /** Revokes the sessions of a user who is being deleted, alone or with the account: `subject` is "user" or "account". */
 export async function revokeDeletedUserSessions(transaction, userId, subject) {
     await transaction.query(
-        `INSERT INTO deleted_sessions (refresh_token_hash, subject, expires_at)
+        `WITH deleted_user AS (INSERT INTO deleted_users VALUES ($3) ON CONFLICT DO NOTHING)
+         INSERT INTO deleted_sessions (refresh_token_hash, subject, expires_at)
          SELECT token_hash, $2, refresh_expires_at FROM sessions, unnest(ARRAY[refresh_token_hash, previous_refresh_token_hash]) AS token_hash
          WHERE user_id = $1 AND token_hash IS NOT NULL`,
-        [userId, subject],
+        [userId, subject, hashToken(userId)],
     );
     await revokeUserSessions(transaction, userId);
 }
@@ -109,6 +110,10 @@ export function findSessionDeletion(executor, refreshToken) {
     return executor.queryRow('SELECT subject AS "deletedSubject" FROM deleted_sessions WHERE refresh_token_hash = $1', [
         hashToken(refreshToken),
     ]);
+}
+
+export async function isUserDeleted(executor, userId) {
+    return Boolean(await executor.queryRow('SELECT FROM deleted_users WHERE id_hash = $1', [hashToken(userId)]));
 }
 
 export async function deleteExpiredSessions(executor, now) {

@@ -8,21 +8,26 @@ import {PLAY_RETENTION_MS} from './retention.js';
 // Covers a TV whose clock was set by hand in the wrong time zone.
 const MAX_CLOCK_SKEW_MS = MS_PER_DAY;
 
-/** Stores the batch ids. Resolves to the batches that are new, each with the `accountId` and `timeZone` of its screen if that exists. */
+/**
+ * Stores the batch ids. Resolves to the batches that are new and whose account exists, each with the `accountId` and `timeZone` of its
+ * screen if that exists. The accounts' lock conflicts only with their deletion, which then sees this transaction's rows.
+ */
 async function claimBatches(transaction, batches, now) {
     const rows = await transaction.queryRows(
         `WITH received AS (
-             SELECT screen_id, batch_id, min(ordinality) - 1 AS batch_index
-             FROM unnest($1::uuid[], $2::text[]) WITH ORDINALITY AS batches (screen_id, batch_id) GROUP BY 1, 2
+             SELECT DISTINCT ON (screen_id, batch_id) screen_id, batch_id, ordinality - 1 AS batch_index,
+                    coalesce(account_id, (SELECT account_id FROM screens WHERE id = screen_id)) AS account_id
+             FROM unnest($1::uuid[], $2::text[], $4::uuid[]) WITH ORDINALITY AS batches (screen_id, batch_id, account_id) ORDER BY 1, 2, 3
          ), claimed AS (
-             INSERT INTO play_batches (screen_id, batch_id, received_at) SELECT screen_id, batch_id, $3 FROM received ORDER BY 1, 2
-             ON CONFLICT DO NOTHING RETURNING screen_id, batch_id
+             INSERT INTO play_batches (screen_id, batch_id, received_at) SELECT screen_id, batch_id, $3 FROM received
+             WHERE account_id = ANY(ARRAY(SELECT id FROM accounts WHERE id = ANY(ARRAY(SELECT account_id FROM received)) FOR KEY SHARE))
+             ORDER BY 1, 2 ON CONFLICT DO NOTHING RETURNING screen_id, batch_id
          )
          SELECT batch_index AS "batchIndex",
                 (SELECT json_build_object('accountId', account_id, 'timeZone', ${formatSettingSql('timeZone')})
                  FROM screens WHERE id = screen_id) AS screen
          FROM claimed JOIN received USING (screen_id, batch_id)`,
-        [batches.map(({screenId}) => screenId), batches.map(({batchId}) => batchId), now],
+        [batches.map(({screenId}) => screenId), batches.map(({batchId}) => batchId), now, batches.map(({accountId}) => accountId)],
     );
 
     return rows.map(({batchIndex, screen}) => ({...batches[batchIndex], ...screen})).filter(({accountId}) => accountId);

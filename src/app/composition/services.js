@@ -48,7 +48,7 @@ function createServices(adapters) {
         getInstallationId: session.getInstallationId,
     });
     const notifications = createNotificationService({pushService, session, currentStore, preferences, language, appLifecycle});
-    const uploadQueue = createUploadQueue({session, connection, serverData, adapters});
+    const uploadQueue = createUploadQueue({api, session, connection, serverData, adapters});
 
     const startFunctions = [
         connection.startMonitoring,

@@ -27,6 +27,7 @@ import {
     TUS_HEADERS,
     uploadStateSchema,
     uptimeReportSchema,
+    userDeletionSchema,
     userSchema,
     userSessionSchema,
 } from '@vitrina/contract';
@@ -94,6 +95,7 @@ export function createApiClient({sendRequest}) {
             callApi('POST', '/auth/refresh', {body: {refreshToken}, idempotencyKey, isAnonymous: true, schema: sessionSchema}),
         revokeSession: ({accessToken, refreshToken}) =>
             callApi('POST', '/auth/logout', {body: {refreshToken}, headers: {Authorization: `Bearer ${accessToken}`}, isAnonymous: true}),
+        getUserDeletion: (userId) => callApi('GET', `/auth/deletions/${userId}`, {isAnonymous: true, schema: userDeletionSchema}),
 
         getUser: () => callApi('GET', '/me', {schema: userSchema}),
         updateUser: (body) => callApi('PATCH', '/me', {body, schema: userSchema}),

@@ -3,8 +3,9 @@ import {v4 as createUuid} from 'uuid';
 import {combineCleanups, createObservable} from 'core/primitives/observable';
 import {ignoreError} from 'core/primitives/tasks';
 import {startCancellationWorker} from 'core/uploads/cancellationWorker';
+import {startDeletedUserWatcher} from 'core/uploads/deletedUserWatcher';
 import {isOfficeFile} from 'core/uploads/fileTypes';
-import {startPermissionWatcher} from './permissionWatcher';
+import {startPermissionWatcher} from 'core/uploads/permissionWatcher';
 import {startProcessingWatcher} from 'core/uploads/processingWatcher';
 import {createProgressTracker} from 'core/uploads/progressTracker';
 import {isOversized} from 'core/uploads/quotaCheck';
@@ -16,9 +17,9 @@ import {createUploadStore} from 'core/uploads/uploadStore';
 const READY_RETENTION_MS = 10 * MS_PER_MINUTE;
 
 /** The upload queue. Uploads belong to the user who picked them, and outlast a sign-out and a restart. */
-export function createUploadQueue({session, connection, serverData, adapters}) {
+export function createUploadQueue({api, session, connection, serverData, adapters}) {
     const {currentStore} = serverData;
-    const {keyValueStore, fileStore, mediaPicker} = adapters;
+    const {keyValueStore, fileStore, mediaPicker, appLifecycle} = adapters;
     const uploadStore = createUploadStore({keyValueStore, fileStore, currentStore});
     const progressTracker = createProgressTracker();
     const startScheduler = createUploadScheduler({uploadStore, progressTracker, session, connection, serverData, adapters});
@@ -167,6 +168,7 @@ export function createUploadQueue({session, connection, serverData, adapters}) {
                 startScheduler(),
                 startProcessingWatcher({uploadStore, currentStore}),
                 startCancellationWorker({uploadStore, currentStore, connection}),
+                startDeletedUserWatcher({uploadStore, session, api, appLifecycle}),
                 userUploads.subscribe(restartRetentionTimer),
                 () => clearTimeout(retentionTimer),
             );

@@ -142,6 +142,12 @@ export function createUploadStore({keyValueStore, fileStore, currentStore}) {
     const syncStorage = () => enqueueSync(() => (isLoaded ? storage.flushWrites() : loadStoredUploads())).catch(ignoreError);
     const removeUploads = (uploads) => updateUploads(uploads.map(({id}) => [id, null]));
 
+    async function listUserIds() {
+        await syncStorage();
+
+        return [...new Set([...uploadById.values()].map(({userId}) => userId))];
+    }
+
     async function removeUserUploads(userId) {
         await syncStorage();
         await removeUploads([...uploadById.values()].filter((upload) => upload.userId === userId));
@@ -160,6 +166,8 @@ export function createUploadStore({keyValueStore, fileStore, currentStore}) {
         updateUploads,
         updateUpload: (id, changes) => updateUploads([[id, changes]]),
         removeUploads,
+        /** Resolves to the ids of the users who have uploads. */
+        listUserIds,
         removeUserUploads,
         /** Moves the picked file of each of `uploads` to durable storage. */
         importFiles,

@@ -39,7 +39,7 @@ export const createMessages = ({sessionDays, alertDays, fileDays, activityMonths
                 heading: 'Changing and deleting',
                 paragraphs: [
                     'In Settings you can change your name, email address and password, and delete your user; what you added stays with the account. An owner can delete the whole account, with its files and reports.',
-                    'Of a deleted account, only nameless hashes of sign-in tokens remain. They tell each signed-in phone and each screen to erase its copy when it next connects.',
+                    'Of a deleted account, only nameless hashes of sign-in tokens and user IDs remain. They tell each phone and each screen to erase its copy when it next connects.',
                     "The administrator's backups, and the logs of their network, follow the administrator's own rules. Ask them about those, or for a copy of your data.",
                 ],
             },
@@ -84,7 +84,7 @@ export const createMessages = ({sessionDays, alertDays, fileDays, activityMonths
                 heading: 'Modificare și ștergere',
                 paragraphs: [
                     'În Setări îți poți schimba numele, adresa de e-mail și parola și îți poți șterge utilizatorul; ce ai adăugat rămâne în cont. Un proprietar poate șterge întregul cont, cu fișierele și rapoartele lui.',
-                    'Dintr-un cont șters rămân doar hash-uri fără nume ale tokenurilor de conectare. Ele anunță fiecare telefon conectat și fiecare ecran să își șteargă copia la următoarea conectare.',
+                    'Dintr-un cont șters rămân doar hash-uri fără nume ale tokenurilor de conectare și ale ID-urilor de utilizator. Ele anunță fiecare telefon și fiecare ecran să își șteargă copia la următoarea conectare.',
                     'Copiile de rezervă ale administratorului și jurnalele rețelei sale urmează regulile lui. Întreabă-l despre ele sau cere-i o copie a datelor tale.',
                 ],
             },
@@ -129,7 +129,7 @@ export const createMessages = ({sessionDays, alertDays, fileDays, activityMonths
                 heading: 'Módosítás és törlés',
                 paragraphs: [
                     'A Beállításokban módosíthatod a nevedet, e-mail-címedet és jelszavadat, és törölheted a felhasználódat; amit hozzáadtál, a fiókban marad. A tulajdonos az egész fiókot törölheti, a fájlokkal és a jelentésekkel együtt.',
-                    'A törölt fiókból csak a bejelentkezési tokenek névtelen lenyomata marad meg. Ebből tudja meg minden bejelentkezett telefon és minden kijelző a következő csatlakozáskor, hogy törölnie kell a másolatát.',
+                    'A törölt fiókból csak a bejelentkezési tokenek és a felhasználói azonosítók névtelen lenyomata marad meg. Ebből tudja meg minden telefon és minden kijelző a következő csatlakozáskor, hogy törölnie kell a másolatát.',
                     'Az üzemeltető biztonsági mentéseire és hálózati naplóira az ő szabályai érvényesek. Ezekről tőle érdeklődhetsz, és tőle kérhetsz másolatot az adataidról.',
                 ],
             },

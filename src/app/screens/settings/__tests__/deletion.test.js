@@ -62,13 +62,21 @@ test('a deletion made elsewhere erases them too', async () => {
     await expectAccountErased();
 });
 
-test('a revoked session keeps the upload queue', async () => {
-    const {server, device} = await renderWithQueuedUpload();
+test('a revoked session keeps the upload queue, until the account is deleted elsewhere', async () => {
+    const {user, server, device} = await renderWithQueuedUpload();
+    const returnToForeground = () => runAndFlush(() => [false, true].forEach((isForeground) => device.setForeground(isForeground)));
 
     await runAndFlush(server.revokeSessions);
 
     expect(screen.getByTestId('sign-in-expired')).toBeOnTheScreen();
+    await returnToForeground();
     expect(device.state.files.size).toBe(1);
+
+    const headers = {authorization: `Bearer ${server.createSession().accessToken}`};
+
+    await server.sendRequest({method: 'POST', path: '/account/delete', headers, body: {password: user.password}});
+    await returnToForeground();
+    expect(device.state.files.size).toBe(0);
 });
 
 test('a viewer can delete only their user', async () => {
