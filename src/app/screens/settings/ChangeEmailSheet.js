@@ -1,8 +1,9 @@
 import {emailChangeSchema} from '@vitrina/contract';
 import {useRef} from 'react';
-import {Button, Notice, PasswordField, Sheet, TextField} from 'app/components';
+import {PasswordField, TextField} from 'app/components';
 import {useForm, useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
+import {ProfileFormSheet} from './ProfileFormSheet';
 
 /** @param {{isMailEnabled: boolean, onSubmit: (change: {email: string, password: string}) => Promise<User>}} props */
 export function ChangeEmailSheet({isMailEnabled, onSubmit, onClose}) {
@@ -23,21 +24,11 @@ export function ChangeEmailSheet({isMailEnabled, onSubmit, onClose}) {
     });
 
     return (
-        <Sheet
+        <ProfileFormSheet
+            form={form}
+            name="email"
             title={t('profile.email.change')}
-            subtitle={isMailEnabled ? t('profile.email.noteWithMail') : t('profile.email.noteWithoutMail')}
-            isDirty={form.isDirty}
-            footer={
-                <Button
-                    isWrite
-                    label={t('common.save')}
-                    busy={form.isSubmitting}
-                    onPress={form.submit}
-                    permission={null}
-                    testID="email-submit"
-                />
-            }
-            testID="email-sheet">
+            subtitle={isMailEnabled ? t('profile.email.noteWithMail') : t('profile.email.noteWithoutMail')}>
             <TextField
                 {...form.getFieldProps('email')}
                 label={t('profile.email.new')}
@@ -58,7 +49,6 @@ export function ChangeEmailSheet({isMailEnabled, onSubmit, onClose}) {
                 onSubmitEditing={form.submit}
                 testID="email-password"
             />
-            {form.formError && <Notice tone="error" message={form.formError} testID="email-error" />}
-        </Sheet>
+        </ProfileFormSheet>
     );
 }

@@ -1,8 +1,9 @@
 import {LIMITS, passwordChangeSchema} from '@vitrina/contract';
 import {useRef} from 'react';
-import {Button, Notice, PasswordField, Sheet} from 'app/components';
+import {PasswordField} from 'app/components';
 import {useForm, useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
+import {ProfileFormSheet} from './ProfileFormSheet';
 
 /** @param {{onSubmit: (passwords: {currentPassword: string, newPassword: string}) => Promise}} props */
 export function ChangePasswordSheet({onSubmit, onClose}) {
@@ -22,21 +23,7 @@ export function ChangePasswordSheet({onSubmit, onClose}) {
     });
 
     return (
-        <Sheet
-            title={t('settings.password.change')}
-            subtitle={t('settings.password.note')}
-            isDirty={form.isDirty}
-            footer={
-                <Button
-                    isWrite
-                    label={t('common.save')}
-                    busy={form.isSubmitting}
-                    onPress={form.submit}
-                    permission={null}
-                    testID="password-submit"
-                />
-            }
-            testID="password-sheet">
+        <ProfileFormSheet form={form} name="password" title={t('settings.password.change')} subtitle={t('settings.password.note')}>
             <PasswordField
                 {...form.getFieldProps('currentPassword')}
                 label={t('settings.password.current')}
@@ -55,7 +42,6 @@ export function ChangePasswordSheet({onSubmit, onClose}) {
                 onSubmitEditing={form.submit}
                 testID="password-new"
             />
-            {form.formError && <Notice tone="error" message={form.formError} testID="password-error" />}
-        </Sheet>
+        </ProfileFormSheet>
     );
 }

@@ -1,7 +1,8 @@
 import {deletionRequestSchema} from '@vitrina/contract';
-import {Button, Notice, PasswordField, Sheet, Stack, Text} from 'app/components';
+import {PasswordField, Stack, Text} from 'app/components';
 import {useForm} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
+import {ProfileFormSheet} from './ProfileFormSheet';
 
 const CONSEQUENCES_BY_SUBJECT = {user: ['profile', 'uploads', 'content'], account: ['screens', 'content', 'users']};
 
@@ -16,21 +17,17 @@ export function DeletionSheet({subject, onSubmit}) {
     });
 
     return (
-        <Sheet
+        <ProfileFormSheet
+            form={form}
+            name="deletion"
             title={t(`deletion.${subject}.title`)}
             subtitle={t('deletion.irreversible')}
-            footer={
-                <Button
-                    isWrite
-                    permission={subject === 'account' ? 'account.delete' : 'me.delete'}
-                    variant="destructive"
-                    label={t(`deletion.${subject}.submit`)}
-                    busy={form.isSubmitting}
-                    onPress={form.submit}
-                    testID="deletion-submit"
-                />
-            }
-            testID="deletion-sheet">
+            isDirty={false}
+            submitProps={{
+                permission: subject === 'account' ? 'account.delete' : 'me.delete',
+                variant: 'destructive',
+                label: t(`deletion.${subject}.submit`),
+            }}>
             <Stack gap="sm">
                 {CONSEQUENCES_BY_SUBJECT[subject].map((name) => (
                     <Text key={name}>{t(`deletion.${subject}.consequences.${name}`)}</Text>
@@ -42,7 +39,6 @@ export function DeletionSheet({subject, onSubmit}) {
                 enterKeyHint="done"
                 testID="deletion-password"
             />
-            {form.formError && <Notice tone="error" message={form.formError} testID="deletion-error" />}
-        </Sheet>
+        </ProfileFormSheet>
     );
 }
