@@ -7,11 +7,9 @@ import {recordMediaChanges} from './mediaChanges.js';
 import {deleteMediaRenditions} from './renditions.js';
 import {retainMedia} from './retainedMedia.js';
 
-export const MEDIA_ROW_COLUMNS = 'media.*';
-
 export function findMediaRows(executor, scope, ids) {
     return queryInScope(executor, scope, {
-        text: (formatScopeSql) => `SELECT ${MEDIA_ROW_COLUMNS} FROM media WHERE ${formatScopeSql('media')} AND id = ANY($2)`,
+        text: (formatScopeSql) => `SELECT * FROM media WHERE ${formatScopeSql('media')} AND id = ANY($2)`,
         values: [ids],
     });
 }
@@ -37,10 +35,9 @@ export function readCommandMediaRow(command, id = command.id) {
 }
 
 export function listSignsUsingPhotos(executor, photoIds) {
-    return executor.queryRows(
-        `SELECT ${MEDIA_ROW_COLUMNS} FROM media WHERE sign IS NOT NULL AND sign ->> 'photoMediaId' = ANY($1) ORDER BY name, id`,
-        [photoIds],
-    );
+    return executor.queryRows(`SELECT * FROM media WHERE sign IS NOT NULL AND sign ->> 'photoMediaId' = ANY($1) ORDER BY name, id`, [
+        photoIds,
+    ]);
 }
 
 export async function readMediaCount(executor, accountId) {
@@ -83,8 +80,7 @@ export async function insertMediaRow(command, columns) {
     await assertBelowMediaLimit(transaction, accountId);
 
     const row = await transaction.queryRow(
-        `INSERT INTO media (${entries.map(([name]) => name)}) VALUES (${entries.map((_, index) => `$${index + 1}`)})
-         RETURNING ${MEDIA_ROW_COLUMNS}`,
+        `INSERT INTO media (${entries.map(([name]) => name)}) VALUES (${entries.map((_, index) => `$${index + 1}`)}) RETURNING *`,
         entries.map(([, value]) => value),
     );
 
@@ -98,7 +94,7 @@ export async function updateMediaRows(command, previousRows, columns) {
     const previousRowById = new Map(previousRows.map((row) => [row.id, row]));
     const entries = Object.entries(columns).filter(([, value]) => value !== undefined);
     const assignments = ['revision = revision + 1', ...entries.map(([name], index) => `${name} = $${index + 2}`)];
-    const rows = await command.transaction.queryRows(`UPDATE media SET ${assignments} WHERE id = ANY($1) RETURNING ${MEDIA_ROW_COLUMNS}`, [
+    const rows = await command.transaction.queryRows(`UPDATE media SET ${assignments} WHERE id = ANY($1) RETURNING *`, [
         [...previousRowById.keys()],
         ...entries.map(([, value]) => value),
     ]);

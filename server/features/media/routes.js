@@ -19,7 +19,7 @@ import {runCommand} from '../../platform/commands/runCommand.js';
 import {idempotencyHeadersSchema, NO_CONTENT_RESPONSE} from '../../platform/http/schemas.js';
 import {assertFolderExists} from '../folders/index.js';
 import {rotateMedia} from './editing/editCommands.js';
-import {createMedia, deleteMedia, deleteMediaItems, moveMediaItems, updateMedia, waitForPendingUpdate} from './mediaEdits.js';
+import {createMedia, deleteMedia, deleteMediaItems, moveMediaItems, updateMedia, waitForPendingUpdate} from './mediaCommands.js';
 import {presentMediaItem, presentMediaItems, readMediaPage} from './mediaItems.js';
 import {readCommandMediaRow, readMediaRow} from './mediaRows.js';
 import {drainRequest} from './upload/drainRequest.js';

@@ -2,7 +2,7 @@ import {hasValues, NO_EDITS} from '@vitrina/contract';
 import {updateFolder} from '../../folders/folders.js';
 import {editMedia, rotateMedia} from '../../media/editing/editCommands.js';
 import {getRequestedEdits} from '../../media/editing/editState.js';
-import {moveMediaItems, updateMedia} from '../../media/mediaEdits.js';
+import {moveMediaItems, updateMedia} from '../../media/mediaCommands.js';
 import {formatMediaItem} from '../../media/mediaItems.js';
 import {restoreDeletedMedia, restoreReplacedFile} from '../../media/mediaRestoration.js';
 import {findMediaRows} from '../../media/mediaRows.js';

@@ -5,7 +5,7 @@ import {createSystemActor} from '../../../platform/commands/actors.js';
 import {runCommand} from '../../../platform/commands/runCommand.js';
 import {enqueueJob} from '../../../platform/jobs/enqueueJob.js';
 import {applyPendingEdits} from '../editing/editState.js';
-import {MEDIA_ROW_COLUMNS, updateMediaRow} from '../mediaRows.js';
+import {updateMediaRow} from '../mediaRows.js';
 import {deletePendingOriginal, storeNextVersion} from '../renditions.js';
 import {findTypeByExtension, TYPE_MODULES} from '../types/index.js';
 
@@ -66,7 +66,7 @@ export async function enqueueUploadConversion(command, {key, sizeBytes}, {isRead
  */
 export function findConversionRow(executor, conversionId) {
     return executor.queryRow(
-        `SELECT ${MEDIA_ROW_COLUMNS},
+        `SELECT *,
                 (SELECT key FROM renditions WHERE media_id = media.id AND kind = 'original' ORDER BY version DESC LIMIT 1) AS source_key
          FROM media WHERE conversion_id = $1`,
         [conversionId],
