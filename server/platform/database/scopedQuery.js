@@ -8,8 +8,8 @@ import {isLimitedToGroups} from '@vitrina/contract';
  * @property {?string[]} [groupIds] Limits the scope to these groups and their screens.
  */
 
-// Every user of an account reads these in full. Any other table needs a `screen_id`, or an entry in formatGroupScopeSql.
-const SHARED_TABLES = new Set(['folders', 'media', 'playlists']);
+// Groups do not limit these; only an action's roles do. Any other table needs a `screen_id`, or an entry in formatGroupScopeSql.
+const SHARED_TABLES = new Set(['folders', 'media', 'playlists', 'users']);
 
 /**
  * Returns the condition for the rows of `table` that a user limited to groups may see. It reaches a screen's rows only by the screen's id,

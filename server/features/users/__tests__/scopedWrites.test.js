@@ -163,3 +163,13 @@ test('after any sequence of writes, isUsedOnOtherScreens agrees with the screens
         }
     }
 });
+
+test('a limited user deletes their own user, and their content stays', async () => {
+    const {owner, manager} = await createScopeScenario(server);
+    const {id: folderId} = await manager.post('/folders', {name: 'Offers'});
+
+    await manager.post('/me/delete', {password: manager.credentials.password});
+
+    assert.ok((await owner.listAll('/users')).every(({id}) => id !== manager.session.userId));
+    assert.ok((await owner.listAll('/folders')).some(({id}) => id === folderId));
+});
