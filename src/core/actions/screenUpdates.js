@@ -25,7 +25,8 @@ export function createScreenUpdateActions({api, collections: {screens}}, writer)
     function writeScreens(ids, changes, sendRequest) {
         // The server computes each screen's list, so an addition or a removal shows only with its response.
         const {addPlaylistIds, removePlaylistIds, addGroupIds, removeGroupIds, ...fieldChanges} = changes;
-        const optimisticChanges = applyScreenChanges({}, fieldChanges);
+        // The configVersion rises only with the response, so without `isSaving` the changes would count as applied meanwhile.
+        const optimisticChanges = {...applyScreenChanges({}, fieldChanges), isSaving: true};
 
         return writer.writeRecords(ids, () => trackFailure(ids, sendRequest), optimisticChanges);
     }

@@ -73,7 +73,8 @@ export function countBlockedScreens(screens) {
 
 /** Returns the state of the first of `screens` that has not applied its config, or else 'applied'. A download counts as 'applying'. */
 export function getCombinedApplyState(screens) {
-    const firstState = screens.map((screen) => getApplyState(screen) ?? 'unconfirmed').find((state) => state !== 'applied') ?? 'applied';
+    const states = screens.map((screen) => getApplyState(screen, {isSaving: screen.isSaving}) ?? 'unconfirmed');
+    const firstState = states.find((state) => state !== 'applied') ?? 'applied';
 
     return firstState === 'downloading' ? 'applying' : firstState;
 }

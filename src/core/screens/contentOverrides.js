@@ -148,9 +148,15 @@ export function planOverride(screens, {mediaIds, screenIds, initialIds, options,
     };
 }
 
-/** Takes a screen before and after a write. Returns the override that the write ended, if it or its successor is an appended one. */
+const getExpiryMs = (override) => (override?.expiresAt ? Date.parse(override.expiresAt) : Infinity);
+
+/**
+ * Takes a screen before and after a write. Returns the override that the write ended, if the operator may expect it to continue: it or its
+ * successor is an appended one, or it would have outlasted its successor.
+ */
 export function findDisplacedOverride({contentOverride: previous}, {contentOverride: current}, nowMs) {
     const isRetained = !previous?.playlistId && listOverrideMediaIds(previous).every((id) => listOverrideMediaIds(current).includes(id));
+    const isExpectedToContinue = [previous?.mode, current?.mode].includes('append') || getExpiryMs(previous) > getExpiryMs(current);
 
-    return isOverrideActive(previous, nowMs) && !isRetained && [previous.mode, current?.mode].includes('append') ? previous : null;
+    return isOverrideActive(previous, nowMs) && !isRetained && isExpectedToContinue ? previous : null;
 }

@@ -1,4 +1,10 @@
-import {DEFAULT_OVERRIDE_OPTIONS, inferOverrideOptions, OVERRIDE_DURATIONS, planOverride} from 'core/screens/contentOverrides';
+import {
+    DEFAULT_OVERRIDE_OPTIONS,
+    findDisplacedOverride,
+    inferOverrideOptions,
+    OVERRIDE_DURATIONS,
+    planOverride,
+} from 'core/screens/contentOverrides';
 
 // The clocks go forward in Europe on this day.
 const NOW_MS = Date.parse('2027-03-28T00:10:00Z');
@@ -99,4 +105,16 @@ test('an addition to the loop joins an earlier one only when both end together',
         {mediaIds: ['menu', 'photo'], mode: 'append', expiresAt: null},
         {mediaId: 'photo', mode: 'append', expiresAt: null},
     ]);
+});
+
+test.each([
+    ['2027-03-30T21:00:00.000Z', true],
+    [null, true],
+    ['2027-03-28T21:00:00.000Z', false],
+    ['2027-03-28T01:00:00.000Z', false],
+])('an override with expiresAt %s is reported as displaced by one for today: %s', (expiresAt, isDisplaced) => {
+    const contentOverride = {mediaId: 'notice', expiresAt};
+    const nextScreen = {contentOverride: {mediaId: 'photo', expiresAt: '2027-03-28T21:00:00.000Z'}};
+
+    expect(findDisplacedOverride({contentOverride}, nextScreen, NOW_MS)).toBe(isDisplaced ? contentOverride : null);
 });

@@ -256,6 +256,17 @@ describe('Show on screen', () => {
         expectStatus('Set for Window · Restart the player to apply');
     });
 
+    test('does not report the file as shown while the write is in flight', async () => {
+        const app = await renderApp({data: {screens: [buildScreen()]}});
+
+        await pickFiles(app, 'photo', [PHOTO]);
+        await finishProcessing(app);
+        app.server.holdRequest('PATCH /screens');
+        await pressControl('upload-show');
+
+        expectStatus('Sending to Window…');
+    });
+
     test('shows a whole batch, in its order', async () => {
         const app = await renderApp({data: {screens: [buildScreen()]}});
 
@@ -311,7 +322,7 @@ describe('Show on screen', () => {
             await pressControl(testID);
         }
 
-        expectToast('Set for 2 screens, for 1 hour. 1 is offline and will show it when online.');
+        expectToast('Set for 2 screens, for 1 hour. It replaces “Poster.jpg”. 1 is offline and will show it when online.');
         expect(listOverrides(app)).toMatchObject(Array(2).fill({expiresAt: new Date(2027, 0, 7, 15, 32).toISOString()}));
         await pressControl('toast-action');
         expect(listOverrides(app)).toEqual([contentOverride, null]);
