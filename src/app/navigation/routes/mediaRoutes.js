@@ -23,6 +23,7 @@ function MediaDetailPane({id: mediaId, onBack, onClose}) {
             onDeleted={() => navigation.isFocused() && onClose()}
             onEditSign={() => navigation.navigate('EditSign', {mediaId})}
             onAddText={({folderId}) => navigation.navigate('WriteSign', {photoMediaId: mediaId, folderId: folderId ?? undefined})}
+            onDuplicateSign={({folderId}) => navigation.navigate('WriteSign', {sourceMediaId: mediaId, folderId: folderId ?? undefined})}
             onOpenPlaylist={(playlistId) => navigation.navigate('PlaylistEditor', {playlistId})}
             onOpenReport={() => navigation.navigate('Reports', {mediaId})}
         />

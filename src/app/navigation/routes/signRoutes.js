@@ -7,18 +7,26 @@ import {requirePermission} from 'app/navigation/requirePermission';
 import {SignConflictSheet} from 'app/screens/signs/SignConflictSheet';
 import {SignEditorScreen} from 'app/screens/signs/SignEditorScreen';
 import {useSignForm} from 'app/screens/signs/useSignForm';
-import {useActions, useCollectionStatus, useRecord, useRefresh} from 'app/store';
+import {useActions, useCollectionStatus, useRecord, useRecordsGetter, useRefresh} from 'app/store';
+import {findCopyName} from 'core/playlists/playlistNames';
 import {useUnsavedChangesGuard} from '../useUnsavedChangesGuard';
 
 function WriteSignRoute({navigation, route}) {
-    const {folderId, photoMediaId} = route.params ?? {};
+    const {folderId, photoMediaId, sourceMediaId} = route.params ?? {};
+    const {t} = useTranslation();
     const {createSign} = useActions();
+    const getRecords = useRecordsGetter();
     const [idempotencyKey] = useState(createUuid);
-    const form = useSignForm({initialSign: photoMediaId ? {template: 'caption', photoMediaId} : {}, onSubmit: saveSign});
+    const sourceMedia = useRecord('media', sourceMediaId);
+    const initialSign = sourceMedia?.sign ?? (photoMediaId ? {template: 'caption', photoMediaId} : {});
+    const form = useSignForm({initialSign, onSubmit: saveSign});
     const leaveWithoutPrompt = useUnsavedChangesGuard(form.isDirty);
 
     async function saveSign({local}) {
-        const media = await createSign({sign: local, folderId}, idempotencyKey);
+        // The default name is the headline, which would not distinguish the copy from its source.
+        const hasSourceHeadline = local.headline === sourceMedia?.sign?.headline;
+        const name = hasSourceHeadline ? findCopyName(getRecords('media').records, sourceMedia.name, t('playlists.copyLabel')) : undefined;
+        const media = await createSign({sign: local, name, folderId}, idempotencyKey);
 
         if (navigation.isFocused()) {
             leaveWithoutPrompt(() => navigation.replace('MediaDetail', {mediaId: media.id}));

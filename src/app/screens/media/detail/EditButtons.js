@@ -1,4 +1,5 @@
 import {faArrowsRotate} from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
+import {faCopy} from '@fortawesome/free-solid-svg-icons/faCopy';
 import {faFileArrowUp} from '@fortawesome/free-solid-svg-icons/faFileArrowUp';
 import {faFolderOpen} from '@fortawesome/free-solid-svg-icons/faFolderOpen';
 import {faFont} from '@fortawesome/free-solid-svg-icons/faFont';
@@ -33,7 +34,7 @@ function EditButton({icon, ...buttonProps}) {
     );
 }
 
-export function EditButtons({media, onAddText, onReplace}) {
+export function EditButtons({media, onDuplicateSign, onAddText, onReplace}) {
     const {t} = useTranslation();
     const {prompt, showActionSheet, showToast} = useOverlays();
     const {rotateMedia, updateMedia} = useActions();
@@ -75,6 +76,15 @@ export function EditButtons({media, onAddText, onReplace}) {
                 permission="media.move"
                 testID="media-move"
             />
+            {media.sign && (
+                <EditButton
+                    icon={faCopy}
+                    label={t('playlists.actions.duplicate')}
+                    onPress={onDuplicateSign}
+                    permission="media.create"
+                    testID="media-duplicate"
+                />
+            )}
             {editAction && <EditButton {...editAction} testID="media-edit" />}
             {getMediaType(media).isRotatable && media.status === 'ready' && (
                 <EditButton

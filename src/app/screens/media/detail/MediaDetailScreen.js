@@ -29,7 +29,7 @@ function hasCropSettings(media) {
     );
 }
 
-function DetailContent({media, onEditSign, onAddText, ...usageProps}) {
+function DetailContent({media, onEditSign, onDuplicateSign, onAddText, ...usageProps}) {
     const playlistIds = useUsingPlaylistIds(media.id);
     const replaceFile = useReplaceFile();
     const handleReplace = () => replaceFile(media);
@@ -52,7 +52,12 @@ function DetailContent({media, onEditSign, onAddText, ...usageProps}) {
                     <FileStateNotice media={media} onReplace={handleReplace} />
                 </>
             )}
-            <EditButtons media={media} onAddText={() => onAddText(media)} onReplace={handleReplace} />
+            <EditButtons
+                media={media}
+                onDuplicateSign={() => onDuplicateSign(media)}
+                onAddText={() => onAddText(media)}
+                onReplace={handleReplace}
+            />
             {hasCropSettings(media) && <CropRows media={media} />}
             <MediaProperties media={media} />
             <Deferred>

@@ -13,7 +13,7 @@ export function MediaProperties({media}) {
         type: t([`media.types.${media.type}`, 'common.unknownValue']),
         size: media.sizeBytes && formatBytes(media.sizeBytes),
         pageCount: media.pageCount && String(media.pageCount),
-        dimensions: !media.pageCount && media.width && `${media.width} × ${media.height}`,
+        dimensions: !media.pageCount && !getMediaType(media).isLaidOutPerScreen && media.width && `${media.width} × ${media.height}`,
         duration: media.durationSec && formatDuration(Math.ceil(media.durationSec)),
         edits: appliedEdits.map((field) => t(`mediaEditing.applied.${field}`)).join(' · '),
         [getMediaType(media).isFile ? 'uploadedAt' : 'addedAt']: formatDateTime(media.uploadedAt),

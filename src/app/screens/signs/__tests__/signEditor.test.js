@@ -195,3 +195,21 @@ describe('a price list', () => {
         expect(getStoredSign()).toEqual({...MENU.sign, photoMediaId: null});
     });
 });
+
+test.each([
+    ['Menu', 'Menu (copy)'],
+    ['Weekend', 'Weekend'],
+])('a duplicate with the headline %s is saved as %s, and its source is unchanged', async (headline, expectedName) => {
+    const {server, getStoredSign} = await renderWithMenu(`media/${MENU.id}`);
+
+    await pressControl('media-duplicate');
+    await enterText('sign-headline', headline);
+    await enterText('sign-row-0-price', '8 lei');
+    await pressControl('sign-save');
+
+    expect(getStoredSign()).toEqual(MENU.sign);
+    expect(server.listRecords('media').find(({id, sign}) => sign && id !== MENU.id)).toMatchObject({
+        name: expectedName,
+        sign: {...MENU.sign, headline, rows: [{...TEA, price: '8 lei'}, PIE]},
+    });
+});
