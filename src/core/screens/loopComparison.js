@@ -1,4 +1,4 @@
-import {computeTotalDurationSec, getItemDurationRange} from '@vitrina/contract';
+import {computeTotalDurationSec, getItemDurationRange, listScreenPlaylistIds} from '@vitrina/contract';
 import {getActiveContent} from './screenContent';
 
 function computeLoopSec(screen, getRecord, instant) {
@@ -36,4 +36,19 @@ export function compareLoops({screens, screenIds, getRecord, instant}) {
         differingLoops,
         hasMismatch: differingLoops.some((loop) => isSelected(loop) || matchingLoops.length === 0),
     };
+}
+
+/**
+ * Returns the playlist's `storedDurationSec`, and as `peers` the `{id, name}` of the screens that are in step with it through another
+ * playlist of that duration. Schedules are ignored, because a playlist is often edited outside its hours.
+ */
+export function findSyncPeers({screens, playlistId, getRecord}) {
+    const getDurationSec = (id) => computeTotalDurationSec(getRecord('playlists', id)?.items ?? []);
+    const storedDurationSec = getDurationSec(playlistId);
+    const syncedScreens = screens.filter(({syncEnabled}) => syncEnabled);
+    const hasPlaylist = (screen) => listScreenPlaylistIds(screen).includes(playlistId);
+    const isPeer = (screen) => !hasPlaylist(screen) && listScreenPlaylistIds(screen).some((id) => getDurationSec(id) === storedDurationSec);
+    const peers = storedDurationSec > 0 && syncedScreens.some(hasPlaylist) ? syncedScreens.filter(isPeer) : [];
+
+    return {storedDurationSec, peers: peers.map(({id, name}) => ({id, name}))};
 }

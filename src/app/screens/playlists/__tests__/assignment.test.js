@@ -1,9 +1,9 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {LIMITS} from '@vitrina/contract';
 import {pressControl, pressControls} from 'app/__tests__/interactions';
-import {buildPlaylist} from '../../../../../dev/inMemoryServer';
+import {buildPlaylist, buildScreen} from '../../../../../dev/inMemoryServer';
 import {runAndFlush} from '../../../../../dev/testing/renderApp';
-import {counter, lobby, lunch, media, openEditor, openPath, welcome} from './playlistFixtures';
+import {chooseItemAction, counter, lobby, lunch, media, openEditor, openPath, welcome} from './playlistFixtures';
 
 const buildScheduled = (name, fields) => buildPlaylist({name, items: [{mediaId: media[0].id}], schedule: {...lunch.schedule, ...fields}});
 const oldLunch = buildScheduled('Old lunch');
@@ -106,4 +106,25 @@ test('an emptied playlist can be removed from a screen, but not added to one', a
     await pressControl('playlist-save');
     expect(server.getRecord('screens', counter.id).playlistId).toBeNull();
     expect(screen.getByText("Playlist saved. It's no longer on any screen.")).toBeOnTheScreen();
+});
+
+test('a new total duration warns of the screens that are in step through a playlist of the stored one', async () => {
+    const twinPlaylist = buildPlaylist({items: lunch.items});
+    const buildOtherScreen = (name, playlistId, syncEnabled = true) => buildScreen({name, playlistId, syncEnabled});
+
+    await openEditor({
+        playlists: [lunch, welcome, twinPlaylist],
+        screens: [
+            {...counter, syncEnabled: true},
+            buildOtherScreen('Right board', twinPlaylist.id),
+            buildOtherScreen('Same playlist', lunch.id),
+            buildOtherScreen('Other duration', welcome.id),
+            buildOtherScreen('Not in step', twinPlaylist.id, false),
+        ],
+    });
+    await chooseItemAction(0, 'moveDown');
+    expect(screen.queryByTestId('playlist-sync-warning')).toBeNull();
+
+    await chooseItemAction(0, 'remove');
+    expect(screen.getByTestId('playlist-sync-warning')).toHaveTextContent(/with Right board, keep the total at 44\ss /);
 });

@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {LIMITS} from '@vitrina/contract';
-import {pressControl} from 'app/__tests__/interactions';
+import {pressControl, pressControls} from 'app/__tests__/interactions';
 import {renderWithProviders} from 'app/__tests__/renderWithProviders';
 import {Button} from 'app/components';
-import {buildMedia, buildPlaylist, buildScreen, createInMemoryServer} from '../../../../../dev/inMemoryServer';
+import {buildGroup, buildMedia, buildPlaylist, buildScreen, createInMemoryServer} from '../../../../../dev/inMemoryServer';
 import {runAndFlush} from '../../../../../dev/testing/renderApp';
 import {useAddToPlaylist} from 'app/screens/playlists/picker/useAddToPlaylist';
 
@@ -17,9 +17,9 @@ function AddButton() {
     return <Button label="Add" onPress={() => addToPlaylist([video.id])} testID="add" />;
 }
 
-async function openPicker(itemCount = 1, screens = []) {
+async function openPicker(itemCount = 1, screens = [], groups = []) {
     const playlist = buildPlaylist({items: Array(itemCount).fill({mediaId: poster.id})});
-    const server = createInMemoryServer({media: [poster, video], playlists: [playlist], screens});
+    const server = createInMemoryServer({media: [poster, video], playlists: [playlist], screens, groups});
     const listDurations = () => server.listRecords('playlists').map(({items}) => items.map(({durationSec}) => durationSec));
 
     await renderWithProviders(<AddButton />, server);
@@ -79,6 +79,17 @@ test('offers to put a new playlist on a screen', async () => {
     await pressControl('toast-secondary-action');
     await pressControl('picker-confirm');
     expect(server.listRecords('screens')[0].playlistId).toBe(server.listRecords('playlists')[1].id);
+});
+
+test("Undo reverts a new playlist's assignment to a group", async () => {
+    const group = buildGroup();
+    const {server} = await openPicker(1, [buildScreen({groupIds: [group.id]}), lobby], [group]);
+
+    await pressControls('picker-new-playlist', 'dialog-confirm', 'toast-secondary-action', `group-chip-${group.id}`, 'picker-confirm');
+    expect(server.listRecords('playlists')[1].groupIds).toEqual([group.id]);
+
+    await pressControl('toast-action');
+    expect(server.listRecords('playlists')[1].groupIds).toEqual([]);
 });
 
 test.each([

@@ -13,6 +13,7 @@ import {validateDraft} from 'core/playlists/playlistDraft';
 import {DraftNotices, LoadErrorNotice, PlaylistFields} from './PlaylistFields';
 import {PlaylistItemList} from 'app/screens/playlists/items/PlaylistItemList';
 import {PlaylistPreview} from './PlaylistPreview';
+import {SyncWarning} from './SyncWarning';
 import {useDraftActions} from './useDraftActions';
 import {usePlaylistMenu} from 'app/screens/playlists/usePlaylistMenu';
 import {useSaveDraft} from './useSaveDraft';
@@ -97,6 +98,10 @@ export function PlaylistEditorScreen({editor, draft, playlist, isNew, onBack, on
                 <Text variant="caption" color="textSecondary" align="center" testID="playlist-invalid-reason">
                     {invalidReason}
                 </Text>
+            )}
+            {/* Not in the list's header, where it would move the stepper that is being pressed. */}
+            {playlist && draft.changes.items && !invalidReason && (
+                <SyncWarning playlistId={playlist.id} durationSec={draft.totalDurationSec} />
             )}
             <Row wrap gap="sm" align="stretch">
                 {!isAddInline && !isReadOnly && (

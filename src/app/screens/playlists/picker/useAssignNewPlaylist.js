@@ -1,5 +1,6 @@
+import {v4 as createUuid} from 'uuid';
 import {Text} from 'app/components';
-import {useOverlays, useWriteAction} from 'app/hooks';
+import {useOverlays, useUndoAction, useWriteAction} from 'app/hooks';
 import {formatNames, useTranslation} from 'app/i18n';
 import {useClearingOffer} from 'app/screens/groups/useClearingOffer';
 import {describeBlockedScreens} from 'app/screens/screenManagement/screenText';
@@ -19,6 +20,7 @@ export function useAssignNewPlaylist() {
     const showChoiceToast = useChoiceToast();
     const offerClearing = useClearingOffer();
     const {showToast} = useOverlays();
+    const createUndoAction = useUndoAction();
     const {updatePlaylist} = useActions();
     const getRecord = useRecordGetter();
     const getRecords = useRecordsGetter();
@@ -26,9 +28,13 @@ export function useAssignNewPlaylist() {
     const [saveGroups] = useWriteAction(async ({id, name}, addedIds, clearedPlaylistIds) => {
         const {groupIds = [], updatedAt} = getRecord('playlists', id) ?? {};
         const groups = addedIds.flatMap((groupId) => getRecord('groups', groupId) ?? []);
+        const activityId = createUuid();
 
-        await updatePlaylist(id, {groupIds: [...groupIds, ...addedIds], clearedPlaylistIds, updatedAt});
-        showToast({message: t('groups.assigned', {name, names: formatNames(t, groups, MAX_NAME_COUNT)})});
+        await updatePlaylist(id, {groupIds: [...groupIds, ...addedIds], clearedPlaylistIds, updatedAt}, activityId);
+        showToast({
+            message: t('groups.assigned', {name, names: formatNames(t, groups, MAX_NAME_COUNT)}),
+            action: createUndoAction(activityId),
+        });
     });
 
     /** Resolves to true once the groups have the playlist. */
