@@ -1,4 +1,4 @@
-import {REVERT_ACTION} from '@vitrina/contract';
+import {getOverrideContentKey, REVERT_ACTION} from '@vitrina/contract';
 import isEqual from 'fast-deep-equal';
 import {formatTransition, formatValue, getFieldLabel} from './valueTexts';
 
@@ -49,6 +49,10 @@ function describeFields(context, {fields, edits}) {
     return [labels, fields.length === 1 && describeField(context, fields[0], edits)].filter(Boolean).join(': ');
 }
 
+function hasSameOverrideContent({before: {contentOverride: before}, after: {contentOverride: after}}) {
+    return Boolean(before && after) && getOverrideContentKey(before) === getOverrideContentKey(after);
+}
+
 function describeScreens(context, subject) {
     const {t} = context;
     const {fields, edits, target} = subject;
@@ -59,9 +63,10 @@ function describeScreens(context, subject) {
 
     if (field === 'contentOverride') {
         const started = edits.find(({after}) => after.contentOverride)?.after.contentOverride;
+        const startTitleName = edits.every(hasSameOverrideContent) ? 'overrideChanged' : 'overrideStarted';
 
         return {
-            title: t(started ? 'activity.screens.overrideStarted' : 'activity.screens.overrideStopped', {target}),
+            title: t(`activity.screens.${started ? startTitleName : 'overrideStopped'}`, {target}),
             detail: formatValue(context, field, started ?? edits[0].before.contentOverride),
         };
     }
@@ -98,6 +103,15 @@ function listPriceEdits({before: {sign: before}, after: {sign: after}}) {
     return [{before, after}, ...rowEdits].filter((edit) => edit.before.price !== edit.after.price);
 }
 
+/** Returns "Baguette: Sold out" for each row whose `isSoldOut` changed. */
+function describeSoldOutRows(t, {before, after}) {
+    const wasSoldOut = ({label}, index) => (before.rows?.[index]?.label === label ? Boolean(before.rows[index].isSoldOut) : undefined);
+
+    return (after.rows ?? [])
+        .filter((row, index) => wasSoldOut(row, index) === !row.isSoldOut)
+        .map(({label, isSoldOut}) => `${label}: ${t(isSoldOut ? 'signs.rows.soldOut' : 'signs.rows.markAvailable')}`);
+}
+
 function describeSign(context, {edits: [edit], target}) {
     const {t} = context;
     const omitPrices = (sign) => ({...sign, price: null, rows: sign.rows?.map((row) => ({...row, price: null}))});
@@ -111,8 +125,9 @@ function describeSign(context, {edits: [edit], target}) {
     }
 
     const isHeadlineChanged = signEdit.before.headline !== signEdit.after.headline;
+    const details = [isHeadlineChanged && formatTransition(context, 'headline', [signEdit]), ...describeSoldOutRows(t, signEdit)];
 
-    return {title: t('activity.signs.edited', {target}), detail: isHeadlineChanged && formatTransition(context, 'headline', [signEdit])};
+    return {title: t('activity.signs.edited', {target}), detail: details.filter(Boolean).join(', ')};
 }
 
 function describeEdit(context, subject) {
@@ -136,7 +151,8 @@ export function describeEntry(t, entry) {
     const subject = findSubject(context, entry);
     const {target, resource} = subject;
     const [actionResource, verb] = entry.action.split('.');
-    const screenCount = resource === 'screens' ? 0 : entry.targetCounts.screens;
+    // `targetCounts.screens` omits the screens that get a playlist through a group.
+    const screenCount = resource === 'screens' || subject.fields.includes('groupIds') ? 0 : entry.targetCounts.screens;
     const {title, detail} = describeEdit(context, subject) ?? {
         title: t([`activity.actions.${actionResource}.${verb}`, 'activity.unknownAction'], {target}),
         detail: !subject.fields.includes('hasFile') && describeFields(context, subject),

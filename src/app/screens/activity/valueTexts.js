@@ -17,6 +17,13 @@ const formatFolder = (context, id) => (id ? formatIds(context, id) : context.t('
 const formatSwitch = ({t}, isOn) => (isOn ? t('screens.bulk.soundOn') : t('screens.bulk.soundOff'));
 const formatText = ({t}, text) => text || t('activity.values.none');
 
+// An entry names these fields as their controls do.
+const LABEL_KEY_BY_MEDIA_FIELD = {
+    hideOverlays: 'webPages.hideOverlays.label',
+    cropAllowed: 'screenSettings.crop.never',
+    focalPoint: 'screenSettings.crop.focalPoint',
+};
+
 const FORMATTER_BY_FIELD = {
     name: formatText,
     url: formatText,
@@ -28,6 +35,7 @@ const FORMATTER_BY_FIELD = {
     closedBehavior: (context, behavior) => formatSwitch(context, behavior === 'black'),
     background: (context, background) => formatSwitch(context, background === 'auto'),
     transition: (context, transition) => formatSwitch(context, transition === 'fade'),
+    cropAllowed: (context, cropAllowed) => formatSwitch(context, !cropAllowed),
     playlistId: formatIds,
     additionalPlaylistIds: formatIds,
     groupIds: formatIds,
@@ -38,12 +46,12 @@ const FORMATTER_BY_FIELD = {
 };
 
 export function getFieldLabel(t, field) {
-    return t([`activity.fields.${field}`, getFieldLabelKey(field), 'activity.fields.other']);
+    return t([LABEL_KEY_BY_MEDIA_FIELD[field] ?? `activity.fields.${field}`, getFieldLabelKey(field), 'activity.fields.other']);
 }
 
 /** Returns undefined for a value that has no short form, such as a schedule. */
 export function formatValue(context, field, value) {
-    return (typeof value === 'boolean' ? formatSwitch : FORMATTER_BY_FIELD[field])?.(context, value);
+    return (FORMATTER_BY_FIELD[field] ?? (typeof value === 'boolean' ? formatSwitch : undefined))?.(context, value);
 }
 
 /** "0° → 90°". A side on which `changes` differ reads "Various". Returns undefined for a field without a short form. */

@@ -91,6 +91,48 @@ test.each([
             {before: {name: 'Window'}, after: null},
         ],
     ],
+    [
+        'Temporary content started on Window | Winter menu',
+        'screens.update',
+        [{before: {contentOverride: {playlistId: 'everyday'}}, after: {contentOverride: {playlistId: 'winter'}}}],
+    ],
+    [
+        'Temporary content changed on Window | Winter menu',
+        'screens.update',
+        [
+            {
+                before: {contentOverride: {mediaId: 'winter', expiresAt: '2027-01-04T22:00:00Z'}},
+                after: {contentOverride: {mediaId: 'winter', expiresAt: null}},
+            },
+        ],
+    ],
+    [
+        'Sign “Window” edited | Cheese: Sold out',
+        'media.update',
+        [
+            {
+                before: {sign: SIGN},
+                after: {
+                    sign: {
+                        ...SIGN,
+                        rows: [
+                            {...SIGN.rows[0], isSoldOut: true},
+                            {label: 'Apple', price: '9 lei'},
+                        ],
+                    },
+                },
+            },
+        ],
+    ],
+    [
+        'Playlist “Window” edited | Groups: None → Everyday',
+        'playlists.update',
+        [
+            {before: {groupIds: []}, after: {groupIds: ['everyday']}},
+            {resource: 'screens', before: {playlistId: 'winter'}, after: {playlistId: null}},
+        ],
+    ],
+    ['“Window” changed | Never crop: Off → On', 'media.update', [{before: {cropAllowed: true}, after: {cropAllowed: false}}]],
     ['File of “Window” replaced', 'media.replaceFile', [{before: {hasFile: true}, after: {hasFile: true}}]],
     ['Change to Window undone | 90° → 0°', 'activity.revert', [{resource: 'screens', before: {rotation: 90}, after: {rotation: 0}}]],
 ])('%s', (expectedText, action, changes) => {
