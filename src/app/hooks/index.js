@@ -6,7 +6,7 @@ export {useMeasuredWidth} from './useMeasuredWidth';
 export {useMoveActions} from './useMoveActions';
 export {useNow} from './useNow';
 export {useOverlays} from './useOverlays';
-export {useDenialReason, useIsPermitted} from './usePermission';
+export {useDenialReason, useHasEmptyScope, useIsPermitted} from './usePermission';
 export {useSelectionMode} from './useSelectionMode';
 export {useSingleFlight} from './useSingleFlight';
 export {useUndoAction, useUndoEntry} from './useUndo';

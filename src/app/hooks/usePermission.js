@@ -31,3 +31,8 @@ export function useDenialReason(permission) {
 export function useIsPermitted(permission) {
     return useDenialReason(permission) === null;
 }
+
+/** True for a user whose `groupIds` is empty, as after the deletion of their last group. They can neither see nor pair a screen. */
+export function useHasEmptyScope() {
+    return useContext(UserAccessContext)?.groupIds?.length === 0;
+}

@@ -1,8 +1,8 @@
 import {faBell} from '@fortawesome/free-solid-svg-icons/faBell';
 import {faGear} from '@fortawesome/free-solid-svg-icons/faGear';
 import {StyleSheet} from 'react-native';
-import {Grid, IconButton, Page, Stack} from 'app/components';
-import {useIsPermitted} from 'app/hooks';
+import {Grid, IconButton, Notice, Page, Stack} from 'app/components';
+import {useHasEmptyScope, useIsPermitted} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useIsWideLayout} from 'app/theme';
 import {listSetupSteps} from 'core/dashboard/setupSteps';
@@ -17,14 +17,17 @@ import {PlaysCard, StorageCard} from './UsageCards';
 
 /** A new account sees the setup steps in place of the figures that are still zero. */
 function DashboardContent({dashboard, user, actions}) {
+    const {t} = useTranslation();
     const isWideLayout = useIsWideLayout();
-    const setupSteps = useIsPermitted('screens.pair') ? listSetupSteps(dashboard) : null;
+    const hasEmptyScope = useHasEmptyScope();
+    const setupSteps = useIsPermitted('screens.pair') && !hasEmptyScope ? listSetupSteps(dashboard) : null;
     const overrides = useRunningOverrides();
 
     return (
         <Stack style={isWideLayout && styles.columns}>
             <Stack style={isWideLayout && styles.mainColumn}>
                 {overrides.length > 0 && <OverrideBanners overrides={overrides} />}
+                {hasEmptyScope && <Notice title={t('groups.noAccess')} message={t('people.denied.hint')} testID="dashboard-no-access" />}
                 <UploadQueueCard />
                 {user && !user.isEmailConfirmed && <EmailReminder user={user} />}
                 {setupSteps && (

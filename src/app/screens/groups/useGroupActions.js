@@ -58,6 +58,7 @@ export function useGroupMenu() {
             const sentences = [
                 memberCount > 0 ? t('groups.delete.members', {count: memberCount}) : t('groups.delete.noMembers'),
                 memberCount > 0 && playlists.length > 0 && t('groups.delete.playlists', {names: formatNames(t, playlists, MAX_NAME_COUNT)}),
+                memberCount > 0 && t('groups.delete.limitedUsers'),
             ];
             const isConfirmed = await confirm({
                 title: t('groups.delete.title', {name}),

@@ -2,7 +2,7 @@ import {fireEvent, screen, within} from '@testing-library/react-native';
 import {Image} from 'react-native';
 import {enterText, pressControl} from 'app/__tests__/interactions';
 import {List} from 'app/components';
-import {buildScreen} from '../../../../../dev/inMemoryServer';
+import {buildScreen, buildUser} from '../../../../../dev/inMemoryServer';
 import {runAndFlush} from '../../../../../dev/testing/renderApp';
 import {advanceTime, BREAKFAST, LOBBY, LUNCH, renderAtPath, SCREENSHOT_FIELDS} from './screenFixtures';
 
@@ -144,4 +144,11 @@ test('a bulk restart asks first and says which screens it skips', async () => {
 
     await pressControl('dialog-confirm');
     expect(screen.getByText('Restarting 2 players')).toBeOnTheScreen();
+});
+
+test.each(['', 'screens'])('at "/%s", a user without a group is told so, and is not asked to pair a first screen', async (path) => {
+    await renderAtPath(path, {data: {users: [buildUser({isOwner: false, role: 'operator', groupIds: []})], screens: []}});
+
+    expect(screen.getByText('You have access to no screens')).toBeOnTheScreen();
+    expect(screen.queryByTestId(/^(setup|screens-empty-pair)$/)).toBeNull();
 });

@@ -5,7 +5,7 @@ import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
 import {useCallback, useDeferredValue, useState} from 'react';
 import {Button, Chip, ChipGroup, EmptyState, IconButton, List, NoSearchResults, Page, SearchField} from 'app/components';
-import {useIsPermitted, useSelectionMode} from 'app/hooks';
+import {useHasEmptyScope, useIsPermitted, useSelectionMode} from 'app/hooks';
 import {useFormatters, useTranslation} from 'app/i18n';
 import {GroupFilterChip} from 'app/screens/groups/GroupFilterChip';
 import {useExistingGroupId} from 'app/screens/groups/groupHooks';
@@ -18,6 +18,11 @@ import {useStableRowOrder} from './useStableRowOrder';
 
 function ListEmptyState({totalCount, hasQuery, filter, isGroupEmpty, onShowAll, onPair}) {
     const {t} = useTranslation();
+    const hasEmptyScope = useHasEmptyScope();
+
+    if (hasEmptyScope) {
+        return <EmptyState icon={faTv} tone="neutral" title={t('groups.noAccess')} message={t('people.denied.hint')} />;
+    }
 
     if (totalCount === 0) {
         return (
