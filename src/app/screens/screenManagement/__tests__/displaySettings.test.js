@@ -144,3 +144,11 @@ test('"Pair another" takes two taps, and keeps what the last screen has by then'
     expect(findScreen('Menu 2')).toMatchObject({...keptFields, transition: 'fade'});
     expect(screen.getByTestId('pair-another')).toBeOnTheScreen();
 });
+
+test('the text below the test pattern follows "Colour the empty edges"', async () => {
+    await renderSettings({lobbyFields: {playlistId: null, rotation: 90}});
+    expect(screen.getByTestId('resize-effect')).toHaveTextContent(/Black bars cover/);
+
+    await pressControl('setting-background');
+    expect(screen.getByTestId('resize-effect')).toHaveTextContent(/Coloured edges cover/);
+});

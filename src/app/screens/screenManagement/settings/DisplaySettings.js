@@ -11,12 +11,13 @@ import {DisplayPreview} from './DisplayPreview';
 import {ResizeModeTiles, RotationTiles} from './DisplayTiles';
 import {useScreenPreview} from './useScreenPreview';
 
-function getBarsTextName({layout, backdrop}) {
+function getBarsTextName({layout, picture, backdrop}) {
     if (layout.cropAllowed === false && layout.resizeMode !== 'fit') {
         return 'neverCropped';
     }
 
-    return backdrop ? 'coloredBars' : 'bars';
+    // The test pattern has no backdrop, but stands for pictures that have one.
+    return backdrop || (!picture && layout.background === 'auto') ? 'coloredBars' : 'bars';
 }
 
 function ResizeEffect({preview, media}) {
