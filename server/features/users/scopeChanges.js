@@ -63,10 +63,14 @@ async function isUploadAllowed(transaction, user, {mediaId}) {
     return !getRecordDenialReason(user, 'media.replaceFile', (await readRecordAccess(transaction, user, [mediaId])).get(mediaId));
 }
 
-async function expireDeniedUploads(command, users) {
+async function expireDeniedUploads(command) {
+    const uploads = await listUnfinishedUploads(command);
+    const users = await command.transaction.queryRows('SELECT id, role, group_ids AS "groupIds" FROM users WHERE id = ANY($1)', [
+        uploads.map(({userId}) => userId),
+    ]);
     const deniedIds = [];
 
-    for (const upload of await listUnfinishedUploads(command)) {
+    for (const upload of uploads) {
         const user = users.find(({id}) => id === upload.userId);
 
         if (!(await isUploadAllowed(command.transaction, user, upload))) {
@@ -97,23 +101,20 @@ export async function applyScopeChanges(command) {
         return;
     }
 
-    const users = await transaction.queryRows({
-        name: 'listUserAccess',
-        text: 'SELECT id, role, group_ids AS "groupIds" FROM users WHERE account_id = $1',
-        values: [accountId],
+    const {affectedUserIds, hasLimitedUser} = await transaction.queryRow({
+        name: 'readAffectedUsers',
+        text: `SELECT ARRAY(SELECT id FROM users WHERE account_id = $1 AND (id = ANY($2) OR group_ids && $3)) AS "affectedUserIds",
+                      EXISTS (SELECT FROM users WHERE account_id = $1 AND group_ids IS NOT NULL) AS "hasLimitedUser"`,
+        values: [accountId, changedUserIds, regroupedIds],
     });
-    const hasLimitedUser = users.some(isLimitedToGroups);
-    const affectedUsers = users.filter(
-        ({id, groupIds}) => changedUserIds.includes(id) || groupIds?.some((other) => regroupedIds.includes(other)),
-    );
 
-    await publishIds(transaction, 'accessChanged', {accountId, ids: affectedUsers.map(({id}) => id)});
+    await publishIds(transaction, 'accessChanged', {accountId, ids: affectedUserIds});
 
     if (hasLimitedUser) {
         await publishUsageChanges(command, contentIds, regroupedIds);
     }
 
     if (hasLimitedUser || changedUserIds.length > 0) {
-        await expireDeniedUploads(command, users);
+        await expireDeniedUploads(command);
     }
 }
