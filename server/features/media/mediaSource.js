@@ -11,7 +11,7 @@ export const MEDIA_SOURCE_COLUMNS = `media.type, media.width, media.height, medi
 export const PLAYER_SOURCE_COLUMNS = `${MEDIA_SOURCE_COLUMNS}, media.file_revision, ${PLAYABLE_RENDITIONS_COLUMN}`;
 
 /** Gives a web page whose address is a file the type of that file. */
-const resolveLinkedType = (row) => ({...row, type: row.linked_type ?? row.type});
+const resolveLinkedType = (row) => (row.linked_type ? {...row, type: row.linked_type} : row);
 
 export function isCropAllowed(row) {
     return row.crop_allowed ?? getMediaType(resolveLinkedType(row)).isCropAllowedByDefault;
