@@ -79,7 +79,7 @@ test('Screen detail names the source of a hidden playlist, and can follow the gr
     expect(getRow()).not.toHaveTextContent(/Hidden/);
 
     await pressControls('screen-playlist', `option-${DINNER.id}`);
-    expect(screen.getByTestId('toast')).toHaveTextContent(/Lobby: an own playlist hides the group's \(Lunch\)\./);
+    expect(screen.getByTestId('toast')).toHaveTextContent(/Lobby: the screen's own playlist hides the group's \(Lunch\)\./);
 });
 
 test.each([

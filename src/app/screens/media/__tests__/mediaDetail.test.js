@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {expectToast, pressControls} from 'app/__tests__/interactions';
-import {buildMedia, buildPlaylist} from '../../../../../dev/inMemoryServer';
+import {buildMedia, buildPlaylist, buildScreen} from '../../../../../dev/inMemoryServer';
 import {runAndFlush} from '../../../../../dev/testing/renderApp';
 import {emptyFolder, lunchMenu, playlist, poster, renderMediaPath, video} from './mediaFixtures';
 
@@ -17,6 +17,19 @@ test('shows the facts of a video, and loads it only when it is played', async ()
     await runAndFlush(() => fireEvent(screen.getByTestId('media-video'), 'error'));
     expectToast("The video couldn't be loaded.");
     expect(screen.getByLabelText('Play video')).toBeOnTheScreen();
+});
+
+test.each([
+    ['On 2 screens now', [2, 2]],
+    ['On 1 screen now', [2, 1]],
+    ['Sending to 2 screens…', [1, 1]],
+])('reads "%s" when the screens have applied the config versions %j of 2', async (expectedText, appliedVersions) => {
+    const screens = appliedVersions.map((appliedConfigVersion) =>
+        buildScreen({playlistId: playlist.id, configVersion: 2, appliedConfigVersion}),
+    );
+
+    await renderMediaPath(`media/${poster.id}`, {data: {screens}});
+    expect(screen.getByTestId('media-showing')).toHaveTextContent(expectedText);
 });
 
 test('shows the upload date', async () => {

@@ -5,6 +5,7 @@ import {useNow, useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useDerivedValue, useRecord, useRecordGetter, useRecordsById} from 'app/store';
 import {listShowingScreens, listUsingPlaylists} from 'core/media/mediaUsage';
+import {getCombinedApplyState} from 'core/screens/applyState';
 import {ItemsCaption} from '../../playlists/PlaylistCaptions';
 import {PlaylistThumbnail} from '../../playlists/PlaylistThumbnail';
 
@@ -21,21 +22,31 @@ export function ShowingStatus({mediaId, playlistIds}) {
     const {t} = useTranslation();
     const getRecord = useRecordGetter();
     const instant = useNow();
-    const count = useDerivedValue(
+    const {screenCount, appliedCount, applyState} = useDerivedValue(
         ['screens', 'playlists'],
         useCallback(
-            (screens) => listShowingScreens({screens, playlistIds, mediaIds: [mediaId], getRecord, instant}).length,
+            (allScreens) => {
+                const screens = listShowingScreens({screens: allScreens, playlistIds, mediaIds: [mediaId], getRecord, instant});
+
+                return {
+                    screenCount: screens.length,
+                    appliedCount: screens.filter((screen) => getCombinedApplyState([screen]) === 'applied').length,
+                    applyState: getCombinedApplyState(screens),
+                };
+            },
             [playlistIds, mediaId, getRecord, instant],
         ),
     );
     const isUsedOnOtherScreens = useRecord('media', mediaId)?.isUsedOnOtherScreens;
     const idleLabel = t(isUsedOnOtherScreens ? 'mediaDetail.detail.onNoOwnScreen' : 'mediaDetail.detail.onNoScreen');
+    const unappliedLabel =
+        screenCount > 0 ? t(`uploads.status.showing.${applyState}`, {target: t('common.screenCount', {count: screenCount})}) : idleLabel;
 
     return (
         <Status
             variant="bodyStrong"
-            tone={count > 0 ? 'success' : 'neutral'}
-            label={count > 0 ? t('mediaDetail.detail.onScreens', {count}) : idleLabel}
+            tone={appliedCount > 0 ? 'success' : 'neutral'}
+            label={appliedCount > 0 ? t('mediaDetail.detail.onScreens', {count: appliedCount}) : unappliedLabel}
             testID="media-showing"
         />
     );
