@@ -94,11 +94,21 @@ export function storeConversionProgress(context, conversion, ratio) {
 
 const isReplacingFile = (row) => hasPendingOriginal(row) && row.pending_file_revision !== row.file_revision;
 
-/** Resolves to null for a lost thumbnail, since replacing the file is the remedy for that. */
-async function readReplacedThumbnail({mediaStore}, row) {
+/** Resolves to null for a lost or unreadable thumbnail, since replacing the file is the remedy for that. */
+async function readReplacedThumbnail({mediaStore, logger}, row) {
     const key = isReplacingFile(row) && row.keys_by_kind?.thumbnail;
 
-    return key && (await mediaStore.readMetadata(key)) ? readBuffer(mediaStore.readStream(key)) : null;
+    try {
+        return key ? await readBuffer(mediaStore.readStream(key)) : null;
+    } catch (error) {
+        if (error.code === 'storage_unavailable') {
+            throw error;
+        }
+
+        logger.warn({err: error}, `Could not read the thumbnail ${key}`);
+
+        return null;
+    }
 }
 
 /** Returns the `file_revision` of the pending original, and records the replacement for the reports. */

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
+import path from 'node:path';
 import {after, test} from 'node:test';
 import {addCalendarDays} from '@vitrina/contract';
 import {getDocument, OPS} from 'pdfjs-dist/legacy/build/pdf.mjs';
@@ -87,6 +88,17 @@ test('after Replace file, each version has its own picture and plays, also those
     await operator.delete(`/playlists/${playlist.id}`);
     await operator.delete(`/media/${item.id}`);
     assertFields(await readProof(item.id), {pictureCount: 0});
+});
+
+test('an item whose thumbnail is lost can be replaced', async () => {
+    const item = await uploadTestFile(operator, await createJpeg('red'));
+
+    await server.context.mediaStore.deleteFiles([`public/${path.basename(item.thumbnailUrl)}`]);
+    await operator.put(`/media/${item.id}/file`, createUploadForm(await createJpeg('blue')));
+
+    const {failureCode, thumbnailUrl} = await waitUntilProcessed(operator, item);
+
+    assert.deepEqual([failureCode, (await operator.request('GET', thumbnailUrl)).status], [null, 200]);
 });
 
 test('a proof for 300 screens is one page, with Hungarian and Romanian letters, and accounts for every play', async () => {
