@@ -20,7 +20,7 @@ export function SyncWarning({playlistId, durationSec}) {
     return (
         peers.length > 0 &&
         durationSec !== storedDurationSec && (
-            <Text variant="caption" color="warning" align="center" aria-live="polite" testID="playlist-sync-warning">
+            <Text variant="caption" color="warningText" align="center" aria-live="polite" testID="playlist-sync-warning">
                 {t('playlists.editor.outOfStep', {
                     names: formatNames(t, peers, MAX_NAME_COUNT),
                     duration: formatDuration(storedDurationSec),
