@@ -1,6 +1,7 @@
 // The rules of the activity log, which the server and the in-memory server share.
 
 import isEqual from 'fast-deep-equal';
+import {groupByKey} from './primitives.js';
 import {MS_PER_DAY} from './timeUnits.js';
 
 /** A write with this request header gives its entry that id. Consecutive writes with one id form one entry, which is reverted as a whole. */
@@ -68,13 +69,11 @@ function chainChanges(first, second) {
 /** Converts changes in the order of their writes to LoggedChanges: it chains those of one record, and joins records with equal values. */
 export function mergeChanges(changes) {
     const chainById = new Map();
-    const idsByChain = new Map();
     const changeByJson = new Map();
 
     changes.forEach(({ids}, index) => ids.forEach((id) => chainById.set(id, `${chainById.get(id) ?? ''}${index} `)));
-    chainById.forEach((chain, id) => (idsByChain.get(chain) ?? idsByChain.set(chain, []).get(chain)).push(id));
 
-    for (const [chain, ids] of idsByChain) {
+    for (const [chain, ids] of groupByKey(chainById.keys(), (id) => chainById.get(id))) {
         const steps = chain.match(/\d+/g).map((index) => changes[index]);
         const {before, after} = steps.reduce(chainChanges);
         // The round trip drops undefined values, as storing does.

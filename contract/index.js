@@ -17,6 +17,7 @@ export * from './permissions.js';
 export * from './playerCommands.js';
 export * from './playerVersion.js';
 export * from './playlistItemIds.js';
+export * from './primitives.js';
 export * from './protocol.js';
 export * from './renditions.js';
 export * from './runningOverrides.js';

@@ -1,4 +1,5 @@
 import {addCalendarDays} from './calendarDate.js';
+import {getOrCreate} from './primitives.js';
 import {listWallClockIntervals} from './schedule.js';
 import {MS_PER_DAY} from './timeUnits.js';
 import {listUtcOffsetPeriods} from './zonedTime.js';
@@ -19,11 +20,7 @@ import {listUtcOffsetPeriods} from './zonedTime.js';
 function memoizeByValue(computeResult) {
     const resultsByKey = new Map();
 
-    return (...args) => {
-        const key = JSON.stringify(args);
-
-        return resultsByKey.get(key) ?? resultsByKey.set(key, computeResult(...args)).get(key);
-    };
+    return (...args) => getOrCreate(resultsByKey, JSON.stringify(args), () => computeResult(...args));
 }
 
 function clipIntervals(intervals, [minMs, maxMs]) {

@@ -1,6 +1,8 @@
 // A page of a list is divided into buckets by id. A client sends the digest of each bucket that it holds, and gets the other buckets.
 // Digests are of the content that this user would get now, so no history of changes is kept and none can be missed.
 
+import {groupByKey} from './primitives.js';
+
 export const KNOWN_DIGESTS_HEADER = 'known-digests';
 
 const DIGEST_LENGTH = 8;
@@ -8,15 +10,7 @@ const DIGEST_PATTERN = /[0-9a-f]{2}=[\w-]+/g;
 
 /** Returns a Map from the last two characters of an id to its records. */
 export function groupByBucket(records) {
-    const recordsByBucket = new Map();
-
-    for (const record of records) {
-        const bucketKey = record.id.slice(-2);
-
-        recordsByBucket.set(bucketKey, [...(recordsByBucket.get(bucketKey) ?? []), record]);
-    }
-
-    return recordsByBucket;
+    return groupByKey(records, ({id}) => id.slice(-2));
 }
 
 /** Returns the header's value for `[bucketKey, digest]` pairs. It is never empty, because a proxy may drop an empty header. */

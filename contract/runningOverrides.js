@@ -1,4 +1,5 @@
 import {isOverrideActive, listOverrideMediaIds} from './activeContent.js';
+import {groupByKey} from './primitives.js';
 
 const DASHBOARD_OVERRIDE_COUNT = 20;
 
@@ -18,13 +19,8 @@ export function getOverrideContentKey(contentOverride) {
 
 /** Returns the `usages` of each RunningOverride on the Dashboard, in the order of their first occurrence. */
 export function groupOverrideUsages(usages, instant) {
-    const usagesByKey = new Map();
-
-    for (const usage of usages.filter(({contentOverride}) => isOverrideActive(contentOverride, instant))) {
-        const key = getOverrideContentKey(usage.contentOverride);
-
-        usagesByKey.set(key, [...(usagesByKey.get(key) ?? []), usage]);
-    }
+    const activeUsages = usages.filter(({contentOverride}) => isOverrideActive(contentOverride, instant));
+    const usagesByKey = groupByKey(activeUsages, ({contentOverride}) => getOverrideContentKey(contentOverride));
 
     return [...usagesByKey.values()].slice(0, DASHBOARD_OVERRIDE_COUNT);
 }

@@ -1,5 +1,6 @@
 import {listRangeDates} from './calendarDate.js';
 import {createOpeningCalendarFactory} from './openingCalendar.js';
+import {clampValue} from './primitives.js';
 import {HEARTBEAT_INTERVAL_MS, OFFLINE_THRESHOLD_MS} from './protocol.js';
 
 /**
@@ -99,7 +100,7 @@ export function createUptimeCalculator({downtimes, from, to, nowMs, maxListedOut
 
     return (screen) => {
         const {getOpenMs, segments} = getCalendar(screen);
-        const getRecordedOpenMs = (instantMs) => getOpenMs(Math.min(Math.max(instantMs, screen.recordStartMs), nowMs));
+        const getRecordedOpenMs = (instantMs) => getOpenMs(clampValue(instantMs, screen.recordStartMs, nowMs));
         const recordedInterval = [screen.recordStartMs, nowMs].map(getRecordedOpenMs);
         const outages = measureOutages(screen, {getOpenMs, exclusions, nowMs});
         const [offline, failing] = ['offline', 'failing'].map((type) => outages.filter((outage) => outage.type === type));

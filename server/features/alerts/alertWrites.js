@@ -1,4 +1,4 @@
-import {MS_PER_DAY} from '@vitrina/contract';
+import {groupByKey, MS_PER_DAY} from '@vitrina/contract';
 import {createSystemActor} from '../../platform/commands/actors.js';
 import {runCommand} from '../../platform/commands/runCommand.js';
 import {LATEST_PLAYER_VERSION} from '../screens/latestPlayerVersion.js';
@@ -18,11 +18,7 @@ export async function writeAlerts(command, statement, values) {
  * @param {(accountId: string, accountRows: object[]) => Array} getValues
  */
 export async function writeAlertsPerAccount(context, rows, statement, getValues) {
-    const rowsByAccountId = new Map(rows.map((row) => [row.account_id, []]));
-
-    rows.forEach((row) => rowsByAccountId.get(row.account_id).push(row));
-
-    for (const [accountId, accountRows] of rowsByAccountId) {
+    for (const [accountId, accountRows] of groupByKey(rows, (row) => row.account_id)) {
         await runCommand(context, {actor: createSystemActor(accountId), action: 'alerts.update'}, (command) =>
             writeAlerts(command, statement, getValues(accountId, accountRows)),
         );

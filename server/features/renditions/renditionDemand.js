@@ -1,4 +1,4 @@
-import {computeFallbackRendition, computeRequiredRendition} from '@vitrina/contract';
+import {computeFallbackRendition, computeRequiredRendition, getOrCreate} from '@vitrina/contract';
 import {isCropAllowed} from '../media/mediaSource.js';
 import {getSourceSize, PLAYABLE_RENDITIONS_COLUMN} from '../media/renditions.js';
 import {listScreenUsages} from './screenUsage.js';
@@ -59,7 +59,7 @@ export async function readDemands(context, filter) {
     function addDemand(media, primary, format) {
         const id = formatDemandId(media, primary, format);
 
-        return demands.get(id) ?? demands.set(id, {id, media, primary, format, priority: Infinity, usages: []}).get(id);
+        return getOrCreate(demands, id, () => ({id, media, primary, format, priority: Infinity, usages: []}));
     }
 
     function listTargetDemands({media, renditions, demandsByTarget}, target) {

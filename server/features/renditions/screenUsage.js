@@ -1,4 +1,4 @@
-import {isScheduleActive, LIMITS, mapScreenSettings, parseResolution, PLAYER_SETTING_NAMES} from '@vitrina/contract';
+import {getOrCreate, isScheduleActive, LIMITS, mapScreenSettings, parseResolution, PLAYER_SETTING_NAMES} from '@vitrina/contract';
 import {CONFIG_PLAYLIST_IDS, OVERRIDE_MEDIA_IDS} from '../screens/screenConfigs.js';
 import {getOfflineCutoff} from '../screens/screenRecords.js';
 
@@ -46,10 +46,6 @@ async function readPlaylistsById(executor, playlistIds, mediaIds) {
     return new Map(playlists.map((playlist) => [playlist.id, playlist]));
 }
 
-function getOrInsert(map, key, value) {
-    return map.get(key) ?? map.set(key, value).get(key);
-}
-
 /**
  * @param {UsageFilter} filter
  * @returns {Promise<ScreenUsage[]>}
@@ -71,9 +67,10 @@ export async function listScreenUsages(executor, filter, now) {
         );
         const targetFields = {...settings, panelSize: parseResolution(resolution), isStorageFull};
         const targetJson = JSON.stringify(targetFields);
-        const target = getOrInsert(targetsByJson, targetJson, targetFields);
+        const target = getOrCreate(targetsByJson, targetJson, () => targetFields);
         const addUsage = (contentKey, entries, priority) => {
-            const usage = getOrInsert(usagesByKey, contentKey + targetJson, {entries, target, priority: OFFLINE_PRIORITY, screenIds: []});
+            const createUsage = () => ({entries, target, priority: OFFLINE_PRIORITY, screenIds: []});
+            const usage = getOrCreate(usagesByKey, contentKey + targetJson, createUsage);
 
             usage.priority = isOnline ? Math.min(usage.priority, priority) : usage.priority;
             usage.screenIds.push(...ids);

@@ -1,4 +1,4 @@
-import {isLimitedToGroups, MS_PER_MINUTE} from '@vitrina/contract';
+import {getOrCreate, isLimitedToGroups, MS_PER_MINUTE} from '@vitrina/contract';
 import {queryInScope} from '../../platform/database/scopedQuery.js';
 
 const WINDOW_HOURS = 24;
@@ -25,7 +25,6 @@ export async function addMinutePlays(transaction, batches, now) {
     const currentMinute = getEpochMinute(now);
     const accountRowsByKey = new Map();
     const screenRowsByKey = new Map();
-    const getRow = (rowsByKey, key, createRow) => rowsByKey.get(key) ?? rowsByKey.set(key, createRow()).get(key);
 
     for (const {accountId, screenId, plays} of batches) {
         for (const {startedAtMs, playCount} of plays) {
@@ -36,8 +35,8 @@ export async function addMinutePlays(transaction, batches, now) {
                 const createAccountRow = () => ({account_id: accountId, epoch_minute: minute, plays: 0});
                 const createScreenRow = () => ({screen_id: screenId, epoch_hour: hour, plays_by_minute: Array(60).fill(0)});
 
-                getRow(accountRowsByKey, accountId + minute, createAccountRow).plays += playCount;
-                getRow(screenRowsByKey, screenId + hour, createScreenRow).plays_by_minute[minute % 60] += playCount;
+                getOrCreate(accountRowsByKey, accountId + minute, createAccountRow).plays += playCount;
+                getOrCreate(screenRowsByKey, screenId + hour, createScreenRow).plays_by_minute[minute % 60] += playCount;
             }
         }
     }

@@ -1,3 +1,4 @@
+import {clampValue} from '@vitrina/contract';
 import {createLoader} from 'core/sync/loader';
 
 const PAGE_SIZE = 50;
@@ -13,7 +14,7 @@ export function createActivityFeed(api, query) {
 
     // A refresh covers the loaded entries, so that the list keeps its scroll position.
     const loader = createLoader(
-        () => api.listActivity({...query, limit: Math.min(Math.max(getState().items.length, PAGE_SIZE), MAX_REFRESHED_COUNT)}),
+        () => api.listActivity({...query, limit: clampValue(getState().items.length, PAGE_SIZE, MAX_REFRESHED_COUNT)}),
         {items: [], nextCursor: null},
     );
     const getState = loader.state.getValue;

@@ -1,4 +1,4 @@
-import {clampValue} from 'core/primitives/clampValue';
+import {clampValue} from '@vitrina/contract';
 
 const MIN_DELAY_MS = 1_000;
 const MAX_DELAY_MS = 30_000;

@@ -1,4 +1,4 @@
-import {isInAnyGroup} from '@vitrina/contract';
+import {getOrCreate, isInAnyGroup} from '@vitrina/contract';
 
 /**
  * The fields of a screen write that change its groups and leave the others alone.
@@ -12,11 +12,7 @@ export function mapMemberIdsByGroup(screens) {
 
     for (const {id, groupIds} of screens) {
         for (const groupId of groupIds) {
-            if (!memberIdsByGroup.has(groupId)) {
-                memberIdsByGroup.set(groupId, []);
-            }
-
-            memberIdsByGroup.get(groupId).push(id);
+            getOrCreate(memberIdsByGroup, groupId, () => []).push(id);
         }
     }
 

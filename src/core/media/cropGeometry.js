@@ -1,6 +1,5 @@
 // Lengths are fractions of the picture. `ratio` is a Crop's width divided by its height in those fractions, or undefined for a free shape.
-import {computeViewport} from '@vitrina/contract';
-import {clampValue} from 'core/primitives/clampValue';
+import {clampValue, computeViewport} from '@vitrina/contract';
 import {getLayoutSettings} from 'core/screens/previewGeometry';
 
 const MIN_CROP_LENGTH = 0.05;
@@ -17,16 +16,14 @@ const FULL_SIZE = {width: 1, height: 1};
 
 /** Returns `size` within the minimum and `maxSize`, which takes precedence. With a `ratio`, only `size.width` counts. */
 function limitSize(size, maxSize, ratio) {
-    const limitLength = (length, minLength, maxLength) => Math.min(maxLength, Math.max(minLength, length));
-
     if (!ratio) {
         return {
-            width: limitLength(size.width, MIN_CROP_LENGTH, maxSize.width),
-            height: limitLength(size.height, MIN_CROP_LENGTH, maxSize.height),
+            width: clampValue(size.width, MIN_CROP_LENGTH, maxSize.width),
+            height: clampValue(size.height, MIN_CROP_LENGTH, maxSize.height),
         };
     }
 
-    const width = limitLength(size.width, MIN_CROP_LENGTH * Math.max(1, ratio), Math.min(maxSize.width, maxSize.height * ratio));
+    const width = clampValue(size.width, MIN_CROP_LENGTH * Math.max(1, ratio), Math.min(maxSize.width, maxSize.height * ratio));
 
     return {width, height: Math.min(maxSize.height, width / ratio)};
 }

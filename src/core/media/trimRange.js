@@ -1,5 +1,4 @@
-import {MIN_TRIM_DURATION_SEC} from '@vitrina/contract';
-import {clampValue} from 'core/primitives/clampValue';
+import {clampValue, MIN_TRIM_DURATION_SEC} from '@vitrina/contract';
 
 export const TRIM_EDGES = ['startSec', 'endSec'];
 

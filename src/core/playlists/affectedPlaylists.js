@@ -2,6 +2,7 @@ import {
     applyScreenChanges,
     assignPlaylist,
     getZonedTime,
+    groupByKey,
     isOverrideActive,
     listOwnPlaylistIds,
     listScreenPlaylistIds,
@@ -28,16 +29,13 @@ const EFFECT_ORDER = ['full', 'replaced', 'overrideEnded', 'hidden', 'hidesGroup
 
 /** Groups the screens on which a save has the same effect, so that it is computed once for each group. */
 function groupEquivalentScreens(screenIds, getRecord, getExtraKey) {
-    const groups = new Map();
-
-    for (const screen of screenIds.map((id) => getRecord('screens', id)).filter(Boolean)) {
+    const screens = screenIds.flatMap((id) => getRecord('screens', id) ?? []);
+    const groups = groupByKey(screens, (screen) => {
         const {timeZone, playlistId, additionalPlaylistIds, groupPlaylistIds, contentOverride} = screen;
         const playlistKey = `${playlistId} ${additionalPlaylistIds} ${groupPlaylistIds}`;
-        const groupKey = `${timeZone} ${playlistKey} ${contentOverride?.expiresAt} ${getExtraKey?.(screen)}`;
 
-        groups.set(groupKey, groups.get(groupKey) ?? []);
-        groups.get(groupKey).push(screen);
-    }
+        return `${timeZone} ${playlistKey} ${contentOverride?.expiresAt} ${getExtraKey?.(screen)}`;
+    });
 
     return [...groups.values()];
 }

@@ -1,6 +1,5 @@
-import {getItemDurationRange, getMediaType, isDurationPending, resolveLinkedFile} from '@vitrina/contract';
+import {clampValue, getItemDurationRange, getMediaType, isDurationPending, resolveLinkedFile} from '@vitrina/contract';
 import {v4 as createUuid} from 'uuid';
-import {clampValue} from 'core/primitives/clampValue';
 
 /**
  * @typedef {object} DraftItem

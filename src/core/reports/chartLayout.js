@@ -1,4 +1,4 @@
-import {clampValue} from 'core/primitives/clampValue';
+import {clampValue} from '@vitrina/contract';
 
 const MAX_BAR_WIDTH = 72;
 const BAR_WIDTH_RATIO = 0.75;

@@ -1,6 +1,5 @@
-import {isPlayerRestartRequired, PLAYER_SETTING_NAMES} from '@vitrina/contract';
+import {clampValue, isPlayerRestartRequired, PLAYER_SETTING_NAMES} from '@vitrina/contract';
 import isEqual from 'fast-deep-equal/es6';
-import {clampValue} from 'core/primitives/clampValue';
 import {getLivePlayback} from 'core/screens/playback';
 
 /** How long a player may take to report a change or to respond to a command. */

@@ -1,7 +1,6 @@
 // Each function takes `insets` and `panelSize` in the same orientation.
 
-import {computeDisplayRect, MAX_INSET_SUM} from '@vitrina/contract';
-import {clampValue} from 'core/primitives/clampValue';
+import {clampValue, computeDisplayRect, MAX_INSET_SUM} from '@vitrina/contract';
 
 const AXES = [
     {offsetField: 'x', lengthField: 'width', edges: ['left', 'right']},

@@ -1,4 +1,4 @@
-import {listOwnPlaylistIds} from '@vitrina/contract';
+import {getOrCreate, listOwnPlaylistIds} from '@vitrina/contract';
 import {memoizeByReference} from 'core/primitives/memoizeByReference';
 
 /**
@@ -10,11 +10,7 @@ export const groupScreenIdsByPlaylist = memoizeByReference((screens) => {
 
     for (const screen of screens) {
         for (const playlistId of listOwnPlaylistIds(screen)) {
-            if (!screenIdsByPlaylistId.has(playlistId)) {
-                screenIdsByPlaylistId.set(playlistId, []);
-            }
-
-            screenIdsByPlaylistId.get(playlistId).push(screen.id);
+            getOrCreate(screenIdsByPlaylistId, playlistId, () => []).push(screen.id);
         }
     }
 

@@ -1,4 +1,4 @@
-import {getItemDurationRange} from '@vitrina/contract';
+import {clampValue, getItemDurationRange} from '@vitrina/contract';
 import {createPlaylist, deletePlaylist, updatePlaylist} from '../../playlists/playlistChanges.js';
 import {readStoredItems} from '../../playlists/playlistItems.js';
 import {omitHiddenGroups} from '../entryAccess.js';
@@ -16,7 +16,7 @@ async function adaptItems({transaction}, items) {
         .map(({id, mediaId, durationSec, isDurationPending, schedule}) => {
             const {minSec, maxSec} = getItemDurationRange(mediaById.get(mediaId));
 
-            return {id, mediaId, schedule, durationSec: isDurationPending ? undefined : Math.min(Math.max(durationSec, minSec), maxSec)};
+            return {id, mediaId, schedule, durationSec: isDurationPending ? undefined : clampValue(durationSec, minSec, maxSec)};
         });
 }
 

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import {computeRotationDelta, computeViewportSize, convertPicturePoint, hasEdits} from '@vitrina/contract';
+import {clampValue, computeRotationDelta, computeViewportSize, convertPicturePoint, hasEdits} from '@vitrina/contract';
 
 /** The columns that formatEditFields reads, beside those of a MediaItem. */
 export const EDIT_COLUMNS = 'edits, pending_edits, unedited, original_rotation, pending_rotation';
@@ -38,11 +38,9 @@ export function formatEditFields(row, files) {
     };
 }
 
-const clampFraction = (value) => Math.min(1, Math.max(0, value));
-
 /** `focal_point` is outside the picture while a crop excludes it, so that it returns with a larger crop. */
 export function getFocalPoint({focal_point: point}) {
-    return point && {x: clampFraction(point.x), y: clampFraction(point.y)};
+    return point && {x: clampValue(point.x, 0, 1), y: clampValue(point.y, 0, 1)};
 }
 
 /** For the first edit of `row`, resolves to an `unedited` copy of its `primary`. Its key is new, since an edit can hide something. */

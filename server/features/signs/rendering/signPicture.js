@@ -1,4 +1,5 @@
 // The entry point of the child process that draws signs.
+import {clampValue} from '@vitrina/contract';
 import sharp from 'sharp';
 import {layOutSign} from '../layout/signLayout.js';
 import {createSignSvg} from './signSvg.js';
@@ -12,7 +13,7 @@ sharp.cache(false);
 
 /** Returns the offset of a crop of `cropLength` whose middle is as near `focus`, a fraction of `length`, as it can be. */
 function computeCropOffset(length, cropLength, focus) {
-    return Math.round(Math.min(Math.max(focus * length - cropLength / 2, 0), length - cropLength));
+    return Math.round(clampValue(focus * length - cropLength / 2, 0, length - cropLength));
 }
 
 async function createPhotoLayer({path, focalPoint}, rect) {

@@ -1,6 +1,6 @@
+import {clampValue} from '@vitrina/contract';
 import {View} from 'react-native';
 import {createUseStyles, RADII, SPACING, useTheme} from 'app/theme';
-import {clampValue} from 'core/primitives/clampValue';
 
 /**
  * @param {object} props

@@ -1,4 +1,4 @@
-import {SNAPSHOT_SIZES} from '@vitrina/contract';
+import {clampValue, SNAPSHOT_SIZES} from '@vitrina/contract';
 import {useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button, Row, Sheet, Stack, Text} from 'app/components';
@@ -6,7 +6,6 @@ import {useMeasuredWidth} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {PreviewPicture, ViewportPreview} from 'app/screens/screenManagement/settings/PreviewPicture';
 import {createUseStyles, RADII} from 'app/theme';
-import {clampValue} from 'core/primitives/clampValue';
 import {createPreview, fitSize} from 'core/screens/previewGeometry';
 
 const MARKER_SIZE = 32;

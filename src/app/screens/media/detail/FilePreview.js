@@ -1,6 +1,6 @@
 import {faExpand} from '@fortawesome/free-solid-svg-icons/faExpand';
 import {faPlay} from '@fortawesome/free-solid-svg-icons/faPlay';
-import {getMediaType} from '@vitrina/contract';
+import {clampValue, getMediaType} from '@vitrina/contract';
 import {useContext, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {FullScreenOverlay, Icon, IconButton, IsPageFocusedContext, Picture, Row, Thumbnail, Touchable} from 'app/components';
@@ -8,7 +8,6 @@ import {useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useAdapters} from 'app/providers/ServicesProvider';
 import {createUseStyles, RADII, SPACING} from 'app/theme';
-import {clampValue} from 'core/primitives/clampValue';
 
 const MIN_ASPECT_RATIO = 1;
 const MAX_ASPECT_RATIO = 16 / 9;

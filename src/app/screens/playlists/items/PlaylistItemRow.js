@@ -1,6 +1,6 @@
 import {isMediaPending} from 'core/media/mediaState';
 import {faGripLines} from '@fortawesome/free-solid-svg-icons/faGripLines';
-import {getItemDurationRange, isDurationPending} from '@vitrina/contract';
+import {clampValue, getItemDurationRange, isDurationPending} from '@vitrina/contract';
 import {memo, useMemo} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {Icon, NameText, Row, Stack, Text, Touchable} from 'app/components';
@@ -8,7 +8,6 @@ import {MAX_FONT_SCALE} from 'app/components/basics/Text';
 import {useFormatters, useTranslation} from 'app/i18n';
 import {useRecord} from 'app/store';
 import {createUseStyles, RADII, SIZES, SPACING, TYPOGRAPHY} from 'app/theme';
-import {clampValue} from 'core/primitives/clampValue';
 import {MediaThumbnail} from 'app/screens/media/MediaThumbnail';
 import {DurationStepper, useDurationInput} from './DurationStepper';
 import {ItemScheduleCaption} from './ItemScheduleCaption';

@@ -1,3 +1,0 @@
-export function clampValue(value, min, max) {
-    return Math.min(Math.max(value, min), max);
-}
