@@ -2,10 +2,10 @@ import {BYTES_PER_MEGABYTE} from '@vitrina/contract';
 import {isTransientError} from 'core/api/ApiError';
 import {combineCleanups, createObservable} from 'core/primitives/observable';
 import {ignoreError} from 'core/primitives/tasks';
-import {checkQuota, isOversized} from 'core/uploads/quotaCheck';
+import {checkQuota, computeAvailableBytes, isOversized} from 'core/uploads/quotaCheck';
 import {createRetryDelays} from 'core/uploads/retryDelays';
 import {sendUpload} from 'core/uploads/sendUpload';
-import {computeConfirmedRatio, createFailure, hasReservation, isAccepted, isOutgoing} from 'core/uploads/upload';
+import {CHUNK_BYTES, computeConfirmedRatio, createFailure, hasReservation, isAccepted, isOutgoing} from 'core/uploads/upload';
 
 const LARGE_IMAGE_BYTES = 25 * BYTES_PER_MEGABYTE;
 // Each class has its own limit, so a photo never waits for a video.
@@ -28,16 +28,29 @@ export function createUploadScheduler({uploadStore, progressTracker, session, co
     const listUploads = (status) => userUploads.getValue().filter((upload) => upload.status === status);
     const listDueUploads = (status) => listUploads(status).filter(({id}) => !retryDelays.isDelayed(id) && !transferById.has(id));
 
+    /**
+     * The figures in the store can be outdated in either direction. They suffice to accept `candidates` that are small together, which
+     * saves a round trip: the server checks each request again before it reads the file.
+     */
+    async function fetchQuotaUser(candidates, unreservedUploads) {
+        const {api, resources} = serverData.currentStore.getValue();
+        const {data: storedUser, isFromCache} = resources.me.loader.state.getValue();
+        const sizeBytes = candidates.reduce((sum, upload) => sum + upload.sizeBytes, 0);
+        const canAccept =
+            storedUser && !isFromCache && sizeBytes <= Math.min(CHUNK_BYTES, computeAvailableBytes(storedUser, unreservedUploads));
+
+        return canAccept ? storedUser : api.getUser();
+    }
+
     async function runQuotaCheck(candidates) {
-        const {api} = serverData.currentStore.getValue();
         const unreservedUploads = listUploads('queued').filter((upload) => !hasReservation(upload));
         // After any attempt the server may count the file, although no response has said so.
         const isUnsent = ({id}) => uploadStore.getUpload(id)?.attemptCount === 0;
 
         isCheckingQuota = true;
 
-        // The figures in the store can be outdated in either direction, so without a response the check is repeated later.
-        const user = await api.getUser().catch(() => null);
+        // Without a response the check is repeated later.
+        const user = await fetchQuotaUser(candidates, unreservedUploads).catch(() => null);
         const entries = user
             ? checkQuota(
                   candidates.filter(({id}) => uploadStore.getUpload(id)),

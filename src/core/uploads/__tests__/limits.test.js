@@ -32,6 +32,26 @@ test.each([
     expect([listStatuses(app).slice(1), countAttempts(app)]).toEqual([['quota_exceeded', 'processing'], 2]);
 });
 
+test('sends a small photo that fits the stored figures without waiting for GET /me, but not a larger batch', async () => {
+    const app = await launchWithQuota(10);
+
+    app.server.holdRequest('GET /me');
+    await enqueueFiles(app, [buildFile('a.jpg', 1)], {isCapture: true});
+    expect(listMediaNames(app)).toEqual(['a.jpg']);
+
+    app.server.users[0].storageQuotaBytes = 2_000_000;
+    await enqueueFiles(app, [buildFile('b.jpg', 3), buildFile('c.jpg', 3)]);
+    expect([listStatuses(app), countAttempts(app)]).toEqual([['processing', 'quota_exceeded', 'quota_exceeded'], 1]);
+});
+
+test("reports the server's refusal of a small photo that fits only the stored figures", async () => {
+    const app = await launchWithQuota(10);
+
+    app.server.users[0].storageQuotaBytes = 500_000;
+    await enqueueFiles(app, [buildFile('a.jpg', 1)], {isCapture: true});
+    expect(listUploads(app)).toMatchObject([{error: {code: 'quota_exceeded', details: {freeBytes: 500_000}}, localUri: 'file:///a.jpg'}]);
+});
+
 test('does not count a file twice after its response was lost', async () => {
     const app = await launchWithQuota(10);
 
