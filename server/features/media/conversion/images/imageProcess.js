@@ -9,6 +9,7 @@ import {encodeForScreen} from './screenEncoding.js';
 
 const MEMORY_CHECK_INTERVAL_MS = 20;
 const MAX_THREAD_COUNT = 4;
+const MAX_UNCOLLECTED_MB = 32;
 
 const TASKS = {
     readImageHeader,
@@ -24,6 +25,16 @@ const TASKS = {
 };
 
 const readMemoryMb = () => Math.round(process.memoryUsage.rss() / 2 ** 20);
+
+let collectedMemoryMb = readMemoryMb();
+
+/** The garbage collector does not count the pixel buffers of sharp. A collection delays the reply, so it waits until they add up. */
+function collectGarbage() {
+    if (readMemoryMb() - collectedMemoryMb > MAX_UNCOLLECTED_MB) {
+        globalThis.gc();
+        collectedMemoryMb = readMemoryMb();
+    }
+}
 
 /** Every decoder runs on another thread, so this timer keeps firing. The pool then kills the process. */
 function watchMemory(maxMemoryMb) {
@@ -59,7 +70,6 @@ process.on('message', async (request) => {
     const reply = await executeTask(request);
 
     stopWatching();
-    // The garbage collector does not count the pixel buffers of sharp.
-    globalThis.gc();
+    collectGarbage();
     process.send({...reply, memoryMb: readMemoryMb()});
 });
