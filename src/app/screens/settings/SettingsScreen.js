@@ -1,7 +1,7 @@
 import {faClockRotateLeft} from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
 import {faRightFromBracket} from '@fortawesome/free-solid-svg-icons/faRightFromBracket';
 import {faUsers} from '@fortawesome/free-solid-svg-icons/faUsers';
-import {Button, Icon, ListRow, Notice, Page, RowGroup, Text} from 'app/components';
+import {Button, Deferred, Icon, ListRow, Notice, Page, RowGroup, Text} from 'app/components';
 import {useOverlays} from 'app/hooks';
 import {getErrorMessage, useTranslation} from 'app/i18n';
 import {AboutSection} from 'app/screens/about/AboutSection';
@@ -89,20 +89,22 @@ export function SettingsScreen({
             </RowGroup>
             <NotificationsSection {...notifications} />
             <SecuritySection {...security} />
-            <DisplaySection {...display} />
-            <AboutSection {...about} />
-            <Button
-                variant="outline"
-                color="error"
-                icon={faRightFromBracket}
-                label={t('settings.signOut.action')}
-                onPress={confirmSignOut}
-                testID="sign-out"
-            />
-            {account.user && <DeletionRows {...deletion} isOwner={account.user.isOwner} />}
-            <Text variant="caption" color="textSecondary" align="center">
-                {t('settings.version', {version: appVersion})}
-            </Text>
+            <Deferred>
+                <DisplaySection {...display} />
+                <AboutSection {...about} />
+                <Button
+                    variant="outline"
+                    color="error"
+                    icon={faRightFromBracket}
+                    label={t('settings.signOut.action')}
+                    onPress={confirmSignOut}
+                    testID="sign-out"
+                />
+                {account.user && <DeletionRows {...deletion} isOwner={account.user.isOwner} />}
+                <Text variant="caption" color="textSecondary" align="center">
+                    {t('settings.version', {version: appVersion})}
+                </Text>
+            </Deferred>
         </Page>
     );
 }
