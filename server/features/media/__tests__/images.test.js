@@ -186,6 +186,20 @@ for (const format of ['gif', 'webp']) {
     });
 }
 
+for (const [width, height, sourceSubsampling, expectedSubsampling] of [
+    [4_032, 3_024, '4:2:0', '4:2:0'],
+    [4_032, 3_024, '4:4:4', '4:4:4'],
+    [1_920, 1_080, '4:2:0', '4:4:4'],
+    [4_200, 2_100, '4:2:0', '4:4:4'],
+]) {
+    test(`a ${width}×${height} JPEG in ${sourceSubsampling} is served in ${expectedSubsampling}`, async () => {
+        const source = sharp({create: {width, height, channels: 3, background: 'red'}}).jpeg({chromaSubsampling: sourceSubsampling});
+        const {rendition} = await convertImage(source.toBuffer());
+
+        assert.equal((await sharp(rendition).metadata()).chromaSubsampling, expectedSubsampling);
+    });
+}
+
 test('coloured strokes one pixel wide are not smeared', async () => {
     const stripes = drawImage({width: 32, height: 32}, (x) => (x % 2 === 0 ? RED : BLUE));
 

@@ -63,6 +63,6 @@ export async function renderAnimation(plan) {
     await encodeOutputs(plan, {
         renditionPipeline: rotation === 0 ? animation : await rotateFrames(animation, {frameCount, rotation}),
         thumbnailPipeline: limitSize(middleFrame, THUMBNAIL_SIZE).rotate(rotation),
-        animationOptions: {delay, loop},
+        encoderOptions: {delay, loop},
     });
 }

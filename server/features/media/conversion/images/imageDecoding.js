@@ -11,6 +11,7 @@ import {rasterizeSvg, readSvgHeader} from './svgDecoding.js';
  * @property {number} height
  * @property {boolean} hasAlpha
  * @property {boolean} isProgressive Its decoder holds the whole picture in memory.
+ * @property {string} [chromaSubsampling] Of a JPEG, such as "4:2:0".
  * @property {boolean} isAnimated
  * @property {number} frameCount
  */
@@ -27,9 +28,16 @@ const DECODERS = {
 };
 
 async function readRasterHeader(sourcePath) {
-    const {format, autoOrient, hasAlpha, isProgressive, pages} = await openImage(sourcePath).metadata();
+    const {format, autoOrient, hasAlpha, isProgressive, chromaSubsampling, pages} = await openImage(sourcePath).metadata();
 
-    return {format, ...autoOrient, hasAlpha, isProgressive, ...(ANIMATED_FORMATS.includes(format) && {frameCount: pages ?? 1})};
+    return {
+        format,
+        ...autoOrient,
+        hasAlpha,
+        isProgressive,
+        chromaSubsampling,
+        ...(ANIMATED_FORMATS.includes(format) && {frameCount: pages ?? 1}),
+    };
 }
 
 /** @returns {Promise<ImageHeader>} */

@@ -5,6 +5,7 @@ import {isDarkArtwork} from './darkArtwork.js';
 
 export const RENDITION_SIZE = 4_096;
 export const THUMBNAIL_SIZE = 480;
+const UHD_PIXEL_COUNT = 3_840 * 2_160;
 
 export const ENCODER_OPTIONS = {
     // Chroma subsampling would smear coloured text.
@@ -70,13 +71,21 @@ async function writeOutput(pipeline, {format, path}, encoderOptions) {
 }
 
 /** Encodes two pipelines to the outputs of `plan`. Waits for both also after a failure, so that neither recreates a discarded file. */
-export async function encodeOutputs({rendition, thumbnail}, {renditionPipeline, thumbnailPipeline, animationOptions}) {
+export async function encodeOutputs({rendition, thumbnail}, {renditionPipeline, thumbnailPipeline, encoderOptions}) {
     const writes = [
-        writeOutput(renditionPipeline, rendition, {...ENCODER_OPTIONS[rendition.format], ...animationOptions}),
+        writeOutput(renditionPipeline, rendition, {...ENCODER_OPTIONS[rendition.format], ...encoderOptions}),
         writeOutput(thumbnailPipeline, thumbnail),
     ];
 
     await Promise.all(writes).finally(() => Promise.allSettled(writes));
+}
+
+/**
+ * True for a 4:2:0 file, such as a camera's, that keeps its size and has more pixels than a 4K panel. 4:4:4 would add no detail to it, and
+ * double the samples that are encoded here and decoded for each screen.
+ */
+function canKeepSubsampling({image: {chromaSubsampling, width, height}, crop}) {
+    return chromaSubsampling === '4:2:0' && !crop && width * height > UHD_PIXEL_COUNT && Math.max(width, height) <= RENDITION_SIZE;
 }
 
 /** Writes the rendition and the thumbnail of a still image: upright, 8-bit sRGB and without metadata. `source` is a path or a buffer. */
@@ -88,6 +97,7 @@ export async function renderImage(source, plan) {
         return encodeOutputs(plan, {
             renditionPipeline: await openSource(RENDITION_SIZE),
             thumbnailPipeline: await openSource(THUMBNAIL_SIZE),
+            encoderOptions: canKeepSubsampling(plan) ? {chromaSubsampling: '4:2:0'} : {},
         });
     }
 
