@@ -23,6 +23,11 @@ export async function assertQuadrantColors(image, expectedColors) {
     }
 }
 
+/** Resolves to `item` with the bytes of its `rendition` and `thumbnail`. */
+export async function downloadFiles(client, item) {
+    return {...item, rendition: await client.get(item.url), thumbnail: await client.get(item.thumbnailUrl)};
+}
+
 export async function readStorageUsed(client) {
     return (await client.get('/me')).storageUsedBytes;
 }

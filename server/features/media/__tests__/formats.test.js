@@ -10,7 +10,7 @@ import {runWithTemporaryPath} from '../../../testing/temporaryPath.js';
 import {createTestImage, createTestVideo, runCommand, uploadTestFile, VIDEO_TEST_OPTIONS} from '../../../testing/testMedia.js';
 import {startTestServer} from '../../../testing/testServer.js';
 import {detectExtension} from '../upload/fileFormats.js';
-import {assertColor, assertConversionFails, assertQuadrantColors} from './assertions.js';
+import {assertColor, assertConversionFails, assertQuadrantColors, downloadFiles} from './assertions.js';
 import {
     BLUE,
     drawImage,
@@ -30,12 +30,7 @@ const client = await server.createOperator();
 
 after(() => server.stop());
 
-async function convertFile(bytes) {
-    const item = await uploadTestFile(client, await bytes);
-
-    return {...item, rendition: await server.anonymous.get(item.url), thumbnail: await server.anonymous.get(item.thumbnailUrl)};
-}
-
+const convertFile = async (bytes) => downloadFiles(server.anonymous, await uploadTestFile(client, await bytes));
 const createSvg = (content, prolog = '') =>
     Buffer.from(`${prolog}<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 32 2">${content}</svg>`);
 const createBmp = (pixelFormat) =>

@@ -5,7 +5,7 @@ import sharp from 'sharp';
 import {assertFields} from '../../../testing/assertFields.js';
 import {createTestImage, uploadTestFile, VIDEO_TEST_OPTIONS, waitUntilProcessed} from '../../../testing/testMedia.js';
 import {startTestServer} from '../../../testing/testServer.js';
-import {assertColor, assertConversionFails, assertQuadrantColors} from './assertions.js';
+import {assertColor, assertConversionFails, assertQuadrantColors, downloadFiles} from './assertions.js';
 import {
     BLUE,
     createHeic,
@@ -30,16 +30,12 @@ after(() => server.stop());
 
 const drawSrgbColor = () => drawImage({width: 32, height: 32}, () => SRGB_COLOR);
 
-async function downloadFiles(item) {
-    return {...item, rendition: await server.anonymous.get(item.url), thumbnail: await server.anonymous.get(item.thumbnailUrl)};
-}
-
 async function convertImage(bytesPromise) {
-    return downloadFiles(await uploadTestFile(client, await bytesPromise));
+    return downloadFiles(server.anonymous, await uploadTestFile(client, await bytesPromise));
 }
 
 async function rotateImage({id}, degrees) {
-    return downloadFiles(await waitUntilProcessed(client, await client.post(`/media/${id}/rotate`, {degrees})));
+    return downloadFiles(server.anonymous, await waitUntilProcessed(client, await client.post(`/media/${id}/rotate`, {degrees})));
 }
 
 async function readSize(image) {
