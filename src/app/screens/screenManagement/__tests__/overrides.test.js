@@ -21,7 +21,7 @@ describe.each(['', 'screens'])('the banner at "/%s"', (path) => {
     test('stops the override on every screen, and Undo leaves a newer one alone', async () => {
         const app = await renderWithOverrides();
 
-        expect(screen.getByTestId('override-banner')).toHaveTextContent('PosterOn 2 screens until midnightStop');
+        expect(screen.getByTestId('override-banner')).toHaveTextContent('PosterSet for 2 screens until midnightStop');
         await pressControl('override-banner-stop');
         expect(listOverrides(app)).toEqual([null, null]);
         expect(screen.queryByTestId('override-banner')).toBeNull();
