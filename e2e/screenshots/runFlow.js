@@ -6,7 +6,8 @@ import {HEIGHT_BY_WIDTH} from './options.js';
 /**
  * Runs `flow` in one language and at one width. Each state is reached once, and the colour scheme is switched in place.
  *
- * @param {(context: object) => Promise} flow Gets the fixture, `openApp` and `openPlayer`. Both add `captureState(name)` to the harness's.
+ * @param {(context: object) => Promise} flow Gets the fixture, `locale`, `openApp` and `openPlayer`. The last two add
+ *     `captureState(name)` to the harness's.
  * @returns {Promise<{pictures: Array<{name: string, group: string, filePath: string}>, failures: string[]}>} `group` is a colour scheme or
  *     "player".
  */
@@ -87,7 +88,7 @@ export async function runFlow(flow, {fixture, locale, width, colorSchemes, skips
     }
 
     try {
-        await flow({...fixture, openApp, openPlayer});
+        await flow({...fixture, locale, openApp, openPlayer});
         harness.assertNoPageErrors();
     } catch (error) {
         failures.push(`Failed after ${pictures.at(-1)?.name ?? 'the start'}: ${error.message}`);

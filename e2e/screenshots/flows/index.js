@@ -8,12 +8,12 @@ import {captureMediaEditors} from './mediaEditFlows.js';
 import {captureGroups} from './groupFlows.js';
 import {captureDocuments} from './documentFlows.js';
 import {captureMedia, captureMediaWarnings, captureReplacement, captureUploads, captureWebPages} from './mediaFlows.js';
-import {captureDeletion, capturePeople, captureViewer} from './peopleFlows.js';
-import {capturePlayback} from './playerFlows.js';
+import {captureDeletion, captureLimitedUsers, capturePeople, captureViewer} from './peopleFlows.js';
+import {capturePlayback, capturePlayerSetup} from './playerFlows.js';
 import {captureAssignment, capturePlaylists, captureReports, captureUptime} from './playlistFlows.js';
 import {captureScheduledPlaylists} from './scheduledPlaylistFlows.js';
 import {capturePairing, captureScreenDetail, captureScreenProblems, captureScreens} from './screenFlows.js';
-import {captureSigns} from './signFlows.js';
+import {captureSignPlayback, captureSigns} from './signFlows.js';
 import {captureEmptyStates, captureErrorStates, captureLoadingStates, captureOfflineStates} from './stateFlows.js';
 import {captureClosedHours, captureItemDates} from './timedContentFlows.js';
 
@@ -27,6 +27,7 @@ export const FLOWS = {
     settings: captureSettings,
     people: capturePeople,
     viewer: captureViewer,
+    limited: captureLimitedUsers,
     deletion: captureDeletion,
     screens: captureScreens,
     screen: captureScreenDetail,
@@ -37,6 +38,7 @@ export const FLOWS = {
     groups: captureGroups,
     pairing: capturePairing,
     playback: capturePlayback,
+    'player-setup': capturePlayerSetup,
     media: captureMedia,
     editors: captureMediaEditors,
     uploads: captureUploads,
@@ -45,6 +47,7 @@ export const FLOWS = {
     'media-warnings': captureMediaWarnings,
     'web-pages': captureWebPages,
     signs: captureSigns,
+    'sign-playback': captureSignPlayback,
     documents: captureDocuments,
     playlists: capturePlaylists,
     'item-dates': captureItemDates,

@@ -1,18 +1,9 @@
 import {createSignedInClient} from '../../../server/testing/apiClient.js';
 
-/** Opens a link of a mail in the flow's language. */
-function openLink(page, link) {
-    const url = new URL(link);
-
-    url.searchParams.delete('lang');
-
-    return page.goto(url.href);
-}
-
 const submitForm = (page) => Promise.all([page.waitForEvent('load'), page.locator('button.button').click()]);
 
-export async function captureRecovery({openApp, harness, mailbox}) {
-    const {email} = (await harness.server.createOperator()).credentials;
+export async function captureRecovery({openApp, harness, mailbox, locale}) {
+    const {email} = (await harness.server.createOperator({locale})).credentials;
     const app = await openApp();
     const {page, capturePage} = app;
 
@@ -24,7 +15,7 @@ export async function captureRecovery({openApp, harness, mailbox}) {
 
     const {html, link} = await mailbox.waitForMessage(email);
 
-    await openLink(page, link);
+    await page.goto(link);
     await page.locator('#newPassword').fill('a long password');
     await page.locator('button.reveal').click();
     await capturePage('reset-password');
@@ -34,8 +25,8 @@ export async function captureRecovery({openApp, harness, mailbox}) {
     await capturePage('reset-mail');
 }
 
-export async function captureProfile({openApp, harness, mailbox}) {
-    const user = await harness.server.createOperator();
+export async function captureProfile({openApp, harness, mailbox, locale}) {
+    const user = await harness.server.createOperator({locale});
     const email = `new-${user.credentials.email}`;
     const app = await openApp({user, path: '/alerts'});
 
@@ -50,6 +41,6 @@ export async function captureProfile({openApp, harness, mailbox}) {
     await app.captureOverlay('email-actions', 'settings-confirm-email');
     await app.pressControls('settings-phones');
     await app.captureState('phones', 'phone-current');
-    await openLink(app.page, (await mailbox.waitForMessage(email)).link);
+    await app.page.goto((await mailbox.waitForMessage(email)).link);
     await app.capturePage('confirm-email');
 }

@@ -32,3 +32,25 @@ export async function capturePlayback({openApp, openPlayer, harness}) {
     await message.filter({hasText: /\S/, hasNotText: instruction}).waitFor();
     await unpairedPlayer.captureState('pairing-disconnected', 'pairing-screen');
 }
+
+export async function capturePlayerSetup({openPlayer, harness}) {
+    const {database} = harness.server;
+    const {user, playlist} = await createPosterAccount(harness);
+    const player = await openPlayer();
+    const {id} = await player.pairScreen(user, {playlistId: playlist.id});
+    const sendCommand = (command, body) => user.post(`/screens/${id}/${command}?confirm=true`, body);
+
+    await player.page.getByTestId('current-item').waitFor();
+    await sendCommand('calibrate', {});
+    await player.captureState('calibration-frames', 'calibration-screen');
+    await sendCommand('calibrate', {insets: {top: 0.05, right: 0.05, bottom: 0.05, left: 0.05}});
+    await player.captureState('calibration-outline', 'calibration-outline');
+    await sendCommand('stop-calibrate');
+
+    // Without its revocation the replaced token is unknown, as after the loss of the database.
+    player.allowError(/status of 401/);
+    await database.query('UPDATE players SET token_hash = sha256(token_hash) WHERE screen_id = $1', [id]);
+    await database.query('DELETE FROM revoked_player_tokens');
+    await player.page.reload();
+    await player.captureState('recovery-code', 'pairing-code');
+}

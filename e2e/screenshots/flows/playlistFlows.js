@@ -62,6 +62,8 @@ export async function captureUptime({openApp, users}) {
     const pressFirst = (testIdPattern) => app.getByTestId(testIdPattern).first().click();
 
     await pressFirst(/^report-row-/);
+    await app.getByTestId('report-proof').waitFor();
+    await app.getByTestId('report-pending').waitFor({state: 'detached'});
     await app.getByTestId('report-proof').scrollIntoViewIfNeeded();
     await app.captureState('file-report', 'report-proof');
     await app.pressControls('report-view-uptime');

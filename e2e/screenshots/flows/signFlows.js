@@ -3,10 +3,28 @@ import {renderPoster} from '../../../dev/seed/artwork/renderArtwork.js';
 import {CAFE_PRICE_LIST, seedSigns} from '../../../dev/seed/seedSigns.js';
 import {uploadTestFile} from '../../../server/testing/testMedia.js';
 
-export async function captureSigns({openApp, harness}) {
+async function createSignAccount(harness) {
     const user = await harness.server.createOperator();
     const photo = await uploadTestFile(user, await renderPoster(PIE_PHOTO), {name: PIE_PHOTO.name});
-    const priceList = (await seedSigns(user, photo)).at(-1);
+
+    return {user, photo, signs: await seedSigns(user, photo)};
+}
+
+export async function captureSignPlayback({openPlayer, harness}) {
+    const {user, signs} = await createSignAccount(harness);
+    const player = await openPlayer();
+    const {id} = await player.pairScreen(user);
+
+    for (const {id: mediaId, sign} of signs) {
+        await user.patch(`/screens/${id}`, {contentOverride: {mediaId}});
+        await player.page.locator(`[data-testid="current-item"][data-media-id="${mediaId}"]`).waitFor();
+        await player.captureState(`sign-${sign.template}`, 'current-item');
+    }
+}
+
+export async function captureSigns({openApp, harness}) {
+    const {user, photo, signs} = await createSignAccount(harness);
+    const priceList = signs.at(-1);
     const app = await openApp({user, path: '/media'});
 
     async function runUntilPreviewed(changeSign) {

@@ -1,13 +1,23 @@
 import {waitForContent} from '../capture.js';
 
-const PAGE_TEST_ID_BY_AREA = {screens: 'screens', media: 'media-library', playlists: 'playlists', reports: 'reports', alerts: 'alerts'};
+const AREAS = [
+    {area: 'screens'},
+    {area: 'media', pageTestId: 'media-library'},
+    {area: 'playlists'},
+    {area: 'reports'},
+    {area: 'alerts'},
+    {area: 'uptime', path: '/reports?view=uptime', pageTestId: 'reports'},
+    {area: 'activity'},
+    {area: 'people', path: '/settings/people'},
+    {area: 'phones', path: '/settings/phones'},
+];
 
 /** Calls `onVisit(area, pageTestId)` on the Dashboard and on each area that it leads to. */
 async function visitAreas(app, onVisit) {
     await onVisit('dashboard', 'dashboard');
 
-    for (const [area, pageTestId] of Object.entries(PAGE_TEST_ID_BY_AREA)) {
-        await app.openPath(`/${area}`);
+    for (const {area, path = `/${area}`, pageTestId = area} of AREAS) {
+        await app.openPath(path);
         await app.getByTestId(pageTestId).waitFor();
         await onVisit(area, pageTestId);
     }
