@@ -54,7 +54,7 @@ export async function registerInvitationPages(app, {context}) {
             return {
                 ...complete,
                 icon: 'success',
-                sections: [{paragraphs: listSteps(new URL(getPublicUrl()).host)}],
+                sections: [{steps: listSteps(new URL(getPublicUrl()).host)}],
                 action: {label: openApp, url: 'vitrina://'},
             };
         }),

@@ -122,8 +122,23 @@ li {
     margin-top: 8px;
 }
 
-ul {
+ul,
+ol {
     padding-left: 20px;
+}
+
+ol {
+    margin-top: 16px;
+    text-align: left;
+}
+
+ol li {
+    color: inherit;
+}
+
+ol li::marker {
+    color: var(--accent);
+    font-weight: 800;
 }
 
 a {

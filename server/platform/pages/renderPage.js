@@ -8,7 +8,7 @@ import {FORM_MESSAGES} from './messages.js';
  * @property {string} title
  * @property {string} description
  * @property {'success' | 'locked' | 'expired' | 'mail'} [icon] Centres the page below this icon.
- * @property {{heading?: string, paragraphs?: string[], items?: string[]}[]} [sections]
+ * @property {{heading?: string, paragraphs?: string[], items?: string[], steps?: string[]}[]} [sections]
  * @property {boolean} [isDocument] Widens the page for a long text.
  * @property {Form} [form] Posts to the page's own URL, with its query.
  * @property {{label: string, url: string}} [action] A link that looks like a button.
