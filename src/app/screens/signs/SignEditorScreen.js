@@ -1,8 +1,8 @@
 import {getSignPaletteName, SIGN_PALETTES, SIGN_TEMPLATES} from '@vitrina/contract';
-import {useWindowDimensions} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button, Chip, ChipGroup, Field, Page, Stack, TextField} from 'app/components';
 import {useTranslation} from 'app/i18n';
-import {useIsWideLayout} from 'app/theme';
+import {SIZES, SPACING, useIsWideLayout} from 'app/theme';
 import {createDraftRow} from 'core/signs/signDraft';
 import {PalettePicker} from './PalettePicker';
 import {PhotoRow} from './PhotoRow';
@@ -72,11 +72,30 @@ function SignFields({form, isNew}) {
     );
 }
 
+/** Keeps `preview` in view beside the scrolling fields. */
+function EditorColumns({preview, children}) {
+    return (
+        <View style={styles.columns}>
+            <View style={styles.column}>{preview}</View>
+            <ScrollView
+                keyboardShouldPersistTaps="handled"
+                style={styles.column}
+                contentContainerStyle={styles.fields}
+                testID="sign-editor-scroll">
+                {children}
+            </ScrollView>
+        </View>
+    );
+}
+
 /** @param {{form: object, isNew: boolean, onBack: () => void}} props `form` is the result of useSignForm. */
 export function SignEditorScreen({form, isNew, onBack}) {
     const {t} = useTranslation();
     const isWideLayout = useIsWideLayout();
-    const isPreviewPinned = useWindowDimensions().height >= MIN_PINNED_PREVIEW_WINDOW_HEIGHT;
+    const {width, height} = useWindowDimensions();
+    const hasColumns = isWideLayout && width > height;
+    const isPreviewPinned = !hasColumns && height >= MIN_PINNED_PREVIEW_WINDOW_HEIGHT;
+    const fields = <SignFields form={form} isNew={isNew} />;
 
     const preview = (
         <SignPreview
@@ -89,13 +108,41 @@ export function SignEditorScreen({form, isNew, onBack}) {
 
     return (
         <Page
+            wide={hasColumns}
+            wideFooter={hasColumns}
+            scrollable={!hasColumns}
             title={isNew ? t('signs.write') : t('signs.edit')}
             onBack={onBack}
             toolbar={isPreviewPinned && preview}
-            footer={<Button isWrite label={t('common.save')} onPress={form.submitForm} busy={form.isSubmitting} testID="sign-save" />}
+            footer={
+                <View style={hasColumns && styles.saveColumn}>
+                    <Button isWrite label={t('common.save')} onPress={form.submitForm} busy={form.isSubmitting} testID="sign-save" />
+                </View>
+            }
             testID="sign-editor">
-            {!isPreviewPinned && preview}
-            <SignFields form={form} isNew={isNew} />
+            {hasColumns ? (
+                <EditorColumns preview={preview}>{fields}</EditorColumns>
+            ) : (
+                <>
+                    {!isPreviewPinned && preview}
+                    {fields}
+                </>
+            )}
         </Page>
     );
 }
+
+const styles = StyleSheet.create({
+    columns: {
+        flex: 1,
+        flexDirection: 'row',
+        gap: SPACING.lg,
+        width: '100%',
+        maxWidth: SIZES.wideWidth,
+        alignSelf: 'center',
+        paddingHorizontal: SPACING.lg,
+    },
+    column: {flex: 1},
+    fields: {paddingBottom: SPACING.xl},
+    saveColumn: {width: '50%', alignSelf: 'flex-end', paddingLeft: SPACING.lg / 2},
+});

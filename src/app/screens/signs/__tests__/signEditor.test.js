@@ -1,7 +1,7 @@
 import {screen, within} from '@testing-library/react-native';
 import {SIGN_LIMITS} from '@vitrina/contract';
-import {Image} from 'react-native';
-import {enterText, expectToast, pressControl, pressControls} from 'app/__tests__/interactions';
+import {Dimensions, Image} from 'react-native';
+import {enterText, expectToast, pressControl, pressControls, setWindowWidth} from 'app/__tests__/interactions';
 import {advanceTime, LOBBY, POSTER, renderAtPath} from 'app/screens/screenManagement/__tests__/screenFixtures';
 import {buildMedia, buildScreen} from '../../../../../dev/inMemoryServer/factories';
 import {runAndFlush} from '../../../../../dev/testing/renderApp';
@@ -36,6 +36,19 @@ function readPreviewRequest(index) {
 
     return JSON.parse(decodeURIComponent(uri.split(',')[1]));
 }
+
+test('a tablet keeps the preview outside the scrolling fields, and the text when it is turned', async () => {
+    const initialWindow = Dimensions.get('window');
+
+    setWindowWidth(1024);
+    await renderWithMenu();
+    await enterText('sign-headline', 'Lunch');
+    expect(screen.getByTestId('sign-preview')).toBeOnTheScreen();
+    expect(within(screen.getByTestId('sign-editor-scroll')).queryByTestId('sign-preview')).toBeNull();
+
+    await runAndFlush(() => Dimensions.set({window: initialWindow}));
+    expect(screen.getByTestId('sign-headline')).toHaveDisplayValue('Lunch');
+});
 
 test('the preview shows a spinner until its first picture arrives', async () => {
     await renderWithMenu();
