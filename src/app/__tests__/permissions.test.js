@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {PALETTES} from 'app/theme/tokens';
 import {buildGroup, buildMedia, buildPlaylist, buildScreen, buildUser} from '../../../dev/inMemoryServer';
 import {renderApp, runAndFlush} from '../../../dev/testing/renderApp';
 import {enterText, expectToast, pressControl, pressControls} from './interactions';
@@ -148,4 +149,12 @@ test("a limited operator reads that a playlist comes from a hidden group, and th
     await screen.unmount();
     await renderApp({path: `media/${otherMedia.id}`, data: structuredClone(data)});
     expect(screen.getByTestId('media-showing')).toHaveTextContent('Not on your screens right now');
+});
+
+test('a denied button and a denied row keep a text colour with a contrast of 4.5', async () => {
+    await openAs('viewer', `screens/${ownScreen.id}`);
+
+    for (const label of ['Identify', 'Sound']) {
+        expect(screen.getByText(label)).toHaveStyle({color: PALETTES.light.textSecondary});
+    }
 });

@@ -21,3 +21,18 @@ export function useIsDisabled({disabled, isWrite, permission}) {
 
     return Boolean(disabled || denialReason || (isWrite && isOffline));
 }
+
+/**
+ * Returns the colour name of a disabled control's text, or null for an enabled control. A denied control still informs and takes a press,
+ * so its text keeps a contrast of 4.5.
+ */
+export function useDisabledColor(controlProps) {
+    const isDisabled = useIsDisabled(controlProps);
+    const denialReason = useControlDenialReason(controlProps);
+
+    if (denialReason) {
+        return 'textSecondary';
+    }
+
+    return isDisabled ? 'textDisabled' : null;
+}

@@ -1,5 +1,5 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import {useIsDisabled} from 'app/hooks/useIsDisabled';
+import {useDisabledColor} from 'app/hooks/useIsDisabled';
 import {useSingleFlight} from 'app/hooks/useSingleFlight';
 import {RADII, SIZES, SPACING, useTheme} from 'app/theme';
 import {Icon} from '../basics/Icon';
@@ -13,7 +13,6 @@ const VARIANTS = {
     destructive: {content: 'onAccent', fill: 'error'},
     link: {content: 'accent'},
 };
-const DISABLED_VARIANT = {content: 'textDisabled', fill: 'surfaceInset'};
 
 /**
  * Also takes Touchable's props.
@@ -44,9 +43,9 @@ export function Button({
     ...touchableProps
 }) {
     const {colors} = useTheme();
-    const isDisabled = useIsDisabled({disabled, isWrite, permission});
+    const disabledColor = useDisabledColor({disabled, isWrite, permission});
     const handlePress = useSingleFlight(onPress);
-    const palette = isDisabled ? DISABLED_VARIANT : {...VARIANTS[variant], ...(color && {content: color})};
+    const palette = disabledColor ? {content: disabledColor, fill: 'surfaceInset'} : {...VARIANTS[variant], ...(color && {content: color})};
     const shapeStyle =
         variant === 'link'
             ? styles.link
@@ -56,7 +55,7 @@ export function Button({
         <Touchable
             {...touchableProps}
             onPress={handlePress}
-            disabled={isDisabled || busy}
+            disabled={disabled || busy}
             isWrite={isWrite}
             permission={permission}
             aria-busy={busy}

@@ -47,6 +47,6 @@ const useStyles = createUseStyles((colors) => ({
         borderWidth: 1,
         borderColor: colors.surfaceInset,
     },
-    selected: {borderColor: colors.border, backgroundColor: colors.surface},
+    selected: {borderColor: colors.controlBorder, backgroundColor: colors.surface},
     disabled: {opacity: 0.5},
 }));

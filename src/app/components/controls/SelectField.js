@@ -1,5 +1,7 @@
 import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
-import {useIsDisabled} from 'app/hooks/useIsDisabled';
+import {StyleSheet} from 'react-native';
+import {useDisabledColor} from 'app/hooks/useIsDisabled';
+import {SPACING} from 'app/theme';
 import {Icon} from '../basics/Icon';
 import {Row} from '../basics/Stack';
 import {NameText} from '../basics/NameText';
@@ -18,22 +20,22 @@ import {Touchable} from './Touchable';
  * @param {() => void} props.onPress
  */
 export function SelectField({value, strong, detail, leading, onPress, disabled, isWrite, permission, ...fieldProps}) {
-    const styles = useFieldStyles();
-    const isDisabled = useIsDisabled({disabled, isWrite, permission});
+    const fieldStyles = useFieldStyles();
+    const disabledColor = useDisabledColor({disabled, isWrite, permission});
 
     return (
         <Field {...fieldProps}>
             <Touchable
                 aria-label={[fieldProps.label, value, detail].filter(Boolean).join(', ')}
                 onPress={onPress}
-                disabled={isDisabled}
+                disabled={disabled}
                 isWrite={isWrite}
                 permission={permission}
                 testID={fieldProps.testID}
-                style={[styles.box, styles.padded, fieldProps.error && styles.invalid]}>
+                style={[fieldStyles.box, fieldStyles.padded, fieldProps.error && fieldStyles.invalid]}>
                 {leading}
-                <Row fill wrap gap="xs" justify="space-between">
-                    <NameText variant={strong ? 'bodyStrong' : 'body'} color={isDisabled ? 'textDisabled' : 'textPrimary'}>
+                <Row fill wrap gap="xs" justify="space-between" style={styles.texts}>
+                    <NameText variant={strong ? 'bodyStrong' : 'body'} color={disabledColor ?? 'textPrimary'}>
                         {value}
                     </NameText>
                     {detail ? <Text color="textSecondary">{detail}</Text> : null}
@@ -43,3 +45,5 @@ export function SelectField({value, strong, detail, leading, onPress, disabled, 
         </Field>
     );
 }
+
+const styles = StyleSheet.create({texts: {rowGap: 0, paddingVertical: SPACING.xs}});

@@ -1,5 +1,5 @@
 import {ActivityIndicator} from 'react-native';
-import {useIsDisabled} from 'app/hooks/useIsDisabled';
+import {useDisabledColor} from 'app/hooks/useIsDisabled';
 import {createUseStyles, SPACING, useTheme} from 'app/theme';
 import {Card} from '../basics/Card';
 import {Icon} from '../basics/Icon';
@@ -20,19 +20,19 @@ import {getChoiceProps} from './Touchable';
 export function Tile({label, icon, color, busy, selected, disabled, isWrite, permission, style, children, ...touchableProps}) {
     const styles = useStyles();
     const {colors} = useTheme();
-    const isDisabled = useIsDisabled({disabled, isWrite, permission});
+    const disabledColor = useDisabledColor({disabled, isWrite, permission});
 
     return (
         <Card
             {...getChoiceProps(selected)}
             {...touchableProps}
             padded={false}
-            disabled={isDisabled}
+            disabled={disabled}
             isWrite={isWrite}
             permission={permission}
-            style={[styles.tile, selected && styles.selected, isDisabled && styles.disabled, style]}>
+            style={[styles.tile, selected && styles.selected, disabledColor === 'textDisabled' && styles.disabled, style]}>
             {busy && <ActivityIndicator aria-hidden color={colors.textPrimary} />}
-            {icon && !busy && <Icon icon={icon} size={20} color={color ?? 'accent'} />}
+            {icon && !busy && <Icon icon={icon} size={20} color={disabledColor ?? color ?? 'accent'} />}
             {children}
             <Text variant="captionStrong" color={color ?? (selected ? 'accent' : 'textPrimary')} align="center">
                 {label}

@@ -24,7 +24,8 @@ export function CheckMark({checked, radio, style}) {
  * @param {{checked: boolean | 'mixed', onChange: (checked: boolean) => void}} props
  */
 export function CheckboxRow({checked, onChange, ...rowProps}) {
-    const mark = <CheckMark checked={checked} />;
+    const styles = useStyles();
+    const mark = <CheckMark checked={checked} style={rowProps.disabled && styles.disabled} />;
 
     return (
         <ListRow {...rowProps} role="checkbox" aria-checked={checked} onPress={() => onChange(!checked)} chevron="none" trailing={mark} />
@@ -53,4 +54,5 @@ const useStyles = createUseStyles((colors) => ({
     },
     radio: {borderRadius: RADII.pill},
     checked: {borderColor: colors.accent, backgroundColor: colors.accent},
+    disabled: {opacity: 0.4},
 }));

@@ -57,9 +57,9 @@ export function ListRow({
 }) {
     const styles = useStyles();
     const isDisabled = useIsDisabled({disabled, isWrite, permission});
-    // A denied row still informs, so it keeps its contrast.
     const isDenied = useControlDenialReason({isWrite, permission}) !== null;
-    const disabledColor = isDenied ? 'textSecondary' : 'textDisabled';
+    // A disabled row still informs, so it keeps its contrast.
+    const labelColor = isDisabled ? 'textSecondary' : color;
     const isPressable = Boolean(containerProps.onPress);
     const Container = isPressable ? Touchable : View;
     const Label = numberOfLines ? NameText : Text;
@@ -67,7 +67,7 @@ export function ListRow({
     const labels = (
         <>
             {renderCaption(overline)}
-            <Label variant={strong ? 'bodyStrong' : 'body'} color={isDisabled ? disabledColor : color}>
+            <Label variant={strong ? 'bodyStrong' : 'body'} color={labelColor}>
                 {label}
             </Label>
             {renderCaption(description, numberOfLines)}
