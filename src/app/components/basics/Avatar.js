@@ -12,8 +12,8 @@ function getInitials(name) {
     return [letters[0], letters.slice(1).at(-1)].join('').toUpperCase();
 }
 
-/** A user's initials, or an icon without a `name`. It is decorative: the row beside it has the name. */
-export function Avatar({name}) {
+/** A user's initials, or `icon` without a `name`. It is decorative: the row beside it has the name. */
+export function Avatar({name, icon = faUser}) {
     const styles = useStyles();
 
     return (
@@ -23,7 +23,7 @@ export function Avatar({name}) {
                     {getInitials(name)}
                 </Text>
             ) : (
-                <Icon icon={faUser} size={16} color="accent" />
+                <Icon icon={icon} size={16} color="accent" />
             )}
         </View>
     );

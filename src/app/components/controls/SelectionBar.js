@@ -1,4 +1,5 @@
-import {useIsCompactLayout} from 'app/theme';
+import {StyleSheet} from 'react-native';
+import {SPACING, useIsCompactLayout} from 'app/theme';
 import {Grid} from '../basics/Grid';
 import {Tile} from './Tile';
 
@@ -11,8 +12,16 @@ export function SelectionBar({actions, disabled}) {
     return (
         <Grid columnCount={Math.ceil(actions.length / rowCount)} gap="sm">
             {actions.map((action) => (
-                <Tile key={action.testID} isWrite {...action} disabled={disabled || action.disabled} />
+                <Tile
+                    key={action.testID}
+                    isWrite
+                    {...action}
+                    disabled={disabled || action.disabled}
+                    style={rowCount > 1 && styles.flatTile}
+                />
             ))}
         </Grid>
     );
 }
+
+const styles = StyleSheet.create({flatTile: {flexDirection: 'row', justifyContent: 'center', gap: SPACING.sm}});

@@ -40,8 +40,8 @@ export function Sheet({title, subtitle, tall, padded = true, toolbar, footer, is
             onDismiss={dismiss}
             testID={testID}
             containerStyle={[
-                {paddingTop: insets.top + SPACING.xl},
-                isCentered ? {paddingBottom: insets.bottom + SPACING.xl} : styles.bottomContainer,
+                {paddingTop: insets.top + SPACING.lg},
+                isCentered ? {paddingBottom: insets.bottom + SPACING.lg} : styles.bottomContainer,
             ]}
             panelStyle={[isCentered ? styles.centeredPanel : [styles.bottomPanel, {paddingBottom: insets.bottom}], tall && styles.fill]}>
             <GestureDetector gesture={swipeDown}>

@@ -43,4 +43,6 @@ export function ActivityRow({entry, isUndoing, onUndo}) {
     );
 }
 
-const styles = StyleSheet.create({stackedButton: {alignSelf: 'flex-start', marginLeft: -SPACING.sm}});
+const styles = StyleSheet.create({
+    stackedButton: {alignSelf: 'flex-start', marginLeft: -SPACING.sm, marginTop: -SPACING.xs, marginBottom: -SPACING.sm},
+});

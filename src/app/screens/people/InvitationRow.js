@@ -1,13 +1,16 @@
 import {faEnvelope} from '@fortawesome/free-solid-svg-icons/faEnvelope';
+import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
 import {MS_PER_DAY} from '@vitrina/contract';
-import {Button, IconTile, ListRow} from 'app/components';
+import {Avatar, Button, IconButton, ListRow} from 'app/components';
 import {useNow, useOverlays, useWriteAction} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
+import {useIsCompactLayout} from 'app/theme';
 import {formatRole, useScopeText} from './accessTexts';
 
 export function InvitationRow({invitation, onCancelInvitation}) {
     const {t} = useTranslation();
     const {confirm, showToast} = useOverlays();
+    const isCompact = useIsCompactLayout();
     const scopeText = useScopeText(invitation);
     const dayCount = Math.round((Date.parse(invitation.expiresAt) - useNow()) / MS_PER_DAY);
     const label = invitation.label ?? t('people.invitation.unnamed');
@@ -34,21 +37,21 @@ export function InvitationRow({invitation, onCancelInvitation}) {
         }
     });
 
+    const cancelProps = {isWrite: true, onPress: cancelInvitation, testID: `invitation-cancel-${invitation.id}`};
+    const cancelLabel = `${t('people.invitation.cancel')}: ${label}`;
+
     return (
         <ListRow
             strong
             label={label}
             description={details.filter(Boolean).join(' · ')}
-            leading={<IconTile icon={faEnvelope} tone="neutral" />}
+            leading={<Avatar icon={faEnvelope} />}
             actions={
-                <Button
-                    isWrite
-                    variant="link"
-                    label={t('people.invitation.cancel')}
-                    aria-label={`${t('people.invitation.cancel')}: ${label}`}
-                    onPress={cancelInvitation}
-                    testID={`invitation-cancel-${invitation.id}`}
-                />
+                isCompact ? (
+                    <IconButton {...cancelProps} icon={faXmark} label={cancelLabel} />
+                ) : (
+                    <Button {...cancelProps} variant="link" label={t('people.invitation.cancel')} aria-label={cancelLabel} />
+                )
             }
             testID={`invitation-${invitation.id}`}
         />

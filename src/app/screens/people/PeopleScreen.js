@@ -57,6 +57,7 @@ export function PeopleScreen({loadState, userId, isMailEnabled, actions, onBack}
             loadState={loadState}
             actions={<IconButton {...inviteProps} icon={faPlus} testID="people-add" />}
             footer={<Button {...inviteProps} testID="people-invite" />}
+            skeleton="iconRows"
             testID="people">
             <RowGroup>
                 {sortedUsers.map((user) => (

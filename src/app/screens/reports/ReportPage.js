@@ -6,7 +6,7 @@ import {ReportControls} from './ReportControls';
 
 const VIEWS = ['plays', 'uptime'];
 // The window height, divided by the font scale, from which the controls can stay above the scrolling report.
-const FIXED_CONTROLS_MIN_HEIGHT = 620;
+const FIXED_CONTROLS_MIN_HEIGHT = 700;
 
 /**
  * @typedef {object} ReportProps

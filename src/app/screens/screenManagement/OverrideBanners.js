@@ -8,7 +8,7 @@ import {useTranslation} from 'app/i18n';
 import {useChangeConfirmation} from 'app/screens/activity/useChangeConfirmation';
 import {useLocalTimeText} from 'app/screens/schedule/useLocalTimeText';
 import {useActions, useRecord, useRecordGetter, useRecordsGetter, useResource} from 'app/store';
-import {createUseStyles, RADII} from 'app/theme';
+import {createUseStyles, RADII, useIsCompactLayout} from 'app/theme';
 import {describeBlockedScreens} from './screenText';
 
 const COLLAPSED_BANNER_COUNT = 2;
@@ -68,6 +68,7 @@ function useStopAction(usages, name) {
 function OverrideBanner({override}) {
     const styles = useStyles();
     const {t} = useTranslation();
+    const isCompactLayout = useIsCompactLayout();
     const {usages} = override;
     const [{contentOverride}] = usages;
     const mediaIds = listOverrideMediaIds(contentOverride);
@@ -84,7 +85,7 @@ function OverrideBanner({override}) {
                 strong
                 label={name}
                 numberOfLines={2}
-                leading={<Thumbnail uri={(media ?? override).thumbnailUrl} size="small" />}
+                leading={!isCompactLayout && <Thumbnail uri={(media ?? override).thumbnailUrl} size="small" />}
                 actions={
                     <Button
                         isWrite

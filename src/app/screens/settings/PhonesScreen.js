@@ -46,7 +46,7 @@ export function PhonesScreen({loadState, onRevokeSession, onBack}) {
     const sessions = loadState.data ?? [];
 
     return (
-        <Page title={t('profile.phones.title')} onBack={onBack} loadState={loadState} testID="phones">
+        <Page title={t('profile.phones.title')} onBack={onBack} loadState={loadState} skeleton="iconRows" testID="phones">
             <RowGroup>
                 {sessions.map((session) => (
                     <PhoneRow key={session.id} session={session} onRevokeSession={onRevokeSession} />

@@ -69,12 +69,7 @@ export function CropButtons({media, layout}) {
                 onPress={() => setCropAllowed(false)}
                 testID="preview-never-crop"
             />
-            <Button
-                {...buttonProps}
-                label={`${t('screenSettings.crop.focalPoint')}…`}
-                onPress={editFocalPoint}
-                testID="preview-focal-point"
-            />
+            <Button {...buttonProps} label={t('screenSettings.crop.focalPoint')} onPress={editFocalPoint} testID="preview-focal-point" />
         </Row>
     );
 }

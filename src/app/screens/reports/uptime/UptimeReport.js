@@ -1,3 +1,5 @@
+import {faClockRotateLeft} from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
+import {faTv} from '@fortawesome/free-solid-svg-icons/faTv';
 import {useOverlays} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {useReportSummary} from 'app/store';
@@ -7,7 +9,7 @@ import {useReportExport} from '../useReportExport';
 import {useReportFilter} from '../useReportFilter';
 import {UptimeBody} from './UptimeBody';
 
-const EXPORT_NAMES = ['uptime', 'outages'];
+const ICON_BY_EXPORT_NAME = {uptime: faTv, outages: faClockRotateLeft};
 
 /** @param {ReportProps} props */
 export function UptimeReport(props) {
@@ -24,7 +26,11 @@ export function UptimeReport(props) {
     async function pickExport() {
         const exportName = await showActionSheet({
             title: t('reports.export.action'),
-            actions: EXPORT_NAMES.map((value) => ({value, label: t(`reports.uptime.exports.${value}`)})),
+            actions: Object.entries(ICON_BY_EXPORT_NAME).map(([value, icon]) => ({
+                value,
+                icon,
+                label: t(`reports.uptime.exports.${value}`),
+            })),
         });
 
         if (exportName) {

@@ -69,4 +69,8 @@ export function ScreenshotCaption({screen}) {
     );
 }
 
-const styles = StyleSheet.create({caption: {minWidth: 112}, button: {marginLeft: -SPACING.xs, marginRight: -SPACING.md}});
+const styles = StyleSheet.create({
+    caption: {minWidth: 112},
+    // The touch target extends past the line of text, so that a status that wraps keeps an even line spacing.
+    button: {marginLeft: -SPACING.xs, marginRight: -SPACING.md, marginVertical: -SPACING.md},
+});

@@ -1,7 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {Row, Status, Text} from 'app/components';
 import {useTranslation} from 'app/i18n';
-import {SPACING} from 'app/theme';
 import {getDownloadProgress, getLivePlayback} from 'core/screens/playback';
 import {describeStatus} from '../screenText';
 import {ScreenshotCaption} from './ScreenshotCaption';
@@ -29,13 +28,13 @@ export function StatusSummary({screen, applyState, badge}) {
 
     return (
         <View style={styles.summary}>
-            <Row wrap>
+            <Row wrap style={styles.statusLine}>
                 <Status variant="bodyStrong" {...describeStatus(t, screen, applyState, stateText)} testID="screen-status" />
                 {!filesText && badge}
                 <ScreenshotCaption screen={screen} />
             </Row>
             {filesText && (
-                <Row wrap gap="xs" justify="space-between" style={styles.files}>
+                <Row wrap gap="xs" justify="space-between">
                     <Text variant="caption" color="textSecondary" testID="screen-files">
                         {filesText}
                     </Text>
@@ -46,4 +45,4 @@ export function StatusSummary({screen, applyState, badge}) {
     );
 }
 
-const styles = StyleSheet.create({summary: {marginVertical: -SPACING.sm}, files: {marginTop: -SPACING.sm, marginBottom: SPACING.sm}});
+const styles = StyleSheet.create({summary: {marginVertical: 2, gap: 2}, statusLine: {rowGap: 2}});

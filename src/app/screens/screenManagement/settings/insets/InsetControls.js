@@ -1,6 +1,6 @@
 import {faMinus} from '@fortawesome/free-solid-svg-icons/faMinus';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
-import {Grid, IconButton, ListRow, RowGroup, TextField} from 'app/components';
+import {Grid, IconButton, ListRow, RowGroup, Text, TextField} from 'app/components';
 import {useTranslation} from 'app/i18n';
 import {computeInsetPixels, stepInset} from 'core/screens/insetEditing';
 
@@ -47,10 +47,27 @@ export function EdgeSteppers({insets, panelSize, onChange}) {
     );
 }
 
+function formatRange(t, range) {
+    return range.max > 0 ? t('screenSettings.insets.pixelRange', range) : t('screenSettings.insets.noRoom');
+}
+
+/** Repeats the first field's error beside the button that it disables, because the keyboard can leave no room below the field. */
+export function PixelErrorSummary({rangeByInvalidField}) {
+    const {t} = useTranslation();
+    const field = PIXEL_FIELDS.find((name) => rangeByInvalidField[name]);
+
+    return (
+        field && (
+            <Text aria-hidden variant="caption" color="error" align="center" testID="inset-pixels-summary">
+                {`${t(`screenSettings.insets.pixelFields.${field}`)}: ${formatRange(t, rangeByInvalidField[field])}`}
+            </Text>
+        )
+    );
+}
+
 /** `texts` is the result of `formatPixelArea`, and `rangeByInvalidField` is from `parsePixelArea`. */
 export function PixelFields({texts, rangeByInvalidField, onChange}) {
     const {t} = useTranslation();
-    const formatRange = (range) => (range.max > 0 ? t('screenSettings.insets.pixelRange', range) : t('screenSettings.insets.noRoom'));
 
     return (
         <Grid columnCount={2}>
@@ -61,7 +78,7 @@ export function PixelFields({texts, rangeByInvalidField, onChange}) {
                     inputMode="numeric"
                     label={t(`screenSettings.insets.pixelFields.${field}`)}
                     value={texts[field]}
-                    error={rangeByInvalidField[field] && formatRange(rangeByInvalidField[field])}
+                    error={rangeByInvalidField[field] && formatRange(t, rangeByInvalidField[field])}
                     onChangeText={(text) => onChange({...texts, [field]: text})}
                     testID={`inset-pixels-${field}`}
                 />

@@ -10,7 +10,7 @@ import {formatPixelArea, parsePixelArea} from 'core/screens/insetEditing';
 import {CommandInstructions} from '../../useRepeatedCommand';
 import {DisplayPreview} from '../DisplayPreview';
 import {useScreenPreview} from '../useScreenPreview';
-import {EdgeSteppers, PixelFields} from './InsetControls';
+import {EdgeSteppers, PixelErrorSummary, PixelFields} from './InsetControls';
 import {useCalibration} from './useCalibration';
 
 function FrameTiles({selectedInsets, onChange}) {
@@ -97,12 +97,15 @@ export function InsetsSheet({screen, screenId, hasMixedPanels, enqueueTask, onCl
             title={t('screenSettings.insets.title')}
             isDirty={!isEqual(insets, screen.insets)}
             footer={
-                <Button
-                    label={t('common.done')}
-                    disabled={pixelArea?.insets === null}
-                    onPress={() => onClose(editedInsets)}
-                    testID="insets-done"
-                />
+                <>
+                    {pixelArea && <PixelErrorSummary rangeByInvalidField={pixelArea.rangeByInvalidField} />}
+                    <Button
+                        label={t('common.done')}
+                        disabled={pixelArea?.insets === null}
+                        onPress={() => onClose(editedInsets)}
+                        testID="insets-done"
+                    />
+                </>
             }
             testID="insets-sheet">
             <DisplayPreview isCompact {...screenPreview} />
