@@ -76,10 +76,10 @@ function SignFields({form, isNew}) {
 function EditorColumns({preview, children}) {
     return (
         <View style={styles.columns}>
-            <View style={styles.column}>{preview}</View>
+            <View style={styles.previewColumn}>{preview}</View>
             <ScrollView
                 keyboardShouldPersistTaps="handled"
-                style={styles.column}
+                style={styles.fieldColumn}
                 contentContainerStyle={styles.fields}
                 testID="sign-editor-scroll">
                 {children}
@@ -133,16 +133,9 @@ export function SignEditorScreen({form, isNew, onBack}) {
 }
 
 const styles = StyleSheet.create({
-    columns: {
-        flex: 1,
-        flexDirection: 'row',
-        gap: SPACING.lg,
-        width: '100%',
-        maxWidth: SIZES.wideWidth,
-        alignSelf: 'center',
-        paddingHorizontal: SPACING.lg,
-    },
-    column: {flex: 1},
-    fields: {paddingBottom: SPACING.xl},
-    saveColumn: {width: '50%', alignSelf: 'flex-end', paddingLeft: SPACING.lg / 2},
+    columns: {flex: 1, flexDirection: 'row', width: '100%', maxWidth: SIZES.wideWidth, alignSelf: 'center'},
+    previewColumn: {width: '50%', paddingLeft: SPACING.lg},
+    fieldColumn: {flex: 1},
+    fields: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl},
+    saveColumn: {width: '50%', alignSelf: 'flex-end', paddingLeft: SPACING.lg},
 });
