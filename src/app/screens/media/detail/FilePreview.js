@@ -77,7 +77,7 @@ export function FilePreview({media, placeholder, controls, children}) {
                     <Touchable
                         aria-label={isVideo ? t('mediaDetail.detail.play') : t('mediaDetail.detail.preview', {name: media.name})}
                         onPress={isVideo ? () => setPlayingUrl(media.url) : openFullScreen}
-                        style={[StyleSheet.absoluteFill, styles.centered]}
+                        style={[StyleSheet.absoluteFill, styles.centered, styles.frame, styles.outline]}
                         testID="media-preview-button">
                         {isVideo && (
                             <View style={[styles.centered, styles.playButton]}>
@@ -108,6 +108,8 @@ const useStyles = createUseStyles((colors) => ({
     frame: {borderRadius: RADII.card},
     // The player's background, so that a transparent image looks as it will on a screen.
     panel: {backgroundColor: colors.panel},
+    // Covers the sliver of panel that rounding leaves beside the image.
+    outline: {borderWidth: 1, borderColor: colors.border},
     centered: {alignItems: 'center', justifyContent: 'center'},
     playButton: {width: 64, height: 64, paddingLeft: SPACING.xs, borderRadius: RADII.pill, backgroundColor: colors.mediaScrim},
     fullScreenButton: {alignItems: 'flex-end'},

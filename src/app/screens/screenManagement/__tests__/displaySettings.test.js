@@ -44,6 +44,7 @@ test('an LED panel takes its size in pixels, and an offset that is too large nam
     await enterText('inset-pixels-width', '768');
     await enterText('inset-pixels-x', '1200');
     expect(screen.getByText('Enter a whole number from 0 to 1152.')).toBeOnTheScreen();
+    expect(screen.getByText('From the left: Enter a whole number from 0 to 1152.', {includeHiddenElements: true})).toBeOnTheScreen();
     expect(screen.getByTestId('insets-done')).toBeDisabled();
 
     await enterText('inset-pixels-x', '12');

@@ -212,7 +212,7 @@ test('a screenshot refresh ends with the new screenshot, or with a message after
     expect(screen.getByTestId('screenshot-refresh')).toBeBusy();
 
     await updateLobby({screenshotAt: new Date().toISOString()});
-    expect(screen.getByText('Screenshot from 12:00')).toBeOnTheScreen();
+    expect(screen.getByText('Screenshot 12:00')).toBeOnTheScreen();
 
     await pressControl('screenshot-refresh');
     await advanceTime(15_000);
