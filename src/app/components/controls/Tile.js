@@ -32,7 +32,7 @@ export function Tile({label, icon, color, busy, selected, disabled, isWrite, per
             permission={permission}
             style={[styles.tile, selected && styles.selected, disabledColor === 'textDisabled' && styles.disabled, style]}>
             {busy && <ActivityIndicator aria-hidden color={colors.textPrimary} />}
-            {icon && !busy && <Icon icon={icon} size={20} color={disabledColor ?? color ?? 'accent'} />}
+            {icon && !busy && <Icon icon={icon} size={20} color={disabledColor ? 'textSecondary' : (color ?? 'accent')} />}
             {children}
             <Text variant="captionStrong" color={color ?? (selected ? 'accent' : 'textPrimary')} align="center">
                 {label}
