@@ -1,6 +1,6 @@
 import {invitationRequestSchema} from '@vitrina/contract';
 import {useState} from 'react';
-import {Button, Notice, Sheet, TextField} from 'app/components';
+import {Button, Notice, Sheet, Text, TextField} from 'app/components';
 import {useForm} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
 import {createKeyDeriver} from 'core/actions/createKeyDeriver';
@@ -52,6 +52,9 @@ export function InviteSheet({onCreateInvitation, onClose}) {
                 testID="invite-label"
             />
             <AccessFields access={form.values} onChange={setAccess} />
+            <Text variant="caption" color="textSecondary">
+                {t('people.invite.ownerHint')}
+            </Text>
         </Sheet>
     );
 }
