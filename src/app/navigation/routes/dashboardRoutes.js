@@ -25,6 +25,7 @@ function DashboardRoute({navigation}) {
         openArea: (area) => navigation.navigate(ROUTE_NAME_BY_AREA[area]),
         openScreens: (filter) => navigation.navigate('Screens', filter && {filter}),
         openScreen: (screenId) => navigation.navigate('ScreenDetail', {screenId}),
+        openMedia: (mediaId) => navigation.navigate('MediaDetail', {mediaId}),
         openLargestMedia: () => navigation.navigate('Media', {sort: 'size'}),
         openAlert: useOpenAlert(),
         pairScreen: () => navigation.navigate('PairScreen'),

@@ -82,6 +82,7 @@ function ScreensRoute({navigation, route}) {
                     selectedId={selectedId}
                     onFilterChange={(filter) => navigation.setParams({filter})}
                     onOpenScreen={openDetail}
+                    onOpenMedia={(mediaId) => navigation.navigate('MediaDetail', {mediaId})}
                     onPair={() => navigation.navigate('PairScreen')}
                     onBack={navigation.goBack}
                 />

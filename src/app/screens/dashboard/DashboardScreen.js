@@ -26,7 +26,7 @@ function DashboardContent({dashboard, user, actions}) {
     return (
         <Stack style={isWideLayout && styles.columns}>
             <Stack style={isWideLayout && styles.mainColumn}>
-                {overrides.length > 0 && <OverrideBanners overrides={overrides} />}
+                {overrides.length > 0 && <OverrideBanners overrides={overrides} onOpenMedia={actions.openMedia} />}
                 {hasEmptyScope && <Notice title={t('groups.noAccess')} message={t('people.denied.hint')} testID="dashboard-no-access" />}
                 <UploadQueueCard />
                 {user && !user.isEmailConfirmed && <EmailReminder user={user} />}
@@ -66,8 +66,8 @@ function DashboardContent({dashboard, user, actions}) {
  * @param {?Dashboard} props.dashboard
  * @param {?User} props.user
  * @param {LoadState & Refresh} props.loadState
- * @param {object} props.actions `openArea(area)`, `openScreens(filter)`, `openScreen(screenId)`, `openLargestMedia()`, `openAlert(alert)`,
- *     `pairScreen()`, `uploadMedia()` and `showMedia()`.
+ * @param {object} props.actions `openArea(area)`, `openScreens(filter)`, `openScreen(screenId)`, `openMedia(mediaId)`,
+ *     `openLargestMedia()`, `openAlert(alert)`, `pairScreen()`, `uploadMedia()` and `showMedia()`.
  */
 export function DashboardScreen({dashboard, user, loadState, actions}) {
     const {t} = useTranslation();

@@ -65,7 +65,7 @@ function useStopAction(usages, name) {
     });
 }
 
-function OverrideBanner({override}) {
+function OverrideBanner({override, onOpenMedia}) {
     const styles = useStyles();
     const {t} = useTranslation();
     const isCompactLayout = useIsCompactLayout();
@@ -85,6 +85,9 @@ function OverrideBanner({override}) {
                 strong
                 label={name}
                 numberOfLines={2}
+                onPress={media && (() => onOpenMedia(mediaIds[0]))}
+                chevron="none"
+                testID="override-banner-open"
                 leading={!isCompactLayout && <Thumbnail uri={(media ?? override).thumbnailUrl} size="small" />}
                 actions={
                     <Button
@@ -107,8 +110,8 @@ function OverrideBanner({override}) {
     );
 }
 
-/** A banner with Stop for each result of `useRunningOverrides`. */
-export function OverrideBanners({overrides}) {
+/** A banner with Stop for each result of `useRunningOverrides`. A press elsewhere on it opens its first file. */
+export function OverrideBanners({overrides, onOpenMedia}) {
     const {t} = useTranslation();
     const [isExpanded, setIsExpanded] = useState(false);
     const visibleOverrides = isExpanded ? overrides : overrides.slice(0, COLLAPSED_BANNER_COUNT);
@@ -117,7 +120,11 @@ export function OverrideBanners({overrides}) {
     return (
         <Stack gap="sm">
             {visibleOverrides.map((override) => (
-                <OverrideBanner key={getOverrideContentKey(override.usages[0].contentOverride)} override={override} />
+                <OverrideBanner
+                    key={getOverrideContentKey(override.usages[0].contentOverride)}
+                    override={override}
+                    onOpenMedia={onOpenMedia}
+                />
             ))}
             {hiddenCount > 0 && (
                 <Button
@@ -132,4 +139,6 @@ export function OverrideBanners({overrides}) {
     );
 }
 
-const useStyles = createUseStyles((colors) => ({banner: {borderRadius: RADII.card, backgroundColor: colors.accentSubtle}}));
+const useStyles = createUseStyles((colors) => ({
+    banner: {overflow: 'hidden', borderRadius: RADII.card, backgroundColor: colors.accentSubtle},
+}));

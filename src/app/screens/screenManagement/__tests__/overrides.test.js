@@ -32,6 +32,13 @@ describe.each(['', 'screens'])('the banner at "/%s"', (path) => {
         expect(screen.getAllByTestId('override-banner')).toHaveLength(2);
     });
 
+    test('opens its file', async () => {
+        await renderWithOverrides();
+        await pressControl('override-banner-open');
+
+        expect(screen.getByTestId('media-detail')).toHaveTextContent(/^Poster/);
+    });
+
     test('disappears when the override expires', async () => {
         await renderWithOverrides();
         await advanceTime(120_000);

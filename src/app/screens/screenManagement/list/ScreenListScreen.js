@@ -59,7 +59,7 @@ function ListEmptyState({totalCount, hasQuery, filter, isGroupEmpty, onShowAll, 
 }
 
 /** @param {{filter: 'all' | 'online' | 'offline', selectedId?: string}} props `selectedId` is the screen that is open beside the list. */
-export function ScreenListScreen({loadState, filter, selectedId, onFilterChange, onOpenScreen, onPair, onBack}) {
+export function ScreenListScreen({loadState, filter, selectedId, onFilterChange, onOpenScreen, onOpenMedia, onPair, onBack}) {
     const {t} = useTranslation();
     const canChangeScreens = useIsPermitted('screens.update');
     const {formatNumber} = useFormatters();
@@ -143,7 +143,7 @@ export function ScreenListScreen({loadState, filter, selectedId, onFilterChange,
                 data={rowIds}
                 renderItem={renderRow}
                 loadState={loadState}
-                header={overrides.length > 0 && <OverrideBanners overrides={overrides} />}
+                header={overrides.length > 0 && <OverrideBanners overrides={overrides} onOpenMedia={onOpenMedia} />}
                 scrollResetKey={searchKey}
                 onScroll={recordInteraction}
                 emptyState={
