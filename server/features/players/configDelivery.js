@@ -1,4 +1,4 @@
-import {PLAYER_SETTING_NAMES} from '@vitrina/contract';
+import {getOrCreate, PLAYER_SETTING_NAMES} from '@vitrina/contract';
 import {formatScreenFieldsSql} from '../screens/screenConfigs.js';
 import {readSharedConfigs} from './playerConfigs.js';
 import {createSerialTask} from './serialTask.js';
@@ -18,7 +18,7 @@ function createUpdateSerializer(now) {
     const buffersByConfig = new Map();
 
     return (sharedConfig, versionStep) => {
-        const buffersByStep = buffersByConfig.get(sharedConfig) ?? buffersByConfig.set(sharedConfig, {}).get(sharedConfig);
+        const buffersByStep = getOrCreate(buffersByConfig, sharedConfig, () => ({}));
 
         return (buffersByStep[versionStep] ??= Buffer.from(
             JSON.stringify({type: 'configUpdate', serverTime: now.toISOString(), versionStep, ...sharedConfig}),
