@@ -24,4 +24,4 @@ export function SelectionBar({actions, disabled}) {
     );
 }
 
-const styles = StyleSheet.create({flatTile: {flexDirection: 'row', justifyContent: 'center', gap: SPACING.sm}});
+const styles = StyleSheet.create({flatTile: {flexDirection: 'row', justifyContent: 'center', paddingHorizontal: SPACING.sm}});

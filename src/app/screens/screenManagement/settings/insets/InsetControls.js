@@ -56,12 +56,11 @@ export function PixelErrorSummary({rangeByInvalidField}) {
     const {t} = useTranslation();
     const field = PIXEL_FIELDS.find((name) => rangeByInvalidField[name]);
 
+    // The line is always there, so that an error does not grow the footer over the focused field.
     return (
-        field && (
-            <Text aria-hidden variant="caption" color="error" align="center" testID="inset-pixels-summary">
-                {`${t(`screenSettings.insets.pixelFields.${field}`)}: ${formatRange(t, rangeByInvalidField[field])}`}
-            </Text>
-        )
+        <Text aria-hidden variant="caption" color="error" align="center">
+            {field ? `${t(`screenSettings.insets.pixelFields.${field}`)}: ${formatRange(t, rangeByInvalidField[field])}` : ' '}
+        </Text>
     );
 }
 
