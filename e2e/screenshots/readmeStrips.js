@@ -26,7 +26,7 @@ async function capturePhone({harness, users}, {appPath, testId}) {
 
     await waitForContent(app, testId);
     await app.page.waitForLoadState('networkidle');
-    await app.getByTestId('sign-preview-loading').waitFor({state: 'detached'});
+    await app.getByTestId('sign-preview-loading').first().waitFor({state: 'detached'});
 
     const screenshot = await takeScreenshot(app.page);
 

@@ -33,9 +33,9 @@ export async function capturePlayback({openApp, openPlayer, harness}) {
     await unpairedPlayer.captureState('pairing-disconnected', 'pairing-screen');
 }
 
-export async function capturePlayerSetup({openPlayer, harness}) {
+export async function capturePlayerSetup({openPlayer, harness, locale}) {
     const {database} = harness.server;
-    const {user, playlist} = await createPosterAccount(harness);
+    const {user, playlist} = await createPosterAccount(harness, {locale});
     const player = await openPlayer();
     const {id} = await player.pairScreen(user, {playlistId: playlist.id});
     const sendCommand = (command, body) => user.post(`/screens/${id}/${command}?confirm=true`, body);
