@@ -1,13 +1,12 @@
-import {createOverrideMatcher, getOverrideContentKey, getZonedTime, isOverrideActive, listOverrideMediaIds} from '@vitrina/contract';
+import {getOverrideContentKey, getZonedTime, isOverrideActive, listOverrideMediaIds} from '@vitrina/contract';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {v4 as createUuid} from 'uuid';
 import {Button, ListRow, Stack, Text, Thumbnail} from 'app/components';
 import {useNow, useOverlays, useUndoAction, useWriteAction} from 'app/hooks';
 import {useTranslation} from 'app/i18n';
-import {useChangeConfirmation} from 'app/screens/activity/useChangeConfirmation';
 import {useLocalTimeText} from 'app/screens/schedule/useLocalTimeText';
-import {useActions, useRecord, useRecordGetter, useRecordsGetter, useResource} from 'app/store';
+import {useActions, useRecord, useRecordGetter, useResource} from 'app/store';
 import {createUseStyles, RADII, useIsCompactLayout} from 'app/theme';
 import {describeBlockedScreens} from './screenText';
 
@@ -36,23 +35,17 @@ function useCommonEndText(usages) {
     return new Set(texts).size === 1 ? texts[0] : '';
 }
 
+/** Needs no confirmation for any screen count: the banner names the content and the count, and the toast has Undo. */
 function useStopAction(usages, name) {
     const {t} = useTranslation();
     const {showToast} = useOverlays();
     const {stopOverrides} = useActions();
-    const getRecords = useRecordsGetter();
-    const confirmChange = useChangeConfirmation();
     const createUndoAction = useUndoAction();
     const getRecord = useRecordGetter();
 
     return useWriteAction(async () => {
         const activityId = createUuid();
         const contentOverrides = usages.map(({contentOverride}) => contentOverride);
-        const isStopped = createOverrideMatcher(contentOverrides);
-        const runningScreens = getRecords('screens').records.filter(({contentOverride}) => contentOverride && isStopped(contentOverride));
-
-        await confirmChange(runningScreens.map((screen) => ({screen, nextScreen: {...screen, contentOverride: null}})));
-
         const stoppedOverrides = await stopOverrides(contentOverrides, activityId);
         const screens = stoppedOverrides.flatMap(({screenIds}) => screenIds).flatMap((id) => getRecord('screens', id) ?? []);
         const message = [t('screenContent.override.ended', {name}), ...describeBlockedScreens(t, screens)].join('\n');

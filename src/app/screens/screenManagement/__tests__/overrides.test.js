@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {expectToast, pressControl, pressControls} from 'app/__tests__/interactions';
+import {MAX_UNCONFIRMED_SCREEN_COUNT} from 'core/screens/replacedValues';
 import {buildScreen} from '../../../../../dev/inMemoryServer';
 import {runAndFlush} from '../../../../../dev/testing/renderApp';
 import {advanceTime, MENU, POSTER, renderAtPath} from './screenFixtures';
@@ -37,6 +38,14 @@ describe.each(['', 'screens'])('the banner at "/%s"', (path) => {
         await pressControl('override-banner-open');
 
         expect(screen.getByTestId('media-detail')).toHaveTextContent(/^Poster/);
+    });
+
+    test('stops the override of more than MAX_UNCONFIRMED_SCREEN_COUNT screens with one tap', async () => {
+        const otherScreens = Array.from({length: MAX_UNCONFIRMED_SCREEN_COUNT}, () => buildScreen({contentOverride: POSTER_OVERRIDE}));
+        const app = await renderAtPath(path, {lobbyFields: {contentOverride: POSTER_OVERRIDE}, otherScreens});
+
+        await pressControl('override-banner-stop');
+        expect(listOverrides(app)).toEqual(Array(MAX_UNCONFIRMED_SCREEN_COUNT + 1).fill(null));
     });
 
     test('disappears when the override expires', async () => {
