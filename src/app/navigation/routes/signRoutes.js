@@ -43,7 +43,7 @@ function EditSignRoute({navigation, route}) {
     const {updateSign} = useActions();
     const sign = useRecord('media', mediaId)?.sign;
     const loadState = {...useCollectionStatus('media'), ...useRefresh(['media'])};
-    const form = useSignForm({initialSign: sign ?? {}, onSubmit: saveSign});
+    const form = useSignForm({initialSign: sign, onSubmit: saveSign});
     const leaveWithoutPrompt = useUnsavedChangesGuard(form.isDirty);
 
     async function saveSign(signs) {

@@ -33,9 +33,9 @@ function listErrors(t, sign, {issues, unsupportedCharacters, wasSubmitted}) {
 }
 
 /**
- * The state of the sign editor. The draft follows `initialSign` until the first edit.
+ * The state of the sign editor. The draft follows `initialSign` until the first edit. Nothing is previewed before it has loaded.
  *
- * @param {{initialSign: Partial<Sign>, onSubmit: (signs: {base: Sign, local: Sign}) => Promise}} options `base` is the sign that was edited.
+ * @param {{initialSign?: Partial<Sign>, onSubmit: (signs: {base: Sign, local: Sign}) => Promise}} options `base` is the sign that was edited.
  */
 export function useSignForm({initialSign, onSubmit}) {
     const {t} = useTranslation();
@@ -47,11 +47,11 @@ export function useSignForm({initialSign, onSubmit}) {
     const [inputByFieldId] = useState(() => new Map());
     const aspectRatios = useDerivedValue('screens', listPreviewAspectRatios);
 
-    const initialEdit = {base: initialSign, draft: createSignDraft(initialSign)};
+    const initialEdit = {base: initialSign ?? {}, draft: createSignDraft(initialSign ?? {})};
     const {base, draft} = edit ?? initialEdit;
     const sign = convertDraftToSign(draft);
     const parseResult = signSchema.safeParse(sign);
-    const preview = useSignPreview(createPreviewSign(t, sign), aspectRatios);
+    const preview = useSignPreview(initialSign || edit ? createPreviewSign(t, sign) : null, aspectRatios);
     const validation = {
         issues: parseResult.error?.issues ?? [],
         unsupportedCharacters: [...preview.unsupportedCharacters, ...refusedCharacters],

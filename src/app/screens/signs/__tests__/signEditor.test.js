@@ -58,6 +58,14 @@ test('the preview shows a spinner until its first picture arrives', async () => 
     expect(screen.queryAllByTestId('sign-preview-loading', {includeHiddenElements: true})).toHaveLength(0);
 });
 
+test('a sign that has not loaded gets no placeholder preview', async () => {
+    const {listBodies} = await renderAtPath(`media/${MENU.id}/sign`, {data: {media: [], playlists: []}});
+
+    await advanceTime(PREVIEW_DELAY_MS);
+    expect(screen.getByTestId('sign-missing')).toBeOnTheScreen();
+    expect(listBodies('POST /signs/preview')).toEqual([]);
+});
+
 describe('a new sign', () => {
     test('reaches the only screen in four taps from the Dashboard', async () => {
         const {server} = await renderAtPath('');
