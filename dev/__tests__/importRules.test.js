@@ -32,7 +32,7 @@ async function listRefusedImports(filePath, imports) {
 /** Resolves to the subdirectories of `directory` from the lowest to the highest, and fails unless each is refused exactly the higher ones. */
 async function readImportOrder(directory) {
     const entries = fs.readdirSync(path.join(PROJECT_DIRECTORY, directory), {withFileTypes: true});
-    const names = entries.filter((entry) => entry.isDirectory()).map(({name}) => name);
+    const names = entries.filter((entry) => entry.isDirectory() && entry.name !== '__tests__').map(({name}) => name);
     const formatImport = (name) => `../${name}/module.js`;
     const refusedImportsByName = {};
 
