@@ -72,6 +72,22 @@ test('an edit keeps the position, and an item of 3600 s leaves when it is remove
     assert.equal(await player.readCenterColor(), 'blue');
 });
 
+test('a picture that has left the screen is garbage collected', async () => {
+    const player = await openPlayer(createItems([red]));
+    const session = await player.context.newCDPSession(player.page);
+    const imageReference = await player.page
+        .getByTestId('current-item')
+        .locator('img')
+        .evaluateHandle((image) => new WeakRef(image));
+
+    await player.updatePlaylist({items: createItems([lime])});
+    await waitUntil(async () => {
+        await session.send('HeapProfiler.collectGarbage');
+
+        return imageReference.evaluate((reference) => reference.deref() === undefined);
+    });
+});
+
 test('skips an item that fails to load', async () => {
     const player = await openPlayer(createItems([red]), {serviceWorkers: 'block'});
 

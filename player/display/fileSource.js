@@ -1,4 +1,4 @@
-/** Sets the `src` of an image or video element to the result of `urlPromise`. Returns a function that removes and revokes it. */
+/** Sets the `src` of an image or video element to the result of `urlPromise`. Returns a function that cancels this and revokes the URL. */
 export function attachSource(element, urlPromise) {
     let isAttached = true;
 
@@ -6,7 +6,6 @@ export function attachSource(element, urlPromise) {
 
     return function detachSource() {
         isAttached = false;
-        element.removeAttribute('src');
         urlPromise.then((url) => URL.revokeObjectURL(url));
     };
 }

@@ -4,7 +4,8 @@ import {layOutPicture} from './layout.js';
 
 function disposeImage(image) {
     if (image) {
-        Object.assign(image.element, {onload: null, onerror: null}).remove();
+        // An empty `src` releases the pixels. Removing the attribute would make Chromium keep the element as a viewport listener.
+        Object.assign(image.element, {onload: null, onerror: null, src: ''}).remove();
         image.detachSource();
     }
 }

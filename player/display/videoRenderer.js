@@ -114,6 +114,7 @@ export function createVideoRenderer(container, context) {
     /** Releases the decoder now, not at garbage collection. */
     function unloadFile() {
         detachSource?.();
+        video.removeAttribute('src');
         video.load();
     }
 
