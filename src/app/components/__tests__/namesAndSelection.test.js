@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {useState} from 'react';
 import {Text as NativeText, TextInput} from 'react-native';
 import {enterText, pressControl, pressControls, setWindowWidth} from 'app/__tests__/interactions';
 import {renderWithProviders} from 'app/__tests__/renderWithProviders';
@@ -37,6 +38,29 @@ describe('NameText with 16 characters per line', () => {
         await renderWithProviders(<NameText headingLevel={1}>{name}</NameText>);
 
         expect(screen.getByRole('heading', {name})).toHaveTextContent(expectedText);
+    });
+
+    test('truncates each name of a recycled row independently of the previous one', async () => {
+        const longName = `Old Town ${'bakery '.repeat(14)}board right`;
+        const fittingName = 'Old Town menu board at the left';
+
+        function EditableName() {
+            const [name, setName] = useState(longName);
+
+            return (
+                <>
+                    <NameText headingLevel={1}>{name}</NameText>
+                    <TextInput onChangeText={setName} testID="name" />
+                </>
+            );
+        }
+
+        await renderWithProviders(<EditableName />);
+        await enterText('name', fittingName);
+        expect(screen.getByRole('heading')).toHaveTextContent(fittingName);
+
+        await enterText('name', `New ${longName}`);
+        expect(screen.getByRole('heading')).toHaveTextContent(/^New Old.{0,8}….{0,5}board right$/);
     });
 });
 

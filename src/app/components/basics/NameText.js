@@ -9,31 +9,6 @@ const MIN_LENGTH = 10;
 const SHRINK_FACTOR = 0.92;
 const LINE_COUNT_TOLERANCE = 0.25;
 
-function FittedText({name, numberOfLines, lineHeight, ...textProps}) {
-    const textRef = useRef(null);
-    const [maxLength, setMaxLength] = useState(() => countCodePoints(name));
-    const visibleName = truncateMiddle(name, maxLength);
-
-    const truncateOverflow = useCallback(() => {
-        const lineCount = maxLength > MIN_LENGTH ? textRef.current?.offsetHeight / lineHeight : 0;
-
-        if (lineCount > numberOfLines + LINE_COUNT_TOLERANCE) {
-            // The last line may be almost empty, so only the full lines bound the length.
-            const factor = Math.min(SHRINK_FACTOR, numberOfLines / (lineCount - 1));
-
-            setMaxLength(Math.max(MIN_LENGTH, Math.floor(maxLength * factor)));
-        }
-    }, [lineHeight, maxLength, numberOfLines]);
-
-    useLayoutEffect(truncateOverflow, [truncateOverflow]);
-
-    return (
-        <Text {...(visibleName !== name && {'aria-label': name})} {...textProps} ref={textRef} onLayout={truncateOverflow}>
-            {visibleName}
-        </Text>
-    );
-}
-
 /**
  * A Text for the string `children` that omits its middle beyond `numberOfLines`, since names often differ only at the end.
  * `ellipsizeMode="middle"` cannot do this: Android supports it for a single line only.
@@ -43,14 +18,38 @@ export function NameText({children, numberOfLines = 2, ...textProps}) {
     const {variant = 'body', maxFontSizeMultiplier = MAX_FONT_SCALE} = textProps;
     const lineHeight = TYPOGRAPHY[variant].lineHeight * Math.min(fontScale, maxFontSizeMultiplier);
     const name = children ?? '';
+    const nameLength = countCodePoints(name);
+    const textRef = useRef(null);
+    // A truncation applies only while its `layoutKey` is current, so a recycled row shows another name without mounting a new Text.
+    const layoutKey = `${width}:${lineHeight}:${numberOfLines}:${name}`;
+    const [truncation, setTruncation] = useState(null);
+    const maxLength = truncation?.layoutKey === layoutKey ? truncation.maxLength : nameLength;
+    const visibleName = truncateMiddle(name, maxLength);
+    // Every name is measured when it renders. Only a long one is also measured when its container resizes, which costs an event per Text.
+    const observesLayout = nameLength * fontScale > MIN_LENGTH * numberOfLines;
+
+    const truncateOverflow = useCallback(() => {
+        const lineCount = maxLength > MIN_LENGTH ? textRef.current?.offsetHeight / lineHeight : 0;
+
+        if (lineCount > numberOfLines + LINE_COUNT_TOLERANCE) {
+            // The last line may be almost empty, so only the full lines bound the length.
+            const factor = Math.min(SHRINK_FACTOR, numberOfLines / (lineCount - 1));
+
+            setTruncation({layoutKey, maxLength: Math.max(MIN_LENGTH, Math.floor(maxLength * factor))});
+        }
+    }, [layoutKey, lineHeight, maxLength, numberOfLines]);
+
+    useLayoutEffect(truncateOverflow, [truncateOverflow]);
 
     return (
-        <FittedText
-            key={`${width}:${lineHeight}:${numberOfLines}:${name}`}
+        <Text
+            // react-native-web observes only an element that has `onLayout` when it mounts.
+            key={observesLayout}
+            {...(visibleName !== name && {'aria-label': name})}
             {...textProps}
-            name={name}
-            numberOfLines={numberOfLines}
-            lineHeight={lineHeight}
-        />
+            ref={textRef}
+            onLayout={observesLayout ? truncateOverflow : undefined}>
+            {visibleName}
+        </Text>
     );
 }

@@ -63,7 +63,8 @@ export function List({
     const listRef = useRef(null);
     const isGrid = variant === 'grid';
     // FlashList does not render a cell again when only its index changes, so the ends of the card are identified by their keys.
-    const [firstKey, lastKey] = [0, data.length - 1].map((index) => (data.length > 0 ? keyExtractor(data[index], index) : null));
+    const hasCardEnds = variant === 'card' && data.length > 0;
+    const [firstKey, lastKey] = [0, data.length - 1].map((index) => (hasCardEnds ? keyExtractor(data[index], index) : null));
     const scrollToTop = useCallback(() => listRef.current.scrollToOffset({offset: 0, animated: false}), []);
 
     useEffect(() => {
