@@ -87,6 +87,20 @@ export function ScreenSettingsScreen({screen, draft, onSaved, onReplacePlayer, o
         </Stack>
     );
 
+    const generalSettings = (
+        <>
+            <RowGroup>
+                <NameRow screenId={screen.id} {...getFieldProps('name')} />
+                <TimeZoneRow {...getFieldProps('timeZone')} />
+                <OperatingHoursRow draft={draft} />
+                <PlaybackRow draft={draft} screen={values} screenIds={[screen.id]} />
+            </RowGroup>
+            <Text variant="caption" color="textSecondary">
+                {t('screenSettings.settings.operatingHoursHint')}
+            </Text>
+        </>
+    );
+
     return (
         <Page
             wide={isWideLayout}
@@ -102,15 +116,7 @@ export function ScreenSettingsScreen({screen, draft, onSaved, onReplacePlayer, o
                         <SettingSwitch field="background" {...getFieldProps('background')} />
                         <InsetsRow draft={draft} screen={values} screenId={screen.id} />
                     </RowGroup>
-                    <RowGroup>
-                        <NameRow screenId={screen.id} {...getFieldProps('name')} />
-                        <TimeZoneRow {...getFieldProps('timeZone')} />
-                        <OperatingHoursRow draft={draft} />
-                        <PlaybackRow draft={draft} screen={values} screenIds={[screen.id]} />
-                    </RowGroup>
-                    <Text variant="caption" color="textSecondary">
-                        {t('screenSettings.settings.operatingHoursHint')}
-                    </Text>
+                    {isWideLayout ? generalSettings : <Deferred>{generalSettings}</Deferred>}
                     <Deferred>
                         <CopySettingsRow draft={draft} excludedScreenId={screen.id} />
                         <SectionHeader title={t('screens.player.title')} />
