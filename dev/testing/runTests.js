@@ -16,7 +16,9 @@ const LEVELS = [...JEST_LEVELS, ...NODE_LEVELS];
 const JEST_TIMEOUT_MS = 30 * 60_000;
 const FILE_TIMEOUT_MS = 10 * 60_000;
 // A test file holds about 10 database connections for each of its servers, and PostgreSQL allows 100 by default.
-const PROCESS_COUNT = Math.min(availableParallelism(), 4);
+const FILE_CONCURRENCY = Math.min(availableParallelism() + 1, 5);
+// With a cold cache, every worker compiles React Native itself.
+const JEST_WORKER_COUNT = Math.min(Math.ceil(availableParallelism() / 2), 4);
 
 const totals = {passed: 0, failed: 0, skipped: 0};
 const failedStepNames = [];
@@ -61,7 +63,7 @@ async function runBuild(stepName, build) {
 async function runJestLevels(levels) {
     if (levels.length > 0) {
         console.log('Running Jest');
-        recordResult(levels.join(', '), await runJest(levels, {workerCount: PROCESS_COUNT, timeoutMs: JEST_TIMEOUT_MS}));
+        recordResult(levels.join(', '), await runJest(levels, {workerCount: JEST_WORKER_COUNT, timeoutMs: JEST_TIMEOUT_MS}));
     }
 }
 
@@ -72,7 +74,7 @@ async function runNodeLevels(levels) {
     const isPlayerBuilt = levels.length > 0 && (await runBuild('player build', buildPlayer));
 
     if (isPlayerBuilt && (!levels.includes('e2e') || (await runBuild('preview build', buildPreview)))) {
-        await pMap(filePaths.sort(), runFile, {concurrency: PROCESS_COUNT});
+        await pMap(filePaths.sort(), runFile, {concurrency: FILE_CONCURRENCY});
     }
 }
 
