@@ -132,6 +132,8 @@ test('a user can ask for 10 confirmation mails an hour', async () => {
 test('without mail, the address changes at once and stays unconfirmed', async () => {
     const user = await server.createOperator();
 
+    // A server without SMTP_URL leaves the mail of the previous test in the queue.
+    await waitUntilMailQueueIsEmpty(server.database);
     await server.restart(() => (environment.SMTP_URL = ''));
 
     assertFields((await changeEmail(user, 'direct@example.com')).body, {
