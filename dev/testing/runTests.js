@@ -16,7 +16,7 @@ const LEVELS = [...JEST_LEVELS, ...NODE_LEVELS];
 const JEST_TIMEOUT_MS = 30 * 60_000;
 const FILE_TIMEOUT_MS = 10 * 60_000;
 // A test file holds about 10 database connections for each of its servers, and PostgreSQL allows 100 by default.
-const FILE_CONCURRENCY = Math.min(availableParallelism() + 1, 5);
+const FILE_CONCURRENCY = Math.min(availableParallelism(), 4);
 // With a cold cache, every worker compiles React Native itself.
 const JEST_WORKER_COUNT = Math.min(Math.ceil(availableParallelism() / 2), 4);
 
